@@ -1,0 +1,24 @@
+const NO_FIGURE = '—';
+
+/** A plus handicap is stored negative and written with a plus sign. */
+export function formatHandicap(index, decimals = 1) {
+  if (index == null) return NO_FIGURE;
+  return `${index < 0 ? '+' : ''}${Math.abs(index).toFixed(decimals)}`;
+}
+
+export const formatStrokes = (handicap) => formatHandicap(handicap, 0);
+
+/** Reads "12.4", "12,4" or "+1.2". Blank is null; anything else is NaN, a minus sign included, as it could mean either. */
+export function parseHandicap(text) {
+  const typed = text.trim();
+  if (typed === '') return null;
+  const [, plus, digits] = /^(\+)?\s*(\d{1,2}(?:[.,]\d?)?)$/.exec(typed) ?? [];
+  const size = Number(digits?.replace(',', '.'));
+  return plus && size !== 0 ? -size : size;
+}
+
+export function formatToPar(toPar) {
+  if (toPar == null) return NO_FIGURE;
+  if (toPar === 0) return 'E';
+  return toPar > 0 ? `+${toPar}` : `−${-toPar}`;
+}

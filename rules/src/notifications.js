@@ -1,0 +1,21 @@
+/** Every kind of notification: the settings toggle that mutes it, what its `subjectId` names, and its sentence. */
+export const NOTIFICATION_KINDS = {
+  friend_request: { topic: 'friends', subject: 'friendship', says: (who) => `${who} wants to be friends` },
+  friend_accepted: { topic: 'friends', subject: 'friendship', says: (who) => `${who} accepted your friend request` },
+  put_on_card: { topic: 'rounds', subject: 'round', says: (who, course) => `${who} put you on a card at ${course}` },
+  card_finished: {
+    topic: 'rounds',
+    subject: 'round',
+    says: (who, course) => `${who} finished your card at ${course}. You can submit it for your handicap`,
+  },
+  card_shared: { topic: 'tags', subject: 'round', says: (who, course) => `${who} tagged you in a round at ${course}` },
+  score_corrected: { topic: 'tournaments', subject: 'round', says: (who, hole) => `${who} corrected your ${hole}` },
+  entered_in_tournament: {
+    topic: 'tournaments',
+    subject: 'tournament',
+    says: (who, event) => `${who} entered you in ${event}`,
+  },
+  tournament_finished: { topic: 'tournaments', subject: 'tournament', says: (_who, event) => `${event} has finished` },
+  post_tag: { topic: 'tags', subject: 'post', says: (who) => `${who} tagged you in a post` },
+  post_comment: { topic: 'comments', subject: 'post', says: (who) => `${who} commented on your post` },
+};

@@ -1,0 +1,23 @@
+import { readdirSync } from 'node:fs';
+import Fastify from 'fastify';
+import { bodies } from './plugins/bodies.js';
+import { docs } from './plugins/docs.js';
+import { errors, sendError } from './plugins/errors.js';
+import { headers } from './plugins/headers.js';
+import { limits } from './plugins/limits.js';
+import { session } from './plugins/session.js';
+import { webApp } from './plugins/webApp.js';
+
+const FEATURES = new URL('features/', import.meta.url);
+const MAX_BODY_BYTES = 1024 * 1024;
+
+/** Builds the API without listening. Every `features/<name>/routes.js` is registered. */
+export async function buildApp({ config, db }) {
+  const app = Fastify({ logger: { level: config.LOG_LEVEL }, bodyLimit: MAX_BODY_BYTES, frameworkErrors: sendError });
+  app.decorate('config', config);
+  app.decorate('db', db);
+
+  for (const plugin of [errors, bodies, headers, session, limits, docs, webApp]) await plugin(app);
+  for (const feature of readdirSync(FEATURES)) app.register(import(new URL(`${feature}/routes.js`, FEATURES)));
+  return app;
+}

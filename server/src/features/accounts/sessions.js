@@ -1,0 +1,24 @@
+import { createHash, randomBytes } from 'node:crypto';
+import { batched } from '../../db/batched.js';
+
+export const digest = (secret) => createHash('sha256').update(secret).digest('base64url');
+
+export async function startSession(db, userId) {
+  const token = randomBytes(32).toString('base64url');
+  await db.run('insert into sessions (token_hash, user_id) values ($1, $2)', [digest(token), userId]);
+  return token;
+}
+
+export const endSession = (db, token) => db.run('delete from sessions where token_hash = $1', [digest(token)]);
+
+/** Asks the database on every request, so a revoked session stops at once in every process. */
+export function sessionFinder(db) {
+  return batched(async (tokens) => {
+    const rows = await db.all(
+      `select (select user_id from sessions where token_hash = asked.hash and expires_at > now())
+       from unnest($1::text[]) with ordinality as asked (hash, position) order by position`,
+      [tokens.map(digest)],
+    );
+    return rows.map((row) => row.userId);
+  });
+}

@@ -1,0 +1,19 @@
+import { z } from 'zod';
+import { instant } from '../../http/shapes.js';
+
+export const golfer = z.object({
+  id: z.string(),
+  displayName: z.string(),
+  country: z.string().nullable(),
+  avatarUrl: z.string().nullable(),
+});
+
+export const user = golfer.extend({
+  displayName: z.string().nullable(),
+  email: z.string().nullable(),
+  homeCourseId: z.string().nullable(),
+  handicapIndex: z.number().nullable(),
+  createdAt: instant,
+});
+
+export const signedIn = z.object({ token: z.string(), user });

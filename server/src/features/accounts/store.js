@@ -1,0 +1,19 @@
+/** What one golfer may know of another, as a JSON value for the `users` row with this alias. Never the email. */
+export const golferJson = (alias) =>
+  `jsonb_build_object('id', ${alias}.id, 'displayName', coalesce(${alias}.display_name, 'Golfer'),
+     'country', ${alias}.country, 'avatarUrl', null)`;
+
+export const findUser = (db, userId) =>
+  db.one(
+    `select id, email, display_name, country, home_course_id, null as avatar_url, handicap_index, created_at
+     from users where id = $1`,
+    [userId],
+  );
+
+export const updateProfile = (db, userId, { displayName, country, homeCourseId }) =>
+  db.run(
+    `update users set display_name = coalesce($2, display_name), country = coalesce($3, country),
+       home_course_id = case when $4 then $5 else home_course_id end
+     where id = $1`,
+    [userId, displayName, country, homeCourseId !== undefined, homeCourseId],
+  );

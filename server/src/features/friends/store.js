@@ -1,0 +1,97 @@
+import { conflict, found, invalid, notAllowed } from '../../http/refusals.js';
+import { golferJson } from '../accounts/store.js';
+import { notify } from '../inbox/store.js';
+
+const COLUMNS = 'id, from_id, to_id, status';
+const PAIR =
+  'least(from_id, to_id) = least($1::uuid, $2::uuid) and greatest(from_id, to_id) = greatest($1::uuid, $2::uuid)';
+const MAX_FRIENDS = 1000;
+const MAX_SEARCH_RESULTS = 25;
+
+/** Those of `userIds` who are the golfer's accepted friends. */
+export async function friendsAmong(db, userId, userIds) {
+  const rows = await db.all('select friend_id from friends where user_id = $1 and friend_id = any($2)', [
+    userId,
+    userIds,
+  ]);
+  return rows.map((row) => row.friendId);
+}
+
+/** Friends and open requests by name, in one list so that a phone can keep it for rounds without signal. */
+export const listFriendships = (db, userId) =>
+  db.all(
+    `select f.id, from_id, to_id, status, ${golferJson('other')} as golfer,
+       case when status = 'accepted' then other.handicap_index end as handicap_index
+     from friendships f join users other on other.id = case when from_id = $1 then to_id else from_id end
+     where (from_id = $1 or to_id = $1) and status <> 'declined'
+     order by folded(other.display_name), f.id limit $2`,
+    [userId, 2 * MAX_FRIENDS],
+  );
+
+export async function searchGolfers(db, userId, name) {
+  const patterns = name.split(/\s+/).map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
+  const [longest] = [...patterns].sort((a, b) => b.length - a.length);
+  const rows = await db.all(
+    `select ${golferJson('u')} as golfer from users u
+     where folded(display_name) like folded($3) and folded(display_name) like all (select folded(unnest($4::text[])))
+       and id <> $1 and id not in (select hidden_id from hidden_users where user_id = $1)
+     order by folded(display_name) = folded($2) desc, folded(display_name), id limit $5`,
+    [userId, name, longest, patterns, MAX_SEARCH_RESULTS],
+  );
+  return rows.map((row) => row.golfer);
+}
+
+/** Asking someone who has already asked you accepts them; asking twice changes nothing. */
+export async function requestFriendship(tx, userId, toId) {
+  if (toId === userId) throw invalid('You cannot add yourself as a friend.');
+  const other = await tx.one(
+    'select id from users where id = $2 and id not in (select hidden_id from hidden_users where user_id = $1)',
+    [userId, toId],
+  );
+  found(other, 'golfer');
+  await refuseWhenFull(tx, userId);
+
+  const created = await tx.one(
+    `insert into friendships (from_id, to_id) values ($1, $2)
+     on conflict (least(from_id, to_id), greatest(from_id, to_id)) do update
+       set from_id = $1, to_id = $2, status = 'requested' where friendships.status = 'declined'
+     returning ${COLUMNS}`,
+    [userId, toId],
+  );
+  if (created) {
+    await notify(tx, [toId], { kind: 'friend_request', actorId: userId, subjectId: created.id });
+    return created;
+  }
+  const existing = await tx.one(`select ${COLUMNS} from friendships where ${PAIR}`, [userId, toId]);
+  return existing.toId === userId ? answerRequest(tx, userId, existing.id, 'accepted') : existing;
+}
+
+async function refuseWhenFull(tx, userId) {
+  const { count } = await tx.one(
+    `select count(*) from friendships where from_id = $1 and status <> 'declined' or to_id = $1 and status = 'accepted'`,
+    [userId],
+  );
+  if (count >= MAX_FRIENDS) throw conflict('circle_full', `A circle holds up to ${MAX_FRIENDS} friends and requests.`);
+}
+
+export async function answerRequest(tx, userId, friendshipId, status) {
+  const friendship = found(
+    await tx.one(`select ${COLUMNS} from friendships where id = $1 and $2 in (from_id, to_id) for update`, [
+      friendshipId,
+      userId,
+    ]),
+    'friend request',
+  );
+  if (friendship.toId !== userId) throw notAllowed('Only the golfer who was asked can answer.');
+  if (friendship.status === status) return friendship;
+  if (friendship.status !== 'requested') throw conflict('already_answered', 'That request was already answered.');
+
+  if (status === 'accepted') {
+    await refuseWhenFull(tx, userId);
+    await notify(tx, [friendship.fromId], { kind: 'friend_accepted', actorId: userId, subjectId: friendshipId });
+  }
+  return tx.one(`update friendships set status = $2 where id = $1 returning ${COLUMNS}`, [friendshipId, status]);
+}
+
+export const endFriendship = (db, userId, friendshipId) =>
+  db.run('delete from friendships where id = $1 and $2 in (from_id, to_id)', [friendshipId, userId]);

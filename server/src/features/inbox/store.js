@@ -1,0 +1,38 @@
+import { NOTIFICATION_KINDS } from '@golf-community/rules/notifications';
+import { PAGE_SIZE, pageOf } from '../../http/paging.js';
+import { golferJson } from '../accounts/store.js';
+
+/** Tells each golfer once: never the actor, someone who muted the topic or blocked them, or has the same note unread. */
+export function notify(db, userIds, { kind, actorId, subjectId, detail = null }) {
+  return db.run(
+    `insert into notifications (user_id, kind, actor_id, subject_id, detail)
+     select id, $2, $3, $4, $5 from users
+     where id = any($1) and id <> $3 and not $6 = any(muted_notifications)
+       and not exists (select from hidden_users where user_id = users.id and hidden_id = $3)
+       and not exists (
+         select from notifications where user_id = users.id and not read and kind = $2 and actor_id = $3
+           and subject_id = $4 and detail is not distinct from $5)`,
+    [userIds, kind, actorId, subjectId, detail, NOTIFICATION_KINDS[kind].topic],
+  );
+}
+
+export async function readInbox(db, userId, [beforeId = Number.MAX_SAFE_INTEGER]) {
+  const rows = await db.all(
+    `select n.id::text, kind, subject_id, detail, read, n.created_at, ${golferJson('actor')} as actor,
+       jsonb_build_array(n.id) as page_key
+     from notifications n join users actor on actor.id = actor_id
+     where n.user_id = $1 and n.id < $2 order by n.id desc limit $3`,
+    [userId, beforeId, PAGE_SIZE + 1],
+  );
+  const { unread } = await db.one('select count(*) as unread from notifications where user_id = $1 and not read', [
+    userId,
+  ]);
+  const worded = rows.map(({ detail, ...note }) => ({
+    ...note,
+    text: NOTIFICATION_KINDS[note.kind].says(note.actor.displayName, detail),
+  }));
+  return { ...pageOf(worded), unread };
+}
+
+export const markRead = (db, userId, upToId) =>
+  db.run('update notifications set read = true where user_id = $1 and not read and id <= $2', [userId, upToId]);

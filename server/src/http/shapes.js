@@ -1,0 +1,7 @@
+import { id } from '@golf-community/rules/schemas/fields';
+import { z } from 'zod';
+
+export const idParams = z.object({ id });
+export const instant = z.iso.datetime({ offset: true });
+export const listOf = (item) => z.object({ items: z.array(item), nextCursor: z.string().nullable() });
+export const done = z.object({});

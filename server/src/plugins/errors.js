@@ -1,0 +1,37 @@
+import { invalid, missing, Refusal, tooLarge } from '../http/refusals.js';
+
+const POSTGRES_DATA_EXCEPTION = /^22...$/;
+const POSTGRES_FOREIGN_KEY_VIOLATION = '23503';
+
+function describeIssue({ message, instancePath }) {
+  const isOwnSentence = message.endsWith('.');
+  return isOwnSentence ? message : `Check ${instancePath.slice(1) || 'the request'}. ${message}.`;
+}
+
+function refusalFor(error) {
+  if (error instanceof Refusal) return error;
+  if (error.validation) {
+    const [issue] = error.validation;
+    const isUnknownId = error.validationContext === 'params' && issue.params.format === 'guid';
+    return isUnknownId ? missing('item') : invalid(describeIssue(issue));
+  }
+  if (error.statusCode === 413) return tooLarge('That is too large to send.');
+  if (error.statusCode >= 400 && error.statusCode < 500) return new Refusal(error.statusCode, 'invalid', error.message);
+  if (POSTGRES_DATA_EXCEPTION.test(error.code)) return invalid('The request holds a value that cannot be stored.');
+  if (error.code === POSTGRES_FOREIGN_KEY_VIOLATION) return missing('item');
+  return null;
+}
+
+export function sendError(error, request, reply) {
+  const refusal = refusalFor(error);
+  if (!refusal) {
+    request.log.error(error);
+    return reply.code(500).send({ code: 'server_error', message: 'Something went wrong on our side. Try again.' });
+  }
+  return reply.code(refusal.statusCode).send({ code: refusal.code, message: refusal.message, ...refusal.details });
+}
+
+export function errors(app) {
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler({ config: { guest: true } }, (request, reply) => sendError(missing('page'), request, reply));
+}

@@ -1,0 +1,18 @@
+import { fileURLToPath } from 'node:url';
+import serveFiles from '@fastify/static';
+
+const WEB_BUILD = fileURLToPath(new URL('../../../app/dist', import.meta.url));
+const publicPage = { config: { guest: true, rateLimit: false }, schema: { hide: true } };
+
+/** Serves the app's web build. Its bundles and assets have hashed names; every other path is a screen. */
+export async function webApp(app) {
+  await app.register(serveFiles, { root: WEB_BUILD, serve: false });
+
+  app.get('/', publicPage, (_request, reply) => reply.redirect('/app/'));
+  app.get('/app', publicPage, (_request, reply) => reply.redirect('/app/'));
+  app.get('/app/*', publicPage, (request, reply) => {
+    const path = request.params['*'];
+    if (/^(_expo|assets)\//.test(path)) return reply.sendFile(path, { maxAge: '1y', immutable: true });
+    return reply.sendFile(path === 'favicon.ico' ? path : 'index.html');
+  });
+}

@@ -1,0 +1,56 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { assertRefused, befriend, startApi } from './support/testApi.js';
+
+const { golfer } = await startApi();
+const inboxOf = async (owner) => (await owner.get('/notifications')).items.map((note) => note.text);
+
+test('a request is told to the other golfer, and only they can accept it', async () => {
+  const [ann, ben] = [await golfer('Sample Ann'), await golfer('Sample Ben')];
+  const request = await ann.post('/friendships', { toId: ben.id });
+  assert.deepEqual(await ann.post('/friendships', { toId: ben.id }), request);
+  assert.deepEqual(await inboxOf(ben), ['Sample Ann wants to be friends']);
+
+  await assertRefused(ann.send('POST', `/friendships/${request.id}/accept`), 403);
+  assert.equal((await ben.post(`/friendships/${request.id}/accept`)).status, 'accepted');
+  assert.deepEqual(await inboxOf(ann), ['Sample Ben accepted your friend request']);
+});
+
+test('two golfers who ask each other become friends', async () => {
+  const [ann, ben] = [await golfer(), await golfer()];
+  await ann.post('/friendships', { toId: ben.id });
+  assert.equal((await ben.post('/friendships', { toId: ann.id })).status, 'accepted');
+});
+
+test('a declined or ended friendship leaves both lists, and can be asked for again', async () => {
+  const [ann, ben] = [await golfer(), await golfer()];
+  const request = await ann.post('/friendships', { toId: ben.id });
+  await ben.post(`/friendships/${request.id}/decline`);
+  assert.deepEqual((await ann.get('/friendships')).items, []);
+
+  const friendship = await befriend(ben, ann);
+  await ann.delete(`/friendships/${friendship.id}`);
+  assert.deepEqual((await ben.get('/friendships')).items, []);
+});
+
+test('search ignores accents and word order, takes % literally and shows no email', async () => {
+  const [seeker, emile] = [await golfer(), await golfer('Émile Sample-Søren')];
+  const search = async (q) => (await seeker.get(`/golfers?q=${encodeURIComponent(q)}`)).items;
+  assert.deepEqual(await search('soren EMILE'), [
+    { id: emile.id, displayName: 'Émile Sample-Søren', country: 'GB', avatarUrl: null },
+  ]);
+  assert.deepEqual(await search('%'), []);
+});
+
+test('the inbox pages newest first and counts what is unread', async () => {
+  const popular = await golfer();
+  for (let n = 1; n <= 27; n++) await (await golfer(`Sample ${n}`)).post('/friendships', { toId: popular.id });
+
+  const first = await popular.get('/notifications');
+  const second = await popular.get(`/notifications?cursor=${first.nextCursor}`);
+  assert.deepEqual([first.unread, first.items[0].actor.displayName], [27, 'Sample 27']);
+  assert.deepEqual([second.items.length, second.nextCursor], [2, null]);
+
+  await popular.post('/notifications/read', { upToId: first.items[1].id });
+  assert.equal((await popular.get('/notifications')).unread, 1);
+});
