@@ -1,0 +1,88 @@
+import { z } from 'zod';
+import { country, id, requiredText, wholeNumber } from './fields.js';
+
+export const MAX_REVIEW_LENGTH = 1000;
+export const MAX_HOLE_NOTE_LENGTH = 1000;
+export const MAX_TEE_SETS = 24;
+
+const RATING_RANGE = 'The course rating must be from 20.0 to 90.0.';
+// Wide enough for any real tee, and narrow enough to catch a nine's rating typed for eighteen holes.
+const RATING_TO_PAR = { min: 0.7, max: 1.3 };
+
+export const courseRating = z
+  .number(RATING_RANGE)
+  .min(20, RATING_RANGE)
+  .max(90, RATING_RANGE)
+  .multipleOf(0.1, 'Give the course rating to one decimal, like 71.9.');
+
+export const slope = wholeNumber('Slope', 55, 155);
+export const holeNumber = wholeNumber('The hole number', 1, 18);
+
+const holeSchema = z.object({
+  number: holeNumber,
+  par: wholeNumber('Par', 3, 5),
+  strokeIndex: wholeNumber('Stroke index', 1, 18).nullish(),
+  yards: wholeNumber('Length', 1, 1200).nullish(),
+  metres: wholeNumber('Length', 1, 1200).nullish(),
+});
+
+function checkHoles(holes, context) {
+  const refuse = (path, message) => context.addIssue({ code: 'custom', path, message });
+  holes.forEach(({ number, strokeIndex }, at) => {
+    const earlier = holes.slice(0, at);
+    if (number > holes.length || earlier.some((hole) => hole.number === number)) {
+      refuse([at, 'number'], `Number the holes from 1 to ${holes.length}, each once.`);
+    }
+    const twin = strokeIndex && earlier.find((hole) => hole.strokeIndex === strokeIndex);
+    if (twin) refuse([at, 'strokeIndex'], `Hole ${number} repeats hole ${twin.number}'s stroke index, ${strokeIndex}.`);
+  });
+}
+
+function checkRating(tee, context) {
+  const refuse = (field, message) => context.addIssue({ code: 'custom', path: [field], message });
+  if (tee.courseRating == null) {
+    if (tee.slope != null) refuse('courseRating', 'Enter the course rating as well as the slope.');
+    return;
+  }
+  if (tee.slope == null) refuse('slope', 'Enter the slope as well as the course rating.');
+  const par = tee.holes.reduce((sum, hole) => sum + hole.par, 0);
+  if (tee.courseRating < par * RATING_TO_PAR.min || tee.courseRating > par * RATING_TO_PAR.max) {
+    refuse('courseRating', `A rating of ${tee.courseRating} does not fit ${tee.holes.length} holes of par ${par}.`);
+  }
+}
+
+export const teeSetSchema = z
+  .object({
+    id: id.optional(),
+    name: requiredText("the tee's name", 60),
+    gender: z.enum(['men', 'women'], 'A tee is rated for men or for women.').nullish(),
+    courseRating: courseRating.nullish(),
+    slope: slope.nullish(),
+    holes: z
+      .array(holeSchema)
+      .refine((holes) => holes.length === 9 || holes.length === 18, { error: 'A card has 9 or 18 holes.', abort: true })
+      .superRefine(checkHoles)
+      .overwrite((holes) => [...holes].sort((a, b) => a.number - b.number)),
+  })
+  .superRefine(checkRating);
+
+export const ownCourseSchema = z.object({
+  id: id.optional(),
+  name: requiredText("the course's name", 200),
+  country,
+  town: z.string().trim().max(100, 'Keep the town to 100 characters.').nullish(),
+  teeSets: z
+    .array(teeSetSchema)
+    .min(1, 'Add at least one tee.')
+    .max(MAX_TEE_SETS, `A course holds up to ${MAX_TEE_SETS} tees.`)
+    .refine((tees) => new Set(tees.map((tee) => tee.id ?? tee)).size === tees.length, 'Give each tee its own id.'),
+});
+
+export const reviewSchema = z.object({
+  stars: z.int('Choose from 1 to 5 stars.').min(1, 'Choose from 1 to 5 stars.').max(5, 'Choose from 1 to 5 stars.'),
+  text: z.string().trim().max(MAX_REVIEW_LENGTH, 'Keep your review to 1,000 characters.').default(''),
+});
+
+export const holeNoteSchema = z.object({
+  text: z.string().trim().max(MAX_HOLE_NOTE_LENGTH, 'Keep your note to 1,000 characters.'),
+});

@@ -1,0 +1,55 @@
+import { ownCourseSchema, teeSetSchema } from '@golf-community/rules/schemas/course';
+import { id } from '@golf-community/rules/schemas/fields';
+import { wholeList } from '../../http/paging.js';
+import { found } from '../../http/refusals.js';
+import { idParams, listOf } from '../../http/shapes.js';
+import { createOwnCourse, listOwnCourses, removeOwnTee, saveOwnTee } from './ownCourses.js';
+import { course, courseSummary } from './shapes.js';
+import { findCourse } from './store.js';
+
+const teeParams = idParams.extend({ teeSetId: id });
+
+export default async function courseRoutes(app) {
+  const { db } = app;
+
+  app.get(
+    '/courses/:id',
+    {
+      config: { guest: true },
+      schema: { summary: 'A course with its tees and card', params: idParams, response: { 200: course } },
+    },
+    async ({ userId, params }) => found(await findCourse(db, params.id, userId), 'course'),
+  );
+
+  app.post(
+    '/courses',
+    { schema: { summary: 'Add a course of your own', body: ownCourseSchema, response: { 200: course } } },
+    ({ userId, body }) => db.transaction((tx) => createOwnCourse(tx, userId, body)),
+  );
+
+  app.get(
+    '/me/courses',
+    { schema: { summary: 'The courses that you added', response: { 200: listOf(courseSummary) } } },
+    async ({ userId }) => wholeList(await listOwnCourses(db, userId)),
+  );
+
+  app.put(
+    '/courses/:id/tees/:teeSetId',
+    {
+      schema: {
+        summary: 'Add or change a tee of your own',
+        params: teeParams,
+        body: teeSetSchema,
+        response: { 200: course },
+      },
+    },
+    ({ userId, params, body }) =>
+      db.transaction((tx) => saveOwnTee(tx, userId, params.id, { ...body, id: params.teeSetId })),
+  );
+
+  app.delete(
+    '/courses/:id/tees/:teeSetId',
+    { schema: { summary: 'Remove a tee of your own', params: teeParams, response: { 200: course } } },
+    ({ userId, params }) => db.transaction((tx) => removeOwnTee(tx, userId, params.id, params.teeSetId)),
+  );
+}

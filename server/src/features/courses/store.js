@@ -1,0 +1,25 @@
+import { listTeeSets } from './teeSets.js';
+
+/** What a list shows of the `courses` row with this alias: the `courseSummary` shape. */
+export const courseColumns = (c) =>
+  `${c}.id, ${c}.name, ${c}.address, ${c}.town, ${c}.region, ${c}.postcode, ${c}.country, ${c}.lat, ${c}.lng,
+   ${c}.time_zone, ${c}.phone, ${c}.email, ${c}.website, ${c}.bookable, ${c}.sample, ${c}.listed, ${c}.avg_rating,
+   ${c}.review_count,
+   coalesce((select max(cardinality(pars)) from tee_sets where course_id = ${c}.id and owner_id is null), ${c}.hole_count)
+     as holes,
+   (select (select sum(par) from unnest(pars) par) from tee_sets where course_id = ${c}.id and owner_id is null
+    order by cardinality(pars) desc, position limit 1) as par`;
+
+/** The one rule for who sees a course, as SQL on the `courses` row with this alias. */
+export const courseSeenBy = (c, viewer) => `(${c}.listed or ${c}.owner_id = ${viewer})`;
+
+/** A course with its tees, or undefined when it is missing or not the viewer's to see. A guest's id is null. */
+export async function findCourse(db, courseId, viewerId) {
+  const course = await db.one(
+    `select ${courseColumns('c')}, access, architect, year_built, description, credits, star_counts,
+       coalesce(owner_id = $2, false) as own
+     from courses c where id = $1 and ${courseSeenBy('c', '$2')}`,
+    [courseId, viewerId],
+  );
+  return course && { ...course, teeSets: await listTeeSets(db, course, viewerId) };
+}

@@ -1,0 +1,74 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { test } from 'node:test';
+import { assertRefused, startApi } from './support/testApi.js';
+import { listCourse, plainTee } from './support/testCourses.js';
+
+const { db, golfer, guest } = await startApi();
+const ownCourse = (tee) => ({ id: randomUUID(), name: 'Back Field', country: 'ie', teeSets: [plainTee(tee)] });
+const withHole = (number, changes) =>
+  plainTee().holes.map((hole) => (hole.number === number ? { ...hole, ...changes } : hole));
+
+test("a golfer's own course keeps the phone's ids, is made once, and is hidden from others", async () => {
+  const [ann, ben] = [await golfer(), await golfer()];
+  const sent = ownCourse({ id: randomUUID() });
+  const course = await ann.post('/courses', sent);
+  assert.deepEqual([course.id, course.teeSets[0].id], [sent.id, sent.teeSets[0].id]);
+  assert.deepEqual([course.holes, course.par, course.own, course.listed], [18, 72, true, false]);
+  assert.deepEqual(await ann.post('/courses', sent), course);
+  assert.equal((await ann.get('/me/courses')).items.length, 1);
+
+  await assertRefused(ben.send('GET', `/courses/${course.id}`), 404);
+  await assertRefused(guest.send('GET', `/courses/${course.id}`), 404);
+  await assertRefused(ben.send('POST', '/courses', sent), 409);
+  await assertRefused(ben.send('POST', '/courses', { ...sent, id: randomUUID() }), 409);
+});
+
+test('an own course does not become public when its owner leaves', async () => {
+  const ann = await golfer();
+  const { id } = await ann.post('/courses', ownCourse());
+  await db.run('delete from users where id = $1', [ann.id]);
+  await assertRefused(guest.send('GET', `/courses/${id}`), 404);
+});
+
+test('a hole keeps the length it was given, and answers both units', async () => {
+  const ann = await golfer();
+  const holes = plainTee().holes.map(({ yards, ...hole }) => ({ ...hole, metres: 301 }));
+  const [metric] = (await ann.post('/courses', ownCourse({ holes }))).teeSets;
+  assert.deepEqual(metric.holes[0], { number: 1, par: 4, strokeIndex: 1, yards: 329, metres: 301 });
+  const [imperial] = (await ann.post('/courses', ownCourse())).teeSets;
+  assert.deepEqual(imperial.holes[0], { number: 1, par: 4, strokeIndex: 1, yards: 360, metres: 329 });
+});
+
+test('a card that cannot be right is refused with the reason', async () => {
+  const ann = await golfer();
+  const refused = (tee, message) => assertRefused(ann.send('POST', '/courses', ownCourse(tee)), 400, message);
+  await refused({ holes: withHole(7, { strokeIndex: 2 }) }, /Hole 7 repeats hole 2's stroke index/);
+  await refused({ holes: withHole(7, { par: 6 }) }, /Par must be/);
+  await refused({ holes: withHole(7, { number: 8 }) }, /each once/);
+  await refused({ holes: plainTee().holes.slice(0, 12) }, /9 or 18 holes/);
+  await refused({ slope: 156 }, /55 to 155/);
+  await refused({ slope: null }, /Enter the slope/);
+  await refused({ courseRating: 35.5 }, /does not fit 18 holes of par 72/);
+});
+
+test('a tee added to a listed course is offered again to that golfer and to nobody else', async () => {
+  const [ann, ben] = [await golfer(), await golfer()];
+  const courseId = await listCourse(db);
+  const url = `/courses/${courseId}/tees/${randomUUID()}`;
+  const teesOf = async (viewer) => (await viewer.get(`/courses/${courseId}`)).teeSets;
+  await ann.put(url, plainTee({ name: 'Blue', courseRating: 70.1 }));
+  await ann.put(url, plainTee({ name: 'Blue', courseRating: 71.3 }));
+
+  const [listed, added, ...others] = await teesOf(ann);
+  assert.deepEqual([listed.own, added.own, added.courseRating, others], [false, true, 71.3, []]);
+  assert.deepEqual(await teesOf(ben), [listed]);
+  await assertRefused(ben.send('PUT', url, plainTee()), 403);
+  await assertRefused(ann.send('PUT', `/courses/${courseId}/tees/${listed.id}`, plainTee({ slope: 140 })), 403);
+  await assertRefused(ann.send('DELETE', `/courses/${courseId}/tees/${listed.id}`), 403);
+
+  await ben.delete(url);
+  assert.equal((await teesOf(ann)).length, 2);
+  await ann.delete(url);
+  assert.deepEqual(await teesOf(ann), [listed]);
+});
