@@ -12,6 +12,21 @@ create function search_words(text) returns text
 language sql immutable strict parallel safe
 return trim(regexp_replace(regexp_replace(public.folded($1), '[''`]', '', 'g'), '[\s!-/:-@[-`{-~]+', ' ', 'g'));
 
+-- American addresses give the state as a code, and golfers search for its name.
+create function us_state_name(code text) returns text
+language sql immutable strict parallel safe
+return jsonb '{
+  "AL": "Alabama", "AK": "Alaska", "AZ": "Arizona", "AR": "Arkansas", "CA": "California", "CO": "Colorado",
+  "CT": "Connecticut", "DE": "Delaware", "DC": "District of Columbia", "FL": "Florida", "GA": "Georgia",
+  "HI": "Hawaii", "ID": "Idaho", "IL": "Illinois", "IN": "Indiana", "IA": "Iowa", "KS": "Kansas", "KY": "Kentucky",
+  "LA": "Louisiana", "ME": "Maine", "MD": "Maryland", "MA": "Massachusetts", "MI": "Michigan", "MN": "Minnesota",
+  "MS": "Mississippi", "MO": "Missouri", "MT": "Montana", "NE": "Nebraska", "NV": "Nevada", "NH": "New Hampshire",
+  "NJ": "New Jersey", "NM": "New Mexico", "NY": "New York", "NC": "North Carolina", "ND": "North Dakota",
+  "OH": "Ohio", "OK": "Oklahoma", "OR": "Oregon", "PA": "Pennsylvania", "RI": "Rhode Island", "SC": "South Carolina",
+  "SD": "South Dakota", "TN": "Tennessee", "TX": "Texas", "UT": "Utah", "VT": "Vermont", "VA": "Virginia",
+  "WA": "Washington", "WV": "West Virginia", "WI": "Wisconsin", "WY": "Wyoming"
+}' ->> code;
+
 create table courses (
   id uuid primary key default gen_random_uuid(),
   name text not null check (length(trim(name)) between 1 and 200),
@@ -50,7 +65,10 @@ create table courses (
   sort_name text collate "C" generated always as (search_words(name)) stored,
   search tsvector generated always as (
     setweight(to_tsvector('simple', search_words(name)), 'A')
-    || to_tsvector('simple', search_words(coalesce(town, '') || ' ' || coalesce(region, '')))
+    || to_tsvector('simple', search_words(
+      coalesce(town, '') || ' ' || coalesce(region, '') || ' ' || coalesce(postcode, '') || ' '
+      || coalesce(case when country = 'US' then us_state_name(region) end, '')
+    ))
   ) stored,
   point cube generated always as (globe_point(lat, lng)) stored,
   created_at timestamptz not null default now(),
@@ -62,11 +80,59 @@ create index on courses (owner_id) where owner_id is not null;
 create index on courses (sort_name, id) where listed;
 create index on courses (country, sort_name, id) where listed;
 create index on courses ((-coalesce(avg_rating, 0)), (-review_count), sort_name, id) where listed;
-create index on courses using gin (search) where listed;
+create index on courses using gin (search) with (fastupdate = off) where listed;
 create index on courses using gist (point) where listed;
+create index on courses (lng, lat) where listed;
 
 alter table users add foreign key (home_course_id) references courses on delete set null;
 create index on users (home_course_id);
+
+-- Two words are one typo apart (a letter added, dropped, changed or swapped) when these sets of theirs overlap.
+create function less_one_letter(word text) returns text[]
+language sql immutable strict parallel safe
+return array(select overlay(word placing '' from n for 1) from generate_series(1, length(word) + 1) n);
+
+-- Every word of the directory, once. Looking for a typo's neighbours here is far quicker than comparing whole names.
+create table course_words (word text primary key);
+create index on course_words using gin (less_one_letter(word)) with (fastupdate = off);
+
+create function learn_course_words() returns trigger language plpgsql as $$
+begin
+  insert into course_words
+  select distinct word from changed, unnest(tsvector_to_array(search)) word where listed and word !~ '\d' order by word
+  on conflict do nothing;
+  return null;
+end $$;
+create trigger learn_new_words after insert on courses
+  referencing new table as changed for each statement execute function learn_course_words();
+create trigger learn_changed_words after update on courses
+  referencing new table as changed for each statement execute function learn_course_words();
+
+-- What a golfer typed, as a query on courses.search: every word must start a word of the name or place, in any order.
+-- Words that most names share are optional, and typos are forgiven only when nothing matches as typed.
+create function course_query(typed text) returns tsquery language plpgsql stable as $$
+declare
+  all_words text[] := tsvector_to_array(to_tsvector('simple', search_words(typed)));
+  words text[] := coalesce(nullif(array(
+    select word from unnest(all_words) word
+    where word !~ '^(the|and|at|of|gc|cc|golf?|golfclub|club?|cou(rs?e?|nt?r?y?)?|links)$'
+  ), '{}'), all_words);
+  as_typed tsquery := (
+    select string_agg(format(case when word in ('st', 'saint') then '(%L:* | st | saint)' else '%L:*' end, word), ' & ')
+    from unnest(words) word
+  );
+begin
+  if (select count(*) from courses where listed and search @@ as_typed) > 0 then
+    return as_typed;
+  end if;
+  return (
+    select string_agg(format('(%L:*%s)', asked, (
+      select string_agg(format(' | %L', word), '') from course_words
+      where length(asked) > 2 and less_one_letter(word) && less_one_letter(asked)
+    )), ' & ')
+    from unnest(words) asked
+  )::tsquery || plainto_tsquery('simple', replace(search_words(typed), ' ', ''));
+end $$;
 
 create function has_no_repeats(int[]) returns boolean
 language sql immutable strict parallel safe
@@ -100,6 +166,18 @@ create table tee_sets (
 );
 create index on tee_sets (course_id, owner_id);
 create index on tee_sets (owner_id) where owner_id is not null;
+
+-- What each directory file last said of a course. The next import writes only what the file has changed since, so an
+-- editor's corrections stand, and releases that each omit different holes add up to a card.
+create table course_sources (
+  key text primary key,
+  course_id uuid not null references courses on delete cascade,
+  facts jsonb not null
+);
+create index on course_sources (course_id);
+
+-- One row once samples have been added or removed, after which a start never adds them unasked.
+create table samples_decided (decided boolean primary key default true check (decided));
 
 -- The guide booklet. A hole needs a row only once there is something to show.
 create table holes (

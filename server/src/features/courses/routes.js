@@ -3,6 +3,8 @@ import { id } from '@golf-community/rules/schemas/fields';
 import { wholeList } from '../../http/paging.js';
 import { found } from '../../http/refusals.js';
 import { idParams, listOf } from '../../http/shapes.js';
+import directoryRoutes from './directoryRoutes.js';
+import guideRoutes from './guideRoutes.js';
 import { createOwnCourse, listOwnCourses, removeOwnTee, saveOwnTee } from './ownCourses.js';
 import { course, courseSummary } from './shapes.js';
 import { findCourse } from './store.js';
@@ -11,6 +13,7 @@ const teeParams = idParams.extend({ teeSetId: id });
 
 export default async function courseRoutes(app) {
   const { db } = app;
+  app.register(directoryRoutes).register(guideRoutes);
 
   app.get(
     '/courses/:id',

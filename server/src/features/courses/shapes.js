@@ -48,3 +48,41 @@ export const course = courseSummary.extend({
   own: z.boolean(),
   teeSets: z.array(teeSet),
 });
+
+export const marker = z.object({
+  lat: z.number(),
+  lng: z.number(),
+  count: z.number(),
+  bounds: z.object({ south: z.number(), west: z.number(), north: z.number(), east: z.number() }),
+  course: courseSummary
+    .pick({ id: true, name: true, town: true, country: true, sample: true, avgRating: true, reviewCount: true })
+    .nullable()
+    .describe('Set when the marker stands for one course'),
+});
+
+const path = z.array(z.object({ lat: z.number(), lng: z.number() }));
+
+const holeShapes = z.object({
+  line: path.describe('The line of play, from the tee to the green'),
+  green: path.nullable(),
+  tees: z.array(path),
+  fairways: z.array(path),
+  bunkers: z.array(path),
+  water: z.array(path),
+});
+
+export const guide = z.object({
+  holes: z.array(
+    z.object({
+      number: z.number(),
+      guideImageUrl: text,
+      guideNotes: text,
+      shapes: holeShapes.nullable(),
+      note: text.describe("The caller's private note"),
+      record: z
+        .object({ played: z.number(), average: z.number(), best: z.number() })
+        .nullable()
+        .describe("The caller's own strokes on this hole"),
+    }),
+  ),
+});

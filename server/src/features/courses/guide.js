@@ -1,0 +1,31 @@
+import { found, invalid } from '../../http/refusals.js';
+import { findCourse } from './store.js';
+
+const holeCountOf = (course) => Math.max(course.holes ?? 0, ...course.teeSets.map((tee) => tee.holes.length));
+
+/** A page for every hole of the card, or of the guide where that has more. A guest has no notes and no record. */
+export async function findGuide(db, courseId, viewerId) {
+  const course = found(await findCourse(db, courseId, viewerId), 'course');
+  const holes = await db.all(
+    `select n as number, guide_image_url, guide_notes, shapes, note.text as note, null as record
+     from generate_series(1, greatest($3, (select max(number) from holes where course_id = $1))) n
+       left join holes on holes.course_id = $1 and holes.number = n
+       left join hole_notes note on note.user_id = $2 and note.course_id = $1 and note.number = n
+     order by n`,
+    [courseId, viewerId, holeCountOf(course)],
+  );
+  return { holes };
+}
+
+/** An empty note removes it. */
+export async function saveHoleNote(db, userId, courseId, number, text) {
+  const { holes } = await findGuide(db, courseId, userId);
+  if (number > holes.length) throw invalid(`This course has no hole ${number}.`);
+  const key = [userId, courseId, number];
+  if (!text) return db.run('delete from hole_notes where user_id = $1 and course_id = $2 and number = $3', key);
+  return db.run(
+    `insert into hole_notes (user_id, course_id, number, text) values ($1, $2, $3, $4)
+     on conflict (user_id, course_id, number) do update set text = $4`,
+    [...key, text],
+  );
+}

@@ -1,0 +1,34 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { assertRefused, startApi } from './support/testApi.js';
+import { listCourse, plainTee } from './support/testCourses.js';
+
+const { db, golfer, guest } = await startApi();
+const guideOf = async (viewer, courseId) => (await viewer.get(`/courses/${courseId}/guide`)).holes;
+
+test('the guide has a page for each hole, and invents nothing', async () => {
+  const id = await listCourse(db);
+  await db.run(`insert into holes (course_id, number, guide_notes) values ($1, 2, 'Stay left.')`, [id]);
+  const holes = await guideOf(guest, id);
+  assert.deepEqual([holes.length, holes[1].guideNotes], [18, 'Stay left.']);
+  assert.deepEqual(holes[0], {
+    number: 1,
+    guideImageUrl: null,
+    guideNotes: null,
+    shapes: null,
+    note: null,
+    record: null,
+  });
+  assert.deepEqual(await guideOf(guest, await listCourse(db, { teeSets: [] })), []);
+});
+
+test('a hole note is private, and empty text clears it', async () => {
+  const nine = plainTee({ courseRating: 36, holes: plainTee().holes.slice(0, 9) });
+  const [id, ann, ben] = [await listCourse(db, { teeSets: [nine] }), await golfer(), await golfer()];
+  await ann.put(`/courses/${id}/holes/3/note`, { text: 'One more club.' });
+  const notesSeen = () => Promise.all([ann, ben, guest].map(async (viewer) => (await guideOf(viewer, id))[2].note));
+  assert.deepEqual(await notesSeen(), ['One more club.', null, null]);
+  await ann.put(`/courses/${id}/holes/3/note`, { text: ' ' });
+  assert.deepEqual(await notesSeen(), [null, null, null]);
+  await assertRefused(ann.send('PUT', `/courses/${id}/holes/10/note`, { text: 'Lost' }), 400, /no hole 10/);
+});
