@@ -1,5 +1,6 @@
 import { readdirSync } from 'node:fs';
 import Fastify from 'fastify';
+import { withoutSecrets } from './http/logging.js';
 import { bodies } from './plugins/bodies.js';
 import { docs } from './plugins/docs.js';
 import { errors, sendError } from './plugins/errors.js';
@@ -7,15 +8,26 @@ import { headers } from './plugins/headers.js';
 import { limits } from './plugins/limits.js';
 import { session } from './plugins/session.js';
 import { webApp } from './plugins/webApp.js';
+import { openFiles } from './storage/files.js';
 
 const FEATURES = new URL('features/', import.meta.url);
 const MAX_BODY_BYTES = 1024 * 1024;
+const SLOWEST_UPLOAD_MS = 10 * 60_000;
+const SILENT_CONNECTION_MS = 60_000;
 
 /** Builds the API without listening. Every `features/<name>/routes.js` is registered. */
 export async function buildApp({ config, db }) {
-  const app = Fastify({ logger: { level: config.LOG_LEVEL }, bodyLimit: MAX_BODY_BYTES, frameworkErrors: sendError });
+  const app = Fastify({
+    logger: { level: config.LOG_LEVEL, serializers: withoutSecrets },
+    trustProxy: config.TRUST_PROXY,
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: SLOWEST_UPLOAD_MS,
+    connectionTimeout: SILENT_CONNECTION_MS,
+    frameworkErrors: sendError,
+  });
   app.decorate('config', config);
   app.decorate('db', db);
+  app.decorate('files', openFiles(config));
 
   for (const plugin of [errors, bodies, headers, session, limits, docs, webApp]) await plugin(app);
   for (const feature of readdirSync(FEATURES)) app.register(import(new URL(`${feature}/routes.js`, FEATURES)));

@@ -1,10 +1,16 @@
 import DataLoader from 'dataloader';
 
 /**
- * Gathers the calls of one event-loop turn into one query. Nothing is remembered between turns, so an answer is never
- * older than its request. `runAll` answers one result for each call, in order.
+ * Gathers into one query the calls that arrive while the last one runs, so that the busier the server is, the more
+ * requests share each trip and each fsync. Nothing is remembered, so an answer is never older than its request.
+ * `runAll` answers one result for each call, in order.
  */
 export function batched(runAll) {
-  const loader = new DataLoader(runAll, { cache: false, maxBatchSize: 200, batchScheduleFn: setImmediate });
+  let running = null;
+  const loader = new DataLoader((calls) => (running = runAll(calls)), {
+    cache: false,
+    maxBatchSize: 200,
+    batchScheduleFn: (dispatch) => Promise.allSettled([running]).then(() => setImmediate(dispatch)),
+  });
   return (call) => loader.load(call);
 }

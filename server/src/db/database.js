@@ -1,41 +1,28 @@
-import pg from 'pg';
-import { openEmbedded } from './embedded.js';
+import { openInMemory, openOnDisk } from './embedded/open.js';
 import { migrate } from './migrate.js';
-import { queriesOn } from './queries.js';
+import { createPool, databaseOn, prepared } from './pool.js';
 
-/** Opens PostgreSQL, or the embedded engine when no `DATABASE_URL` is set, and brings its tables up to date. */
-export async function openDatabase(config) {
-  const { pool, close } = config.DATABASE_URL ? openServer(config.DATABASE_URL) : await openEmbedded(config.DATA_DIR);
+const REQUEST_STATEMENT_MS = 30_000;
 
-  // Never pool.query(): one SQL error through it breaks the embedded adapter for good.
-  async function withClient(work) {
-    const client = await pool.connect();
-    try {
-      return await work(client);
-    } finally {
-      client.release();
-    }
-  }
-
-  /** Use only `tx` inside `work`: the embedded pool has one connection, and this holds it. */
-  const transaction = (work) =>
-    withClient(async (client) => {
-      await client.query('begin');
-      try {
-        const result = await work(queriesOn((query) => client.query(query)));
-        await client.query('commit');
-        return result;
-      } catch (error) {
-        await client.query('rollback');
-        throw error;
-      }
-    });
-
-  await withClient(migrate);
-  return { ...queriesOn((query) => withClient((client) => client.query(query))), transaction, close };
+/**
+ * Opens PostgreSQL, or the embedded engine when no `DATABASE_URL` is set, and brings its tables up to date unless given
+ * another way to `prepare` it. `serving` is for the API: it must run the embedded engine itself, and limits statements.
+ */
+export function openDatabase({ DATABASE_URL, DATA_DIR }, given) {
+  const options = { serving: false, prepare: (db) => db.transaction(migrate), ...given };
+  if (DATABASE_URL) return openPostgres(DATABASE_URL, options);
+  return DATA_DIR === 'memory' ? openInMemory(options) : openOnDisk(DATA_DIR, options);
 }
 
-function openServer(connectionString) {
-  const pool = new pg.Pool({ connectionString });
-  return { pool, close: () => pool.end() };
+function openPostgres(connectionString, { serving, prepare }) {
+  const pool = createPool({
+    connectionString,
+    application_name: 'golf-community',
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+    statement_timeout: serving && REQUEST_STATEMENT_MS,
+    // As on the embedded engine. Compiling a query costs more than any of ours takes to run.
+    options: '-c timezone=UTC -c jit=off',
+  });
+  return prepared(databaseOn(pool), prepare);
 }

@@ -1,14 +1,26 @@
-import { fileURLToPath } from 'node:url';
-import { runner } from 'node-pg-migrate';
+import { readdirSync, readFileSync } from 'node:fs';
 
-export function migrate(dbClient) {
-  return runner({
-    dbClient,
-    dir: fileURLToPath(new URL('migrations', import.meta.url)),
-    migrationsTable: 'migrations',
-    direction: 'up',
-    singleTransaction: true,
-    advisoryLockMode: 'wait',
-    log() {},
-  });
+const FOLDER = new URL('migrations/', import.meta.url);
+
+export const readMigrations = () =>
+  readdirSync(FOLDER)
+    .filter((file) => file.endsWith('.sql'))
+    .sort()
+    .map((file) => ({ name: file.replace('.sql', ''), sql: readFileSync(new URL(file, FOLDER), 'utf8') }));
+
+export const appliedMigrations = async (tx) =>
+  (await tx.all('select name from migrations order by name')).map(({ name }) => name);
+
+/** Applies those not yet applied, in the caller's transaction. Processes that start together take turns. */
+export async function migrate(tx, migrations = readMigrations()) {
+  await tx.script(`
+    set local statement_timeout = 0;
+    select pg_advisory_xact_lock(hashtext('golf-community migrations'));
+    create table if not exists migrations (name text primary key, run_on timestamptz not null default now())`);
+
+  const applied = await appliedMigrations(tx);
+  for (const { name, sql } of migrations.filter((migration) => !applied.includes(migration.name))) {
+    await tx.script(sql).catch((cause) => Promise.reject(new Error(`Migration ${name}: ${cause.message}`, { cause })));
+    await tx.run('insert into migrations (name) values ($1)', [name]);
+  }
 }

@@ -15,9 +15,13 @@ function statementName(text) {
 
 const camelCase = (column) => column.replace(/_(\w)/g, (_, letter) => letter.toUpperCase());
 
-/** `all` answers rows and `one` the first row or undefined, both with camelCase keys; `run` answers the row count. */
-export function queriesOn(send) {
-  const query = (text, values) => send({ name: statementName(text), text, values, rowMode: 'array' });
+/**
+ * `all` answers rows and `one` the first row or undefined, both with camelCase keys; `run` answers the row count.
+ * `script` runs statements that take no values and are not worth keeping a plan for.
+ */
+export function queriesOn(send, { namedStatements = true } = {}) {
+  const query = (text, values) =>
+    send({ name: namedStatements ? statementName(text) : undefined, text, values, rowMode: 'array' });
 
   async function all(text, values) {
     const { rows, fields } = await query(text, values);
@@ -29,5 +33,6 @@ export function queriesOn(send) {
     all,
     one: async (text, values) => (await all(text, values))[0],
     run: async (text, values) => (await query(text, values)).rowCount,
+    script: send,
   };
 }

@@ -1,7 +1,11 @@
+import { DatabaseUnavailable } from '../db/pool.js';
 import { invalid, missing, Refusal, tooLarge } from '../http/refusals.js';
 
 const POSTGRES_DATA_EXCEPTION = /^22...$/;
 const POSTGRES_FOREIGN_KEY_VIOLATION = '23503';
+const OUTAGE = { code: 'unavailable', message: 'The server cannot do that just now. Try again in a moment.' };
+
+const isOutage = (error) => error instanceof DatabaseUnavailable || error.code === 'ENOSPC';
 
 function describeIssue({ message, instancePath }) {
   const isOwnSentence = message.endsWith('.');
@@ -26,6 +30,7 @@ export function sendError(error, request, reply) {
   const refusal = refusalFor(error);
   if (!refusal) {
     request.log.error(error);
+    if (isOutage(error)) return reply.code(503).header('retry-after', 5).send(OUTAGE);
     return reply.code(500).send({ code: 'server_error', message: 'Something went wrong on our side. Try again.' });
   }
   return reply.code(refusal.statusCode).send({ code: refusal.code, message: refusal.message, ...refusal.details });

@@ -1,0 +1,48 @@
+import { existsSync, readdirSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
+import { join, resolve } from 'node:path';
+import { installWhatIsMissing } from './support/install.js';
+import { startPostgres } from './support/postgres.js';
+import { ROOT, run } from './support/run.js';
+import { buildWebAppIfStale } from './support/webBuild.js';
+
+const [suiteName = 'everyday', ...given] = process.argv.slice(2);
+
+const filesIn = (folder, ending) =>
+  (existsSync(join(ROOT, folder)) ? readdirSync(join(ROOT, folder), { recursive: true }) : [])
+    .filter((file) => file.endsWith(ending))
+    .map((file) => join(folder, file));
+
+/** Runs the files named on the command line, or else all with this ending. */
+function runTests(folders, ending, { env, atOnce = availableParallelism() } = {}) {
+  const files =
+    given.length > 0 ? given.map((file) => resolve(file)) : folders.flatMap((folder) => filesIn(folder, ending));
+  if (files.length === 0) throw new Error(`There is no *${ending} under ${folders.join(' or ')}.`);
+  run(process.execPath, ['--test', '--test-reporter=spec', `--test-concurrency=${atOnce}`, ...files], env);
+}
+
+const suites = {
+  everyday() {
+    runTests(['rules/tests', 'server/tests'], '.test.js');
+    run('npm', ['test', '-w', 'app']);
+  },
+  rules: () => runTests(['rules/tests'], '.test.js'),
+  server: () => runTests(['server/tests'], '.test.js'),
+  async postgres() {
+    const postgres = await startPostgres({ durable: false });
+    runTests(['server/tests'], '.test.js', { env: { TEST_DATABASE_URL: postgres.url } });
+    postgres.close();
+  },
+  real() {
+    if (given.length === 0 || given.some((file) => file.includes('e2e'))) buildWebAppIfStale();
+    runTests(['rules/tests/real', 'server/tests/real', 'e2e/real'], '.real.js');
+  },
+  browser() {
+    buildWebAppIfStale();
+    runTests(['e2e'], '.journey.js', { atOnce: Math.ceil(availableParallelism() / 2) });
+  },
+  faults: () => runTests(['server/tests/faults'], '.fault.js'),
+};
+
+installWhatIsMissing();
+await suites[suiteName]();
