@@ -1,0 +1,23 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import CrashGuard from './src/components/Shell/CrashGuard';
+import AppNavigator from './src/navigation/AppNavigator';
+import LookProvider from './src/providers/LookProvider';
+import SessionProvider from './src/providers/SessionProvider';
+import { queryClient } from './src/services/cache.service';
+
+export default function App() {
+  return (
+    <SafeAreaProvider>
+      <LookProvider>
+        <CrashGuard>
+          <QueryClientProvider client={queryClient}>
+            <SessionProvider>
+              <AppNavigator />
+            </SessionProvider>
+          </QueryClientProvider>
+        </CrashGuard>
+      </LookProvider>
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,33 @@
+import { Image, StyleSheet, View } from 'react-native';
+import styles from '../../styles/surfaces.styles';
+import { tints } from '../../theme';
+import Text from './Text';
+
+const AVATAR_TINTS = [tints.accent, tints.good, tints.warning, tints.bad];
+
+function initialsOf(name) {
+  const letters = name
+    .trim()
+    .split(/\s+/)
+    .map(([first]) => first);
+  return (letters.length > 1 ? [letters[0], letters.at(-1)] : letters).join('').toUpperCase();
+}
+
+/** Initials, on a tint that stays the same for a name. Decoration: show the name beside it. */
+export default function Avatar({ name, uri, size = 40, tint }) {
+  const nameSum = [...(name ?? '')].reduce((sum, letter) => sum + letter.codePointAt(0), 0);
+  const { ground, text } = tints[tint] ?? AVATAR_TINTS[nameSum % AVATAR_TINTS.length];
+  return (
+    <View aria-hidden style={[styles.disc, { width: size, height: size, backgroundColor: ground }]}>
+      <Text
+        variant="tag"
+        tone={text}
+        allowFontScaling={false}
+        style={{ fontSize: Math.max(12, size * 0.38), lineHeight: size }}
+      >
+        {initialsOf(name ?? '')}
+      </Text>
+      {uri ? <Image source={{ uri }} style={StyleSheet.absoluteFill} /> : null}
+    </View>
+  );
+}

@@ -1,0 +1,34 @@
+import { View } from 'react-native';
+import layout from '../../styles/layout.styles';
+import styles from '../../styles/surfaces.styles';
+import Icon from './Icon';
+import IconDisc from './IconDisc';
+import Tappable from './Tappable';
+import Text from './Text';
+
+/** A row that can be pressed ends in a chevron, unless `trailing` is given (null for nothing). */
+export default function ListRow({ title, subtitle, value, icon, tint, leading, trailing, tone, style, ...props }) {
+  const Surface = props.onPress ? Tappable : View;
+  const leadsOn = Boolean(props.onPress) && trailing === undefined;
+  return (
+    <Surface style={[layout.row, styles.listRow, style]} {...props}>
+      {icon ? <IconDisc name={icon} tint={tint} /> : leading}
+      <View style={layout.fill}>
+        <Text variant="strong" tone={tone}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="small" tone="third">
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {value == null ? null : (
+        <Text tone="second" figures style={styles.rowValue}>
+          {value}
+        </Text>
+      )}
+      {leadsOn ? <Icon name="chevron-right" tone="edge" /> : trailing}
+    </Surface>
+  );
+}

@@ -1,0 +1,64 @@
+import { useEffect, useState } from 'react';
+import { Animated, KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { openSheets } from '../../helpers/toast.helper';
+import useReducedMotion from '../../hooks/useReducedMotion';
+import layout from '../../styles/layout.styles';
+import styles from '../../styles/overlays.styles';
+import { space } from '../../theme';
+import IconButton from './IconButton';
+import Row from './Row';
+import Text from './Text';
+import Toast from './Toast';
+
+const RISE = 64;
+
+function Panel({ title, onClose, pinned, footer, scroll = true, tall = !scroll, children }) {
+  const insets = useSafeAreaInsets();
+  const still = useReducedMotion();
+  const [translateY] = useState(() => new Animated.Value(still ? 0 : RISE));
+
+  useEffect(() => {
+    Animated.timing(translateY, { toValue: 0, duration: 180, useNativeDriver: Platform.OS !== 'web' }).start();
+    openSheets.set(openSheets.get() + 1);
+    return () => openSheets.set(openSheets.get() - 1);
+  }, [translateY]);
+
+  const placing = { marginTop: insets.top + space.xl, paddingBottom: insets.bottom, transform: [{ translateY }] };
+  return (
+    <Animated.View style={[layout.column, styles.sheet, tall && styles.tallSheet, placing]}>
+      <Row style={styles.sheetHeader}>
+        <Text role="heading" aria-level={2} variant="subheading" fill>
+          {title}
+        </Text>
+        <IconButton icon="close" label="Close" onPress={() => onClose()} />
+      </Row>
+      {pinned ? <View style={styles.sheetBar}>{pinned}</View> : null}
+      <View style={tall ? layout.fill : styles.sheetBody}>
+        {scroll ? (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.sheetContent}>
+            {children}
+          </ScrollView>
+        ) : (
+          children
+        )}
+        <Toast />
+      </View>
+      {footer ? <View style={[styles.sheetBar, styles.sheetFooter]}>{footer}</View> : null}
+    </Animated.View>
+  );
+}
+
+/** A bottom sheet. Its children are mounted only while it is open. */
+export default function Sheet({ open = true, ...panel }) {
+  if (!open) return null;
+  const close = () => panel.onClose();
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={panel.title} onRequestClose={close}>
+      <KeyboardAvoidingView behavior="padding" style={styles.sheetDock}>
+        <Panel {...panel} />
+        <Pressable accessible={false} tabIndex={-1} onPress={close} style={styles.scrim} />
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}

@@ -1,0 +1,37 @@
+import { useEffect, useState } from 'react';
+import { Animated, Platform, View } from 'react-native';
+import useReducedMotion from '../../hooks/useReducedMotion';
+import styles from '../../styles/states.styles';
+import Card from './Card';
+
+export const Bone = ({ width = '100%', height = 14, style }) => (
+  <View style={[styles.bone, { width, height }, style]} />
+);
+
+/** Pulses `count` ghost cards, or children made of `Bone`s in the shape of what is coming. */
+export default function Skeleton({ count = 4, children }) {
+  const still = useReducedMotion();
+  const [opacity] = useState(() => new Animated.Value(1));
+
+  useEffect(() => {
+    if (still) return;
+    const fadeTo = (toValue) =>
+      Animated.timing(opacity, { toValue, duration: 800, useNativeDriver: Platform.OS !== 'web' });
+    const pulse = Animated.loop(Animated.sequence([fadeTo(0.45), fadeTo(1)]));
+    pulse.start();
+    return () => pulse.stop();
+  }, [opacity, still]);
+
+  return (
+    <Animated.View accessible role="progressbar" aria-label="Loading" style={[styles.ghosts, { opacity }]}>
+      {children ??
+        Array.from({ length: count }, (_, position) => (
+          <Card key={position}>
+            <Bone width="65%" height={20} />
+            <Bone width="45%" />
+            <Bone width="30%" />
+          </Card>
+        ))}
+    </Animated.View>
+  );
+}

@@ -1,0 +1,7 @@
+import { View } from 'react-native';
+import layout from '../../styles/layout.styles';
+import { space } from '../../theme';
+
+export default function Stack({ gap = 'md', fill, style, ...props }) {
+  return <View style={[{ gap: space[gap] }, fill && layout.fill, style]} {...props} />;
+}

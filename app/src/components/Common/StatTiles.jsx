@@ -1,0 +1,28 @@
+import { View } from 'react-native';
+import styles from '../../styles/surfaces.styles';
+import Card from './Card';
+import Text from './Text';
+
+/** Each stat is `{ label, value, hint? }`. */
+export default function StatTiles({ stats, columns = 3 }) {
+  const flexBasis = `${Math.floor(100 / (columns + 1)) + 1}%`;
+  return (
+    <View style={styles.tiles}>
+      {stats.map(({ label, value, hint }) => (
+        <Card key={label} accessible style={[styles.tile, { flexBasis }]}>
+          <Text variant="heading" figures centred>
+            {value ?? '—'}
+          </Text>
+          <Text variant="tag" tone="second" centred>
+            {label}
+          </Text>
+          {hint ? (
+            <Text variant="caption" tone="third" centred>
+              {hint}
+            </Text>
+          ) : null}
+        </Card>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,46 @@
+import { haptics } from '../../helpers/touch.helper';
+import styles from '../../styles/controls.styles';
+import IconButton from './IconButton';
+import Row from './Row';
+import Stack from './Stack';
+import Text from './Text';
+
+/** Its buttons are named "Decrease Putts" and "Increase Putts". From a null value, either one goes to `start`. */
+export default function Stepper({ label, hint, value, onChange, min = 0, max = Infinity, start = min, disabled }) {
+  const unset = value == null;
+
+  function step(by) {
+    haptics.choose();
+    onChange(unset ? start : value + by);
+  }
+
+  return (
+    <Row gap="xs">
+      <Stack gap="none" fill>
+        <Text variant="strong">{label}</Text>
+        {hint ? (
+          <Text variant="small" tone="third">
+            {hint}
+          </Text>
+        ) : null}
+      </Stack>
+      <IconButton
+        filled
+        icon="minus"
+        label={`Decrease ${label}`}
+        disabled={disabled || (!unset && value <= min)}
+        onPress={() => step(-1)}
+      />
+      <Text variant="heading" centred figures aria-live="polite" style={styles.stepperValue}>
+        {value ?? '–'}
+      </Text>
+      <IconButton
+        filled
+        icon="plus"
+        label={`Increase ${label}`}
+        disabled={disabled || (!unset && value >= max)}
+        onPress={() => step(1)}
+      />
+    </Row>
+  );
+}

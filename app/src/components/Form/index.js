@@ -1,0 +1,10 @@
+export { default as ChoiceField } from './ChoiceField';
+export { default as CountryField } from './CountryField';
+export { default as CourseField } from './CourseField';
+export { default as CoursePickerSheet } from './CoursePickerSheet';
+export { default as DateField } from './DateField';
+export { default as Field } from './Field';
+export { default as FormField } from './FormField';
+export { default as PickerField } from './PickerField';
+export { default as TextField } from './TextField';
+export { default as TimeField } from './TimeField';

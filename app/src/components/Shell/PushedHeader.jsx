@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import layout from '../../styles/layout.styles';
+import styles from '../../styles/page.styles';
+import IconButton from '../Common/IconButton';
+import Text from '../Common/Text';
+
+export default function PushedHeader({ title, subtitle, action, closes, onBack, dark, wide }) {
+  const navigation = useNavigation();
+  const { top } = useSafeAreaInsets();
+  const tone = dark ? 'onDark' : 'ink';
+
+  return (
+    <View style={[styles.header, dark && styles.dark, { paddingTop: top }]}>
+      <View style={[!wide && layout.column, layout.row, styles.headerRow]}>
+        <View style={styles.headerSide}>
+          <IconButton
+            icon={closes ? 'close' : 'arrow-left'}
+            label={closes ? 'Close' : 'Back'}
+            tone={tone}
+            onPress={() => (onBack ? onBack() : navigation.goBack())}
+          />
+        </View>
+        <View style={styles.headerTitle}>
+          {title ? (
+            <Text role="heading" variant="subheading" tone={tone} centred numberOfLines={1} maxFontSizeMultiplier={1.4}>
+              {title}
+            </Text>
+          ) : null}
+          {subtitle ? (
+            <Text variant="caption" tone={dark ? 'onDarkSecond' : 'third'} centred numberOfLines={1}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        <View style={[styles.headerSide, styles.headerEnd]}>{action}</View>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,3 @@
+export const ACCOUNT_KEYS = {
+  me: ['me'],
+};

@@ -1,0 +1,29 @@
+import { AccessibilityInfo } from 'react-native';
+import { createStore } from './store.helper';
+
+const READING_MS = 4000;
+const DECIDING_MS = 10_000;
+
+export const toastStore = createStore(null);
+let expiry;
+
+export function hideToast() {
+  clearTimeout(expiry);
+  toastStore.set(null);
+}
+
+/** `action` is `{ label, onPress }`. A toast outlives its screen, so it can be shown just before going back. */
+export function showToast(message, action) {
+  clearTimeout(expiry);
+  toastStore.set({ message, action });
+  AccessibilityInfo.announceForAccessibility(message);
+  expiry = setTimeout(hideToast, action ? DECIDING_MS : READING_MS);
+}
+
+/** Offers Retry unless the server has refused, when sending the same again would change nothing. */
+export function showFailure(error, retry) {
+  showToast(error.message, error.isFinal ? undefined : { label: 'Retry', onPress: retry });
+}
+
+/** How many sheets are open. While any is, it draws the toast instead of the page beneath. */
+export const openSheets = createStore(0);

@@ -1,0 +1,3 @@
+const still = () => {};
+
+export const haptics = { choose: still, save: still, succeed: still, refuse: still };

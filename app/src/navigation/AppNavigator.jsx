@@ -1,0 +1,40 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import * as SplashScreen from 'expo-splash-screen';
+import { useState } from 'react';
+import QuestionDialog from '../components/Shell/QuestionDialog';
+import { navigatorTheme } from '../theme/libraries';
+import AfterFirstPaint from './AfterFirstPaint';
+import HomeTabs from './HomeTabs';
+import linking from './linking';
+import { STACK_ROUTES } from './routes';
+import RouteScreen from './RouteScreen';
+
+const Stack = createNativeStackNavigator();
+const BROWSER_TITLE = { formatter: () => 'Golf Community' };
+
+SplashScreen.preventAutoHideAsync();
+
+export default function AppNavigator() {
+  const [painted, setPainted] = useState(false);
+
+  function onReady() {
+    SplashScreen.hide();
+    setPainted(true);
+  }
+
+  return (
+    <NavigationContainer theme={navigatorTheme} linking={linking} documentTitle={BROWSER_TITLE} onReady={onReady}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={HomeTabs} />
+        {STACK_ROUTES.map((row) => (
+          <Stack.Screen key={row.name} name={row.name} options={row.options}>
+            {(screen) => <RouteScreen row={row} {...screen} />}
+          </Stack.Screen>
+        ))}
+      </Stack.Navigator>
+      {painted && <AfterFirstPaint />}
+      <QuestionDialog />
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,28 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useState } from 'react';
+import CapsuleTabBar from '../components/Shell/CapsuleTabBar';
+import useSession from '../hooks/useSession';
+import { TAB_ROUTES } from './routes';
+import RouteScreen from './RouteScreen';
+
+const Tabs = createBottomTabNavigator();
+
+export default function HomeTabs() {
+  const { user } = useSession();
+  const [firstTab] = useState(user ? 'Score' : 'Courses');
+
+  return (
+    <Tabs.Navigator
+      initialRouteName={firstTab}
+      backBehavior="history"
+      screenOptions={{ headerShown: false }}
+      tabBar={(bar) => <CapsuleTabBar {...bar} />}
+    >
+      {TAB_ROUTES.map((row) => (
+        <Tabs.Screen key={row.name} name={row.name} options={{ icon: row.icon }}>
+          {(screen) => <RouteScreen row={row} {...screen} />}
+        </Tabs.Screen>
+      ))}
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,13 @@
+import account from './account.routes';
+import booking from './booking.routes';
+import circle from './circle.routes';
+import courses from './courses.routes';
+import handicap from './handicap.routes';
+import news from './news.routes';
+import rounds from './rounds.routes';
+import scoring from './scoring.routes';
+import tournaments from './tournaments.routes';
+
+export { default as TAB_ROUTES } from './tabs.routes';
+
+export const STACK_ROUTES = [account, booking, circle, courses, handicap, news, rounds, scoring, tournaments].flat();

@@ -1,0 +1,88 @@
+import { useQuery } from '@tanstack/react-query';
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import { ACCOUNT_KEYS } from '../constants/account.constants';
+import SessionContext from '../context/Session.context';
+import { showToast } from '../helpers/toast.helper';
+import { fetchMe, revokeSession } from '../services/account.api';
+import { handCacheTo, queryClient, restoreCache } from '../services/cache.service';
+import { watchConnection } from '../services/connection.service';
+import { authorise } from '../services/http.service';
+import { eraseSession, readSession, saveSession, saveUser } from '../services/session.service';
+
+export default function SessionProvider({ children }) {
+  // Undefined while the phone's storage is read, and null for a guest.
+  const [account, setAccount] = useState();
+
+  const endSession = useCallback(() => {
+    authorise(null);
+    setAccount(null);
+    return eraseSession();
+  }, []);
+
+  const adopt = useCallback(
+    (token) => {
+      const onRefused = () => {
+        endSession();
+        showToast('Please sign in again. Your scores are safe.');
+      };
+      authorise({ token, onRefused });
+    },
+    [endSession],
+  );
+
+  useEffect(() => {
+    readSession().then(async (stored) => {
+      if (stored) adopt(stored.token);
+      await restoreCache(stored?.user.id ?? null);
+      setAccount(stored?.user ?? null);
+    });
+    return watchConnection();
+  }, [adopt]);
+
+  useEffect(() => {
+    if (account) saveUser(account);
+    // Only now have the members' screens unmounted, so emptying the cache does not make them ask again.
+    if (account === null) handCacheTo(null);
+  }, [account]);
+
+  useQuery({
+    queryKey: ACCOUNT_KEYS.me,
+    queryFn: async ({ signal }) => {
+      const fresh = await fetchMe();
+      if (!signal.aborted) setAccount((shown) => (shown?.id === fresh.id ? fresh : shown));
+      return fresh;
+    },
+    enabled: Boolean(account),
+    meta: { persist: false },
+  });
+
+  const actions = useMemo(
+    () => ({
+      endSession,
+      async beginSession(session) {
+        await saveSession(session);
+        adopt(session.token);
+        handCacheTo(session.user.id);
+        setAccount(session.user);
+      },
+      signOut() {
+        // With no signal the token is still forgotten here, and lapses on the server.
+        revokeSession().catch(() => {});
+        return endSession();
+      },
+      patchUser(changes) {
+        // An answer already on its way is older than this change.
+        queryClient.cancelQueries({ queryKey: ACCOUNT_KEYS.me });
+        setAccount((shown) => shown && { ...shown, ...changes });
+      },
+    }),
+    [adopt, endSession],
+  );
+
+  const session = useMemo(() => {
+    const user = account?.displayName ? account : null;
+    return { ...actions, user, needsProfile: Boolean(account) && !user };
+  }, [account, actions]);
+
+  return account === undefined ? null : <SessionContext value={session}>{children}</SessionContext>;
+}

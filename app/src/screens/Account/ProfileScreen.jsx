@@ -1,0 +1,42 @@
+import { formatHandicap } from '@golf-community/rules/format';
+import { Avatar, Button, Card, ListRow, Page, RowGroup, Text } from '../../components/Common';
+import { confirm } from '../../helpers/confirm.helper';
+import { countryName } from '../../helpers/countries.helper';
+import useCourseName from '../../hooks/useCourseName';
+import useSession from '../../hooks/useSession';
+import styles from '../../styles/entrance.styles';
+
+export default function ProfileScreen({ navigation }) {
+  const { user, signOut } = useSession();
+  const homeCourse = useCourseName(user.homeCourseId);
+
+  async function leave() {
+    if (!(await confirm({ title: 'Sign out?', confirmLabel: 'Sign out', destructive: true }))) return;
+    navigation.popTo('Tabs', { screen: 'Courses' });
+    signOut();
+  }
+
+  return (
+    <Page title="Profile">
+      <Card style={styles.nameCard}>
+        <Avatar name={user.displayName} uri={user.avatarUrl} size={72} tint="dark" />
+        <Text variant="heading" centred>
+          {user.displayName}
+        </Text>
+        <Text tone="third" centred>
+          {[homeCourse, countryName(user.country)].filter(Boolean).join(' · ')}
+        </Text>
+      </Card>
+      <RowGroup>
+        <ListRow icon="account-edit-outline" title="Edit profile" onPress={() => navigation.navigate('EditProfile')} />
+        <ListRow
+          icon="chart-line"
+          title="Handicap"
+          value={formatHandicap(user.handicapIndex)}
+          onPress={() => navigation.navigate('Handicap')}
+        />
+      </RowGroup>
+      <Button kind="danger" icon="logout" label="Sign out" onPress={leave} />
+    </Page>
+  );
+}

@@ -1,0 +1,5 @@
+import { TabPage } from '../../components/Common';
+
+export default function BookScreen() {
+  return <TabPage title="Book" />;
+}

@@ -1,0 +1,5 @@
+import { TabPage } from '../../components/Common';
+
+export default function ScoreScreen() {
+  return <TabPage title="Score" />;
+}

@@ -1,0 +1,6 @@
+import { api } from './http.service';
+
+export const authenticateByEmail = (credentials) => api.post('/auth/email', credentials);
+export const revokeSession = () => api.post('/auth/sign-out');
+export const fetchMe = () => api.get('/me');
+export const updateMe = (changes) => api.patch('/me', changes);

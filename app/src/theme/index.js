@@ -1,0 +1,3 @@
+export { colors, tints } from './colors';
+export { radius, shadow, size, space } from './shape';
+export { fonts, type } from './type';

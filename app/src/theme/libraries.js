@@ -1,0 +1,39 @@
+import { DefaultTheme } from '@react-navigation/native';
+import { MD3LightTheme } from 'react-native-paper';
+import { colors } from './colors';
+import { type } from './type';
+
+export const materialTheme = {
+  ...MD3LightTheme,
+  colors: {
+    ...MD3LightTheme.colors,
+    primary: colors.ink,
+    onPrimary: colors.onDark,
+    secondary: colors.accent,
+    background: colors.page,
+    surface: colors.card,
+    onSurface: colors.ink,
+    surfaceVariant: colors.well,
+    onSurfaceVariant: colors.second,
+    outline: colors.edge,
+    outlineVariant: colors.hairline,
+    error: colors.bad,
+    backdrop: colors.scrim,
+  },
+  fonts: {
+    ...MD3LightTheme.fonts,
+    ...type,
+    default: type.body,
+    headlineSmall: type.heading,
+    titleMedium: type.strong,
+    bodyLarge: type.body,
+    bodyMedium: type.small,
+    bodySmall: type.caption,
+    labelLarge: type.label,
+  },
+};
+
+export const navigatorTheme = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, primary: colors.accent, background: colors.page, text: colors.ink },
+};
