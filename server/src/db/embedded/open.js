@@ -1,5 +1,6 @@
 import { Socket } from 'node:net';
 import { resolve } from 'node:path';
+import { migrate } from '../migrate.js';
 import { createPool, databaseOn, prepared } from '../pool.js';
 import { serveConsole } from './console.js';
 import { consoleAddress } from './consoleAddress.js';
@@ -11,8 +12,14 @@ import { keepTidy } from './upkeep.js';
 
 export async function openInMemory({ prepare }) {
   const template = await migratedTemplate();
-  const { db, engine } = await runEngine({ snapshot: template.snapshot }, prepare);
-  if (!template.snapshot) await template.save(await (await engine.session()).snapshot());
+  const engine = createEngine({ snapshot: template.snapshot });
+  const { db } = await runEngine(engine, async (fresh) => {
+    if (!template.snapshot) {
+      await fresh.transaction(migrate);
+      await template.save(await (await engine.session()).snapshot());
+    }
+    await prepare(fresh);
+  });
   return db;
 }
 
@@ -31,7 +38,7 @@ export async function openOnDisk(dataDir, { serving, prepare, consoleLimits }) {
   }
   if (!listener) return visit(address.path, prepare);
 
-  running = runEngine({ folder: resolve(dataDir, 'database') }, prepare);
+  running = runEngine(createEngine({ folder: resolve(dataDir, 'database') }), prepare);
   const { db } = await running.catch((error) => {
     listener.close();
     throw error;
@@ -46,8 +53,7 @@ export async function openOnDisk(dataDir, { serving, prepare, consoleLimits }) {
   return { ...db, close };
 }
 
-async function runEngine(source, prepare) {
-  const engine = createEngine(source);
+async function runEngine(engine, prepare) {
   await engine.session();
   const pool = createPool({
     stream: () => new EngineSocket(engine),
@@ -64,7 +70,7 @@ async function runEngine(source, prepare) {
     // The pool's next connection starts by wiping the session, and prepares its statements afresh.
     return { session: client.connection.stream.session, giveBack: () => client.release(true) };
   }
-  return { engine, borrowSession, db: { ...db, close: () => stopTidying().then(db.close) } };
+  return { borrowSession, db: { ...db, close: () => stopTidying().then(db.close) } };
 }
 
 async function visit(path, prepare) {
