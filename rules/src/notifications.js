@@ -3,11 +3,7 @@ export const NOTIFICATION_KINDS = {
   friend_request: { topic: 'friends', subject: 'friendship', says: (who) => `${who} wants to be friends` },
   friend_accepted: { topic: 'friends', subject: 'friendship', says: (who) => `${who} accepted your friend request` },
   put_on_card: { topic: 'rounds', subject: 'round', says: (who, course) => `${who} put you on a card at ${course}` },
-  card_finished: {
-    topic: 'rounds',
-    subject: 'round',
-    says: (who, course) => `${who} finished your card at ${course}. You can submit it for your handicap`,
-  },
+  card_finished: { topic: 'rounds', subject: 'round', says: (who, course) => `${who} finished your card at ${course}` },
   card_shared: { topic: 'tags', subject: 'round', says: (who, course) => `${who} tagged you in a round at ${course}` },
   score_corrected: { topic: 'tournaments', subject: 'round', says: (who, hole) => `${who} corrected your ${hole}` },
   entered_in_tournament: {

@@ -1,6 +1,8 @@
+import { BrokenRule } from '@golf-community/rules/brokenRule';
 import { DatabaseUnavailable } from '../db/pool.js';
 import { invalid, missing, Refusal, tooLarge } from '../http/refusals.js';
 
+const BROKEN_RULE_STATUS = { invalid: 400, not_allowed: 403, conflict: 409 };
 const POSTGRES_DATA_EXCEPTION = /^22...$/;
 const POSTGRES_FOREIGN_KEY_VIOLATION = '23503';
 const OUTAGE = { code: 'unavailable', message: 'The server cannot do that just now. Try again in a moment.' };
@@ -14,6 +16,7 @@ function describeIssue({ message, instancePath }) {
 
 function refusalFor(error) {
   if (error instanceof Refusal) return error;
+  if (error instanceof BrokenRule) return new Refusal(BROKEN_RULE_STATUS[error.kind], error.code, error.message);
   if (error.validation) {
     const [issue] = error.validation;
     const isUnknownId = error.validationContext === 'params' && issue.params.format === 'guid';

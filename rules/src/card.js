@@ -1,0 +1,82 @@
+import { sum } from './arithmetic.js';
+import { isOffLowest } from './games.js';
+import { settleHole, writesByHole } from './scoreLog.js';
+import { betterBallStandings, matchStandings, skinsStandings } from './standings.js';
+import { courseHandicap, playingHandicap, stablefordPoints, strokesOffLowest, strokesReceived } from './strokes.js';
+import { playingOrder, teeAsPlayed } from './tees.js';
+
+/** A Round holds facts and a log of score writes. Its Card is everything worked out from them. */
+export function buildCard(round) {
+  const { writes, ...facts } = round;
+  const writesOn = writesByHole(writes);
+  const players = withHandicaps(round).map((player) => scoreLine(player, round.game, writesOn));
+  const order = playingOrder(players[0].tee.holes, round.startHole);
+  return { ...facts, status: roundStatus(round), order, players, ...standings(round, players, order) };
+}
+
+export function roundStatus({ players, ownerId }) {
+  if (!players.every((player) => player.finished || player.retired)) return 'in_progress';
+  return players.some((player) => player.submitted && player.userId === ownerId) ? 'submitted' : 'completed';
+}
+
+function standings({ mode, game }, players, order) {
+  if (game === 'match') return matchStandings(players, order);
+  if (game === 'skins') return skinsStandings(players, order);
+  return mode === 'fourball' ? betterBallStandings(players, order) : {};
+}
+
+function withHandicaps({ players, layout, game, allowance }) {
+  const entrants = players.map((player) => ({
+    index: player.index ?? player.declaredIndex,
+    tee: teeAsPlayed(player.tee, layout),
+    joinedLate: player.joinHole !== null,
+  }));
+  const holeCount = entrants[0].tee.holes.length;
+  const lowestPar = Math.min(...entrants.filter((entrant) => !entrant.joinedLate).map(({ tee }) => tee.par));
+  const handicaps = isOffLowest(game)
+    ? strokesOffLowest(entrants, allowance, holeCount)
+    : entrants.map(({ index, tee }) => playingHandicap(index, tee, allowance, holeCount));
+
+  return entrants.map(({ index, tee }, i) => ({
+    ...players[i],
+    courseHandicap: courseHandicap(index, tee, holeCount),
+    playingHandicap: handicaps[i],
+    parDifference: tee.par - lowestPar,
+    tee: { ...tee, holes: tee.holes.map((hole) => ({ ...hole, received: received(handicaps[i], hole, holeCount) })) },
+  }));
+}
+
+/** Null when the card has no stroke indexes to say where the strokes fall. */
+function received(handicap, { rank }, holeCount) {
+  if (rank === null) return handicap === 0 ? 0 : null;
+  return strokesReceived(handicap, rank, holeCount);
+}
+
+function scoreLine(player, game, writesOn) {
+  const settled = player.tee.holes.map((hole) => settleHole(writesOn(player.id, hole.number), player.userId));
+  const holes = settled.flatMap(({ score }, i) => (score ? [scoredHole(score, player.tee.holes[i])] : []));
+  const total = (field) => (holes.some((hole) => hole[field] === null) ? null : sum(holes.map((hole) => hole[field])));
+  const againstPar = (strokes) => (strokes === null ? null : strokes - total('par'));
+  const gross = total('strokes');
+  const isComplete = holes.length === player.tee.holes.length;
+  const hasNetTotal = isComplete && gross !== null && !isOffLowest(game);
+
+  return {
+    ...player,
+    thru: holes.length,
+    gross,
+    toPar: againstPar(gross),
+    net: hasNetTotal ? gross - player.playingHandicap - player.parDifference : null,
+    netToPar: againstPar(hasNetTotal ? gross - player.playingHandicap : total('net')),
+    points: isOffLowest(game) ? null : total('points'),
+    holes,
+    held: settled.flatMap((hole) => hole.held),
+  };
+}
+
+function scoredHole(score, { par, received }) {
+  const net = score.pickedUp || received === null ? null : score.strokes - received;
+  const awaitsStrokeIndexes = received === null && !score.pickedUp;
+  const points = awaitsStrokeIndexes ? null : stablefordPoints(net === null ? null : net - par);
+  return { ...score, par, fairway: par === 3 ? 'na' : score.fairway, net, points };
+}

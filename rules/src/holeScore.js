@@ -1,0 +1,21 @@
+export const SCORE_RANGES = { strokes: [1, 15], putts: [0, 10], penalties: [0, 5] };
+
+/** Why a score cannot be saved, as `{ field, message }`, or null. */
+export function scoreProblem({ strokes, pickedUp, cleared, putts, fairway }, par) {
+  const problem = (field, message) => ({ field, message });
+  if (strokes == null && !pickedUp && !cleared) return problem('strokes', 'Enter the strokes, or pick up.');
+  if (strokes != null && (pickedUp || cleared))
+    return problem('strokes', 'A hole picked up or cleared has no strokes.');
+  if (strokes != null && putts > strokes) return problem('putts', 'Putts cannot be more than strokes.');
+  if (par === 3 && fairway != null && fairway !== 'na') return problem('fairway', 'A par 3 has no fairway to hit.');
+  return null;
+}
+
+/** A score that leaves no stroke for the tee shot is probably a slip, but it is the golfer's to keep. */
+export function scoreWarning({ strokes, putts, penalties }) {
+  const isSuspect = strokes != null && (putts ?? 0) + (penalties ?? 0) >= strokes;
+  return isSuspect ? 'Strokes should include the putts and penalties.' : null;
+}
+
+export const suggestedGir = ({ strokes, putts }, par) =>
+  strokes == null || putts == null ? null : strokes - putts <= par - 2;

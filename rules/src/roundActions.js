@@ -1,0 +1,101 @@
+import { BrokenRule } from './brokenRule.js';
+import { buildCard } from './card.js';
+import { lineOf, mayScoreFor, takesPart } from './roundRights.js';
+import { checkedSetup, newLine } from './roundSetup.js';
+import { loggedWrite, writesFor } from './scoreWrites.js';
+import { submitProblem } from './submission.js';
+
+export const ANONYMOUS_NAME = 'Guest';
+
+const withLines = (round, isChosen, changes) => ({
+  ...round,
+  players: round.players.map((player) => (isChosen(player) ? { ...player, ...changes } : player)),
+});
+
+function ownLine(round, userId) {
+  const line = lineOf(round, userId);
+  if (!line) throw new BrokenRule('not_allowed', 'Only a player on the card can do that, for their own line.');
+  return line;
+}
+
+function refuseInTournament(round) {
+  if (round.tournamentId) throw new BrokenRule('not_allowed', "The organiser sets a tournament's players and tees.");
+}
+
+const lockedLine = () =>
+  new BrokenRule('conflict', 'That line is submitted. Its player must withdraw it first.', 'submitted');
+
+const ACTIONS = {
+  score(round, action, userId) {
+    const unseen = action.scores.filter((score) => !loggedWrite(round, score));
+    return { ...round, writes: [...round.writes, ...writesFor(round, { ...action, scores: unseen }, userId)] };
+  },
+
+  addPlayer(round, { player }) {
+    refuseInTournament(round);
+    if (round.players.some((line) => line.id === player.id)) return round;
+    const line = newLine({ ...player, side: round.mode === 'fourball' ? player.side : null });
+    return checkedSetup({ ...round, players: [...round.players, line] });
+  },
+
+  /** A player who leaves mid-round is `retired`, never removed: another phone may still hold their scores. */
+  changePlayer(round, { playerId, changes }, userId) {
+    refuseInTournament(round);
+    const player = round.players.find((line) => line.id === playerId);
+    if (!player) throw new BrokenRule('invalid', 'That player is not on this card.');
+    if (!mayScoreFor(round, player, userId)) throw new BrokenRule('not_allowed', 'You can change only your own card.');
+    if (player.submitted) throw lockedLine();
+    const guestName = player.userId ? null : (changes.guestName ?? player.guestName);
+    const name = guestName ?? player.name;
+    return checkedSetup(withLines(round, (line) => line === player, { ...changes, guestName, name }));
+  },
+
+  /** Edits this round's copy of a tee, for everyone on it who has not submitted. */
+  changeTee(round, { tee }) {
+    refuseInTournament(round);
+    const onTee = round.players.filter((player) => player.tee.id === tee.id);
+    if (onTee.length === 0) throw new BrokenRule('invalid', 'Nobody in this round plays from that tee.');
+    if (onTee.every((player) => player.submitted)) throw lockedLine();
+    return checkedSetup(withLines(round, (player) => onTee.includes(player) && !player.submitted, { tee }));
+  },
+
+  changeVisibility(round, { visibility }, userId) {
+    if (round.ownerId !== userId) throw new BrokenRule('not_allowed', 'Only its owner chooses who sees a round.');
+    return { ...round, visibility };
+  },
+
+  /** With a `card`, finishes only that card of a group round, while the others play on. */
+  finish: (round, { card }) =>
+    withLines(round, (player) => !player.finished && (card == null || player.card === card), { finished: true }),
+
+  submit(round, _action, userId) {
+    const line = ownLine(round, userId);
+    if (line.submitted) return round;
+    const problem = submitProblem(lineOf(buildCard(round), userId));
+    if (problem) throw new BrokenRule('conflict', problem.message, problem.code);
+    return withLines(round, (player) => player === line, { submitted: true });
+  },
+
+  withdraw(round, _action, userId) {
+    const line = ownLine(round, userId);
+    return withLines(round, (player) => player === line && player.submitted, { submitted: false });
+  },
+
+  /** Answers null when nobody else needs the round. Otherwise the line stays, so that the others' game stands. */
+  leave(round, _action, userId) {
+    const anonymous = { userId: null, submitted: false, guestName: ANONYMOUS_NAME, name: ANONYMOUS_NAME };
+    const left = withLines(round, (player) => player.userId === userId, anonymous);
+    if (round.ownerId !== userId) return left;
+    const heirId = left.players.find((player) => player.userId)?.userId ?? null;
+    return heirId || round.tournamentId ? { ...left, ownerId: heirId } : null;
+  },
+};
+
+/**
+ * The Round after one golfer's action `{ type, … }`, or a BrokenRule. The phone runs this to show a result with no
+ * signal, and the server runs it to decide. An action that was already applied changes nothing, so a retry is safe.
+ */
+export function applyAction(round, action, userId) {
+  if (!takesPart(round, userId)) throw new BrokenRule('not_allowed', 'Only those playing can change this round.');
+  return ACTIONS[action.type](round, action, userId);
+}

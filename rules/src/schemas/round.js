@@ -1,0 +1,92 @@
+import { z } from 'zod';
+import { GAMES_BY_MODE, SIDES } from '../games.js';
+import { MAX_INDEX } from '../handicap.js';
+import { SCORE_RANGES } from '../holeScore.js';
+import { MAX_CARDS, PLAYERS_ON_A_CARD } from '../roundSetup.js';
+import { holeNumber, teeSetSchema } from './course.js';
+import { id, requiredText, wholeNumber } from './fields.js';
+
+const MAX_PLAYERS = MAX_CARDS * PLAYERS_ON_A_CARD;
+const HANDICAP_RANGE = 'A handicap runs from +10.0 to 54.0, to one decimal.';
+
+export const declaredIndex = z
+  .number(HANDICAP_RANGE)
+  .min(-10, HANDICAP_RANGE)
+  .max(MAX_INDEX, HANDICAP_RANGE)
+  .multipleOf(0.1, HANDICAP_RANGE);
+
+export const allowance = wholeNumber('The allowance', 0, 100);
+export const mode = z.enum(Object.keys(GAMES_BY_MODE));
+export const game = z.enum(['stroke', 'stableford', 'match', 'skins']);
+export const layout = z.enum(['all', 'front', 'back', 'twice']);
+export const visibility = z.enum(['circle', 'private']);
+export const fairway = z.enum(['hit', 'miss', 'na']);
+export const cardNumber = wholeNumber('The card number', 1, MAX_CARDS);
+export const playerName = requiredText("the player's name", 60);
+
+export const roundPlayerSchema = z
+  .object({
+    id: id.optional(),
+    userId: id.nullish(),
+    guestName: playerName.nullish(),
+    entryId: id.nullish(),
+    name: playerName.optional().describe("The phone's copy, used if the player is no longer a friend"),
+    teeSetId: id.nullish(),
+    tee: teeSetSchema.optional().describe("The phone's copy of the tee; without it, today's"),
+    index: z
+      .number()
+      .min(-99.9)
+      .max(MAX_INDEX)
+      .nullish()
+      .describe("The phone's copy of the index; without it, today's"),
+    declaredIndex: declaredIndex.nullish(),
+    side: z.enum(SIDES).nullish(),
+    card: cardNumber.optional(),
+    joinHole: holeNumber.nullish().describe('The first hole of a player who joins mid-round'),
+  })
+  .refine((player) => player.userId || player.guestName || player.entryId, 'Choose a friend, or name a guest.');
+
+export const playerChangesSchema = z
+  .object({
+    guestName: playerName,
+    tee: teeSetSchema.safeExtend({ id }),
+    declaredIndex: declaredIndex.nullable(),
+    side: z.enum(SIDES),
+    card: cardNumber,
+    retired: z.boolean(),
+  })
+  .partial();
+
+export const newRoundSchema = z.object({
+  id: id.optional(),
+  courseId: id.nullish(),
+  courseName: requiredText("the course's name", 200).optional().describe('Used if the course is no longer listed'),
+  teeSetId: id.nullish(),
+  mode,
+  game: game.optional(),
+  allowance: allowance.optional(),
+  startedAt: z.iso.datetime({ offset: true, error: 'Give the start as an ISO 8601 instant.' }).optional(),
+  layout: layout.optional(),
+  startHole: holeNumber.optional(),
+  visibility: visibility.optional(),
+  tournamentId: id.nullish(),
+  players: z
+    .array(roundPlayerSchema)
+    .min(1, 'Add at least one player.')
+    .max(MAX_PLAYERS, `A round takes up to ${MAX_PLAYERS} players.`),
+});
+
+export const holeScoreSchema = z.object({
+  playerId: id,
+  strokes: wholeNumber('Strokes', ...SCORE_RANGES.strokes).nullish(),
+  pickedUp: z.boolean().nullish(),
+  cleared: z.boolean().nullish(),
+  putts: wholeNumber('Putts', ...SCORE_RANGES.putts).nullish(),
+  fairway: fairway.nullish(),
+  gir: z.boolean().nullish(),
+  penalties: wholeNumber('Penalties', ...SCORE_RANGES.penalties).nullish(),
+  writeId: id.optional(),
+  replaces: z.array(id).max(100).nullish(),
+});
+
+export const holeScoresSchema = z.object({ scores: z.array(holeScoreSchema).min(1).max(MAX_PLAYERS) });

@@ -1,0 +1,54 @@
+const STATS = ['putts', 'fairway', 'gir', 'penalties'];
+
+/** A write with no `replaces` list replaces its author's earlier ones. Writes naming only each other leave the last. */
+function unreplaced(writes) {
+  const named = new Set(writes.flatMap((write) => write.replaces ?? []));
+  const lastUnlisted = new Map(writes.flatMap((write, i) => (write.replaces ? [] : [[write.authorId, i]])));
+  const left = writes.filter((write, i) => !named.has(write.writeId) && i >= (lastUnlisted.get(write.authorId) ?? 0));
+  return left.length > 0 ? left : writes.slice(-1);
+}
+
+function mergedStats(agreeing, playerUserId) {
+  const isOwn = (write) => Number(write.authorId === playerUserId);
+  const ownFirst = [...agreeing].sort((a, b) => isOwn(b) - isOwn(a));
+  return Object.fromEntries(STATS.map((stat) => [stat, ownFirst.find((write) => write[stat] != null)?.[stat] ?? null]));
+}
+
+/**
+ * Reads one player's writes for one hole, in order of arrival. `score` is what counts, or null; `held` are the writes
+ * that met a lock and would change it. A score outlasts a clearing that did not know of it.
+ */
+export function settleHole(writes, playerUserId) {
+  const lastCorrection = writes.findLastIndex((write) => write.correction);
+  const inForce = writes.slice(Math.max(0, lastCorrection));
+  const current = unreplaced(inForce.filter((write) => !write.held));
+  const values = current.filter((write) => !write.cleared);
+  const [first] = values;
+  const agrees = (write) => (first ? !write.cleared && write.strokes === first.strokes : write.cleared);
+
+  return {
+    held: unreplaced(inForce).filter((write) => write.held && !agrees(write)),
+    score: first
+      ? {
+          number: first.number,
+          strokes: first.strokes,
+          pickedUp: first.pickedUp,
+          ...mergedStats(values.filter(agrees), playerUserId),
+          writeIds: current.map((write) => write.writeId),
+          clash: values.every(agrees) ? null : values.map(({ strokes, authorId }) => ({ strokes, authorId })),
+          corrected: lastCorrection >= 0,
+        }
+      : null,
+  };
+}
+
+/** Indexes a round's log, answering `(playerId, holeNumber) => writes`. */
+export function writesByHole(log) {
+  const groups = new Map();
+  for (const write of log) {
+    const key = `${write.playerId} ${write.number}`;
+    if (!groups.has(key)) groups.set(key, []);
+    groups.get(key).push(write);
+  }
+  return (playerId, number) => groups.get(`${playerId} ${number}`) ?? [];
+}

@@ -1,0 +1,54 @@
+import { BrokenRule } from './brokenRule.js';
+import { scoreProblem } from './holeScore.js';
+import { isOrganiser, mayScoreFor } from './roundRights.js';
+import { teeAsPlayed } from './tees.js';
+
+function checkedPlayer(round, number, score, authorId) {
+  const player = round.players.find((line) => line.id === score.playerId);
+  if (!player) throw new BrokenRule('invalid', 'That player is not on this card.');
+  if (!mayScoreFor(round, player, authorId)) throw new BrokenRule('not_allowed', 'You can score only your own card.');
+
+  const hole = teeAsPlayed(player.tee, round.layout).holes.find((played) => played.number === number);
+  if (!hole) throw new BrokenRule('invalid', `Hole ${number} is not part of this round.`);
+  const problem = scoreProblem(score, hole.par);
+  if (problem) throw new BrokenRule('invalid', problem.message);
+  return player;
+}
+
+/**
+ * Turns one hole's scores, each with a `writeId`, into entries for the log. A write that meets a lock is held. An
+ * organiser's write over a score or a lock is a correction. One invalid score refuses them all.
+ */
+export function writesFor(round, { number, scores }, authorId) {
+  if (new Set(scores.map((score) => score.playerId)).size < scores.length) {
+    throw new BrokenRule('invalid', 'Give each player one score for the hole.');
+  }
+  return scores.map((score) => {
+    const player = checkedPlayer(round, number, score, authorId);
+    const earlier = round.writes.filter((write) => write.playerId === player.id && write.number === number);
+    const isLocked = player.submitted || round.eventFinished || earlier.some((write) => write.correction);
+    const correction = isOrganiser(round, authorId) && (isLocked || earlier.length > 0);
+    if (correction && player.submitted && score.cleared) {
+      throw new BrokenRule('conflict', 'A submitted card needs every hole. Correct the score instead.', 'submitted');
+    }
+    return {
+      writeId: score.writeId,
+      playerId: player.id,
+      number,
+      strokes: score.strokes ?? null,
+      pickedUp: Boolean(score.pickedUp) && !score.cleared,
+      cleared: Boolean(score.cleared),
+      putts: score.putts ?? null,
+      fairway: score.fairway ?? null,
+      gir: score.gir ?? null,
+      penalties: score.penalties ?? null,
+      replaces: score.replaces ?? null,
+      authorId,
+      correction,
+      held: isLocked && !correction,
+    };
+  });
+}
+
+export const loggedWrite = (round, { playerId, writeId }) =>
+  round.writes.find((write) => write.writeId === writeId && write.playerId === playerId);

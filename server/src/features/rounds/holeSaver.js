@@ -1,0 +1,55 @@
+import { randomUUID } from 'node:crypto';
+import { BrokenRule } from '@golf-community/rules/brokenRule';
+import { isOrganiser } from '@golf-community/rules/roundRights';
+import { loggedWrite, writesFor } from '@golf-community/rules/scoreWrites';
+import { LRUCache } from 'lru-cache';
+import { batched } from '../../db/batched.js';
+import { actOnRound } from './saveRound.js';
+import { appendScores, loadRound } from './store.js';
+
+const CACHED_PLAYERS = 20000;
+
+/**
+ * Saves one hole's scores. A routine save is checked against a remembered copy of the round's set-up and shares a
+ * commit with other phones' saves; the database takes it only if that set-up still stands. Anything else, every
+ * refusal included, is decided afresh under the round's lock.
+ */
+export function holeSaver(db) {
+  const append = batched((batch) => appendScores(db, batch));
+  const setups = new LRUCache({
+    maxSize: CACHED_PLAYERS,
+    sizeCalculation: ({ round }) => round.players.length,
+    ignoreFetchAbort: true,
+    async fetchMethod(roundId) {
+      const loaded = await loadRound(db, roundId);
+      const corrections = loaded?.round.writes.filter((write) => write.correction);
+      return loaded && { ...loaded, round: { ...loaded.round, writes: corrections } };
+    },
+  });
+
+  return async function saveHole(roundId, number, givenScores, userId) {
+    const scores = givenScores.map((score) => ({ ...score, writeId: score.writeId ?? randomUUID() }));
+    const action = { type: 'score', number, scores };
+
+    const setup = await setups.fetch(roundId);
+    const writes = setup && routineWrites(setup.round, action, userId);
+    if (writes && (await append({ roundId, setupVersion: setup.setupVersion, writes }))) return { held: [] };
+
+    setups.delete(roundId);
+    const round = await db.transaction((tx) => actOnRound(tx, roundId, action, userId));
+    return { held: scores.filter((score) => loggedWrite(round, score).held).map((score) => score.playerId) };
+  };
+}
+
+/** The writes when they need nothing but the log, else null. A refusal is null too, as the set-up may be stale. */
+function routineWrites(round, action, userId) {
+  const isFinished = ({ playerId }) => round.players.some((player) => player.id === playerId && player.finished);
+  if (isOrganiser(round, userId) || action.scores.some(isFinished)) return null;
+  try {
+    const writes = writesFor(round, action, userId);
+    return writes.some((write) => write.held) ? null : writes;
+  } catch (error) {
+    if (error instanceof BrokenRule) return null;
+    throw error;
+  }
+}

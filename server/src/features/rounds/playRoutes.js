@@ -1,0 +1,79 @@
+import { buildCard } from '@golf-community/rules/card';
+import { holeNumber } from '@golf-community/rules/schemas/course';
+import { cardNumber, holeScoresSchema } from '@golf-community/rules/schemas/round';
+import { z } from 'zod';
+import { idParams } from '../../http/shapes.js';
+import { readScoringRecord, storedIndex } from '../handicap/record.js';
+import { holeSaver } from './holeSaver.js';
+import { actOnRound } from './saveRound.js';
+import { card, newIndex, submitted } from './shapes.js';
+
+export default async function playRoutes(app) {
+  const { db } = app;
+  const saveHole = holeSaver(db);
+
+  const indexAfter = (type) => (request) =>
+    db.transaction(async (tx) => {
+      await actOnRound(tx, request.params.id, { type }, request.userId);
+      return { handicapIndex: await storedIndex(tx, request.userId) };
+    });
+
+  app.put(
+    '/rounds/:id/holes/:n',
+    {
+      schema: {
+        summary: "Save a hole's scores",
+        params: idParams.extend({ n: z.coerce.number('Give the hole as a number.').pipe(holeNumber) }),
+        body: holeScoresSchema,
+        response: { 200: z.object({ held: z.array(z.string()).describe('Players whose score met a lock') }) },
+      },
+    },
+    ({ params, body, userId }) => saveHole(params.id, params.n, body.scores, userId),
+  );
+
+  app.post(
+    '/rounds/:id/finish',
+    {
+      schema: {
+        summary: 'Finish the round, or one card of a group round',
+        params: idParams,
+        body: z.object({ card: cardNumber.nullish() }).nullish(),
+        response: { 200: card },
+      },
+    },
+    async ({ params, body, userId }) =>
+      buildCard(await db.transaction((tx) => actOnRound(tx, params.id, { type: 'finish', ...body }, userId))),
+  );
+
+  app.post(
+    '/rounds/:id/submit',
+    { schema: { summary: "Submit the caller's line for handicap", params: idParams, response: { 200: submitted } } },
+    ({ params, userId }) =>
+      db.transaction(async (tx) => {
+        await actOnRound(tx, params.id, { type: 'submit' }, userId);
+        const { index, rounds } = await readScoringRecord(tx, userId);
+        const { adjustedGross, differential } = rounds.find((round) => round.roundId === params.id);
+        return { adjustedGross, differential, handicapIndex: index };
+      }),
+  );
+
+  app.post(
+    '/rounds/:id/withdraw',
+    {
+      schema: {
+        summary: "Take the caller's line out of their handicap",
+        params: idParams,
+        response: { 200: newIndex },
+      },
+    },
+    indexAfter('withdraw'),
+  );
+
+  app.delete(
+    '/rounds/:id',
+    {
+      schema: { summary: "Take the round out of the caller's history", params: idParams, response: { 200: newIndex } },
+    },
+    indexAfter('leave'),
+  );
+}

@@ -1,0 +1,7 @@
+import playRoutes from './playRoutes.js';
+import readRoutes from './readRoutes.js';
+import setupRoutes from './setupRoutes.js';
+
+export default async function roundRoutes(app) {
+  for (const routes of [setupRoutes, playRoutes, readRoutes]) app.register(routes);
+}

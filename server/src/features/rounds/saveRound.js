@@ -1,0 +1,75 @@
+import { isDeepStrictEqual } from 'node:util';
+import { buildCard } from '@golf-community/rules/card';
+import { applyAction } from '@golf-community/rules/roundActions';
+import { lineResult } from '@golf-community/rules/submission';
+import { conflict, found } from '../../http/refusals.js';
+import { recalculateHandicap } from '../handicap/record.js';
+import { notify } from '../inbox/store.js';
+import { appendScores, deleteRound, dropTagsOf, lockVisibleRound, putLines, updateRound } from './store.js';
+
+export const idTaken = () => conflict('id_taken', 'That id belongs to another round.');
+
+/** Applies one golfer's action under the round's lock. Answers the Round afterwards, or null when it is gone. */
+export async function actOnRound(tx, roundId, action, userId) {
+  const before = found(await lockVisibleRound(tx, roundId, userId), 'round');
+  const after = applyAction(before, action, userId);
+  await saveRound(tx, before, after, userId);
+  if (action.type === 'leave') await dropTagsOf(tx, roundId, userId);
+  return after;
+}
+
+/** Stores the change from one state of a locked round to the next, with all that follows from it. Null deletes it. */
+export async function saveRound(tx, before, after, actorId) {
+  if (isDeepStrictEqual(before, after)) return;
+  const [linesBefore, linesAfter] = [linesOf(before), linesOf(after)];
+
+  if (after) {
+    await storeChanges(tx, before, after, changedLines(linesBefore, linesAfter));
+    await tellPlayers(tx, before, after, actorId);
+  } else {
+    await deleteRound(tx, before.id);
+  }
+
+  const [countedBefore, countedAfter] = [linesBefore, linesAfter].map(submittedResults);
+  const changed = [...changedLines(countedBefore, countedAfter), ...changedLines(countedAfter, countedBefore)];
+  for (const userId of [...new Set(changed.map((line) => line.userId))].sort()) await recalculateHandicap(tx, userId);
+}
+
+function linesOf(round) {
+  if (!round?.players.length) return [];
+  const card = round.players.some((player) => player.finished) ? buildCard(round) : null;
+  return round.players.map((player, position) => ({
+    ...player,
+    position,
+    result: player.finished ? lineResult(card.players[position]) : null,
+  }));
+}
+
+const changedLines = (before, after) => after.filter((line) => !before.some((old) => isDeepStrictEqual(old, line)));
+
+const submittedResults = (lines) =>
+  lines.filter((line) => line.submitted && line.userId).map(({ userId, result }) => ({ userId, result }));
+
+async function storeChanges(tx, before, after, lines) {
+  if (lines.length > 0 && !(await putLines(tx, after.id, lines))) throw idTaken();
+  const setupVersion = await updateRound(tx, after);
+  const writes = after.writes.slice(before.writes.length);
+  if (writes.length > 0) await appendScores(tx, [{ roundId: after.id, setupVersion, writes }]);
+}
+
+async function tellPlayers(tx, before, after, actorId) {
+  const tell = async (player, kind, detail) => {
+    if (player.userId === null || player.userId === actorId) return;
+    await notify(tx, [player.userId], { kind, actorId, subjectId: after.id, detail });
+  };
+  const corrections = after.writes.slice(before.writes.length).filter((write) => write.correction);
+
+  for (const player of after.players) {
+    const earlier = before.players.find((line) => line.id === player.id);
+    if (!earlier) await tell(player, 'put_on_card', after.courseName);
+    if (player.finished && !earlier?.finished) await tell(player, 'card_finished', after.courseName);
+    for (const { playerId, number } of corrections) {
+      if (playerId === player.id) await tell(player, 'score_corrected', `hole ${number}`);
+    }
+  }
+}

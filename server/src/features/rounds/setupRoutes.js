@@ -1,0 +1,72 @@
+import { buildCard } from '@golf-community/rules/card';
+import { teeSetSchema } from '@golf-community/rules/schemas/course';
+import { id } from '@golf-community/rules/schemas/fields';
+import {
+  newRoundSchema,
+  playerChangesSchema,
+  roundPlayerSchema,
+  visibility,
+} from '@golf-community/rules/schemas/round';
+import { z } from 'zod';
+import { found } from '../../http/refusals.js';
+import { idParams } from '../../http/shapes.js';
+import { findCourse } from '../courses/store.js';
+import { actOnRound } from './saveRound.js';
+import { card } from './shapes.js';
+import { completePlayers, startRound, teeCopy } from './startRound.js';
+import { lockVisibleRound } from './store.js';
+
+export default async function setupRoutes(app) {
+  const { db } = app;
+  const answersCard = (schema) => ({ schema: { params: idParams, ...schema, response: { 200: card } } });
+  const cardAfter = async ({ params, userId }, action) =>
+    buildCard(await db.transaction((tx) => actOnRound(tx, params.id, action, userId)));
+
+  app.post(
+    '/rounds',
+    { schema: { summary: 'Start a round', body: newRoundSchema, response: { 200: card } } },
+    async ({ body, userId }) => buildCard(await db.transaction((tx) => startRound(tx, body, userId))),
+  );
+
+  app.patch('/rounds/:id', answersCard({ summary: 'Choose who sees it', body: z.object({ visibility }) }), (request) =>
+    cardAfter(request, { type: 'changeVisibility', ...request.body }),
+  );
+
+  app.post(
+    '/rounds/:id/players',
+    answersCard({ summary: 'Add a player, before or during play', body: roundPlayerSchema }),
+    ({ params, body, userId }) =>
+      db.transaction(async (tx) => {
+        const round = found(await lockVisibleRound(tx, params.id, userId), 'round');
+        const course = round.courseId && (await findCourse(tx, round.courseId, userId));
+        const teeSets = [...round.players.map((line) => line.tee), ...(course?.teeSets ?? [])];
+        const [player] = await completePlayers(tx, [body], { teeSets, teeSetId: round.teeSetId }, userId);
+        return buildCard(await actOnRound(tx, round.id, { type: 'addPlayer', player }, userId));
+      }),
+  );
+
+  app.patch(
+    '/rounds/:id/players/:playerId',
+    answersCard({
+      summary: 'Change a player, or mark that they left',
+      params: idParams.extend({ playerId: id }),
+      body: playerChangesSchema,
+    }),
+    (request) => {
+      const { tee, ...changes } = request.body;
+      if (tee) changes.tee = teeCopy(tee);
+      return cardAfter(request, { type: 'changePlayer', playerId: request.params.playerId, changes });
+    },
+  );
+
+  app.put(
+    '/rounds/:id/tees/:teeSetId',
+    answersCard({
+      summary: "Correct this round's copy of a tee",
+      params: idParams.extend({ teeSetId: id }),
+      body: teeSetSchema,
+    }),
+    (request) =>
+      cardAfter(request, { type: 'changeTee', tee: teeCopy({ ...request.body, id: request.params.teeSetId }) }),
+  );
+}

@@ -1,0 +1,130 @@
+import { fairway, game, layout, mode, visibility } from '@golf-community/rules/schemas/round';
+import { z } from 'zod';
+import { instant } from '../../http/shapes.js';
+
+const maybeId = z.string().nullable();
+const figure = z.number().nullable();
+const side = z.enum(['A', 'B']);
+const status = z.enum(['in_progress', 'completed', 'submitted']);
+
+const teeHole = z.object({ number: z.int(), par: z.int(), strokeIndex: figure, yards: figure, metres: figure });
+
+export const teeCopy = z.object({
+  id: z.string(),
+  name: z.string(),
+  gender: z.string().nullable(),
+  courseRating: figure,
+  slope: figure,
+  holes: z.array(teeHole),
+});
+
+const score = z.object({
+  number: z.int(),
+  strokes: figure,
+  pickedUp: z.boolean(),
+  putts: figure,
+  fairway: fairway.nullable(),
+  gir: z.boolean().nullable(),
+  penalties: figure,
+});
+
+const write = score.extend({
+  writeId: z.string(),
+  playerId: z.string(),
+  cleared: z.boolean(),
+  replaces: z.array(z.string()).nullable(),
+  authorId: maybeId,
+  correction: z.boolean(),
+  held: z.boolean(),
+});
+
+const line = z.object({
+  id: z.string(),
+  userId: maybeId,
+  guestName: z.string().nullable(),
+  entryId: maybeId,
+  name: z.string(),
+  tee: teeCopy,
+  index: figure,
+  declaredIndex: figure,
+  side: side.nullable(),
+  card: z.int(),
+  joinHole: figure,
+  retired: z.boolean(),
+  finished: z.boolean(),
+  submitted: z.boolean(),
+});
+
+const facts = z.object({
+  id: z.string(),
+  ownerId: maybeId,
+  courseId: maybeId,
+  courseName: z.string(),
+  teeSetId: maybeId,
+  mode,
+  game,
+  allowance: z.int(),
+  startedAt: instant,
+  layout,
+  startHole: z.int(),
+  visibility,
+  tournamentId: maybeId,
+  organiserId: maybeId,
+  eventFinished: z.boolean(),
+  authors: z.record(z.string(), z.string()).describe('The name of each author of a score, by id'),
+});
+
+export const round = facts.extend({ players: z.array(line), writes: z.array(write) });
+
+const scoredHole = score.extend({
+  par: z.int(),
+  net: figure,
+  points: figure,
+  writeIds: z.array(z.string()),
+  clash: z.array(z.object({ strokes: figure, authorId: maybeId })).nullable(),
+  corrected: z.boolean(),
+});
+
+export const cardPlayer = line.extend({
+  tee: teeCopy.extend({ par: z.int(), holes: z.array(teeHole.extend({ rank: figure, received: figure })) }),
+  courseHandicap: z.int(),
+  playingHandicap: z.int(),
+  parDifference: z.int().describe('Added to the playing handicap in net totals, on a tee of higher par'),
+  thru: z.int(),
+  gross: figure,
+  toPar: figure,
+  net: figure,
+  netToPar: figure,
+  points: figure,
+  holes: z.array(scoredHole),
+  held: z.array(write),
+});
+
+export const card = facts.extend({
+  status,
+  order: z.array(z.int()).describe('Hole numbers in the order played'),
+  players: z.array(cardPlayer),
+  match: z.object({ leader: side.nullable(), up: z.int(), thru: z.int(), result: z.string().nullable() }).optional(),
+  matchHoles: z.array(z.object({ number: z.int(), winner: side.nullable() })).optional(),
+  sides: z.array(z.object({ side, thru: z.int(), net: figure, netToPar: figure, points: z.int() })).optional(),
+  skins: z
+    .object({
+      won: z.record(z.string(), z.int()),
+      holes: z.array(z.object({ number: z.int(), winnerId: maybeId, worth: z.int() })),
+      nextHoleWorth: z.int(),
+    })
+    .optional(),
+});
+
+export const historyItem = facts
+  .pick({ id: true, courseId: true, courseName: true, mode: true, game: true, startedAt: true, tournamentId: true })
+  .extend({
+    status,
+    playerCount: z.int(),
+    result: z
+      .object({ teeName: z.string(), thru: z.int(), gross: figure, toPar: figure, net: figure, points: figure })
+      .nullable(),
+  });
+
+export const newIndex = z.object({ handicapIndex: figure });
+export const submitted = newIndex.extend({ adjustedGross: z.int(), differential: z.number() });

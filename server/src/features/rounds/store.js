@@ -1,0 +1,122 @@
+import { ANONYMOUS_NAME } from '@golf-community/rules/roundActions';
+
+const PLAYERS = `
+  select json_agg(json_build_object(
+    'id', p.id, 'userId', p.user_id, 'guestName', p.guest_name, 'entryId', p.entry_id,
+    'name', coalesce(u.display_name, e.name, p.guest_name, '${ANONYMOUS_NAME}'), 'tee', p.tee, 'index', p.index,
+    'declaredIndex', p.declared_index, 'side', p.side, 'card', p.card, 'joinHole', p.join_hole, 'retired', p.retired,
+    'finished', p.finished, 'submitted', p.submitted) order by p.position)
+  from round_players p left join users u on u.id = p.user_id left join tournament_entries e on e.id = p.entry_id
+  where p.round_id = r.id`;
+
+const LOG = `
+  select coalesce(json_agg(json_build_object(
+      'writeId', write_id, 'playerId', player_id, 'number', number, 'strokes', strokes, 'pickedUp', picked_up,
+      'cleared', cleared, 'putts', putts, 'fairway', fairway, 'gir', gir, 'penalties', penalties, 'replaces', replaces,
+      'authorId', author_id, 'correction', correction, 'held', held) order by seq), '[]') as writes,
+    array_agg(distinct author_id) as author_ids
+  from score_writes where player_id = any(array(select id from round_players where round_id = r.id))`;
+
+/** Each as `{ round, version, setupVersion }`. One statement, so a round and its log are from one moment. */
+export async function loadRounds(db, roundIds) {
+  const rows = await db.all(
+    `select r.id, r.owner_id, r.course_id, r.course_name, r.tee_set_id, r.mode, r.game, r.allowance, r.started_at,
+       r.layout, r.start_hole, r.visibility, r.tournament_id, t.organiser_id,
+       t.finished_at is not null as event_finished, (${PLAYERS}) as players, log.writes,
+       (select coalesce(json_object_agg(id, coalesce(display_name, 'Golfer')), '{}') from users
+        where id = any(log.author_ids)) as authors,
+       r.version, r.setup_version
+     from rounds r left join tournaments t on t.id = r.tournament_id, lateral (${LOG}) log
+     where r.id = any($1)`,
+    [roundIds],
+  );
+  return rows.map(({ version, setupVersion, ...round }) => ({
+    round: { ...round, startedAt: round.startedAt.toISOString() },
+    version,
+    setupVersion,
+  }));
+}
+
+export const loadRound = async (db, roundId) => (await loadRounds(db, [roundId]))[0];
+
+/** Locks first and reads second: only a statement begun after the wait sees what the lock's last holder wrote. */
+export async function lockVisibleRound(tx, roundId, userId) {
+  const locked = await tx.run('select from rounds where id = $1 and can_see_round($1, $2) for no key update', [
+    roundId,
+    userId,
+  ]);
+  return locked ? (await loadRound(tx, roundId)).round : undefined;
+}
+
+/** The current version for each `{ roundId, userId }`, or null where the round is missing or not theirs to see. */
+export async function visibleVersions(db, views) {
+  const rows = await db.all(
+    `select (select version from rounds where id = round_id and can_see_round(round_id, user_id))
+     from unnest($1::uuid[], $2::uuid[]) with ordinality as asked (round_id, user_id, position) order by position`,
+    [views.map((view) => view.roundId), views.map((view) => view.userId)],
+  );
+  return rows.map((row) => row.version);
+}
+
+/** False when a round already has this id. */
+export async function insertRound(tx, round) {
+  const inserted = await tx.run(
+    `insert into rounds (id, owner_id, course_id, course_name, tee_set_id, mode, game, allowance, layout, start_hole,
+       started_at, visibility, tournament_id)
+     values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13) on conflict (id) do nothing`,
+    [
+      round.id,
+      round.ownerId,
+      round.courseId,
+      round.courseName,
+      round.teeSetId,
+      round.mode,
+      round.game,
+      round.allowance,
+      round.layout,
+      round.startHole,
+      round.startedAt,
+      round.visibility,
+      round.tournamentId,
+    ],
+  );
+  return inserted === 1;
+}
+
+/** Also moves both of the round's versions, and answers the new `setupVersion`. */
+export async function updateRound(tx, { id, ownerId, visibility }) {
+  const { setupVersion } = await tx.one(
+    'update rounds set owner_id = $2, visibility = $3 where id = $1 returning setup_version',
+    [id, ownerId, visibility],
+  );
+  return setupVersion;
+}
+
+export const deleteRound = (tx, roundId) => tx.run('delete from rounds where id = $1', [roundId]);
+
+/** Writes lines, each with its `position` and `result`. False when one of their ids belongs to another round. */
+export async function putLines(tx, roundId, lines) {
+  const written = await tx.run(
+    `insert into round_players (round_id, id, position, user_id, guest_name, entry_id, tee, index, declared_index, side,
+       card, join_hole, retired, finished, submitted, result)
+     select $1, * from jsonb_to_recordset($2) as given (id uuid, position int, "userId" uuid, "guestName" text,
+       "entryId" uuid, tee jsonb, index numeric, "declaredIndex" numeric, side text, card int, "joinHole" int,
+       retired boolean, finished boolean, submitted boolean, result jsonb)
+     on conflict (id) do update set position = excluded.position, user_id = excluded.user_id,
+       guest_name = excluded.guest_name, tee = excluded.tee, index = excluded.index,
+       declared_index = excluded.declared_index, side = excluded.side, card = excluded.card, retired = excluded.retired,
+       finished = excluded.finished, submitted = excluded.submitted, result = excluded.result
+     where round_players.round_id = $1`,
+    [roundId, JSON.stringify(lines)],
+  );
+  return written === lines.length;
+}
+
+/** For each `{ roundId, setupVersion, writes }`, true once logged, or false if the set-up has moved on. */
+export async function appendScores(db, batch) {
+  const stale = await db.all('select append_scores($1) as position', [JSON.stringify(batch)]);
+  return batch.map((_, position) => !stale.some((row) => row.position === position));
+}
+
+export const dropTagsOf = (tx, roundId, userId) =>
+  tx.run('delete from round_tags where round_id = $1 and $2 in (user_id, tagger_id)', [roundId, userId]);
