@@ -42,6 +42,8 @@ const suites = {
     runTests(['e2e'], '.journey.js', { atOnce: Math.ceil(availableParallelism() / 2) });
   },
   faults: () => runTests(['server/tests/faults'], '.fault.js'),
+  s3: () => runTests(['server/tests/s3'], '.check.js'),
+  package: () => runTests(['server/tests/package'], '.check.js'),
 };
 
 installWhatIsMissing();
