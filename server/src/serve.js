@@ -1,8 +1,10 @@
 import { buildApp } from './app.js';
 import { openDatabase } from './db/database.js';
+import { addSamplesOnFirstStart } from './samples/index.js';
 
 export async function serve(config) {
   const db = await openDatabase(config, { serving: true });
+  await addSamplesOnFirstStart(db, config);
   const app = await buildApp({ config, db });
   app.addHook('onClose', db.close);
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => app.close());

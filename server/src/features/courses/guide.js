@@ -29,3 +29,12 @@ export async function saveHoleNote(db, userId, courseId, number, text) {
     [...key, text],
   );
 }
+
+/** Stores `[{ number, shapes }]`, leaving the editor's image and notes as they are. */
+export const saveHoleShapes = (db, courseId, holes) =>
+  db.run(
+    `insert into holes (course_id, number, shapes)
+     select $1, number, shapes from jsonb_to_recordset($2) as given (number int, shapes jsonb)
+     on conflict (course_id, number) do update set shapes = excluded.shapes`,
+    [courseId, JSON.stringify(holes)],
+  );
