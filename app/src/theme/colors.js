@@ -16,6 +16,7 @@ export const colors = {
   accent: '#0B5F85',
   accentTint: '#E6F4FA',
   sky: '#4CACD5',
+  star: '#C98500',
 
   good: '#14622E',
   goodTint: '#E8F9ED',

@@ -1,1 +1,21 @@
-export default [];
+export default [
+  { name: 'Course', path: 'courses/:courseId', guests: true, load: () => import('../../screens/Courses/CourseScreen') },
+  {
+    name: 'Scorecard',
+    path: 'courses/:courseId/scorecard',
+    guests: true,
+    load: () => import('../../screens/Courses/ScorecardScreen'),
+  },
+  {
+    name: 'Reviews',
+    path: 'courses/:courseId/reviews',
+    guests: true,
+    load: () => import('../../screens/Courses/ReviewsScreen'),
+  },
+  {
+    name: 'WriteReview',
+    path: 'courses/:courseId/review',
+    reason: 'to write a review',
+    load: () => import('../../screens/Courses/WriteReviewScreen'),
+  },
+];

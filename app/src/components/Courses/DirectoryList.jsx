@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import { countryName } from '../../helpers/countries.helper';
+import styles from '../../styles/directory.styles';
+import { Button, Empty, PagedList } from '../Common';
+import CourseCard from './CourseCard';
+import LocationNotice from './LocationNotice';
+
+function NothingFound({ directory: { country, setCountry, filters } }) {
+  const navigation = useNavigation();
+  return (
+    <Empty
+      icon="magnify"
+      title={country ? `No courses found in ${countryName(country)}` : 'No courses found'}
+      message="Try the town, or fewer words. If the course is missing, add it and play today."
+      action={{ label: 'Add a course', onPress: () => navigation.navigate('AddCourse', { name: filters.q }) }}
+    >
+      {country && <Button kind="quiet" label="Search all countries" onPress={() => setCountry(null)} />}
+    </Empty>
+  );
+}
+
+export default function DirectoryList({ directory }) {
+  const { courses, location, filters, order } = directory;
+  return (
+    <PagedList
+      // A new search starts again from the top.
+      key={[filters.q, filters.country, order].join()}
+      query={courses}
+      header={<LocationNotice status={location.status} outcome="courses are sorted by name" />}
+      renderItem={(course) => <CourseCard course={course} />}
+      whenEmpty={<NothingFound directory={directory} />}
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.list}
+    />
+  );
+}

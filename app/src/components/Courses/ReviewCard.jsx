@@ -1,0 +1,32 @@
+import { formatDate } from '../../helpers/calendar.helper';
+import { dotted } from '../../helpers/courseText.helper';
+import useSession from '../../hooks/useSession';
+import { Avatar, Badge, Card, Row, Stack, Text } from '../Common';
+import Stars from './Stars';
+
+export default function ReviewCard({ review, numberOfLines }) {
+  const { author, stars, text, playedHere, createdAt, editedAt } = review;
+  const mine = useSession().user?.id === author.id;
+  return (
+    <Card>
+      <Row gap="md">
+        <Avatar name={author.displayName} uri={author.avatarUrl} />
+        <Stack gap="none" fill>
+          <Text variant="strong">{author.displayName}</Text>
+          <Text variant="caption" tone="third">
+            {dotted([mine && 'Your review', formatDate(createdAt), editedAt && 'Edited'])}
+          </Text>
+        </Stack>
+      </Row>
+      <Row wrap>
+        <Stars stars={stars} size={18} />
+        {playedHere && <Badge label="Played here" tint="good" icon="check" />}
+      </Row>
+      {text ? (
+        <Text tone="second" numberOfLines={numberOfLines}>
+          {text}
+        </Text>
+      ) : null}
+    </Card>
+  );
+}

@@ -1,0 +1,14 @@
+import { View } from 'react-native';
+import styles from '../../styles/printedCard.styles';
+
+/** A filled dot for each stroke received, and a hollow one for each given back. */
+export default function StrokeDots({ strokes }) {
+  if (!strokes) return null;
+  return (
+    <View style={styles.dots}>
+      {Array.from({ length: Math.abs(strokes) }, (_, at) => (
+        <View key={at} style={[styles.dot, strokes > 0 && styles.receivedDot]} />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,3 @@
+export default function TeeUpkeep({ children }) {
+  return children;
+}

@@ -1,0 +1,28 @@
+export const COURSE_KEYS = {
+  all: ['courses'],
+  search: (filters) => ['courses', 'search', filters],
+  markers: (view) => ['courses', 'markers', view],
+  countries: ['courses', 'countries'],
+  mine: ['courses', 'mine'],
+  course: (courseId) => ['courses', courseId],
+  guide: (courseId) => ['courses', courseId, 'guide'],
+  reviews: (courseId, sort) => ['courses', courseId, 'reviews', sort],
+};
+
+export const LENGTH_UNITS = [
+  { value: 'yards', label: 'Yards' },
+  { value: 'metres', label: 'Metres' },
+];
+
+export const GENDERS = [
+  { value: 'men', label: 'Men' },
+  { value: 'women', label: 'Women' },
+];
+
+export const REVIEW_SORTS = [
+  { value: 'newest', label: 'Newest' },
+  { value: 'highest', label: 'Highest' },
+  { value: 'lowest', label: 'Lowest' },
+];
+
+export const STAR_WORDS = ['Poor', 'Fair', 'Good', 'Very good', 'Outstanding'];

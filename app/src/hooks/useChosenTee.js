@@ -1,0 +1,16 @@
+import { useState } from 'react';
+import usePreference from './usePreference';
+
+/** `[tee, chooseTee]`: the tee asked for, else the one last chosen at this course, else its first. */
+export default function useChosenTee(course, askedId) {
+  const [lastId, remember] = usePreference(`tee:${course.id}`, null);
+  const [chosenId, setChosenId] = useState(askedId);
+  const withId = (teeId) => course.teeSets.find(({ id }) => id === teeId);
+
+  function chooseTee(teeId) {
+    setChosenId(teeId);
+    remember(teeId);
+  }
+
+  return [withId(chosenId) ?? withId(lastId) ?? course.teeSets[0], chooseTee];
+}

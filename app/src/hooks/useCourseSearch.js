@@ -1,0 +1,15 @@
+import { onlineManager } from '@tanstack/react-query';
+import { COURSE_KEYS } from '../constants/courses.constants';
+import { searchDirectory } from '../services/courses.api';
+import usePagedQuery from './usePagedQuery';
+
+export default function useCourseSearch(filters) {
+  return usePagedQuery({
+    queryKey: COURSE_KEYS.search(filters),
+    fetchPage: (cursor) => searchDirectory(filters, cursor),
+    // With no signal the last results would pass for the answer to a new search.
+    placeholderData: (previous) => (onlineManager.isOnline() ? previous : undefined),
+    // Searches would crowd the courses that were opened out of the phone's cache.
+    meta: { persist: !filters.q },
+  });
+}

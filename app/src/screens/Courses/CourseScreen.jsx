@@ -1,0 +1,28 @@
+import { Page, QueryState, Text } from '../../components/Common';
+import ContactButtons from '../../components/Courses/ContactButtons';
+import CourseActions from '../../components/Courses/CourseActions';
+import CourseDetails from '../../components/Courses/CourseDetails';
+import CourseHero from '../../components/Courses/CourseHero';
+import ReviewsPreview from '../../components/Courses/ReviewsPreview';
+import TeeList from '../../components/Courses/TeeList';
+import useCourse from '../../hooks/useCourse';
+
+export default function CourseScreen({ route }) {
+  const query = useCourse(route.params.courseId);
+  return (
+    <Page title="Course" refresh={query} footer={query.data && <CourseActions course={query.data} />}>
+      <QueryState query={query}>
+        {(course) => (
+          <>
+            <CourseHero course={course} />
+            <ContactButtons course={course} />
+            {course.description ? <Text tone="second">{course.description}</Text> : null}
+            <TeeList course={course} />
+            {course.listed && <ReviewsPreview course={course} />}
+            <CourseDetails course={course} />
+          </>
+        )}
+      </QueryState>
+    </Page>
+  );
+}

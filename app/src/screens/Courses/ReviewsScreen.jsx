@@ -1,0 +1,41 @@
+import { useState } from 'react';
+import { ChipChoice, Empty, Page, PagedList, Stack } from '../../components/Common';
+import RatingHistogram from '../../components/Courses/RatingHistogram';
+import ReviewCard from '../../components/Courses/ReviewCard';
+import WriteReviewButton from '../../components/Courses/WriteReviewButton';
+import { REVIEW_SORTS } from '../../constants/courses.constants';
+import useCourse from '../../hooks/useCourse';
+import useReviews from '../../hooks/useReviews';
+
+export default function ReviewsScreen({ route }) {
+  const { courseId } = route.params;
+  const [sort, setSort] = useState('newest');
+  const course = useCourse(courseId).data;
+  const reviews = useReviews(courseId, sort);
+  const { summary } = reviews;
+
+  const ratings = summary?.reviewCount ? (
+    <Stack gap="sm">
+      <RatingHistogram ratings={summary} />
+      <ChipChoice label="Sort by" options={REVIEW_SORTS} value={sort} onChange={setSort} />
+    </Stack>
+  ) : null;
+
+  return (
+    <Page
+      title="Reviews"
+      subtitle={course?.name}
+      scroll={false}
+      footer={summary && <WriteReviewButton courseId={courseId} mine={summary.mine} />}
+    >
+      <PagedList
+        query={reviews}
+        header={ratings}
+        renderItem={(review) => <ReviewCard review={review} />}
+        whenEmpty={
+          <Empty icon="star-outline" title="No reviews yet" message="Played it? Tell others what to expect." />
+        }
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,22 @@
+import { Page, QueryState } from '../../components/Common';
+import CourseScorecard from '../../components/Courses/CourseScorecard';
+import NoCardYet from '../../components/Courses/NoCardYet';
+import useCourse from '../../hooks/useCourse';
+
+export default function ScorecardScreen({ route }) {
+  const { courseId, teeSetId } = route.params;
+  const query = useCourse(courseId);
+  return (
+    <Page title="Scorecard" subtitle={query.data?.name}>
+      <QueryState query={query}>
+        {(course) =>
+          course.teeSets.length > 0 ? (
+            <CourseScorecard course={course} teeSetId={teeSetId} />
+          ) : (
+            <NoCardYet courseId={courseId} />
+          )
+        }
+      </QueryState>
+    </Page>
+  );
+}

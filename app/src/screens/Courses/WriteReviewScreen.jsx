@@ -1,0 +1,17 @@
+import { Page, QueryState } from '../../components/Common';
+import ReviewEditor from '../../components/Courses/ReviewEditor';
+import useCourse from '../../hooks/useCourse';
+import useReviews from '../../hooks/useReviews';
+
+export default function WriteReviewScreen({ route }) {
+  const { courseId } = route.params;
+  const reviews = useReviews(courseId);
+  const page = { title: 'Your review', subtitle: useCourse(courseId).data?.name, closes: true };
+
+  if (reviews.summary) return <ReviewEditor courseId={courseId} mine={reviews.summary.mine} page={page} />;
+  return (
+    <Page {...page}>
+      <QueryState query={reviews} />
+    </Page>
+  );
+}
