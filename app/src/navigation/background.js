@@ -1,2 +1,2 @@
 /** Work that runs while a golfer is signed in. Each row loads a component that draws nothing. */
-export default [];
+export default [{ load: () => import('../components/Background/OutboxSync') }];

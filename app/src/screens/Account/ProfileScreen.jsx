@@ -1,20 +1,17 @@
 import { formatHandicap } from '@golf-community/rules/format';
 import { Avatar, Button, Card, ListRow, Page, RowGroup, Text } from '../../components/Common';
-import { confirm } from '../../helpers/confirm.helper';
 import { countryName } from '../../helpers/countries.helper';
 import useCourseName from '../../hooks/useCourseName';
 import useSession from '../../hooks/useSession';
+import useSignOut from '../../hooks/useSignOut';
 import styles from '../../styles/entrance.styles';
 
 export default function ProfileScreen({ navigation }) {
-  const { user, signOut } = useSession();
+  const { user } = useSession();
+  const signOut = useSignOut();
   const homeCourse = useCourseName(user.homeCourseId);
 
-  async function leave() {
-    if (!(await confirm({ title: 'Sign out?', confirmLabel: 'Sign out', destructive: true }))) return;
-    navigation.popTo('Tabs', { screen: 'Courses' });
-    signOut();
-  }
+  const leave = () => signOut(() => navigation.popTo('Tabs', { screen: 'Courses' }));
 
   return (
     <Page title="Profile">

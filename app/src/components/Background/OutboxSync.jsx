@@ -1,0 +1,6 @@
+import useOutboxSync from '../../hooks/useOutboxSync';
+
+export default function OutboxSync() {
+  useOutboxSync();
+  return null;
+}

@@ -1,0 +1,4 @@
+export const KEPT_ROUND_KEYS = {
+  all: ['kept-round'],
+  one: (roundId) => ['kept-round', roundId],
+};

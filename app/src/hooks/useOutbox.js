@@ -1,0 +1,20 @@
+import { useMemo, useSyncExternalStore } from 'react';
+import { countHoles, sortOutbox } from '../helpers/outbox.helper';
+import useScorekeeper from './useScorekeeper';
+
+/** What this phone has yet to send: `entries`, split into `waiting` and `parked`. */
+export default function useOutbox() {
+  const { outbox } = useScorekeeper();
+  const entries = useSyncExternalStore(outbox.entries.subscribe, outbox.entries.get);
+  return useMemo(() => {
+    const { waiting, parked } = sortOutbox(entries);
+    return {
+      entries,
+      waiting,
+      parked,
+      waitingHoles: countHoles(waiting),
+      retry: outbox.retry,
+      discard: outbox.discard,
+    };
+  }, [entries, outbox]);
+}

@@ -1,0 +1,41 @@
+const REQUESTS = {
+  addCourse: ({ course }) => ['post', '/courses', course],
+  addTee: ({ courseId, tee }) => ['put', `/courses/${courseId}/tees/${tee.id}`, tee],
+  start: ({ request }) => ['post', '/rounds', request],
+  score: ({ roundId, number, scores }) => ['put', `/rounds/${roundId}/holes/${number}`, { scores }],
+  addPlayer: ({ roundId, player }) => ['post', `/rounds/${roundId}/players`, player],
+  changePlayer: ({ roundId, playerId, changes }) => ['patch', `/rounds/${roundId}/players/${playerId}`, changes],
+  changeTee: ({ roundId, tee }) => ['put', `/rounds/${roundId}/tees/${tee.id}`, tee],
+  changeVisibility: ({ roundId, visibility }) => ['patch', `/rounds/${roundId}`, { visibility }],
+  finish: ({ roundId, card }) => ['post', `/rounds/${roundId}/finish`, { card }],
+  submit: ({ roundId }) => ['post', `/rounds/${roundId}/submit`, {}],
+  withdraw: ({ roundId }) => ['post', `/rounds/${roundId}/withdraw`, {}],
+  leave: ({ roundId }) => ['delete', `/rounds/${roundId}`],
+};
+
+/** A clubhouse Wi-Fi login page answers 200 too, and must not pass for the server having the score. */
+function fromOurServer({ data }) {
+  if (typeof data !== 'object') throw new Error('Something other than the server answered.');
+  return data;
+}
+
+export async function deliverEntry(http, entry) {
+  const [method, url, data] = REQUESTS[entry.type](entry);
+  try {
+    return fromOurServer(await http.request({ method, url, data }));
+  } catch (error) {
+    const wasAlreadyLeft = entry.type === 'leave' && error.code === 'missing';
+    if (wasAlreadyLeft) return {};
+    throw error;
+  }
+}
+
+/** `{ round, etag }`, or null when it has not changed since `etag`. */
+export async function fetchRound(http, roundId, etag) {
+  const response = await http.request({
+    url: `/rounds/${roundId}`,
+    headers: etag ? { 'If-None-Match': etag } : {},
+    validateStatus: (status) => status === 200 || status === 304,
+  });
+  return response.status === 304 ? null : { round: fromOurServer(response), etag: response.headers.etag };
+}

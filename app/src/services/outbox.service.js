@@ -1,0 +1,100 @@
+import { dependsOn, sortOutbox } from '../helpers/outbox.helper';
+import { createStore } from '../helpers/store.helper';
+
+const FIRST_RETRY_MS = 1000;
+const LONGEST_RETRY_MS = 30_000;
+
+/** Only the API's own refusal parks an entry. No signal, a busy server and a lapsed session all just wait. */
+const isRefusal = (error) => error.isFinal && error.code && error.status !== 401;
+
+/**
+ * A durable queue, sent in order while it is running. An entry is stored before it shows, and is removed only after
+ * `deliver` has resolved, so at worst it is sent twice.
+ */
+export function createOutbox({ shelf, deliver, newId }) {
+  const entries = createStore([]);
+  let isRunning = false;
+  let sending = null;
+  let retryTimer;
+  let retryMs = FIRST_RETRY_MS;
+
+  async function update(entry) {
+    await shelf.put(entry.id, entry);
+    entries.set(entries.get().map((kept) => (kept.id === entry.id ? entry : kept)));
+  }
+
+  async function removeWhere(isGone) {
+    const ids = entries
+      .get()
+      .filter(isGone)
+      .map((entry) => entry.id);
+    await shelf.remove(ids);
+    entries.set(entries.get().filter((entry) => !ids.includes(entry.id)));
+  }
+
+  const nextEntry = () => (isRunning ? sortOutbox(entries.get()).waiting[0] : undefined);
+
+  async function sendEntry(entry) {
+    try {
+      await deliver(entry);
+    } catch (error) {
+      if (!isRefusal(error)) throw error;
+      return update({ ...entry, refusal: error.message });
+    }
+    // Whatever was parked for a round goes when the golfer deletes that round.
+    return removeWhere((kept) => kept.id === entry.id || (entry.type === 'leave' && kept.roundId === entry.roundId));
+  }
+
+  async function sendAll() {
+    clearTimeout(retryTimer);
+    try {
+      for (let entry = nextEntry(); entry; entry = nextEntry()) await sendEntry(entry);
+      retryMs = FIRST_RETRY_MS;
+    } catch {
+      if (isRunning) retryTimer = setTimeout(flush, retryMs);
+      retryMs = Math.min(2 * retryMs, LONGEST_RETRY_MS);
+    } finally {
+      sending = null;
+    }
+  }
+
+  /** Resolves once everything waiting has been sent, or a try has failed. */
+  function flush() {
+    sending ??= Promise.resolve().then(sendAll);
+    return sending;
+  }
+
+  return {
+    entries,
+    flush,
+    async load() {
+      entries.set((await shelf.readAll()).sort((a, b) => a.position - b.position));
+    },
+    async add(action) {
+      const entry = { ...action, id: newId(), position: (entries.get().at(-1)?.position ?? 0) + 1 };
+      await shelf.put(entry.id, entry);
+      entries.set([...entries.get(), entry]);
+      flush();
+    },
+    async retry(entry) {
+      await update({ ...entry, refusal: null });
+      return flush();
+    },
+    async discard(entry) {
+      const { parked } = sortOutbox(entries.get());
+      const goesWithIt = (later) =>
+        parked.includes(later) && later.position > entry.position && dependsOn(later, entry);
+      await removeWhere((kept) => kept.id === entry.id || goesWithIt(kept));
+      return flush();
+    },
+    clear: () => removeWhere(() => true),
+    start() {
+      isRunning = true;
+      return flush();
+    },
+    stop() {
+      isRunning = false;
+      clearTimeout(retryTimer);
+    },
+  };
+}

@@ -1,0 +1,123 @@
+import { BrokenRule } from '@golf-community/rules/brokenRule';
+import { buildCard } from '@golf-community/rules/card';
+import { applyAction } from '@golf-community/rules/roundActions';
+import { newRound } from '@golf-community/rules/roundSetup';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { withEntry, withOutbox } from '../helpers/outbox.helper';
+import { createStore } from '../helpers/store.helper';
+import { createKeptRounds } from './keptRounds.service';
+import { deliverEntry, fetchRound } from './outbox.api';
+import { createOutbox } from './outbox.service';
+import { openShelf } from './shelf.service';
+
+const sameItems = (a, b) => a.length === b.length && a.every((item, i) => item === b[i]);
+
+/** One account's rounds on this phone: the last server state of each, with the outbox laid over it. */
+export function createScorekeeper({ userId, storage, http, newId }) {
+  const isLoaded = createStore(false);
+  const delivered = createStore(null);
+  const outbox = createOutbox({ shelf: openShelf(storage, 'outbox', userId), deliver, newId });
+  const entriesOf = (roundId) => outbox.entries.get().filter((entry) => entry.roundId === roundId);
+  const hasUnsent = (roundId) => entriesOf(roundId).length > 0;
+  const kept = createKeptRounds({ shelf: openShelf(storage, 'round', userId), userId, hasUnsent });
+  const loading = Promise.all([outbox.load(), kept.load()]).then(() => isLoaded.set(true));
+
+  const views = new Map();
+  function viewOf(roundId) {
+    const inputs = [kept.records.get()[roundId]?.round, ...entriesOf(roundId)];
+    const last = views.get(roundId);
+    if (last && sameItems(last.inputs, inputs)) return last;
+    const round = withOutbox(inputs[0], inputs.slice(1), userId);
+    // Unchanged parts keep their identity, so a sync that changes nothing redraws nothing.
+    const view = { inputs, round, card: round && replaceEqualDeep(last?.card, buildCard(round)) };
+    views.set(roundId, view);
+    return view;
+  }
+
+  /** The accepted entry joins the kept round before it leaves the outbox, so it shows throughout. */
+  async function deliver(entry) {
+    const answer = await deliverEntry(http, entry);
+    if (entry.roundId) {
+      const round = withEntry(kept.records.get()[entry.roundId]?.round, entry, userId);
+      await (round ? kept.put({ round, etag: null }) : kept.drop([entry.roundId]));
+    }
+    delivered.set({ entry, answer });
+  }
+
+  /** Fetches the server's state. An answer that something else overtook on its way is older than what is kept. */
+  async function refresh(roundId) {
+    await loading;
+    if (entriesOf(roundId).some((entry) => entry.type === 'start')) return;
+    const asked = kept.records.get()[roundId];
+    try {
+      const fresh = await fetchRound(http, roundId, asked?.etag);
+      if (fresh && kept.records.get()[roundId] === asked) await kept.put(fresh);
+    } catch (error) {
+      if (error.code === 'missing') await kept.drop([roundId]);
+      throw error;
+    }
+  }
+
+  // Actions take turns, so that each is checked against the one before it.
+  let lastTurn = loading;
+  const inTurn =
+    (work) =>
+    (...args) =>
+      (lastTurn = lastTurn.catch(() => loading).then(() => work(...args)));
+
+  async function startRound(setup) {
+    const players = setup.players.map((player) => ({ id: newId(), ...player }));
+    const request = { id: newId(), startedAt: new Date().toISOString(), ...setup, players };
+    const { id, courseName } = newRound(request, userId);
+    if (!viewOf(id).round) await outbox.add({ type: 'start', roundId: id, courseName, request });
+    return viewOf(id).card;
+  }
+
+  async function act(roundId, given) {
+    const { round, card } = viewOf(roundId);
+    if (!round) throw new BrokenRule('invalid', 'That round is no longer on this phone.');
+    const action = withIds(given, card, newId);
+    applyAction(round, action, userId);
+    await kept.pin(roundId);
+    await outbox.add({ ...action, roundId, courseName: round.courseName });
+    return viewOf(roundId).card;
+  }
+
+  return {
+    outbox,
+    delivered,
+    loading,
+    refresh,
+    startRound: inTurn(startRound),
+    act: inTurn(act),
+    addCourse: inTurn((course) => outbox.add({ type: 'addCourse', course, courseName: course.name })),
+    addTee: inTurn(({ id, name }, tee) => outbox.add({ type: 'addTee', courseId: id, courseName: name, tee })),
+    isLoaded: isLoaded.get,
+    cardOf: (roundId) => viewOf(roundId).card,
+    cards() {
+      const ids = [...Object.keys(kept.records.get()), ...outbox.entries.get().map((entry) => entry.roundId)];
+      return [...new Set(ids)].flatMap((id) => (id && viewOf(id).card) || []);
+    },
+    forgetSent: kept.dropSent,
+    forgetAll: () => outbox.clear().then(kept.dropSent),
+    subscribe(listener) {
+      const stops = [isLoaded, outbox.entries, kept.records].map((store) => store.subscribe(listener));
+      return () => stops.forEach((stop) => stop());
+    },
+  };
+}
+
+/** A score replaces the writes on the card now, unless it names the ones that were showing when it was entered. */
+function withIds(action, card, newId) {
+  if (action.type === 'addPlayer') return { ...action, player: { id: newId(), ...action.player } };
+  if (action.type !== 'score') return action;
+  const showing = (playerId) =>
+    card.players.find((player) => player.id === playerId)?.holes.find((hole) => hole.number === action.number)
+      ?.writeIds;
+  const scores = action.scores.map((score) => ({
+    ...score,
+    writeId: newId(),
+    replaces: score.replaces ?? showing(score.playerId) ?? [],
+  }));
+  return { ...action, scores };
+}
