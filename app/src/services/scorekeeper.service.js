@@ -94,6 +94,8 @@ export function createScorekeeper({ userId, storage, http, newId }) {
     addTee: inTurn(({ id, name }, tee) => outbox.add({ type: 'addTee', courseId: id, courseName: name, tee })),
     isLoaded: isLoaded.get,
     cardOf: (roundId) => viewOf(roundId).card,
+    /** The round's whole copy of a tee, where a Card has just the holes being played. */
+    teeOf: (roundId, teeSetId) => viewOf(roundId).round?.players.find((player) => player.tee.id === teeSetId)?.tee,
     cards() {
       const ids = [...Object.keys(kept.records.get()), ...outbox.entries.get().map((entry) => entry.roundId)];
       return [...new Set(ids)].flatMap((id) => (id && viewOf(id).card) || []);
