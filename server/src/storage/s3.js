@@ -28,7 +28,7 @@ export function s3Store({ S3_URL, S3_REGION, S3_ACCESS_KEY_ID, S3_SECRET_ACCESS_
     },
     async get(key, range) {
       const headers = range ? { range: `bytes=${range.start}-${range.end ?? ''}` } : {};
-      const response = await request('GET', key, { headers: { ...headers, 'accept-encoding': 'identity' } });
+      const response = await request('GET', key, { headers });
       return response && Readable.fromWeb(response.body);
     },
     async size(key) {

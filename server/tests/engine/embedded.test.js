@@ -41,6 +41,7 @@ test('a command works through the running server, with the same statements, and 
   await Promise.all(Array.from({ length: 40 }, (_, index) => note(index % 2 ? db : command, 'both')));
   await assert.rejects(command.one('select 1 / $1', [0]), /division by zero/);
   await command.transaction((tx) => note(tx, 'both'));
+  assert.deepEqual(await command.one('select length($1)', ['x'.repeat(3e6)]), { length: 3e6 });
   await command.close();
   assert.equal(await db.run(`select from notes where text = 'both'`), 41);
 });

@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
@@ -45,5 +46,8 @@ export async function startSeaweed() {
   const bucket = `http://127.0.0.1:${ports['s3.port']}/media`;
   const admin = new AwsClient({ service: 's3', accessKeyId: accessKey, secretAccessKey: secretKey });
   await eventually(() => admin.fetch(bucket, { method: 'PUT' }));
+  // It answers for some seconds before it can store anything.
+  await eventually(async () => assert.ok((await admin.fetch(`${bucket}/ready`, { method: 'PUT', body: 'ready' })).ok));
+  await admin.fetch(`${bucket}/ready`, { method: 'DELETE' });
   return { S3_URL: bucket, S3_ACCESS_KEY_ID: accessKey, S3_SECRET_ACCESS_KEY: secretKey };
 }

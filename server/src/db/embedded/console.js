@@ -75,10 +75,13 @@ export async function serveConsole(socket, borrowSession, { idleSeconds, stateme
 }
 
 async function* messagesFrom(socket) {
-  let rest = Buffer.alloc(0);
+  let [chunks, awaited] = [[], 0];
   for await (const chunk of socket.iterator({ destroyOnReturn: false })) {
-    const split = splitMessages(Buffer.concat([rest, chunk]));
-    rest = split.rest;
-    yield* split.messages;
+    chunks.push(chunk);
+    awaited -= chunk.length;
+    if (awaited > 0) continue;
+    const { messages, rest, missing } = splitMessages(Buffer.concat(chunks));
+    [chunks, awaited] = [[rest], missing];
+    yield* messages;
   }
 }

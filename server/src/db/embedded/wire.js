@@ -15,16 +15,19 @@ export const fatalError = (code, reason) => message('E', `SFATAL\0C${code}\0M${r
 export const typeOf = (bytes) => String.fromCharCode(bytes[0]);
 export const isOutsideTransaction = (last) => typeOf(last) === 'Z' && last.toString('latin1', HEADER_BYTES) === 'I';
 
-/** Cuts the whole messages off the front of `bytes`. A connection's opening messages have no type. */
+// A connection's opening messages have no type.
+const sizeOf = (bytes) => (bytes[0] === 0 ? bytes.readUInt32BE(0) : bytes.readUInt32BE(1) + 1);
+
+/** Cuts the whole messages off the front of `bytes`. `missing` is how many more bytes the next one needs at least. */
 export function splitMessages(bytes) {
   const messages = [];
   let rest = bytes;
   while (rest.length >= HEADER_BYTES) {
-    const size = rest[0] === 0 ? rest.readUInt32BE(0) : rest.readUInt32BE(1) + 1;
+    const size = sizeOf(rest);
     if (size < HEADER_BYTES) throw new Error('That is not the PostgreSQL protocol.');
     if (rest.length < size) break;
     messages.push(rest.subarray(0, size));
     rest = rest.subarray(size);
   }
-  return { messages, rest };
+  return { messages, rest, missing: (rest.length < HEADER_BYTES ? HEADER_BYTES : sizeOf(rest)) - rest.length };
 }
