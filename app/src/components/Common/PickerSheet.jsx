@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { FlatList } from 'react-native';
+import { matchesTyped } from '../../helpers/textSearch.helper';
 import Empty from './Empty';
 import OptionRow from './OptionRow';
 import SearchBox from './SearchBox';
@@ -7,17 +8,10 @@ import Sheet from './Sheet';
 
 const MOST_WITHOUT_SEARCH = 12;
 
-const plain = (text) =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
-    .trim();
-
 function OpenPicker({ title, options, value, onChange, onClose }) {
   const [text, setText] = useState('');
   const searchable = options.length > MOST_WITHOUT_SEARCH;
-  const matches = options.filter(({ label, aliases = '' }) => plain(`${label} ${aliases}`).includes(plain(text)));
+  const matches = options.filter(({ label, aliases = '' }) => matchesTyped(`${label} ${aliases}`, text));
 
   function choose(option) {
     onClose();

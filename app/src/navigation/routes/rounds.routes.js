@@ -1,1 +1,8 @@
-export default [];
+export default [
+  {
+    name: 'Friends',
+    path: 'friends',
+    reason: 'to find your friends',
+    load: () => import('../../screens/Friends/FriendsScreen'),
+  },
+];

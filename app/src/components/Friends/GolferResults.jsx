@@ -1,0 +1,25 @@
+import useFriends from '../../hooks/useFriends';
+import useGolferSearch from '../../hooks/useGolferSearch';
+import { Empty, PagedList } from '../Common';
+import FriendshipButtons from './FriendshipButtons';
+import GolferRow from './GolferRow';
+
+export default function GolferResults({ text }) {
+  const search = useGolferSearch(text);
+  const { everyone } = useFriends();
+  return (
+    <PagedList
+      flush
+      query={search}
+      items={search.items.map((found) => everyone.find(({ id }) => id === found.id) ?? found)}
+      renderItem={(golfer) => <GolferRow golfer={golfer} trailing={<FriendshipButtons golfer={golfer} />} />}
+      whenEmpty={
+        <Empty
+          icon="magnify"
+          title="Nobody by that name"
+          message="Try fewer letters. Someone without the app can still play on your card as a guest."
+        />
+      }
+    />
+  );
+}

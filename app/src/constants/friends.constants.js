@@ -1,0 +1,4 @@
+export const FRIEND_KEYS = {
+  all: ['friendships'],
+  search: (name) => ['golfers', name],
+};
