@@ -15,3 +15,9 @@ export function flatMapAround(origin) {
     }),
   };
 }
+
+/** For places near each other. Between far ones it is rough, but still large. */
+export function metresBetween(from, to) {
+  const { x, y } = flatMapAround(from).toPoint(to);
+  return Math.hypot(x, y);
+}

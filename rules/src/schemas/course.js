@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { settleStrokeIndexes } from '../strokeIndexes.js';
 import { country, id, requiredText, wholeNumber } from './fields.js';
 
 export const MAX_REVIEW_LENGTH = 1000;
@@ -25,6 +26,12 @@ const holeSchema = z.object({
   yards: wholeNumber('Length', 1, 1200).nullish(),
   metres: wholeNumber('Length', 1, 1200).nullish(),
 });
+
+function asPrintedCardMeans(given) {
+  const holes = [...given].sort((a, b) => a.number - b.number);
+  const settled = settleStrokeIndexes(holes.map((hole) => hole.strokeIndex));
+  return holes.map((hole, at) => (settled[at] == null ? hole : { ...hole, strokeIndex: settled[at] }));
+}
 
 function checkHoles(holes, context) {
   const refuse = (path, message) => context.addIssue({ code: 'custom', path, message });
@@ -61,8 +68,8 @@ export const teeSetSchema = z
     holes: z
       .array(holeSchema)
       .refine((holes) => holes.length === 9 || holes.length === 18, { error: 'A card has 9 or 18 holes.', abort: true })
-      .superRefine(checkHoles)
-      .overwrite((holes) => [...holes].sort((a, b) => a.number - b.number)),
+      .overwrite(asPrintedCardMeans)
+      .superRefine(checkHoles),
   })
   .superRefine(checkRating);
 

@@ -1,0 +1,128 @@
+import { invalid } from '../../http/refusals.js';
+import { decimalIn, wholeNumberIn } from '../../tables/cells.js';
+import { columnsOf, readRecords, valuesIn } from '../../tables/readRecords.js';
+import { readTable } from '../../tables/readTable.js';
+import { isJson, readJson } from '../readJson.js';
+import { MAX_IMPORT_BYTES } from '../runImport.js';
+import { countryCode } from './countries.js';
+
+const MAX_NAME_LENGTH = 200;
+const MAX_TEXT_LENGTH = 2000;
+const HOLES = Array.from({ length: 18 }, (_, at) => at + 1);
+const PAR_FIELDS = HOLES.map((hole) => `hole${hole}Par`);
+const INDEX_FIELDS = HOLES.map((hole) => `hole${hole}Hcp`);
+
+const FIELDS = {
+  id: ['course id', 'source id'],
+  osmId: [],
+  name: ['course name', 'course', 'club name', 'club'],
+  lat: ['latitude'],
+  lng: ['longitude', 'lon', 'long'],
+  country: ['iso country', 'country code', 'addr:country', 'country name'],
+  region: ['state', 'province', 'county', 'addr:state'],
+  town: ['city', 'addr:city'],
+  address: ['street', 'street address', 'addr:street'],
+  postcode: ['postal code', 'zip', 'zip code', 'addr:postcode'],
+  phone: ['telephone', 'phone number', 'tel', 'contact:phone'],
+  email: ['contact:email'],
+  website: ['url', 'web', 'contact:website'],
+  access: ['type'],
+  architect: ['designer'],
+  yearBuilt: ['opened'],
+  description: [],
+  holes: ['golf:holes'],
+  par: ['golf:par'],
+  ...Object.fromEntries(PAR_FIELDS.map((field, at) => [field, [`par ${at + 1}`]])),
+  ...Object.fromEntries(
+    INDEX_FIELDS.map((field, at) => [field, [`hole ${at + 1} si`, `si ${at + 1}`, `hcp ${at + 1}`]]),
+  ),
+};
+
+/** The middle of a feature's extent, which for a point is the point. */
+function middleOf(geometry) {
+  const positionsIn = (part) => (Array.isArray(part?.[0]) ? part.flatMap(positionsIn) : [part]);
+  const positions = positionsIn(geometry?.coordinates).filter(Array.isArray);
+  if (!positions.length) return {};
+  const middle = (axis) => {
+    const along = positions.map((position) => position[axis]).sort((a, b) => a - b);
+    return String((along[0] + along.at(-1)) / 2);
+  };
+  return { lng: middle(0), lat: middle(1) };
+}
+
+function recordsOfGeoJson(json) {
+  if (!Array.isArray(json?.features)) throw invalid('That file is not a GeoJSON FeatureCollection.');
+  return json.features.map((feature, at) => {
+    const properties = { id: feature?.id, ...feature?.properties };
+    const cells = Object.values(properties).map((value) =>
+      typeof value === 'object' ? '' : String(value ?? '').trim(),
+    );
+    const values = valuesIn(cells, columnsOf(Object.keys(properties), FIELDS));
+    return { number: at + 1, values: { ...values, ...middleOf(feature?.geometry) } };
+  });
+}
+
+const firstOf = (list) => list?.split(/\s*[;,]\s*|\s+\/\s+/)[0].replace(/\.$/, '');
+
+function websiteIn(text) {
+  const [address] = text?.split(/[;\s]/) ?? [];
+  const url = /^https?:\/\//i.test(address) ? address : `https://${address}`;
+  return URL.canParse(url) && new URL(url).hostname.includes('.') ? url : undefined;
+}
+
+const sentenceCase = (text) => text[0].toUpperCase() + text.slice(1);
+
+function problemWith(values, { lat, lng, country }) {
+  if (values.name?.length > MAX_NAME_LENGTH) return `Its name is longer than ${MAX_NAME_LENGTH} characters.`;
+  if (Object.values(values).some((value) => value.length > MAX_TEXT_LENGTH || value.includes('\0'))) {
+    return `A cell is longer than ${MAX_TEXT_LENGTH} characters, or is not text.`;
+  }
+  if (values.country && !country) return `"${values.country}" is not a country's code or English name.`;
+  const isPlace = lat !== null && lng !== null && Math.abs(lat) <= 90 && Math.abs(lng) <= 180 && (lat || lng);
+  if ((values.lat || values.lng) && !isPlace)
+    return `"${values.lat ?? ''}", "${values.lng ?? ''}" is not a latitude and longitude.`;
+}
+
+/** One row as facts, with no key for what it leaves blank. */
+function factsOf(values) {
+  const { id, holes, name, region, town, address, postcode, architect, description } = values;
+  const osmId = /^(?:node|way|relation)\/(\d+)$/.exec(id)?.[1] ?? values.osmId?.replace(/^\D+/, '');
+  const perHole = (fields) => fields.map((field) => wholeNumberIn(values[field]) || (field in values ? 0 : null));
+  const year = wholeNumberIn(values.yearBuilt);
+  const facts = {
+    id: /^(node|way|relation)\//.test(id) ? undefined : id,
+    osmId,
+    name: name?.replace(/\s+/g, ' '),
+    lat: decimalIn(values.lat),
+    lng: decimalIn(values.lng),
+    country: values.country && countryCode(values.country),
+    region,
+    town,
+    address,
+    postcode,
+    architect,
+    description,
+    phone: firstOf(values.phone),
+    email: firstOf(values.email)?.match(/^\S+@\S+$/)?.[0],
+    website: websiteIn(values.website),
+    access: /^\p{L}/u.test(values.access ?? '') ? sentenceCase(values.access) : undefined,
+    yearBuilt: year > 1400 && year < 2200 ? year : undefined,
+    holes: wholeNumberIn(holes) || undefined,
+    par: wholeNumberIn(values.par) || undefined,
+  };
+  const problem = problemWith(values, facts);
+  if (problem) return { problem };
+  const given = Object.entries(facts).filter(([, value]) => value != null);
+  return { facts: { ...Object.fromEntries(given), pars: perHole(PAR_FIELDS), strokeIndexes: perHole(INDEX_FIELDS) } };
+}
+
+/** A directory file as `[{ where, facts }]`, with a `problem` in place of the facts of a row that cannot be read. */
+export async function readListings(bytes) {
+  const [unit, records] = isJson(bytes)
+    ? ['Feature', recordsOfGeoJson(readJson(bytes))]
+    : ['Row', readRecords(await readTable(bytes, { maxBytes: MAX_IMPORT_BYTES }), FIELDS, ['name'])];
+  return records.map(({ number, values, problem }) => ({
+    where: `${unit} ${number}`,
+    ...(problem ? { problem } : factsOf(values)),
+  }));
+}

@@ -1,0 +1,35 @@
+import { metresBetween } from '../../flatMap.js';
+
+// Sources pin one course at its clubhouse or its middle. A different wording may be a neighbour, so must be nearer.
+const REACH_METRES = { sameId: 5000, sameName: 2000, sameWords: 600 };
+const COMMON_WORDS = new Set('the and at of golf club golfclub course country gc cc'.split(' '));
+
+const wordsOf = (name) =>
+  name
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\p{M}'’]/gu, '')
+    .match(/[\p{L}\p{N}]+/gu) ?? [];
+
+export const plainName = (name) => wordsOf(name).join(' ');
+
+/** The words that tell a course apart, in order: "Lakes/Oaks" and "Oaks/Lakes" are different rounds. */
+export const tellingWords = (name) =>
+  wordsOf(name)
+    .filter((word) => !COMMON_WORDS.has(word))
+    .join(' ') || plainName(name);
+
+const differ = (a, b) => a != null && b != null && a !== b;
+
+/** A club's several courses often share a name, a place and an outline on the map, but not their pars. */
+export const parsDisagree = (a, b) => differ(a.par, b.par) || a.pars.some((par, at) => differ(par, b.pars[at]));
+
+/** Whether two listings with the same telling words or OpenStreetMap id are of one course. */
+export function isSameCourse(a, b) {
+  const metres = metresBetween(a, b);
+  if (!(metres <= REACH_METRES.sameId)) return false;
+  const sameName = plainName(a.name) === plainName(b.name);
+  if (a.osmId && a.osmId === b.osmId) return sameName || !a.id || !b.id;
+  if (differ(a.osmId, b.osmId) && !sameName) return false;
+  return metres <= (sameName ? REACH_METRES.sameName : REACH_METRES.sameWords);
+}

@@ -1,0 +1,101 @@
+import { createHash } from 'node:crypto';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { saveTeeSets } from '../../features/courses/teeSets.js';
+import { DETAILS } from './Directory.js';
+
+const BATCH_SIZE = 250;
+const DIRECTORY_TEE_NAME = 'Standard';
+const FIRST_ID = '00000000-0000-0000-0000-000000000000';
+
+const columnOf = (field) => field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+const COLUMNS = DETAILS.map(columnOf);
+
+/** The unrated tee that a directory's pars make has an id that follows from its course, so it can be told from others. */
+export const directoryTeeId = (courseId) =>
+  createHash('md5')
+    .update(courseId)
+    .digest('hex')
+    .replace(/(.{8})(.{4}).(.{3}).(.{3})(.{12})/, '$1-$2-3$3-8$4-$5');
+
+function courseOf({ id, credits, sources, tees, ...details }) {
+  const [tee] = tees;
+  const isDirectoryTee = tees.length === 1 && tee.id === directoryTeeId(id) && !tee.isEdited;
+  return {
+    id,
+    credits,
+    sources,
+    details: Object.fromEntries(Object.entries(details).filter(([, value]) => value !== null)),
+    hasOwnCard: tees.length > 0 && !isDirectoryTee,
+    card: isDirectoryTee
+      ? tee.pars.map((par, at) => ({ number: at + 1, par, strokeIndex: tee.indexes?.[at] ?? null }))
+      : undefined,
+  };
+}
+
+export async function loadCourses(db) {
+  const courses = [];
+  for (let full = true; full; await nextTurn()) {
+    const rows = await db.all(
+      `select id, credits, ${COLUMNS},
+         (select coalesce(json_agg(json_build_object('key', key, 'facts', facts)), '[]')
+          from course_sources where course_id = c.id) as sources,
+         (select coalesce(json_agg(json_build_object('id', id, 'pars', pars, 'indexes', stroke_indexes,
+            'isEdited', (name, num_nonnulls(gender, course_rating, lengths)) <> ($2, 0))), '[]')
+          from tee_sets where course_id = c.id and owner_id is null) as tees
+       from courses c where listed and not sample and id > $1 order by id limit ${BATCH_SIZE}`,
+      [courses.at(-1)?.id ?? FIRST_ID, DIRECTORY_TEE_NAME],
+    );
+    courses.push(...rows.map(courseOf));
+    full = rows.length === BATCH_SIZE;
+  }
+  return courses;
+}
+
+const rowsOf = (courses) =>
+  JSON.stringify(
+    courses.map(({ id, credits, details }) => ({
+      id,
+      credits,
+      ...Object.fromEntries(DETAILS.map((field, at) => [COLUMNS[at], details[field]])),
+    })),
+  );
+
+async function saveBatch(tx, changes) {
+  const changed = (part) => changes.filter((change) => change[part]).map(({ course }) => course);
+  await tx.run(
+    `insert into courses (id, credits, ${COLUMNS})
+     select id, credits, ${COLUMNS} from jsonb_populate_recordset(null::courses, $1)
+     on conflict (id) do update set (credits, ${COLUMNS}) = (excluded.credits, ${COLUMNS.map((column) => `excluded.${column}`)})`,
+    [rowsOf(changed('details'))],
+  );
+  await saveTeeSets(
+    tx,
+    changed('card').map(({ id, card }) => ({
+      id: directoryTeeId(id),
+      courseId: id,
+      name: DIRECTORY_TEE_NAME,
+      holes: card,
+    })),
+  );
+  const sources = changes.flatMap(({ course }) =>
+    course.sources.filter(({ isChanged }) => isChanged).map(({ key, facts }) => ({ key, course_id: course.id, facts })),
+  );
+  await tx.run(
+    `insert into course_sources select * from jsonb_populate_recordset(null::course_sources, $1)
+     on conflict (key) do update set course_id = excluded.course_id, facts = excluded.facts`,
+    [JSON.stringify(sources)],
+  );
+}
+
+/**
+ * Saves `[{ course, details, card }]`, where the flags say which parts changed. A course is saved whole within a batch,
+ * and a running server answers its requests between batches.
+ */
+export async function saveCourses(db, changes, progress) {
+  for (let from = 0; from < changes.length; from += BATCH_SIZE) {
+    await db.transaction((tx) => saveBatch(tx, changes.slice(from, from + BATCH_SIZE)));
+    if (from % (10 * BATCH_SIZE) === 0 && from > 0) progress?.(`Saved ${from} of ${changes.length} courses`);
+    await nextTurn();
+  }
+  if (changes.length > BATCH_SIZE) await db.script('analyze courses, tee_sets, course_words');
+}

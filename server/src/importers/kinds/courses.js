@@ -1,0 +1,69 @@
+import { invalid } from '../../http/refusals.js';
+import { countryCode } from '../directory/countries.js';
+import { DETAILS, Directory } from '../directory/Directory.js';
+import { readListings } from '../directory/readListings.js';
+import { loadCourses, saveCourses } from '../directory/store.js';
+
+const COURSES_SHOWN = 10;
+
+export const read = readListings;
+
+const snapshot = ({ details, credits, card }) => ({
+  details: JSON.stringify([DETAILS.map((field) => details[field]), credits]),
+  card: JSON.stringify(card),
+});
+
+function changesSince(before, course) {
+  const now = snapshot(course);
+  return { course, details: now.details !== before.details, card: now.card !== before.card };
+}
+
+function describe({
+  details: { name, address, town, region, postcode, country, lat, lng, timeZone, phone, website },
+  card,
+}) {
+  const place = [address, town, region, postcode, country].filter(Boolean).join(', ');
+  return [name, place, `${lat} ${lng}`, timeZone, phone, website, card && `card of ${card.length} holes`]
+    .filter(Boolean)
+    .join(' | ');
+}
+
+/** Lays one file over the directory. `firstSeen` gathers each course as it was before any file touched it. */
+function layOver(directory, listings, firstSeen, { credit, defaults, dryRun }) {
+  const [before, keysInFile, leftOut] = [new Map(), new Set(), []];
+  let added = 0;
+  for (const { where, facts, problem: unreadable } of listings) {
+    const { course, apply, problem } = unreadable
+      ? { problem: unreadable }
+      : directory.place(facts, keysInFile, defaults);
+    if (course && !before.has(course)) {
+      before.set(course, course.details.name ? snapshot(course) : null);
+      if (!firstSeen.has(course)) firstSeen.set(course, snapshot(course));
+      if (!course.details.name) added += 1;
+    }
+    const reason = problem ?? apply(credit);
+    if (reason) leftOut.push({ where: facts?.name ? `${where} (${facts.name})` : where, reason });
+  }
+
+  const changes = [...before].filter(([, was]) => was).map(([course, was]) => changesSince(was, course));
+  const updated = changes.filter(({ details, card }) => details || card).length;
+  const courses = [...before.keys()];
+  const understood = [
+    `${listings.length} rows, about ${courses.length} courses, ${courses.filter(({ card }) => card).length} with a card`,
+    ...(dryRun ? courses.slice(0, COURSES_SHOWN).map(describe) : []),
+  ];
+  return { understood, added, updated, unchanged: changes.length - updated, leftOut };
+}
+
+export async function plan(db, files, { credit, country, dryRun, progress }) {
+  const defaults = country ? { country: countryCode(country) } : {};
+  if (country && !defaults.country) throw invalid(`"${country}" is not a country's code or English name.`);
+
+  const directory = new Directory(await loadCourses(db));
+  const firstSeen = new Map();
+  const reports = files.map(({ content }) => layOver(directory, content, firstSeen, { credit, defaults, dryRun }));
+  const changes = [...firstSeen]
+    .map(([course, was]) => changesSince(was, course))
+    .filter(({ course, details, card }) => details || card || course.sources.some(({ isChanged }) => isChanged));
+  return { reports, write: () => saveCourses(db, changes, progress) };
+}

@@ -1,0 +1,69 @@
+import { isDeepStrictEqual } from 'node:util';
+import { listTeeSets, saveTeeSets } from '../../features/courses/teeSets.js';
+import { readTable } from '../../tables/readTable.js';
+import { addCredit } from '../credits.js';
+import { directoryTeeId } from '../directory/store.js';
+import { namedCourse, onlyFile } from '../namedCourse.js';
+import { readScorecard, teeTitle } from '../scorecard/readScorecard.js';
+
+export const read = async (bytes, options) => readScorecard(await readTable(bytes), options);
+
+const sumOf = (holes, field) => holes.reduce((sum, hole) => sum + hole[field], 0);
+const unitOf = ({ holes }) => ('metres' in holes[0] ? 'metres' : 'yards');
+
+function describe(tee) {
+  const { holes, courseRating, slope } = tee;
+  const unit = unitOf(tee);
+  const length = sumOf(holes, unit) ? `${sumOf(holes, unit)} ${unit}` : 'no lengths';
+  const indexes = holes[0].strokeIndex
+    ? `stroke indexes ${holes.map((hole) => hole.strokeIndex).join(' ')}`
+    : 'no stroke indexes';
+  const rating = courseRating ? `${courseRating.toFixed(1)}/${slope}` : 'unrated';
+  return `${teeTitle(tee)}: ${holes.length} holes, par ${sumOf(holes, 'par')}, ${length}, ${rating}, ${indexes}`;
+}
+
+const figuresOf = ({ name, gender, courseRating, slope, holes }, unit) =>
+  [name, gender, courseRating, slope, ...holes.flatMap((hole) => [hole.par, hole.strokeIndex, hole[unit]])].map(
+    (figure) => figure ?? null,
+  );
+
+/** A tee that the course already has keeps its id. One first loaded with no gender becomes the men's once women are rated. */
+function keptTwinOf(tee, kept, card) {
+  const namesakes = kept.filter(({ name }) => name.toLowerCase() === tee.name.toLowerCase());
+  const isUnclaimed = ({ gender }) => !card.some((other) => other.name === tee.name && other.gender === gender);
+  const isMensOrOpen = ({ gender }) => gender !== 'women';
+  return (
+    namesakes.find(({ gender }) => gender === tee.gender) ??
+    namesakes.find((other) => [tee, other].every(isMensOrOpen) && isUnclaimed(other))
+  );
+}
+
+export async function plan(db, files, { course: wanted, credit }) {
+  const { teeSets, leftOut } = onlyFile(files);
+  const course = await namedCourse(db, wanted);
+  const kept = await listTeeSets(db, { id: course.id, own: false }, null);
+  const twins = teeSets.map((tee) => keptTwinOf(tee, kept, teeSets));
+  const isSame = (tee, at) =>
+    twins[at] && isDeepStrictEqual(figuresOf(tee, unitOf(tee)), figuresOf(twins[at], unitOf(tee)));
+  const [added, unchanged] = [twins.filter((twin) => !twin).length, teeSets.filter(isSame).length];
+  const others = kept.filter((tee) => !twins.includes(tee));
+  const parsOnly = others.find((tee) => tee.id === directoryTeeId(course.id));
+
+  const understood = [
+    `Course: ${course.name}`,
+    ...teeSets.map(describe),
+    ...others.map(
+      (tee) => `${teeTitle(tee)} is not on this card, and ${tee === parsOnly ? 'is replaced by it' : 'stays'}`,
+    ),
+  ];
+  const write = () =>
+    db.transaction(async (tx) => {
+      await tx.run('delete from tee_sets where id = $1', [parsOnly?.id]);
+      await saveTeeSets(
+        tx,
+        teeSets.map((tee, position) => ({ ...tee, id: twins[position]?.id, courseId: course.id, position })),
+      );
+      await addCredit(tx, course.id, credit);
+    });
+  return { reports: [{ understood, added, updated: teeSets.length - added - unchanged, unchanged, leftOut }], write };
+}

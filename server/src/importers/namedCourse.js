@@ -1,0 +1,44 @@
+import { id } from '@golf-community/rules/schemas/fields';
+import { matchesText } from '../features/courses/search.js';
+import { invalid } from '../http/refusals.js';
+
+const MAX_SUGGESTIONS = 10;
+const COLUMNS = 'id, name, town, country, lat, lng, time_zone';
+
+const byId = (db, wanted) =>
+  db.all(
+    `select ${COLUMNS} from courses where id = $1 or id = (select course_id from course_sources where key = 'id:' || $2)`,
+    [id.safeParse(wanted).data, wanted],
+  );
+
+async function byName(db, wanted) {
+  const similar = await db.all(
+    `select ${COLUMNS}, sort_name = search_words($1) as is_exact,
+       search @@ plainto_tsquery('simple', search_words($1)) as has_every_word
+     from courses c where ${matchesText('c', '$1')}
+     order by is_exact desc, has_every_word desc, sort_name <-> search_words($1), id limit ${MAX_SUGGESTIONS}`,
+    [wanted],
+  );
+  const exact = similar.filter((course) => course.isExact);
+  return { similar, matches: exact.length ? exact : similar.filter((course) => course.hasEveryWord) };
+}
+
+/** The one course that `--course` means. A near miss is listed, never guessed at, since the import would overwrite it. */
+export async function namedCourse(db, wanted) {
+  if (!wanted) throw invalid('Say which course the file is about, with --course and its id or name.');
+  const [identified] = await byId(db, wanted);
+  if (identified) return identified;
+
+  const { matches, similar } = await byName(db, wanted);
+  if (matches.length === 1) return matches[0];
+  const problem = matches.length ? `Several courses match "${wanted}".` : `No course is called "${wanted}".`;
+  const choices = (matches.length ? matches : similar).map(
+    (course) => `\n  ${course.id}  ${[course.name, course.town, course.country].filter(Boolean).join(', ')}`,
+  );
+  throw invalid(choices.length ? `${problem} Give one of these ids:${choices.join('')}` : problem);
+}
+
+export function onlyFile(files) {
+  if (files.length > 1) throw invalid('Give one file for a course.');
+  return files[0].content;
+}

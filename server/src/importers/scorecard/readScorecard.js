@@ -1,0 +1,135 @@
+import { MAX_TEE_SETS, teeSetSchema } from '@golf-community/rules/schemas/course';
+import { invalid } from '../../http/refusals.js';
+import { decimalIn, wholeNumberIn } from '../../tables/cells.js';
+import { unitIn } from './labels.js';
+import { readLines } from './readLines.js';
+
+const SHORTEST_HOLE = 25;
+const SUMS = { out: [0, 9], in: [9, 18], total: [0, 18] };
+
+const figuresOn = (line, holeCount) =>
+  Array.from({ length: holeCount }, (_, at) => wholeNumberIn(line?.holes.get(at + 1)));
+
+function holeCountOf(holeNumbers, lines) {
+  const used = holeNumbers.filter((number) => lines.some((line) => line.holes.has(number)));
+  const stray = used.find((number) => number < 1 || number > 18);
+  if (stray !== undefined) throw invalid(`The card has a hole ${stray}. A course has 9 or 18 holes, so remove it.`);
+  return used.some((number) => number > 9) ? 18 : 9;
+}
+
+/** The par or stroke index line for a tee: its own, else its gender's, else everyone's. */
+function lineFor(kind, lines, tee, gender) {
+  const fits = (line) => line.kind === kind && (!line.tee || line.tee === tee.tee);
+  const suitability = (line) => (line.tee ? 4 : 0) + (line.gender === (gender ?? 'men') ? 2 : line.gender ? 0 : 1);
+  return lines.filter(fits).sort((a, b) => suitability(b) - suitability(a))[0];
+}
+
+/** A tee's ratings by the gender that each is marked with, or by `open`. */
+function ratingsOf(tee) {
+  const ratings = {};
+  for (const { kind, gender = tee.gender ?? 'open', cell } of tee.figures) {
+    const [first, second] = cell.split(/\s*\/\s*/);
+    const isRating = kind === 'rating' || kind === 'ratingAndSlope';
+    if (isRating) ratings[gender] = { ...ratings[gender], courseRating: decimalIn(first) };
+    if (kind === 'slope' || (isRating && second))
+      ratings[gender] = { ...ratings[gender], slope: wholeNumberIn(second ?? first) };
+  }
+  return ratings;
+}
+
+function teeSetsOf(tees, lines, holeCount, unit) {
+  const ratesWomen = tees.some((tee) => ratingsOf(tee).women);
+  return tees.flatMap((tee) => {
+    const ratings = Object.entries(ratingsOf(tee)).sort(([a], [b]) => a.localeCompare(b));
+    return (ratings.length ? ratings : [[tee.gender]]).map(([markedFor, rating]) => {
+      const gender = markedFor === 'open' ? (ratesWomen ? 'men' : null) : (markedFor ?? null);
+      const [pars, indexes] = ['par', 'strokeIndex'].map((kind) => lineFor(kind, lines, tee, gender));
+      const [par, strokeIndex, length] = [pars, indexes, tee].map((line) => figuresOn(line, holeCount));
+      const holes = par.map((_, at) => ({
+        number: at + 1,
+        par: par[at],
+        strokeIndex: strokeIndex[at],
+        [tee.unit ?? unit]: length[at],
+      }));
+      return { name: tee.name, gender, ...rating, holes };
+    });
+  });
+}
+
+export const teeTitle = ({ name, gender }) => (gender ? `${name} (${gender})` : name);
+
+/** What is wrong with a tee, each problem naming its hole. */
+function problemsWith(teeSet, { data, error }) {
+  if (error) {
+    return error.issues.map(({ path: [field, at, part], message }) => {
+      if (field !== 'holes' || at === undefined) return `${teeTitle(teeSet)}: ${message}`;
+      if (message.startsWith('Hole ')) return message;
+      return `Hole ${at + 1}${['yards', 'metres'].includes(part) ? ` from ${teeSet.name}` : ''}: ${message}`;
+    });
+  }
+  const gaps = (isGiven, what) =>
+    data.holes.some(isGiven)
+      ? data.holes.filter((hole) => !isGiven(hole)).map(({ number }) => `Hole ${number} has no ${what}.`)
+      : [];
+  return [
+    ...gaps((hole) => hole.strokeIndex, 'stroke index'),
+    ...gaps((hole) => hole.yards ?? hole.metres, `length from ${teeSet.name}`),
+  ];
+}
+
+/** A printed sum that is off may be a typo in either place, so it is pointed out and the holes are believed. */
+const wrongSums = (line, holeCount) =>
+  line.figures.flatMap(({ kind, label, cell }) => {
+    const sum =
+      SUMS[kind] &&
+      figuresOn(line, holeCount)
+        .slice(...SUMS[kind])
+        .reduce((total, figure) => total + figure, 0);
+    return sum && sum !== wholeNumberIn(cell)
+      ? [{ where: `${line.label}, ${label}`, reason: `${cell} is not the holes' sum, ${sum}.` }]
+      : [];
+  });
+
+/** One card's rows as `{ teeSets, leftOut }`. A card with any fault is refused whole, by hole and reason. */
+export function readScorecard(rows, { metres }) {
+  const { lines, holeNumbers, holeLabel } = readLines(rows);
+  const holeCount = holeCountOf(holeNumbers, lines);
+  const isTee = (line) => line.kind === 'tee' && figuresOn(line, holeCount).some((length) => length >= SHORTEST_HOLE);
+  const measured = lines.filter(isTee);
+  const tees = measured.filter(
+    (tee) => !measured.some((other) => other.name === tee.name && other.unit === 'metres' && tee.unit === 'yards'),
+  );
+
+  const teeLabels = new Set(measured.map((tee) => tee.label));
+  const unitsNamed = new Set(
+    rows.flatMap(({ cells }) => cells.filter((cell) => !teeLabels.has(cell)).map(unitIn)).filter(Boolean),
+  );
+  const unit = holeLabel.unit ?? (unitsNamed.size === 1 ? [...unitsNamed][0] : metres ? 'metres' : 'yards');
+
+  const given = teeSetsOf(tees.length ? tees : [parsOnlyTee(lines)], lines, holeCount, unit);
+  const checked = given.map((teeSet) => teeSetSchema.safeParse(teeSet));
+  const titles = given.map(teeTitle);
+  const problems = new Set([
+    ...given.flatMap((teeSet, at) => problemsWith(teeSet, checked[at])),
+    ...titles.filter((title, at) => titles.indexOf(title) < at).map((title) => `${title} is on the card twice.`),
+    ...(given.length > MAX_TEE_SETS ? [`A course holds up to ${MAX_TEE_SETS} tees.`] : []),
+  ]);
+  if (problems.size) throw invalid([...problems].join('\n'));
+
+  const isUsed = (line) =>
+    tees.includes(line) ||
+    (['par', 'strokeIndex'].includes(line.kind) && (!line.tee || tees.some(({ tee }) => tee === line.tee)));
+  return {
+    teeSets: checked.map(({ data }) => data),
+    leftOut: [
+      ...lines
+        .filter((line) => !isUsed(line))
+        .map(({ label }) => ({ where: `"${label}"`, reason: 'It is not a further tee, par or stroke index.' })),
+      ...lines
+        .filter((line) => isUsed(line) && line.kind !== 'strokeIndex')
+        .flatMap((line) => wrongSums(line, holeCount)),
+    ],
+  };
+}
+
+const parsOnlyTee = (lines) => ({ name: 'Standard', holes: new Map(), figures: lines.flatMap((line) => line.figures) });
