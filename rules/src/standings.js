@@ -1,7 +1,6 @@
 import { sum } from './arithmetic.js';
+import { scoreOn } from './cardProgress.js';
 import { matchFrom, SIDES, skinsFrom } from './games.js';
-
-const scoreOn = (player, number) => player.holes.find((hole) => hole.number === number);
 
 /** True once nothing more is expected from a player on a hole, so that one blank never stalls a game. */
 function isPast(player, number, order) {

@@ -1,11 +1,12 @@
 import { View } from 'react-native';
+import layout from '../../styles/layout.styles';
 import styles from '../../styles/printedCard.styles';
 
 /** A filled dot for each stroke received, and a hollow one for each given back. */
-export default function StrokeDots({ strokes }) {
+export default function StrokeDots({ strokes, across }) {
   if (!strokes) return null;
   return (
-    <View style={styles.dots}>
+    <View style={[styles.dots, across && layout.row]}>
       {Array.from({ length: Math.abs(strokes) }, (_, at) => (
         <View key={at} style={[styles.dot, strokes > 0 && styles.receivedDot]} />
       ))}

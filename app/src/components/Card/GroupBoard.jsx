@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { dotted } from '../../helpers/courseText.helper';
+import { boardRows } from '../../helpers/standing.helper';
+import styles from '../../styles/scoreGrid.styles';
+import { ListRow, RowGroup, Segments, Text } from '../Common';
+
+const VIEWS = [
+  { value: false, label: 'Gross' },
+  { value: true, label: 'Net' },
+];
+
+function progressText({ player }, card) {
+  const skinHoles = card.skins?.holes.filter((hole) => hole.winnerId === player.id).map((hole) => hole.number) ?? [];
+  return dotted([
+    card.players.some((other) => other.card !== player.card) && `Card ${player.card}`,
+    player.retired ? `Left after ${player.thru}` : `Thru ${player.thru}`,
+    skinHoles.length > 0 && `Won ${skinHoles.join(', ')}`,
+  ]);
+}
+
+/** One board for every card of a group round. */
+export default function GroupBoard({ card }) {
+  const [net, setNet] = useState(false);
+  return (
+    <>
+      {card.game === 'stroke' && <Segments label="Rank by" options={VIEWS} value={net} onChange={setNet} />}
+      <RowGroup>
+        {boardRows(card, { net }).map((row) => (
+          <ListRow
+            key={row.id}
+            testID="board-row"
+            title={row.name}
+            subtitle={progressText(row, card)}
+            leading={
+              <Text variant="label" tone="second" figures style={styles.position}>
+                {row.position ?? '–'}
+              </Text>
+            }
+            trailing={
+              <Text variant="subheading" figures>
+                {row.thru === 0 ? '–' : row.figure}
+              </Text>
+            }
+          />
+        ))}
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import { formatToPar } from '@golf-community/rules/format';
+
+const SCORE_NAMES = { '-3': 'albatross', '-2': 'eagle', '-1': 'birdie', 0: 'par', 1: 'bogey', 2: 'double bogey' };
+
+export const holeOf = (player, number) => player.tee.holes.find((hole) => hole.number === number);
+
+export const counted = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;
+
+/** First names, unless two players in the round share one. */
+export function shortName(player, card) {
+  const firstName = ({ name }) => name.split(' ')[0];
+  const isShared = card.players.some((other) => other.id !== player.id && firstName(other) === firstName(player));
+  return isShared ? player.name : firstName(player);
+}
+
+export function sideName(card, side) {
+  const players = card.players.filter((player) => player.side === side);
+  const playing = players.filter((player) => !player.retired);
+  return (playing.length > 0 ? playing : players).map((player) => shortName(player, card)).join(' & ');
+}
+
+export function scoreName(strokes, par) {
+  if (strokes === 1) return 'hole in one';
+  return SCORE_NAMES[strokes - par] ?? `${strokes - par} over`;
+}
+
+export function spokenScore(score) {
+  if (!score) return 'no score';
+  const strokes = score.pickedUp ? 'picked up' : `${score.strokes}, ${scoreName(score.strokes, score.par)}`;
+  return score.clash ? `${strokes}, in dispute` : strokes;
+}
+
+export function receivedText(received) {
+  if (!received) return null;
+  return `${received > 0 ? 'gets' : 'gives'} ${counted(Math.abs(received), 'stroke')}`;
+}
+
+/** "41 (+5)", with points in Stableford. A pick-up leaves no gross total. */
+export function totalText({ thru, gross, toPar, points }, game) {
+  if (thru === 0) return 'No score';
+  const strokes = gross === null ? null : `${gross} (${formatToPar(toPar)})`;
+  if (game !== 'stableford' || points === null) return strokes ?? 'No total';
+  return [strokes, counted(points, 'pt')].filter(Boolean).join(' · ');
+}

@@ -1,0 +1,37 @@
+import { totalOf } from './printedCard.js';
+import { lineOf } from './roundRights.js';
+
+export const scoreOn = (player, number) => player.holes.find((hole) => hole.number === number);
+
+/** A Card's hole numbers as printed, a nine at a time. */
+export function ninesOf(card) {
+  const numbers = card.players[0].tee.holes.map((hole) => hole.number);
+  const nines = [
+    { label: 'Out', numbers: numbers.filter((number) => number <= 9) },
+    { label: 'In', numbers: numbers.filter((number) => number > 9) },
+  ];
+  return nines.filter((nine) => nine.numbers.length > 0);
+}
+
+/** Null with nothing scored on those holes, or with a pick-up among them. */
+export function strokesOver(player, numbers) {
+  const scores = player.holes.filter((hole) => numbers.includes(hole.number));
+  return scores.length === 0 ? null : totalOf(scores, 'strokes');
+}
+
+/** The card that a golfer keeps in a group round. Someone who runs the round without playing starts on the first. */
+export const ownCardNumber = (card, userId) => (lineOf(card, userId) ?? card.players[0]).card;
+
+/** False before a late joiner's first hole, and once a player has left. */
+export const isDueOn = (card, player, number) =>
+  !player.retired && card.order.indexOf(number) >= card.order.indexOf(player.joinHole);
+
+/** Holes, in playing order, on which someone among `players` is due a score and has none. */
+export const unscoredHoles = (card, players) =>
+  card.order.filter((number) => players.some((player) => isDueOn(card, player, number) && !scoreOn(player, number)));
+
+/** The hole after the furthest that any of `players` has scored, or the last. */
+export function holeInPlay(card, players) {
+  const furthest = card.order.findLastIndex((number) => players.some((player) => scoreOn(player, number)));
+  return card.order[furthest + 1] ?? card.order.at(-1);
+}
