@@ -4,6 +4,7 @@ import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { after, test } from 'node:test';
+import { fileURLToPath } from 'node:url';
 import { FORMAT, writeArchive } from '../../src/backup/archive.js';
 import { backUp } from '../../src/backup/backUp.js';
 import { listDataTables, listForeignKeys, listTables } from '../../src/backup/catalog.js';
@@ -116,3 +117,18 @@ test("an earlier release's backup is migrated, and an editor's own table is name
   assert.deepEqual(await appliedMigrations(second), await appliedMigrations(db));
   assert.deepEqual(await second.all('select email from users'), [{ email: 'ann@example.com' }]);
 });
+
+// One real backup from each release, of a sample golfer with three submitted rounds. They are never made again.
+const KEPT_BACKUPS = fileURLToPath(new URL('backups', import.meta.url));
+
+for (const file of readdirSync(KEPT_BACKUPS)) {
+  test(`${file} still restores, with the golfer's handicap and media`, async () => {
+    const target = await emptied(second);
+    await restore(target, join(KEPT_BACKUPS, file));
+    assert.deepEqual(await second.all('select display_name, handicap_index from users'), [
+      { displayName: 'Sample Ann', handicapIndex: 18 },
+    ]);
+    assert.equal(await second.run('select from score_writes'), 54);
+    assert.equal(String(await buffer(await target.files.get('sample.txt'))), 'Fore!');
+  });
+}

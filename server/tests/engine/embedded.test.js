@@ -32,8 +32,9 @@ test('a second server on the directory is told why it cannot start', async () =>
   await assert.rejects(openDatabase(config, { serving: true }), /Another process is using .*club/);
 });
 
-test('only the owner can reach the console', { skip: process.platform === 'win32' }, () => {
-  assert.equal(fs.statSync(join(config.DATA_DIR, 'console')).mode & 0o777, 0o700);
+test('only the owner can reach the console or the files', { skip: process.platform === 'win32' }, () => {
+  for (const folder of ['console', 'database'])
+    assert.equal(fs.statSync(join(config.DATA_DIR, folder)).mode & 0o777, 0o700);
 });
 
 test('a command works through the running server, with the same statements, and no write is lost', async () => {
