@@ -15,3 +15,6 @@ export const NOTIFICATION_KINDS = {
   post_tag: { topic: 'tags', subject: 'post', says: (who) => `${who} tagged you in a post` },
   post_comment: { topic: 'comments', subject: 'post', says: (who) => `${who} commented on your post` },
 };
+
+/** The most friends who can be tagged at once. */
+export const MAX_TAGS = 20;

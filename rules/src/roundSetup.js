@@ -54,7 +54,8 @@ export function newRound(request, ownerId) {
   return checkedSetup(round);
 }
 
-function withSides(lines) {
+/** Gives a side to each line that has none, filling side A first. */
+export function withSides(lines) {
   const sided = [...lines];
   const sizeOfA = () => sided.filter((line) => line.side === 'A').length;
   lines.forEach((line, i) => {

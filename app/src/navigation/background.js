@@ -1,2 +1,5 @@
 /** Work that runs while a golfer is signed in. Each row loads a component that draws nothing. */
-export default [{ load: () => import('../components/Background/OutboxSync') }];
+export default [
+  { load: () => import('../components/Background/NotificationToasts') },
+  { load: () => import('../components/Background/OutboxSync') },
+];

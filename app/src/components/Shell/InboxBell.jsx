@@ -1,7 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
+import useUnreadCount from '../../hooks/useUnreadCount';
 import IconButton from '../Common/IconButton';
 
 export default function InboxBell() {
   const navigation = useNavigation();
-  return <IconButton icon="bell-outline" label="Inbox" onPress={() => navigation.navigate('Inbox')} />;
+  const unread = useUnreadCount();
+  return (
+    <IconButton
+      icon="bell-outline"
+      label={unread ? `Inbox, ${unread} unread` : 'Inbox'}
+      count={unread}
+      onPress={() => navigation.navigate('Inbox')}
+    />
+  );
 }

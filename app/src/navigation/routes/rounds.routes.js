@@ -5,4 +5,5 @@ export default [
     reason: 'to find your friends',
     load: () => import('../../screens/Friends/FriendsScreen'),
   },
+  { name: 'Inbox', path: 'inbox', reason: 'to see your inbox', load: () => import('../../screens/Inbox/InboxScreen') },
 ];

@@ -1,0 +1,6 @@
+import useNotificationToasts from '../../hooks/useNotificationToasts';
+
+export default function NotificationToasts() {
+  useNotificationToasts();
+  return null;
+}

@@ -1,0 +1,24 @@
+import { useNavigation } from '@react-navigation/native';
+import { formatAgo } from '../../helpers/calendar.helper';
+import { openSubject } from '../../helpers/notification.helper';
+import { Avatar, Badge, Card, Row, Stack, Text } from '../Common';
+
+export default function NotificationRow({ note }) {
+  const navigation = useNavigation();
+  return (
+    <Card onPress={() => openSubject(navigation, note)}>
+      <Row gap="md">
+        <Avatar name={note.actor.displayName} uri={note.actor.avatarUrl} />
+        <Stack gap="xs" fill>
+          <Text variant={note.read ? 'body' : 'strong'}>{note.text}</Text>
+          <Row>
+            {!note.read && <Badge label="New" tint="accent" />}
+            <Text variant="small" tone="third">
+              {formatAgo(note.createdAt)}
+            </Text>
+          </Row>
+        </Stack>
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,4 @@
+export const INBOX_KEYS = {
+  latest: ['inbox', 'latest'],
+  pages: ['inbox', 'pages'],
+};

@@ -1,0 +1,14 @@
+import { NOTIFICATION_KINDS } from '@golf-community/rules/notifications';
+
+const SCREENS = {
+  friendship: () => ['Friends'],
+  round: (roundId) => ['RoundSummary', { roundId }],
+  tournament: (tournamentId) => ['Tournament', { tournamentId }],
+  post: (postId) => ['Post', { postId }],
+};
+
+/** Does nothing for a kind that is newer than this version of the app. */
+export function openSubject(navigation, { kind, subjectId }) {
+  const screenOf = SCREENS[NOTIFICATION_KINDS[kind]?.subject];
+  if (screenOf) navigation.navigate(...screenOf(subjectId));
+}

@@ -1,0 +1,24 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { INBOX_KEYS } from '../constants/inbox.constants';
+import { fetchInbox, markInboxRead } from '../services/inbox.api';
+import usePagedQuery from './usePagedQuery';
+
+/** Seeing the inbox clears the bell. Its rows keep their unread marks until it is next fetched. */
+export default function useInbox() {
+  const queryClient = useQueryClient();
+  const isFocused = useIsFocused();
+  const inbox = usePagedQuery({ queryKey: INBOX_KEYS.pages, fetchPage: fetchInbox, staleTime: 0 });
+  const { mutate: markRead } = useMutation({
+    mutationFn: markInboxRead,
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: INBOX_KEYS.latest }),
+  });
+
+  const upToId = isFocused && inbox.data?.pages[0].unread > 0 && inbox.items[0].id;
+  useEffect(() => {
+    if (upToId) markRead(upToId);
+  }, [upToId, markRead, inbox.dataUpdatedAt]);
+
+  return inbox;
+}

@@ -1,0 +1,8 @@
+import { INBOX_KEYS } from '../constants/inbox.constants';
+import { api } from './http.service';
+
+export const fetchInbox = (cursor) => api.get('/notifications', { cursor });
+export const markInboxRead = (upToId) => api.post('/notifications/read', { upToId });
+
+/** The first page and the unread count, which the bell shows and the Notifier polls. */
+export const latestInboxQuery = { queryKey: INBOX_KEYS.latest, queryFn: () => fetchInbox(), meta: { persist: false } };

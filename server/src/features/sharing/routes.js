@@ -1,0 +1,46 @@
+import { MAX_TAGS } from '@golf-community/rules/notifications';
+import { id } from '@golf-community/rules/schemas/fields';
+import { z } from 'zod';
+import { cursor } from '../../http/paging.js';
+import { idParams, listOf } from '../../http/shapes.js';
+import { cardPlayer, historyItem } from '../rounds/shapes.js';
+import { listPlayingNow, tagFriends } from './store.js';
+
+const roundInPlay = historyItem
+  .pick({ id: true, courseName: true, mode: true, game: true, startedAt: true, playerCount: true })
+  .extend({
+    players: z
+      .array(cardPlayer.pick({ id: true, name: true, thru: true, toPar: true, points: true }))
+      .describe("Up to four, the round's owner first"),
+  });
+
+export default async function sharingRoutes(app) {
+  const { db } = app;
+
+  app.post(
+    '/rounds/:id/share',
+    {
+      schema: {
+        summary: 'Tag friends, who are told and can then open the round',
+        params: idParams,
+        body: z.object({ taggedUserIds: z.array(id).max(MAX_TAGS, `Tag up to ${MAX_TAGS} friends.`) }),
+        response: { 200: z.object({ taggedUserIds: z.array(z.string()).describe('Those who are friends') }) },
+      },
+    },
+    async ({ params, body, userId }) => ({
+      taggedUserIds: await db.transaction((tx) => tagFriends(tx, params.id, userId, body.taggedUserIds)),
+    }),
+  );
+
+  app.get(
+    '/playing-now',
+    {
+      schema: {
+        summary: "Friends' rounds in play, newest first",
+        querystring: z.object({ cursor }),
+        response: { 200: listOf(roundInPlay) },
+      },
+    },
+    ({ userId, query }) => listPlayingNow(db, userId, query.cursor),
+  );
+}

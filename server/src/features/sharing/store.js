@@ -1,0 +1,54 @@
+import { buildCard } from '@golf-community/rules/card';
+import { takesPart } from '@golf-community/rules/roundRights';
+import { PLAYERS_ON_A_CARD } from '@golf-community/rules/roundSetup';
+import { PAGE_SIZE, pageOf } from '../../http/paging.js';
+import { found, notAllowed } from '../../http/refusals.js';
+import { friendsAmong } from '../friends/store.js';
+import { notify } from '../inbox/store.js';
+import { loadRounds, lockVisibleRound } from '../rounds/store.js';
+
+// A card that nobody finished must not look live for ever.
+const LONGEST_ROUND = '12 hours';
+
+/** Lets the golfer's friends among `userIds` open the round, and tells them. Answers their ids. */
+export async function tagFriends(tx, roundId, userId, userIds) {
+  const round = found(await lockVisibleRound(tx, roundId, userId), 'round');
+  if (!takesPart(round, userId)) throw notAllowed('Only those who played can tag friends in a round.');
+
+  const taggedIds = await friendsAmong(tx, userId, userIds);
+  await tx.run(
+    `insert into round_tags (round_id, tagger_id, user_id) select $1, $2, unnest($3::uuid[]) on conflict do nothing`,
+    [roundId, userId, taggedIds],
+  );
+  await notify(tx, taggedIds, { kind: 'card_shared', actorId: userId, subjectId: roundId, detail: round.courseName });
+  return taggedIds;
+}
+
+/** The rounds that friends have in play and the golfer may watch, newest first. */
+export async function listPlayingNow(db, userId, [beforeStart = 'infinity', beforeId = null]) {
+  const rows = await db.all(
+    `select r.id, jsonb_build_array(r.started_at, r.id) as page_key
+     from friends f, lateral (
+       select id, started_at from rounds
+       where owner_id = f.friend_id and started_at > now() - interval '${LONGEST_ROUND}'
+         and (started_at, id) < ($2::timestamptz, $3::uuid)
+         and (select bool_or(not finished and not retired) and not bool_or(user_id is not distinct from $1)
+              from round_players where round_id = rounds.id)
+         and can_see_round(id, $1)
+       order by started_at desc, id desc limit $4) r
+     where f.user_id = $1
+     order by r.started_at desc, r.id desc limit $4`,
+    [userId, beforeStart, beforeId, PAGE_SIZE + 1],
+  );
+  const { items, nextCursor } = pageOf(rows);
+  const ids = items.map(({ id }) => id);
+  const rounds = (await loadRounds(db, ids)).map(({ round }) => round);
+  return { items: rounds.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id)).map(inBrief), nextCursor };
+}
+
+function inBrief(round) {
+  const card = buildCard(round);
+  const isOwner = (player) => Number(player.userId === card.ownerId);
+  const ownerFirst = [...card.players].sort((a, b) => isOwner(b) - isOwner(a));
+  return { ...card, playerCount: card.players.length, players: ownerFirst.slice(0, PLAYERS_ON_A_CARD) };
+}
