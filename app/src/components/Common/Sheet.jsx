@@ -24,7 +24,7 @@ function Panel({ title, onClose, pinned, footer, scroll = true, tall = !scroll, 
     return () => openSheets.set(openSheets.get() - 1);
   }, [translateY]);
 
-  const placing = { marginTop: insets.top + space.xl, paddingBottom: insets.bottom, transform: [{ translateY }] };
+  const placing = { marginTop: insets.top + space.xxxl, paddingBottom: insets.bottom, transform: [{ translateY }] };
   return (
     <Animated.View style={[layout.column, styles.sheet, tall && styles.tallSheet, placing]}>
       <Row style={styles.sheetHeader}>

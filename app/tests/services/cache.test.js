@@ -1,0 +1,52 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { waitFor } from '@testing-library/react-native';
+import { handCacheTo, queryClient, restoreCache } from '../../src/services/cache.service';
+
+const stored = async () => (await AsyncStorage.getItem('browsing-cache')) ?? '';
+const untilStored = (text) => waitFor(async () => expect(await stored()).toContain(text));
+
+async function reopenAs(accountId) {
+  const onDisk = await stored();
+  queryClient.clear();
+  await untilStored('"queries":[]');
+  await AsyncStorage.setItem('browsing-cache', onDisk);
+  await restoreCache(accountId);
+}
+
+beforeEach(async () => {
+  await restoreCache('ana');
+  queryClient.clear();
+  queryClient.setQueryData(['rounds'], 'a private round');
+  await untilStored('a private round');
+});
+
+test('a golfer gets back what they last saw, even after a failed refresh', async () => {
+  await queryClient.prefetchQuery({
+    queryKey: ['rounds'],
+    staleTime: 0,
+    queryFn: () => Promise.reject(new Error('offline')),
+  });
+  await untilStored('"errorUpdateCount":1');
+  await reopenAs('ana');
+  expect(queryClient.getQueryState(['rounds'])).toMatchObject({ status: 'success', data: 'a private round' });
+});
+
+test('another account gets none of it', async () => {
+  await reopenAs('ben');
+  expect(queryClient.getQueryData(['rounds'])).toBeUndefined();
+});
+
+test('signing out clears it from memory and from storage', async () => {
+  handCacheTo(null);
+  expect(queryClient.getQueryData(['rounds'])).toBeUndefined();
+  await untilStored('guest');
+  expect(await stored()).not.toContain('a private round');
+});
+
+test('the oldest answers are dropped to stay under the cap', async () => {
+  for (const page of [1, 2, 3, 4]) {
+    queryClient.setQueryData([`page ${page}`], 'x'.repeat(250_000), { updatedAt: Date.now() + page });
+  }
+  await untilStored('page 4');
+  expect((await stored()).match(/(?<="queryKey":\[")page \d/g)).toEqual(['page 4', 'page 3']);
+});

@@ -1,0 +1,5 @@
+// The scheme comes from the native manifest, which Jest does not have.
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  createURL: (path) => `golfcommunity:/${path}`,
+}));

@@ -1,0 +1,22 @@
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
+import { timeoutManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
+
+// Each file in device/ stands in for one part of the phone.
+for (const file of readdirSync(join(__dirname, 'device'))) require(`./device/${file}`);
+
+configure({ asyncUtilTimeout: 30_000 });
+
+// A real server answers whenever it likes, so updates cannot all be wrapped in act().
+const logError = console.error;
+console.error = (message, ...details) =>
+  !/not wrapped in act|support act\(/.test(message) && logError(message, ...details);
+
+// The cache's day-long timers must not keep Jest running.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  clearInterval: (timer) => clearInterval(timer),
+});
