@@ -32,12 +32,14 @@ export function countingPositions(differentials) {
   return recent.sort((a, b) => differentials[a] - differentials[b] || b - a).slice(0, howMany);
 }
 
-export function indexFrom(differentials) {
+/** The average of the differentials that count, moved by `adjustment` strokes before the maximum applies. */
+export function indexFrom(differentials, adjustment = 0) {
   const counting = countingPositions(differentials).map((position) => toTenths(differentials[position]));
-  return counting.length === 0 ? null : Math.min(MAX_INDEX, divideRounded(sum(counting), counting.length) / 10);
+  if (counting.length === 0) return null;
+  return Math.min(MAX_INDEX, (divideRounded(sum(counting), counting.length) + toTenths(adjustment)) / 10);
 }
 
-const byWhenPlayed = (a, b) => a.playedAt - b.playedAt || (a.roundId < b.roundId ? -1 : 1);
+export const byWhenPlayed = (a, b) => a.playedAt - b.playedAt || (a.roundId < b.roundId ? -1 : 1);
 
 /**
  * Works through submitted cards in the order that they were played, capping each with the index that the earlier ones
@@ -56,4 +58,43 @@ export function scoringRecord(cards) {
   });
   for (const position of countingPositions(differentials)) rounds[position].counts = true;
   return { index, rounds };
+}
+
+/** One of a record's rounds, hole by hole: what was scored, the most that could count, and what did. */
+export const holeWorking = ({ pars, ranks, strokes, caps, courseHandicap: handicap }) =>
+  caps.map((cap, hole) => ({
+    number: hole + 1,
+    par: pars[hole],
+    strokeIndex: ranks[hole],
+    received: handicap === null ? null : strokesReceived(handicap, ranks[hole]),
+    strokes: strokes[hole],
+    cap,
+    counted: Math.min(cap, strokes[hole] ?? cap),
+  }));
+
+/**
+ * What one more round from a rated tee would do to an index. `target` is the highest adjusted gross that lowers it, or
+ * null when none can, and `worst` is the index after the worst card possible.
+ */
+export function nextRoundOutlook(differentials, tee) {
+  const index = indexFrom(differentials);
+  const indexAfter = (adjustedGross) => indexFrom([...differentials, scoreDifferential(adjustedGross, tee)]);
+  const handicap = courseHandicap(index, tee);
+  const worstScore = sum(tee.holes.map((hole, i) => holeCap(handicap, hole.par, i + 1)));
+
+  let target = worstScore;
+  while (target >= tee.holes.length && indexAfter(target) >= index) target--;
+  return { handicap, target: target < tee.holes.length ? null : target, worst: indexAfter(worstScore), indexAfter };
+}
+
+const RECENT_TREND_POINTS = 150;
+
+/** The index after each round, oldest first. Rounds before the last 150 are thinned to about as many again. */
+export function indexTrend(rounds) {
+  const points = rounds.filter((round) => round.indexAfter !== null);
+  const older = points.length - RECENT_TREND_POINTS;
+  const step = Math.ceil(older / RECENT_TREND_POINTS);
+  return points
+    .filter((_, i) => i >= older || i % step === 0)
+    .map(({ playedAt, indexAfter }) => ({ playedAt, index: indexAfter }));
 }

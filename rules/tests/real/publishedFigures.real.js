@@ -5,6 +5,7 @@ import { isDormie, matchFrom, skinsFrom } from '../../src/games.js';
 import { adjustCard, countingPositions, holeCap, indexFrom, scoreDifferential } from '../../src/handicap.js';
 import * as strokes from '../../src/strokes.js';
 import { rankStrokeIndexes } from '../../src/tees.js';
+import { exceptionalReduction, limitedRise, whsAverage } from '../../src/whsEstimate.js';
 import { firstLine, handicapsIn, play, roundOf, scoreHole, teeOf } from '../support/rounds.js';
 import { assertAgrees, figuresOfKind } from '../support/publishedFigures.js';
 
@@ -45,11 +46,20 @@ const WORKINGS = {
 
   differential: (card) => ({ differential: scoreDifferential(card.adjustedGross, ratedTee(card)) }),
 
-  index: ({ differentials }) => ({ average: indexFrom(differentials) }),
+  index: ({ differentials }) => ({ average: indexFrom(differentials), whsIndex: whsAverage(differentials) }),
+
+  cap: ({ average, lowIndex }) => ({ index: limitedRise(average, lowIndex) }),
+
+  esr: ({ index, differential }) => ({ reduction: exceptionalReduction(index, differential) }),
 
   record20({ differentials }) {
     const counting = countingPositions(differentials).map((position) => differentials[position]);
-    return { counting, best8Total: sum(counting.map(toTenths)) / 10, average: indexFrom(differentials) };
+    return {
+      counting,
+      best8Total: sum(counting.map(toTenths)) / 10,
+      average: indexFrom(differentials),
+      whsIndex: whsAverage(differentials),
+    };
   },
 
   stablefordHole: (hole) => ({
@@ -98,12 +108,6 @@ const WORKINGS = {
 for (const [kind, workOut] of Object.entries(WORKINGS)) {
   const figures = figuresOfKind(kind);
   test(`all ${figures.length} published ${kind} figures agree`, () => {
-    // The WHS estimate has its own check.
-    for (const {
-      id,
-      input,
-      expected: { whsIndex, ...expected },
-    } of figures)
-      assertAgrees(workOut(input), expected, id);
+    for (const { id, input, expected } of figures) assertAgrees(workOut(input), expected, id);
   });
 }

@@ -1,49 +1,70 @@
-import { ROUNDS_IN_RECORD } from '@golf-community/rules/handicap';
-import { z } from 'zod';
-import { instant } from '../../http/shapes.js';
-import { listHandicapRecords, readScoringRecord } from './record.js';
+import { achievementsFrom } from '@golf-community/rules/achievements';
+import { holeWorking, indexTrend, ROUNDS_IN_RECORD } from '@golf-community/rules/handicap';
+import { periodProgress, PERIODS, personalBests, strokeLeaks } from '@golf-community/rules/progress';
+import { whsEstimate } from '@golf-community/rules/whsEstimate';
+import { wholeList } from '../../http/paging.js';
+import { found } from '../../http/refusals.js';
+import { idParams, listOf } from '../../http/shapes.js';
+import { listAchievements } from './achievements.js';
+import { listHandicapRecords, readFinishedLines, readScoringRecord } from './record.js';
+import { achievement, handicap, progress, recordRound, working } from './shapes.js';
 
 const RECORDS_SHOWN = 100;
 
-const recentRound = z.object({
-  roundId: z.string(),
-  playedAt: z.date(),
-  courseName: z.string(),
-  adjustedGross: z.int(),
-  differential: z.number(),
-  counts: z.boolean(),
-});
-
-const handicap = z.object({
-  index: z.number().nullable(),
-  rounds: z.array(recentRound.extend({ playedAt: instant })),
-  history: z.array(
-    z.object({
-      id: z.string(),
-      userId: z.string(),
-      index: z.number().nullable(),
-      computedAt: instant,
-      roundIds: z.array(z.string()),
-    }),
-  ),
-});
+const brief = (round) => Object.fromEntries(Object.keys(recordRound.shape).map((field) => [field, round[field]]));
 
 export default async function handicapRoutes(app) {
+  const { db } = app;
+  const answers = (summary, shape, params) => ({
+    schema: { summary, ...(params && { params }), response: { 200: shape } },
+  });
+
   app.get(
     '/me/handicap',
-    {
-      schema: {
-        summary: 'The index, the last 20 rounds and each recalculation, newest first',
-        response: { 200: handicap },
-      },
-    },
+    answers('The index, the last 20 rounds and each recalculation, newest first', handicap),
     async ({ userId }) => {
-      const { index, rounds } = await readScoringRecord(app.db, userId);
+      const { index, rounds } = await readScoringRecord(db, userId);
       return {
         index,
-        rounds: z.array(recentRound).parse(rounds.slice(-ROUNDS_IN_RECORD).reverse()),
-        history: await listHandicapRecords(app.db, userId, RECORDS_SHOWN),
+        lowIndex: index === null ? null : Math.min(...rounds.map((round) => round.indexAfter ?? index)),
+        rounds: rounds.slice(-ROUNDS_IN_RECORD).reverse().map(brief),
+        trend: indexTrend(rounds),
+        whsEstimate: whsEstimate(rounds),
+        history: await listHandicapRecords(db, userId, RECORDS_SHOWN),
       };
     },
+  );
+
+  app.get(
+    '/me/handicap/rounds/:id',
+    answers("How a submitted round's differential was worked out", working, idParams),
+    async ({ userId, params }) => {
+      const { rounds } = await readScoringRecord(db, userId);
+      const round = found(
+        rounds.find(({ roundId }) => roundId === params.id),
+        'round in your handicap',
+      );
+      return { ...brief(round), inLast20: rounds.slice(-ROUNDS_IN_RECORD).includes(round), holes: holeWorking(round) };
+    },
+  );
+
+  app.get(
+    '/me/progress',
+    answers('Stats over the last 5, 20 and all finished rounds', progress),
+    async ({ userId }) => {
+      const lines = await readFinishedLines(db, userId);
+      return {
+        periods: Object.fromEntries(Object.entries(PERIODS).map(([name, size]) => [name, periodProgress(lines, size)])),
+        leaks: strokeLeaks(lines.slice(-PERIODS.last20)),
+        bests: personalBests(lines),
+        achievements: achievementsFrom(lines),
+      };
+    },
+  );
+
+  app.get(
+    '/me/achievements',
+    answers("The caller's achievements, newest first", listOf(achievement)),
+    async ({ userId }) => wholeList(await listAchievements(db, userId)),
   );
 }

@@ -1,12 +1,15 @@
 import { buildCard } from '@golf-community/rules/card';
+import { applyAction } from '@golf-community/rules/roundActions';
 import { holeNumber } from '@golf-community/rules/schemas/course';
 import { cardNumber, holeScoresSchema } from '@golf-community/rules/schemas/round';
 import { z } from 'zod';
+import { found } from '../../http/refusals.js';
 import { idParams } from '../../http/shapes.js';
 import { readScoringRecord, storedIndex } from '../handicap/record.js';
 import { holeSaver } from './holeSaver.js';
-import { actOnRound } from './saveRound.js';
+import { actOnRound, saveRound } from './saveRound.js';
 import { card, newIndex, submitted } from './shapes.js';
+import { lockVisibleRound } from './store.js';
 
 export default async function playRoutes(app) {
   const { db } = app;
@@ -50,9 +53,10 @@ export default async function playRoutes(app) {
     { schema: { summary: "Submit the caller's line for handicap", params: idParams, response: { 200: submitted } } },
     ({ params, userId }) =>
       db.transaction(async (tx) => {
-        await actOnRound(tx, params.id, { type: 'submit' }, userId);
-        const { index, rounds } = await readScoringRecord(tx, userId);
-        const { adjustedGross, differential } = rounds.find((round) => round.roundId === params.id);
+        const round = found(await lockVisibleRound(tx, params.id, userId), 'round');
+        const records = await saveRound(tx, round, applyAction(round, { type: 'submit' }, userId), userId);
+        const { index, rounds } = records.get(userId) ?? (await readScoringRecord(tx, userId));
+        const { adjustedGross, differential } = rounds.find(({ roundId }) => roundId === round.id);
         return { adjustedGross, differential, handicapIndex: index };
       }),
   );

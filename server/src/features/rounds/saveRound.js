@@ -18,9 +18,13 @@ export async function actOnRound(tx, roundId, action, userId) {
   return after;
 }
 
-/** Stores the change from one state of a locked round to the next, with all that follows from it. Null deletes it. */
+/**
+ * Stores the change from one state of a locked round to the next, with all that follows from it. Null deletes it.
+ * Answers the scoring records that it recalculated, by golfer.
+ */
 export async function saveRound(tx, before, after, actorId) {
-  if (isDeepStrictEqual(before, after)) return;
+  const records = new Map();
+  if (isDeepStrictEqual(before, after)) return records;
   const [linesBefore, linesAfter] = [linesOf(before), linesOf(after)];
 
   if (after) {
@@ -32,10 +36,13 @@ export async function saveRound(tx, before, after, actorId) {
 
   const [countedBefore, countedAfter] = [linesBefore, linesAfter].map(submittedResults);
   const changed = [...changedLines(countedBefore, countedAfter), ...changedLines(countedAfter, countedBefore)];
-  for (const userId of [...new Set(changed.map((line) => line.userId))].sort()) await recalculateHandicap(tx, userId);
+  for (const userId of [...new Set(changed.map((line) => line.userId))].sort()) {
+    records.set(userId, await recalculateHandicap(tx, userId));
+  }
+  return records;
 }
 
-function linesOf(round) {
+export function linesOf(round) {
   if (!round?.players.length) return [];
   const card = round.players.some((player) => player.finished) ? buildCard(round) : null;
   return round.players.map((player, position) => ({

@@ -1,0 +1,5 @@
+import { achievementsFrom } from '@golf-community/rules/achievements';
+import { readFinishedLines } from './record.js';
+
+/** Worked out afresh from the golfer's rounds, so whatever shows one later should keep a copy of it. */
+export const listAchievements = async (db, userId) => achievementsFrom(await readFinishedLines(db, userId));

@@ -1,0 +1,84 @@
+import { PERIODS } from '@golf-community/rules/progress';
+import { SCORE_NAMES } from '@golf-community/rules/stats';
+import { z } from 'zod';
+import { instant } from '../../http/shapes.js';
+
+const figure = z.number().nullable();
+const played = z.object({ roundId: z.string(), courseName: z.string(), playedAt: instant });
+
+export const recordRound = played.extend({
+  teeName: z.string(),
+  courseRating: z.number(),
+  slope: z.int(),
+  par: z.int(),
+  gross: figure.describe('Null after a pick-up'),
+  adjustedGross: z.int(),
+  differential: z.number(),
+  counts: z.boolean(),
+  indexBefore: figure,
+  courseHandicap: figure.describe('From the index before this round; it sets the caps'),
+  indexAfter: figure,
+});
+
+export const handicap = z.object({
+  index: figure,
+  lowIndex: figure,
+  rounds: z.array(recordRound),
+  trend: z.array(z.object({ playedAt: instant, index: z.number() })).describe('By date played, oldest first'),
+  whsEstimate: z
+    .object({ index: z.number(), reasons: z.array(z.enum(['short_record', 'exceptional_score', 'limited_rise'])) })
+    .nullable(),
+  history: z.array(
+    z.object({ id: z.string(), userId: z.string(), index: figure, computedAt: instant, roundIds: z.array(z.string()) }),
+  ),
+});
+
+export const working = recordRound.extend({
+  inLast20: z.boolean(),
+  holes: z.array(
+    z.object({
+      number: z.int(),
+      par: z.int(),
+      strokeIndex: z.int(),
+      received: figure,
+      strokes: figure,
+      cap: z.int(),
+      counted: z.int(),
+    }),
+  ),
+});
+
+export const achievement = played.extend({ key: z.string(), title: z.string(), detail: z.string() });
+
+const resting = z.object({ value: figure, holes: z.int().describe('How many holes the value rests on') });
+
+const summary = z.object({
+  rounds: z.int(),
+  figures: z.record(z.string(), resting),
+  spread: z.record(z.enum(SCORE_NAMES), z.object({ count: z.int(), percent: figure })),
+});
+
+export const progress = z.object({
+  periods: z.record(z.enum(Object.keys(PERIODS)), z.object({ now: summary, before: summary.nullable() })),
+  leaks: z.array(resting.extend({ kind: z.string() })).describe('Strokes lost a round, over the last 20'),
+  bests: z.array(played.extend({ kind: z.string(), value: z.int() })),
+  achievements: z.array(achievement),
+});
+
+export const importReport = z.object({
+  dateQuestion: z
+    .object({ example: z.string(), dayFirst: z.string(), monthFirst: z.string() })
+    .nullable()
+    .describe('Set, with no rows, when the dates read either way. Send the file again with dateOrder'),
+  rows: z.array(
+    z.object({
+      number: z.int(),
+      outcome: z.enum(['submitted', 'kept', 'duplicate', 'left_out']),
+      note: z.string().nullable(),
+      date: z.string().nullable(),
+      courseName: z.string().nullable(),
+      gross: figure,
+    }),
+  ),
+  handicapIndex: figure.describe('With these rounds added'),
+});
