@@ -5,7 +5,7 @@ import { newRound } from '@golf-community/rules/roundSetup';
 const playerIdsIn = (entry) => entry.scores?.map((score) => score.playerId) ?? [entry.playerId];
 
 export function dependsOn(entry, earlier) {
-  if (earlier.type === 'addCourse') return entry.type === 'addTee' && entry.courseId === earlier.course.id;
+  if (earlier.type === 'addCourse') return entry.courseId === earlier.course.id;
   if (!entry.roundId || entry.roundId !== earlier.roundId || entry.type === 'leave') return false;
   if (earlier.type === 'start' || entry.type === 'submit') return true;
   return earlier.type === 'addPlayer' && playerIdsIn(entry).includes(earlier.player.id);

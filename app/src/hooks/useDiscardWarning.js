@@ -10,13 +10,15 @@ const QUESTION = {
   destructive: true,
 };
 
+export const confirmDiscard = () => confirm(QUESTION);
+
 /** Asks before leaving a screen with unsaved input. Call the function it returns just before leaving after a save. */
 export default function useDiscardWarning(hasUnsaved) {
   const navigation = useNavigation();
   const saved = useRef(false);
 
   usePreventRemove(hasUnsaved, async ({ data }) => {
-    if (saved.current || (await confirm(QUESTION))) navigation.dispatch(data.action);
+    if (saved.current || (await confirmDiscard())) navigation.dispatch(data.action);
   });
 
   return () => {

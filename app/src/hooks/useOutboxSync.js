@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { KEPT_ROUND_KEYS } from '../constants/outbox.constants';
 import { sortOutbox } from '../helpers/outbox.helper';
+import { cacheDelivered } from '../services/deliveredCourses.service';
 import useOnline from './useOnline';
 import useScorekeeper from './useScorekeeper';
 import useSession from './useSession';
@@ -33,6 +34,7 @@ export default function useOutboxSync() {
     let changedMoreThanScores = false;
     return keeper.delivered.subscribe(() => {
       const { entry, answer } = keeper.delivered.get();
+      cacheDelivered({ entry, answer });
       if (answer.handicapIndex !== undefined) patchUser({ handicapIndex: answer.handicapIndex });
       changedMoreThanScores ||= entry.type !== 'score' || keeper.cardOf(entry.roundId)?.status !== 'in_progress';
 

@@ -1,6 +1,8 @@
 const REQUESTS = {
   addCourse: ({ course }) => ['post', '/courses', course],
   addTee: ({ courseId, tee }) => ['put', `/courses/${courseId}/tees/${tee.id}`, tee],
+  removeTee: ({ courseId, tee }) => ['delete', `/courses/${courseId}/tees/${tee.id}`],
+  noteHole: ({ courseId, number, text }) => ['put', `/courses/${courseId}/holes/${number}/note`, { text }],
   start: ({ request }) => ['post', '/rounds', request],
   score: ({ roundId, number, scores }) => ['put', `/rounds/${roundId}/holes/${number}`, { scores }],
   addPlayer: ({ roundId, player }) => ['post', `/rounds/${roundId}/players`, player],

@@ -83,6 +83,8 @@ export function createScorekeeper({ userId, storage, http, newId }) {
     return viewOf(roundId).card;
   }
 
+  const addForCourse = ({ id, name }, action) => outbox.add({ ...action, courseId: id, courseName: name });
+
   return {
     outbox,
     delivered,
@@ -91,7 +93,9 @@ export function createScorekeeper({ userId, storage, http, newId }) {
     startRound: inTurn(startRound),
     act: inTurn(act),
     addCourse: inTurn((course) => outbox.add({ type: 'addCourse', course, courseName: course.name })),
-    addTee: inTurn(({ id, name }, tee) => outbox.add({ type: 'addTee', courseId: id, courseName: name, tee })),
+    addTee: inTurn((course, tee) => addForCourse(course, { type: 'addTee', tee })),
+    removeTee: inTurn((course, tee) => addForCourse(course, { type: 'removeTee', tee })),
+    noteHole: inTurn((course, number, text) => addForCourse(course, { type: 'noteHole', number, text })),
     isLoaded: isLoaded.get,
     cardOf: (roundId) => viewOf(roundId).card,
     /** The round's whole copy of a tee, where a Card has just the holes being played. */

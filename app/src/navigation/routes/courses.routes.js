@@ -18,4 +18,16 @@ export default [
     reason: 'to write a review',
     load: () => import('../../screens/Courses/WriteReviewScreen'),
   },
+  {
+    name: 'AddCourse',
+    path: 'new-course',
+    reason: 'to add a course',
+    load: () => import('../../screens/Courses/AddCourseScreen'),
+  },
+  {
+    name: 'AddTee',
+    path: 'courses/:courseId/new-tee',
+    reason: 'to add a scorecard',
+    load: () => import('../../screens/Courses/AddTeeScreen'),
+  },
 ];

@@ -11,7 +11,7 @@ export default function WriteReviewScreen({ route }) {
   if (reviews.summary) return <ReviewEditor courseId={courseId} mine={reviews.summary.mine} page={page} />;
   return (
     <Page {...page}>
-      <QueryState query={reviews} />
+      <QueryState query={reviews}>{() => null}</QueryState>
     </Page>
   );
 }

@@ -1,0 +1,20 @@
+import useTeeForm from '../../hooks/useTeeForm';
+import { Text } from '../Common';
+import FormSheet from './FormSheet';
+import RatingFields from './RatingFields';
+
+/** Asks for a tee's rating and slope, and gives `onSave` the whole tee. Mount it only while it is open. */
+export default function RatingSheet({ tee, onSave, onClose }) {
+  const form = useTeeForm(tee);
+
+  function save(rated) {
+    if (rated.courseRating !== null) return onSave(rated);
+  }
+
+  return (
+    <FormSheet form={form} title="Rating and slope" saveLabel="Save rating" onSave={save} onClose={onClose}>
+      <Text tone="second">Both are printed on the paper card, beside the tee that you play.</Text>
+      <RatingFields form={form} autoFocus />
+    </FormSheet>
+  );
+}

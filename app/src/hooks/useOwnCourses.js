@@ -1,0 +1,15 @@
+import { useQuery } from '@tanstack/react-query';
+import { COURSE_KEYS } from '../constants/courses.constants';
+import { unsentCourses } from '../helpers/unsentCourses.helper';
+import { fetchOwnCourses } from '../services/courses.api';
+import useOutbox from './useOutbox';
+import useSession from './useSession';
+
+/** The courses that this golfer added, with the unsent ones first. */
+export default function useOwnCourses() {
+  const { user } = useSession();
+  const unsent = unsentCourses(useOutbox().entries);
+  const { data } = useQuery({ queryKey: COURSE_KEYS.mine, queryFn: fetchOwnCourses, enabled: Boolean(user) });
+  const sent = data?.items.filter((course) => !unsent.some(({ id }) => id === course.id));
+  return [...unsent, ...(sent ?? [])];
+}

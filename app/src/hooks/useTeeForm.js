@@ -1,0 +1,16 @@
+import { teeSetSchema } from '@golf-community/rules/schemas/course';
+import { draftOfTee, teeOfDraft } from '@golf-community/rules/teeDraft';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import useLengthUnit from './useLengthUnit';
+
+const checkTee = zodResolver(teeSetSchema);
+
+/** A form whose fields are text, and whose `handleSubmit` gives a valid tee. It starts from any part of one. */
+export default function useTeeForm(tee = {}) {
+  const [unit] = useLengthUnit();
+  return useForm({
+    defaultValues: draftOfTee(tee, unit),
+    resolver: (draft, ...rest) => checkTee(teeOfDraft(draft), ...rest),
+  });
+}

@@ -1,0 +1,45 @@
+import { ownCourseSchema } from '@golf-community/rules/schemas/course';
+import { Button, Notice, Page } from '../../components/Common';
+import TeeFields from '../../components/Courses/TeeFields';
+import { CountryField, FormField } from '../../components/Form';
+import { showToast } from '../../helpers/toast.helper';
+import useDiscardWarning from '../../hooks/useDiscardWarning';
+import useFormSave from '../../hooks/useFormSave';
+import useOwnCards from '../../hooks/useOwnCards';
+import useSchemaForm from '../../hooks/useSchemaForm';
+import useSession from '../../hooks/useSession';
+import useTeeForm from '../../hooks/useTeeForm';
+
+const detailsSchema = ownCourseSchema.omit({ teeSets: true });
+
+/** Opens the new course's page, or with `returnTo` goes back to that route with the new `courseId`. */
+export default function AddCourseScreen({ navigation, route }) {
+  const { name = '', returnTo } = route.params ?? {};
+  const form = useSchemaForm(detailsSchema, { name, town: '', country: useSession().user.country });
+  const teeForm = useTeeForm();
+  const allowLeaving = useDiscardWarning([form.formState.isDirty, teeForm.formState.isDirty].includes(true));
+  const { addCourse } = useOwnCards();
+
+  async function save(details, tee) {
+    const courseId = await addCourse(details, tee);
+    allowLeaving();
+    showToast('Course saved');
+    if (returnTo) navigation.popTo(returnTo, { courseId }, { merge: true });
+    else navigation.replace('Course', { courseId });
+  }
+
+  const saving = useFormSave(form, (details) => teeForm.handleSubmit((tee) => save(details, tee))());
+
+  return (
+    <Page title="Add a course" closes footer={<Button label="Save course" {...saving} />}>
+      <Notice
+        icon="lock-outline"
+        message="Only you and those who see your rounds there will see it. It needs no signal."
+      />
+      <FormField form={form} name="name" label="Course name" autoCapitalize="words" />
+      <FormField form={form} name="town" label="Town" hint="Optional." autoCapitalize="words" />
+      <FormField form={form} name="country" as={CountryField} />
+      <TeeFields form={teeForm} />
+    </Page>
+  );
+}

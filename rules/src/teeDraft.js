@@ -1,0 +1,53 @@
+import { inBothUnits } from './lengths.js';
+
+const asText = (figure) => String(figure ?? '');
+
+/** Blank is null. Anything but digits with one point or comma is NaN, for the schema to refuse. */
+function figureIn(text) {
+  const typed = text.trim().replace(',', '.');
+  if (typed === '') return null;
+  return /^\d+\.?\d*$/.test(typed) ? Number(typed) : NaN;
+}
+
+/**
+ * A tee as the text of a form, with eighteen rows so that choosing nine holes by mistake loses nothing. Lengths stay in
+ * the unit that they were given in, as converting there and back can move one by a yard.
+ */
+export function draftOfTee(tee, usualUnit) {
+  const { holes = [] } = tee;
+  const unit = holes.some((hole) => hole.yards) ? (tee.lengthUnit ?? 'yards') : usualUnit;
+  return {
+    id: tee.id,
+    name: tee.name ?? '',
+    gender: tee.gender ?? null,
+    courseRating: tee.courseRating?.toFixed(1) ?? '',
+    slope: asText(tee.slope),
+    holeCount: holes.length || tee.holeCount || 18,
+    unit,
+    holes: Array.from({ length: 18 }, (_, at) => ({
+      par: asText(holes[at]?.par),
+      strokeIndex: asText(holes[at]?.strokeIndex),
+      length: asText(holes[at]?.[unit]),
+    })),
+  };
+}
+
+/** What `teeSetSchema` checks. */
+export const teeOfDraft = ({ courseRating, slope, holeCount, unit, holes, ...tee }) => ({
+  ...tee,
+  courseRating: figureIn(courseRating),
+  slope: figureIn(slope),
+  holes: holes.slice(0, holeCount).map((hole, at) => ({
+    number: at + 1,
+    par: figureIn(hole.par),
+    strokeIndex: figureIn(hole.strokeIndex),
+    ...inBothUnits(figureIn(hole.length), unit),
+  })),
+});
+
+/** Whether the digits typed into a box can go no further. A stroke index of 1 may yet become 10 to 18. */
+export const IS_WHOLE_FIGURE = {
+  par: (digits) => digits.length >= 1,
+  strokeIndex: (digits) => digits.length >= 2 || Number(digits) > 1,
+  length: (digits) => digits.length >= 3,
+};
