@@ -1,7 +1,7 @@
 import { BrokenRule } from './brokenRule.js';
 import { buildCard } from './card.js';
 import { defaultAllowance, GAMES_BY_MODE, SIDES } from './games.js';
-import { layoutsFor, teeAsPlayed } from './tees.js';
+import { holesPlayed, layoutsFor } from './tees.js';
 
 export const PLAYERS_ON_A_CARD = 4;
 export const MAX_CARDS = 12;
@@ -105,7 +105,7 @@ function holesProblem({ players, layout, startHole }) {
   if (players.some((player) => player.tee.holes.length !== holeCount))
     return 'Every tee needs the same number of holes.';
   if (!layoutsFor(holeCount).includes(layout)) return `That choice of holes does not fit a course of ${holeCount}.`;
-  const numbers = teeAsPlayed(players[0].tee, layout).holes.map((hole) => hole.number);
+  const numbers = holesPlayed(players[0].tee, layout).map((hole) => hole.number);
   const stray = [startHole, ...players.map((player) => player.joinHole ?? startHole)].find((n) => !numbers.includes(n));
   return stray === undefined ? null : `Hole ${stray} is not part of this round.`;
 }

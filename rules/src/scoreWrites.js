@@ -1,14 +1,14 @@
 import { BrokenRule } from './brokenRule.js';
 import { scoreProblem } from './holeScore.js';
 import { isOrganiser, mayScoreFor } from './roundRights.js';
-import { teeAsPlayed } from './tees.js';
+import { holesPlayed } from './tees.js';
 
 function checkedPlayer(round, number, score, authorId) {
   const player = round.players.find((line) => line.id === score.playerId);
   if (!player) throw new BrokenRule('invalid', 'That player is not on this card.');
   if (!mayScoreFor(round, player, authorId)) throw new BrokenRule('not_allowed', 'You can score only your own card.');
 
-  const hole = teeAsPlayed(player.tee, round.layout).holes.find((played) => played.number === number);
+  const hole = holesPlayed(player.tee, round.layout).find((played) => played.number === number);
   if (!hole) throw new BrokenRule('invalid', `Hole ${number} is not part of this round.`);
   const problem = scoreProblem(score, hole.par);
   if (problem) throw new BrokenRule('invalid', problem.message);

@@ -24,9 +24,11 @@ const HOLES_PLAYED = {
   twice: (holes) => [...holes, ...holes.map((hole) => ({ ...hole, number: hole.number + 9 }))],
 };
 
+export const holesPlayed = (tee, layout) => HOLES_PLAYED[layout](tee.holes);
+
 /** The tee over just the holes of a layout, with their par, their share of the rating, and a `rank` on each hole. */
 export function teeAsPlayed(tee, layout = 'all') {
-  const holes = HOLES_PLAYED[layout]([...tee.holes].sort((a, b) => a.number - b.number));
+  const holes = holesPlayed(tee, layout);
   const ranks = rankStrokeIndexes(holes.map((hole) => hole.strokeIndex ?? null));
   return {
     id: tee.id,

@@ -1,8 +1,9 @@
 import compress from '@fastify/compress';
-import helmet from '@fastify/helmet';
+import helmet from 'helmet';
 
 export async function headers(app) {
-  await app.register(helmet, {
+  // Built once here; @fastify/helmet would build it again for every request.
+  const secure = helmet({
     contentSecurityPolicy: {
       directives: {
         imgSrc: ["'self'", 'data:', 'blob:', 'https:'],
@@ -13,5 +14,6 @@ export async function headers(app) {
       },
     },
   });
+  app.addHook('onRequest', (request, reply, done) => secure(request.raw, reply.raw, done));
   await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
 }

@@ -1,4 +1,4 @@
--- One sequence for all rounds, so that a round deleted and made again never repeats a version.
+-- One sequence for all rounds, so that no two ever share a version, even a round deleted and made again.
 create sequence round_versions;
 
 create table rounds (
@@ -91,37 +91,6 @@ begin
       or exists (
         select from round_tags t join friends f on f.user_id = t.tagger_id and f.friend_id = t.user_id
         where t.round_id = round and t.user_id = viewer)));
-end $$;
-
--- Logs writes for rounds whose set-up is still as the caller saw it, and answers the positions of the rest.
--- `batch` is [{ roundId, setupVersion, writes }]. One call is one commit, however many phones it serves.
-create function append_scores(batch jsonb) returns setof int language plpgsql as $$
-declare
-  request record;
-begin
-  for request in
-    select (value ->> 'roundId')::uuid as round_id, (value ->> 'setupVersion')::bigint as setup_version,
-      value -> 'writes' as writes, ordinality::int - 1 as position
-    from jsonb_array_elements(batch) with ordinality
-    -- Every process locks rounds in the same order, so two batches never deadlock.
-    order by 1, 4
-  loop
-    perform from rounds where id = request.round_id and setup_version = request.setup_version for no key update;
-    if not found then
-      return next request.position;
-      continue;
-    end if;
-
-    insert into score_writes (player_id, write_id, number, strokes, picked_up, cleared, putts, fairway, gir, penalties,
-      replaces, author_id, correction, held)
-    select * from jsonb_to_recordset(request.writes) as given ("playerId" uuid, "writeId" uuid, number int, strokes int,
-      "pickedUp" boolean, cleared boolean, putts int, fairway text, gir boolean, penalties int, replaces uuid[],
-      "authorId" uuid, correction boolean, held boolean)
-    on conflict do nothing;
-    if found then
-      update rounds set version = nextval('round_versions') where id = request.round_id;
-    end if;
-  end loop;
 end $$;
 
 -- These triggers move a round's versions whoever makes the change, the editor's console included.

@@ -112,10 +112,32 @@ export async function putLines(tx, roundId, lines) {
   return written === lines.length;
 }
 
-/** For each `{ roundId, setupVersion, writes }`, true once logged, or false if the set-up has moved on. */
+/**
+ * For each `{ roundId, setupVersion, writes }`, true once logged, or false if the set-up has moved on. One statement and
+ * one commit, however many phones it serves. Rounds are locked in order, so that two batches never deadlock.
+ */
 export async function appendScores(db, batch) {
-  const stale = await db.all('select append_scores($1) as position', [JSON.stringify(batch)]);
-  return batch.map((_, position) => !stale.some((row) => row.position === position));
+  const given = batch.flatMap(({ writes, ...round }) => writes.map((write) => ({ ...write, ...round })));
+  const { standing } = await db.one(
+    `with locked as (select setup_version from rounds where id = any($1) order by id for no key update),
+     given as (
+       select * from json_to_recordset($2) as given ("playerId" uuid, "writeId" uuid, number int, strokes int,
+         "pickedUp" boolean, cleared boolean, putts int, fairway text, gir boolean, penalties int, replaces uuid[],
+         "authorId" uuid, correction boolean, held boolean, "roundId" uuid, "setupVersion" bigint)
+       where "setupVersion" = any(array(table locked))),
+     logged as (
+       insert into score_writes (player_id, write_id, number, strokes, picked_up, cleared, putts, fairway, gir,
+         penalties, replaces, author_id, correction, held)
+       select "playerId", "writeId", number, strokes, "pickedUp", cleared, putts, fairway, gir, penalties, replaces,
+         "authorId", correction, held from given
+       on conflict do nothing returning player_id),
+     moved as (
+       update rounds set version = nextval('round_versions')
+       where id = any(array(select "roundId" from given where "playerId" = any(array(table logged)))))
+     select to_json(array(table locked)) as standing`,
+    [batch.map((request) => request.roundId), JSON.stringify(given)],
+  );
+  return batch.map((request) => standing.includes(request.setupVersion));
 }
 
 export const dropTagsOf = (tx, roundId, userId) =>
