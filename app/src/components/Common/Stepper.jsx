@@ -1,5 +1,6 @@
 import { haptics } from '../../helpers/touch.helper';
 import styles from '../../styles/controls.styles';
+import ControlLabel from './ControlLabel';
 import IconButton from './IconButton';
 import Row from './Row';
 import Stack from './Stack';
@@ -17,12 +18,7 @@ export default function Stepper({ label, hint, value, onChange, min = 0, max = I
   return (
     <Row gap="xs">
       <Stack gap="none" fill>
-        <Text variant="strong">{label}</Text>
-        {hint ? (
-          <Text variant="small" tone="third">
-            {hint}
-          </Text>
-        ) : null}
+        <ControlLabel label={label} hint={hint} />
       </Stack>
       <IconButton
         filled

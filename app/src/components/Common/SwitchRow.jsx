@@ -2,8 +2,8 @@ import { Pressable } from 'react-native';
 import { Switch } from 'react-native-paper';
 import styles from '../../styles/controls.styles';
 import { colors } from '../../theme';
+import ControlLabel from './ControlLabel';
 import Row from './Row';
-import Text from './Text';
 
 export default function SwitchRow({ label, hint, value, onChange, disabled }) {
   return (
@@ -14,12 +14,7 @@ export default function SwitchRow({ label, hint, value, onChange, disabled }) {
         onPress={() => !disabled && onChange(!value)}
         style={styles.switchLabel}
       >
-        <Text variant="strong">{label}</Text>
-        {hint ? (
-          <Text variant="small" tone="third">
-            {hint}
-          </Text>
-        ) : null}
+        <ControlLabel label={label} hint={hint} />
       </Pressable>
       <Switch aria-label={label} value={value} onValueChange={onChange} disabled={disabled} color={colors.accent} />
     </Row>

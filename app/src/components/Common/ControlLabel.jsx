@@ -1,0 +1,14 @@
+import Text from './Text';
+
+export default function ControlLabel({ label, hint }) {
+  return (
+    <>
+      <Text variant="strong">{label}</Text>
+      {hint ? (
+        <Text variant="small" tone="third">
+          {hint}
+        </Text>
+      ) : null}
+    </>
+  );
+}
