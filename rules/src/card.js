@@ -1,5 +1,6 @@
 import { sum } from './arithmetic.js';
 import { isOffLowest } from './games.js';
+import { isBlank } from './holeScore.js';
 import { settleHole, writesByHole } from './scoreLog.js';
 import { betterBallStandings, matchStandings, skinsStandings } from './standings.js';
 import { courseHandicap, playingHandicap, stablefordPoints, strokesOffLowest, strokesReceived } from './strokes.js';
@@ -55,6 +56,17 @@ function received(handicap, { rank }, holeCount) {
 function scoreLine(player, game, writesOn) {
   const settled = player.tee.holes.map((hole) => settleHole(writesOn(player.id, hole.number), player.userId));
   const holes = settled.flatMap(({ score }, i) => (score ? [scoredHole(score, player.tee.holes[i])] : []));
+  return { ...player, ...lineTotals(player, game, holes), held: settled.flatMap((hole) => hole.held) };
+}
+
+/** A Card's player as they would stand with this score on a hole, so that a total can follow a tap before it is saved. */
+export function withScore(player, game, hole, score) {
+  const others = player.holes.filter(({ number }) => number !== hole.number);
+  const added = isBlank(score) ? [] : [scoredHole({ ...score, number: hole.number }, hole)];
+  return { ...player, ...lineTotals(player, game, [...others, ...added]) };
+}
+
+function lineTotals(player, game, holes) {
   const total = (field) => (holes.some((hole) => hole[field] === null) ? null : sum(holes.map((hole) => hole[field])));
   const againstPar = (strokes) => (strokes === null ? null : strokes - total('par'));
   const gross = total('strokes');
@@ -62,7 +74,6 @@ function scoreLine(player, game, writesOn) {
   const hasNetTotal = isComplete && gross !== null && !isOffLowest(game);
 
   return {
-    ...player,
     thru: holes.length,
     gross,
     toPar: againstPar(gross),
@@ -70,7 +81,6 @@ function scoreLine(player, game, writesOn) {
     netToPar: againstPar(hasNetTotal ? gross - player.playingHandicap : total('net')),
     points: isOffLowest(game) ? null : total('points'),
     holes,
-    held: settled.flatMap((hole) => hole.held),
   };
 }
 

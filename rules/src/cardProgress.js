@@ -35,3 +35,12 @@ export function holeInPlay(card, players) {
   const furthest = card.order.findLastIndex((number) => players.some((player) => scoreOn(player, number)));
   return card.order[furthest + 1] ?? card.order.at(-1);
 }
+
+/** Where saving a hole leads: back to the hole in play after a fix, and otherwise to the next that lacks a score. */
+export function holeAfterSaving(card, players, number, wasFix) {
+  if (wasFix) return holeInPlay(card, players);
+  const isLater = (other) => card.order.indexOf(other) > card.order.indexOf(number);
+  return unscoredHoles(card, players).find(isLater) ?? card.order.at(-1);
+}
+
+export const cardNumbersOf = (players) => [...new Set(players.map((player) => player.card))].sort((a, b) => a - b);

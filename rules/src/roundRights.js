@@ -9,3 +9,11 @@ export const takesPart = (round, userId) => runsRound(round, userId) || lineOf(r
 
 export const mayScoreFor = (round, player, userId) =>
   runsRound(round, userId) || lineOf(round, userId)?.card === player.card;
+
+/** Why a golfer's write over a Card's score would be held, or null. An organiser's never is. */
+export function lockOn(card, player, score, userId) {
+  if (isOrganiser(card, userId)) return null;
+  if (card.eventFinished) return 'event_finished';
+  if (score?.corrected) return 'corrected';
+  return player.submitted ? 'submitted' : null;
+}

@@ -1,4 +1,6 @@
 import { formatToPar } from '@golf-community/rules/format';
+import { lineOf } from '@golf-community/rules/roundRights';
+import { dotted, formatLength } from './courseText.helper';
 
 const SCORE_NAMES = { '-3': 'albatross', '-2': 'eagle', '-1': 'birdie', 0: 'par', 1: 'bogey', 2: 'double bogey' };
 
@@ -42,3 +44,21 @@ export function totalText({ thru, gross, toPar, points }, game) {
   if (game !== 'stableford' || points === null) return strokes ?? 'No total';
   return [strokes, counted(points, 'pt')].filter(Boolean).join(' · ');
 }
+
+export const holesText = (numbers) =>
+  numbers.length > 4
+    ? counted(numbers.length, 'hole')
+    : `${numbers.length === 1 ? 'hole' : 'holes'} ${numbers.join(', ')}`;
+
+export function strokesEntered({ strokes, cleared }) {
+  if (cleared) return 'No score';
+  return strokes === null ? 'Pick-up' : String(strokes);
+}
+
+export function authorName(card, authorId, userId) {
+  if (authorId === userId) return 'you';
+  return card.authors[authorId] ?? lineOf(card, authorId ?? undefined)?.name ?? 'another scorer';
+}
+
+export const holeFacts = (hole, unit) =>
+  dotted([`Par ${hole.par}`, formatLength(hole[unit], unit), hole.strokeIndex && `SI ${hole.strokeIndex}`]);

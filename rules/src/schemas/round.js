@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { GAMES_BY_MODE, SIDES } from '../games.js';
 import { MAX_INDEX } from '../handicap.js';
-import { SCORE_RANGES } from '../holeScore.js';
+import { SCORE_RANGES, scoreProblem } from '../holeScore.js';
 import { MAX_CARDS, PLAYERS_ON_A_CARD } from '../roundSetup.js';
 import { holeNumber, teeSetSchema } from './course.js';
 import { id, requiredText, wholeNumber } from './fields.js';
@@ -90,3 +90,14 @@ export const holeScoreSchema = z.object({
 });
 
 export const holeScoresSchema = z.object({ scores: z.array(holeScoreSchema).min(1).max(MAX_PLAYERS) });
+
+/** Hole entry's form: each changed score by its player's id, with the par of that player's hole. */
+export const holeEntrySchema = z.object({
+  scores: z.record(
+    id,
+    holeScoreSchema.extend({ par: z.int() }).superRefine((score, context) => {
+      const problem = scoreProblem(score, score.par);
+      if (problem) context.addIssue({ code: 'custom', message: problem.message });
+    }),
+  ),
+});

@@ -1,0 +1,95 @@
+import { ninesOf, scoreOn, strokesOver } from '@golf-community/rules/cardProgress';
+import { formatToPar } from '@golf-community/rules/format';
+import { Fragment } from 'react';
+import { View } from 'react-native';
+import { holeOf, shortName, spokenScore } from '../../helpers/cardText.helper';
+import { dotted } from '../../helpers/courseText.helper';
+import styles from '../../styles/holeEntry.styles';
+import { Card, Tappable, Text } from '../Common';
+import ScoreMark from '../Card/ScoreMark';
+
+const FIGURE = { figures: true, numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
+
+function FigureRow({ title, players, figureOf, style, ...text }) {
+  const figures = players.map((player) => figureOf(player) ?? '–');
+  const spoken = `${title}: ${players.map((player, at) => `${player.name} ${figures[at]}`).join(', ')}`;
+  return (
+    <View accessible role="img" aria-label={spoken} style={[styles.cardRow, style]}>
+      <Text {...FIGURE} {...text} style={styles.cardHole}>
+        {title}
+      </Text>
+      {figures.map((figure, at) => (
+        <View key={players[at].id} style={styles.cardScore}>
+          <Text {...FIGURE} {...text}>
+            {figure}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function HoleRow({ number, players, isInView, onPress }) {
+  const { par, strokeIndex } = holeOf(players[0], number);
+  const scores = players.map((player) => `${player.name} ${spokenScore(scoreOn(player, number))}`).join('; ');
+  const Row = onPress ? Tappable : View;
+  const label = `Hole ${number}, par ${par}: ${scores}`;
+  const access = onPress ? { label, onPress } : { accessible: true, role: 'img', 'aria-label': label };
+
+  return (
+    <Row {...access} style={[styles.cardRow, styles.ruled, isInView && styles.holeInView]}>
+      <View style={styles.cardHole}>
+        <Text variant="strong" {...FIGURE}>
+          {number}
+        </Text>
+        <Text variant="caption" tone="third" {...FIGURE} maxFontSizeMultiplier={1}>
+          {dotted([`Par ${par}`, strokeIndex && `SI ${strokeIndex}`])}
+        </Text>
+      </View>
+      {players.map((player) => (
+        <View key={player.id} style={[styles.cardScore, styles.cardMark]}>
+          <ScoreMark size={32} score={scoreOn(player, number)} received={holeOf(player, number).received} />
+        </View>
+      ))}
+    </Row>
+  );
+}
+
+/** One card with its holes down the page, so that each is a row large enough to tap. */
+export default function CardRows({ card, players, holeInView, onPressHole }) {
+  const nines = ninesOf(card);
+  const sum = { players, variant: 'label', tone: 'onDark', style: styles.cardSum };
+  const once = (field) => (player) => (player.thru === 0 ? null : field(player));
+
+  return (
+    <Card flush>
+      <FigureRow
+        title="Hole"
+        players={players}
+        figureOf={(player) => shortName(player, card)}
+        variant="tag"
+        style={styles.cardHead}
+      />
+      {nines.map(({ label, numbers }) => (
+        <Fragment key={label}>
+          {numbers.map((number) => (
+            <HoleRow
+              key={number}
+              number={number}
+              players={players}
+              isInView={number === holeInView}
+              onPress={onPressHole && (() => onPressHole(number))}
+            />
+          ))}
+          {nines.length > 1 && <FigureRow title={label} figureOf={(player) => strokesOver(player, numbers)} {...sum} />}
+        </Fragment>
+      ))}
+      <FigureRow title="Total" figureOf={once((player) => player.gross)} {...sum} />
+      <FigureRow title="To par" figureOf={once((player) => formatToPar(player.toPar))} {...sum} />
+      {card.game === 'stroke' && (
+        <FigureRow title="Net" figureOf={once((player) => player.net ?? formatToPar(player.netToPar))} {...sum} />
+      )}
+      {card.game === 'stableford' && <FigureRow title="Points" figureOf={once((player) => player.points)} {...sum} />}
+    </Card>
+  );
+}

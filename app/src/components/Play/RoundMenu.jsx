@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import useFinishCard from '../../hooks/useFinishCard';
+import { ListRow, RowGroup, Sheet } from '../Common';
+
+export default function RoundMenu({ card, place, entry, teeSetId, onClose }) {
+  const navigation = useNavigation();
+  const finish = useFinishCard(card, place, entry);
+  const isEditable = !card.tournamentId;
+
+  const closing = (then) => () => {
+    onClose();
+    then();
+  };
+  const open = (screen, params) => closing(() => navigation.navigate(screen, { roundId: card.id, ...params }));
+
+  return (
+    <Sheet title="This round" onClose={onClose}>
+      <RowGroup>
+        {isEditable && (
+          <ListRow
+            icon="account-multiple-outline"
+            title="Players and tees"
+            subtitle="Someone joins, leaves or changes tee"
+            onPress={open('RoundPlayers', { card: place.cardNumber })}
+          />
+        )}
+        {isEditable && (
+          <ListRow
+            icon="pencil-outline"
+            title="Correct the card"
+            subtitle="A par, stroke index or rating"
+            onPress={open('RoundTee', { teeSetId })}
+          />
+        )}
+        <ListRow
+          icon="flag-checkered"
+          title={card.mode === 'group' ? 'Finish this card' : 'Finish round'}
+          subtitle="Then submit, share or delete it"
+          onPress={closing(finish)}
+        />
+      </RowGroup>
+    </Sheet>
+  );
+}

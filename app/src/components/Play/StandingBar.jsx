@@ -1,0 +1,31 @@
+import { formatToPar } from '@golf-community/rules/format';
+import { dotted } from '../../helpers/courseText.helper';
+import { standingSummary } from '../../helpers/standing.helper';
+import styles from '../../styles/holeEntry.styles';
+import layout from '../../styles/layout.styles';
+import { Icon, Tappable, Text } from '../Common';
+
+function ownSummary(card, { thru, playingHandicap, netToPar }) {
+  const showsNet = card.game === 'stroke' && thru > 0 && playingHandicap !== 0 && netToPar !== null;
+  return {
+    headline: dotted([`Thru ${thru}`, showsNet && `Net ${formatToPar(netToPar)}`]),
+    detail: card.tournamentId ? 'Leaderboard' : `${card.order.length - thru} to play`,
+  };
+}
+
+/** How the game stands, or how `player` does where there is none. It opens the full card, or an event's board. */
+export default function StandingBar({ card, player, onPress }) {
+  const { headline, detail } = standingSummary(card) ?? ownSummary(card, player);
+  const text = { numberOfLines: 2, maxFontSizeMultiplier: 1.3 };
+  return (
+    <Tappable label={`${headline}. ${detail}`} onPress={onPress} style={[layout.row, styles.standing]}>
+      <Text variant="label" tone="onDark" fill {...text}>
+        {headline}
+      </Text>
+      <Text variant="caption" tone="onDarkSecond" style={styles.standingDetail} {...text}>
+        {detail}
+      </Text>
+      <Icon name="chevron-right" size={18} tone="onDarkSecond" />
+    </Tappable>
+  );
+}

@@ -1,0 +1,36 @@
+import { scoreOn } from '@golf-community/rules/cardProgress';
+import { editedScore, enteredScore, isBlank, isSameScore } from '@golf-community/rules/holeScore';
+import { holeOf } from './cardText.helper';
+
+// A draft is `{ playerId, number, score, replaces }`: one player's hole as tapped, and the writes it began from.
+
+export const playerOf = (card, playerId) => card.players.find((player) => player.id === playerId);
+
+export const savedScore = (player, number) => enteredScore(scoreOn(player, number), holeOf(player, number).par);
+
+export const draftFor = (drafts, player, number) =>
+  drafts.find((draft) => draft.playerId === player.id && draft.number === number);
+
+/** Tapping the score that already counts changes nothing, unless it settles a clash. */
+export function isChange(draft, player) {
+  if (!player) return false;
+  return Boolean(scoreOn(player, draft.number)?.clash) || !isSameScore(draft.score, savedScore(player, draft.number));
+}
+
+/** The drafts after a tap. `changes` of null clears the player's hole. */
+export function withTap(drafts, player, number, changes) {
+  const { par } = holeOf(player, number);
+  const earlier = draftFor(drafts, player, number);
+  const fresh = { score: savedScore(player, number), replaces: scoreOn(player, number)?.writeIds ?? [] };
+  const { score, replaces } = earlier && isChange(earlier, player) ? earlier : fresh;
+  const tapped = changes ? editedScore(score, changes, par) : enteredScore(null, par);
+  const draft = { playerId: player.id, number, score: tapped, replaces };
+  return [...drafts.filter((other) => other !== earlier), ...(isChange(draft, player) ? [draft] : [])];
+}
+
+/** A draft as a score to write. Stats with no strokes are left as they are, for the rules to refuse. */
+export function writeOf({ playerId, number, score, replaces }, card) {
+  const { par } = holeOf(playerOf(card, playerId), number);
+  const isCleared = isBlank(score) && isSameScore(score, enteredScore(null, par));
+  return isCleared ? { playerId, cleared: true, replaces } : { playerId, ...score, replaces };
+}

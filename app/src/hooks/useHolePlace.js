@@ -1,0 +1,39 @@
+import { cardNumbersOf, holeInPlay, ownCardNumber } from '@golf-community/rules/cardProgress';
+import { mayScoreFor } from '@golf-community/rules/roundRights';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useEffect } from 'react';
+import usePencil from './usePencil';
+import useSession from './useSession';
+
+/**
+ * The hole and the card in view. Both are stored as soon as they are known, so that another phone's scores never move
+ * them and a restart comes back to them.
+ */
+export default function useHolePlace(card) {
+  const navigation = useNavigation();
+  const { params } = useRoute();
+  const userId = useSession().user.id;
+  const { pencil, note } = usePencil(card.id);
+
+  const cardNumbers = cardNumbersOf(card.players.filter((player) => mayScoreFor(card, player, userId)));
+  const cardNumber =
+    [params.card, note?.cardNumber].find((n) => cardNumbers.includes(n)) ?? ownCardNumber(card, userId);
+  const playersOn = (wanted) => card.players.filter((player) => player.card === wanted);
+  const players = playersOn(cardNumber);
+  const number = [params.number, note?.number].find((n) => card.order.includes(n)) ?? holeInPlay(card, players);
+
+  useEffect(() => {
+    pencil.write(card.id, { number, cardNumber, isOpen: true });
+    if (params.number || params.card) navigation.setParams({ number: undefined, card: undefined });
+    // Later moves are written by whatever makes them.
+    // eslint-disable-next-line react-hooks/exhaustive-deps
+  }, [params.number, params.card]);
+
+  useEffect(
+    () => navigation.addListener('beforeRemove', () => pencil.write(card.id, { isOpen: false })),
+    [navigation, pencil, card.id],
+  );
+
+  const placeOn = (wanted) => ({ cardNumber: wanted, number: holeInPlay(card, playersOn(wanted)) });
+  return { number, players, cardNumber, cardNumbers, placeOn };
+}
