@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { teeSetSchema } from '@golf-community/rules/schemas/course';
-import { flatMapAround } from '../src/flatMap.js';
+import { flatMapAround } from '@golf-community/rules/flatMap';
 import { addSamples, addSamplesOnFirstStart, removeSamples } from '../src/samples/index.js';
 import { startApi } from './support/testApi.js';
 

@@ -1,4 +1,4 @@
-import { showFailure } from '../helpers/toast.helper';
+import { showToast } from '../helpers/toast.helper';
 
 /** A save button's `busy` and `onPress`. If `save(values)` rejects, that is shown and the form keeps what was typed. */
 export default function useFormSave(form, save) {
@@ -8,7 +8,7 @@ export default function useFormSave(form, save) {
       try {
         await save(values);
       } catch (error) {
-        showFailure(error);
+        showToast(error.message);
       }
     }),
   };

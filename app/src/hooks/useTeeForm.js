@@ -4,13 +4,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import useLengthUnit from './useLengthUnit';
 
-const checkTee = zodResolver(teeSetSchema);
-
 /** A form whose fields are text, and whose `handleSubmit` gives a valid tee. It starts from any part of one. */
-export default function useTeeForm(tee = {}) {
+export default function useTeeForm(tee = {}, schema = teeSetSchema) {
   const [unit] = useLengthUnit();
   return useForm({
     defaultValues: draftOfTee(tee, unit),
-    resolver: (draft, ...rest) => checkTee(teeOfDraft(draft), ...rest),
+    resolver: (draft, ...rest) => zodResolver(schema)(teeOfDraft(draft), ...rest),
   });
 }

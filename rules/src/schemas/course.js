@@ -73,6 +73,11 @@ export const teeSetSchema = z
   })
   .superRefine(checkRating);
 
+export const ratedTeeSchema = teeSetSchema.refine((tee) => tee.courseRating != null, {
+  path: ['courseRating'],
+  error: 'Enter the course rating.',
+});
+
 export const ownCourseSchema = z.object({
   id: id.optional(),
   name: requiredText("the course's name", 200),

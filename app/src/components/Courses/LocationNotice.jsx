@@ -1,15 +1,17 @@
 import { openSettings } from '../../helpers/phoneSettings.helper';
-import { Button, Notice } from '../Common';
+import { Button, Notice, Row } from '../Common';
 
 /** Says why there is no position. `outcome` finishes the sentence with what the golfer gets instead. */
-export default function LocationNotice({ status, outcome }) {
+export default function LocationNotice({ status, outcome, onDismiss }) {
   if (status === 'locating') return <Notice icon="crosshairs-gps" message="Finding where you are…" />;
-  if (status === 'unavailable')
-    return <Notice tint="warning" message={`Your location could not be found, so ${outcome}.`} />;
-  if (status !== 'denied') return null;
+  if (status !== 'denied' && status !== 'unavailable') return null;
+  const cause = status === 'denied' ? 'Location is off' : 'Your location could not be found';
   return (
-    <Notice tint="warning" icon="map-marker-off-outline" message={`Location is off, so ${outcome}.`}>
-      <Button compact kind="secondary" label="Open settings" onPress={openSettings} />
+    <Notice tint="warning" icon="map-marker-off-outline" message={`${cause}, so ${outcome}.`}>
+      <Row wrap>
+        <Button compact kind="secondary" label="Open settings" onPress={openSettings} />
+        {onDismiss && <Button compact kind="quiet" label="Not now" onPress={onDismiss} />}
+      </Row>
     </Notice>
   );
 }

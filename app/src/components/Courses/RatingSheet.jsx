@@ -1,3 +1,4 @@
+import { ratedTeeSchema } from '@golf-community/rules/schemas/course';
 import useTeeForm from '../../hooks/useTeeForm';
 import { Text } from '../Common';
 import FormSheet from './FormSheet';
@@ -5,14 +6,10 @@ import RatingFields from './RatingFields';
 
 /** Asks for a tee's rating and slope, and gives `onSave` the whole tee. Mount it only while it is open. */
 export default function RatingSheet({ tee, onSave, onClose }) {
-  const form = useTeeForm(tee);
-
-  function save(rated) {
-    if (rated.courseRating !== null) return onSave(rated);
-  }
+  const form = useTeeForm(tee, ratedTeeSchema);
 
   return (
-    <FormSheet form={form} title="Rating and slope" saveLabel="Save rating" onSave={save} onClose={onClose}>
+    <FormSheet form={form} title="Rating and slope" saveLabel="Save rating" onSave={onSave} onClose={onClose}>
       <Text tone="second">Both are printed on the paper card, beside the tee that you play.</Text>
       <RatingFields form={form} autoFocus />
     </FormSheet>

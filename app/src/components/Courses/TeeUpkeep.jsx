@@ -1,7 +1,7 @@
 import { isRated } from '@golf-community/rules/tees';
 import { useState } from 'react';
 import { confirm } from '../../helpers/confirm.helper';
-import { showFailure, showToast } from '../../helpers/toast.helper';
+import { showToast } from '../../helpers/toast.helper';
 import useOwnCards from '../../hooks/useOwnCards';
 import useRequireSignIn from '../../hooks/useRequireSignIn';
 import { Button, ListRow, Notice, RowGroup } from '../Common';
@@ -23,7 +23,7 @@ export default function TeeUpkeep({ course, tee, onSaved, children }) {
   async function askToRemove() {
     const question = { title: `Remove your ${tee.name} tee?`, message: 'Rounds played from it stay as they are.' };
     if (await confirm({ ...question, confirmLabel: 'Remove', destructive: true }))
-      removeTee(course, tee).catch(showFailure);
+      removeTee(course, tee).catch(({ message }) => showToast(message));
   }
 
   const sheet = { tee, onSave: save, onClose: () => setEditing(null) };

@@ -7,6 +7,13 @@ export default [
     load: () => import('../../screens/Courses/ScorecardScreen'),
   },
   {
+    name: 'HoleGuide',
+    path: 'courses/:courseId/guide/:number?',
+    parse: { number: Number },
+    guests: true,
+    load: () => import('../../screens/Courses/HoleGuideScreen'),
+  },
+  {
     name: 'Reviews',
     path: 'courses/:courseId/reviews',
     guests: true,

@@ -1,5 +1,5 @@
-import { Page, QueryState } from '../../components/Common';
 import NewTeePage from '../../components/Courses/NewTeePage';
+import WaitingPage from '../../components/Courses/WaitingPage';
 import useCourse from '../../hooks/useCourse';
 
 export default function AddTeeScreen({ route }) {
@@ -7,9 +7,5 @@ export default function AddTeeScreen({ route }) {
   const page = { title: 'Add a tee', subtitle: query.data?.name, closes: true };
 
   if (query.data) return <NewTeePage course={query.data} page={page} />;
-  return (
-    <Page {...page}>
-      <QueryState query={query}>{() => null}</QueryState>
-    </Page>
-  );
+  return <WaitingPage {...page} query={query} />;
 }

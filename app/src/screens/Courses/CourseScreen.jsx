@@ -3,6 +3,7 @@ import ContactButtons from '../../components/Courses/ContactButtons';
 import CourseActions from '../../components/Courses/CourseActions';
 import CourseDetails from '../../components/Courses/CourseDetails';
 import CourseHero from '../../components/Courses/CourseHero';
+import GuidePreview from '../../components/Courses/GuidePreview';
 import ReviewsPreview from '../../components/Courses/ReviewsPreview';
 import TeeList from '../../components/Courses/TeeList';
 import useCourse from '../../hooks/useCourse';
@@ -17,6 +18,7 @@ export default function CourseScreen({ route }) {
             <CourseHero course={course} />
             <ContactButtons course={course} />
             {course.description ? <Text tone="second">{course.description}</Text> : null}
+            <GuidePreview course={course} />
             <TeeList course={course} />
             {course.listed && <ReviewsPreview course={course} />}
             <CourseDetails course={course} />

@@ -1,5 +1,5 @@
-import { Page, QueryState } from '../../components/Common';
 import ReviewEditor from '../../components/Courses/ReviewEditor';
+import WaitingPage from '../../components/Courses/WaitingPage';
 import useCourse from '../../hooks/useCourse';
 import useReviews from '../../hooks/useReviews';
 
@@ -9,9 +9,5 @@ export default function WriteReviewScreen({ route }) {
   const page = { title: 'Your review', subtitle: useCourse(courseId).data?.name, closes: true };
 
   if (reviews.summary) return <ReviewEditor courseId={courseId} mine={reviews.summary.mine} page={page} />;
-  return (
-    <Page {...page}>
-      <QueryState query={reviews}>{() => null}</QueryState>
-    </Page>
-  );
+  return <WaitingPage {...page} query={reviews} />;
 }

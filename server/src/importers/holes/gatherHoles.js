@@ -1,4 +1,4 @@
-import { flatMapAround } from '../../flatMap.js';
+import { flatMapAround } from '@golf-community/rules/flatMap';
 import { invalid } from '../../http/refusals.js';
 
 const STEP_METRES = 5;

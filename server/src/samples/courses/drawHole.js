@@ -1,4 +1,4 @@
-import { flatMapAround } from '../../flatMap.js';
+import { flatMapAround } from '@golf-community/rules/flatMap';
 
 const DRIVE_METRES = 225;
 const OUTLINE_POINTS = 20;

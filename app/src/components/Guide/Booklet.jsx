@@ -1,0 +1,66 @@
+import { useRef, useState } from 'react';
+import { teeTitle, ratingText } from '../../helpers/courseText.helper';
+import useChosenTee from '../../hooks/useChosenTee';
+import useGuide from '../../hooks/useGuide';
+import { IconButton, OptionRow, Page, QueryState, RowGroup, Sheet } from '../Common';
+import NoCardYet from '../Courses/NoCardYet';
+import TeeSwatch from '../Courses/TeeSwatch';
+import UnitSwitch from '../Courses/UnitSwitch';
+import HoleNumbers from './HoleNumbers';
+import HolePage from './HolePage';
+import PageTurner from './PageTurner';
+
+export default function Booklet({ course, asked, teeSetId, onTurn }) {
+  const guide = useGuide(course.id);
+  const [tee, chooseTee] = useChosenTee(course, teeSetId);
+  const [choosing, setChoosing] = useState(false);
+  const scrollRef = useRef(null);
+  const count = guide.holeCountWith(tee);
+  // Wraps round, which also finds the hole for a nine that is played twice.
+  const wrapped = (hole) => ((((hole - 1) % count) + count) % count) + 1;
+  const number = wrapped(asked);
+
+  function turnTo(hole) {
+    onTurn(wrapped(hole));
+    scrollRef.current.scrollTo({ y: 0, animated: false });
+  }
+
+  if (count === 0) {
+    return (
+      <Page title="Hole guide" subtitle={course.name}>
+        <QueryState query={guide}>{() => <NoCardYet courseId={course.id} />}</QueryState>
+      </Page>
+    );
+  }
+
+  return (
+    <Page
+      title="Hole guide"
+      subtitle={course.name}
+      scrollRef={scrollRef}
+      action={<IconButton icon="tune-variant" label="Tee and units" onPress={() => setChoosing(true)} />}
+      footer={<HoleNumbers count={count} number={number} onChange={turnTo} />}
+    >
+      <PageTurner onTurn={(step) => turnTo(number + step)}>
+        <HolePage course={course} guide={guide} tee={tee} number={number} />
+      </PageTurner>
+      <Sheet open={choosing} title="Tee and units" onClose={() => setChoosing(false)}>
+        <UnitSwitch />
+        {tee && (
+          <RowGroup>
+            {course.teeSets.map((each) => (
+              <OptionRow
+                key={each.id}
+                leading={<TeeSwatch name={each.name} />}
+                title={teeTitle(each)}
+                subtitle={ratingText(each)}
+                chosen={each === tee}
+                onPress={() => chooseTee(each.id)}
+              />
+            ))}
+          </RowGroup>
+        )}
+      </Sheet>
+    </Page>
+  );
+}

@@ -1,0 +1,29 @@
+import { boundsOf } from '@golf-community/rules/plane';
+
+const NARROWEST_METRES = 50;
+
+/** Fits a planned hole into a box. Water and fairways can run on past the hole, so they do not set the scale. */
+export function frameHole(plan, { width, height, marginX, marginY }) {
+  const { left, right, bottom, top } = boundsOf([...plan.line, ...(plan.green ?? []), ...plan.bunkers.flat()]);
+  const scale = Math.min(
+    (width - 2 * marginX) / Math.max(right - left, NARROWEST_METRES),
+    (height - 2 * marginY) / (top - bottom),
+  );
+  const place = ({ x, y }) => ({
+    x: width / 2 + (x - (left + right) / 2) * scale,
+    y: height / 2 - (y - (bottom + top) / 2) * scale,
+  });
+  const pathOf = (points) =>
+    `M${points
+      .map(place)
+      .map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`)
+      .join('L')}`;
+  return { width, height, scale, place, pathOf };
+}
+
+/** Heights for labels that each want to be at a `y`, given bottom first, moved just enough to keep `gap` apart. */
+export function spreadLabels(wanted, gap, highest) {
+  const raised = [];
+  wanted.forEach((y, at) => raised.push(at ? Math.min(y, raised[at - 1] - gap) : y));
+  return raised.map((y, at) => Math.max(y, highest + (raised.length - 1 - at) * gap));
+}

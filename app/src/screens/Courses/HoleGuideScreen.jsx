@@ -1,0 +1,17 @@
+import Booklet from '../../components/Guide/Booklet';
+import WaitingPage from '../../components/Courses/WaitingPage';
+import useCourse from '../../hooks/useCourse';
+
+export default function HoleGuideScreen({ navigation, route }) {
+  const { courseId, number, teeSetId } = route.params;
+  const course = useCourse(courseId);
+  if (!course.data) return <WaitingPage title="Hole guide" query={course} />;
+  return (
+    <Booklet
+      course={course.data}
+      asked={Math.trunc(number) || 1}
+      teeSetId={teeSetId}
+      onTurn={(hole) => navigation.setParams({ number: hole })}
+    />
+  );
+}

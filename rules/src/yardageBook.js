@@ -1,0 +1,99 @@
+import { flatMapAround } from './flatMap.js';
+import {
+  centreOf,
+  crossesOutline,
+  crossings,
+  distance,
+  distanceToEdge,
+  lengthOf,
+  lineBeyond,
+  nearestOn,
+} from './plane.js';
+
+const ORIGIN = { x: 0, y: 0 };
+const GREENSIDE_METRES = 20;
+
+/** Front, middle and back of an outline on the line through its centre. From on the green there is no front. */
+function acrossGreen(from, green) {
+  const centre = centreOf(green);
+  const edges = crossings(from, centre, green);
+  const middle = distance(from, centre);
+  const isOutside = edges.length > 0 && edges.length % 2 === 0;
+  return { front: isOutside ? Math.min(...edges) : null, middle, back: Math.max(middle, ...edges) };
+}
+
+/** Metres to the front, middle and back of a green from where a golfer stands. */
+export const greenDistances = (position, green) => acrossGreen(ORIGIN, green.map(flatMapAround(position).toPoint));
+
+/** Places as metres from the back tee, turned so that the green is straight up (y) and right is right (x). */
+function upright(line) {
+  const { toPoint } = flatMapAround(line[0]);
+  const end = toPoint(line.at(-1));
+  const turn = Math.atan2(end.x, end.y);
+  const [sin, cos] = [Math.sin(turn), Math.cos(turn)];
+  return (place) => {
+    const { x, y } = toPoint(place);
+    return { x: x * cos - y * sin, y: x * sin + y * cos };
+  };
+}
+
+function measureHazard(kind, outline, { line, green }) {
+  const [tee] = line;
+  const centre = centreOf(outline);
+  const isAcross = crossesOutline(line, outline);
+  // A lake can run on far to one side, so where the line of play crosses it, that is the carry.
+  const onTheLine = isAcross && kind === 'water' ? wetStretch(line, outline) : null;
+  return {
+    kind,
+    centre,
+    side: isAcross ? 'across' : centre.x < nearestOn(line, centre).x ? 'left' : 'right',
+    reach: onTheLine?.reach ?? distanceToEdge(tee, outline),
+    carry: onTheLine?.carry ?? Math.max(...outline.map((corner) => distance(tee, corner))),
+    isGreenside: outline.some((corner) => distanceToEdge(corner, green ?? line.slice(-1)) < GREENSIDE_METRES),
+  };
+}
+
+function wetStretch(line, outline) {
+  const banks = line.slice(1).flatMap((to, at) =>
+    crossings(line[at], to, outline)
+      .filter((along) => along <= distance(line[at], to))
+      .map((along) => distance(line[0], lineBeyond([line[at], to], along)[0])),
+  );
+  return banks.length > 1 ? { reach: Math.min(...banks), carry: Math.max(...banks) } : null;
+}
+
+/**
+ * A mapped hole as a page of a yardage book, in metres. The line of play starts `cardLength` from the green, where the
+ * golfer's tee is shorter than the mapped line. Each hazard ahead has its `reach` and `carry` from there.
+ */
+export function planHole(shapes, cardLength) {
+  const toPlan = upright(shapes.line);
+  const outlines = (kind) => shapes[kind].map((outline) => outline.map(toPlan));
+  const wholeLine = shapes.line.map(toPlan);
+  const forward = cardLength ? Math.max(0, lengthOf(wholeLine) - cardLength) : 0;
+  const line = lineBeyond(wholeLine, forward);
+  const green = shapes.green?.map(toPlan) ?? null;
+  const [bunkers, water] = [outlines('bunkers'), outlines('water')];
+  const measured = (kind) => (outline) =>
+    outline.some(({ y }) => y > line[0].y) ? [measureHazard(kind, outline, { line, green })] : [];
+  const approach = green && acrossGreen(line.at(-2), green);
+
+  return {
+    line,
+    length: lengthOf(line),
+    isFromBackTee: forward === 0,
+    green,
+    greenDepth: approach?.front ? approach.back - approach.front : null,
+    tees: outlines('tees'),
+    fairways: outlines('fairways'),
+    bunkers,
+    water,
+    hazards: [...bunkers.flatMap(measured('bunker')), ...water.flatMap(measured('water'))].sort(
+      (a, b) => a.reach - b.reach,
+    ),
+  };
+}
+
+/** The point on the line of play that is this far from the green, or null if the hole is too short for it. */
+export const pointShortOfGreen = ({ line, length }, metres) =>
+  metres < length ? lineBeyond(line, length - metres)[0] : null;
