@@ -30,3 +30,22 @@ export function rankBoard(rows) {
     return { ...row, position: `${scores[first + 1] === row.toPar ? 'T' : ''}${first + 1}` };
   });
 }
+
+/** What the board shows of an entry's line on a Card, if it has one. A pick-up in stroke play is a no-return. */
+export function boardScore(status, line, format) {
+  if (!line || line.thru === 0) return { status, thru: 0, toPar: null, netToPar: null, gross: null, points: 0 };
+  return {
+    status: status === 'playing' && format === 'stroke' && line.gross === null ? 'no_return' : status,
+    thru: line.thru,
+    toPar: boardToPar(line, format),
+    netToPar: boardToPar(line, format, { net: true }),
+    gross: line.gross,
+    points: line.points,
+  };
+}
+
+/** The board ranked afresh on net scores, or within one division. */
+export function boardView(rows, { net = false, division = null }) {
+  const field = rows.filter((row) => division === null || row.division === division);
+  return rankBoard(net ? field.map((row) => ({ ...row, toPar: row.netToPar })) : field);
+}

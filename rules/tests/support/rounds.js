@@ -1,4 +1,5 @@
 import { buildCard } from '../../src/card.js';
+import { boardScore } from '../../src/leaderboard.js';
 import { applyAction } from '../../src/roundActions.js';
 import { newRound } from '../../src/roundSetup.js';
 
@@ -55,3 +56,9 @@ export function play(round, ...cards) {
 
 export const firstLine = (round) => buildCard(round).players[0];
 export const handicapsIn = (round) => buildCard(round).players.map((player) => player.playingHandicap);
+
+/** A stroke-play leaderboard's row, with its line, for these strokes off this index. */
+export function boardRow(name, strokes, index = 0, tee = teeOf()) {
+  const line = firstLine(play(roundOf([{ index, tee }]), strokes));
+  return { name, ...boardScore('playing', line, 'stroke'), line };
+}

@@ -115,6 +115,7 @@ begin
     when 'users' then touched = array(
       select round_id from round_players where user_id = old.id
       union select id from rounds where owner_id = old.id
+      union select p.round_id from tournament_entries e join round_players p on p.entry_id = e.id where e.user_id = old.id
       union select r.id from tournaments t join rounds r on r.tournament_id = t.id where t.organiser_id = old.id);
   end case;
   update rounds set version = version where id = any(touched);
@@ -124,9 +125,20 @@ create trigger touch_rounds after insert or update or delete on round_players
   for each row execute function touch_rounds();
 create trigger touch_rounds after update or delete on score_writes
   for each row execute function touch_rounds();
-create trigger touch_rounds after update of name on tournament_entries
+create trigger touch_rounds after update of name, user_id on tournament_entries
   for each row execute function touch_rounds();
 create trigger touch_rounds after update of organiser_id, finished_at on tournaments
   for each row execute function touch_rounds();
 create trigger touch_rounds after update of display_name on users
   for each row when (old.display_name is distinct from new.display_name) execute function touch_rounds();
+
+-- A flight can be drawn days ahead, so an entrant's line follows their index until their first score.
+create function follow_entrant_index() returns trigger language plpgsql as $$
+begin
+  update round_players p set index = new.handicap_index from tournament_entries e
+  where e.user_id = new.id and p.entry_id = e.id and e.declared_index is null and not p.finished
+    and not exists (select from score_writes where player_id = p.id);
+  return null;
+end $$;
+create trigger follow_entrant_index after update of handicap_index on users
+  for each row when (old.handicap_index is distinct from new.handicap_index) execute function follow_entrant_index();

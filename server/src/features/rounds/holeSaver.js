@@ -4,6 +4,7 @@ import { isOrganiser } from '@golf-community/rules/roundRights';
 import { loggedWrite, writesFor } from '@golf-community/rules/scoreWrites';
 import { LRUCache } from 'lru-cache';
 import { batched } from '../../db/batched.js';
+import { scoreAcrossFlights } from '../tournaments/movedScores.js';
 import { actOnRound } from './saveRound.js';
 import { appendScores, loadRound } from './store.js';
 
@@ -36,9 +37,15 @@ export function holeSaver(db) {
     if (writes && (await append({ roundId, setupVersion: setup.setupVersion, writes }))) return { held: [] };
 
     setups.delete(roundId);
-    const round = await db.transaction((tx) => actOnRound(tx, roundId, action, userId));
-    return { held: scores.filter((score) => loggedWrite(round, score).held).map((score) => score.playerId) };
+    return db.transaction(async (tx) => ({
+      held: (await scoreAcrossFlights(tx, roundId, action, userId)) ?? (await scoreOnCard(tx, roundId, action, userId)),
+    }));
   };
+}
+
+async function scoreOnCard(tx, roundId, action, userId) {
+  const round = await actOnRound(tx, roundId, action, userId);
+  return action.scores.filter((score) => loggedWrite(round, score).held).map((score) => score.playerId);
 }
 
 /** The writes when they need nothing but the log, else null. A refusal is null too, as the set-up may be stale. */

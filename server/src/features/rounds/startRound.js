@@ -4,6 +4,7 @@ import { takesPart } from '@golf-community/rules/roundRights';
 import { newRound } from '@golf-community/rules/roundSetup';
 import { invalid, missing } from '../../http/refusals.js';
 import { findCourse } from '../courses/store.js';
+import { startFlight } from '../tournaments/flights.js';
 import { idTaken, saveRound } from './saveRound.js';
 import { insertRound, loadRound } from './store.js';
 
@@ -12,7 +13,7 @@ export async function startRound(tx, request, userId) {
   const id = request.id ?? randomUUID();
   const earlier = await ownExisting(tx, id, userId);
   if (earlier) return earlier;
-  if (request.mode === 'tournament') throw missing('tournament');
+  if (request.mode === 'tournament') return startFlight(tx, { ...request, id }, userId);
 
   const course = request.courseId && (await findCourse(tx, request.courseId, userId));
   // A phone that brings its own copies keeps its round even if the course has gone meanwhile.

@@ -6,7 +6,8 @@ const PLAYERS = `
     'name', coalesce(u.display_name, e.name, p.guest_name, '${ANONYMOUS_NAME}'), 'tee', p.tee, 'index', p.index,
     'declaredIndex', p.declared_index, 'side', p.side, 'card', p.card, 'joinHole', p.join_hole, 'retired', p.retired,
     'finished', p.finished, 'submitted', p.submitted) order by p.position)
-  from round_players p left join users u on u.id = p.user_id left join tournament_entries e on e.id = p.entry_id
+  from round_players p left join tournament_entries e on e.id = p.entry_id
+    left join users u on u.id = coalesce(p.user_id, e.user_id)
   where p.round_id = r.id`;
 
 const LOG = `

@@ -1,0 +1,94 @@
+import { z } from 'zod';
+import { PLAYERS_ON_A_CARD } from '../roundSetup.js';
+import {
+  ENTRY_STATUSES,
+  FIELD_IS_FULL,
+  FORMAT_NAMES,
+  JOIN_CODE_LENGTH,
+  MAX_DIVISIONS,
+  MAX_ENTRIES,
+} from '../tournament.js';
+import { holeNumber } from './course.js';
+import { id, requiredText, wholeNumber } from './fields.js';
+import { allowance, declaredIndex, layout, playerName } from './round.js';
+
+export const MAX_LIST_CHARACTERS = 60_000;
+export const MAX_LIST_FILE_BYTES = 500_000;
+
+const CODE_LENGTH = `A join code has ${JOIN_CODE_LENGTH} letters and numbers.`;
+const chosenId = (thing) => z.string(`Choose ${thing}.`).min(1, `Choose ${thing}.`).pipe(id);
+const clockTime = z.iso.time({ precision: -1, error: 'Give the time as hours and minutes, such as 08:30.' });
+
+export const format = z.enum(Object.keys(FORMAT_NAMES), 'Choose stroke play or Stableford.');
+export const entryStatus = z.enum(Object.keys(ENTRY_STATUSES));
+
+export const divisionLimits = z
+  .array(declaredIndex)
+  .max(MAX_DIVISIONS - 1, `A tournament takes up to ${MAX_DIVISIONS} divisions.`)
+  .refine(
+    (limits) => limits.every((limit, i) => i === 0 || limit > limits[i - 1]),
+    'Each division must end at a higher handicap than the one before.',
+  );
+
+const details = z.object({
+  name: requiredText("the tournament's name", 80),
+  teeSetId: chosenId('a tee'),
+  date: z.iso.date('Give the date as year, month and day, such as 2027-05-01.'),
+  format,
+  allowance: allowance.optional(),
+  divisionLimits: divisionLimits.optional(),
+});
+
+export const newTournamentSchema = details.extend({
+  id: id.optional(),
+  courseId: chosenId('a course'),
+  layout: layout.optional(),
+});
+
+export const tournamentChangesSchema = details.partial();
+
+export const joinSchema = z.object({
+  joinCode: z.string(CODE_LENGTH).trim().toUpperCase().length(JOIN_CODE_LENGTH, CODE_LENGTH),
+  declaredIndex: declaredIndex.nullish().describe('Played off by a golfer who has no index'),
+});
+
+export const newEntriesSchema = z.object({
+  players: z
+    .array(
+      z
+        .object({
+          id: id.optional(),
+          name: playerName.optional(),
+          userId: id.nullish().describe('The organiser or one of their friends'),
+          declaredIndex: declaredIndex.nullish(),
+        })
+        .refine((player) => player.name || player.userId, "Enter the player's name."),
+    )
+    .min(1, 'Add at least one player.')
+    .max(MAX_ENTRIES, FIELD_IS_FULL),
+});
+
+export const entryChangesSchema = z
+  .object({ name: playerName, status: entryStatus, teeSetId: id, declaredIndex: declaredIndex.nullable() })
+  .partial();
+
+export const playerListSchema = z
+  .object({
+    text: z.string().max(MAX_LIST_CHARACTERS, 'That list is too long to read.').optional(),
+    file: z
+      .string()
+      .max(Math.ceil(MAX_LIST_FILE_BYTES / 3) * 4, `Keep the file to ${MAX_LIST_FILE_BYTES / 1000} kB.`)
+      .optional()
+      .describe('A CSV or XLSX file, in base 64'),
+  })
+  .refine(({ text, file }) => text?.trim() || file, 'Paste a list or choose a file.');
+
+export const drawSchema = z.object({
+  start: z.enum(['interval', 'shotgun']),
+  time: clockTime.describe("The first tee time, in the course's time zone"),
+  intervalMinutes: wholeNumber('The interval', 1, 30).default(10),
+  size: wholeNumber('The size of a flight', 1, PLAYERS_ON_A_CARD).default(PLAYERS_ON_A_CARD),
+  order: z.enum(['listed', 'random', 'handicap']).default('listed'),
+});
+
+export const flightStartSchema = z.object({ time: clockTime, startHole: holeNumber });

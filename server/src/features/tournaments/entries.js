@@ -1,0 +1,131 @@
+import { randomUUID } from 'node:crypto';
+import { eventTee, FIELD_IS_FULL, MAX_ENTRIES } from '@golf-community/rules/tournament';
+import { conflict, found, invalid, notAllowed, Refusal } from '../../http/refusals.js';
+import { friendsAmong } from '../friends/store.js';
+import { storedIndex } from '../handicap/record.js';
+import { notify } from '../inbox/store.js';
+import { refuseWhenFlightIsFull, takeOffFlights } from './flights.js';
+import { changeLines, lineFacts } from './lines.js';
+import { asOrganiser, findEvent, listEntries, refuseWhenFinished } from './store.js';
+
+const accountIndex = async (tx, userId) => (userId ? storedIndex(tx, userId) : null);
+
+export const findEntry = async (tx, event, entryId) =>
+  found(
+    (await listEntries(tx, event.id)).find(({ id }) => id === entryId),
+    'player',
+  );
+
+/** Enters those who are not in yet, and answers the entry of each player, in order. */
+async function enter(tx, event, players) {
+  const isSame = (a, b) => a.id === b.id || (a.userId && a.userId === b.userId);
+  const field = await listEntries(tx, event.id);
+  const given = players.map((player) => ({ ...player, id: player.id ?? randomUUID() }));
+  const fresh = given.filter((player, i) => ![...field, ...given.slice(0, i)].some((other) => isSame(other, player)));
+
+  if (fresh.length > 0) refuseWhenFinished(event);
+  if (field.length + fresh.length > MAX_ENTRIES) {
+    throw conflict('tournament_full', `${FIELD_IS_FULL} This one has room for ${MAX_ENTRIES - field.length} more.`);
+  }
+  const inserted = await tx.run(
+    `insert into tournament_entries (tournament_id, id, user_id, name, declared_index)
+     select $1, id, "userId", case when "userId" is null then name end, "declaredIndex"
+     from jsonb_to_recordset($2) as given (id uuid, "userId" uuid, name text, "declaredIndex" numeric)
+     on conflict do nothing`,
+    [event.id, JSON.stringify(fresh)],
+  );
+  if (inserted < fresh.length) throw conflict('id_taken', 'One of those ids belongs to another entry.');
+  const entries = await listEntries(tx, event.id);
+  return given.map((player) => entries.find((entry) => isSame(entry, player)));
+}
+
+export async function addEntries(tx, event, players) {
+  const { organiserId } = event;
+  const userIds = players.map((player) => player.userId).filter((id) => id && id !== organiserId);
+  const friendIds = await friendsAmong(tx, organiserId, userIds);
+  if (userIds.some((id) => !friendIds.includes(id))) {
+    throw notAllowed('You can enter only your friends. Others join with the code.');
+  }
+  const entries = await enter(tx, event, players);
+  const note = { kind: 'entered_in_tournament', actorId: organiserId, subjectId: event.id, detail: event.name };
+  await notify(tx, friendIds, note);
+  return entries.map(({ id, name }) => ({ id, name }));
+}
+
+export async function eventIdFor(db, joinCode) {
+  const event = await db.one('select id from tournaments where join_code = $1', [joinCode]);
+  if (!event) throw new Refusal(404, 'missing', 'No tournament has that code. Check it with the organiser.');
+  return event.id;
+}
+
+/** Joining again answers the same entry. */
+export async function joinEvent(tx, eventId, declaredIndex, userId) {
+  found(await tx.run('select from tournaments where id = $1 for no key update', [eventId]), 'tournament');
+  const player = { userId, declaredIndex: (await storedIndex(tx, userId)) === null ? declaredIndex : null };
+  const [entry] = await enter(tx, await findEvent(tx, eventId), [player]);
+  return { tournamentId: eventId, entryId: entry.id };
+}
+
+export async function changeEntry(tx, event, before, changes) {
+  const entry = { ...before, ...changes };
+  const changesStrokes =
+    entry.declaredIndex !== before.declaredIndex ||
+    eventTee(event, entry.teeSetId) !== eventTee(event, before.teeSetId);
+  if (changesStrokes && before.started) {
+    throw conflict('started', `${before.name} has started, so their tee and handicap are fixed.`);
+  }
+  if (entry.userId && entry.name !== before.name) throw invalid('A player with an account goes by their own name.');
+  if (entry.roundId && entry.status === 'playing' && before.status !== 'playing') {
+    refuseWhenFlightIsFull((await listEntries(tx, event.id)).filter(({ roundId }) => roundId === entry.roundId));
+  }
+
+  await tx.run(
+    `update tournament_entries set status = $2, tee_set_id = $3, declared_index = $4,
+       name = case when user_id is null then $5 end where id = $1`,
+    [entry.id, entry.status, entry.teeSetId, entry.declaredIndex, entry.name],
+  );
+  const index = await accountIndex(tx, entry.userId);
+  await changeLines(tx, event, [entry], () => ({
+    retired: entry.status !== 'playing',
+    ...(!entry.userId && { guestName: entry.name }),
+    ...(changesStrokes && lineFacts(event, { ...entry, index })),
+  }));
+}
+
+/** The organiser removes a player, or a player takes their own name down. */
+export async function removeEntry(tx, event, entry, userId) {
+  if (entry.userId !== userId) asOrganiser(event, userId);
+  // Once play is under way, a flight without signal may be holding scores that the server has yet to see.
+  if (entry.roundId && event.status !== 'open') {
+    throw conflict('started', 'Play has started, so the organiser marks a player withdrawn instead.');
+  }
+  await takeOffFlights(tx, event, [entry]);
+  await tx.run('delete from tournament_entries where id = $1', [entry.id]);
+}
+
+/** Gives a name from the organiser's list to the account that joined later, whose own entry then goes. */
+export async function linkEntry(tx, event, listed, joined) {
+  if (listed.userId || !joined.userId) throw invalid('Link a name from your list to a player who joined by code.');
+  if (joined.started) {
+    throw conflict('started', `${joined.name} already has scores. Remove or withdraw the listed name instead.`);
+  }
+  const { userId } = joined;
+  if (listed.roundId) await takeOffFlights(tx, event, [joined]);
+  else await tx.run('update round_players set entry_id = $1 where entry_id = $2', [listed.id, joined.id]);
+  await tx.run('update former_flights set entry_id = $1 where entry_id = $2', [listed.id, joined.id]);
+  await tx.run('delete from tournament_entries where id = $1', [joined.id]);
+
+  const declaredIndex = listed.started ? listed.declaredIndex : (listed.declaredIndex ?? joined.declaredIndex);
+  await tx.run('update tournament_entries set user_id = $2, name = null, declared_index = $3 where id = $1', [
+    listed.id,
+    userId,
+    declaredIndex,
+  ]);
+  const entry = { ...(await findEntry(tx, event, listed.id)), index: await accountIndex(tx, userId) };
+  await changeLines(tx, event, [entry], () => ({
+    userId,
+    guestName: null,
+    retired: entry.status !== 'playing',
+    ...(!listed.started && lineFacts(event, entry)),
+  }));
+}

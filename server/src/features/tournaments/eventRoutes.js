@@ -1,0 +1,63 @@
+import { joinSchema, newTournamentSchema, tournamentChangesSchema } from '@golf-community/rules/schemas/tournament';
+import { z } from 'zod';
+import { cursor } from '../../http/paging.js';
+import { done, listOf } from '../../http/shapes.js';
+import { eventIdFor, joinEvent } from './entries.js';
+import { changeEvent, createEvent, deleteEvent, reopenEvent } from './events.js';
+import { answersTournament, organiserChange } from './organiserChange.js';
+import { joined, listedTournament, tournament } from './shapes.js';
+import { describeEvent, listEvents } from './store.js';
+
+const WRONG_CODES_PER_GOLFER = 10;
+// A whole field shares the clubhouse's one address.
+const WRONG_CODES_PER_ADDRESS = 600;
+
+export default async function eventRoutes(app) {
+  const { db } = app;
+
+  app.get(
+    '/tournaments',
+    {
+      schema: {
+        summary: "The caller's tournaments",
+        querystring: z.object({ cursor }),
+        response: { 200: listOf(listedTournament) },
+      },
+    },
+    ({ userId, query }) => listEvents(db, userId, query.cursor),
+  );
+
+  app.post(
+    '/tournaments',
+    { schema: { summary: 'Create a tournament', body: newTournamentSchema, response: { 200: tournament } } },
+    ({ body, userId }) => db.transaction(async (tx) => describeEvent(tx, await createEvent(tx, body, userId))),
+  );
+
+  app.post(
+    '/tournaments/join',
+    { schema: { summary: 'Join by code', body: joinSchema, response: { 200: joined } } },
+    async ({ body, userId, ip }) => {
+      const limits = { [`join ${userId}`]: WRONG_CODES_PER_GOLFER, [`join ${ip}`]: WRONG_CODES_PER_ADDRESS };
+      const eventId = await app.limitGuesses(limits, () => eventIdFor(db, body.joinCode));
+      return db.transaction((tx) => joinEvent(tx, eventId, body.declaredIndex, userId));
+    },
+  );
+
+  app.patch(
+    '/tournaments/:id',
+    answersTournament({ summary: "Change a tournament's details", body: tournamentChangesSchema }),
+    organiserChange(db, (tx, event, { body }) => changeEvent(tx, event, body)),
+  );
+
+  app.delete(
+    '/tournaments/:id',
+    answersTournament({ summary: 'Delete a tournament that has no scores', response: { 200: done } }),
+    organiserChange(db, (tx, event) => deleteEvent(tx, event).then(() => ({}))),
+  );
+
+  app.post(
+    '/tournaments/:id/reopen',
+    answersTournament({ summary: 'Reopen a finished tournament' }),
+    organiserChange(db, reopenEvent),
+  );
+}

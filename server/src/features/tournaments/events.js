@@ -1,0 +1,108 @@
+import { randomInt, randomUUID } from 'node:crypto';
+import { defaultAllowance } from '@golf-community/rules/games';
+import { eventTee, JOIN_CODE_CHARACTERS, JOIN_CODE_LENGTH } from '@golf-community/rules/tournament';
+import { conflict, found } from '../../http/refusals.js';
+import { findCourse } from '../courses/store.js';
+import { notify } from '../inbox/store.js';
+import { teeCopy } from '../rounds/startRound.js';
+import { changeLines, lineFacts, recalculateSubmitted } from './lines.js';
+import { findEvent, listEntries } from './store.js';
+
+const newJoinCode = () =>
+  Array.from({ length: JOIN_CODE_LENGTH }, () => JOIN_CODE_CHARACTERS[randomInt(JOIN_CODE_CHARACTERS.length)]).join('');
+
+/** Answers the event's id. Sending the same id again changes nothing. */
+export async function createEvent(tx, request, userId) {
+  const { id = randomUUID(), name, teeSetId, date, format, layout = 'all', divisionLimits = [] } = request;
+  const earlier = await findEvent(tx, id);
+  if (earlier && earlier.organiserId !== userId) throw conflict('id_taken', 'That id belongs to another tournament.');
+  if (earlier) return id;
+
+  const course = found(await findCourse(tx, request.courseId, userId), 'course');
+  const usual = eventTee({ tees: course.teeSets, teeSetId, layout, format });
+  const tees = course.teeSets.filter((tee) => tee.holes.length === usual.holes.length).map(teeCopy);
+  const created = await tx.run(
+    `insert into tournaments (id, name, course_id, course_name, time_zone, tees, tee_set_id, layout, date, format,
+       allowance, division_limits, join_code, organiser_id)
+     values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14) on conflict do nothing`,
+    [
+      id,
+      name,
+      course.id,
+      course.name,
+      course.timeZone ?? 'UTC',
+      JSON.stringify(tees),
+      teeSetId,
+      layout,
+      date,
+      format,
+      request.allowance ?? defaultAllowance('tournament', format),
+      JSON.stringify(divisionLimits),
+      newJoinCode(),
+      userId,
+    ],
+  );
+  return created ? id : createEvent(tx, { ...request, id }, userId);
+}
+
+export async function changeEvent(tx, before, changes) {
+  const event = { ...before, ...changes };
+  const changesStrokes = ['teeSetId', 'format', 'allowance'].some((field) => event[field] !== before[field]);
+  if (changesStrokes && before.status !== 'open') {
+    throw conflict('started', 'The tee, format and allowance are fixed once play has started.');
+  }
+  await tx.run(
+    `update tournaments set name = $2, date = $3, tee_set_id = $4, format = $5, allowance = $6, division_limits = $7
+     where id = $1`,
+    [
+      event.id,
+      event.name,
+      event.date,
+      event.teeSetId,
+      event.format,
+      event.allowance,
+      JSON.stringify(event.divisionLimits),
+    ],
+  );
+  await tx.run(
+    `update rounds set tee_set_id = $2, game = $3, allowance = $4,
+       started_at = (started_at at time zone $5 + make_interval(days => $6::date - $7::date)) at time zone $5
+     where tournament_id = $1`,
+    [event.id, event.teeSetId, event.format, event.allowance, event.timeZone, event.date, before.date],
+  );
+  if (event.date !== before.date) await recalculateSubmitted(tx, event.id);
+  if (!changesStrokes) return;
+
+  const entries = await listEntries(tx, event.id);
+  for (const teeSetId of new Set([null, ...entries.map((entry) => entry.teeSetId)])) eventTee(event, teeSetId);
+  await changeLines(tx, event, entries, (_line, entry) => lineFacts(event, entry));
+}
+
+export async function deleteEvent(tx, event) {
+  if ((await listEntries(tx, event.id)).some((entry) => entry.started)) {
+    throw conflict('started', 'A tournament with scores cannot be deleted. Finish it instead.');
+  }
+  await tx.run('delete from tournaments where id = $1', [event.id]);
+}
+
+/** Finishes every line, so that each player can submit without waiting for their marker. */
+export async function finishEvent(tx, event) {
+  if (event.status === 'finished') return;
+  await tx.run('update tournaments set finished_at = now() where id = $1', [event.id]);
+  const entries = await listEntries(tx, event.id);
+  await changeLines(tx, event, entries, () => ({ finished: true }));
+  await notify(
+    tx,
+    entries.map((entry) => entry.userId),
+    { kind: 'tournament_finished', actorId: event.organiserId, subjectId: event.id, detail: event.name },
+  );
+}
+
+/** Cards with holes still to play go back into play. */
+export async function reopenEvent(tx, event) {
+  if (event.status !== 'finished') return;
+  await tx.run('update tournaments set finished_at = null where id = $1', [event.id]);
+  await changeLines(tx, event, await listEntries(tx, event.id), (line) => ({
+    finished: line.submitted || line.thru === line.tee.holes.length,
+  }));
+}

@@ -1,0 +1,194 @@
+import { randomUUID } from 'node:crypto';
+import { drawFlights } from '@golf-community/rules/draw';
+import { newLine, PLAYERS_ON_A_CARD } from '@golf-community/rules/roundSetup';
+import { eventHoles } from '@golf-community/rules/tournament';
+import { conflict, found, invalid, notAllowed } from '../../http/refusals.js';
+import { notify } from '../inbox/store.js';
+import { idTaken } from '../rounds/saveRound.js';
+import { insertRound, loadRound, putLines } from '../rounds/store.js';
+import { lineFacts, recalculateSubmitted } from './lines.js';
+import { listEntries, listFlights, lockEvent, refuseWhenFinished } from './store.js';
+
+const FLIGHT_IS_FULL = `A flight takes up to ${PLAYERS_ON_A_CARD} players.`;
+const AFTER_THE_OTHERS = 1000;
+
+async function teeTime(tx, event, time, minutesAfter = 0) {
+  const { instant } = await tx.one(
+    'select ($1::date + $2::time) at time zone $3 + make_interval(mins => $4) as instant',
+    [event.date, time, event.timeZone, minutesAfter],
+  );
+  return instant;
+}
+
+function checkedStartHole(event, startHole) {
+  const numbers = eventHoles(event).map((hole) => hole.number);
+  if (startHole && !numbers.includes(startHole)) throw invalid(`Hole ${startHole} is not part of this tournament.`);
+  return startHole ?? numbers[0];
+}
+
+async function insertFlight(tx, event, { id = randomUUID(), ownerId = null, visibility = 'circle', ...start }) {
+  const { courseId, courseName, teeSetId, allowance, layout } = event;
+  const facts = { courseId, courseName, teeSetId, allowance, layout, mode: 'tournament', game: event.format };
+  const round = { ...facts, id, ownerId, visibility, tournamentId: event.id, startedAt: start.startedAt };
+  if (!(await insertRound(tx, { ...round, startHole: checkedStartHole(event, start.startHole) }))) throw idTaken();
+  return id;
+}
+
+const rememberFlights = (tx, event, entries) =>
+  tx.run(
+    `insert into former_flights (round_id, player_id, tournament_id, entry_id)
+     select round_id, id, $1, entry_id from round_players where entry_id = any($2) on conflict do nothing`,
+    [event.id, entries.map((entry) => entry.id)],
+  );
+
+/** An entry that has a line keeps it, and with it its scores. */
+async function placeOnFlight(tx, event, roundId, entries) {
+  await rememberFlights(tx, event, entries);
+  await tx.run(
+    'update round_players set round_id = $1, position = $3 + array_position($2, entry_id) - 1 where entry_id = any($2)',
+    [roundId, entries.map((entry) => entry.id), AFTER_THE_OTHERS],
+  );
+  const newLines = entries.flatMap((entry, position) => {
+    if (entry.roundId) return [];
+    const line = { id: entry.playerId ?? randomUUID(), entryId: entry.id, userId: entry.userId };
+    const guestName = entry.userId ? null : entry.name;
+    const retired = entry.status !== 'playing';
+    return {
+      ...newLine({ ...line, guestName, ...lineFacts(event, entry) }),
+      retired,
+      position: AFTER_THE_OTHERS + position,
+    };
+  });
+  if (!(await putLines(tx, roundId, newLines))) throw idTaken();
+}
+
+/** Closes the gaps that moves leave: empty flights go, and an owner who was moved off a card stops owning it. */
+async function tidyFlights(tx, event) {
+  await tx.run(
+    'delete from rounds r where tournament_id = $1 and not exists (select from round_players where round_id = r.id)',
+    [event.id],
+  );
+  await tx.run(
+    `update rounds r set owner_id = null where tournament_id = $1 and owner_id <> $2
+       and not exists (select from round_players where round_id = r.id and user_id = r.owner_id)`,
+    [event.id, event.organiserId],
+  );
+  await tx.run(
+    `update round_players p set position = placed.position
+     from (select line.id, row_number() over (partition by round_id order by position) - 1 as position
+           from rounds r join round_players line on line.round_id = r.id where r.tournament_id = $1) placed
+     where p.id = placed.id and p.position <> placed.position`,
+    [event.id],
+  );
+}
+
+/** For entries with no scores. */
+export async function takeOffFlights(tx, event, entries) {
+  await rememberFlights(tx, event, entries);
+  await tx.run('delete from round_players where entry_id = any($1)', [entries.map((entry) => entry.id)]);
+  await tidyFlights(tx, event);
+}
+
+/** `POST /rounds` in tournament mode. Players who already share a flight get its card, so two phones end on one. */
+export async function startFlight(tx, request, userId) {
+  if (!request.tournamentId) throw invalid('Join a tournament with its code first.');
+  const event = await lockEvent(tx, request.tournamentId, userId);
+  const field = await listEntries(tx, event.id);
+  const entries = request.players.map((player) => {
+    const entry = field.find(({ id }) => id === player.entryId);
+    if (!entry) throw invalid('Choose players who are entered in this tournament.');
+    return { ...entry, playerId: entry.playerId ?? player.id };
+  });
+  if (entries.length > PLAYERS_ON_A_CARD) throw invalid(FLIGHT_IS_FULL);
+  const ids = entries
+    .flatMap((entry) => [entry.id, entry.playerId === entry.id ? null : entry.playerId])
+    .filter(Boolean);
+  if (new Set(ids).size < ids.length) throw invalid('A player can be in a flight only once.');
+  if (event.organiserId !== userId && !entries.some((entry) => entry.userId === userId)) {
+    throw notAllowed('Only the organiser or one of its players can start a flight.');
+  }
+
+  const placed = entries.find((entry) => entry.roundId);
+  if (placed && entries.every((entry) => entry.roundId === placed.roundId)) {
+    return (await loadRound(tx, placed.roundId)).round;
+  }
+  if (placed) throw conflict('in_another_flight', `${placed.name} is already in another flight.`);
+  refuseWhenFinished(event);
+
+  const { id, startHole, visibility, startedAt = new Date() } = request;
+  await insertFlight(tx, event, { id, ownerId: userId, visibility, startHole, startedAt });
+  await placeOnFlight(tx, event, id, entries);
+  await tidyFlights(tx, event);
+  const note = { kind: 'put_on_card', actorId: userId, subjectId: id, detail: event.courseName };
+  await notify(
+    tx,
+    entries.map((entry) => entry.userId),
+    note,
+  );
+  return (await loadRound(tx, id)).round;
+}
+
+/** Replaces every flight. */
+export async function makeDraw(tx, event, options) {
+  refuseWhenFinished(event);
+  if (event.status === 'live') throw conflict('started', 'Play has started. Move players one at a time instead.');
+  const entries = await listEntries(tx, event.id);
+  const playing = entries.filter((entry) => entry.status === 'playing');
+  if (playing.length === 0) throw conflict('no_players', 'Add some players first.');
+
+  for (const flight of drawFlights(playing, eventHoles(event), options, Math.random)) {
+    const startedAt = await teeTime(tx, event, options.time, flight.minutesAfter);
+    const roundId = await insertFlight(tx, event, { startedAt, startHole: flight.startHole });
+    await placeOnFlight(tx, event, roundId, flight.entries);
+  }
+  await takeOffFlights(
+    tx,
+    event,
+    entries.filter((entry) => !playing.includes(entry)),
+  );
+}
+
+/** Moves an entry to the flight with `flightId`, or without one to a new flight starting at `time` on `startHole`. */
+export async function moveEntry(tx, event, entry, { flightId, time, startHole }) {
+  refuseWhenFinished(event);
+  if (flightId && flightId === entry.roundId) return;
+  if (flightId) {
+    const mates = (await listEntries(tx, event.id)).filter(({ roundId }) => roundId === flightId);
+    found(mates[0], 'flight');
+    if (entry.status === 'playing') refuseWhenFlightIsFull(mates);
+  }
+  const roundId = flightId ?? (await insertFlight(tx, event, { startedAt: await teeTime(tx, event, time), startHole }));
+  await placeOnFlight(tx, event, roundId, [entry]);
+  await tidyFlights(tx, event);
+  await recalculateSubmitted(tx, event.id, [entry.id]);
+}
+
+/** Two players change places, which is the only way to rearrange flights that are full. */
+export async function swapEntries(tx, event, first, second) {
+  refuseWhenFinished(event);
+  if (![first, second].every((entry) => entry.roundId && entry.status === 'playing')) {
+    throw conflict('not_in_a_flight', 'Both players must be playing in a flight to change places.');
+  }
+  await placeOnFlight(tx, event, second.roundId, [first]);
+  await placeOnFlight(tx, event, first.roundId, [second]);
+  await tidyFlights(tx, event);
+  await recalculateSubmitted(tx, event.id, [first.id, second.id]);
+}
+
+export function refuseWhenFlightIsFull(mates) {
+  const playing = mates.filter((mate) => mate.status === 'playing');
+  if (playing.length >= PLAYERS_ON_A_CARD) throw conflict('flight_full', FLIGHT_IS_FULL);
+}
+
+export async function changeFlightStart(tx, event, flightId, { time, startHole }) {
+  const flight = found(
+    (await listFlights(tx, event.id)).find(({ id }) => id === flightId),
+    'flight',
+  );
+  await tx.run('update rounds set started_at = $2, start_hole = $3 where id = $1', [
+    flightId,
+    await teeTime(tx, event, time),
+    checkedStartHole(event, startHole),
+  ]);
+  await recalculateSubmitted(tx, event.id, flight.entryIds);
+}

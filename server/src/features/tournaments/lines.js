@@ -1,0 +1,36 @@
+import { buildCard } from '@golf-community/rules/card';
+import { eventTee } from '@golf-community/rules/tournament';
+import { recalculateHandicap } from '../handicap/record.js';
+import { saveRound } from '../rounds/saveRound.js';
+import { loadRounds } from '../rounds/store.js';
+
+/** What an entry decides of its line. A handicap set by the organiser is played off in place of the account's. */
+export const lineFacts = (event, entry) => ({
+  tee: eventTee(event, entry.teeSetId),
+  index: entry.declaredIndex === null ? entry.index : null,
+  declaredIndex: entry.declaredIndex,
+});
+
+/** Gives the line of each of these entries the fields that `changesFor(cardLine, entry)` answers. */
+export async function changeLines(tx, event, entries, changesFor) {
+  const roundIds = entries.map((entry) => entry.roundId);
+  for (const { round } of await loadRounds(tx, roundIds)) {
+    const card = buildCard(round);
+    const players = round.players.map((line, position) => {
+      const entry = entries.find(({ id }) => id === line.entryId);
+      return entry ? { ...line, ...changesFor(card.players[position], entry) } : line;
+    });
+    await saveRound(tx, round, { ...round, players }, event.organiserId);
+  }
+}
+
+/** A scoring record names its rounds and is in their starting order, so it follows a change of flight or time. */
+export async function recalculateSubmitted(tx, eventId, entryIds = null) {
+  const lines = await tx.all(
+    `select p.user_id from tournament_entries e join round_players p on p.entry_id = e.id
+     where e.tournament_id = $1 and ($2::uuid[] is null or e.id = any($2)) and p.submitted and p.user_id is not null
+     order by p.user_id`,
+    [eventId, entryIds],
+  );
+  for (const { userId } of lines) await recalculateHandicap(tx, userId);
+}

@@ -1,0 +1,73 @@
+import { z } from 'zod';
+import { batched } from '../../db/batched.js';
+import { sendCsv } from '../../http/csv.js';
+import { cursor } from '../../http/paging.js';
+import { found } from '../../http/refusals.js';
+import { idParams, listOf } from '../../http/shapes.js';
+import { versionedReplies } from '../../http/versionedReplies.js';
+import { finishEvent } from './events.js';
+import { listCorrections } from './history.js';
+import { organiserChange } from './organiserChange.js';
+import { leaderboardOf, prizesOf, resultsTable, reviewOf } from './reports.js';
+import { correction, leaderboard, prizes, review, tournament } from './shapes.js';
+import { standingsReader } from './standings.js';
+import { describeEvent, findVisibleEvent, visibleVersions } from './store.js';
+
+export default async function resultRoutes(app) {
+  const { db } = app;
+  const visibleVersion = batched((views) => visibleVersions(db, views));
+  const sendVersioned = versionedReplies();
+  const readStandings = standingsReader(db);
+  const finish = organiserChange(db, finishEvent);
+
+  const polled = (url, summary, shape, render) =>
+    app.get(
+      url,
+      { schema: { summary: `${summary}, with an ETag`, params: idParams, response: { 200: shape } } },
+      async (request, reply) => {
+        const eventId = request.params.id;
+        const version = found(await visibleVersion({ eventId, userId: request.userId }), 'tournament');
+        return sendVersioned(request, reply, { key: `${url} ${eventId}`, version, render: () => render(eventId) });
+      },
+    );
+  const fromStandings = (present) => async (eventId) => present(await readStandings(eventId));
+
+  polled('/tournaments/:id', 'The tournament, its players and flights', tournament, (id) => describeEvent(db, id));
+  polled('/tournaments/:id/leaderboard', 'The leaderboard', leaderboard, fromStandings(leaderboardOf));
+  polled('/tournaments/:id/review', 'Unfinished cards, clashes and held scores', review, fromStandings(reviewOf));
+  polled('/tournaments/:id/prizes', 'The prizes of a finished tournament', prizes, fromStandings(prizesOf));
+
+  app.post(
+    '/tournaments/:id/finish',
+    { schema: { summary: 'Finish, lock the cards and award the prizes', params: idParams, response: { 200: prizes } } },
+    async (request) => {
+      await finish(request);
+      return prizesOf(await readStandings(request.params.id));
+    },
+  );
+
+  app.get(
+    '/tournaments/:id/corrections',
+    {
+      schema: {
+        summary: "The organiser's corrections",
+        params: idParams,
+        querystring: z.object({ cursor }),
+        response: { 200: listOf(correction) },
+      },
+    },
+    async ({ params, query, userId }) => {
+      await findVisibleEvent(db, params.id, userId);
+      return listCorrections(db, params.id, query.cursor);
+    },
+  );
+
+  app.get(
+    '/tournaments/:id/results.csv',
+    { schema: { summary: 'The results as CSV', params: idParams } },
+    async ({ params, userId }, reply) => {
+      await findVisibleEvent(db, params.id, userId);
+      return sendCsv(reply, 'results.csv', resultsTable(await readStandings(params.id)));
+    },
+  );
+}

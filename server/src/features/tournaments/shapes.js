@@ -1,0 +1,127 @@
+import { COUNTBACK_STEPS } from '@golf-community/rules/prizes';
+import { layout } from '@golf-community/rules/schemas/round';
+import { entryStatus, format } from '@golf-community/rules/schemas/tournament';
+import { z } from 'zod';
+import { instant } from '../../http/shapes.js';
+import { teeCopy } from '../rounds/shapes.js';
+
+const maybeText = z.string().nullable();
+const figure = z.number().nullable();
+const named = z.object({ entryId: z.string(), name: z.string() });
+const holeValue = z.object({ strokes: figure.describe('Null when picked up or cleared'), cleared: z.boolean() });
+
+const summary = z.object({
+  id: z.string(),
+  name: z.string(),
+  courseId: maybeText,
+  courseName: z.string(),
+  date: z.iso.date(),
+  format,
+  organiserId: maybeText,
+  status: z.enum(['open', 'live', 'finished']),
+});
+
+export const listedTournament = summary.extend({ entryCount: z.int() });
+
+export const entry = z.object({
+  id: z.string(),
+  userId: maybeText,
+  name: z.string(),
+  status: entryStatus,
+  teeSetId: maybeText.describe("Null for the tournament's own"),
+  declaredIndex: figure,
+  index: figure.describe('The handicap played off'),
+  playerId: maybeText,
+  roundId: maybeText,
+  started: z.boolean(),
+});
+
+export const tournament = summary.extend({
+  timeZone: z.string(),
+  tees: z.array(teeCopy),
+  teeSetId: z.string(),
+  layout,
+  allowance: z.int(),
+  divisionLimits: z.array(z.number()),
+  joinCode: z.string(),
+  entries: z.array(entry),
+  flights: z.array(
+    z.object({
+      id: z.string().describe("Its round's id"),
+      startHole: z.int(),
+      time: z.string(),
+      entryIds: z.array(z.string()),
+    }),
+  ),
+});
+
+export const joined = z.object({ tournamentId: z.string(), entryId: z.string() });
+
+export const listedPlayer = z.object({
+  line: z.int(),
+  name: z.string(),
+  declaredIndex: figure,
+  problem: maybeText,
+  repeated: z.boolean(),
+});
+
+export const leaderboard = tournament
+  .pick({ name: true, courseName: true, format: true, status: true, divisionLimits: true })
+  .extend({
+    holeCount: z.int(),
+    rows: z.array(
+      named.extend({
+        position: maybeText,
+        userId: maybeText,
+        roundId: maybeText,
+        division: maybeText,
+        playingHandicap: z.int(),
+        status: entryStatus,
+        thru: z.int(),
+        toPar: figure,
+        netToPar: figure,
+        gross: figure,
+        points: figure,
+      }),
+    ),
+  });
+
+const prizeList = z.array(
+  named.extend({
+    place: z.int(),
+    decidedBy: z.enum(Object.keys(COUNTBACK_STEPS)).nullable(),
+    shared: z.boolean(),
+    toPar: z.int(),
+    points: figure,
+  }),
+);
+
+export const prizes = z.object({
+  prizes: prizeList,
+  lists: z.array(z.object({ net: z.boolean(), division: maybeText, prizes: prizeList })),
+});
+
+const authoredValues = z.array(holeValue.extend({ author: maybeText }));
+
+export const review = z.object({
+  unfinished: z.array(named.extend({ thru: z.int() })),
+  disputes: z.array(
+    named.extend({
+      roundId: z.string(),
+      playerId: z.string(),
+      number: z.int(),
+      counted: authoredValues.describe('More than one is a clash'),
+      held: authoredValues,
+    }),
+  ),
+});
+
+export const correction = z.object({
+  id: z.string(),
+  name: z.string(),
+  number: z.int(),
+  from: holeValue,
+  to: holeValue,
+  author: maybeText,
+  createdAt: instant,
+});

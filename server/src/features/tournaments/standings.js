@@ -1,0 +1,73 @@
+import { buildCard } from '@golf-community/rules/card';
+import { boardScore, rankBoard } from '@golf-community/rules/leaderboard';
+import { playingHandicap } from '@golf-community/rules/strokes';
+import { teeAsPlayed } from '@golf-community/rules/tees';
+import { divisionOf, eventTee } from '@golf-community/rules/tournament';
+import { LRUCache } from 'lru-cache';
+import { found } from '../../http/refusals.js';
+import { loadRounds } from '../rounds/store.js';
+import { findEvent, listEntries } from './store.js';
+
+const CACHED_CARDS = 2000;
+const CACHED_FIELDS = 200;
+
+function handicapBeforeStarting(event, entry) {
+  const tee = teeAsPlayed(eventTee(event, entry.teeSetId), event.layout);
+  return playingHandicap(entry.index, tee, event.allowance, tee.holes.length);
+}
+
+/**
+ * Answers `readStandings(eventId)`, which gives `{ event, cards, rows }`: the ranked board, each row with its `line` on
+ * a Card. A new score costs one card's rebuilding, as the rest are remembered by version.
+ */
+export function standingsReader(db) {
+  const keptCards = new LRUCache({ max: CACHED_CARDS });
+  const keptFields = new LRUCache({ max: CACHED_FIELDS });
+
+  async function currentCards(versions) {
+    const kept = new Map(versions.map(({ id }) => [id, keptCards.get(id)]));
+    const staleIds = versions.filter(({ id, version }) => kept.get(id)?.version !== version).map(({ id }) => id);
+    for (const { round, version } of staleIds.length > 0 ? await loadRounds(db, staleIds) : []) {
+      kept.set(round.id, { version, card: buildCard(round) });
+      keptCards.set(round.id, kept.get(round.id));
+    }
+    return [...kept.values()].flatMap((record) => record?.card ?? []);
+  }
+
+  /** An open event is read afresh, since its first score changes its status and not its version. */
+  async function currentField(eventId, version) {
+    const kept = keptFields.get(eventId);
+    if (kept?.version === version && kept.event.status !== 'open') return kept;
+    const event = found(await findEvent(db, eventId), 'tournament');
+    const field = { version, event, entries: await listEntries(db, eventId) };
+    keptFields.set(eventId, field);
+    return field;
+  }
+
+  return async function readStandings(eventId) {
+    const versions = await db.one(
+      `select version as event, (select coalesce(json_agg(json_build_object('id', id, 'version', version)), '[]')
+         from rounds where tournament_id = $1) as cards
+       from tournaments where id = $1`,
+      [eventId],
+    );
+    const { event, entries } = await currentField(eventId, found(versions, 'tournament').event);
+    const cards = await currentCards(versions.cards);
+    const lines = new Map(cards.flatMap((card) => card.players.map((line) => [line.entryId, line])));
+
+    const rows = entries.map((entry) => {
+      const line = lines.get(entry.id);
+      return {
+        entryId: entry.id,
+        userId: entry.userId,
+        name: entry.name,
+        roundId: entry.roundId,
+        division: divisionOf(entry.index, event.divisionLimits),
+        playingHandicap: line?.playingHandicap ?? handicapBeforeStarting(event, entry),
+        ...boardScore(entry.status, line, event.format),
+        line,
+      };
+    });
+    return { event, cards, rows: rankBoard(rows) };
+  };
+}

@@ -1,0 +1,104 @@
+import { ANONYMOUS_NAME } from '@golf-community/rules/roundActions';
+import { PAGE_SIZE, pageOf } from '../../http/paging.js';
+import { conflict, found, notAllowed } from '../../http/refusals.js';
+
+const SUMMARY = `t.id, t.name, t.course_id, t.course_name, t.date, t.format, t.organiser_id,
+  case when t.finished_at is not null then 'finished'
+       when exists (select from rounds r, lateral (
+         select from round_players p join score_writes w on w.player_id = p.id where p.round_id = r.id limit 1) score
+         where r.tournament_id = t.id) then 'live'
+       else 'open' end as status`;
+
+/** The name of the entry `e`, whose account, if it has one, is `u`. */
+export const ENTRY_NAME = `coalesce(u.display_name, e.name, '${ANONYMOUS_NAME}')`;
+
+export const findEvent = (db, eventId) =>
+  db.one(
+    `select ${SUMMARY}, time_zone, tees, tee_set_id, layout, allowance, division_limits, join_code
+     from tournaments t where id = $1`,
+    [eventId],
+  );
+
+/** The events that a golfer runs or is entered in, latest date first. */
+export async function listEvents(db, userId, [beforeDate = 'infinity', beforeId = null]) {
+  const rows = await db.all(
+    `select ${SUMMARY}, (select count(*) from tournament_entries where tournament_id = t.id) as entry_count,
+       jsonb_build_array(t.date, t.id) as page_key
+     from (select * from tournaments
+           where id = any(array(select tournament_id from tournament_entries where user_id = $1
+                                union select id from tournaments where organiser_id = $1))
+             and (date, id) < ($2::date, $3::uuid)
+           order by date desc, id desc limit $4) t
+     order by t.date desc, t.id desc`,
+    [userId, beforeDate, beforeId, PAGE_SIZE + 1],
+  );
+  return pageOf(rows);
+}
+
+/** In the order entered. `index` is the handicap played off; `playerId` and `roundId` are null without a flight. */
+export const listEntries = (db, eventId) =>
+  db.all(
+    `select e.id, e.user_id, ${ENTRY_NAME} as name, e.status, e.tee_set_id, e.declared_index,
+       case when p.id is null then coalesce(e.declared_index, u.handicap_index)
+            else coalesce(p.index, p.declared_index) end as index,
+       p.id as player_id, p.round_id, coalesce((select true from score_writes where player_id = p.id limit 1), false) as started
+     from tournament_entries e left join users u on u.id = e.user_id left join round_players p on p.entry_id = e.id
+     where e.tournament_id = $1 order by e.seq`,
+    [eventId],
+  );
+
+/** In starting order, each with its tee time as the course's clock shows it. */
+export const listFlights = (db, eventId) =>
+  db.all(
+    `select r.id, r.start_hole, to_char(r.started_at at time zone t.time_zone, 'HH24:MI') as time,
+       array(select entry_id from round_players where round_id = r.id order by position) as entry_ids
+     from tournaments t join rounds r on r.tournament_id = t.id
+     where t.id = $1 order by r.started_at, r.start_hole, r.id`,
+    [eventId],
+  );
+
+export async function describeEvent(db, eventId) {
+  const event = found(await findEvent(db, eventId), 'tournament');
+  return { ...event, entries: await listEntries(db, eventId), flights: await listFlights(db, eventId) };
+}
+
+/**
+ * For each `{ eventId, userId }`, a text that changes with the event or any of its cards, or null where the event is
+ * missing or not theirs to see. Versions only rise, so their sum stands for them all.
+ */
+export async function visibleVersions(db, views) {
+  const rows = await db.all(
+    `with events as materialized (
+       select id, version || '.' || (select coalesce(sum(version), 0) from rounds where tournament_id = t.id) as version
+       from tournaments t where id = any($1))
+     select (select version from events where id = event_id and can_see_tournament(event_id, user_id))
+     from unnest($1::uuid[], $2::uuid[]) with ordinality as asked (event_id, user_id, position) order by position`,
+    [views.map((view) => view.eventId), views.map((view) => view.userId)],
+  );
+  return rows.map((row) => row.version);
+}
+
+export async function findVisibleEvent(db, eventId, userId) {
+  found((await visibleVersions(db, [{ eventId, userId }]))[0], 'tournament');
+  return found(await findEvent(db, eventId), 'tournament');
+}
+
+/** Locks the event and all its cards, so that no score lands between a check and the change that rests on it. */
+export async function lockEvent(tx, eventId, userId) {
+  const locked = await tx.run('update tournaments set version = version where id = $1 and can_see_tournament($1, $2)', [
+    eventId,
+    userId,
+  ]);
+  found(locked, 'tournament');
+  await tx.run('select from rounds where tournament_id = $1 order by id for no key update', [eventId]);
+  return findEvent(tx, eventId);
+}
+
+export function asOrganiser(event, userId) {
+  if (event.organiserId !== userId) throw notAllowed('Only the organiser can do that.');
+  return event;
+}
+
+export function refuseWhenFinished(event) {
+  if (event.status === 'finished') throw conflict('finished', 'This tournament has finished.');
+}

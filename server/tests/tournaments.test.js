@@ -1,0 +1,291 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { test } from 'node:test';
+import { assertRefused, befriend, startApi } from './support/testApi.js';
+import { plainTee } from './support/testCourses.js';
+import { PARS, playOut, saveHole } from './support/testRounds.js';
+import { startTestEvent } from './support/testTournaments.js';
+
+const api = await startApi({ RATE_LIMITS: 'on' });
+const { db, golfer } = api;
+
+/** Pars, but for these holes' strokes over par. */
+const parsBut = (over = {}) => PARS.map((par, i) => par + (over[i + 1] ?? 0));
+const columns = (rows, ...fields) => rows.map((row) => fields.map((field) => row[field]));
+const names = (count) => Array.from({ length: count }, (_, i) => `Sample ${i + 1}`);
+
+test('in scratch Stableford, 17 pars and a 10 lead 15 pars and 3 bogeys, 34 points to 33', async () => {
+  const day = await startTestEvent(api, ['Q', 'P']);
+  assert.equal(day.event.status, 'open');
+  await playOut(day.organiser, await day.startFlight(day.entries), parsBut({ 1: 1, 2: 1, 3: 1 }), parsBut({ 1: 6 }));
+  assert.deepEqual(columns(await day.board(), 'position', 'name', 'points', 'toPar'), [
+    ['1', 'P', 34, 2],
+    ['2', 'Q', 33, 3],
+  ]);
+  assert.equal((await day.organiser.get(day.url)).status, 'live');
+});
+
+test('two identical 36-point cards and a 35 are T1, T1 and 3, and the prize is shared', async () => {
+  const day = await startTestEvent(api, ['Zed', 'Émile', '=1+1']);
+  await playOut(day.organiser, await day.startFlight(day.entries), PARS, PARS, parsBut({ 4: 1 }));
+  assert.deepEqual(columns(await day.board(), 'position', 'name'), [
+    ['T1', 'Émile'],
+    ['T1', 'Zed'],
+    ['3', '=1+1'],
+  ]);
+  const { prizes } = await day.organiser.post(`${day.url}/finish`);
+  assert.deepEqual(columns(prizes, 'place', 'decidedBy'), [
+    [1, null],
+    [1, null],
+    [3, null],
+  ]);
+
+  const csv = String(await day.organiser.get(`${day.url}/results.csv`)).split('\r\n');
+  assert.match(csv[3], /^3,3,"'=1\+1",Playing,0,18,73,1,35,,4,4,3,6,/);
+});
+
+test('after a shotgun start, a tie on 36 points goes to the 19 on holes 10 to 18', async () => {
+  const day = await startTestEvent(api, ['Seventeen', 'Nineteen']);
+  const card = await day.startFlight(day.entries, { startHole: 10 });
+  await playOut(day.organiser, card, parsBut({ 1: -1, 10: 1 }), parsBut({ 1: 1, 10: -1 }));
+  assert.deepEqual(columns(await day.board(), 'position'), [['T1'], ['T1']]);
+  const { prizes } = await day.organiser.post(`${day.url}/finish`);
+  assert.deepEqual(columns(prizes, 'name', 'place', 'decidedBy'), [
+    ['Nineteen', 1, 'last9'],
+    ['Seventeen', 2, 'last9'],
+  ]);
+});
+
+test('a player who leaves after seven holes is listed last with their scores, and the others carry on', async () => {
+  const day = await startTestEvent(api, ['Ann', 'Bob', 'Cat', 'Dan', 'Late'], { format: 'stroke' });
+  const card = await day.startFlight(day.entries.slice(0, 4));
+  for (const [i, par] of PARS.slice(0, 7).entries()) await saveHole(day.organiser, card, i + 1, par, par, par, par);
+  await day.organiser.patch(`${day.url}/entries/${day.entries[0].id}`, { status: 'withdrawn' });
+  await saveHole(day.organiser, card, 8, undefined, 6, 5, { pickedUp: true });
+
+  assert.deepEqual(columns(await day.board(), 'name', 'position', 'toPar', 'thru', 'status'), [
+    ['Cat', '1', 0, 8, 'playing'],
+    ['Bob', '2', 1, 8, 'playing'],
+    ['Late', null, null, 0, 'playing'],
+    ['Ann', null, 0, 7, 'withdrawn'],
+    ['Dan', null, null, 8, 'no_return'],
+  ]);
+  const { unfinished } = await day.organiser.get(`${day.url}/review`);
+  assert.deepEqual(columns(unfinished, 'name'), [['Cat'], ['Bob'], ['Late']]);
+});
+
+test("the organiser's 5 stands when a phone resends the 4, and the change is in the history", async () => {
+  const day = await startTestEvent(api, ['Bob'], { format: 'stroke' });
+  const ann = await day.join('Ann');
+  const card = await ann.post('/rounds', day.flightOf([ann, day.entries[0]]));
+  const four = { strokes: 4, writeId: randomUUID() };
+  await saveHole(ann, card, 1, four, 4);
+  const { headers } = await ann.send('GET', `${day.url}/leaderboard`);
+  const poll = () => ann.send('GET', `${day.url}/leaderboard`, undefined, { 'if-none-match': headers.etag });
+  assert.equal((await poll()).status, 304);
+
+  await saveHole(day.organiser, card, 1, 5);
+  await saveHole(ann, card, 1, four);
+  assert.deepEqual(await saveHole(ann, card, 1, 4), { held: [card.players[0].id] });
+  assert.deepEqual(columns((await poll()).body.rows, 'position', 'name', 'toPar'), [
+    ['1', 'Bob', 0],
+    ['2', 'Ann', 1],
+  ]);
+  const [change] = (await ann.get(`${day.url}/corrections`)).items;
+  assert.deepEqual(
+    [change.name, change.number, change.from.strokes, change.to.strokes, change.author],
+    ['Ann', 1, 4, 5, 'Sample Organiser'],
+  );
+});
+
+test('finishing holds a late hole for the organiser, lets players submit, and can be undone', async () => {
+  const day = await startTestEvent(api, ['Bob']);
+  const ann = await day.join('Ann');
+  const card = await ann.post('/rounds', day.flightOf([ann, day.entries[0]]));
+  for (const [i, par] of PARS.entries()) await saveHole(ann, card, i + 1, par + 1, i < 17 ? par : undefined);
+  await assertRefused(ann.send('POST', `${day.url}/finish`), 403, /organiser/);
+  assert.deepEqual(columns((await day.organiser.post(`${day.url}/finish`)).prizes, 'name'), [['Ann']]);
+
+  assert.deepEqual(await saveHole(ann, card, 18, undefined, 4), { held: [card.players[1].id] });
+  const [late] = (await day.organiser.get(`${day.url}/review`)).disputes;
+  assert.deepEqual([late.name, late.number, late.held], ['Bob', 18, [{ strokes: 4, cleared: false, author: 'Ann' }]]);
+  assert.equal((await ann.post(`/rounds/${card.id}/submit`)).differential, 18);
+  await assertRefused(
+    (await golfer()).send('POST', '/tournaments/join', { joinCode: day.event.joinCode }),
+    409,
+    /finished/,
+  );
+
+  assert.equal((await day.organiser.post(`${day.url}/reopen`)).status, 'live');
+  assert.equal((await ann.get(`/rounds/${card.id}/live`)).status, 'in_progress');
+  await saveHole(day.organiser, card, 18, undefined, 4);
+  assert.deepEqual((await day.organiser.get(`${day.url}/review`)).disputes, []);
+  assert.deepEqual(columns((await day.organiser.post(`${day.url}/finish`)).prizes, 'name'), [['Bob'], ['Ann']]);
+});
+
+test('two phones starting the same flight end on one card', async () => {
+  const day = await startTestEvent(api, ['Cat']);
+  const [ann, bob] = [await day.join('Ann'), await day.join('Bob')];
+  const [first, second] = await Promise.all(
+    [ann, bob].map((player) => player.post('/rounds', day.flightOf([ann, bob], { id: randomUUID() }))),
+  );
+  assert.equal(first.id, second.id);
+  await assertRefused(ann.send('POST', '/rounds', day.flightOf([ann, day.entries[0]])), 409, /Ann is already/);
+  await assertRefused(ann.send('POST', '/rounds', day.flightOf(day.entries)), 403);
+  const stranger = await golfer();
+  await assertRefused(stranger.send('POST', '/rounds', day.flightOf(day.entries)), 404);
+  for (const view of ['', '/leaderboard', '/review', '/prizes', '/corrections', '/results.csv']) {
+    await assertRefused(stranger.send('GET', day.url + view), 404);
+  }
+});
+
+test('scores made without signal follow their players through a new draw and a move', async () => {
+  const day = await startTestEvent(api, ['Bob', 'Cat', 'Gone']);
+  const [ann, eve] = [await day.join('Ann'), await day.join('Eve')];
+  const [bob, cat, gone] = day.entries;
+  const onAnnsPhone = await ann.post('/rounds', day.flightOf([ann, bob, cat, gone]));
+  await day.organiser.delete(`${day.url}/entries/${gone.id}`);
+  const { flights } = await day.organiser.post(`${day.url}/draw`, { start: 'interval', time: '08:00', size: 2 });
+  assert.deepEqual(columns(flights, 'time', 'entryIds'), [
+    ['08:00', [bob.id, cat.id]],
+    ['08:10', [ann.entryId, eve.entryId]],
+  ]);
+
+  await saveHole(ann, onAnnsPhone, 1, 3, 4, 5, 6);
+  await assertRefused(
+    eve.send('PUT', `/rounds/${onAnnsPhone.id}/holes/2`, {
+      scores: [{ playerId: onAnnsPhone.players[1].id, strokes: 9 }],
+    }),
+    404,
+  );
+  await day.organiser.post(`${day.url}/entries/${bob.id}/swap`, { entryId: eve.entryId });
+  await day.organiser.post(`${day.url}/entries/${cat.id}/move`, { time: '09:00', startHole: 10 });
+  await saveHole(ann, onAnnsPhone, 2, 4, 4, 4);
+  assert.deepEqual(columns(await day.board(), 'name', 'thru', 'points'), [
+    ['Ann', 2, 5],
+    ['Bob', 2, 4],
+    ['Cat', 2, 3],
+    ['Eve', 0, 0],
+  ]);
+  assert.deepEqual(columns((await ann.get(`/rounds/${flights[1].id}/live`)).players, 'name'), [['Ann'], ['Bob']]);
+  await assertRefused(
+    day.organiser.send('POST', `${day.url}/draw`, { start: 'shotgun', time: '08:00' }),
+    409,
+    /started/,
+  );
+});
+
+test("a tee and handicap follow the account or the organiser until the player's first score", async () => {
+  const red = plainTee({ name: 'Red', courseRating: 70 });
+  const day = await startTestEvent(api, [{ name: 'Bob', declaredIndex: 20 }], {
+    teeSets: [plainTee(), red],
+    divisionLimits: [12],
+  });
+  const ann = await day.join('Ann');
+  const card = await day.startFlight([ann, day.entries[0]]);
+  const setIndex = (index) => db.run('update users set handicap_index = $2 where id = $1', [ann.id, index]);
+  const bobUrl = `${day.url}/entries/${day.entries[0].id}`;
+  await setIndex(9);
+  await day.organiser.patch(bobUrl, { teeSetId: day.course.teeSets[1].id, declaredIndex: 18 });
+  await saveHole(ann, card, 1, 4, 5);
+  await setIndex(14);
+
+  assert.deepEqual(columns(await day.board(), 'name', 'playingHandicap', 'division'), [
+    ['Ann', 9, 'A'],
+    ['Bob', 16, 'B'],
+  ]);
+  await assertRefused(day.organiser.send('PATCH', bobUrl, { declaredIndex: 28 }), 409, /fixed/);
+  await assertRefused(day.organiser.send('PATCH', day.url, { allowance: 85 }), 409, /fixed/);
+  await assertRefused(ann.send('PATCH', bobUrl, { status: 'disqualified' }), 403);
+});
+
+test("a change of date, format or allowance reaches the drawn flights, in the course's own time", async () => {
+  const day = await startTestEvent(api, [{ name: 'Bob', declaredIndex: 20 }]);
+  const { flights } = await day.organiser.post(`${day.url}/draw`, { start: 'shotgun', time: '08:30' });
+  await day.organiser.patch(day.url, { date: '2027-12-04', format: 'stroke', allowance: 50 });
+  const card = await day.organiser.get(`/rounds/${flights[0].id}/live`);
+  assert.deepEqual(
+    [card.startedAt, card.game, card.players[0].playingHandicap],
+    ['2027-12-04T08:30:00.000Z', 'stroke', 10],
+  );
+});
+
+test('a listed name linked to an account keeps its scores, and loses the name with the account', async () => {
+  const day = await startTestEvent(api, [{ name: 'A. Lee', declaredIndex: 18 }]);
+  const card = await day.startFlight(day.entries);
+  await saveHole(day.organiser, card, 1, 5);
+  const ann = await day.join('Ann Lee');
+  await day.organiser.post(`${day.url}/entries/${day.entries[0].id}/link`, { entryId: ann.entryId });
+  await saveHole(ann, card, 2, 5);
+  assert.deepEqual(columns(await day.board(), 'name', 'points'), [['Ann Lee', 4]]);
+
+  await db.run('delete from users where id = $1', [ann.id]);
+  assert.deepEqual(columns(await day.board(), 'position', 'name', 'points'), [['1', 'Guest', 4]]);
+  assert.doesNotMatch(JSON.stringify(await day.organiser.get(`/rounds/${card.id}/live`)), /Lee/);
+});
+
+test('an event whose organiser has gone can still be scored and read', async () => {
+  const day = await startTestEvent(api);
+  const ann = await day.join('Ann');
+  const card = await ann.post('/rounds', day.flightOf([ann]));
+  await db.run('delete from users where id = $1', [day.organiser.id]);
+  await saveHole(ann, card, 1, 4);
+  assert.deepEqual(columns((await ann.get(`${day.url}/leaderboard`)).rows, 'name', 'thru'), [['Ann', 1]]);
+  await assertRefused(ann.send('POST', `${day.url}/finish`), 403);
+});
+
+test("entrants can play the organiser's own course, but not Stableford without stroke indexes", async () => {
+  const [organiser, friend, stranger] = [await golfer(), await golfer('Ann'), await golfer()];
+  await befriend(organiser, friend);
+  const holes = PARS.slice(0, 9).map((par, i) => ({ number: i + 1, par }));
+  const course = await organiser.post('/courses', {
+    name: 'Sample Paddock',
+    country: 'GB',
+    teeSets: [{ name: 'Only', holes }],
+  });
+  const setup = {
+    id: randomUUID(),
+    name: 'Cup',
+    courseId: course.id,
+    teeSetId: course.teeSets[0].id,
+    date: '2027-06-05',
+    layout: 'twice',
+  };
+  await assertRefused(
+    organiser.send('POST', '/tournaments', { ...setup, format: 'stableford' }),
+    400,
+    /stroke indexes/,
+  );
+  const event = await organiser.post('/tournaments', { ...setup, format: 'stroke' });
+  assert.deepEqual(await organiser.post('/tournaments', { ...setup, format: 'stroke' }), event);
+  assert.match(event.joinCode, /^[2-9A-HJKMNP-Z]{6}$/);
+
+  const entriesUrl = `/tournaments/${event.id}/entries`;
+  await assertRefused(organiser.send('POST', entriesUrl, { players: [{ userId: stranger.id }] }), 403, /friends/);
+  const { items } = await organiser.post(entriesUrl, { players: [{ userId: friend.id }] });
+  const card = await friend.post('/rounds', {
+    mode: 'tournament',
+    tournamentId: event.id,
+    players: [{ entryId: items[0].id }],
+  });
+  assert.equal(card.order.length, 18);
+  assert.deepEqual(columns((await friend.get('/tournaments')).items, 'name', 'entryCount'), [['Cup', 1]]);
+});
+
+test('the 289th player is refused, and so is the eleventh wrong code', async () => {
+  const day = await startTestEvent(api, names(288));
+  assert.deepEqual(
+    day.entries.map((entry) => entry.name),
+    names(288),
+  );
+  const late = await golfer();
+  const join = (joinCode) => late.send('POST', '/tournaments/join', { joinCode });
+  await assertRefused(join(day.event.joinCode), 409, /up to 288 players/);
+  await assertRefused(
+    day.organiser.send('POST', `${day.url}/entries`, { players: [{ name: 'One more' }] }),
+    409,
+    /288/,
+  );
+  for (let tries = 0; tries < 10; tries++) await assertRefused(join('000000'), 404, /code/);
+  await assertRefused(join('000000'), 429);
+});
