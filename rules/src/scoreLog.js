@@ -25,6 +25,11 @@ export function settleHole(writes, playerUserId) {
   const values = current.filter((write) => !write.cleared);
   const [first] = values;
   const agrees = (write) => (first ? !write.cleared && write.strokes === first.strokes : write.cleared);
+  // Each side of a clash in whole, so that choosing one keeps the stats that were entered with it.
+  const withItsStats = ({ strokes, pickedUp, authorId }) => {
+    const agreeing = values.filter((write) => write.strokes === strokes);
+    return { strokes, pickedUp, authorId, ...mergedStats(agreeing, playerUserId) };
+  };
 
   return {
     held: unreplaced(inForce).filter((write) => write.held && !agrees(write)),
@@ -36,6 +41,7 @@ export function settleHole(writes, playerUserId) {
           ...mergedStats(values.filter(agrees), playerUserId),
           writeIds: current.map((write) => write.writeId),
           clash: values.every(agrees) ? null : values.map(({ strokes, authorId }) => ({ strokes, authorId })),
+          rivals: values.every(agrees) ? null : values.map(withItsStats),
           corrected: lastCorrection >= 0,
         }
       : null,

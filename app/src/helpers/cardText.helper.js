@@ -52,7 +52,7 @@ export const holesText = (numbers) =>
 
 export function strokesEntered({ strokes, cleared }) {
   if (cleared) return 'No score';
-  return strokes === null ? 'Pick-up' : String(strokes);
+  return strokes == null ? 'Pick-up' : String(strokes);
 }
 
 export function authorName(card, authorId, userId) {

@@ -2,4 +2,5 @@
 export default [
   { load: () => import('../components/Background/NotificationToasts') },
   { load: () => import('../components/Background/OutboxSync') },
+  { load: () => import('../components/Background/BackToTheHole') },
 ];

@@ -13,8 +13,7 @@ export default function ClashChoice({ card, player, score, maySettle }) {
   const subject = `${player.name} on hole ${score.number}`;
 
   async function keep(value) {
-    const chosen = enteredScore(value.strokes === score.strokes ? score : value, score.par);
-    const scores = [{ playerId: player.id, ...chosen, replaces: score.writeIds }];
+    const scores = [{ playerId: player.id, ...enteredScore(value, score.par), replaces: score.writeIds }];
     if (await attempt({ type: 'score', number: score.number, scores })) haptics.save();
   }
 
@@ -23,7 +22,7 @@ export default function ClashChoice({ card, player, score, maySettle }) {
   }
   return (
     <Notice tint="warning" message={`Scores differ for ${subject}. Tap the right one.`}>
-      {score.clash.map((value, at) => (
+      {score.rivals.map((value, at) => (
         <Button key={at} compact kind="secondary" label={wording(value)} onPress={() => keep(value)} />
       ))}
     </Notice>

@@ -11,4 +11,18 @@ export default [
     load: () => import('../../screens/Play/HoleEntryScreen'),
   },
   { name: 'FullCard', path: 'rounds/:roundId/card', reason, load: () => import('../../screens/Play/FullCardScreen') },
+  {
+    name: 'RoundPlayers',
+    path: 'rounds/:roundId/players',
+    parse: { card: Number },
+    reason,
+    load: () => import('../../screens/Play/RoundPlayersScreen'),
+  },
+  {
+    name: 'RoundTee',
+    path: 'rounds/:roundId/tees/:teeSetId',
+    reason,
+    load: () => import('../../screens/Play/RoundTeeScreen'),
+  },
+  { name: 'Unsent', path: 'unsent', reason, load: () => import('../../screens/Play/UnsentScreen') },
 ];

@@ -1,0 +1,6 @@
+import useBackToTheHole from '../../hooks/useBackToTheHole';
+
+export default function BackToTheHole() {
+  useBackToTheHole();
+  return null;
+}

@@ -1,0 +1,27 @@
+import { strokesEntered } from './cardText.helper';
+
+function scoresText({ number, scores }, card) {
+  const nameOf = (id) => card?.players.find((player) => player.id === id)?.name;
+  const scoreText = (score) => [nameOf(score.playerId), strokesEntered(score)].filter(Boolean).join(' ');
+  return `Hole ${number}: ${scores.map(scoreText).join(', ')}`;
+}
+
+const WORDING = {
+  addCourse: () => 'A course that you added',
+  addTee: ({ tee }) => `Your ${tee.name} tee`,
+  removeTee: ({ tee }) => `Removing your ${tee.name} tee`,
+  noteHole: ({ number, text }) => `Your note on hole ${number}: ${text}`,
+  start: () => 'A new round',
+  score: scoresText,
+  addPlayer: ({ player }) => `${player.name} joining the round`,
+  changePlayer: () => 'A change to a player',
+  changeTee: ({ tee }) => `A correction to the ${tee.name} tee`,
+  changeVisibility: () => 'Who sees the round',
+  finish: () => 'Finishing the round',
+  submit: () => 'Submitting for handicap',
+  withdraw: () => 'Withdrawing from your handicap',
+  leave: () => 'Deleting the round',
+};
+
+/** An outbox entry in a golfer's words. `card` names the players, while the round is still on the phone. */
+export const entryText = (entry, card) => WORDING[entry.type](entry, card);

@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { Linking } from 'react-native';
+import { pencilFor } from '../services/pencil.service';
+import useScorekeeper from './useScorekeeper';
+import useSession from './useSession';
+
+/** Reopens hole entry if the app was closed on it, unless a link opened the app. A browser keeps its own address. */
+export default function useBackToTheHole() {
+  const navigation = useNavigation();
+  const keeper = useScorekeeper();
+  const pencil = pencilFor(useSession().user.id);
+
+  useEffect(() => {
+    Promise.all([Linking.getInitialURL(), keeper.loading, pencil.loading]).then(([link]) => {
+      const notes = Object.values(pencil.notes.get());
+      const isInPlay = (note) => keeper.cardOf(note.roundId)?.status === 'in_progress';
+      const isSpent = (note) => !isInPlay(note) && !note.isOpen && note.drafts.length === 0;
+      pencil.erase(notes.filter(isSpent).map((note) => note.roundId));
+
+      const open = notes.find((note) => note.isOpen && isInPlay(note));
+      if (open && !link) navigation.navigate('HoleEntry', { roundId: open.roundId });
+    });
+  }, [navigation, keeper, pencil]);
+}
