@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { assertRefused, startApi } from './support/testApi.js';
 import { listCourse, plainTee } from './support/testCourses.js';
+import { PARS, playOut, startTestRound } from './support/testRounds.js';
 
 const { db, golfer, guest } = await startApi();
 const guideOf = async (viewer, courseId) => (await viewer.get(`/courses/${courseId}/guide`)).holes;
@@ -31,4 +32,22 @@ test('a hole note is private, and empty text clears it', async () => {
   await ann.put(`/courses/${id}/holes/3/note`, { text: ' ' });
   assert.deepEqual(await notesSeen(), [null, null, null]);
   await assertRefused(ann.send('PUT', `/courses/${id}/holes/10/note`, { text: 'Lost' }), 400, /no hole 10/);
+});
+
+test("a golfer's average and best count both loops of a nine, and no pick-up", async () => {
+  const nine = plainTee({ courseRating: 36, holes: plainTee().holes.slice(0, 9) });
+  const [id, ann] = [await listCourse(db, { teeSets: [nine] }), await golfer()];
+  const loop = (first) => [first, ...PARS.slice(1, 9)];
+  await playOut(ann, await startTestRound(ann, id, { layout: 'twice' }), [...loop(6), ...loop(3)]);
+  await playOut(ann, await startTestRound(ann, id), loop({ strokes: null, pickedUp: true }));
+
+  const [first, second] = await guideOf(ann, id);
+  assert.deepEqual(
+    [first.record, second.record],
+    [
+      { played: 2, average: 4.5, best: 3 },
+      { played: 3, average: 4, best: 4 },
+    ],
+  );
+  assert.equal((await guideOf(await golfer(), id))[0].record, null);
 });

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { assertRefused, startApi } from './support/testApi.js';
+import { assertRefused, befriend, startApi } from './support/testApi.js';
 import { listCourse, plainTee } from './support/testCourses.js';
+import { startTestRound } from './support/testRounds.js';
 
 const { db, golfer, guest } = await startApi();
 const ownCourse = (tee) => ({ id: randomUUID(), name: 'Back Field', country: 'ie', teeSets: [plainTee(tee)] });
@@ -71,4 +72,25 @@ test('a tee added to a listed course is offered again to that golfer and to nobo
   assert.equal((await teesOf(ann)).length, 2);
   await ann.delete(url);
   assert.deepEqual(await teesOf(ann), [listed]);
+});
+
+test('an own course is seen by whoever can see a round on it', async () => {
+  const [ann, friend, stranger] = [await golfer(), await golfer(), await golfer()];
+  await befriend(ann, friend);
+  const { id } = await ann.post('/courses', ownCourse());
+  await startTestRound(ann, id, { visibility: 'private' });
+  await assertRefused(friend.send('GET', `/courses/${id}`), 404);
+
+  await startTestRound(ann, id);
+  assert.equal((await friend.get(`/courses/${id}`)).own, false);
+  for (const outsider of [stranger, guest]) await assertRefused(outsider.send('GET', `/courses/${id}/guide`), 404);
+});
+
+test('a typed card may leave one stroke index out, or number each nine 1 to 9', async () => {
+  const ann = await golfer();
+  const indexesOf = async (holes) =>
+    (await ann.post('/courses', ownCourse({ holes }))).teeSets[0].holes.map((hole) => hole.strokeIndex);
+  assert.equal((await indexesOf(withHole(10, { strokeIndex: null })))[9], 10);
+  const twoNines = plainTee().holes.map((hole, at) => ({ ...hole, strokeIndex: (at % 9) + 1 }));
+  assert.deepEqual(await indexesOf(twoNines), [1, 3, 5, 7, 9, 11, 13, 15, 17, 2, 4, 6, 8, 10, 12, 14, 16, 18]);
 });

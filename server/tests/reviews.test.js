@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { assertRefused, startApi } from './support/testApi.js';
 import { listCourse, plainTee } from './support/testCourses.js';
+import { overPar, playOut, startTestRound } from './support/testRounds.js';
 
 const { db, golfer, guest } = await startApi();
 const golfers = await Promise.all(Array.from({ length: 30 }, () => golfer()));
@@ -72,6 +73,18 @@ test('the average follows console edits and deleted accounts', async () => {
   await db.run('delete from users where id = $1', [leaver.id]);
   assert.deepEqual(await ratingsOf(id), [4, 1, [0, 0, 0, 1, 0]]);
   assert.deepEqual(await ratingsOf(otherId), [1, 1, [1, 0, 0, 0, 0]]);
+  await assert.rejects(db.run(`update courses set star_counts[5] = 99`), /follows its reviews/);
   await db.run('truncate reviews cascade');
   assert.deepEqual(await ratingsOf(id), [null, 0, [0, 0, 0, 0, 0]]);
+});
+
+test('"played here" marks a finished round on this course that is not private', async () => {
+  const [id, cat] = [await listCourse(db), await golfer()];
+  const playedHere = async () => (await cat.put(`/courses/${id}/review`, { stars: 4 })).playedHere;
+  await playOut(cat, await startTestRound(cat, await listCourse(db)), overPar(9));
+  await playOut(cat, await startTestRound(cat, id, { visibility: 'private' }), overPar(9));
+  const round = await startTestRound(cat, id);
+  assert.equal(await playedHere(), false);
+  await playOut(cat, round, overPar(9));
+  assert.equal(await playedHere(), true);
 });

@@ -6,13 +6,11 @@ export const isBlank = (cell) => BLANK.test(cell ?? '');
 /** A heading without its case, spacing or punctuation, so that "Stroke Index" and "stroke_index" are one. */
 export const headingKey = (heading) => heading.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
 
-const withPlainMinus = (cell) => cell.replace(/^[−–]/, '-');
-
 /** Reads "71.9" or "71,9". Blank is null and anything else is NaN, a figure with thousands marks included. */
 export function decimalIn(cell) {
   if (isBlank(cell)) return null;
-  const text = withPlainMinus(cell);
-  return /^[-+]?(\d+[.,]?\d*|[.,]\d+)$/.test(text) ? Number(text.replace(',', '.')) : NaN;
+  const text = cell.normalize('NFKC').replace(/^[−–]/, '-');
+  return /^[-+]?(\d+[.,]?\d*|[.,]\d+)(e[-+]\d\d?)?$/i.test(text) ? Number(text.replace(',', '.')) : NaN;
 }
 
 /** Reads "6522", "6,522", "6.522", "6 522" or "4.0". Blank is null and anything else is NaN. */

@@ -7,6 +7,7 @@ import { invalid, Refusal, tooLarge } from '../http/refusals.js';
 
 const MEGABYTE = 1024 * 1024;
 const DEFAULT_MAX_BYTES = 8 * MEGABYTE;
+const SAMPLE_ROWS = 30;
 const EXCEL_TIME_ONLY = /^1899-12-3[01] /;
 
 const beyond = (maxBytes) => tooLarge(`That file holds more than ${maxBytes / MEGABYTE} MB.`);
@@ -28,10 +29,10 @@ function gunzip(bytes, maxBytes) {
 }
 
 function readCsv(bytes) {
-  const text = decodeText(bytes);
-  // The separator is found only with empty lines skipped, but row numbers need them kept.
-  const { delimiter } = Papa.parse(text, { preview: 20, skipEmptyLines: 'greedy' }).meta;
-  const { data, errors } = Papa.parse(text.replace(/\r\n?/g, '\n'), { delimiter });
+  const text = decodeText(bytes).replace(/\r\n?/g, '\n');
+  // Titles and empty rows would hide the separator, but row numbers need them kept.
+  const separated = text.split('\n', SAMPLE_ROWS).filter((line) => /[,;\t|]/.test(line));
+  const { data, errors } = Papa.parse(text, { delimiter: Papa.parse(separated.join('\n')).meta.delimiter });
   if (errors.length) throw invalid(`Row ${errors[0].row + 1} has a quotation mark that is not closed.`);
   return data;
 }

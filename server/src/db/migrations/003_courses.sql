@@ -4,7 +4,7 @@ create extension if not exists cube;
 -- No coordinates is a point far off the globe, which sorts last.
 create function globe_point(lat float8, lng float8) returns cube
 language sql immutable parallel safe
-return public.cube(case when lat is null then '{0, 0, 10}'
+return public.cube(case when lat is null or lng is null then '{0, 0, 10}'
   else array[cosd(lat) * cosd(lng), cosd(lat) * sind(lng), sind(lat)] end);
 
 -- Names and queries are cut into words the same way: "St. Andrew's" is "st andrews".
@@ -122,7 +122,8 @@ declare
     from unnest(words) word
   );
 begin
-  if (select count(*) from courses where listed and search @@ as_typed) > 0 then
+  -- Counted, since "exists" would tempt the planner to read the whole table for a word that is not there.
+  if length(typed) < 3 or (select count(*) from courses where listed and search @@ as_typed) > 0 then
     return as_typed;
   end if;
   return (
@@ -142,7 +143,7 @@ return (select count(n) = count(distinct n) from unnest($1) n);
 create table tee_sets (
   id uuid primary key default gen_random_uuid(),
   course_id uuid not null references courses on delete cascade,
-  -- Set on a tee that a golfer added to a course that is not theirs.
+  -- Set on a tee that a golfer added to a course that is not theirs. Others see it only as a round's copy.
   owner_id uuid references users on delete cascade,
   name text not null check (length(trim(name)) between 1 and 60),
   gender text check (gender in ('men', 'women')),
@@ -155,7 +156,9 @@ create table tee_sets (
   position int not null default 0,
   created_at timestamptz not null default now(),
   constraint rating_comes_with_slope check ((course_rating is null) = (slope is null)),
-  constraint nine_or_eighteen_pars_from_3_to_5 check (array_dims(pars) in ('[1:9]', '[1:18]') and pars <> '{}' and pars <@ '{3, 4, 5}'),
+  constraint nine_or_eighteen_pars_from_3_to_5 check (
+    array_dims(pars) in ('[1:9]', '[1:18]') and pars <> '{}' and pars <@ '{3, 4, 5}'
+  ),
   constraint each_hole_has_its_own_stroke_index check (
     array_dims(stroke_indexes) = array_dims(pars) and has_no_repeats(stroke_indexes)
     and 1 <= all (stroke_indexes) and 18 >= all (stroke_indexes)
@@ -167,8 +170,8 @@ create table tee_sets (
 create index on tee_sets (course_id, owner_id);
 create index on tee_sets (owner_id) where owner_id is not null;
 
--- What each directory file last said of a course. The next import writes only what the file has changed since, so an
--- editor's corrections stand, and releases that each omit different holes add up to a card.
+-- What each directory source last said of a course. A value that no source gave is an editor's and outlives the next
+-- import, and releases that each omit different holes add up to a card.
 create table course_sources (
   key text primary key,
   course_id uuid not null references courses on delete cascade,
@@ -229,3 +232,11 @@ end $$;
 create trigger count_stars after insert or delete or update of stars, course_id on reviews
   for each row execute function count_stars();
 create trigger clear_stars after truncate on reviews execute function count_stars();
+
+create function refuse_star_counts() returns trigger language plpgsql as $$
+begin
+  raise 'A course''s rating follows its reviews. Edit or delete those instead.';
+end $$;
+create trigger refuse_star_counts before update of star_counts on courses
+  for each row when (pg_trigger_depth() = 0 and new.star_counts <> old.star_counts)
+  execute function refuse_star_counts();

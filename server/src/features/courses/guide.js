@@ -1,16 +1,26 @@
 import { found, invalid } from '../../http/refusals.js';
 import { findCourse } from './store.js';
 
+// A nine played twice numbers its second loop 10 to 18. A hole that was picked up has no strokes to count.
+const RECORDS = `select case when layout = 'twice' then (number::int - 1) % 9 + 1 else number::int end as hole,
+    jsonb_build_object('played', count(*), 'average', round(avg(strokes::int), 1), 'best', min(strokes::int)) as record
+  from round_players line join rounds on rounds.id = line.round_id,
+    rows from (jsonb_array_elements_text(result -> 'numbers'), jsonb_array_elements_text(result -> 'strokes'))
+      as played (number, strokes)
+  where line.user_id = $2 and line.finished and rounds.course_id = $1 and strokes is not null
+  group by hole`;
+
 const holeCountOf = (course) => Math.max(course.holes ?? 0, ...course.teeSets.map((tee) => tee.holes.length));
 
 /** A page for every hole of the card, or of the guide where that has more. A guest has no notes and no record. */
 export async function findGuide(db, courseId, viewerId) {
   const course = found(await findCourse(db, courseId, viewerId), 'course');
   const holes = await db.all(
-    `select n as number, guide_image_url, guide_notes, shapes, note.text as note, null as record
+    `select n as number, guide_image_url, guide_notes, shapes, note.text as note, record
      from generate_series(1, greatest($3, (select max(number) from holes where course_id = $1))) n
        left join holes on holes.course_id = $1 and holes.number = n
        left join hole_notes note on note.user_id = $2 and note.course_id = $1 and note.number = n
+       left join (${RECORDS}) records on records.hole = n
      order by n`,
     [courseId, viewerId, holeCountOf(course)],
   );

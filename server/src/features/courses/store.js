@@ -11,7 +11,10 @@ export const courseColumns = (c) =>
     order by cardinality(pars) desc, position limit 1) as par`;
 
 /** The one rule for who sees a course, as SQL on the `courses` row with this alias. */
-export const courseSeenBy = (c, viewer) => `(${c}.listed or ${c}.owner_id = ${viewer})`;
+export const courseSeenBy = (c, viewer) =>
+  `(${c}.listed or ${c}.owner_id = ${viewer}
+    or exists (select from rounds where course_id = ${c}.id and can_see_round(rounds.id, ${viewer}))
+    or exists (select from tournaments where course_id = ${c}.id and can_see_tournament(tournaments.id, ${viewer})))`;
 
 /** A course with its tees, or undefined when it is missing or not the viewer's to see. A guest's id is null. */
 export async function findCourse(db, courseId, viewerId) {

@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { inBothUnits, toMetres } from '@golf-community/rules/lengths';
 
+/** The one tee of a card that gives pars and no tees. */
+export const UNNAMED_TEE = 'Standard';
+
 /** The course's own tees, then those that this viewer added. */
 export async function listTeeSets(db, course, viewerId) {
   const rows = await db.all(

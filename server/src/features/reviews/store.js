@@ -3,9 +3,15 @@ import { found, notAllowed } from '../../http/refusals.js';
 import { golferJson } from '../accounts/store.js';
 import { courseSeenBy } from '../courses/store.js';
 
+// "Offset 0" keeps the check to this page's reviewers, where the planner would gather every round.
 const COLUMNS = `r.id, r.course_id, r.user_id, r.stars, r.text, r.created_at, r.edited_at,
   (select ${golferJson('u')} from users u where u.id = r.user_id) as author,
-  false as played_here`;
+  exists (
+    select from round_players line join rounds on rounds.id = line.round_id
+    where line.user_id = r.user_id and line.finished and (line.result ->> 'thru')::int > 0
+      and rounds.course_id = r.course_id and rounds.visibility <> 'private'
+    offset 0
+  ) as played_here`;
 
 /** Each order's sort key. All descend, so that one row comparison continues a page. */
 const SORT_KEYS = {

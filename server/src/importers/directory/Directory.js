@@ -3,7 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import timeZoneAt from '@photostructure/tz-lookup';
 import { OPENSTREETMAP_CREDIT } from '../credits.js';
 import { holeCountOf, listedCard } from './listedCard.js';
-import { isSameCourse, parsDisagree, plainName, tellingWords } from './sameCourse.js';
+import { areSiblings, isSameCourse, plainName, tellingWords } from './sameCourse.js';
 
 export const DETAILS =
   'name country region town address postcode lat lng timeZone phone email website holeCount access architect yearBuilt description'.split(
@@ -75,7 +75,7 @@ export class Directory {
     return candidates.find(({ sources, details }) => {
       const listings = sources.map((source) => source.facts);
       const isTwin = (listings.length ? listings : [details]).some((listing) => isSameCourse(facts, listing));
-      return isTwin && !listings.some((listing) => parsDisagree(facts, listing));
+      return isTwin && !listings.some((listing) => areSiblings(facts, listing));
     });
   }
 

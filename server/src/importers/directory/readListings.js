@@ -86,7 +86,7 @@ function problemWith(values, { lat, lng, country }) {
 /** One row as facts, with no key for what it leaves blank. */
 function factsOf(values) {
   const { id, holes, name, region, town, address, postcode, architect, description } = values;
-  const osmId = /^(?:node|way|relation)\/(\d+)$/.exec(id)?.[1] ?? values.osmId?.replace(/^\D+/, '');
+  const osmId = /^(?:node|way|relation)\/(\d+)$/.exec(id)?.[1] ?? values.osmId?.match(/\d+/)?.[0];
   const perHole = (fields) => fields.map((field) => wholeNumberIn(values[field]) || (field in values ? 0 : null));
   const year = wholeNumberIn(values.yearBuilt);
   const facts = {

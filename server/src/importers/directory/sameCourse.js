@@ -21,15 +21,18 @@ export const tellingWords = (name) =>
 
 const differ = (a, b) => a != null && b != null && a !== b;
 
-/** A club's several courses often share a name, a place and an outline on the map, but not their pars. */
-export const parsDisagree = (a, b) => differ(a.par, b.par) || a.pars.some((par, at) => differ(par, b.pars[at]));
+/** A club's several courses may share a name, a place and an outline, but their pars differ or one list names each. */
+export function areSiblings(a, b) {
+  const namedApart = a.osmId && a.osmId === b.osmId && !a.id === !b.id && tellingWords(a.name) !== tellingWords(b.name);
+  return namedApart || differ(a.par, b.par) || a.pars.some((par, at) => differ(par, b.pars[at]));
+}
 
 /** Whether two listings with the same telling words or OpenStreetMap id are of one course. */
 export function isSameCourse(a, b) {
   const metres = metresBetween(a, b);
   if (!(metres <= REACH_METRES.sameId)) return false;
   const sameName = plainName(a.name) === plainName(b.name);
-  if (a.osmId && a.osmId === b.osmId) return sameName || !a.id || !b.id;
+  if (a.osmId && a.osmId === b.osmId) return true;
   if (differ(a.osmId, b.osmId) && !sameName) return false;
   return metres <= (sameName ? REACH_METRES.sameName : REACH_METRES.sameWords);
 }

@@ -1,10 +1,9 @@
 import { createHash } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { saveTeeSets } from '../../features/courses/teeSets.js';
+import { saveTeeSets, UNNAMED_TEE } from '../../features/courses/teeSets.js';
 import { DETAILS } from './Directory.js';
 
 const BATCH_SIZE = 250;
-const DIRECTORY_TEE_NAME = 'Standard';
 const FIRST_ID = '00000000-0000-0000-0000-000000000000';
 
 const columnOf = (field) => field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
@@ -43,7 +42,7 @@ export async function loadCourses(db) {
             'isEdited', (name, num_nonnulls(gender, course_rating, lengths)) <> ($2, 0))), '[]')
           from tee_sets where course_id = c.id and owner_id is null) as tees
        from courses c where listed and not sample and id > $1 order by id limit ${BATCH_SIZE}`,
-      [courses.at(-1)?.id ?? FIRST_ID, DIRECTORY_TEE_NAME],
+      [courses.at(-1)?.id ?? FIRST_ID, UNNAMED_TEE],
     );
     courses.push(...rows.map(courseOf));
     full = rows.length === BATCH_SIZE;
@@ -73,7 +72,7 @@ async function saveBatch(tx, changes) {
     changed('card').map(({ id, card }) => ({
       id: directoryTeeId(id),
       courseId: id,
-      name: DIRECTORY_TEE_NAME,
+      name: UNNAMED_TEE,
       holes: card,
     })),
   );

@@ -1,4 +1,5 @@
 import { MAX_TEE_SETS, teeSetSchema } from '@golf-community/rules/schemas/course';
+import { UNNAMED_TEE } from '../../features/courses/teeSets.js';
 import { invalid } from '../../http/refusals.js';
 import { decimalIn, wholeNumberIn } from '../../tables/cells.js';
 import { unitIn } from './labels.js';
@@ -94,7 +95,8 @@ const wrongSums = (line, holeCount) =>
 export function readScorecard(rows, { metres }) {
   const { lines, holeNumbers, holeLabel } = readLines(rows);
   const holeCount = holeCountOf(holeNumbers, lines);
-  const isTee = (line) => line.kind === 'tee' && figuresOn(line, holeCount).some((length) => length >= SHORTEST_HOLE);
+  const isTee = (line) =>
+    line.kind === 'tee' && figuresOn(line, holeCount).some((length) => length >= SHORTEST_HOLE || Number.isNaN(length));
   const measured = lines.filter(isTee);
   const tees = measured.filter(
     (tee) => !measured.some((other) => other.name === tee.name && other.unit === 'metres' && tee.unit === 'yards'),
@@ -132,4 +134,8 @@ export function readScorecard(rows, { metres }) {
   };
 }
 
-const parsOnlyTee = (lines) => ({ name: 'Standard', holes: new Map(), figures: lines.flatMap((line) => line.figures) });
+const parsOnlyTee = (lines) => ({
+  name: UNNAMED_TEE,
+  holes: new Map(),
+  figures: lines.flatMap((line) => line.figures),
+});

@@ -39,7 +39,7 @@ async function addCourse(tx, course) {
     `insert into courses (id, name, address, town, region, country, lat, lng, time_zone, phone, email, website,
        bookable, access, year_built, description, sample)
      values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, true)
-     on conflict (id) do update set listed = true, bookable = $13 where courses.sample and not courses.listed`,
+     on conflict (id) do nothing`,
     [
       id,
       name,

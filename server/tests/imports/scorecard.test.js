@@ -1,0 +1,119 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { startApi } from '../support/testApi.js';
+import { listCourse } from '../support/testCourses.js';
+import { countsOf, importContent, workbookOf } from '../support/testImports.js';
+
+const { db, guest } = await startApi();
+
+const CARD = [
+  ['Hole', 1, 2, 3, 4, 5, 6, 7, 8, 9, 'Out', 'Rating', 'Slope', "Women's rating", "Women's slope"],
+  ['Blue', 400, 410, 150, 500, 380, 390, 160, 510, 420, 3320, 35.6, 128, '', ''],
+  ['Red', 300, 310, 110, 420, 290, 300, 120, 430, 330, 2610, 32.1, 112, 34.8, 119],
+  ['Par', 4, 4, 3, 5, 4, 4, 3, 5, 4, 36, '', '', '', ''],
+  ['Stroke Index', 3, 1, 9, 5, 7, 4, 8, 6, 2, '', '', '', '', ''],
+  ["Women's SI", 1, 3, 9, 5, 7, 4, 8, 6, 2, '', '', '', '', ''],
+];
+const csv = (rows, separator = ',') => rows.map((cells) => cells.join(separator)).join('\n');
+const CLEAN = csv(CARD);
+
+const teesOf = async (id) => (await guest.get(`/courses/${id}`)).teeSets;
+const load = (content, course, options) => importContent(db, 'scorecard', content, { course, ...options });
+
+async function teesFrom(content, options) {
+  const course = await listCourse(db, { teeSets: [] });
+  await load(content, course, options);
+  return (await teesOf(course)).map(({ id, ...tee }) => tee);
+}
+
+test('a tee rated for men and for women is two tee sets, each with its stroke indexes', async () => {
+  const tees = (await teesFrom(CLEAN)).map((tee) => [
+    tee.name,
+    tee.gender,
+    tee.courseRating,
+    tee.slope,
+    tee.holes[0].strokeIndex,
+  ]);
+  assert.deepEqual(tees, [
+    ['Blue', 'men', 35.6, 128, 3],
+    ['Red', 'men', 32.1, 112, 3],
+    ['Red', 'women', 34.8, 119, 1],
+  ]);
+});
+
+test('a card saved as people save it reads the same as a clean one', async () => {
+  const clean = await teesFrom(CLEAN);
+  const saved = {
+    'semicolons and decimal commas': `\uFEFF${csv(CARD, ';').replaceAll('.', ',').replaceAll('\n', '\r\n')}`,
+    'title and empty rows': `Fern Gully Golf Club\n\n${CLEAN.replace('\nPar', '\n,,,\nPar')}\nPlease repair pitch marks`,
+    'holes down': csv(CARD[0].map((_, at) => CARD.map((row) => row[at]))),
+    'upper case': CLEAN.toUpperCase(),
+    'one stroke index blank': CLEAN.replace('Index,3', 'Index,'),
+    workbook: workbookOf(CARD),
+    ...Object.fromEntries(
+      ['SI', 'S.I.', 'Index', 'HCP', 'Handicap'].map((name) => [name, CLEAN.replace('Stroke Index', name)]),
+    ),
+  };
+  for (const [how, content] of Object.entries(saved)) assert.deepEqual(await teesFrom(content), clean, how);
+});
+
+test('a card printed as two blocks of nine is eighteen holes', async () => {
+  const block = (first) =>
+    csv([['Hole', ...CARD[0].slice(1, 10).map((hole) => hole + first)], CARD[1].slice(0, 10), CARD[3].slice(0, 10)]);
+  const [blue] = await teesFrom(`${block(0)}\n\n${block(9)}`);
+  assert.deepEqual([blue.holes.length, blue.par], [18, 72]);
+});
+
+test('metres come from a heading or the option', async () => {
+  const firstHole = async (content, options) =>
+    (await teesFrom(content, options)).map(({ name, holes }) => [name, holes[0].metres])[0];
+  assert.deepEqual(await firstHole(CLEAN), ['Blue', 366]);
+  assert.deepEqual(await firstHole(CLEAN, { metres: true }), ['Blue', 400]);
+  for (const content of [
+    CLEAN.replace('Blue', 'Blue (m)'),
+    CLEAN.replace('Hole', 'Hole (metres)'),
+    `Lengths in meters\n${CLEAN}`,
+  ]) {
+    assert.deepEqual(await firstHole(content), ['Blue', 400]);
+  }
+});
+
+test('a bad card is refused by hole and reason, and nothing is written', async () => {
+  const course = await listCourse(db);
+  const before = await teesOf(course);
+  const faults = [
+    ['Par,4,4,3', 'Par,4,4,6', /Hole 3: Par must be/],
+    ['Index,3,1', 'Index,3,3', /Hole 2 repeats hole 1's stroke index/],
+    ['Index,3,1', 'Index,,', /Hole 1 has no stroke index/],
+    ['300,310', '300,3l0', /Hole 2 from Red: Length/],
+    ['400,410', '400,', /Hole 2 has no length from Blue/],
+    ['128', '182', /Blue \(men\): Slope must be/],
+    ['Out', '19', /hole 19/],
+    ['Par', 'Score', /headed "Par"/],
+  ];
+  for (const [right, wrong, reason] of faults) await assert.rejects(load(CLEAN.replace(right, wrong), course), reason);
+  assert.deepEqual(await teesOf(course), before);
+});
+
+test("a card replaces the directory's bare pars, and importing it again keeps its tees", async () => {
+  const pars = CARD[3].slice(1, 10);
+  const directory = `name,lat,lng,country,${pars.map((_, at) => `par ${at + 1}`)}\nKestrel Heath Golf Club,52,0,GB,${pars}`;
+  await importContent(db, 'courses', directory);
+  const [{ id }] = (await guest.get('/courses?q=kestrel')).items;
+  assert.deepEqual(countsOf(await load(CLEAN, 'kestrel heath')), [3, 0, 0, 0]);
+  const ids = (await teesOf(id)).map((tee) => tee.id);
+
+  assert.deepEqual(countsOf(await load(CLEAN.replace('35.6', '35.7'), id)), [0, 1, 2, 0]);
+  await importContent(db, 'courses', directory);
+  assert.deepEqual(
+    (await teesOf(id)).map((tee) => tee.id),
+    ids,
+  );
+  assert.equal(ids.length, 3);
+});
+
+test('a name that fits several courses, or nearly fits one, is listed and not guessed at', async () => {
+  for (const name of ['Otter Bay North', 'Otter Bay South']) await listCourse(db, { name });
+  await assert.rejects(load(CLEAN, 'Otter Bay'), /Several courses match/);
+  await assert.rejects(load(CLEAN, 'Oter Bay North'), /No course is called.*Otter Bay North/s);
+});

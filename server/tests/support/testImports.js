@@ -1,0 +1,39 @@
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { strToU8, zipSync } from 'fflate';
+import { runImport } from '../../src/importers/runImport.js';
+import { scratchFolder } from './scratchFolder.js';
+
+/** Imports text or bytes as one file, and answers its report. */
+export async function importContent(db, kind, content, options) {
+  const path = join(scratchFolder(), 'file');
+  writeFileSync(path, content);
+  const [report] = await runImport(db, kind, [path], options);
+  return report;
+}
+
+export const countsOf = ({ added, updated, unchanged, leftOut }) => [added, updated, unchanged, leftOut.length];
+
+/** The smallest .xlsx that holds these rows of text and numbers, in up to 26 columns. */
+export function workbookOf(rows) {
+  const cell = (value, column, row) => {
+    const ref = `${String.fromCharCode(65 + column)}${row}`;
+    return typeof value === 'number'
+      ? `<c r="${ref}"><v>${value}</v></c>`
+      : `<c r="${ref}" t="inlineStr"><is><t>${value}</t></is></c>`;
+  };
+  const sheet = rows.map(
+    (cells, at) => `<row r="${at + 1}">${cells.map((value, column) => cell(value, column, at + 1)).join('')}</row>`,
+  );
+  return workbookWith(`<sheetData>${sheet.join('')}</sheetData>`);
+}
+
+export function workbookWith(sheetXml) {
+  const office = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
+  const parts = {
+    'xl/workbook.xml': `<workbook xmlns:r="${office}"><sheets><sheet name="Sheet1" sheetId="1" r:id="rId1"/></sheets></workbook>`,
+    'xl/_rels/workbook.xml.rels': `<Relationships><Relationship Id="rId1" Type="${office}/worksheet" Target="worksheets/sheet1.xml"/></Relationships>`,
+    'xl/worksheets/sheet1.xml': `<worksheet>${sheetXml}</worksheet>`,
+  };
+  return Buffer.from(zipSync(Object.fromEntries(Object.entries(parts).map(([path, xml]) => [path, strToU8(xml)]))));
+}
