@@ -3,4 +3,5 @@ export default [
   { load: () => import('../components/Background/NotificationToasts') },
   { load: () => import('../components/Background/OutboxSync') },
   { load: () => import('../components/Background/BackToTheHole') },
+  { load: () => import('../components/Background/ReadyForNoSignal') },
 ];

@@ -1,8 +1,8 @@
 import useFriends from '../../hooks/useFriends';
-import styles from '../../styles/friends.styles';
-import { Empty, PagedList, Stack, Text } from '../Common';
+import { Empty, PagedList, Stack } from '../Common';
 import FriendshipButtons from './FriendshipButtons';
 import GolferRow from './GolferRow';
+import ListHeading from './ListHeading';
 
 const HEADINGS = { received: 'Waiting for your answer', friend: 'Your friends', sent: 'You asked' };
 
@@ -16,11 +16,7 @@ export default function FriendList() {
       items={golfers}
       renderItem={(golfer, position) => (
         <Stack gap="none">
-          {golfer.relation !== golfers[position - 1]?.relation && (
-            <Text role="heading" aria-level={2} variant="eyebrow" tone="third" style={styles.listHeading}>
-              {HEADINGS[golfer.relation]}
-            </Text>
-          )}
+          {golfer.relation !== golfers[position - 1]?.relation && <ListHeading title={HEADINGS[golfer.relation]} />}
           <GolferRow golfer={golfer} trailing={<FriendshipButtons golfer={golfer} />} />
         </Stack>
       )}

@@ -1,5 +1,54 @@
-import { TabPage } from '../../components/Common';
+import { Failure, ListRow, RowGroup, Section, Skeleton, TabPage } from '../../components/Common';
+import UnsentNotice from '../../components/Play/UnsentNotice';
+import HistoryCard from '../../components/Rounds/HistoryCard';
+import PlayAgainRow from '../../components/Score/PlayAgainRow';
+import PlayingNow from '../../components/Score/PlayingNow';
+import ResumeCard from '../../components/Score/ResumeCard';
+import Shortcuts from '../../components/Score/Shortcuts';
+import StartCard from '../../components/Score/StartCard';
+import useOfflineNote from '../../hooks/useOfflineNote';
+import usePlayingNow from '../../hooks/usePlayingNow';
+import useRefreshOnReturn from '../../hooks/useRefreshOnReturn';
+import useRoundHistory from '../../hooks/useRoundHistory';
 
-export default function ScoreScreen() {
-  return <TabPage title="Score" />;
+const RECENT_ROUNDS = 3;
+
+export default function ScoreScreen({ navigation }) {
+  const history = useRoundHistory();
+  const playingNow = usePlayingNow();
+  useRefreshOnReturn(history);
+
+  const inPlay = history.items.find((round) => round.status === 'in_progress');
+  const others = history.items.filter((round) => round !== inPlay);
+  const lastPlayed = others.find((round) => round.mode !== 'tournament');
+  const refetch = () => Promise.all([history.refetch(), playingNow.refetch()]).then(([outcome]) => outcome);
+
+  return (
+    <TabPage title="Score" refresh={{ refetch }} offlineNote={useOfflineNote()}>
+      <UnsentNotice />
+      {inPlay ? <ResumeCard round={inPlay} /> : <StartCard isFirst={history.isSuccess && others.length === 0} />}
+      {inPlay || lastPlayed ? (
+        <RowGroup>
+          {inPlay && <ListRow icon="plus" title="New round" onPress={() => navigation.navigate('NewRound')} />}
+          {lastPlayed && <PlayAgainRow round={lastPlayed} />}
+        </RowGroup>
+      ) : null}
+      <PlayingNow query={playingNow} />
+      {others.length > 0 && (
+        <Section
+          title="Recent rounds"
+          action={{ label: 'All rounds', onPress: () => navigation.navigate('RoundHistory') }}
+        >
+          {others.slice(0, RECENT_ROUNDS).map((round) => (
+            <HistoryCard key={round.id} round={round} />
+          ))}
+        </Section>
+      )}
+      {!history.isSettled && <Skeleton count={1} />}
+      {history.isLoadingError && others.length === 0 && <Failure error={history.error} onRetry={history.refetch} />}
+      <Section title="Your game">
+        <Shortcuts />
+      </Section>
+    </TabPage>
+  );
 }

@@ -1,0 +1,6 @@
+import useReadyForNoSignal from '../../hooks/useReadyForNoSignal';
+
+export default function ReadyForNoSignal() {
+  useReadyForNoSignal();
+  return null;
+}

@@ -1,0 +1,61 @@
+import { formatHandicap } from '@golf-community/rules/format';
+import { SIDES } from '@golf-community/rules/games';
+import { MAX_CARDS } from '@golf-community/rules/roundSetup';
+import { typedHandicap } from '@golf-community/rules/schemas/guest';
+import { useState } from 'react';
+import { Button, ChipChoice, Sheet } from '../Common';
+import { Field } from '../Form';
+import HandicapField from '../Friends/HandicapField';
+import { teeOptions } from './CourseAndTee';
+import StrokesWorking from './StrokesWorking';
+
+function DeclaredIndex({ value, onChange }) {
+  const [text, setText] = useState(value == null ? '' : formatHandicap(value));
+
+  function type(typed) {
+    setText(typed);
+    onChange(typedHandicap.safeParse(typed).data ?? null);
+  }
+
+  const error = text === '+' ? null : typedHandicap.safeParse(text).error?.issues[0].message;
+  return <HandicapField value={text} onChange={type} error={error} />;
+}
+
+function Choice({ label, ...choice }) {
+  return (
+    <Field label={label}>
+      <ChipChoice label={label} {...choice} />
+    </Field>
+  );
+}
+
+export default function DraftPlayerSheet({ setup, player, line, onClose }) {
+  const { mode, players } = setup.plan.request;
+  const change = (changes) => setup.changePlayer(player.id, changes);
+  const moveTo = (field) => (to) => setup.movePlayer(player.id, field, to);
+  const cardCount = Math.min(MAX_CARDS, new Set(players.map(({ card }) => card)).size + 1);
+  const cards = Array.from({ length: cardCount }, (_, at) => ({ value: at + 1, label: `Card ${at + 1}` }));
+  const sides = SIDES.map((side) => ({ value: side, label: `Side ${side}` }));
+
+  return (
+    <Sheet title={player.name} onClose={onClose} footer={<Button label="Done" onPress={onClose} />}>
+      {player.index == null && (
+        <DeclaredIndex value={player.declaredIndex} onChange={(declaredIndex) => change({ declaredIndex })} />
+      )}
+      {setup.course.teeSets.length > 1 && (
+        <Choice
+          label="Tee"
+          options={teeOptions(setup.course).map(({ value, label }) => ({ value, label }))}
+          value={player.tee.id}
+          onChange={(teeId) => change({ teeId: teeId === setup.tee.id ? null : teeId })}
+        />
+      )}
+      {mode === 'fourball' && <Choice label="Side" options={sides} value={player.side} onChange={moveTo('side')} />}
+      {mode === 'group' && <Choice label="Card" options={cards} value={player.card} onChange={moveTo('card')} />}
+      {line && <StrokesWorking card={setup.plan.card} player={line} />}
+      {players.length > 1 && (
+        <Button kind="danger" compact label="Take off the card" onPress={() => setup.removePlayer(player.id)} />
+      )}
+    </Sheet>
+  );
+}

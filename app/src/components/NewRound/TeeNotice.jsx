@@ -1,0 +1,55 @@
+import { hasStrokeIndexes, isRated, teeAsPlayed } from '@golf-community/rules/tees';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { Button, Notice } from '../Common';
+import RatingSheet from '../Courses/RatingSheet';
+import TeeCardSheet from '../Courses/TeeCardSheet';
+
+const PLAIN_CARD = 'You can start now on a plain card of par 4s, and correct each par as you play.';
+
+const GAPS = [
+  {
+    isIn: (tee) => !hasStrokeIndexes(teeAsPlayed(tee)),
+    says: 'has no stroke indexes. Stroke play works without them; other games and your handicap need them.',
+    label: 'Add stroke indexes',
+    Form: TeeCardSheet,
+  },
+  {
+    isIn: (tee) => !isRated(tee),
+    says: 'has no rating. You can play now, and add it before you submit for handicap.',
+    label: 'Add rating and slope',
+    Form: RatingSheet,
+  },
+];
+
+/** What the course's card lacks, with the way to fill it in. */
+export default function TeeNotice({ setup: { course, plan, correctTee } }) {
+  const navigation = useNavigation();
+  const [editing, setEditing] = useState(null);
+
+  if (!course.hasCard && !course.isOnPhone) {
+    return <Notice tint="warning" message={`This course’s card is not on your phone. ${PLAIN_CARD}`} />;
+  }
+  if (!course.hasCard) {
+    const addCard = () => navigation.navigate('AddTee', { courseId: course.id });
+    return (
+      <Notice message={`This course has no scorecard yet. ${PLAIN_CARD}`}>
+        <Button compact kind="secondary" label="Add the scorecard" onPress={addCard} />
+      </Notice>
+    );
+  }
+
+  const tees = plan.request.players.map((player) => player.tee);
+  const gap = GAPS.find(({ isIn }) => tees.some(isIn));
+  const tee = gap && tees.find(gap.isIn);
+  return (
+    <>
+      {gap && course.id ? (
+        <Notice message={`The ${tee.name} tee ${gap.says}`}>
+          <Button compact kind="secondary" label={gap.label} onPress={() => setEditing({ Form: gap.Form, tee })} />
+        </Notice>
+      ) : null}
+      {editing && <editing.Form tee={editing.tee} onSave={correctTee} onClose={() => setEditing(null)} />}
+    </>
+  );
+}

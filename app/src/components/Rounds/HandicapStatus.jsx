@@ -1,0 +1,60 @@
+import { formatHandicap } from '@golf-community/rules/format';
+import { ROUNDS_FOR_AN_INDEX } from '@golf-community/rules/handicap';
+import { submitProblem } from '@golf-community/rules/submission';
+import { useNavigation } from '@react-navigation/native';
+import useOnline from '../../hooks/useOnline';
+import useOutbox from '../../hooks/useOutbox';
+import useSession from '../../hooks/useSession';
+import { Button, ListRow, Notice, RowGroup } from '../Common';
+
+const FIXES = {
+  missing_holes: ({ holes: [number] }) => [`Score hole ${number}`, 'HoleEntry', { number }],
+  open_clash: ({ holes: [number] }) => [`Open hole ${number}`, 'HoleEntry', { number }],
+  unrated_tee: ({ teeSetId }) => ['Add the rating', 'RoundTee', { teeSetId }],
+  no_stroke_indexes: ({ teeSetId }) => ['Add the stroke indexes', 'RoundTee', { teeSetId }],
+};
+
+function Submitted({ roundId }) {
+  const navigation = useNavigation();
+  const online = useOnline();
+  const { handicapIndex } = useSession().user;
+  const isQueued = useOutbox().entries.some((entry) => entry.roundId === roundId && entry.type === 'submit');
+
+  if (isQueued) {
+    const queued = 'Saved on this phone. It will be submitted, and your index updated, when you have signal.';
+    return <Notice icon="cloud-upload-outline" message={online ? 'Submitting…' : queued} />;
+  }
+  return (
+    <RowGroup>
+      <ListRow
+        icon="check"
+        tint="good"
+        title="Submitted for handicap"
+        subtitle={
+          handicapIndex === null
+            ? `Your index appears after ${ROUNDS_FOR_AN_INDEX} rounds`
+            : `Your index is ${formatHandicap(handicapIndex)}`
+        }
+        onPress={() => navigation.navigate('RoundWorking', { roundId })}
+      />
+    </RowGroup>
+  );
+}
+
+/** Whether the golfer's finished line counts for their handicap, or why it cannot and how to put that right. */
+export default function HandicapStatus({ card, line }) {
+  const navigation = useNavigation();
+  if (line.submitted) return <Submitted roundId={card.id} />;
+  const problem = submitProblem(line);
+  if (!problem) return null;
+
+  const [label, screen, params] = FIXES[problem.code]?.({ ...problem, teeSetId: line.tee.id }) ?? [];
+  const isOrganisersJob = card.tournamentId && screen === 'RoundTee';
+  if (!screen || isOrganisersJob) return <Notice tint="neutral" message={problem.message} />;
+  const fix = () => navigation.navigate(screen, { roundId: card.id, ...params });
+  return (
+    <Notice tint="warning" message={`This round cannot count for your handicap yet. ${problem.message}`}>
+      <Button compact kind="secondary" label={label} onPress={fix} />
+    </Notice>
+  );
+}

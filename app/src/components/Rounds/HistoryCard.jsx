@@ -1,0 +1,43 @@
+import { formatToPar } from '@golf-community/rules/format';
+import { useNavigation } from '@react-navigation/native';
+import { formatDay } from '../../helpers/calendar.helper';
+import { counted } from '../../helpers/cardText.helper';
+import { dotted } from '../../helpers/courseText.helper';
+import { formatOf } from '../../helpers/roundText.helper';
+import { Badge, Card, Row, Stack, Text } from '../Common';
+import RowTotal from './RowTotal';
+
+const STATUS_BADGES = {
+  in_progress: { label: 'In play', tint: 'accent' },
+  completed: { label: 'Finished' },
+  submitted: { label: 'Submitted', tint: 'good', icon: 'check' },
+};
+
+function Result({ game, result: { gross, toPar, points } }) {
+  if (game === 'stableford' && points !== null) return <RowTotal figure={String(points)} note="points" />;
+  return gross === null ? <RowTotal note="No total" /> : <RowTotal figure={gross} note={formatToPar(toPar)} />;
+}
+
+export default function HistoryCard({ round }) {
+  const navigation = useNavigation();
+  const thru = round.result?.thru;
+  return (
+    <Card onPress={() => navigation.navigate('RoundSummary', { roundId: round.id })}>
+      <Row gap="md">
+        <Stack gap="xs" fill>
+          <Text variant="strong" numberOfLines={2}>
+            {round.courseName}
+          </Text>
+          <Text variant="small" tone="third">
+            {dotted([formatDay(round.startedAt), formatOf(round), thru < 18 && counted(thru, 'hole')])}
+          </Text>
+          <Row wrap>
+            <Badge {...STATUS_BADGES[round.status]} />
+            {round.isUnsent ? <Badge label="Not sent yet" tint="warning" icon="cloud-upload-outline" /> : null}
+          </Row>
+        </Stack>
+        {thru > 0 && <Result {...round} />}
+      </Row>
+    </Card>
+  );
+}

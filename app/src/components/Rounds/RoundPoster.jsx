@@ -1,0 +1,39 @@
+import { View } from 'react-native';
+import { dotted } from '../../helpers/courseText.helper';
+import { cardMatesOf } from '../../helpers/featuredLine.helper';
+import { describeStats } from '../../helpers/roundStats.helper';
+import { standingSummary } from '../../helpers/standing.helper';
+import styles from '../../styles/roundReport.styles';
+import ScoreGrid from '../Card/ScoreGrid';
+import { Icon, Row, Text } from '../Common';
+import RoundHeadline from './RoundHeadline';
+
+/** The picture that is shared. `ref` is the view to capture. */
+export default function RoundPoster({ ref, card, player }) {
+  const standing = standingSummary(card)?.headline;
+  const stats = describeStats(player).play.filter(({ value }) => value !== null);
+  return (
+    <View style={styles.posterFrame}>
+      <View ref={ref} collapsable={false} style={styles.poster}>
+        <RoundHeadline card={card} player={player} />
+        {standing ? (
+          <Text variant="subheading" tone="onDark">
+            {standing}
+          </Text>
+        ) : null}
+        <ScoreGrid card={card} players={cardMatesOf(card, player)} />
+        {stats.length > 0 && (
+          <Text variant="small" tone="onDarkSecond">
+            {dotted(stats.map(({ label, value }) => `${label}\u00a0${value}`))}
+          </Text>
+        )}
+        <Row gap="xs">
+          <Icon name="flag-variant" size={18} tone="sky" />
+          <Text variant="eyebrow" tone="onDarkSecond">
+            Golf Community
+          </Text>
+        </Row>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,51 @@
+import { lineOf } from '@golf-community/rules/roundRights';
+import { useNavigation } from '@react-navigation/native';
+import { VISIBILITIES } from '../../constants/rounds.constants';
+import { leavingQuestion } from '../../helpers/roundText.helper';
+import useRoundActions from '../../hooks/useRoundActions';
+import useSession from '../../hooks/useSession';
+import { ListRow, RowGroup, Section } from '../Common';
+import OptionPickerRow from './OptionPickerRow';
+
+export default function RoundUpkeep({ card }) {
+  const navigation = useNavigation();
+  const userId = useSession().user.id;
+  const { showTo, withdraw, leave } = useRoundActions(card);
+  const { id: roundId, tournamentId, visibility } = card;
+  const line = lineOf(card, userId);
+  const isOwner = card.ownerId === userId && !tournamentId;
+  const open = (screen, params) => () => navigation.navigate(screen, params);
+
+  return (
+    <Section title="This round">
+      <RowGroup>
+        <ListRow icon="pencil-outline" title="Correct a score" onPress={open('FullCard', { roundId })} />
+        {tournamentId ? (
+          <ListRow icon="trophy-outline" title="Leaderboard" onPress={open('Tournament', { tournamentId })} />
+        ) : (
+          <ListRow icon="replay" title="Play again" onPress={open('NewRound', { repeatId: roundId })} />
+        )}
+        {isOwner && (
+          <OptionPickerRow
+            icon="eye-outline"
+            title="Seen by"
+            options={VISIBILITIES}
+            value={visibility}
+            onChange={showTo}
+          />
+        )}
+        {line?.submitted && <ListRow icon="undo" title="Withdraw from handicap" trailing={null} onPress={withdraw} />}
+        {(line || isOwner) && (
+          <ListRow
+            icon="trash-can-outline"
+            tint="bad"
+            tone="bad"
+            title={leavingQuestion(card, userId).confirmLabel}
+            trailing={null}
+            onPress={leave}
+          />
+        )}
+      </RowGroup>
+    </Section>
+  );
+}

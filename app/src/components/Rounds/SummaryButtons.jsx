@@ -1,0 +1,28 @@
+import { lineOf } from '@golf-community/rules/roundRights';
+import { submitProblem } from '@golf-community/rules/submission';
+import { useNavigation } from '@react-navigation/native';
+import useRoundActions from '../../hooks/useRoundActions';
+import useSession from '../../hooks/useSession';
+import { Button, IconButton, Row } from '../Common';
+
+/** The round's next step: keep scoring, then submit, then share. */
+export default function SummaryButtons({ card }) {
+  const navigation = useNavigation();
+  const { submit } = useRoundActions(card);
+  const line = lineOf(card, useSession().user.id);
+  const open = (screen) => () => navigation.navigate(screen, { roundId: card.id });
+
+  const isInPlay = line ? !line.finished : card.status === 'in_progress';
+  const canSubmit = line && !line.submitted && !submitProblem(line);
+  if (!isInPlay && !canSubmit) return <Button icon="export-variant" label="Share" onPress={open('ShareRound')} />;
+  return (
+    <Row>
+      {isInPlay ? (
+        <Button fill label="Keep score" onPress={open('HoleEntry')} />
+      ) : (
+        <Button fill label="Submit for handicap" onPress={submit} />
+      )}
+      <IconButton filled icon="export-variant" label="Share" onPress={open('ShareRound')} />
+    </Row>
+  );
+}

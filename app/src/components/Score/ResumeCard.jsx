@@ -1,0 +1,55 @@
+import { scoreOn } from '@golf-community/rules/cardProgress';
+import { lineOf } from '@golf-community/rules/roundRights';
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { formatDay } from '../../helpers/calendar.helper';
+import { totalText } from '../../helpers/cardText.helper';
+import { dotted } from '../../helpers/courseText.helper';
+import { formatOf } from '../../helpers/roundText.helper';
+import { standingSummary } from '../../helpers/standing.helper';
+import useSession from '../../hooks/useSession';
+import styles from '../../styles/scoreHome.styles';
+import { Button, Card, IconButton, Row, Stack, Text } from '../Common';
+
+function SoFar({ card }) {
+  const line = lineOf(card, useSession().user.id) ?? card.players[0];
+  return (
+    <Stack gap="sm">
+      <Row aria-hidden style={styles.ticks}>
+        {card.order.map((number) => (
+          <View key={number} style={[styles.tick, scoreOn(line, number) && styles.playedTick]} />
+        ))}
+      </Row>
+      <Text variant="label" tone="onDark" figures>
+        {line.thru === 0
+          ? `Starting on hole ${card.order[0]}`
+          : dotted([`Thru ${line.thru}`, totalText(line, card.game), standingSummary(card)?.headline])}
+      </Text>
+    </Stack>
+  );
+}
+
+export default function ResumeCard({ round }) {
+  const navigation = useNavigation();
+  const open = (screen) => () => navigation.navigate(screen, { roundId: round.id });
+  return (
+    <Card dark style={styles.hero}>
+      <Stack gap="xs">
+        <Text variant="eyebrow" tone="sky">
+          In play
+        </Text>
+        <Text role="heading" aria-level={2} variant="heading" tone="onDark">
+          {round.courseName}
+        </Text>
+        <Text variant="small" tone="onDarkSecond">
+          {dotted([formatDay(round.startedAt), formatOf(round)])}
+        </Text>
+      </Stack>
+      {round.card ? <SoFar card={round.card} /> : null}
+      <Row>
+        <Button fill kind="sky" label="Resume round" onPress={open('HoleEntry')} />
+        <IconButton icon="dots-horizontal" tone="onDark" label="Round summary" onPress={open('RoundSummary')} />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,24 @@
+import { useNavigation } from '@react-navigation/native';
+import styles from '../../styles/scoreHome.styles';
+import { Card, IconDisc, Row, Text } from '../Common';
+
+const PLACES = [
+  { screen: 'Handicap', icon: 'calculator-variant-outline', tint: 'accent' },
+  { screen: 'Progress', icon: 'chart-line', tint: 'good' },
+  { screen: 'Tournaments', icon: 'trophy-outline', tint: 'warning' },
+  { screen: 'Friends', icon: 'account-multiple-outline', tint: 'bad' },
+];
+
+export default function Shortcuts() {
+  const navigation = useNavigation();
+  return (
+    <Row wrap gap="md">
+      {PLACES.map(({ screen, icon, tint }) => (
+        <Card key={screen} label={screen} onPress={() => navigation.navigate(screen)} style={styles.shortcut}>
+          <IconDisc name={icon} tint={tint} />
+          <Text variant="label">{screen}</Text>
+        </Card>
+      ))}
+    </Row>
+  );
+}

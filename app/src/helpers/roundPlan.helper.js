@@ -1,0 +1,57 @@
+import { BrokenRule } from '@golf-community/rules/brokenRule';
+import { buildCard } from '@golf-community/rules/card';
+import { defaultAllowance } from '@golf-community/rules/games';
+import { newRound, withSides } from '@golf-community/rules/roundSetup';
+import { layoutsFor, teeAsPlayed } from '@golf-community/rules/tees';
+
+/** Stands in where a course has no card. Its pars are corrected hole by hole in play. */
+export const plainTee = (id, holeCount) => ({
+  id,
+  name: 'Plain card',
+  holes: Array.from({ length: holeCount }, (_, at) => ({ number: at + 1, par: 4 })),
+});
+
+/** Today's name and index. `friends` is null while unknown; once known, someone outside it plays as a guest. */
+function asOfToday(player, user, friends) {
+  if (!player.userId) return player;
+  const account = [user, ...(friends ?? [])].find(({ id }) => id === player.userId);
+  if (account) return { ...player, name: account.displayName, index: account.handicapIndex };
+  return friends ? { ...player, userId: null, guestName: player.name } : player;
+}
+
+function preview(request, userId) {
+  try {
+    return { card: buildCard(newRound(request, userId)), problem: null };
+  } catch (error) {
+    if (error instanceof BrokenRule) return { card: null, problem: error.message };
+    throw error;
+  }
+}
+
+/**
+ * What a draft comes to on a course: the `request` that starts it, and either its `card` or the `problem` that stops
+ * it. A choice that does not fit the tee, such as the back nine of a nine-hole course, gives way to the usual one.
+ */
+export function planRound({ draft, course, tee, user, friends }) {
+  const { id, mode, game, visibility } = draft;
+  const layouts = layoutsFor(tee.holes.length);
+  const layout = layouts.includes(draft.layout) ? draft.layout : layouts[0];
+  const holeNumbers = teeAsPlayed(tee, layout).holes.map((hole) => hole.number);
+  const usualAllowance = defaultAllowance(mode, game, draft.players.length);
+
+  const players = draft.players.map(({ teeId, ...player }) => ({
+    ...asOfToday(player, user, friends),
+    tee: course.teeSets.find((other) => other.id === teeId) ?? tee,
+    card: mode === 'group' ? player.card : 1,
+  }));
+  const request = {
+    ...{ id, mode, game, visibility, layout },
+    courseId: course.id,
+    courseName: course.name,
+    teeSetId: tee.id,
+    allowance: draft.allowance ?? usualAllowance,
+    startHole: holeNumbers.includes(draft.startHole) ? draft.startHole : holeNumbers[0],
+    players: mode === 'fourball' ? withSides(players) : players,
+  };
+  return { request, layouts, holeNumbers, usualAllowance, ...preview(request, user.id) };
+}

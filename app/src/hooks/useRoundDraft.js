@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import { useReducer } from 'react';
+import { planRound } from '../helpers/roundPlan.helper';
+import { showToast } from '../helpers/toast.helper';
+import { haptics } from '../helpers/touch.helper';
+import { draftPlayer, reviseDraft } from '../reducers/roundDraft.reducer';
+import useChosenTee from './useChosenTee';
+import useCourseToPlay from './useCourseToPlay';
+import useFriends from './useFriends';
+import useOwnCards from './useOwnCards';
+import useSession from './useSession';
+import useStartRound from './useStartRound';
+
+const NO_COURSE = { id: null, teeSets: [] };
+
+/** Setting up a round, from `makeDraft()`. The route's `courseId` comes first, as other screens return with one. */
+export default function useRoundDraft(makeDraft, courseId) {
+  const navigation = useNavigation();
+  const { user } = useSession();
+  const circle = useFriends();
+  const startRound = useStartRound();
+  const { saveTee } = useOwnCards();
+  const [draft, dispatch] = useReducer(reviseDraft, null, makeDraft);
+
+  const isOtherCourse = courseId && courseId !== draft.course?.id;
+  const { course, isLoading } = useCourseToPlay(isOtherCourse ? { id: courseId } : draft.course);
+  const [tee, chooseTee] = useChosenTee(course ?? NO_COURSE, draft.teeId);
+  const plan = course && planRound({ draft, course, tee, user, friends: circle.data ? circle.friends : null });
+  const set = (changes) => dispatch({ type: 'set', changes });
+
+  async function start() {
+    try {
+      const { id } = await startRound(plan.request);
+      haptics.succeed();
+      navigation.replace('HoleEntry', { roundId: id });
+    } catch (error) {
+      showToast(error.message);
+    }
+  }
+
+  function chooseCourse({ id, name, holes }) {
+    set({ course: { id, name, holes } });
+    navigation.setParams({ courseId: id });
+  }
+
+  async function correctTee(corrected) {
+    const saved = await saveTee(course, corrected);
+    if (corrected.id === tee.id) chooseTee(saved.id);
+    dispatch({ type: 'replaceTee', fromId: corrected.id, toId: saved.id });
+  }
+
+  return {
+    ...{ draft, course, isLoading, tee, plan, set, start, chooseCourse, chooseTee, correctTee },
+    chooseMode: (mode) => dispatch({ type: 'chooseMode', mode }),
+    addPlayers: (players, card) =>
+      dispatch({ type: 'addPlayers', players: players.map((player) => draftPlayer({ ...player, card })) }),
+    changePlayer: (id, changes) => dispatch({ type: 'changePlayer', id, changes }),
+    movePlayer: (id, field, to) => dispatch({ type: 'movePlayer', id, field, to }),
+    removePlayer: (id) => dispatch({ type: 'removePlayer', id }),
+  };
+}

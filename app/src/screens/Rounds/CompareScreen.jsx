@@ -1,0 +1,13 @@
+import { Page, QueryState } from '../../components/Common';
+import Comparison from '../../components/Rounds/Comparison';
+import useRound from '../../hooks/useRound';
+
+export default function CompareScreen({ route }) {
+  const { roundId, playerId } = route.params;
+  const round = useRound(roundId);
+  return (
+    <Page title="Compare" subtitle={round.data?.courseName}>
+      <QueryState query={round}>{(card) => <Comparison card={card} playerId={playerId} />}</QueryState>
+    </Page>
+  );
+}

@@ -1,0 +1,7 @@
+import { api } from './http.service';
+import { fetchVersioned } from './versioned.api';
+
+export const fetchRoundHistory = (cursor) => api.get('/rounds', { cursor });
+export const fetchPlayingNow = (cursor) => api.get('/playing-now', { cursor });
+export const fetchLiveCard = (roundId, last) => fetchVersioned(`/rounds/${roundId}/live`, last);
+export const tagFriendsIn = (roundId, taggedUserIds) => api.post(`/rounds/${roundId}/share`, { taggedUserIds });

@@ -1,0 +1,22 @@
+import { StyleSheet } from 'react-native';
+import { colors, radius, space } from '../theme';
+
+export default StyleSheet.create({
+  hero: { padding: space.xl - space.xs, gap: space.lg },
+  headline: { alignItems: 'baseline' },
+  figure: { flex: 1, padding: space.sm, borderRadius: radius.control, backgroundColor: colors.layerLow },
+  spreadLabel: { flexBasis: 124 },
+  track: { flex: 1, height: 10, borderRadius: radius.pill, backgroundColor: colors.well, overflow: 'hidden' },
+  bar: { height: '100%', borderRadius: radius.pill, backgroundColor: colors.sky },
+  spreadCount: { minWidth: 24, textAlign: 'right' },
+
+  // Square corners, as a picture with see-through ones looks broken in a chat.
+  poster: { gap: space.lg, padding: space.lg, backgroundColor: colors.charcoal },
+  posterFrame: { borderRadius: radius.card, overflow: 'hidden' },
+
+  versus: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+  versusSide: { flex: 1, alignItems: 'center' },
+  versusFigure: { paddingHorizontal: space.md, paddingVertical: space.xs },
+  better: { borderRadius: radius.pill, backgroundColor: colors.goodTint },
+  half: { flex: 1 },
+});
