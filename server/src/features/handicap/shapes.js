@@ -64,21 +64,3 @@ export const progress = z.object({
   bests: z.array(played.extend({ kind: z.string(), value: z.int() })),
   achievements: z.array(achievement),
 });
-
-export const importReport = z.object({
-  dateQuestion: z
-    .object({ example: z.string(), dayFirst: z.string(), monthFirst: z.string() })
-    .nullable()
-    .describe('Set, with no rows, when the dates read either way. Send the file again with dateOrder'),
-  rows: z.array(
-    z.object({
-      number: z.int(),
-      outcome: z.enum(['submitted', 'kept', 'duplicate', 'left_out']),
-      note: z.string().nullable(),
-      date: z.string().nullable(),
-      courseName: z.string().nullable(),
-      gross: figure,
-    }),
-  ),
-  handicapIndex: figure.describe('With these rounds added'),
-});

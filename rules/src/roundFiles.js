@@ -1,0 +1,3 @@
+export const MAX_IMPORTED_ROUNDS = 2000;
+export const MAX_ROUND_FILE_MB = 2;
+export const MAX_ROUND_FILE_BYTES = MAX_ROUND_FILE_MB * 1024 * 1024;

@@ -1,0 +1,32 @@
+export const HOLE_NUMBERS = Array.from({ length: 18 }, (_, at) => at + 1);
+
+/** Each field's headings. An export writes the first, and an import reads any. */
+const ROUND_HEADINGS = {
+  date: ['Date', 'Date played', 'Played', 'Played on', 'Round date'],
+  time: ['Time', 'Tee time', 'Start time'],
+  course: ['Course', 'Course name', 'Golf course', 'Club'],
+  tee: ['Tee', 'Tees', 'Tee name', 'Tee set', 'Tee colour', 'Tee color'],
+  rating: ['Rating', 'Course rating', 'CR'],
+  slope: ['Slope', 'Slope rating'],
+};
+
+const LAST_HEADINGS = { submitted: ['Submitted'], roundId: ['Round id'] };
+
+/** The same for the fields that come once a hole, with # for the hole's number. */
+const HOLE_HEADINGS = {
+  strokes: ['Hole #', '#', 'H#', 'Score #', 'S#', 'Hole # score', 'Hole # strokes'],
+  par: ['Par #', 'Hole # par', 'H# par'],
+  strokeIndex: ['SI #', 'Stroke index #', 'HCP #', 'Handicap #', 'Hole # SI', 'Hole # stroke index', 'Hole # HCP'],
+  putts: ['Putts #', 'Hole # putts'],
+  fairway: ['Fairway #', 'FIR #', 'Hole # fairway'],
+  gir: ['GIR #', 'Green #', 'Hole # GIR'],
+  penalties: ['Penalties #', 'Hole # penalties'],
+};
+
+export const holeField = (field, number) => `${field}${number}`;
+
+const holeColumns = Object.entries(HOLE_HEADINGS).flatMap(([field, headings]) =>
+  HOLE_NUMBERS.map((number) => [holeField(field, number), headings.map((heading) => heading.replace('#', number))]),
+);
+
+export const COLUMNS = { ...ROUND_HEADINGS, ...Object.fromEntries(holeColumns), ...LAST_HEADINGS };
