@@ -1,0 +1,80 @@
+import { isRated } from '@golf-community/rules/tees';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useState } from 'react';
+import { dotted, ratingText, teeTitle } from '../../helpers/courseText.helper';
+import useOwnCards from '../../hooks/useOwnCards';
+import useOwnCourses from '../../hooks/useOwnCourses';
+import { Button, ListRow, Notice, QueryState } from '../Common';
+import NoCardYet from '../Courses/NoCardYet';
+import RatingSheet from '../Courses/RatingSheet';
+import TeeCardSheet from '../Courses/TeeCardSheet';
+import TeeChoice from '../Courses/TeeChoice';
+import { ChoiceField, CoursePickerSheet } from '../Form';
+
+/** Chooses `useHandicapTee`'s course and tee, and asks for whatever that tee lacks. */
+export default function HandicapTeeFields({ choice }) {
+  const { courseId, query, course, tee, layout, played } = choice;
+  const facts =
+    played &&
+    dotted([teeTitle(tee), ratingText(played), `par ${played.par}`, layout === 'twice' && 'nine holes twice']);
+  return (
+    <>
+      <ChoiceField label="Course" shown={course?.name} placeholder="Choose a course" icon="magnify" hint={facts}>
+        {(close) => <CourseChoices onPick={({ id }) => choice.chooseCourse(id)} onClose={close} />}
+      </ChoiceField>
+      {courseId ? (
+        <QueryState query={query}>{() => (tee ? <Tees {...choice} /> : <NoCardYet courseId={courseId} />)}</QueryState>
+      ) : null}
+    </>
+  );
+}
+
+function CourseChoices({ onPick, onClose }) {
+  const navigation = useNavigation();
+  const returnTo = useRoute().name;
+  const closing = (then) => () => {
+    onClose();
+    then();
+  };
+  return (
+    <CoursePickerSheet
+      onPick={onPick}
+      onClose={onClose}
+      header={useOwnCourses().map((course) => (
+        <ListRow
+          key={course.id}
+          icon="account-edit-outline"
+          title={course.name}
+          subtitle="Added by you"
+          onPress={closing(() => onPick(course))}
+        />
+      ))}
+      footer={
+        <Button
+          kind="secondary"
+          label="Add a course"
+          onPress={closing(() => navigation.navigate('AddCourse', { returnTo }))}
+        />
+      }
+    />
+  );
+}
+
+function Tees({ course, tee, chooseTee, played }) {
+  const { saveTee } = useOwnCards();
+  const [isMending, setMending] = useState(false);
+  const [lacking, MendSheet] = isRated(tee) ? ['stroke indexes', TeeCardSheet] : ['rating and slope', RatingSheet];
+  const save = async (mended) => chooseTee((await saveTee(course, mended)).id);
+
+  return (
+    <>
+      <TeeChoice tees={course.teeSets} tee={tee} onChange={chooseTee} />
+      {!played && (
+        <Notice tint="warning" message={`A handicap needs this tee’s ${lacking}, from the paper card.`}>
+          <Button compact label={`Add ${lacking}`} onPress={() => setMending(true)} />
+        </Notice>
+      )}
+      {isMending && <MendSheet tee={tee} onSave={save} onClose={() => setMending(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import { formatHandicap } from '@golf-community/rules/format';
+import { ROUNDS_FOR_AN_INDEX } from '@golf-community/rules/handicap';
+import { View } from 'react-native';
+import { indexMove, indexSource, roundsToGo } from '../../helpers/handicapText.helper';
+import styles from '../../styles/handicap.styles';
+import { Card, Row, Stack, Text } from '../Common';
+
+export default function IndexHero({ record }) {
+  return (
+    <Card dark style={styles.hero}>
+      <Text variant="eyebrow" tone="sky">
+        Handicap index
+      </Text>
+      {record.index === null ? <NoIndexYet submitted={record.rounds.length} /> : <CurrentIndex {...record} />}
+    </Card>
+  );
+}
+
+function CurrentIndex({ index, lowIndex, rounds }) {
+  return (
+    <>
+      <Row spread>
+        <Text variant="display" tone="onDark" figures aria-label={`Index ${formatHandicap(index)}`}>
+          {formatHandicap(index)}
+        </Text>
+        <Stack gap="none" accessible style={styles.rightAligned}>
+          <Text variant="caption" tone="onDarkSecond">
+            Lowest ever
+          </Text>
+          <Text variant="subheading" tone="onDark" figures>
+            {formatHandicap(lowIndex)}
+          </Text>
+        </Stack>
+      </Row>
+      <Text tone="onDarkSecond">{indexSource(rounds)}</Text>
+      <Text variant="small" tone="onDarkSecond" style={styles.heroFacts}>
+        Latest round: {rounds[0].courseName}. {indexMove(rounds[0])}
+      </Text>
+    </>
+  );
+}
+
+function NoIndexYet({ submitted }) {
+  return (
+    <>
+      <Text variant="title" tone="onDark">
+        Submit {ROUNDS_FOR_AN_INDEX} rounds
+      </Text>
+      <Row
+        role="progressbar"
+        aria-label="Rounds submitted"
+        aria-valuemin={0}
+        aria-valuemax={ROUNDS_FOR_AN_INDEX}
+        aria-valuenow={submitted}
+      >
+        {Array.from({ length: ROUNDS_FOR_AN_INDEX }, (_, step) => (
+          <View key={step} style={[styles.step, step < submitted && styles.doneStep]} />
+        ))}
+      </Row>
+      <Text tone="onDarkSecond">
+        {submitted === 0 ? 'Any three 18-hole rounds will do' : roundsToGo(submitted)}. Old paper cards count too.
+      </Text>
+    </>
+  );
+}

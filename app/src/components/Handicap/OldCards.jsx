@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import useRoundsExport from '../../hooks/useRoundsExport';
+import { ListRow, RowGroup, Section } from '../Common';
+
+export default function OldCards() {
+  const navigation = useNavigation();
+  const exporting = useRoundsExport();
+  return (
+    <Section title="Your cards">
+      <RowGroup>
+        <ListRow
+          icon="tray-arrow-down"
+          title="Import rounds"
+          subtitle="From a CSV or Excel file"
+          onPress={() => navigation.navigate('ImportRounds')}
+        />
+        <ListRow
+          icon="tray-arrow-up"
+          title="Export my rounds"
+          subtitle={exporting.isPending ? 'Making the file…' : 'Every hole, as a CSV file'}
+          trailing={null}
+          disabled={exporting.isPending}
+          onPress={() => exporting.mutate()}
+        />
+      </RowGroup>
+    </Section>
+  );
+}

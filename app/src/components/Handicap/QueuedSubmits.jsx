@@ -1,0 +1,14 @@
+import { counted } from '../../helpers/cardText.helper';
+import useOutbox from '../../hooks/useOutbox';
+import { Notice } from '../Common';
+
+export default function QueuedSubmits() {
+  const queued = useOutbox().waiting.filter((entry) => entry.type === 'submit').length;
+  if (queued === 0) return null;
+  return (
+    <Notice
+      icon="cloud-upload-outline"
+      message={`${counted(queued, 'round')} queued on this phone. Your index updates once sent.`}
+    />
+  );
+}

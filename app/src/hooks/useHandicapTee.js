@@ -1,0 +1,30 @@
+import { hasStrokeIndexes, isRated, teeAsPlayed } from '@golf-community/rules/tees';
+import { useEffect, useEffectEvent } from 'react';
+import useChosenTee from './useChosenTee';
+import useCourse from './useCourse';
+import usePreference from './usePreference';
+import useSession from './useSession';
+
+const NO_COURSE = { id: null, teeSets: [] };
+
+/**
+ * A course and tee, remembered from last time. `played` is that tee over 18 holes (a nine goes round twice), once it
+ * has the rating and stroke indexes that a handicap needs.
+ */
+export default function useHandicapTee(askedCourseId) {
+  const { user } = useSession();
+  const [lastCourseId, chooseCourse, isLoaded] = usePreference('handicapCourse', user.homeCourseId);
+  const courseId = isLoaded ? lastCourseId : null;
+  const query = useCourse(courseId);
+  const [tee, chooseTee] = useChosenTee(query.data ?? NO_COURSE);
+
+  const adopt = useEffectEvent(chooseCourse);
+  useEffect(() => {
+    if (askedCourseId) adopt(askedCourseId);
+  }, [askedCourseId]);
+
+  const layout = tee?.holes.length === 9 ? 'twice' : 'all';
+  const played = tee && teeAsPlayed(tee, layout);
+  const isReady = played && isRated(played) && hasStrokeIndexes(played);
+  return { courseId, query, course: query.data, chooseCourse, tee, chooseTee, layout, played: isReady ? played : null };
+}

@@ -1,0 +1,54 @@
+import { useRef } from 'react';
+import { Button, Page } from '../../components/Common';
+import { DateField } from '../../components/Form';
+import HandicapTeeFields from '../../components/Handicap/HandicapTeeFields';
+import SavedCard from '../../components/Handicap/SavedCard';
+import ScoreGrid from '../../components/PaperCard/ScoreGrid';
+import { dayKey } from '../../helpers/calendar.helper';
+import { boxTotal } from '../../helpers/paperCard.helper';
+import useDiscardWarning from '../../hooks/useDiscardWarning';
+import useHandicapTee from '../../hooks/useHandicapTee';
+import usePastRound from '../../hooks/usePastRound';
+
+export default function PastRoundScreen({ route }) {
+  const scrollRef = useRef();
+  const choice = useHandicapTee(route.params?.courseId);
+  const card = usePastRound(choice, () => scrollRef.current?.scrollTo({ y: 0 }));
+  const total = card.boxes.includes(null) ? null : boxTotal(card.boxes);
+  useDiscardWarning(card.boxes.some(Boolean));
+
+  return (
+    <Page
+      title="Add a past round"
+      scrollRef={scrollRef}
+      offlineNote="Cards are kept on this phone and sent later."
+      footer={
+        <Button
+          label={total ? `Submit ${total}` : 'Submit round'}
+          disabled={!choice.played}
+          busy={card.isSaving}
+          onPress={card.submit}
+        />
+      }
+    >
+      {card.lastSaved && <SavedCard {...card.lastSaved} />}
+      <HandicapTeeFields choice={choice} />
+      <DateField
+        label="Date played"
+        value={card.date}
+        max={dayKey()}
+        error={card.errors.date}
+        onChange={card.setDate}
+      />
+      {choice.played && (
+        <ScoreGrid
+          label="Strokes"
+          holes={choice.played.holes}
+          value={card.boxes}
+          error={card.errors.boxes}
+          onChange={card.setBoxes}
+        />
+      )}
+    </Page>
+  );
+}

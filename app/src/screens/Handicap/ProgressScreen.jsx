@@ -1,0 +1,33 @@
+import { Empty, Page, QueryState } from '../../components/Common';
+import Achievements from '../../components/Progress/Achievements';
+import PeriodStats from '../../components/Progress/PeriodStats';
+import PersonalBests from '../../components/Progress/PersonalBests';
+import WhatToPractise from '../../components/Progress/WhatToPractise';
+import useProgress from '../../hooks/useProgress';
+
+export default function ProgressScreen({ navigation }) {
+  const progress = useProgress();
+  return (
+    <Page title="Progress" refresh={progress}>
+      <QueryState query={progress}>
+        {({ periods, leaks, bests, achievements }) =>
+          periods.all.now.rounds === 0 ? (
+            <Empty
+              icon="chart-line"
+              title="No finished rounds yet"
+              message="Your averages, bests and achievements start with your first card."
+              action={{ label: 'Add a past round', onPress: () => navigation.navigate('PastRound') }}
+            />
+          ) : (
+            <>
+              <PeriodStats periods={periods} />
+              <WhatToPractise leaks={leaks} />
+              <PersonalBests bests={bests} />
+              <Achievements earned={achievements} />
+            </>
+          )
+        }
+      </QueryState>
+    </Page>
+  );
+}

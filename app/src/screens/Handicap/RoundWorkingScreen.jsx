@@ -1,0 +1,35 @@
+import { Button, Notice, Page, QueryState } from '../../components/Common';
+import HoleCaps from '../../components/Handicap/HoleCaps';
+import WorkingSteps from '../../components/Handicap/WorkingSteps';
+import { formatDate } from '../../helpers/calendar.helper';
+import { dotted } from '../../helpers/courseText.helper';
+import { indexMove, standingOf } from '../../helpers/handicapText.helper';
+import useRoundWorking from '../../hooks/useRoundWorking';
+
+export default function RoundWorkingScreen({ route, navigation }) {
+  const { roundId } = route.params;
+  const working = useRoundWorking(roundId);
+  const subtitle = working.data && dotted([formatDate(working.data.playedAt), working.data.courseName]);
+
+  return (
+    <Page title="The working" subtitle={subtitle} refresh={working}>
+      <QueryState query={working}>
+        {(round) => (
+          <>
+            <Notice
+              tint={round.counts ? 'good' : 'neutral'}
+              message={[indexMove(round), standingOf(round)].filter(Boolean).join(' ')}
+            />
+            <WorkingSteps round={round} />
+            <HoleCaps round={round} />
+            <Button
+              kind="secondary"
+              label="Open the round"
+              onPress={() => navigation.navigate('RoundSummary', { roundId })}
+            />
+          </>
+        )}
+      </QueryState>
+    </Page>
+  );
+}
