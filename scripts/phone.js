@@ -14,13 +14,16 @@ const onLocalNetwork = Object.values(networkInterfaces())
 const host = process.env.HOST ?? onLocalNetwork?.address;
 if (!host) throw new Error('Join the network that the phone is on, or set HOST to this computer’s address.');
 
-const api = await startServerProcess({
-  PORT: '4000',
-  DATA_DIR: './data',
-  RATE_LIMITS: 'on',
-  ...process.env,
-  HOST: host,
-});
+const api = await startServerProcess(
+  {
+    PORT: '4000',
+    DATA_DIR: './data',
+    RATE_LIMITS: 'on',
+    ...process.env,
+    HOST: host,
+  },
+  { onLog: console.log },
+);
 console.log(`The API is at ${api.url}`);
 
 const app = join(ROOT, 'app');

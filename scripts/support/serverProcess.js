@@ -12,8 +12,9 @@ const NO_S3 = { S3_URL: '', S3_ACCESS_KEY_ID: '', S3_SECRET_ACCESS_KEY: '' };
 
 export const environmentWith = (settings) => ({ ...process.env, ...OWN_SETTINGS, ...NO_S3, ...settings });
 
-/** Runs `golf-community serve` on a free loopback port. `log()` answers all that it has printed. */
-export async function startServerProcess(settings, [program, ...args] = [process.execPath, PROGRAM]) {
+/** Runs `golf-community serve` on a free loopback port. `log()` answers what it has logged, as `onLog` hears it. */
+export async function startServerProcess(settings, { command = [process.execPath, PROGRAM], onLog } = {}) {
+  const [program, ...args] = command;
   const server = spawn(program, [...args, 'serve'], {
     env: environmentWith(settings),
     stdio: ['ignore', 'pipe', 'pipe'],
@@ -24,13 +25,14 @@ export async function startServerProcess(settings, [program, ...args] = [process
   server.once('close', () => process.off('exit', kill));
 
   let log = '';
-  for (const output of [server.stdout, server.stderr]) output.on('data', (text) => (log += text));
-
   const url = await new Promise((resolve, reject) => {
-    createInterface(server.stdout).on('line', (line) => {
+    function hear(line) {
       const address = /^Golf Community is at (http\S+)/.exec(line);
-      if (address) resolve(address[1]);
-    });
+      if (address) return resolve(address[1]);
+      log += `${line}\n`;
+      onLog?.(line);
+    }
+    for (const output of [server.stdout, server.stderr]) createInterface(output).on('line', hear);
     closed.then(() => reject(new Error(`The server did not start:\n${log}`)), reject);
   });
 

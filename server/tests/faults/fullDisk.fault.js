@@ -23,7 +23,7 @@ test(
   'on a full disk saves are refused, none is lost, and they resume once there is room',
   { skip: !canMount && 'needs Linux mount namespaces' },
   async (t) => {
-    const server = await startServerProcess({ DATA_DIR }, [...ON_SMALL_DISK, process.execPath, PROGRAM]);
+    const server = await startServerProcess({ DATA_DIR }, { command: [...ON_SMALL_DISK, process.execPath, PROGRAM] });
     const field = await startScoring(server.url);
     t.after(() => field.stop().then(() => server.stop('SIGKILL')));
     const disk = `/proc/${server.pid}/root${DATA_DIR}`;

@@ -63,5 +63,5 @@ export async function startScoring(url) {
 
 export function assertOnlyOutages(refusals) {
   assert.ok(refusals.length > 0, 'the fault was felt');
-  for (const { message } of refusals) assert.match(message, /503 .*Try again/);
+  for (const { message } of refusals) assert.match(message, /503: .*Try again/);
 }
