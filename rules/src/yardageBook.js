@@ -1,5 +1,6 @@
 import { flatMapAround } from './flatMap.js';
 import {
+  boundsOf,
   centreOf,
   crossesOutline,
   crossings,
@@ -25,16 +26,18 @@ function acrossGreen(from, green) {
 /** Metres to the front, middle and back of a green from where a golfer stands. */
 export const greenDistances = (position, green) => acrossGreen(ORIGIN, green.map(flatMapAround(position).toPoint));
 
-/** Places as metres from the back tee, turned so that the green is straight up (y) and right is right (x). */
-function upright(line) {
-  const { toPoint } = flatMapAround(line[0]);
-  const end = toPoint(line.at(-1));
-  const turn = Math.atan2(end.x, end.y);
-  const [sin, cos] = [Math.sin(turn), Math.cos(turn)];
-  return (place) => {
-    const { x, y } = toPoint(place);
-    return { x: x * cos - y * sin, y: x * sin + y * cos };
-  };
+/** Turns points so that the way from one to another is straight up (y), and right is right (x). */
+function facing(from, to) {
+  const angle = Math.atan2(to.x - from.x, to.y - from.y);
+  const [sin, cos] = [Math.sin(angle), Math.cos(angle)];
+  return ({ x, y }) => ({ x: x * cos - y * sin, y: x * sin + y * cos });
+}
+
+/** A green's depth and width, as they lie for the shot that comes into it. */
+function sizeSeenFrom(approach, green) {
+  const turn = facing(approach, centreOf(green));
+  const { left, right, bottom, top } = boundsOf(green.map(turn));
+  return { depth: top - bottom, width: right - left };
 }
 
 function measureHazard(kind, outline, { line, green }) {
@@ -67,7 +70,9 @@ function wetStretch(line, outline) {
  * golfer's tee is shorter than the mapped line. Each hazard ahead has its `reach` and `carry` from there.
  */
 export function planHole(shapes, cardLength) {
-  const toPlan = upright(shapes.line);
+  const { toPoint } = flatMapAround(shapes.line[0]);
+  const upright = facing(ORIGIN, toPoint(shapes.line.at(-1)));
+  const toPlan = (place) => upright(toPoint(place));
   const outlines = (kind) => shapes[kind].map((outline) => outline.map(toPlan));
   const wholeLine = shapes.line.map(toPlan);
   const forward = cardLength ? Math.max(0, lengthOf(wholeLine) - cardLength) : 0;
@@ -76,14 +81,13 @@ export function planHole(shapes, cardLength) {
   const [bunkers, water] = [outlines('bunkers'), outlines('water')];
   const measured = (kind) => (outline) =>
     outline.some(({ y }) => y > line[0].y) ? [measureHazard(kind, outline, { line, green })] : [];
-  const approach = green && acrossGreen(line.at(-2), green);
 
   return {
     line,
     length: lengthOf(line),
     isFromBackTee: forward === 0,
     green,
-    greenDepth: approach?.front ? approach.back - approach.front : null,
+    greenSize: green && sizeSeenFrom(line.at(-2), green),
     tees: outlines('tees'),
     fairways: outlines('fairways'),
     bunkers,

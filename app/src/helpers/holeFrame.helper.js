@@ -1,14 +1,10 @@
 import { boundsOf } from '@golf-community/rules/plane';
 
-const NARROWEST_METRES = 50;
+const GREEN_SURROUND = 0.24;
 
-/** Fits a planned hole into a box. Water and fairways can run on past the hole, so they do not set the scale. */
-export function frameHole(plan, { width, height, marginX, marginY }) {
-  const { left, right, bottom, top } = boundsOf([...plan.line, ...(plan.green ?? []), ...plan.bunkers.flat()]);
-  const scale = Math.min(
-    (width - 2 * marginX) / Math.max(right - left, NARROWEST_METRES),
-    (height - 2 * marginY) / (top - bottom),
-  );
+function frameAround(points, { width, height, marginX, marginY }) {
+  const { left, right, bottom, top } = boundsOf(points);
+  const scale = Math.min((width - 2 * marginX) / (right - left), (height - 2 * marginY) / (top - bottom));
   const place = ({ x, y }) => ({
     x: width / 2 + (x - (left + right) / 2) * scale,
     y: height / 2 - (y - (bottom + top) / 2) * scale,
@@ -20,6 +16,12 @@ export function frameHole(plan, { width, height, marginX, marginY }) {
       .join('L')}`;
   return { width, height, scale, place, pathOf };
 }
+
+/** Fits a planned hole into a box. Water and fairways can run on past the hole, so they do not set the scale. */
+export const frameHole = (plan, box) => frameAround([...plan.line, ...(plan.green ?? []), ...plan.bunkers.flat()], box);
+
+export const frameGreen = ({ green }, side) =>
+  frameAround(green, { width: side, height: side, marginX: side * GREEN_SURROUND, marginY: side * GREEN_SURROUND });
 
 /** Heights for labels that each want to be at a `y`, given bottom first, moved just enough to keep `gap` apart. */
 export function spreadLabels(wanted, gap, highest) {

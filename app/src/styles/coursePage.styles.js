@@ -3,7 +3,7 @@ import { colors, radius, space, terrain } from '../theme';
 
 export default StyleSheet.create({
   hero: { padding: 20, gap: space.lg },
-  heroFacts: { paddingTop: space.lg, borderTopWidth: 1, borderColor: colors.layerHigh, columnGap: space.xxl },
+  heroFacts: { paddingTop: space.lg, borderTopWidth: 1, borderColor: colors.layerHigh },
   profile: { alignItems: 'flex-end' },
   profileHole: { borderRadius: 3, backgroundColor: colors.sky },
   profileTurn: { marginLeft: space.sm },

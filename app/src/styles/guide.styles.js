@@ -12,6 +12,7 @@ export default StyleSheet.create({
   },
   holeLength: { alignItems: 'flex-end' },
   picture: { borderRadius: radius.card, overflow: 'hidden', backgroundColor: terrain.rough },
+  closeUp: { borderRadius: radius.control, overflow: 'hidden', backgroundColor: terrain.rough },
   zoomButton: {
     position: 'absolute',
     right: space.sm,

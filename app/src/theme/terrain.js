@@ -2,14 +2,14 @@ import { colors } from './colors';
 
 /** What a course is drawn in. */
 export const terrain = {
-  rough: '#E4F0DC',
-  roughLine: '#C2D8B6',
-  fairway: '#B5DC9B',
+  rough: '#DCEBD2',
+  roughLine: '#C3D9B6',
+  fairway: '#A9D68C',
   green: '#6FC26B',
   greenEdge: '#2F7D3B',
   tee: '#8CC47E',
-  sand: '#FBEFC6',
-  sandEdge: '#B8963F',
+  sand: '#FFF6D6',
+  sandEdge: '#A9852B',
   water: '#A9DBF0',
   waterEdge: '#3E93B8',
   flag: '#D92D20',

@@ -4,11 +4,17 @@ import { ListRow, RowGroup, Section, Text } from '../Common';
 
 const capitalised = (text) => text && text[0].toUpperCase() + text.slice(1);
 
+/** Some sources give the street alone, and others the whole address. */
+function fullAddress({ address, town, region, postcode }) {
+  if (!address) return null;
+  return [address, ...[town, region, postcode].filter((part) => part && !address.includes(part))].join(', ');
+}
+
 export default function CourseDetails({ course }) {
   const links = courseLinks(course);
   const site = course.website?.replace(/^https?:\/\/(www\.)?|\/$/gi, '');
   const rows = [
-    { subtitle: 'Address', title: course.address, icon: 'map-marker-outline', onPress: links.map },
+    { subtitle: 'Address', title: fullAddress(course), icon: 'map-marker-outline', onPress: links.map },
     { subtitle: 'Phone', title: course.phone, icon: 'phone-outline', onPress: links.call },
     { subtitle: 'Email', title: course.email, icon: 'email-outline', onPress: links.email },
     { subtitle: 'Website', title: site, icon: 'web', onPress: links.website },

@@ -51,7 +51,7 @@ export default function CourseHero({ course }) {
       </Stack>
       {longest && <CardProfile holes={longest.holes} />}
       {facts.length > 0 && (
-        <Row wrap style={styles.heroFacts}>
+        <Row wrap gap="xxl" style={styles.heroFacts}>
           {facts.map(([label, figure]) => (
             <View key={label} accessible>
               <Text variant="heading" tone="onDark">

@@ -13,9 +13,9 @@ export default function DirectoryFilters({ directory, ordered }) {
   const { country, setCountry, order, setOrder, filters } = directory;
   const [picking, setPicking] = useState(false);
   const orders = [
-    { value: 'distance', label: 'Nearest', icon: 'near-me' },
-    { value: 'rating', label: 'Top rated' },
     { value: 'name', label: filters.q ? 'Best match' : 'A–Z' },
+    { value: 'distance', label: 'Nearest' },
+    { value: 'rating', label: 'Top rated' },
   ];
 
   return (

@@ -1,24 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { countryName } from '../../helpers/countries.helper';
 import styles from '../../styles/directory.styles';
-import { Button, Empty, PagedList, Stack } from '../Common';
+import { Button, PagedList, Stack } from '../Common';
 import CourseCard from './CourseCard';
 import LocationNotice from './LocationNotice';
+import NothingFound from './NothingFound';
 import OwnCoursesLink from './OwnCoursesLink';
-
-function NothingFound({ directory: { country, setCountry, filters } }) {
-  const navigation = useNavigation();
-  return (
-    <Empty
-      icon="magnify"
-      title={country ? `No courses found in ${countryName(country)}` : 'No courses found'}
-      message="Try the town, or fewer words. If the course is missing, add it and play today."
-      action={{ label: 'Add a course', onPress: () => navigation.navigate('AddCourse', { name: filters.q }) }}
-    >
-      {country && <Button kind="quiet" label="Search all countries" onPress={() => setCountry(null)} />}
-    </Empty>
-  );
-}
 
 function MissingCourse({ name }) {
   const navigation = useNavigation();

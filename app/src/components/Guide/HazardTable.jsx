@@ -1,6 +1,5 @@
 import { measuredIn } from '@golf-community/rules/lengths';
 import { View } from 'react-native';
-import { formatLength } from '../../helpers/courseText.helper';
 import styles from '../../styles/guide.styles';
 import { terrain } from '../../theme';
 import { Card, Row, Text } from '../Common';
@@ -16,25 +15,23 @@ function nameOf({ kind, side, isGreenside }) {
   return `${kind === 'water' ? 'Water' : bunker} ${SIDES[side]}`;
 }
 
-export default function HazardTable({ plan: { hazards, greenDepth }, unit }) {
-  if (hazards.length === 0 && !greenDepth) return null;
+export default function HazardTable({ hazards, unit }) {
+  if (hazards.length === 0) return null;
   return (
     <Card>
-      {hazards.length > 0 && (
-        <Row aria-hidden>
-          {['From the tee', 'Reach', 'Carry'].map((heading, column) => (
-            <Text
-              key={heading}
-              variant="eyebrow"
-              tone="third"
-              fill={column === 0}
-              style={column > 0 && styles.hazardFigure}
-            >
-              {heading}
-            </Text>
-          ))}
-        </Row>
-      )}
+      <Row aria-hidden>
+        {['From the tee', 'Reach', 'Carry'].map((heading, column) => (
+          <Text
+            key={heading}
+            variant="eyebrow"
+            tone="third"
+            fill={column === 0}
+            style={column > 0 && styles.hazardFigure}
+          >
+            {heading}
+          </Text>
+        ))}
+      </Row>
       {hazards.map((hazard, at) => {
         const [reach, carry] = [hazard.reach, hazard.carry].map((metres) => measuredIn(unit, metres));
         return (
@@ -51,11 +48,6 @@ export default function HazardTable({ plan: { hazards, greenDepth }, unit }) {
           </Row>
         );
       })}
-      {greenDepth ? (
-        <Text variant="small" tone="third">
-          The green is {formatLength(measuredIn(unit, greenDepth), unit)} deep.
-        </Text>
-      ) : null}
     </Card>
   );
 }

@@ -6,7 +6,7 @@ export default function HoleGround({ plan, frame }) {
   const areas = (outlines, fill, stroke) =>
     outlines.map((outline, at) => <Path key={at} d={`${frame.pathOf(outline)}Z`} fill={fill} stroke={stroke} />);
   return (
-    <G strokeWidth={Math.min(1, frame.scale * 1.2)} strokeLinejoin="round" strokeLinecap="round">
+    <G strokeWidth={Math.min(1, frame.scale * 2)} strokeLinejoin="round" strokeLinecap="round">
       <G>{areas(plan.fairways, terrain.fairway)}</G>
       <G>{areas(plan.water, terrain.water, terrain.waterEdge)}</G>
       <G>{areas(plan.tees, terrain.tee)}</G>

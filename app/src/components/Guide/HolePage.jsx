@@ -3,6 +3,7 @@ import { planHole } from '@golf-community/rules/yardageBook';
 import { useMemo } from 'react';
 import useLengthUnit from '../../hooks/useLengthUnit';
 import { Card, Failure, Skeleton, Stack, Text } from '../Common';
+import GreenCloseUp from './GreenCloseUp';
 import GreenDistances from './GreenDistances';
 import HazardTable from './HazardTable';
 import HoleHeading from './HoleHeading';
@@ -38,7 +39,8 @@ export default function HolePage({ course, guide, tee, number }) {
           <Text>{guideNotes}</Text>
         </Card>
       ) : null}
-      {plan && <HazardTable plan={plan} unit={unit} />}
+      {plan && <HazardTable hazards={plan.hazards} unit={unit} />}
+      {plan?.green && <GreenCloseUp plan={plan} unit={unit} />}
       <TeeLengths teeSets={course.teeSets} tee={tee} number={number} unit={unit} />
       {guide.data && <OwnHoleNotes course={course} page={page} />}
     </Stack>

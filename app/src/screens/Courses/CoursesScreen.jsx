@@ -1,24 +1,38 @@
-import { SearchBox, TabPage } from '../../components/Common';
+import { useState } from 'react';
+import { IconButton, Row, SearchBox, Stack, TabPage } from '../../components/Common';
 import DirectoryFilters from '../../components/Courses/DirectoryFilters';
 import DirectoryList from '../../components/Courses/DirectoryList';
+import LazyDirectoryMap from '../../components/Map/LazyDirectoryMap';
 import useDirectory from '../../hooks/useDirectory';
+import styles from '../../styles/directory.styles';
 
 export default function CoursesScreen() {
   const directory = useDirectory();
+  const [onMap, setOnMap] = useState(false);
+  const toggle = onMap
+    ? { icon: 'format-list-bulleted', label: 'Show list' }
+    : { icon: 'map-outline', label: 'Show map' };
+
   const controls = (
-    <>
-      <SearchBox
-        label="Search courses"
-        placeholder="Course, town or region"
-        value={directory.text}
-        onChange={directory.setText}
-      />
-      <DirectoryFilters directory={directory} ordered />
-    </>
+    <Stack gap="xs">
+      <Row>
+        <Stack fill>
+          <SearchBox
+            label="Search courses"
+            placeholder="Course or place"
+            value={directory.text}
+            onChange={directory.setText}
+          />
+        </Stack>
+        <IconButton {...toggle} tone="onDark" onPress={() => setOnMap(!onMap)} style={styles.viewToggle} />
+      </Row>
+      <DirectoryFilters directory={directory} ordered={!onMap} />
+    </Stack>
   );
+
   return (
     <TabPage title="Courses" scroll={false} pinned={controls}>
-      <DirectoryList directory={directory} />
+      {onMap ? <LazyDirectoryMap directory={directory} /> : <DirectoryList directory={directory} />}
     </TabPage>
   );
 }

@@ -1,0 +1,54 @@
+import { readFileSync, writeFileSync } from 'node:fs';
+import { geoMercator, geoPath } from 'd3-geo';
+import sharp from 'sharp';
+import { feature, mesh } from 'topojson-client';
+
+const DEEPEST_ZOOM = 5;
+const TILE = 256;
+const PAINT = { sea: '#D3E9F4', land: '#F8F9FA', border: '#B9C1C9' };
+
+// Natural Earth's coasts and borders, which are in the public domain.
+const world = JSON.parse(readFileSync(new URL(import.meta.resolve('world-atlas/countries-50m.json'))));
+const land = feature(world, world.objects.land);
+const borders = mesh(world, world.objects.countries, (a, b) => a !== b);
+
+const pixelsOf = (svg) =>
+  sharp(Buffer.from(svg), { unlimited: true }).removeAlpha().raw().toBuffer({ resolveWithObject: true });
+
+function drawWorld(side) {
+  const path = geoPath(
+    geoMercator()
+      .scale(side / (2 * Math.PI))
+      .translate([side / 2, side / 2]),
+  ).digits(1);
+  return pixelsOf(`<svg xmlns="http://www.w3.org/2000/svg" width="${side}" height="${side}">
+    <rect width="${side}" height="${side}" fill="${PAINT.sea}"/>
+    <path d="${path(land)}" fill="${PAINT.land}"/>
+    <path d="${path(borders)}" fill="none" stroke="${PAINT.border}" stroke-width="0.8" stroke-linejoin="round"/>
+  </svg>`);
+}
+
+// Open sea and empty land repeat, so each different picture is kept once and the grids hold its number.
+const pictures = new Map();
+const grids = [];
+
+for (let zoom = 0; zoom <= DEEPEST_ZOOM; zoom++) {
+  const across = 2 ** zoom;
+  const { data, info } = await drawWorld(across * TILE);
+  const grid = [];
+  for (let at = 0; at < across ** 2; at++) {
+    const tile = await sharp(data, { raw: info })
+      .extract({ left: (at % across) * TILE, top: Math.floor(at / across) * TILE, width: TILE, height: TILE })
+      .png({ colours: 16, dither: 0, compressionLevel: 9 })
+      .toBuffer();
+    const picture = tile.toString('base64');
+    if (!pictures.has(picture)) pictures.set(picture, pictures.size);
+    grid.push(pictures.get(picture));
+  }
+  grids.push(grid);
+}
+
+writeFileSync(
+  new URL('../assets/map-tiles.json', import.meta.url),
+  JSON.stringify({ grids, pictures: [...pictures.keys()] }),
+);

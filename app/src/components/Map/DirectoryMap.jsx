@@ -1,0 +1,50 @@
+import { View } from 'react-native';
+import useCourseMap from '../../hooks/useCourseMap';
+import useCourseSearch from '../../hooks/useCourseSearch';
+import styles from '../../styles/map.styles';
+import { Button, Notice, PagedList, QueryState, Sheet } from '../Common';
+import CourseCard from '../Courses/CourseCard';
+import NothingFound from '../Courses/NothingFound';
+import TiledMap from './TiledMap';
+
+const NO_MARKERS = [];
+
+function CoursesAround({ marker: { lat, lng }, filters, onClose }) {
+  const courses = useCourseSearch({ ...filters, lat, lng, sort: 'distance' });
+  return (
+    <Sheet title="Courses around here" scroll={false} onClose={onClose}>
+      <PagedList
+        query={courses}
+        renderItem={(course) => <CourseCard course={{ ...course, distanceKm: null }} onOpen={onClose} />}
+      />
+    </Sheet>
+  );
+}
+
+export default function DirectoryMap({ directory }) {
+  const { filters, location } = directory;
+  const { everywhere, markers, frame, chosen, press, setView } = useCourseMap(filters, location.position);
+  if (!frame) return <QueryState query={everywhere}>{() => <NothingFound directory={directory} />}</QueryState>;
+
+  return (
+    <View style={styles.frame}>
+      <TiledMap
+        markers={markers.data?.items ?? NO_MARKERS}
+        frame={frame}
+        chosenId={chosen?.course?.id ?? null}
+        onView={setView}
+        onPress={press}
+        dom={{ scrollEnabled: false }}
+      />
+      <View style={styles.overlay}>
+        {chosen?.course && <CourseCard course={chosen.course} />}
+        {markers.isError && (
+          <Notice tint="warning" message="The courses here could not be loaded.">
+            <Button compact kind="secondary" label="Try again" onPress={markers.refetch} />
+          </Notice>
+        )}
+      </View>
+      {chosen && !chosen.course && <CoursesAround marker={chosen} filters={filters} onClose={() => press(null)} />}
+    </View>
+  );
+}

@@ -1,0 +1,63 @@
+import { useEffect, useRef, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import MapView, { Marker, UrlTile } from 'react-native-maps';
+import { MAP_ZOOM } from '../../constants/map.constants';
+import { markerFace, regionOfBounds, viewOfRegion } from '../../helpers/mapView.helper';
+import { unpackTiles } from '../../helpers/tileFiles.helper';
+import layout from '../../styles/layout.styles';
+import styles from '../../styles/map.styles';
+import { Text } from '../Common';
+
+/** Apple's map view, with the bundled tiles in place of Apple's own. */
+export default function TiledMap({ markers, frame, chosenId, onView, onPress }) {
+  const map = useRef(null);
+  const { width } = useWindowDimensions();
+  const [urlTemplate] = useState(unpackTiles);
+  const [firstRegion] = useState(() => regionOfBounds(frame));
+  const report = (region) => onView(viewOfRegion(region, width));
+
+  useEffect(() => {
+    map.current.animateToRegion(regionOfBounds(frame));
+  }, [frame]);
+
+  return (
+    <MapView
+      ref={map}
+      style={layout.fill}
+      initialRegion={firstRegion}
+      maxZoomLevel={MAP_ZOOM.closest + 1}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      onMapReady={() => report(firstRegion)}
+      onRegionChangeComplete={report}
+      onPress={({ nativeEvent }) => nativeEvent.action !== 'marker-press' && onPress(null)}
+    >
+      <UrlTile urlTemplate={urlTemplate} maximumNativeZ={MAP_ZOOM.drawn} shouldReplaceMapContent />
+      {markers.map((marker) => {
+        const { key, label, text, size } = markerFace(marker);
+        const look = [
+          styles.pin,
+          { width: size, height: size },
+          marker.course && styles.coursePin,
+          key === chosenId && styles.chosenPin,
+        ];
+        return (
+          <Marker
+            key={key}
+            coordinate={{ latitude: marker.lat, longitude: marker.lng }}
+            stopPropagation
+            onPress={() => onPress(marker)}
+          >
+            <View accessible role="button" aria-label={label} style={styles.pinTarget}>
+              <View style={look}>
+                <Text variant="tag" tone="onDark" allowFontScaling={false}>
+                  {text}
+                </Text>
+              </View>
+            </View>
+          </Marker>
+        );
+      })}
+    </MapView>
+  );
+}

@@ -1,0 +1,39 @@
+.tiled-map .pin-target {
+  display: grid;
+  place-items: center;
+}
+
+.tiled-map .pin {
+  display: grid;
+  place-items: center;
+  box-sizing: border-box;
+  border: 2px solid var(--card);
+  border-radius: 50%;
+  background: var(--charcoal);
+  color: var(--card);
+  box-shadow: 0 1px 4px var(--scrim);
+  font:
+    600 12px system-ui,
+    sans-serif;
+}
+
+.tiled-map .pin:empty {
+  background: var(--accent);
+}
+
+.tiled-map .chosen .pin {
+  border: 4px solid var(--charcoal);
+  background: var(--sky);
+}
+
+.tiled-map.leaflet-container .leaflet-bar {
+  border: 1px solid var(--rule);
+  border-radius: 12px;
+  overflow: hidden;
+}
+
+.tiled-map.leaflet-container .leaflet-bar a {
+  width: 48px;
+  height: 48px;
+  line-height: 46px;
+}

@@ -1,0 +1,48 @@
+const TILE_POINTS = 256;
+const NEARBY_DEGREES = 0.6;
+const ONE_SCREEN_DEGREES = 80;
+
+export const boundsAround = ({ lat, lng }) => ({
+  south: lat - NEARBY_DEGREES,
+  north: lat + NEARBY_DEGREES,
+  west: lng - NEARBY_DEGREES,
+  east: lng + NEARBY_DEGREES,
+});
+
+/** The bounds of every marker, or of the fullest where they would not fit on a phone. */
+export function boundsOfMarkers(markers) {
+  if (markers.length === 0) return null;
+  const edge = (side, furthest) => furthest(...markers.map(({ bounds }) => bounds[side]));
+  const all = {
+    south: edge('south', Math.min),
+    west: edge('west', Math.min),
+    north: edge('north', Math.max),
+    east: edge('east', Math.max),
+  };
+  const fullest = markers.reduce((most, marker) => (marker.count > most.count ? marker : most));
+  return all.east - all.west > ONE_SCREEN_DEGREES ? fullest.bounds : all;
+}
+
+/** A react-native-maps region as the server's bounds and zoom. */
+export const viewOfRegion = ({ latitude, longitude, latitudeDelta, longitudeDelta }, width) => ({
+  south: latitude - latitudeDelta / 2,
+  north: latitude + latitudeDelta / 2,
+  west: longitude - longitudeDelta / 2,
+  east: longitude + longitudeDelta / 2,
+  zoom: Math.max(0, Math.log2((360 * width) / (TILE_POINTS * longitudeDelta))),
+});
+
+export const regionOfBounds = ({ south, west, north, east }) => ({
+  latitude: (south + north) / 2,
+  longitude: (west + east) / 2,
+  latitudeDelta: Math.max(NEARBY_DEGREES, 1.2 * (north - south)),
+  longitudeDelta: Math.max(NEARBY_DEGREES / 2, 1.2 * (east - west)),
+});
+
+/** How a marker looks and reads, on either map. */
+export function markerFace({ count, course, lat, lng }) {
+  const key = course?.id ?? `${lat},${lng}`;
+  if (course) return { key, label: course.name, text: '', size: 22 };
+  const text = count < 1000 ? String(count) : `${(count / 1000).toFixed(1)}k`;
+  return { key, label: `${count} courses`, text, size: 24 + 5 * text.length };
+}
