@@ -1,16 +1,13 @@
 import { gunzipSync } from 'node:zlib';
-import { unzipSync, zipSync } from 'fflate';
 import { fileTypeFromBuffer } from 'file-type';
 import Papa from 'papaparse';
-import { readSheet } from 'read-excel-file/node';
-import { invalid, Refusal, tooLarge } from '../http/refusals.js';
+import { invalid } from '../http/refusals.js';
+import { beyond, MEGABYTE } from './limits.js';
+import { readWorkbook } from './readWorkbook.js';
 
-const MEGABYTE = 1024 * 1024;
 const DEFAULT_MAX_BYTES = 8 * MEGABYTE;
 const SAMPLE_ROWS = 30;
 const EXCEL_TIME_ONLY = /^1899-12-3[01] /;
-
-const beyond = (maxBytes) => tooLarge(`That file holds more than ${maxBytes / MEGABYTE} MB.`);
 
 export function decodeText(bytes) {
   try {
@@ -35,25 +32,6 @@ function readCsv(bytes) {
   const { data, errors } = Papa.parse(text, { delimiter: Papa.parse(separated.join('\n')).meta.delimiter });
   if (errors.length) throw invalid(`Row ${errors[0].row + 1} has a quotation mark that is not closed.`);
   return data;
-}
-
-/** A workbook is a zip file, so a small one can hide gigabytes. Unpacking stops at each part's stated size. */
-function repacked(workbook, maxBytes) {
-  let total = 0;
-  const filter = ({ size, originalSize }) => {
-    total += Math.max(size, originalSize);
-    if (total > maxBytes) throw beyond(maxBytes);
-    return true;
-  };
-  return Buffer.from(zipSync(unzipSync(workbook, { filter }), { level: 0 }));
-}
-
-async function readWorkbook(bytes, maxBytes) {
-  try {
-    return await readSheet(repacked(bytes, maxBytes));
-  } catch (error) {
-    throw error instanceof Refusal ? error : invalid('That workbook could not be read. Save it again as .xlsx or CSV.');
-  }
 }
 
 /** A workbook's date reads "2027-05-01", its time "07:30", and both "2027-05-01 07:30". */

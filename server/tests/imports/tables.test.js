@@ -50,6 +50,11 @@ test('a small file cannot unpack into a huge one', async () => {
     await assert.rejects(readTable(bytes, limit), /more than 1 MB/);
 });
 
+test('a tiny workbook with a cell far out is refused before its empty grid is built', async () => {
+  const farOut = ['<row r="900000"><c r="ZZ900000"><v>1</v></c></row>', '<row r="1e7"></row>'];
+  for (const row of farOut) await assert.rejects(readTable(workbookWith(`<sheetData>${row}</sheetData>`)), /too many/);
+});
+
 test('figures are read as people write them, and nonsense is not a figure', () => {
   assert.deepEqual(['6,522', '6.522', '6 522', '4.0', '-', '4.5', '4x'].map(wholeNumberIn), [
     6522,

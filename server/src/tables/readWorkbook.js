@@ -1,0 +1,49 @@
+import { strFromU8, unzipSync, zipSync } from 'fflate';
+import { readSheet } from 'read-excel-file/node';
+import { invalid, Refusal, tooLarge } from '../http/refusals.js';
+import { beyond } from './limits.js';
+
+// A cell costs the reader about this much memory, whether or not it holds anything.
+const BYTES_PER_CELL = 8;
+
+/** A workbook is a zip file, so a small one can hide gigabytes. Unpacking stops at each part's stated size. */
+function unpack(workbook, maxBytes) {
+  let total = 0;
+  const filter = ({ size, originalSize }) => {
+    total += Math.max(size, originalSize);
+    if (total > maxBytes) throw beyond(maxBytes);
+    return true;
+  };
+  return unzipSync(workbook, { filter });
+}
+
+/** The reader fills in every cell up to the farthest one addressed, such as "ZZ900000". */
+function cellsSpannedBy(sheetXml) {
+  let [rows, columns] = [0, 1];
+  for (const [, address] of sheetXml.matchAll(/(?<!xmlns:)\br\s*=\s*["']([^"']*)/g)) {
+    const [, letters, digits] = /^([A-Z]*)(\d+)$/.exec(address) ?? [];
+    if (!digits) return Infinity;
+    rows = Math.max(rows, Number(digits));
+    columns = Math.max(
+      columns,
+      [...letters].reduce((column, letter) => 26 * column + parseInt(letter, 36) - 9, 0),
+    );
+  }
+  return rows * columns;
+}
+
+/** The first sheet's rows of values. */
+export async function readWorkbook(bytes, maxBytes) {
+  try {
+    const parts = unpack(bytes, maxBytes);
+    const sheets = Object.values(parts)
+      .map((part) => strFromU8(part, true))
+      .filter((xml) => xml.includes('sheetData'));
+    if (!sheets.every((xml) => cellsSpannedBy(xml) * BYTES_PER_CELL <= maxBytes)) {
+      throw tooLarge('That workbook spans too many rows and columns. Copy the table to a new one, or save it as CSV.');
+    }
+    return await readSheet(Buffer.from(zipSync(parts, { level: 0 })));
+  } catch (error) {
+    throw error instanceof Refusal ? error : invalid('That workbook could not be read. Save it again as .xlsx or CSV.');
+  }
+}
