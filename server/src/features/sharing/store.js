@@ -47,8 +47,10 @@ export async function listPlayingNow(db, userId, [beforeStart = 'infinity', befo
 }
 
 function inBrief(round) {
-  const card = buildCard(round);
-  const isOwner = (player) => Number(player.userId === card.ownerId);
-  const ownerFirst = [...card.players].sort((a, b) => isOwner(b) - isOwner(a));
-  return { ...card, playerCount: card.players.length, players: ownerFirst.slice(0, PLAYERS_ON_A_CARD) };
+  const { id, courseName, mode, game, startedAt, ownerId, players } = buildCard(round);
+  const isOwner = (player) => Number(player.userId === ownerId);
+  const shown = [...players].sort((a, b) => isOwner(b) - isOwner(a)).slice(0, PLAYERS_ON_A_CARD);
+  return { id, courseName, mode, game, startedAt, playerCount: players.length, players: shown.map(scoreSoFar) };
 }
+
+const scoreSoFar = ({ id, name, thru, toPar, points }) => ({ id, name, thru, toPar, points });
