@@ -1,5 +1,6 @@
 import { readdirSync } from 'node:fs';
 import Fastify from 'fastify';
+import { avatarsForGolfersOnly } from './features/media/audience.js';
 import { withoutSecrets } from './http/logging.js';
 import { bodies } from './plugins/bodies.js';
 import { docs } from './plugins/docs.js';
@@ -29,7 +30,8 @@ export async function buildApp({ config, db }) {
   app.decorate('db', db);
   app.decorate('files', openFiles(config));
 
-  for (const plugin of [errors, bodies, headers, session, limits, docs, webApp]) await plugin(app);
+  for (const plugin of [errors, bodies, headers, session, avatarsForGolfersOnly, limits, docs, webApp])
+    await plugin(app);
   for (const feature of readdirSync(FEATURES)) app.register(import(new URL(`${feature}/routes.js`, FEATURES)));
   return app;
 }

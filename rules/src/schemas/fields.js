@@ -20,3 +20,6 @@ export const country = z
   .trim()
   .toUpperCase()
   .regex(/^[A-Z]{2}$/, 'Choose a country, as its two-letter code.');
+
+/** A URL that `POST /media` answered. */
+export const mediaUrl = z.string().min(1).max(300);

@@ -1,4 +1,5 @@
 import { Image, StyleSheet, View } from 'react-native';
+import { mediaUri } from '../../helpers/mediaUrl.helper';
 import styles from '../../styles/surfaces.styles';
 import { tints } from '../../theme';
 import Text from './Text';
@@ -27,7 +28,7 @@ export default function Avatar({ name, uri, size = 40, tint }) {
       >
         {initialsOf(name ?? '')}
       </Text>
-      {uri ? <Image source={{ uri }} style={StyleSheet.absoluteFill} /> : null}
+      {uri ? <Image source={{ uri: mediaUri(uri, { small: true }) }} style={StyleSheet.absoluteFill} /> : null}
     </View>
   );
 }

@@ -1,11 +1,11 @@
 /** What one golfer may know of another, as a JSON value for the `users` row with this alias. Never the email. */
 export const golferJson = (alias) =>
   `jsonb_build_object('id', ${alias}.id, 'displayName', coalesce(${alias}.display_name, 'Golfer'),
-     'country', ${alias}.country, 'avatarUrl', null)`;
+     'country', ${alias}.country, 'avatarUrl', media_link(${alias}.avatar))`;
 
 export const findUser = (db, userId) =>
   db.one(
-    `select id, email, display_name, country, home_course_id, null as avatar_url, handicap_index, created_at
+    `select id, email, display_name, country, home_course_id, media_link(avatar) as avatar_url, handicap_index, created_at
      from users where id = $1`,
     [userId],
   );

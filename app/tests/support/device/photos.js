@@ -1,0 +1,29 @@
+const mockLibrary = { granted: true, assets: null };
+
+beforeEach(() => Object.assign(mockLibrary, { granted: true, assets: null }));
+
+jest.mock('expo-image-picker', () => ({
+  VideoExportPreset: {},
+  requestMediaLibraryPermissionsAsync: async () => ({ granted: mockLibrary.granted }),
+  launchImageLibraryAsync: jest.fn(async () => ({ canceled: !mockLibrary.assets, assets: mockLibrary.assets })),
+}));
+
+jest.mock('expo-image-manipulator', () => ({
+  SaveFormat: { JPEG: 'jpeg' },
+  ImageManipulator: {
+    manipulate: (uri) => ({
+      resize() {},
+      renderAsync: async () => ({ saveAsync: async ({ format }) => ({ uri: `${uri}.${format}` }) }),
+    }),
+  },
+}));
+
+jest.mock('expo-video', () => {
+  const player = { play() {}, addListener: () => ({ remove() {} }) };
+  return { useVideoPlayer: () => player, VideoView: 'VideoView' };
+});
+
+export const denyPhotos = () => Object.assign(mockLibrary, { granted: false });
+
+/** What the golfer chooses the next time that the picker opens. */
+export const chooseFromLibrary = (...assets) => Object.assign(mockLibrary, { assets });

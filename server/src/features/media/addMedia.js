@@ -1,0 +1,52 @@
+import { randomUUID } from 'node:crypto';
+import { rm, stat } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { sizeProblem } from '@golf-community/rules/mediaLimits';
+import { fileTypeFromFile } from 'file-type';
+import { invalid, tooLarge } from '../../http/refusals.js';
+import { fileKey, thumbnailKey } from './names.js';
+import { insertMedia } from './store.js';
+
+const STORED_AS = {
+  jpg: ['image', 'jpg'],
+  png: ['image', 'png'],
+  webp: ['image', 'webp'],
+  gif: ['image', 'gif'],
+  mp4: ['video', 'mp4'],
+  m4v: ['video', 'mp4'],
+  mov: ['video', 'mp4'],
+  webm: ['video', 'webm'],
+};
+
+/** By the file's own bytes, whatever it is named or labelled. */
+async function identify(path) {
+  const type = await fileTypeFromFile(path);
+  if (type?.ext === 'heic') throw invalid('HEIC photos cannot be read here. Save it as a JPEG and try again.');
+  if (!STORED_AS[type?.ext]) throw invalid('Choose a JPEG, PNG, WebP or GIF image, or an MP4, MOV or WebM video.');
+  return STORED_AS[type.ext];
+}
+
+/** Checks, cleans and stores the file at `path`, and answers its URL. With no uploader it is the editor's, and public. */
+export async function addMedia({ db, files }, path, uploaderId = null) {
+  const [kind, extension] = await identify(path);
+  const tooBig = sizeProblem(kind, (await stat(path)).size);
+  if (tooBig) throw tooLarge(tooBig);
+
+  const name = `${randomUUID()}.${extension}`;
+  const scratch = join(tmpdir(), name);
+  try {
+    // Both libraries are slow to load, and most starts of the server never need them.
+    const { content, thumbnail, width, height } =
+      kind === 'image'
+        ? await (await import('./cleanImage.js')).cleanImage(path)
+        : await (await import('./cleanVideo.js')).cleanVideo(path, extension, scratch);
+    // The row goes first, so that the sweep finds whatever a crash leaves.
+    const url = await insertMedia(db, { name, kind, width, height, uploaderId });
+    await files.put(fileKey(name), content);
+    if (thumbnail) await files.put(thumbnailKey(name), thumbnail);
+    return url;
+  } finally {
+    await rm(scratch, { force: true });
+  }
+}

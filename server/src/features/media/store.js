@@ -1,0 +1,60 @@
+import { conflict, Refusal } from '../../http/refusals.js';
+import { nameIn } from './names.js';
+
+const MAX_WAITING_UPLOADS = 50;
+const WAITING = `audience = 'private' and post_id is null`;
+
+const uploadGone = () => new Refusal(400, 'upload_gone', 'That upload is no longer here. Attach it again.');
+
+export async function insertMedia(db, { name, kind, width, height, uploaderId }) {
+  const { link } = await db.one(
+    `insert into media (name, kind, width, height, uploader_id, audience) values ($1, $2, $3, $4, $5, $6)
+     returning media_link(name) as link`,
+    [name, kind, width, height, uploaderId, uploaderId ? 'private' : 'public'],
+  );
+  return uploaderId ? link : `/media/${name}`;
+}
+
+export async function refuseWhenTooManyWait(db, userId) {
+  const { count } = await db.one(`select count(*) from media where uploader_id = $1 and ${WAITING}`, [userId]);
+  if (count >= MAX_WAITING_UPLOADS) {
+    throw conflict('too_many_uploads', `You have ${count} uploads that were never posted. Try again tomorrow.`);
+  }
+}
+
+/** Gives the golfer's waiting uploads to a post, in order, and answers their kinds. */
+export async function attachMedia(tx, userId, postId, urls) {
+  const attached = await tx.all(
+    `update media set post_id = $2, position = array_position($3, name)
+     where name = any($3::text[]) and uploader_id = $1 and ${WAITING} returning kind`,
+    [userId, postId, urls.map(nameIn)],
+  );
+  if (attached.length < urls.length) throw uploadGone();
+  return attached.map(({ kind }) => kind);
+}
+
+/** Makes a waiting image the golfer's avatar, or takes it away with null. The old one is left for the sweep. */
+export async function setAvatar(tx, userId, url) {
+  const name = url && nameIn(url);
+  await tx.run('select from users where id = $1 for no key update', [userId]);
+  await tx.run(
+    `update media set uploader_id = null where uploader_id = $1 and audience = 'avatar' and name is distinct from $2`,
+    [userId, name],
+  );
+  const claimed = await tx.run(
+    `update media set audience = 'avatar' where name = $2 and uploader_id = $1 and kind = 'image' and post_id is null`,
+    [userId, name],
+  );
+  if (name && !claimed) throw uploadGone();
+  await tx.run('update users set avatar = $2 where id = $1', [userId, name]);
+}
+
+export const disownPostMedia = (tx, postId) =>
+  tx.run('update media set uploader_id = null where post_id = $1', [postId]);
+
+export const disownStaleUploads = (db) =>
+  db.run(`update media set uploader_id = null where ${WAITING} and created_at < now() - interval '1 day'`);
+
+export const listWaste = (db) => db.all(`select name from media where uploader_id is null and audience <> 'public'`);
+
+export const forgetMedia = (db, name) => db.run('delete from media where name = $1', [name]);
