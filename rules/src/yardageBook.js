@@ -40,6 +40,13 @@ function sizeSeenFrom(approach, green) {
   return { depth: top - bottom, width: right - left };
 }
 
+function sideOf(point, line) {
+  const end = line.at(-1);
+  const fromEnd = facing(line.at(-2), end)({ x: point.x - end.x, y: point.y - end.y });
+  if (fromEnd.y > 2 * Math.abs(fromEnd.x)) return 'behind';
+  return point.x < nearestOn(line, point).x ? 'left' : 'right';
+}
+
 function measureHazard(kind, outline, { line, green }) {
   const [tee] = line;
   const centre = centreOf(outline);
@@ -49,7 +56,7 @@ function measureHazard(kind, outline, { line, green }) {
   return {
     kind,
     centre,
-    side: isAcross ? 'across' : centre.x < nearestOn(line, centre).x ? 'left' : 'right',
+    side: isAcross ? 'across' : sideOf(centre, line),
     reach: onTheLine?.reach ?? distanceToEdge(tee, outline),
     carry: onTheLine?.carry ?? Math.max(...outline.map((corner) => distance(tee, corner))),
     isGreenside: outline.some((corner) => distanceToEdge(corner, green ?? line.slice(-1)) < GREENSIDE_METRES),
@@ -98,6 +105,5 @@ export function planHole(shapes, cardLength) {
   };
 }
 
-/** The point on the line of play that is this far from the green, or null if the hole is too short for it. */
-export const pointShortOfGreen = ({ line, length }, metres) =>
-  metres < length ? lineBeyond(line, length - metres)[0] : null;
+/** The point on the line of play that is this far from the green. */
+export const pointShortOfGreen = ({ line, length }, metres) => lineBeyond(line, length - metres)[0];

@@ -1,5 +1,5 @@
 /** The tiles stop at `drawn` and are stretched beyond it. Past `closest` a coast would be too vague to trust. */
-export const MAP_ZOOM = { widest: 2, drawn: 5, closest: 9 };
+export const MAP_ZOOM = { widest: 2, drawn: 5, closest: 8 };
 
 export const WHOLE_WORLD = { south: -85, west: -180, north: 85, east: 180 };
 

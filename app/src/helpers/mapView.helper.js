@@ -1,3 +1,5 @@
+import { size } from '../theme/shape';
+
 const TILE_POINTS = 256;
 const NEARBY_DEGREES = 0.6;
 const ONE_SCREEN_DEGREES = 80;
@@ -9,18 +11,45 @@ export const boundsAround = ({ lat, lng }) => ({
   east: lng + NEARBY_DEGREES,
 });
 
-/** The bounds of every marker, or of the fullest where they would not fit on a phone. */
-export function boundsOfMarkers(markers) {
-  if (markers.length === 0) return null;
+function boundsOfAll(markers) {
   const edge = (side, furthest) => furthest(...markers.map(({ bounds }) => bounds[side]));
-  const all = {
+  return {
     south: edge('south', Math.min),
     west: edge('west', Math.min),
     north: edge('north', Math.max),
     east: edge('east', Math.max),
   };
-  const fullest = markers.reduce((most, marker) => (marker.count > most.count ? marker : most));
-  return all.east - all.west > ONE_SCREEN_DEGREES ? fullest.bounds : all;
+}
+
+const fullestFirst = (markers) => [...markers].sort((a, b) => b.count - a.count);
+
+/** The bounds of every marker, or of the fullest where they would not fit on a phone. */
+export function boundsOfMarkers(markers) {
+  if (markers.length === 0) return null;
+  const all = boundsOfAll(markers);
+  return all.east - all.west > ONE_SCREEN_DEGREES ? fullestFirst(markers)[0].bounds : all;
+}
+
+function pointsApart(a, b, zoom) {
+  const stretch = 1 / Math.cos((a.lat * Math.PI) / 180);
+  return (Math.hypot(a.lng - b.lng, (a.lat - b.lat) * stretch) * TILE_POINTS * 2 ** zoom) / 360;
+}
+
+/** The server clusters by squares, so neighbours can stand on each other. Those join the fuller one. */
+export function withoutOverlaps(markers, zoom) {
+  const kept = [];
+  for (const marker of fullestFirst(markers)) {
+    const at = kept.findIndex((other) => pointsApart(other, marker, zoom) < size.touch);
+    if (at < 0) kept.push(marker);
+    else
+      kept[at] = {
+        ...kept[at],
+        count: kept[at].count + marker.count,
+        bounds: boundsOfAll([kept[at], marker]),
+        course: null,
+      };
+  }
+  return kept;
 }
 
 /** A react-native-maps region as the server's bounds and zoom. */

@@ -2,8 +2,10 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { COURSE_KEYS } from '../constants/courses.constants';
 import { MAP_ZOOM, WHOLE_WORLD } from '../constants/map.constants';
-import { boundsAround, boundsOfMarkers } from '../helpers/mapView.helper';
+import { boundsAround, boundsOfMarkers, withoutOverlaps } from '../helpers/mapView.helper';
 import { fetchMarkers } from '../services/courses.api';
+
+const isSamePlace = (a, b) => Object.keys(a).every((side) => a[side] === b[side]);
 
 function useMarkers(view, filters, options) {
   const asked = { ...view, ...filters };
@@ -22,9 +24,10 @@ function useMarkers(view, filters, options) {
 export default function useCourseMap(filters, position) {
   const [view, setView] = useState(null);
   const [pressed, setPressed] = useState(null);
-  const markers = useMarkers(view, filters, { enabled: Boolean(view), placeholderData: keepPreviousData });
+  const inView = useMarkers(view, filters, { enabled: Boolean(view), placeholderData: keepPreviousData });
   const everywhere = useMarkers({ ...WHOLE_WORLD, zoom: 0 }, filters, { placeholderData: keepPreviousData });
 
+  const markers = useMemo(() => withoutOverlaps(inView.data?.items ?? [], view?.zoom), [inView.data, view]);
   const nearby = !filters.q && !filters.country && position;
   const matches = everywhere.data?.items;
   const home = useMemo(() => (nearby ? boundsAround(nearby) : boundsOfMarkers(matches ?? [])), [nearby, matches]);
@@ -32,9 +35,10 @@ export default function useCourseMap(filters, position) {
   const { frame = home, chosen = null } = pressed?.home === home ? pressed : {};
 
   function press(marker) {
-    const canPart = marker && !marker.course && Math.round(view.zoom) < MAP_ZOOM.closest;
+    // Courses that stayed together when the map last closed in on them are listed instead.
+    const canPart = marker?.count > 1 && Math.round(view.zoom) < MAP_ZOOM.closest && !isSamePlace(marker.bounds, frame);
     setPressed(canPart ? { home, frame: marker.bounds } : { home, frame, chosen: marker });
   }
 
-  return { everywhere, markers, frame, chosen, press, setView };
+  return { everywhere, inView, markers, frame, chosen, press, setView };
 }

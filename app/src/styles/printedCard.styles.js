@@ -3,11 +3,10 @@ import { colors, radius, space } from '../theme';
 
 export default StyleSheet.create({
   card: { flexDirection: 'row', borderColor: colors.rule },
-  teeColumns: { flexGrow: 1 },
-  column: { flexGrow: 1 },
+  column: { flex: 1 },
   ruled: { borderLeftWidth: 1, borderColor: colors.rule },
   chosenColumn: { backgroundColor: colors.accentTint },
-  heading: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: 2, backgroundColor: colors.well },
+  heading: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.well },
   cell: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -15,6 +15,7 @@ export default function Booklet({ course, asked, teeSetId, onTurn }) {
   const [tee, chooseTee] = useChosenTee(course, teeSetId);
   const [choosing, setChoosing] = useState(false);
   const scrollRef = useRef(null);
+  const page = { title: 'Hole guide', subtitle: course.name, scrollRef };
   const count = guide.holeCountWith(tee);
   // Wraps round, which also finds the hole for a nine that is played twice.
   const wrapped = (hole) => ((((hole - 1) % count) + count) % count) + 1;
@@ -27,7 +28,7 @@ export default function Booklet({ course, asked, teeSetId, onTurn }) {
 
   if (count === 0) {
     return (
-      <Page title="Hole guide" subtitle={course.name}>
+      <Page {...page}>
         <QueryState query={guide}>{() => <NoCardYet courseId={course.id} />}</QueryState>
       </Page>
     );
@@ -35,9 +36,7 @@ export default function Booklet({ course, asked, teeSetId, onTurn }) {
 
   return (
     <Page
-      title="Hole guide"
-      subtitle={course.name}
-      scrollRef={scrollRef}
+      {...page}
       action={<IconButton icon="tune-variant" label="Tee and units" onPress={() => setChoosing(true)} />}
       footer={<HoleNumbers count={count} number={number} onChange={turnTo} />}
     >

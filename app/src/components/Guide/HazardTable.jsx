@@ -8,7 +8,7 @@ const MARKS = {
   bunker: { backgroundColor: terrain.sand, borderColor: terrain.sandEdge },
   water: { backgroundColor: terrain.water, borderColor: terrain.waterEdge },
 };
-const SIDES = { left: 'left', right: 'right', across: 'on the line' };
+const SIDES = { left: 'left', right: 'right', across: 'on the line', behind: 'behind' };
 
 function nameOf({ kind, side, isGreenside }) {
   const bunker = isGreenside ? 'Greenside bunker' : 'Bunker';

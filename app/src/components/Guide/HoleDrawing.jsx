@@ -14,7 +14,7 @@ const DISCS = [
   { toGreen: 150, paint: teePaints.white },
   { toGreen: 200, paint: teePaints.blue },
 ];
-const CLEAR_OF_TEE_METRES = 100;
+const CLEAR_OF_TEE_METRES = 125;
 
 const Figure = (props) => <Text fontFamily={fonts.semibold} fontSize={12} fill={colors.ink} {...props} />;
 
@@ -33,19 +33,21 @@ function TeeArcs({ plan, frame, unit }) {
   ));
 }
 
-function Discs({ plan, frame, unit }) {
-  return DISCS.filter(({ toGreen }) => toGreen * metresIn(unit) < plan.length - CLEAR_OF_TEE_METRES).map(
-    ({ toGreen, paint }) => {
-      const { x, y } = frame.place(pointShortOfGreen(plan, toGreen * metresIn(unit)));
-      return (
-        <G key={toGreen}>
-          <Circle cx={x} cy={y} r={3.5} fill={paint.ground} stroke={colors.ink} />
-          <Figure x={x + 7} y={y + 4} fontFamily={fonts.regular} fill={colors.second}>
-            {toGreen}
-          </Figure>
-        </G>
-      );
-    },
+/** A disc's figure goes on whichever side has no hazard to cover. */
+function Disc({ plan, frame, unit, toGreen, paint }) {
+  const { x, y } = frame.place(pointShortOfGreen(plan, toGreen * metresIn(unit)));
+  const covers = (way) => (corner) => Math.abs(corner.y - y) < 7 && Math.abs(corner.x - x - way * 19) < 13;
+  const corners = [...plan.bunkers, ...plan.water].flat().map(frame.place);
+  const way = [1, -1].find((each) => !corners.some(covers(each)));
+  return (
+    <G>
+      <Circle cx={x} cy={y} r={3.5} fill={paint.ground} stroke={colors.ink} />
+      {way && (
+        <Figure x={x + way * 19} y={y + 4} textAnchor="middle" fontFamily={fonts.regular} fill={colors.second}>
+          {toGreen}
+        </Figure>
+      )}
+    </G>
   );
 }
 
@@ -85,12 +87,15 @@ export default function HoleDrawing({ plan, unit, teeColour, width, height }) {
   const frame = frameHole(plan, { width, height, ...MARGINS });
   const drawing = { plan, frame, unit };
   const [tee, pin] = [plan.line[0], plan.line.at(-1)].map(frame.place);
+  const discs = DISCS.filter(({ toGreen }) => toGreen * metresIn(unit) < plan.length - CLEAR_OF_TEE_METRES);
   const onSide = (onLeft) => plan.hazards.filter(({ side }) => (side === 'left') === onLeft);
   return (
     <Svg width={width} height={height}>
       <TeeArcs {...drawing} />
       <HoleGround plan={plan} frame={frame} />
-      <Discs {...drawing} />
+      {discs.map((disc) => (
+        <Disc key={disc.toGreen} {...drawing} {...disc} />
+      ))}
       <HazardLabels {...drawing} hazards={onSide(true)} onLeft />
       <HazardLabels {...drawing} hazards={onSide(false)} />
       <Circle cx={tee.x} cy={tee.y} r={5} fill={teeColour} stroke={colors.ink} strokeWidth={1.5} />

@@ -38,7 +38,8 @@ export default function HolePicture({ page, plan, tee, unit }) {
         <HoleDrawing plan={plan} unit={unit} teeColour={teePaint(plan.isFromBackTee ? '' : tee.name).ground} {...box} />
       </Zoomable>
       <Text variant="caption" tone="third">
-        Reach–carry from the marked tee, with an arc every 50 {UNIT_MARKS[unit]}. Discs measure to the green.
+        Reach–carry from the marked tee, with an arc every 50 {UNIT_MARKS[unit]}. The red, white and blue discs are 100,
+        150 and 200 from the green.
         {plan.fairways.length === 0 && ' No fairway is mapped.'}
       </Text>
     </>

@@ -7,8 +7,6 @@ import CourseCard from '../Courses/CourseCard';
 import NothingFound from '../Courses/NothingFound';
 import TiledMap from './TiledMap';
 
-const NO_MARKERS = [];
-
 function CoursesAround({ marker: { lat, lng }, filters, onClose }) {
   const courses = useCourseSearch({ ...filters, lat, lng, sort: 'distance' });
   return (
@@ -23,13 +21,13 @@ function CoursesAround({ marker: { lat, lng }, filters, onClose }) {
 
 export default function DirectoryMap({ directory }) {
   const { filters, location } = directory;
-  const { everywhere, markers, frame, chosen, press, setView } = useCourseMap(filters, location.position);
+  const { everywhere, inView, markers, frame, chosen, press, setView } = useCourseMap(filters, location.position);
   if (!frame) return <QueryState query={everywhere}>{() => <NothingFound directory={directory} />}</QueryState>;
 
   return (
     <View style={styles.frame}>
       <TiledMap
-        markers={markers.data?.items ?? NO_MARKERS}
+        markers={markers}
         frame={frame}
         chosenId={chosen?.course?.id ?? null}
         onView={setView}
@@ -38,9 +36,9 @@ export default function DirectoryMap({ directory }) {
       />
       <View style={styles.overlay}>
         {chosen?.course && <CourseCard course={chosen.course} />}
-        {markers.isError && (
+        {inView.isError && (
           <Notice tint="warning" message="The courses here could not be loaded.">
-            <Button compact kind="secondary" label="Try again" onPress={markers.refetch} />
+            <Button compact kind="secondary" label="Try again" onPress={inView.refetch} />
           </Notice>
         )}
       </View>

@@ -11,7 +11,7 @@ import { size } from '../../theme/shape';
 import './tiledMap.css';
 
 const PALETTE = Object.fromEntries(Object.entries(colors).map(([name, colour]) => [`--${name}`, colour]));
-const FILL = { ...PALETTE, position: 'absolute', inset: 0, background: MAP_SEA };
+const FILL = { ...PALETTE, position: 'absolute', inset: 0, zIndex: 0, background: MAP_SEA };
 
 const cornersOf = ({ south, west, north, east }) => L.latLngBounds([south, west], [north, east]);
 
