@@ -28,3 +28,18 @@ export const field = (page, name) => page.getByRole('textbox', { name, exact: tr
 
 /** Waits for text on the screen in front. Screens beneath it are still in the page, hidden. */
 export const see = (page, text) => page.getByText(text).filter({ visible: true }).first().waitFor();
+
+export const PHONE = { width: 390, height: 844 };
+
+export const storedSession = (origin, { token, user }) => ({
+  cookies: [],
+  origins: [
+    {
+      origin,
+      localStorage: [
+        { name: 'session-token', value: token },
+        { name: 'session-user', value: JSON.stringify(user) },
+      ],
+    },
+  ],
+});

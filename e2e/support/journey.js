@@ -1,25 +1,11 @@
 import assert from 'node:assert/strict';
 import { after, afterEach } from 'node:test';
-import { launchBrowser } from './browser.js';
+import { launchBrowser, PHONE, storedSession } from './browser.js';
 import { startServer } from './server.js';
 
 export { button, field, see, snap, tab } from './browser.js';
 
-const PHONE = { width: 390, height: 844 };
 const PATIENCE_MS = 20_000;
-
-const storedSession = (origin, { token, user }) => ({
-  cookies: [],
-  origins: [
-    {
-      origin,
-      localStorage: [
-        { name: 'session-token', value: token },
-        { name: 'session-user', value: JSON.stringify(user) },
-      ],
-    },
-  ],
-});
 
 /** One server and browser for a file of journeys. Phones are closed after each test, which fails if one of them threw. */
 export async function startJourneys(settings) {

@@ -1,5 +1,5 @@
 import { scoreOn } from '@golf-community/rules/cardProgress';
-import { editedScore, enteredScore, isBlank, isSameScore } from '@golf-community/rules/holeScore';
+import { editedScore, enteredScore, isSameScore } from '@golf-community/rules/holeScore';
 import { holeOf } from './cardText.helper';
 
 // A draft is `{ playerId, number, score, replaces }`: one player's hole as tapped, and the writes it began from.
@@ -12,7 +12,7 @@ export const draftFor = (drafts, player, number) =>
   drafts.find((draft) => draft.playerId === player.id && draft.number === number);
 
 /** Tapping the score that already counts changes nothing, unless it settles a clash. */
-export function isChange(draft, player) {
+function isChange(draft, player) {
   if (!player) return false;
   return Boolean(scoreOn(player, draft.number)?.clash) || !isSameScore(draft.score, savedScore(player, draft.number));
 }
@@ -28,9 +28,27 @@ export function withTap(drafts, player, number, changes) {
   return [...drafts.filter((other) => other !== earlier), ...(isChange(draft, player) ? [draft] : [])];
 }
 
+export const parOf = ({ playerId, number }, card) => holeOf(playerOf(card, playerId), number).par;
+
 /** A draft as a score to write. Stats with no strokes are left as they are, for the rules to refuse. */
-export function writeOf({ playerId, number, score, replaces }, card) {
-  const { par } = holeOf(playerOf(card, playerId), number);
-  const isCleared = isBlank(score) && isSameScore(score, enteredScore(null, par));
+export function writeOf(draft, card) {
+  const { playerId, score, replaces } = draft;
+  const isCleared = isSameScore(score, enteredScore(null, parOf(draft, card)));
   return isCleared ? { playerId, cleared: true, replaces } : { playerId, ...score, replaces };
 }
+
+/** The drafts that would change the Card: those on the hole and card in view, and those left on others. */
+export function pendingDrafts(card, drafts, { number, cardNumber }) {
+  const pending = drafts.filter((draft) => isChange(draft, playerOf(card, draft.playerId)));
+  const isHere = (draft) => draft.number === number && playerOf(card, draft.playerId).card === cardNumber;
+  return { here: pending.filter(isHere), elsewhere: pending.filter((draft) => !isHere(draft)) };
+}
+
+/** Drafts that would put back what `saved` changed. They replace only that save, never a score that came after it. */
+export const reversalOf = (saved, before, after) =>
+  saved.map(({ playerId, number }) => ({
+    playerId,
+    number,
+    score: savedScore(playerOf(before, playerId), number),
+    replaces: (scoreOn(playerOf(after, playerId), number)?.writeIds ?? []).slice(-1),
+  }));

@@ -25,7 +25,7 @@ function matchSummary(card) {
   if (result) return { headline: leader ? `${sideName(card, leader)} won ${result}` : 'Match halved', detail: sides };
   return {
     headline: leader ? `${sideName(card, leader)} ${standing}` : standing,
-    detail: thru === 0 ? sides : `${card.order.length - thru} to play`,
+    detail: `${card.order.length - thru} to play`,
   };
 }
 

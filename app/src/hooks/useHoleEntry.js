@@ -1,9 +1,9 @@
 import { holeAfterSaving, scoreOn } from '@golf-community/rules/cardProgress';
 import { scoreProblem } from '@golf-community/rules/holeScore';
 import { holeEntrySchema } from '@golf-community/rules/schemas/round';
-import { useCallback, useRef, useState } from 'react';
-import { holeOf } from '../helpers/cardText.helper';
-import { isChange, playerOf, savedScore, withTap, writeOf } from '../helpers/draft.helper';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { parOf, pendingDrafts, playerOf, reversalOf, withTap, writeOf } from '../helpers/draft.helper';
 import { showToast } from '../helpers/toast.helper';
 import { haptics } from '../helpers/touch.helper';
 import usePencil from './usePencil';
@@ -11,39 +11,40 @@ import useSchemaForm from './useSchemaForm';
 import useScorekeeper from './useScorekeeper';
 
 /** Tapping, saving and undoing scores on the hole at `place`. Nothing here waits on the network. */
-export default function useHoleEntry(card, { number, players }) {
-  const roundId = card.id;
+export default function useHoleEntry(shownCard, place) {
+  const roundId = shownCard.id;
+  const navigation = useNavigation();
   const keeper = useScorekeeper();
   const { pencil, note } = usePencil(roundId);
-  const { clearErrors, formState, setValue, trigger } = useSchemaForm(holeEntrySchema, { scores: {} });
+  const { clearErrors, formState, getFieldState, setValue, trigger } = useSchemaForm(holeEntrySchema, { scores: {} });
   const [lastSave, setLastSave] = useState(null);
   const isBusy = useRef(false);
-
-  const drafts = (note?.drafts ?? []).filter((draft) => isChange(draft, playerOf(card, draft.playerId)));
-  const isHere = (draft) => draft.number === number && players.some((player) => player.id === draft.playerId);
-  const here = drafts.filter(isHere);
-  const parOf = (draft) => holeOf(playerOf(card, draft.playerId), number).par;
-  const draftsWithout = (gone) => drafts.filter((draft) => !gone.includes(draft));
 
   // Reads the stores rather than this render, so that it keeps one identity and a tap redraws one player.
   const tap = useCallback(
     (playerId, changes) => {
       if (isBusy.current) return;
-      const now = pencil.notes.get()[roundId];
+      const { drafts, number } = pencil.notes.get()[roundId];
       haptics.choose();
-      clearErrors(`scores.${playerId}`);
-      const player = playerOf(keeper.cardOf(roundId), playerId);
-      pencil.write(roundId, { drafts: withTap(now.drafts, player, now.number, changes) });
+      if (getFieldState(`scores.${playerId}`).invalid) clearErrors(`scores.${playerId}`);
+      pencil.write(roundId, { drafts: withTap(drafts, playerOf(keeper.cardOf(roundId), playerId), number, changes) });
     },
-    [clearErrors, keeper, pencil, roundId],
+    [clearErrors, getFieldState, keeper, pencil, roundId],
   );
 
-  /** A double tap must not write twice, and a failure must leave the drafts where they are. */
+  /** Runs `work` on things as they are now. A double tap writes once, and a failure leaves the drafts where they are. */
   async function inTurn(work) {
-    if (isBusy.current) return false;
+    const card = keeper.cardOf(roundId);
+    if (isBusy.current || !card) return false;
     isBusy.current = true;
+    const now = pencil.notes.get()[roundId];
     try {
-      return await work();
+      return await work({
+        card,
+        number: now.number,
+        cardNumber: now.cardNumber,
+        ...pendingDrafts(card, now.drafts, now),
+      });
     } catch (error) {
       haptics.refuse();
       showToast(error.message);
@@ -53,65 +54,70 @@ export default function useHoleEntry(card, { number, players }) {
     }
   }
 
-  const write = (hole, scores) =>
-    keeper.act(roundId, { type: 'score', number: hole, scores: scores.map((draft) => writeOf(draft, card)) });
-
-  async function saveDrafts(saving) {
-    if (saving.length === 0) return card;
-    const saved = await write(number, saving);
-    haptics.save();
-    const reverse = ({ playerId }) => ({
-      playerId,
-      number,
-      score: savedScore(playerOf(card, playerId), number),
-      replaces: scoreOn(playerOf(saved, playerId), number)?.writeIds ?? [],
+  const write = (drafts, card) =>
+    keeper.act(roundId, {
+      type: 'score',
+      number: drafts[0].number,
+      scores: drafts.map((draft) => writeOf(draft, card)),
     });
-    setLastSave({ number, cardNumber: players[0].card, reversal: saving.map(reverse) });
+
+  async function saveDrafts(drafts, { card, number, cardNumber }) {
+    const saved = await write(drafts, card);
+    haptics.save();
+    setLastSave({ place: { number, cardNumber }, reversal: reversalOf(drafts, card, saved) });
     return saved;
   }
 
-  async function save() {
-    const checked = here.map((draft) => [draft.playerId, { ...writeOf(draft, card), par: parOf(draft) }]);
-    setValue('scores', Object.fromEntries(checked));
-    if (!(await trigger())) {
-      haptics.refuse();
-      return false;
-    }
+  async function isSound({ card, here }) {
+    const fields = here.map((draft) => [draft.playerId, { ...writeOf(draft, card), par: parOf(draft, card) }]);
+    setValue('scores', Object.fromEntries(fields));
+    if (await trigger()) return true;
+    haptics.refuse();
+    // With several players, the error itself may be out of view.
+    const refused = here.find((draft) => getFieldState(`scores.${draft.playerId}`).invalid);
+    if (place.players.length > 1) showToast(`Check ${playerOf(card, refused.playerId).name}’s score.`);
+    return false;
+  }
+
+  async function save(now) {
+    const { card, number, cardNumber, here, elsewhere } = now;
+    if (here.length === 0 || !(await isSound(now))) return false;
     const wasFix = here.every((draft) => scoreOn(playerOf(card, draft.playerId), number));
-    const saved = await saveDrafts(here);
-    const savedPlayers = players.map((player) => playerOf(saved, player.id));
-    pencil.write(roundId, {
-      drafts: draftsWithout(here),
-      number: holeAfterSaving(saved, savedPlayers, number, wasFix),
+    const saved = await saveDrafts(here, now);
+    const players = saved.players.filter((player) => player.card === cardNumber);
+    pencil.write(roundId, { drafts: elsewhere, number: holeAfterSaving(saved, players, number, wasFix) });
+    return true;
+  }
+
+  /** Leaving a hole, or the screen, saves each score that the rules allow. The rest stay pencilled in. */
+  const moveTo = (destination) =>
+    inTurn(async (now) => {
+      const refused = now.here.filter((draft) => scoreProblem(writeOf(draft, now.card), parOf(draft, now.card)));
+      const sound = now.here.filter((draft) => !refused.includes(draft));
+      if (sound.length > 0) await saveDrafts(sound, now);
+      clearErrors();
+      pencil.write(roundId, { drafts: [...now.elsewhere, ...refused], ...destination });
+      return true;
     });
-    return true;
-  }
+  useEffect(() => navigation.addListener('beforeRemove', () => moveTo({})));
 
-  /** Leaving a hole saves each score that the rules allow. The rest stay pencilled in. */
-  async function moveTo(place) {
-    const sound = here.filter((draft) => !scoreProblem(writeOf(draft, card), parOf(draft)));
-    await saveDrafts(sound);
+  async function undo({ card, here, elsewhere }) {
     clearErrors();
-    pencil.write(roundId, { drafts: draftsWithout(sound), ...place });
-    return true;
-  }
-
-  async function undo() {
-    clearErrors();
-    if (here.length > 0) return pencil.write(roundId, { drafts: draftsWithout(here) });
-    await write(lastSave.number, lastSave.reversal);
-    pencil.write(roundId, { number: lastSave.number, cardNumber: lastSave.cardNumber });
+    if (here.length > 0) return pencil.write(roundId, { drafts: elsewhere });
+    await write(lastSave.reversal, card);
+    pencil.write(roundId, lastSave.place);
     setLastSave(null);
   }
 
+  const pending = pendingDrafts(shownCard, note?.drafts ?? [], place);
   return {
-    here,
-    elsewhere: draftsWithout(here),
+    ...pending,
     errors: formState.errors.scores ?? {},
-    undoes: here.length > 0 ? `changes to hole ${number}` : lastSave && `saving hole ${lastSave.number}`,
+    undoes:
+      pending.here.length > 0 ? `changes to hole ${place.number}` : lastSave && `saving hole ${lastSave.place.number}`,
     tap,
+    moveTo,
     save: () => inTurn(save),
-    moveTo: (place) => inTurn(() => moveTo(place)),
     undo: () => inTurn(undo),
   };
 }

@@ -21,7 +21,8 @@ export default StyleSheet.create({
   cards: { paddingHorizontal: space.lg },
   player: {
     paddingHorizontal: 13,
-    paddingBottom: space.sm,
+    paddingTop: 2,
+    paddingBottom: space.md,
     backgroundColor: colors.card,
     borderBottomWidth: 1,
     borderColor: colors.rule,
@@ -31,7 +32,7 @@ export default StyleSheet.create({
   note: { paddingHorizontal: 3, paddingTop: space.xs },
 
   keys: { flexDirection: 'row' },
-  keyTarget: { flex: 1, minHeight: size.touch + 2, paddingHorizontal: 3, paddingVertical: 1 },
+  keyTarget: { flex: 1, minHeight: size.control, paddingHorizontal: 3, paddingVertical: 1 },
   key: {
     ...centred,
     flex: 1,

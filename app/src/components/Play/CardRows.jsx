@@ -63,15 +63,15 @@ export default function CardRows({ card, players, holeInView, onPressHole }) {
 
   return (
     <Card flush>
-      <FigureRow
-        title="Hole"
-        players={players}
-        figureOf={(player) => shortName(player, card)}
-        variant="tag"
-        style={styles.cardHead}
-      />
       {nines.map(({ label, numbers }) => (
         <Fragment key={label}>
+          <FigureRow
+            title="Hole"
+            players={players}
+            figureOf={(player) => shortName(player, card)}
+            variant="tag"
+            style={styles.cardHead}
+          />
           {numbers.map((number) => (
             <HoleRow
               key={number}

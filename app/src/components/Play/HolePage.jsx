@@ -1,6 +1,6 @@
 import { lineOf } from '@golf-community/rules/roundRights';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { holeOf } from '../../helpers/cardText.helper';
 import useHoleEntry from '../../hooks/useHoleEntry';
@@ -27,11 +27,16 @@ export default function HolePage({ card }) {
   const entry = useHoleEntry(card, place);
   const { number, players, cardNumber, cardNumbers } = place;
 
+  const scroller = useRef();
+  useEffect(() => {
+    scroller.current.scrollTo({ y: 0, animated: false });
+  }, [number]);
+
   const lead = lineOf({ players }, useSession().user.id) ?? players[0];
   const teeSetId = lead.tee.id;
   const holeAt = (step) => card.order[card.order.indexOf(number) + step];
   const turn = (step) => entry.moveTo({ number: holeAt(step) });
-  const saveAndOpen = async (...route) => (await entry.moveTo({ number })) && navigation.navigate(...route);
+  const saveAndOpen = async (...route) => (await entry.moveTo({})) && navigation.navigate(...route);
   const openCard = () => saveAndOpen('FullCard', { roundId: card.id });
   const openBoard = () => saveAndOpen('Leaderboard', { tournamentId: card.tournamentId });
   const courseHole = card.layout === 'twice' && number > 9 ? number - 9 : number;
@@ -64,7 +69,7 @@ export default function HolePage({ card }) {
         </View>
       )}
       <HoleSwiper hasPrevious={Boolean(holeAt(-1))} hasNext={Boolean(holeAt(1))} onTurn={turn}>
-        <ScrollView>
+        <ScrollView ref={scroller}>
           <HolePlayers card={card} place={place} entry={entry} teeSetId={teeSetId} unit={unit} />
           <HoleReminders card={card} place={place} entry={entry} />
         </ScrollView>

@@ -1,6 +1,7 @@
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { endSwipe } from '../../helpers/swipe.helper';
 import styles from '../../styles/holeEntry.styles';
 import layout from '../../styles/layout.styles';
 
@@ -23,6 +24,7 @@ export default function HoleSwiper({ hasPrevious, hasNext, onTurn, children }) {
       offset.set(leadsSomewhere ? translationX : translationX / 5);
     })
     .onEnd(({ translationX, velocityX }, wasReleased) => {
+      scheduleOnRN(endSwipe);
       const reach = translationX + velocityX * FLICK_SECONDS;
       const step = reach < 0 ? 1 : -1;
       if (wasReleased && Math.abs(reach) > TURN_DISTANCE && (step > 0 ? hasNext : hasPrevious)) {

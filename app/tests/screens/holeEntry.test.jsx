@@ -1,0 +1,157 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import * as Haptics from 'expo-haptics';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { holesFrom, teeOff } from '../../../e2e/support/cards';
+import { scorekeeperFor } from '../../src/services/accountScorekeeper.service';
+import { answerDialog, makeFriends, makeGolfer, press, renderApp, setAirplaneMode } from '../support/app';
+
+const choose = (name) => press(name, 'radio');
+const onHole = (number) => screen.findByText(`Hole ${number}`);
+const strokesOf = (card) => card.players.map((player) => player.holes.map((hole) => hole.strokes));
+const serverHas = (round, strokes) => waitFor(async () => expect(strokesOf(await round.live())).toEqual(strokes));
+const poll = (golfer, round) => act(() => scorekeeperFor(golfer.id).refresh(round.id));
+
+const swipe = (translationX) =>
+  act(async () =>
+    fireGestureHandler(getByGestureTestId('hole-swipe'), [{ translationX: 0 }, { translationX, velocityX: 0 }]),
+  );
+
+async function alone() {
+  const ana = await makeGolfer('Ana');
+  return { ana, round: await teeOff(ana) };
+}
+
+async function withBen() {
+  const [ana, ben] = await Promise.all([makeGolfer('Ana'), makeGolfer('Ben')]);
+  await makeFriends(ana, ben);
+  return { ana, ben, round: await teeOff(ana, { players: [ana, ben] }) };
+}
+
+test('saving a hole is felt, moves on, and can be undone', async () => {
+  const { ana, round } = await alone();
+  await renderApp({ golfer: ana, path: round.path });
+  await choose('Ana, strokes 5');
+  await screen.findByText('5 (+1)');
+  Haptics.impactAsync.mockClear();
+
+  await press('Save hole 1');
+  await onHole(2);
+  expect(Haptics.impactAsync).toHaveBeenCalledTimes(1);
+  await serverHas(round, [[5]]);
+
+  await press('Undo saving hole 1');
+  await onHole(1);
+  await serverHas(round, [[]]);
+});
+
+test('a swipe saves a pick-up and turns the hole; a nudge does not', async () => {
+  const { ana, round } = await alone();
+  await renderApp({ golfer: ana, path: round.path });
+  await press('Ana, other strokes');
+  await press('Pick up');
+  await swipe(-30);
+  await screen.findByRole('button', { name: 'Save hole 1' });
+
+  await swipe(-150);
+  await onHole(2);
+  await serverHas(round, [[null]]);
+  await swipe(150);
+  await screen.findByRole('button', { name: 'Ana, other strokes: picked up' });
+});
+
+test('acceptance checks 5 and 6: a par 3 has no fairway, and a refused score is kept until it is put right', async () => {
+  const { ana, round } = await alone();
+  await renderApp({ golfer: ana, path: `${round.path}?number=3` });
+  await screen.findByLabelText('Ana, fairway: not applicable on a par 3');
+  await choose('Ana, strokes 3');
+  await choose('Ana, putts 4');
+  await press('Save hole 3');
+  await screen.findByText('Putts cannot be more than strokes.');
+
+  await press('Next hole');
+  await screen.findByText('Hole 3 has a score that is not saved yet.');
+  await press('Open hole 3');
+  await choose('Ana, putts 3');
+  await screen.findByText('Strokes should include the putts and penalties.');
+  await press('Save hole 3');
+  await serverHas(round, [[3]]);
+});
+
+test('reopening the app with no signal returns to the hole, with the score that was tapped', async () => {
+  const { ana, round } = await alone();
+  await round.score([1]);
+  await renderApp({ golfer: ana, path: round.path });
+  await onHole(2);
+  await choose('Ana, strokes 6');
+  await waitFor(async () =>
+    expect(await AsyncStorage.getItem(`pencil:${ana.id}:${round.id}`)).toContain('"strokes":6'),
+  );
+
+  await setAirplaneMode(true);
+  await renderApp();
+  await screen.findByRole('radio', { name: 'Ana, strokes 6', checked: true });
+  await press('Save hole 2');
+  await screen.findByText('You’re offline. 1 hole waiting to send');
+  await setAirplaneMode(false);
+  await serverHas(round, [[4, 6]]);
+});
+
+test('another phone’s scores never move a half-entered hole, and only what was tapped is written', async () => {
+  const { ana, ben, round } = await withBen();
+  await renderApp({ golfer: ana, path: round.path });
+  await choose('Ana, strokes 5');
+  await round.score([1], [2, 0], ben);
+  await poll(ana, round);
+  await screen.findByRole('radio', { name: 'Ben, strokes 4', checked: true });
+  expect(screen.getByRole('radio', { name: 'Ana, strokes 5' })).toBeChecked();
+
+  await press('Save hole 1');
+  await press('Open hole 1');
+  await press('5, entered by you');
+  await serverHas(round, [[5], [4]]);
+  const { writes } = await ana.get(`/rounds/${round.id}`);
+  expect(writes.filter((write) => write.playerId === round.players[1].id)).toHaveLength(1);
+});
+
+test('a submitted line is locked, and a score held against it is offered once it is withdrawn', async () => {
+  const { ana, ben, round } = await withBen();
+  await round.score(holesFrom(1, 18));
+  await ana.post(`/rounds/${round.id}/finish`);
+  await ben.post(`/rounds/${round.id}/submit`);
+  await round.score([1], [null, 1]);
+  await renderApp({ golfer: ana, path: `${round.path}?number=1` });
+  await screen.findByText(/This line is submitted/);
+  await screen.findByText(/5 for Ben on hole 1, entered by you, arrived while the line was locked/);
+  expect(screen.getByRole('radio', { name: 'Ben, strokes 5' })).toBeDisabled();
+  expect(screen.queryByText('Use 5')).toBeNull();
+
+  await ben.post(`/rounds/${round.id}/withdraw`);
+  await poll(ana, round);
+  await press('Use 5');
+  await waitFor(async () => expect((await round.live()).players[1]).toMatchObject({ toPar: 1, held: [] }));
+});
+
+test('a hole that the server refuses stays in view until it is discarded', async () => {
+  const { ana, round } = await alone();
+  await renderApp({ golfer: ana, path: round.path });
+  await onHole(1);
+  await setAirplaneMode(true);
+  await choose('Ana, strokes 7');
+  await press('Save hole 1');
+  await onHole(2);
+  await ana.delete(`/rounds/${round.id}`);
+
+  await renderApp({ path: 'unsent' });
+  await screen.findByText('Hole 1: Ana 7');
+  await setAirplaneMode(false);
+  await screen.findByRole('button', { name: 'Try again' });
+  const { outbox } = scorekeeperFor(ana.id);
+  const changes = [];
+  outbox.entries.subscribe(() => changes.push(outbox.entries.get()[0]?.refusal));
+  await press('Try again');
+  await waitFor(() => expect(changes).toEqual([null, expect.any(String)]));
+  await press('Discard');
+  await answerDialog('Discard');
+  await screen.findByText('Everything is sent');
+});
