@@ -14,10 +14,12 @@ export async function importContent(db, kind, content, options) {
 
 export const countsOf = ({ added, updated, unchanged, leftOut }) => [added, updated, unchanged, leftOut.length];
 
+const columnName = (at) => (at < 26 ? '' : columnName(Math.floor(at / 26) - 1)) + String.fromCharCode(65 + (at % 26));
+
 /** The smallest .xlsx that holds these rows of text and numbers, in up to 26 columns. */
 export function workbookOf(rows) {
   const cell = (value, column, row) => {
-    const ref = `${String.fromCharCode(65 + column)}${row}`;
+    const ref = `${columnName(column)}${row}`;
     return typeof value === 'number'
       ? `<c r="${ref}"><v>${value}</v></c>`
       : `<c r="${ref}" t="inlineStr"><is><t>${value}</t></is></c>`;

@@ -1,15 +1,14 @@
 import { isRated } from '@golf-community/rules/tees';
-import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { dotted, ratingText, teeTitle } from '../../helpers/courseText.helper';
 import useOwnCards from '../../hooks/useOwnCards';
-import useOwnCourses from '../../hooks/useOwnCourses';
-import { Button, ListRow, Notice, QueryState } from '../Common';
+import { Button, Notice, QueryState } from '../Common';
 import NoCardYet from '../Courses/NoCardYet';
 import RatingSheet from '../Courses/RatingSheet';
 import TeeCardSheet from '../Courses/TeeCardSheet';
 import TeeChoice from '../Courses/TeeChoice';
-import { ChoiceField, CoursePickerSheet } from '../Form';
+import { ChoiceField } from '../Form';
+import CourseChooser from '../NewRound/CourseChooser';
 
 /** Chooses `useHandicapTee`'s course and tee, and asks for whatever that tee lacks. */
 export default function HandicapTeeFields({ choice }) {
@@ -20,43 +19,12 @@ export default function HandicapTeeFields({ choice }) {
   return (
     <>
       <ChoiceField label="Course" shown={course?.name} placeholder="Choose a course" icon="magnify" hint={facts}>
-        {(close) => <CourseChoices onPick={({ id }) => choice.chooseCourse(id)} onClose={close} />}
+        {(close) => <CourseChooser onPick={({ id }) => choice.chooseCourse(id)} onClose={close} />}
       </ChoiceField>
       {courseId ? (
         <QueryState query={query}>{() => (tee ? <Tees {...choice} /> : <NoCardYet courseId={courseId} />)}</QueryState>
       ) : null}
     </>
-  );
-}
-
-function CourseChoices({ onPick, onClose }) {
-  const navigation = useNavigation();
-  const returnTo = useRoute().name;
-  const closing = (then) => () => {
-    onClose();
-    then();
-  };
-  return (
-    <CoursePickerSheet
-      onPick={onPick}
-      onClose={onClose}
-      header={useOwnCourses().map((course) => (
-        <ListRow
-          key={course.id}
-          icon="account-edit-outline"
-          title={course.name}
-          subtitle="Added by you"
-          onPress={closing(() => onPick(course))}
-        />
-      ))}
-      footer={
-        <Button
-          kind="secondary"
-          label="Add a course"
-          onPress={closing(() => navigation.navigate('AddCourse', { returnTo }))}
-        />
-      }
-    />
   );
 }
 

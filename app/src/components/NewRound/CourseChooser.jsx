@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { View } from 'react-native';
 import { formatJourney } from '../../helpers/courseText.helper';
 import useCourse from '../../hooks/useCourse';
@@ -53,6 +53,7 @@ function Suggestions({ onPick }) {
 
 export default function CourseChooser({ onPick, onClose }) {
   const navigation = useNavigation();
+  const returnTo = useRoute().name;
 
   function pickSuggested(course) {
     onClose();
@@ -61,7 +62,7 @@ export default function CourseChooser({ onPick, onClose }) {
 
   function addCourse() {
     onClose();
-    navigation.navigate('AddCourse', { returnTo: 'NewRound' });
+    navigation.navigate('AddCourse', { returnTo });
   }
 
   return (

@@ -5,12 +5,10 @@ import { ListRow, Stack, Text } from '../Common';
 
 export default function FigureRow({ name, now, before }) {
   const { label, decimals, unit, higherIsBetter } = FIGURES[name];
-  if (now.value === null) return <ListRow title={label} subtitle="Not recorded" value="—" />;
-
   const shown = (value) => value.toFixed(decimals);
   const change = before?.value == null ? null : shown(now.value) - shown(before.value);
   const isBetter = change > 0 === higherIsBetter;
-  const earlier = change === null ? '' : `\nWas ${shown(before.value)}${unit} over ${before.holes}`;
+  const earlier = change === null ? '' : `\nWas ${shown(before.value)}${unit} over ${counted(before.holes, 'hole')}`;
   return (
     <ListRow
       accessible

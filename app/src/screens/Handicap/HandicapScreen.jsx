@@ -5,6 +5,7 @@ import OldCards from '../../components/Handicap/OldCards';
 import QueuedSubmits from '../../components/Handicap/QueuedSubmits';
 import RecordRounds from '../../components/Handicap/RecordRounds';
 import UnofficialNote from '../../components/Handicap/UnofficialNote';
+import UnsentNotice from '../../components/Play/UnsentNotice';
 import useHandicap from '../../hooks/useHandicap';
 
 export default function HandicapScreen({ navigation }) {
@@ -17,6 +18,7 @@ export default function HandicapScreen({ navigation }) {
       refresh={handicap}
       footer={<Button icon="plus" label="Add a past round" onPress={open('PastRound')} />}
     >
+      <UnsentNotice />
       <QueuedSubmits />
       <QueryState query={handicap}>
         {(record) => (

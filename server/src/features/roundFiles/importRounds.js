@@ -23,11 +23,13 @@ async function readRoundRecords(bytes) {
 }
 
 async function storeRounds(tx, rounds) {
+  const logs = [];
   for (const round of rounds) {
     await insertRound(tx, round);
     await putLines(tx, round.id, linesOf(round));
-    await appendScores(tx, [{ roundId: round.id, setupVersion: await updateRound(tx, round), writes: round.writes }]);
+    logs.push({ roundId: round.id, setupVersion: await updateRound(tx, round), writes: round.writes });
   }
+  await appendScores(tx, logs);
 }
 
 /** Adds a file's rounds, all or none, with one recalculation. With `preview`, only says what that would do. */

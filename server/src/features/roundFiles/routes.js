@@ -5,6 +5,8 @@ import { invalid } from '../../http/refusals.js';
 import { exportedRows } from './exportRounds.js';
 import { importRounds } from './importRounds.js';
 
+const IMPORTS_A_MINUTE = 20;
+
 const timeZone = z
   .string()
   .max(64)
@@ -45,6 +47,7 @@ export default async function roundFileRoutes(app) {
     '/me/rounds/import',
     {
       bodyLimit: MAX_ROUND_FILE_BYTES,
+      config: { rateLimit: { max: IMPORTS_A_MINUTE } },
       schema: {
         summary: 'Import rounds from the CSV or XLSX file that is the body',
         querystring: z.object({

@@ -82,6 +82,10 @@ const scoredHole = score.extend({
   points: figure,
   writeIds: z.array(z.string()),
   clash: z.array(z.object({ strokes: figure, authorId: maybeId })).nullable(),
+  rivals: z
+    .array(score.omit({ number: true }).extend({ authorId: maybeId }))
+    .nullable()
+    .describe('Each side of a clash, with its stats'),
   corrected: z.boolean(),
 });
 

@@ -1,0 +1,102 @@
+import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
+import { test } from 'node:test';
+import { OWN_CARD, roundsCsv } from '../server/tests/support/roundFiles.js';
+import { overPar } from '../server/tests/support/testRounds.js';
+import { button, field, see, snap, startJourneys, tab } from './support/journey.js';
+
+const { server, openPhone } = await startJourneys();
+
+const row = (page, name) => page.getByRole('button', { name }).filter({ visible: true }).first();
+
+async function chooseFile(page, contents) {
+  const choosing = page.waitForEvent('filechooser');
+  await button(page, 'Choose a file').click();
+  await (await choosing).setFiles({ name: 'rounds.csv', mimeType: 'text/csv', buffer: Buffer.from(contents) });
+}
+
+test('a new golfer goes from sign-up to an index by typing three paper cards', async () => {
+  const [listed] = (await server.guest.get('/courses?q=Gannet')).items;
+  const page = await openPhone();
+  await tab(page, 'Score').click();
+  await button(page, 'Create an account').click();
+  await field(page, 'Email').fill('paper@example.com');
+  await field(page, 'Password').fill('three old cards');
+  await button(page, 'Create account').click();
+  await field(page, 'Name').fill('Mei Tanaka');
+  await button(page, 'Home country: Choose a country').click();
+  await page.getByRole('radio').first().click();
+  await button(page, 'Continue').click();
+
+  await button(page, 'Handicap index not yet calculated').click();
+  await see(page, 'Submit 3 rounds');
+  await snap(page, 'handicap-none');
+  await button(page, 'Add a past round').click();
+  await button(page, 'Course: Choose a course').click();
+  await row(page, listed.name).click();
+
+  const cards = [
+    ['2025-05-03', '565475645' + '56457564' + '12', 'Submit 101', '2 more rounds for an index'],
+    ['2025-05-17', '554665455' + '554605455', 'Submit round', '1 more round for an index'],
+    ['2025-05-10', '554655455' + '554655556', 'Submit 90', 'Your index is'],
+  ];
+  for (const [date, digits, submit, outcome] of cards) {
+    await page.getByLabel('Date played').fill(date);
+    await page.getByRole('textbox', { name: /^Hole 1,/ }).click();
+    await page.keyboard.type(digits);
+    await snap(page, 'handicap-paper-card');
+    await button(page, submit).click();
+    await see(page, outcome);
+  }
+
+  const [tee] = (await server.guest.get(`/courses/${listed.id}`)).teeSets;
+  const index = ((113 / tee.slope) * (90 - tee.courseRating)).toFixed(1);
+  await button(page, 'My handicap').click();
+  await page.getByLabel(`Index ${index}`, { exact: true }).waitFor();
+  await see(page, `WHS estimate: ${(index - 2).toFixed(1)}`);
+  await snap(page, 'handicap-first-index');
+
+  await row(page, /3 May 2025/).click();
+  await see(page, /\d strokes? cut/);
+  await snap(page, 'handicap-working');
+  await page.goBack();
+  await row(page, /What do I need today/).click();
+  await see(page, '89 or better');
+  await snap(page, 'handicap-today');
+  await page.goto(`${server.origin}/app/`);
+  await button(page, `Handicap index ${index}`).waitFor();
+});
+
+test('a spreadsheet is previewed and imported, and its export gives a new account the same index', async () => {
+  const cards = Array.from({ length: 24 }, (_, at) => {
+    const date = `${1 + (at % 2) * 9}/${1 + Math.floor(at / 2)}/2025`;
+    return [date, 'Château Meadow', 'White', 72, 113, overPar(28 - at + (at % 3) * 4), OWN_CARD];
+  });
+  const page = await openPhone({ golfer: await server.makeGolfer(), path: 'handicap' });
+  await row(page, /Import rounds/).click();
+  await chooseFile(page, roundsCsv([...cards, cards[0], ['2/2/2025', 'Nowhere', 'Red', 70, 120, overPar(9)]]));
+  await see(page, 'Which day is 10/1/2025?');
+  await button(page, '10 Jan 2025').click();
+  await see(page, 'It repeats row 2.');
+  await see(page, 'No one course matches "Nowhere"');
+  await snap(page, 'handicap-import');
+  await button(page, 'Import 24 rounds').click();
+
+  await page.getByLabel('Index 12.3', { exact: true }).waitFor();
+  await see(page, 'Next to drop out');
+  await snap(page, 'handicap-record');
+  const downloading = page.waitForEvent('download');
+  await row(page, /Export my rounds/).click();
+  const exported = readFileSync(await (await downloading).path());
+  assert.match(exported.toString(), /^\uFEFFDate,Time,Course/);
+
+  await row(page, /^Progress/).click();
+  await see(page, 'Your last 5 rounds, against the 5 before');
+  await button(page, 'Share Broke 90').waitFor();
+  await snap(page, 'handicap-progress');
+
+  const other = await openPhone({ golfer: await server.makeGolfer(), path: 'import-rounds' });
+  await chooseFile(other, exported);
+  await button(other, 'Import 24 rounds').click();
+  await other.getByLabel('Index 12.3', { exact: true }).waitFor();
+});
