@@ -37,7 +37,9 @@ test('acceptance check 7: differentials of 18.2, 20.5 and 22.0 give an index of 
   const rounds = [];
   for (const tee of course.teeSets) {
     const round = await ana.post('/rounds', {
-      ...{ courseId: course.id, teeSetId: tee.id, mode: 'individual' },
+      courseId: course.id,
+      teeSetId: tee.id,
+      mode: 'individual',
       players: [{ userId: ana.id }],
     });
     const scores = [{ playerId: round.players[0].id, strokes: 5 }];
@@ -92,7 +94,9 @@ test('acceptance check 11: sharing with a friend tagged makes an image, and the 
   const round = await playedRound(ana, { visibility: 'private' }, [1]);
   const sharing = await openPhone({ golfer: ana, path: `rounds/${round.id}` });
   await button(sharing, 'Share').click();
+  await buttonWith(sharing, /Tag friends/).click();
   await sharing.getByRole('checkbox', { name: 'Ben Okafor' }).click();
+  await button(sharing, 'Done').click();
   const [download] = await Promise.all([sharing.waitForEvent('download'), button(sharing, 'Share and tag 1').click()]);
   await snap(sharing, 'rounds-share');
 

@@ -1,4 +1,7 @@
 import { lineOf } from '@golf-community/rules/roundRights';
+import dayjs from 'dayjs';
+
+const RESUME_HOURS = { before: 12, after: 72 };
 
 function statusFor(card, line) {
   if (line?.submitted) return 'submitted';
@@ -38,6 +41,13 @@ const outcome = (item) => [item?.status, item?.result?.gross, item?.result?.poin
 /** True when another phone has finished, corrected or deleted a round since this one kept it. */
 export const isBehindServer = (item, served) =>
   Boolean(item.card) && !item.isUnsent && outcome(item) !== outcome(served.find(({ id }) => id === item.id));
+
+/** The round to offer back: not a flight drawn for another day, nor a card abandoned last week. */
+export const roundToResume = (items) =>
+  items.find(({ status, startedAt }) => {
+    const hoursAgo = dayjs().diff(startedAt, 'hour');
+    return status === 'in_progress' && hoursAgo > -RESUME_HOURS.before && hoursAgo < RESUME_HOURS.after;
+  });
 
 /** The different courses among history rows, as `{ id, name }`, latest first. */
 export function recentCourses(items, count) {

@@ -45,7 +45,11 @@ export function planRound({ draft, course, tee, user, friends }) {
     card: mode === 'group' ? player.card : 1,
   }));
   const request = {
-    ...{ id, mode, game, visibility, layout },
+    id,
+    mode,
+    game,
+    visibility,
+    layout,
     courseId: course.id,
     courseName: course.name,
     teeSetId: tee.id,

@@ -30,6 +30,6 @@ export default function useReadyForNoSignal() {
   const wanted = items.filter((item, at) => (item.card ? isBehindServer(item, served) : at < LATEST_ROUNDS));
   const wantedIds = wanted.map(({ id }) => id).join();
   useEffect(() => {
-    if (wantedIds) Promise.allSettled(wantedIds.split(',').map(keeper.refresh));
+    if (wantedIds && dataUpdatedAt) Promise.allSettled(wantedIds.split(',').map(keeper.refresh));
   }, [keeper, wantedIds, dataUpdatedAt]);
 }

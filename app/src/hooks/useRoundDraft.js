@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useReducer } from 'react';
+import { useReducer, useState } from 'react';
 import { planRound } from '../helpers/roundPlan.helper';
 import { showToast } from '../helpers/toast.helper';
 import { haptics } from '../helpers/touch.helper';
 import { draftPlayer, reviseDraft } from '../reducers/roundDraft.reducer';
 import useChosenTee from './useChosenTee';
 import useCourseToPlay from './useCourseToPlay';
+import useDiscardWarning from './useDiscardWarning';
 import useFriends from './useFriends';
 import useOwnCards from './useOwnCards';
 import useSession from './useSession';
@@ -20,7 +21,12 @@ export default function useRoundDraft(makeDraft, courseId) {
   const circle = useFriends();
   const startRound = useStartRound();
   const { saveTee } = useOwnCards();
-  const [draft, dispatch] = useReducer(reviseDraft, null, makeDraft);
+  const [first] = useState(makeDraft);
+  const [draft, dispatch] = useReducer(reviseDraft, first);
+  const hasNewGuest = draft.players.some(
+    ({ id, guestName }) => guestName && !first.players.some((old) => old.id === id),
+  );
+  const allowLeaving = useDiscardWarning(hasNewGuest && draft.mode !== 'tournament');
 
   const isOtherCourse = courseId && courseId !== draft.course?.id;
   const { course, isLoading } = useCourseToPlay(isOtherCourse ? { id: courseId } : draft.course);
@@ -32,6 +38,7 @@ export default function useRoundDraft(makeDraft, courseId) {
     try {
       const { id } = await startRound(plan.request);
       haptics.succeed();
+      allowLeaving();
       navigation.replace('HoleEntry', { roundId: id });
     } catch (error) {
       showToast(error.message);
@@ -50,7 +57,16 @@ export default function useRoundDraft(makeDraft, courseId) {
   }
 
   return {
-    ...{ draft, course, isLoading, tee, plan, set, start, chooseCourse, chooseTee, correctTee },
+    draft,
+    course,
+    isLoading,
+    tee,
+    plan,
+    set,
+    start,
+    chooseCourse,
+    chooseTee,
+    correctTee,
     chooseMode: (mode) => dispatch({ type: 'chooseMode', mode }),
     addPlayers: (players, card) =>
       dispatch({ type: 'addPlayers', players: players.map((player) => draftPlayer({ ...player, card })) }),

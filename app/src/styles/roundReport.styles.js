@@ -12,10 +12,13 @@ export default StyleSheet.create({
 
   // Square corners, as a picture with see-through ones looks broken in a chat.
   poster: { gap: space.lg, padding: space.lg, backgroundColor: colors.charcoal },
+  // The browser's capture would paint the card's shadow over its face.
+  posterGrid: { boxShadow: 'none' },
   posterFrame: { borderRadius: radius.card, overflow: 'hidden' },
 
   versus: { paddingHorizontal: space.lg, paddingVertical: space.sm },
-  versusSide: { flex: 1, alignItems: 'center' },
+  versusSide: { flex: 2, alignItems: 'center' },
+  versusLabel: { flex: 3 },
   versusFigure: { paddingHorizontal: space.md, paddingVertical: space.xs },
   better: { borderRadius: radius.pill, backgroundColor: colors.goodTint },
   half: { flex: 1 },

@@ -1,5 +1,6 @@
 import { guestSchema } from '@golf-community/rules/schemas/guest';
 import { useState } from 'react';
+import { confirmDiscard } from '../../hooks/useDiscardWarning';
 import useFriends from '../../hooks/useFriends';
 import useSchemaForm from '../../hooks/useSchemaForm';
 import { Button, Segments, Sheet } from '../Common';
@@ -7,13 +8,8 @@ import { FormField } from '../Form';
 import FriendChecklist from './FriendChecklist';
 import HandicapField from './HandicapField';
 
-const KINDS = [
-  { value: 'friends', label: 'Friends' },
-  { value: 'guest', label: 'Guest' },
-];
-
 /**
- * Picks up to `room` friends who are not in `takenIds`, or names one guest. `onAdd` is given players as a round takes
+ * Picks up to `room` friends who are not in `takenIds`, or fewer and a guest. `onAdd` is given players as a round takes
  * them: `{ userId, name, index }` or `{ guestName, name, declaredIndex }`.
  */
 export default function AddPlayersSheet({ title = 'Add players', takenIds = [], room = Infinity, onAdd, onClose }) {
@@ -27,21 +23,29 @@ export default function AddPlayersSheet({ title = 'Add players', takenIds = [], 
     onAdd(players);
   }
 
-  const ticked = tickedIds.flatMap((id) => friends.find((friend) => friend.id === id) ?? []);
-  const addFriends = () =>
-    add(ticked.map((friend) => ({ userId: friend.id, name: friend.displayName, index: friend.handicapIndex })));
-  const addGuest = form.handleSubmit((guest) => add([{ ...guest, name: guest.guestName }]));
+  async function close() {
+    if (!form.getValues('guestName').trim() || (await confirmDiscard())) onClose();
+  }
+
+  const ticked = tickedIds
+    .flatMap((id) => friends.find((friend) => friend.id === id) ?? [])
+    .map((friend) => ({ userId: friend.id, name: friend.displayName, index: friend.handicapIndex }));
+  const addGuest = form.handleSubmit((guest) => add([...ticked, { ...guest, name: guest.guestName }]));
+  const kinds = [
+    { value: 'friends', label: 'Friends' },
+    { value: 'guest', label: 'Guest', disabled: ticked.length >= room },
+  ];
 
   return (
     <Sheet
       title={title}
-      onClose={onClose}
-      pinned={<Segments label="Who to add" options={KINDS} value={kind} onChange={setKind} />}
+      onClose={close}
+      pinned={<Segments label="Who to add" options={kinds} value={kind} onChange={setKind} />}
       footer={
         kind === 'guest' ? (
           <Button label="Add guest" onPress={addGuest} />
         ) : (
-          <Button label="Add to the card" disabled={ticked.length === 0} onPress={addFriends} />
+          <Button label="Add to the card" disabled={ticked.length === 0} onPress={() => add(ticked)} />
         )
       }
     >

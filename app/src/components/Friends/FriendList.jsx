@@ -1,7 +1,6 @@
 import useFriends from '../../hooks/useFriends';
 import { Empty, PagedList, Stack } from '../Common';
-import FriendshipButtons from './FriendshipButtons';
-import GolferRow from './GolferRow';
+import FriendshipRow from './FriendshipRow';
 import ListHeading from './ListHeading';
 
 const HEADINGS = { received: 'Waiting for your answer', friend: 'Your friends', sent: 'You asked' };
@@ -17,7 +16,7 @@ export default function FriendList() {
       renderItem={(golfer, position) => (
         <Stack gap="none">
           {golfer.relation !== golfers[position - 1]?.relation && <ListHeading title={HEADINGS[golfer.relation]} />}
-          <GolferRow golfer={golfer} trailing={<FriendshipButtons golfer={golfer} />} />
+          <FriendshipRow golfer={golfer} />
         </Stack>
       )}
       whenEmpty={

@@ -6,26 +6,25 @@ export default function FriendshipButtons({ golfer }) {
   const button = (label, kind, onPress, spoken = `${label} ${golfer.displayName}`) => (
     <Button compact label={label} aria-label={spoken} kind={kind} busy={isPending} onPress={onPress} />
   );
-  const iconButton = (verb, icon, onPress) => (
-    <IconButton
-      icon={icon}
-      tone="third"
-      label={`${verb} ${golfer.displayName}`}
-      disabled={isPending}
-      onPress={onPress}
-    />
-  );
 
   switch (golfer.relation) {
     case 'friend':
-      return iconButton('Remove', 'account-minus-outline', remove);
+      return (
+        <IconButton
+          icon="account-minus-outline"
+          tone="third"
+          label={`Remove ${golfer.displayName}`}
+          disabled={isPending}
+          onPress={remove}
+        />
+      );
     case 'sent':
       return button('Cancel request', 'quiet', takeBack, `Cancel request to ${golfer.displayName}`);
     case 'received':
       return (
-        <Row gap="none">
+        <Row>
           {button('Accept', 'primary', accept)}
-          {iconButton('Decline', 'close', decline)}
+          {button('Decline', 'secondary', decline)}
         </Row>
       );
     default:

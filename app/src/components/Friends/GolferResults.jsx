@@ -1,8 +1,7 @@
 import useFriends from '../../hooks/useFriends';
 import useGolferSearch from '../../hooks/useGolferSearch';
 import { Empty, PagedList } from '../Common';
-import FriendshipButtons from './FriendshipButtons';
-import GolferRow from './GolferRow';
+import FriendshipRow from './FriendshipRow';
 
 export default function GolferResults({ text }) {
   const search = useGolferSearch(text);
@@ -12,7 +11,7 @@ export default function GolferResults({ text }) {
       flush
       query={search}
       items={search.items.map((found) => everyone.find(({ id }) => id === found.id) ?? found)}
-      renderItem={(golfer) => <GolferRow golfer={golfer} trailing={<FriendshipButtons golfer={golfer} />} />}
+      renderItem={(golfer) => <FriendshipRow golfer={golfer} />}
       whenEmpty={
         <Empty
           icon="magnify"

@@ -1,5 +1,5 @@
 import { dotted, ratingText, teeTitle } from '../../helpers/courseText.helper';
-import { ListRow, RowGroup, Skeleton } from '../Common';
+import { ListRow, RowGroup, SampleBadge, Skeleton } from '../Common';
 import CourseEmblem from '../Courses/CourseEmblem';
 import TeeSwatch from '../Courses/TeeSwatch';
 import OptionPickerRow from '../Rounds/OptionPickerRow';
@@ -29,6 +29,7 @@ export default function CourseAndTee({ setup, onChangeCourse }) {
           leading={course.id && <CourseEmblem courseId={course.id} />}
           title={course.name}
           subtitle="Change course"
+          trailing={course.sample ? <SampleBadge /> : undefined}
           label={`Course: ${course.name}`}
           onPress={onChangeCourse}
         />

@@ -8,7 +8,7 @@ import useOwnCourses from '../../hooks/useOwnCourses';
 import useRoundHistory from '../../hooks/useRoundHistory';
 import useSession from '../../hooks/useSession';
 import styles from '../../styles/newRound.styles';
-import { Button, ListRow, SwitchRow } from '../Common';
+import { Button, ListRow, SampleBadge, SwitchRow } from '../Common';
 import LocationNotice from '../Courses/LocationNotice';
 import { CoursePickerSheet } from '../Form';
 import ListHeading from '../Friends/ListHeading';
@@ -33,7 +33,7 @@ function Suggestions({ onPick }) {
       tint="accent"
       title={course.name}
       subtitle={reason}
-      trailing={null}
+      trailing={course.sample ? <SampleBadge /> : null}
       onPress={() => onPick(course)}
     />
   );

@@ -27,7 +27,7 @@ const holesOf = (numbers) => (player) =>
   numbers.map((number) => {
     const score = scoreOn(player, number);
     const merit = score && (score.pickedUp ? -Infinity : -score.strokes);
-    return { label: `Hole ${number}`, value: score?.pickedUp ? 'Picked up' : score?.strokes, merit };
+    return { label: `Hole ${number}`, value: score?.pickedUp ? '✕' : score?.strokes, merit };
   });
 
 function VersusTable({ title, players, rowsOf }) {

@@ -2,6 +2,8 @@ import { formatHandicap } from '@golf-community/rules/format';
 import { ROUNDS_FOR_AN_INDEX } from '@golf-community/rules/handicap';
 import { submitProblem } from '@golf-community/rules/submission';
 import { useNavigation } from '@react-navigation/native';
+import { dotted } from '../../helpers/courseText.helper';
+import useHandicap from '../../hooks/useHandicap';
 import useOnline from '../../hooks/useOnline';
 import useOutbox from '../../hooks/useOutbox';
 import useSession from '../../hooks/useSession';
@@ -18,23 +20,26 @@ function Submitted({ roundId }) {
   const navigation = useNavigation();
   const online = useOnline();
   const { handicapIndex } = useSession().user;
-  const isQueued = useOutbox().entries.some((entry) => entry.roundId === roundId && entry.type === 'submit');
+  const { waiting, parked } = useOutbox();
+  const counted = useHandicap().data?.rounds.find((round) => round.roundId === roundId);
+  const isSubmit = (entry) => entry.roundId === roundId && entry.type === 'submit';
+  if (parked.some(isSubmit)) return null;
 
-  if (isQueued) {
+  if (waiting.some(isSubmit)) {
     const queued = 'Saved on this phone. It will be submitted, and your index updated, when you have signal.';
     return <Notice icon="cloud-upload-outline" message={online ? 'Submitting…' : queued} />;
   }
+  const index =
+    handicapIndex === null
+      ? `Your index appears after ${ROUNDS_FOR_AN_INDEX} rounds`
+      : `Your index is ${formatHandicap(handicapIndex)}`;
   return (
     <RowGroup>
       <ListRow
         icon="check"
         tint="good"
         title="Submitted for handicap"
-        subtitle={
-          handicapIndex === null
-            ? `Your index appears after ${ROUNDS_FOR_AN_INDEX} rounds`
-            : `Your index is ${formatHandicap(handicapIndex)}`
-        }
+        subtitle={dotted([counted && `Differential ${counted.differential.toFixed(1)}`, index])}
         onPress={() => navigation.navigate('RoundWorking', { roundId })}
       />
     </RowGroup>

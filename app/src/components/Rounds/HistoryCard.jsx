@@ -1,6 +1,6 @@
 import { formatToPar } from '@golf-community/rules/format';
 import { useNavigation } from '@react-navigation/native';
-import { formatDay } from '../../helpers/calendar.helper';
+import { dayKey, formatDay } from '../../helpers/calendar.helper';
 import { counted } from '../../helpers/cardText.helper';
 import { dotted } from '../../helpers/courseText.helper';
 import { formatOf } from '../../helpers/roundText.helper';
@@ -8,6 +8,7 @@ import { Badge, Card, Row, Stack, Text } from '../Common';
 import RowTotal from './RowTotal';
 
 const STATUS_BADGES = {
+  upcoming: { label: 'Upcoming', tint: 'accent' },
   in_progress: { label: 'In play', tint: 'accent' },
   completed: { label: 'Finished' },
   submitted: { label: 'Submitted', tint: 'good', icon: 'check' },
@@ -20,6 +21,7 @@ function Result({ game, result: { gross, toPar, points } }) {
 
 export default function HistoryCard({ round }) {
   const navigation = useNavigation();
+  const isUpcoming = round.status === 'in_progress' && dayKey(round.startedAt) > dayKey();
   const thru = round.result?.thru;
   return (
     <Card onPress={() => navigation.navigate('RoundSummary', { roundId: round.id })}>
@@ -32,7 +34,7 @@ export default function HistoryCard({ round }) {
             {dotted([formatDay(round.startedAt), formatOf(round), thru < 18 && counted(thru, 'hole')])}
           </Text>
           <Row wrap>
-            <Badge {...STATUS_BADGES[round.status]} />
+            <Badge {...STATUS_BADGES[isUpcoming ? 'upcoming' : round.status]} />
             {round.isUnsent ? <Badge label="Not sent yet" tint="warning" icon="cloud-upload-outline" /> : null}
           </Row>
         </Stack>

@@ -6,13 +6,18 @@ import { formatOf } from '../../helpers/roundText.helper';
 import styles from '../../styles/roundReport.styles';
 import { Row, Stack, Text } from '../Common';
 
+/** Net figures would only repeat the gross for a player with no handicap. */
 function figuresOf(card, player) {
+  const hasHandicap = (player.index ?? player.declaredIndex) !== null;
+  const hasScored = player.thru > 0;
   const net = player.net ?? (player.netToPar === null ? null : formatToPar(player.netToPar));
   const figures = {
-    Thru: player.thru < card.order.length ? player.thru : null,
-    Net: player.thru > 0 && !isOffLowest(card.game) ? net : null,
-    Points: player.thru > 0 ? player.points : null,
-    [isOffLowest(card.game) ? 'Strokes' : 'Plays off']: formatStrokes(player.playingHandicap),
+    Thru: hasScored && player.thru < card.order.length ? player.thru : null,
+    Net: hasScored && hasHandicap && !isOffLowest(card.game) ? net : null,
+    Points: hasScored && (hasHandicap || card.game === 'stableford') ? player.points : null,
+    [isOffLowest(card.game) ? 'Strokes received' : 'Plays off']: hasHandicap
+      ? formatStrokes(player.playingHandicap)
+      : null,
   };
   return Object.entries(figures).filter(([, figure]) => figure !== null);
 }
@@ -27,10 +32,10 @@ function Total({ player }) {
   }
   return (
     <Row gap="md" style={styles.headline}>
-      <Text variant="display" tone="onDark" figures>
+      <Text variant="display" tone="onDark">
         {player.gross}
       </Text>
-      <Text variant="title" tone="sky" figures>
+      <Text variant="title" tone="sky">
         {formatToPar(player.toPar)}
       </Text>
     </Row>
@@ -39,6 +44,7 @@ function Total({ player }) {
 
 /** Where and when, and one player's result. For a charcoal ground. */
 export default function RoundHeadline({ card, player }) {
+  const figures = figuresOf(card, player);
   return (
     <>
       <Stack gap="xs">
@@ -46,7 +52,7 @@ export default function RoundHeadline({ card, player }) {
           {card.courseName}
         </Text>
         <Text variant="small" tone="onDarkSecond">
-          {dotted([formatDay(card.startedAt), formatOf(card), player.tee.name, `Par ${player.tee.par}`])}
+          {dotted([formatDay(card.startedAt), formatOf(card), player.tee.name, `Par\u00a0${player.tee.par}`])}
         </Text>
       </Stack>
       <Stack gap="none">
@@ -55,18 +61,20 @@ export default function RoundHeadline({ card, player }) {
         </Text>
         <Total player={player} />
       </Stack>
-      <Row>
-        {figuresOf(card, player).map(([label, figure]) => (
-          <Stack key={label} accessible gap="none" style={styles.figure}>
-            <Text variant="subheading" tone="onDark" centred figures>
-              {figure}
-            </Text>
-            <Text variant="caption" tone="onDarkSecond" centred>
-              {label}
-            </Text>
-          </Stack>
-        ))}
-      </Row>
+      {figures.length > 0 && (
+        <Row>
+          {figures.map(([label, figure]) => (
+            <Stack key={label} accessible gap="none" style={styles.figure}>
+              <Text variant="subheading" tone="onDark" centred>
+                {figure}
+              </Text>
+              <Text variant="caption" tone="onDarkSecond" centred>
+                {label}
+              </Text>
+            </Stack>
+          ))}
+        </Row>
+      )}
     </>
   );
 }

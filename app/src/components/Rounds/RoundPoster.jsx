@@ -21,7 +21,7 @@ export default function RoundPoster({ ref, card, player }) {
             {standing}
           </Text>
         ) : null}
-        <ScoreGrid card={card} players={cardMatesOf(card, player)} />
+        <ScoreGrid card={card} players={cardMatesOf(card, player)} style={styles.posterGrid} />
         {stats.length > 0 && (
           <Text variant="small" tone="onDarkSecond">
             {dotted(stats.map(({ label, value }) => `${label}\u00a0${value}`))}

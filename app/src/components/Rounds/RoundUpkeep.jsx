@@ -2,7 +2,7 @@ import { lineOf } from '@golf-community/rules/roundRights';
 import { useNavigation } from '@react-navigation/native';
 import { VISIBILITIES } from '../../constants/rounds.constants';
 import { leavingQuestion } from '../../helpers/roundText.helper';
-import useRoundActions from '../../hooks/useRoundActions';
+import useSummaryActions from '../../hooks/useSummaryActions';
 import useSession from '../../hooks/useSession';
 import { ListRow, RowGroup, Section } from '../Common';
 import OptionPickerRow from './OptionPickerRow';
@@ -10,7 +10,7 @@ import OptionPickerRow from './OptionPickerRow';
 export default function RoundUpkeep({ card }) {
   const navigation = useNavigation();
   const userId = useSession().user.id;
-  const { showTo, withdraw, leave } = useRoundActions(card);
+  const { showTo, withdraw, leave } = useSummaryActions(card);
   const { id: roundId, tournamentId, visibility } = card;
   const line = lineOf(card, userId);
   const isOwner = card.ownerId === userId && !tournamentId;

@@ -1,14 +1,14 @@
 import { lineOf } from '@golf-community/rules/roundRights';
 import { submitProblem } from '@golf-community/rules/submission';
 import { useNavigation } from '@react-navigation/native';
-import useRoundActions from '../../hooks/useRoundActions';
+import useSummaryActions from '../../hooks/useSummaryActions';
 import useSession from '../../hooks/useSession';
 import { Button, IconButton, Row } from '../Common';
 
 /** The round's next step: keep scoring, then submit, then share. */
 export default function SummaryButtons({ card }) {
   const navigation = useNavigation();
-  const { submit } = useRoundActions(card);
+  const { submit } = useSummaryActions(card);
   const line = lineOf(card, useSession().user.id);
   const open = (screen) => () => navigation.navigate(screen, { roundId: card.id });
 

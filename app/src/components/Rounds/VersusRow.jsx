@@ -21,7 +21,7 @@ export default function VersusRow({ label, left, right }) {
   return (
     <Row accessible role="group" aria-label={spoken} style={styles.versus}>
       <Side own={left} other={right} />
-      <Text variant="small" tone="second" centred fill>
+      <Text variant="small" tone="second" centred style={styles.versusLabel}>
         {label}
       </Text>
       <Side own={right} other={left} />

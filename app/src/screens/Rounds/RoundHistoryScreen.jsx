@@ -1,14 +1,13 @@
-import { Empty, IconButton, Page, PagedList } from '../../components/Common';
+import { Empty, IconButton, PagedList } from '../../components/Common';
+import RoundPage from '../../components/Play/RoundPage';
 import HistoryCard from '../../components/Rounds/HistoryCard';
-import useOfflineNote from '../../hooks/useOfflineNote';
 import useRoundHistory from '../../hooks/useRoundHistory';
 
 export default function RoundHistoryScreen({ navigation }) {
   return (
-    <Page
+    <RoundPage
       title="Your rounds"
       scroll={false}
-      offlineNote={useOfflineNote()}
       action={<IconButton icon="plus" label="Add a past round" onPress={() => navigation.navigate('PastRound')} />}
     >
       <PagedList
@@ -22,6 +21,6 @@ export default function RoundHistoryScreen({ navigation }) {
           />
         }
       />
-    </Page>
+    </RoundPage>
   );
 }

@@ -1,22 +1,22 @@
 import { lineOf, takesPart } from '@golf-community/rules/roundRights';
-import { Page, QueryState } from '../../components/Common';
+import { QueryState } from '../../components/Common';
 import OpenQuestions from '../../components/Play/OpenQuestions';
+import RoundPage from '../../components/Play/RoundPage';
 import UnsentNotice from '../../components/Play/UnsentNotice';
 import HandicapStatus from '../../components/Rounds/HandicapStatus';
 import RoundReport from '../../components/Rounds/RoundReport';
 import RoundUpkeep from '../../components/Rounds/RoundUpkeep';
 import SummaryButtons from '../../components/Rounds/SummaryButtons';
-import useOfflineNote from '../../hooks/useOfflineNote';
 import useRound from '../../hooks/useRound';
 import useSession from '../../hooks/useSession';
 
-function PlayersSummary({ card, act }) {
+function PlayersSummary({ card }) {
   const line = lineOf(card, useSession().user.id);
   return (
     <>
       <RoundReport card={card}>
         <UnsentNotice roundId={card.id} />
-        <OpenQuestions card={card} act={act} />
+        <OpenQuestions card={card} />
         {line?.finished ? <HandicapStatus card={card} line={line} /> : null}
       </RoundReport>
       <RoundUpkeep card={card} />
@@ -29,14 +29,10 @@ export default function RoundSummaryScreen({ route }) {
   const { user } = useSession();
   const isPlayer = Boolean(round.data) && takesPart(round.data, user.id);
   return (
-    <Page
-      title="Round summary"
-      offlineNote={useOfflineNote()}
-      footer={isPlayer && <SummaryButtons card={round.data} />}
-    >
+    <RoundPage title="Round summary" footer={isPlayer && <SummaryButtons card={round.data} />}>
       <QueryState query={round}>
-        {(card) => (isPlayer ? <PlayersSummary card={card} act={round.act} /> : <RoundReport card={card} />)}
+        {(card) => (isPlayer ? <PlayersSummary card={card} /> : <RoundReport card={card} />)}
       </QueryState>
-    </Page>
+    </RoundPage>
   );
 }

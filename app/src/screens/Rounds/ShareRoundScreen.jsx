@@ -1,7 +1,6 @@
-import { MAX_TAGS } from '@golf-community/rules/notifications';
-import { Button, Page, QueryState, Section, Text } from '../../components/Common';
-import FriendChecklist from '../../components/Friends/FriendChecklist';
+import { Button, Page, QueryState } from '../../components/Common';
 import RoundPoster from '../../components/Rounds/RoundPoster';
+import TagFriendsRow from '../../components/Rounds/TagFriendsRow';
 import { featuredLine } from '../../helpers/featuredLine.helper';
 import useRound from '../../hooks/useRound';
 import useSession from '../../hooks/useSession';
@@ -21,13 +20,8 @@ export default function ShareRoundScreen({ route }) {
       <QueryState query={round}>
         {(card) => (
           <>
+            <TagFriendsRow value={taggedIds} onChange={setTaggedIds} />
             <RoundPoster ref={posterRef} card={card} player={featuredLine(card, user.id)} />
-            <Section title="Tag friends">
-              <Text variant="small" tone="third">
-                They are told, and can open this round even if it is private.
-              </Text>
-              <FriendChecklist value={taggedIds} onChange={setTaggedIds} max={MAX_TAGS} />
-            </Section>
           </>
         )}
       </QueryState>

@@ -6,6 +6,7 @@ import PlayingNow from '../../components/Score/PlayingNow';
 import ResumeCard from '../../components/Score/ResumeCard';
 import Shortcuts from '../../components/Score/Shortcuts';
 import StartCard from '../../components/Score/StartCard';
+import { roundToResume } from '../../helpers/roundHistory.helper';
 import useOfflineNote from '../../hooks/useOfflineNote';
 import usePlayingNow from '../../hooks/usePlayingNow';
 import useRefreshOnReturn from '../../hooks/useRefreshOnReturn';
@@ -18,7 +19,7 @@ export default function ScoreScreen({ navigation }) {
   const playingNow = usePlayingNow();
   useRefreshOnReturn(history);
 
-  const inPlay = history.items.find((round) => round.status === 'in_progress');
+  const inPlay = roundToResume(history.items);
   const others = history.items.filter((round) => round !== inPlay);
   const lastPlayed = others.find((round) => round.mode !== 'tournament');
   const refetch = () => Promise.all([history.refetch(), playingNow.refetch()]).then(([outcome]) => outcome);

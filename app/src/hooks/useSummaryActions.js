@@ -3,9 +3,8 @@ import { useQueryClient } from '@tanstack/react-query';
 import { ROUND_KEYS } from '../constants/rounds.constants';
 import { confirm } from '../helpers/confirm.helper';
 import { leavingQuestion } from '../helpers/roundText.helper';
-import { showToast } from '../helpers/toast.helper';
 import { haptics } from '../helpers/touch.helper';
-import useScorekeeper from './useScorekeeper';
+import useRoundAction from './useRoundAction';
 import useSession from './useSession';
 
 const withoutRound = (roundId) => (history) =>
@@ -15,12 +14,11 @@ const withoutRound = (roundId) => (history) =>
   };
 
 /** What a golfer can do to a round from its summary. Each goes through the outbox, so needs no signal. */
-export default function useRoundActions(card) {
-  const keeper = useScorekeeper();
+export default function useSummaryActions(card) {
+  const attempt = useRoundAction(card.id);
   const navigation = useNavigation();
   const queryClient = useQueryClient();
   const { user } = useSession();
-  const act = (action, then) => keeper.act(card.id, action).then(then, (error) => showToast(error.message));
 
   async function withdraw() {
     const sure = await confirm({
@@ -28,20 +26,19 @@ export default function useRoundActions(card) {
       message: 'It stops counting for your handicap, and your scores unlock. You can submit it again.',
       confirmLabel: 'Withdraw',
     });
-    if (sure) await act({ type: 'withdraw' });
+    if (sure) await attempt({ type: 'withdraw' });
   }
 
   async function leave() {
-    if (!(await confirm({ ...leavingQuestion(card, user.id), destructive: true }))) return;
-    await act({ type: 'leave' }, () => {
-      queryClient.setQueryData(ROUND_KEYS.history, withoutRound(card.id));
-      navigation.popTo('Tabs', { screen: 'Score' });
-    });
+    const sure = await confirm({ ...leavingQuestion(card, user.id), destructive: true });
+    if (!sure || !(await attempt({ type: 'leave' }))) return;
+    queryClient.setQueryData(ROUND_KEYS.history, withoutRound(card.id));
+    navigation.popTo('Tabs', { screen: 'Score' });
   }
 
   return {
-    submit: () => act({ type: 'submit' }, haptics.succeed),
-    showTo: (visibility) => act({ type: 'changeVisibility', visibility }),
+    submit: async () => (await attempt({ type: 'submit' })) && haptics.succeed(),
+    showTo: (visibility) => attempt({ type: 'changeVisibility', visibility }),
     withdraw,
     leave,
   };

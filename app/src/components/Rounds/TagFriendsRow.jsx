@@ -1,0 +1,30 @@
+import { MAX_TAGS } from '@golf-community/rules/notifications';
+import { useState } from 'react';
+import { namesText } from '../../helpers/roundText.helper';
+import useFriends from '../../hooks/useFriends';
+import { Button, ListRow, RowGroup, Sheet } from '../Common';
+import FriendChecklist from '../Friends/FriendChecklist';
+
+const WHAT_TAGGING_DOES = 'They are told, and can open this round even if it is private.';
+
+export default function TagFriendsRow({ value, onChange }) {
+  const [open, setOpen] = useState(false);
+  const close = () => setOpen(false);
+  const names = useFriends().friends.flatMap(({ id, displayName }) => (value.includes(id) ? displayName : []));
+  return (
+    <>
+      <RowGroup>
+        <ListRow
+          icon="account-plus-outline"
+          tint="accent"
+          title="Tag friends"
+          subtitle={names.length > 0 ? namesText(names) : WHAT_TAGGING_DOES}
+          onPress={() => setOpen(true)}
+        />
+      </RowGroup>
+      <Sheet open={open} title="Tag friends" onClose={close} footer={<Button label="Done" onPress={close} />}>
+        <FriendChecklist value={value} onChange={onChange} max={MAX_TAGS} />
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,75 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { shareAsync } from 'expo-sharing';
+import { holesFrom, teeOff } from '../../../e2e/support/cards';
+import { answerDialog, fillIn, makeFriends, makeGolfer, press, renderApp, setAirplaneMode } from '../support/app';
+
+async function finishedRound(golfer, { holes = 18, ...setup } = {}) {
+  const round = await teeOff(golfer, setup);
+  await round.score(holesFrom(1, holes));
+  await golfer.post(`/rounds/${round.id}/finish`);
+  return round;
+}
+
+const statuses = async (golfer) => (await golfer.get('/rounds')).items.map((round) => round.status);
+
+test('acceptance check 11: the card goes to the share sheet as an image, and the tagged friend opens it from the inbox', async () => {
+  const [ana, ben] = await Promise.all([makeGolfer('Ana Lind'), makeGolfer('Ben Okafor')]);
+  await makeFriends(ana, ben);
+  const round = await finishedRound(ana, { holes: 3, visibility: 'private' });
+  await renderApp({ golfer: ana, path: `rounds/${round.id}` });
+  await screen.findByRole('button', { name: 'Score hole 4' });
+  await press('Share');
+  await press(/Tag friends/);
+  await press('Ben Okafor', 'checkbox');
+  await press('Done');
+  await press('Share and tag 1');
+  await screen.findByText('Tagged 1 friend');
+  expect(shareAsync).toHaveBeenCalledWith('file:///cache/view.png', expect.objectContaining({ mimeType: 'image/png' }));
+
+  await renderApp({ golfer: ben, path: 'score' });
+  await press(/^Inbox, \d unread/);
+  await press(/Ana Lind tagged you in a round/);
+  await screen.findByText('Ana’s stats');
+  expect(screen.queryByText('Delete round')).toBeNull();
+  await waitFor(async () => expect((await ben.get('/notifications')).unread).toBe(0));
+});
+
+test('a round is submitted and withdrawn, and one deleted with no signal stays out of the history', async () => {
+  const ana = await makeGolfer('Ana Lind');
+  await finishedRound(ana);
+  await renderApp({ golfer: ana, path: 'score' });
+  await press(/Finished/);
+  await press('Submit for handicap');
+  await screen.findByText(/Your index appears after 3 rounds/);
+  expect(await statuses(ana)).toEqual(['submitted']);
+
+  await press('Withdraw from handicap');
+  await answerDialog('Withdraw');
+  await waitFor(async () => expect(await statuses(ana)).toEqual(['completed']));
+
+  await setAirplaneMode(true);
+  await press('Delete round');
+  await answerDialog('Delete round');
+  await screen.findByRole('button', { name: 'New round' });
+  expect(screen.queryByText('Recent rounds')).toBeNull();
+  await setAirplaneMode(false);
+  await waitFor(async () => expect(await statuses(ana)).toEqual([]));
+});
+
+test('a golfer is found by name and asked, a request is accepted, and a friend is removed', async () => {
+  const [ana, ben, cho] = await Promise.all([makeGolfer('Ana Lind'), makeGolfer('Ben Okafor'), makeGolfer()]);
+  const name = `Cho ${cho.id.slice(0, 8)}`;
+  await cho.patch('/me', { displayName: name });
+  await ben.post('/friendships', { toId: ana.id });
+  const circle = async () => (await ana.get('/friendships')).items.map(({ golfer, status }) => [golfer.id, status]);
+
+  await renderApp({ golfer: ana, path: 'friends' });
+  await press('Accept Ben Okafor');
+  await press('Remove Ben Okafor');
+  await answerDialog('Remove');
+  await screen.findByText('No friends yet');
+  await fillIn('Find golfers by name', name);
+  await press(`Add ${name}`);
+  await screen.findByRole('button', { name: `Cancel request to ${name}` });
+  expect(await circle()).toEqual([[cho.id, 'requested']]);
+});

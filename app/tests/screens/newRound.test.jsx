@@ -1,0 +1,90 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { fillIn, makeFriends, makeGolfer, press, renderApp, setAirplaneMode } from '../support/app';
+
+const holes = Array.from({ length: 18 }, (_, at) => ({ number: at + 1, par: 4, strokeIndex: at + 1 }));
+const WHITE = { name: 'White', courseRating: 71.2, slope: 128, holes };
+const YELLOW = { name: 'Yellow', courseRating: 69.5, slope: 122, holes };
+
+async function openOnCourse(golfer, teeSets) {
+  const course = await golfer.post('/courses', { name: 'Sample Heath', country: 'GB', teeSets });
+  await renderApp({ golfer, path: `new-round?courseId=${course.id}` });
+  await screen.findByRole('button', { name: 'Course: Sample Heath' });
+}
+
+async function addGuest(button, name, handicap = '') {
+  await press(button);
+  await press('Guest', 'radio');
+  await fillIn('Guest’s name', name);
+  await fillIn('Handicap index', handicap);
+  await press('Add guest');
+  await screen.findByText(name);
+}
+
+async function startedCard(golfer) {
+  await press('Start round');
+  await waitFor(async () => expect((await golfer.get('/rounds')).items).toHaveLength(1));
+  const { items } = await golfer.get('/rounds');
+  return golfer.get(`/rounds/${items[0].id}/live`);
+}
+
+test('a four-ball off mixed tees shows each player’s strokes with the working, and a full side swaps', async () => {
+  const ana = await makeGolfer('Ana');
+  await openOnCourse(ana, [WHITE, YELLOW]);
+  await press('Four-ball', 'radio');
+  await screen.findByText('A match needs a player on each side.');
+  await press('Stableford', 'radio');
+  await addGuest('Add players', 'Ben', '12,4');
+  await addGuest('Add players', 'Cho', '+1.6');
+  await addGuest('Add players', 'Dev', '28');
+
+  await press(/^Dev, /);
+  await press('Yellow', 'radio');
+  await press('Side A', 'radio');
+  await screen.findByText('Index × slope 122 ÷ 113 + rating 69.5 − par 72');
+  await screen.findByText('Gets 2 on holes 1, 2, 3, 4, 5, 6, and 1 on the rest');
+  await press('Done');
+  await screen.findByRole('button', { name: 'Cho, +2 strokes' });
+
+  const { players } = await startedCard(ana);
+  expect(players.map(({ name, side, playingHandicap }) => [name, side, playingHandicap])).toEqual([
+    ['Ana', 'A', 0],
+    ['Ben', 'B', 11],
+    ['Cho', 'B', -2],
+    ['Dev', 'A', 24],
+  ]);
+});
+
+test('a group of two cards is set up for the back nine with no signal, and reaches the server afterwards', async () => {
+  const [ana, ben] = await Promise.all([makeGolfer('Ana'), makeGolfer('Ben')]);
+  await makeFriends(ana, ben);
+  await openOnCourse(ana, [WHITE]);
+  await press('Group', 'radio');
+  await press('Add another card');
+  await press('Friends', 'radio');
+  await press('Ben', 'checkbox');
+  await setAirplaneMode(true);
+  await press('Add to the card');
+  await press('Holes: All 18');
+  await press('Back nine', 'radio');
+  await press('Start round');
+  await screen.findByRole('heading', { name: 'Hole 10' });
+
+  await setAirplaneMode(false);
+  await waitFor(async () => expect((await ben.get('/rounds')).items).toHaveLength(1));
+  const card = await ben.get(`/rounds/${(await ben.get('/rounds')).items[0].id}/live`);
+  expect(card.players.map((player) => [player.name, player.card])).toEqual([
+    ['Ana', 1],
+    ['Ben', 2],
+  ]);
+});
+
+test('a tee with no rating is rated in place, and the round starts from it', async () => {
+  const ana = await makeGolfer('Ana');
+  await openOnCourse(ana, [{ name: 'White', holes }]);
+  await press('Add rating and slope');
+  await fillIn('Course rating', '70.1');
+  await fillIn('Slope', '121');
+  await press('Save rating');
+  await screen.findByText('70.1 / 121');
+  expect((await startedCard(ana)).players[0].tee).toMatchObject({ courseRating: 70.1, slope: 121 });
+});
