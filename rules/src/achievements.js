@@ -1,9 +1,6 @@
 import { formatHandicap } from './format.js';
 import { scoringRecord } from './handicap.js';
-import { isFullRound, whereAndWhen } from './progress.js';
-
-// Breaking 90 means little on a par-3 course.
-const FULL_LENGTH_PAR = 66;
+import { isFullLengthRound, whereAndWhen } from './progress.js';
 
 const onAHole = (isEarned) => (line) => {
   const at = line.strokes.findIndex((strokes, i) => strokes !== null && isEarned(strokes, line.pars[i]));
@@ -14,8 +11,7 @@ const breaking = (barrier) => ({
   key: `broke-${barrier}`,
   title: `Broke ${barrier}`,
   goal: `Break ${barrier}`,
-  detailIn: (line) =>
-    isFullRound(line) && line.par >= FULL_LENGTH_PAR && line.gross < barrier && `Round in ${line.gross}`,
+  detailIn: (line) => isFullLengthRound(line) && line.gross < barrier && `Round in ${line.gross}`,
 });
 
 /** Each is earned once, by the first line for which `detailIn` has something to say. */

@@ -17,8 +17,8 @@ export function parseHandicap(text) {
   return plus && size !== 0 ? -size : size;
 }
 
-export function formatToPar(toPar) {
+export function formatToPar(toPar, decimals = 0) {
   if (toPar == null) return NO_FIGURE;
   if (toPar === 0) return 'E';
-  return toPar > 0 ? `+${toPar}` : `−${-toPar}`;
+  return `${toPar > 0 ? '+' : '−'}${Math.abs(toPar).toFixed(decimals)}`;
 }

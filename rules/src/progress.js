@@ -19,6 +19,11 @@ export const holesOf = ({ numbers, pars, strokes, putts, fairways, girs, penalti
 /** Eighteen holes, each holed out. */
 export const isFullRound = (line) => line.thru === 18 && line.gross !== null;
 
+const FULL_LENGTH_PAR = 66;
+
+/** A total means little on a par-3 course. */
+export const isFullLengthRound = (line) => isFullRound(line) && line.par >= FULL_LENGTH_PAR;
+
 export const whereAndWhen = ({ roundId, courseName, playedAt }) => ({ roundId, courseName, playedAt });
 
 const scaled = ({ total, holes }, scale) => ({ value: holes > 0 ? (scale * total) / holes : null, holes });

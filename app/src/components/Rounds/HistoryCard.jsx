@@ -1,11 +1,10 @@
-import { formatToPar } from '@golf-community/rules/format';
 import { useNavigation } from '@react-navigation/native';
 import { dayKey, formatDay } from '../../helpers/calendar.helper';
 import { counted } from '../../helpers/cardText.helper';
 import { dotted } from '../../helpers/courseText.helper';
 import { formatOf } from '../../helpers/roundText.helper';
 import { Badge, Card, Row, Stack, Text } from '../Common';
-import RowTotal from './RowTotal';
+import RoundResult from './RoundResult';
 
 const STATUS_BADGES = {
   upcoming: { label: 'Upcoming', tint: 'accent' },
@@ -13,11 +12,6 @@ const STATUS_BADGES = {
   completed: { label: 'Finished' },
   submitted: { label: 'Submitted', tint: 'good', icon: 'check' },
 };
-
-function Result({ game, result: { gross, toPar, points } }) {
-  if (game === 'stableford' && points !== null) return <RowTotal figure={String(points)} note="points" />;
-  return gross === null ? <RowTotal note="No total" /> : <RowTotal figure={gross} note={formatToPar(toPar)} />;
-}
 
 export default function HistoryCard({ round }) {
   const navigation = useNavigation();
@@ -38,7 +32,7 @@ export default function HistoryCard({ round }) {
             {round.isUnsent ? <Badge label="Not sent yet" tint="warning" icon="cloud-upload-outline" /> : null}
           </Row>
         </Stack>
-        {thru > 0 && <Result {...round} />}
+        {thru > 0 && <RoundResult {...round} />}
       </Row>
     </Card>
   );

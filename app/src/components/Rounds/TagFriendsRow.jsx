@@ -7,7 +7,7 @@ import FriendChecklist from '../Friends/FriendChecklist';
 
 const WHAT_TAGGING_DOES = 'They are told, and can open this round even if it is private.';
 
-export default function TagFriendsRow({ value, onChange }) {
+export default function TagFriendsRow({ value, onChange, exceptIds, hint = WHAT_TAGGING_DOES }) {
   const [open, setOpen] = useState(false);
   const close = () => setOpen(false);
   const names = useFriends().friends.flatMap(({ id, displayName }) => (value.includes(id) ? displayName : []));
@@ -18,12 +18,12 @@ export default function TagFriendsRow({ value, onChange }) {
           icon="account-plus-outline"
           tint="accent"
           title="Tag friends"
-          subtitle={names.length > 0 ? namesText(names) : WHAT_TAGGING_DOES}
+          subtitle={names.length > 0 ? namesText(names) : hint}
           onPress={() => setOpen(true)}
         />
       </RowGroup>
       <Sheet open={open} title="Tag friends" onClose={close} footer={<Button label="Done" onPress={close} />}>
-        <FriendChecklist value={value} onChange={onChange} max={MAX_TAGS} />
+        <FriendChecklist value={value} onChange={onChange} max={MAX_TAGS} exceptIds={exceptIds} />
       </Sheet>
     </>
   );

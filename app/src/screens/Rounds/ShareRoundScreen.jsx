@@ -1,3 +1,4 @@
+import { lineOf } from '@golf-community/rules/roundRights';
 import { Button, Page, QueryState } from '../../components/Common';
 import RoundPoster from '../../components/Rounds/RoundPoster';
 import TagFriendsRow from '../../components/Rounds/TagFriendsRow';
@@ -6,7 +7,7 @@ import useRound from '../../hooks/useRound';
 import useSession from '../../hooks/useSession';
 import useShareRound from '../../hooks/useShareRound';
 
-export default function ShareRoundScreen({ route }) {
+export default function ShareRoundScreen({ route, navigation }) {
   const round = useRound(route.params.roundId);
   const { user } = useSession();
   const { posterRef, taggedIds, setTaggedIds, share, isBusy } = useShareRound(round.data);
@@ -22,6 +23,14 @@ export default function ShareRoundScreen({ route }) {
           <>
             <TagFriendsRow value={taggedIds} onChange={setTaggedIds} />
             <RoundPoster ref={posterRef} card={card} player={featuredLine(card, user.id)} />
+            {lineOf(card, user.id)?.finished && (
+              <Button
+                kind="secondary"
+                icon="pencil-outline"
+                label="Post to your circle"
+                onPress={() => navigation.navigate('Compose', { roundId: card.id })}
+              />
+            )}
           </>
         )}
       </QueryState>

@@ -3,6 +3,9 @@ export const golferJson = (alias) =>
   `jsonb_build_object('id', ${alias}.id, 'displayName', coalesce(${alias}.display_name, 'Golfer'),
      'country', ${alias}.country, 'avatarUrl', media_link(${alias}.avatar))`;
 
+/** True unless the golfer in this column and the caller, who must be `$1`, are hidden from each other by a block. */
+export const notHidden = (column) => `${column} <> all (array(select hidden_id from hidden_users where user_id = $1))`;
+
 export const findUser = (db, userId) =>
   db.one(
     `select id, email, display_name, country, home_course_id, media_link(avatar) as avatar_url, handicap_index, created_at

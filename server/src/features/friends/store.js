@@ -28,15 +28,20 @@ export const listFriendships = (db, userId) =>
     [userId, 2 * MAX_FRIENDS],
   );
 
-export async function searchGolfers(db, userId, name) {
+/** `like` patterns for each word typed: the longest, which an index can use, and all of them. */
+export function wordPatterns(name) {
   const patterns = name.split(/\s+/).map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
   const [longest] = [...patterns].sort((a, b) => b.length - a.length);
+  return [longest, patterns];
+}
+
+export async function searchGolfers(db, userId, name) {
   const rows = await db.all(
     `select ${golferJson('u')} as golfer from users u
      where folded(display_name) like folded($3) and folded(display_name) like all (select folded(unnest($4::text[])))
        and id <> $1 and id not in (select hidden_id from hidden_users where user_id = $1)
      order by folded(display_name) = folded($2) desc, folded(display_name), id limit $5`,
-    [userId, name, longest, patterns, MAX_SEARCH_RESULTS],
+    [userId, name, ...wordPatterns(name), MAX_SEARCH_RESULTS],
   );
   return rows.map((row) => row.golfer);
 }

@@ -1,0 +1,21 @@
+import { formatDay } from '../../helpers/calendar.helper';
+import { counted } from '../../helpers/cardText.helper';
+import { dotted } from '../../helpers/courseText.helper';
+import styles from '../../styles/circle.styles';
+import { Row, Stack, Text } from '../Common';
+import RoundResult from '../Rounds/RoundResult';
+
+export default function PostedRound({ round }) {
+  const { teeName, thru } = round.result;
+  return (
+    <Row accessible gap="md" style={styles.attachment}>
+      <Stack gap="none" fill>
+        <Text variant="strong">{round.courseName}</Text>
+        <Text variant="small" tone="third">
+          {dotted([formatDay(round.startedAt), teeName, counted(thru, 'hole')])}
+        </Text>
+      </Stack>
+      {thru > 0 && <RoundResult {...round} />}
+    </Row>
+  );
+}

@@ -1,0 +1,22 @@
+import { commentSchema } from '@golf-community/rules/schemas/circle';
+import { POST_KEYS } from '../constants/circle.constants';
+import { sendComment } from '../services/posts.api';
+import useAction from './useAction';
+import useDiscardWarning from './useDiscardWarning';
+import useDraftId from './useDraftId';
+import useSchemaForm from './useSchemaForm';
+
+export default function useCommentForm(postId) {
+  const form = useSchemaForm(commentSchema, { text: '' });
+  const sendWithId = useDraftId();
+  useDiscardWarning(form.formState.isDirty);
+
+  const send = useAction({
+    mutationFn: (draft) => sendWithId(draft, (comment) => sendComment(postId, comment)),
+    invalidates: [POST_KEYS.all],
+    // Whatever was typed while it was on its way is kept.
+    onSuccess: ({ text }) => form.getValues('text').trim() === text && form.reset(),
+  });
+
+  return { form, isSending: send.isPending, submit: form.handleSubmit((draft) => send.mutate(draft)) };
+}

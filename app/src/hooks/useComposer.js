@@ -1,0 +1,52 @@
+import { emptyPostProblem, postDraftSchema } from '@golf-community/rules/schemas/circle';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { POST_KEYS } from '../constants/circle.constants';
+import { showToast } from '../helpers/toast.helper';
+import { haptics } from '../helpers/touch.helper';
+import { sendPost } from '../services/posts.api';
+import useAction from './useAction';
+import useDiscardWarning from './useDiscardWarning';
+import useDraftId from './useDraftId';
+import useSchemaForm from './useSchemaForm';
+import useUpload from './useUpload';
+
+/** A post being written. Nothing in it is lost when sending fails. */
+export default function useComposer({ groupId, roundId = null, achievement = null }) {
+  const navigation = useNavigation();
+  const form = useSchemaForm(postDraftSchema, { text: '', roundId, achievementKey: achievement, taggedUserIds: [] });
+  const [files, setFiles] = useState([]);
+  const { upload, progress, forget } = useUpload();
+  const sendWithId = useDraftId();
+  const allowLeaving = useDiscardWarning(form.formState.isDirty || files.length > 0);
+
+  const send = useAction({
+    // Read here, so that Retry sends the post as it now stands.
+    async mutationFn() {
+      const draft = { ...form.getValues(), groupId, mediaUrls: await upload(files) };
+      return sendWithId(draft, sendPost);
+    },
+    invalidates: [POST_KEYS.lists],
+    inlineRefusal: true,
+    onError: (error) => error.code === 'upload_gone' && forget(files),
+    onSuccess() {
+      haptics.succeed();
+      showToast('Posted');
+      allowLeaving();
+      if (navigation.isFocused()) navigation.goBack();
+    },
+  });
+
+  const submit = form.handleSubmit((draft) => {
+    const message = emptyPostProblem(draft, files);
+    if (message) form.setError('text', { message });
+    else send.mutate();
+  });
+
+  function changeFiles(changed) {
+    setFiles(changed);
+    if (changed.length > 0) form.clearErrors('text');
+  }
+
+  return { form, files, changeFiles, progress, submit, isSending: send.isPending, refusal: send.refusal };
+}

@@ -1,0 +1,18 @@
+import { GROUP_KEYS } from '../constants/circle.constants';
+import { fetchOwnGroups, findGroups } from '../services/groups.api';
+import useDebounced from './useDebounced';
+import usePagedQuery from './usePagedQuery';
+
+/** The golfer's own groups, or with `finding` all groups whose names match `text`. */
+export default function useGroups(finding, text) {
+  const words = useDebounced(text.trim());
+  return usePagedQuery(
+    finding
+      ? {
+          queryKey: GROUP_KEYS.search(words),
+          fetchPage: (cursor) => findGroups(words, cursor),
+          meta: { persist: false },
+        }
+      : { queryKey: GROUP_KEYS.mine, fetchPage: fetchOwnGroups },
+  );
+}

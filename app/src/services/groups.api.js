@@ -1,0 +1,10 @@
+import { api } from './http.service';
+
+export const fetchOwnGroups = () => api.get('/me/groups');
+export const findGroups = (q, cursor) => api.get('/groups', { q, cursor });
+export const fetchGroup = (groupId) => api.get(`/groups/${groupId}`);
+export const startGroup = (group) => api.post('/groups', group);
+export const joinGroup = (groupId) => api.post(`/groups/${groupId}/join`);
+export const leaveGroup = (groupId) => api.post(`/groups/${groupId}/leave`);
+export const fetchGroupMembers = (groupId) => api.get(`/groups/${groupId}/members`);
+export const fetchGroupBoard = (groupId, days) => api.get(`/groups/${groupId}/leaderboard`, { days });

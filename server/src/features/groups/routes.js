@@ -1,0 +1,113 @@
+import { BOARD_PERIODS } from '@golf-community/rules/groupBoard';
+import { groupSchema } from '@golf-community/rules/schemas/circle';
+import { z } from 'zod';
+import { cursor, wholeList } from '../../http/paging.js';
+import { done, idParams, listOf } from '../../http/shapes.js';
+import { golfer } from '../accounts/shapes.js';
+import {
+  createGroup,
+  joinGroup,
+  leaveGroup,
+  listMembers,
+  listOwnGroups,
+  readGroup,
+  readGroupBoard,
+  searchGroups,
+} from './store.js';
+
+const groupSummary = z.object({
+  id: z.string(),
+  name: z.string(),
+  ownerId: z.string().nullable(),
+  memberCount: z.int(),
+  joined: z.boolean(),
+});
+const group = groupSummary.extend({ memberIds: z.array(z.string()).describe('Empty until the caller has joined') });
+
+const boardRow = z.object({
+  id: z.string(),
+  name: z.string(),
+  position: z.string().nullable(),
+  rounds: z.int(),
+  toPar: z.number().nullable().describe('The average, to one decimal'),
+  bestToPar: z.int().nullable(),
+});
+
+export default async function groupRoutes(app) {
+  const { db } = app;
+
+  app.get(
+    '/groups',
+    {
+      schema: {
+        summary: 'Find groups by name',
+        querystring: z.object({ q: z.string().trim().max(60).optional(), cursor }),
+        response: { 200: listOf(groupSummary) },
+      },
+    },
+    ({ userId, query }) => searchGroups(db, userId, query.q, query.cursor),
+  );
+
+  app.get(
+    '/me/groups',
+    { schema: { summary: "The caller's groups", response: { 200: listOf(groupSummary) } } },
+    async ({ userId }) => wholeList(await listOwnGroups(db, userId)),
+  );
+
+  app.post(
+    '/groups',
+    { schema: { summary: 'Start a group', body: groupSchema, response: { 200: group } } },
+    async ({ userId, body }) => readGroup(db, userId, await db.transaction((tx) => createGroup(tx, userId, body))),
+  );
+
+  app.get(
+    '/groups/:id',
+    { schema: { summary: 'One group', params: idParams, response: { 200: group } } },
+    ({ userId, params }) => readGroup(db, userId, params.id),
+  );
+
+  app.post(
+    '/groups/:id/join',
+    {
+      schema: {
+        summary: 'Join, which shares the totals of your non-private rounds with the members',
+        params: idParams,
+        response: { 200: group },
+      },
+    },
+    async ({ userId, params }) => {
+      await db.transaction((tx) => joinGroup(tx, userId, params.id));
+      return readGroup(db, userId, params.id);
+    },
+  );
+
+  app.post(
+    '/groups/:id/leave',
+    { schema: { summary: 'Leave a group', params: idParams, response: { 200: done } } },
+    async ({ userId, params }) => {
+      await db.transaction((tx) => leaveGroup(tx, userId, params.id));
+      return {};
+    },
+  );
+
+  app.get(
+    '/groups/:id/members',
+    { schema: { summary: "A group's members, by name", params: idParams, response: { 200: listOf(golfer) } } },
+    async ({ userId, params }) => wholeList(await listMembers(db, userId, params.id)),
+  );
+
+  app.get(
+    '/groups/:id/leaderboard',
+    {
+      schema: {
+        summary: "Members' average scores to par over the last so many days",
+        params: idParams,
+        querystring: z.object({
+          days: z.coerce.number().int().min(1).max(BOARD_PERIODS.at(-1)).default(BOARD_PERIODS[0]),
+        }),
+        response: { 200: listOf(boardRow) },
+      },
+    },
+    async ({ userId, params, query }) => wholeList(await readGroupBoard(db, userId, params.id, query.days)),
+  );
+}
