@@ -24,7 +24,7 @@ async function upload(...request) {
 }
 
 const outcomes = ({ rows }) => rows.map((row) => row.outcome);
-const atDunes = (date, over) => [date, 'sample dunes', 'White tees', '', '', overPar(over)];
+const atDunes = (date, over) => [date, 'sample\u00A0dunes', 'White tees', '', '', overPar(over)];
 const THREE_CARDS = [atDunes('2025-05-01', 18), atDunes('2025-05-02', 20), atDunes('2025-05-03', 22)];
 
 test('a preview writes nothing, an import recalculates once, and a second import adds nothing', async () => {

@@ -24,7 +24,11 @@ export default function IndexTrend({ trend }) {
   return (
     <Card>
       <Segments label="Range" options={TREND_RANGES} value={range} onChange={setRange} />
-      <View style={styles.chart} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      <View
+        testID="index-trend"
+        style={styles.chart}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      >
         {width > 0 && points.length > 0 && (
           <LineChart
             data={points.map(({ playedAt, index }) => ({ playedAt: new Date(playedAt), index }))}

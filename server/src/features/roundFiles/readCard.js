@@ -10,8 +10,8 @@ const NO = /^(n|no|false|0|miss|missed|l|left|r|right|short|long)$/i;
 const MIDDAY = '12:00';
 const FIRST_DAY = '1950-01-01';
 
-/** An export guards text that a spreadsheet would run with an apostrophe. */
-const unguarded = (text) => text?.replace(/^'(?=[=+\-@])/, '');
+/** One line with plain spaces, and without the apostrophe that keeps a spreadsheet from running it as a formula. */
+const nameIn = (cell) => cell?.replace(/^'(?=[=+\-@])/, '').replace(/[\s\p{Cc}]+/gu, ' ');
 
 function flagIn(cell, label) {
   if (cell === undefined) return null;
@@ -73,8 +73,8 @@ export function readCard(values, dateOrder) {
   return {
     ...whenPlayed(values, dateOrder),
     sourceId: values.roundId,
-    courseName: unguarded(values.course),
-    teeName: unguarded(values.tee),
+    courseName: nameIn(values.course),
+    teeName: nameIn(values.tee),
     courseRating: decimalIn(values.rating),
     slope: wholeNumberIn(values.slope),
     holes: holesPlayed(holes),
