@@ -46,8 +46,28 @@ export const teeOfDraft = ({ courseRating, slope, holeCount, unit, holes, ...tee
 });
 
 /** Whether the digits typed into a box can go no further. A stroke index of 1 may yet become 10 to 18. */
-export const IS_WHOLE_FIGURE = {
+const IS_WHOLE_FIGURE = {
   par: (digits) => digits.length >= 1,
   strokeIndex: (digits) => digits.length >= 2 || Number(digits) > 1,
   length: (digits) => digits.length >= 3,
 };
+
+/** The grid's boxes in typing order: down the pars, then the stroke indexes, then the lengths. */
+export const boxesOf = (holeCount) =>
+  Object.keys(IS_WHOLE_FIGURE).flatMap((figure) => Array.from({ length: holeCount }, (_, at) => ({ figure, at })));
+
+/**
+ * Deals text typed into the first of `boxes` out over them, as fast fingers and pasting both outrun the cursor. Anything
+ * but a digit ends a figure. Gives the `figures`, and how many of them are `finished`.
+ */
+export function dealFigures(text, boxes) {
+  const figures = [''];
+  let finished = 0;
+  for (const character of text) {
+    if (finished === boxes.length) break;
+    const isDigit = /\d/.test(character);
+    if (isDigit) figures[finished] = (figures[finished] ?? '') + character;
+    if (figures[finished] && (!isDigit || IS_WHOLE_FIGURE[boxes[finished].figure](figures[finished]))) finished++;
+  }
+  return { figures, finished };
+}

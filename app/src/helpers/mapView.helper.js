@@ -2,6 +2,8 @@ import { size } from '../theme/shape';
 
 const TILE_POINTS = 256;
 const NEARBY_DEGREES = 0.6;
+// Closer than this, an inland search would show no coast or border to place it by.
+const CONTEXT_DEGREES = 4;
 const ONE_SCREEN_DEGREES = 80;
 
 export const boundsAround = ({ lat, lng }) => ({
@@ -27,7 +29,9 @@ const fullestFirst = (markers) => [...markers].sort((a, b) => b.count - a.count)
 export function boundsOfMarkers(markers) {
   if (markers.length === 0) return null;
   const all = boundsOfAll(markers);
-  return all.east - all.west > ONE_SCREEN_DEGREES ? fullestFirst(markers)[0].bounds : all;
+  if (all.east - all.west > ONE_SCREEN_DEGREES) return fullestFirst(markers)[0].bounds;
+  const margin = Math.max(0, CONTEXT_DEGREES - (all.east - all.west) / 2);
+  return { ...all, west: all.west - margin, east: all.east + margin };
 }
 
 function pointsApart(a, b, zoom) {

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { colors, radius, size, space } from '../theme';
 
-const EMBLEM = 68;
+const EMBLEM = 62;
 const hill = { position: 'absolute', borderRadius: radius.pill };
 
 export default StyleSheet.create({
@@ -13,7 +13,7 @@ export default StyleSheet.create({
     backgroundColor: colors.charcoal,
   },
   course: { flexDirection: 'row', alignItems: 'center', padding: space.md, gap: space.md },
-  courseFacts: { marginTop: 2, rowGap: 2 },
+  courseFacts: { marginTop: 2, gap: 6 },
   emblem: { width: EMBLEM, height: EMBLEM, borderRadius: radius.control, overflow: 'hidden' },
   farHill: { ...hill, top: 34, width: 110, height: 110 },
   nearHill: { ...hill, top: 46, width: 150, height: 150 },

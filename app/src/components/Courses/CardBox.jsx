@@ -1,4 +1,3 @@
-import { IS_WHOLE_FIGURE } from '@golf-community/rules/teeDraft';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { TextInput } from 'react-native';
@@ -7,38 +6,43 @@ import fields from '../../styles/fields.styles';
 import { colors } from '../../theme';
 
 /** One figure of a card. While focused it shows its old figure as a placeholder, so that typing replaces it. */
-export default function CardBox({ form, at, figure, label, refused, onDone }) {
-  const { field } = useController({ control: form.control, name: `holes.${at}.${figure}` });
-  const { ref, value, onChange } = field;
-  const [typed, setTyped] = useState(null);
-  const focused = typed !== null;
+export default function CardBox({ form, name, label, refused, onType, onDone, onInput }) {
+  const { ref, value, onChange } = useController({ control: form.control, name }).field;
+  const [focused, setFocused] = useState(false);
+  const [untouched, setUntouched] = useState(false);
+
+  function attach(input) {
+    ref(input);
+    onInput(input);
+  }
+
+  function focus(isFocused) {
+    setFocused(isFocused);
+    setUntouched(isFocused);
+  }
 
   function type(text) {
-    const digits = text.replace(/\D/g, '');
-    const endedByHand = digits !== '' && digits !== text;
-    setTyped(digits);
-    onChange(digits);
-    if (endedByHand || IS_WHOLE_FIGURE[figure](digits)) onDone();
+    setUntouched(false);
+    onType(text);
   }
 
   return (
     <TextInput
-      ref={ref}
+      ref={attach}
       aria-label={label}
       aria-invalid={refused}
-      value={typed ?? value}
+      value={untouched ? '' : value}
       placeholder={value}
       placeholderTextColor={colors.third}
       onChangeText={type}
-      onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Backspace' && !typed && onChange('')}
-      onFocus={() => setTyped('')}
-      onBlur={() => setTyped(null)}
+      onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Backspace' && untouched && onChange('')}
+      onFocus={() => focus(true)}
+      onBlur={() => focus(false)}
       onSubmitEditing={onDone}
       inputMode="numeric"
       enterKeyHint="next"
       submitBehavior="submit"
       blurOnSubmit={false}
-      maxLength={4}
       maxFontSizeMultiplier={1.5}
       style={[styles.box, refused && styles.refusedBox, focused && fields.focused]}
     />

@@ -1,4 +1,6 @@
 import { cardLines, totalOf } from '@golf-community/rules/printedCard';
+import { boxesOf, dealFigures } from '@golf-community/rules/teeDraft';
+import { useRef } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { Keyboard, View } from 'react-native';
 import styles from '../../styles/cardGrid.styles';
@@ -6,6 +8,8 @@ import { Card, Row, Text } from '../Common';
 import CardBox from './CardBox';
 
 const FIGURES = ['par', 'strokeIndex', 'length'];
+
+const nameOf = ({ at, figure }) => `holes.${at}.${figure}`;
 
 function TextLine({ texts: [label, ...figures], variant, style }) {
   return (
@@ -33,13 +37,19 @@ function TotalLine({ form, line }) {
 /** The holes of a `useTeeForm`. Typing runs down a column and on to the next, as the eye runs along the paper card. */
 export default function CardGrid({ form }) {
   const [holeCount, unit] = useWatch({ control: form.control, name: ['holeCount', 'unit'] });
-  const { errors } = useFormState({ control: form.control });
+  const { errors, isSubmitted } = useFormState({ control: form.control });
   const titles = { par: 'Par', strokeIndex: 'Stroke index', length: unit === 'yards' ? 'Yards' : 'Metres' };
 
-  function moveOn(at, column) {
-    const [nextAt, figure] = at + 1 < holeCount ? [at + 1, FIGURES[column]] : [0, FIGURES[column + 1]];
-    if (figure) form.setFocus(`holes.${nextAt}.${figure}`);
-    else Keyboard.dismiss();
+  const boxes = boxesOf(holeCount);
+  // The form's own setFocus waits a tick, in which the next digit would land in the old box.
+  const inputs = useRef({});
+  const moveTo = (place) => (boxes[place] ? inputs.current[nameOf(boxes[place])].focus() : Keyboard.dismiss());
+
+  function type(place, text) {
+    const { figures, finished } = dealFigures(text, boxes.slice(place));
+    figures.forEach((figure, step) => form.setValue(nameOf(boxes[place + step]), figure, { shouldDirty: true }));
+    if (isSubmitted) form.trigger('holes');
+    if (finished) moveTo(place + finished);
   }
 
   function holeLine({ label, from: at }) {
@@ -55,10 +65,13 @@ export default function CardGrid({ form }) {
           {FIGURES.map((figure, column) => (
             <CardBox
               key={figure}
-              {...{ form, at, figure }}
+              form={form}
+              name={nameOf({ at, figure })}
               label={`Hole ${label} ${titles[figure].toLowerCase()}`}
               refused={Boolean(refusals[figure])}
-              onDone={() => moveOn(at, column)}
+              onType={(text) => type(column * holeCount + at, text)}
+              onDone={() => moveTo(column * holeCount + at + 1)}
+              onInput={(input) => (inputs.current[nameOf({ at, figure })] = input)}
             />
           ))}
         </Row>

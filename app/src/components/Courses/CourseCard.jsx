@@ -33,7 +33,7 @@ export default function CourseCard({ course, onOpen }) {
             </Text>
           )}
         </Row>
-        <Row wrap style={styles.courseFacts}>
+        <Row wrap gap="none" style={styles.courseFacts}>
           <AverageRating course={course} />
           {facts ? (
             <Text variant="small" tone="second">

@@ -6,9 +6,9 @@ import { IconButton, OptionRow, Page, QueryState, RowGroup, Sheet } from '../Com
 import NoCardYet from '../Courses/NoCardYet';
 import TeeSwatch from '../Courses/TeeSwatch';
 import UnitSwitch from '../Courses/UnitSwitch';
+import HoleSwiper from '../Play/HoleSwiper';
 import HoleNumbers from './HoleNumbers';
 import HolePage from './HolePage';
-import PageTurner from './PageTurner';
 
 export default function Booklet({ course, asked, teeSetId, onTurn }) {
   const guide = useGuide(course.id);
@@ -40,9 +40,9 @@ export default function Booklet({ course, asked, teeSetId, onTurn }) {
       action={<IconButton icon="tune-variant" label="Tee and units" onPress={() => setChoosing(true)} />}
       footer={<HoleNumbers count={count} number={number} onChange={turnTo} />}
     >
-      <PageTurner onTurn={(step) => turnTo(number + step)}>
+      <HoleSwiper hasPrevious hasNext onTurn={(step) => turnTo(number + step)}>
         <HolePage course={course} guide={guide} tee={tee} number={number} />
-      </PageTurner>
+      </HoleSwiper>
       <Sheet open={choosing} title="Tee and units" onClose={() => setChoosing(false)}>
         <UnitSwitch />
         {tee && (

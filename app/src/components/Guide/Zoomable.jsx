@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { clamp, runOnJS, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import styles from '../../styles/guide.styles';
 import { IconButton } from '../Common';
 
@@ -27,7 +28,7 @@ export default function Zoomable({ label, width, height, children }) {
       const aboutFingers = (shift, fingers) => fingers + (shift - fingers) * growth;
       show(scale * growth, aboutFingers(x, focalX - width / 2), aboutFingers(y, focalY - height / 2));
     })
-    .onEnd(() => runOnJS(setZoomed)(view.get().scale > 1));
+    .onEnd(() => scheduleOnRN(setZoomed, view.get().scale > 1));
 
   const drag = Gesture.Pan()
     .enabled(zoomed)

@@ -1,0 +1,192 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { eventually } from '../server/tests/support/eventually.js';
+import { holesFrom, teeOff } from './support/cards.js';
+import { button, field, see, snap, startJourneys } from './support/journey.js';
+
+const { server, openPhone } = await startJourneys();
+
+const GANNET_POINT = 'courses/5a3b1e00-0000-4000-8000-000000000001';
+const BANGKOK = { latitude: 13.75, longitude: 100.5 };
+const COURSE_NAMES = /^(Gannet|Juniper|Lotus|Wattlebird) /;
+
+const radio = (page, name) => page.getByRole('radio', { name, exact: true });
+const figure = (page, name) => page.getByRole('img', { name, exact: true }).first().waitFor();
+const listedFirst = (page, name) => page.getByText(COURSE_NAMES).first().filter({ hasText: name }).waitFor();
+
+test('a guest finds a course despite a typo, and reads its card in metres on a small phone', async () => {
+  const page = await openPhone({ path: 'courses', viewport: { width: 320, height: 640 } });
+  await page.getByRole('searchbox').fill('wattelbird');
+  await listedFirst(page, 'Wattlebird');
+  await page.getByRole('searchbox').fill('POINT gannet');
+  await listedFirst(page, 'Gannet');
+  await page.getByText('Gannet Point Links').click();
+  await button(page, 'Book').waitFor();
+  await snap(page, 'courses-page');
+
+  await button(page, 'Scorecard').click();
+  await figure(page, 'Total, 6,696 yd, par 72');
+  await radio(page, 'Women').click();
+  await see(page, '75.6');
+  await radio(page, 'Metres').click();
+  await page.reload();
+  await figure(page, 'Hole 1, 316 m, par 4, stroke index 11');
+  await snap(page, 'courses-scorecard');
+});
+
+test('the nearest course comes first, and with location denied they are by name', async () => {
+  const located = await openPhone({ path: 'courses', geolocation: BANGKOK });
+  await radio(located, 'Nearest').click();
+  await listedFirst(located, 'Lotus');
+  await snap(located, 'courses-nearest');
+  await button(located, 'Country').click();
+  await radio(located, 'Australia').click();
+  await listedFirst(located, 'Wattlebird');
+
+  const denied = await openPhone({ path: 'courses' });
+  await radio(denied, 'Nearest').click();
+  await see(denied, 'Location is off, so courses are sorted by name.');
+  await listedFirst(denied, 'Gannet');
+  await snap(denied, 'courses-denied');
+});
+
+test('the map leads to a course and calls no map service', async () => {
+  const page = await openPhone({ path: 'courses' });
+  const elsewhere = [];
+  page.on(
+    'request',
+    (request) =>
+      !request.url().startsWith(server.origin) && /^http/.test(request.url()) && elsewhere.push(request.url()),
+  );
+  await page.getByRole('searchbox').fill('juniper');
+  await listedFirst(page, 'Juniper');
+  await button(page, 'Show map').click();
+  await page.getByTitle(/^Juniper Bench/).click();
+  await snap(page, 'courses-map');
+  await page.getByText('Juniper Bench Country Club').click();
+  await button(page, 'Call to book').waitFor();
+  assert.deepEqual(elsewhere, []);
+});
+
+test('a golfer sees their strokes and record, and with no signal reads the guide and writes a note', async () => {
+  const golfer = await server.makeGolfer();
+  for (const overPar of [1, 1, 2]) {
+    const round = await teeOff(golfer);
+    await round.score(holesFrom(1, 18), [overPar]);
+    await golfer.post(`/rounds/${round.id}/finish`);
+    await golfer.post(`/rounds/${round.id}/submit`);
+  }
+  const { holes } = await golfer.get(`/${GANNET_POINT}/guide`);
+  const [{ lat, lng }] = holes[2].shapes.line;
+  const page = await openPhone({
+    golfer,
+    path: GANNET_POINT,
+    geolocation: { latitude: lat, longitude: lng, accuracy: 5 },
+  });
+  await button(page, 'Scorecard').click();
+  await figure(page, 'Hole 3, 148 yd, par 3, stroke index 17, You get 1 stroke');
+  await snap(page, 'courses-strokes');
+  await page.goBack();
+  await button(page, 'Hole 3 guide').click();
+  await figure(page, 'Map of hole 3');
+
+  await page.context().setOffline(true);
+  await button(page, 'Measure to the green').click();
+  await figure(page, 'Middle 148 yards');
+  await snap(page, 'courses-guide');
+  await see(page, /^4\.3$/);
+  await page.getByText('Add a private note').click();
+  await field(page, 'Your note').fill('Eight iron, never long.');
+  await button(page, 'Save note').click();
+  await radio(page, 'Hole 4').click();
+  await see(page, 'Stay short of the bunker');
+  await radio(page, 'Hole 3').click();
+  await see(page, 'Eight iron, never long.');
+
+  await page.context().setOffline(false);
+  await eventually(async () => {
+    const { note } = (await golfer.get(`/${GANNET_POINT}/guide`)).holes[2];
+    assert.equal(note, 'Eight iron, never long.');
+  });
+});
+
+test('a guest signs in to review a course they played, then edits and deletes the review', async () => {
+  const [golfer, other] = [await server.makeGolfer('Mei Tanaka'), await server.makeGolfer('Tom Reid')];
+  await other.put(`/${GANNET_POINT}/review`, { stars: 2, text: 'Too windy for me.' });
+  const round = await teeOff(golfer);
+  await round.score(holesFrom(1, 18));
+  await golfer.post(`/rounds/${round.id}/finish`);
+
+  const page = await openPhone({ path: `${GANNET_POINT}/reviews` });
+  await button(page, 'Write review').click();
+  await button(page, 'Sign in with email').click();
+  await field(page, 'Email').fill(golfer.email);
+  await field(page, 'Password').fill(golfer.password);
+  await field(page, 'Password').press('Enter');
+  await button(page, 'Post review').click();
+  await see(page, 'Choose from 1 to 5 stars.');
+  await radio(page, '5 stars').click();
+  await field(page, 'What should others know?').fill('<b>Firm</b> and fast.');
+  await button(page, 'Post review').click();
+  await see(page, 'Played here');
+  await see(page, '<b>Firm</b> and fast.');
+  await figure(page, '3.5 out of 5 stars');
+  await snap(page, 'courses-reviews');
+  await radio(page, 'Lowest').click();
+  await page
+    .getByText(/Mei Tanaka|Tom Reid/)
+    .first()
+    .filter({ hasText: 'Tom' })
+    .waitFor();
+
+  await button(page, 'Edit your review').click();
+  await radio(page, '3 stars').click();
+  await button(page, 'Save review').click();
+  await figure(page, '2.5 out of 5 stars');
+  await button(page, 'Edit your review').click();
+  await button(page, 'Delete review').click();
+  await button(page, 'Delete').click();
+  await see(page, /^1 review$/);
+});
+
+test('a missing course is typed in with no signal, rated in two fields, and offered again', async () => {
+  const golfer = await server.makeGolfer();
+  const page = await openPhone({ golfer, path: 'courses' });
+  await page.getByRole('searchbox').fill('Quarry Field');
+  await button(page, 'Add a course').click();
+  await field(page, 'Tee name').fill('Blue');
+  await page.route(
+    (url) => !url.pathname.startsWith('/app'),
+    (request) => request.abort(),
+  );
+
+  await radio(page, '9 holes').click();
+  await field(page, 'Hole 1 par').click();
+  await page.keyboard.type('443545344');
+  await page.keyboard.type(['7', '3', '17', '01', '11', '5', '15', '9', '13'].join(''));
+  await snap(page, 'courses-typing');
+  await button(page, 'Save course').click();
+  await see(page, 'Added by you');
+  await button(page, 'Scorecard').click();
+  await figure(page, 'Hole 5, par 4, stroke index 11');
+
+  await button(page, 'Add rating and slope').click();
+  await field(page, 'Course rating').fill('71.2');
+  await field(page, 'Slope').fill('121');
+  await button(page, 'Save rating').click();
+  await see(page, 'A rating of 71.2 does not fit 9 holes of par 36.');
+  await field(page, 'Course rating').fill('35,6');
+  await snap(page, 'courses-rating');
+  await button(page, 'Save rating').click();
+  await see(page, /^35\.6$/);
+
+  await page.unrouteAll();
+  await eventually(async () => {
+    const [{ id }] = (await golfer.get('/me/courses')).items;
+    const [tee] = (await golfer.get(`/courses/${id}`)).teeSets;
+    assert.deepEqual([tee.name, tee.par, tee.courseRating, tee.slope], ['Blue', 36, 35.6, 121]);
+  });
+  await page.goto(`${server.origin}/app/courses`);
+  await page.getByText('Courses you added').click();
+  await see(page, 'Quarry Field');
+});
