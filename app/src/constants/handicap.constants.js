@@ -6,8 +6,8 @@ export const HANDICAP_KEYS = {
 
 export const TREND_RANGES = [
   { value: 'last20', label: 'Last 20' },
-  { value: 3, label: '3 months' },
-  { value: 12, label: '1 year' },
+  { value: 3, label: '3 mo' },
+  { value: 12, label: '1 yr' },
   { value: 'all', label: 'All' },
 ];
 

@@ -23,7 +23,7 @@ function problemsWith(date, boxes) {
 }
 
 /** One paper card after another, each played into the outbox and submitted, so that none needs a signal. */
-export default function usePastRound({ course, tee, layout }, onSaved) {
+export default function usePastRound({ course, tee, layout }) {
   const { user } = useSession();
   const keeper = useScorekeeper();
   const trend = useHandicap().data?.trend ?? [];
@@ -67,7 +67,6 @@ export default function usePastRound({ course, tee, layout }, onSaved) {
       roundId.current = null;
       setBoxes(EMPTY_CARD);
       haptics.succeed();
-      onSaved();
     } catch (error) {
       showFailure(error);
     }

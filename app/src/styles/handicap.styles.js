@@ -21,7 +21,7 @@ export default StyleSheet.create({
   doneStep: { backgroundColor: colors.sky },
   chart: { height: CHART_HEIGHT, justifyContent: 'center' },
   differential: {
-    minWidth: 56,
+    minWidth: 60,
     padding: space.sm,
     borderRadius: radius.control,
     backgroundColor: colors.well,

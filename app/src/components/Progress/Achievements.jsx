@@ -16,7 +16,7 @@ export default function Achievements({ earned }) {
             icon="trophy"
             tint="dark"
             title={title}
-            subtitle={`${detail}\n${dotted([courseName, formatDate(playedAt)])}`}
+            subtitle={`${detail}\n${dotted([formatDate(playedAt), courseName])}`}
             trailing={
               <IconButton
                 icon="share-variant-outline"

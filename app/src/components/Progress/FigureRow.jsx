@@ -21,7 +21,8 @@ export default function FigureRow({ name, now, before }) {
           </Text>
           {change ? (
             <Text variant="tag" tone={isBetter ? 'good' : 'bad'}>
-              {shown(Math.abs(change))} {isBetter ? 'better' : 'worse'}
+              {shown(Math.abs(change))}
+              {unit && ' pts'} {isBetter ? 'better' : 'worse'}
             </Text>
           ) : null}
         </Stack>

@@ -15,7 +15,7 @@ export default function PersonalBests({ bests }) {
           <ListRow
             key={kind}
             title={BEST_LABELS[kind]}
-            subtitle={dotted([courseName, formatDate(playedAt)])}
+            subtitle={dotted([formatDate(playedAt), courseName])}
             value={kind === 'toPar' ? formatToPar(value) : value}
             onPress={() => navigation.navigate('RoundSummary', { roundId })}
           />

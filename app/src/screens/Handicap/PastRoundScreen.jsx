@@ -1,5 +1,5 @@
-import { useRef } from 'react';
-import { Button, Page } from '../../components/Common';
+import { useEffect, useRef } from 'react';
+import { Button, Empty, Page } from '../../components/Common';
 import { DateField } from '../../components/Form';
 import HandicapTeeFields from '../../components/Handicap/HandicapTeeFields';
 import SavedCard from '../../components/Handicap/SavedCard';
@@ -13,15 +13,16 @@ import usePastRound from '../../hooks/usePastRound';
 export default function PastRoundScreen({ route }) {
   const scrollRef = useRef();
   const choice = useHandicapTee(route.params?.courseId);
-  const card = usePastRound(choice, () => scrollRef.current?.scrollTo({ y: 0 }));
+  const card = usePastRound(choice);
   const total = card.boxes.includes(null) ? null : boxTotal(card.boxes);
   useDiscardWarning(card.boxes.some(Boolean));
+  useEffect(() => void scrollRef.current?.scrollTo({ y: 0, animated: false }), [card.lastSaved]);
 
   return (
     <Page
       title="Add a past round"
       scrollRef={scrollRef}
-      offlineNote="Cards are kept on this phone and sent later."
+      offlineNote="Cards are sent later."
       footer={
         <Button
           label={total ? `Submit ${total}` : 'Submit round'}
@@ -48,6 +49,9 @@ export default function PastRoundScreen({ route }) {
           error={card.errors.boxes}
           onChange={card.setBoxes}
         />
+      )}
+      {!choice.courseId && (
+        <Empty icon="table-large" title="Copy a paper card" message="Choose the course, then type your 18 scores." />
       )}
     </Page>
   );
