@@ -1,5 +1,5 @@
 /** The sample course Gannet Point, which a new database is given. */
-const SAMPLE_COURSE_ID = '5a3b1e00-0000-4000-8000-000000000001';
+export const SAMPLE_COURSE_ID = '5a3b1e00-0000-4000-8000-000000000001';
 
 /** Starts a round through the API. A player is a golfer, a guest's name, or the API's own player. */
 export async function teeOff(golfer, { players = [golfer], mode = 'individual', ...setup } = {}) {

@@ -270,6 +270,7 @@ test("entrants can play the organiser's own course, but not Stableford without s
   });
   assert.equal(card.order.length, 18);
   assert.deepEqual(columns((await friend.get('/tournaments')).items, 'name', 'entryCount'), [['Cup', 1]]);
+  assert.equal((await friend.get(`/courses/${course.id}`)).name, 'Sample Paddock');
 });
 
 test('the 289th player is refused, and so is the eleventh wrong code', async () => {

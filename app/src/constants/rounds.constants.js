@@ -23,3 +23,5 @@ export const VISIBILITIES = [
   { value: 'circle', label: 'Friends', hint: 'Your friends can follow it live.' },
   { value: 'private', label: 'Private', hint: 'Only those on the card, and friends whom they tag.' },
 ];
+
+export const ALLOWANCES = [100, 95, 90, 85, 80, 75, 50, 0];

@@ -38,3 +38,8 @@ export function strokesText(strokes) {
   const count = `${Math.abs(strokes)} ${Math.abs(strokes) === 1 ? 'stroke' : 'strokes'}`;
   return strokes > 0 ? `You get ${count}` : `You give ${count}`;
 }
+
+const LAYOUT_LABELS = { front: 'Front nine', back: 'Back nine', twice: '18, twice round' };
+
+export const layoutOptions = (layouts, tee) =>
+  layouts.map((value) => ({ value, label: LAYOUT_LABELS[value] ?? `All ${tee.holes.length}` }));

@@ -1,11 +1,14 @@
 import { roundStatus } from '@golf-community/rules/card';
-import { takesPart } from '@golf-community/rules/roundRights';
+import { lineOf, takesPart } from '@golf-community/rules/roundRights';
 import { createStore } from '../helpers/store.helper';
 
 const ROUNDS_STORED = 10;
 
 const isInPlay = (round) => Number(roundStatus(round) === 'in_progress');
-const byNeed = (a, b) => isInPlay(b) - isInPlay(a) || Date.parse(b.startedAt) - Date.parse(a.startedAt);
+// An organiser opens many flights, and none of them may push out their own.
+const isOwn = (round, userId) => Number(!round.tournamentId || lineOf(round, userId) !== undefined);
+const byNeedOf = (userId) => (a, b) =>
+  isInPlay(b) - isInPlay(a) || isOwn(b, userId) - isOwn(a, userId) || Date.parse(b.startedAt) - Date.parse(a.startedAt);
 
 /**
  * The last server state of each round seen, as `{ round, etag }` by id. The golfer's own latest are stored, and so is
@@ -18,7 +21,7 @@ export function createKeptRounds({ shelf, userId, hasUnsent }) {
   function idsNotWorthStoring() {
     const latest = rounds()
       .filter((round) => takesPart(round, userId))
-      .sort(byNeed)
+      .sort(byNeedOf(userId))
       .slice(0, ROUNDS_STORED);
     return rounds()
       .filter((round) => !latest.includes(round) && !hasUnsent(round.id))

@@ -10,6 +10,7 @@ import {
 } from '../tournament.js';
 import { holeNumber } from './course.js';
 import { id, requiredText, wholeNumber } from './fields.js';
+import { typedHandicap } from './guest.js';
 import { allowance, declaredIndex, layout, playerName } from './round.js';
 
 export const MAX_LIST_CHARACTERS = 60_000;
@@ -92,3 +93,9 @@ export const drawSchema = z.object({
 });
 
 export const flightStartSchema = z.object({ time: clockTime, startHole: holeNumber });
+
+export const joinFormSchema = joinSchema.extend({ declaredIndex: typedHandicap });
+export const entryFormSchema = z.object({ name: playerName, teeSetId: id, declaredIndex: typedHandicap });
+export const tournamentFormSchema = newTournamentSchema.extend({
+  divisionLimits: z.array(typedHandicap).pipe(divisionLimits),
+});

@@ -12,7 +12,14 @@ import HandicapField from './HandicapField';
  * Picks up to `room` friends who are not in `takenIds`, or fewer and a guest. `onAdd` is given players as a round takes
  * them: `{ userId, name, index }` or `{ guestName, name, declaredIndex }`.
  */
-export default function AddPlayersSheet({ title = 'Add players', takenIds = [], room = Infinity, onAdd, onClose }) {
+export default function AddPlayersSheet({
+  title = 'Add players',
+  addLabel = 'Add to the card',
+  takenIds = [],
+  room = Infinity,
+  onAdd,
+  onClose,
+}) {
   const { friends } = useFriends();
   const [kind, setKind] = useState(friends.some(({ id }) => !takenIds.includes(id)) ? 'friends' : 'guest');
   const [tickedIds, setTickedIds] = useState([]);
@@ -45,7 +52,7 @@ export default function AddPlayersSheet({ title = 'Add players', takenIds = [], 
         kind === 'guest' ? (
           <Button label="Add guest" onPress={addGuest} />
         ) : (
-          <Button label="Add to the card" disabled={ticked.length === 0} onPress={() => add(ticked)} />
+          <Button label={addLabel} disabled={ticked.length === 0} onPress={() => add(ticked)} />
         )
       }
     >

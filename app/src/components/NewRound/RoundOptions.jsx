@@ -1,9 +1,7 @@
-import { VISIBILITIES } from '../../constants/rounds.constants';
+import { ALLOWANCES, VISIBILITIES } from '../../constants/rounds.constants';
+import { layoutOptions } from '../../helpers/courseText.helper';
 import { RowGroup, Section } from '../Common';
 import OptionPickerRow from '../Rounds/OptionPickerRow';
-
-const LAYOUT_LABELS = { front: 'Front nine', back: 'Back nine', twice: '18, twice round' };
-const ALLOWANCES = [100, 95, 90, 85, 80, 75, 50, 0];
 
 export default function RoundOptions({ setup: { tee, plan, set } }) {
   const { request, layouts, holeNumbers, usualAllowance } = plan;
@@ -15,7 +13,7 @@ export default function RoundOptions({ setup: { tee, plan, set } }) {
       <RowGroup>
         <OptionPickerRow
           title="Holes"
-          options={layouts.map((value) => ({ value, label: LAYOUT_LABELS[value] ?? `All ${tee.holes.length}` }))}
+          options={layoutOptions(layouts, tee)}
           value={request.layout}
           onChange={(layout) => set({ layout, startHole: null })}
         />

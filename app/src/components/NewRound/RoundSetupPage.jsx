@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import useRoundDraft from '../../hooks/useRoundDraft';
 import { Button, Page, Text } from '../Common';
+import JoinByCode from '../Tournaments/JoinByCode';
 import CourseAndTee from './CourseAndTee';
 import CourseChooser from './CourseChooser';
 import GameChoice from './GameChoice';
@@ -24,7 +24,6 @@ function NextStep({ setup: { plan, isLoading, start }, onChooseCourse }) {
 }
 
 export default function RoundSetupPage({ makeDraft, courseId }) {
-  const navigation = useNavigation();
   const setup = useRoundDraft(makeDraft, courseId);
   const [isChoosing, setChoosing] = useState(false);
   const chooseCourse = () => setChoosing(true);
@@ -34,7 +33,7 @@ export default function RoundSetupPage({ makeDraft, courseId }) {
     <Page title="New round" footer={!isTournament && <NextStep setup={setup} onChooseCourse={chooseCourse} />}>
       <ModeChoice value={setup.draft.mode} onChange={setup.chooseMode} />
       {isTournament ? (
-        <Button label="Join by code" onPress={() => navigation.navigate('JoinTournament')} />
+        <JoinByCode />
       ) : (
         <>
           <GameChoice setup={setup} />

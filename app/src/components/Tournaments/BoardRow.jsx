@@ -1,0 +1,62 @@
+import { memo } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { boardCells, spokenRow } from '../../helpers/tournament.helper';
+import styles, { ROW_HEIGHT } from '../../styles/leaderboard.styles';
+import { Tappable, Text } from '../Common';
+
+const LARGEST_TEXT = 1.3;
+
+/** Rows are all one height, so that a long board can jump straight to one. */
+export const useRowHeight = () =>
+  Math.round(ROW_HEIGHT * Math.min(Math.max(1, useWindowDimensions().fontScale), LARGEST_TEXT));
+
+const Cell = (props) => <Text figures numberOfLines={1} maxFontSizeMultiplier={LARGEST_TEXT} {...props} />;
+
+export function BoardHeadings({ format }) {
+  const heading = (text, style) => (
+    <Cell variant="tag" tone="third" fill={!style} style={style}>
+      {text}
+    </Cell>
+  );
+  return (
+    <View aria-hidden style={[styles.row, styles.headings]}>
+      {heading('Pos', styles.position)}
+      {heading('Player')}
+      {heading('Thru', styles.figure)}
+      {format === 'stableford' && heading('Pts', styles.figure)}
+      {heading('To par', styles.toPar)}
+    </View>
+  );
+}
+
+function BoardRow({ row, format, holeCount, isOwn, label = spokenRow(row, format), onPress, style }) {
+  const cells = boardCells(row, holeCount);
+  const tone = row.position ? 'ink' : 'third';
+  return (
+    <Tappable
+      label={label}
+      onPress={() => onPress(row)}
+      style={[styles.row, { height: useRowHeight() }, isOwn && styles.ownRow, style]}
+    >
+      <Cell variant="label" tone="second" style={styles.position}>
+        {cells.position}
+      </Cell>
+      <Cell variant={isOwn ? 'strong' : 'body'} tone={tone} figures={false} fill>
+        {row.name}
+      </Cell>
+      <Cell tone="third" style={styles.figure}>
+        {cells.thru}
+      </Cell>
+      {format === 'stableford' && (
+        <Cell variant="strong" tone={tone} style={styles.figure}>
+          {cells.points}
+        </Cell>
+      )}
+      <Cell variant="strong" tone={row.position && row.toPar < 0 ? 'bad' : tone} style={styles.toPar}>
+        {cells.toPar}
+      </Cell>
+    </Tappable>
+  );
+}
+
+export default memo(BoardRow);

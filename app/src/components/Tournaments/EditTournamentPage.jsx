@@ -1,0 +1,48 @@
+import { formatHandicap } from '@golf-community/rules/format';
+import { tournamentFormSchema } from '@golf-community/rules/schemas/tournament';
+import { useNavigation } from '@react-navigation/native';
+import { confirm } from '../../helpers/confirm.helper';
+import useDiscardWarning from '../../hooks/useDiscardWarning';
+import useSchemaForm from '../../hooks/useSchemaForm';
+import useTournamentWrite from '../../hooks/useTournamentWrite';
+import { Button, Page } from '../Common';
+import TournamentFields from './TournamentFields';
+
+const SCHEMA = tournamentFormSchema.omit({ id: true, courseId: true, layout: true });
+
+export default function EditTournamentPage({ event }) {
+  const navigation = useNavigation();
+  const { name, date, teeSetId, format, allowance } = event;
+  const divisionLimits = event.divisionLimits.map((limit) => formatHandicap(limit));
+  const form = useSchemaForm(SCHEMA, { name, date, teeSetId, format, allowance, divisionLimits });
+  const allowLeaving = useDiscardWarning(form.formState.isDirty);
+  const leaveFor = (screen, params) => () => {
+    allowLeaving();
+    navigation.popTo(screen, params);
+  };
+  const save = useTournamentWrite('change', event.id, {
+    inlineRefusal: true,
+    onSuccess: leaveFor('Tournament', { tournamentId: event.id }),
+  });
+  const remove = useTournamentWrite('delete', event.id, { onSuccess: leaveFor('Tabs', { screen: 'Score' }) });
+
+  async function askToDelete() {
+    const message = 'Its players and flights go with it. This cannot be undone.';
+    if (await confirm({ title: `Delete ${name}?`, message, confirmLabel: 'Delete', destructive: true }))
+      remove.mutate();
+  }
+
+  return (
+    <Page
+      title="Edit tournament"
+      footer={
+        <Button label="Save" busy={save.isPending} onPress={form.handleSubmit((changes) => save.mutate(changes))} />
+      }
+    >
+      <TournamentFields form={form} tees={event.tees} isUnderWay={event.status !== 'open'} refusal={save.refusal} />
+      {event.entries.every((entry) => !entry.started) && (
+        <Button kind="danger" label="Delete tournament" busy={remove.isPending} onPress={askToDelete} />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,45 @@
+import { formatStrokes, formatToPar } from '@golf-community/rules/format';
+import { mayScoreFor } from '@golf-community/rules/roundRights';
+import { useNavigation } from '@react-navigation/native';
+import useRound from '../../hooks/useRound';
+import useSession from '../../hooks/useSession';
+import ScoreGrid from '../Card/ScoreGrid';
+import { QueryState, StatTiles } from '../Common';
+import PlayerQuestions from '../Play/PlayerQuestions';
+import UnsentNotice from '../Play/UnsentNotice';
+
+const totalsOf = (player, game) => [
+  { label: 'Plays off', value: formatStrokes(player.playingHandicap) },
+  { label: 'Gross', value: player.gross || null, hint: player.gross ? formatToPar(player.toPar) : null },
+  game === 'stableford'
+    ? { label: 'Points', value: player.points, hint: `thru ${player.thru}` }
+    : { label: 'Net to par', value: player.thru ? formatToPar(player.netToPar) : null, hint: `thru ${player.thru}` },
+];
+
+export default function EntrantCard({ entry: { roundId, playerId } }) {
+  const navigation = useNavigation();
+  const userId = useSession().user.id;
+  const round = useRound(roundId);
+  const openHole = (number) => navigation.navigate('HoleEntry', { roundId, number });
+
+  return (
+    <QueryState query={round}>
+      {(card) => {
+        const player = card.players.find(({ id }) => id === playerId);
+        if (!player) return null;
+        return (
+          <>
+            <StatTiles stats={totalsOf(player, card.game)} />
+            <UnsentNotice roundId={roundId} />
+            <PlayerQuestions card={card} player={player} />
+            <ScoreGrid
+              card={card}
+              players={[player]}
+              onPressHole={mayScoreFor(card, player, userId) ? openHole : undefined}
+            />
+          </>
+        );
+      }}
+    </QueryState>
+  );
+}

@@ -1,0 +1,40 @@
+import { eventTee } from '@golf-community/rules/tournament';
+import { EVENT_BADGES } from '../../constants/tournaments.constants';
+import { dotted, teeTitle } from '../../helpers/courseText.helper';
+import { shareText } from '../../helpers/shareText.helper';
+import { eventFacts, invitation } from '../../helpers/tournament.helper';
+import styles from '../../styles/leaderboard.styles';
+import { Badge, Button, Card, Row, Stack, Text } from '../Common';
+
+export default function EventHero({ event }) {
+  return (
+    <Card dark>
+      <Badge {...EVENT_BADGES[event.status]} />
+      <Text role="heading" aria-level={2} variant="title" tone="onDark">
+        {event.name}
+      </Text>
+      <Text variant="small" tone="onDarkSecond">
+        {`${dotted([event.courseName, teeTitle(eventTee(event))])}\n${dotted([eventFacts(event), `${event.allowance}% allowance`])}`}
+      </Text>
+      {event.status !== 'finished' && (
+        <Row wrap spread>
+          <Stack gap="none">
+            <Text variant="eyebrow" tone="onDarkSecond">
+              Join code
+            </Text>
+            <Text variant="heading" tone="sky" selectable style={styles.code}>
+              {event.joinCode}
+            </Text>
+          </Stack>
+          <Button
+            compact
+            kind="onDark"
+            icon="share-variant-outline"
+            label="Invite"
+            onPress={() => shareText(invitation(event))}
+          />
+        </Row>
+      )}
+    </Card>
+  );
+}

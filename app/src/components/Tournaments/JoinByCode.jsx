@@ -1,0 +1,64 @@
+import { joinFormSchema } from '@golf-community/rules/schemas/tournament';
+import { useNavigation } from '@react-navigation/native';
+import { entryOf } from '../../helpers/tournament.helper';
+import useJoinTournament from '../../hooks/useJoinTournament';
+import useSchemaForm from '../../hooks/useSchemaForm';
+import useSession from '../../hooks/useSession';
+import useTournaments from '../../hooks/useTournaments';
+import { Button, Card, Notice, Section } from '../Common';
+import { FormField } from '../Form';
+import HandicapField from '../Friends/HandicapField';
+import EventRow from './EventRow';
+
+/** Joins with a code and opens the golfer's flight, or the event while they have none to play. */
+export default function JoinByCode({ code = '' }) {
+  const navigation = useNavigation();
+  const { user } = useSession();
+  const form = useSchemaForm(joinFormSchema, { joinCode: code.toUpperCase(), declaredIndex: '' });
+  const join = useJoinTournament();
+  const current = useTournaments().items.filter((event) => event.status !== 'finished');
+
+  function open(event) {
+    const { roundId } = entryOf(event, user.id);
+    navigation.replace('Tournament', { tournamentId: event.id });
+    if (roundId && event.status !== 'finished') navigation.navigate('HoleEntry', { roundId });
+  }
+  const submit = form.handleSubmit((entry) => join.mutate(entry, { onSuccess: open }));
+
+  return (
+    <>
+      <Card>
+        <FormField
+          form={form}
+          name="joinCode"
+          label="Join code"
+          hint="Six letters and numbers, from the organiser"
+          autoCapitalize="characters"
+          autoCorrect={false}
+          maxLength={12}
+          returnKeyType="go"
+          onSubmitEditing={submit}
+        />
+        {user.handicapIndex == null && (
+          <FormField
+            form={form}
+            name="declaredIndex"
+            as={HandicapField}
+            hint="You have no index here yet. Leave it blank to play off scratch."
+            onSubmitEditing={submit}
+          />
+        )}
+        {join.refusal ? <Notice tint="bad" message={join.refusal.message} /> : null}
+        <Button label="Join" busy={join.isPending} onPress={submit} />
+      </Card>
+      {current.length > 0 && (
+        <Section title="Your tournaments">
+          {current.map((event) => (
+            <EventRow key={event.id} event={event} />
+          ))}
+        </Section>
+      )}
+      <Button kind="quiet" label="Run a tournament of your own" onPress={() => navigation.navigate('NewTournament')} />
+    </>
+  );
+}

@@ -1,0 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
+import { counted } from '../../helpers/cardText.helper';
+import useTournamentView from '../../hooks/useTournamentView';
+import { Button, Notice } from '../Common';
+
+/** Tells the organiser of clashes and held scores wherever they are. Draws nothing when there are none. */
+export default function LateScoresNotice({ tournamentId }) {
+  const navigation = useNavigation();
+  const count = useTournamentView('review', tournamentId).data?.disputes.length;
+  if (!count) return null;
+  return (
+    <Notice tint="warning" message={`${counted(count, 'hole')} to settle: a clash, or a score that came after a lock.`}>
+      <Button
+        compact
+        kind="secondary"
+        label="Look at them"
+        onPress={() => navigation.navigate('CheckCards', { tournamentId })}
+      />
+    </Notice>
+  );
+}

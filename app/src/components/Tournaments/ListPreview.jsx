@@ -1,0 +1,48 @@
+import { FlatList, View } from 'react-native';
+import { counted } from '../../helpers/cardText.helper';
+import { dotted } from '../../helpers/courseText.helper';
+import { handicapText } from '../../helpers/tournament.helper';
+import layout from '../../styles/layout.styles';
+import { Empty, Icon, ListRow, Notice } from '../Common';
+import TickRow from './TickRow';
+
+/** What was read from a list. Lines that could not be read come first, so that they are not missed. */
+export default function ListPreview({ rows, onToggle }) {
+  const unread = rows.filter((row) => row.problem);
+  const row = ({ item: { id, line, name, declaredIndex, problem, repeated, ticked } }) =>
+    problem ? (
+      <ListRow
+        title={dotted([`Line ${line}`, name])}
+        subtitle={problem}
+        trailing={<Icon name="alert-circle-outline" tone="bad" />}
+      />
+    ) : (
+      <TickRow
+        title={name}
+        subtitle={dotted([handicapText({ index: declaredIndex }), repeated && 'Same name as another player'])}
+        ticked={ticked}
+        onPress={() => onToggle(id)}
+      />
+    );
+
+  return (
+    <FlatList
+      data={[...unread, ...rows.filter((each) => !each.problem)]}
+      keyExtractor={({ id }) => id}
+      renderItem={row}
+      ListHeaderComponent={
+        unread.length > 0 && (
+          <View style={layout.gutter}>
+            <Notice
+              tint="warning"
+              message={`${counted(unread.length, 'line')} could not be read, and will be left out.`}
+            />
+          </View>
+        )
+      }
+      ListEmptyComponent={
+        <Empty icon="text-box-search-outline" title="No names found" message="Give one player a line." />
+      }
+    />
+  );
+}

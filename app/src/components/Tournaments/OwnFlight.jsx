@@ -1,0 +1,22 @@
+import { ENTRY_STATUSES } from '@golf-community/rules/tournament';
+import { useNavigation } from '@react-navigation/native';
+import { dotted } from '../../helpers/courseText.helper';
+import { entriesOn, flightOf, handicapText, namesOf, startText } from '../../helpers/tournament.helper';
+import { ListRow, RowGroup } from '../Common';
+
+export default function OwnFlight({ event, entry }) {
+  const navigation = useNavigation();
+  const flight = flightOf(event, entry);
+  const partners = flight ? entriesOn(event, flight).filter(({ id }) => id !== entry.id) : [];
+  return (
+    <RowGroup>
+      <ListRow
+        icon="golf-tee"
+        tint="accent"
+        title={entry.status === 'playing' ? startText(flight) : ENTRY_STATUSES[entry.status].name}
+        subtitle={dotted([partners.length > 0 && `You play with ${namesOf(partners)}`, handicapText(entry)])}
+        onPress={() => navigation.navigate('Entrant', { tournamentId: event.id, entryId: entry.id })}
+      />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,59 @@
+import { scoreOn } from '@golf-community/rules/cardProgress';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { counted } from '../../helpers/cardText.helper';
+import { boxScore, PICKED_UP } from '../../helpers/paperCard.helper';
+import { showToast } from '../../helpers/toast.helper';
+import useDiscardWarning from '../../hooks/useDiscardWarning';
+import useRoundAction from '../../hooks/useRoundAction';
+import { Button, Text } from '../Common';
+import ScoreGrid from '../PaperCard/ScoreGrid';
+import RoundPage from '../Play/RoundPage';
+
+const boxesOf = (player) =>
+  player.tee.holes
+    .map(({ number }) => scoreOn(player, number))
+    .map((score) => (score ? (score.strokes ?? PICKED_UP) : null));
+
+/** Only the boxes that the organiser changes are written, so a marker's scores arriving meanwhile are left alone. */
+export default function PaperCardPage({ card, player }) {
+  const navigation = useNavigation();
+  const attempt = useRoundAction(card.id);
+  const [atFirst] = useState(() => boxesOf(player));
+  const [boxes, setBoxes] = useState(atFirst);
+  const [isSaving, setSaving] = useState(false);
+  const changed = player.tee.holes
+    .map(({ number }, i) => ({ number, box: boxes[i] }))
+    .filter(({ box }, i) => box !== atFirst[i]);
+  const allowLeaving = useDiscardWarning(changed.length > 0);
+
+  async function save() {
+    setSaving(true);
+    for (const { number, box } of changed) {
+      const score = { playerId: player.id, ...(box === null ? { cleared: true } : boxScore(box)) };
+      if (!(await attempt({ type: 'score', number, scores: [score] }))) return setSaving(false);
+    }
+    allowLeaving();
+    showToast(`Saved ${counted(changed.length, 'hole')}`);
+    navigation.goBack();
+  }
+
+  return (
+    <RoundPage
+      title="Paper card"
+      subtitle={player.name}
+      footer={<Button label="Save card" busy={isSaving} disabled={changed.length === 0} onPress={save} />}
+    >
+      <ScoreGrid
+        label="Strokes"
+        holes={player.tee.holes}
+        value={boxes}
+        onChange={setBoxes}
+        autoFocus={player.thru === 0}
+      />
+      <Text variant="small" tone="third">
+        Changing a score that is already there is a correction. It locks that hole, and shows in the history.
+      </Text>
+    </RoundPage>
+  );
+}

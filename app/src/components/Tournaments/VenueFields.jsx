@@ -1,0 +1,47 @@
+import { hasStrokeIndexes, layoutsFor, teeAsPlayed } from '@golf-community/rules/tees';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useWatch } from 'react-hook-form';
+import { layoutOptions } from '../../helpers/courseText.helper';
+import { Button, Failure, Notice } from '../Common';
+import { CourseField, FormField, PickerField } from '../Form';
+
+/** The course and its holes. Choosing a course chooses its first tee. `course` is the query for the chosen one. */
+export default function VenueFields({ form, course }) {
+  const navigation = useNavigation();
+  const [teeSetId, layout, format] = useWatch({ control: form.control, name: ['teeSetId', 'layout', 'format'] });
+  const tee = course.data?.teeSets.find(({ id }) => id === teeSetId);
+  const firstTeeId = course.data?.teeSets[0]?.id ?? '';
+  const layouts = tee ? layoutsFor(tee.holes.length) : [];
+  const fitsLayout = layouts.includes(layout);
+
+  useEffect(() => {
+    if (!tee) form.setValue('teeSetId', firstTeeId);
+    if (!fitsLayout) form.setValue('layout', 'all');
+  }, [form, tee, firstTeeId, fitsLayout]);
+
+  const lacksCard = course.data && !firstTeeId;
+  const lacksIndexes = tee && format === 'stableford' && !hasStrokeIndexes(teeAsPlayed(tee));
+  return (
+    <>
+      <FormField form={form} name="courseId" as={CourseField} label="Course" />
+      {!course.data && course.isError ? <Failure error={course.error} onRetry={course.refetch} /> : null}
+      {lacksCard || lacksIndexes ? (
+        <Notice
+          tint="warning"
+          message={lacksCard ? 'This course has no scorecard yet.' : 'Stableford needs a tee with stroke indexes.'}
+        >
+          <Button
+            compact
+            kind="secondary"
+            label="Add a tee"
+            onPress={() => navigation.navigate('AddTee', { courseId: course.data.id })}
+          />
+        </Notice>
+      ) : null}
+      {tee ? (
+        <FormField form={form} name="layout" as={PickerField} label="Holes" options={layoutOptions(layouts, tee)} />
+      ) : null}
+    </>
+  );
+}

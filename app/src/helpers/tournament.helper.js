@@ -1,0 +1,54 @@
+import { formatHandicap, formatToPar } from '@golf-community/rules/format';
+import { ENTRY_STATUSES, eventHoles, FORMAT_NAMES } from '@golf-community/rules/tournament';
+import { API_URL, WEB_BASE_PATH } from '../config';
+import { formatDay } from './calendar.helper';
+import { counted } from './cardText.helper';
+import { dotted, ratingText, teeTitle } from './courseText.helper';
+
+export const entryOf = (event, userId) => event.entries.find((entry) => entry.userId === userId);
+
+export const flightOf = (event, entry) => event.flights.find((flight) => flight.id === entry?.roundId);
+
+export const entriesOn = (event, flight) =>
+  event.entries
+    .filter((entry) => entry.roundId === flight.id)
+    .sort((a, b) => flight.entryIds.indexOf(a.id) - flight.entryIds.indexOf(b.id));
+
+export const withoutFlight = (event) => event.entries.filter((entry) => !entry.roundId && entry.status === 'playing');
+
+export const namesOf = (entries) => entries.map((entry) => entry.name).join(', ');
+
+export const startText = (flight) => (flight ? `${flight.time} · Hole ${flight.startHole}` : 'No flight yet');
+
+export const eventFacts = ({ date, format }) => dotted([formatDay(date), FORMAT_NAMES[format]]);
+
+export const handicapText = ({ index }) => (index === null ? 'No handicap' : `Handicap ${formatHandicap(index)}`);
+
+export const invitation = ({ name, courseName, date, joinCode }) =>
+  `Join ${name} at ${courseName} on ${formatDay(date)}. The code is ${joinCode}: ${API_URL}/${WEB_BASE_PATH}/join/${joinCode}`;
+
+/** "Net · Division A". Stableford has only the one score, so it needs no word. */
+export const viewTitle = (format, { net, division }) =>
+  dotted([format === 'stroke' && (net ? 'Net' : 'Gross'), division ? `Division ${division}` : 'Overall']);
+
+/** A board row's cells as text. Someone out of the running shows why in place of a position. */
+export const boardCells = (row, holeCount) => ({
+  position: row.position ?? ENTRY_STATUSES[row.status].short ?? '–',
+  thru: row.thru === holeCount ? 'F' : String(row.thru || '–'),
+  toPar: row.toPar === null ? '–' : formatToPar(row.toPar),
+  points: row.thru === 0 ? '–' : String(row.points),
+});
+
+export function spokenRow(row, format) {
+  const standing = row.position?.replace('T', 'tied ') ?? (row.status !== 'playing' && ENTRY_STATUSES[row.status].name);
+  const score = [formatToPar(row.toPar), format === 'stableford' && counted(row.points, 'point'), `thru ${row.thru}`];
+  return [row.name, standing, ...(row.thru === 0 ? ['not started'] : score)].filter(Boolean).join(', ');
+}
+
+export const teeOption = (tee) => ({ value: tee.id, label: teeTitle(tee), hint: ratingText(tee) });
+
+/** A first guess at a new flight's start. */
+export const nextStart = (event) => ({
+  time: event.flights.at(-1)?.time ?? '09:00',
+  startHole: eventHoles(event)[0].number,
+});

@@ -1,0 +1,17 @@
+import { useState } from 'react';
+import { TOURNAMENT_KEYS } from '../constants/tournaments.constants';
+import { newId } from '../helpers/id.helper';
+import { createTournament } from '../services/tournaments.api';
+import useAction from './useAction';
+import useScorekeeper from './useScorekeeper';
+
+/** A course or tee just added is sent first. The id is made once, so that a retry makes one tournament. */
+export default function useCreateTournament() {
+  const [id] = useState(newId);
+  const { outbox } = useScorekeeper();
+  return useAction({
+    mutationFn: (details) => outbox.flush().then(() => createTournament({ ...details, id })),
+    invalidates: [TOURNAMENT_KEYS.mine],
+    inlineRefusal: true,
+  });
+}

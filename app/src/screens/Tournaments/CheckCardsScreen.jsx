@@ -1,0 +1,46 @@
+import { Button, Page, QueryState } from '../../components/Common';
+import OpenPoints from '../../components/Tournaments/OpenPoints';
+import { counted } from '../../helpers/cardText.helper';
+import { confirm } from '../../helpers/confirm.helper';
+import useTournament from '../../hooks/useTournament';
+import useTournamentView from '../../hooks/useTournamentView';
+import useTournamentWrite from '../../hooks/useTournamentWrite';
+
+const finishWarning = ({ unfinished, disputes }) =>
+  [
+    unfinished.length > 0 && `${counted(unfinished.length, 'unfinished card')} will take no prize.`,
+    disputes.length > 0 && `${counted(disputes.length, 'hole')} in dispute will count as the card now shows.`,
+    'The cards lock for everyone but you. You can reopen it later.',
+  ]
+    .filter(Boolean)
+    .join(' ');
+
+export default function CheckCardsScreen({ route, navigation }) {
+  const { tournamentId } = route.params;
+  const tournament = useTournament(tournamentId);
+  const review = useTournamentView('review', tournamentId);
+  const finish = useTournamentWrite('finish', tournamentId, {
+    onSuccess: () => navigation.replace('Prizes', { tournamentId }),
+  });
+  const reopen = useTournamentWrite('reopen', tournamentId, {
+    onSuccess: () => navigation.popTo('Tournament', { tournamentId }),
+  });
+
+  async function askToFinish() {
+    if (await confirm({ title: 'Finish the tournament?', message: finishWarning(review.data), confirmLabel: 'Finish' }))
+      finish.mutate();
+  }
+
+  const footer =
+    tournament.data?.status === 'finished' ? (
+      <Button kind="secondary" label="Reopen the tournament" busy={reopen.isPending} onPress={reopen.mutate} />
+    ) : (
+      <Button label="Finish the tournament" busy={finish.isPending} disabled={!review.data} onPress={askToFinish} />
+    );
+
+  return (
+    <Page title="Check the cards" refresh={review} footer={tournament.isOrganiser && footer}>
+      <QueryState query={review}>{(points) => <OpenPoints tournamentId={tournamentId} review={points} />}</QueryState>
+    </Page>
+  );
+}

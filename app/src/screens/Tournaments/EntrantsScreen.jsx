@@ -1,0 +1,62 @@
+import { ENTRY_STATUSES } from '@golf-community/rules/tournament';
+import { useState } from 'react';
+import { FlatList } from 'react-native';
+import { Empty, ListRow, Page, SearchBox } from '../../components/Common';
+import AddEntrants from '../../components/Tournaments/AddEntrants';
+import Awaiting from '../../components/Tournaments/Awaiting';
+import { counted } from '../../helpers/cardText.helper';
+import { dotted } from '../../helpers/courseText.helper';
+import { matchesTyped } from '../../helpers/textSearch.helper';
+import { flightOf, handicapText, startText } from '../../helpers/tournament.helper';
+import useTournament from '../../hooks/useTournament';
+
+const MOST_WITHOUT_SEARCH = 8;
+const byName = new Intl.Collator().compare;
+
+export default function EntrantsScreen({ route, navigation }) {
+  const { tournamentId } = route.params;
+  const tournament = useTournament(tournamentId);
+  const [text, setText] = useState('');
+  const whenEmpty = text
+    ? { icon: 'magnify', title: 'Nobody by that name' }
+    : {
+        icon: 'account-multiple-outline',
+        title: 'No players yet',
+        message: 'Paste your list from a chat or a spreadsheet, or share the join code.',
+      };
+
+  return (
+    <Awaiting title="Players" query={tournament}>
+      {(event) => (
+        <Page
+          title="Players"
+          subtitle={counted(event.entries.length, 'player')}
+          scroll={false}
+          pinned={
+            event.entries.length > MOST_WITHOUT_SEARCH && (
+              <SearchBox label="Search players" value={text} onChange={setText} />
+            )
+          }
+          footer={tournament.isOrganiser && event.status !== 'finished' && <AddEntrants event={event} />}
+        >
+          <FlatList
+            data={event.entries.filter(({ name }) => matchesTyped(name, text)).sort((a, b) => byName(a.name, b.name))}
+            keyExtractor={({ id }) => id}
+            keyboardShouldPersistTaps="handled"
+            ListEmptyComponent={<Empty {...whenEmpty} />}
+            renderItem={({ item: entry }) => (
+              <ListRow
+                icon={entry.userId ? 'cellphone' : 'account-outline'}
+                tint={entry.userId ? 'accent' : 'neutral'}
+                title={entry.name}
+                subtitle={dotted([handicapText(entry), startText(flightOf(event, entry))])}
+                value={ENTRY_STATUSES[entry.status].short}
+                onPress={() => navigation.navigate('Entrant', { tournamentId, entryId: entry.id })}
+              />
+            )}
+          />
+        </Page>
+      )}
+    </Awaiting>
+  );
+}

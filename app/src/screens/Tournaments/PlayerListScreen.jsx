@@ -1,0 +1,64 @@
+import { MAX_LIST_CHARACTERS } from '@golf-community/rules/schemas/tournament';
+import { useState } from 'react';
+import { Button, Page } from '../../components/Common';
+import { TextField } from '../../components/Form';
+import ListPreview from '../../components/Tournaments/ListPreview';
+import { counted } from '../../helpers/cardText.helper';
+import { showToast } from '../../helpers/toast.helper';
+import useDiscardWarning from '../../hooks/useDiscardWarning';
+import usePlayerList from '../../hooks/usePlayerList';
+import useTournamentWrite from '../../hooks/useTournamentWrite';
+
+export default function PlayerListScreen({ route, navigation }) {
+  const { tournamentId } = route.params;
+  const [text, setText] = useState('');
+  const list = usePlayerList(tournamentId);
+  const allowLeaving = useDiscardWarning(text.trim() !== '');
+  const add = useTournamentWrite('addEntries', tournamentId, {
+    onSuccess({ items }) {
+      allowLeaving();
+      showToast(`Added ${counted(items.length, 'player')}`);
+      navigation.goBack();
+    },
+  });
+
+  if (list.rows) {
+    const { players } = list;
+    const footer = (
+      <Button
+        label={`Add ${counted(players.length, 'player')}`}
+        busy={add.isPending}
+        disabled={players.length === 0}
+        onPress={() => add.mutate(players)}
+      />
+    );
+    return (
+      <Page title="Check the list" scroll={false} onBack={list.startAgain} footer={footer}>
+        <ListPreview rows={list.rows} onToggle={list.toggle} />
+      </Page>
+    );
+  }
+
+  return (
+    <Page
+      title="Add a list"
+      footer={
+        <Button label="Preview" busy={list.isReading} disabled={!text.trim()} onPress={() => list.readText(text)} />
+      }
+    >
+      <TextField
+        label="Names and handicaps"
+        hint="One player a line, pasted from a chat or a spreadsheet. They need no account."
+        placeholder={'Ann Lee 12.4\nBob Roy +1.2\nCat Diaz'}
+        multiline
+        numberOfLines={10}
+        autoCorrect={false}
+        maxLength={MAX_LIST_CHARACTERS}
+        error={list.refusal?.message}
+        value={text}
+        onChange={setText}
+      />
+      <Button kind="secondary" icon="file-table-outline" label="Choose a CSV or Excel file" onPress={list.readFile} />
+    </Page>
+  );
+}

@@ -1,0 +1,48 @@
+import { IconButton, Notice, Page } from '../../components/Common';
+import Awaiting from '../../components/Tournaments/Awaiting';
+import EventHero from '../../components/Tournaments/EventHero';
+import EventLinks from '../../components/Tournaments/EventLinks';
+import LateScoresNotice from '../../components/Tournaments/LateScoresNotice';
+import Leaders from '../../components/Tournaments/Leaders';
+import NextStep from '../../components/Tournaments/NextStep';
+import OwnFlight from '../../components/Tournaments/OwnFlight';
+import { entryOf } from '../../helpers/tournament.helper';
+import useSession from '../../hooks/useSession';
+import useTournament from '../../hooks/useTournament';
+
+export default function TournamentScreen({ route, navigation }) {
+  const { tournamentId } = route.params;
+  const tournament = useTournament(tournamentId);
+  const { isOrganiser } = tournament;
+  const { user } = useSession();
+  const ownEntry = tournament.data && entryOf(tournament.data, user.id);
+  const edit = (
+    <IconButton
+      icon="cog-outline"
+      label="Edit tournament"
+      onPress={() => navigation.navigate('EditTournament', { tournamentId })}
+    />
+  );
+
+  return (
+    <Awaiting title="Tournament" query={tournament}>
+      {(event) => (
+        <Page
+          title="Tournament"
+          refresh={tournament}
+          action={isOrganiser && edit}
+          footer={<NextStep event={event} isOrganiser={isOrganiser} />}
+        >
+          <EventHero event={event} />
+          {isOrganiser && <LateScoresNotice tournamentId={tournamentId} />}
+          {event.organiserId === null && (
+            <Notice message="The organiser has left. You can still score, finish and submit your own card." />
+          )}
+          {ownEntry ? <OwnFlight event={event} entry={ownEntry} /> : null}
+          {event.status !== 'open' && <Leaders tournamentId={tournamentId} />}
+          <EventLinks event={event} isOrganiser={isOrganiser} />
+        </Page>
+      )}
+    </Awaiting>
+  );
+}
