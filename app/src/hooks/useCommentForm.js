@@ -1,5 +1,6 @@
 import { commentSchema } from '@golf-community/rules/schemas/circle';
 import { POST_KEYS } from '../constants/circle.constants';
+import { hideToast } from '../helpers/toast.helper';
 import { sendComment } from '../services/posts.api';
 import useAction from './useAction';
 import useDiscardWarning from './useDiscardWarning';
@@ -14,9 +15,17 @@ export default function useCommentForm(postId) {
   const send = useAction({
     mutationFn: (draft) => sendWithId(draft, (comment) => sendComment(postId, comment)),
     invalidates: [POST_KEYS.all],
-    // Whatever was typed while it was on its way is kept.
-    onSuccess: ({ text }) => form.getValues('text').trim() === text && form.reset(),
+    onSuccess({ text }) {
+      // A Retry left over from an earlier try would send it again.
+      hideToast();
+      const typedMoreMeanwhile = form.getValues('text').trim() !== text;
+      if (!typedMoreMeanwhile) form.reset();
+    },
   });
 
-  return { form, isSending: send.isPending, submit: form.handleSubmit((draft) => send.mutate(draft)) };
+  return {
+    form,
+    isSending: send.isPending,
+    submit: form.handleSubmit((draft) => !send.isPending && send.mutate(draft)),
+  };
 }

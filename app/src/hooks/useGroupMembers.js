@@ -3,5 +3,9 @@ import { fetchGroupMembers } from '../services/groups.api';
 import usePagedQuery from './usePagedQuery';
 
 export default function useGroupMembers(groupId) {
-  return usePagedQuery({ queryKey: GROUP_KEYS.members(groupId), fetchPage: () => fetchGroupMembers(groupId) });
+  return usePagedQuery({
+    queryKey: GROUP_KEYS.members(groupId),
+    fetchPage: () => fetchGroupMembers(groupId),
+    staleTime: 0,
+  });
 }

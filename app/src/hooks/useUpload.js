@@ -1,6 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 import { uploadFile } from '../services/fileUpload.api';
 
+const stopped = () => Object.assign(new Error('The upload was stopped.'), { isFinal: true });
+
 /**
  * `upload(files)` sends files from `pickMedia` and resolves to their URLs; after a failure it sends only those that did
  * not arrive. `progress` runs from 0 to 1, and is null when nothing is being sent. Leaving the screen stops the upload.
@@ -22,6 +24,8 @@ export default function useUpload() {
         sent.set(file, (await uploadFile(file.part, { onProgress, signal })).url);
       }
       return files.map((file) => sent.get(file));
+    } catch (error) {
+      throw signal.aborted ? stopped() : error;
     } finally {
       setProgress(null);
     }

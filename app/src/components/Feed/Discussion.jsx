@@ -15,7 +15,14 @@ export default function Discussion({ post }) {
 
   const commentBar = (
     <Row style={styles.commentBar}>
-      <FormField form={form} name="text" label="Add a comment" enterKeyHint="done" style={layout.fill} />
+      <FormField
+        form={form}
+        name="text"
+        label="Add a comment"
+        enterKeyHint="send"
+        onSubmitEditing={submit}
+        style={layout.fill}
+      />
       <Button label="Send" busy={isSending} onPress={submit} />
     </Row>
   );
@@ -28,7 +35,7 @@ export default function Discussion({ post }) {
         skeleton={<Skeleton count={1} />}
         whenEmpty={
           <Text tone="third" centred style={layout.gutter}>
-            No comments yet. Say the first word.
+            No comments yet. Write the first.
           </Text>
         }
       />

@@ -12,7 +12,7 @@ export default function PostedRound({ round }) {
       <Stack gap="none" fill>
         <Text variant="strong">{round.courseName}</Text>
         <Text variant="small" tone="third">
-          {dotted([formatDay(round.startedAt), teeName, counted(thru, 'hole')])}
+          {dotted([formatDay(round.startedAt), teeName, thru < 18 && counted(thru, 'hole')])}
         </Text>
       </Stack>
       {thru > 0 && <RoundResult {...round} />}

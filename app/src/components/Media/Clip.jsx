@@ -6,7 +6,9 @@ import { View } from 'react-native';
 import { mediaUri } from '../../helpers/mediaUrl.helper';
 import { showToast } from '../../helpers/toast.helper';
 import styles from '../../styles/pictures.styles';
-import { IconDisc, Tappable } from '../Common';
+import { IconDisc, Tappable, Text } from '../Common';
+
+const WIDESCREEN = 16 / 9;
 
 function Playback({ url, onFailure }) {
   const player = useVideoPlayer(mediaUri(url));
@@ -18,11 +20,11 @@ function Playback({ url, onFailure }) {
 }
 
 /** Fetches nothing until it is pressed, so that a list of videos costs no data. It stops when its screen is left. */
-export default function Clip({ url, aspectRatio = 16 / 9 }) {
+export default function Clip({ url, aspectRatio = WIDESCREEN }) {
   // The link as it was when pressed: a renewed signature must not restart the video.
   const [playing, setPlaying] = useState(null);
   useFocusEffect(useCallback(() => () => setPlaying(null), []));
-  const screen = [styles.frame, styles.screen, { aspectRatio }];
+  const screen = [styles.frame, styles.screen, { aspectRatio: playing ? aspectRatio : WIDESCREEN }];
 
   function giveUp() {
     setPlaying(null);
@@ -35,7 +37,10 @@ export default function Clip({ url, aspectRatio = 16 / 9 }) {
     </View>
   ) : (
     <Tappable label="Play video" onPress={() => setPlaying(url)} style={screen}>
-      <IconDisc name="play" tint="neutral" size={64} />
+      <IconDisc name="play" tint="neutral" size={56} />
+      <Text variant="label" tone="onDark">
+        Play video
+      </Text>
     </Tappable>
   );
 }

@@ -6,5 +6,5 @@ import { mediaUri } from '../../helpers/mediaUrl.helper';
 export default function Photo({ url, small, label = '', ...props }) {
   const uri = mediaUri(url, { small });
   const cacheKey = uri.replace(/expires=\d+&signature=\w+/, '');
-  return <Image source={{ uri, cacheKey }} alt={label} style={StyleSheet.absoluteFill} {...props} />;
+  return <Image source={{ uri, cacheKey }} accessibilityLabel={label} style={StyleSheet.absoluteFill} {...props} />;
 }

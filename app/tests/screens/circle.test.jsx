@@ -1,0 +1,75 @@
+import { screen } from '@testing-library/react-native';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+import { Linking } from 'react-native';
+import { pickMedia } from '../../src/helpers/mediaPicker.helper';
+import {
+  answerDialog,
+  chooseFromLibrary,
+  denyPhotos,
+  fillIn,
+  makeFriends,
+  makeGolfer,
+  press,
+  renderApp,
+  setAirplaneMode,
+} from '../support/app';
+
+test('with photo access denied, attaching is blocked with a way to the settings', async () => {
+  denyPhotos();
+  await renderApp({ golfer: await makeGolfer(), path: 'new-post' });
+  await press('Add photos');
+
+  expect((await answerDialog('Open settings')).title).toBe('Photo access is off');
+  expect(Linking.openSettings).toHaveBeenCalled();
+  expect(launchImageLibraryAsync).not.toHaveBeenCalled();
+});
+
+test("a phone's video is measured in milliseconds, and one over a minute is not attached", async () => {
+  await renderApp({ golfer: await makeGolfer(), path: 'new-post' });
+  chooseFromLibrary({ uri: 'file:///long.mov', duration: 75_000, fileSize: 9_000_000 });
+  await press('Add video');
+  await screen.findByText('That video is 75 seconds long. Trim it to 60 seconds.');
+
+  chooseFromLibrary({ uri: 'file:///swing.mov', duration: 8000, fileSize: 9_000_000 });
+  await press('Add video');
+  expect(await screen.findByText('Video attached')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Add photos' })).toBeNull();
+});
+
+test('a HEIC photo leaves the phone as a JPEG', async () => {
+  chooseFromLibrary({ uri: 'file:///green.heic', width: 4032, height: 3024, fileSize: 12_000_000 });
+  const [{ part }] = await pickMedia('image');
+  expect(part).toEqual({ uri: 'file:///green.heic.jpeg', name: 'photo.jpg', type: 'image/jpeg' });
+});
+
+test('posting with no signal keeps the text, and Retry sends it', async () => {
+  const ana = await makeGolfer('Ana Lind');
+  await renderApp({ golfer: ana, path: 'circle' });
+  await press('Write a post');
+  await fillIn('Your post', 'Birdie on the last');
+  await setAirplaneMode(true);
+  await press('Post');
+  await screen.findByRole('button', { name: 'Retry' });
+  expect(screen.getByLabelText('Your post')).toHaveDisplayValue('Birdie on the last');
+
+  await setAirplaneMode(false);
+  await press('Retry');
+  await screen.findByRole('button', { name: 'Delete post' });
+  expect((await ana.get('/feed')).items.map(({ text }) => text)).toEqual(['Birdie on the last']);
+});
+
+test("a like and a comment on a friend's post are in the feed on going back", async () => {
+  const [ana, ben] = [await makeGolfer('Ana Lind'), await makeGolfer('Ben Okafor')];
+  await makeFriends(ana, ben);
+  await ben.post('/posts', { text: 'Anyone for nine?' });
+  await renderApp({ golfer: ana, path: 'circle' });
+  await press('Comment');
+  await fillIn('Add a comment', 'Count me in');
+  await press('Send');
+  await screen.findByRole('button', { name: 'Delete comment' });
+  await press('Like, 0 likes', 'checkbox');
+
+  await press('Back');
+  expect(await screen.findByRole('checkbox', { name: 'Like, 1 like', checked: true })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: '1 comment' })).toBeOnTheScreen();
+});
