@@ -1,15 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { Linking } from 'react-native';
-import { pencilFor } from '../services/pencil.service';
+import usePencil from './usePencil';
 import useScorekeeper from './useScorekeeper';
-import useSession from './useSession';
 
 /** Reopens hole entry if the app was closed on it, unless a link opened the app. A browser keeps its own address. */
 export default function useBackToTheHole() {
   const navigation = useNavigation();
   const keeper = useScorekeeper();
-  const pencil = pencilFor(useSession().user.id);
+  const pencil = usePencil();
 
   useEffect(() => {
     Promise.all([Linking.getInitialURL(), keeper.loading, pencil.loading]).then(([link]) => {

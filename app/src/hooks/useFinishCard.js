@@ -5,6 +5,7 @@ import { confirm } from '../helpers/confirm.helper';
 import { playerOf } from '../helpers/draft.helper';
 import { showToast } from '../helpers/toast.helper';
 import { haptics } from '../helpers/touch.helper';
+import useDrafts from './useDrafts';
 import useRoundAction from './useRoundAction';
 import useScorekeeper from './useScorekeeper';
 
@@ -12,6 +13,7 @@ import useScorekeeper from './useScorekeeper';
 export default function useFinishCard(card, place, entry) {
   const keeper = useScorekeeper();
   const attempt = useRoundAction(card.id);
+  const { here, elsewhere } = useDrafts(card, place);
   const navigation = useNavigation();
 
   function isSure() {
@@ -28,8 +30,8 @@ export default function useFinishCard(card, place, entry) {
   }
 
   return async function finish() {
-    if (entry.here.length > 0 && !(await entry.save())) return;
-    const unsaved = entry.elsewhere.find((draft) => playerOf(card, draft.playerId).card === place.cardNumber);
+    if (here.length > 0 && !(await entry.save())) return;
+    const unsaved = elsewhere.find((draft) => playerOf(card, draft.playerId).card === place.cardNumber);
     if (unsaved) {
       showToast(`Save or undo hole ${unsaved.number} first.`);
       return navigation.setParams({ number: unsaved.number });

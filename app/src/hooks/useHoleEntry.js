@@ -2,7 +2,7 @@ import { holeAfterSaving, scoreOn } from '@golf-community/rules/cardProgress';
 import { scoreProblem } from '@golf-community/rules/holeScore';
 import { holeEntrySchema } from '@golf-community/rules/schemas/round';
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { parOf, pendingDrafts, playerOf, reversalOf, withTap, writeOf } from '../helpers/draft.helper';
 import { showToast } from '../helpers/toast.helper';
 import { haptics } from '../helpers/touch.helper';
@@ -10,14 +10,12 @@ import usePencil from './usePencil';
 import useSchemaForm from './useSchemaForm';
 import useScorekeeper from './useScorekeeper';
 
-/** Tapping, saving and undoing scores on the hole at `place`. Nothing here waits on the network. */
-export default function useHoleEntry(shownCard, place) {
-  const roundId = shownCard.id;
+/** Tapping, saving and undoing scores on the hole in view. Nothing here waits on the network. */
+export default function useHoleEntry(roundId) {
   const navigation = useNavigation();
   const keeper = useScorekeeper();
-  const { pencil, note } = usePencil(roundId);
-  const { clearErrors, formState, getFieldState, setValue, trigger } = useSchemaForm(holeEntrySchema, { scores: {} });
-  const [lastSave, setLastSave] = useState(null);
+  const pencil = usePencil();
+  const { clearErrors, control, getFieldState, setValue, trigger } = useSchemaForm(holeEntrySchema, { scores: {} });
   const isBusy = useRef(false);
 
   // Reads the stores rather than this render, so that it keeps one identity and a tap redraws one player.
@@ -39,12 +37,7 @@ export default function useHoleEntry(shownCard, place) {
     isBusy.current = true;
     const now = pencil.notes.get()[roundId];
     try {
-      return await work({
-        card,
-        number: now.number,
-        cardNumber: now.cardNumber,
-        ...pendingDrafts(card, now.drafts, now),
-      });
+      return await work({ card, ...now, ...pendingDrafts(card, now.drafts, now) });
     } catch (error) {
       haptics.refuse();
       showToast(error.message);
@@ -64,8 +57,7 @@ export default function useHoleEntry(shownCard, place) {
   async function saveDrafts(drafts, { card, number, cardNumber }) {
     const saved = await write(drafts, card);
     haptics.save();
-    setLastSave({ place: { number, cardNumber }, reversal: reversalOf(drafts, card, saved) });
-    return saved;
+    return { saved, lastSave: { number, cardNumber, reversal: reversalOf(drafts, card, saved) } };
   }
 
   async function isSound({ card, here }) {
@@ -75,7 +67,7 @@ export default function useHoleEntry(shownCard, place) {
     haptics.refuse();
     // With several players, the error itself may be out of view.
     const refused = here.find((draft) => getFieldState(`scores.${draft.playerId}`).invalid);
-    if (place.players.length > 1) showToast(`Check ${playerOf(card, refused.playerId).name}’s score.`);
+    if (card.players.length > 1) showToast(`Check ${playerOf(card, refused.playerId).name}’s score.`);
     return false;
   }
 
@@ -83,9 +75,9 @@ export default function useHoleEntry(shownCard, place) {
     const { card, number, cardNumber, here, elsewhere } = now;
     if (here.length === 0 || !(await isSound(now))) return false;
     const wasFix = here.every((draft) => scoreOn(playerOf(card, draft.playerId), number));
-    const saved = await saveDrafts(here, now);
+    const { saved, lastSave } = await saveDrafts(here, now);
     const players = saved.players.filter((player) => player.card === cardNumber);
-    pencil.write(roundId, { drafts: elsewhere, number: holeAfterSaving(saved, players, number, wasFix) });
+    pencil.write(roundId, { drafts: elsewhere, lastSave, number: holeAfterSaving(saved, players, number, wasFix) });
     return true;
   }
 
@@ -94,30 +86,19 @@ export default function useHoleEntry(shownCard, place) {
     inTurn(async (now) => {
       const refused = now.here.filter((draft) => scoreProblem(writeOf(draft, now.card), parOf(draft, now.card)));
       const sound = now.here.filter((draft) => !refused.includes(draft));
-      if (sound.length > 0) await saveDrafts(sound, now);
+      const { lastSave } = sound.length > 0 ? await saveDrafts(sound, now) : now;
       clearErrors();
-      pencil.write(roundId, { drafts: [...now.elsewhere, ...refused], ...destination });
+      pencil.write(roundId, { drafts: [...now.elsewhere, ...refused], lastSave, ...destination });
       return true;
     });
   useEffect(() => navigation.addListener('beforeRemove', () => moveTo({})));
 
-  async function undo({ card, here, elsewhere }) {
+  async function undo({ card, here, elsewhere, lastSave }) {
     clearErrors();
     if (here.length > 0) return pencil.write(roundId, { drafts: elsewhere });
     await write(lastSave.reversal, card);
-    pencil.write(roundId, lastSave.place);
-    setLastSave(null);
+    pencil.write(roundId, { number: lastSave.number, cardNumber: lastSave.cardNumber, lastSave: null });
   }
 
-  const pending = pendingDrafts(shownCard, note?.drafts ?? [], place);
-  return {
-    ...pending,
-    errors: formState.errors.scores ?? {},
-    undoes:
-      pending.here.length > 0 ? `changes to hole ${place.number}` : lastSave && `saving hole ${lastSave.place.number}`,
-    tap,
-    moveTo,
-    save: () => inTurn(save),
-    undo: () => inTurn(undo),
-  };
+  return { control, tap, moveTo, save: () => inTurn(save), undo: () => inTurn(undo) };
 }

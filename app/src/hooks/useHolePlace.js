@@ -2,7 +2,7 @@ import { cardNumbersOf, holeInPlay, ownCardNumber } from '@golf-community/rules/
 import { mayScoreFor } from '@golf-community/rules/roundRights';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect } from 'react';
-import usePencil from './usePencil';
+import usePencil, { usePencilled } from './usePencil';
 import useSession from './useSession';
 
 /**
@@ -13,14 +13,14 @@ export default function useHolePlace(card) {
   const navigation = useNavigation();
   const { params } = useRoute();
   const userId = useSession().user.id;
-  const { pencil, note } = usePencil(card.id);
+  const pencil = usePencil();
+  const noted = { number: usePencilled(card.id, 'number'), card: usePencilled(card.id, 'cardNumber') };
 
   const cardNumbers = cardNumbersOf(card.players.filter((player) => mayScoreFor(card, player, userId)));
-  const cardNumber =
-    [params.card, note?.cardNumber].find((n) => cardNumbers.includes(n)) ?? ownCardNumber(card, userId);
+  const cardNumber = [params.card, noted.card].find((n) => cardNumbers.includes(n)) ?? ownCardNumber(card, userId);
   const playersOn = (wanted) => card.players.filter((player) => player.card === wanted);
   const players = playersOn(cardNumber);
-  const number = [params.number, note?.number].find((n) => card.order.includes(n)) ?? holeInPlay(card, players);
+  const number = [params.number, noted.number].find((n) => card.order.includes(n)) ?? holeInPlay(card, players);
 
   useEffect(() => {
     pencil.write(card.id, { number, cardNumber, isOpen: true });
@@ -30,7 +30,7 @@ export default function useHolePlace(card) {
   }, [params.number, params.card]);
 
   useEffect(
-    () => navigation.addListener('beforeRemove', () => pencil.write(card.id, { isOpen: false })),
+    () => navigation.addListener('beforeRemove', () => pencil.write(card.id, { isOpen: false, lastSave: null })),
     [navigation, pencil, card.id],
   );
 

@@ -1,8 +1,9 @@
 import { takesPart } from '@golf-community/rules/roundRights';
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { useRef, useSyncExternalStore } from 'react';
+import { useRef } from 'react';
 import useScorekeeper from './useScorekeeper';
 import useSession from './useSession';
+import useStoreInView from './useStoreInView';
 
 const newestFirst = (a, b) => Date.parse(b.startedAt) - Date.parse(a.startedAt);
 
@@ -11,7 +12,7 @@ export default function useKeptRounds() {
   const keeper = useScorekeeper();
   const userId = useSession().user?.id;
   const last = useRef();
-  return useSyncExternalStore(keeper.subscribe, () => {
+  return useStoreInView(keeper.subscribe, () => {
     const cards = keeper.cards().filter((card) => takesPart(card, userId));
     last.current = replaceEqualDeep(last.current, { cards: cards.sort(newestFirst), isLoaded: keeper.isLoaded() });
     return last.current;

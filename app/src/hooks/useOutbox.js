@@ -1,11 +1,12 @@
-import { useMemo, useSyncExternalStore } from 'react';
+import { useMemo } from 'react';
 import { countHoles, sortOutbox } from '../helpers/outbox.helper';
 import useScorekeeper from './useScorekeeper';
+import useStoreInView from './useStoreInView';
 
 /** What this phone has yet to send: `entries`, split into `waiting` and `parked`. */
 export default function useOutbox() {
   const { outbox } = useScorekeeper();
-  const entries = useSyncExternalStore(outbox.entries.subscribe, outbox.entries.get);
+  const entries = useStoreInView(outbox.entries.subscribe, outbox.entries.get);
   return useMemo(() => {
     const { waiting, parked } = sortOutbox(entries);
     return {

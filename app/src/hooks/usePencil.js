@@ -2,9 +2,17 @@ import { useSyncExternalStore } from 'react';
 import { pencilFor } from '../services/pencil.service';
 import useSession from './useSession';
 
-/** The golfer's pencil, and its `note` on one round. */
-export default function usePencil(roundId) {
-  const pencil = pencilFor(useSession().user.id);
-  const notes = useSyncExternalStore(pencil.notes.subscribe, pencil.notes.get);
-  return { pencil, note: notes?.[roundId], isLoaded: notes !== null };
+export default function usePencil() {
+  return pencilFor(useSession().user.id);
+}
+
+/** One field of the golfer's note on a round, so that a tap redraws only what reads `drafts`. */
+export function usePencilled(roundId, field) {
+  const { notes } = usePencil();
+  return useSyncExternalStore(notes.subscribe, () => notes.get()?.[roundId]?.[field]);
+}
+
+export function useIsPencilLoaded() {
+  const { notes } = usePencil();
+  return useSyncExternalStore(notes.subscribe, () => notes.get() !== null);
 }

@@ -91,11 +91,11 @@ export const holeScoreSchema = z.object({
 
 export const holeScoresSchema = z.object({ scores: z.array(holeScoreSchema).min(1).max(MAX_PLAYERS) });
 
-/** Hole entry's form: each changed score by its player's id, with the par of that player's hole. */
+/** Hole entry's form: each changed score by its player's id, with their hole's par. Its buttons keep the ranges. */
 export const holeEntrySchema = z.object({
   scores: z.record(
-    id,
-    holeScoreSchema.extend({ par: z.int() }).superRefine((score, context) => {
+    z.string(),
+    z.custom().superRefine((score, context) => {
       const problem = scoreProblem(score, score.par);
       if (problem) context.addIssue({ code: 'custom', message: problem.message });
     }),

@@ -1,9 +1,10 @@
+import { memo } from 'react';
 import { Text as PaperText } from 'react-native-paper';
 import layout from '../../styles/layout.styles';
 import { colors } from '../../theme';
 
 /** `variant` names a face in theme/type.js and `tone` a colour in theme/colors.js. */
-export default function Text({ variant = 'body', tone = 'ink', centred, figures, fill, style, ...props }) {
+export default memo(function Text({ variant = 'body', tone = 'ink', centred, figures, fill, style, ...props }) {
   return (
     <PaperText
       variant={variant}
@@ -18,4 +19,4 @@ export default function Text({ variant = 'body', tone = 'ink', centred, figures,
       {...props}
     />
   );
-}
+});

@@ -1,10 +1,11 @@
 import { holeInPlay } from '@golf-community/rules/cardProgress';
 import { useNavigation } from '@react-navigation/native';
+import useDrafts from '../../hooks/useDrafts';
 import useFinishCard from '../../hooks/useFinishCard';
 import { Button, IconButton, Row } from '../Common';
 
 /** The one dark button says what comes next: save, go on to the hole in play, or finish. */
-function useNextStep(card, place, entry) {
+function useNextStep(card, place, entry, hasDrafts) {
   const navigation = useNavigation();
   const finish = useFinishCard(card, place, entry);
   const { number, players } = place;
@@ -14,22 +15,24 @@ function useNextStep(card, place, entry) {
   const inPlay = holeInPlay(card, players);
   const label = `Save hole ${number}`;
 
-  if (entry.here.length > 0) return { label, onPress: async () => (await entry.save()) && isFinished && toSummary() };
+  if (hasDrafts) return { label, onPress: async () => (await entry.save()) && isFinished && toSummary() };
   if (isFinished) return { label: 'Round summary', onPress: toSummary };
   if (!isScored(number)) return { label, disabled: true };
   if (number !== inPlay) return { label: `Go to hole ${inPlay}`, onPress: () => entry.moveTo({ number: inPlay }) };
   return { label: card.mode === 'group' ? 'Finish this card' : 'Finish round', onPress: finish };
 }
 
-export default function HoleActions({ card, place, entry, onOpenGuide }) {
-  const nextStep = useNextStep(card, place, entry);
+export default function HoleActions({ card, place, entry, lastSave, onOpenGuide }) {
+  const hasDrafts = useDrafts(card, place).here.length > 0;
+  const undoes = hasDrafts ? `changes to hole ${place.number}` : lastSave && `saving hole ${lastSave.number}`;
+  const nextStep = useNextStep(card, place, entry, hasDrafts);
   return (
     <Row>
       <IconButton
         filled
         icon="undo-variant"
-        label={entry.undoes ? `Undo ${entry.undoes}` : 'Undo'}
-        disabled={!entry.undoes}
+        label={undoes ? `Undo ${undoes}` : 'Undo'}
+        disabled={!undoes}
         onPress={entry.undo}
       />
       <Button fill {...nextStep} />

@@ -1,6 +1,6 @@
 import { lineOf } from '@golf-community/rules/roundRights';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { holeOf } from '../../helpers/cardText.helper';
 import useHoleEntry from '../../hooks/useHoleEntry';
@@ -19,12 +19,13 @@ import RoundMenu from './RoundMenu';
 import RoundPage from './RoundPage';
 import StandingBar from './StandingBar';
 
-export default function HolePage({ card }) {
+/** Drawn again for a new hole or a new Card, and not for a tap. */
+export default memo(function HolePage({ card, lastSave }) {
   const navigation = useNavigation();
   const [unit] = useLengthUnit();
   const [isMenuOpen, setMenuOpen] = useState(false);
   const place = useHolePlace(card);
-  const entry = useHoleEntry(card, place);
+  const entry = useHoleEntry(card.id);
   const { number, players, cardNumber, cardNumbers } = place;
 
   const scroller = useRef();
@@ -52,7 +53,7 @@ export default function HolePage({ card }) {
           <IconButton icon="dots-vertical" label="Round menu" onPress={() => setMenuOpen(true)} />
         </>
       }
-      footer={<HoleActions card={card} place={place} entry={entry} onOpenGuide={openGuide} />}
+      footer={<HoleActions card={card} place={place} entry={entry} lastSave={lastSave} onOpenGuide={openGuide} />}
     >
       <View style={styles.banner}>
         <HoleBanner
@@ -77,4 +78,4 @@ export default function HolePage({ card }) {
       {isMenuOpen && <RoundMenu {...{ card, place, entry, teeSetId }} onClose={() => setMenuOpen(false)} />}
     </RoundPage>
   );
-}
+});

@@ -1,12 +1,13 @@
 import { View } from 'react-native';
 import { playerOf } from '../../helpers/draft.helper';
+import useDrafts from '../../hooks/useDrafts';
 import styles from '../../styles/holeEntry.styles';
 import { Button, Notice } from '../Common';
 import UnsentNotice from './UnsentNotice';
 
 /** What needs the scorer away from this hole. It sits below the players, so that it never moves a button. */
 export default function HoleReminders({ card, place, entry }) {
-  const [unsaved] = entry.elsewhere;
+  const [unsaved] = useDrafts(card, place).elsewhere;
   const clash = place.players
     .flatMap((player) => player.holes)
     .find((hole) => hole.clash && hole.number !== place.number);

@@ -2,7 +2,7 @@ import { cardNumbersOf, ownCardNumber } from '@golf-community/rules/cardProgress
 import { mayScoreFor } from '@golf-community/rules/roundRights';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import usePencil from '../../hooks/usePencil';
+import { usePencilled } from '../../hooks/usePencil';
 import useSession from '../../hooks/useSession';
 import GameStanding from '../Card/GameStanding';
 import { Text } from '../Common';
@@ -14,11 +14,12 @@ import UnsentNotice from './UnsentNotice';
 export default function WholeCard({ card }) {
   const navigation = useNavigation();
   const userId = useSession().user.id;
-  const { note } = usePencil(card.id);
+  const cardInPlay = usePencilled(card.id, 'cardNumber');
+  const holeInPlay = usePencilled(card.id, 'number');
   const [chosen, setChosen] = useState();
 
   const cardNumbers = cardNumbersOf(card.players);
-  const cardNumber = [chosen, note?.cardNumber].find((n) => cardNumbers.includes(n)) ?? ownCardNumber(card, userId);
+  const cardNumber = [chosen, cardInPlay].find((n) => cardNumbers.includes(n)) ?? ownCardNumber(card, userId);
   const players = card.players.filter((player) => player.card === cardNumber);
   const mayFix = mayScoreFor(card, players[0], userId);
   const fix = (number) => navigation.popTo('HoleEntry', { roundId: card.id, number, card: cardNumber });
@@ -35,7 +36,7 @@ export default function WholeCard({ card }) {
       <CardRows
         card={card}
         players={players}
-        holeInView={note?.isOpen && note.cardNumber === cardNumber ? note.number : null}
+        holeInView={card.status === 'in_progress' && cardInPlay === cardNumber ? holeInPlay : null}
         onPressHole={mayFix ? fix : undefined}
       />
     </>

@@ -1,19 +1,21 @@
 import { takesPart } from '@golf-community/rules/roundRights';
 import { Empty, Page, QueryState, Skeleton } from '../../components/Common';
 import HolePage from '../../components/Play/HolePage';
-import usePencil from '../../hooks/usePencil';
+import { useIsPencilLoaded, usePencilled } from '../../hooks/usePencil';
 import useRound from '../../hooks/useRound';
 import useSession from '../../hooks/useSession';
 
 export default function HoleEntryScreen({ route, navigation }) {
   const { roundId } = route.params;
   const round = useRound(roundId);
-  const { isLoaded } = usePencil(roundId);
+  const isLoaded = useIsPencilLoaded();
+  // Read here, beside the Card, so that a save's scores and the next hole are drawn together.
+  const lastSave = usePencilled(roundId, 'lastSave');
   const { user } = useSession();
   const isPlaying = round.data && takesPart(round.data, user.id);
   const watch = { label: 'Watch it live', onPress: () => navigation.replace('LiveRound', { roundId }) };
 
-  if (isPlaying && isLoaded) return <HolePage key={roundId} card={round.data} />;
+  if (isPlaying && isLoaded) return <HolePage key={roundId} card={round.data} lastSave={lastSave} />;
   return (
     <Page title="Score">
       <QueryState query={round}>
