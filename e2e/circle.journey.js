@@ -161,3 +161,14 @@ test('one golfer starts a group; another finds it, joins, reads its posts and bo
   await snap(chos, 'circle-members');
   assert.equal((await cho.get('/me/groups')).items[0].ownerId, cho.id);
 });
+
+test("a round's Share screen starts a post with that round attached", async () => {
+  const ana = await server.makeGolfer('Ana Lind');
+  const { id } = await playedRound(ana, 1);
+  const page = await openPhone({ golfer: ana, path: `rounds/${id}/share` });
+  await button(page, 'Post to your circle').click();
+  await page.getByRole('button', { name: /^Round: Gannet Point/ }).waitFor();
+  await button(page, 'Post').click();
+  await see(page, 'Posted');
+  assert.equal((await ana.get('/feed')).items[0].round.result.gross, 90);
+});
