@@ -77,7 +77,7 @@ const needsStrokeIndexes = (round) =>
   round.game !== 'stroke' &&
   buildCard({ ...round, writes: [] }).players.some((player) => player.tee.holes[0].received === null);
 
-const hasRepeats = (values) => new Set(values).size < values.length;
+export const hasRepeats = (values) => new Set(values).size < values.length;
 
 function playersProblem({ mode, game, players }) {
   const playing = players.filter((player) => !player.retired);

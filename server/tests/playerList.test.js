@@ -36,6 +36,8 @@ test('a line that could be misread says why, and the rest are kept', async () =>
   assert.match(tooHigh, /"64" is not a handicap/);
   for (const problem of [twoFigures, twoPlayers]) assert.match(problem, /just a name and a handicap/);
   assert.deepEqual(good, ['Fay', 3]);
+  for (const problem of await read({ text: 'Ann,-1.2\nAnn (-1.2)' })) assert.match(problem, /could mean either/);
+  assert.match((await read({ text: 'Ann 12\t4' }))[0], /just a name and a handicap/);
 });
 
 test("a spreadsheet's columns are found by their headings, pasted or as a file", async () => {

@@ -250,6 +250,7 @@ test("entrants can play the organiser's own course, but not Stableford without s
     teeSetId: course.teeSets[0].id,
     date: '2027-06-05',
     layout: 'twice',
+    timeZone: 'America/Los_Angeles',
   };
   await assertRefused(
     organiser.send('POST', '/tournaments', { ...setup, format: 'stableford' }),
@@ -258,6 +259,7 @@ test("entrants can play the organiser's own course, but not Stableford without s
   );
   const event = await organiser.post('/tournaments', { ...setup, format: 'stroke' });
   assert.deepEqual(await organiser.post('/tournaments', { ...setup, format: 'stroke' }), event);
+  assert.equal(event.timeZone, 'America/Los_Angeles');
   assert.match(event.joinCode, /^[2-9A-HJKMNP-Z]{6}$/);
 
   const entriesUrl = `/tournaments/${event.id}/entries`;
@@ -289,4 +291,39 @@ test('the 289th player is refused, and so is the eleventh wrong code', async () 
   );
   for (let tries = 0; tries < 10; tries++) await assertRefused(join('000000'), 404, /code/);
   await assertRefused(join('000000'), 429);
+});
+
+test('a player who deletes the round keeps their entry, and the code puts them back on the card', async () => {
+  const day = await startTestEvent(api);
+  const ann = await day.join('Ann');
+  const card = await ann.post('/rounds', day.flightOf([ann]));
+  await saveHole(ann, card, 1, 4);
+  await ann.delete(`/rounds/${card.id}`);
+  assert.deepEqual((await ann.get('/rounds')).items, []);
+  assert.deepEqual(columns(await day.board(), 'name', 'thru'), [['Ann', 1]]);
+
+  await ann.post('/tournaments/join', { joinCode: day.event.joinCode });
+  assert.deepEqual(await saveHole(ann, card, 2, 4), { held: [] });
+});
+
+test('a listed name with no flight takes the flight of the account that it is linked to', async () => {
+  const day = await startTestEvent(api, [{ name: 'A. Lee', declaredIndex: 18 }]);
+  const ann = await day.join('Ann Lee');
+  const card = await ann.post('/rounds', day.flightOf([ann]));
+  await day.organiser.post(`${day.url}/entries/${day.entries[0].id}/link`, { entryId: ann.entryId });
+  await saveHole(ann, card, 1, 5);
+  assert.deepEqual(columns(await day.board(), 'name', 'playingHandicap', 'points'), [['Ann Lee', 18, 2]]);
+});
+
+test('a new score costs one reading of its card, however many are watching', async (t) => {
+  const day = await startTestEvent(api, names(8));
+  const [card, other] = [await day.startFlight(day.entries.slice(0, 4)), await day.startFlight(day.entries.slice(4))];
+  await day.board();
+  await saveHole(day.organiser, card, 1, 3);
+
+  const queries = t.mock.method(db, 'all');
+  const boards = await Promise.all(Array.from({ length: 50 }, day.board));
+  const readingsOf = ({ id }) => queries.mock.calls.filter((call) => call.arguments[1]?.flat().includes(id)).length;
+  assert.ok(boards.every((rows) => rows[0].points === 3));
+  assert.deepEqual([readingsOf(card), readingsOf(other)], [1, 0]);
 });

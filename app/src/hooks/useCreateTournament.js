@@ -9,8 +9,9 @@ import useScorekeeper from './useScorekeeper';
 export default function useCreateTournament() {
   const [id] = useState(newId);
   const { outbox } = useScorekeeper();
+  const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
   return useAction({
-    mutationFn: (details) => outbox.flush().then(() => createTournament({ ...details, id })),
+    mutationFn: (details) => outbox.flush().then(() => createTournament({ ...details, id, timeZone })),
     invalidates: [TOURNAMENT_KEYS.mine],
     inlineRefusal: true,
   });

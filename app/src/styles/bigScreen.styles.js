@@ -24,9 +24,9 @@ export default function bigScreenStyles(unit) {
       borderRadius: unit,
     },
     stripe: { backgroundColor: colors.layerLow },
-    cell: face(fonts.semibold, 3.8),
-    position: { width: 10 * unit },
+    cell: face(fonts.semibold, 3.5),
+    position: { width: 9.5 * unit },
     name: { flex: 1 },
-    figure: { width: 9 * unit, textAlign: 'right' },
+    figure: { width: 7.5 * unit, textAlign: 'right' },
   });
 }

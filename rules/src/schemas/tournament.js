@@ -44,6 +44,7 @@ export const newTournamentSchema = details.extend({
   id: id.optional(),
   courseId: chosenId('a course'),
   layout: layout.optional(),
+  timeZone: z.string().max(64).optional().describe("The organiser's, for tee times at a course that has none"),
 });
 
 export const tournamentChangesSchema = details.partial();
@@ -82,7 +83,7 @@ export const playerListSchema = z
       .optional()
       .describe('A CSV or XLSX file, in base 64'),
   })
-  .refine(({ text, file }) => text?.trim() || file, 'Paste a list or choose a file.');
+  .refine(({ text, file }) => text?.trim() || file !== undefined, 'Paste a list or choose a file.');
 
 export const drawSchema = z.object({
   start: z.enum(['interval', 'shotgun']),

@@ -41,7 +41,7 @@ function BoardRow({ row, format, holeCount, isOwn, label = spokenRow(row, format
       <Cell variant="label" tone="second" style={styles.position}>
         {cells.position}
       </Cell>
-      <Cell variant={isOwn ? 'strong' : 'body'} tone={tone} figures={false} fill>
+      <Cell variant={isOwn ? 'strong' : 'body'} tone={tone} figures={false} numberOfLines={2} fill style={styles.name}>
         {row.name}
       </Cell>
       <Cell tone="third" style={styles.figure}>

@@ -3,7 +3,7 @@ import { ENTRY_STATUSES } from '@golf-community/rules/tournament';
 import { useNavigation } from '@react-navigation/native';
 import { entriesOn, startText } from '../../helpers/tournament.helper';
 import styles from '../../styles/leaderboard.styles';
-import { IconButton, ListRow, Row, RowGroup, Text } from '../Common';
+import { Button, IconButton, ListRow, Row, RowGroup, Text } from '../Common';
 
 /** `onEdit` is given for the organiser, who can also score the flight from here. */
 export default function FlightCard({ event, flight, ownId, onEdit }) {
@@ -18,9 +18,11 @@ export default function FlightCard({ event, flight, ownId, onEdit }) {
         {onEdit ? (
           <>
             <IconButton icon="clock-edit-outline" label={`Change the start of ${start}`} onPress={onEdit} />
-            <IconButton
-              icon="pencil-outline"
-              label={`Score ${start}`}
+            <Button
+              compact
+              kind="quiet"
+              label="Score"
+              aria-label={`Score ${start}`}
               onPress={() => navigation.navigate('HoleEntry', { roundId: flight.id })}
             />
           </>

@@ -1,6 +1,5 @@
 import { ENTRY_STATUSES } from '@golf-community/rules/tournament';
 import { useNavigation } from '@react-navigation/native';
-import { dotted } from '../../helpers/courseText.helper';
 import { entriesOn, flightOf, handicapText, namesOf, startText } from '../../helpers/tournament.helper';
 import { ListRow, RowGroup } from '../Common';
 
@@ -14,7 +13,9 @@ export default function OwnFlight({ event, entry }) {
         icon="golf-tee"
         tint="accent"
         title={entry.status === 'playing' ? startText(flight) : ENTRY_STATUSES[entry.status].name}
-        subtitle={dotted([partners.length > 0 && `You play with ${namesOf(partners)}`, handicapText(entry)])}
+        subtitle={[handicapText(entry), partners.length > 0 && `You play with ${namesOf(partners)}`]
+          .filter(Boolean)
+          .join('\n')}
         onPress={() => navigation.navigate('Entrant', { tournamentId: event.id, entryId: entry.id })}
       />
     </RowGroup>

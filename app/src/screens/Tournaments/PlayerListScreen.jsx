@@ -7,15 +7,18 @@ import { counted } from '../../helpers/cardText.helper';
 import { showToast } from '../../helpers/toast.helper';
 import useDiscardWarning from '../../hooks/useDiscardWarning';
 import usePlayerList from '../../hooks/usePlayerList';
+import useTournament from '../../hooks/useTournament';
 import useTournamentWrite from '../../hooks/useTournamentWrite';
 
 export default function PlayerListScreen({ route, navigation }) {
   const { tournamentId } = route.params;
   const [text, setText] = useState('');
+  const tournament = useTournament(tournamentId);
   const list = usePlayerList(tournamentId);
   const allowLeaving = useDiscardWarning(text.trim() !== '');
   const add = useTournamentWrite('addEntries', tournamentId, {
-    onSuccess({ items }) {
+    async onSuccess({ items }) {
+      await tournament.refetch();
       allowLeaving();
       showToast(`Added ${counted(items.length, 'player')}`);
       navigation.goBack();

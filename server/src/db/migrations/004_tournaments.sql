@@ -69,7 +69,8 @@ create function touch_tournaments() returns trigger language plpgsql as $$
 begin
   if tg_table_name = 'users' then
     update tournaments set version = version
-    where id = any(array(select tournament_id from tournament_entries where user_id = old.id));
+    where id = any(array(select tournament_id from tournament_entries where user_id = old.id))
+      and (finished_at is null or old.display_name is distinct from new.display_name);
   else
     update tournaments set version = version where id in (old.tournament_id, new.tournament_id);
   end if;

@@ -58,11 +58,15 @@ export async function eventIdFor(db, joinCode) {
   return event.id;
 }
 
-/** Joining again answers the same entry. */
+/** Joining again answers the same entry, and gives its line back to a player who had deleted the round. */
 export async function joinEvent(tx, eventId, declaredIndex, userId) {
   found(await tx.run('select from tournaments where id = $1 for no key update', [eventId]), 'tournament');
   const player = { userId, declaredIndex: (await storedIndex(tx, userId)) === null ? declaredIndex : null };
   const [entry] = await enter(tx, await findEvent(tx, eventId), [player]);
+  await tx.run('update round_players set user_id = $2, guest_name = null where entry_id = $1 and user_id is null', [
+    entry.id,
+    userId,
+  ]);
   return { tournamentId: eventId, entryId: entry.id };
 }
 

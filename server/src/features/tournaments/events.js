@@ -11,6 +11,9 @@ import { findEvent, listEntries } from './store.js';
 const newJoinCode = () =>
   Array.from({ length: JOIN_CODE_LENGTH }, () => JOIN_CODE_CHARACTERS[randomInt(JOIN_CODE_CHARACTERS.length)]).join('');
 
+const knownTimeZone = async (tx, name) =>
+  (await tx.one('select name from pg_timezone_names where name = $1', [name]))?.name ?? 'UTC';
+
 /** Answers the event's id. Sending the same id again changes nothing. */
 export async function createEvent(tx, request, userId) {
   const { id = randomUUID(), name, teeSetId, date, format, layout = 'all', divisionLimits = [] } = request;
@@ -30,7 +33,7 @@ export async function createEvent(tx, request, userId) {
       name,
       course.id,
       course.name,
-      course.timeZone ?? 'UTC',
+      course.timeZone ?? (await knownTimeZone(tx, request.timeZone)),
       JSON.stringify(tees),
       teeSetId,
       layout,

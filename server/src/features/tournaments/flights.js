@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { drawFlights } from '@golf-community/rules/draw';
-import { newLine, PLAYERS_ON_A_CARD } from '@golf-community/rules/roundSetup';
+import { hasRepeats, newLine, PLAYERS_ON_A_CARD } from '@golf-community/rules/roundSetup';
 import { eventHoles } from '@golf-community/rules/tournament';
 import { conflict, found, invalid, notAllowed } from '../../http/refusals.js';
 import { notify } from '../inbox/store.js';
@@ -100,10 +100,9 @@ export async function startFlight(tx, request, userId) {
     return { ...entry, playerId: entry.playerId ?? player.id };
   });
   if (entries.length > PLAYERS_ON_A_CARD) throw invalid(FLIGHT_IS_FULL);
-  const ids = entries
-    .flatMap((entry) => [entry.id, entry.playerId === entry.id ? null : entry.playerId])
-    .filter(Boolean);
-  if (new Set(ids).size < ids.length) throw invalid('A player can be in a flight only once.');
+  if (['id', 'playerId'].some((field) => hasRepeats(entries.map((entry) => entry[field]).filter(Boolean)))) {
+    throw invalid('A player can be in a flight only once.');
+  }
   if (event.organiserId !== userId && !entries.some((entry) => entry.userId === userId)) {
     throw notAllowed('Only the organiser or one of its players can start a flight.');
   }

@@ -7,7 +7,7 @@ import { columnsOf, readRecords } from '../../tables/readRecords.js';
 import { readTable } from '../../tables/readTable.js';
 
 const MAX_ROWS = 2 * MAX_ENTRIES;
-const MAX_LINE_LENGTH = 200;
+const MAX_LINE_LENGTH = 120;
 
 const HEADINGS = {
   name: ['player name', 'full name', 'player', 'golfer', 'member', 'competitor', 'names', 'players'],
@@ -33,7 +33,7 @@ const BULLET = /^(\d{1,3}\s*[.):,;-]*\s+|\d{1,3}[.),;]|[-–•*·]\s*)/;
 const PICTURES = /\p{Extended_Pictographic}|\p{Emoji_Modifier}|\p{Cf}|\uFE0F/gu;
 // A dash that touches the name, or stands alone, is a separator. One that touches only the figure is a minus sign.
 const HANDICAP_AT_END =
-  /(?:[\s,;:–—-]*?\b(?:hcp|hcap|handicap|index|off)\b\.?)?(?:[\s,;:([]|(?<=\S)[-–—]|[-–—](?=\s))+([+\-−–]?\d[\d.,]*|\+ \d[\d.,]*|scr|scratch)[\s)\]]*$/i;
+  /(?:[\s,;:–—-]*?\b(?:hcp|hcap|handicap|index|off)\b\.?)?(?:[\s,;:([]|(?<=\p{L})[-–—](?!\s)|[-–—](?=\s))+([+\-−–]?\d[\d.,]*|\+ \d[\d.,]*|scr|scratch)[\s)\]]*$/iu;
 
 /** A line as it is typed in a chat: "3. Ann Lee (12.4)", "Ann Lee - 12", "Ann Lee, hcp +1.2", or just a name. */
 function fromChat({ number, cells }) {
@@ -44,7 +44,7 @@ function fromChat({ number, cells }) {
   const name = typed.slice(0, index).replace(/[\s,;(–—-]+$/, '');
   const values = { name: name.replace(/^"(.*)"$/, '$1'), handicap };
   if (name.endsWith(':')) return { number, values, problem: 'This looks like a title.' };
-  const hasMore = /\d[.,]\d|\d[,;\t]|\s\d+\s|\w@\w/.test(name);
+  const hasMore = /\d[.,]\d|\d[,;\t]|\s\d+(\s|$)|\w@\w/.test(name);
   return { number, values, problem: hasMore ? 'Give just a name and a handicap, or add a heading row.' : undefined };
 }
 
@@ -70,16 +70,15 @@ function playerFrom({ number, values = {}, problem }) {
   };
 }
 
+const saysSomething = ({ cells }) => cells.some((cell) => /[\p{L}\p{N}]/u.test(cell));
 const namesColumn = (cells) => columnsOf(cells, HEADINGS).some(({ field }) => field !== 'handicap');
 const isHeadingRow = (cells) => cells.filter(Boolean).length > 1 && namesColumn(cells);
 
 async function readRows({ text, file }) {
-  if (file) return readTable(Buffer.from(file, 'base64'));
+  if (file !== undefined) return readTable(Buffer.from(file, 'base64'));
   const lines = text.normalize().split(/\r\n?|\n/);
   if (lines.some((line) => isHeadingRow(line.split(/[\t,;]/)))) return readTable(Buffer.from(text));
-  return lines
-    .map((line, at) => ({ number: at + 1, cells: line.split('\t').map((cell) => cell.trim()) }))
-    .filter(({ cells }) => cells.some(Boolean));
+  return lines.map((line, at) => ({ number: at + 1, cells: line.split('\t').map((cell) => cell.trim()) }));
 }
 
 /**
@@ -87,7 +86,7 @@ async function readRows({ text, file }) {
  * A name is `repeated` when it is higher up the list or among `enteredNames`.
  */
 export async function readPlayerList(list, enteredNames) {
-  const rows = await readRows(list);
+  const rows = (await readRows(list)).filter(saysSomething);
   if (rows.length > MAX_ROWS)
     throw invalid(`That list has ${rows.length} rows. A tournament takes up to ${MAX_ENTRIES} players.`);
   const records = rows.some(({ cells }) => isHeadingRow(cells))

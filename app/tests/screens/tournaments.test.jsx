@@ -1,0 +1,129 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { Share } from 'react-native';
+import { SAMPLE_COURSE_ID } from '../../../e2e/support/cards';
+import { answerDialog, fillIn, makeGolfer, press, renderApp, setAirplaneMode } from '../support/app';
+
+/** A stroke-play day with two listed players, and Ana joined by code. */
+async function societyDay() {
+  const [organiser, ana] = [await makeGolfer('Olga Berg'), await makeGolfer('Ana Lind')];
+  const { teeSets } = await organiser.get(`/courses/${SAMPLE_COURSE_ID}`);
+  const details = { name: 'Sample Cup', date: '2027-06-05', format: 'stroke', divisionLimits: [12] };
+  const event = await organiser.post('/tournaments', {
+    ...details,
+    courseId: SAMPLE_COURSE_ID,
+    teeSetId: teeSets[0].id,
+  });
+  const url = `/tournaments/${event.id}`;
+  const players = [
+    { name: 'Bob Roy', declaredIndex: 28 },
+    { name: 'Cat Diaz', declaredIndex: 2 },
+  ];
+  await organiser.post(`${url}/entries`, { players });
+  await ana.post('/tournaments/join', { joinCode: event.joinCode });
+
+  async function draw() {
+    const { flights } = await organiser.post(`${url}/draw`, { start: 'interval', time: '08:00' });
+    const card = await organiser.get(`/rounds/${flights[0].id}/live`);
+    const score = (marker, number, ...strokes) =>
+      marker.put(`/rounds/${card.id}/holes/${number}`, {
+        scores: strokes.map((each, at) => ({ playerId: card.players[at].id, strokes: each })),
+      });
+    return { score, par: card.players[0].tee.holes[0].par };
+  }
+  return { organiser, ana, event, url, draw, read: () => organiser.get(url) };
+}
+
+const row = (name) => screen.findByRole('button', { name });
+
+test('New round’s tournament mode refuses a wrong code, and opens the flight for the right one', async () => {
+  const day = await societyDay();
+  await day.draw();
+  await renderApp({ golfer: day.ana, path: 'new-round' });
+  await press(/^Tournament/, 'radio');
+  await fillIn('Join code', '000000');
+  await press('Join');
+  await screen.findByText(/No tournament has that code/);
+
+  await fillIn('Join code', day.event.joinCode.toLowerCase());
+  await press('Join');
+  expect(await row('Save hole 1')).toBeOnTheScreen();
+});
+
+test('a player with no flight invites a friend, picks a partner and starts scoring', async () => {
+  const day = await societyDay();
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({});
+  await renderApp({ golfer: day.ana, path: day.url });
+  await press('Invite');
+  expect(share.mock.calls[0][0].message).toContain(`/app/join/${day.event.joinCode}`);
+
+  await press('Start my flight');
+  await press('Cat Diaz', 'checkbox');
+  await press('Start scoring');
+  await row('Save hole 1');
+  expect((await day.read()).entries.filter((entry) => entry.roundId).map((entry) => entry.name)).toEqual([
+    'Cat Diaz',
+    'Ana Lind',
+  ]);
+});
+
+test('the board turns to net and to a division, and stays when the signal goes', async () => {
+  const day = await societyDay();
+  const { score, par } = await day.draw();
+  await score(day.ana, 1, par, par - 1, par + 2);
+  await renderApp({ golfer: day.ana, path: `${day.url}/leaderboard` });
+  await row('Cat Diaz, 1, −1, thru 1');
+  await row('Find my row. Ana Lind, 3, +2, thru 1');
+
+  await press('Net', 'radio');
+  await press('B: 12.1 and over', 'radio');
+  await row(/^Bob Roy, 1, −/);
+  expect(screen.queryByText('Cat Diaz')).toBeNull();
+
+  await setAirplaneMode(true);
+  await screen.findByText(/^Standings as of \d\d:\d\d$/);
+  expect(screen.getByText('Bob Roy')).toBeOnTheScreen();
+});
+
+test('the organiser sets a handicap, moves a player and links a listed name to an account', async () => {
+  const day = await societyDay();
+  await day.draw();
+  await renderApp({ golfer: day.organiser, path: `${day.url}/players` });
+  await press(/Bob Roy/);
+  await press('Tee and handicap');
+  await fillIn('Handicap index', '+1.2');
+  await press('Save');
+  await screen.findByText(/Handicap \+1\.2$/);
+
+  await press('Move to another flight');
+  await press(/A new flight/, 'radio');
+  await press('Save');
+  await waitFor(async () => expect((await day.read()).flights).toHaveLength(2));
+
+  await press('Link to an account');
+  await press(/Ana Lind/, 'radio');
+  await answerDialog('Link them');
+  await screen.findByRole('heading', { name: 'Ana Lind' });
+  expect((await day.read()).entries.map(({ name, index }) => [name, index])).toEqual([
+    ['Ana Lind', -1.2],
+    ['Cat Diaz', 2],
+  ]);
+});
+
+test('a hole that arrives after the finish is shown to the organiser, who takes it', async () => {
+  const day = await societyDay();
+  const { score } = await day.draw();
+  await score(day.ana, 1, 5, 5, 5);
+  await day.organiser.post(`${day.url}/finish`);
+  await score(day.ana, 2, 6);
+
+  await renderApp({ golfer: day.organiser, path: day.url });
+  await press('Look at them');
+  await screen.findByText('3 unfinished cards');
+  await press(/Bob Roy, hole 2/);
+  await press('Use 6');
+  await waitFor(async () =>
+    expect((await day.organiser.get(`${day.url}/corrections`)).items).toMatchObject([
+      { number: 2, to: { strokes: 6 } },
+    ]),
+  );
+});
