@@ -27,6 +27,6 @@ export default function bigScreenStyles(unit) {
     cell: face(fonts.semibold, 3.5),
     position: { width: 9.5 * unit },
     name: { flex: 1 },
-    figure: { width: 7.5 * unit, textAlign: 'right' },
+    figure: { width: Math.max(40, 7.5 * unit), textAlign: 'right' },
   });
 }

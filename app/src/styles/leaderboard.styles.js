@@ -17,7 +17,7 @@ export default StyleSheet.create({
   ownRow: { backgroundColor: colors.accentTint },
   pinnedRow: { marginHorizontal: -space.lg, marginVertical: -space.md, borderTopWidth: 0 },
   position: { minWidth: 40 },
-  name: { lineHeight: 20 },
+  name: { minWidth: 0, lineHeight: 20 },
   figure: { minWidth: 40, textAlign: 'right' },
   toPar: { minWidth: 52, textAlign: 'right' },
   code: { letterSpacing: 4 },

@@ -23,7 +23,7 @@ const clockTime = z.iso.time({ precision: -1, error: 'Give the time as hours and
 export const format = z.enum(Object.keys(FORMAT_NAMES), 'Choose stroke play or Stableford.');
 export const entryStatus = z.enum(Object.keys(ENTRY_STATUSES));
 
-export const divisionLimits = z
+const divisionLimits = z
   .array(declaredIndex)
   .max(MAX_DIVISIONS - 1, `A tournament takes up to ${MAX_DIVISIONS} divisions.`)
   .refine(

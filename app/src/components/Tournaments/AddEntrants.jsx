@@ -20,7 +20,7 @@ export default function AddEntrants({ event }) {
         <Button kind="quiet" label="I’m playing too" onPress={() => enter([{ userId: event.organiserId }])} />
       )}
       <Row>
-        <Button fill kind="secondary" label="Friend or guest" busy={add.isPending} onPress={() => setOpen(true)} />
+        <Button fill kind="secondary" label="Add players" busy={add.isPending} onPress={() => setOpen(true)} />
         <Button fill label="Add a list" onPress={() => navigation.navigate('PlayerList', { tournamentId: event.id })} />
       </Row>
       {isOpen && (
