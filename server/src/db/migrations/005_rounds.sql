@@ -41,6 +41,8 @@ create table round_players (
   submitted boolean not null default false,
   -- The rules' `lineResult`, kept up to date from the moment that the line is finished.
   result jsonb,
+  -- A handicap reads every result of a golfer at once, and printing jsonb would be most of that time.
+  result_text json generated always as (result::json) stored,
   unique (round_id, user_id),
   check (finished = (result is not null)),
   check (finished or not submitted)

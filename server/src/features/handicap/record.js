@@ -3,7 +3,7 @@ import { byWhenPlayed, scoringRecord } from '@golf-community/rules/handicap';
 /** Every line that the golfer has finished, oldest first, as the rules' `lineResult` with its round's facts. */
 export async function readFinishedLines(db, userId) {
   const rows = await db.all(
-    `select r.id as round_id, r.started_at as played_at, r.course_name, p.submitted, p.result
+    `select r.id as round_id, r.started_at as played_at, r.course_name, p.submitted, p.result_text as result
      from round_players p join rounds r on r.id = p.round_id where p.user_id = $1 and p.finished`,
     [userId],
   );
