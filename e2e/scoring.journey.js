@@ -33,7 +33,6 @@ async function openFromMenu(page, name) {
   await page.getByRole('button', { name }).tap();
 }
 
-/** The app's code must have arrived before a browser loses its signal. A phone has it installed. */
 async function loseSignal(page) {
   await onHole(page, 1);
   await page.context().setOffline(true);
@@ -272,4 +271,29 @@ test('in a group round a phone keeps its own card, players come and go, and only
       ['Ben 3', 'Fay 3', 'Gus 1'],
     );
   });
+});
+
+test('a tournament flight scores on the same screen, a tap from the leaderboard', async () => {
+  const { ana, round: casual } = await playing();
+  const { courseId, teeSetId } = casual;
+  const event = await ana.post('/tournaments', {
+    name: 'Sample Cup',
+    courseId,
+    teeSetId,
+    date: '2027-06-05',
+    format: 'stroke',
+  });
+  const { items } = await ana.post(`/tournaments/${event.id}/entries`, { players: [{ name: 'Ben' }, { name: 'Cy' }] });
+  const flight = await teeOff(ana, {
+    mode: 'tournament',
+    tournamentId: event.id,
+    players: items.map(({ id }) => ({ entryId: id })),
+  });
+
+  const page = await openPhone({ golfer: ana, path: flight.path });
+  await key(page, 'Cy, strokes 3').tap();
+  await saveHole(page, 1, 5, 'Ben');
+  await button(page, 'Thru 1. Leaderboard').tap();
+  await see(page, 'Sample Cup');
+  await serverHas(flight, [[5], [3]]);
 });

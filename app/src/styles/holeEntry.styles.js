@@ -28,6 +28,7 @@ export default StyleSheet.create({
     borderColor: colors.rule,
   },
   playerHead: { minHeight: size.touch, paddingLeft: 3 },
+  total: { alignItems: 'flex-end' },
   shrinking: { flexShrink: 1 },
   note: { paddingHorizontal: 3, paddingTop: space.xs },
 
@@ -59,5 +60,5 @@ export default StyleSheet.create({
   holeInView: { backgroundColor: colors.accentTint },
   cardHole: { width: 92, paddingLeft: space.md },
   cardScore: { ...centred, flex: 1, paddingHorizontal: 2 },
-  cardMark: { paddingTop: 6 },
+  cardMark: { paddingTop: 6, paddingBottom: 3 },
 });

@@ -16,7 +16,7 @@ export default StyleSheet.create({
 
   score: { alignItems: 'center' },
   marks: { height: 9, justifyContent: 'flex-end' },
-  ring: { ...centred, borderWidth: 1.25, borderColor: colors.clear },
+  ring: { ...centred, borderWidth: 1, borderColor: colors.clear },
   under: { borderRadius: radius.pill, borderColor: colors.bad },
   over: { borderRadius: 2, borderColor: colors.second },
   clash: { backgroundColor: colors.warningTint },

@@ -4,7 +4,7 @@ import * as Haptics from 'expo-haptics';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { holesFrom, teeOff } from '../../../e2e/support/cards';
 import { scorekeeperFor } from '../../src/services/accountScorekeeper.service';
-import { answerDialog, makeFriends, makeGolfer, press, renderApp, setAirplaneMode } from '../support/app';
+import { answerDialog, fillIn, makeFriends, makeGolfer, press, renderApp, setAirplaneMode } from '../support/app';
 
 const choose = (name) => press(name, 'radio');
 const onHole = (number) => screen.findByText(`Hole ${number}`);
@@ -154,4 +154,19 @@ test('a hole that the server refuses stays in view until it is discarded', async
   await press('Discard');
   await answerDialog('Discard');
   await screen.findByText('Everything is sent');
+});
+
+test('a rating typed for a round is kept as the golfer’s own tee, once however often it is corrected', async () => {
+  const { ana, round } = await alone();
+  await renderApp({ golfer: ana, path: `rounds/${round.id}/tees/${round.teeSetId}` });
+  const ownSlopes = async () =>
+    (await ana.get(`/courses/${round.courseId}`)).teeSets.filter((tee) => tee.own).map((tee) => tee.slope);
+
+  for (const slope of [140, 141]) {
+    await press(/^Rating and slope/);
+    await fillIn('Slope', String(slope));
+    await press('Save rating');
+    await waitFor(async () => expect(await ownSlopes()).toEqual([slope]));
+  }
+  expect((await round.live()).players[0].tee.slope).toBe(141);
 });

@@ -3,10 +3,10 @@ import styles from '../../styles/scoreGrid.styles';
 import { Text } from '../Common';
 import StrokeDots from '../Courses/StrokeDots';
 
-const RING_GAP = 5;
+const RING_GAP = 4;
 
 /** Circles under par and squares over it, doubled at two or more, with a dot beneath for each stroke received. */
-export default function ScoreMark({ score, received, size = 26 }) {
+export default function ScoreMark({ score, received, size = 24 }) {
   const toPar = score?.strokes ? score.strokes - score.par : 0;
   const shape = toPar < 0 ? styles.under : toPar > 0 && styles.over;
   const ring = (width) => [styles.ring, { width, height: width }];

@@ -4,7 +4,7 @@ import { scoreWarning } from '@golf-community/rules/holeScore';
 import { lockOn } from '@golf-community/rules/roundRights';
 import { memo, useCallback } from 'react';
 import { View } from 'react-native';
-import { holeFacts, holeOf, receivedText, totalText } from '../../helpers/cardText.helper';
+import { holeFacts, holeOf, receivedText } from '../../helpers/cardText.helper';
 import { dotted } from '../../helpers/courseText.helper';
 import { savedScore } from '../../helpers/draft.helper';
 import styles from '../../styles/holeEntry.styles';
@@ -12,6 +12,7 @@ import { IconButton, Notice, Row, Stack, Text } from '../Common';
 import StrokeDots from '../Courses/StrokeDots';
 import NumberRow from './NumberRow';
 import PlayerQuestions from './PlayerQuestions';
+import RunningTotal from './RunningTotal';
 import StatKeys from './StatKeys';
 
 const AROUND_PAR = [-1, 0, 1, 2, 3];
@@ -28,7 +29,7 @@ export default memo(function PlayerScore(props) {
   const { id, name } = player;
   const hole = holeOf(player, number);
   const score = draft?.score ?? savedScore(player, number);
-  const total = totalText(draft ? withScore(player, card.game, hole, score) : player, card.game);
+  const line = draft ? withScore(player, card.game, hole, score) : player;
   const lock = lockOn(card, player, scoreOn(player, number), userId);
   const note = error ?? scoreWarning(score) ?? LOCKS[lock];
   const about = dotted([
@@ -54,14 +55,12 @@ export default memo(function PlayerScore(props) {
             <StrokeDots strokes={hole.received} across />
           </Row>
           {about ? (
-            <Text variant="caption" tone="second">
+            <Text variant="caption" tone="second" numberOfLines={unit ? 2 : 1}>
               {about}
             </Text>
           ) : null}
         </Stack>
-        <Text variant="strong" figures testID="running-total" aria-label={`${name}’s total: ${total}`}>
-          {total}
-        </Text>
+        <RunningTotal line={line} game={card.game} />
         <IconButton
           icon={keepsStats ? 'chevron-up' : 'chart-box-plus-outline'}
           tone="accent"

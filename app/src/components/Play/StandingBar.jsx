@@ -16,7 +16,7 @@ function ownSummary(card, { thru, playingHandicap, netToPar }) {
 /** How the game stands, or how `player` does where there is none. It opens the full card, or an event's board. */
 export default function StandingBar({ card, player, onPress }) {
   const { headline, detail } = standingSummary(card) ?? ownSummary(card, player);
-  const text = { numberOfLines: 2, maxFontSizeMultiplier: 1.3 };
+  const text = { numberOfLines: 3, maxFontSizeMultiplier: 1.3 };
   return (
     <Tappable label={`${headline}. ${detail}`} onPress={onPress} style={[layout.row, styles.standing]}>
       <Text variant="label" tone="onDark" fill {...text}>

@@ -1,6 +1,7 @@
 import { takesPart } from '@golf-community/rules/roundRights';
 import { Empty, Page, QueryState, Skeleton } from '../../components/Common';
 import HolePage from '../../components/Play/HolePage';
+import UnsentNotice from '../../components/Play/UnsentNotice';
 import { useIsPencilLoaded, usePencilled } from '../../hooks/usePencil';
 import useRound from '../../hooks/useRound';
 import useSession from '../../hooks/useSession';
@@ -18,6 +19,7 @@ export default function HoleEntryScreen({ route, navigation }) {
   if (isPlaying && isLoaded) return <HolePage key={roundId} card={round.data} lastSave={lastSave} />;
   return (
     <Page title="Score">
+      <UnsentNotice roundId={roundId} />
       <QueryState query={round}>
         {() => (isPlaying ? <Skeleton /> : <Empty icon="eye-outline" title="You’re not on this card" action={watch} />)}
       </QueryState>
