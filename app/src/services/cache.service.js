@@ -28,12 +28,25 @@ export const queryClient = new QueryClient({
   },
 });
 
+/** A long scroll through one list must not push out the course that the golfer is about to play. */
+const firstPageOf = (data) =>
+  data?.pageParams ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) } : data;
+
 /** Keeps the newest answers that fit, each as it was before any failed refresh. */
 function serialiseWithinCap(cache) {
   let room = MAX_STORED_CHARACTERS;
   const queries = [];
   for (const query of [...cache.clientState.queries].sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)) {
-    const kept = { ...query, state: { ...query.state, status: 'success', error: null, fetchFailureReason: null } };
+    const kept = {
+      ...query,
+      state: {
+        ...query.state,
+        data: firstPageOf(query.state.data),
+        status: 'success',
+        error: null,
+        fetchFailureReason: null,
+      },
+    };
     const { length } = JSON.stringify(kept);
     if (length > room) continue;
     room -= length;

@@ -50,3 +50,10 @@ test('the oldest answers are dropped to stay under the cap', async () => {
   await untilStored('page 4');
   expect((await stored()).match(/(?<="queryKey":\[")page \d/g)).toEqual(['page 4', 'page 3']);
 });
+
+test('of a long list, only the first page is kept', async () => {
+  queryClient.setQueryData(['courses'], { pages: ['Aberdovey', 'Zell am See'], pageParams: [null, 'z'] });
+  await untilStored('Aberdovey');
+  await reopenAs('ana');
+  expect(queryClient.getQueryData(['courses'])).toEqual({ pages: ['Aberdovey'], pageParams: [null] });
+});

@@ -17,7 +17,7 @@ export default function GuidePreview({ course }) {
   const pages = Array.from({ length: guide.holeCountWith(tee) }, (_, at) => guide.pageOf(at + 1));
   const isIllustrated = pages.some((page) => page.shapes || page.guideImageUrl);
   const open = (number) => navigation.navigate('HoleGuide', { courseId: course.id, number });
-  if (pages.length === 0) return null;
+  if (!tee && !isIllustrated && !pages.some((page) => page.guideNotes || page.note)) return null;
 
   return (
     <Section title="Hole by hole" action={{ label: 'Open guide', onPress: () => open(1) }}>
