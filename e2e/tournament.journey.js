@@ -34,7 +34,7 @@ async function setUpTheDay(organiser) {
   await see(page, '1 line could not be read');
   await snap(page, 'tournament-preview');
   await button(page, 'Add 38 players').click();
-  await see(page, 'Grace Okafor');
+  await see(page, 'Added 38 players');
   await snap(page, 'tournament-players');
   await back(page);
   return page;
