@@ -9,7 +9,13 @@ import useSession from './useSession';
 export default function useOwnCourses() {
   const { user } = useSession();
   const unsent = unsentCourses(useOutbox().entries);
-  const { data } = useQuery({ queryKey: COURSE_KEYS.mine, queryFn: fetchOwnCourses, enabled: Boolean(user) });
+  // Never fresh: an app closed just after sending a course has stored the list from before it.
+  const { data } = useQuery({
+    queryKey: COURSE_KEYS.mine,
+    queryFn: fetchOwnCourses,
+    enabled: Boolean(user),
+    staleTime: 0,
+  });
   const sent = data?.items.filter((course) => !unsent.some(({ id }) => id === course.id));
   return [...unsent, ...(sent ?? [])];
 }
