@@ -22,7 +22,12 @@ export default function HolePicture({ page, plan, tee, unit }) {
   if (page.guideImageUrl && !imageFailed) {
     return (
       <Zoomable label={`Picture of hole ${page.number}`} {...box}>
-        <GuideImage url={page.guideImageUrl} contentFit="contain" onError={() => setImageFailed(true)} />
+        <GuideImage
+          url={page.guideImageUrl}
+          contentFit="contain"
+          allowDownscaling={false}
+          onError={() => setImageFailed(true)}
+        />
       </Zoomable>
     );
   }
