@@ -13,7 +13,7 @@ const byId = (db, wanted) =>
 
 async function byName(db, wanted) {
   const similar = await db.all(
-    `select ${COLUMNS}, sort_name = search_words($1) as is_exact,
+    `select ${COLUMNS}, sort_name = sort_words($1) as is_exact,
        search @@ plainto_tsquery('simple', search_words($1)) as has_every_word
      from courses c where ${matchesText('c', '$1')}
      order by is_exact desc, has_every_word desc, sort_name <-> search_words($1), id limit ${MAX_SUGGESTIONS}`,

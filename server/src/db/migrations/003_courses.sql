@@ -27,6 +27,11 @@ return jsonb '{
   "WA": "Washington", "WV": "West Virginia", "WI": "Wisconsin", "WY": "Wyoming"
 }' ->> code;
 
+-- Names that start with a digit sort last, as many are a mapper's hole numbers rather than courses.
+create function sort_words(text) returns text
+language sql immutable strict parallel safe
+return regexp_replace(public.search_words($1), '^(\d)', '~\1');
+
 create table courses (
   id uuid primary key default gen_random_uuid(),
   name text not null check (length(trim(name)) between 1 and 200),
@@ -62,7 +67,7 @@ create table courses (
     (star_counts[1] + 2 * star_counts[2] + 3 * star_counts[3] + 4 * star_counts[4] + 5 * star_counts[5])::numeric
     / nullif(star_counts[1] + star_counts[2] + star_counts[3] + star_counts[4] + star_counts[5], 0)
   ) stored,
-  sort_name text collate "C" generated always as (search_words(name)) stored,
+  sort_name text collate "C" generated always as (sort_words(name)) stored,
   search tsvector generated always as (
     setweight(to_tsvector('simple', search_words(name)), 'A')
     || to_tsvector('simple', search_words(

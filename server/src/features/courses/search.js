@@ -35,7 +35,7 @@ const SORT_KEYS = {
   distance: ({ lat, lng }, bind) => [nearness('c', bind(lat), bind(lng))],
   match({ q }, bind) {
     const typed = bind(q);
-    const words = `(select search_words(${typed}))`;
+    const words = `(select sort_words(${typed}))`;
     const closeness = `case when c.sort_name = ${words} then 0
       when starts_with(c.sort_name, ${words}) then 1
       when c.search @@ (select plainto_tsquery('simple', search_words(${typed}))) then 2

@@ -14,11 +14,11 @@ export async function matchCourse(db, name, userId) {
   const [best, second] = await db.all(
     `with named as (
        select id, sort_name, false as own from courses
-       where listed and sort_name >= search_words($1) and sort_name < search_words($1) || '!'
+       where listed and sort_name >= sort_words($1) and sort_name < sort_words($1) || '!'
        union all
        select id, sort_name, true from courses
-       where owner_id = $2 and starts_with(sort_name || ' ', search_words($1) || ' '))
-     select id, 2 * (sort_name = search_words($1))::int
+       where owner_id = $2 and starts_with(sort_name || ' ', sort_words($1) || ' '))
+     select id, 2 * (sort_name = sort_words($1))::int
        + (own or exists (select from rounds where course_id = named.id and owner_id = $2))::int as fit
      from named order by fit desc limit 2`,
     [name, userId],
