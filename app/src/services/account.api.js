@@ -4,3 +4,4 @@ export const authenticateByEmail = (credentials) => api.post('/auth/email', cred
 export const revokeSession = () => api.post('/auth/sign-out');
 export const fetchMe = () => api.get('/me');
 export const updateMe = (changes) => api.patch('/me', changes);
+export const deleteMe = () => api.delete('/me');

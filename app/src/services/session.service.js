@@ -19,3 +19,9 @@ export async function readSession() {
     return null;
   }
 }
+
+/** Every row that the phone keeps for an account is named `kind:account:…`. */
+export async function eraseAccountData(userId) {
+  const keys = await AsyncStorage.getAllKeys();
+  await Promise.all(keys.filter((key) => key.includes(`:${userId}:`)).map((key) => AsyncStorage.removeItem(key)));
+}

@@ -2,6 +2,7 @@ import { formatHandicap } from '@golf-community/rules/format';
 import { Avatar, Button, Card, ListRow, Page, RowGroup, Text } from '../../components/Common';
 import { countryName } from '../../helpers/countries.helper';
 import useCourseName from '../../hooks/useCourseName';
+import useDeleteAccount from '../../hooks/useDeleteAccount';
 import useSession from '../../hooks/useSession';
 import useSignOut from '../../hooks/useSignOut';
 import styles from '../../styles/entrance.styles';
@@ -11,7 +12,8 @@ export default function ProfileScreen({ navigation }) {
   const signOut = useSignOut();
   const homeCourse = useCourseName(user.homeCourseId);
 
-  const leave = () => signOut(() => navigation.popTo('Tabs', { screen: 'Courses' }));
+  const browseAsGuest = () => navigation.popTo('Tabs', { screen: 'Courses' });
+  const deletion = useDeleteAccount(browseAsGuest);
 
   return (
     <Page title="Profile">
@@ -33,7 +35,8 @@ export default function ProfileScreen({ navigation }) {
           onPress={() => navigation.navigate('Handicap')}
         />
       </RowGroup>
-      <Button kind="danger" icon="logout" label="Sign out" onPress={leave} />
+      <Button kind="danger" icon="logout" label="Sign out" onPress={() => signOut(browseAsGuest)} />
+      <Button kind="quiet" label="Delete account" busy={deletion.isPending} onPress={deletion.ask} />
     </Page>
   );
 }

@@ -1,5 +1,7 @@
 import { credentialsSchema, profileSchema } from '@golf-community/rules/schemas/account';
 import { done } from '../../http/shapes.js';
+import { sweepMedia } from '../media/sweep.js';
+import { deleteAccount } from './deleteAccount.js';
 import { checkPassword, createEmailAccount } from './passwords.js';
 import { endSession, startSession } from './sessions.js';
 import { signedIn, user } from './shapes.js';
@@ -45,4 +47,10 @@ export default async function accountRoutes(app) {
       return findUser(db, userId);
     },
   );
+
+  app.delete('/me', { schema: { summary: 'Delete the account', response: { 200: done } } }, async ({ userId }) => {
+    await db.transaction((tx) => deleteAccount(tx, userId));
+    await sweepMedia(app);
+    return {};
+  });
 }
