@@ -1,0 +1,70 @@
+import { randomUUID } from 'node:crypto';
+import { PAGE_SIZE, pageOf } from '../../http/paging.js';
+import { conflict, found, notAllowed } from '../../http/refusals.js';
+import { golferJson, notHidden } from '../accounts/store.js';
+
+const BYLINE = `id, author_id, created_at, (select ${golferJson('u')} from users u where u.id = author_id) as author`;
+const THREADS = { table: 'forum_threads', columns: `${BYLINE}, title`, noun: 'thread' };
+const REPLIES = { table: 'forum_replies', columns: `${BYLINE}, thread_id, text`, noun: 'reply' };
+
+async function findVisible({ table, columns, noun }, db, userId, id) {
+  const row = await db.one(`select ${columns} from ${table} where id = $2 and ${notHidden('author_id')}`, [userId, id]);
+  return found(row, noun);
+}
+
+async function deleteOwn(kind, db, userId, id) {
+  const { authorId } = await findVisible(kind, db, userId, id);
+  if (authorId !== userId) throw notAllowed(`Only its author can delete a ${kind.noun}.`);
+  await db.run(`delete from ${kind.table} where id = $1`, [id]);
+  return {};
+}
+
+export const findThread = (db, userId, id) => findVisible(THREADS, db, userId, id);
+export const deleteThread = (db, userId, id) => deleteOwn(THREADS, db, userId, id);
+export const deleteReply = (db, userId, id) => deleteOwn(REPLIES, db, userId, id);
+
+export async function listThreads(db, userId, [before = 'infinity', beforeId = null]) {
+  const rows = await db.all(
+    `select ${THREADS.columns}, jsonb_build_array(created_at, id) as page_key from forum_threads
+     where (created_at, id) < ($2::timestamptz, $3::uuid) and ${notHidden('author_id')}
+     order by created_at desc, id desc limit $4`,
+    [userId, before, beforeId, PAGE_SIZE + 1],
+  );
+  return pageOf(rows);
+}
+
+/** Newest first, so that a reply just made is on the first page. */
+export async function listReplies(db, userId, threadId, [before = 'infinity', beforeId = null]) {
+  await findThread(db, userId, threadId);
+  const rows = await db.all(
+    `select ${REPLIES.columns}, jsonb_build_array(created_at, id) as page_key from forum_replies
+     where thread_id = $2 and (created_at, id) < ($3::timestamptz, $4::uuid) and ${notHidden('author_id')}
+     order by created_at desc, id desc limit $5`,
+    [userId, threadId, before, beforeId, PAGE_SIZE + 1],
+  );
+  return pageOf(rows);
+}
+
+export async function startThread(db, userId, { id = randomUUID(), title }) {
+  await db.run('insert into forum_threads (id, author_id, title) values ($1, $2, $3) on conflict do nothing', [
+    id,
+    userId,
+    title,
+  ]);
+  const thread = await findThread(db, userId, id);
+  if (thread.authorId !== userId) throw conflict('id_taken', 'That id belongs to another thread.');
+  return thread;
+}
+
+export async function addReply(db, userId, threadId, { id = randomUUID(), text }) {
+  await findThread(db, userId, threadId);
+  await db.run(
+    'insert into forum_replies (id, thread_id, author_id, text) values ($1, $2, $3, $4) on conflict do nothing',
+    [id, threadId, userId, text],
+  );
+  const reply = await findVisible(REPLIES, db, userId, id);
+  if (reply.authorId !== userId || reply.threadId !== threadId) {
+    throw conflict('id_taken', 'That id belongs to another reply.');
+  }
+  return reply;
+}
