@@ -1,5 +1,48 @@
-import { TabPage } from '../../components/Common';
+import { useState } from 'react';
+import { Card, ChipChoice, Empty, ListRow, PagedList, RowGroup, TabPage } from '../../components/Common';
+import Headline from '../../components/News/Headline';
+import { NEWS_CATEGORIES } from '../../constants/news.constants';
+import { useNews } from '../../hooks/useNews';
 
-export default function NewsScreen() {
-  return <TabPage title="News" />;
+const FILTERS = [
+  { value: null, label: 'All' },
+  ...Object.entries(NEWS_CATEGORIES).map(([value, label]) => ({ value, label })),
+];
+
+export default function NewsScreen({ navigation }) {
+  const [category, setCategory] = useState(null);
+  const news = useNews(category);
+  return (
+    <TabPage
+      title="News"
+      scroll={false}
+      pinned={<ChipChoice scroll label="Category" options={FILTERS} value={category} onChange={setCategory} />}
+    >
+      <PagedList
+        query={news}
+        header={
+          <RowGroup>
+            <ListRow
+              icon="forum-outline"
+              title="Forum"
+              subtitle="Talk golf with everyone"
+              onPress={() => navigation.navigate('Forum')}
+            />
+          </RowGroup>
+        }
+        renderItem={(item) => (
+          <Card label={item.title} onPress={() => navigation.navigate('NewsItem', { itemId: item.id })}>
+            <Headline item={item} variant="subheading" />
+          </Card>
+        )}
+        whenEmpty={
+          <Empty
+            icon="newspaper-variant-outline"
+            title="No news here yet"
+            message="Try another category, or come back soon."
+          />
+        }
+      />
+    </TabPage>
+  );
 }

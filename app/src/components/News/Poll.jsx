@@ -1,0 +1,42 @@
+import { useState } from 'react';
+import { useVote } from '../../hooks/useNews';
+import useRequireSignIn from '../../hooks/useRequireSignIn';
+import { Button, ListRow, RowGroup, Section } from '../Common';
+import Choices from './Choices';
+
+function PollResults({ poll: { options, counts, myChoice } }) {
+  const total = counts.reduce((sum, count) => sum + count, 0);
+  return (
+    <Section title={`Results: ${total} ${total === 1 ? 'vote' : 'votes'}`}>
+      <RowGroup>
+        {options.map((option, at) => (
+          <ListRow
+            key={at}
+            title={option}
+            subtitle={at === myChoice && 'Your vote'}
+            value={`${Math.round((100 * counts[at]) / (total || 1))}%`}
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
+
+export default function Poll({ poll }) {
+  const [choice, setChoice] = useState(null);
+  const vote = useVote(poll.id);
+  const requireSignIn = useRequireSignIn();
+
+  if (poll.counts) return <PollResults poll={poll} />;
+  return (
+    <>
+      <Choices options={poll.options} value={choice} onChange={setChoice} />
+      <Button
+        label="Vote"
+        disabled={choice === null}
+        busy={vote.isPending}
+        onPress={() => requireSignIn(() => vote.mutate(choice))}
+      />
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import { useQuizMarking } from '../../hooks/useNews';
+import useRequireSignIn from '../../hooks/useRequireSignIn';
+import { Button, Card, Empty, Stack, Text } from '../Common';
+import Choices from './Choices';
+
+export default function Quiz({ quiz: { id, questions, bestScore } }) {
+  const [chosen, setChosen] = useState({});
+  const marking = useQuizMarking(id);
+  const requireSignIn = useRequireSignIn();
+  const answers = questions.map((_, at) => chosen[at]);
+
+  function retake() {
+    setChosen({});
+    marking.reset();
+  }
+
+  if (!questions.length) return <Empty icon="help-circle-outline" title="No questions yet" message="Come back soon." />;
+  if (marking.data) {
+    return (
+      <Card>
+        <Text variant="title" centred>{`You scored ${marking.data.score} of ${marking.data.outOf}`}</Text>
+        <Text tone="second" centred>{`Your best is ${marking.data.bestScore}`}</Text>
+        <Button label="Try again" kind="secondary" onPress={retake} />
+      </Card>
+    );
+  }
+  return (
+    <>
+      {bestScore !== null && <Text tone="second">{`Your best is ${bestScore} of ${questions.length}`}</Text>}
+      {questions.map(({ prompt, options }, at) => (
+        <Stack key={at} gap="sm">
+          <Text variant="subheading">{`${at + 1}. ${prompt}`}</Text>
+          <Choices options={options} value={chosen[at]} onChange={(choice) => setChosen({ ...chosen, [at]: choice })} />
+        </Stack>
+      ))}
+      <Button
+        label="See my score"
+        disabled={answers.includes(undefined)}
+        busy={marking.isPending}
+        onPress={() => requireSignIn(() => marking.mutate(answers))}
+      />
+    </>
+  );
+}

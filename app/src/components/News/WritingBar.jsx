@@ -1,0 +1,20 @@
+import styles from '../../styles/circle.styles';
+import layout from '../../styles/layout.styles';
+import { Button, Row } from '../Common';
+import { FormField } from '../Form';
+
+export default function WritingBar({ label, writing: { form, name, isSending, submit } }) {
+  return (
+    <Row style={styles.commentBar}>
+      <FormField
+        form={form}
+        name={name}
+        label={label}
+        enterKeyHint="send"
+        onSubmitEditing={submit}
+        style={layout.fill}
+      />
+      <Button label="Post" busy={isSending} onPress={submit} />
+    </Row>
+  );
+}

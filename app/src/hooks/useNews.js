@@ -1,0 +1,34 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { NEWS_KEYS } from '../constants/news.constants';
+import { showToast } from '../helpers/toast.helper';
+import { fetchNews, fetchNewsItem, sendQuizAnswers, sendVote } from '../services/news.api';
+import useAction from './useAction';
+import usePagedQuery from './usePagedQuery';
+
+export const useNews = (category) =>
+  usePagedQuery({
+    queryKey: NEWS_KEYS.list(category),
+    fetchPage: (cursor) => fetchNews(category ?? undefined, cursor),
+  });
+
+export const useNewsItem = (itemId) =>
+  useQuery({ queryKey: NEWS_KEYS.item(itemId), queryFn: () => fetchNewsItem(itemId), staleTime: 0 });
+
+/** A vote refused as the golfer's second still ends with the results. */
+export function useVote(pollId) {
+  const queryClient = useQueryClient();
+  const queryKey = NEWS_KEYS.item(pollId);
+  return useAction({
+    mutationFn: (choice) =>
+      sendVote(pollId, choice).catch((error) => {
+        if (error.code !== 'already_voted') throw error;
+        showToast(error.message);
+        return error.body;
+      }),
+    invalidates: [queryKey],
+    onSuccess: ({ counts }) => queryClient.setQueryData(queryKey, (poll) => poll && { ...poll, counts }),
+  });
+}
+
+export const useQuizMarking = (quizId) =>
+  useAction({ mutationFn: (answers) => sendQuizAnswers(quizId, answers), invalidates: [NEWS_KEYS.item(quizId)] });

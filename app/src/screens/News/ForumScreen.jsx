@@ -1,0 +1,23 @@
+import { Card, Empty, Page, PagedList, Text } from '../../components/Common';
+import ForumByline from '../../components/News/ForumByline';
+import WritingBar from '../../components/News/WritingBar';
+import { useThreadForm, useThreads } from '../../hooks/useForum';
+
+export default function ForumScreen({ navigation }) {
+  const threads = useThreads();
+  const writing = useThreadForm();
+  return (
+    <Page title="Forum" scroll={false} footer={<WritingBar label="Start a thread" writing={writing} />}>
+      <PagedList
+        query={threads}
+        renderItem={(thread) => (
+          <Card label={thread.title} onPress={() => navigation.navigate('Thread', { threadId: thread.id })}>
+            <Text variant="subheading">{thread.title}</Text>
+            <ForumByline entry={thread} />
+          </Card>
+        )}
+        whenEmpty={<Empty icon="forum-outline" title="No threads yet" message="Ask the first question below." />}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,31 @@
+import { Page, QueryState, Text } from '../../components/Common';
+import Clip from '../../components/Media/Clip';
+import PhotoGrid from '../../components/Media/PhotoGrid';
+import Headline from '../../components/News/Headline';
+import Poll from '../../components/News/Poll';
+import Quiz from '../../components/News/Quiz';
+import { useNewsItem } from '../../hooks/useNews';
+
+function NewsMedia({ item: { type, mediaUrls } }) {
+  if (type === 'video') return mediaUrls.map((url) => <Clip key={url} url={url} />);
+  return mediaUrls.length > 0 && <PhotoGrid urls={mediaUrls} />;
+}
+
+export default function NewsItemScreen({ route }) {
+  const opened = useNewsItem(route.params.itemId);
+  return (
+    <Page title="News" refresh={opened}>
+      <QueryState query={opened}>
+        {(item) => (
+          <>
+            <Headline item={item} variant="heading" />
+            <NewsMedia item={item} />
+            {item.body ? <Text>{item.body}</Text> : null}
+            {item.type === 'poll' && <Poll poll={item} />}
+            {item.type === 'quiz' && <Quiz quiz={item} />}
+          </>
+        )}
+      </QueryState>
+    </Page>
+  );
+}
