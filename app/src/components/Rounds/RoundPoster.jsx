@@ -4,7 +4,7 @@ import { cardMatesOf } from '../../helpers/featuredLine.helper';
 import { describeStats } from '../../helpers/roundStats.helper';
 import { standingSummary } from '../../helpers/standing.helper';
 import styles from '../../styles/roundReport.styles';
-import ScoreGrid from '../Card/ScoreGrid';
+import Scorecard from '../Card/Scorecard';
 import { Icon, Row, Text } from '../Common';
 import RoundHeadline from './RoundHeadline';
 
@@ -21,7 +21,7 @@ export default function RoundPoster({ ref, card, player }) {
             {standing}
           </Text>
         ) : null}
-        <ScoreGrid card={card} players={cardMatesOf(card, player)} style={styles.posterGrid} />
+        <Scorecard card={card} players={cardMatesOf(card, player)} style={styles.posterGrid} />
         {stats.length > 0 && (
           <Text variant="small" tone="onDarkSecond">
             {dotted(stats.map(({ label, value }) => `${label}\u00a0${value}`))}

@@ -5,7 +5,7 @@ import { cardMatesOf, featuredLine } from '../../helpers/featuredLine.helper';
 import useSession from '../../hooks/useSession';
 import styles from '../../styles/roundReport.styles';
 import GameStanding from '../Card/GameStanding';
-import ScoreGrid from '../Card/ScoreGrid';
+import Scorecard from '../Card/Scorecard';
 import { Button, Card, ChipChoice } from '../Common';
 import RoundHeadline from './RoundHeadline';
 import RoundStats from './RoundStats';
@@ -29,7 +29,7 @@ export default function RoundReport({ card, children }) {
       </Card>
       {children}
       <GameStanding card={card} />
-      <ScoreGrid card={card} players={cardMatesOf(card, player)} />
+      <Scorecard card={card} players={cardMatesOf(card, player)} />
       <RoundStats
         player={player}
         title={player.userId === user.id ? 'Your stats' : `${shortName(player, card)}’s stats`}

@@ -3,7 +3,7 @@ import { mayScoreFor } from '@golf-community/rules/roundRights';
 import { useNavigation } from '@react-navigation/native';
 import useRound from '../../hooks/useRound';
 import useSession from '../../hooks/useSession';
-import ScoreGrid from '../Card/ScoreGrid';
+import Scorecard from '../Card/Scorecard';
 import { QueryState, StatTiles } from '../Common';
 import PlayerQuestions from '../Play/PlayerQuestions';
 import UnsentNotice from '../Play/UnsentNotice';
@@ -32,7 +32,7 @@ export default function EntrantCard({ entry: { roundId, playerId } }) {
             <StatTiles stats={totalsOf(player, card.game)} />
             <UnsentNotice roundId={roundId} />
             <PlayerQuestions card={card} player={player} />
-            <ScoreGrid
+            <Scorecard
               card={card}
               players={[player]}
               onPressHole={mayScoreFor(card, player, userId) ? openHole : undefined}

@@ -7,7 +7,7 @@ import { showToast } from '../../helpers/toast.helper';
 import useDiscardWarning from '../../hooks/useDiscardWarning';
 import useRoundAction from '../../hooks/useRoundAction';
 import { Button, Text } from '../Common';
-import ScoreGrid from '../PaperCard/ScoreGrid';
+import StrokesField from '../PaperCard/StrokesField';
 import RoundPage from '../Play/RoundPage';
 
 const boxesOf = (player) =>
@@ -44,7 +44,7 @@ export default function PaperCardPage({ card, player }) {
       subtitle={player.name}
       footer={<Button label="Save card" busy={isSaving} disabled={changed.length === 0} onPress={save} />}
     >
-      <ScoreGrid
+      <StrokesField
         label="Strokes"
         holes={player.tee.holes}
         value={boxes}

@@ -3,7 +3,7 @@ import { Button, Empty, Page } from '../../components/Common';
 import { DateField } from '../../components/Form';
 import HandicapTeeFields from '../../components/Handicap/HandicapTeeFields';
 import SavedCard from '../../components/Handicap/SavedCard';
-import ScoreGrid from '../../components/PaperCard/ScoreGrid';
+import StrokesField from '../../components/PaperCard/StrokesField';
 import { dayKey } from '../../helpers/calendar.helper';
 import { boxTotal } from '../../helpers/paperCard.helper';
 import useDiscardWarning from '../../hooks/useDiscardWarning';
@@ -42,7 +42,7 @@ export default function PastRoundScreen({ route }) {
         onChange={card.setDate}
       />
       {choice.played && (
-        <ScoreGrid
+        <StrokesField
           label="Strokes"
           holes={choice.played.holes}
           value={card.boxes}

@@ -3,7 +3,7 @@ import { Card } from '../Common';
 import GridNine from './GridNine';
 
 /** The classic card. `players` are some of the Card's, all by default. `onPressHole(number, player)` is optional. */
-export default function ScoreGrid({ card, players = card.players, onPressHole, style }) {
+export default function Scorecard({ card, players = card.players, onPressHole, style }) {
   const nines = ninesOf(card);
   return (
     <Card flush style={style}>

@@ -12,7 +12,7 @@ const HINT = 'Just type: each score moves on. 0 is a pick-up. After an ace, tap 
  * Copies a paper card. `holes` are nine or eighteen `{ number, par }`, and `value` has a box for each (see
  * paperCard.helper). With an `error`, the empty boxes are marked.
  */
-export default function ScoreGrid({ holes, value, onChange, autoFocus, hint = HINT, ...field }) {
+export default function StrokesField({ holes, value, onChange, autoFocus, hint = HINT, ...field }) {
   const inputs = useRef([]);
   const [cursor, setCursor] = useState(null);
 
