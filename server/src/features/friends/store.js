@@ -46,9 +46,14 @@ export async function searchGolfers(db, userId, name) {
   return rows.map((row) => row.golfer);
 }
 
+/** Held until the transaction ends, so that a request made at the moment of a block cannot outlive it. */
+export const lockPair = (tx, ...userIds) =>
+  tx.run('select pg_advisory_xact_lock(hashtextextended($1, 0))', [userIds.sort().join()]);
+
 /** Asking someone who has already asked you accepts them; asking twice changes nothing. */
 export async function requestFriendship(tx, userId, toId) {
   if (toId === userId) throw invalid('You cannot add yourself as a friend.');
+  await lockPair(tx, userId, toId);
   const other = await tx.one(
     'select id from users where id = $2 and id not in (select hidden_id from hidden_users where user_id = $1)',
     [userId, toId],

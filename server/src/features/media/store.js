@@ -49,9 +49,6 @@ export async function setAvatar(tx, userId, url) {
   await tx.run('update users set avatar = $2 where id = $1', [userId, name]);
 }
 
-export const disownPostMedia = (tx, postId) =>
-  tx.run('update media set uploader_id = null where post_id = $1', [postId]);
-
 export const disownStaleUploads = (db) =>
   db.run(`update media set uploader_id = null where ${WAITING} and created_at < now() - interval '1 day'`);
 

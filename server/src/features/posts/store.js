@@ -5,7 +5,7 @@ import { friendsAmong } from '../friends/store.js';
 import { requireMember } from '../groups/store.js';
 import { listAchievements } from '../handicap/achievements.js';
 import { notify } from '../inbox/store.js';
-import { attachMedia, disownPostMedia } from '../media/store.js';
+import { attachMedia } from '../media/store.js';
 
 export async function findVisiblePost(db, userId, postId) {
   const post = await db.one('select author_id from posts where id = $2 and can_see_post(id, $1)', [userId, postId]);
@@ -65,8 +65,6 @@ async function tagInPost(tx, userId, postId, userIds) {
 export async function deletePost(tx, userId, postId) {
   const { authorId } = await findVisiblePost(tx, userId, postId);
   if (authorId !== userId) throw notAllowed('You can delete only your own posts.');
-  await disownPostMedia(tx, postId);
-  await tx.run('delete from notifications where subject_id = $2 and (user_id = $1 or actor_id = $1)', [userId, postId]);
   await tx.run('delete from posts where id = $1', [postId]);
 }
 

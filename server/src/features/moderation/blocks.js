@@ -1,0 +1,41 @@
+import { PAGE_SIZE, pageOf } from '../../http/paging.js';
+import { conflict, found, invalid } from '../../http/refusals.js';
+import { lockPair } from '../friends/store.js';
+
+const MAX_BLOCKS = 1000;
+
+const between = (one, other) => `(${one}, ${other}) in (($1::uuid, $2::uuid), ($2, $1))`;
+
+/** What tied the two together goes for good. What each wrote is only hidden, and comes back with an unblock. */
+const TIES = [
+  `delete from friendships where ${between('from_id', 'to_id')}`,
+  `delete from round_tags where ${between('user_id', 'tagger_id')}`,
+  `delete from post_tags using posts where posts.id = post_id and ${between('user_id', 'author_id')}`,
+  `delete from notifications where ${between('user_id', 'actor_id')}`,
+];
+
+export async function block(tx, userId, blockedId) {
+  if (blockedId === userId) throw invalid('You cannot block yourself.');
+  const pair = [userId, blockedId];
+  await lockPair(tx, ...pair);
+  found(await tx.one('select from users where id = $1', [blockedId]), 'golfer');
+  await tx.run('insert into blocks (blocker_id, blocked_id) values ($1, $2) on conflict do nothing', pair);
+
+  const { count } = await tx.one('select count(*) from blocks where blocker_id = $1', [userId]);
+  if (count > MAX_BLOCKS) throw conflict('too_many_blocks', `You can block up to ${MAX_BLOCKS} golfers.`);
+  for (const untie of TIES) await tx.run(untie, pair);
+}
+
+export const unblock = (db, userId, blockedId) =>
+  db.run('delete from blocks where blocker_id = $1 and blocked_id = $2', [userId, blockedId]);
+
+export async function listBlocked(db, userId, [afterName = '', afterId = null]) {
+  const rows = await db.all(
+    `select id, display_name, jsonb_build_array(folded(display_name), id) as page_key
+     from (select id, coalesce(display_name, 'Golfer') as display_name from blocks join users on id = blocked_id
+           where blocker_id = $1) blocked
+     where (folded(display_name), id) > ($2, $3::uuid) order by folded(display_name), id limit $4`,
+    [userId, afterName, afterId, PAGE_SIZE + 1],
+  );
+  return pageOf(rows);
+}
