@@ -1,3 +1,12 @@
+/** The toggles in settings. */
+export const NOTIFICATION_TOPICS = {
+  friends: { label: 'Friends', hint: 'Requests, and answers to yours' },
+  rounds: { label: 'Rounds', hint: 'Someone puts you on a card, or finishes it' },
+  tournaments: { label: 'Tournaments', hint: 'Entries, corrected scores and results' },
+  tags: { label: 'Tags', hint: 'A friend tags you in a round or a post' },
+  comments: { label: 'Comments', hint: 'Someone comments on your post' },
+};
+
 /** Every kind of notification: the settings toggle that mutes it, what its `subjectId` names, and its sentence. */
 export const NOTIFICATION_KINDS = {
   friend_request: { topic: 'friends', subject: 'friendship', says: (who) => `${who} wants to be friends` },

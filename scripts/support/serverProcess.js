@@ -9,8 +9,15 @@ export const PROGRAM = join(ROOT, 'bin/golf-community.js');
 // Blank, so that nothing set in the caller's shell points a test at a real club's data.
 const OWN_SETTINGS = { HOST: '127.0.0.1', PORT: '0', DATA_DIR: 'memory', DATABASE_URL: '', RATE_LIMITS: 'off' };
 const NO_S3 = { S3_URL: '', S3_ACCESS_KEY_ID: '', S3_SECRET_ACCESS_KEY: '' };
+const NO_MAIL_OR_PROVIDERS = { SMTP_URL: '', MAIL_FROM: '', OPENID_PROVIDERS: '' };
 
-export const environmentWith = (settings) => ({ ...process.env, ...OWN_SETTINGS, ...NO_S3, ...settings });
+export const environmentWith = (settings) => ({
+  ...process.env,
+  ...OWN_SETTINGS,
+  ...NO_S3,
+  ...NO_MAIL_OR_PROVIDERS,
+  ...settings,
+});
 
 /** Runs `golf-community serve` on a free loopback port. `log()` answers what it has logged, as `onLog` hears it. */
 export async function startServerProcess(settings, { command = [process.execPath, PROGRAM], onLog } = {}) {

@@ -1,5 +1,26 @@
 import { z } from 'zod';
 
+export const isLoopback = (url) => ['localhost', '127.0.0.1', '[::1]'].includes(url.hostname);
+
+const isPrivateChannel = (url) => url.protocol === 'https:' || isLoopback(url);
+
+const openIdProvider = z.strictObject({
+  name: z.string().min(1).max(30),
+  issuer: z
+    .url({ protocol: /^https?$/, abort: true })
+    .refine((issuer) => isPrivateChannel(new URL(issuer)), 'An issuer must use https, unless it is on this machine'),
+  clientId: z.string().min(1),
+});
+
+function parseJson(text, { issues }) {
+  try {
+    return JSON.parse(text);
+  } catch (error) {
+    issues.push({ code: 'custom', message: `Write it as JSON: ${error.message}`, input: text });
+    return z.NEVER;
+  }
+}
+
 const environment = z.object({
   PORT: z.coerce.number().int().min(0).max(65535).default(4000),
   HOST: z.string().default('127.0.0.1'),
@@ -13,13 +34,18 @@ const environment = z.object({
   S3_REGION: z.string().default('us-east-1'),
   S3_ACCESS_KEY_ID: z.string().optional(),
   S3_SECRET_ACCESS_KEY: z.string().optional(),
+  OPENID_PROVIDERS: z.string().transform(parseJson).pipe(z.array(openIdProvider)).default([]),
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'Write it as smtps://user:password@host' }).optional(),
+  MAIL_FROM: z.string().includes('@', { error: 'Give an email address' }).optional(),
   RATE_LIMITS: z.enum(['on', 'off']).default('on'),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('warn'),
 });
 
 const hasWholeS3 = (config) =>
   new Set([!config.S3_URL, !config.S3_ACCESS_KEY_ID, !config.S3_SECRET_ACCESS_KEY]).size === 1;
-const settings = environment.refine(hasWholeS3, 'Give S3_URL, S3_ACCESS_KEY_ID and S3_SECRET_ACCESS_KEY together.');
+const settings = environment
+  .refine(hasWholeS3, 'Give S3_URL, S3_ACCESS_KEY_ID and S3_SECRET_ACCESS_KEY together.')
+  .refine((config) => !config.SMTP_URL === !config.MAIL_FROM, 'Give SMTP_URL and MAIL_FROM together.');
 
 export function readConfig(env = process.env) {
   const given = Object.entries(env).filter(([, value]) => value !== '');

@@ -1,7 +1,12 @@
 import { z } from 'zod';
 import { country, id, requiredText } from './fields.js';
 
-const MIN_PASSWORD_LENGTH = 8;
+export const MIN_PASSWORD_LENGTH = 8;
+export const RESET_CODE_LENGTH = 8;
+export const RESET_CODE_MINUTES = 30;
+
+const TOO_SHORT = `Choose a password of at least ${MIN_PASSWORD_LENGTH} characters.`;
+const NOT_A_CODE = `Enter the code’s ${RESET_CODE_LENGTH} letters and digits.`;
 
 const email = z
   .string('Enter your email address.')
@@ -12,12 +17,23 @@ const email = z
 
 const password = z.string('Enter your password.').min(1, 'Enter your password.').max(200, 'That password is too long.');
 
+const newPassword = password.min(MIN_PASSWORD_LENGTH, TOO_SHORT);
+
+const resetCode = z
+  .string(NOT_A_CODE)
+  .overwrite((typed) => typed.replace(/[\s-]/g, '').toUpperCase())
+  .length(RESET_CODE_LENGTH, NOT_A_CODE);
+
 export const credentialsSchema = z
   .object({ email, password, create: z.boolean().optional() })
   .refine((form) => !form.create || form.password.length >= MIN_PASSWORD_LENGTH, {
     path: ['password'],
-    error: `Choose a password of at least ${MIN_PASSWORD_LENGTH} characters.`,
+    error: TOO_SHORT,
   });
+
+export const passwordChangeSchema = z.object({ currentPassword: password, password: newPassword });
+export const resetRequestSchema = z.object({ email });
+export const passwordResetSchema = z.object({ email, code: resetCode, password: newPassword });
 
 export const profileSchema = z.object({
   displayName: requiredText('your name', 60),

@@ -2,13 +2,18 @@ import compress from '@fastify/compress';
 import helmet from 'helmet';
 
 export async function headers(app) {
+  const issuers = app.config.OPENID_PROVIDERS.map(({ issuer }) => new URL(issuer).origin);
+  const hasSocialSignIn = issuers.length > 0;
   // Built once here; @fastify/helmet would build it again for every request.
   const secure = helmet({
+    // The provider's pop-up has to hand its answer back to the page that opened it.
+    crossOriginOpenerPolicy: !hasSocialSignIn,
     contentSecurityPolicy: {
       directives: {
         imgSrc: ["'self'", 'data:', 'blob:', 'https:'],
         mediaSrc: ["'self'", 'blob:', 'https:'],
-        connectSrc: ["'self'", 'data:', 'blob:'],
+        // A provider's token endpoint need not be on its issuer's host.
+        connectSrc: ["'self'", 'data:', 'blob:', ...(hasSocialSignIn ? ['https:', ...issuers] : [])],
         // A club may serve plain HTTP on its own network.
         upgradeInsecureRequests: null,
       },

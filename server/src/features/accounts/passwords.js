@@ -1,5 +1,9 @@
 import { hash, verify } from '@node-rs/argon2';
-import { conflict, noSession } from '../../http/refusals.js';
+import { conflict, noSession, notAllowed } from '../../http/refusals.js';
+import { endSessionsOf } from './sessions.js';
+
+/** Takes as long with no hash to check, so that the wait does not tell whether an address has an account. */
+export const matches = (stored, secret) => (stored ? verify(stored, secret) : hash(secret).then(() => false));
 
 export async function createEmailAccount(db, { email, password }) {
   const created = await db.one(
@@ -12,8 +16,21 @@ export async function createEmailAccount(db, { email, password }) {
 
 export async function checkPassword(db, { email, password }) {
   const account = await db.one('select id, password_hash from users where email = $1', [email]);
-  if (!account?.passwordHash || !(await verify(account.passwordHash, password))) {
-    throw noSession('That email and password do not match.');
-  }
+  if (!(await matches(account?.passwordHash, password))) throw noSession('That email and password do not match.');
   return account.id;
+}
+
+/** Whoever knew the old password, or holds a reset code, is shut out. */
+export async function setPassword(tx, userId, passwordHash, keptToken) {
+  await tx.run('update users set password_hash = $2 where id = $1', [userId, passwordHash]);
+  await tx.run('delete from password_resets where user_id = $1', [userId]);
+  await endSessionsOf(tx, userId, keptToken);
+}
+
+export async function changePassword(db, { userId, token, currentPassword, password }) {
+  const account = await db.one('select password_hash from users where id = $1', [userId]);
+  // Not a 401, which would sign the phone out.
+  if (!(await matches(account?.passwordHash, currentPassword))) throw notAllowed('That is not your current password.');
+  const passwordHash = await hash(password);
+  await db.transaction((tx) => setPassword(tx, userId, passwordHash, token));
 }

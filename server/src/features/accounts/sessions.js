@@ -1,5 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { batched } from '../../db/batched.js';
+import { findUser } from './store.js';
 
 export const digest = (secret) => createHash('sha256').update(secret).digest('base64url');
 
@@ -9,7 +10,15 @@ export async function startSession(db, userId) {
   return token;
 }
 
+export const signIn = async (db, userId) => ({
+  token: await startSession(db, userId),
+  user: await findUser(db, userId),
+});
+
 export const endSession = (db, token) => db.run('delete from sessions where token_hash = $1', [digest(token)]);
+
+export const endSessionsOf = (db, userId, keptToken = '') =>
+  db.run('delete from sessions where user_id = $1 and token_hash <> $2', [userId, digest(keptToken)]);
 
 /** Asks the database on every request, so a revoked session stops at once in every process. */
 export function sessionFinder(db) {

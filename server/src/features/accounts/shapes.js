@@ -17,3 +17,13 @@ export const user = golfer.extend({
 });
 
 export const signedIn = z.object({ token: z.string(), user });
+
+const provider = z.object({
+  name: z.string(),
+  issuer: z.string(),
+  clientId: z.string(),
+  authorizationEndpoint: z.string(),
+  tokenEndpoint: z.string(),
+});
+
+export const signInMethods = z.object({ providers: z.array(provider), passwordReset: z.enum(['email', 'operator']) });

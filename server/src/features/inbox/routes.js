@@ -1,9 +1,9 @@
-import { NOTIFICATION_KINDS } from '@golf-community/rules/notifications';
+import { NOTIFICATION_KINDS, NOTIFICATION_TOPICS } from '@golf-community/rules/notifications';
 import { z } from 'zod';
 import { cursor } from '../../http/paging.js';
 import { done, instant, listOf } from '../../http/shapes.js';
 import { golfer } from '../accounts/shapes.js';
-import { markRead, readInbox } from './store.js';
+import { markRead, readInbox, readMutedTopics, setTopic } from './store.js';
 
 const notification = z.object({
   id: z.string(),
@@ -14,6 +14,9 @@ const notification = z.object({
   read: z.boolean(),
   createdAt: instant,
 });
+
+const topic = z.enum(Object.keys(NOTIFICATION_TOPICS));
+const settings = z.object({ muted: z.array(topic) });
 
 export default async function inboxRoutes(app) {
   app.get(
@@ -41,5 +44,23 @@ export default async function inboxRoutes(app) {
       await markRead(app.db, userId, body.upToId);
       return {};
     },
+  );
+
+  app.get(
+    '/me/notifications',
+    { schema: { summary: 'The notification topics that are turned off', response: { 200: settings } } },
+    ({ userId }) => readMutedTopics(app.db, userId),
+  );
+
+  app.put(
+    '/me/notifications',
+    {
+      schema: {
+        summary: 'Turn one notification topic on or off',
+        body: z.object({ topic, enabled: z.boolean() }),
+        response: { 200: settings },
+      },
+    },
+    ({ userId, body }) => setTopic(app.db, userId, body.topic, body.enabled),
   );
 }

@@ -36,3 +36,13 @@ export async function readInbox(db, userId, [beforeId = Number.MAX_SAFE_INTEGER]
 
 export const markRead = (db, userId, upToId) =>
   db.run('update notifications set read = true where user_id = $1 and not read and id <= $2', [userId, upToId]);
+
+export const readMutedTopics = (db, userId) =>
+  db.one('select muted_notifications as muted from users where id = $1', [userId]);
+
+export const setTopic = (db, userId, topic, enabled) =>
+  db.one(
+    `update users set muted_notifications = array_remove(muted_notifications, $2) || $3::text[]
+     where id = $1 returning muted_notifications as muted`,
+    [userId, topic, enabled ? [] : [topic]],
+  );

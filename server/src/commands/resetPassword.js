@@ -1,0 +1,23 @@
+import { readConfig } from '../config.js';
+
+async function printCode(address) {
+  const [{ openDatabase }, { issueResetCode, withdrawResetCode }, { RESET_CODE_MINUTES }] = await Promise.all([
+    import('../db/database.js'),
+    import('../features/accounts/resetCodes.js'),
+    import('@golf-community/rules/schemas/account'),
+  ]);
+  const email = address.trim().toLowerCase();
+  const db = await openDatabase(readConfig());
+  const code = await withdrawResetCode(db, email)
+    .then(() => issueResetCode(db, email))
+    .finally(db.close);
+  if (!code) throw new Error(`No account has the address ${email}.`);
+  console.log(`${code}\nThe golfer enters it under "Forgot your password?" within ${RESET_CODE_MINUTES} minutes.`);
+}
+
+export default function resetPasswordCommand(program) {
+  program
+    .command('reset-password <email>')
+    .description('print a one-time code with which a golfer chooses a new password')
+    .action(printCode);
+}
