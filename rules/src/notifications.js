@@ -21,6 +21,11 @@ export const NOTIFICATION_KINDS = {
     says: (who, event) => `${who} entered you in ${event}`,
   },
   tournament_finished: { topic: 'tournaments', subject: 'tournament', says: (_who, event) => `${event} has finished` },
+  tournament_taken_over: {
+    topic: 'tournaments',
+    subject: 'tournament',
+    says: (who, event) => `${who} now runs ${event}`,
+  },
   post_tag: { topic: 'tags', subject: 'post', says: (who) => `${who} tagged you in a post` },
   post_comment: { topic: 'comments', subject: 'post', says: (who) => `${who} commented on your post` },
 };

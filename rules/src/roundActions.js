@@ -64,9 +64,11 @@ const ACTIONS = {
     return { ...round, visibility };
   },
 
-  /** With a `card`, finishes only that card of a group round, while the others play on. */
-  finish: (round, { card }) =>
-    withLines(round, (player) => !player.finished && (card == null || player.card === card), { finished: true }),
+  /** With a `card` or `playerIds`, finishes only those lines, while the others play on. */
+  finish(round, { card, playerIds }) {
+    const isMeant = (player) => (card == null || player.card === card) && (playerIds?.includes(player.id) ?? true);
+    return withLines(round, (player) => !player.finished && isMeant(player), { finished: true });
+  },
 
   submit(round, _action, userId) {
     const line = ownLine(round, userId);

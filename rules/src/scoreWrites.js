@@ -1,6 +1,6 @@
 import { BrokenRule } from './brokenRule.js';
 import { scoreProblem } from './holeScore.js';
-import { isOrganiser, mayScoreFor } from './roundRights.js';
+import { isOrganiser, lineOf, mayScoreFor } from './roundRights.js';
 import { holesPlayed } from './tees.js';
 
 function checkedPlayer(round, number, score, authorId) {
@@ -16,8 +16,17 @@ function checkedPlayer(round, number, score, authorId) {
 }
 
 /**
+ * In their own flight an organiser is a marker like the others, unless the score asks to be a `correction`. One that
+ * goes over another marker's without naming what it `replaces` is taken to be asking.
+ */
+function overrules(round, score, earlier, organiserId) {
+  if (score.correction || !lineOf(round, organiserId)) return earlier.length > 0;
+  return !score.replaces && earlier.some((write) => write.authorId !== organiserId);
+}
+
+/**
  * Turns one hole's scores, each with a `writeId`, into entries for the log. A write that meets a lock is held. An
- * organiser's write over a score or a lock is a correction. One invalid score refuses them all.
+ * organiser's write over a lock, or that overrules a score, is a correction. One invalid score refuses them all.
  */
 export function writesFor(round, { number, scores }, authorId) {
   if (new Set(scores.map((score) => score.playerId)).size < scores.length) {
@@ -27,7 +36,7 @@ export function writesFor(round, { number, scores }, authorId) {
     const player = checkedPlayer(round, number, score, authorId);
     const earlier = round.writes.filter((write) => write.playerId === player.id && write.number === number);
     const isLocked = player.submitted || round.eventFinished || earlier.some((write) => write.correction);
-    const correction = isOrganiser(round, authorId) && (isLocked || earlier.length > 0);
+    const correction = isOrganiser(round, authorId) && (isLocked || overrules(round, score, earlier, authorId));
     if (correction && player.submitted && score.cleared) {
       throw new BrokenRule('conflict', 'A submitted card needs every hole. Correct the score instead.', 'submitted');
     }

@@ -82,3 +82,12 @@ test('Playing now is paged, newest first', async () => {
   );
   assert.equal(second.nextCursor, null);
 });
+
+test('a friend’s finished rounds are offered for comparing, but no private one and none to a stranger', async () => {
+  const { ana, ben, stranger } = await circle();
+  const card = await startTestRound(ana, courseId, { startedAt: '2020-06-05T09:00:00Z' });
+  await ana.post(`/rounds/${card.id}/finish`);
+  await startTestRound(ana, courseId, { visibility: 'private' });
+  const idsFor = async (viewer) => (await viewer.get('/circle-rounds')).items.map(({ id }) => id);
+  assert.deepEqual([await idsFor(ben), await idsFor(stranger)], [[card.id], []]);
+});

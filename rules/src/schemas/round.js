@@ -87,6 +87,7 @@ export const holeScoreSchema = z.object({
   penalties: wholeNumber('Penalties', ...SCORE_RANGES.penalties).nullish(),
   writeId: id.optional(),
   replaces: z.array(id).max(100).nullish(),
+  correction: z.boolean().optional().describe('From an organiser on this card: as organiser, not as its marker'),
 });
 
 export const holeScoresSchema = z.object({ scores: z.array(holeScoreSchema).min(1).max(MAX_PLAYERS) });

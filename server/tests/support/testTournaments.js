@@ -1,5 +1,7 @@
 import { listCourse } from './testCourses.js';
 
+export const columns = (rows, ...fields) => rows.map((row) => fields.map((field) => row[field]));
+
 /**
  * An event at full allowance, run by a new golfer, with these players entered by name. A player is a name, or
  * `{ name, declaredIndex }`.

@@ -30,7 +30,7 @@ export default function PaperCardPage({ card, player }) {
   async function save() {
     setSaving(true);
     for (const { number, box } of changed) {
-      const score = { playerId: player.id, ...(box === null ? { cleared: true } : boxScore(box)) };
+      const score = { playerId: player.id, correction: true, ...(box === null ? { cleared: true } : boxScore(box)) };
       if (!(await attempt({ type: 'score', number, scores: [score] }))) return setSaving(false);
     }
     allowLeaving();

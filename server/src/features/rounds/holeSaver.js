@@ -4,7 +4,7 @@ import { isOrganiser } from '@golf-community/rules/roundRights';
 import { loggedWrite, writesFor } from '@golf-community/rules/scoreWrites';
 import { LRUCache } from 'lru-cache';
 import { batched } from '../../db/batched.js';
-import { scoreAcrossFlights } from '../tournaments/movedScores.js';
+import { scoreAcrossFlights } from '../tournaments/formerFlights.js';
 import { actOnRound } from './saveRound.js';
 import { appendScores, loadRound } from './store.js';
 

@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { found } from '../../http/refusals.js';
 import { idParams } from '../../http/shapes.js';
 import { readScoringRecord, storedIndex } from '../handicap/record.js';
+import { flightAfterMove } from '../tournaments/formerFlights.js';
 import { holeSaver } from './holeSaver.js';
 import { actOnRound, saveRound } from './saveRound.js';
 import { card, newIndex, submitted } from './shapes.js';
@@ -44,8 +45,11 @@ export default async function playRoutes(app) {
         response: { 200: card },
       },
     },
-    async ({ params, body, userId }) =>
-      buildCard(await db.transaction((tx) => actOnRound(tx, params.id, { type: 'finish', ...body }, userId))),
+    ({ params, body, userId }) =>
+      db.transaction(async (tx) => {
+        const { roundId, playerIds } = (await flightAfterMove(tx, params.id, userId)) ?? { roundId: params.id };
+        return buildCard(await actOnRound(tx, roundId, { type: 'finish', ...body, playerIds }, userId));
+      }),
   );
 
   app.post(
@@ -53,7 +57,8 @@ export default async function playRoutes(app) {
     { schema: { summary: "Submit the caller's line for handicap", params: idParams, response: { 200: submitted } } },
     ({ params, userId }) =>
       db.transaction(async (tx) => {
-        const round = found(await lockVisibleRound(tx, params.id, userId), 'round');
+        const moved = await flightAfterMove(tx, params.id, userId);
+        const round = found(await lockVisibleRound(tx, moved?.roundId ?? params.id, userId), 'round');
         const records = await saveRound(tx, round, applyAction(round, { type: 'submit' }, userId), userId);
         const { index, rounds } = records.get(userId) ?? (await readScoringRecord(tx, userId));
         const { adjustedGross, differential } = rounds.find(({ roundId }) => roundId === round.id);

@@ -5,6 +5,7 @@ import { cursor } from '../../http/paging.js';
 import { found } from '../../http/refusals.js';
 import { idParams, listOf } from '../../http/shapes.js';
 import { versionedReplies } from '../../http/versionedReplies.js';
+import { flightAfterMove } from '../tournaments/formerFlights.js';
 import { listHistory } from './history.js';
 import { card, historyItem, round } from './shapes.js';
 import { loadRound, visibleVersions } from './store.js';
@@ -43,5 +44,17 @@ export default async function readRoutes(app) {
     '/rounds/:id/live',
     { schema: { summary: 'The card as it stands, with an ETag', params: idParams, response: { 200: card } } },
     polled('card', buildCard),
+  );
+
+  app.get(
+    '/rounds/:id/new-flight',
+    {
+      schema: {
+        summary: 'The card that the caller is on now, if they were moved from this tournament flight',
+        params: idParams,
+        response: { 200: z.object({ roundId: z.string() }) },
+      },
+    },
+    async ({ params, userId }) => ({ roundId: found(await flightAfterMove(db, params.id, userId), 'flight').roundId }),
   );
 }

@@ -4,16 +4,19 @@ import { takesPart } from '@golf-community/rules/roundRights';
 import { newRound } from '@golf-community/rules/roundSetup';
 import { invalid, missing } from '../../http/refusals.js';
 import { findCourse } from '../courses/store.js';
-import { startFlight } from '../tournaments/flights.js';
+import { startFlight } from '../tournaments/startFlight.js';
 import { idTaken, saveRound } from './saveRound.js';
 import { insertRound, loadRound } from './store.js';
 
 /** Makes the round that a request describes, or answers the one that an earlier try of it made. */
 export async function startRound(tx, request, userId) {
   const id = request.id ?? randomUUID();
-  const earlier = await ownExisting(tx, id, userId);
-  if (earlier) return earlier;
-  if (request.mode === 'tournament') return startFlight(tx, { ...request, id }, userId);
+  const isFlight = request.mode === 'tournament';
+  const earlier = (await loadRound(tx, id))?.round;
+  if (earlier && takesPart(earlier, userId)) return earlier;
+  // The sender of a flight may since have been moved off it.
+  if (earlier && !(isFlight && earlier.tournamentId === request.tournamentId)) throw idTaken();
+  if (isFlight) return startFlight(tx, { ...request, id }, userId);
 
   const course = request.courseId && (await findCourse(tx, request.courseId, userId));
   // A phone that brings its own copies keeps its round even if the course has gone meanwhile.
@@ -33,15 +36,9 @@ export async function startRound(tx, request, userId) {
     },
     userId,
   );
-  if (!(await insertRound(tx, round))) return ownExisting(tx, id, userId);
+  if (!(await insertRound(tx, round))) return startRound(tx, { ...request, id }, userId);
   await saveRound(tx, { ...round, players: [] }, round, userId);
   return round;
-}
-
-async function ownExisting(tx, id, userId) {
-  const existing = await loadRound(tx, id);
-  if (existing && !takesPart(existing.round, userId)) throw idTaken();
-  return existing?.round;
 }
 
 /**

@@ -4,13 +4,13 @@ import { z } from 'zod';
 import { cursor } from '../../http/paging.js';
 import { idParams, listOf } from '../../http/shapes.js';
 import { cardPlayer, historyItem } from '../rounds/shapes.js';
-import { listPlayingNow, tagFriends } from './store.js';
+import { listCircleRounds, listPlayingNow, tagFriends } from './store.js';
 
-const roundInPlay = historyItem
-  .pick({ id: true, courseName: true, mode: true, game: true, startedAt: true, playerCount: true })
+const friendsRound = historyItem
+  .pick({ id: true, courseId: true, courseName: true, mode: true, game: true, startedAt: true, playerCount: true })
   .extend({
     players: z
-      .array(cardPlayer.pick({ id: true, name: true, thru: true, toPar: true, points: true }))
+      .array(cardPlayer.pick({ id: true, userId: true, name: true, thru: true, toPar: true, points: true }))
       .describe("Up to four, the round's owner first"),
   });
 
@@ -38,9 +38,21 @@ export default async function sharingRoutes(app) {
       schema: {
         summary: "Friends' rounds in play, newest first",
         querystring: z.object({ cursor }),
-        response: { 200: listOf(roundInPlay) },
+        response: { 200: listOf(friendsRound) },
       },
     },
     ({ userId, query }) => listPlayingNow(db, userId, query.cursor),
+  );
+
+  app.get(
+    '/circle-rounds',
+    {
+      schema: {
+        summary: "Friends' rounds, finished or in play, newest first",
+        querystring: z.object({ cursor }),
+        response: { 200: listOf(friendsRound) },
+      },
+    },
+    ({ userId, query }) => listCircleRounds(db, userId, query.cursor),
   );
 }

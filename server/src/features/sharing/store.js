@@ -24,16 +24,21 @@ export async function tagFriends(tx, roundId, userId, userIds) {
   return taggedIds;
 }
 
-/** The rounds that friends have in play and the golfer may watch, newest first. */
-export async function listPlayingNow(db, userId, [beforeStart = 'infinity', beforeId = null]) {
+const IN_PLAY = `started_at > now() - interval '${LONGEST_ROUND}'
+  and (select bool_or(not finished and not retired) and not bool_or(user_id is not distinct from $1)
+       from round_players where round_id = rounds.id)`;
+
+export const listPlayingNow = (db, userId, cursor) => listFriendsRounds(db, userId, cursor, IN_PLAY);
+
+export const listCircleRounds = (db, userId, cursor) => listFriendsRounds(db, userId, cursor, 'started_at <= now()');
+
+/** The friends' rounds that the golfer may see and that meet `condition`, newest first. */
+async function listFriendsRounds(db, userId, [beforeStart = 'infinity', beforeId = null], condition) {
   const rows = await db.all(
     `select r.id, jsonb_build_array(r.started_at, r.id) as page_key
      from friends f, lateral (
        select id, started_at from rounds
-       where owner_id = f.friend_id and started_at > now() - interval '${LONGEST_ROUND}'
-         and (started_at, id) < ($2::timestamptz, $3::uuid)
-         and (select bool_or(not finished and not retired) and not bool_or(user_id is not distinct from $1)
-              from round_players where round_id = rounds.id)
+       where owner_id = f.friend_id and (started_at, id) < ($2::timestamptz, $3::uuid) and ${condition}
          and can_see_round(id, $1)
        order by started_at desc, id desc limit $4) r
      where f.user_id = $1
@@ -47,10 +52,19 @@ export async function listPlayingNow(db, userId, [beforeStart = 'infinity', befo
 }
 
 function inBrief(round) {
-  const { id, courseName, mode, game, startedAt, ownerId, players } = buildCard(round);
+  const { id, courseId, courseName, mode, game, startedAt, ownerId, players } = buildCard(round);
   const isOwner = (player) => Number(player.userId === ownerId);
   const shown = [...players].sort((a, b) => isOwner(b) - isOwner(a)).slice(0, PLAYERS_ON_A_CARD);
-  return { id, courseName, mode, game, startedAt, playerCount: players.length, players: shown.map(scoreSoFar) };
+  return {
+    id,
+    courseId,
+    courseName,
+    mode,
+    game,
+    startedAt,
+    playerCount: players.length,
+    players: shown.map(scoreSoFar),
+  };
 }
 
-const scoreSoFar = ({ id, name, thru, toPar, points }) => ({ id, name, thru, toPar, points });
+const scoreSoFar = ({ id, userId, name, thru, toPar, points }) => ({ id, userId, name, thru, toPar, points });

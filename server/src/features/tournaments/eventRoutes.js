@@ -3,10 +3,10 @@ import { z } from 'zod';
 import { cursor } from '../../http/paging.js';
 import { done, listOf } from '../../http/shapes.js';
 import { eventIdFor, joinEvent } from './entries.js';
-import { changeEvent, createEvent, deleteEvent, reopenEvent } from './events.js';
+import { changeEvent, createEvent, deleteEvent, reopenEvent, takeOverEvent } from './events.js';
 import { answersTournament, organiserChange } from './organiserChange.js';
 import { joined, listedTournament, tournament } from './shapes.js';
-import { describeEvent, listEvents } from './store.js';
+import { describeEvent, listEvents, lockEvent } from './store.js';
 
 const WRONG_CODES_PER_GOLFER = 10;
 // A whole field shares the clubhouse's one address.
@@ -59,5 +59,15 @@ export default async function eventRoutes(app) {
     '/tournaments/:id/reopen',
     answersTournament({ summary: 'Reopen a finished tournament' }),
     organiserChange(db, reopenEvent),
+  );
+
+  app.post(
+    '/tournaments/:id/take-over',
+    answersTournament({ summary: 'Become the organiser of a tournament that has lost its own' }),
+    ({ params, userId }) =>
+      db.transaction(async (tx) => {
+        await takeOverEvent(tx, await lockEvent(tx, params.id, userId), userId);
+        return describeEvent(tx, params.id);
+      }),
   );
 }

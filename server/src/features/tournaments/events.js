@@ -6,13 +6,18 @@ import { findCourse } from '../courses/store.js';
 import { notify } from '../inbox/store.js';
 import { teeCopy } from '../rounds/startRound.js';
 import { changeLines, lineFacts, recalculateSubmitted } from './lines.js';
-import { findEvent, listEntries } from './store.js';
+import { findEvent, listEntries, refuseWhenFinished } from './store.js';
 
 const newJoinCode = () =>
   Array.from({ length: JOIN_CODE_LENGTH }, () => JOIN_CODE_CHARACTERS[randomInt(JOIN_CODE_CHARACTERS.length)]).join('');
 
 const knownTimeZone = async (tx, name) =>
   (await tx.one('select name from pg_timezone_names where name = $1', [name]))?.name ?? 'UTC';
+
+async function tellField(tx, event, kind) {
+  const userIds = (await listEntries(tx, event.id)).map((entry) => entry.userId);
+  await notify(tx, userIds, { kind, actorId: event.organiserId, subjectId: event.id, detail: event.name });
+}
 
 /** Answers the event's id. Sending the same id again changes nothing. */
 export async function createEvent(tx, request, userId) {
@@ -92,13 +97,8 @@ export async function deleteEvent(tx, event) {
 export async function finishEvent(tx, event) {
   if (event.status === 'finished') return;
   await tx.run('update tournaments set finished_at = now() where id = $1', [event.id]);
-  const entries = await listEntries(tx, event.id);
-  await changeLines(tx, event, entries, () => ({ finished: true }));
-  await notify(
-    tx,
-    entries.map((entry) => entry.userId),
-    { kind: 'tournament_finished', actorId: event.organiserId, subjectId: event.id, detail: event.name },
-  );
+  await changeLines(tx, event, await listEntries(tx, event.id), () => ({ finished: true }));
+  await tellField(tx, event, 'tournament_finished');
 }
 
 /** Cards with holes still to play go back into play. */
@@ -108,4 +108,13 @@ export async function reopenEvent(tx, event) {
   await changeLines(tx, event, await listEntries(tx, event.id), (line) => ({
     finished: line.submitted || line.thru === line.tee.holes.length,
   }));
+}
+
+/** An event whose organiser has deleted their account goes to the first entrant who offers to run it. */
+export async function takeOverEvent(tx, event, userId) {
+  if (event.organiserId === userId) return;
+  if (event.organiserId) throw conflict('has_organiser', 'This tournament already has an organiser.');
+  refuseWhenFinished(event);
+  await tx.run('update tournaments set organiser_id = $2 where id = $1', [event.id, userId]);
+  await tellField(tx, { ...event, organiserId: userId }, 'tournament_taken_over');
 }

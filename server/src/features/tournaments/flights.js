@@ -1,15 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { drawFlights } from '@golf-community/rules/draw';
-import { hasRepeats, newLine, PLAYERS_ON_A_CARD } from '@golf-community/rules/roundSetup';
+import { newLine, PLAYERS_ON_A_CARD } from '@golf-community/rules/roundSetup';
 import { eventHoles } from '@golf-community/rules/tournament';
-import { conflict, found, invalid, notAllowed } from '../../http/refusals.js';
-import { notify } from '../inbox/store.js';
+import { conflict, found, invalid } from '../../http/refusals.js';
 import { idTaken } from '../rounds/saveRound.js';
-import { insertRound, loadRound, putLines } from '../rounds/store.js';
+import { insertRound, putLines } from '../rounds/store.js';
+import { rememberFlights } from './formerFlights.js';
 import { lineFacts, recalculateSubmitted } from './lines.js';
-import { listEntries, listFlights, lockEvent, refuseWhenFinished } from './store.js';
+import { listEntries, listFlights, refuseWhenFinished } from './store.js';
 
-const FLIGHT_IS_FULL = `A flight takes up to ${PLAYERS_ON_A_CARD} players.`;
+export const FLIGHT_IS_FULL = `A flight takes up to ${PLAYERS_ON_A_CARD} players.`;
 const AFTER_THE_OTHERS = 1000;
 
 async function teeTime(tx, event, time, minutesAfter = 0) {
@@ -26,7 +26,7 @@ function checkedStartHole(event, startHole) {
   return startHole ?? numbers[0];
 }
 
-async function insertFlight(tx, event, { id = randomUUID(), ownerId = null, visibility = 'circle', ...start }) {
+export async function insertFlight(tx, event, { id = randomUUID(), ownerId = null, visibility = 'circle', ...start }) {
   const { courseId, courseName, teeSetId, allowance, layout } = event;
   const facts = { courseId, courseName, teeSetId, allowance, layout, mode: 'tournament', game: event.format };
   const round = { ...facts, id, ownerId, visibility, tournamentId: event.id, startedAt: start.startedAt };
@@ -34,15 +34,8 @@ async function insertFlight(tx, event, { id = randomUUID(), ownerId = null, visi
   return id;
 }
 
-const rememberFlights = (tx, event, entries) =>
-  tx.run(
-    `insert into former_flights (round_id, player_id, tournament_id, entry_id)
-     select round_id, id, $1, entry_id from round_players where entry_id = any($2) on conflict do nothing`,
-    [event.id, entries.map((entry) => entry.id)],
-  );
-
 /** An entry that has a line keeps it, and with it its scores. */
-async function placeOnFlight(tx, event, roundId, entries) {
+export async function placeOnFlight(tx, event, roundId, entries) {
   await rememberFlights(tx, event, entries);
   await tx.run(
     'update round_players set round_id = $1, position = $3 + array_position($2, entry_id) - 1 where entry_id = any($2)',
@@ -63,7 +56,7 @@ async function placeOnFlight(tx, event, roundId, entries) {
 }
 
 /** Closes the gaps that moves leave: empty flights go, and an owner who was moved off a card stops owning it. */
-async function tidyFlights(tx, event) {
+export async function tidyFlights(tx, event) {
   await tx.run(
     'delete from rounds r where tournament_id = $1 and not exists (select from round_players where round_id = r.id)',
     [event.id],
@@ -87,44 +80,6 @@ export async function takeOffFlights(tx, event, entries) {
   await rememberFlights(tx, event, entries);
   await tx.run('delete from round_players where entry_id = any($1)', [entries.map((entry) => entry.id)]);
   await tidyFlights(tx, event);
-}
-
-/** `POST /rounds` in tournament mode. Players who already share a flight get its card, so two phones end on one. */
-export async function startFlight(tx, request, userId) {
-  if (!request.tournamentId) throw invalid('Join a tournament with its code first.');
-  const event = await lockEvent(tx, request.tournamentId, userId);
-  const field = await listEntries(tx, event.id);
-  const entries = request.players.map((player) => {
-    const entry = field.find(({ id }) => id === player.entryId);
-    if (!entry) throw invalid('Choose players who are entered in this tournament.');
-    return { ...entry, playerId: entry.playerId ?? player.id };
-  });
-  if (entries.length > PLAYERS_ON_A_CARD) throw invalid(FLIGHT_IS_FULL);
-  if (['id', 'playerId'].some((field) => hasRepeats(entries.map((entry) => entry[field]).filter(Boolean)))) {
-    throw invalid('A player can be in a flight only once.');
-  }
-  if (event.organiserId !== userId && !entries.some((entry) => entry.userId === userId)) {
-    throw notAllowed('Only the organiser or one of its players can start a flight.');
-  }
-
-  const placed = entries.find((entry) => entry.roundId);
-  if (placed && entries.every((entry) => entry.roundId === placed.roundId)) {
-    return (await loadRound(tx, placed.roundId)).round;
-  }
-  if (placed) throw conflict('in_another_flight', `${placed.name} is already in another flight.`);
-  refuseWhenFinished(event);
-
-  const { id, startHole, visibility, startedAt = new Date() } = request;
-  await insertFlight(tx, event, { id, ownerId: userId, visibility, startHole, startedAt });
-  await placeOnFlight(tx, event, id, entries);
-  await tidyFlights(tx, event);
-  const note = { kind: 'put_on_card', actorId: userId, subjectId: id, detail: event.courseName };
-  await notify(
-    tx,
-    entries.map((entry) => entry.userId),
-    note,
-  );
-  return (await loadRound(tx, id)).round;
 }
 
 /** Replaces every flight. */

@@ -1,0 +1,107 @@
+import { loggedWrite, writesFor } from '@golf-community/rules/scoreWrites';
+import { saveRound } from '../rounds/saveRound.js';
+import { loadRound } from '../rounds/store.js';
+
+// A phone without signal goes on scoring a flight as it last saw it. These follow its players to where they are now.
+
+const SAME_DAY = '12 hours';
+
+/** Notes where these entries are, before they are moved or taken off. */
+export const rememberFlights = (tx, event, entries) =>
+  tx.run(
+    `insert into former_flights (round_id, player_id, tournament_id, entry_id, left_in_play_at)
+     select r.id, p.id, $1, p.entry_id,
+       case when r.started_at <= now() or exists (
+         select from round_players mate join score_writes on player_id = mate.id where mate.round_id = r.id)
+       then now() end
+     from round_players p join rounds r on r.id = p.round_id where p.entry_id = any($2)
+     on conflict (round_id, player_id) do update set left_in_play_at = excluded.left_in_play_at`,
+    [event.id, entries.map((entry) => entry.id)],
+  );
+
+/** Notes the ids that a phone gave to `players`, on a card that the server could not make as it was asked. */
+export const rememberPhonesCard = (tx, event, roundId, players) =>
+  tx.run(
+    `insert into former_flights (round_id, player_id, tournament_id, entry_id)
+     select $2, given.id, $1, e.id from jsonb_to_recordset($3) as given (id uuid, "entryId" uuid)
+       left join tournament_entries e on e.id = given."entryId" and e.tournament_id = $1
+     where given.id is not null on conflict do nothing`,
+    [event.id, roundId, JSON.stringify(players.map(({ id, entryId }) => ({ id, entryId })))],
+  );
+
+export const isKnownFlight = async (tx, roundId) =>
+  (await tx.run('select from rounds where id = $1 union select from former_flights where round_id = $1', [roundId])) >
+  0;
+
+/** Everyone who is or was on a flight that has changed, each with the line that is theirs now. */
+const pastAndPresent = (db, roundId) =>
+  db.all(
+    `with former as (select * from former_flights where round_id = $1),
+       known as (select player_id, entry_id, tournament_id from former
+                 union select p.id, p.entry_id, r.tournament_id from rounds r join round_players p on p.round_id = r.id
+                 where r.id = $1 and r.tournament_id in (select tournament_id from former))
+     select known.player_id, e.user_id, t.organiser_id, now.id as line_id, now.round_id, former.left_in_play_at
+     from known join tournaments t on t.id = known.tournament_id left join tournament_entries e on e.id = known.entry_id
+       left join round_players now on now.entry_id = known.entry_id
+       left join former on former.player_id = known.player_id`,
+    [roundId],
+  );
+
+/** For a golfer who has moved from this flight: their `roundId` now, and the `playerIds` who went with them. */
+export async function flightAfterMove(db, roundId, userId) {
+  const flight = await pastAndPresent(db, roundId);
+  const now = flight.find((player) => player.userId === userId)?.roundId;
+  if (!now || now === roundId) return null;
+  return { roundId: now, playerIds: flight.filter((player) => player.roundId === now).map(({ lineId }) => lineId) };
+}
+
+/**
+ * Someone who no longer shares a player's card may only fill its gaps: for the rest of the day on which they parted in
+ * play, and never over another's score or one that the card had by then.
+ */
+async function fillsGap(tx, { lineId, number, authorId, leavers }) {
+  if (leavers.some((leaver) => !leaver.leftInPlayAt)) return false;
+  const partedAt = new Date(Math.min(...leavers.map((leaver) => leaver.leftInPlayAt)));
+  const { fills } = await tx.one(
+    `select $4 > now() - interval '${SAME_DAY}' and not exists (
+       select from score_writes where player_id = $1 and number = $2 and not held
+         and (author_id is distinct from $3 or created_at <= $4)) as fills`,
+    [lineId, number, authorId, partedAt],
+  );
+  return fills;
+}
+
+const lockRound = (tx, roundId) => tx.run('select from rounds where id = $1 for no key update', [roundId]);
+
+/** Logs each score on its player's line now, and answers the players whose score was held. Null if nobody has moved. */
+export async function scoreAcrossFlights(tx, roundId, { number, scores }, authorId) {
+  await lockRound(tx, roundId);
+  const flight = await pastAndPresent(tx, roundId);
+  const players = scores.map((score) => flight.find(({ playerId }) => playerId === score.playerId));
+  const author = flight.find((player) => player.userId === authorId);
+  const isOrganiser = flight[0]?.organiserId === authorId;
+  const hasMoved = (player) => player && player.roundId !== roundId;
+  if (!(author || isOrganiser) || players.includes(undefined) || ![author, ...players].some(hasMoved)) return null;
+
+  async function log(player, score) {
+    await lockRound(tx, player.roundId);
+    const { round } = await loadRound(tx, player.roundId);
+    if (loggedWrite(round, score)) return loggedWrite(round, score);
+
+    const leavers = [author, player].filter(hasMoved);
+    const isMarker = isOrganiser || author.roundId === player.roundId;
+    const counts = isMarker || (await fillsGap(tx, { lineId: player.lineId, number, authorId, leavers }));
+    const [checked] = writesFor({ ...round, ownerId: authorId }, { number, scores: [score] }, authorId);
+    const write = { ...checked, held: checked.held || !counts };
+    await saveRound(tx, round, { ...round, writes: [...round.writes, write] }, authorId);
+    return write;
+  }
+
+  const held = [];
+  for (const [position, player] of players.entries()) {
+    // A player with no line was taken out of the event before play began.
+    const write = player.lineId && (await log(player, { ...scores[position], playerId: player.lineId }));
+    if (write?.held) held.push(player.playerId);
+  }
+  return held;
+}

@@ -1,0 +1,80 @@
+import { hasRepeats, PLAYERS_ON_A_CARD } from '@golf-community/rules/roundSetup';
+import { conflict, invalid, notAllowed } from '../../http/refusals.js';
+import { notify } from '../inbox/store.js';
+import { loadRound } from '../rounds/store.js';
+import { FLIGHT_IS_FULL, insertFlight, placeOnFlight, tidyFlights } from './flights.js';
+import { isKnownFlight, rememberPhonesCard } from './formerFlights.js';
+import { listEntries, lockEvent, refuseWhenFinished } from './store.js';
+
+/** `POST /rounds` in tournament mode. Players who already share a flight get its card, so two phones end on one. */
+export async function startFlight(tx, request, userId) {
+  const { tournamentId, players } = request;
+  if (!tournamentId) throw invalid('Join a tournament with its code first.');
+  if (players.length > PLAYERS_ON_A_CARD) throw invalid(FLIGHT_IS_FULL);
+  if (['id', 'entryId'].some((key) => hasRepeats(players.map((player) => player[key]).filter(Boolean)))) {
+    throw invalid('A player can be in a flight only once.');
+  }
+  const event = await lockEvent(tx, tournamentId, userId);
+  const field = await listEntries(tx, event.id);
+  const entries = players.flatMap((player) =>
+    field
+      .filter(({ id }) => id === player.entryId)
+      .map((entry) => ({ ...entry, playerId: entry.playerId ?? player.id })),
+  );
+
+  const own = entries.find((entry) => entry.userId === userId);
+  const wasStartedOnPhone = own && players.every((player) => player.id && player.tee);
+  const start = { request, entries, userId };
+  const roundId = wasStartedOnPhone
+    ? await fitIntoDraw(tx, event, { ...start, own, field })
+    : await startAsAsked(tx, event, start);
+  return (await loadRound(tx, roundId)).round;
+}
+
+async function startAsAsked(tx, event, { request, entries, userId }) {
+  if (entries.length < request.players.length) throw invalid('Choose players who are entered in this tournament.');
+  if (event.organiserId !== userId && !entries.some((entry) => entry.userId === userId)) {
+    throw notAllowed('Only the organiser or one of its players can start a flight.');
+  }
+  const placed = entries.find((entry) => entry.roundId);
+  if (placed && entries.every((entry) => entry.roundId === placed.roundId)) return placed.roundId;
+  if (placed) throw conflict('in_another_flight', `${placed.name} is already in another flight.`);
+  refuseWhenFinished(event);
+  await seat(tx, event, await newFlight(tx, event, request, userId), entries, userId);
+  return request.id;
+}
+
+/**
+ * A card begun with no signal has scores behind it, so it is never refused for what changed meanwhile. Players who have
+ * a flight by now stay in it, the rest join the sender's if there is room, and the card's ids lead to them all.
+ */
+async function fitIntoDraw(tx, event, { request, entries, userId, own, field }) {
+  if (await isKnownFlight(tx, request.id)) {
+    if (own.roundId) return own.roundId;
+    throw conflict('in_another_flight', 'The organiser has taken you off this flight.');
+  }
+  const waiting = entries.filter((entry) => !entry.roundId);
+  const mates = field.filter(({ roundId, status }) => roundId === own.roundId && status === 'playing');
+  const joinsOwn = own.roundId && (waiting.length === 0 || mates.length + waiting.length <= PLAYERS_ON_A_CARD);
+  const roundId = joinsOwn ? own.roundId : await newFlight(tx, event, request, userId);
+  await seat(tx, event, roundId, waiting, userId);
+
+  const isAsAsked = (player) => !joinsOwn && waiting.some(({ id }) => id === player.entryId);
+  await rememberPhonesCard(
+    tx,
+    event,
+    request.id,
+    request.players.filter((player) => !isAsAsked(player)),
+  );
+  return own.roundId ?? roundId;
+}
+
+const newFlight = (tx, event, { id, startHole, visibility, startedAt = new Date() }, ownerId) =>
+  insertFlight(tx, event, { id, ownerId, visibility, startHole, startedAt });
+
+async function seat(tx, event, roundId, entries, actorId) {
+  await placeOnFlight(tx, event, roundId, entries);
+  await tidyFlights(tx, event);
+  const userIds = entries.map((entry) => entry.userId);
+  await notify(tx, userIds, { kind: 'put_on_card', actorId, subjectId: roundId, detail: event.courseName });
+}
