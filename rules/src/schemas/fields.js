@@ -15,6 +15,10 @@ export const wholeNumber = (label, min, max) => {
   return z.int(message).min(min, message).max(max, message);
 };
 
+export const calendarDate = z.iso.date('Give the date as year, month and day, such as 2027-05-01.');
+
+export const clockTime = z.iso.time({ precision: -1, error: 'Give the time as hours and minutes, such as 08:30.' });
+
 export const country = z
   .string('Choose a country.')
   .trim()

@@ -9,7 +9,7 @@ import {
   MAX_ENTRIES,
 } from '../tournament.js';
 import { holeNumber } from './course.js';
-import { id, requiredText, wholeNumber } from './fields.js';
+import { calendarDate, clockTime, id, requiredText, wholeNumber } from './fields.js';
 import { typedHandicap } from './guest.js';
 import { allowance, declaredIndex, layout, playerName } from './round.js';
 
@@ -18,7 +18,6 @@ export const MAX_LIST_FILE_BYTES = 500_000;
 
 const CODE_LENGTH = `A join code has ${JOIN_CODE_LENGTH} letters and numbers.`;
 const chosenId = (thing) => z.string(`Choose ${thing}.`).min(1, `Choose ${thing}.`).pipe(id);
-const clockTime = z.iso.time({ precision: -1, error: 'Give the time as hours and minutes, such as 08:30.' });
 
 export const format = z.enum(Object.keys(FORMAT_NAMES), 'Choose stroke play or Stableford.');
 export const entryStatus = z.enum(Object.keys(ENTRY_STATUSES));
@@ -34,7 +33,7 @@ const divisionLimits = z
 const details = z.object({
   name: requiredText("the tournament's name", 80),
   teeSetId: chosenId('a tee'),
-  date: z.iso.date('Give the date as year, month and day, such as 2027-05-01.'),
+  date: calendarDate,
   format,
   allowance: allowance.optional(),
   divisionLimits: divisionLimits.optional(),

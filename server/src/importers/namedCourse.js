@@ -3,7 +3,7 @@ import { matchesText } from '../features/courses/search.js';
 import { invalid } from '../http/refusals.js';
 
 const MAX_SUGGESTIONS = 10;
-const COLUMNS = 'id, name, town, country, lat, lng, time_zone';
+const COLUMNS = 'id, name, town, country, lat, lng, time_zone, listed';
 
 const byId = (db, wanted) =>
   db.all(

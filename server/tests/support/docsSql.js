@@ -15,5 +15,7 @@ function sqlBlocksOf(page) {
 export async function runDocsSql(db, page, heading) {
   const blocks = sqlBlocksOf(page).filter((block) => !heading || block.heading === heading);
   assert.ok(blocks.length, `docs/${page} has no SQL${heading ? ` under "${heading}"` : ''}`);
-  for (const { sql } of blocks) await db.script(sql);
+  const results = [];
+  for (const { sql } of blocks) results.push(await db.script(sql));
+  return results;
 }

@@ -7,7 +7,7 @@ import { listCountries, searchCourses } from './search.js';
 import { courseSummary, marker } from './shapes.js';
 
 /** A field sent empty, as in `?q=&lat=`, was not given. */
-const unlessBlank = (schema) => z.preprocess((text) => (text === '' ? undefined : text), schema.optional());
+export const unlessBlank = (schema) => z.preprocess((text) => (text === '' ? undefined : text), schema.optional());
 const degrees = (limit) => z.coerce.number().min(-limit).max(limit);
 
 const filters = z.object({
@@ -15,7 +15,7 @@ const filters = z.object({
   country: unlessBlank(country),
 });
 
-const directoryQuery = filters
+export const directoryQuery = filters
   .extend({
     lat: unlessBlank(degrees(90)),
     lng: unlessBlank(degrees(180)),

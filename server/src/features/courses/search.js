@@ -51,7 +51,8 @@ function orderFor({ sort, q, lat }) {
   return possible.includes(sort) ? sort : sort ? 'name' : possible[0];
 }
 
-export async function searchCourses(db, query) {
+/** `narrowing(c, bind)` answers a further condition on the `courses` row with the alias `c`. */
+export async function searchCourses(db, query, narrowing = () => 'true') {
   const { values, bind } = placeholders();
   const sortKey = SORT_KEYS[orderFor(query)](query, bind);
   const fullKey = [...sortKey, 'c.id'];
@@ -61,7 +62,7 @@ export async function searchCourses(db, query) {
     `select ${courseColumns('c')}, ${distanceKm('c', bind(query.lat), bind(query.lng))} as distance_km,
        jsonb_build_array(${fullKey}) as page_key
      from courses c where id = any (array(
-       select id from courses c where ${directoryFilter('c', query, bind)} ${after}
+       select id from courses c where ${directoryFilter('c', query, bind)} and ${narrowing('c', bind)} ${after}
        order by ${sortKey} fetch first ${PAGE_SIZE + 1} rows with ties
      ))
      order by ${fullKey} limit ${PAGE_SIZE + 1}`,

@@ -1,0 +1,103 @@
+import { hasStarted } from '@golf-community/rules/booking';
+import { formatMoney } from '@golf-community/rules/money';
+import { invalid } from '../../http/refusals.js';
+import { readTable } from '../../tables/readTable.js';
+import { namedCourse, onlyFile } from '../namedCourse.js';
+import { readTeeSheet } from '../teeTimes/readTeeSheet.js';
+
+// The embedded database answers nobody else during a statement.
+const BATCH_SIZE = 2000;
+const PRICE_FIELDS = ['listPrice', 'discountPrice', 'currency', 'caddieFee', 'cartFee'];
+
+export const read = async (bytes) => readTeeSheet(await readTable(bytes));
+
+const inBatches = (slots) =>
+  Array.from({ length: Math.ceil(slots.length / BATCH_SIZE) }, (_, at) =>
+    slots.slice(at * BATCH_SIZE, (at + 1) * BATCH_SIZE),
+  );
+
+/** Gives each slot its instant, whether the course's clocks skip that time, and the slot already `kept` there. */
+async function placeInTime(db, course, slots) {
+  const rows = await db.all(
+    `select instant, instant at time zone $3 <> local as is_skipped, s.*
+     from unnest($2::timestamp[]) with ordinality as given (local, position)
+       cross join lateral (select local at time zone $3 as instant) placed
+       left join lateral (select * from tee_slots where course_id = $1 and start_at = instant limit 1) s on true
+     order by position`,
+    [course.id, slots.map((slot) => slot.local), course.timeZone],
+  );
+  return rows.map(({ instant, isSkipped, ...kept }, at) => ({
+    ...slots[at],
+    startAt: instant,
+    isSkipped,
+    kept: kept.id && kept,
+  }));
+}
+
+const saveSlots = (db, courseId, slots) =>
+  db.run(
+    `insert into tee_slots (course_id, start_at, capacity, list_price, discount_price, currency, caddie_fee, cart_fee)
+     select $1, * from unnest(
+       $2::timestamptz[], $3::int[], $4::numeric[], $5::numeric[], $6::text[], $7::numeric[], $8::numeric[])
+     on conflict (course_id, start_at) do update set
+       capacity = greatest(excluded.capacity, tee_slots.booked), list_price = excluded.list_price,
+       discount_price = excluded.discount_price, currency = excluded.currency, caddie_fee = excluded.caddie_fee,
+       cart_fee = excluded.cart_fee`,
+    [courseId, ...['startAt', 'capacity', ...PRICE_FIELDS].map((field) => slots.map((slot) => slot[field]))],
+  );
+
+const isUnchanged = ({ kept, ...slot }) =>
+  kept?.capacity === Math.max(slot.capacity, kept?.booked) &&
+  PRICE_FIELDS.every((field) => kept[field] === slot[field]);
+
+function describeDays(slots) {
+  const days = new Map();
+  for (const slot of slots.toSorted((a, b) => a.startAt - b.startAt)) {
+    const key = `${slot.local.slice(0, 10)} ${slot.currency}`;
+    if (!days.has(key)) days.set(key, []);
+    days.get(key).push(slot);
+  }
+  return [...days.values()].map((day) => {
+    const span = (field) => {
+      const prices = day.map((slot) => slot[field]);
+      const ends = new Set([Math.min(...prices), Math.max(...prices)]);
+      return [...ends].map((price) => formatMoney(price, day[0].currency)).join(' to ');
+    };
+    const places = day.reduce((sum, slot) => sum + slot.capacity, 0);
+    const passed = hasStarted(day.at(-1), new Date()) ? ' (already past)' : '';
+    return `${day[0].local} to ${day.at(-1).local.slice(11)}${passed}: ${places} places at ${span('discountPrice')}, list ${span('listPrice')}, caddie ${span('caddieFee')}, cart ${span('cartFee')}`;
+  });
+}
+
+export async function plan(db, files, { course: wanted }) {
+  const sheet = onlyFile(files);
+  const course = await namedCourse(db, wanted);
+  if (!course.listed) throw invalid(`${course.name} is a golfer's own course, and takes no bookings.`);
+  if (!course.timeZone) throw invalid(`${course.name} has no time zone. Set its time_zone in the console first.`);
+
+  const placed = [];
+  for (const batch of inBatches(sheet.slots)) placed.push(...(await placeInTime(db, course, batch)));
+  const slots = placed.filter((slot) => !slot.isSkipped);
+  const changed = slots.filter((slot) => !isUnchanged(slot));
+  const added = slots.filter((slot) => !slot.kept).length;
+
+  const skipped = placed
+    .filter((slot) => slot.isSkipped)
+    .map(({ row, local }) => ({ where: `Row ${row}`, reason: `The clocks go forward past ${local} at this course.` }));
+  const overbooked = slots
+    .filter(({ kept, capacity }) => kept?.booked > capacity)
+    .map(({ row, kept }) => `Row ${row}: the capacity is held at the ${kept.booked} already booked`);
+  const report = {
+    understood: [`Course: ${course.name} (${course.timeZone})`, ...describeDays(slots), ...overbooked],
+    added,
+    updated: changed.length - added,
+    unchanged: slots.length - changed.length,
+    leftOut: [...sheet.leftOut, ...skipped],
+  };
+
+  async function write() {
+    for (const batch of inBatches(changed)) await saveSlots(db, course.id, batch);
+    await db.run('update courses set bookable = true where id = $1 and not bookable', [course.id]);
+  }
+  return { reports: [report], write };
+}

@@ -1,0 +1,41 @@
+import { currencyDecimals, fromCoins, toCoins } from '@golf-community/rules/money';
+import { invalid } from '../../http/refusals.js';
+import { decimalIn } from '../../tables/cells.js';
+
+const MAX_PRICE = 100_000_000;
+const THOUSANDS = /^([1-9]\d{0,2}([,.'’\s])\d{3}(?:\2\d{3})*)(?!\2)([.,]\d+)?$/;
+const ONE_MARK_THEN_THREE_DIGITS = /^[1-9]\d{0,2}[.,]\d{3}$/;
+
+const signs = new Map();
+
+/** Matches a currency's code and signs, so that a price in another currency is not taken for this one. */
+function signsOf(currency) {
+  if (!signs.has(currency)) {
+    const written = ['code', 'symbol', 'narrowSymbol'].map((currencyDisplay) => {
+      const parts = new Intl.NumberFormat('en', { style: 'currency', currency, currencyDisplay }).formatToParts(1);
+      return parts.find(({ type }) => type === 'currency').value.replace(/[$.]/g, '\\$&');
+    });
+    signs.set(currency, new RegExp(written.join('|'), 'i'));
+  }
+  return signs.get(currency);
+}
+
+/** Reads "49.50", "49,50", "£49.50" or "2,400.00", and refuses what could mean two prices. */
+export function readPrice(cell, label, currency) {
+  const decimals = currencyDecimals(currency);
+  const text = cell.normalize('NFKC').replace(signsOf(currency), '').trim();
+  const isPlainDecimal = decimals === 3 && /^\d+\.\d+$/.test(text);
+  if (decimals > 0 && !isPlainDecimal && ONE_MARK_THEN_THREE_DIGITS.test(text)) {
+    throw invalid(`The ${label} "${cell}" could be thousands or decimals. Write it like 1500 or 1.50.`);
+  }
+
+  const [, whole, , fraction = ''] = (!isPlainDecimal && THOUSANDS.exec(text)) || [];
+  const price = decimalIn(whole ? whole.replace(/\D/g, '') + fraction : text);
+  if (price === null || !(price >= 0 && price <= MAX_PRICE)) {
+    throw invalid(`The ${label} "${cell}" is not a price in ${currency}.`);
+  }
+  if (fromCoins(toCoins(price, currency), currency) !== price) {
+    throw invalid(`The ${label} "${cell}" has more decimals than ${currency}, which has ${decimals}.`);
+  }
+  return price;
+}

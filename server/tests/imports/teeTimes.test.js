@@ -1,0 +1,110 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { readPrice } from '../../src/importers/teeTimes/readPrice.js';
+import { startApi } from '../support/testApi.js';
+import { listCourse } from '../support/testCourses.js';
+import { countsOf, importContent } from '../support/testImports.js';
+
+const HEADINGS = 'date,time,capacity,listPrice,discountPrice,currency,caddieFee,cartFee';
+
+const { db, golfer } = await startApi();
+const ana = await golfer();
+
+const load = (course, rows, options) =>
+  importContent(db, 'tee-times', [HEADINGS, ...rows].join('\n'), { course, ...options });
+const slotsOn = async (course, date) => (await ana.get(`/courses/${course}/slots?date=${date}`)).items;
+
+test("an import makes the course bookable at its own clock's times, and twice adds nothing", async () => {
+  const course = await listCourse(db, { timeZone: 'Asia/Bangkok' });
+  const rows = ['2098-01-04,06:30,4,2800,2400,THB,400,700', '4 Jan 2098,1.10 PM,3,"2,800.00",,thb,,'];
+  await load(course, rows, { dryRun: true });
+  assert.equal((await ana.get(`/courses/${course}`)).bookable, false);
+
+  assert.deepEqual(countsOf(await load(course, rows)), [2, 0, 0, 0]);
+  assert.deepEqual(countsOf(await load(course, rows)), [0, 0, 2, 0]);
+  assert.deepEqual(
+    (await slotsOn(course, '2098-01-04')).map((s) => [s.startAt, s.capacity, s.discountPrice, s.currency, s.cartFee]),
+    [
+      ['2098-01-03T23:30:00.000Z', 4, 2400, 'THB', 700],
+      ['2098-01-04T06:10:00.000Z', 3, 2800, 'THB', 0],
+    ],
+  );
+});
+
+test('importing again never drops a booking, changes its price or cuts capacity below it', async () => {
+  const course = await listCourse(db);
+  await load(course, ['2098-05-01,07:30,4,65,50,GBP,20,15', '2098-05-01,07:40,4,65,50,GBP,20,15']);
+  const [first, second] = await slotsOn(course, '2098-05-01');
+  const bookings = [
+    await ana.post('/bookings', { slotId: first.id, players: 3 }),
+    await ana.post('/bookings', { slotId: second.id, players: 1 }),
+  ];
+
+  const report = await load(course, ['2098-05-01,07:30,1,90,80,EUR,20,15']);
+  assert.match(report.understood.at(-1), /held at the 3 already booked/);
+  const [changed, kept] = await slotsOn(course, '2098-05-01');
+  assert.deepEqual([changed.id, changed.capacity, changed.discountPrice, kept.id], [first.id, 3, 80, second.id]);
+  for (const booking of bookings) assert.deepEqual(await ana.get(`/bookings/${booking.id}`), booking);
+});
+
+test('07:30 is 07:30 on both sides of a clock change, and a time that the clocks skip is left out', async () => {
+  const course = await listCourse(db);
+  const times = ['2027-03-27,07:30', '2027-03-28,01:30', '2027-03-28,07:30', '2027-10-31,01:30'];
+  const { leftOut } = await load(
+    course,
+    times.map((time) => `${time},4,65,50,GBP,20,15`),
+  );
+  assert.deepEqual(leftOut, [
+    { where: 'Row 3', reason: 'The clocks go forward past 2027-03-28 01:30 at this course.' },
+  ]);
+  const startOn = async (date) => (await slotsOn(course, date)).map((slot) => slot.startAt.slice(11, 16));
+  assert.deepEqual(await Promise.all(['2027-03-27', '2027-03-28', '2027-10-31'].map(startOn)), [
+    ['07:30'],
+    ['06:30'],
+    ['01:30'],
+  ]);
+});
+
+test('each faulty row is left out with its reason, and the rest are loaded', async () => {
+  const faults = {
+    '2098-05-01,07:30,4,70,50,GBP,20,15': /Row 2 already gives/,
+    '2098-02-30,07:40,4,65,50,GBP,20,15': /not a date/,
+    '2098-05-01,25:00,4,65,50,GBP,20,15': /not a time/,
+    '2098-05-01,07:50+02:00,4,65,50,GBP,20,15': /course's own clock/,
+    '2098-05-01,08:00,5,65,50,GBP,20,15': /from 0 to 4/,
+    '2098-05-01,08:10,4,50,65,GBP,20,15': /above the list price/,
+    '2098-05-01,08:20,4,65,50,pounds,20,15': /not a currency/,
+    '2098-05-01,08:30,4,,50,GBP,20,15': /no listPrice/,
+  };
+  const report = await load(await listCourse(db), ['2098-05-01,07:30,4,65,50,GBP,20,15', ...Object.keys(faults)]);
+  assert.deepEqual(countsOf(report), [1, 0, 0, 8]);
+  Object.values(faults).forEach((reason, at) => assert.match(report.leftOut[at].reason, reason));
+});
+
+test('dates that could be read two ways, or a misspelt heading, refuse the file', async () => {
+  const course = await listCourse(db);
+  await assert.rejects(load(course, ['01/05/2098,07:30,4,65,50,GBP,20,15']), /day first or month first/);
+  const misspelt = `${HEADINGS.replace('cartFee', 'kart')}\n2098-05-01,07:30,4,65,50,GBP,20,15`;
+  await assert.rejects(importContent(db, 'tee-times', misspelt, { course }), /heading row with: cartFee/);
+
+  await load(course, ['01/05/98,07:30,4,65,50,GBP,20,15', '13/05/98,07:30,4,65,50,GBP,20,15']);
+  assert.equal((await slotsOn(course, '2098-05-01')).length, 1);
+});
+
+test('prices are read as people write them, and never guessed', () => {
+  const read = (cell, currency) => readPrice(cell, 'price', currency);
+  assert.deepEqual(
+    [
+      read('49,50 €', 'EUR'),
+      read('1.249,50', 'EUR'),
+      read('¥12,000', 'JPY'),
+      read('32.125', 'BHD'),
+      read('A$30', 'AUD'),
+    ],
+    [49.5, 1249.5, 12000, 32.125, 30],
+  );
+  assert.throws(() => read('2,400', 'THB'), /thousands or decimals/);
+  assert.throws(() => read('$50', 'EUR'), /not a price in EUR/);
+  assert.throws(() => read('-5', 'EUR'), /not a price/);
+  assert.throws(() => read('99.5', 'JPY'), /more decimals than JPY/);
+});
