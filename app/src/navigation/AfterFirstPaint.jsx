@@ -1,25 +1,9 @@
-import { useEffect } from 'react';
-import { Platform } from 'react-native';
-import useOnline from '../hooks/useOnline';
 import useSession from '../hooks/useSession';
-import background from './background';
-import { STACK_ROUTES, TAB_ROUTES } from './routes';
-import { preloadCode } from './screenCode';
-import useLazyComponent from './useLazyComponent';
+import useLaterComponent from './useLaterComponent';
 
-function Worker({ row }) {
-  const { Component } = useLazyComponent(row);
-  return Component ? <Component /> : null;
-}
-
+/** A guest's browser fetches the rest of the app too, while it still has signal. */
 export default function AfterFirstPaint() {
   const { user } = useSession();
-  const online = useOnline();
-
-  useEffect(() => {
-    // A phone already holds every screen. A browser has to fetch them while it can.
-    if (online && Platform.OS === 'web') preloadCode([...TAB_ROUTES, ...STACK_ROUTES]);
-  }, [online]);
-
-  return user && background.map((row, position) => <Worker key={`${user.id}:${position}`} row={row} />);
+  const { Component: BackgroundWork } = useLaterComponent(user && 'BackgroundWork');
+  return BackgroundWork ? <BackgroundWork key={user.id} /> : null;
 }

@@ -1,14 +1,14 @@
 import { Failure, Page, Skeleton, TabPage } from '../components/Common';
 import SignInPrompt from '../components/Shell/SignInPrompt';
 import useSession from '../hooks/useSession';
-import useLazyComponent from './useLazyComponent';
+import useLaterComponent from './useLaterComponent';
 
 function Frame({ row, children }) {
   return row.icon ? <TabPage title={row.name}>{children}</TabPage> : <Page>{children}</Page>;
 }
 
-function LazyScreen({ row, ...screen }) {
-  const { Component, error } = useLazyComponent(row);
+function LaterScreen({ row, ...screen }) {
+  const { Component, error } = useLaterComponent(row.name);
   if (Component) return <Component {...screen} />;
   return <Frame row={row}>{error ? <Failure /> : <Skeleton />}</Frame>;
 }
@@ -16,10 +16,13 @@ function LazyScreen({ row, ...screen }) {
 /** Draws one row of a route table. A guest gets the prompt in its place, so signing in resumes right there. */
 export default function RouteScreen({ row, ...screen }) {
   const { user } = useSession();
-  if (user || row.guests) return <LazyScreen row={row} {...screen} />;
-  return (
-    <Frame row={row}>
-      <SignInPrompt reason={row.reason} />
-    </Frame>
-  );
+  if (!user && !row.guests) {
+    return (
+      <Frame row={row}>
+        <SignInPrompt reason={row.reason} />
+      </Frame>
+    );
+  }
+  const OpeningScreen = row.upFront?.().default;
+  return OpeningScreen ? <OpeningScreen {...screen} /> : <LaterScreen row={row} {...screen} />;
 }

@@ -1,12 +1,13 @@
 import { DefaultTheme } from '@react-navigation/native';
-import { MD3LightTheme } from 'react-native-paper';
+// Asking for MD3LightTheme by that name would bundle the whole of Paper.
+import { DefaultTheme as PaperTheme } from 'react-native-paper';
 import { colors } from './colors';
 import { type } from './type';
 
 export const materialTheme = {
-  ...MD3LightTheme,
+  ...PaperTheme,
   colors: {
-    ...MD3LightTheme.colors,
+    ...PaperTheme.colors,
     primary: colors.ink,
     onPrimary: colors.onDark,
     secondary: colors.accent,
@@ -21,7 +22,7 @@ export const materialTheme = {
     backdrop: colors.scrim,
   },
   fonts: {
-    ...MD3LightTheme.fonts,
+    ...PaperTheme.fonts,
     ...type,
     default: type.body,
     headlineSmall: type.heading,

@@ -1,37 +1,19 @@
 export default [
-  {
-    name: 'Book',
-    path: 'book',
-    icon: 'calendar-clock',
-    reason: 'to book a tee time',
-    load: () => import('../../screens/Book/BookScreen'),
-  },
+  { name: 'Book', path: 'book', icon: 'calendar-clock', reason: 'to book a tee time' },
   {
     name: 'Courses',
     path: 'courses',
     icon: 'map-marker',
     guests: true,
-    load: () => import('../../screens/Courses/CoursesScreen'),
+    upFront: () => require('../../screens/Courses/CoursesScreen'),
   },
   {
     name: 'Score',
     path: 'score',
     icon: 'flag-variant',
     reason: 'to keep score',
-    load: () => import('../../screens/Score/ScoreScreen'),
+    upFront: () => require('../../screens/Score/ScoreScreen'),
   },
-  {
-    name: 'Circle',
-    path: 'circle',
-    icon: 'account-group',
-    reason: 'to join your friends',
-    load: () => import('../../screens/Circle/CircleScreen'),
-  },
-  {
-    name: 'News',
-    path: 'news',
-    icon: 'newspaper-variant',
-    guests: true,
-    load: () => import('../../screens/News/NewsScreen'),
-  },
+  { name: 'Circle', path: 'circle', icon: 'account-group', reason: 'to join your friends' },
+  { name: 'News', path: 'news', icon: 'newspaper-variant', guests: true },
 ];

@@ -1,6 +1,0 @@
-import useBackToTheHole from '../../hooks/useBackToTheHole';
-
-export default function BackToTheHole() {
-  useBackToTheHole();
-  return null;
-}

@@ -1,6 +1,0 @@
-import useNotificationToasts from '../../hooks/useNotificationToasts';
-
-export default function NotificationToasts() {
-  useNotificationToasts();
-  return null;
-}

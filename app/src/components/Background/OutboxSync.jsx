@@ -1,6 +1,0 @@
-import useOutboxSync from '../../hooks/useOutboxSync';
-
-export default function OutboxSync() {
-  useOutboxSync();
-  return null;
-}

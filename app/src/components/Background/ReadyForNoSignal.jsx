@@ -1,6 +1,0 @@
-import useReadyForNoSignal from '../../hooks/useReadyForNoSignal';
-
-export default function ReadyForNoSignal() {
-  useReadyForNoSignal();
-  return null;
-}
