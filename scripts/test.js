@@ -21,6 +21,8 @@ function runTests(folders, ending, { env, atOnce = availableParallelism() } = {}
   run(process.execPath, ['--test', '--test-reporter=spec', `--test-concurrency=${atOnce}`, ...files], env);
 }
 
+const runJourneys = (env) => runTests(['e2e'], '.journey.js', { env, atOnce: Math.ceil(availableParallelism() / 2) });
+
 const suites = {
   everyday() {
     runTests(['rules/tests', 'server/tests'], '.test.js');
@@ -39,7 +41,14 @@ const suites = {
   },
   browser() {
     buildWebAppIfStale();
-    runTests(['e2e'], '.journey.js', { atOnce: Math.ceil(availableParallelism() / 2) });
+    runJourneys();
+  },
+  async several() {
+    buildWebAppIfStale();
+    const { startSeaweed } = await import('../server/tests/support/seaweed.js');
+    const [postgres, bucket] = await Promise.all([startPostgres({ durable: false }), startSeaweed()]);
+    runJourneys({ TEST_SHARED_STORES: JSON.stringify({ DATABASE_URL: postgres.url, ...bucket }) });
+    postgres.close();
   },
   faults: () => runTests(['server/tests/faults'], '.fault.js'),
   s3: () => runTests(['server/tests/s3'], '.check.js'),

@@ -4,14 +4,30 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { environmentWith, PROGRAM, startServerProcess } from '../../scripts/support/serverProcess.js';
+import { createDatabase } from '../../server/tests/support/testDatabase.js';
 import { apiAt } from './api.js';
+import { takingTurns } from './takingTurns.js';
 
-const launch = (env) => startServerProcess(env, { onLog: console.error });
+// Set by `npm run test:several`: a PostgreSQL server and a bucket, as the settings that reach them.
+const SHARED_STORES = JSON.parse(process.env.TEST_SHARED_STORES ?? 'null');
+
+const launchOne = (env) => startServerProcess(env, { onLog: console.error });
+
+/** Each has its own empty memory for a disk, so that whatever they share must go through the stores. */
+async function launchTwo(env) {
+  const processes = await Promise.all([1, 2].map(() => launchOne({ ...env, PORT: '0', DATA_DIR: 'memory' })));
+  return takingTurns(processes, env.PORT);
+}
 
 /** The real server on a free loopback port, with an empty database of its own. */
 export async function startServer(settings = {}) {
   const scratch = await mkdtemp(join(tmpdir(), 'golf-'));
-  const env = environmentWith({ DATA_DIR: scratch, ...settings });
+  const database = SHARED_STORES && (await createDatabase(SHARED_STORES.DATABASE_URL));
+  const env = environmentWith({ DATA_DIR: scratch, ...SHARED_STORES, DATABASE_URL: database?.url, ...settings });
+  const run = async (...args) => (await promisify(execFile)(process.execPath, [PROGRAM, ...args], { env })).stdout;
+  if (SHARED_STORES) await run('samples', 'add');
+
+  const launch = SHARED_STORES ? launchTwo : launchOne;
   let running = await launch(env);
   const origin = running.url;
 
@@ -28,9 +44,10 @@ export async function startServer(settings = {}) {
     /** Also starts a stopped server again, at the same address and on the same data. */
     restart,
     /** Runs `golf-community` on this server's data, and resolves to what it printed. */
-    run: async (...args) => (await promisify(execFile)(process.execPath, [PROGRAM, ...args], { env })).stdout,
+    run,
     async close() {
       await stop();
+      await database?.drop();
       await rm(scratch, { recursive: true, force: true });
     },
   };

@@ -2,7 +2,16 @@ import { openInMemory, openOnDisk } from './embedded/open.js';
 import { migrate } from './migrate.js';
 import { createPool, databaseOn, prepared } from './pool.js';
 
-const REQUEST_STATEMENT_MS = 30_000;
+// The phone gives up on a request after ten seconds.
+const PATIENCE_MS = 10_000;
+const SERVING_LIMITS = {
+  connectionTimeoutMillis: PATIENCE_MS,
+  statement_timeout: PATIENCE_MS,
+  // Timed on our side, for a database too far gone to keep the limit above.
+  query_timeout: PATIENCE_MS + 2000,
+  // Frees the locks of an API process that has itself gone silent.
+  idle_in_transaction_session_timeout: 6 * PATIENCE_MS,
+};
 
 /**
  * Opens PostgreSQL, or the embedded engine when no `DATABASE_URL` is set, and brings its tables up to date unless given
@@ -14,15 +23,23 @@ export function openDatabase({ DATABASE_URL, DATA_DIR }, given) {
   return DATA_DIR === 'memory' ? openInMemory(options) : openOnDisk(DATA_DIR, options);
 }
 
-function openPostgres(connectionString, { serving, prepare }) {
-  const pool = createPool({
-    connectionString,
-    application_name: 'golf-community',
-    keepAlive: true,
-    keepAliveInitialDelayMillis: 10_000,
-    statement_timeout: serving && REQUEST_STATEMENT_MS,
-    // As on the embedded engine. Compiling a query costs more than any of ours takes to run.
-    options: '-c timezone=UTC -c jit=off',
-  });
-  return prepared(databaseOn(pool), prepare);
+const connect = (connectionString, limits) =>
+  databaseOn(
+    createPool({
+      connectionString,
+      application_name: 'golf-community',
+      keepAlive: true,
+      keepAliveInitialDelayMillis: 10_000,
+      // As on the embedded engine. Compiling a query costs more than any of ours takes to run.
+      options: '-c timezone=UTC -c jit=off',
+      ...limits,
+    }),
+  );
+
+/** A migration may take as long as it needs, so the limits begin after it. */
+async function openPostgres(connectionString, { serving, prepare }) {
+  const unlimited = await prepared(connect(connectionString), prepare);
+  if (!serving) return unlimited;
+  await unlimited.close();
+  return connect(connectionString, SERVING_LIMITS);
 }

@@ -7,6 +7,8 @@ const ATTEMPTS = 5;
 const LOST_A_RACE = ['40001', '40P01'];
 // Connection, resources (a full disk), shutdown or timeout, input and output, and a read-only standby.
 const OUTAGE = /^(08...|53...|57...|58...|25006)$/;
+// How `pg` reports its `query_timeout`, which has no code.
+const NO_ANSWER = 'Query read timeout';
 
 /** The database cannot be reached or cannot write just now. The same request may well work later. */
 export class DatabaseUnavailable extends Error {
@@ -30,7 +32,7 @@ export function databaseOn(pool, options) {
     const client = await pool.connect().catch((error) => Promise.reject(new DatabaseUnavailable(error)));
     const send = (query) =>
       client.query(query).catch((error) => {
-        if (OUTAGE.test(error.code)) broken.add(client);
+        if (OUTAGE.test(error.code) || error.message === NO_ANSWER) broken.add(client);
         throw broken.has(client) ? new DatabaseUnavailable(error) : error;
       });
     try {
@@ -62,8 +64,8 @@ export function databaseOn(pool, options) {
         if (command !== 'COMMIT') throw new Error('A statement failed, so the transaction was rolled back.');
         return result;
       } catch (error) {
-        // If this fails too the connection is gone, which also rolls back.
-        await send('rollback').catch(() => {});
+        // After an outage, or if this fails too, the connection is dropped, which also rolls back.
+        if (!(error instanceof DatabaseUnavailable)) await send('rollback').catch(() => {});
         throw error;
       }
     });

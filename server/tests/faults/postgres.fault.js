@@ -4,6 +4,7 @@ import { httpCaller, signUp } from '../../../scripts/support/httpCaller.js';
 import { startPostgres } from '../../../scripts/support/postgres.js';
 import { startServerProcess } from '../../../scripts/support/serverProcess.js';
 import { openDatabase } from '../../src/db/database.js';
+import { cableTo } from '../support/cable.js';
 import { assertOnlyOutages, startRoundAt, startScoring } from '../support/scoringField.js';
 import { befriend } from '../support/testApi.js';
 import { saveHole } from '../support/testRounds.js';
@@ -27,6 +28,33 @@ test('a second process serves no stale card, ex-friend or revoked session', asyn
   await assert.rejects(watch(), { status: 404 });
   await ben.post('/auth/sign-out');
   await assert.rejects(watch(), { status: 401 });
+});
+
+test('wrong passwords are counted together, whichever process hears them', async (t) => {
+  const limited = await Promise.all([1, 2].map(() => startServerProcess({ ...settings, RATE_LIMITS: 'on' })));
+  t.after(() => Promise.all(limited.map((server) => server.stop())));
+  const { email } = await signUp(first.url);
+  const guess = (turn) => httpCaller(limited[turn % 2].url).post('/auth/email', { email, password: `guess ${turn}` });
+
+  const refusals = await Promise.all(
+    Array.from({ length: 16 }, (_, turn) => guess(turn).catch(({ status }) => status)),
+  );
+  assert.deepEqual(refusals.sort(), [...Array(10).fill(401), ...Array(6).fill(429)]);
+});
+
+test('a database that goes silent is an outage, not a wait without end', async (t) => {
+  const cable = await cableTo(postgres.url);
+  const server = await startServerProcess({ DATABASE_URL: cable.url });
+  t.after(() => server.stop().then(cable.close));
+  const golfer = await signUp(server.url);
+
+  cable.silent = true;
+  const onOldAndNewConnections = Array.from({ length: 4 }, () => httpCaller(server.url).get('/health'));
+  await Promise.all(
+    [golfer.get('/me'), ...onOldAndNewConnections].map((call) => assert.rejects(call, { status: 503 })),
+  );
+  cable.silent = false;
+  assert.equal((await golfer.get('/me')).id, golfer.id);
 });
 
 test('when PostgreSQL crashes under load the API says so, recovers by itself and has lost nothing', async (t) => {
