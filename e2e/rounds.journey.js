@@ -146,9 +146,10 @@ test('a round is set up, played, finished and submitted with no signal, and arri
   const page = await openPhone({ golfer: ana, path: 'score', viewport: { width: 320, height: 640 } });
   await buttonWith(page, /Play again/).waitFor();
   await page.waitForFunction(
-    (wanted) => wanted.every((text) => localStorage.getItem('browsing-cache')?.includes(text)),
+    (wanted) => wanted.every((text) => localStorage.getItem('first-tee')?.includes(text)),
     [`["courses","${courseId}"]`, ben.id],
   );
+  await page.addInitScript(() => localStorage.removeItem('browsing-cache'));
 
   // The app's own files still load, as they do on a phone.
   const isApi = (url) => !url.pathname.startsWith('/app');

@@ -1,6 +1,8 @@
 export const ROUND_KEYS = {
   history: ['rounds', 'history'],
   playingNow: ['rounds', 'playing-now'],
+  circle: ['rounds', 'circle'],
+  newFlight: (roundId) => ['rounds', 'new-flight', roundId],
   live: (roundId) => ['rounds', 'live', roundId],
   nearbyCourses: (position) => ['rounds', 'nearby-courses', position],
 };

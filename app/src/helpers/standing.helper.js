@@ -38,11 +38,12 @@ function betterBallSummary(card) {
   };
 }
 
-function leadersText(card, rows) {
+function leadersText(card, rows, isOver) {
   const leaders = rows.filter((row) => row.position === rows[0].position);
-  if (leaders.length > 2) return `${leaders.length} share the lead`;
+  if (leaders.length > 2) return `${leaders.length} ${isOver ? 'tied' : 'share the lead'}`;
   const names = leaders.map((row) => shortName(row.player, card)).join(' & ');
-  return `${names} ${leaders.length === 1 ? 'leads' : 'lead'}`;
+  const [alone, together] = isOver ? ['won', 'tied'] : ['leads', 'lead'];
+  return `${names} ${leaders.length === 1 ? alone : together}`;
 }
 
 function boardSummary(card) {
@@ -51,7 +52,7 @@ function boardSummary(card) {
   const isOver = card.status !== 'in_progress';
   const stake = card.skins && !isOver && `Next hole is worth ${counted(card.skins.nextHoleWorth, 'skin')}`;
   return {
-    headline: hasLeader ? `${leadersText(card, rows)}, ${rows[0].figure}` : 'No leader yet',
+    headline: hasLeader ? `${leadersText(card, rows, isOver)}, ${rows[0].figure}` : 'No leader yet',
     detail: stake || counted(rows.length, 'player'),
   };
 }

@@ -1,7 +1,7 @@
 import { formatHandicap, formatToPar } from '@golf-community/rules/format';
-import { ENTRY_STATUSES, eventHoles, FORMAT_NAMES } from '@golf-community/rules/tournament';
+import { ENTRY_STATUSES, eventHoles, eventTee, FORMAT_NAMES } from '@golf-community/rules/tournament';
 import { API_URL, WEB_BASE_PATH } from '../config';
-import { formatDay } from './calendar.helper';
+import { dayKey, formatDay } from './calendar.helper';
 import { counted } from './cardText.helper';
 import { dotted, ratingText, teeTitle } from './courseText.helper';
 
@@ -15,6 +15,10 @@ export const entriesOn = (event, flight) =>
     .sort((a, b) => flight.entryIds.indexOf(a.id) - flight.entryIds.indexOf(b.id));
 
 export const withoutFlight = (event) => event.entries.filter((entry) => !entry.roundId && entry.status === 'playing');
+
+/** The soonest of a golfer's events that are still to be played. The list comes latest first. */
+export const nextEvents = (events, count) =>
+  events.filter(({ status, date }) => status !== 'finished' && date >= dayKey()).slice(-count);
 
 export const namesOf = (entries) => entries.map((entry) => entry.name).join(', ');
 
@@ -51,4 +55,25 @@ export const teeOption = (tee) => ({ value: tee.id, label: teeTitle(tee), hint: 
 export const nextStart = (event) => ({
   time: event.flights.at(-1)?.time ?? '09:00',
   startHole: eventHoles(event)[0].number,
+});
+
+/** The set-up of a flight that a player starts on their phone, with the event's copies of each tee and handicap. */
+export const flightSetup = (event, entries, startHole) => ({
+  mode: 'tournament',
+  tournamentId: event.id,
+  organiserId: event.organiserId,
+  courseId: event.courseId,
+  courseName: event.courseName,
+  teeSetId: event.teeSetId,
+  game: event.format,
+  allowance: event.allowance,
+  layout: event.layout,
+  startHole,
+  players: entries.map(({ id, userId, name, teeSetId, index }) => ({
+    entryId: id,
+    userId,
+    name,
+    index,
+    tee: eventTee(event, teeSetId),
+  })),
 });

@@ -1,32 +1,34 @@
-import { lineOf } from '@golf-community/rules/roundRights';
 import { useState } from 'react';
-import { formatDay } from '../helpers/calendar.helper';
+import { ROUND_KEYS } from '../constants/rounds.constants';
+import { contendersFor, lineOfContender } from '../helpers/comparison.helper';
 import { featuredLine } from '../helpers/featuredLine.helper';
-import useKeptRounds from './useKeptRounds';
+import { fetchCircleRounds } from '../services/rounds.api';
+import usePagedQuery from './usePagedQuery';
+import useRound from './useRound';
+import useRoundHistory from './useRoundHistory';
 import useSession from './useSession';
 
-const contender = (card, player, label) => ({ value: player.id, label, hint: card.courseName, card, player });
+/** A contender's `round` as a query, and their `player` once it has come. */
+function useSide(contender, userId) {
+  const round = useRound(contender.roundId);
+  return { contender, round, player: round.data && lineOfContender(round.data, contender, userId) };
+}
 
-/** Two `contenders` to set side by side: the round's players, and the golfer's own other rounds on this phone. */
+/** Two sides to compare, from this round's players, the golfer's other rounds, and their friends' latest. */
 export default function useComparison(card, playerId) {
   const userId = useSession().user.id;
-  const { cards } = useKeptRounds();
+  const history = useRoundHistory();
+  const circle = usePagedQuery({ queryKey: ROUND_KEYS.circle, fetchPage: fetchCircleRounds, meta: { persist: false } });
   const [leftId, setLeftId] = useState(playerId);
   const [rightId, setRightId] = useState(null);
-
-  const isSameCourse = (other) => Number(other.courseId === card.courseId);
-  const ownRounds = cards
-    .filter((other) => other.id !== card.id && lineOf(other, userId)?.thru > 0)
-    .sort((a, b) => isSameCourse(b) - isSameCourse(a));
-  const contenders = [
-    ...card.players.map((player) => contender(card, player, player.name)),
-    ...ownRounds.map((other) => contender(other, lineOf(other, userId), `You, ${formatDay(other.startedAt)}`)),
-  ];
 
   const featuredId = featuredLine(card, userId).id;
   const choose = (among, id) =>
     among.find(({ value }) => value === id) ?? among.find(({ value }) => value === featuredId) ?? among[0];
-  const left = choose(contenders, leftId);
-  const rivals = contenders.filter((other) => other !== left);
-  return { contenders, rivals, left, right: choose(rivals, rightId), setLeftId, setRightId };
+  const contenders = contendersFor({ card, ownRounds: history.items, friendsRounds: circle.items, userId });
+  const left = useSide(choose(contenders, leftId), userId);
+  const rivals = contenders.filter((other) => other !== left.contender);
+  const right = useSide(choose(rivals, rightId) ?? left.contender, userId);
+
+  return { contenders, rivals, left, right, setLeftId, setRightId, isLoading: circle.isLoading || !history.isSettled };
 }

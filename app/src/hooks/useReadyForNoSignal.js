@@ -1,35 +1,56 @@
 import { useQueries } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { COURSE_KEYS } from '../constants/courses.constants';
+import { FRIEND_KEYS } from '../constants/friends.constants';
+import { ROUND_KEYS } from '../constants/rounds.constants';
+import { TOURNAMENT_KEYS } from '../constants/tournaments.constants';
 import { isBehindServer } from '../helpers/roundHistory.helper';
+import { nextEvents } from '../helpers/tournament.helper';
+import { keepForFirstTee } from '../services/cache.service';
 import { fetchCourse } from '../services/courses.api';
+import { fetchTournamentView } from '../services/tournaments.api';
 import useFriends from './useFriends';
 import useRoundHistory from './useRoundHistory';
 import useScorekeeper from './useScorekeeper';
 import useSession from './useSession';
+import useTournaments from './useTournaments';
 
-const COURSE_FRESH_MS = 10 * 60 * 1000;
+const FRESH_MS = 10 * 60 * 1000;
 const LATEST_ROUNDS = 3;
+const NEXT_EVENTS = 2;
+const LIST_KEYS = [FRIEND_KEYS.all, ROUND_KEYS.history, TOURNAMENT_KEYS.mine];
 
-/** Fetches what a first tee with no signal needs: friends, the home and recent courses, and the latest rounds. */
-export default function useReadyForNoSignal() {
-  const { user } = useSession();
+const courseQuery = (id) => ({ queryKey: COURSE_KEYS.course(id), queryFn: () => fetchCourse(id), staleTime: FRESH_MS });
+
+const eventQuery = ({ id }) => ({
+  queryKey: TOURNAMENT_KEYS.view('event', id),
+  queryFn: ({ client, queryKey }) => fetchTournamentView('event', id, client.getQueryData(queryKey)),
+  staleTime: FRESH_MS,
+});
+
+function useLatestRoundsKept({ items, served, dataUpdatedAt }) {
   const keeper = useScorekeeper();
-  const { items, served, courses, dataUpdatedAt } = useRoundHistory();
-  useFriends();
-
-  const courseIds = new Set([user.homeCourseId, ...courses.map(({ id }) => id)].filter(Boolean));
-  useQueries({
-    queries: [...courseIds].map((id) => ({
-      queryKey: COURSE_KEYS.course(id),
-      queryFn: () => fetchCourse(id),
-      staleTime: COURSE_FRESH_MS,
-    })),
-  });
-
   const wanted = items.filter((item, at) => (item.card ? isBehindServer(item, served) : at < LATEST_ROUNDS));
   const wantedIds = wanted.map(({ id }) => id).join();
   useEffect(() => {
     if (wantedIds && dataUpdatedAt) Promise.allSettled(wantedIds.split(',').map(keeper.refresh));
   }, [keeper, wantedIds, dataUpdatedAt]);
+}
+
+/** Keeps what a first tee with no signal needs: friends, home and recent courses, next events and latest rounds. */
+export default function useReadyForNoSignal() {
+  const { homeCourseId } = useSession().user;
+  const [friends, history, events] = [useFriends(), useRoundHistory(), useTournaments()];
+  useLatestRoundsKept(history);
+
+  const courseIds = new Set([homeCourseId, ...history.courses.map(({ id }) => id)].filter(Boolean));
+  const queries = [...[...courseIds].map(courseQuery), ...nextEvents(events.items, NEXT_EVENTS).map(eventQuery)];
+  const answers = [friends, history, events, ...useQueries({ queries })];
+
+  const keys = JSON.stringify([...LIST_KEYS, ...queries.map(({ queryKey }) => queryKey)]);
+  const answerTimes = answers.map(({ dataUpdatedAt }) => dataUpdatedAt).join();
+  const { isSettled } = history;
+  useEffect(() => {
+    if (isSettled) keepForFirstTee(JSON.parse(keys));
+  }, [isSettled, keys, answerTimes]);
 }

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryCache, QueryClient } from '@tanstack/react-query';
+import { hashKey, QueryCache, QueryClient } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
   persistQueryClientSave,
@@ -32,34 +32,45 @@ export const queryClient = new QueryClient({
 const firstPageOf = (data) =>
   data?.pageParams ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) } : data;
 
-/** Keeps the newest answers that fit, each as it was before any failed refresh. */
-function serialiseWithinCap(cache) {
+/** An answer as it was before any failed refresh. */
+const asLastFetched = (query) => ({
+  ...query,
+  state: {
+    ...query.state,
+    data: firstPageOf(query.state.data),
+    status: 'success',
+    error: null,
+    fetchFailureReason: null,
+  },
+});
+
+function newestThatFit(queries) {
   let room = MAX_STORED_CHARACTERS;
-  const queries = [];
-  for (const query of [...cache.clientState.queries].sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)) {
-    const kept = {
-      ...query,
-      state: {
-        ...query.state,
-        data: firstPageOf(query.state.data),
-        status: 'success',
-        error: null,
-        fetchFailureReason: null,
-      },
-    };
-    const { length } = JSON.stringify(kept);
-    if (length > room) continue;
-    room -= length;
-    queries.push(kept);
-  }
-  return JSON.stringify({ ...cache, clientState: { mutations: [], queries } });
+  return [...queries]
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .filter((query) => {
+      const { length } = JSON.stringify(query);
+      const fits = length <= room;
+      if (fits) room -= length;
+      return fits;
+    });
 }
 
-const persister = createAsyncStoragePersister({
-  storage: AsyncStorage,
-  key: 'browsing-cache',
-  serialize: serialiseWithinCap,
-});
+const persisterAt = (key, choose = (queries) => queries) =>
+  createAsyncStoragePersister({
+    storage: AsyncStorage,
+    key,
+    serialize: (cache) =>
+      JSON.stringify({
+        ...cache,
+        clientState: { mutations: [], queries: choose(cache.clientState.queries.map(asLastFetched)) },
+      }),
+  });
+
+const persister = persisterAt('browsing-cache', newestThatFit);
+const firstTeePersister = persisterAt('first-tee');
+
+const hasAnswer = ({ state }) => state.data !== undefined && state.status !== 'pending';
 
 const storedFor = (accountId) => ({
   queryClient,
@@ -67,8 +78,16 @@ const storedFor = (accountId) => ({
   buster: `${CACHE_VERSION}:${accountId ?? 'guest'}`,
   maxAge: 30 * DAY_MS,
   dehydrateOptions: {
-    shouldDehydrateQuery: ({ state, meta }) =>
-      state.data !== undefined && state.status !== 'pending' && meta?.persist !== false,
+    shouldDehydrateQuery: (query) => hasAnswer(query) && query.meta?.persist !== false,
+  },
+});
+
+const firstTeeFor = (accountId, queryKeys = []) => ({
+  ...storedFor(accountId),
+  persister: firstTeePersister,
+  maxAge: Infinity,
+  dehydrateOptions: {
+    shouldDehydrateQuery: (query) => hasAnswer(query) && queryKeys.some((key) => hashKey(key) === query.queryHash),
   },
 });
 
@@ -84,9 +103,12 @@ function storeFor(accountId) {
 /** Brings back what this account, or a guest (null), last saw. Anyone else's cache is thrown away unread. */
 export async function restoreCache(accountId) {
   // An unreadable cache is removed by the library, and is only a cache.
-  await persistQueryClientRestore(storedFor(accountId)).catch(() => {});
+  await Promise.allSettled([storedFor(accountId), firstTeeFor(accountId)].map(persistQueryClientRestore));
   storeFor(accountId);
 }
+
+/** Stores just these answers apart from the rest, where neither other browsing nor a winter off can push them out. */
+export const keepForFirstTee = (queryKeys) => persistQueryClientSave(firstTeeFor(owner, queryKeys));
 
 /** Forgets everything that the last account saw, on screen and on disk. */
 export function handCacheTo(accountId) {
@@ -95,7 +117,9 @@ export function handCacheTo(accountId) {
   queryClient.removeQueries({ type: 'inactive' });
   queryClient.resetQueries();
   storeFor(accountId);
-  persister.removeClient();
-  // Replaces a throttled write of the last account's answers, if one is waiting.
-  persistQueryClientSave(storedFor(accountId));
+  for (const stored of [storedFor(accountId), firstTeeFor(accountId)]) {
+    stored.persister.removeClient();
+    // Replaces a throttled write of the last account's answers, if one is waiting.
+    persistQueryClientSave(stored);
+  }
 }

@@ -20,6 +20,7 @@ export const TOURNAMENT_WRITES = {
   delete: (id) => api.delete(eventUrl(id)),
   finish: (id) => api.post(`${eventUrl(id)}/finish`),
   reopen: (id) => api.post(`${eventUrl(id)}/reopen`),
+  takeOver: (id) => api.post(`${eventUrl(id)}/take-over`),
   previewList: (id, list) => api.post(`${eventUrl(id)}/entries/preview`, list),
   addEntries: (id, players) => api.post(`${eventUrl(id)}/entries`, { players }),
   changeEntry: (id, { entryId, ...changes }) => api.patch(entryUrl(id, entryId), changes),

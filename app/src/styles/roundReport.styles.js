@@ -16,10 +16,17 @@ export default StyleSheet.create({
   posterGrid: { boxShadow: 'none' },
   posterFrame: { borderRadius: radius.card, overflow: 'hidden' },
 
+  tableRow: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: 2 },
+  tableHead: { minHeight: 28, backgroundColor: colors.charcoal },
+  tableRule: { borderTopWidth: 1, borderColor: colors.hairline },
+  tableCell: { flex: 1, minWidth: 0 },
+  tableMark: { paddingTop: 9 },
+
   versus: { paddingHorizontal: space.lg, paddingVertical: space.sm },
   versusSide: { flex: 2, alignItems: 'center' },
   versusLabel: { flex: 3 },
   versusFigure: { paddingHorizontal: space.md, paddingVertical: space.xs },
   better: { borderRadius: radius.pill, backgroundColor: colors.goodTint },
+  pickers: { alignItems: 'flex-start' },
   half: { flex: 1 },
 });

@@ -56,6 +56,23 @@ test('a round is submitted and withdrawn, and one deleted with no signal stays o
   await waitFor(async () => expect(await statuses(ana)).toEqual([]));
 });
 
+test('two friends’ separate rounds are compared, and a round’s putts are read back hole by hole', async () => {
+  const [ana, ben, cho] = await Promise.all(['Ana Lind', 'Ben Okafor', 'Cho Park'].map((name) => makeGolfer(name)));
+  await makeFriends(ana, ben, cho);
+  const bens = await teeOff(ben);
+  const par = bens.parOf(1);
+  const scores = [{ playerId: bens.players[0].id, strokes: par + 1, putts: 3, fairway: 'hit', gir: true }];
+  await ben.put(`/rounds/${bens.id}/holes/1`, { scores });
+  await finishedRound(cho, { holes: 2 });
+
+  await renderApp({ golfer: ana, path: `rounds/${bens.id}/live` });
+  await press('Hole by hole', 'radio');
+  await screen.findByLabelText(/^Hole 1, yards \d+, par \d, \d, bogey, putts 3, fairway hit, green hit$/);
+  await press('Compare');
+  await screen.findByRole('button', { name: 'Against: Cho Park' });
+  expect(await screen.findByLabelText(`Hole 1: ${par + 1} against ${par}`)).toBeOnTheScreen();
+});
+
 test('a golfer is found by name and asked, a request is accepted, and a friend is removed', async () => {
   const [ana, ben, cho] = await Promise.all([makeGolfer('Ana Lind'), makeGolfer('Ben Okafor'), makeGolfer()]);
   const name = `Cho ${cho.id.slice(0, 8)}`;

@@ -7,7 +7,7 @@ import { answerDialog, fillIn, makeGolfer, press, renderApp, setAirplaneMode } f
 async function societyDay() {
   const [organiser, ana] = [await makeGolfer('Olga Berg'), await makeGolfer('Ana Lind')];
   const { teeSets } = await organiser.get(`/courses/${SAMPLE_COURSE_ID}`);
-  const details = { name: 'Sample Cup', date: '2027-06-05', format: 'stroke', divisionLimits: [12] };
+  const details = { name: 'Sample Cup', date: '2099-06-05', format: 'stroke', divisionLimits: [12] };
   const event = await organiser.post('/tournaments', {
     ...details,
     courseId: SAMPLE_COURSE_ID,
@@ -49,21 +49,43 @@ test('New round’s tournament mode refuses a wrong code, and opens the flight f
   expect(await row('Save hole 1')).toBeOnTheScreen();
 });
 
-test('a player with no flight invites a friend, picks a partner and starts scoring', async () => {
+test('a player with no flight and no signal picks a partner and scores, and it reaches the board later', async () => {
   const day = await societyDay();
   const share = jest.spyOn(Share, 'share').mockResolvedValue({});
   await renderApp({ golfer: day.ana, path: day.url });
   await press('Invite');
   expect(share.mock.calls[0][0].message).toContain(`/app/join/${day.event.joinCode}`);
 
+  await setAirplaneMode(true);
   await press('Start my flight');
   await press('Cat Diaz', 'checkbox');
   await press('Start scoring');
-  await row('Save hole 1');
-  expect((await day.read()).entries.filter((entry) => entry.roundId).map((entry) => entry.name)).toEqual([
-    'Cat Diaz',
-    'Ana Lind',
-  ]);
+  await press('Ana Lind, strokes 5', 'radio');
+  await press('Cat Diaz, strokes 4', 'radio');
+  await press('Save hole 1');
+  await row('Save hole 2');
+
+  // Meanwhile the organiser has drawn them into a flight with Bob.
+  await day.draw();
+  await setAirplaneMode(false);
+  await screen.findByText(/Your flight has changed/);
+  await screen.findByRole('radio', { name: 'Bob Roy, strokes 4' });
+  await waitFor(async () =>
+    expect((await day.ana.get(`${day.url}/leaderboard`)).rows).toMatchObject([
+      { name: 'Cat Diaz', gross: 4 },
+      { name: 'Ana Lind', gross: 5 },
+      { name: 'Bob Roy', thru: 0 },
+    ]),
+  );
+});
+
+test('a player takes over from an organiser who has deleted their account', async () => {
+  const day = await societyDay();
+  await day.organiser.delete('/me');
+  await renderApp({ golfer: day.ana, path: day.url });
+  await press('Become the organiser');
+  await answerDialog('Take over');
+  expect(await row('Edit tournament')).toBeOnTheScreen();
 });
 
 test('the board turns to net and to a division, and stays when the signal goes', async () => {

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
-import { handCacheTo, queryClient, restoreCache } from '../../src/services/cache.service';
+import { handCacheTo, keepForFirstTee, queryClient, restoreCache } from '../../src/services/cache.service';
 
 const stored = async () => (await AsyncStorage.getItem('browsing-cache')) ?? '';
 const untilStored = (text) => waitFor(async () => expect(await stored()).toContain(text));
@@ -56,4 +56,20 @@ test('of a long list, only the first page is kept', async () => {
   await untilStored('Aberdovey');
   await reopenAs('ana');
   expect(queryClient.getQueryData(['courses'])).toEqual({ pages: ['Aberdovey'], pageParams: [null] });
+});
+
+test('what the first tee needs outlasts a full cache and a winter off, but not signing out', async () => {
+  const firstTee = () => AsyncStorage.getItem('first-tee');
+  queryClient.setQueryData(['friendships'], 'Ben, off 12.4', { updatedAt: 1 });
+  await keepForFirstTee([['friendships']]);
+  await AsyncStorage.setItem('first-tee', JSON.stringify({ ...JSON.parse(await firstTee()), timestamp: 1 }));
+  queryClient.setQueryData(['news'], 'x'.repeat(599_500));
+  await untilStored('news');
+  expect(await stored()).not.toContain('Ben');
+
+  await reopenAs('ana');
+  expect(queryClient.getQueryData(['friendships'])).toBe('Ben, off 12.4');
+  handCacheTo(null);
+  await waitFor(async () => expect(await firstTee()).toContain('guest'));
+  expect(await firstTee()).not.toContain('Ben');
 });

@@ -3,17 +3,23 @@ import { formatToPar } from '@golf-community/rules/format';
 import { describeStats, SPREAD_LABELS } from '../../helpers/roundStats.helper';
 import useComparison from '../../hooks/useComparison';
 import styles from '../../styles/roundReport.styles';
-import { Empty, Row, RowGroup, Section } from '../Common';
+import { Empty, QueryState, Row, RowGroup, Section, Skeleton } from '../Common';
 import { PickerField } from '../Form';
 import VersusRow from './VersusRow';
 
 function totalsOf(player) {
   const played = (figure) => (player.thru > 0 ? figure : null);
-  const toPar = played(player.toPar);
+  const againstPar = (label, toPar) => ({
+    label,
+    value: toPar === null ? null : formatToPar(toPar),
+    merit: toPar && -toPar / player.thru,
+  });
+  const hasHandicap = (player.index ?? player.declaredIndex) !== null && player.points !== null;
   return [
     { label: 'Holes', value: player.thru },
     { label: 'Strokes', value: played(player.gross) },
-    { label: 'To par', value: toPar === null ? null : formatToPar(toPar), merit: toPar && -toPar / player.thru },
+    againstPar('To par', played(player.toPar)),
+    againstPar('Net to par', hasHandicap ? played(player.netToPar) : null),
     { label: 'Points', value: played(player.points), merit: played(player.points && player.points / player.thru) },
   ];
 }
@@ -34,7 +40,7 @@ function VersusTable({ title, players, rowsOf }) {
   const [lefts, rights] = players.map(rowsOf);
   const rows = lefts
     .map((left, at) => ({ label: left.label, left, right: rights[at] }))
-    .filter(({ left, right }) => left.value != null || right.value != null);
+    .filter(({ left, right }) => left.value || right.value);
   if (rows.length === 0) return null;
   return (
     <Section title={title}>
@@ -47,23 +53,44 @@ function VersusTable({ title, players, rowsOf }) {
   );
 }
 
-export default function Comparison({ card, playerId }) {
-  const { contenders, rivals, left, right, setLeftId, setRightId } = useComparison(card, playerId);
-  if (!right) {
-    const message = 'Once you have played another round, it can stand beside this one.';
-    return <Empty icon="compare-horizontal" title="Nothing to compare yet" message={message} />;
-  }
+function Tables({ left, right }) {
   const players = [left.player, right.player];
-  const isSameCourse = left.card.courseId === right.card.courseId;
+  if (players.includes(undefined)) return <Empty icon="account-off-outline" title="That player has left the card" />;
+  const [first, second] = [left.round.data, right.round.data];
+  const isSameCourse = first.courseId === second.courseId && first.courseName === second.courseName;
+  const numbers = [...new Set([...first.order, ...second.order])];
   return (
     <>
-      <Row>
-        <PickerField label="Player" options={contenders} value={left.value} onChange={setLeftId} style={styles.half} />
-        <PickerField label="Against" options={rivals} value={right.value} onChange={setRightId} style={styles.half} />
-      </Row>
       <VersusTable title="Score" players={players} rowsOf={totalsOf} />
       <VersusTable title="Stats" players={players} rowsOf={statsOf} />
-      {isSameCourse && <VersusTable title="Hole by hole" players={players} rowsOf={holesOf(left.card.order)} />}
+      {isSameCourse && <VersusTable title="Hole by hole" players={players} rowsOf={holesOf(numbers)} />}
+    </>
+  );
+}
+
+function SidePicker({ side: { contender }, ...picker }) {
+  return <PickerField {...picker} value={contender.value} hint={contender.where} style={styles.half} />;
+}
+
+export default function Comparison({ card, playerId }) {
+  const { contenders, rivals, left, right, setLeftId, setRightId, isLoading } = useComparison(card, playerId);
+  if (rivals.length === 0) {
+    const message = 'Once you or a friend have played another round, it can stand beside this one.';
+    return isLoading ? (
+      <Skeleton />
+    ) : (
+      <Empty icon="compare-horizontal" title="Nothing to compare yet" message={message} />
+    );
+  }
+  return (
+    <>
+      <Row style={styles.pickers}>
+        <SidePicker label="Player" side={left} options={contenders} onChange={setLeftId} />
+        <SidePicker label="Against" side={right} options={rivals} onChange={setRightId} />
+      </Row>
+      <QueryState query={left.player ? right.round : left.round}>
+        {() => <Tables left={left} right={right} />}
+      </QueryState>
     </>
   );
 }

@@ -6,15 +6,17 @@ import { formatOf } from '../../helpers/roundText.helper';
 import styles from '../../styles/roundReport.styles';
 import { Row, Stack, Text } from '../Common';
 
+const isOnPoints = (card, player) => card.game === 'stableford' && player.points !== null;
+
 /** Net figures would only repeat the gross for a player with no handicap. */
 function figuresOf(card, player) {
   const hasHandicap = (player.index ?? player.declaredIndex) !== null;
   const hasScored = player.thru > 0;
   const net = player.net ?? (player.netToPar === null ? null : formatToPar(player.netToPar));
   const figures = {
-    Thru: hasScored && player.thru < card.order.length ? player.thru : null,
+    Gross: hasScored && isOnPoints(card, player) ? player.gross : null,
     Net: hasScored && hasHandicap && !isOffLowest(card.game) ? net : null,
-    Points: hasScored && (hasHandicap || card.game === 'stableford') ? player.points : null,
+    Points: hasScored && hasHandicap && !isOnPoints(card, player) ? player.points : null,
     [isOffLowest(card.game) ? 'Strokes received' : 'Plays off']: hasHandicap
       ? formatStrokes(player.playingHandicap)
       : null,
@@ -22,22 +24,25 @@ function figuresOf(card, player) {
   return Object.entries(figures).filter(([, figure]) => figure !== null);
 }
 
-function Total({ player }) {
-  if (player.thru === 0 || player.gross === null) {
+function Total({ card, player }) {
+  const { thru, gross, toPar, points } = player;
+  const onPoints = isOnPoints(card, player);
+  if (thru === 0 || (gross === null && !onPoints)) {
     return (
       <Text variant="subheading" tone="onDarkSecond">
-        {player.thru === 0 ? 'No holes scored yet' : 'Picked up, so no gross total'}
+        {thru === 0 ? 'No holes scored yet' : 'Picked up, so no gross total'}
       </Text>
     );
   }
   return (
-    <Row gap="md" style={styles.headline}>
+    <Row wrap gap="md" style={styles.headline}>
       <Text variant="display" tone="onDark">
-        {player.gross}
+        {onPoints ? points : gross}
       </Text>
       <Text variant="title" tone="sky">
-        {formatToPar(player.toPar)}
+        {onPoints ? 'pts' : formatToPar(toPar)}
       </Text>
+      {thru < card.order.length && <Text tone="onDarkSecond">{`thru ${thru}`}</Text>}
     </Row>
   );
 }
@@ -59,7 +64,7 @@ export default function RoundHeadline({ card, player }) {
         <Text variant="label" tone="onDark">
           {player.name}
         </Text>
-        <Total player={player} />
+        <Total card={card} player={player} />
       </Stack>
       {figures.length > 0 && (
         <Row>

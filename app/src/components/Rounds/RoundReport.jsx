@@ -6,15 +6,22 @@ import useSession from '../../hooks/useSession';
 import styles from '../../styles/roundReport.styles';
 import GameStanding from '../Card/GameStanding';
 import Scorecard from '../Card/Scorecard';
-import { Button, Card, ChipChoice } from '../Common';
+import { Button, Card, ChipChoice, Segments } from '../Common';
+import HoleByHole from './HoleByHole';
 import RoundHeadline from './RoundHeadline';
 import RoundStats from './RoundStats';
+
+const VIEWS = [
+  { value: 'card', label: 'Scorecard' },
+  { value: 'holes', label: 'Hole by hole' },
+];
 
 /** A round as anyone who may see it reads it, one player at a time. `children` go under the result. */
 export default function RoundReport({ card, children }) {
   const navigation = useNavigation();
   const { user } = useSession();
   const [playerId, setPlayerId] = useState(null);
+  const [view, setView] = useState('card');
   const player = card.players.find(({ id }) => id === playerId) ?? featuredLine(card, user.id);
   const everyone = card.players.map((line) => ({ value: line.id, label: shortName(line, card) }));
   const compare = () => navigation.navigate('Compare', { roundId: card.id, playerId: player.id });
@@ -29,7 +36,12 @@ export default function RoundReport({ card, children }) {
       </Card>
       {children}
       <GameStanding card={card} />
-      <Scorecard card={card} players={cardMatesOf(card, player)} />
+      <Segments label="Show" options={VIEWS} value={view} onChange={setView} />
+      {view === 'card' ? (
+        <Scorecard card={card} players={cardMatesOf(card, player)} />
+      ) : (
+        <HoleByHole card={card} player={player} />
+      )}
       <RoundStats
         player={player}
         title={player.userId === user.id ? 'Your stats' : `${shortName(player, card)}’s stats`}

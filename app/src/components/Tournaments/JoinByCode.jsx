@@ -1,7 +1,7 @@
 import { joinFormSchema } from '@golf-community/rules/schemas/tournament';
 import { useNavigation } from '@react-navigation/native';
-import { entryOf } from '../../helpers/tournament.helper';
 import useJoinTournament from '../../hooks/useJoinTournament';
+import useOwnFlight from '../../hooks/useOwnFlight';
 import useSchemaForm from '../../hooks/useSchemaForm';
 import useSession from '../../hooks/useSession';
 import useTournaments from '../../hooks/useTournaments';
@@ -16,10 +16,11 @@ export default function JoinByCode({ code = '' }) {
   const { user } = useSession();
   const form = useSchemaForm(joinFormSchema, { joinCode: code.toUpperCase(), declaredIndex: '' });
   const join = useJoinTournament();
+  const ownFlightIn = useOwnFlight();
   const current = useTournaments().items.filter((event) => event.status !== 'finished');
 
   function open(event) {
-    const { roundId } = entryOf(event, user.id);
+    const { roundId } = ownFlightIn(event);
     navigation.replace('Tournament', { tournamentId: event.id });
     if (roundId && event.status !== 'finished') navigation.navigate('HoleEntry', { roundId });
   }

@@ -2,8 +2,9 @@ import { PLAYERS_ON_A_CARD } from '@golf-community/rules/roundSetup';
 import { flightStartSchema } from '@golf-community/rules/schemas/tournament';
 import { useState } from 'react';
 import { matchesTyped } from '../../helpers/textSearch.helper';
-import { handicapText, nextStart, withoutFlight } from '../../helpers/tournament.helper';
+import { flightSetup, handicapText, nextStart, withoutFlight } from '../../helpers/tournament.helper';
 import useSchemaForm from '../../hooks/useSchemaForm';
+import useStartRound from '../../hooks/useStartRound';
 import useTournamentWrite from '../../hooks/useTournamentWrite';
 import { RowGroup, SearchBox, Text } from '../Common';
 import FormSheet from '../Courses/FormSheet';
@@ -12,9 +13,10 @@ import TickRow from './TickRow';
 
 const MOST_SHOWN = 12;
 
-/** With `ownEntry`, a player starts now with partners of their choice. Without, the organiser plans a flight. */
-export default function NewFlightSheet({ event, ownEntry, onMade, onClose }) {
+/** With `ownEntry`, a player starts now, signal or not, with partners of their choice. Without, the organiser plans a flight. */
+export default function NewFlightSheet({ event, ownEntry, onStarted, onClose }) {
   const form = useSchemaForm(flightStartSchema, nextStart(event));
+  const startRound = useStartRound();
   const start = useTournamentWrite('startFlight', event.id);
   const changeStart = useTournamentWrite('changeFlight', event.id);
   const [entryIds, setEntryIds] = useState(ownEntry ? [ownEntry.id] : []);
@@ -23,10 +25,14 @@ export default function NewFlightSheet({ event, ownEntry, onMade, onClose }) {
   const ticked = offered.filter(({ id }) => entryIds.includes(id));
   const matches = offered.filter(({ name }) => matchesTyped(name, text)).slice(0, MOST_SHOWN);
 
-  async function save({ time, startHole }) {
+  async function plan({ time, startHole }) {
     const { id } = await start.mutateAsync({ entryIds, startHole });
-    if (!ownEntry) await changeStart.mutateAsync({ flightId: id, time, startHole });
-    onMade?.(id);
+    await changeStart.mutateAsync({ flightId: id, time, startHole });
+  }
+
+  async function teeOff({ startHole }) {
+    const card = await startRound(flightSetup(event, [ownEntry, ...ticked], startHole));
+    onStarted(card.id);
   }
 
   function row(entry) {
@@ -48,7 +54,7 @@ export default function NewFlightSheet({ event, ownEntry, onMade, onClose }) {
       title={ownEntry ? 'Your flight' : 'New flight'}
       form={form}
       saveLabel={ownEntry ? 'Start scoring' : 'Make the flight'}
-      onSave={save}
+      onSave={ownEntry ? teeOff : plan}
       onClose={onClose}
     >
       <StartFields form={form} event={event} withTime={!ownEntry} />

@@ -2,6 +2,7 @@ import { takesPart } from '@golf-community/rules/roundRights';
 import { Empty, Page, QueryState, Skeleton } from '../../components/Common';
 import HolePage from '../../components/Play/HolePage';
 import UnsentNotice from '../../components/Play/UnsentNotice';
+import useFollowFlight from '../../hooks/useFollowFlight';
 import { useIsPencilLoaded, usePencilled } from '../../hooks/usePencil';
 import useRound from '../../hooks/useRound';
 import useSession from '../../hooks/useSession';
@@ -9,6 +10,7 @@ import useSession from '../../hooks/useSession';
 export default function HoleEntryScreen({ route, navigation }) {
   const { roundId } = route.params;
   const round = useRound(roundId);
+  useFollowFlight(roundId, round);
   const isLoaded = useIsPencilLoaded();
   // Read here, beside the Card, so that a save's scores and the next hole are drawn together.
   const lastSave = usePencilled(roundId, 'lastSave');

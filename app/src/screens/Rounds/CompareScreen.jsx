@@ -6,7 +6,7 @@ export default function CompareScreen({ route }) {
   const { roundId, playerId } = route.params;
   const round = useRound(roundId);
   return (
-    <Page title="Compare" subtitle={round.data?.courseName}>
+    <Page title="Compare">
       <QueryState query={round}>{(card) => <Comparison card={card} playerId={playerId} />}</QueryState>
     </Page>
   );

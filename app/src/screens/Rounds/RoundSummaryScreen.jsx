@@ -7,6 +7,7 @@ import HandicapStatus from '../../components/Rounds/HandicapStatus';
 import RoundReport from '../../components/Rounds/RoundReport';
 import RoundUpkeep from '../../components/Rounds/RoundUpkeep';
 import SummaryButtons from '../../components/Rounds/SummaryButtons';
+import useFollowFlight from '../../hooks/useFollowFlight';
 import useRound from '../../hooks/useRound';
 import useSession from '../../hooks/useSession';
 
@@ -25,7 +26,9 @@ function PlayersSummary({ card }) {
 }
 
 export default function RoundSummaryScreen({ route }) {
-  const round = useRound(route.params.roundId);
+  const { roundId } = route.params;
+  const round = useRound(roundId);
+  useFollowFlight(roundId, round);
   const { user } = useSession();
   const isPlayer = Boolean(round.data) && takesPart(round.data, user.id);
   return (

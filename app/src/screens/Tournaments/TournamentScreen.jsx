@@ -1,10 +1,11 @@
-import { IconButton, Notice, Page } from '../../components/Common';
+import { IconButton, Page } from '../../components/Common';
 import Awaiting from '../../components/Tournaments/Awaiting';
 import EventHero from '../../components/Tournaments/EventHero';
 import EventLinks from '../../components/Tournaments/EventLinks';
 import LateScoresNotice from '../../components/Tournaments/LateScoresNotice';
 import Leaders from '../../components/Tournaments/Leaders';
 import NextStep from '../../components/Tournaments/NextStep';
+import NoOrganiserNotice from '../../components/Tournaments/NoOrganiserNotice';
 import OwnFlight from '../../components/Tournaments/OwnFlight';
 import { entryOf } from '../../helpers/tournament.helper';
 import useSession from '../../hooks/useSession';
@@ -35,9 +36,7 @@ export default function TournamentScreen({ route, navigation }) {
         >
           <EventHero event={event} />
           {isOrganiser && <LateScoresNotice tournamentId={tournamentId} />}
-          {event.organiserId === null && (
-            <Notice message="The organiser has left. You can still score, finish and submit your own card." />
-          )}
+          {event.organiserId === null && event.status !== 'finished' && <NoOrganiserNotice event={event} />}
           {ownEntry ? <OwnFlight event={event} entry={ownEntry} /> : null}
           {event.status !== 'open' && <Leaders tournamentId={tournamentId} />}
           <EventLinks event={event} isOrganiser={isOrganiser} />
