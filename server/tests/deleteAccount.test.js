@@ -1,10 +1,14 @@
 import assert from 'node:assert/strict';
+import { buffer } from 'node:stream/consumers';
 import { test } from 'node:test';
-import { assertRefused, befriend, startApi } from './support/testApi.js';
-import { listCourse, plainTee } from './support/testCourses.js';
+import { assertRefused, befriend } from './support/testApi.js';
+import { listCourse } from './support/testCourses.js';
+import { storedFiles, upload } from './support/testMedia.js';
 import { overPar, PARS, playOut, startTestRound } from './support/testRounds.js';
+import { startWorld } from './support/world.js';
 
-const { db, golfer } = await startApi();
+const world = await startWorld();
+const { app, db, golfer, owner } = world;
 
 async function tablesHolding(text) {
   const holding = [];
@@ -15,13 +19,45 @@ async function tablesHolding(text) {
   return holding;
 }
 
-test("a deleted account leaves no id, name or email in any table, and others' scores stand", async () => {
+async function filesHolding(text) {
+  const holding = [];
+  for await (const key of app.files.list()) {
+    if (key.includes(text) || (await buffer(await app.files.get(key))).includes(text)) holding.push(key);
+  }
+  return holding;
+}
+
+test('the owner has a row in every table that can name a golfer, so the search below misses no feature', async () => {
+  const naming = await db.all(
+    `select distinct conrelid::regclass::text as name from pg_constraint
+     where confrelid = 'users'::regclass and connamespace = 'public'::regnamespace`,
+  );
+  const used = await tablesHolding(owner.id);
+  assert.deepEqual(
+    naming.map(({ name }) => name).filter((name) => !used.includes(name)),
+    [],
+  );
+});
+
+test('a deleted account leaves no id, name, email, words or file in any table or the media store', async () => {
+  const uploads = (await db.all('select name from media where uploader_id = $1', [owner.id])).map(({ name }) => name);
+  assert.equal((await filesHolding(world.avatar)).length, 2, 'the avatar and its thumbnail');
+  const othersPhoto = await upload(world.friend);
+
+  await owner.delete('/me');
+  const words = ['owner-at-provider', 'Hidden note', 'Hidden course', 'For friends', 'For members', 'Winter rules'];
+  for (const trace of [owner.id, owner.displayName, world.email, ...words, ...uploads]) {
+    assert.deepEqual([...(await tablesHolding(trace)), ...(await filesHolding(trace))], [], trace);
+  }
+  assert.equal((await storedFiles(app, othersPhoto)).length, 2);
+  assert.equal((await world.friend.get(`/slots/${world.slot.id}`)).booked, 0);
+  assert.equal((await world.friend.get(`/groups/${world.group.id}`)).ownerId, world.friend.id);
+});
+
+test("a deleted account's lines become a guest's, and others' scores stand", async () => {
   const [leaver, friend, courseId] = [await golfer('Sample Leaver'), await golfer(), await listCourse(db)];
   const { email } = await leaver.get('/me');
   await befriend(leaver, friend);
-  await leaver.put(`/courses/${courseId}/review`, { stars: 5, text: 'Lovely.' });
-  await leaver.post('/courses', { name: 'Sample Leaver Park', country: 'GB', teeSets: [plainTee()] });
-  await startTestRound(leaver, courseId);
 
   const players = [{ userId: leaver.id }, { userId: friend.id }];
   const shared = await startTestRound(leaver, courseId, { mode: 'fourball', players });

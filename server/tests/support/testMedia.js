@@ -7,11 +7,13 @@ export const blankImage = (width = 40, height = 30) =>
 /** Test patterns made with ffmpeg. */
 export const clip = (name) => readFileSync(new URL(`../clips/${name}`, import.meta.url));
 
-export function sendUpload(golfer, bytes, field = 'file') {
+export function uploadForm(bytes, field = 'file') {
   const form = new FormData();
   form.append(field, new Blob([bytes], { type: 'image/jpeg' }), 'photo.jpg');
-  return golfer.send('POST', '/media', form);
+  return form;
 }
+
+export const sendUpload = (golfer, bytes, field) => golfer.send('POST', '/media', uploadForm(bytes, field));
 
 /** Uploads a small photo unless given other bytes, and answers its URL. */
 export async function upload(golfer, bytes) {

@@ -8,7 +8,7 @@ import { wordPatterns } from '../friends/store.js';
 const MAX_MEMBERS = 500;
 const MAX_GROUPS_EACH = 50;
 
-const COLUMNS = `g.id, g.name, g.owner_id,
+const COLUMNS = `g.id, g.name, case when ${notHidden('g.owner_id')} then g.owner_id end as owner_id,
   (select count(*) from group_members where group_id = g.id and ${notHidden('user_id')}) as member_count,
   exists (select from group_members where group_id = g.id and user_id = $1) as joined`;
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { eventTee, FIELD_IS_FULL, MAX_ENTRIES } from '@golf-community/rules/tournament';
 import { conflict, found, invalid, notAllowed, Refusal } from '../../http/refusals.js';
+import { notHidden } from '../accounts/store.js';
 import { friendsAmong } from '../friends/store.js';
 import { storedIndex } from '../handicap/record.js';
 import { notify } from '../inbox/store.js';
@@ -52,8 +53,13 @@ export async function addEntries(tx, event, players) {
   return entries.map(({ id, name }) => ({ id, name }));
 }
 
-export async function eventIdFor(db, joinCode) {
-  const event = await db.one('select id from tournaments where join_code = $1', [joinCode]);
+/** A block between a golfer and the organiser keeps them out, unless they are in already. */
+export async function eventIdFor(db, joinCode, userId) {
+  const event = await db.one(
+    `select id from tournaments
+     where join_code = $2 and (organiser_id is null or ${notHidden('organiser_id')} or can_see_tournament(id, $1))`,
+    [userId, joinCode],
+  );
   if (!event) throw new Refusal(404, 'missing', 'No tournament has that code. Check it with the organiser.');
   return event.id;
 }

@@ -38,7 +38,7 @@ export default async function eventRoutes(app) {
     { schema: { summary: 'Join by code', body: joinSchema, response: { 200: joined } } },
     async ({ body, userId, ip }) => {
       const limits = { [`join ${userId}`]: WRONG_CODES_PER_GOLFER, [`join ${ip}`]: WRONG_CODES_PER_ADDRESS };
-      const eventId = await app.limitGuesses(limits, () => eventIdFor(db, body.joinCode));
+      const eventId = await app.limitGuesses(limits, () => eventIdFor(db, body.joinCode, userId));
       return db.transaction((tx) => joinEvent(tx, eventId, body.declaredIndex, userId));
     },
   );

@@ -1,0 +1,191 @@
+import { OWN_CARD, roundsCsv } from './roundFiles.js';
+import { plainTee } from './testCourses.js';
+import { uploadForm } from './testMedia.js';
+import { PARS } from './testRounds.js';
+
+export const CALLERS = ['guest', 'stranger', 'pending', 'friend', 'blocked', 'owner'];
+
+// The status that each caller gets, in that order. 404 is for what is not theirs to know of; 403 for what they only see.
+const ANYONE = [200, 200, 200, 200, 200, 200];
+const GOLFERS = [401, 200, 200, 200, 200, 200];
+const UNBLOCKED = [401, 200, 200, 200, 404, 200];
+const MEMBERS = [401, 403, 403, 200, 200, 200];
+const CIRCLE = [401, 404, 404, 200, 404, 200];
+const OWNER_IN_CIRCLE = [401, 404, 404, 403, 404, 200];
+const OWNER_IN_PUBLIC = [401, 403, 403, 403, 404, 200];
+const OWNER_ALONE = [401, 404, 404, 404, 404, 200];
+const ID_TAKEN = [401, 409, 409, 409, 409, 200];
+const ANSWERER = [401, 404, 403, 404, 404, 200];
+const REDIRECT = [302, 302, 302, 302, 302, 302];
+
+/** The web build's files, which hold no data and may not have been built. */
+export const STATIC_ROUTES = ['GET /app/*'];
+
+/** One row a line: the route, its statuses, and a valid request in the world: `{ query, body, ...pathParams }`. */
+// prettier-ignore
+const rowsFor = (w, at = (thing, body) => ({ id: thing.id, body })) => [
+  ['GET /', REDIRECT],
+  ['GET /app', REDIRECT],
+  ['GET /health', ANYONE],
+  ['GET /openapi.json', ANYONE],
+
+  ['POST /auth/email', ANYONE, { body: { email: 'newcomer@example.com', password: w.password, create: true } }],
+  ['GET /auth/methods', ANYONE],
+  ['POST /auth/social', ANYONE, { body: w.socialProof }],
+  ['POST /auth/reset-code', ANYONE, { body: { email: 'newcomer@example.com' } }],
+  ['POST /auth/reset', ANYONE, { body: { ...w.resetCode, password: 'another sample phrase' } }],
+  ['PUT /me/password', GOLFERS, { body: { currentPassword: w.password, password: 'another sample phrase' } }],
+  ['GET /me/notifications', GOLFERS],
+  ['PUT /me/notifications', GOLFERS, { body: { topic: 'tags', enabled: false } }],
+  ['POST /auth/sign-out', GOLFERS],
+  ['GET /me', GOLFERS],
+  ['PATCH /me', GOLFERS, { body: { displayName: 'Sample Renamed', country: 'IE', homeCourseId: w.course.id } }],
+  ['DELETE /me', GOLFERS],
+  ['GET /notifications', GOLFERS],
+  ['POST /notifications/read', GOLFERS, { body: { upToId: '1000' } }],
+
+  ['GET /golfers', GOLFERS, { query: { q: 'sample' } }],
+  ['GET /friendships', GOLFERS],
+  ['POST /friendships', [401, 200, 200, 200, 404, 400], { body: { toId: w.owner.id } }],
+  ['POST /friendships/:id/accept', ANSWERER, at(w.friendRequest)],
+  ['POST /friendships/:id/decline', ANSWERER, at(w.friendRequest)],
+  ['DELETE /friendships/:id', CIRCLE, at(w.friendship)],
+  ['POST /reports', [401, 404, 404, 200, 404, 400], { body: { kind: 'comment', subjectId: w.comment.id, reason: 'spam' } }],
+  ['GET /blocks', GOLFERS],
+  ['PUT /blocks/:id', [401, 200, 200, 200, 200, 400], at(w.owner)],
+  ['DELETE /blocks/:id', GOLFERS, at(w.blocked)],
+
+  ['GET /courses', ANYONE, { query: { lat: 56, lng: -3 } }],
+  ['GET /courses', ANYONE, { query: { q: 'hidden' } }],
+  ['GET /courses/countries', ANYONE],
+  ['GET /courses/markers', ANYONE, { query: { south: -80, north: 80, west: -180, east: 180, zoom: 2 } }],
+  ['GET /courses/:id', ANYONE, at(w.course)],
+  ['GET /courses/:id', [404, 404, 404, 404, 404, 200], at(w.ownCourse)],
+  ['GET /courses/:id/guide', ANYONE, at(w.course)],
+  ['GET /courses/:id/guide', [404, 404, 404, 404, 404, 200], at(w.ownCourse)],
+  ['GET /me/courses', GOLFERS],
+  ['POST /courses', GOLFERS, { body: { name: 'Sample Park', country: 'GB', teeSets: [plainTee()] } }],
+  ['POST /courses', ID_TAKEN, { body: { id: w.ownCourse.id, name: 'Sample Park', country: 'GB', teeSets: [plainTee()] } }],
+  ['PUT /courses/:id/tees/:teeSetId', [401, 403, 403, 403, 403, 200], { ...at(w.course, plainTee()), teeSetId: w.ownTeeId }],
+  ['DELETE /courses/:id/tees/:teeSetId', GOLFERS, { ...at(w.course), teeSetId: w.ownTeeId }],
+  ['PUT /courses/:id/holes/:number/note', GOLFERS, { ...at(w.course, { text: 'Aim left' }), number: 1 }],
+  ['GET /courses/:id/reviews', ANYONE, at(w.course)],
+  ['PUT /courses/:id/review', GOLFERS, at(w.course, { stars: 4, text: 'Good greens' })],
+  ['DELETE /courses/:id/review', GOLFERS, at(w.course)],
+
+  ['GET /tee-times', GOLFERS, { query: { date: w.teeDate, players: 2, from: '06:00' } }],
+  ['GET /courses/:id/slots', GOLFERS, { ...at(w.course), query: { date: w.teeDate } }],
+  ['GET /courses/:id/open-days', GOLFERS, at(w.course)],
+  ['GET /slots/:id', GOLFERS, at(w.slot)],
+  ['POST /bookings', GOLFERS, { body: { slotId: w.slot.id, players: 2, caddie: true, carts: 1 } }],
+  ['POST /bookings', OWNER_ALONE, { body: { id: w.booking.id, slotId: w.slot.id, players: 2, caddie: true, carts: 1 } }],
+  ['GET /bookings', GOLFERS],
+  ['GET /bookings/:id', OWNER_ALONE, at(w.booking)],
+  ['POST /bookings/:id/cancel', OWNER_ALONE, at(w.booking)],
+
+  ['GET /rounds', GOLFERS],
+  ['GET /circle-rounds', GOLFERS],
+  ['GET /rounds/:id/new-flight', OWNER_ALONE, at(w.formerFlight)],
+  ['GET /playing-now', GOLFERS],
+  ['POST /rounds', GOLFERS, { body: { courseId: w.course.id, teeSetId: w.teeSetId, mode: 'fourball', players: [{ userId: w.owner.id }, { guestName: 'Sam' }] } }],
+  ['POST /rounds', ID_TAKEN, { body: { id: w.round.id, courseId: w.course.id, teeSetId: w.teeSetId, mode: 'individual', players: [{ userId: w.owner.id }] } }],
+  ['GET /rounds/:id', CIRCLE, at(w.round)],
+  ['GET /rounds/:id/live', CIRCLE, at(w.round)],
+  ['GET /rounds/:id/live', OWNER_ALONE, at(w.privateRound)],
+  ['GET /rounds/:id/live', CIRCLE, at(w.mutualRound)],
+  ['PATCH /rounds/:id', OWNER_IN_CIRCLE, at(w.round, { visibility: 'private' })],
+  ['DELETE /rounds/:id', OWNER_IN_CIRCLE, at(w.round)],
+  ['POST /rounds/:id/players', OWNER_IN_CIRCLE, at(w.round, { guestName: 'Sam', side: 'B' })],
+  ['PATCH /rounds/:id/players/:playerId', OWNER_IN_CIRCLE, { ...at(w.round, { declaredIndex: 12 }), playerId: w.round.players[1].id }],
+  ['PUT /rounds/:id/tees/:teeSetId', OWNER_IN_CIRCLE, { ...at(w.round, plainTee({ slope: 120 })), teeSetId: w.teeSetId }],
+  ['PUT /rounds/:id/holes/:n', OWNER_IN_CIRCLE, { ...at(w.round, { scores: [{ playerId: w.round.players[0].id, strokes: 5, putts: 2 }] }), n: 2 }],
+  ['POST /rounds/:id/finish', OWNER_IN_CIRCLE, at(w.round)],
+  ['POST /rounds/:id/submit', OWNER_IN_CIRCLE, at(w.submitted)],
+  ['POST /rounds/:id/withdraw', OWNER_IN_CIRCLE, at(w.submitted)],
+  ['POST /rounds/:id/share', OWNER_IN_CIRCLE, at(w.round, { taggedUserIds: [w.friend.id] })],
+
+  ['GET /me/handicap', GOLFERS],
+  ['GET /me/handicap/rounds/:id', OWNER_ALONE, at(w.submitted)],
+  ['GET /me/progress', GOLFERS],
+  ['GET /me/achievements', GOLFERS],
+  ['GET /me/rounds.csv', GOLFERS],
+  ['POST /me/rounds/import', GOLFERS, { body: Buffer.from(roundsCsv([['2026-05-20', 'Sample Heath', 'White', 72, 113, PARS, OWN_CARD]])) }],
+
+  ['GET /tournaments', GOLFERS],
+  ['POST /tournaments', GOLFERS, { body: { name: 'Sample Bowl', courseId: w.course.id, teeSetId: w.teeSetId, date: '2027-07-01', format: 'stableford' } }],
+  ['POST /tournaments/join', UNBLOCKED, { body: { joinCode: w.event.joinCode } }],
+  ['GET /tournaments/:id', CIRCLE, at(w.event)],
+  ['GET /tournaments/:id/leaderboard', CIRCLE, at(w.event)],
+  ['GET /tournaments/:id/review', CIRCLE, at(w.event)],
+  ['GET /tournaments/:id/corrections', CIRCLE, at(w.event)],
+  ['GET /tournaments/:id/prizes', CIRCLE, at(w.finishedEvent)],
+  ['GET /tournaments/:id/results.csv', CIRCLE, at(w.finishedEvent)],
+  ['PATCH /tournaments/:id', OWNER_IN_CIRCLE, at(w.event, { name: 'Sample Vase' })],
+  ['DELETE /tournaments/:id', OWNER_IN_CIRCLE, at(w.event)],
+  ['POST /tournaments/:id/finish', OWNER_IN_CIRCLE, at(w.event)],
+  ['POST /tournaments/:id/take-over', [401, 404, 404, 409, 404, 200], at(w.event)],
+  ['POST /tournaments/:id/reopen', OWNER_IN_CIRCLE, at(w.finishedEvent)],
+  ['POST /tournaments/:id/draw', OWNER_IN_CIRCLE, at(w.event, { start: 'shotgun', time: '10:00' })],
+  ['PATCH /tournaments/:id/flights/:flightId', OWNER_IN_CIRCLE, { ...at(w.event, { time: '11:00', startHole: 10 }), flightId: w.event.flights[0].id }],
+  ['POST /tournaments/:id/entries', OWNER_IN_CIRCLE, at(w.event, { players: [{ name: 'Sam', declaredIndex: 9 }] })],
+  ['POST /tournaments/:id/entries/preview', OWNER_IN_CIRCLE, at(w.event, { text: 'Sam, 9' })],
+  ['PATCH /tournaments/:id/entries/:entryId', OWNER_IN_CIRCLE, { ...at(w.event, { status: 'withdrawn' }), entryId: w.listedEntryId }],
+  ['DELETE /tournaments/:id/entries/:entryId', OWNER_IN_CIRCLE, { ...at(w.event), entryId: w.listedEntryId }],
+  ['POST /tournaments/:id/entries/:entryId/link', OWNER_IN_CIRCLE, { ...at(w.event, { entryId: w.joinedEntryId }), entryId: w.listedEntryId }],
+  ['POST /tournaments/:id/entries/:entryId/swap', OWNER_IN_CIRCLE, { ...at(w.event, { entryId: w.joinedEntryId }), entryId: w.listedEntryId }],
+  ['POST /tournaments/:id/entries/:entryId/move', OWNER_IN_CIRCLE, { ...at(w.event, { time: '12:00', startHole: 1 }), entryId: w.listedEntryId }],
+
+  ['POST /media', GOLFERS, { body: uploadForm(w.jpeg) }],
+  ['GET /media/:name', [404, 404, 404, 200, 404, 200], { name: w.photo }],
+  ['GET /media/:name', [404, 200, 200, 200, 404, 200], { name: w.avatar }],
+  ['PUT /me/avatar', [401, 400, 400, 400, 400, 200], { body: { url: w.waitingUpload } }],
+
+  ['GET /feed', GOLFERS],
+  ['POST /posts', [401, 400, 400, 400, 400, 200], { body: { text: 'Look', mediaUrls: [w.waitingUpload], roundId: w.submitted.id, taggedUserIds: [w.friend.id] } }],
+  ['POST /posts', MEMBERS, { body: { text: 'Saturday?', groupId: w.group.id } }],
+  ['POST /posts', ID_TAKEN, { body: { id: w.post.id, text: 'Again' } }],
+  ['GET /posts/:id', CIRCLE, at(w.post)],
+  ['DELETE /posts/:id', OWNER_IN_CIRCLE, at(w.post)],
+  ['PUT /posts/:id/like', CIRCLE, at(w.post)],
+  ['DELETE /posts/:id/like', CIRCLE, at(w.post)],
+  ['GET /posts/:id/comments', CIRCLE, at(w.post)],
+  ['GET /posts/:id/comments', [401, 404, 404, 200, 200, 200], at(w.mutualPost)],
+  ['POST /posts/:id/comments', CIRCLE, at(w.post, { text: 'Nice' })],
+  ['DELETE /comments/:id', OWNER_IN_CIRCLE, at(w.comment)],
+
+  ['GET /groups', GOLFERS, { query: { q: 'society' } }],
+  ['GET /me/groups', GOLFERS],
+  ['POST /groups', GOLFERS, { body: { name: 'Sample Swindle' } }],
+  ['GET /groups/:id', GOLFERS, at(w.group)],
+  ['POST /groups/:id/join', GOLFERS, at(w.group)],
+  ['POST /groups/:id/leave', GOLFERS, at(w.group)],
+  ['GET /groups/:id/members', MEMBERS, at(w.group)],
+  ['GET /groups/:id/posts', MEMBERS, at(w.group)],
+  ['GET /groups/:id/leaderboard', MEMBERS, { ...at(w.group), query: { days: 90 } }],
+
+  ['GET /news', ANYONE, { query: { category: 'soft' } }],
+  ['GET /news/:id', ANYONE, at(w.poll)],
+  ['GET /news/:id', ANYONE, at(w.quiz)],
+  ['POST /polls/:id/vote', [401, 200, 200, 200, 200, 409], at(w.poll, { choice: 1 })],
+  ['POST /quizzes/:id/attempts', GOLFERS, at(w.quiz, { answers: [0, 1] })],
+  ['GET /forum/threads', ANYONE],
+  ['POST /forum/threads', GOLFERS, { body: { title: 'Slow play' } }],
+  ['GET /forum/threads/:id', [200, 200, 200, 200, 404, 200], at(w.thread)],
+  ['DELETE /forum/threads/:id', OWNER_IN_PUBLIC, at(w.thread)],
+  ['GET /forum/threads/:id/replies', ANYONE, at(w.mutualThread)],
+  ['POST /forum/threads/:id/replies', UNBLOCKED, at(w.thread, { text: 'Preferred lies' })],
+  ['DELETE /forum/replies/:id', OWNER_IN_PUBLIC, at(w.reply)],
+];
+
+/** Each row as `{ route, method, path, params, query, body, statuses }`, with `statuses` by caller. */
+export const routeTable = (world) =>
+  rowsFor(world).map(([route, statuses, { query, body, ...params } = {}]) => {
+    const [method, path] = route.split(' ');
+    const byCaller = Object.fromEntries(CALLERS.map((caller, at) => [caller, statuses[at]]));
+    return { route, method, path, params, query, body, statuses: byCaller };
+  });
+
+export function sendRow(caller, { method, path, params, query, body }) {
+  const url = path.replace(/:(\w+)/g, (_, name) => encodeURIComponent(params[name]));
+  return caller.send(method, query ? `${url}?${new URLSearchParams(query)}` : url, body);
+}

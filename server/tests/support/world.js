@@ -1,0 +1,194 @@
+import { randomUUID } from 'node:crypto';
+import { subscribe } from 'node:diagnostics_channel';
+import { after } from 'node:test';
+import { hash } from '@node-rs/argon2';
+import { issueResetCode } from '../../src/features/accounts/resetCodes.js';
+import { nameIn } from '../../src/features/media/names.js';
+import { checkpoint } from './checkpoint.js';
+import { runDocsSql } from './docsSql.js';
+import { startMailServer } from './mailServer.js';
+import { startOpenIdProvider } from './openIdProvider.js';
+import { befriend, startApi } from './testApi.js';
+import { listCourse, plainTee } from './testCourses.js';
+import { blankImage, clip, upload } from './testMedia.js';
+import { overPar, playOut, saveHole, startTestRound } from './testRounds.js';
+import { addSlot } from './testSlots.js';
+
+async function addGolfers({ golfer, guest }) {
+  const world = { guest };
+  for (const role of ['Stranger', 'Pending', 'Friend', 'Blocked', 'Owner']) {
+    world[role.toLowerCase()] = await golfer(`Sample ${role}`);
+  }
+  const { owner, friend, blocked, pending } = world;
+  await befriend(blocked, owner);
+  await befriend(blocked, friend);
+  return {
+    ...world,
+    friendship: await befriend(friend, owner),
+    friendRequest: await pending.post('/friendships', { toId: owner.id }),
+    email: (await owner.get('/me')).email,
+    avatar: nameIn((await owner.put('/me/avatar', { url: await upload(owner) })).avatarUrl),
+  };
+}
+
+async function addSignInMethods({ db, provider, owner, pending, email }) {
+  const [password, nonce] = ['a long sample phrase', randomUUID()];
+  await db.run('update users set password_hash = $1', [await hash(password)]);
+  await db.run(`insert into identities values ($1, 'owner-at-provider', $2)`, [provider.setting.issuer, owner.id]);
+  await issueResetCode(db, email);
+  const forgetful = (await pending.get('/me')).email;
+  return {
+    password,
+    resetCode: { email: forgetful, code: await issueResetCode(db, forgetful) },
+    socialProof: { nonce, idToken: await provider.signToken({ sub: 'newcomer', nonce }) },
+  };
+}
+
+async function addCourses({ db, owner, blocked }) {
+  const course = await owner.get(`/courses/${await listCourse(db, { bookable: true, lat: 56.3, lng: -2.8 })}`);
+  const ownTeeId = randomUUID();
+  await owner.put(`/courses/${course.id}/tees/${ownTeeId}`, plainTee({ name: 'Hidden tee' }));
+  await owner.put(`/courses/${course.id}/holes/1/note`, { text: 'Hidden note' });
+  await blocked.put(`/courses/${course.id}/review`, { stars: 1 });
+  return {
+    course,
+    teeSetId: course.teeSets[0].id,
+    ownTeeId,
+    ownCourse: await owner.post('/courses', { name: 'Hidden course', country: 'GB', teeSets: [plainTee()] }),
+    review: await owner.put(`/courses/${course.id}/review`, { stars: 5, text: 'Lovely.' }),
+  };
+}
+
+async function addBookings({ db, owner, course }) {
+  const slotId = await addSlot(db, course.id);
+  const booking = await owner.post('/bookings', { slotId, players: 2, caddie: true, carts: 1 });
+  return { slot: await owner.get(`/slots/${slotId}`), booking, teeDate: booking.startAt.slice(0, 10) };
+}
+
+async function addRounds({ db, owner, friend, blocked, course }) {
+  const withGuest = (guestName, setup) =>
+    startTestRound(owner, course.id, { mode: 'fourball', players: [{ userId: owner.id }, { guestName }], ...setup });
+  const round = await withGuest('Partner in play');
+  await saveHole(owner, round, 1, 4, 5);
+  await owner.post(`/rounds/${round.id}/share`, { taggedUserIds: [blocked.id] });
+  const privateRound = await withGuest('Sam', { visibility: 'private' });
+  const players = [{ userId: friend.id }, { userId: owner.id }];
+  const mutualRound = await startTestRound(friend, course.id, { mode: 'fourball', players });
+
+  const submitted = await playOut(owner, await startTestRound(owner, course.id), overPar(9));
+  await owner.post(`/rounds/${submitted.id}/submit`);
+  await owner.post(`/rounds/${submitted.id}/share`, { taggedUserIds: [friend.id] });
+  await db.run('update users set handicap_index = 31.7 where id = $1', [owner.id]);
+  return { round, privateRound, mutualRound, submitted };
+}
+
+async function addTournaments({ owner, friend, course, teeSetId }) {
+  async function drawn(name) {
+    const details = { name, courseId: course.id, teeSetId, date: '2027-06-05', format: 'stroke' };
+    const { id, joinCode } = await owner.post('/tournaments', details);
+    await friend.post('/tournaments/join', { joinCode });
+    const players = [{ userId: owner.id }, ...['A', 'B', 'C'].map((letter) => ({ name: `Entrant ${letter}` }))];
+    await owner.post(`/tournaments/${id}/entries`, { players });
+    return owner.post(`/tournaments/${id}/draw`, { start: 'interval', time: '09:00', order: 'listed' });
+  }
+  const [event, finishedEvent] = [await drawn('Sample Cup'), await drawn('Sample Plate')];
+  const movedEntry = finishedEvent.entries.find(({ userId }) => userId === owner.id);
+  await owner.post(`/tournaments/${finishedEvent.id}/entries/${movedEntry.id}/move`, { time: '12:00', startHole: 1 });
+  await owner.post(`/tournaments/${finishedEvent.id}/finish`);
+  return {
+    event,
+    finishedEvent,
+    formerFlight: { id: movedEntry.roundId },
+    joinedEntryId: event.entries[0].id,
+    listedEntryId: event.entries.at(-1).id,
+  };
+}
+
+async function addCircle({ owner, friend, blocked, submitted }) {
+  const group = await owner.post('/groups', { name: 'Sample Society' });
+  for (const member of [friend, blocked]) await member.post(`/groups/${group.id}/join`);
+  const post = await owner.post('/posts', {
+    text: 'For friends',
+    mediaUrls: [await upload(owner)],
+    roundId: submitted.id,
+    taggedUserIds: [friend.id, blocked.id],
+  });
+  const video = await upload(owner, clip('portrait-with-location.mov'));
+  await owner.post('/posts', { text: 'For members', groupId: group.id, mediaUrls: [video] });
+  await blocked.post('/posts', { text: 'Good morning', groupId: group.id });
+
+  const mutualPost = await friend.post('/posts', { text: 'Fine day', taggedUserIds: [owner.id, blocked.id] });
+  for (const reader of [owner, blocked]) {
+    await reader.put(`/posts/${mutualPost.id}/like`);
+    await reader.post(`/posts/${mutualPost.id}/comments`, { text: 'Well played' });
+  }
+  await blocked.post(`/posts/${post.id}/comments`, { text: 'Lucky' });
+  return {
+    group,
+    post,
+    mutualPost,
+    comment: await owner.post(`/posts/${post.id}/comments`, { text: 'Thank you' }),
+    photo: nameIn(post.mediaUrls[0]),
+    waitingUpload: await upload(owner),
+    jpeg: await blankImage().jpeg().toBuffer(),
+  };
+}
+
+async function addNews({ db, guest, owner, friend, blocked }) {
+  await runDocsSql(db, 'news.md');
+  const first = async (type) => (await guest.get(`/news?type=${type}`)).items[0];
+  const [poll, quiz] = [await first('poll'), await first('quiz')];
+  await owner.post(`/polls/${poll.id}/vote`, { choice: 0 });
+  await owner.post(`/quizzes/${quiz.id}/attempts`, { answers: [0, 0] });
+  await db.run(`insert into news_items (type, category, title, published_at)
+                values ('article', 'soft', 'Embargoed', now() + interval '1 day')`);
+
+  const mutualThread = await friend.post('/forum/threads', { title: 'Best ball?' });
+  await blocked.post('/forum/threads', { title: 'Worst ball?' });
+  await blocked.post(`/forum/threads/${mutualThread.id}/replies`, { text: 'Any' });
+  return {
+    poll,
+    quiz,
+    mutualThread,
+    thread: await owner.post('/forum/threads', { title: 'Winter rules' }),
+    reply: await owner.post(`/forum/threads/${mutualThread.id}/replies`, { text: 'A yellow one' }),
+  };
+}
+
+async function addModeration({ owner, friend, blocked, post }) {
+  await owner.post('/reports', { kind: 'profile', subjectId: blocked.id, reason: 'abuse' });
+  await friend.post('/reports', { kind: 'post', subjectId: post.id, reason: 'spam' });
+  await owner.put(`/blocks/${blocked.id}`);
+}
+
+const STEPS = [
+  addGolfers,
+  addSignInMethods,
+  addCourses,
+  addBookings,
+  addRounds,
+  addTournaments,
+  addCircle,
+  addNews,
+  addModeration,
+];
+
+/**
+ * An API in which `owner` has used every feature, watched by a `guest`, a `stranger`, a `pending` friend, a `friend`,
+ * and `blocked`, who was a friend until the owner blocked them. `routes` names every route that the server registered,
+ * and `reset()` undoes whatever was written since.
+ */
+export async function startWorld(env) {
+  const routes = [];
+  subscribe('fastify.initialization', ({ fastify }) =>
+    fastify.addHook('onRoute', ({ method, url }) => {
+      for (const verb of [method].flat()) if (verb !== 'HEAD') routes.push(`${verb} ${url}`);
+    }),
+  );
+  const [provider, mail] = [await startOpenIdProvider(), await startMailServer()];
+  after(provider.stop);
+  const api = await startApi({ OPENID_PROVIDERS: JSON.stringify([provider.setting]), ...mail.settings, ...env });
+  const world = { ...api, provider };
+  for (const step of STEPS) Object.assign(world, await step(world));
+  return { ...world, routes, reset: await checkpoint(world.app) };
+}
