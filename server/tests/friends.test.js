@@ -42,6 +42,18 @@ test('search ignores accents and word order, takes % literally and shows no emai
   assert.deepEqual(await search('%'), []);
 });
 
+test('a search shows one page, led by the names that start with what was typed', async () => {
+  const seeker = await golfer();
+  for (const name of ['Ann Quill', 'Quill Sample', 'Quill', 'Tranquillo']) await golfer(name);
+  const search = async (q) => (await seeker.get(`/golfers?q=${q}`)).items.map((item) => item.displayName);
+  assert.deepEqual(await search('quill'), ['Quill', 'Quill Sample', 'Ann Quill', 'Tranquillo']);
+  assert.deepEqual(await search('qu'), ['Quill', 'Quill Sample', 'Ann Quill']);
+
+  for (let n = 0; n < 30; n++) await golfer(`Ben Quill ${n}`);
+  const crowded = await search('quill');
+  assert.deepEqual([crowded.length, ...crowded.slice(0, 2)], [25, 'Quill', 'Quill Sample']);
+});
+
 test('the inbox pages newest first and counts what is unread', async () => {
   const popular = await golfer();
   for (let n = 1; n <= 27; n++) await (await golfer(`Sample ${n}`)).post('/friendships', { toId: popular.id });

@@ -1,12 +1,12 @@
+import { namedLike } from '../../db/namedLike.js';
 import { conflict, found, invalid, notAllowed } from '../../http/refusals.js';
-import { golferJson } from '../accounts/store.js';
+import { golferJson, notHidden } from '../accounts/store.js';
 import { notify } from '../inbox/store.js';
 
 const COLUMNS = 'id, from_id, to_id, status';
 const PAIR =
   'least(from_id, to_id) = least($1::uuid, $2::uuid) and greatest(from_id, to_id) = greatest($1::uuid, $2::uuid)';
 const MAX_FRIENDS = 1000;
-const MAX_SEARCH_RESULTS = 25;
 
 /** Those of `userIds` who are the golfer's accepted friends. */
 export async function friendsAmong(db, userId, userIds) {
@@ -28,21 +28,14 @@ export const listFriendships = (db, userId) =>
     [userId, 2 * MAX_FRIENDS],
   );
 
-/** `like` patterns for each word typed: the longest, which an index can use, and all of them. */
-export function wordPatterns(name) {
-  const patterns = name.split(/\s+/).map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
-  const [longest] = [...patterns].sort((a, b) => b.length - a.length);
-  return [longest, patterns];
-}
-
 export async function searchGolfers(db, userId, name) {
-  const rows = await db.all(
-    `select ${golferJson('u')} as golfer from users u
-     where folded(display_name) like folded($3) and folded(display_name) like all (select folded(unnest($4::text[])))
-       and id <> $1 and id not in (select hidden_id from hidden_users where user_id = $1)
-     order by folded(display_name) = folded($2) desc, folded(display_name), id limit $5`,
-    [userId, name, ...wordPatterns(name), MAX_SEARCH_RESULTS],
-  );
+  const rows = await namedLike(db, userId, name, {
+    table: 'users',
+    alias: 'u',
+    column: 'display_name',
+    columns: `${golferJson('u')} as golfer`,
+    allowed: `id <> $1 and ${notHidden('id')}`,
+  });
   return rows.map((row) => row.golfer);
 }
 

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { groupBoard } from '@golf-community/rules/groupBoard';
-import { PAGE_SIZE, pageOf } from '../../http/paging.js';
+import { namedLike } from '../../db/namedLike.js';
+import { PAGE_SIZE, pageOf, wholeList } from '../../http/paging.js';
 import { conflict, found, notAllowed } from '../../http/refusals.js';
 import { golferJson, notHidden } from '../accounts/store.js';
-import { wordPatterns } from '../friends/store.js';
 
 const MAX_MEMBERS = 500;
 const MAX_GROUPS_EACH = 50;
@@ -35,15 +35,18 @@ export const listOwnGroups = (db, userId) =>
     [userId],
   );
 
-/** By name. With no words to match, it lists them all. */
+/** The closest page of names. With no words to match, it lists them all by name. */
 export async function searchGroups(db, userId, words, [afterName = '', afterId = null]) {
-  const matching = 'and folded(name) like folded($4) and folded(name) like all (select folded(unnest($5::text[])))';
+  if (words) {
+    return wholeList(
+      await namedLike(db, userId, words, { table: 'groups', alias: 'g', column: 'name', columns: COLUMNS }),
+    );
+  }
   const rows = await db.all(
     `select ${COLUMNS}, jsonb_build_array(folded(name), id) as page_key
-     from (select * from groups where (folded(name), id) > ($2, $3::uuid) ${words ? matching : ''}
-           order by folded(name), id limit ${PAGE_SIZE + 1}) g
+     from (select * from groups where (folded(name), id) > ($2, $3::uuid) order by folded(name), id limit ${PAGE_SIZE + 1}) g
      order by folded(name), id`,
-    [userId, afterName, afterId, ...(words ? wordPatterns(words) : [])],
+    [userId, afterName, afterId],
   );
   return pageOf(rows);
 }

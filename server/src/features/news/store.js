@@ -23,7 +23,7 @@ async function findPublished(db, itemId, type = null) {
 }
 
 async function countVotes(db, poll) {
-  const rows = await db.all('select choice, count(*) from poll_votes where item_id = $1 group by choice', [poll.id]);
+  const rows = await db.all('select choice, count from poll_counts where item_id = $1', [poll.id]);
   return poll.options.map((_, choice) => rows.find((row) => row.choice === choice)?.count ?? 0);
 }
 
