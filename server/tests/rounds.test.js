@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { assertRefused, befriend, startApi } from './support/testApi.js';
 import { listCourse, plainTee } from './support/testCourses.js';
+import { importContent } from './support/testImports.js';
 import { overPar, PARS, playOut, saveHole, startTestRound } from './support/testRounds.js';
 
 const { db, golfer, guest } = await startApi();
@@ -41,6 +42,46 @@ test('a later edit of the course changes no round', async () => {
   await db.run('update tee_sets set pars[1] = 5 where course_id = $1', [edited]);
   await saveHole(ann, card, 1, 5);
   assert.equal((await live(ann, card)).players[0].toPar, 1);
+});
+
+test("a club's nines C then A are played in that order, off that pairing's rating and stroke indexes", async () => {
+  const nines = {
+    A: { pars: [4, 4, 3, 5, 4, 4, 3, 5, 4], indexes: [1, 2, 3, 4, 5, 6, 7, 8, 9] },
+    C: { pars: [5, 3, 4, 4, 4, 3, 4, 4, 4], indexes: [9, 8, 7, 6, 5, 4, 3, 2, 1] },
+  };
+  const ana = await golfer();
+  const listing = ['A/C', 'C/A'].map((pairing) => `Sample Three Loops (${pairing}),GB,51.5,-1.5`);
+  await importContent(db, 'courses', ['name,country,lat,lng', ...listing].join('\n'));
+  for (const [first, second, rating, slope] of [
+    ['A', 'C', 69, 113],
+    ['C', 'A', 72, 130],
+  ]) {
+    const both = (field) => [...nines[first][field], ...nines[second][field]];
+    const rows = [
+      ['Hole', ...PARS.map((_, i) => i + 1), 'Rating', 'Slope'],
+      ['White', ...both('pars').map((par) => par * 90), rating, slope],
+      ['Par', ...both('pars')],
+      ['SI', ...both('indexes')],
+    ];
+    await importContent(db, 'scorecard', rows.join('\n'), { course: `Sample Three Loops (${first}/${second})` });
+  }
+
+  const { id } = (await ana.get('/courses?q=three+loops')).items.find(({ name }) => name.endsWith('(C/A)'));
+  const players = [{ userId: ana.id, declaredIndex: 2 }];
+  const [{ tee, playingHandicap }] = (await startTestRound(ana, id, { players, allowance: 100 })).players;
+  assert.deepEqual(
+    tee.holes.map((hole) => hole.par),
+    [...nines.C.pars, ...nines.A.pars],
+  );
+  assert.deepEqual([tee.courseRating, tee.slope, playingHandicap], [72, 130, 3]);
+  assert.deepEqual(
+    tee.holes.filter((hole) => hole.received).map((hole) => [hole.number, hole.strokeIndex]),
+    [
+      [8, 3],
+      [9, 1],
+      [10, 2],
+    ],
+  );
 });
 
 test('someone who is not a friend goes on the card as a guest, and learns nothing of it', async () => {

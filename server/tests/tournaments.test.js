@@ -257,8 +257,19 @@ test('a player who deletes the round keeps their entry, and the code puts them b
   assert.deepEqual((await ann.get('/rounds')).items, []);
   assert.deepEqual(columns(await day.board(), 'name', 'thru'), [['Ann', 1]]);
 
-  await ann.post('/tournaments/join', { joinCode: day.event.joinCode });
+  await ann.post('/tournaments/join', { joinCode: day.event.joinCode.replace(/^.../, '$& ') });
   assert.deepEqual(await saveHole(ann, card, 2, 4), { held: [] });
+});
+
+test('a friend entered with no handicap gives one with the code, but cannot change it that way', async () => {
+  const day = await startTestEvent(api);
+  const ann = await golfer('Ann');
+  await befriend(day.organiser, ann);
+  await day.organiser.post(`${day.url}/entries`, { players: [{ userId: ann.id }] });
+  await day.organiser.post(`${day.url}/draw`, { start: 'interval', time: '08:00' });
+  for (const declaredIndex of [18, 28])
+    await ann.post('/tournaments/join', { joinCode: day.event.joinCode, declaredIndex });
+  assert.deepEqual(columns(await day.board(), 'name', 'playingHandicap'), [['Ann', 18]]);
 });
 
 test('a listed name with no flight takes the flight of the account that it is linked to', async () => {

@@ -2,6 +2,7 @@ import { formatToPar } from '@golf-community/rules/format';
 import { lineOf } from '@golf-community/rules/roundRights';
 import { formatDay } from './calendar.helper';
 import { dotted } from './courseText.helper';
+import { formatOf } from './roundText.helper';
 
 // A contender is one line of one round, as a picker's option. The golfer's own line needs no `playerId`.
 
@@ -12,7 +13,7 @@ function contender(round, label, playerId, line) {
   return {
     value: playerId ?? roundId,
     label,
-    hint: dotted([where, score]),
+    hint: dotted([where, formatOf(round), score]),
     aliases: where,
     where,
     roundId,

@@ -20,6 +20,7 @@ export default StyleSheet.create({
   tableHead: { minHeight: 28, backgroundColor: colors.charcoal },
   tableRule: { borderTopWidth: 1, borderColor: colors.hairline },
   tableCell: { flex: 1, minWidth: 0 },
+  tableScore: { flex: 1.3, minWidth: 0 },
   tableMark: { paddingTop: 9 },
 
   versus: { paddingHorizontal: space.lg, paddingVertical: space.sm },

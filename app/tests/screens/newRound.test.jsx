@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { fillIn, makeFriends, makeGolfer, press, renderApp, setAirplaneMode } from '../support/app';
+import { answerDialog, fillIn, makeFriends, makeGolfer, press, renderApp, setAirplaneMode } from '../support/app';
 
 const holes = Array.from({ length: 18 }, (_, at) => ({ number: at + 1, par: 4, strokeIndex: at + 1 }));
 const WHITE = { name: 'White', courseRating: 71.2, slope: 128, holes };
@@ -87,4 +87,26 @@ test('a tee with no rating is rated in place, and the round starts from it', asy
   await press('Save rating');
   await screen.findByText('70.1 / 121');
   expect((await startedCard(ana)).players[0].tee).toMatchObject({ courseRating: 70.1, slope: 121 });
+});
+
+test('a typed +2.1 is still +2.1 after a restart with no signal, and signing out warns of the unsent hole', async () => {
+  const ana = await makeGolfer('Ana');
+  await openOnCourse(ana, [{ name: 'White', courseRating: 72, slope: 113, holes }]);
+  await setAirplaneMode(true);
+  await press(/^Ana, /);
+  await fillIn('Handicap index', '+2.1');
+  await press('Done');
+  await press('Start round');
+  await press('Ana, strokes 4', 'radio');
+  await press('Save hole 1');
+  await screen.findByRole('button', { name: 'Save hole 2' });
+
+  await renderApp({ path: 'new-round' });
+  await screen.findByRole('button', { name: 'Ana, +2 strokes' });
+  expect(screen.getByText(/Index \+2\.1/)).toBeOnTheScreen();
+
+  await renderApp({ path: 'profile' });
+  await screen.findByText('Ana');
+  await press('Sign out');
+  expect((await answerDialog('Cancel')).message).toMatch(/^1 hole has not been sent yet/);
 });

@@ -49,7 +49,11 @@ export const newTournamentSchema = details.extend({
 export const tournamentChangesSchema = details.partial();
 
 export const joinSchema = z.object({
-  joinCode: z.string(CODE_LENGTH).trim().toUpperCase().length(JOIN_CODE_LENGTH, CODE_LENGTH),
+  joinCode: z
+    .string(CODE_LENGTH)
+    .overwrite((typed) => typed.replace(/[\s-]/g, ''))
+    .toUpperCase()
+    .length(JOIN_CODE_LENGTH, CODE_LENGTH),
   declaredIndex: declaredIndex.nullish().describe('Played off by a golfer who has no index'),
 });
 

@@ -30,7 +30,7 @@ export default function ChoiceField({
         onPress={press}
         style={[styles.box, styles.choice, Boolean(field.error) && styles.invalid]}
       >
-        <Text tone={shown ? 'ink' : 'third'} fill>
+        <Text tone={shown ? 'ink' : 'third'} numberOfLines={2} fill>
           {shown ?? placeholder}
         </Text>
         <Icon name={icon} tone="third" />

@@ -3,7 +3,7 @@ import { formatToPar } from '@golf-community/rules/format';
 import { describeStats, SPREAD_LABELS } from '../../helpers/roundStats.helper';
 import useComparison from '../../hooks/useComparison';
 import styles from '../../styles/roundReport.styles';
-import { Empty, QueryState, Row, RowGroup, Section, Skeleton } from '../Common';
+import { Empty, Notice, QueryState, Row, RowGroup, Section, Skeleton } from '../Common';
 import { PickerField } from '../Form';
 import VersusRow from './VersusRow';
 
@@ -61,6 +61,9 @@ function Tables({ left, right }) {
   const numbers = [...new Set([...first.order, ...second.order])];
   return (
     <>
+      {left.player.thru !== right.player.thru && (
+        <Notice message="They have played different numbers of holes, so the figure in green is the better one per hole." />
+      )}
       <VersusTable title="Score" players={players} rowsOf={totalsOf} />
       <VersusTable title="Stats" players={players} rowsOf={statsOf} />
       {isSameCourse && <VersusTable title="Hole by hole" players={players} rowsOf={holesOf(numbers)} />}

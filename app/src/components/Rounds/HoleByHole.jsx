@@ -7,6 +7,7 @@ import ScoreMark from '../Card/ScoreMark';
 import { Card, Text } from '../Common';
 
 const FIGURE = { figures: true, centred: true, numberOfLines: 1, maxFontSizeMultiplier: 1.15 };
+const SCORE = { heading: 'Score' };
 const HIT = { mark: '✓', spoken: 'hit', tone: 'good' };
 const MISSED = { mark: '✕', spoken: 'missed', tone: 'third' };
 
@@ -44,7 +45,7 @@ function HoleRow({ hole, score, before, after }) {
         {hole.number}
       </Text>
       {before.map(cell)}
-      <View style={[styles.tableCell, styles.tableMark]}>
+      <View style={[styles.tableScore, styles.tableMark]}>
         <ScoreMark score={score} received={hole.received} />
       </View>
       {after.map(cell)}
@@ -58,14 +59,20 @@ export default function HoleByHole({ card, player }) {
   const { holes } = player.tee;
   const isUsed = ({ of }) => holes.some((hole) => of(hole, scoreOn(player, hole.number)));
   const [before, after] = Object.values(columnsFor(card.game, unit)).map((columns) => columns.filter(isUsed));
-  const headings = [{ heading: 'Hole' }, ...before, { heading: 'Shots' }, ...after];
+  const headings = [{ heading: 'Hole' }, ...before, SCORE, ...after];
 
   return (
     <Card flush>
       <View aria-hidden style={[styles.tableRow, styles.tableHead]}>
-        {headings.map(({ heading }) => (
-          <Text key={heading} variant="tag" tone="onDark" {...FIGURE} ellipsizeMode="clip" style={styles.tableCell}>
-            {heading}
+        {headings.map((column) => (
+          <Text
+            key={column.heading}
+            variant="tag"
+            tone="onDark"
+            {...FIGURE}
+            style={column === SCORE ? styles.tableScore : styles.tableCell}
+          >
+            {column.heading}
           </Text>
         ))}
       </View>

@@ -1,6 +1,7 @@
 import { formatStrokes, formatToPar } from '@golf-community/rules/format';
 import { isOffLowest } from '@golf-community/rules/games';
 import { formatDay } from '../../helpers/calendar.helper';
+import { receivedText } from '../../helpers/cardText.helper';
 import { dotted } from '../../helpers/courseText.helper';
 import { formatOf } from '../../helpers/roundText.helper';
 import styles from '../../styles/roundReport.styles';
@@ -10,16 +11,16 @@ const isOnPoints = (card, player) => card.game === 'stableford' && player.points
 
 /** Net figures would only repeat the gross for a player with no handicap. */
 function figuresOf(card, player) {
+  if (isOffLowest(card.game)) return [];
   const hasHandicap = (player.index ?? player.declaredIndex) !== null;
   const hasScored = player.thru > 0;
+  const onPoints = isOnPoints(card, player);
   const net = player.net ?? (player.netToPar === null ? null : formatToPar(player.netToPar));
   const figures = {
-    Gross: hasScored && isOnPoints(card, player) ? player.gross : null,
-    Net: hasScored && hasHandicap && !isOffLowest(card.game) ? net : null,
-    Points: hasScored && hasHandicap && !isOnPoints(card, player) ? player.points : null,
-    [isOffLowest(card.game) ? 'Strokes received' : 'Plays off']: hasHandicap
-      ? formatStrokes(player.playingHandicap)
-      : null,
+    Gross: hasScored && onPoints ? player.gross : null,
+    Net: hasScored && hasHandicap ? net : null,
+    Points: hasScored && hasHandicap && !onPoints ? player.points : null,
+    'Plays off': hasHandicap ? formatStrokes(player.playingHandicap) : null,
   };
   return Object.entries(figures).filter(([, figure]) => figure !== null);
 }
@@ -62,7 +63,7 @@ export default function RoundHeadline({ card, player }) {
       </Stack>
       <Stack gap="none">
         <Text variant="label" tone="onDark">
-          {player.name}
+          {dotted([player.name, isOffLowest(card.game) && receivedText(player.playingHandicap)])}
         </Text>
         <Total card={card} player={player} />
       </Stack>

@@ -7,7 +7,7 @@ import { storedIndex } from '../handicap/record.js';
 import { notify } from '../inbox/store.js';
 import { refuseWhenFlightIsFull, takeOffFlights } from './flights.js';
 import { changeLines, lineFacts } from './lines.js';
-import { asOrganiser, findEvent, listEntries, refuseWhenFinished } from './store.js';
+import { asOrganiser, findEvent, listEntries, lockEvent, refuseWhenFinished } from './store.js';
 
 const accountIndex = async (tx, userId) => (userId ? storedIndex(tx, userId) : null);
 
@@ -68,7 +68,12 @@ export async function eventIdFor(db, joinCode, userId) {
 export async function joinEvent(tx, eventId, declaredIndex, userId) {
   found(await tx.run('select from tournaments where id = $1 for no key update', [eventId]), 'tournament');
   const player = { userId, declaredIndex: (await storedIndex(tx, userId)) === null ? declaredIndex : null };
-  const [entry] = await enter(tx, await findEvent(tx, eventId), [player]);
+  const event = await findEvent(tx, eventId);
+  const [entry] = await enter(tx, event, [player]);
+  // The organiser may have entered them first, without knowing their handicap.
+  if (player.declaredIndex != null && entry.index === null && !entry.started) {
+    await changeEntry(tx, await lockEvent(tx, eventId, userId), entry, { declaredIndex });
+  }
   await tx.run('update round_players set user_id = $2, guest_name = null where entry_id = $1 and user_id is null', [
     entry.id,
     userId,
