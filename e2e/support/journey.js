@@ -8,8 +8,8 @@ export { button, field, see, snap, tab } from './browser.js';
 const PATIENCE_MS = 20_000;
 
 /** One server and browser for a file of journeys. Phones are closed after each test, which fails if one of them threw. */
-export async function startJourneys(settings) {
-  const [server, browser] = await Promise.all([startServer(settings), launchBrowser()]);
+export async function startJourneys(settings, command) {
+  const [server, browser] = await Promise.all([startServer(settings, command), launchBrowser()]);
   const pageErrors = [];
 
   afterEach(async () => {

@@ -11,7 +11,7 @@ import { takingTurns } from './takingTurns.js';
 // Set by `npm run test:several`: a PostgreSQL server and a bucket, as the settings that reach them.
 const SHARED_STORES = JSON.parse(process.env.TEST_SHARED_STORES ?? 'null');
 
-const launchOne = (env) => startServerProcess(env, { onLog: console.error });
+const launchOne = (env, command) => startServerProcess(env, { command, onLog: console.error });
 
 /** Each has its own empty memory for a disk, so that whatever they share must go through the stores. */
 async function launchTwo(env) {
@@ -19,15 +19,15 @@ async function launchTwo(env) {
   return takingTurns(processes, env.PORT);
 }
 
-/** The real server on a free loopback port, with an empty database of its own. */
-export async function startServer(settings = {}) {
+/** The real server on a free loopback port, with an empty database of its own. `command` starts it another way. */
+export async function startServer(settings = {}, command) {
   const scratch = await mkdtemp(join(tmpdir(), 'golf-'));
   const database = SHARED_STORES && (await createDatabase(SHARED_STORES.DATABASE_URL));
   const env = environmentWith({ DATA_DIR: scratch, ...SHARED_STORES, DATABASE_URL: database?.url, ...settings });
   const run = async (...args) => (await promisify(execFile)(process.execPath, [PROGRAM, ...args], { env })).stdout;
   if (SHARED_STORES) await run('samples', 'add');
 
-  const launch = SHARED_STORES ? launchTwo : launchOne;
+  const launch = SHARED_STORES && !command ? launchTwo : (env) => launchOne(env, command);
   let running = await launch(env);
   const origin = running.url;
 

@@ -27,8 +27,12 @@ export function httpCaller(url, token, requestOptions) {
 }
 
 /** A new account with its profile done, and `get`, `post` and so on to call the API as them. */
-export async function signUp(url, displayName = 'Sample Golfer', { profile, requestOptions } = {}) {
-  const credentials = { email: `${randomUUID()}@example.com`, password: 'a long walk spoiled' };
+export async function signUp(
+  url,
+  displayName = 'Sample Golfer',
+  { email = `${randomUUID()}@example.com`, profile, requestOptions } = {},
+) {
+  const credentials = { email, password: 'a long walk spoiled' };
   const { token } = await httpCaller(url, null, requestOptions).post('/auth/email', { ...credentials, create: true });
   const calls = httpCaller(url, token, requestOptions);
   const user = await calls.patch('/me', { displayName, country: 'GB', ...profile });

@@ -9,6 +9,11 @@ export default {
   Profile: () => require('../screens/Account/ProfileScreen'),
   EditProfile: () => require('../screens/Account/EditProfileScreen'),
 
+  Slots: () => require('../screens/Book/SlotsScreen'),
+  ConfirmSlot: () => require('../screens/Book/ConfirmSlotScreen'),
+  MyBookings: () => require('../screens/Book/MyBookingsScreen'),
+  Booking: () => require('../screens/Book/BookingScreen'),
+
   Compose: () => require('../screens/Circle/ComposeScreen'),
   Post: () => require('../screens/Circle/PostScreen'),
   Groups: () => require('../screens/Circle/GroupsScreen'),

@@ -1,0 +1,13 @@
+import { placesLeft } from '@golf-community/rules/booking';
+import { formatDay } from './calendar.helper';
+import { counted } from './cardText.helper';
+import { dotted } from './courseText.helper';
+
+export const whenText = ({ date, time }) => `${formatDay(date)} at ${time}`;
+
+export const deadlineText = ({ cancelByDate, cancelByTime }) => whenText({ date: cancelByDate, time: cancelByTime });
+
+export const placesText = (slot) => (placesLeft(slot) > 0 ? `${counted(placesLeft(slot), 'place')} left` : 'Full');
+
+export const partyText = ({ players, caddie, carts }) =>
+  dotted([counted(players, 'player'), caddie && 'caddie', carts && counted(carts, 'cart')]);

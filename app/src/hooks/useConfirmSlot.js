@@ -1,0 +1,56 @@
+import { billFor } from '@golf-community/rules/booking';
+import { useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
+import { TEE_TIME_KEYS } from '../constants/teeTimes.constants';
+import { newId } from '../helpers/id.helper';
+import { partyText, whenText } from '../helpers/teeTimeText.helper';
+import { hideToast, showToast } from '../helpers/toast.helper';
+import { haptics } from '../helpers/touch.helper';
+import { bookSlot } from '../services/teeTimes.api';
+import { useBookingWrite } from './useMyBookings';
+
+/** The party, its bill and the request. Every try sends one id, so no lost answer can lead to a second booking. */
+export default function useConfirmSlot(slot, players) {
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+  const [id] = useState(newId);
+  const [party, setParty] = useState({ players, caddie: false, carts: 0 });
+  const { total } = billFor(slot, party);
+
+  function showBooking(booking, asked) {
+    haptics.succeed();
+    if (!navigation.isFocused()) return showToast(`Booked for ${whenText(booking)}`);
+    if (partyText(booking) === partyText(asked)) hideToast();
+    else showToast('Your first try had gone through, so your later changes were not made.');
+    const [tabs] = navigation.getState().routes;
+    navigation.reset({ index: 1, routes: [tabs, { name: 'Booking', params: { bookingId: id, justBooked: true } }] });
+  }
+
+  const request = useBookingWrite({
+    mutationFn: bookSlot,
+    inlineRefusal: true,
+    onSuccess: showBooking,
+    onError(error) {
+      haptics.refuse();
+      if (error.isFinal) queryClient.invalidateQueries({ queryKey: TEE_TIME_KEYS.all });
+    },
+  });
+
+  function changeParty(changes) {
+    if (request.refusal) request.reset();
+    // Retry would send the party as it was.
+    hideToast();
+    setParty({ ...party, ...changes });
+  }
+
+  return {
+    party,
+    changeParty,
+    total,
+    refusal: request.refusal,
+    isSending: request.isPending,
+    isUnanswered: request.isError && !request.refusal,
+    send: () => request.mutate({ id, slotId: slot.id, ...party, quoted: { total, currency: slot.currency } }),
+  };
+}

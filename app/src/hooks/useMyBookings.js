@@ -1,0 +1,58 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { MY_BOOKING_KEYS, TEE_TIME_KEYS } from '../constants/teeTimes.constants';
+import { confirm } from '../helpers/confirm.helper';
+import { whenText } from '../helpers/teeTimeText.helper';
+import { showToast } from '../helpers/toast.helper';
+import { cancelMyBooking, fetchMyBooking, fetchMyBookings } from '../services/teeTimes.api';
+import useAction from './useAction';
+import usePagedQuery from './usePagedQuery';
+
+/** `when` is upcoming or past. */
+export const useMyBookings = (when) =>
+  usePagedQuery({ queryKey: MY_BOOKING_KEYS.list(when), fetchPage: (cursor) => fetchMyBookings(when, cursor) });
+
+/** Starts from a list's copy, so that a booking opens at the course with no signal. */
+export function useMyBooking(bookingId) {
+  const queryClient = useQueryClient();
+  const listed = () =>
+    queryClient
+      .getQueriesData({ queryKey: MY_BOOKING_KEYS.lists })
+      .flatMap(([, list]) => list?.pages.flatMap((page) => page.items) ?? [])
+      .find(({ id }) => id === bookingId);
+  return useQuery({
+    queryKey: MY_BOOKING_KEYS.one(bookingId),
+    queryFn: () => fetchMyBooking(bookingId),
+    initialData: listed,
+    initialDataUpdatedAt: 1,
+  });
+}
+
+/** A write that answers a booking, after which every screen shows it and the places that it took or gave back. */
+export function useBookingWrite({ onSuccess, ...options }) {
+  const queryClient = useQueryClient();
+  return useAction({
+    ...options,
+    invalidates: [TEE_TIME_KEYS.all],
+    onSuccess(booking, input) {
+      queryClient.setQueryData(MY_BOOKING_KEYS.one(booking.id), booking);
+      onSuccess(booking, input);
+    },
+    // A request whose answer was lost may still have gone through.
+    onSettled: () => void queryClient.invalidateQueries({ queryKey: MY_BOOKING_KEYS.lists }),
+  });
+}
+
+export function useCancellation(booking) {
+  const cancellation = useBookingWrite({
+    mutationFn: () => cancelMyBooking(booking.id),
+    onSuccess: () => showToast('Booking cancelled'),
+  });
+  const question = {
+    title: 'Cancel this booking?',
+    message: `Your places on ${whenText(booking)} go back on sale.`,
+    confirmLabel: 'Yes, cancel',
+    cancelLabel: 'Keep it',
+    destructive: true,
+  };
+  return { busy: cancellation.isPending, onPress: async () => (await confirm(question)) && cancellation.mutate() };
+}

@@ -1,0 +1,12 @@
+import ConfirmPage from '../../components/Book/ConfirmPage';
+import WaitingPage from '../../components/Courses/WaitingPage';
+import { useSlot } from '../../hooks/useSlots';
+
+const TITLE = 'Confirm booking';
+
+export default function ConfirmSlotScreen({ route }) {
+  const { slotId, players } = route.params;
+  const slot = useSlot(slotId);
+  if (!slot.data) return <WaitingPage title={TITLE} query={slot} />;
+  return <ConfirmPage key={slotId} title={TITLE} slot={slot.data} players={players || 1} />;
+}

@@ -1,0 +1,56 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { addDays, dayKey, formatDay } from '../../src/helpers/calendar.helper';
+import { allowLocation, answerDialog, makeGolfer, press, renderApp, setAirplaneMode } from '../support/app';
+
+const GANNET_POINT = '/courses/5a3b1e00-0000-4000-8000-000000000001';
+
+/** A sample tee time at 50 on a day of this preset's own, since the iOS and Android runs share one server. */
+async function freeSlot(golfer, day) {
+  const { days } = await golfer.get(`${GANNET_POINT}/open-days`);
+  const { items } = await golfer.get(`${GANNET_POINT}/slots?date=${days[day + (Platform.OS === 'ios' ? 1 : 0)]}`);
+  return items[0];
+}
+
+const coursesListed = () => screen.getAllByText(/(Links|Golf Club|Nine)$/).map((name) => name.props.children);
+
+test('courses are listed by name, each in its own currency, and nearest first once location is allowed', async () => {
+  allowLocation({ latitude: -37.8, longitude: 145 });
+  await renderApp({ golfer: await makeGolfer(), path: 'book' });
+  // Tomorrow on this phone may be nearly over in Australia.
+  await press(formatDay(addDays(dayKey(), 3)), 'radio');
+  await screen.findByText('A$24.50');
+  expect(screen.getByText('£39.00')).toBeOnTheScreen();
+  expect(coursesListed()[0]).toBe('Gannet Point Links');
+
+  await press('Near me', 'checkbox');
+  await waitFor(() => expect(coursesListed()[0]).toBe('Wattlebird Creek Nine'));
+});
+
+test('with no signal a booking is kept for Retry, and once made it can be cancelled', async () => {
+  const golfer = await makeGolfer();
+  const slot = await freeSlot(golfer, 4);
+  await renderApp({ golfer, path: `tee-times/${slot.id}?players=2` });
+  await press('Increase Carts');
+  fireEvent(screen.getByLabelText('Caddie'), 'valueChange', true);
+
+  await setAirplaneMode(true);
+  await press('Confirm · £135.00');
+  await screen.findByRole('button', { name: 'Retry' });
+  await setAirplaneMode(false);
+  await press('Retry');
+  await screen.findByText('You’re booked');
+  expect((await golfer.get(`/slots/${slot.id}`)).booked).toBe(2);
+
+  await press('Cancel booking');
+  await answerDialog('Yes, cancel');
+  await screen.findByText('Cancelled');
+  expect((await golfer.get(`/slots/${slot.id}`)).booked).toBe(0);
+});
+
+test('a golfer with no bookings is led to the search', async () => {
+  await renderApp({ golfer: await makeGolfer(), path: 'bookings' });
+  await screen.findByText('No upcoming bookings');
+  await press('Find a tee time');
+  expect(await screen.findByLabelText('Course or area')).toBeOnTheScreen();
+});
