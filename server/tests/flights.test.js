@@ -168,3 +168,12 @@ test('an organiser who marks their own flight locks nothing, until they correct 
   assert.deepEqual(await change(ann, { strokes: 6 }), { held: [card.players[0].id] });
   assert.equal((await annsHole()).strokes, 8);
 });
+
+test('an organiser who finishes a flight that they were once drawn in plays on in their own', async () => {
+  const day = await startTestEvent(api, ['Bob']);
+  const own = await day.organiser.post('/tournaments/join', { joinCode: day.event.joinCode });
+  const card = await day.startFlight([own, day.entries[0]]);
+  await day.organiser.post(`${day.url}/entries/${own.entryId}/move`, { time: '09:00', startHole: 1 });
+  const { players } = await day.organiser.post(`/rounds/${card.id}/finish`);
+  assert.deepEqual(columns(players, 'name', 'finished'), [['Bob', true]]);
+});

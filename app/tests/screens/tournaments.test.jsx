@@ -151,3 +151,20 @@ test('a hole that arrives after the finish is shown to the organiser, who takes 
     ]),
   );
 });
+
+test('correcting a hole on the paper grid keeps the putts and fairway that were marked with it', async () => {
+  const day = await societyDay();
+  await day.draw();
+  const { roundId, playerId, id } = (await day.read()).entries[0];
+  await day.ana.put(`/rounds/${roundId}/holes/1`, { scores: [{ playerId, strokes: 4, putts: 2, fairway: 'hit' }] });
+
+  await renderApp({ golfer: day.organiser, path: `${day.url}/players/${id}` });
+  await press('Enter a paper card');
+  await fillIn(/^Hole 1,/, '5');
+  await press('Save card');
+  await waitFor(async () =>
+    expect((await day.ana.get(`/rounds/${roundId}/live`)).players[0].holes).toMatchObject([
+      { strokes: 5, putts: 2, fairway: 'hit', corrected: true },
+    ]),
+  );
+});

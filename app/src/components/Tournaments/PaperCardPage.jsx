@@ -1,7 +1,9 @@
 import { scoreOn } from '@golf-community/rules/cardProgress';
+import { editedScore } from '@golf-community/rules/holeScore';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { counted } from '../../helpers/cardText.helper';
+import { counted, holeOf } from '../../helpers/cardText.helper';
+import { savedScore } from '../../helpers/draft.helper';
 import { boxScore, PICKED_UP } from '../../helpers/paperCard.helper';
 import { showToast } from '../../helpers/toast.helper';
 import useDiscardWarning from '../../hooks/useDiscardWarning';
@@ -14,6 +16,15 @@ const boxesOf = (player) =>
   player.tee.holes
     .map(({ number }) => scoreOn(player, number))
     .map((score) => (score ? (score.strokes ?? PICKED_UP) : null));
+
+/** New strokes keep the stats that were recorded with the old, except putts that no longer fit. */
+function correctedScore(player, number, box) {
+  if (box === null) return { cleared: true };
+  const saved = savedScore(player, number);
+  const { strokes, pickedUp = false } = boxScore(box);
+  const putts = saved.putts > strokes ? null : saved.putts;
+  return editedScore(saved, { strokes, pickedUp, putts }, holeOf(player, number).par);
+}
 
 /** Only the boxes that the organiser changes are written, so a marker's scores arriving meanwhile are left alone. */
 export default function PaperCardPage({ card, player }) {
@@ -30,7 +41,7 @@ export default function PaperCardPage({ card, player }) {
   async function save() {
     setSaving(true);
     for (const { number, box } of changed) {
-      const score = { playerId: player.id, correction: true, ...(box === null ? { cleared: true } : boxScore(box)) };
+      const score = { playerId: player.id, correction: true, ...correctedScore(player, number, box) };
       if (!(await attempt({ type: 'score', number, scores: [score] }))) return setSaving(false);
     }
     allowLeaving();

@@ -47,7 +47,8 @@ export default async function playRoutes(app) {
     },
     ({ params, body, userId }) =>
       db.transaction(async (tx) => {
-        const { roundId, playerIds } = (await flightAfterMove(tx, params.id, userId)) ?? { roundId: params.id };
+        const moved = await flightAfterMove(tx, params.id, userId);
+        const { roundId, playerIds } = moved && !moved.stillRun ? moved : { roundId: params.id };
         return buildCard(await actOnRound(tx, roundId, { type: 'finish', ...body, playerIds }, userId));
       }),
   );

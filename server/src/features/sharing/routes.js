@@ -32,27 +32,12 @@ export default async function sharingRoutes(app) {
     }),
   );
 
-  app.get(
-    '/playing-now',
-    {
-      schema: {
-        summary: "Friends' rounds in play, newest first",
-        querystring: z.object({ cursor }),
-        response: { 200: listOf(friendsRound) },
-      },
-    },
-    ({ userId, query }) => listPlayingNow(db, userId, query.cursor),
-  );
-
-  app.get(
-    '/circle-rounds',
-    {
-      schema: {
-        summary: "Friends' rounds, finished or in play, newest first",
-        querystring: z.object({ cursor }),
-        response: { 200: listOf(friendsRound) },
-      },
-    },
-    ({ userId, query }) => listCircleRounds(db, userId, query.cursor),
-  );
+  const listsRounds = (url, summary, list) =>
+    app.get(
+      url,
+      { schema: { summary, querystring: z.object({ cursor }), response: { 200: listOf(friendsRound) } } },
+      ({ userId, query }) => list(db, userId, query.cursor),
+    );
+  listsRounds('/playing-now', "Friends' rounds in play, newest first", listPlayingNow);
+  listsRounds('/circle-rounds', "Friends' rounds, finished or in play, newest first", listCircleRounds);
 }

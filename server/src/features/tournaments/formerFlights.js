@@ -47,12 +47,17 @@ const pastAndPresent = (db, roundId) =>
     [roundId],
   );
 
-/** For a golfer who has moved from this flight: their `roundId` now, and the `playerIds` who went with them. */
+/**
+ * For a golfer who has moved from this flight: their `roundId` now, the `playerIds` who went with them, and whether as
+ * organiser they `stillRun` the old card.
+ */
 export async function flightAfterMove(db, roundId, userId) {
   const flight = await pastAndPresent(db, roundId);
-  const now = flight.find((player) => player.userId === userId)?.roundId;
-  if (!now || now === roundId) return null;
-  return { roundId: now, playerIds: flight.filter((player) => player.roundId === now).map(({ lineId }) => lineId) };
+  const own = flight.find((player) => player.userId === userId);
+  if (!own?.roundId || own.roundId === roundId) return null;
+  const lineIdsOn = (id) => flight.filter((player) => player.roundId === id).map(({ lineId }) => lineId);
+  const stillRun = own.organiserId === userId && lineIdsOn(roundId).length > 0;
+  return { roundId: own.roundId, playerIds: lineIdsOn(own.roundId), stillRun };
 }
 
 /**
