@@ -53,6 +53,20 @@ function received(handicap, { rank }, holeCount) {
   return strokesReceived(handicap, rank, holeCount);
 }
 
+/** What `buildCard(round)` gives when only this hole has new writes since `card`, without working the rest out again. */
+export function withHoleRescored(card, round, number) {
+  const writesOn = writesByHole(round.writes.filter((write) => write.number === number));
+  const replacing = (all, fresh) =>
+    [...all.filter((entry) => entry.number !== number), ...fresh].sort((a, b) => a.number - b.number);
+  const players = card.players.map((player) => {
+    const { score, held } = settleHole(writesOn(player.id, number), player.userId);
+    const hole = player.tee.holes.find((played) => played.number === number);
+    const holes = replacing(player.holes, score ? [scoredHole(score, hole)] : []);
+    return { ...player, ...lineTotals(player, card.game, holes), held: replacing(player.held, held) };
+  });
+  return { ...card, players, ...standings(round, players, card.order) };
+}
+
 function scoreLine(player, game, writesOn) {
   const settled = player.tee.holes.map((hole) => settleHole(writesOn(player.id, hole.number), player.userId));
   const holes = settled.flatMap(({ score }, i) => (score ? [scoredHole(score, player.tee.holes[i])] : []));

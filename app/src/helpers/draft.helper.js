@@ -37,11 +37,19 @@ export function writeOf(draft, card) {
   return isCleared ? { playerId, cleared: true, replaces } : { playerId, ...score, replaces };
 }
 
+/** False once the Card says the same, as it does after a save. */
+export const isPending = (draft, card) => isChange(draft, playerOf(card, draft.playerId));
+
+export const isAt = (draft, card, { number, cardNumber }) =>
+  draft.number === number && playerOf(card, draft.playerId)?.card === cardNumber;
+
 /** The drafts that would change the Card: those on the hole and card in view, and those left on others. */
-export function pendingDrafts(card, drafts, { number, cardNumber }) {
-  const pending = drafts.filter((draft) => isChange(draft, playerOf(card, draft.playerId)));
-  const isHere = (draft) => draft.number === number && playerOf(card, draft.playerId).card === cardNumber;
-  return { here: pending.filter(isHere), elsewhere: pending.filter((draft) => !isHere(draft)) };
+export function pendingDrafts(card, drafts, place) {
+  const pending = drafts.filter((draft) => isPending(draft, card));
+  return {
+    here: pending.filter((draft) => isAt(draft, card, place)),
+    elsewhere: pending.filter((draft) => !isAt(draft, card, place)),
+  };
 }
 
 /** Drafts that would put back what `saved` changed. They replace only that save, never a score that came after it. */

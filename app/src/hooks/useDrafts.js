@@ -1,7 +1,12 @@
-import { pendingDrafts } from '../helpers/draft.helper';
-import { usePencilled } from './usePencil';
+import { useSyncExternalStore } from 'react';
+import useHole from './useHole';
+import usePencil from './usePencil';
 
-/** Scores tapped and not yet saved: `here`, at `place`, and `elsewhere` in the round. */
-export default function useDrafts(card, place) {
-  return pendingDrafts(card, usePencilled(card.id, 'drafts') ?? [], place);
+const NO_DRAFTS = [];
+
+/** What `pick` finds among the scores tapped and not yet saved. Its caller is drawn again only when that changes. */
+export default function useDrafts(pick) {
+  const { card } = useHole();
+  const { notes } = usePencil();
+  return useSyncExternalStore(notes.subscribe, () => pick(notes.get()[card.id]?.drafts ?? NO_DRAFTS));
 }

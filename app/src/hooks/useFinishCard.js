@@ -5,15 +5,15 @@ import { confirm } from '../helpers/confirm.helper';
 import { playerOf } from '../helpers/draft.helper';
 import { showToast } from '../helpers/toast.helper';
 import { haptics } from '../helpers/touch.helper';
-import useDrafts from './useDrafts';
+import useHole from './useHole';
 import useRoundAction from './useRoundAction';
 import useScorekeeper from './useScorekeeper';
 
 /** Finishes the card in view and opens the summary. In a group round the other cards play on. */
-export default function useFinishCard(card, place, entry) {
+export default function useFinishCard(entry) {
+  const { card, place } = useHole();
   const keeper = useScorekeeper();
   const attempt = useRoundAction(card.id);
-  const { here, elsewhere } = useDrafts(card, place);
   const navigation = useNavigation();
 
   function isSure() {
@@ -30,6 +30,7 @@ export default function useFinishCard(card, place, entry) {
   }
 
   return async function finish() {
+    const { here, elsewhere } = entry.drafts();
     if (here.length > 0 && !(await entry.save())) return;
     const unsaved = elsewhere.find((draft) => playerOf(card, draft.playerId).card === place.cardNumber);
     if (unsaved) {

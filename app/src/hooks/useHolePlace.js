@@ -35,5 +35,6 @@ export default function useHolePlace(card) {
   );
 
   const placeOn = (wanted) => ({ cardNumber: wanted, number: holeInPlay(card, playersOn(wanted)) });
-  return { number, players, cardNumber, cardNumbers, placeOn };
+  const holeAt = (step) => card.order[card.order.indexOf(number) + step];
+  return { number, previous: holeAt(-1), next: holeAt(1), players, cardNumber, cardNumbers, placeOn };
 }

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { countHoles, sortOutbox } from '../helpers/outbox.helper';
+import { sortOutbox } from '../helpers/outbox.helper';
 import useScorekeeper from './useScorekeeper';
 import useStoreInView from './useStoreInView';
 
@@ -13,7 +13,6 @@ export default function useOutbox() {
       entries,
       waiting,
       parked,
-      waitingHoles: countHoles(waiting),
       retry: outbox.retry,
       discard: outbox.discard,
     };

@@ -9,9 +9,9 @@ const isRefusal = (error) => error.isFinal && error.code && error.status !== 401
 
 /**
  * A durable queue, sent in order while it is running. An entry is stored before it shows, and is removed only after
- * `deliver` has resolved, so at worst it is sent twice.
+ * `deliver` has resolved, so at worst it is sent twice. `defer` says when a new entry starts to be sent.
  */
-export function createOutbox({ shelf, deliver, newId }) {
+export function createOutbox({ shelf, deliver, newId, defer = (send) => send() }) {
   const entries = createStore([]);
   let isRunning = false;
   let sending = null;
@@ -74,7 +74,7 @@ export function createOutbox({ shelf, deliver, newId }) {
       const entry = { ...action, id: newId(), position: (entries.get().at(-1)?.position ?? 0) + 1 };
       await shelf.put(entry.id, entry);
       entries.set([...entries.get(), entry]);
-      flush();
+      defer(flush);
     },
     async retry(entry) {
       await update({ ...entry, refusal: null });

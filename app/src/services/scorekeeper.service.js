@@ -1,5 +1,5 @@
 import { BrokenRule } from '@golf-community/rules/brokenRule';
-import { buildCard } from '@golf-community/rules/card';
+import { buildCard, withHoleRescored } from '@golf-community/rules/card';
 import { applyAction } from '@golf-community/rules/roundActions';
 import { newRound } from '@golf-community/rules/roundSetup';
 import { replaceEqualDeep } from '@tanstack/react-query';
@@ -12,24 +12,39 @@ import { openShelf } from './shelf.service';
 
 const sameItems = (a, b) => a.length === b.length && a.every((item, i) => item === b[i]);
 
+/** True straight after Save, which is when the golfer is waiting for the Card. */
+function isOneScoreOn(view, inputs) {
+  const { type, refusal } = inputs.at(-1) ?? {};
+  return type === 'score' && !refusal && Boolean(view?.round) && sameItems(view.inputs, inputs.slice(0, -1));
+}
+
 /** One account's rounds on this phone: the last server state of each, with the outbox laid over it. */
-export function createScorekeeper({ userId, storage, http, newId }) {
+export function createScorekeeper({ userId, storage, http, newId, defer }) {
   const isLoaded = createStore(false);
   const delivered = createStore(null);
-  const outbox = createOutbox({ shelf: openShelf(storage, 'outbox', userId), deliver, newId });
+  const outbox = createOutbox({ shelf: openShelf(storage, 'outbox', userId), deliver, newId, defer });
   const entriesOf = (roundId) => outbox.entries.get().filter((entry) => entry.roundId === roundId);
   const hasUnsent = (roundId) => entriesOf(roundId).length > 0;
   const kept = createKeptRounds({ shelf: openShelf(storage, 'round', userId), userId, hasUnsent });
   const loading = Promise.all([outbox.load(), kept.load()]).then(() => isLoaded.set(true));
+
+  function rescored(last, entry) {
+    const round = withEntry(last.round, entry, userId);
+    return { round, card: withHoleRescored(last.card, round, entry.number) };
+  }
+
+  function rebuilt(last, [served, ...entries]) {
+    const round = withOutbox(served, entries, userId);
+    // Unchanged parts keep their identity, so a sync that changes nothing redraws nothing.
+    return { round, card: round && replaceEqualDeep(last?.card, buildCard(round)) };
+  }
 
   const views = new Map();
   function viewOf(roundId) {
     const inputs = [kept.records.get()[roundId]?.round, ...entriesOf(roundId)];
     const last = views.get(roundId);
     if (last && sameItems(last.inputs, inputs)) return last;
-    const round = withOutbox(inputs[0], inputs.slice(1), userId);
-    // Unchanged parts keep their identity, so a sync that changes nothing redraws nothing.
-    const view = { inputs, round, card: round && replaceEqualDeep(last?.card, buildCard(round)) };
+    const view = { inputs, ...(isOneScoreOn(last, inputs) ? rescored(last, inputs.at(-1)) : rebuilt(last, inputs)) };
     views.set(roundId, view);
     return view;
   }

@@ -6,7 +6,7 @@ const centred = { alignItems: 'center', justifyContent: 'center' };
 export default StyleSheet.create({
   swiper: { flex: 1, overflow: 'hidden' },
   banner: { backgroundColor: colors.charcoal },
-  hole: { paddingHorizontal: space.xs, paddingVertical: 6 },
+  hole: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.xs, paddingVertical: 6 },
   holeFacts: { flex: 1, alignItems: 'center' },
   standing: {
     minHeight: size.touch,
@@ -27,7 +27,8 @@ export default StyleSheet.create({
     borderBottomWidth: 1,
     borderColor: colors.rule,
   },
-  playerHead: { minHeight: size.touch, paddingLeft: 3 },
+  playerName: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  playerHead: { flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: size.touch, paddingLeft: 3 },
   total: { alignItems: 'flex-end' },
   shrinking: { flexShrink: 1 },
   note: { paddingHorizontal: 3, paddingTop: space.xs },

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import styles from '../../styles/controls.styles';
 import Icon from './Icon';
@@ -5,7 +6,7 @@ import Tappable from './Tappable';
 import Text from './Text';
 
 /** `count` draws a badge; say the number in `label` too. */
-export default function IconButton({ icon, tone, filled, count, style, ...props }) {
+export default memo(function IconButton({ icon, tone, filled, count, style, ...props }) {
   return (
     <Tappable style={[styles.iconButton, filled && styles.filledIconButton, style]} {...props}>
       <Icon name={icon} size={24} tone={tone} />
@@ -18,4 +19,4 @@ export default function IconButton({ icon, tone, filled, count, style, ...props 
       )}
     </Tappable>
   );
-}
+});

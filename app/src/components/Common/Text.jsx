@@ -1,16 +1,16 @@
 import { memo } from 'react';
-import { Text as PaperText } from 'react-native-paper';
+import { Text as NativeText } from 'react-native';
 import layout from '../../styles/layout.styles';
-import { colors } from '../../theme';
+import { faces, tones } from '../../styles/text.styles';
 
 /** `variant` names a face in theme/type.js and `tone` a colour in theme/colors.js. */
 export default memo(function Text({ variant = 'body', tone = 'ink', centred, figures, fill, style, ...props }) {
   return (
-    <PaperText
-      variant={variant}
+    <NativeText
       maxFontSizeMultiplier={2}
       style={[
-        { color: colors[tone] },
+        faces[variant],
+        tones[tone],
         centred && layout.centredText,
         figures && layout.figures,
         fill && layout.fill,

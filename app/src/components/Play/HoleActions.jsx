@@ -1,33 +1,38 @@
 import { holeInPlay } from '@golf-community/rules/cardProgress';
 import { useNavigation } from '@react-navigation/native';
+import { isAt, isPending } from '../../helpers/draft.helper';
+import { pressOnLift } from '../../helpers/lift.helper';
 import useDrafts from '../../hooks/useDrafts';
 import useFinishCard from '../../hooks/useFinishCard';
-import { Button, IconButton, Row } from '../Common';
+import useHole from '../../hooks/useHole';
+import { Button, IconButton } from '../Common';
 
 /** The one dark button says what comes next: save, go on to the hole in play, or finish. */
-function useNextStep(card, place, entry, hasDrafts) {
+function useNextStep(entry, hasDrafts) {
+  const { card, place } = useHole();
   const navigation = useNavigation();
-  const finish = useFinishCard(card, place, entry);
+  const finish = useFinishCard(entry);
   const { number, players } = place;
   const isFinished = players.every((player) => player.finished || player.retired);
   const toSummary = () => navigation.popTo('RoundSummary', { roundId: card.id });
   const isScored = (hole) => players.some((player) => player.holes.some((score) => score.number === hole));
-  const inPlay = holeInPlay(card, players);
   const label = `Save hole ${number}`;
 
   if (hasDrafts) return { label, onPress: async () => (await entry.save()) && isFinished && toSummary() };
   if (isFinished) return { label: 'Round summary', onPress: toSummary };
   if (!isScored(number)) return { label, disabled: true };
+  const inPlay = holeInPlay(card, players);
   if (number !== inPlay) return { label: `Go to hole ${inPlay}`, onPress: () => entry.moveTo({ number: inPlay }) };
   return { label: card.mode === 'group' ? 'Finish this card' : 'Finish round', onPress: finish };
 }
 
-export default function HoleActions({ card, place, entry, lastSave, onOpenGuide }) {
-  const hasDrafts = useDrafts(card, place).here.length > 0;
+export default function HoleActions({ entry }) {
+  const { card, place, lastSave } = useHole();
+  const hasDrafts = useDrafts((drafts) => drafts.some((draft) => isAt(draft, card, place) && isPending(draft, card)));
   const undoes = hasDrafts ? `changes to hole ${place.number}` : lastSave && `saving hole ${lastSave.number}`;
-  const nextStep = useNextStep(card, place, entry, hasDrafts);
+  const nextStep = useNextStep(entry, hasDrafts);
   return (
-    <Row>
+    <>
       <IconButton
         filled
         icon="undo-variant"
@@ -35,10 +40,7 @@ export default function HoleActions({ card, place, entry, lastSave, onOpenGuide 
         disabled={!undoes}
         onPress={entry.undo}
       />
-      <Button fill {...nextStep} />
-      {card.courseId ? (
-        <IconButton filled icon="golf" label="Hole guide and green distances" onPress={onOpenGuide} />
-      ) : null}
-    </Row>
+      <Button fill {...nextStep} {...pressOnLift(nextStep.onPress)} />
+    </>
   );
 }

@@ -1,15 +1,13 @@
-import { lineOf } from '@golf-community/rules/roundRights';
 import { useNavigation } from '@react-navigation/native';
-import { memo, useEffect, useRef, useState } from 'react';
-import { ScrollView, View } from 'react-native';
-import { holeOf } from '../../helpers/cardText.helper';
+import { memo, useState } from 'react';
+import { View } from 'react-native';
 import useHoleEntry from '../../hooks/useHoleEntry';
-import useHolePlace from '../../hooks/useHolePlace';
 import useLengthUnit from '../../hooks/useLengthUnit';
-import useSession from '../../hooks/useSession';
+import useStatKeepers from '../../hooks/useStatKeepers';
 import styles from '../../styles/holeEntry.styles';
-import { IconButton } from '../Common';
-import CardChoice from './CardChoice';
+import { IconButton, Row } from '../Common';
+import CardSwitch from './CardSwitch';
+import GuideButton from './GuideButton';
 import HoleActions from './HoleActions';
 import HoleBanner from './HoleBanner';
 import HolePlayers from './HolePlayers';
@@ -19,33 +17,21 @@ import RoundMenu from './RoundMenu';
 import RoundPage from './RoundPage';
 import StandingBar from './StandingBar';
 
-/** Drawn again for a new hole or a new Card, and not for a tap. */
-export default memo(function HolePage({ card, lastSave }) {
+/** The frame, which neither a tap nor a new hole draws again. Each part reads what it shows from `useHole`. */
+export default memo(function HolePage({ roundId, title }) {
   const navigation = useNavigation();
   const [unit] = useLengthUnit();
   const [isMenuOpen, setMenuOpen] = useState(false);
-  const place = useHolePlace(card);
-  const entry = useHoleEntry(card.id);
-  const { number, players, cardNumber, cardNumbers } = place;
+  const statKeepers = useStatKeepers();
+  const entry = useHoleEntry(roundId);
 
-  const scroller = useRef();
-  useEffect(() => {
-    scroller.current.scrollTo({ y: 0, animated: false });
-  }, [number]);
-
-  const lead = lineOf({ players }, useSession().user.id) ?? players[0];
-  const teeSetId = lead.tee.id;
-  const holeAt = (step) => card.order[card.order.indexOf(number) + step];
-  const turn = (step) => entry.moveTo({ number: holeAt(step) });
   const saveAndOpen = async (...route) => (await entry.moveTo({})) && navigation.navigate(...route);
-  const openCard = () => saveAndOpen('FullCard', { roundId: card.id });
-  const openBoard = () => saveAndOpen('Leaderboard', { tournamentId: card.tournamentId });
-  const courseHole = card.layout === 'twice' && number > 9 ? number - 9 : number;
-  const openGuide = () => navigation.navigate('HoleGuide', { courseId: card.courseId, number: courseHole, teeSetId });
+  const openCard = () => saveAndOpen('FullCard', { roundId });
+  const openStanding = ({ tournamentId }) => (tournamentId ? saveAndOpen('Leaderboard', { tournamentId }) : openCard());
 
   return (
     <RoundPage
-      title={card.courseName}
+      title={title}
       scroll={false}
       action={
         <>
@@ -53,29 +39,23 @@ export default memo(function HolePage({ card, lastSave }) {
           <IconButton icon="dots-vertical" label="Round menu" onPress={() => setMenuOpen(true)} />
         </>
       }
-      footer={<HoleActions card={card} place={place} entry={entry} lastSave={lastSave} onOpenGuide={openGuide} />}
+      footer={
+        <Row>
+          <HoleActions entry={entry} />
+          <GuideButton />
+        </Row>
+      }
     >
       <View style={styles.banner}>
-        <HoleBanner
-          hole={holeOf(lead, number)}
-          unit={unit}
-          onPrevious={holeAt(-1) && (() => turn(-1))}
-          onNext={holeAt(1) && (() => turn(1))}
-        />
-        <StandingBar card={card} player={lead} onPress={card.tournamentId ? openBoard : openCard} />
+        <HoleBanner entry={entry} unit={unit} />
+        <StandingBar onOpen={openStanding} />
       </View>
-      {cardNumbers.length > 1 && (
-        <View style={styles.cards}>
-          <CardChoice cardNumbers={cardNumbers} value={cardNumber} onChange={(to) => entry.moveTo(place.placeOn(to))} />
-        </View>
-      )}
-      <HoleSwiper hasPrevious={Boolean(holeAt(-1))} hasNext={Boolean(holeAt(1))} onTurn={turn}>
-        <ScrollView ref={scroller}>
-          <HolePlayers card={card} place={place} entry={entry} teeSetId={teeSetId} unit={unit} />
-          <HoleReminders card={card} place={place} entry={entry} />
-        </ScrollView>
+      <CardSwitch entry={entry} />
+      <HoleSwiper entry={entry}>
+        <HolePlayers entry={entry} unit={unit} statKeepers={statKeepers} />
+        <HoleReminders entry={entry} />
       </HoleSwiper>
-      {isMenuOpen && <RoundMenu {...{ card, place, entry, teeSetId }} onClose={() => setMenuOpen(false)} />}
+      {isMenuOpen && <RoundMenu entry={entry} onClose={() => setMenuOpen(false)} />}
     </RoundPage>
   );
 });

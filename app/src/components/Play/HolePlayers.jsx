@@ -2,24 +2,23 @@ import { isDueOn, scoreOn } from '@golf-community/rules/cardProgress';
 import { useFormState } from 'react-hook-form';
 import { draftFor } from '../../helpers/draft.helper';
 import useDrafts from '../../hooks/useDrafts';
-import useSession from '../../hooks/useSession';
-import useStatKeepers from '../../hooks/useStatKeepers';
+import useHole from '../../hooks/useHole';
 import { Empty } from '../Common';
 import PlayerScore from './PlayerScore';
 
-const bySide = (a, b) => (a.side ?? '').localeCompare(b.side ?? '');
+const bySide = (a, b) => Number(a.side === 'B') - Number(b.side === 'B');
 
-/** Those on the card for this hole, partners together. `teeSetId` is the tee that the banner describes. */
-export default function HolePlayers({ card, place, entry, teeSetId, unit }) {
+/** Those on the card for this hole, partners together. Their rows stay mounted from one hole to the next. */
+export default function HolePlayers({ entry, unit, statKeepers }) {
+  const { card, place, lead } = useHole();
   const { number, players } = place;
-  const { here } = useDrafts(card, place);
   const { errors } = useFormState({ control: entry.control });
-  const userId = useSession().user.id;
-  const { keepsStats, toggleStats } = useStatKeepers(players.length === 1);
-  const draftOf = (player) => draftFor(here, player, number);
-  const playing = players.filter(
-    (player) => isDueOn(card, player, number) || scoreOn(player, number) || draftOf(player),
+  const isOnHole = (player) => isDueOn(card, player, number) || scoreOn(player, number);
+  // Someone can leave, on another phone, with a score still pencilled in on this one.
+  const hasLeaversDraft = useDrafts((drafts) =>
+    players.some((player) => !isOnHole(player) && draftFor(drafts, player, number)),
   );
+  const playing = hasLeaversDraft ? [...players] : players.filter(isOnHole);
 
   if (playing.length === 0) {
     return (
@@ -31,12 +30,11 @@ export default function HolePlayers({ card, place, entry, teeSetId, unit }) {
     .map((player) => (
       <PlayerScore
         key={player.id}
-        {...{ card, player, number, userId }}
-        draft={draftOf(player)}
+        player={player}
         error={errors.scores?.[player.id]?.message}
-        unit={player.tee.id === teeSetId ? undefined : unit}
-        keepsStats={keepsStats(player)}
-        onToggleStats={toggleStats}
+        unit={player.tee.id === lead.tee.id ? undefined : unit}
+        keepsStats={statKeepers.choiceOf(player) ?? players.length === 1}
+        onKeepStats={statKeepers.choose}
         onTap={entry.tap}
       />
     ));

@@ -1,13 +1,15 @@
 import { View } from 'react-native';
-import { playerOf } from '../../helpers/draft.helper';
+import { isAt, isPending, playerOf } from '../../helpers/draft.helper';
 import useDrafts from '../../hooks/useDrafts';
+import useHole from '../../hooks/useHole';
 import styles from '../../styles/holeEntry.styles';
 import { Button, Notice } from '../Common';
 import UnsentNotice from './UnsentNotice';
 
 /** What needs the scorer away from this hole. It sits below the players, so that it never moves a button. */
-export default function HoleReminders({ card, place, entry }) {
-  const [unsaved] = useDrafts(card, place).elsewhere;
+export default function HoleReminders({ entry }) {
+  const { card, place } = useHole();
+  const unsaved = useDrafts((drafts) => drafts.find((draft) => !isAt(draft, card, place) && isPending(draft, card)));
   const clash = place.players
     .flatMap((player) => player.holes)
     .find((hole) => hole.clash && hole.number !== place.number);

@@ -13,9 +13,9 @@ export default function NumberRow({ field, name, likely, value, pickedUp, kindOf
 
   return (
     <View role="radiogroup" aria-label={`${name}’s ${field}`} style={styles.keys}>
-      {likely.map((number, at) => (
+      {likely.map((number) => (
         <ScoreKey
-          key={at}
+          key={number}
           value={number}
           label={`${name}, ${field} ${number}`}
           kind={kindOf(number)}

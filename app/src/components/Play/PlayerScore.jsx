@@ -2,15 +2,18 @@ import { withScore } from '@golf-community/rules/card';
 import { scoreOn } from '@golf-community/rules/cardProgress';
 import { scoreWarning } from '@golf-community/rules/holeScore';
 import { lockOn } from '@golf-community/rules/roundRights';
-import { memo, useCallback } from 'react';
+import { useCallback } from 'react';
 import { View } from 'react-native';
-import { holeFacts, holeOf, receivedText } from '../../helpers/cardText.helper';
-import { dotted } from '../../helpers/courseText.helper';
-import { savedScore } from '../../helpers/draft.helper';
+import { holeFacts, holeOf } from '../../helpers/cardText.helper';
+import { draftFor, isPending, savedScore } from '../../helpers/draft.helper';
+import useDrafts from '../../hooks/useDrafts';
+import useHole from '../../hooks/useHole';
+import useSession from '../../hooks/useSession';
+import useSteadyHandler from '../../hooks/useSteadyHandler';
 import styles from '../../styles/holeEntry.styles';
-import { IconButton, Notice, Row, Stack, Text } from '../Common';
-import StrokeDots from '../Courses/StrokeDots';
+import { IconButton, Notice } from '../Common';
 import NumberRow from './NumberRow';
+import PlayerName from './PlayerName';
 import PlayerQuestions from './PlayerQuestions';
 import RunningTotal from './RunningTotal';
 import StatKeys from './StatKeys';
@@ -24,51 +27,40 @@ const LOCKS = {
 };
 
 /** One player's hole. `unit` is given where their tee is not the one in the banner. */
-export default memo(function PlayerScore(props) {
-  const { card, player, number, draft, error, unit, userId, keepsStats, onToggleStats, onTap } = props;
+export default function PlayerScore({ player, error, unit, keepsStats, onKeepStats, onTap }) {
+  const { card, place } = useHole();
+  const { number } = place;
   const { id, name } = player;
+  const tapped = useDrafts((drafts) => draftFor(drafts, player, number));
+  const draft = tapped && isPending(tapped, card) ? tapped : undefined;
   const hole = holeOf(player, number);
   const score = draft?.score ?? savedScore(player, number);
   const line = draft ? withScore(player, card.game, hole, score) : player;
-  const lock = lockOn(card, player, scoreOn(player, number), userId);
+  const lock = lockOn(card, player, scoreOn(player, number), useSession().user.id);
   const note = error ?? scoreWarning(score) ?? LOCKS[lock];
-  const about = dotted([
-    player.side && `Side ${player.side}`,
-    unit ? holeFacts(hole, unit) : receivedText(hole.received),
-  ]);
   const chooseStrokes = useCallback((strokes) => onTap(id, { strokes, pickedUp: false }), [id, onTap]);
+  const toggleStats = useSteadyHandler(() => onKeepStats(player, !keepsStats));
 
   return (
     <View style={styles.player}>
-      <Row style={styles.playerHead}>
-        <Stack gap="none" fill>
-          <Row
-            gap="xs"
-            accessible
-            role="heading"
-            aria-level={3}
-            aria-label={dotted([name, receivedText(hole.received)])}
-          >
-            <Text variant="strong" numberOfLines={1} style={styles.shrinking}>
-              {name}
-            </Text>
-            <StrokeDots strokes={hole.received} across />
-          </Row>
-          {about ? (
-            <Text variant="caption" tone="second" numberOfLines={unit ? 2 : 1}>
-              {about}
-            </Text>
-          ) : null}
-        </Stack>
-        <RunningTotal line={line} game={card.game} />
+      <View style={styles.playerHead}>
+        <PlayerName name={name} side={player.side} received={hole.received} facts={unit && holeFacts(hole, unit)} />
+        <RunningTotal
+          name={name}
+          game={card.game}
+          thru={line.thru}
+          gross={line.gross}
+          toPar={line.toPar}
+          points={line.points}
+        />
         <IconButton
           icon={keepsStats ? 'chevron-up' : 'chart-box-plus-outline'}
           tone="accent"
           label={`${name}’s putts and stats`}
           aria-expanded={keepsStats}
-          onPress={() => onToggleStats(player)}
+          onPress={toggleStats}
         />
-      </Row>
+      </View>
       <NumberRow
         field="strokes"
         name={name}
@@ -102,4 +94,4 @@ export default memo(function PlayerScore(props) {
       {!draft && <PlayerQuestions card={card} player={player} number={number} style={styles.note} />}
     </View>
   );
-});
+}

@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import useFinishCard from '../../hooks/useFinishCard';
+import useHole from '../../hooks/useHole';
 import { ListRow, RowGroup, Sheet } from '../Common';
 
-export default function RoundMenu({ card, place, entry, teeSetId, onClose }) {
+export default function RoundMenu({ entry, onClose }) {
+  const { card, place, lead } = useHole();
   const navigation = useNavigation();
-  const finish = useFinishCard(card, place, entry);
+  const finish = useFinishCard(entry);
   const isEditable = !card.tournamentId;
 
   const closing = (then) => () => {
@@ -29,7 +31,7 @@ export default function RoundMenu({ card, place, entry, teeSetId, onClose }) {
             icon="pencil-outline"
             title="Correct the card"
             subtitle="A par, stroke index or rating"
-            onPress={open('RoundTee', { teeSetId })}
+            onPress={open('RoundTee', { teeSetId: lead.tee.id })}
           />
         )}
         <ListRow

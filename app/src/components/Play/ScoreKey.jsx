@@ -1,28 +1,31 @@
 import { memo } from 'react';
-import { Text, View } from 'react-native';
 import styles from '../../styles/holeEntry.styles';
-import { Icon, Tappable } from '../Common';
+import { Icon } from '../Common';
+import KeyButton from './KeyButton';
 
 /** One button of a score row, showing its `text` or an `icon`. `kind` is `par` or `stat`. */
-export default memo(function ScoreKey({ value, text = value, icon, kind, chosen, role = 'radio', onPress, ...props }) {
-  const face = [kind === 'stat' ? styles.keyWord : styles.keyFigure, chosen && styles.chosenKeyText];
+export default memo(function ScoreKey({
+  value,
+  text = value,
+  icon,
+  kind,
+  chosen,
+  role = 'radio',
+  label,
+  disabled,
+  onPress,
+}) {
   return (
-    <Tappable
+    <KeyButton
       role={role}
-      aria-checked={role === 'radio' ? chosen : undefined}
+      label={label}
+      checked={role === 'radio' ? chosen : undefined}
+      disabled={disabled}
       onPress={() => onPress(value)}
-      style={styles.keyTarget}
-      {...props}
-    >
-      <View style={[styles.key, kind && styles[`${kind}Key`], chosen && styles.chosenKey]}>
-        {icon ? (
-          <Icon name={icon} tone={chosen ? 'onDark' : 'ink'} />
-        ) : (
-          <Text maxFontSizeMultiplier={1.3} style={face}>
-            {text}
-          </Text>
-        )}
-      </View>
-    </Tappable>
+      look={[styles.key, kind && styles[`${kind}Key`], chosen && styles.chosenKey]}
+      face={[kind === 'stat' ? styles.keyWord : styles.keyFigure, chosen && styles.chosenKeyText]}
+      icon={icon && <Icon name={icon} tone={chosen ? 'onDark' : 'ink'} />}
+      text={text}
+    />
   );
 });

@@ -6,6 +6,7 @@ import useFollowFlight from '../../hooks/useFollowFlight';
 import { useIsPencilLoaded, usePencilled } from '../../hooks/usePencil';
 import useRound from '../../hooks/useRound';
 import useSession from '../../hooks/useSession';
+import HoleProvider from '../../providers/HoleProvider';
 
 export default function HoleEntryScreen({ route, navigation }) {
   const { roundId } = route.params;
@@ -18,7 +19,13 @@ export default function HoleEntryScreen({ route, navigation }) {
   const isPlaying = round.data && takesPart(round.data, user.id);
   const watch = { label: 'Watch it live', onPress: () => navigation.replace('LiveRound', { roundId }) };
 
-  if (isPlaying && isLoaded) return <HolePage key={roundId} card={round.data} lastSave={lastSave} />;
+  if (isPlaying && isLoaded) {
+    return (
+      <HoleProvider key={roundId} card={round.data} lastSave={lastSave}>
+        <HolePage roundId={roundId} title={round.data.courseName} />
+      </HoleProvider>
+    );
+  }
   return (
     <Page title="Score">
       <UnsentNotice roundId={roundId} />

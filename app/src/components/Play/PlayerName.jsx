@@ -1,0 +1,34 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import { receivedText } from '../../helpers/cardText.helper';
+import { dotted } from '../../helpers/courseText.helper';
+import styles from '../../styles/holeEntry.styles';
+import layout from '../../styles/layout.styles';
+import { Text } from '../Common';
+import StrokeDots from '../Courses/StrokeDots';
+
+/** `facts` describe the hole from a player's own tee. */
+export default memo(function PlayerName({ name, side, received, facts }) {
+  const about = dotted([side && `Side ${side}`, facts ?? receivedText(received)]);
+  return (
+    <View style={layout.fill}>
+      <View
+        accessible
+        role="heading"
+        aria-level={3}
+        aria-label={dotted([name, receivedText(received)])}
+        style={styles.playerName}
+      >
+        <Text variant="strong" numberOfLines={1} style={styles.shrinking}>
+          {name}
+        </Text>
+        <StrokeDots strokes={received} across />
+      </View>
+      {about ? (
+        <Text variant="caption" tone="second" numberOfLines={facts ? 2 : 1}>
+          {about}
+        </Text>
+      ) : null}
+    </View>
+  );
+});

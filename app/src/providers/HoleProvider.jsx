@@ -1,0 +1,11 @@
+import { lineOf } from '@golf-community/rules/roundRights';
+import HoleContext from '../context/Hole.context';
+import useHolePlace from '../hooks/useHolePlace';
+import useSession from '../hooks/useSession';
+
+/** Carries a new hole or Card past hole entry's frame, to just the parts that show it. */
+export default function HoleProvider({ card, lastSave, children }) {
+  const place = useHolePlace(card);
+  const lead = lineOf(place, useSession().user.id) ?? place.players[0];
+  return <HoleContext value={{ card, place, lead, lastSave }}>{children}</HoleContext>;
+}

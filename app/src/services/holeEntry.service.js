@@ -1,0 +1,112 @@
+import { holeAfterSaving, scoreOn } from '@golf-community/rules/cardProgress';
+import { scoreProblem } from '@golf-community/rules/holeScore';
+import { parOf, pendingDrafts, playerOf, reversalOf, withTap, writeOf } from '../helpers/draft.helper';
+import { showToast } from '../helpers/toast.helper';
+import { haptics } from '../helpers/touch.helper';
+
+const refusedAmong = (drafts, card) => drafts.filter((draft) => scoreProblem(writeOf(draft, card), parOf(draft, card)));
+
+/**
+ * Tapping, saving and undoing scores on the hole in view. Nothing here waits on the network. It reads the stores and
+ * never a render, so its functions last as long as the screen and redraw no button that holds one.
+ */
+export function createHoleEntry({ roundId, keeper, pencil, form }) {
+  let isBusy = false;
+  const noted = () => pencil.notes.get()[roundId];
+
+  function tap(playerId, changes) {
+    if (isBusy) return;
+    const { drafts, number } = noted();
+    haptics.choose();
+    if (form.getFieldState(`scores.${playerId}`).invalid) form.clearErrors(`scores.${playerId}`);
+    pencil.write(roundId, { drafts: withTap(drafts, playerOf(keeper.cardOf(roundId), playerId), number, changes) });
+  }
+
+  /** Runs `work` on things as they are now. A double tap writes once, and a failure leaves the drafts where they are. */
+  async function inTurn(work) {
+    const card = keeper.cardOf(roundId);
+    if (isBusy || !card) return false;
+    isBusy = true;
+    const now = noted();
+    try {
+      return await work({ card, ...now, ...pendingDrafts(card, now.drafts, now) });
+    } catch (error) {
+      haptics.refuse();
+      showToast(error.message);
+      return false;
+    } finally {
+      isBusy = false;
+    }
+  }
+
+  const write = (drafts, card) =>
+    keeper.act(roundId, {
+      type: 'score',
+      number: drafts[0].number,
+      scores: drafts.map((draft) => writeOf(draft, card)),
+    });
+
+  async function saveDrafts(drafts, { card, number, cardNumber }) {
+    const saved = await write(drafts, card);
+    haptics.save();
+    return { saved, lastSave: { number, cardNumber, reversal: reversalOf(drafts, card, saved) } };
+  }
+
+  /** Puts each refusal beside its player. */
+  async function refuse(drafts, card) {
+    const fields = drafts.map((draft) => [draft.playerId, { ...writeOf(draft, card), par: parOf(draft, card) }]);
+    form.setValue('scores', Object.fromEntries(fields));
+    await form.trigger();
+    haptics.refuse();
+    // With several players, the error itself may be out of view.
+    if (card.players.length > 1) showToast(`Check ${playerOf(card, drafts[0].playerId).name}’s score.`);
+    return false;
+  }
+
+  async function save(now) {
+    const { card, number, cardNumber, here, elsewhere } = now;
+    if (here.length === 0) return false;
+    const refused = refusedAmong(here, card);
+    if (refused.length > 0) return refuse(refused, card);
+    const wasFix = here.every((draft) => scoreOn(playerOf(card, draft.playerId), number));
+    const { saved, lastSave } = await saveDrafts(here, now);
+    const players = saved.players.filter((player) => player.card === cardNumber);
+    pencil.write(roundId, { drafts: elsewhere, lastSave, number: holeAfterSaving(saved, players, number, wasFix) });
+    return true;
+  }
+
+  /** Leaving a hole, or the screen, saves each score that the rules allow. The rest stay pencilled in. */
+  const moveTo = (destination) =>
+    inTurn(async (now) => {
+      const refused = refusedAmong(now.here, now.card);
+      const sound = now.here.filter((draft) => !refused.includes(draft));
+      const { lastSave } = sound.length > 0 ? await saveDrafts(sound, now) : now;
+      form.clearErrors();
+      pencil.write(roundId, { drafts: [...now.elsewhere, ...refused], lastSave, ...destination });
+      return true;
+    });
+
+  async function undo({ card, here, elsewhere, lastSave }) {
+    form.clearErrors();
+    if (here.length > 0) return pencil.write(roundId, { drafts: elsewhere });
+    await write(lastSave.reversal, card);
+    pencil.write(roundId, { number: lastSave.number, cardNumber: lastSave.cardNumber, lastSave: null });
+  }
+
+  function turn(step) {
+    const { order } = keeper.cardOf(roundId);
+    const number = order[order.indexOf(noted().number) + step];
+    return moveTo(number ? { number } : {});
+  }
+
+  return {
+    control: form.control,
+    drafts: () => pendingDrafts(keeper.cardOf(roundId), noted().drafts, noted()),
+    tap,
+    moveTo,
+    toPrevious: () => turn(-1),
+    toNext: () => turn(1),
+    save: () => inTurn(save),
+    undo: () => inTurn(undo),
+  };
+}
