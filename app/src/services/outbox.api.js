@@ -26,7 +26,8 @@ export async function deliverEntry(http, entry) {
   try {
     return fromOurServer(await http.request({ method, url, data }));
   } catch (error) {
-    const wasAlreadyLeft = entry.type === 'leave' && error.code === 'missing';
+    // Someone who has left a friend's round can still see it, but no longer change it.
+    const wasAlreadyLeft = entry.type === 'leave' && ['missing', 'not_allowed'].includes(error.code);
     if (wasAlreadyLeft) return {};
     throw error;
   }

@@ -39,6 +39,16 @@ test.each([[[0, 1]], [[1, 0]]])(
   },
 );
 
+test("leaving a friend's round parks nothing when the reply is lost", async () => {
+  const { phones, card } = await sharedRound(ann, ben);
+  phones[1].faults = ['lost reply'];
+  await phones[1].keeper.act(card.id, { type: 'leave' });
+  await phones[1].keeper.outbox.flush();
+  await phones[1].reconnect();
+  expect(outboxOf(phones[1])).toEqual({ parked: [], waiting: [] });
+  expect((await liveCard(ann, card)).players[1].userId).toBeNull();
+});
+
 test('the server has 3 holes and the phone 12: after the app is killed, both have 12', async () => {
   const {
     phones: [phone],

@@ -6,7 +6,7 @@ import useRoundAction from '../../hooks/useRoundAction';
 import useSession from '../../hooks/useSession';
 import { Button, Notice, Row } from '../Common';
 
-/** A score that arrived while its line was locked. Once the line is open it can be taken or turned down. */
+/** A score that met a lock, or came from a former marker. While the line is open it can be taken or turned down. */
 export default function HeldScore({ card, player, write, maySettle }) {
   const attempt = useRoundAction(card.id);
   const userId = useSession().user.id;
@@ -15,7 +15,7 @@ export default function HeldScore({ card, player, write, maySettle }) {
   const offered = strokesEntered(write);
   const message =
     `${offered} for ${player.name} on hole ${number}, entered by ${authorName(card, write.authorId, userId)}, ` +
-    'arrived while the line was locked and does not count.';
+    'came too late and does not count.';
 
   function keep(score) {
     const replaces = [...(counting?.writeIds ?? []), write.writeId];
