@@ -16,7 +16,7 @@ const slotsOn = async (course, date) => (await ana.get(`/courses/${course}/slots
 
 test("an import makes the course bookable at its own clock's times, and twice adds nothing", async () => {
   const course = await listCourse(db, { timeZone: 'Asia/Bangkok' });
-  const rows = ['2098-01-04,06:30,4,2800,2400,THB,400,700', '4 Jan 2098,1.10 PM,3,"2,800.00",,thb,,'];
+  const rows = ['2098-01-04,06:30,4,2800,"2,400",THB,400,700', '4 Jan 2098,1.10 PM,3,"2,800.00",,thb,,'];
   await load(course, rows, { dryRun: true });
   assert.equal((await ana.get(`/courses/${course}`)).bookable, false);
 
@@ -75,9 +75,10 @@ test('each faulty row is left out with its reason, and the rest are loaded', asy
     '2098-05-01,08:10,4,50,65,GBP,20,15': /above the list price/,
     '2098-05-01,08:20,4,65,50,pounds,20,15': /not a currency/,
     '2098-05-01,08:30,4,,50,GBP,20,15': /no listPrice/,
+    '2098-05-01,08:40,4,65,0,GBP,20,15': /would make the round free/,
   };
   const report = await load(await listCourse(db), ['2098-05-01,07:30,4,65,50,GBP,20,15', ...Object.keys(faults)]);
-  assert.deepEqual(countsOf(report), [1, 0, 0, 8]);
+  assert.deepEqual(countsOf(report), [1, 0, 0, 9]);
   Object.values(faults).forEach((reason, at) => assert.match(report.leftOut[at].reason, reason));
 });
 
@@ -92,7 +93,7 @@ test('dates that could be read two ways, or a misspelt heading, refuse the file'
 });
 
 test('prices are read as people write them, and never guessed', () => {
-  const read = (cell, currency) => readPrice(cell, 'price', currency);
+  const read = (cell, currency, decimalMark) => readPrice(cell, 'price', { currency, decimalMark });
   assert.deepEqual(
     [
       read('49,50 €', 'EUR'),
@@ -103,6 +104,11 @@ test('prices are read as people write them, and never guessed', () => {
     ],
     [49.5, 1249.5, 12000, 32.125, 30],
   );
+  assert.deepEqual(
+    [read('2,400', 'THB', '.'), read('2.400', 'EUR', ','), read('1,249.50', 'GBP')],
+    [2400, 2400, 1249.5],
+  );
+  assert.throws(() => read('49.995', 'GBP', '.'), /more decimals than GBP/);
   assert.throws(() => read('2,400', 'THB'), /thousands or decimals/);
   assert.throws(() => read('$50', 'EUR'), /not a price in EUR/);
   assert.throws(() => read('-5', 'EUR'), /not a price/);

@@ -3,7 +3,7 @@ import { invalid, Refusal } from '../../http/refusals.js';
 import { wholeNumberIn } from '../../tables/cells.js';
 import { clockIn, dateReadings, settleDateOrder } from '../../tables/dates.js';
 import { readRecords } from '../../tables/readRecords.js';
-import { readPrice } from './readPrice.js';
+import { decimalMarkOf, readPrice } from './readPrice.js';
 
 const FIELDS = {
   date: ['day'],
@@ -18,8 +18,8 @@ const FIELDS = {
 const CURRENCIES = new Set(Intl.supportedValuesOf('currency'));
 const NAMES_A_ZONE = /[\dm.]\s*(z|[-+]\d\d:?\d\d)$/i;
 
-function dateOrderOf(records) {
-  const { order, question } = settleDateOrder([...new Set(records.flatMap(({ values }) => values?.date ?? []))]);
+function dateOrderOf(cells) {
+  const { order, question } = settleDateOrder(cells);
   if (order) return order;
   throw invalid(`The date "${question.example}" could be day first or month first. Write dates like 2027-05-01.`);
 }
@@ -37,7 +37,7 @@ function readTime(cell) {
   return time;
 }
 
-function readSlot(values, dateOrder) {
+function readSlot(values, { dateOrder, decimalMark }) {
   const blank = ['date', 'time', 'capacity', 'listPrice', 'currency'].find((field) => !values[field]);
   if (blank) throw invalid(`It has no ${blank}.`);
 
@@ -48,17 +48,21 @@ function readSlot(values, dateOrder) {
   const currency = values.currency.toUpperCase();
   if (!CURRENCIES.has(currency)) throw invalid(`"${values.currency}" is not a currency's code, such as GBP.`);
 
-  const listPrice = readPrice(values.listPrice, 'list price', currency);
-  const discountPrice = readPrice(values.discountPrice ?? values.listPrice, 'discount price', currency);
+  const priceIn = (cell, label) => readPrice(cell, label, { currency, decimalMark });
+  const listPrice = priceIn(values.listPrice, 'list price');
+  const discountPrice = priceIn(values.discountPrice ?? values.listPrice, 'discount price');
   if (discountPrice > listPrice) throw invalid('The discount price is above the list price.');
+  if (discountPrice === 0 && listPrice > 0) {
+    throw invalid('A discount price of 0 would make the round free. Leave it blank for no discount.');
+  }
   return {
     local: `${readDate(values.date, dateOrder)} ${readTime(values.time)}`,
     capacity,
     listPrice,
     discountPrice,
     currency,
-    caddieFee: readPrice(values.caddieFee ?? '0', 'caddie fee', currency),
-    cartFee: readPrice(values.cartFee ?? '0', 'cart fee', currency),
+    caddieFee: priceIn(values.caddieFee ?? '0', 'caddie fee'),
+    cartFee: priceIn(values.cartFee ?? '0', 'cart fee'),
   };
 }
 
@@ -66,14 +70,20 @@ function readSlot(values, dateOrder) {
 export function readTeeSheet(rows) {
   // Every heading is required, since a misspelt one would silently make carts free.
   const records = readRecords(rows, FIELDS, Object.keys(FIELDS));
-  const dateOrder = dateOrderOf(records);
+  const cellsOf = (...fields) => [
+    ...new Set(records.flatMap(({ values }) => fields.flatMap((field) => values?.[field] ?? []))),
+  ];
+  const spelling = {
+    dateOrder: dateOrderOf(cellsOf('date')),
+    decimalMark: decimalMarkOf(cellsOf('listPrice', 'discountPrice', 'caddieFee', 'cartFee')),
+  };
   const slots = new Map();
   const leftOut = [];
 
   for (const { number, values, problem } of records) {
     try {
       if (problem) throw invalid(problem);
-      const slot = readSlot(values, dateOrder);
+      const slot = readSlot(values, spelling);
       if (slots.has(slot.local)) throw invalid(`Row ${slots.get(slot.local).row} already gives ${slot.local}.`);
       slots.set(slot.local, { ...slot, row: number });
     } catch (error) {
