@@ -95,7 +95,7 @@ test('a video over a minute is turned away before uploading, and a short one pla
   await see(anas, 'Posted');
 
   const bens = await openPhone({ golfer: ben, path: 'circle' });
-  await button(bens, 'Play video').waitFor();
+  await bens.waitForFunction(() => document.querySelector('[aria-label="Play video"] img')?.naturalWidth > 0);
   await snap(bens, 'circle-video');
   await button(bens, 'Play video').click();
   await bens.waitForFunction(() => document.querySelector('video')?.currentTime > 0);

@@ -1,9 +1,55 @@
+import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { fileURLToPath } from 'node:url';
 import { button, field, see, snap, startJourneys } from './support/journey.js';
 
 const { server, openPhone } = await startJourneys();
 
 const choose = (page, name) => page.getByRole('radio', { name }).click();
+
+const picturesLoaded = (page, count) =>
+  page.waitForFunction(
+    (wanted) => [...document.images].filter((image) => image.checkVisibility() && image.naturalWidth).length >= wanted,
+    count,
+  );
+
+test('a guest reads an article, and pages through an album', async () => {
+  const page = await openPhone({ path: 'news' });
+  await button(page, 'Why a bad hole cannot wreck your handicap').click();
+  await see(page, 'Write down the 9, and the app does the rest.');
+  await snap(page, 'news-article');
+  await button(page, 'Back').click();
+
+  await choose(page, /^Events/);
+  await button(page, 'From first light to last putt').click();
+  await picturesLoaded(page, 3);
+  await snap(page, 'news-album');
+  await button(page, 'Open photo 3 of 3').click();
+  await button(page, 'Next photo').click();
+  await see(page, 'Photo 1 of 3');
+  await snap(page, 'news-album-viewer');
+});
+
+test("the editor's video shows its picture, plays when pressed, and stops on going back", async () => {
+  const files = ['../server/tests/clips/60-seconds.mp4', '../app/assets/icon.png'];
+  const added = await server.run('media', 'add', ...files.map((file) => fileURLToPath(new URL(file, import.meta.url))));
+  await server.sql(
+    `insert into news_items (type, category, title, media_urls) values ('video', 'pro_events', 'The winning putt', $1)`,
+    [added.match(/^\S+/gm)],
+  );
+  const page = await openPhone({ path: 'news', viewport: { width: 320, height: 640 } });
+  await picturesLoaded(page, 2);
+  await snap(page, 'news-list-narrow');
+  await button(page, 'The winning putt').click();
+  await button(page, 'Play video').locator('img').waitFor();
+  await snap(page, 'news-video');
+  await button(page, 'Play video').click();
+  await page.waitForFunction(() => document.querySelector('video')?.currentTime > 0);
+  await snap(page, 'news-video-playing');
+  await button(page, 'Back').click();
+  await button(page, 'The winning putt').waitFor();
+  assert.equal(await page.locator('video').count(), 0);
+});
 
 test('acceptance check 10: a second vote is rejected and the results are shown', async () => {
   const golfer = await server.makeGolfer();
@@ -33,10 +79,10 @@ test('a quiz ends with its score', async () => {
 test('a golfer starts a thread, replies and deletes the reply', async () => {
   const page = await openPhone({ golfer: await server.makeGolfer(), path: 'forum' });
   await field(page, 'Start a thread').fill('Best ball for winter?');
-  await button(page, 'Post').click();
+  await button(page, 'Send').click();
   await button(page, 'Best ball for winter?').click();
   await field(page, 'Add a reply').fill('A yellow one.');
-  await button(page, 'Post').click();
+  await button(page, 'Send').click();
   await button(page, 'Delete reply').waitFor();
   await snap(page, 'news-thread');
   await button(page, 'Delete reply').click();

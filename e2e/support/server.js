@@ -4,6 +4,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { environmentWith, PROGRAM, startServerProcess } from '../../scripts/support/serverProcess.js';
+import { readConfig } from '../../server/src/config.js';
+import { openDatabase } from '../../server/src/db/database.js';
 import { createDatabase } from '../../server/tests/support/testDatabase.js';
 import { apiAt } from './api.js';
 import { takingTurns } from './takingTurns.js';
@@ -45,6 +47,11 @@ export async function startServer(settings = {}, command) {
     restart,
     /** Runs `golf-community` on this server's data, and resolves to what it printed. */
     run,
+    /** Runs a statement in the database, as the editor would, and resolves to its rows. */
+    async sql(text, values) {
+      const db = await openDatabase(readConfig(env));
+      return db.all(text, values).finally(db.close);
+    },
     async close() {
       await stop();
       await database?.drop();

@@ -59,9 +59,17 @@ test('a file is judged by its bytes, not its name', async () => {
   await assertRefused(sendUpload(ann, ''), 400, /Choose a JPEG/);
   await assertRefused(sendUpload(ann, photo.subarray(0, 200)), 400, /damaged/);
   await assertRefused(sendUpload(ann, clip('60-seconds.mp4').subarray(0, 500)), 400, /damaged/);
-  await assertRefused(sendUpload(ann, photo, 'picture'), 400, /named "file"/);
+  await assertRefused(sendUpload(ann, photo, { field: 'picture' }), 400, /named "file"/);
   await assertRefused(ann.send('POST', '/media', {}), 400, /named "file"/);
   await assertRefused(sendUpload(guest, photo), 401);
+});
+
+test("a video's poster is its thumbnail, and must be an image", async () => {
+  const video = clip('portrait-with-location.mov');
+  const url = await upload(ann, video, await blankImage(1080, 1920).jpeg().toBuffer());
+  const poster = await sharp(await guest.get(`${url}&size=small`)).metadata();
+  assert.deepEqual([poster.width, poster.height], [450, 800]);
+  await assertRefused(sendUpload(ann, video, { poster: video }), 400, /poster must be an image/);
 });
 
 test('a small file that claims a vast picture is refused', async () => {

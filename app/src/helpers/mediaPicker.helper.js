@@ -3,6 +3,7 @@ import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync, VideoExpo
 import { confirm } from './confirm.helper';
 import { openSettings } from './phoneSettings.helper';
 import { readyToSend } from './pickedFile.helper';
+import { posterOf } from './poster.helper';
 import { showToast } from './toast.helper';
 
 const ACCESS_DENIED = {
@@ -23,7 +24,11 @@ async function chooseFiles(kind, limit) {
     videoExportPreset: VideoExportPreset.H264_1280x720,
   });
   const files = [];
-  for (const asset of assets ?? []) files.push({ kind, ...(await readyToSend(asset, kind)) });
+  for (const asset of assets ?? []) {
+    // A video that this phone cannot decode may still play for others, so it goes without a poster.
+    const poster = kind === 'video' ? await posterOf(asset.uri).catch(() => null) : null;
+    files.push({ kind, poster, ...(await readyToSend(asset, kind)) });
+  }
   return files;
 }
 

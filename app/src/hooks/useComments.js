@@ -1,11 +1,19 @@
+import { commentSchema } from '@golf-community/rules/schemas/circle';
 import { POST_KEYS } from '../constants/circle.constants';
-import { fetchComments } from '../services/posts.api';
+import { fetchComments, sendComment } from '../services/posts.api';
 import usePagedQuery from './usePagedQuery';
+import useWriting from './useWriting';
 
-export default function useComments(postId) {
-  return usePagedQuery({
+export const useComments = (postId) =>
+  usePagedQuery({
     queryKey: POST_KEYS.comments(postId),
     fetchPage: (cursor) => fetchComments(postId, cursor),
     staleTime: 0,
   });
-}
+
+export const useCommentForm = (postId) =>
+  useWriting({
+    schema: commentSchema,
+    request: (comment) => sendComment(postId, comment),
+    invalidates: [POST_KEYS.all],
+  });

@@ -1,22 +1,26 @@
 import { POST_KEYS } from '../constants/circle.constants';
+import { FORUM_KEYS } from '../constants/news.constants';
 import { confirm } from '../helpers/confirm.helper';
 import { showToast } from '../helpers/toast.helper';
+import { removeReply, removeThread } from '../services/forum.api';
 import { removeComment, removePost } from '../services/posts.api';
 import useAction from './useAction';
 
 const KINDS = {
-  post: { remove: removePost, message: 'Its photos, likes and comments go with it.', done: 'Post deleted' },
-  comment: { remove: removeComment, message: 'This cannot be undone.', done: 'Comment deleted' },
+  post: { remove: removePost, keys: POST_KEYS, message: 'Its photos, likes and comments go with it.' },
+  comment: { remove: removeComment, keys: POST_KEYS },
+  thread: { remove: removeThread, keys: FORUM_KEYS, message: 'Its replies go with it.' },
+  reply: { remove: removeReply, keys: FORUM_KEYS },
 };
 
-/** Answers a function that asks, and then deletes the golfer's `post` or `comment`. */
+/** Answers a function that asks, and then deletes something that the golfer wrote. */
 export default function useDeletion(kind, id, onDeleted) {
-  const { remove, message, done } = KINDS[kind];
+  const { remove, keys, message = 'This cannot be undone.' } = KINDS[kind];
   const deletion = useAction({
     mutationFn: () => remove(id),
-    invalidates: [POST_KEYS.all],
+    invalidates: [keys.all],
     onSuccess() {
-      showToast(done);
+      showToast(`Your ${kind} is deleted`);
       onDeleted?.();
     },
   });

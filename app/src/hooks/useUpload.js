@@ -21,7 +21,7 @@ export default function useUpload() {
         if (sent.has(file)) continue;
         const onProgress = (share) => setProgress((done + share) / files.length);
         onProgress(0);
-        sent.set(file, (await uploadFile(file.part, { onProgress, signal })).url);
+        sent.set(file, (await uploadFile(file, { onProgress, signal })).url);
       }
       return files.map((file) => sent.get(file));
     } catch (error) {

@@ -19,6 +19,7 @@ export default {
   Groups: () => require('../screens/Circle/GroupsScreen'),
   NewGroup: () => require('../screens/Circle/NewGroupScreen'),
   Group: () => require('../screens/Circle/GroupScreen'),
+  Blocked: () => require('../screens/Circle/BlockedScreen'),
 
   Course: () => require('../screens/Courses/CourseScreen'),
   Scorecard: () => require('../screens/Courses/ScorecardScreen'),

@@ -42,6 +42,36 @@ test('a HEIC photo leaves the phone as a JPEG', async () => {
   expect(part).toEqual({ uri: 'file:///green.heic.jpeg', name: 'photo.jpg', type: 'image/jpeg' });
 });
 
+test('a video takes its first frame as a poster, and one with no frame to give is still attached', async () => {
+  chooseFromLibrary({ uri: 'file:///swing.mov', duration: 8000, fileSize: 9_000_000 });
+  expect((await pickMedia('video'))[0].poster.uri).toBe('file:///swing.mov@0.jpeg');
+  chooseFromLibrary({ uri: 'file:///broken.mov', duration: 8000, fileSize: 9_000_000 });
+  expect(await pickMedia('video')).toMatchObject([{ uri: 'file:///broken.mov', poster: null }]);
+});
+
+test("a golfer reports a friend's post, blocks them, and unblocks them from the profile", async () => {
+  const [ana, ben] = [await makeGolfer('Ana Lind'), await makeGolfer('Ben Okafor')];
+  await makeFriends(ana, ben);
+  await ben.post('/posts', { text: 'Cheap clubs here' });
+  await renderApp({ golfer: ana, path: 'circle' });
+  await press("More about Ben Okafor's post");
+  await press('Report this post');
+  await press('Spam or a scam', 'radio');
+  await press('Send report');
+  await screen.findByText('Reported. The editor will look at it.');
+
+  await press("More about Ben Okafor's post");
+  await press('Block Ben Okafor');
+  await press('Block');
+  await screen.findByText('No posts yet');
+  expect((await ben.get('/friendships')).items).toEqual([]);
+
+  await renderApp({ golfer: ana, path: 'profile' });
+  await press('Blocked golfers');
+  await press('Unblock Ben Okafor');
+  await screen.findByText('Nobody is blocked');
+});
+
 test('posting with no signal keeps the text, and Retry sends it', async () => {
   const ana = await makeGolfer('Ana Lind');
   await renderApp({ golfer: ana, path: 'circle' });

@@ -7,17 +7,18 @@ export const blankImage = (width = 40, height = 30) =>
 /** Test patterns made with ffmpeg. */
 export const clip = (name) => readFileSync(new URL(`../clips/${name}`, import.meta.url));
 
-export function uploadForm(bytes, field = 'file') {
+export function uploadForm(bytes, { field = 'file', poster } = {}) {
   const form = new FormData();
   form.append(field, new Blob([bytes], { type: 'image/jpeg' }), 'photo.jpg');
+  if (poster) form.append('poster', new Blob([poster]), 'poster.jpg');
   return form;
 }
 
-export const sendUpload = (golfer, bytes, field) => golfer.send('POST', '/media', uploadForm(bytes, field));
+export const sendUpload = (golfer, bytes, more) => golfer.send('POST', '/media', uploadForm(bytes, more));
 
 /** Uploads a small photo unless given other bytes, and answers its URL. */
-export async function upload(golfer, bytes) {
-  const { status, body } = await sendUpload(golfer, bytes ?? (await blankImage().jpeg().toBuffer()));
+export async function upload(golfer, bytes, poster) {
+  const { status, body } = await sendUpload(golfer, bytes ?? (await blankImage().jpeg().toBuffer()), { poster });
   if (status !== 200) throw new Error(body.message);
   return body.url;
 }

@@ -113,7 +113,8 @@ async function addCircle({ owner, friend, blocked, submitted }) {
     roundId: submitted.id,
     taggedUserIds: [friend.id, blocked.id],
   });
-  const video = await upload(owner, clip('portrait-with-location.mov'));
+  const jpeg = await blankImage().jpeg().toBuffer();
+  const video = await upload(owner, clip('portrait-with-location.mov'), jpeg);
   await owner.post('/posts', { text: 'For members', groupId: group.id, mediaUrls: [video] });
   await blocked.post('/posts', { text: 'Good morning', groupId: group.id });
 
@@ -130,7 +131,7 @@ async function addCircle({ owner, friend, blocked, submitted }) {
     comment: await owner.post(`/posts/${post.id}/comments`, { text: 'Thank you' }),
     photo: nameIn(post.mediaUrls[0]),
     waitingUpload: await upload(owner),
-    jpeg: await blankImage().jpeg().toBuffer(),
+    jpeg,
   };
 }
 

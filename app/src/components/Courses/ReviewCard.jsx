@@ -2,6 +2,7 @@ import { formatDate } from '../../helpers/calendar.helper';
 import { dotted } from '../../helpers/courseText.helper';
 import useSession from '../../hooks/useSession';
 import { Avatar, Badge, Card, Row, Stack, Text } from '../Common';
+import MoreMenu from '../Moderation/MoreMenu';
 import Stars from './Stars';
 
 export default function ReviewCard({ review, numberOfLines }) {
@@ -17,6 +18,7 @@ export default function ReviewCard({ review, numberOfLines }) {
             {dotted([mine && 'Your review', formatDate(createdAt), editedAt && 'Edited'])}
           </Text>
         </Stack>
+        <MoreMenu kind="review" id={review.id} author={author} />
       </Row>
       <Row wrap>
         <Stars stars={stars} size={18} />

@@ -1,37 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
-import useCommentForm from '../../hooks/useCommentForm';
-import useComments from '../../hooks/useComments';
-import styles from '../../styles/circle.styles';
+import { useCommentForm, useComments } from '../../hooks/useComments';
 import layout from '../../styles/layout.styles';
-import { Button, Page, PagedList, Row, Skeleton, Text } from '../Common';
-import { FormField } from '../Form';
-import CommentCard from './CommentCard';
+import { Page, PagedList, Skeleton, Text } from '../Common';
+import EntryCard from './EntryCard';
 import PostCard from './PostCard';
+import WritingBar from './WritingBar';
 
 export default function Discussion({ post }) {
   const navigation = useNavigation();
   const comments = useComments(post.id);
-  const { form, isSending, submit } = useCommentForm(post.id);
-
-  const commentBar = (
-    <Row style={styles.commentBar}>
-      <FormField
-        form={form}
-        name="text"
-        label="Add a comment"
-        enterKeyHint="send"
-        onSubmitEditing={submit}
-        style={layout.fill}
-      />
-      <Button label="Send" busy={isSending} onPress={submit} />
-    </Row>
-  );
+  const writing = useCommentForm(post.id);
   return (
-    <Page title="Post" scroll={false} footer={commentBar}>
+    <Page title="Post" scroll={false} footer={<WritingBar label="Add a comment" writing={writing} />}>
       <PagedList
         query={comments}
-        header={<PostCard post={post} onComment={() => form.setFocus('text')} onDeleted={navigation.goBack} />}
-        renderItem={(comment) => <CommentCard comment={comment} />}
+        header={<PostCard post={post} onComment={() => writing.form.setFocus('text')} onGone={navigation.goBack} />}
+        renderItem={(comment) => <EntryCard kind="comment" entry={comment} />}
         skeleton={<Skeleton count={1} />}
         whenEmpty={
           <Text tone="third" centred style={layout.gutter}>

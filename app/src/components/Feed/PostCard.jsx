@@ -1,17 +1,16 @@
 import { namesText } from '../../helpers/roundText.helper';
-import { Card, Text } from '../Common';
-import Byline from './Byline';
+import { Text } from '../Common';
+import EntryCard from './EntryCard';
 import PostedAchievement from './PostedAchievement';
 import PostedRound from './PostedRound';
 import PostMedia from './PostMedia';
 import Reactions from './Reactions';
 
-export default function PostCard({ post, onComment, onDeleted }) {
+export default function PostCard({ post, onComment, onGone }) {
   const { text, media, round, achievement, tagged } = post;
   const lostItsRound = !text && !round && !achievement && media.length === 0;
   return (
-    <Card role="article">
-      <Byline kind="post" item={post} onDeleted={onDeleted} />
+    <EntryCard kind="post" entry={post} onGone={onGone}>
       {text ? <Text>{text}</Text> : null}
       {lostItsRound && <Text tone="third">This round has been deleted.</Text>}
       {tagged.length > 0 && (
@@ -23,6 +22,6 @@ export default function PostCard({ post, onComment, onDeleted }) {
       {achievement && <PostedAchievement achievement={achievement} />}
       {round && <PostedRound round={round} />}
       <Reactions post={post} onComment={onComment} />
-    </Card>
+    </EntryCard>
   );
 }

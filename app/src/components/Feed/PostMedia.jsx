@@ -9,7 +9,7 @@ export default function PostMedia({ media }) {
   const [{ url, kind, width, height }] = media;
   const aspectRatio = media.length > 1 ? WIDEST : Math.min(WIDEST, Math.max(TALLEST, width / height));
   return kind === 'video' ? (
-    <Clip url={url} aspectRatio={aspectRatio} />
+    <Clip url={url} posterUrl={url} aspectRatio={aspectRatio} />
   ) : (
     <PhotoGrid urls={media.map((photo) => photo.url)} aspectRatio={aspectRatio} />
   );

@@ -6,7 +6,8 @@ import { View } from 'react-native';
 import { mediaUri } from '../../helpers/mediaUrl.helper';
 import { showToast } from '../../helpers/toast.helper';
 import styles from '../../styles/pictures.styles';
-import { IconDisc, Tappable, Text } from '../Common';
+import { IconDisc, Tappable } from '../Common';
+import Photo from './Photo';
 
 const WIDESCREEN = 16 / 9;
 
@@ -19,12 +20,12 @@ function Playback({ url, onFailure }) {
   return <VideoView player={player} nativeControls playsInline contentFit="contain" style={styles.video} />;
 }
 
-/** Fetches nothing until it is pressed, so that a list of videos costs no data. It stops when its screen is left. */
-export default function Clip({ url, aspectRatio = WIDESCREEN }) {
+/** Fetches only its poster until it is pressed, so that a list of videos costs little data. It stops when its screen is left. */
+export default function Clip({ url, posterUrl, aspectRatio = WIDESCREEN }) {
   // The link as it was when pressed: a renewed signature must not restart the video.
   const [playing, setPlaying] = useState(null);
   useFocusEffect(useCallback(() => () => setPlaying(null), []));
-  const screen = [styles.frame, styles.screen, { aspectRatio: playing ? aspectRatio : WIDESCREEN }];
+  const screen = [styles.frame, styles.screen, { aspectRatio }];
 
   function giveUp() {
     setPlaying(null);
@@ -37,10 +38,8 @@ export default function Clip({ url, aspectRatio = WIDESCREEN }) {
     </View>
   ) : (
     <Tappable label="Play video" onPress={() => setPlaying(url)} style={screen}>
+      {posterUrl && <Photo small url={posterUrl} />}
       <IconDisc name="play" tint="neutral" size={56} />
-      <Text variant="label" tone="onDark">
-        Play video
-      </Text>
     </Tappable>
   );
 }

@@ -34,6 +34,7 @@ export default function ProfileScreen({ navigation }) {
           value={formatHandicap(user.handicapIndex)}
           onPress={() => navigation.navigate('Handicap')}
         />
+        <ListRow icon="cancel" title="Blocked golfers" onPress={() => navigation.navigate('Blocked')} />
       </RowGroup>
       <Button kind="danger" icon="logout" label="Sign out" onPress={() => signOut(browseAsGuest)} />
       <Button kind="quiet" label="Delete account" busy={deletion.isPending} onPress={deletion.ask} />

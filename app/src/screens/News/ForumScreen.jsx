@@ -1,6 +1,6 @@
 import { Card, Empty, Page, PagedList, Text } from '../../components/Common';
-import ForumByline from '../../components/News/ForumByline';
-import WritingBar from '../../components/News/WritingBar';
+import Byline from '../../components/Feed/Byline';
+import WritingBar from '../../components/Feed/WritingBar';
 import { useThreadForm, useThreads } from '../../hooks/useForum';
 
 export default function ForumScreen({ navigation }) {
@@ -13,7 +13,7 @@ export default function ForumScreen({ navigation }) {
         renderItem={(thread) => (
           <Card label={thread.title} onPress={() => navigation.navigate('Thread', { threadId: thread.id })}>
             <Text variant="subheading">{thread.title}</Text>
-            <ForumByline entry={thread} />
+            <Byline entry={thread} />
           </Card>
         )}
         whenEmpty={<Empty icon="forum-outline" title="No threads yet" message="Ask the first question below." />}

@@ -7,7 +7,7 @@ import Quiz from '../../components/News/Quiz';
 import { useNewsItem } from '../../hooks/useNews';
 
 function NewsMedia({ item: { type, mediaUrls } }) {
-  if (type === 'video') return mediaUrls.map((url) => <Clip key={url} url={url} />);
+  if (type === 'video') return <Clip url={mediaUrls[0]} posterUrl={mediaUrls[1]} />;
   return mediaUrls.length > 0 && <PhotoGrid urls={mediaUrls} />;
 }
 

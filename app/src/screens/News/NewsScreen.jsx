@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { Card, ChipChoice, Empty, ListRow, PagedList, RowGroup, TabPage } from '../../components/Common';
-import Headline from '../../components/News/Headline';
+import { ChipChoice, Empty, ListRow, PagedList, RowGroup, TabPage } from '../../components/Common';
+import NewsCard from '../../components/News/NewsCard';
 import { NEWS_CATEGORIES } from '../../constants/news.constants';
 import { useNews } from '../../hooks/useNews';
 
@@ -31,9 +31,7 @@ export default function NewsScreen({ navigation }) {
           </RowGroup>
         }
         renderItem={(item) => (
-          <Card label={item.title} onPress={() => navigation.navigate('NewsItem', { itemId: item.id })}>
-            <Headline item={item} variant="subheading" />
-          </Card>
+          <NewsCard item={item} onPress={() => navigation.navigate('NewsItem', { itemId: item.id })} />
         )}
         whenEmpty={
           <Empty

@@ -1,6 +1,6 @@
-import { Empty, Page, PagedList, QueryState } from '../../components/Common';
-import ForumEntry from '../../components/News/ForumEntry';
-import WritingBar from '../../components/News/WritingBar';
+import { Empty, Page, PagedList, QueryState, Text } from '../../components/Common';
+import EntryCard from '../../components/Feed/EntryCard';
+import WritingBar from '../../components/Feed/WritingBar';
 import { useReplies, useReplyForm, useThread } from '../../hooks/useForum';
 
 export default function ThreadScreen({ navigation, route }) {
@@ -14,8 +14,12 @@ export default function ThreadScreen({ navigation, route }) {
         {(thread) => (
           <PagedList
             query={replies}
-            header={<ForumEntry kind="thread" entry={thread} onDeleted={navigation.goBack} />}
-            renderItem={(reply) => <ForumEntry kind="reply" entry={reply} />}
+            header={
+              <EntryCard kind="thread" entry={thread} onGone={navigation.goBack}>
+                <Text variant="heading">{thread.title}</Text>
+              </EntryCard>
+            }
+            renderItem={(reply) => <EntryCard kind="reply" entry={reply} />}
             whenEmpty={<Empty icon="forum-outline" title="No replies yet" message="Write the first." />}
           />
         )}

@@ -13,14 +13,22 @@ jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: {
     manipulate: (uri) => ({
       resize() {},
-      renderAsync: async () => ({ saveAsync: async ({ format }) => ({ uri: `${uri}.${format}` }) }),
+      renderAsync: async () => ({ saveAsync: async ({ format }) => ({ uri: uri.concat('.', format) }) }),
     }),
   },
 }));
 
 jest.mock('expo-video', () => {
   const player = { play() {}, addListener: () => ({ remove() {} }) };
-  return { useVideoPlayer: () => player, VideoView: 'VideoView' };
+  function createVideoPlayer() {
+    let source;
+    return {
+      replaceAsync: async (uri) => (source = uri),
+      generateThumbnailsAsync: async (times) => (source.includes('broken') ? [] : times.map((at) => `${source}@${at}`)),
+      release() {},
+    };
+  }
+  return { useVideoPlayer: jest.fn(() => player), createVideoPlayer, VideoView: 'VideoView' };
 });
 
 export const denyPhotos = () => Object.assign(mockLibrary, { granted: false });

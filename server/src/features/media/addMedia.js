@@ -19,28 +19,39 @@ const STORED_AS = {
   webm: ['video', 'webm'],
 };
 
-/** By the file's own bytes, whatever it is named or labelled. */
+/** The kind and extension of a file that is allowed, by its own bytes, whatever it is named or labelled. */
 async function identify(path) {
   const type = await fileTypeFromFile(path);
   if (type?.ext === 'heic') throw invalid('HEIC photos cannot be read here. Save it as a JPEG and try again.');
   if (!STORED_AS[type?.ext]) throw invalid('Choose a JPEG, PNG, WebP or GIF image, or an MP4, MOV or WebM video.');
-  return STORED_AS[type.ext];
+  const [kind, extension] = STORED_AS[type.ext];
+  const tooBig = sizeProblem(kind, (await stat(path)).size);
+  if (tooBig) throw tooLarge(tooBig);
+  return [kind, extension];
+}
+
+async function cleanPoster(path) {
+  const [kind] = await identify(path);
+  if (kind !== 'image') throw invalid("A video's poster must be an image.");
+  return (await (await import('./cleanImage.js')).cleanImage(path)).thumbnail;
 }
 
 /** Checks, cleans and stores the file at `path`, and answers its URL. With no uploader it is the editor's, and public. */
-export async function addMedia({ db, files }, path, uploaderId = null) {
+export async function addMedia({ db, files }, path, { uploaderId = null, posterPath } = {}) {
   const [kind, extension] = await identify(path);
-  const tooBig = sizeProblem(kind, (await stat(path)).size);
-  if (tooBig) throw tooLarge(tooBig);
-
   const name = `${randomUUID()}.${extension}`;
   const scratch = join(tmpdir(), name);
   try {
+    const poster = posterPath && (await cleanPoster(posterPath));
     // Both libraries are slow to load, and most starts of the server never need them.
-    const { content, thumbnail, width, height } =
-      kind === 'image'
-        ? await (await import('./cleanImage.js')).cleanImage(path)
-        : await (await import('./cleanVideo.js')).cleanVideo(path, extension, scratch);
+    const {
+      content,
+      thumbnail = poster,
+      width,
+      height,
+    } = kind === 'image'
+      ? await (await import('./cleanImage.js')).cleanImage(path)
+      : await (await import('./cleanVideo.js')).cleanVideo(path, extension, scratch);
     // The row goes first, so that the sweep finds whatever a crash leaves.
     const url = await insertMedia(db, { name, kind, width, height, uploaderId });
     await files.put(fileKey(name), content);

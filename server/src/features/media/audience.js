@@ -4,7 +4,7 @@
  */
 export const findVisibleMedia = (db, name, { userId, expires, signature }) =>
   db.one(
-    `select kind, audience from media
+    `select audience from media
      where name = $1 and case
        when audience = 'public' then true
        when uploader_id is null then false

@@ -14,21 +14,23 @@ import { sweepHourly, sweepMedia } from './sweep.js';
 
 const UPLOADS_A_MINUTE = 30;
 
-/** The upload's path in the temporary folder, from which it is removed when the request ends. */
-async function receiveFile(request) {
+/** Paths in the temporary folder, from which the files are removed when the request ends. */
+async function receiveFiles(request) {
   const oneFile = invalid('Send one file, in a multipart field named "file".');
   if (!request.isMultipart()) throw oneFile;
   const { files } = await request.saveRequestFiles().catch((error) => {
     if (error.code === 'FST_REQ_FILE_TOO_LARGE') throw tooLarge(`That file is too large. ${MEDIA_LIMITS}`);
     throw error.syscall ? error : oneFile;
   });
-  if (files[0]?.fieldname !== 'file') throw oneFile;
-  return files[0].filepath;
+  const pathOf = (field) => files.find(({ fieldname }) => fieldname === field)?.filepath;
+  const [path, posterPath] = [pathOf('file'), pathOf('poster')];
+  if (!path || (files.length > 1 && !posterPath)) throw oneFile;
+  return { path, posterPath };
 }
 
 export default async function mediaRoutes(app) {
   const { db } = app;
-  await app.register(multipart, { limits: { fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 10, fieldSize: 1000 } });
+  await app.register(multipart, { limits: { fileSize: MAX_UPLOAD_BYTES, files: 2, fields: 10, fieldSize: 1000 } });
   sweepHourly(app);
 
   app.post(
@@ -36,7 +38,7 @@ export default async function mediaRoutes(app) {
     {
       config: { rateLimit: { max: UPLOADS_A_MINUTE } },
       schema: {
-        summary: 'Upload a photo or video, as the multipart field "file"',
+        summary: 'Upload a photo or video, as the multipart field "file", and a video\'s still as "poster"',
         description: MEDIA_LIMITS,
         consumes: ['multipart/form-data'],
         response: { 200: z.object({ url: z.string() }) },
@@ -44,7 +46,8 @@ export default async function mediaRoutes(app) {
     },
     async (request) => {
       await refuseWhenTooManyWait(db, request.userId);
-      return { url: await addMedia(app, await receiveFile(request), request.userId) };
+      const { path, posterPath } = await receiveFiles(request);
+      return { url: await addMedia(app, path, { uploaderId: request.userId, posterPath }) };
     },
   );
 
@@ -58,14 +61,14 @@ export default async function mediaRoutes(app) {
         querystring: z.object({
           expires: z.coerce.number().int().optional(),
           signature: z.string().max(100).optional(),
-          size: z.enum(['small']).optional().describe("An image's thumbnail"),
+          size: z.enum(['small']).optional().describe("An image's thumbnail, or a video's poster"),
         }),
       },
     },
     async (request, reply) => {
       const { params, query, userId } = request;
-      const { kind, audience } = found(await findVisibleMedia(db, params.name, { ...query, userId }), 'file');
-      const key = query.size && kind === 'image' ? thumbnailKey(params.name) : fileKey(params.name);
+      const { audience } = found(await findVisibleMedia(db, params.name, { ...query, userId }), 'file');
+      const key = query.size ? thumbnailKey(params.name) : fileKey(params.name);
       const keeping = audience === 'public' ? 'public, max-age=31536000, immutable' : 'private, max-age=3600';
       return sendFile(request, reply, key, keeping);
     },

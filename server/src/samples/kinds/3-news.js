@@ -1,4 +1,20 @@
+import { drawView } from '../drawView.js';
+
+// prettier-ignore
+const VIEWS = [
+  { sky: ['#8fa9d6', '#ffd9b0'], sun: [230, 270], hills: ['#8d9bb0', '#41604f'], grass: '#5b8f5a', green: '#83b673', flagX: 520 },
+  { sky: ['#4cacd5', '#d6eef8'], sun: [640, 90], hills: ['#7fb08f', '#27603a'], grass: '#4f9a55', green: '#86cb74', flagX: 400, water: '#5fb4dc' },
+  { sky: ['#3c4478', '#f29a63'], sun: [600, 265], hills: ['#5a4f6e', '#243a34'], grass: '#35603f', green: '#56864f', flagX: 340 },
+];
+
 const ITEMS = [
+  {
+    type: 'album',
+    category: 'events',
+    title: 'From first light to last putt',
+    body: 'Three greens on the longest day of the year: at dawn, at noon and at dusk.',
+    mediaUrls: VIEWS.map(drawView),
+  },
   {
     type: 'article',
     category: 'soft',
@@ -31,11 +47,14 @@ const ITEMS = [
 
 export async function add(tx) {
   if (await tx.one('select id from news_items where sample limit 1')) return;
-  for (const [age, { type, category, title, body = null, options = [], questions = [] }] of ITEMS.entries()) {
+  for (const [
+    age,
+    { type, category, title, body = null, mediaUrls = [], options = [], questions = [] },
+  ] of ITEMS.entries()) {
     const { id } = await tx.one(
-      `insert into news_items (type, category, title, body, options, published_at, sample)
-       values ($1, $2, $3, $4, $5, now() - make_interval(hours => $6), true) returning id`,
-      [type, category, title, body, options, age],
+      `insert into news_items (type, category, title, body, media_urls, options, published_at, sample)
+       values ($1, $2, $3, $4, $5, $6, now() - make_interval(hours => $7), true) returning id`,
+      [type, category, title, body, mediaUrls, options, age],
     );
     for (const [at, question] of questions.entries()) {
       await tx.run(

@@ -14,7 +14,7 @@ export default function WritingBar({ label, writing: { form, name, isSending, su
         onSubmitEditing={submit}
         style={layout.fill}
       />
-      <Button label="Post" busy={isSending} onPress={submit} />
+      <Button label="Send" busy={isSending} onPress={submit} />
     </Row>
   );
 }

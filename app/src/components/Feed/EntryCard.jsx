@@ -1,0 +1,36 @@
+import useDeletion from '../../hooks/useDeletion';
+import useSession from '../../hooks/useSession';
+import styles from '../../styles/circle.styles';
+import { Card, IconButton, Text } from '../Common';
+import MoreMenu from '../Moderation/MoreMenu';
+import Byline from './Byline';
+
+function DeleteButton({ kind, id, onDeleted }) {
+  const askToDelete = useDeletion(kind, id, onDeleted);
+  return (
+    <IconButton
+      icon="trash-can-outline"
+      label={`Delete ${kind}`}
+      tone="third"
+      onPress={askToDelete}
+      style={styles.bylineAction}
+    />
+  );
+}
+
+/** A `post`, `comment`, `thread` or `reply`. `onGone` runs when the reader deletes it or blocks its author. */
+export default function EntryCard({ kind, entry, onGone, children = <Text tone="second">{entry.text}</Text> }) {
+  const isMine = useSession().user?.id === entry.authorId;
+  return (
+    <Card role="article">
+      <Byline entry={entry} avatarSize={kind === 'post' ? 40 : 32}>
+        {isMine ? (
+          <DeleteButton kind={kind} id={entry.id} onDeleted={onGone} />
+        ) : (
+          <MoreMenu kind={kind} id={entry.id} author={entry.author} onBlocked={onGone} />
+        )}
+      </Byline>
+      {children}
+    </Card>
+  );
+}

@@ -1,0 +1,40 @@
+import { Button, Card, Empty, Page, PagedList } from '../../components/Common';
+import GolferRow from '../../components/Friends/GolferRow';
+import { useBlocked, useUnblock } from '../../hooks/useModeration';
+
+function BlockedRow({ golfer }) {
+  const unblock = useUnblock(golfer);
+  const button = (
+    <Button
+      compact
+      kind="secondary"
+      label="Unblock"
+      aria-label={`Unblock ${golfer.displayName}`}
+      busy={unblock.isPending}
+      onPress={() => unblock.mutate()}
+    />
+  );
+  return (
+    <Card flush>
+      <GolferRow golfer={golfer} trailing={button} />
+    </Card>
+  );
+}
+
+export default function BlockedScreen() {
+  return (
+    <Page title="Blocked golfers" scroll={false}>
+      <PagedList
+        query={useBlocked()}
+        renderItem={(golfer) => <BlockedRow golfer={golfer} />}
+        whenEmpty={
+          <Empty
+            icon="cancel"
+            title="Nobody is blocked"
+            message="To block someone, tap the three dots beside their name."
+          />
+        }
+      />
+    </Page>
+  );
+}
