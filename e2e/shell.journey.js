@@ -81,3 +81,23 @@ test('an unreachable server shows offline, keeps the session, and is found again
   await page.unrouteAll();
   await page.getByText('You’re offline').waitFor({ state: 'detached' });
 });
+
+test('with no provider or mail set up, sign-in offers neither, and the operator’s code resets a password', async () => {
+  const golfer = await server.makeGolfer();
+  const page = await openPhone({ path: 'sign-in' });
+  await button(page, 'Forgot your password?').click();
+  await see(page, 'This server sends no email');
+  await snap(page, 'shell-operator-reset');
+  await button(page, 'Back').click();
+  await see(page, 'Welcome back');
+  assert.equal(await page.getByRole('button', { name: /Continue with/ }).count(), 0);
+
+  await assert.rejects(server.run('reset-password', 'nobody@example.com'), /No account has the address/);
+  const [code] = (await server.run('reset-password', golfer.email)).split('\n');
+  await button(page, 'Forgot your password?').click();
+  await field(page, 'Email').fill(golfer.email);
+  await field(page, 'Code').fill(code);
+  await field(page, 'New password').fill('a better long walk');
+  await button(page, 'Save and sign in').click();
+  await button(page, 'Profile').waitFor();
+});

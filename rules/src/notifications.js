@@ -1,7 +1,7 @@
 /** The toggles in settings. */
 export const NOTIFICATION_TOPICS = {
   friends: { label: 'Friends', hint: 'Requests, and answers to yours' },
-  rounds: { label: 'Rounds', hint: 'Someone puts you on a card, or finishes it' },
+  rounds: { label: 'Rounds', hint: 'A card of yours is started or finished' },
   tournaments: { label: 'Tournaments', hint: 'Entries, corrected scores and results' },
   tags: { label: 'Tags', hint: 'A friend tags you in a round or a post' },
   comments: { label: 'Comments', hint: 'Someone comments on your post' },

@@ -1,3 +1,4 @@
 export const ACCOUNT_KEYS = {
   me: ['me'],
+  signInMethods: ['sign-in-methods'],
 };

@@ -1,4 +1,5 @@
 export const INBOX_KEYS = {
   latest: ['inbox', 'latest'],
   pages: ['inbox', 'pages'],
+  settings: ['notification-settings'],
 };

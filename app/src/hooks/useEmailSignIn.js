@@ -1,8 +1,6 @@
 import { authenticateByEmail } from '../services/account.api';
-import useAction from './useAction';
-import useSession from './useSession';
+import useSignIn from './useSignIn';
 
 export default function useEmailSignIn() {
-  const { beginSession } = useSession();
-  return useAction({ mutationFn: authenticateByEmail, onSuccess: beginSession, inlineRefusal: true, gcTime: 0 });
+  return useSignIn(authenticateByEmail);
 }

@@ -1,9 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { matchQuery, useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { INBOX_KEYS } from '../constants/inbox.constants';
 import { fetchInbox, markInboxRead } from '../services/inbox.api';
 import usePagedQuery from './usePagedQuery';
+
+const isBeyondTheList = (query) => !matchQuery({ queryKey: INBOX_KEYS.pages }, query);
 
 /** Seeing the inbox clears the bell. Its rows keep their unread marks until it is next fetched. */
 export default function useInbox() {
@@ -12,7 +14,8 @@ export default function useInbox() {
   const inbox = usePagedQuery({ queryKey: INBOX_KEYS.pages, fetchPage: fetchInbox, staleTime: 0 });
   const { mutate: markRead } = useMutation({
     mutationFn: markInboxRead,
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: INBOX_KEYS.latest }),
+    // What was unread may have come while the app was closed, so whatever it leads to could be cached from before.
+    onSuccess: () => queryClient.invalidateQueries({ predicate: isBeyondTheList }),
   });
 
   const upToId = isFocused && inbox.data?.pages[0].unread > 0 && inbox.items[0].id;

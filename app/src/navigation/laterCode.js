@@ -8,6 +8,8 @@ export default {
   SignIn: () => require('../screens/Account/SignInScreen'),
   Profile: () => require('../screens/Account/ProfileScreen'),
   EditProfile: () => require('../screens/Account/EditProfileScreen'),
+  ChangePassword: () => require('../screens/Account/ChangePasswordScreen'),
+  NotificationSettings: () => require('../screens/Account/NotificationSettingsScreen'),
 
   Slots: () => require('../screens/Book/SlotsScreen'),
   ConfirmSlot: () => require('../screens/Book/ConfirmSlotScreen'),

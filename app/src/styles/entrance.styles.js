@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { radius, space } from '../theme';
+import { colors, radius, space } from '../theme';
 
 export default StyleSheet.create({
   column: {
@@ -16,5 +16,8 @@ export default StyleSheet.create({
   prompt: { padding: space.xl, gap: space.xs, borderRadius: radius.sheet },
   promptMark: { width: 104, height: 104, marginLeft: -space.xxl, marginTop: -space.xl, marginBottom: -space.md },
   promptButtons: { marginTop: space.lg },
-  nameCard: { alignItems: 'center', padding: space.xl },
+  orRule: { flex: 1, height: 1, backgroundColor: colors.layerMid },
+  forgotten: { alignSelf: 'flex-end', marginVertical: -space.md, paddingHorizontal: 0 },
+  nameCard: { alignItems: 'center', paddingTop: space.sm },
+  photoButtons: { justifyContent: 'center' },
 });

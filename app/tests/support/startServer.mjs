@@ -1,6 +1,9 @@
 import { startServer } from '../../../e2e/support/server.js';
+import { startOpenIdProvider } from '../../../server/tests/support/openIdProvider.js';
 
 export default async function () {
-  globalThis.testServer = await startServer({ DATA_DIR: 'memory' });
+  globalThis.testProvider = await startOpenIdProvider();
+  const OPENID_PROVIDERS = JSON.stringify([globalThis.testProvider.setting]);
+  globalThis.testServer = await startServer({ DATA_DIR: 'memory', OPENID_PROVIDERS });
   process.env.EXPO_PUBLIC_API_URL = globalThis.testServer.origin;
 }

@@ -1,1 +1,1 @@
-export default () => globalThis.testServer.close();
+export default () => Promise.all([globalThis.testServer.close(), globalThis.testProvider.stop()]);

@@ -1,4 +1,5 @@
 import { credentialsSchema } from '@golf-community/rules/schemas/account';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Image, View } from 'react-native';
 import mark from '../../../assets/mark.png';
@@ -6,7 +7,9 @@ import useEmailSignIn from '../../hooks/useEmailSignIn';
 import useSchemaForm from '../../hooks/useSchemaForm';
 import styles from '../../styles/entrance.styles';
 import { Button, Notice, Page, Text } from '../Common';
-import { FormField } from '../Form';
+import { EmailField, PasswordField } from './CredentialFields';
+import ProviderButtons from './ProviderButtons';
+import ResetPasswordPage from './ResetPasswordPage';
 
 const RETURNING = { title: 'Welcome back', submit: 'Sign in', other: 'New here? Create an account' };
 const JOINING = { title: 'Join Golf Community', submit: 'Create account', other: 'I already have an account' };
@@ -14,6 +17,7 @@ const JOINING = { title: 'Join Golf Community', submit: 'Create account', other:
 export default function CredentialsPage({ startsNew }) {
   const form = useSchemaForm(credentialsSchema, { email: '', password: '', create: startsNew });
   const creating = useWatch({ control: form.control, name: 'create' });
+  const [resetting, setResetting] = useState(false);
   const signIn = useEmailSignIn();
   const words = creating ? JOINING : RETURNING;
   const submit = form.handleSubmit((credentials) => !signIn.isPending && signIn.mutate(credentials));
@@ -23,6 +27,8 @@ export default function CredentialsPage({ startsNew }) {
     form.clearErrors();
     form.setValue('create', !creating);
   }
+
+  if (resetting) return <ResetPasswordPage email={form.getValues('email')} onBack={() => setResetting(false)} />;
 
   return (
     <Page dark closes>
@@ -37,33 +43,19 @@ export default function CredentialsPage({ startsNew }) {
           </Text>
         </View>
         {signIn.refusal && <Notice tint="bad" message={signIn.refusal.message} />}
-        <FormField
-          dark
-          form={form}
-          name="email"
-          label="Email"
-          inputMode="email"
-          autoComplete="email"
-          autoCapitalize="none"
-          autoCorrect={false}
-          enterKeyHint="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('password')}
-        />
-        <FormField
-          dark
-          secret
-          form={form}
-          name="password"
-          label="Password"
-          hint={creating ? 'At least 8 characters.' : undefined}
-          autoComplete={creating ? 'new-password' : 'current-password'}
-          autoCapitalize="none"
-          autoCorrect={false}
-          enterKeyHint="go"
-          onSubmitEditing={submit}
-        />
+        <EmailField dark form={form} next="password" />
+        <PasswordField dark isNew={creating} form={form} onSubmitEditing={submit} />
+        {!creating && (
+          <Button
+            compact
+            kind="quietOnDark"
+            label="Forgot your password?"
+            onPress={() => setResetting(true)}
+            style={styles.forgotten}
+          />
+        )}
         <Button kind="sky" label={words.submit} busy={signIn.isPending} onPress={submit} />
+        <ProviderButtons />
         <Button kind="quietOnDark" label={words.other} onPress={switchMode} />
       </View>
     </Page>

@@ -4,8 +4,9 @@ import { MAX_CARDS, PLAYERS_ON_A_CARD } from '@golf-community/rules/roundSetup';
 import { useState } from 'react';
 import { dotted, teeTitle } from '../../helpers/courseText.helper';
 import useSession from '../../hooks/useSession';
-import { Avatar, Button, ListRow, RowGroup, Section, Stack, Text } from '../Common';
+import { Button, ListRow, RowGroup, Section, Stack, Text } from '../Common';
 import AddPlayersSheet from '../Friends/AddPlayersSheet';
+import PlayerAvatar from '../Friends/PlayerAvatar';
 import RowTotal from '../Rounds/RowTotal';
 import DraftPlayerSheet from './DraftPlayerSheet';
 
@@ -21,7 +22,7 @@ function PlayerRow({ player, line, onPress }) {
   const strokes = line && formatStrokes(line.playingHandicap);
   return (
     <ListRow
-      leading={<Avatar name={player.name} />}
+      leading={<PlayerAvatar player={player} />}
       title={player.name}
       subtitle={dotted([index == null ? 'No handicap' : `Index ${formatHandicap(index)}`, teeTitle(player.tee)])}
       label={line ? `${player.name}, ${strokes} strokes` : player.name}

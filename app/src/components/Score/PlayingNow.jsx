@@ -2,17 +2,18 @@ import { formatToPar } from '@golf-community/rules/format';
 import { useNavigation } from '@react-navigation/native';
 import { namesText } from '../../helpers/roundText.helper';
 import useOnline from '../../hooks/useOnline';
-import { Avatar, Button, ListRow, RowGroup, Section } from '../Common';
+import { Button, ListRow, RowGroup, Section } from '../Common';
+import PlayerAvatar from '../Friends/PlayerAvatar';
 import RowTotal from '../Rounds/RowTotal';
 
 function FriendsRound({ round }) {
   const navigation = useNavigation();
-  const [{ name, thru, toPar, points }] = round.players;
+  const [{ thru, toPar, points }] = round.players;
   const names = round.players.map((player) => player.name);
   const figure = round.game === 'stableford' && points !== null ? `${points} pts` : formatToPar(toPar);
   return (
     <ListRow
-      leading={<Avatar name={name} />}
+      leading={<PlayerAvatar player={round.players[0]} />}
       title={namesText(names, round.playerCount)}
       subtitle={round.courseName}
       trailing={<RowTotal figure={thru > 0 && figure} note={thru > 0 ? `thru ${thru}` : 'Teeing off'} />}

@@ -1,31 +1,20 @@
 import { formatHandicap } from '@golf-community/rules/format';
-import { Avatar, Button, Card, ListRow, Page, RowGroup, Text } from '../../components/Common';
-import { countryName } from '../../helpers/countries.helper';
-import useCourseName from '../../hooks/useCourseName';
+import NameCard from '../../components/Account/NameCard';
+import { Button, ListRow, Page, RowGroup } from '../../components/Common';
 import useDeleteAccount from '../../hooks/useDeleteAccount';
 import useSession from '../../hooks/useSession';
 import useSignOut from '../../hooks/useSignOut';
-import styles from '../../styles/entrance.styles';
 
 export default function ProfileScreen({ navigation }) {
   const { user } = useSession();
   const signOut = useSignOut();
-  const homeCourse = useCourseName(user.homeCourseId);
 
   const browseAsGuest = () => navigation.popTo('Tabs', { screen: 'Courses' });
   const deletion = useDeleteAccount(browseAsGuest);
 
   return (
     <Page title="Profile">
-      <Card style={styles.nameCard}>
-        <Avatar name={user.displayName} uri={user.avatarUrl} size={72} tint="dark" />
-        <Text variant="heading" centred>
-          {user.displayName}
-        </Text>
-        <Text tone="third" centred>
-          {[homeCourse, countryName(user.country)].filter(Boolean).join(' · ')}
-        </Text>
-      </Card>
+      <NameCard user={user} />
       <RowGroup>
         <ListRow icon="account-edit-outline" title="Edit profile" onPress={() => navigation.navigate('EditProfile')} />
         <ListRow
@@ -34,6 +23,14 @@ export default function ProfileScreen({ navigation }) {
           value={formatHandicap(user.handicapIndex)}
           onPress={() => navigation.navigate('Handicap')}
         />
+        <ListRow
+          icon="bell-outline"
+          title="Notifications"
+          onPress={() => navigation.navigate('NotificationSettings')}
+        />
+        {user.email && (
+          <ListRow icon="lock-outline" title="Change password" onPress={() => navigation.navigate('ChangePassword')} />
+        )}
         <ListRow icon="cancel" title="Blocked golfers" onPress={() => navigation.navigate('Blocked')} />
       </RowGroup>
       <Button kind="danger" icon="logout" label="Sign out" onPress={() => signOut(browseAsGuest)} />

@@ -1,17 +1,34 @@
 import { useState } from 'react';
-import { Page, SearchBox } from '../../components/Common';
+import { Button, Page, PickerSheet, SearchBox, Stack } from '../../components/Common';
 import FriendList from '../../components/Friends/FriendList';
 import GolferResults from '../../components/Friends/GolferResults';
+import InviteNotice from '../../components/Friends/InviteNotice';
+import useInvite from '../../hooks/useInvite';
 
 export default function FriendsScreen() {
   const [text, setText] = useState('');
+  const invite = useInvite();
   return (
     <Page
       title="Friends"
       scroll={false}
       pinned={<SearchBox label="Find golfers by name" maxLength={60} value={text} onChange={setText} />}
+      footer={
+        <Stack gap="sm">
+          {invite.obstacle && <InviteNotice invite={invite} />}
+          <Button kind="secondary" icon="contacts-outline" label="Invite from contacts" onPress={invite.start} />
+        </Stack>
+      }
     >
       {text.trim() ? <GolferResults text={text} /> : <FriendList />}
+      {invite.numbers && (
+        <PickerSheet
+          title="Text which number?"
+          options={invite.numbers.map((number) => ({ value: number, label: number }))}
+          onChange={invite.text}
+          onClose={invite.dismiss}
+        />
+      )}
     </Page>
   );
 }
