@@ -24,7 +24,9 @@ export async function buildApp({ config, db }) {
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: SLOWEST_UPLOAD_MS,
     connectionTimeout: SILENT_CONNECTION_MS,
-    frameworkErrors: sendError,
+    // An address that cannot be decoded is refused before any hook runs.
+    frameworkErrors: (error, request, reply) =>
+      app.addSecurityHeaders(request, reply, () => sendError(error, request, reply)),
   });
   app.decorate('config', config);
   app.decorate('db', db);

@@ -1,4 +1,6 @@
+import { promisify } from 'node:util';
 import { validatorCompiler } from 'fastify-type-provider-zod';
+import { boundedJson } from '../http/boundedJson.js';
 
 export function bodies(app) {
   app.setValidatorCompiler(validatorCompiler);
@@ -6,8 +8,8 @@ export function bodies(app) {
   app.setSerializerCompiler(() => JSON.stringify);
 
   // Many clients label a POST as JSON even when it has no body.
-  const parseJson = app.getDefaultJsonParser('error', 'error');
-  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, text, done) =>
-    text === '' ? done(null, undefined) : parseJson(request, text, done),
+  const parseJson = promisify(app.getDefaultJsonParser('error', 'error'));
+  app.addContentTypeParser('application/json', { parseAs: 'string' }, async (request, text) =>
+    text === '' ? undefined : boundedJson(await parseJson(request, text)),
   );
 }

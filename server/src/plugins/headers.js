@@ -19,6 +19,7 @@ export async function headers(app) {
       },
     },
   });
-  app.addHook('onRequest', (request, reply, done) => secure(request.raw, reply.raw, done));
+  app.decorate('addSecurityHeaders', (request, reply, done) => secure(request.raw, reply.raw, done));
+  app.addHook('onRequest', app.addSecurityHeaders);
   await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
 }

@@ -2,11 +2,12 @@ import { gunzipSync } from 'node:zlib';
 import { fileTypeFromBuffer } from 'file-type';
 import Papa from 'papaparse';
 import { invalid } from '../http/refusals.js';
-import { beyond, MEGABYTE } from './limits.js';
+import { beyond, MEGABYTE, refuseVastTable } from './limits.js';
 import { readWorkbook } from './readWorkbook.js';
 
 const DEFAULT_MAX_BYTES = 8 * MEGABYTE;
 const SAMPLE_ROWS = 30;
+const [CR, LF, ...SEPARATORS] = Buffer.from('\r\n,;\t|');
 const EXCEL_TIME_ONLY = /^1899-12-3[01] /;
 
 export function decodeText(bytes) {
@@ -25,8 +26,26 @@ function gunzip(bytes, maxBytes) {
   }
 }
 
-function readCsv(bytes) {
-  const text = decodeText(bytes).replace(/\r\n?/g, '\n');
+/** A spreadsheet that was formatted to its last row is saved with a million rows of separators alone. */
+function withoutEmptyEnd(bytes) {
+  const lastFilled = bytes.findLastIndex((byte) => !SEPARATORS.includes(byte) && byte !== LF && byte !== CR);
+  const rest = bytes.subarray(lastFilled + 1).findIndex((byte) => byte === LF || byte === CR);
+  return rest < 0 ? bytes : bytes.subarray(0, lastFilled + 1 + rest);
+}
+
+function spanOf(bytes) {
+  let [rows, separators] = [1, 0];
+  for (let at = 0; at < bytes.length; at++) {
+    if (bytes[at] === CR || (bytes[at] === LF && bytes[at - 1] !== CR)) rows++;
+    else if (SEPARATORS.includes(bytes[at])) separators++;
+  }
+  return { rows, cells: rows + separators };
+}
+
+function readCsv(bytes, maxBytes) {
+  const filled = withoutEmptyEnd(bytes);
+  refuseVastTable(spanOf(filled), maxBytes);
+  const text = decodeText(filled).replace(/\r\n?/g, '\n');
   // Titles and empty rows would hide the separator, but row numbers need them kept.
   const separated = text.split('\n', SAMPLE_ROWS).filter((line) => /[,;\t|]/.test(line));
   const { data, errors } = Papa.parse(text, { delimiter: Papa.parse(separated.join('\n')).meta.delimiter });
@@ -54,7 +73,7 @@ export async function readTable(bytes, { maxBytes = DEFAULT_MAX_BYTES } = {}) {
   const { ext } = (await fileTypeFromBuffer(bytes)) ?? {};
   const grid = ['xlsx', 'zip', 'cfb', 'ods'].includes(ext)
     ? await readWorkbook(bytes, maxBytes)
-    : readCsv(ext === 'gz' ? gunzip(bytes, maxBytes) : bytes);
+    : readCsv(ext === 'gz' ? gunzip(bytes, maxBytes) : bytes, maxBytes);
   const rows = grid
     .map((cells, at) => ({ number: at + 1, cells: cells.map(cellText) }))
     .filter(({ cells }) => cells.some(Boolean));

@@ -1,10 +1,7 @@
 import { strFromU8, unzipSync, zipSync } from 'fflate';
 import { readSheet } from 'read-excel-file/node';
-import { invalid, Refusal, tooLarge } from '../http/refusals.js';
-import { beyond } from './limits.js';
-
-// A cell costs the reader about this much memory, whether or not it holds anything.
-const BYTES_PER_CELL = 8;
+import { invalid, Refusal } from '../http/refusals.js';
+import { beyond, refuseVastTable } from './limits.js';
 
 /** A workbook is a zip file, so a small one can hide gigabytes. Unpacking stops at each part's stated size. */
 function unpack(workbook, maxBytes) {
@@ -18,18 +15,18 @@ function unpack(workbook, maxBytes) {
 }
 
 /** The reader fills in every cell up to the farthest one addressed, such as "ZZ900000". */
-function cellsSpannedBy(sheetXml) {
-  let [rows, columns] = [0, 1];
+function spanOf(sheetXml) {
+  let [rows, columns] = [sheetXml.match(/[<:]row\b/g)?.length ?? 0, 1];
   for (const [, address] of sheetXml.matchAll(/(?<!xmlns:)\br\s*=\s*["']([^"']*)/g)) {
     const [, letters, digits] = /^([A-Z]*)(\d+)$/.exec(address) ?? [];
-    if (!digits) return Infinity;
+    if (!digits) return { rows: Infinity, cells: Infinity };
     rows = Math.max(rows, Number(digits));
     columns = Math.max(
       columns,
       [...letters].reduce((column, letter) => 26 * column + parseInt(letter, 36) - 9, 0),
     );
   }
-  return rows * columns;
+  return { rows, cells: rows * columns };
 }
 
 /** The first sheet's rows of values. */
@@ -39,9 +36,7 @@ export async function readWorkbook(bytes, maxBytes) {
     const sheets = Object.values(parts)
       .map((part) => strFromU8(part, true))
       .filter((xml) => xml.includes('sheetData'));
-    if (!sheets.every((xml) => cellsSpannedBy(xml) * BYTES_PER_CELL <= maxBytes)) {
-      throw tooLarge('That workbook spans too many rows and columns. Copy the table to a new one, or save it as CSV.');
-    }
+    for (const xml of sheets) refuseVastTable(spanOf(xml), maxBytes);
     return await readSheet(Buffer.from(zipSync(parts, { level: 0 })));
   } catch (error) {
     throw error instanceof Refusal ? error : invalid('That workbook could not be read. Save it again as .xlsx or CSV.');

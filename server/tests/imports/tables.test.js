@@ -14,6 +14,7 @@ test('a list reads the same however it was saved', async () => {
     'name,index\nZoë,12.4',
     '\uFEFFPlayer;INDEX\r\n Zoë ;12,4\r\n;\r\n',
     'Club night\n\nIndex\tName\n12.4\tZoë\nIndex\tName',
+    `name,index\r\nZoë,12.4\r\n${',\r\n'.repeat(1_000_000)}`,
     gzipSync('name,index\nZoë,12.4'),
     workbookOf([
       ['Name', 'Index'],
