@@ -6,19 +6,21 @@ import { startPostgres } from './support/postgres.js';
 import { ROOT, run } from './support/run.js';
 import { buildWebAppIfStale } from './support/webBuild.js';
 
-const [suiteName = 'everyday', ...given] = process.argv.slice(2);
+const [suiteName = 'everyday', ...rest] = process.argv.slice(2);
+const flags = rest.filter((argument) => argument.startsWith('--'));
+const given = rest.filter((argument) => !flags.includes(argument));
 
 const filesIn = (folder, ending) =>
   (existsSync(join(ROOT, folder)) ? readdirSync(join(ROOT, folder), { recursive: true }) : [])
     .filter((file) => file.endsWith(ending))
     .map((file) => join(folder, file));
 
-/** Runs the files named on the command line, or else all with this ending. */
+/** Runs the files named on the command line, or else all with this ending. Flags go to Node's test runner. */
 function runTests(folders, ending, { env, atOnce = availableParallelism() } = {}) {
   const files =
     given.length > 0 ? given.map((file) => resolve(file)) : folders.flatMap((folder) => filesIn(folder, ending));
   if (files.length === 0) throw new Error(`There is no *${ending} under ${folders.join(' or ')}.`);
-  run(process.execPath, ['--test', '--test-reporter=spec', `--test-concurrency=${atOnce}`, ...files], env);
+  run(process.execPath, ['--test', '--test-reporter=spec', `--test-concurrency=${atOnce}`, ...flags, ...files], env);
 }
 
 const runJourneys = (env) => runTests(['e2e'], '.journey.js', { env, atOnce: Math.ceil(availableParallelism() / 2) });

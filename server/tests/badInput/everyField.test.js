@@ -24,7 +24,7 @@ async function pageBrokenBy(request) {
   const area = `/${request.path.split('/')[1]}`;
   for (const read of reads.filter(({ path }) => (IS_THOROUGH ? path.startsWith(area) : path === area))) {
     const { status } = await sendRow(callerOf(read), read);
-    if (status >= 500) return `was accepted, and then ${read.route} answered ${status}`;
+    if (status >= 500 || status === 400) return `was accepted, and then ${read.route} answered ${status}`;
   }
 }
 
