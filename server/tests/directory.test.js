@@ -47,6 +47,15 @@ test('a course is found as people type it', async () => {
   }
 });
 
+test('a country is a place too, and a word of a name as well', async () => {
+  await listCourse(db, { name: 'Denmark Hill', town: 'Saltby' });
+  assert.deepEqual(await namesFor({ q: 'Denmark' }), ['Denmark Hill', 'Sølvbæk Golfklub']);
+  assert.deepEqual(await namesFor({ q: 'brigdis, Ireland' }), ["St. Brigid's Links"]);
+  assert.deepEqual(await namesFor({ q: 'heron academy england' }), ['Heron Marsh Golf Club Academy']);
+  assert.deepEqual(await namesFor({ q: 'heron ireland' }), []);
+  assert.deepEqual(await namesFor({ q: 'scotland' }), []);
+});
+
 test('a search that matches nothing is empty, whatever it holds', async () => {
   for (const q of ['zzyzx', '%', "'", '\\', 'a:* | !(', '⛳']) assert.ok((await namesFor({ q })).length <= 1, q);
   assert.deepEqual(await namesFor({ q: 'heron', country: 'ie' }), []);

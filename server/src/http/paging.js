@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 export const PAGE_SIZE = 25;
 
-const cursorKey = z.array(z.union([z.string(), z.number(), z.null()])).max(4);
+const cursorKey = z.array(z.union([z.string(), z.number(), z.null()])).max(5);
 
 /** The `cursor` query field. It arrives in the handler as the sort key of the last row seen, or `[]` at the start. */
 export const cursor = z

@@ -28,47 +28,88 @@ export const directoryFilter = (c, { q, country }, bind) =>
     .filter(Boolean)
     .join(' and ');
 
-/** Each order's sort key before the id. All ascend, so that one row comparison continues a page. */
-const SORT_KEYS = {
-  name: () => ['c.sort_name'],
-  rating: () => ['-coalesce(c.avg_rating, 0)', '-c.review_count', 'c.sort_name'],
-  distance: ({ lat, lng }, bind) => [nearness('c', bind(lat), bind(lng))],
-  match({ q }, bind) {
-    const typed = bind(q);
-    const words = `(select sort_words(${typed}))`;
-    const closeness = `case when c.sort_name = ${words} then 0
-      when starts_with(c.sort_name, ${words}) then 1
-      when c.search @@ (select plainto_tsquery('simple', search_words(${typed}))) then 2
-      else 3 end`;
-    // Comparing letters is slow, so it is kept for queries long enough to match few courses.
-    const likeness = q.length < 7 ? 'length(c.sort_name)' : `(c.sort_name <-> ${words})::float8`;
-    return [closeness, likeness, 'c.sort_name'];
+// Ranking costs time for each course that matches, and comparing letters costs most.
+const MOST_TO_RANK = 1500;
+const MOST_TO_COMPARE = 200;
+const LAST_CHARACTER = 'chr(1114111)';
+
+/** What was typed as `terms` for the search column, as the `words` that names sort by, and how many courses match. */
+const readTyped = (db, q) =>
+  db.one(
+    `with typed as materialized (select course_query($1) as terms)
+     select terms::text, sort_words($1) as words, count_course_matches(terms, ${MOST_TO_RANK + 1}) as matches from typed`,
+    [q],
+  );
+
+const isBroad = (typed) => typed.matches > MOST_TO_RANK;
+
+/** "Is true" keeps a text such as "golf" off the search index: walking the order's own index fills a page sooner. */
+const matchesTyped = (typed, bind) => `(c.search @@ ${bind(typed.terms)}::tsquery)${isBroad(typed) ? ' is true' : ''}`;
+
+/**
+ * Each order as runs that follow one another, a run being `{ key, where? }`. A key comes before the id, and all of it
+ * ascends, so that one row comparison continues a page.
+ */
+const ORDERS = {
+  name: () => [{ key: ['c.sort_name'] }],
+  rating: () => [{ key: ['-coalesce(c.avg_rating, 0)', '-c.review_count', 'c.sort_name'] }],
+  // "+ 0" sorts a few matches directly, as they may all lie beyond thousands of nearer courses.
+  distance: ({ lat, lng, typed }, bind) => [
+    { key: [`${nearness('c', bind(lat), bind(lng))}${typed && !isBroad(typed) ? ' + 0' : ''}`] },
+  ],
+  match({ q, typed }, bind) {
+    const words = `${bind(typed.words)}::text`;
+    const startsAlike = `c.sort_name >= ${words} and c.sort_name < ${words} || ${LAST_CHARACTER}`;
+    if (isBroad(typed)) return [startsAlike, `not (${startsAlike})`].map((where) => ({ where, key: ['c.sort_name'] }));
+
+    const closeness = `case when c.sort_name = ${words} then 0 when ${startsAlike} then 1
+      when c.search @@ (select plainto_tsquery('simple', search_words(${bind(q)}))) then 2 else 3 end`;
+    const isWorthComparing = q.length >= 7 && typed.matches <= MOST_TO_COMPARE;
+    const likeness = isWorthComparing ? `c.sort_name <-> ${words}` : `(${startsAlike})::int * length(c.sort_name)`;
+    return [{ key: [closeness, `(${likeness})::float8`, 'c.sort_name'] }];
   },
 };
 
 function orderFor({ sort, q, lat }) {
   const possible = [lat !== undefined && 'distance', q && 'match', 'name', 'rating'].filter(Boolean);
-  return possible.includes(sort) ? sort : sort ? 'name' : possible[0];
+  return ORDERS[possible.includes(sort) ? sort : sort ? 'name' : possible[0]];
 }
 
-/** `narrowing(c, bind)` answers a further condition on the `courses` row with the alias `c`. */
-export async function searchCourses(db, query, narrowing = () => 'true') {
+/** A page and one row more from the run at `runAt`, or none when the order has no such run. */
+function rowsOfRun(db, query, narrowing, runAt, lastKey) {
   const { values, bind } = placeholders();
-  const sortKey = SORT_KEYS[orderFor(query)](query, bind);
-  const fullKey = [...sortKey, 'c.id'];
-  const after = query.cursor.length ? `and (${fullKey}) > (${fullKey.map((_, at) => bind(query.cursor[at]))})` : '';
+  const runs = orderFor(query)(query, bind);
+  if (!runs[runAt]) return [];
+  const { key, where } = runs[runAt];
+  const fullKey = [...key, 'c.id'];
+  const conditions = [
+    directoryFilter('c', { country: query.country }, bind),
+    query.typed && matchesTyped(query.typed, bind),
+    narrowing?.('c', bind),
+    where,
+    lastKey.length && `(${fullKey}) > (${fullKey.map((_, at) => bind(lastKey[at]))})`,
+  ];
   // "With ties" lets the nearest-first index stop early, which it cannot when the id joins its order.
-  const rows = await db.all(
+  return db.all(
     `select ${courseColumns('c')}, ${distanceKm('c', bind(query.lat), bind(query.lng))} as distance_km,
-       jsonb_build_array(${fullKey}) as page_key
+       jsonb_build_array(${runAt}, ${fullKey}) as page_key
      from courses c where id = any (array(
-       select id from courses c where ${directoryFilter('c', query, bind)} and ${narrowing('c', bind)} ${after}
-       order by ${sortKey} fetch first ${PAGE_SIZE + 1} rows with ties
+       select id from courses c where ${conditions.filter(Boolean).join(' and ')}
+       order by ${key} fetch first ${PAGE_SIZE + 1} rows with ties
      ))
      order by ${fullKey} limit ${PAGE_SIZE + 1}`,
     values,
   );
-  return pageOf(rows);
+}
+
+/** `narrowing(c, bind)` answers a further condition on the `courses` row with the alias `c`. */
+export async function searchCourses(db, asked, narrowing) {
+  const query = { ...asked, typed: asked.q && (await readTyped(db, asked.q)) };
+  const [lastRun, ...lastKey] = query.cursor;
+  const runAt = lastRun === 1 ? 1 : 0;
+  const rows = await rowsOfRun(db, query, narrowing, runAt, lastKey);
+  const following = rows.length > PAGE_SIZE ? [] : await rowsOfRun(db, query, narrowing, runAt + 1, []);
+  return pageOf([...rows, ...following]);
 }
 
 /** Steps from one country to the next on the index, so the number of courses does not matter. */
