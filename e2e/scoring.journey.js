@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { eventually } from '../server/tests/support/eventually.js';
 import { holesFrom, teeOff } from './support/cards.js';
+import { fingerOn } from './support/finger.js';
 import { button, field, see, snap, startJourneys } from './support/journey.js';
 
 const { server, openPhone } = await startJourneys();
@@ -122,6 +123,22 @@ test('a swipe saves and turns the hole without scoring where it began, and a tap
   await onHole(page, 2);
   await button(page, 'Ana, other strokes: 11').waitFor();
   await see(page, '16 (+8)');
+});
+
+test('the tap straight after a finger’s swipe counts, and a drag that scrolls enters nothing', async () => {
+  const { open } = await playing((ana) => ({ players: [ana, ...GUESTS] }), { viewport: { width: 320, height: 568 } });
+  const page = await open();
+  const finger = await fingerOn(page);
+  const stats = button(page, 'Ana’s putts and stats');
+  const { x, y } = await stats.boundingBox();
+  await finger.swipe({ x: x + 20, y: y + 80 }, { right: -200 });
+  await onHole(page, 2);
+  await stats.tap();
+  await key(page, 'Ana, putts 2').waitFor();
+
+  await finger.swipe({ x: 90, y: y + 180 }, { down: -150 });
+  await eventually(async () => assert.ok((await stats.boundingBox()).y < y));
+  assert.ok(await button(page, 'Save hole 2').isDisabled());
 });
 
 test('starting on 10, hole 1 follows 18, and Finish is offered after hole 9', async () => {

@@ -1,2 +1,2 @@
-/** On a phone, a swipe has already cancelled the press that it began on. */
-export function endSwipe() {}
+/** On a phone, the gesture handler has a swipe to itself already. */
+export function claimSwipes() {}

@@ -1,6 +1,7 @@
-import { holeAfterSaving, scoreOn } from '@golf-community/rules/cardProgress';
+import { holeAfterSaving, isDueOn, scoreOn } from '@golf-community/rules/cardProgress';
 import { scoreProblem } from '@golf-community/rules/holeScore';
-import { parOf, pendingDrafts, playerOf, reversalOf, withTap, writeOf } from '../helpers/draft.helper';
+import { shortName } from '../helpers/cardText.helper';
+import { parOf, pendingDrafts, playerOf, reversalOf, savedScore, withTap, writeOf } from '../helpers/draft.helper';
 import { showToast } from '../helpers/toast.helper';
 import { haptics } from '../helpers/touch.helper';
 
@@ -63,6 +64,17 @@ export function createHoleEntry({ roundId, keeper, pencil, form }) {
     return false;
   }
 
+  /** On a small phone the last player's row can be out of view. Only those whom this phone saved last time are missed. */
+  function mentionSkipped(card, players, { number, lastSave }) {
+    const wasKeptHere = (player) => lastSave?.reversal.some(({ playerId }) => playerId === player.id);
+    const skipped = players.filter(
+      (player) => wasKeptHere(player) && isDueOn(card, player, number) && !scoreOn(player, number),
+    );
+    if (skipped.length === 0) return;
+    const names = skipped.map((player) => shortName(player, card)).join(' or ');
+    showToast(`No score for ${names} on hole ${number}.`, { label: 'Add it', onPress: () => moveTo({ number }) });
+  }
+
   async function save(now) {
     const { card, number, cardNumber, here, elsewhere } = now;
     if (here.length === 0) return false;
@@ -72,6 +84,7 @@ export function createHoleEntry({ roundId, keeper, pencil, form }) {
     const { saved, lastSave } = await saveDrafts(here, now);
     const players = saved.players.filter((player) => player.card === cardNumber);
     pencil.write(roundId, { drafts: elsewhere, lastSave, number: holeAfterSaving(saved, players, number, wasFix) });
+    if (!wasFix) mentionSkipped(saved, players, now);
     return true;
   }
 
@@ -89,8 +102,12 @@ export function createHoleEntry({ roundId, keeper, pencil, form }) {
   async function undo({ card, here, elsewhere, lastSave }) {
     form.clearErrors();
     if (here.length > 0) return pencil.write(roundId, { drafts: elsewhere });
-    await write(lastSave.reversal, card);
-    pencil.write(roundId, { number: lastSave.number, cardNumber: lastSave.cardNumber, lastSave: null });
+    const { number, cardNumber, reversal } = lastSave;
+    const undone = await write(reversal, card);
+    // The taps come back unsaved, so that one slip does not cost the other three scores.
+    const retap = (drafts, { playerId }) =>
+      withTap(drafts, playerOf(undone, playerId), number, savedScore(playerOf(card, playerId), number));
+    pencil.write(roundId, { drafts: reversal.reduce(retap, elsewhere), number, cardNumber, lastSave: null });
   }
 
   function turn(step) {

@@ -43,6 +43,30 @@ test('saving a hole is felt, moves on, and can be undone', async () => {
   await press('Undo saving hole 1');
   await onHole(1);
   await serverHas(round, [[]]);
+  expect(screen.getByRole('radio', { name: 'Ana, strokes 5' })).toBeChecked();
+  await press('Undo changes to hole 1');
+  await screen.findByRole('radio', { name: 'Ana, strokes 5', checked: false });
+});
+
+test('a player who was scored on the last hole and skipped on this one is mentioned, a tap from the gap', async () => {
+  const { ana, round } = await withBen();
+  await renderApp({ golfer: ana, path: round.path });
+  await choose('Ana, strokes 4');
+  await choose('Ben, strokes 5');
+  await press('Save hole 1');
+  await onHole(2);
+  await choose('Ana, strokes 4');
+  await press('Save hole 2');
+  await screen.findByText('No score for Ben on hole 2.');
+
+  await press('Add it');
+  await onHole(2);
+  await choose('Ben, strokes 6');
+  await press('Save hole 2');
+  await serverHas(round, [
+    [4, 4],
+    [5, 6],
+  ]);
 });
 
 test('a swipe saves a pick-up and turns the hole; a nudge does not', async () => {

@@ -3,7 +3,7 @@ import { ScrollView } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { endSwipe } from '../../helpers/swipe.helper';
+import { claimSwipes } from '../../helpers/swipe.helper';
 import useHole from '../../hooks/useHole';
 import styles from '../../styles/holeEntry.styles';
 import layout from '../../styles/layout.styles';
@@ -26,7 +26,6 @@ const SwipedList = memo(function SwipedList({ hasPrevious, hasNext, onPrevious, 
       offset.set(leadsSomewhere ? translationX : translationX / 5);
     })
     .onEnd(({ translationX, velocityX }, wasReleased) => {
-      scheduleOnRN(endSwipe);
       const reach = translationX + velocityX * FLICK_SECONDS;
       const step = reach < 0 ? 1 : -1;
       if (wasReleased && Math.abs(reach) > TURN_DISTANCE && (step > 0 ? hasNext : hasPrevious)) {
@@ -51,6 +50,7 @@ const SwipedList = memo(function SwipedList({ hasPrevious, hasNext, onPrevious, 
 export default function HoleSwiper({ entry, children }) {
   const { number, previous, next } = useHole().place;
   const scrollRef = useRef();
+  useEffect(() => claimSwipes(scrollRef.current), []);
   useEffect(() => {
     scrollRef.current.scrollTo({ y: 0, animated: false });
   }, [number]);

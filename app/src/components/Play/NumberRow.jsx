@@ -13,9 +13,9 @@ export default function NumberRow({ field, name, likely, value, pickedUp, kindOf
 
   return (
     <View role="radiogroup" aria-label={`${name}’s ${field}`} style={styles.keys}>
-      {likely.map((number) => (
+      {likely.map((number, at) => (
         <ScoreKey
-          key={number}
+          key={at}
           value={number}
           label={`${name}, ${field} ${number}`}
           kind={kindOf(number)}
