@@ -121,6 +121,7 @@ export function createHoleEntry({ roundId, keeper, pencil, form }) {
     drafts: () => pendingDrafts(keeper.cardOf(roundId), noted().drafts, noted()),
     tap,
     moveTo,
+    turn,
     toPrevious: () => turn(-1),
     toNext: () => turn(1),
     save: () => inTurn(save),

@@ -12,7 +12,7 @@ import HoleActions from './HoleActions';
 import HoleBanner from './HoleBanner';
 import HolePlayers from './HolePlayers';
 import HoleReminders from './HoleReminders';
-import HoleSwiper from './HoleSwiper';
+import HoleScroller from './HoleScroller';
 import RoundMenu from './RoundMenu';
 import RoundPage from './RoundPage';
 import StandingBar from './StandingBar';
@@ -51,10 +51,10 @@ export default memo(function HolePage({ roundId, title }) {
         <StandingBar onOpen={openStanding} />
       </View>
       <CardSwitch entry={entry} />
-      <HoleSwiper entry={entry}>
+      <HoleScroller entry={entry}>
         <HolePlayers entry={entry} unit={unit} statKeepers={statKeepers} />
         <HoleReminders entry={entry} />
-      </HoleSwiper>
+      </HoleScroller>
       {isMenuOpen && <RoundMenu entry={entry} onClose={() => setMenuOpen(false)} />}
     </RoundPage>
   );
