@@ -4,18 +4,18 @@ import { isFullLengthRound } from './progress.js';
 
 export const BOARD_PERIODS = [30, 90, 365];
 
-const averageOf = (scores) => divideRounded(10 * sum(scores), scores.length) / 10;
-
 /**
- * Ranks members `{ name, lines }` on their average score to par. Only full rounds on a full-length course count, so that
- * nine holes, a pick-up or a par-3 course cannot flatter anyone.
+ * Ranks members `{ name, tallies }` on their average score to par. A tally `{ thru, par, gross, rounds, toPar, best }`
+ * adds up rounds of one shape. Only full rounds on a full-length course count, so that nine holes, a pick-up or a par-3
+ * course cannot flatter anyone.
  */
 export function groupBoard(members) {
-  const rows = members.map(({ lines, ...member }) => {
-    const scores = lines.filter(isFullLengthRound).map((line) => line.toPar);
-    return scores.length === 0
-      ? { ...member, rounds: 0, toPar: null, bestToPar: null }
-      : { ...member, rounds: scores.length, toPar: averageOf(scores), bestToPar: Math.min(...scores) };
+  const rows = members.map(({ tallies, ...member }) => {
+    const counting = (field) => tallies.filter(isFullLengthRound).map((tally) => tally[field]);
+    const rounds = sum(counting('rounds'));
+    if (rounds === 0) return { ...member, rounds, toPar: null, bestToPar: null };
+    const toPar = divideRounded(10 * sum(counting('toPar')), rounds) / 10;
+    return { ...member, rounds, toPar, bestToPar: Math.min(...counting('best')) };
   });
   return rankBoard(rows);
 }

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { assertRefused, befriend, startApi } from './support/testApi.js';
 import { listCourse } from './support/testCourses.js';
-import { overPar, playOut, startTestRound } from './support/testRounds.js';
+import { overPar, playOut, saveHole, startTestRound } from './support/testRounds.js';
 
 const DAY_MS = 24 * 60 * 60_000;
 
@@ -74,6 +74,35 @@ test('the board averages full, shared rounds in the period, and nothing else', a
     );
   assert.deepEqual(await board(30), ['T1 Ben 10 1 10', 'T1 Cho 10 1 10', '3 Ann 10.5 2 9', 'null Dev null 0 null']);
   assert.deepEqual((await board(90)).slice(0, 3), ['1 Cho 10 1 10', '2 Ann 10.5 2 9', '3 Ben 15 2 10']);
+});
+
+test('the board follows a round that is corrected, made private, shared again and deleted', async () => {
+  const { path, members } = await groupOf('Ann');
+  const [ann] = members;
+  const average = async () => (await ann.get(`${path}/leaderboard`)).mine.toPar;
+  const card = await play(ann, overPar(0));
+  await saveHole(ann, card, 1, 7);
+  assert.equal(await average(), 3);
+  await ann.patch(`/rounds/${card.id}`, { visibility: 'private' });
+  assert.equal(await average(), null);
+  await ann.patch(`/rounds/${card.id}`, { visibility: 'circle' });
+  assert.equal(await average(), 3);
+  await ann.delete(`/rounds/${card.id}`);
+  assert.equal(await average(), null);
+});
+
+test('a large group pages its board and members, and misses nobody when the last one seen leaves', async () => {
+  const names = Array.from({ length: 30 }, (_, at) => `Sample ${at + 10}`);
+  const { path, members } = await groupOf(...names);
+  const last = members.at(-1);
+  const [board, roster] = [await last.get(`${path}/leaderboard`), await last.get(`${path}/members`)];
+  assert.deepEqual([board.items.length, board.mine.name], [25, 'Sample 39']);
+  const restOfBoard = () => listed(last, `${path}/leaderboard?cursor=${board.nextCursor}`, 'name');
+  assert.deepEqual(await restOfBoard(), names.slice(25));
+
+  await members[24].post(`${path}/leave`);
+  assert.deepEqual(await restOfBoard(), names.slice(25));
+  assert.deepEqual(await listed(last, `${path}/members?cursor=${roster.nextCursor}`, 'displayName'), names.slice(25));
 });
 
 test('two members with a block between them do not see each other', async () => {

@@ -3,5 +3,8 @@ import { fetchGroupBoard } from '../services/groups.api';
 import usePagedQuery from './usePagedQuery';
 
 export default function useGroupBoard(groupId, days) {
-  return usePagedQuery({ queryKey: GROUP_KEYS.board(groupId, days), fetchPage: () => fetchGroupBoard(groupId, days) });
+  return usePagedQuery({
+    queryKey: GROUP_KEYS.board(groupId, days),
+    fetchPage: (cursor) => fetchGroupBoard(groupId, days, cursor),
+  });
 }

@@ -5,7 +5,7 @@ import usePagedQuery from './usePagedQuery';
 export default function useGroupMembers(groupId) {
   return usePagedQuery({
     queryKey: GROUP_KEYS.members(groupId),
-    fetchPage: () => fetchGroupMembers(groupId),
+    fetchPage: (cursor) => fetchGroupMembers(groupId, cursor),
     staleTime: 0,
   });
 }

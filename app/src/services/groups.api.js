@@ -6,5 +6,5 @@ export const fetchGroup = (groupId) => api.get(`/groups/${groupId}`);
 export const startGroup = (group) => api.post('/groups', group);
 export const joinGroup = (groupId) => api.post(`/groups/${groupId}/join`);
 export const leaveGroup = (groupId) => api.post(`/groups/${groupId}/leave`);
-export const fetchGroupMembers = (groupId) => api.get(`/groups/${groupId}/members`);
-export const fetchGroupBoard = (groupId, days) => api.get(`/groups/${groupId}/leaderboard`, { days });
+export const fetchGroupMembers = (groupId, cursor) => api.get(`/groups/${groupId}/members`, { cursor });
+export const fetchGroupBoard = (groupId, days, cursor) => api.get(`/groups/${groupId}/leaderboard`, { days, cursor });

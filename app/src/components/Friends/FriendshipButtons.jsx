@@ -19,7 +19,7 @@ export default function FriendshipButtons({ golfer }) {
         />
       );
     case 'sent':
-      return button('Cancel request', 'quiet', takeBack, `Cancel request to ${golfer.displayName}`);
+      return <Row>{button('Cancel request', 'secondary', takeBack, `Cancel request to ${golfer.displayName}`)}</Row>;
     case 'received':
       return (
         <Row>

@@ -39,12 +39,15 @@ function Standing({ row: { id, name, position, rounds, toPar, bestToPar } }) {
 export default function MemberStandings({ group }) {
   const [days, setDays] = useState(BOARD_PERIODS[0]);
   const board = useGroupBoard(group.id, days);
+  const [top] = board.data?.pages ?? [];
+  const isFarDown = top?.mine && !top.items.some(({ id }) => id === top.mine.id);
   const header = (
     <Stack gap="xs">
       <ChipChoice label="Over the last" options={PERIODS} value={days} onChange={setDays} />
       <Text variant="small" tone="third">
         Average gross score to par, over 18 holes with none picked up. Private rounds and short courses are left out.
       </Text>
+      {isFarDown && <Standing row={top.mine} />}
     </Stack>
   );
   return <PagedList query={board} header={header} renderItem={(row) => <Standing row={row} />} />;

@@ -92,8 +92,15 @@ export default async function groupRoutes(app) {
 
   app.get(
     '/groups/:id/members',
-    { schema: { summary: "A group's members, by name", params: idParams, response: { 200: listOf(golfer) } } },
-    async ({ userId, params }) => wholeList(await listMembers(db, userId, params.id)),
+    {
+      schema: {
+        summary: "A group's members, by name",
+        params: idParams,
+        querystring: z.object({ cursor }),
+        response: { 200: listOf(golfer) },
+      },
+    },
+    ({ userId, params, query }) => listMembers(db, userId, params.id, query.cursor),
   );
 
   app.get(
@@ -104,10 +111,11 @@ export default async function groupRoutes(app) {
         params: idParams,
         querystring: z.object({
           days: z.coerce.number().int().min(1).max(BOARD_PERIODS.at(-1)).default(BOARD_PERIODS[0]),
+          cursor,
         }),
-        response: { 200: listOf(boardRow) },
+        response: { 200: listOf(boardRow).extend({ mine: boardRow.nullable() }) },
       },
     },
-    async ({ userId, params, query }) => wholeList(await readGroupBoard(db, userId, params.id, query.days)),
+    ({ userId, params, query }) => readGroupBoard(db, userId, params.id, query),
   );
 }

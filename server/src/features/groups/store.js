@@ -8,9 +8,13 @@ import { golferJson, notHidden } from '../accounts/store.js';
 const MAX_MEMBERS = 500;
 const MAX_GROUPS_EACH = 50;
 
+const JOINED = 'exists (select from group_members where group_id = g.id and user_id = $1) as joined';
 const COLUMNS = `g.id, g.name, case when ${notHidden('g.owner_id')} then g.owner_id end as owner_id,
   (select count(*) from group_members where group_id = g.id and ${notHidden('user_id')}) as member_count,
-  exists (select from group_members where group_id = g.id and user_id = $1) as joined`;
+  ${JOINED}`;
+
+const MEMBERS = `select * from users
+  where id = any(array(select user_id from group_members where group_id = $2)) and ${notHidden('id')}`;
 
 /** Anyone signed in may know a group's name and size. Who is in it is for members. */
 export async function readGroup(db, userId, groupId) {
@@ -25,7 +29,8 @@ export async function readGroup(db, userId, groupId) {
 }
 
 export async function requireMember(db, userId, groupId) {
-  if (!(await readGroup(db, userId, groupId)).joined) throw notAllowed('Join the group first.');
+  const group = await db.one(`select ${JOINED} from groups g where id = $2`, [userId, groupId]);
+  if (!found(group, 'group').joined) throw notAllowed('Join the group first.');
 }
 
 export const listOwnGroups = (db, userId) =>
@@ -85,28 +90,32 @@ export async function joinGroup(tx, userId, groupId) {
 export const leaveGroup = (db, userId, groupId) =>
   db.run('delete from group_members where user_id = $1 and group_id = $2', [userId, groupId]);
 
-export async function listMembers(db, userId, groupId) {
+export async function listMembers(db, userId, groupId, [afterName = '', afterId = null]) {
   await requireMember(db, userId, groupId);
   const rows = await db.all(
-    `select ${golferJson('u')} as golfer from users u
-     where id = any(array(select user_id from group_members where group_id = $2)) and ${notHidden('u.id')}
-     order by folded(display_name), id`,
-    [userId, groupId],
+    `select ${golferJson('u')} as golfer, jsonb_build_array(sort_name, id) as page_key
+     from (select * from (select *, folded(coalesce(display_name, '')) as sort_name from (${MEMBERS}) members) named
+           where (sort_name, id) > ($3, $4::uuid) order by sort_name, id limit ${PAGE_SIZE + 1}) u
+     order by sort_name, id`,
+    [userId, groupId, afterName, afterId],
   );
-  return rows.map((row) => row.golfer);
+  return pageOf(rows.map(({ golfer, pageKey }) => ({ ...golfer, pageKey })));
 }
 
-export async function readGroupBoard(db, userId, groupId, days) {
-  const members = await listMembers(db, userId, groupId);
-  const played = await db.all(
-    `select array(
-       select to_jsonb(totals) from round_players line,
-         lateral (select from rounds where id = round_id and visibility = 'circle'
-                    and started_at > now() - make_interval(days => $2) limit 1) shared,
-         jsonb_to_record(result) as totals (thru int, par int, gross int, "toPar" int)
-       where line.user_id = member and finished) as lines
-     from unnest($1::uuid[]) with ordinality as given (member, place) order by place`,
-    [members.map(({ id }) => id), days],
+/** A position depends on every member, so all are ranked. A page follows the last row seen, or its place if it has gone. */
+export async function readGroupBoard(db, userId, groupId, { days, cursor: [afterId, afterPlace = 0] }) {
+  await requireMember(db, userId, groupId);
+  const members = await db.all(
+    `select id, coalesce(display_name, 'Golfer') as name, (
+       select coalesce(json_agg(tally), '[]') from (
+         select thru, par, min(gross) as gross, count(*) as rounds, sum(to_par) as "toPar", min(to_par) as best
+         from board_scores where user_id = members.id and started_at > now() - make_interval(days => $3)
+         group by thru, par, gross is null) tally) as tallies
+     from (${MEMBERS}) members order by id`,
+    [userId, groupId, days],
   );
-  return groupBoard(members.map(({ id, displayName }, i) => ({ id, name: displayName, lines: played[i].lines })));
+  const board = groupBoard(members);
+  const start = board.findIndex(({ id }) => id === afterId) + 1 || Number(afterPlace);
+  const rows = board.map((row, at) => ({ ...row, pageKey: [row.id, at] })).slice(start);
+  return { ...pageOf(rows), mine: board.find(({ id }) => id === userId) ?? null };
 }
