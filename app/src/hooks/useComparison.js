@@ -1,9 +1,7 @@
 import { useState } from 'react';
-import { ROUND_KEYS } from '../constants/rounds.constants';
 import { contendersFor, lineOfContender } from '../helpers/comparison.helper';
 import { featuredLine } from '../helpers/featuredLine.helper';
-import { fetchCircleRounds } from '../services/rounds.api';
-import usePagedQuery from './usePagedQuery';
+import useCircleRounds from './useCircleRounds';
 import useRound from './useRound';
 import useRoundHistory from './useRoundHistory';
 import useSession from './useSession';
@@ -18,7 +16,7 @@ function useSide(contender, userId) {
 export default function useComparison(card, playerId) {
   const userId = useSession().user.id;
   const history = useRoundHistory();
-  const circle = usePagedQuery({ queryKey: ROUND_KEYS.circle, fetchPage: fetchCircleRounds, meta: { persist: false } });
+  const circle = useCircleRounds();
   const [leftId, setLeftId] = useState(playerId);
   const [rightId, setRightId] = useState(null);
 

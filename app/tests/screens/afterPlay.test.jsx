@@ -65,7 +65,9 @@ test('two friends’ separate rounds are compared, and a round’s putts are rea
   await ben.put(`/rounds/${bens.id}/holes/1`, { scores });
   await finishedRound(cho, { holes: 2 });
 
-  await renderApp({ golfer: ana, path: `rounds/${bens.id}/live` });
+  await renderApp({ golfer: ana, path: 'rounds' });
+  await press('Friends’', 'radio');
+  await press(/Ben Okafor/);
   await press('Hole by hole', 'radio');
   await screen.findByLabelText(/^Hole 1, yards \d+, par \d, \d, bogey, putts 3, fairway hit, green hit$/);
   await press('Compare');

@@ -1,26 +1,63 @@
-import { Empty, IconButton, PagedList } from '../../components/Common';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { Empty, IconButton, PagedList, Segments } from '../../components/Common';
 import RoundPage from '../../components/Play/RoundPage';
+import FriendsRoundRow from '../../components/Rounds/FriendsRoundRow';
 import HistoryCard from '../../components/Rounds/HistoryCard';
+import useCircleRounds from '../../hooks/useCircleRounds';
 import useRoundHistory from '../../hooks/useRoundHistory';
 
+const WHOSE = [
+  { value: 'own', label: 'Yours' },
+  { value: 'friends', label: 'Friends’' },
+];
+
+function OwnRounds() {
+  const navigation = useNavigation();
+  return (
+    <PagedList
+      query={useRoundHistory()}
+      renderItem={(round) => <HistoryCard round={round} />}
+      whenEmpty={
+        <Empty
+          title="Start your first round"
+          message="Every card that you keep, or are put on, is listed here."
+          action={{ label: 'New round', onPress: () => navigation.navigate('NewRound') }}
+        />
+      }
+    />
+  );
+}
+
+function FriendsRounds() {
+  const navigation = useNavigation();
+  return (
+    <PagedList
+      flush
+      query={useCircleRounds()}
+      renderItem={(round) => <FriendsRoundRow dated round={round} />}
+      whenEmpty={
+        <Empty
+          icon="account-multiple-outline"
+          title="Nothing from your friends yet"
+          message="The rounds that they let friends see are listed here, to read or compare."
+          action={{ label: 'Find friends', onPress: () => navigation.navigate('Friends') }}
+        />
+      }
+    />
+  );
+}
+
 export default function RoundHistoryScreen({ navigation }) {
+  const [whose, setWhose] = useState('own');
   return (
     <RoundPage
-      title="Your rounds"
+      title="Rounds"
       scroll={false}
+      pinned={<Segments label="Whose rounds" options={WHOSE} value={whose} onChange={setWhose} />}
       action={<IconButton icon="plus" label="Add a past round" onPress={() => navigation.navigate('PastRound')} />}
     >
-      <PagedList
-        query={useRoundHistory()}
-        renderItem={(round) => <HistoryCard round={round} />}
-        whenEmpty={
-          <Empty
-            title="Start your first round"
-            message="Every card that you keep, or are put on, is listed here."
-            action={{ label: 'New round', onPress: () => navigation.navigate('NewRound') }}
-          />
-        }
-      />
+      {whose === 'own' ? <OwnRounds /> : <FriendsRounds />}
     </RoundPage>
   );
 }

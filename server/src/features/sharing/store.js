@@ -26,27 +26,28 @@ export async function tagFriends(tx, roundId, userId, userIds) {
 
 const IN_PLAY = `started_at > now() - interval '${LONGEST_ROUND}'
   and (select bool_or(not finished and not retired) and not bool_or(user_id is not distinct from $1)
-       from round_players where round_id = rounds.id)`;
+       from round_players where round_id = rounds.id)
+  and can_see_round(id, $1)`;
+const SHOWN_TO_FRIENDS = `started_at <= now() and visibility = 'circle' and tournament_id is null`;
 
 export const listPlayingNow = (db, userId, cursor) => listFriendsRounds(db, userId, cursor, IN_PLAY);
 
-export const listCircleRounds = (db, userId, cursor) => listFriendsRounds(db, userId, cursor, 'started_at <= now()');
+export const listCircleRounds = (db, userId, cursor) => listFriendsRounds(db, userId, cursor, SHOWN_TO_FRIENDS);
 
-/** The friends' rounds that the golfer may see and that meet `condition`, newest first. */
+/** The friends' rounds that the golfer may see and that meet `condition`, newest first. A block shortens a page. */
 async function listFriendsRounds(db, userId, [beforeStart = 'infinity', beforeId = null], condition) {
   const rows = await db.all(
-    `select r.id, jsonb_build_array(r.started_at, r.id) as page_key
-     from friends f, lateral (
-       select id, started_at from rounds
-       where owner_id = f.friend_id and (started_at, id) < ($2::timestamptz, $3::uuid) and ${condition}
-         and can_see_round(id, $1)
-       order by started_at desc, id desc limit $4) r
-     where f.user_id = $1
-     order by r.started_at desc, r.id desc limit $4`,
+    `select id, can_see_round(id, $1) as visible, jsonb_build_array(started_at, id) as page_key
+     from (select r.* from friends f, lateral (
+             select id, started_at from rounds
+             where owner_id = f.friend_id and (started_at, id) < ($2::timestamptz, $3::uuid) and ${condition}
+             order by started_at desc, id desc limit $4) r
+           where f.user_id = $1 order by started_at desc, id desc limit $4) page
+     order by started_at desc, id desc`,
     [userId, beforeStart, beforeId, PAGE_SIZE + 1],
   );
   const { items, nextCursor } = pageOf(rows);
-  const ids = items.map(({ id }) => id);
+  const ids = items.filter(({ visible }) => visible).map(({ id }) => id);
   const rounds = (await loadRounds(db, ids)).map(({ round }) => round);
   return { items: rounds.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id)).map(inBrief), nextCursor };
 }
