@@ -88,6 +88,7 @@ test('acceptance check 3: two players for the last place get "Slot just filled",
   assert.deepEqual(await bookings(), []);
   await button(page, 'Choose another time').click();
   await radio(page, '07:10 1 place left').waitFor();
+  await snap(page, 'book-other-times');
 });
 
 test('acceptance check 4: 20 hours ahead, the golfer is warned before confirming, and Cancel is disabled', async () => {

@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { addDays, formatDay } from '../../helpers/calendar.helper';
 import { haptics } from '../../helpers/touch.helper';
@@ -9,6 +9,7 @@ import { Icon, Stack, Tappable, Text } from '../Common';
 import DateField from '../Form/DateField';
 
 const DAYS_SHOWN = 14;
+const DAYS_BEFORE_CHOSEN = 2;
 
 function DayCell({ day, isToday, isChosen, isEmpty, ...props }) {
   const date = dayjs(day);
@@ -37,18 +38,20 @@ function DayCell({ day, isToday, isChosen, isEmpty, ...props }) {
 /** A fortnight from `today`, then a picker for any later date. Days that `openDays` leaves out are struck through. */
 export default function DayStrip({ today, value, onChange, openDays }) {
   const strip = useRef(null);
-  const [startedOn] = useState(value);
+  const [cellWidth, setCellWidth] = useState(0);
   const [wantsPicker, setWantsPicker] = useState(false);
   const days = Array.from({ length: DAYS_SHOWN }, (_, at) => addDays(today, at));
+  const position = days.indexOf(value);
+
+  useEffect(() => {
+    if (position >= 0) strip.current.scrollTo({ x: Math.max(0, position - DAYS_BEFORE_CHOSEN) * cellWidth });
+  }, [position, cellWidth]);
 
   function choose(day) {
     haptics.choose();
     setWantsPicker(false);
     onChange(day);
   }
-
-  const bringIntoView = ({ nativeEvent: { layout } }) =>
-    strip.current?.scrollTo({ x: Math.max(0, layout.x - 3 * layout.width), animated: false });
 
   return (
     <Stack gap="sm">
@@ -57,6 +60,7 @@ export default function DayStrip({ today, value, onChange, openDays }) {
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
+        onContentSizeChange={(width) => setCellWidth(width / (DAYS_SHOWN + 1))}
         style={controls.chipStrip}
         contentContainerStyle={styles.days}
       >
@@ -68,7 +72,6 @@ export default function DayStrip({ today, value, onChange, openDays }) {
             isChosen={day === value}
             isEmpty={openDays?.includes(day) === false}
             onPress={() => choose(day)}
-            onLayout={day === startedOn ? bringIntoView : undefined}
           />
         ))}
         <Tappable label="A later date" onPress={() => setWantsPicker(true)} style={styles.day}>
@@ -76,9 +79,7 @@ export default function DayStrip({ today, value, onChange, openDays }) {
           <Text variant="tag">Later</Text>
         </Tappable>
       </ScrollView>
-      {(wantsPicker || !days.includes(value)) && (
-        <DateField label="Date" value={value} min={today} onChange={onChange} />
-      )}
+      {(wantsPicker || position < 0) && <DateField label="Date" value={value} min={today} onChange={onChange} />}
     </Stack>
   );
 }
