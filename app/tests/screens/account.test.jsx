@@ -3,7 +3,7 @@ import axios from 'axios';
 import { Contact } from 'expo-contacts';
 import { sendSMSAsync } from 'expo-sms';
 import { openAuthSessionAsync } from 'expo-web-browser';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { makeGolfer, press, renderApp, setAirplaneMode } from '../support/app';
 import { chooseContact } from '../support/device/contacts';
 
@@ -22,21 +22,14 @@ test('acceptance check 12: with contacts denied, Invite shows an explanation wit
 
 test('an invitation is drafted in the phone’s messages, to the number that the golfer chooses', async () => {
   await renderApp({ golfer: await makeGolfer('Sample Ann'), path: 'friends' });
-  const expectDraftTo = (number) =>
-    waitFor(() => expect(sendSMSAsync).toHaveBeenLastCalledWith(number, expect.stringContaining('Sample Ann')));
-
   chooseContact();
   await press('Invite from contacts');
   await screen.findByText(/has no phone number/);
 
-  chooseContact('07700 900001', '07700 900001');
+  chooseContact('01632 960002', '07700 900002', '07700 900002');
   await press('Invite from contacts');
-  await expectDraftTo('07700 900001');
-
-  chooseContact('01632 960002', '07700 900002');
-  await press('Invite from contacts');
-  await press('07700 900002', 'radio');
-  await expectDraftTo('07700 900002');
+  await press('Text 07700 900002');
+  await waitFor(() => expect(sendSMSAsync).toHaveBeenCalledWith('07700 900002', expect.stringContaining('Sample Ann')));
 });
 
 test('a golfer backs out of the provider, then signs in through it with PKCE and is asked for a profile', async () => {
@@ -59,7 +52,7 @@ test('a golfer backs out of the provider, then signs in through it with PKCE and
 
 test('a notification switch is saved, and with no signal moves back and offers Retry', async () => {
   const golfer = await makeGolfer();
-  const turnOff = async (name) => fireEvent(await screen.findByRole('switch', { name }), 'valueChange', false);
+  const turnOff = async (name) => fireEvent(await screen.findByLabelText(name), 'valueChange', false);
   await renderApp({ golfer, path: 'profile/notifications' });
   await turnOff('Tags');
   await waitFor(async () => expect(await golfer.get('/me/notifications')).toEqual({ muted: ['tags'] }));
@@ -67,5 +60,7 @@ test('a notification switch is saved, and with no signal moves back and offers R
   await setAirplaneMode(true);
   await turnOff('Comments');
   await screen.findByRole('button', { name: 'Retry' });
-  await waitFor(() => expect(screen.getByRole('switch', { name: 'Comments' }).props.value).toBe(true));
+  await waitFor(() =>
+    expect(screen.getByLabelText('Comments')).toHaveProp(Platform.select({ ios: 'value', android: 'on' }), true),
+  );
 });

@@ -1,8 +1,9 @@
 import { useState } from 'react';
-import { Button, Page, PickerSheet, SearchBox, Stack } from '../../components/Common';
+import { Button, Page, SearchBox, Stack } from '../../components/Common';
 import FriendList from '../../components/Friends/FriendList';
 import GolferResults from '../../components/Friends/GolferResults';
 import InviteNotice from '../../components/Friends/InviteNotice';
+import InviteNumbers from '../../components/Friends/InviteNumbers';
 import useInvite from '../../hooks/useInvite';
 
 export default function FriendsScreen() {
@@ -16,19 +17,12 @@ export default function FriendsScreen() {
       footer={
         <Stack gap="sm">
           {invite.obstacle && <InviteNotice invite={invite} />}
+          {invite.numbers && <InviteNumbers invite={invite} />}
           <Button kind="secondary" icon="contacts-outline" label="Invite from contacts" onPress={invite.start} />
         </Stack>
       }
     >
       {text.trim() ? <GolferResults text={text} /> : <FriendList />}
-      {invite.numbers && (
-        <PickerSheet
-          title="Text which number?"
-          options={invite.numbers.map((number) => ({ value: number, label: number }))}
-          onChange={invite.text}
-          onClose={invite.dismiss}
-        />
-      )}
     </Page>
   );
 }
