@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { fileURLToPath } from 'node:url';
+
 import { SAMPLE_COURSE_ID } from './support/cards.js';
 import { button, field, see, snap, startJourneys, tab } from './support/journey.js';
+import { DEMO } from './support/tour.js';
 
-const DEMO = fileURLToPath(new URL('../scripts/demo/serve.js', import.meta.url));
-const { server, openPhone } = await startJourneys({}, [process.execPath, DEMO]);
+const { server, openPhone } = await startJourneys({}, DEMO);
 
 async function confirmAt(time) {
   const golfer = await server.makeGolfer('Sample Visitor');
