@@ -2,7 +2,8 @@ import { StyleSheet } from 'react-native';
 import { size, space } from '../theme';
 
 export default StyleSheet.create({
-  fill: { flex: 1 },
+  // A browser, unlike a phone, will not shrink text below its longest word unless told to.
+  fill: { flex: 1, minWidth: 0 },
   row: { flexDirection: 'row', alignItems: 'center' },
   wrap: { flexWrap: 'wrap' },
   spread: { justifyContent: 'space-between' },
