@@ -2,8 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useCallback, useSyncExternalStore } from 'react';
 import { KEPT_ROUND_KEYS } from '../constants/outbox.constants';
+import useKeptCard from './useKeptCard';
 import useScorekeeper from './useScorekeeper';
-import useStoreInView from './useStoreInView';
 
 const POLL_MS = 5000;
 const DELETED = { kind: 'refused', status: 404, message: 'This round has been deleted.', isFinal: true };
@@ -12,7 +12,7 @@ const DELETED = { kind: 'refused', status: 404, message: 'This round has been de
 export default function useRound(roundId) {
   const keeper = useScorekeeper();
   const isFocused = useIsFocused();
-  const card = useStoreInView(keeper.subscribe, () => keeper.cardOf(roundId));
+  const card = useKeptCard(roundId);
   const isLoaded = useSyncExternalStore(keeper.subscribe, keeper.isLoaded);
   const act = useCallback((action) => keeper.act(roundId, action), [keeper, roundId]);
 

@@ -3,20 +3,25 @@ import { useCallback, useContext, useSyncExternalStore } from 'react';
 
 /**
  * `useSyncExternalStore` for a store that changes with every hole saved. A screen beneath another catches up when it is
- * back in front, and a burst of changes is drawn once, after the tap that caused it.
+ * back in front, and a burst of changes is drawn once, after the frame that answers the tap.
  */
 export default function useStoreInView(subscribe, read) {
   const navigation = useContext(NavigationContext);
   const subscribeInView = useCallback(
     (redraw) => {
+      let frame;
       let timer;
+      const cancel = () => {
+        cancelAnimationFrame(frame);
+        clearTimeout(timer);
+      };
       const stops = [
         navigation?.addListener('focus', redraw),
         subscribe(() => {
-          clearTimeout(timer);
-          if (navigation?.isFocused() ?? true) timer = setTimeout(redraw);
+          cancel();
+          if (navigation?.isFocused() ?? true) frame = requestAnimationFrame(() => (timer = setTimeout(redraw)));
         }),
-        () => clearTimeout(timer),
+        cancel,
       ];
       return () => stops.forEach((stop) => stop?.());
     },

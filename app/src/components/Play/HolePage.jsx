@@ -16,6 +16,7 @@ import HoleScroller from './HoleScroller';
 import RoundMenu from './RoundMenu';
 import RoundPage from './RoundPage';
 import StandingBar from './StandingBar';
+import UnsentNotice from './UnsentNotice';
 
 /** The frame, which neither a tap nor a new hole draws again. Each part reads what it shows from `useHole`. */
 export default memo(function HolePage({ roundId, title }) {
@@ -54,6 +55,7 @@ export default memo(function HolePage({ roundId, title }) {
       <HoleScroller entry={entry}>
         <HolePlayers entry={entry} unit={unit} statKeepers={statKeepers} />
         <HoleReminders entry={entry} />
+        <UnsentNotice roundId={roundId} style={styles.aside} />
       </HoleScroller>
       {isMenuOpen && <RoundMenu entry={entry} onClose={() => setMenuOpen(false)} />}
     </RoundPage>

@@ -4,7 +4,6 @@ import useDrafts from '../../hooks/useDrafts';
 import useHole from '../../hooks/useHole';
 import styles from '../../styles/holeEntry.styles';
 import { Button, Notice } from '../Common';
-import UnsentNotice from './UnsentNotice';
 
 /** What needs the scorer away from this hole. It sits below the players, so that it never moves a button. */
 export default function HoleReminders({ entry }) {
@@ -30,7 +29,6 @@ export default function HoleReminders({ entry }) {
           cardNumber: playerOf(card, unsaved.playerId).card,
         })}
       {clash && reminder(`Two phones disagree on hole ${clash.number}.`, { number: clash.number })}
-      <UnsentNotice roundId={card.id} style={styles.aside} />
     </>
   );
 }
