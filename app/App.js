@@ -1,5 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import CrashGuard from './src/components/Shell/CrashGuard';
 import AppNavigator from './src/navigation/AppNavigator';
 import LookProvider from './src/providers/LookProvider';
@@ -8,7 +8,7 @@ import { queryClient } from './src/services/cache.service';
 
 export default function App() {
   return (
-    <SafeAreaProvider>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <LookProvider>
         <CrashGuard>
           <QueryClientProvider client={queryClient}>

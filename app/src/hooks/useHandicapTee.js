@@ -13,8 +13,7 @@ const NO_COURSE = { id: null, teeSets: [] };
  */
 export default function useHandicapTee(askedCourseId) {
   const { user } = useSession();
-  const [lastCourseId, chooseCourse, isLoaded] = usePreference('handicapCourse', user.homeCourseId);
-  const courseId = isLoaded ? lastCourseId : null;
+  const [courseId, chooseCourse] = usePreference('handicapCourse', user.homeCourseId);
   const query = useCourse(courseId);
   const [tee, chooseTee] = useChosenTee(query.data ?? NO_COURSE);
 

@@ -12,8 +12,8 @@ export default function useTeeTimeSearch() {
   const [text, setText] = useState('');
   const [chosenDate, setDate] = useState(null);
   const [dayPart, setDayPart] = useState(null);
-  const [players, setPlayers, hasPlayers] = usePreference('booking-players', 1);
-  const [nearMe, setNearMe, hasNearMe] = usePreference('booking-near-me', false);
+  const [players, setPlayers] = usePreference('booking-players', 1);
+  const [nearMe, setNearMe] = usePreference('booking-near-me', false);
   const location = useDeviceLocation(nearMe);
 
   const date = chosenDate ?? addDays(dayKey(), 1);
@@ -22,7 +22,6 @@ export default function useTeeTimeSearch() {
   const courses = usePagedQuery({
     queryKey: TEE_TIME_KEYS.search(search),
     fetchPage: (cursor) => searchTeeTimes(search, cursor),
-    enabled: hasPlayers && hasNearMe,
     meta: { persist: false },
   });
 

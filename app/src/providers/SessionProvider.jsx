@@ -7,6 +7,7 @@ import { fetchMe, revokeSession } from '../services/account.api';
 import { handCacheTo, queryClient, restoreCache } from '../services/cache.service';
 import { watchConnection } from '../services/connection.service';
 import { authorise } from '../services/http.service';
+import { restorePreferences } from '../services/preferences.service';
 import { eraseSession, readSession, saveSession, saveUser } from '../services/session.service';
 
 export default function SessionProvider({ children }) {
@@ -33,7 +34,7 @@ export default function SessionProvider({ children }) {
   useEffect(() => {
     readSession().then(async (stored) => {
       if (stored) adopt(stored.token);
-      await restoreCache(stored?.user.id ?? null);
+      await Promise.allSettled([restoreCache(stored?.user.id ?? null), restorePreferences()]);
       setAccount(stored?.user ?? null);
     });
     return watchConnection();

@@ -4,6 +4,9 @@ import useReducedMotion from '../../hooks/useReducedMotion';
 import styles from '../../styles/states.styles';
 import Card from './Card';
 
+// Most answers come sooner, and animating meanwhile would only slow their drawing.
+const STILL_MS = 600;
+
 export const Bone = ({ width = '100%', height = 14, style }) => (
   <View style={[styles.bone, { width, height }, style]} />
 );
@@ -18,8 +21,11 @@ export default function Skeleton({ count = 4, children }) {
     const fadeTo = (toValue) =>
       Animated.timing(opacity, { toValue, duration: 800, useNativeDriver: Platform.OS !== 'web' });
     const pulse = Animated.loop(Animated.sequence([fadeTo(0.45), fadeTo(1)]));
-    pulse.start();
-    return () => pulse.stop();
+    const wait = setTimeout(() => pulse.start(), STILL_MS);
+    return () => {
+      clearTimeout(wait);
+      pulse.stop();
+    };
   }, [opacity, still]);
 
   return (

@@ -6,6 +6,8 @@ import LocationNotice from './LocationNotice';
 import NothingFound from './NothingFound';
 import OwnCoursesLink from './OwnCoursesLink';
 
+const ONE_SCREENFUL = 6;
+
 function MissingCourse({ name }) {
   const navigation = useNavigation();
   return (
@@ -33,6 +35,7 @@ export default function DirectoryList({ directory }) {
       key={[filters.q, filters.country, order].join()}
       query={courses}
       header={header}
+      initialNumToRender={ONE_SCREENFUL}
       renderItem={(course) => <CourseCard course={course} />}
       whenEmpty={<NothingFound directory={directory} />}
       {...(isWholeList && { ListFooterComponent: <MissingCourse name={filters.q} /> })}
