@@ -25,8 +25,13 @@ test('a guest reads an article, and pages through an album', async () => {
   await picturesLoaded(page, 3);
   await snap(page, 'news-album');
   await button(page, 'Open photo 3 of 3').click();
+  await see(page, 'Photo 3 of 3');
+  await snap(page, 'news-album-last');
   await button(page, 'Next photo').click();
   await see(page, 'Photo 1 of 3');
+  await page.getByRole('img', { name: 'Photo 1 of 3' }).hover();
+  await page.mouse.wheel(390, 0);
+  await see(page, 'Photo 2 of 3');
   await snap(page, 'news-album-viewer');
 });
 

@@ -72,7 +72,7 @@ async function addRounds({ db, owner, friend, blocked, course }) {
   await saveHole(owner, round, 1, 4, 5);
   await owner.post(`/rounds/${round.id}/share`, { taggedUserIds: [blocked.id] });
   const privateRound = await withGuest('Sam', { visibility: 'private' });
-  const players = [{ userId: friend.id }, { userId: owner.id }];
+  const players = [friend, owner].map(({ id, displayName }) => ({ userId: id, name: displayName }));
   const mutualRound = await startTestRound(friend, course.id, { mode: 'fourball', players });
 
   const submitted = await playOut(owner, await startTestRound(owner, course.id), overPar(9));

@@ -42,7 +42,7 @@ export default function MemberStandings({ group }) {
   const [top] = board.data?.pages ?? [];
   const isFarDown = top?.mine && !top.items.some(({ id }) => id === top.mine.id);
   const header = (
-    <Stack gap="xs">
+    <Stack gap="sm">
       <ChipChoice label="Over the last" options={PERIODS} value={days} onChange={setDays} />
       <Text variant="small" tone="third">
         Average gross score to par, over 18 holes with none picked up. Private rounds and short courses are left out.

@@ -1,17 +1,24 @@
-import { useState } from 'react';
-import { Modal, View } from 'react-native';
+import { useRef, useState } from 'react';
+import { FlatList, Modal, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import layout from '../../styles/layout.styles';
 import styles from '../../styles/pictures.styles';
 import { IconButton, Row, Text } from '../Common';
 import Photo from './Photo';
 
-/** Shows photos whole, one at a time, over everything else. Mount it only while it is open. */
+/** Shows photos whole, a swipe apart, over everything else. Mount it only while it is open. */
 export default function PhotoViewer({ urls, startAt = 0, onClose }) {
   const [shown, setShown] = useState(startAt);
+  const [height, setHeight] = useState(0);
+  const strip = useRef(null);
+  const { width } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
-  const place = `Photo ${shown + 1} of ${urls.length}`;
-  const step = (by) => () => setShown((shown + by + urls.length) % urls.length);
+  const placeOf = (index) => `Photo ${index + 1} of ${urls.length}`;
+
+  function step(by) {
+    const index = (shown + by + urls.length) % urls.length;
+    setShown(index);
+    strip.current.scrollToIndex({ index, animated: false });
+  }
 
   return (
     <Modal statusBarTranslucent navigationBarTranslucent aria-label="Photo" onRequestClose={onClose}>
@@ -19,16 +26,32 @@ export default function PhotoViewer({ urls, startAt = 0, onClose }) {
         <Row style={styles.viewerBar}>
           <IconButton icon="close" label="Close" tone="onDark" onPress={onClose} />
         </Row>
-        <View style={layout.fill}>
-          <Photo url={urls[shown]} label={place} contentFit="contain" />
-        </View>
+        <FlatList
+          ref={strip}
+          horizontal
+          pagingEnabled
+          showsHorizontalScrollIndicator={false}
+          data={urls}
+          keyExtractor={(_, index) => String(index)}
+          getItemLayout={(_, index) => ({ length: width, offset: width * index, index })}
+          initialScrollIndex={startAt}
+          initialNumToRender={1}
+          windowSize={3}
+          onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+          onScroll={({ nativeEvent }) => setShown(Math.round(nativeEvent.contentOffset.x / width))}
+          renderItem={({ item, index }) => (
+            <View style={{ width, height }}>
+              <Photo url={item} label={placeOf(index)} contentFit="contain" />
+            </View>
+          )}
+        />
         {urls.length > 1 && (
           <Row spread style={styles.viewerBar}>
-            <IconButton icon="chevron-left" label="Previous photo" tone="onDark" onPress={step(-1)} />
+            <IconButton icon="chevron-left" label="Previous photo" tone="onDark" onPress={() => step(-1)} />
             <Text variant="label" tone="onDark" figures>
-              {place}
+              {placeOf(shown)}
             </Text>
-            <IconButton icon="chevron-right" label="Next photo" tone="onDark" onPress={step(1)} />
+            <IconButton icon="chevron-right" label="Next photo" tone="onDark" onPress={() => step(1)} />
           </Row>
         )}
       </View>
