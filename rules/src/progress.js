@@ -62,8 +62,9 @@ export function periodProgress(lines, size) {
 const wholeTotal = (values) => (values.includes(null) ? null : sum(values));
 const countOf = (values, isWanted) => values.filter(isWanted).length || null;
 
-function bestNine({ strokes }) {
-  const nines = [strokes.slice(0, 9), strokes.slice(9)].filter((nine) => nine.length > 0).map(wholeTotal);
+function bestNine({ strokes, pars }) {
+  const fullLength = [0, 9].filter((from) => sum(pars.slice(from, from + 9)) >= FULL_LENGTH_PAR / 2);
+  const nines = fullLength.map((from) => wholeTotal(strokes.slice(from, from + 9)));
   const totals = nines.filter((total) => total !== null);
   return totals.length > 0 ? Math.min(...totals) : null;
 }
@@ -71,7 +72,7 @@ function bestNine({ strokes }) {
 const [LOWEST, HIGHEST] = [1, -1];
 
 const BESTS = {
-  gross: [LOWEST, (line) => (isFullRound(line) ? line.gross : null)],
+  gross: [LOWEST, (line) => (isFullLengthRound(line) ? line.gross : null)],
   toPar: [LOWEST, (line) => (isFullRound(line) ? line.toPar : null)],
   nine: [LOWEST, bestNine],
   putts: [LOWEST, (line) => (isFullRound(line) ? wholeTotal(line.putts) : null)],

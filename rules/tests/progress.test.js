@@ -56,6 +56,13 @@ test('a personal best belongs to the round that first set it, and needs every ho
   );
 });
 
+test('a day on a par-3 course is not the lowest round or nine', () => {
+  const [full] = linesOf([BOGEYS]);
+  const short = { ...full, pars: Array(18).fill(3), strokes: Array(18).fill(4), par: 54, gross: 72 };
+  const bests = Object.fromEntries(personalBests([full, short]).map(({ kind, value }) => [kind, value]));
+  assert.deepEqual([bests.gross, bests.nine], [90, 45]);
+});
+
 test('the biggest leak comes first, and one seen on a single hole is not judged', () => {
   const card = BOGEYS.map((strokes, i) => ({ strokes, putts: i < 3 ? 3 : 2 }));
   const leaks = strokeLeaks(linesOf([[{ strokes: 7, putts: 3, penalties: 1 }, ...card.slice(1)]]));

@@ -42,6 +42,35 @@ test('a preview writes nothing, an import recalculates once, and a second import
   assert.deepEqual([index, rounds.length, history.length], [18, 3, 1]);
 });
 
+test('others are served while a long file goes in, and two tries at once add each round once', async () => {
+  const ana = await golfer();
+  const file = roundsCsv(Array.from({ length: 60 }, (_, at) => atDunes(`${1960 + at}-05-01`, 18)));
+  const stored = async () => (await db.one('select count(*) from rounds where owner_id = $1', [ana.id])).count;
+
+  const tries = Promise.all([upload(ana, file), upload(ana, file)]);
+  let seen = 0;
+  while (seen === 0) seen = await stored();
+  assert.ok(seen < 60, 'the database answered between batches');
+  await tries;
+  assert.deepEqual([await stored(), (await ana.get('/me')).handicapIndex], [60, 18]);
+});
+
+test('a rating and slope in one cell, and a club beside its course, are read', async () => {
+  const northId = await listCourse(db, { name: 'Fern Gully Club - North' });
+  const headings = [
+    'Date',
+    'Club name',
+    'Course',
+    'Tee box',
+    'Rating/Slope',
+    ...PARS.map((_, at) => `H${at + 1} score`),
+  ];
+  const ana = await golfer();
+  await upload(ana, `${headings}\n2025-05-01,Fern Gully Club,North,White,70.0/113,${overPar(18)}`);
+  const [round] = (await ana.get('/me/handicap')).rounds;
+  assert.deepEqual([round.differential, (await ana.get(`/rounds/${round.roundId}/live`)).courseId], [20, northId]);
+});
+
 test('an imported round is private, and can be withdrawn, corrected and deleted like any other', async () => {
   const ana = await golfer();
   await upload(ana, roundsCsv(THREE_CARDS));

@@ -4,8 +4,9 @@ export const COURSE_KEYS = {
   markers: (view) => ['courses', 'markers', view],
   countries: ['courses', 'countries'],
   mine: ['courses', 'mine'],
-  course: (courseId) => ['courses', courseId],
-  guide: (courseId) => ['courses', courseId, 'guide'],
+  opened: ['courses', 'opened'],
+  course: (courseId) => ['courses', 'opened', courseId],
+  guide: (courseId) => ['courses', 'opened', courseId, 'guide'],
   reviews: (courseId, sort) => ['courses', courseId, 'reviews', sort],
 };
 

@@ -3,17 +3,19 @@ import { useEffect, useEffectEvent } from 'react';
 import useChosenTee from './useChosenTee';
 import useCourse from './useCourse';
 import usePreference from './usePreference';
+import useRoundHistory from './useRoundHistory';
 import useSession from './useSession';
 
 const NO_COURSE = { id: null, teeSets: [] };
 
 /**
- * A course and tee, remembered from last time. `played` is that tee over 18 holes (a nine goes round twice), once it
- * has the rating and stroke indexes that a handicap needs.
+ * A course and tee, remembered from last time, else the home or last played course. `played` is that tee over 18 holes
+ * (a nine goes round twice), once it has the rating and stroke indexes that a handicap needs.
  */
 export default function useHandicapTee(askedCourseId) {
   const { user } = useSession();
-  const [courseId, chooseCourse] = usePreference('handicapCourse', user.homeCourseId);
+  const [lastPlayed] = useRoundHistory().courses;
+  const [courseId, chooseCourse] = usePreference('handicapCourse', user.homeCourseId ?? lastPlayed?.id);
   const query = useCourse(courseId);
   const [tee, chooseTee] = useChosenTee(query.data ?? NO_COURSE);
 

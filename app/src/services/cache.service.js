@@ -6,7 +6,9 @@ import {
   persistQueryClientSave,
   persistQueryClientSubscribe,
 } from '@tanstack/react-query-persist-client';
+import { firstThatFit } from '../helpers/room.helper';
 import { showFailure } from '../helpers/toast.helper';
+import { forgetOpenedCourses, isOpenedCourse, keepOpenedCourses } from './openedCourses.service';
 
 // Raise this when a cached answer changes shape.
 const CACHE_VERSION = 1;
@@ -45,15 +47,8 @@ const asLastFetched = (query) => ({
 });
 
 function newestThatFit(queries) {
-  let room = MAX_STORED_CHARACTERS;
-  return [...queries]
-    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-    .filter((query) => {
-      const { length } = JSON.stringify(query);
-      const fits = length <= room;
-      if (fits) room -= length;
-      return fits;
-    });
+  const newestFirst = [...queries].sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
+  return firstThatFit(newestFirst, MAX_STORED_CHARACTERS, (query) => JSON.stringify(query).length);
 }
 
 const persisterAt = (key, choose = (queries) => queries) =>
@@ -78,7 +73,7 @@ const storedFor = (accountId) => ({
   buster: `${CACHE_VERSION}:${accountId ?? 'guest'}`,
   maxAge: 30 * DAY_MS,
   dehydrateOptions: {
-    shouldDehydrateQuery: (query) => hasAnswer(query) && query.meta?.persist !== false,
+    shouldDehydrateQuery: (query) => hasAnswer(query) && query.meta?.persist !== false && !isOpenedCourse(query),
   },
 });
 
@@ -97,7 +92,9 @@ let stopStoring;
 function storeFor(accountId) {
   stopStoring?.();
   owner = accountId;
-  stopStoring = persistQueryClientSubscribe(storedFor(accountId));
+  const stored = storedFor(accountId);
+  const stops = [persistQueryClientSubscribe(stored), keepOpenedCourses(queryClient, stored.buster)];
+  stopStoring = () => stops.forEach((stop) => stop());
 }
 
 /** Brings back what this account, or a guest (null), last saw. Anyone else's cache is thrown away unread. */
@@ -116,6 +113,7 @@ export function handCacheTo(accountId) {
   stopStoring?.();
   queryClient.removeQueries({ type: 'inactive' });
   queryClient.resetQueries();
+  forgetOpenedCourses();
   storeFor(accountId);
   for (const stored of [storedFor(accountId), firstTeeFor(accountId)]) {
     stored.persister.removeClient();

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
+import { COURSE_KEYS } from '../../src/constants/courses.constants';
 import { handCacheTo, keepForFirstTee, queryClient, restoreCache } from '../../src/services/cache.service';
 
 const stored = async () => (await AsyncStorage.getItem('browsing-cache')) ?? '';
@@ -72,4 +73,39 @@ test('what the first tee needs outlasts a full cache and a winter off, but not s
   handCacheTo(null);
   await waitFor(async () => expect(await firstTee()).toContain('guest'));
   expect(await firstTee()).not.toContain('Ben');
+});
+
+describe('opened courses', () => {
+  const storedCourses = async () =>
+    (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith('opened-courses:'));
+  const guideOf = (name) => ({ name, shapes: 'x'.repeat(190_000) });
+
+  async function open(names) {
+    for (const name of names) queryClient.setQueryData(COURSE_KEYS.guide(name), guideOf(name));
+    await waitFor(async () => expect((await storedCourses()).join()).toContain(names.at(-1)));
+  }
+
+  /** A screen's query with no signal. Stored rows are read in turn, so a later store marks the end of the reading. */
+  async function seenOffline(name) {
+    const query = queryClient.getQueryCache().build(queryClient, { queryKey: COURSE_KEYS.guide(name) });
+    queryClient.setQueryData(COURSE_KEYS.course(`after ${name}`), {});
+    await waitFor(async () => expect((await storedCourses()).join()).toContain(`after ${name}`));
+    return query.state.data?.name;
+  }
+
+  test('ten mapped courses outlast any amount of browsing, and the eleventh pushes out the oldest', async () => {
+    await open([...'abcdefghijk'].map((letter) => `links-${letter}`));
+    queryClient.setQueryData(['feed'], 'x'.repeat(590_000));
+    await untilStored('feed');
+    await reopenAs('ana');
+    expect([await seenOffline('links-a'), await seenOffline('links-b')]).toEqual([undefined, 'links-b']);
+  });
+
+  test('another account cannot read them, and signing out removes them', async () => {
+    await open(['with-private-notes']);
+    await reopenAs('ben');
+    expect(await seenOffline('with-private-notes')).toBeUndefined();
+    handCacheTo(null);
+    await waitFor(async () => expect(await storedCourses()).toEqual([]));
+  });
 });

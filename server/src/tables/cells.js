@@ -19,3 +19,9 @@ export function wholeNumberIn(cell) {
   const number = decimalIn(cell);
   return number === null || Number.isInteger(number) ? number : NaN;
 }
+
+/** Reads "71.9/128" as `{ courseRating, slope }`, and anything else as undefined. */
+export function ratingAndSlopeIn(cell) {
+  const [, rating, slope] = /^(\d\d(?:[.,]\d)?)\s*\/\s*(5[5-9]|[6-9]\d|1\d\d)$/.exec(cell) ?? [];
+  return rating && { courseRating: decimalIn(rating), slope: Number(slope) };
+}

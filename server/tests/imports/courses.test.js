@@ -115,3 +115,23 @@ test('a file that is not a directory is refused whole', async () => {
   await assert.rejects(load('colour,size\nred,1'), /heading row with: name/);
   await assert.rejects(load('{"features": ['), /not valid JSON/);
 });
+
+test("a course in a column beside its club takes the club's name, once", async () => {
+  const rows = ['Fern Gully Club,West', 'Fern Gully Club,Fern Gully East', 'Moss Bank GC,18-hole course', 'Oak Rise,'];
+  await load(['ClubName,CourseName,X,Y,Country', ...rows.map((names) => `${names},100.5,13.7,TH`)].join('\n'));
+  assert.deepEqual(
+    (await listed()).map(({ name }) => name),
+    ['Fern Gully Club – West', 'Fern Gully East', 'Moss Bank GC', 'Oak Rise'],
+  );
+});
+
+test('an Overpass answer is a directory, whose "multipolygon" is not a kind of club', async () => {
+  const tags = { name: 'Fern Gully', type: 'multipolygon', 'addr:housenumber': '12', 'addr:street': 'Mill Lane' };
+  const elements = [{ type: 'relation', id: 7, center: { lat: 52, lon: 0.1 }, tags }];
+  await load(JSON.stringify({ elements }), { country: 'GB' });
+  const { name, address, access, lat, credits } = await onlyCourse();
+  assert.deepEqual(
+    [name, address, access, lat, credits],
+    ['Fern Gully', '12 Mill Lane', null, 52, ['© OpenStreetMap contributors']],
+  );
+});

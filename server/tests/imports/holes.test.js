@@ -94,3 +94,15 @@ test("another course's holes, or two courses' together, are refused", async () =
     /Hole 1 is drawn twice/,
   );
 });
+
+test('the pond by one green is not on the next hole, whose tee it lies behind', async () => {
+  const course = await listCourse(db, CLUBHOUSE);
+  await importContent(db, 'holes', overpass([...SHAPES.slice(0, 6), [{ natural: 'water' }, square(55, 370, 15)]]), {
+    course,
+  });
+  const { holes } = await guest.get(`/courses/${course}/guide`);
+  assert.deepEqual(
+    holes.slice(0, 2).map(({ shapes }) => shapes.water.length),
+    [1, 0],
+  );
+});

@@ -41,6 +41,66 @@ test('a tee rated for men and for women is two tee sets, each with its stroke in
   ]);
 });
 
+const [HOLES, BLUE, RED, PARS, MENS, WOMENS] = CARD.map((cells) => cells.slice(1, 10));
+const headed = (label, cells, ...more) => [label, ...cells, ...more];
+const PAR_AND_INDEXES = [headed('Par', PARS), headed('SI', MENS), headed("Women's SI", WOMENS)];
+
+test("clubs' ways of printing ratings and both genders' figures read as the same card", async () => {
+  const layouts = {
+    'ratings beside the name': [
+      headed('Hole', HOLES),
+      headed('Blue (35.6/128)', BLUE),
+      headed('Red M: 32.1/112 W: 34.8/119', RED),
+      ...PAR_AND_INDEXES,
+    ],
+    'ratings under Men and Women, and two indexes in a box': [
+      headed('Hole', HOLES, 'Men', 'Women'),
+      headed('Blue', BLUE, '35.6/128'),
+      headed('Red', RED, '32.1/112', '34.8/119'),
+      headed('Par', PARS),
+      headed(
+        'Handicap',
+        MENS.map((index, at) => `${index}/${WOMENS[at]}`),
+      ),
+    ],
+    'ratings in a table below, and rows that are not tees': [
+      headed('Hole', ['1st', '2nd', '3rd', ...HOLES.slice(3).map((hole) => `${hole}th`)]),
+      headed(
+        'Blue',
+        BLUE.map((length) => `${length} yds`),
+      ),
+      headed('Red', RED),
+      ...PAR_AND_INDEXES,
+      headed(
+        'Green depth',
+        HOLES.map((hole) => 25 + hole),
+      ),
+      headed(
+        'Pace of play',
+        HOLES.map((hole) => `${hole}:15`),
+      ),
+      ['Tee', 'Rating', 'Slope', 'Ladies rating', 'Ladies slope'],
+      ['Blue', 35.6, 128],
+      ['Red', 32.1, 112, 34.8, 119],
+    ],
+  };
+  const clean = await teesFrom(CLEAN);
+  for (const [layout, rows] of Object.entries(layouts)) assert.deepEqual(await teesFrom(csv(rows)), clean, layout);
+});
+
+test('a second Par and SI belong to the tees that they are printed with, and are asked about otherwise', async () => {
+  const [holes, blue, red] = [headed('Hole', HOLES), headed('Blue', BLUE), headed('Ladies Red', RED)];
+  const [par, first, second] = [headed('Par', PARS), headed('SI', MENS), headed('SI', WOMENS)];
+  for (const rows of [
+    [holes, blue, par, first, red, par, second],
+    [holes, par, first, blue, second, red],
+  ]) {
+    const tees = (await teesFrom(csv(rows))).map((tee) => `${tee.name} ${tee.holes[0].strokeIndex}`);
+    assert.deepEqual(tees, ['Blue 3', 'Red 1']);
+  }
+  await assert.rejects(teesFrom(csv([holes, blue, red, par, first, second])), /"SI" is on the card twice. Say whose/);
+});
+
 test('a card saved as people save it reads the same as a clean one', async () => {
   const clean = await teesFrom(CLEAN);
   const saved = {
@@ -116,4 +176,10 @@ test('a name that fits several courses, or nearly fits one, is listed and not gu
   for (const name of ['Otter Bay North', 'Otter Bay South']) await listCourse(db, { name });
   await assert.rejects(load(CLEAN, 'Otter Bay'), /Several courses match/);
   await assert.rejects(load(CLEAN, 'Oter Bay North'), /No course is called.*Otter Bay North/s);
+});
+
+test("women's stroke indexes that no tee takes are reported", async () => {
+  const course = await listCourse(db, { teeSets: [] });
+  const { leftOut } = await load(csv([headed('Hole', HOLES), headed('Red', RED), ...PAR_AND_INDEXES]), course);
+  assert.deepEqual(leftOut, [{ where: `"Women's SI"`, reason: 'No tee is for women. Mark one, as "Red (W)".' }]);
 });

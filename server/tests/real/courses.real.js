@@ -146,6 +146,10 @@ test('Torrey Pines South has 18 holes, each with its own green, tees and sand', 
   const strays = leftOut.filter(({ reason }) => /not part/.test(reason));
 
   assert.equal(new Set(holes.map(({ shapes }) => JSON.stringify(shapes.green[0]))).size, 18);
+  assert.deepEqual(
+    holes.filter(({ shapes }) => shapes.water.length).map(({ number }) => number),
+    [18],
+  );
   assert.ok(holes.every(({ shapes }) => shapes.tees.length && shapes.bunkers.length));
   assert.deepEqual(
     [distinct('tees') + distinct('bunkers') + strays.length, leftOut.length - strays.length],

@@ -8,12 +8,12 @@ export default function FigureRow({ name, now, before }) {
   const shown = (value) => value.toFixed(decimals);
   const change = before?.value == null ? null : shown(now.value) - shown(before.value);
   const isBetter = change > 0 === higherIsBetter;
-  const earlier = change === null ? '' : `\nWas ${shown(before.value)}${unit} over ${counted(before.holes, 'hole')}`;
+  const earlier = change === null ? '' : ` · was ${shown(before.value)}${unit} over ${before.holes}`;
   return (
     <ListRow
       accessible
       title={label}
-      subtitle={`Over ${counted(now.holes, 'hole')}${earlier}`}
+      subtitle={`${counted(now.holes, 'hole')}${earlier}`}
       trailing={
         <Stack gap="none" style={styles.rightAligned}>
           <Text variant="heading" figures>

@@ -4,9 +4,9 @@ export const HOLE_NUMBERS = Array.from({ length: 18 }, (_, at) => at + 1);
 const ROUND_HEADINGS = {
   date: ['Date', 'Date played', 'Played', 'Played on', 'Round date'],
   time: ['Time', 'Tee time', 'Start time'],
-  course: ['Course', 'Course name', 'Golf course', 'Club'],
-  tee: ['Tee', 'Tees', 'Tee name', 'Tee set', 'Tee colour', 'Tee color'],
-  rating: ['Rating', 'Course rating', 'CR'],
+  course: ['Course', 'Course name', 'Golf course', 'Club', 'Club name', 'Golf club'],
+  tee: ['Tee', 'Tees', 'Tee name', 'Tee set', 'Tee box', 'Tee colour', 'Tee color'],
+  rating: ['Rating', 'Course rating', 'CR', 'Rating/Slope', 'Course rating/Slope', 'CR/Slope'],
   slope: ['Slope', 'Slope rating'],
 };
 
@@ -14,7 +14,7 @@ const LAST_HEADINGS = { submitted: ['Submitted'], roundId: ['Round id'] };
 
 /** The same for the fields that come once a hole, with # for the hole's number. */
 const HOLE_HEADINGS = {
-  strokes: ['Hole #', '#', 'H#', 'Score #', 'S#', 'Hole # score', 'Hole # strokes'],
+  strokes: ['Hole #', '#', 'H#', 'Score #', 'H# score', 'S#', 'Hole # score', 'Hole # strokes'],
   par: ['Par #', 'Hole # par', 'H# par'],
   strokeIndex: ['SI #', 'Stroke index #', 'HCP #', 'Handicap #', 'Hole # SI', 'Hole # stroke index', 'Hole # HCP'],
   putts: ['Putts #', 'Hole # putts'],
@@ -30,3 +30,6 @@ const holeColumns = Object.entries(HOLE_HEADINGS).flatMap(([field, headings]) =>
 );
 
 export const COLUMNS = { ...ROUND_HEADINGS, ...Object.fromEntries(holeColumns), ...LAST_HEADINGS };
+
+/** An import also reads a club that has a column beside its course. */
+export const IMPORTED_COLUMNS = { ...COLUMNS, club: ['Club name', 'Golf club', 'Facility'] };

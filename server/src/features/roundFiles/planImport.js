@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { BrokenRule } from '@golf-community/rules/brokenRule';
 import { buildCard } from '@golf-community/rules/card';
 import { scoringRecord } from '@golf-community/rules/handicap';
@@ -14,17 +15,23 @@ import { readCard } from './readCard.js';
 const DAY_MS = 24 * 60 * 60 * 1000;
 const MAX_COURSE_NAME = 200;
 
+export const ALREADY_THERE = { outcome: 'duplicate', note: 'You already have this round.' };
+
 /** Adds to each row that is still in the running what `step` answers. A refusal leaves that row out, and no other. */
-const advance = (rows, step) =>
-  rows.map((row) => {
+async function advance(rows, step) {
+  const advanced = [];
+  for (const row of rows) {
     try {
-      return row.outcome ? row : { ...row, ...step(row) };
+      advanced.push(row.outcome ? row : { ...row, ...step(row) });
     } catch (error) {
-      if (error instanceof Refusal || error instanceof BrokenRule)
-        return { ...row, outcome: 'left_out', note: error.message };
-      throw error;
+      if (!(error instanceof Refusal || error instanceof BrokenRule)) throw error;
+      advanced.push({ ...row, outcome: 'left_out', note: error.message });
     }
-  });
+    // A long file must not keep other golfers' requests waiting.
+    await nextTurn();
+  }
+  return advanced;
+}
 
 /** Rounds that start at one time keep the file's order, a millisecond apart, as a later card's caps depend on it. */
 async function startTimes(db, cards, timeZone) {
@@ -95,32 +102,42 @@ function duplicateSpotter(lines, localTimes) {
     const at = unclaimed.indexOf(scoresOn(card.localTime, line));
     if (at < 0) return { outcome: line.submitted ? 'submitted' : 'kept' };
     unclaimed.splice(at, 1);
-    return { outcome: 'duplicate', note: 'You already have this round.' };
+    return ALREADY_THERE;
   };
 }
 
-/** Decides each of `readRecords`' rows and writes nothing. Answers the `rows`, the `rounds` to add and the new index. */
+/**
+ * Decides each of `readRecords`' rows and writes nothing. Answers the `rows` and the new index, the
+ * `additions` as `{ number, round, line }`, and the `knownIds` of the rounds that the golfer had.
+ */
 export async function planImport(db, records, { userId, timeZone, dateOrder }) {
-  const read = advance(records, ({ values, problem }) => {
+  const read = await advance(records, ({ values, problem }) => {
     if (problem) throw invalid(problem);
     return { card: readCard(values, dateOrder) };
   });
   const cards = read.flatMap((row) => row.card ?? []);
   const starts = await startTimes(db, cards, timeZone);
   const courses = await matchedCourses(db, cards, userId);
-  const played = advance(read, ({ card }) => playedRound(card, courses.get(card.courseName), starts.get(card), userId));
+  const played = await advance(read, ({ card }) =>
+    playedRound(card, courses.get(card.courseName), starts.get(card), userId),
+  );
 
   const lines = await readFinishedLines(db, userId);
-  const rows = advance(played, duplicateSpotter(lines, await toLocalTimes(db, lines, timeZone)));
+  const rows = await advance(played, duplicateSpotter(lines, await toLocalTimes(db, lines, timeZone)));
   const added = rows.filter((row) => ['submitted', 'kept'].includes(row.outcome));
   const record = scoringRecord([...lines, ...added.map((row) => row.line)].filter((line) => line.submitted));
 
   // Each round's net score comes from the index that the golfer had on the day.
-  const withIndexThen = ({ round, line }) => {
+  const withIndexThen = ({ number, round, line }) => {
     const index = record.rounds.findLast((earlier) => earlier.playedAt < line.playedAt)?.indexAfter ?? null;
-    return { ...round, players: [{ ...round.players[0], index }] };
+    return { number, line, round: { ...round, players: [{ ...round.players[0], index }] } };
   };
-  return { rows: rows.map(reported), rounds: added.map(withIndexThen), handicapIndex: record.index };
+  return {
+    rows: rows.map(reported),
+    handicapIndex: record.index,
+    additions: added.map(withIndexThen),
+    knownIds: new Set(lines.map((line) => line.roundId)),
+  };
 }
 
 const reported = ({ number, outcome, note = null, values, card, round, line }) => ({

@@ -1,6 +1,7 @@
 import { SCORE_RANGES, scoreProblem } from '@golf-community/rules/holeScore';
 import { invalid } from '../../http/refusals.js';
-import { decimalIn, wholeNumberIn } from '../../tables/cells.js';
+import { fullCourseName } from '../../importers/directory/sameCourse.js';
+import { decimalIn, ratingAndSlopeIn, wholeNumberIn } from '../../tables/cells.js';
 import { clockIn, dateReadings } from '../../tables/dates.js';
 import { HOLE_NUMBERS, holeField } from './columns.js';
 
@@ -73,10 +74,11 @@ export function readCard(values, dateOrder) {
   return {
     ...whenPlayed(values, dateOrder),
     sourceId: values.roundId,
-    courseName: nameIn(values.course),
+    courseName: nameIn(fullCourseName(values.club, values.course)),
     teeName: nameIn(values.tee),
     courseRating: decimalIn(values.rating),
     slope: wholeNumberIn(values.slope),
+    ...ratingAndSlopeIn(values.rating),
     holes: holesPlayed(holes),
     forHandicap: flagIn(values.submitted, 'Submitted') ?? true,
   };

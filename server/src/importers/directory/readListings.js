@@ -5,6 +5,7 @@ import { readTable } from '../../tables/readTable.js';
 import { isJson, readJson } from '../readJson.js';
 import { MAX_IMPORT_BYTES } from '../runImport.js';
 import { countryCode } from './countries.js';
+import { fullCourseName } from './sameCourse.js';
 
 const MAX_NAME_LENGTH = 200;
 const MAX_TEXT_LENGTH = 2000;
@@ -12,16 +13,22 @@ const HOLES = Array.from({ length: 18 }, (_, at) => at + 1);
 const PAR_FIELDS = HOLES.map((hole) => `hole${hole}Par`);
 const INDEX_FIELDS = HOLES.map((hole) => `hole${hole}Hcp`);
 
+const CLUB_HEADINGS = ['club name', 'club', 'golf club', 'facility name', 'facility'];
+// OpenStreetMap uses the same keys for other things: who may walk there, and how the outline is stored.
+const NOT_AN_ACCESS = /^(yes|no|multipolygon|site|boundary|way|node|relation)$/i;
+
 const FIELDS = {
   id: ['course id', 'source id'],
   osmId: [],
-  name: ['course name', 'course', 'club name', 'club'],
-  lat: ['latitude'],
-  lng: ['longitude', 'lon', 'long'],
+  name: ['course name', 'course', ...CLUB_HEADINGS],
+  club: CLUB_HEADINGS,
+  lat: ['latitude', 'y'],
+  lng: ['longitude', 'lon', 'long', 'x'],
   country: ['iso country', 'country code', 'addr:country', 'country name'],
   region: ['state', 'province', 'county', 'addr:state'],
   town: ['city', 'addr:city'],
   address: ['street', 'street address', 'addr:street'],
+  houseNumber: ['addr:housenumber'],
   postcode: ['postal code', 'zip', 'zip code', 'addr:postcode'],
   phone: ['telephone', 'phone number', 'tel', 'contact:phone'],
   email: ['contact:email'],
@@ -30,7 +37,7 @@ const FIELDS = {
   architect: ['designer'],
   yearBuilt: ['opened'],
   description: [],
-  holes: ['golf:holes'],
+  holes: ['golf:holes', 'num holes', 'number of holes'],
   par: ['golf:par'],
   ...Object.fromEntries(PAR_FIELDS.map((field, at) => [field, [`par ${at + 1}`]])),
   ...Object.fromEntries(
@@ -50,9 +57,17 @@ function middleOf(geometry) {
   return { lng: middle(0), lat: middle(1) };
 }
 
-function recordsOfGeoJson(json) {
-  if (!Array.isArray(json?.features)) throw invalid('That file is not a GeoJSON FeatureCollection.');
-  return json.features.map((feature, at) => {
+/** An element of an Overpass answer made with "out center". */
+function asFeature(element) {
+  const { lon, lat } = element?.center ?? element ?? {};
+  const geometry = lat === undefined ? null : { coordinates: [lon, lat] };
+  return { id: `${element?.type}/${element?.id}`, properties: element?.tags, geometry };
+}
+
+function recordsOfJson(json) {
+  const features = Array.isArray(json?.elements) ? json.elements.map(asFeature) : json?.features;
+  if (!Array.isArray(features)) throw invalid('That file is not a GeoJSON FeatureCollection or an Overpass answer.');
+  return features.map((feature, at) => {
     const properties = { id: feature?.id, ...feature?.properties };
     const cells = Object.values(properties).map((value) =>
       typeof value === 'object' ? '' : String(value ?? '').trim(),
@@ -72,8 +87,8 @@ function websiteIn(text) {
 
 const sentenceCase = (text) => text[0].toUpperCase() + text.slice(1);
 
-function problemWith(values, { lat, lng, country }) {
-  if (values.name?.length > MAX_NAME_LENGTH) return `Its name is longer than ${MAX_NAME_LENGTH} characters.`;
+function problemWith(values, { name, lat, lng, country }) {
+  if (name?.length > MAX_NAME_LENGTH) return `Its name is longer than ${MAX_NAME_LENGTH} characters.`;
   if (Object.values(values).some((value) => value.length > MAX_TEXT_LENGTH || value.includes('\0'))) {
     return `A cell is longer than ${MAX_TEXT_LENGTH} characters, or is not text.`;
   }
@@ -85,27 +100,30 @@ function problemWith(values, { lat, lng, country }) {
 
 /** One row as facts, with no key for what it leaves blank. */
 function factsOf(values) {
-  const { id, holes, name, region, town, address, postcode, architect, description } = values;
+  const { id, holes, region, town, address, postcode, architect, description } = values;
   const osmId = /^(?:node|way|relation)\/(\d+)$/.exec(id)?.[1] ?? values.osmId?.match(/\d+/)?.[0];
   const perHole = (fields) => fields.map((field) => wholeNumberIn(values[field]) || (field in values ? 0 : null));
   const year = wholeNumberIn(values.yearBuilt);
   const facts = {
     id: /^(node|way|relation)\//.test(id) ? undefined : id,
     osmId,
-    name: name?.replace(/\s+/g, ' '),
+    name: fullCourseName(values.club, values.name)?.replace(/\s+/g, ' '),
     lat: decimalIn(values.lat),
     lng: decimalIn(values.lng),
     country: values.country && countryCode(values.country),
     region,
     town,
-    address,
+    address: address && values.houseNumber ? `${values.houseNumber} ${address}` : address,
     postcode,
     architect,
     description,
     phone: firstOf(values.phone),
     email: firstOf(values.email)?.match(/^\S+@\S+$/)?.[0],
     website: websiteIn(values.website),
-    access: /^\p{L}/u.test(values.access ?? '') ? sentenceCase(values.access) : undefined,
+    access:
+      /^\p{L}/u.test(values.access ?? '') && !NOT_AN_ACCESS.test(values.access)
+        ? sentenceCase(values.access)
+        : undefined,
     yearBuilt: year > 1400 && year < 2200 ? year : undefined,
     holes: wholeNumberIn(holes) || undefined,
     par: wholeNumberIn(values.par) || undefined,
@@ -119,7 +137,7 @@ function factsOf(values) {
 /** A directory file as `[{ where, facts }]`, with a `problem` in place of the facts of a row that cannot be read. */
 export async function readListings(bytes) {
   const [unit, records] = isJson(bytes)
-    ? ['Feature', recordsOfGeoJson(readJson(bytes))]
+    ? ['Feature', recordsOfJson(readJson(bytes))]
     : ['Row', readRecords(await readTable(bytes, { maxBytes: MAX_IMPORT_BYTES }), FIELDS, ['name'])];
   return records.map(({ number, values, problem }) => ({
     where: `${unit} ${number}`,

@@ -19,6 +19,13 @@ export const tellingWords = (name) =>
     .filter((word) => !COMMON_WORDS.has(word))
     .join(' ') || plainName(name);
 
+/** Many files give "Wentworth Club" and "West" a column each, and "West" alone would name nothing. */
+export function fullCourseName(club, course) {
+  if (!club || !course) return course ?? club;
+  if (` ${tellingWords(course)} `.includes(` ${tellingWords(club)} `)) return course;
+  return /^18[\s-]*holes?( course)?$/i.test(course) ? club : `${club} – ${course}`;
+}
+
 const differ = (a, b) => a != null && b != null && a !== b;
 
 /** A club's several courses may share a name, a place and an outline, but their pars differ or one list names each. */

@@ -3,6 +3,8 @@ import { invalid } from '../../http/refusals.js';
 
 const STEP_METRES = 5;
 const TEEING_SHARE = 0.4;
+// What lies beside or behind a tee, such as the last green's pond, is not in play from it.
+const STEPS_PAST_THE_TEE = 60 / STEP_METRES;
 // A shape goes to its nearest hole within `reach` metres, and to any other hole within `shared`, where it is in play too.
 const METRES = {
   tees: { reach: 60, shared: 0 },
@@ -91,7 +93,10 @@ export function gatherHoles(features) {
 }
 
 function holesBeside(outline, kind, holes) {
-  const inPlay = (steps) => (kind === 'tees' ? steps.slice(0, Math.ceil(steps.length * TEEING_SHARE)) : steps);
+  function inPlay(steps) {
+    const teeingSteps = Math.ceil(steps.length * TEEING_SHARE);
+    return kind === 'tees' ? steps.slice(0, teeingSteps) : steps.slice(Math.min(teeingSteps, STEPS_PAST_THE_TEE));
+  }
   const distances = holes.map(({ steps }) => distance(outline, inPlay(steps)));
   const { reach, shared } = METRES[kind];
   return holes.filter((_, at) => distances[at] <= Math.max(shared, Math.min(reach, ...distances)));

@@ -1,6 +1,6 @@
 import { invalid } from '../../http/refusals.js';
-import { isBlank } from '../../tables/cells.js';
-import { marksGenderByLetter, readLabel } from './labels.js';
+import { isBlank, ratingAndSlopeIn } from '../../tables/cells.js';
+import { marksGenderByLetter, readLabel, takeRatings } from './labels.js';
 
 const MAX_SIDE = 200;
 const FIRST_NINE = [1, 2, 3, 4, 5, 6, 7, 8, 9];
@@ -36,38 +36,81 @@ function turned(rows) {
   return { grid, labelAt, headings };
 }
 
+const isRatingKind = ({ kind }) => ['rating', 'slope', 'ratingAndSlope'].includes(kind);
+const isPerHoleKind = ({ kind }) => kind === 'par' || kind === 'strokeIndex';
+
+/** Under a heading such as "Men", a cell such as "71.9/128" speaks for itself. */
+const asFigure = (slot) =>
+  slot.kind === 'tee' && ratingAndSlopeIn(slot.cell) ? { ...slot, kind: 'ratingAndSlope' } : slot;
+
+/** A length may carry its unit, as "340 m". */
+function addHole(line, { number, cell }) {
+  const [, length, unit] = /^(\d+)\s*(m|y|yds?)$/i.exec(cell) ?? [];
+  if (unit) line.unit = /m/i.test(unit) ? 'metres' : 'yards';
+  line.holes.set(number, length ?? cell);
+}
+
+/** A par of "4/5" or a stroke index of "7/11" is the men's, then the women's. */
+function byGender(line) {
+  const cells = [...line.holes];
+  if (!isPerHoleKind(line) || line.gender || !cells.some(([, cell]) => cell.includes('/'))) return [line];
+  const half = (gender, at) => ({
+    ...line,
+    gender,
+    holes: new Map(cells.map(([number, cell]) => [number, cell.split(/\s*\/\s*/).at(at)])),
+    figures: line.figures.map((figure) => ({ ...figure, cell: figure.cell.split(/\s*\/\s*/).at(at) })),
+  });
+  return [half('men', 0), half('women', -1)];
+}
+
 /**
  * A card as its lines (each tee, par, stroke index), whichever way it was laid out. A line is its label's meaning, with
  * `holes` (cell by hole number) and `figures` (each further cell, with its heading's meaning).
  */
 export function readLines(rows) {
   const { grid, labelAt, headings } = turned(rows);
-  const byLetter = marksGenderByLetter(grid.map((line) => line[labelAt] ?? ''));
+  const byLetter = marksGenderByLetter(grid.map((line) => takeRatings(line[labelAt] ?? '').label));
   const slotsOf = (heading) =>
     heading.map((cell, at) => (at === labelAt ? {} : { label: cell, ...readLabel(cell, true) }));
-  const lines = new Map();
+  const lines = [];
   let slots = slotsOf(headings[0]);
 
+  /** The line that these holes carry on, as a back nine does, or a new one. Only pars and stroke indexes can repeat. */
+  function lineFor(label, onHoles) {
+    const repeatedIn = (line) => onHoles.find(({ number }) => line.holes.has(number));
+    const namesakes = lines.filter((line) => line.label === label);
+    const unfinished = namesakes.find((line) => !repeatedIn(line));
+    if (unfinished) return unfinished;
+    if (namesakes.length && !isPerHoleKind(namesakes[0])) {
+      throw invalid(`Hole ${repeatedIn(namesakes[0]).number} is given twice for "${label}".`);
+    }
+    lines.push({ ...readLabel(label, byLetter), label, holes: new Map(), figures: [] });
+    return lines.at(-1);
+  }
+
   for (const cells of grid) {
-    if (headings.includes(cells)) slots = slotsOf(cells);
-    const label = cells[labelAt] ?? '';
+    // Ratings may follow the holes, in a small table of their own.
+    const isHeading =
+      headings.includes(cells) || (!cells.some((cell) => /^\d/.test(cell)) && slotsOf(cells).some(isRatingKind));
+    if (isHeading) slots = slotsOf(cells);
+    const { label, figures } = takeRatings(cells[labelAt] ?? '');
     const filled = slots.map((slot, at) => ({ ...slot, cell: cells[at] })).filter(({ cell }) => !isBlank(cell));
     const onHoles = filled.filter(({ kind }) => kind === 'holeNumber');
-    if (headings.includes(cells) || !onHoles.some(({ cell }) => /^\d/.test(cell))) continue;
+    const ratesATee = !onHoles.length && lines.some((line) => line.label === label);
+    if (isHeading || !(ratesATee || onHoles.some(({ cell }) => /^\d/.test(cell)))) continue;
     if (cells.slice(slots.length).some(Boolean)) throw invalid(`"${label}" has more cells than there are headings.`);
 
-    if (!lines.has(label)) lines.set(label, { ...readLabel(label, byLetter), label, holes: new Map(), figures: [] });
-    const line = lines.get(label);
-    for (const { number, cell } of onHoles) {
-      if (line.holes.has(number)) throw invalid(`Hole ${number} is given twice for "${label}".`);
-      line.holes.set(number, cell);
+    const line = lineFor(label, onHoles);
+    for (const hole of onHoles) {
+      if (line.holes.has(hole.number)) throw invalid(`Hole ${hole.number} is given twice for "${label}".`);
+      addHole(line, hole);
     }
-    line.figures.push(...filled.filter(({ kind }) => kind !== 'holeNumber'));
+    line.figures.push(...figures, ...filled.filter(({ kind }) => kind !== 'holeNumber').map(asFigure));
   }
 
   const numbers = headings.flatMap(holeNumbersIn).filter((number) => number !== undefined);
   return {
-    lines: [...lines.values()],
+    lines: lines.flatMap(byGender),
     holeNumbers: numbers,
     holeLabel: readLabel(headings[0][labelAt] ?? '', byLetter),
   };

@@ -11,6 +11,9 @@ const SUMS = { out: [0, 9], in: [9, 18], total: [0, 18] };
 const figuresOn = (line, holeCount) =>
   Array.from({ length: holeCount }, (_, at) => wholeNumberIn(line?.holes.get(at + 1)));
 
+const isTee = (line) =>
+  line.kind === 'tee' && figuresOn(line, 18).some((length) => length >= SHORTEST_HOLE || Number.isNaN(length));
+
 function holeCountOf(holeNumbers, lines) {
   const used = holeNumbers.filter((number) => lines.some((line) => line.holes.has(number)));
   const stray = used.find((number) => number < 1 || number > 18);
@@ -22,7 +25,22 @@ function holeCountOf(holeNumbers, lines) {
 function lineFor(kind, lines, tee, gender) {
   const fits = (line) => line.kind === kind && (!line.tee || line.tee === tee.tee);
   const suitability = (line) => (line.tee ? 4 : 0) + (line.gender === (gender ?? 'men') ? 2 : line.gender ? 0 : 1);
-  return lines.filter(fits).sort((a, b) => suitability(b) - suitability(a))[0];
+  const [best, ...others] = lines.filter(fits).sort((a, b) => suitability(b) - suitability(a));
+  const repeats = others.filter((line) => suitability(line) === suitability(best) && line.label === best.label);
+  return repeats.length ? lineBeside(tee, [best, ...repeats], lines) : best;
+}
+
+/** British cards print "White, Yellow, Par, SI, Red, Par, SI": each group of tees ends with its own, or starts with it. */
+function lineBeside(tee, repeats, lines) {
+  const places = repeats.map((line) => lines.indexOf(line));
+  const teePlaces = lines.flatMap((line, at) => (isTee(line) ? at : []));
+  const groups = new Set(teePlaces.map((at) => places.filter((place) => place < at).length));
+  const firstGroup = Math.min(...groups);
+  if (groups.size !== repeats.length || Math.max(...groups) - firstGroup >= repeats.length) {
+    const { label } = repeats[0];
+    throw invalid(`"${label}" is on the card twice. Say whose each is, as "Men's ${label}" or "Red ${label}".`);
+  }
+  return repeats[places.filter((place) => place < lines.indexOf(tee)).length - firstGroup];
 }
 
 /** A tee's ratings by the gender that each is marked with, or by `open`. */
@@ -95,8 +113,6 @@ const wrongSums = (line, holeCount) =>
 export function readScorecard(rows, { metres }) {
   const { lines, holeNumbers, holeLabel } = readLines(rows);
   const holeCount = holeCountOf(holeNumbers, lines);
-  const isTee = (line) =>
-    line.kind === 'tee' && figuresOn(line, holeCount).some((length) => length >= SHORTEST_HOLE || Number.isNaN(length));
   const measured = lines.filter(isTee);
   const tees = measured.filter(
     (tee) => !measured.some((other) => other.name === tee.name && other.unit === 'metres' && tee.unit === 'yards'),
@@ -118,6 +134,7 @@ export function readScorecard(rows, { metres }) {
   ]);
   if (problems.size) throw invalid([...problems].join('\n'));
 
+  const fitsNoTee = (line) => line.gender === 'women' && !given.some(({ gender }) => gender === 'women');
   const isUsed = (line) =>
     tees.includes(line) ||
     (['par', 'strokeIndex'].includes(line.kind) && (!line.tee || tees.some(({ tee }) => tee === line.tee)));
@@ -127,6 +144,9 @@ export function readScorecard(rows, { metres }) {
       ...lines
         .filter((line) => !isUsed(line))
         .map(({ label }) => ({ where: `"${label}"`, reason: 'It is not a further tee, par or stroke index.' })),
+      ...lines
+        .filter((line) => isUsed(line) && fitsNoTee(line))
+        .map(({ label }) => ({ where: `"${label}"`, reason: 'No tee is for women. Mark one, as "Red (W)".' })),
       ...lines
         .filter((line) => isUsed(line) && line.kind !== 'strokeIndex')
         .flatMap((line) => wrongSums(line, holeCount)),
