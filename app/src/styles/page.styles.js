@@ -14,6 +14,8 @@ export default StyleSheet.create({
   headerRow: { minHeight: size.control, paddingHorizontal: space.xs },
   headerSide: { flexGrow: 1, flexShrink: 0, minWidth: size.touch, flexDirection: 'row' },
   headerEnd: { justifyContent: 'flex-end' },
+  // As wide as the back button, so that the title is centred.
+  noAction: { width: size.touch },
   headerTitle: { flexShrink: 1, paddingVertical: space.xs },
 
   tabHeaderRow: { minHeight: 60, paddingLeft: space.lg, paddingRight: space.sm },

@@ -34,7 +34,7 @@ export default function PushedHeader({ title, subtitle, action, closes, onBack, 
             </Text>
           ) : null}
         </View>
-        <View style={[styles.headerSide, styles.headerEnd]}>{action}</View>
+        <View style={[styles.headerSide, styles.headerEnd]}>{action || <View style={styles.noAction} />}</View>
       </View>
     </View>
   );
