@@ -31,15 +31,17 @@ const withIdLists = (post) => ({
 });
 
 const newest = (source) =>
-  `select * from posts where ${source} and (created_at, id) < ($2::timestamptz, $3::uuid) and ${notHidden('author_id')}
+  `select id, created_at from posts
+   where ${source} and (created_at, id) < ($2::timestamptz, $3::uuid) and ${notHidden('author_id')}
    order by created_at desc, id desc limit ${PAGE_SIZE + 1}`;
 
 /** The lists below only gather candidates from an index. `can_see_post` has the last word on each. */
 async function readPage(db, candidates, userId, [before = 'infinity', beforeId = null], ...values) {
   const rows = await db.all(
     readingOf(
-      `select * from (${candidates} order by created_at desc, id desc offset 0) candidate
-       where can_see_post(id, $1) order by created_at desc, id desc limit ${PAGE_SIZE + 1}`,
+      `select * from posts where id = any(array(
+         select id from (${candidates} order by created_at desc, id desc offset 0) candidate
+         where can_see_post(id, $1) order by created_at desc, id desc limit ${PAGE_SIZE + 1}))`,
     ),
     [userId, before, beforeId, ...values],
   );
