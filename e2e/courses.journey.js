@@ -110,6 +110,20 @@ test('a golfer sees their strokes and record, and with no signal reads the guide
   });
 });
 
+test('a course once opened has its card and guide after a restart with no signal', async () => {
+  const page = await openPhone({ path: GANNET_POINT });
+  await button(page, 'Hole 3 guide').waitFor();
+  await page.waitForFunction(() => Object.keys(localStorage).some((key) => /^opened-courses:.*guide/.test(key)));
+  await page.route(
+    (url) => !url.pathname.startsWith('/app'),
+    (request) => request.abort(),
+  );
+
+  await page.reload();
+  await button(page, 'Hole 3 guide').click();
+  await figure(page, 'Map of hole 3');
+});
+
 test('a guest signs in to review a course they played, then edits and deletes the review', async () => {
   const [golfer, other] = [await server.makeGolfer('Mei Tanaka'), await server.makeGolfer('Tom Reid')];
   await other.put(`/${GANNET_POINT}/review`, { stars: 2, text: 'Too windy for me.' });

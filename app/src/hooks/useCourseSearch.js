@@ -9,7 +9,7 @@ export default function useCourseSearch(filters) {
     fetchPage: (cursor) => searchDirectory(filters, cursor),
     // With no signal the last results would pass for the answer to a new search.
     placeholderData: (previous) => (onlineManager.isOnline() ? previous : undefined),
-    // Searches would crowd the courses that were opened out of the phone's cache.
+    // A search is asked once, and would crowd out answers that are wanted again.
     meta: { persist: !filters.q },
   });
 }

@@ -33,7 +33,7 @@ export default StyleSheet.create({
   barLabel: { width: 76 },
   barFigure: { width: 84, textAlign: 'right' },
   track: { flex: 1, gap: 2 },
-  bar: { height: 14, minWidth: 2, borderRadius: 4, backgroundColor: colors.charcoal },
+  bar: { height: 14, borderRadius: 4, backgroundColor: colors.charcoal },
   earlierBar: { height: 5, backgroundColor: colors.sky },
   rightAligned: { alignItems: 'flex-end' },
 });

@@ -1,13 +1,13 @@
 import { countryName } from '../../helpers/countries.helper';
 import { dotted } from '../../helpers/courseText.helper';
-import useCourseName from '../../hooks/useCourseName';
+import useCourse from '../../hooks/useCourse';
 import useOwnPhoto from '../../hooks/useOwnPhoto';
 import styles from '../../styles/entrance.styles';
 import { Avatar, Button, Card, Row, Stack, Text } from '../Common';
 import UploadProgress from '../Media/UploadProgress';
 
 export default function NameCard({ user }) {
-  const homeCourse = useCourseName(user.homeCourseId);
+  const homeCourse = useCourse(user.homeCourseId).data?.name;
   const photo = useOwnPhoto();
   const photoButton = (label, onPress) => (
     <Button compact kind="quiet" label={label} disabled={photo.isSaving} onPress={onPress} />

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import useCourseName from '../../hooks/useCourseName';
+import useCourse from '../../hooks/useCourse';
 import { Button } from '../Common';
 import ChoiceField from './ChoiceField';
 import CoursePickerSheet from './CoursePickerSheet';
@@ -7,7 +7,7 @@ import CoursePickerSheet from './CoursePickerSheet';
 /** Its value is a course's id. An `optional` one can be set back to null. */
 export default function CourseField({ value, onChange, optional, ...field }) {
   const [picked, setPicked] = useState(null);
-  const fetchedName = useCourseName(value);
+  const fetchedName = useCourse(value).data?.name;
   const name = picked && picked.id === value ? picked.name : fetchedName;
 
   function pick(course) {

@@ -1,12 +1,13 @@
 import { useState } from 'react';
-import { countryName } from '../../helpers/countries.helper';
-import useCourseChoices from '../../hooks/useCourseChoices';
+import { placeOf } from '../../helpers/courseText.helper';
+import useCourseSearch from '../../hooks/useCourseSearch';
+import useDebounced from '../../hooks/useDebounced';
 import { Empty, ListRow, PagedList, SampleBadge, SearchBox, Sheet } from '../Common';
 
 /** Searches the directory and gives `onPick` the course. `header` stands above the list until something is typed. */
 export default function CoursePickerSheet({ title = 'Choose a course', header, footer, onPick, onClose }) {
   const [text, setText] = useState('');
-  const courses = useCourseChoices(text);
+  const courses = useCourseSearch({ q: useDebounced(text.trim()) || undefined });
 
   function pick(course) {
     onClose();
@@ -29,7 +30,7 @@ export default function CoursePickerSheet({ title = 'Choose a course', header, f
           <ListRow
             icon="golf"
             title={course.name}
-            subtitle={course.address || countryName(course.country)}
+            subtitle={placeOf(course)}
             trailing={course.sample ? <SampleBadge /> : null}
             onPress={() => pick(course)}
           />

@@ -16,6 +16,9 @@ const DISCS = [
 ];
 const CLEAR_OF_TEE_METRES = 125;
 
+export const discsOn = (plan, unit) =>
+  DISCS.filter(({ toGreen }) => toGreen * metresIn(unit) < plan.length - CLEAR_OF_TEE_METRES);
+
 const Figure = (props) => <Text fontFamily={fonts.semibold} fontSize={12} fill={colors.ink} {...props} />;
 
 function TeeArcs({ plan, frame, unit }) {
@@ -87,13 +90,12 @@ export default function HoleDrawing({ plan, unit, teeColour, width, height }) {
   const frame = frameHole(plan, { width, height, ...MARGINS });
   const drawing = { plan, frame, unit };
   const [tee, pin] = [plan.line[0], plan.line.at(-1)].map(frame.place);
-  const discs = DISCS.filter(({ toGreen }) => toGreen * metresIn(unit) < plan.length - CLEAR_OF_TEE_METRES);
   const onSide = (onLeft) => plan.hazards.filter(({ side }) => (side === 'left') === onLeft);
   return (
     <Svg width={width} height={height}>
       <TeeArcs {...drawing} />
       <HoleGround plan={plan} frame={frame} />
-      {discs.map((disc) => (
+      {discsOn(plan, unit).map((disc) => (
         <Disc key={disc.toGreen} {...drawing} {...disc} />
       ))}
       <HazardLabels {...drawing} hazards={onSide(true)} onLeft />

@@ -21,7 +21,7 @@ export default function HoleHeading({ number, tee, unit, mappedLength }) {
         <Text variant="heading">{hole ? `Par ${hole.par}` : `Hole ${number}`}</Text>
         {hole?.strokeIndex ? (
           <Text variant="small" tone="third">
-            {dotted([`Stroke index ${hole.strokeIndex}`, strokesText(strokes)])}
+            {dotted([`${strokes ? 'SI' : 'Stroke index'} ${hole.strokeIndex}`, strokesText(strokes)])}
           </Text>
         ) : null}
       </Stack>

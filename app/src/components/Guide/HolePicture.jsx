@@ -4,7 +4,7 @@ import { teePaint, UNIT_MARKS } from '../../helpers/courseText.helper';
 import { size, space } from '../../theme';
 import { Notice, Text } from '../Common';
 import GuideImage from './GuideImage';
-import HoleDrawing from './HoleDrawing';
+import HoleDrawing, { discsOn } from './HoleDrawing';
 import Zoomable from './Zoomable';
 
 const SHARE_OF_SCREEN = 0.58;
@@ -43,8 +43,8 @@ export default function HolePicture({ page, plan, tee, unit }) {
         <HoleDrawing plan={plan} unit={unit} teeColour={teePaint(plan.isFromBackTee ? '' : tee.name).ground} {...box} />
       </Zoomable>
       <Text variant="caption" tone="third">
-        Reach–carry from the marked tee, with an arc every 50 {UNIT_MARKS[unit]}. The red, white and blue discs are 100,
-        150 and 200 from the green.
+        Reach–carry from the marked tee, with an arc every 50 {UNIT_MARKS[unit]}.
+        {discsOn(plan, unit).length > 0 && ' Each disc gives the distance to the green.'}
         {plan.fairways.length === 0 && ' No fairway is mapped.'}
       </Text>
     </>

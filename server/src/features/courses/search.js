@@ -30,7 +30,7 @@ export const directoryFilter = (c, { q, country }, bind) =>
 
 // Ranking costs time for each course that matches, and comparing letters costs most.
 const MOST_TO_RANK = 1500;
-const MOST_TO_COMPARE = 200;
+const FEW_MATCHES = 200;
 const LAST_CHARACTER = 'chr(1114111)';
 
 /** What was typed as `terms` for the search column, as the `words` that names sort by, and how many courses match. */
@@ -64,7 +64,8 @@ const ORDERS = {
 
     const closeness = `case when c.sort_name = ${words} then 0 when ${startsAlike} then 1
       when c.search @@ (select plainto_tsquery('simple', search_words(${bind(q)}))) then 2 else 3 end`;
-    const isWorthComparing = q.length >= 7 && typed.matches <= MOST_TO_COMPARE;
+    // Among many matches, only a text as long as a whole name can single one out.
+    const isWorthComparing = q.length >= (typed.matches <= FEW_MATCHES ? 7 : 15);
     const likeness = isWorthComparing ? `c.sort_name <-> ${words}` : `(${startsAlike})::int * length(c.sort_name)`;
     return [{ key: [closeness, `(${likeness})::float8`, 'c.sort_name'] }];
   },
