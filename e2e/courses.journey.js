@@ -133,7 +133,7 @@ test('a guest signs in to review a course they played, then edits and deletes th
 
   const page = await openPhone({ path: `${GANNET_POINT}/reviews` });
   await button(page, 'Write review').click();
-  await button(page, 'Sign in with email').click();
+  await button(page, 'Sign in to your account').click();
   await field(page, 'Email').fill(golfer.email);
   await field(page, 'Password').fill(golfer.password);
   await field(page, 'Password').press('Enter');

@@ -36,7 +36,7 @@ test('the slot that answers 409 shows "Slot just filled"', async () => {
 
 test("the sample golfer signs in to rounds, a friend's live round, posts and bookings", async () => {
   const page = await openPhone({ path: 'score' });
-  await button(page, 'Sign in with email').click();
+  await button(page, 'Sign in to your account').click();
   await field(page, 'Email').fill('ana@example.com');
   await field(page, 'Password').fill('a long walk spoiled');
   await field(page, 'Password').press('Enter');

@@ -36,7 +36,7 @@ test('acceptance check 1: a guest who opens Score is asked to sign in, and is ba
 test('a link to a members’ screen survives a wrong password and opens after signing in', async () => {
   const golfer = await server.makeGolfer('Ana Lind');
   const page = await openPhone({ path: 'profile', viewport: { width: 320, height: 568 } });
-  await button(page, 'Sign in with email').click();
+  await button(page, 'Sign in to your account').click();
   await enterCredentials(page, { ...golfer, password: 'not my password' });
   await button(page, 'Sign in').click();
   await page.getByRole('alert').waitFor();

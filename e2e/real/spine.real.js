@@ -55,7 +55,7 @@ test('a golfer finds College Fields, submits three rounds, and has the right ind
 
   await server.restart();
   const newPhone = await openPhone({ path: 'score' });
-  await button(newPhone, 'Sign in with email').click();
+  await button(newPhone, 'Sign in to your account').click();
   await field(newPhone, 'Email').fill('mei@example.com');
   await field(newPhone, 'Password').fill('fairways and greens');
   await button(newPhone, 'Sign in').click();

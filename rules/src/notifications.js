@@ -1,5 +1,6 @@
 /** The toggles in settings. */
 export const NOTIFICATION_TOPICS = {
+  bookings: { label: 'Bookings', hint: 'The course cancels or moves your tee time' },
   friends: { label: 'Friends', hint: 'Requests, and answers to yours' },
   rounds: { label: 'Rounds', hint: 'A card of yours is started or finished' },
   tournaments: { label: 'Tournaments', hint: 'Entries, corrected scores and results' },
@@ -9,6 +10,21 @@ export const NOTIFICATION_TOPICS = {
 
 /** Every kind of notification: the settings toggle that mutes it, what its `subjectId` names, and its sentence. */
 export const NOTIFICATION_KINDS = {
+  booking_cancelled: {
+    topic: 'bookings',
+    subject: 'booking',
+    says: (_who, teeTime) => `The course cancelled your booking at ${teeTime}`,
+  },
+  booking_moved: {
+    topic: 'bookings',
+    subject: 'booking',
+    says: (_who, teeTime) => `Your booking has moved. It is now at ${teeTime}`,
+  },
+  booking_restored: {
+    topic: 'bookings',
+    subject: 'booking',
+    says: (_who, teeTime) => `Your booking at ${teeTime} is back on`,
+  },
   friend_request: { topic: 'friends', subject: 'friendship', says: (who) => `${who} wants to be friends` },
   friend_accepted: { topic: 'friends', subject: 'friendship', says: (who) => `${who} accepted your friend request` },
   put_on_card: { topic: 'rounds', subject: 'round', says: (who, course) => `${who} put you on a card at ${course}` },

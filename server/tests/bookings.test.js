@@ -192,3 +192,33 @@ test('sample tee times are topped up as days pass, and go with the samples even 
   await removeSamples(db);
   await assertRefused(ana.send('GET', `/bookings/${booking.id}`), 404);
 });
+
+test('a golfer is told when the course moves, cancels or restores a booking, and not of their own cancellation', async () => {
+  const [courseId, ben] = [await bookableCourse({ name: 'Example Park' }), await golfer()];
+  const slotAt = (time) => addSlot(db, courseId, { startAt: `2036-05-${time}+01` });
+  const [first, second, sunday] = [await slotAt('03T07:30'), await slotAt('03T09:10'), await slotAt('04T08:00')];
+  const moved = await ben.post('/bookings', { id: `5e27a0c4${randomUUID().slice(8)}`, slotId: first, players: 2 });
+  await ben.post('/bookings', { slotId: sunday, players: 3 });
+
+  await runDocsSql(db, 'booking.md', 'Moving a booking');
+  assert.deepEqual([await bookedOn(first), await bookedOn(second)], [0, 2]);
+  await moveSlot(second, '2036-05-03T10:00+01');
+  await ben.post(`/bookings/${moved.id}/cancel`);
+  await db.run(`update bookings set status = 'confirmed' where id = $1`, [moved.id]);
+  await runDocsSql(db, 'booking.md', 'Closing for a day');
+  await assertRefused(ana.send('POST', '/bookings', { slotId: sunday, players: 1 }), 409);
+
+  await ben.put('/me/notifications', { topic: 'bookings', enabled: false });
+  await moveSlot(second, '2036-05-03T11:00+01');
+  const told = (await ben.get('/notifications')).items.reverse();
+  assert.deepEqual(
+    told.map(({ text }) => text),
+    [
+      'Your booking has moved. It is now at Example Park on Sat 3 May at 09:10',
+      'Your booking has moved. It is now at Example Park on Sat 3 May at 10:00',
+      'Your booking at Example Park on Sat 3 May at 10:00 is back on',
+      'The course cancelled your booking at Example Park on Sun 4 May at 08:00',
+    ],
+  );
+  assert.deepEqual([told[0].subjectId, told[0].actor], [moved.id, null]);
+});

@@ -1,12 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { hash } from '@node-rs/argon2';
+import { issueResetCode } from '../src/features/accounts/resetCodes.js';
 import { runDocsSql } from './support/docsSql.js';
 import { assertRefused, befriend, startApi } from './support/testApi.js';
 import { listCourse } from './support/testCourses.js';
 import { upload } from './support/testMedia.js';
 import { startTestRound } from './support/testRounds.js';
 
-const { db, golfer, guest } = await startApi();
+const { db, golfer, guest, withToken } = await startApi();
 const courseId = await listCourse(db);
 
 const openReports = () => db.all('select * from open_reports order by report');
@@ -122,4 +124,33 @@ test('a friend request made at the moment of a block does not outlive it', async
     askers.flatMap((asker) => [asker.send('POST', '/friendships', { toId: ann.id }), ann.put(`/blocks/${asker.id}`)]),
   );
   assert.deepEqual(await itemsAt(ann, '/friendships'), []);
+});
+
+test("the editor's SQL shuts an abuser out at once, removes all that they wrote, and lets them back in", async () => {
+  const credentials = { email: 'abuser@example.com', password: 'a long walk spoiled' };
+  const id = '0a1b2c3d-0000-4000-8000-000000000000';
+  await db.run('insert into users (id, email, password_hash) values ($1, $2, $3)', [
+    id,
+    credentials.email,
+    await hash(credentials.password),
+  ]);
+  const abuser = withToken((await guest.post('/auth/email', credentials)).token);
+  const thread = await abuser.post('/forum/threads', { title: 'Abuse' });
+  await abuser.post(`/forum/threads/${thread.id}/replies`, { text: 'Abuse' });
+  const post = await abuser.post('/posts', { text: 'Abuse' });
+  await abuser.post(`/posts/${post.id}/comments`, { text: 'Abuse' });
+  await abuser.put(`/courses/${courseId}/review`, { stars: 1, text: 'Abuse' });
+
+  await runDocsSql(db, 'moderation.md', 'Suspending an account');
+  await assertRefused(abuser.send('GET', '/me'), 401);
+  await assertRefused(guest.send('POST', '/auth/email', credentials), 403, /suspended/);
+  const code = await issueResetCode(db, credentials.email);
+  await assertRefused(guest.send('POST', '/auth/reset', { ...credentials, code }), 403, /suspended/);
+
+  await runDocsSql(db, 'moderation.md', 'Removing all that they wrote');
+  assert.deepEqual(await db.all('select kind from reportable where author_id = $1', [id]), [{ kind: 'profile' }]);
+
+  await runDocsSql(db, 'moderation.md', 'Lifting a suspension');
+  await assertRefused(abuser.send('GET', '/me'), 401);
+  assert.equal((await guest.post('/auth/email', credentials)).user.id, id);
 });

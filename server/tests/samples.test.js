@@ -35,6 +35,14 @@ test('each sample hole has a sound card, a note and a drawing as long as the car
   }
 });
 
+test('there is sample news of each type, and a guest can play its video', async () => {
+  const { items } = await guest.get('/news');
+  assert.deepEqual(new Set(items.map(({ type }) => type)), new Set(['article', 'album', 'video', 'poll', 'quiz']));
+  const [clip] = items.find(({ type }) => type === 'video').mediaUrls;
+  const { status, headers } = await guest.send('GET', clip, undefined, { range: 'bytes=0-1' });
+  assert.deepEqual([status, headers['content-type']], [206, 'video/mp4']);
+});
+
 test('removed samples stay away until they are asked for', async () => {
   await removeSamples(db);
   await addSamplesOnFirstStart(db, {});

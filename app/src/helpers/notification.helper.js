@@ -1,6 +1,7 @@
 import { NOTIFICATION_KINDS } from '@golf-community/rules/notifications';
 
 const SCREENS = {
+  booking: (bookingId) => ['Booking', { bookingId }],
   friendship: () => ['Friends'],
   round: (roundId) => ['RoundSummary', { roundId }],
   tournament: (tournamentId) => ['Tournament', { tournamentId }],

@@ -15,7 +15,9 @@ export default function useConfirmSlot(slot, players) {
   const navigation = useNavigation();
   const queryClient = useQueryClient();
   const [id] = useState(newId);
-  const [party, setParty] = useState({ players, caddie: false, carts: 0 });
+  const [wanted, setWanted] = useState({ players, caddie: false, carts: 0 });
+  // The course can withdraw either while the page is open.
+  const party = { ...wanted, caddie: slot.offersCaddie && wanted.caddie, carts: slot.offersCarts ? wanted.carts : 0 };
   const { total } = billFor(slot, party);
 
   function showBooking(booking, asked) {
@@ -41,7 +43,7 @@ export default function useConfirmSlot(slot, players) {
     if (request.refusal) request.reset();
     // Retry would send the party as it was.
     hideToast();
-    setParty({ ...party, ...changes });
+    setWanted({ ...party, ...changes });
   }
 
   return {

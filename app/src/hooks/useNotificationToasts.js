@@ -12,7 +12,7 @@ export default function useNotificationToasts() {
   useEffect(() => {
     const notifier = createInboxNotifier(queryClient);
     notifier.onNotification((note) => {
-      // A notification means that someone else has changed a friendship, round, event or post.
+      // A notification means that someone else has changed a booking, friendship, round, event or post.
       queryClient.invalidateQueries(undefined, { cancelRefetch: false });
       showToast(note.text, { label: 'Open', onPress: () => openSubject(navigation, note) });
     });

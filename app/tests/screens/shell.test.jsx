@@ -34,7 +34,7 @@ test('acceptance check 1: a guest who opens Score is asked to sign in, and is ba
 test('a refused sign-in keeps what was typed, and the linked screen opens after the right password', async () => {
   const golfer = await makeGolfer('Ana Lind');
   await renderApp({ path: 'profile' });
-  await press('Sign in with email');
+  await press('Sign in to your account');
   await fillIn('Email', golfer.email);
   await fillIn('Password', 'not my password');
   await press('Sign in');

@@ -56,6 +56,7 @@ export function settleDateOrder(cells) {
 /** The time of day that ends a cell, as HH:mm, or null. */
 export function clockIn(cell) {
   const [, hours, minutes, half] = CLOCK.exec(cell) ?? [];
+  if (half && hours > 12 && half.toLowerCase() === 'a') return null;
   const hour = half ? (hours % 12) + (half.toLowerCase() === 'p' ? 12 : 0) : Number(hours);
   return hour < 24 && minutes < 60 ? `${String(hour).padStart(2, '0')}:${minutes}` : null;
 }

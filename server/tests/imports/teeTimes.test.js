@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { readPrice } from '../../src/importers/teeTimes/readPrice.js';
-import { startApi } from '../support/testApi.js';
+import { assertRefused, startApi } from '../support/testApi.js';
 import { listCourse } from '../support/testCourses.js';
 import { countsOf, importContent } from '../support/testImports.js';
 
@@ -71,6 +71,8 @@ test('each faulty row is left out with its reason, and the rest are loaded', asy
     '2098-02-30,07:40,4,65,50,GBP,20,15': /not a date/,
     '2098-05-01,25:00,4,65,50,GBP,20,15': /not a time/,
     '2098-05-01,07:50+02:00,4,65,50,GBP,20,15': /course's own clock/,
+    '2098-05-01,7:50 - 8:00,4,65,50,GBP,20,15': /not a time/,
+    '2098-05-01,19:30 AM,4,65,50,GBP,20,15': /not a time/,
     '2098-05-01,08:00,5,65,50,GBP,20,15': /from 0 to 4/,
     '2098-05-01,08:10,4,50,65,GBP,20,15': /above the list price/,
     '2098-05-01,08:20,4,65,50,pounds,20,15': /not a currency/,
@@ -78,7 +80,7 @@ test('each faulty row is left out with its reason, and the rest are loaded', asy
     '2098-05-01,08:40,4,65,0,GBP,20,15': /would make the round free/,
   };
   const report = await load(await listCourse(db), ['2098-05-01,07:30,4,65,50,GBP,20,15', ...Object.keys(faults)]);
-  assert.deepEqual(countsOf(report), [1, 0, 0, 9]);
+  assert.deepEqual(countsOf(report), [1, 0, 0, 11]);
   Object.values(faults).forEach((reason, at) => assert.match(report.leftOut[at].reason, reason));
 });
 
@@ -101,8 +103,9 @@ test('prices are read as people write them, and never guessed', () => {
       read('¥12,000', 'JPY'),
       read('32.125', 'BHD'),
       read('A$30', 'AUD'),
+      read('US$65', 'USD'),
     ],
-    [49.5, 1249.5, 12000, 32.125, 30],
+    [49.5, 1249.5, 12000, 32.125, 30, 65],
   );
   assert.deepEqual(
     [read('2,400', 'THB', '.'), read('2.400', 'EUR', ','), read('1,249.50', 'GBP')],
@@ -113,4 +116,60 @@ test('prices are read as people write them, and never guessed', () => {
   assert.throws(() => read('$50', 'EUR'), /not a price in EUR/);
   assert.throws(() => read('-5', 'EUR'), /not a price/);
   assert.throws(() => read('99.5', 'JPY'), /more decimals than JPY/);
+});
+
+test('a blank fee means none to be had, and only 0 or "included" means free', async () => {
+  const course = await listCourse(db);
+  const rows = ['2098-05-01,07:30,4,65,50,GBP,,Included', '2098-05-01,07:40,4,65,50,GBP,0,n/a'];
+  await load(course, rows);
+  assert.deepEqual(countsOf(await load(course, rows)), [0, 0, 2, 0]);
+  const [noCaddies, noCarts] = await slotsOn(course, '2098-05-01');
+  const book = (slot, extras) => ana.send('POST', '/bookings', { slotId: slot.id, players: 1, ...extras });
+
+  assert.deepEqual([noCaddies.offersCaddie, noCaddies.caddieFee, noCaddies.offersCarts], [false, 0, true]);
+  await assertRefused(book(noCaddies, { caddie: true }), 409, /no caddies/);
+  await assertRefused(book(noCarts, { carts: 1 }), 409, /no carts/);
+  assert.equal((await book(noCaddies, { carts: 1 })).body.total, 50);
+  assert.equal((await book(noCarts, { caddie: true })).body.total, 50);
+});
+
+test('places cancelled in a slot that the course has since cut go back on sale only up to the cut', async () => {
+  const course = await listCourse(db);
+  const withCapacity = async (capacity) =>
+    countsOf(await load(course, [`2098-05-01,07:30,${capacity},65,50,GBP,20,15`]));
+  const slot = async () => (await slotsOn(course, '2098-05-01'))[0];
+  await withCapacity(4);
+  const request = { slotId: (await slot()).id, players: 2 };
+  const bookings = [await ana.post('/bookings', request), await ana.post('/bookings', request)];
+  assert.deepEqual(
+    [await withCapacity(1), await withCapacity(1)],
+    [
+      [0, 1, 0, 0],
+      [0, 0, 1, 0],
+    ],
+  );
+
+  const capacities = [];
+  for (const { id } of bookings) {
+    await ana.post(`/bookings/${id}/cancel`);
+    capacities.push((await slot()).capacity);
+  }
+  assert.deepEqual(capacities, [2, 1]);
+});
+
+test('times are read as clubs write them, and an afternoon with no PM never becomes the small hours', async () => {
+  const course = await listCourse(db);
+  const loadTimes = (...times) =>
+    load(
+      course,
+      times.map((time) => `2098-05-01,${time},4,£65,£50,£,,`),
+    );
+  await assert.rejects(loadTimes('9:00', '1:30'), /"1:30" could be night or afternoon/);
+  await assert.rejects(loadTimes('12:50', '01:00'), /"01:00" could be night or afternoon/);
+
+  await loadTimes('4:50', '7am', '0730', '12:05 PM', '1.10pm', '17h20');
+  assert.deepEqual(
+    (await slotsOn(course, '2098-05-01')).map(({ time }) => time),
+    ['04:50', '07:00', '07:30', '12:05', '13:10', '17:20'],
+  );
 });

@@ -19,7 +19,7 @@ const ANSWERER = [401, 404, 403, 404, 404, 200];
 const REDIRECT = [302, 302, 302, 302, 302, 302];
 
 /** The web build's files, which hold no data and may not have been built. */
-export const STATIC_ROUTES = ['GET /app/*'];
+export const STATIC_ROUTES = ['GET /app/*', 'GET /samples/*'];
 
 /** One row a line: the route, its statuses, and a valid request in the world: `{ query, body, ...pathParams }`. */
 // prettier-ignore

@@ -10,13 +10,17 @@ export default function PartyChoice({ slot, party, onChange, disabled }) {
   return (
     <Card>
       <Stepper label="Players" hint={room} min={1} max={MAX_PARTY} {...bind('players')} />
-      <SwitchRow label="Caddie" hint={formatMoney(slot.caddieFee, slot.currency)} {...bind('caddie')} />
-      <Stepper
-        label="Carts"
-        hint={`${formatMoney(slot.cartFee, slot.currency)} each`}
-        max={MAX_PARTY}
-        {...bind('carts')}
-      />
+      {slot.offersCaddie && (
+        <SwitchRow label="Caddie" hint={formatMoney(slot.caddieFee, slot.currency)} {...bind('caddie')} />
+      )}
+      {slot.offersCarts && (
+        <Stepper
+          label="Carts"
+          hint={`${formatMoney(slot.cartFee, slot.currency)} each`}
+          max={MAX_PARTY}
+          {...bind('carts')}
+        />
+      )}
     </Card>
   );
 }

@@ -1,14 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatAgo } from '../../helpers/calendar.helper';
 import { openSubject } from '../../helpers/notification.helper';
-import { Avatar, Badge, Card, Row, Stack, Text } from '../Common';
+import { Avatar, Badge, Card, IconDisc, Row, Stack, Text } from '../Common';
 
 export default function NotificationRow({ note }) {
   const navigation = useNavigation();
   return (
     <Card onPress={() => openSubject(navigation, note)}>
       <Row gap="md">
-        <Avatar name={note.actor.displayName} uri={note.actor.avatarUrl} />
+        {note.actor ? (
+          <Avatar name={note.actor.displayName} uri={note.actor.avatarUrl} />
+        ) : (
+          <IconDisc name="ticket-confirmation-outline" size={40} />
+        )}
         <Stack gap="xs" fill>
           <Text variant={note.read ? 'body' : 'strong'}>{note.text}</Text>
           <Row>

@@ -25,7 +25,7 @@ export default function SignInPrompt({ reason = 'to continue' }) {
           {`${needsProfile ? 'Finish your profile' : 'Sign in'} ${reason}`}
         </Text>
         <Stack gap="sm" style={styles.promptButtons}>
-          <Button kind="sky" label={needsProfile ? 'Continue' : 'Sign in with email'} onPress={open()} />
+          <Button kind="sky" label={needsProfile ? 'Continue' : 'Sign in to your account'} onPress={open()} />
           {!needsProfile && <Button kind="onDark" label="Create an account" onPress={open({ mode: 'create' })} />}
         </Stack>
       </Card>

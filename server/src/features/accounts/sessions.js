@@ -1,12 +1,18 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { batched } from '../../db/batched.js';
+import { notAllowed } from '../../http/refusals.js';
 import { findUser } from './store.js';
 
 export const digest = (secret) => createHash('sha256').update(secret).digest('base64url');
 
 export async function startSession(db, userId) {
   const token = randomBytes(32).toString('base64url');
-  await db.run('insert into sessions (token_hash, user_id) values ($1, $2)', [digest(token), userId]);
+  // The lock makes a suspension at the same moment wait, and then end this session too.
+  const started = await db.run(
+    'insert into sessions (token_hash, user_id) select $1, id from users where id = $2 and not suspended for share',
+    [digest(token), userId],
+  );
+  if (!started) throw notAllowed('This account has been suspended.');
   return token;
 }
 

@@ -12,7 +12,8 @@ export function teeTimeColumns(row, c) {
   const deadline = `(${start} - interval '${CANCEL_NOTICE_HOURS} hours')`;
   return `${row}.id, ${c}.id as course_id, ${start}, ${dateAt(start, c)} as date, ${timeAt(start, c)} as time,
     ${dateAt(deadline, c)} as cancel_by_date, ${timeAt(deadline, c)} as cancel_by_time,
-    ${row}.discount_price, ${row}.caddie_fee, ${row}.cart_fee, ${row}.currency`;
+    ${row}.discount_price, coalesce(${row}.caddie_fee, 0) as caddie_fee, coalesce(${row}.cart_fee, 0) as cart_fee,
+    ${row}.currency`;
 }
 
 export const venueColumn = (c) =>

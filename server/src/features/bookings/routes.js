@@ -61,7 +61,8 @@ export default async function bookingRoutes(app) {
     {
       schema: {
         summary: 'Book a tee time',
-        description: 'Answers 409 when the party no longer fits, the time has passed or the quoted price has changed.',
+        description:
+          'Answers 409 when the party no longer fits, the time has passed, a caddie or cart is not offered or the quoted price has changed.',
         body: newBookingSchema,
         response: { 200: booking },
       },

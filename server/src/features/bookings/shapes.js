@@ -30,7 +30,13 @@ const venue = courseSummary.pick({
   sample: true,
 });
 
-export const teeSlot = teeTime.extend({ capacity: z.number(), booked: z.number(), listPrice: z.number() });
+export const teeSlot = teeTime.extend({
+  capacity: z.number(),
+  booked: z.number(),
+  listPrice: z.number(),
+  offersCaddie: z.boolean(),
+  offersCarts: z.boolean(),
+});
 
 export const teeSlotAtCourse = teeSlot.extend({ course: venue });
 

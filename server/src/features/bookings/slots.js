@@ -4,7 +4,8 @@ import { placeholders, searchCourses } from '../courses/search.js';
 import { teeTimeColumns, timeAt, venueColumn } from './columns.js';
 
 const MAX_OPEN_DAYS = 60;
-const SLOT_COLUMNS = `${teeTimeColumns('s', 'c')}, s.capacity, s.booked, s.list_price`;
+const SLOT_COLUMNS = `${teeTimeColumns('s', 'c')}, s.capacity, s.booked, s.list_price,
+  s.caddie_fee is not null as offers_caddie, s.cart_fee is not null as offers_carts`;
 
 /** Slots of the course `c` between two times of its day. */
 const onDay = (c, date, from = `'00:00'`, before = `'24:00'`) =>

@@ -42,6 +42,8 @@ export async function book(db, userId, { id = randomUUID(), slotId, quoted, ...p
 
   const slot = await findSlot(db, slotId);
   if (hasStarted(slot, new Date())) throw conflict('slot_passed', 'That tee time has passed. Choose a later one.');
+  if (party.caddie && !slot.offersCaddie) throw conflict('not_offered', 'This tee time has no caddies.');
+  if (party.carts && !slot.offersCarts) throw conflict('not_offered', 'This tee time has no carts.');
   const { discountPrice, caddieFee, cartFee, currency } = slot;
   const { total } = billFor(slot, party);
   if (quoted && (quoted.total !== total || quoted.currency !== currency)) {
@@ -81,6 +83,6 @@ export async function cancel(db, userId, bookingId) {
       `A booking can be cancelled until ${CANCEL_NOTICE_HOURS} hours before its tee time. Please contact the course.`,
     );
   }
-  await db.run(`update bookings set status = 'cancelled' where id = $1`, [bookingId]);
+  await db.run(`update bookings set status = 'cancelled', withdrawn_at = now() where id = $1`, [bookingId]);
   return { ...booking, status: 'cancelled' };
 }

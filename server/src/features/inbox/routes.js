@@ -9,7 +9,7 @@ const notification = z.object({
   id: z.string(),
   kind: z.enum(Object.keys(NOTIFICATION_KINDS)),
   text: z.string(),
-  actor: golfer,
+  actor: golfer.nullable().describe('Null when it comes from a course'),
   subjectId: z.string(),
   read: z.boolean(),
   createdAt: instant,

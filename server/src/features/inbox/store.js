@@ -18,10 +18,10 @@ export function notify(db, userIds, { kind, actorId, subjectId, detail = null })
 
 export async function readInbox(db, userId, [beforeId = Number.MAX_SAFE_INTEGER]) {
   const rows = await db.all(
-    `select n.id::text, kind, subject_id, detail, read, n.created_at, ${golferJson('actor')} as actor,
+    `select n.id::text, kind, subject_id, detail, read, n.created_at,
+       (select ${golferJson('u')} from users u where u.id = actor_id) as actor,
        jsonb_build_array(n.id) as page_key
-     from notifications n join users actor on actor.id = actor_id
-     where n.user_id = $1 and n.id < $2 order by n.id desc limit $3`,
+     from notifications n where n.user_id = $1 and n.id < $2 order by n.id desc limit $3`,
     [userId, beforeId, PAGE_SIZE + 1],
   );
   const { unread } = await db.one('select count(*) as unread from notifications where user_id = $1 and not read', [
@@ -29,7 +29,7 @@ export async function readInbox(db, userId, [beforeId = Number.MAX_SAFE_INTEGER]
   ]);
   const worded = rows.map(({ detail, ...note }) => ({
     ...note,
-    text: NOTIFICATION_KINDS[note.kind].says(note.actor.displayName, detail),
+    text: NOTIFICATION_KINDS[note.kind].says(note.actor?.displayName, detail),
   }));
   return { ...pageOf(worded), unread };
 }

@@ -40,14 +40,15 @@ const saveSlots = (db, courseId, slots) =>
      select $1, * from unnest(
        $2::timestamptz[], $3::int[], $4::numeric[], $5::numeric[], $6::text[], $7::numeric[], $8::numeric[])
      on conflict (course_id, start_at) do update set
-       capacity = greatest(excluded.capacity, tee_slots.booked), list_price = excluded.list_price,
-       discount_price = excluded.discount_price, currency = excluded.currency, caddie_fee = excluded.caddie_fee,
-       cart_fee = excluded.cart_fee`,
+       capacity = greatest(excluded.capacity, tee_slots.booked),
+       wanted_capacity = case when excluded.capacity < tee_slots.booked then excluded.capacity end,
+       list_price = excluded.list_price, discount_price = excluded.discount_price, currency = excluded.currency,
+       caddie_fee = excluded.caddie_fee, cart_fee = excluded.cart_fee`,
     [courseId, ...['startAt', 'capacity', ...PRICE_FIELDS].map((field) => slots.map((slot) => slot[field]))],
   );
 
 const isUnchanged = ({ kept, ...slot }) =>
-  kept?.capacity === Math.max(slot.capacity, kept?.booked) &&
+  (kept?.wantedCapacity ?? kept?.capacity) === slot.capacity &&
   PRICE_FIELDS.every((field) => kept[field] === slot[field]);
 
 function describeDays(slots) {
@@ -59,7 +60,8 @@ function describeDays(slots) {
   }
   return [...days.values()].map((day) => {
     const span = (field) => {
-      const prices = day.map((slot) => slot[field]);
+      const prices = day.flatMap((slot) => slot[field] ?? []);
+      if (prices.length === 0) return 'not offered';
       const ends = new Set([Math.min(...prices), Math.max(...prices)]);
       return [...ends].map((price) => formatMoney(price, day[0].currency)).join(' to ');
     };

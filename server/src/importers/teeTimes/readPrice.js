@@ -15,7 +15,7 @@ function signsOf(currency) {
       const parts = new Intl.NumberFormat('en', { style: 'currency', currency, currencyDisplay }).formatToParts(1);
       return parts.find(({ type }) => type === 'currency').value.replace(/[$.]/g, '\\$&');
     });
-    signs.set(currency, new RegExp(written.join('|'), 'i'));
+    signs.set(currency, new RegExp([`${currency.slice(0, 2)}\\$`, ...written].join('|'), 'i'));
   }
   return signs.get(currency);
 }

@@ -1,9 +1,10 @@
 import { MAX_PARTY } from '@golf-community/rules/booking';
 import { invalid, Refusal } from '../../http/refusals.js';
 import { wholeNumberIn } from '../../tables/cells.js';
-import { clockIn, dateReadings, settleDateOrder } from '../../tables/dates.js';
+import { dateReadings, settleDateOrder } from '../../tables/dates.js';
 import { readRecords } from '../../tables/readRecords.js';
 import { decimalMarkOf, readPrice } from './readPrice.js';
+import { readTime, refuseUnmarkedAfternoons } from './readTime.js';
 
 const FIELDS = {
   date: ['day'],
@@ -16,7 +17,8 @@ const FIELDS = {
   cartFee: ['buggy fee'],
 };
 const CURRENCIES = new Set(Intl.supportedValuesOf('currency'));
-const NAMES_A_ZONE = /[\dm.]\s*(z|[-+]\d\d:?\d\d)$/i;
+const CURRENCY_SIGNS = { '£': 'GBP', '€': 'EUR' };
+const INCLUDED = /^(free|incl\.?|included)$/i;
 
 function dateOrderOf(cells) {
   const { order, question } = settleDateOrder(cells);
@@ -31,12 +33,6 @@ function readDate(cell, order) {
   return cell.includes(date.slice(0, 4)) ? date : date.replace(/^19/, '20');
 }
 
-function readTime(cell) {
-  const time = !NAMES_A_ZONE.test(cell) && clockIn(cell.replace(/^([1-9]|[012][1-9]|[12]0)[.h](?=\d\d)/, '$1:'));
-  if (!time) throw invalid(`"${cell}" is not a time on the course's own clock. Write it like 07:30.`);
-  return time;
-}
-
 function readSlot(values, { dateOrder, decimalMark }) {
   const blank = ['date', 'time', 'capacity', 'listPrice', 'currency'].find((field) => !values[field]);
   if (blank) throw invalid(`It has no ${blank}.`);
@@ -45,10 +41,11 @@ function readSlot(values, { dateOrder, decimalMark }) {
   if (!(capacity >= 0 && capacity <= MAX_PARTY)) {
     throw invalid(`The capacity "${values.capacity}" must be from 0 to ${MAX_PARTY}.`);
   }
-  const currency = values.currency.toUpperCase();
+  const currency = values.currency.toUpperCase().replace(/^[£€]$/, (sign) => CURRENCY_SIGNS[sign]);
   if (!CURRENCIES.has(currency)) throw invalid(`"${values.currency}" is not a currency's code, such as GBP.`);
 
   const priceIn = (cell, label) => readPrice(cell, label, { currency, decimalMark });
+  const feeIn = (cell, label) => (cell ? priceIn(cell.replace(INCLUDED, '0'), label) : null);
   const listPrice = priceIn(values.listPrice, 'list price');
   const discountPrice = priceIn(values.discountPrice ?? values.listPrice, 'discount price');
   if (discountPrice > listPrice) throw invalid('The discount price is above the list price.');
@@ -61,18 +58,19 @@ function readSlot(values, { dateOrder, decimalMark }) {
     listPrice,
     discountPrice,
     currency,
-    caddieFee: priceIn(values.caddieFee ?? '0', 'caddie fee'),
-    cartFee: priceIn(values.cartFee ?? '0', 'cart fee'),
+    caddieFee: feeIn(values.caddieFee, 'caddie fee'),
+    cartFee: feeIn(values.cartFee, 'cart fee'),
   };
 }
 
 /** Answers `slots`, each with its `row` and its `local` time ("2027-05-01 07:30"), and the rows `leftOut`. */
 export function readTeeSheet(rows) {
-  // Every heading is required, since a misspelt one would silently make carts free.
+  // Every heading is required, since a misspelt one would silently take carts off sale.
   const records = readRecords(rows, FIELDS, Object.keys(FIELDS));
   const cellsOf = (...fields) => [
     ...new Set(records.flatMap(({ values }) => fields.flatMap((field) => values?.[field] ?? []))),
   ];
+  refuseUnmarkedAfternoons(records.flatMap(({ values }) => values?.time ?? []));
   const spelling = {
     dateOrder: dateOrderOf(cellsOf('date')),
     decimalMark: decimalMarkOf(cellsOf('listPrice', 'discountPrice', 'caddieFee', 'cartFee')),

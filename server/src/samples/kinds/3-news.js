@@ -28,6 +28,13 @@ const ITEMS = [
     body: 'Stableford gives two points for a net par, one for a net bogey and three for a net birdie. Once you cannot score, you pick up, which keeps a big field moving.\n\nCreate a tournament from the Score tab and share its code.',
   },
   {
+    type: 'video',
+    category: 'pro_events',
+    title: 'A long putt to win',
+    body: 'Forty feet, breaking right, and dead weight.',
+    mediaUrls: ['/samples/long-putt.mp4', drawView(VIEWS[1])],
+  },
+  {
     type: 'poll',
     category: 'soft',
     title: 'Which part of your game costs you most?',
