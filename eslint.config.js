@@ -6,6 +6,16 @@ const forbidImports = (files, group, message) => ({
   rules: { 'no-restricted-imports': ['error', { patterns: [{ group, message }] }] },
 });
 
+const NOT_ON_A_PHONE = 'Hermes or React Native may lack this. Browser code belongs in a .web file.';
+const BROWSER_ONLY = ['window', 'document', 'navigator', 'location', 'localStorage', 'crypto'];
+const BEYOND_HERMES = [
+  ...['DisplayNames', 'ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'].map((property) => ({
+    object: 'Intl',
+    property,
+  })),
+  ...['formatRange', 'formatToParts', 'fromAsync', 'groupBy', 'toSorted'].map((property) => ({ property })),
+];
+
 export default [
   { ignores: ['**/dist/', '**/.expo/', 'data/'] },
   ...expo,
@@ -23,6 +33,15 @@ export default [
   },
   { ignores: ['app/src/**', 'rules/src/**'], languageOptions: { globals: globals.node } },
   { files: ['app/tests/**'], languageOptions: { globals: globals.jest } },
+  {
+    // Jest and the browser have all of these, so no test would notice one.
+    files: ['app/src/**', 'rules/src/**'],
+    ignores: ['**/*.web.*', 'app/src/{config/index.js,helpers/download.helper.js}'],
+    rules: {
+      'no-restricted-globals': ['error', ...BROWSER_ONLY.map((name) => ({ name, message: NOT_ON_A_PHONE }))],
+      'no-restricted-properties': ['error', ...BEYOND_HERMES.map((use) => ({ ...use, message: NOT_ON_A_PHONE }))],
+    },
+  },
   forbidImports(['rules/src/**'], ['node:*', 'react', 'pg'], 'Rules are pure functions.'),
   forbidImports(['app/src/screens/**', 'app/src/components/**'], ['**/services/*'], 'Reach services through a hook.'),
   forbidImports(['app/src/services/**'], ['react', '**/hooks/*', '**/providers/*'], 'Services know nothing of React.'),

@@ -1,8 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import { createURL } from 'expo-linking';
 import { useEffect } from 'react';
 import { Linking } from 'react-native';
 import usePencil from './usePencil';
 import useScorekeeper from './useScorekeeper';
+
+// Expo Go always starts the app with its bare address.
+const leadsSomewhere = (link) => Boolean(link) && link !== createURL('');
 
 /** Reopens hole entry if the app was closed on it, unless a link opened the app. A browser keeps its own address. */
 export default function useBackToTheHole() {
@@ -18,7 +22,7 @@ export default function useBackToTheHole() {
       pencil.erase(notes.filter(isSpent).map((note) => note.roundId));
 
       const open = notes.find((note) => note.isOpen && isInPlay(note));
-      if (open && !link) navigation.navigate('HoleEntry', { roundId: open.roundId });
+      if (open && !leadsSomewhere(link)) navigation.navigate('HoleEntry', { roundId: open.roundId });
     });
   }, [navigation, keeper, pencil]);
 }

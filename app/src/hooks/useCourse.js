@@ -13,6 +13,7 @@ export default function useCourse(courseId) {
     queryKey: COURSE_KEYS.course(courseId),
     queryFn: () => fetchCourse(courseId),
     enabled: Boolean(courseId) && !unsent,
+    meta: { outlastsSignIn: true },
   });
   const course = unsent ?? query.data;
   const data = useMemo(() => course && withUnsentTees(course, entries), [course, entries]);

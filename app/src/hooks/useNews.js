@@ -12,7 +12,12 @@ export const useNews = (category) =>
   });
 
 export const useNewsItem = (itemId) =>
-  useQuery({ queryKey: NEWS_KEYS.item(itemId), queryFn: () => fetchNewsItem(itemId), staleTime: 0 });
+  useQuery({
+    queryKey: NEWS_KEYS.item(itemId),
+    queryFn: () => fetchNewsItem(itemId),
+    staleTime: 0,
+    meta: { outlastsSignIn: true },
+  });
 
 /** A vote refused as the golfer's second still ends with the results. */
 export function useVote(pollId) {

@@ -112,7 +112,10 @@ export function handCacheTo(accountId) {
   if (accountId === owner) return;
   stopStoring?.();
   queryClient.removeQueries({ type: 'inactive' });
-  queryClient.resetQueries();
+  // What a guest was in the middle of, such as a quiz, stays on screen while it is fetched again.
+  const stays = (query) => owner === null && query.meta?.outlastsSignIn === true;
+  queryClient.invalidateQueries({ predicate: stays });
+  queryClient.resetQueries({ predicate: (query) => !stays(query) });
   forgetOpenedCourses();
   storeFor(accountId);
   for (const stored of [storedFor(accountId), firstTeeFor(accountId)]) {

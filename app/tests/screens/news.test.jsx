@@ -43,6 +43,19 @@ test('acceptance check 10: a second vote is rejected and the results are shown',
   expect(await screen.findByText(/^Results: /)).toBeOnTheScreen();
 });
 
+test('a guest who signs in to vote does not have to choose again', async () => {
+  const [golfer, poll] = [await makeGolfer(), await sample('poll')];
+  await renderApp({ path: `news/${poll.id}` });
+  await press('Driving', 'radio');
+  await press('Vote');
+  await fillIn('Email', golfer.email);
+  await fillIn('Password', golfer.password);
+  await press('Sign in');
+  await screen.findByText('Your vote');
+  const { myChoice, options } = await golfer.get(`/news/${poll.id}`);
+  expect(myChoice).toBe(options.indexOf('Driving'));
+});
+
 test('a reply written with no signal is kept for Retry, and its author can delete it', async () => {
   const golfer = await makeGolfer();
   const thread = await golfer.post('/forum/threads', { title: 'Best ball for winter?' });

@@ -75,7 +75,7 @@ test('a session that the server has ended asks for sign-in and leaves the rest o
   const golfer = await makeGolfer();
   await golfer.post('/auth/sign-out');
   await AsyncStorage.setItem('unsent', 'three holes');
-  await renderApp({ golfer });
+  await renderApp({ golfer, path: 'score' });
   await screen.findByText('Sign in to keep score');
   expect(await AsyncStorage.getItem('unsent')).toBe('three holes');
 });

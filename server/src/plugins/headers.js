@@ -19,7 +19,11 @@ export async function headers(app) {
       },
     },
   });
-  app.decorate('addSecurityHeaders', (request, reply, done) => secure(request.raw, reply.raw, done));
+  app.decorate('addSecurityHeaders', (request, reply, done) => {
+    // Unless a route says otherwise. A phone's own HTTP cache would keep a golfer's answers past signing out.
+    reply.raw.setHeader('cache-control', 'no-store');
+    secure(request.raw, reply.raw, done);
+  });
   app.addHook('onRequest', app.addSecurityHeaders);
   await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
 }

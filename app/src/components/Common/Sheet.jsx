@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { Animated, KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,6 +13,7 @@ import Text from './Text';
 import Toast from './Toast';
 
 const RISE = 64;
+const HANDOVER_MS = 100;
 
 function Panel({ title, onClose, pinned, footer, scroll = true, tall = !scroll, children }) {
   const insets = useSafeAreaInsets();
@@ -49,16 +51,37 @@ function Panel({ title, onClose, pinned, footer, scroll = true, tall = !scroll, 
   );
 }
 
-/** A bottom sheet. Its children are mounted only while it is open. */
-export default function Sheet({ open = true, ...panel }) {
-  if (!open) return null;
+function OpenSheet(panel) {
+  // iOS drops a modal that is presented while another is closing, so one that follows another waits.
+  const [hasTurn, setHasTurn] = useState(() => Platform.OS !== 'ios' || openSheets.get() === 0);
+  // A link can open another screen, which a modal would go on covering.
+  const visible = useIsFocused() && hasTurn;
   const close = () => panel.onClose();
+
+  useEffect(() => {
+    if (hasTurn) return;
+    const wait = setTimeout(setHasTurn, HANDOVER_MS, true);
+    return () => clearTimeout(wait);
+  }, [hasTurn]);
+
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={panel.title} onRequestClose={close}>
+    <Modal
+      visible={visible}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={panel.title}
+      onRequestClose={close}
+    >
       <KeyboardAvoidingView behavior="padding" style={styles.sheetDock}>
         <Panel {...panel} />
         <Pressable accessible={false} tabIndex={-1} onPress={close} style={styles.scrim} />
       </KeyboardAvoidingView>
     </Modal>
   );
+}
+
+/** A bottom sheet. Its children are mounted only while it is open. */
+export default function Sheet({ open = true, ...panel }) {
+  return open ? <OpenSheet {...panel} /> : null;
 }

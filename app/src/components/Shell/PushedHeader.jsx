@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import useHardwareBack from '../../hooks/useHardwareBack';
 import layout from '../../styles/layout.styles';
 import styles from '../../styles/page.styles';
 import IconButton from '../Common/IconButton';
@@ -10,6 +11,7 @@ export default function PushedHeader({ title, subtitle, action, closes, onBack, 
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
   const tone = dark ? 'onDark' : 'ink';
+  useHardwareBack(onBack);
 
   return (
     <View style={[styles.header, dark && styles.dark, { paddingTop: top }]}>
