@@ -10,10 +10,10 @@ export default function StatTiles({ stats, columns = 3 }) {
     <View style={styles.tiles}>
       {stats.map(({ label, value, hint }) => (
         <Card key={label} accessible style={[styles.tile, { flexBasis }]}>
-          <Text variant="heading" figures centred>
+          <Text variant="heading" figures centred maxFontSizeMultiplier={1.4}>
             {value ?? '—'}
           </Text>
-          <Text variant="tag" tone="second" centred>
+          <Text variant="tag" tone="second" centred maxFontSizeMultiplier={1.4}>
             {label}
           </Text>
           {hint ? (

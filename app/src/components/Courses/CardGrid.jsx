@@ -14,7 +14,7 @@ const nameOf = ({ at, figure }) => `holes.${at}.${figure}`;
 function TextLine({ texts: [label, ...figures], variant, style }) {
   return (
     <Row style={style}>
-      <Text variant={variant} centred style={styles.lineLabel}>
+      <Text variant={variant} centred maxFontSizeMultiplier={1.4} style={styles.lineLabel}>
         {label}
       </Text>
       {figures.map((text, column) => (

@@ -19,7 +19,7 @@ export default function IndexHero({ record }) {
 function CurrentIndex({ index, lowIndex, rounds }) {
   return (
     <>
-      <Row spread>
+      <Row spread wrap>
         <Text variant="display" tone="onDark" figures aria-label={`Index ${formatHandicap(index)}`}>
           {formatHandicap(index)}
         </Text>

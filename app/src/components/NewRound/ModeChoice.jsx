@@ -19,7 +19,7 @@ export default function ModeChoice({ value, onChange }) {
           >
             <Row gap="xs">
               <Icon name={icon} size={20} tone={chosen ? 'sky' : 'third'} />
-              <Text variant="label" tone={chosen ? 'onDark' : 'ink'} fill>
+              <Text variant="label" tone={chosen ? 'onDark' : 'ink'} fill maxFontSizeMultiplier={1.4}>
                 {label}
               </Text>
             </Row>

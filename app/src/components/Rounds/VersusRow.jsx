@@ -7,7 +7,12 @@ function Side({ own, other }) {
   return (
     <View style={styles.versusSide}>
       <View style={[styles.versusFigure, isBetter && styles.better]}>
-        <Text variant={isBetter ? 'strong' : 'body'} tone={isBetter ? 'good' : 'ink'} figures>
+        <Text
+          variant={isBetter ? 'strong' : 'body'}
+          tone={isBetter ? 'good' : 'ink'}
+          figures
+          maxFontSizeMultiplier={1.4}
+        >
           {own.value ?? '—'}
         </Text>
       </View>
@@ -21,7 +26,7 @@ export default function VersusRow({ label, left, right }) {
   return (
     <Row accessible role="group" aria-label={spoken} style={styles.versus}>
       <Side own={left} other={right} />
-      <Text variant="small" tone="second" centred style={styles.versusLabel}>
+      <Text variant="small" tone="second" centred maxFontSizeMultiplier={1.4} style={styles.versusLabel}>
         {label}
       </Text>
       <Side own={right} other={left} />

@@ -16,7 +16,9 @@ export default function Shortcuts() {
       {PLACES.map(({ screen, icon, tint }) => (
         <Card key={screen} label={screen} onPress={() => navigation.navigate(screen)} style={styles.shortcut}>
           <IconDisc name={icon} tint={tint} />
-          <Text variant="label">{screen}</Text>
+          <Text variant="label" maxFontSizeMultiplier={1.4}>
+            {screen}
+          </Text>
         </Card>
       ))}
     </Row>
