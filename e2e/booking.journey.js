@@ -126,3 +126,17 @@ test('a Bangkok slot on Saturday at 06:30, seen from London, is on Saturday at 0
   await see(page, /Continue with Sat .* at 06:30/);
   await snap(page, 'book-slots');
 });
+
+test('a course with no caddies offers none, and its cancellation reaches the golfer', async () => {
+  await server.sql('update tee_slots set caddie_fee = null where id = $1', [(await slotAt('16:00')).id]);
+  const { page, bookings } = await openConfirm('16:00', day);
+  await button(page, 'Increase Carts').waitFor();
+  assert.equal(await page.getByRole('switch', { name: 'Caddie' }).count(), 0);
+  await button(page, 'Confirm · $42.50').click();
+  await see(page, 'You’re booked');
+
+  await server.sql(`update bookings set status = 'cancelled' where id = $1`, [(await bookings())[0].id]);
+  await page.goto(`${server.origin}/app/inbox`);
+  await pressStarting(page, /The course cancelled your booking at Juniper.* at 16:00/);
+  await see(page, /^Cancelled$/);
+});

@@ -122,6 +122,18 @@ test('when the answer to a post is lost, the text is kept and Retry posts it onc
   );
 });
 
+test('a double tap on Post uploads once and posts once', async () => {
+  const ana = await server.makeGolfer('Ana Lind');
+  const page = await openPhone({ golfer: ana, path: 'new-post' });
+  await attach(page, 'Add photos', await photoUnder('#8fcbe8'));
+  await button(page, 'Remove photo 1').waitFor();
+  const sent = [];
+  page.on('request', (request) => request.method() === 'POST' && sent.push(new URL(request.url()).pathname));
+  await button(page, 'Post').evaluate((post) => [post.click(), post.click()]);
+  await see(page, 'Posted');
+  assert.deepEqual(sent, ['/media', '/posts']);
+});
+
 test('one golfer starts a group; another finds it, joins, reads its posts and board, and takes it over', async () => {
   const [ana, cho] = await Promise.all([server.makeGolfer('Ana Lind'), server.makeGolfer('Cho Min-seo')]);
   await Promise.all([playedRound(ana, 1), playedRound(cho, 0)]);

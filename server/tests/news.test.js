@@ -22,6 +22,7 @@ test('an item dated in the future stays hidden', async () => {
      values ('article', 'soft', 'Embargoed', now() + interval '1 day') returning id`,
   );
   assert.deepEqual(await listed('type=article&category=soft'), []);
+  assert.deepEqual(await listed('category=&type=&cursor='), await listed(''));
   await assertRefused(guest.send('GET', `/news/${id}`), 404);
 });
 

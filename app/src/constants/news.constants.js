@@ -1,4 +1,5 @@
 export const NEWS_KEYS = {
+  lists: ['news', 'list'],
   list: (category) => ['news', 'list', category],
   item: (itemId) => ['news', 'item', itemId],
 };

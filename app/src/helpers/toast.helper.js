@@ -20,9 +20,11 @@ export function showToast(message, action) {
   expiry = setTimeout(hideToast, action ? DECIDING_MS : READING_MS);
 }
 
-/** Offers Retry unless the server has refused, when sending the same again would change nothing. */
+/** Offers Retry unless the server has refused, when it would change nothing. Answers how to take the toast down. */
 export function showFailure(error, retry) {
   showToast(error.message, error.isFinal ? undefined : { label: 'Retry', onPress: retry });
+  const shown = toastStore.get();
+  return () => toastStore.get() === shown && hideToast();
 }
 
 /** How many sheets are open. While any is, it draws the toast instead of the page beneath. */

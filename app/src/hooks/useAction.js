@@ -1,4 +1,5 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { replaceEqualDeep, useMutation, useQueryClient } from '@tanstack/react-query';
+import { useRef } from 'react';
 import { showFailure } from '../helpers/toast.helper';
 
 /**
@@ -14,13 +15,24 @@ export default function useAction({ invalidates = [], inlineRefusal = false, onS
       return onSuccess?.(...outcome);
     },
   });
+  const lastTry = useRef(null);
   const showsInline = (error) => inlineRefusal && error?.kind === 'refused' && error.status < 500;
 
   // Retry goes through here again, so that the caller's own callbacks still run.
   function mutate(input, callbacks) {
-    mutation.mutateAsync(input, callbacks).catch((error) => {
-      if (!showsInline(error)) showFailure(error, () => mutate(input, callbacks));
-    });
+    const last = lastTry.current;
+    // A second tap can come before the button is drawn as busy, and a Retry left up would send it all again.
+    if (last?.isSending && replaceEqualDeep(last.input, input) === last.input) return;
+    last?.hideFailure?.();
+
+    const thisTry = { input, isSending: true };
+    lastTry.current = thisTry;
+    mutation
+      .mutateAsync(input, callbacks)
+      .catch((error) => {
+        if (!showsInline(error)) thisTry.hideFailure = showFailure(error, () => mutate(input, callbacks));
+      })
+      .finally(() => (thisTry.isSending = false));
   }
 
   return { ...mutation, mutate, refusal: showsInline(mutation.error) ? mutation.error : null };

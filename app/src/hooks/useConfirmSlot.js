@@ -23,8 +23,9 @@ export default function useConfirmSlot(slot, players) {
   function showBooking(booking, asked) {
     haptics.succeed();
     if (!navigation.isFocused()) return showToast(`Booked for ${whenText(booking)}`);
-    if (partyText(booking) === partyText(asked)) hideToast();
-    else showToast('Your first try had gone through, so your later changes were not made.');
+    if (partyText(booking) !== partyText(asked)) {
+      showToast('Your first try had gone through, so your later changes were not made.');
+    }
     const [tabs] = navigation.getState().routes;
     navigation.reset({ index: 1, routes: [tabs, { name: 'Booking', params: { bookingId: id, justBooked: true } }] });
   }

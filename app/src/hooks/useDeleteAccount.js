@@ -8,7 +8,7 @@ import useSession from './useSession';
 const QUESTION = {
   title: 'Delete your account?',
   message:
-    'Your profile, rounds, handicap, posts and reviews go for good. Cards you shared keep your scores under no name.',
+    'Your profile, rounds, handicap, posts and reviews go for good, and your bookings are cancelled. Cards you shared keep your scores under no name.',
   confirmLabel: 'Delete for good',
   destructive: true,
 };

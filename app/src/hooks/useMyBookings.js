@@ -1,6 +1,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { MY_BOOKING_KEYS, TEE_TIME_KEYS } from '../constants/teeTimes.constants';
 import { confirm } from '../helpers/confirm.helper';
+import { listedCopy } from '../helpers/listedCopy.helper';
 import { whenText } from '../helpers/teeTimeText.helper';
 import { showToast } from '../helpers/toast.helper';
 import { cancelMyBooking, fetchMyBooking, fetchMyBookings } from '../services/teeTimes.api';
@@ -11,18 +12,12 @@ import usePagedQuery from './usePagedQuery';
 export const useMyBookings = (when) =>
   usePagedQuery({ queryKey: MY_BOOKING_KEYS.list(when), fetchPage: (cursor) => fetchMyBookings(when, cursor) });
 
-/** Starts from a list's copy, so that a booking opens at the course with no signal. */
 export function useMyBooking(bookingId) {
   const queryClient = useQueryClient();
-  const listed = () =>
-    queryClient
-      .getQueriesData({ queryKey: MY_BOOKING_KEYS.lists })
-      .flatMap(([, list]) => list?.pages.flatMap((page) => page.items) ?? [])
-      .find(({ id }) => id === bookingId);
   return useQuery({
     queryKey: MY_BOOKING_KEYS.one(bookingId),
     queryFn: () => fetchMyBooking(bookingId),
-    initialData: listed,
+    initialData: () => listedCopy(queryClient, MY_BOOKING_KEYS.lists, bookingId),
     initialDataUpdatedAt: 1,
   });
 }

@@ -1,5 +1,6 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { NEWS_KEYS } from '../constants/news.constants';
+import { listedCopy } from '../helpers/listedCopy.helper';
 import { showToast } from '../helpers/toast.helper';
 import { fetchNews, fetchNewsItem, sendQuizAnswers, sendVote } from '../services/news.api';
 import useAction from './useAction';
@@ -11,13 +12,20 @@ export const useNews = (category) =>
     fetchPage: (cursor) => fetchNews(category ?? undefined, cursor),
   });
 
-export const useNewsItem = (itemId) =>
-  useQuery({
+export function useNewsItem(itemId) {
+  const queryClient = useQueryClient();
+  return useQuery({
     queryKey: NEWS_KEYS.item(itemId),
     queryFn: () => fetchNewsItem(itemId),
+    initialData() {
+      const item = listedCopy(queryClient, NEWS_KEYS.lists, itemId);
+      // A list holds neither the golfer's vote nor a quiz's questions.
+      return ['poll', 'quiz'].includes(item?.type) ? undefined : item;
+    },
     staleTime: 0,
     meta: { outlastsSignIn: true },
   });
+}
 
 /** A vote refused as the golfer's second still ends with the results. */
 export function useVote(pollId) {

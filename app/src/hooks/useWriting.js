@@ -1,4 +1,3 @@
-import { hideToast } from '../helpers/toast.helper';
 import useAction from './useAction';
 import useDiscardWarning from './useDiscardWarning';
 import useDraftId from './useDraftId';
@@ -16,8 +15,6 @@ export default function useWriting({ schema, name = 'text', request, invalidates
     mutationFn: (draft) => sendWithId(draft, request),
     invalidates,
     onSuccess(saved) {
-      // A Retry left over from an earlier try would send it again.
-      hideToast();
       const typedMoreMeanwhile = form.getValues(name).trim() !== saved[name];
       if (!typedMoreMeanwhile) form.reset();
     },

@@ -2,7 +2,6 @@ import { groupSchema } from '@golf-community/rules/schemas/circle';
 import { Button, Page } from '../../components/Common';
 import { FormField } from '../../components/Form';
 import SharingNotice from '../../components/Groups/SharingNotice';
-import { hideToast } from '../../helpers/toast.helper';
 import useDiscardWarning from '../../hooks/useDiscardWarning';
 import useGroupActions from '../../hooks/useGroupActions';
 import useSchemaForm from '../../hooks/useSchemaForm';
@@ -13,7 +12,6 @@ export default function NewGroupScreen({ navigation }) {
   const allowLeaving = useDiscardWarning(form.formState.isDirty);
 
   function open(group) {
-    hideToast();
     allowLeaving();
     navigation.replace('Group', { groupId: group.id });
   }

@@ -2,8 +2,8 @@ import { newBookingSchema, partySize } from '@golf-community/rules/schemas/booki
 import { calendarDate, clockTime } from '@golf-community/rules/schemas/fields';
 import { z } from 'zod';
 import { cursor } from '../../http/paging.js';
-import { idParams, listOf } from '../../http/shapes.js';
-import { directoryQuery, unlessBlank } from '../courses/directoryRoutes.js';
+import { idParams, listOf, unlessBlank } from '../../http/shapes.js';
+import { directoryQuery } from '../courses/directoryRoutes.js';
 import { booking, offers, openDays, teeSlot, teeSlotAtCourse } from './shapes.js';
 import { findSlot, listOpenDays, listSlots, searchOffers } from './slots.js';
 import { book, cancel, findBooking, listBookings } from './store.js';

@@ -1,13 +1,11 @@
 import { country } from '@golf-community/rules/schemas/fields';
 import { z } from 'zod';
 import { cursor, wholeList } from '../../http/paging.js';
-import { listOf } from '../../http/shapes.js';
+import { listOf, unlessBlank } from '../../http/shapes.js';
 import { listMarkers } from './markers.js';
 import { listCountries, searchCourses } from './search.js';
 import { courseSummary, marker } from './shapes.js';
 
-/** A field sent empty, as in `?q=&lat=`, was not given. */
-export const unlessBlank = (schema) => z.preprocess((text) => (text === '' ? undefined : text), schema.optional());
 const degrees = (limit) => z.coerce.number().min(-limit).max(limit);
 
 const filters = z.object({

@@ -1,7 +1,7 @@
 import { wholeNumber } from '@golf-community/rules/schemas/fields';
 import { z } from 'zod';
 import { cursor } from '../../http/paging.js';
-import { idParams, instant, listOf } from '../../http/shapes.js';
+import { idParams, instant, listOf, unlessBlank } from '../../http/shapes.js';
 import { castVote, listNews, markQuiz, readNewsItem } from './store.js';
 
 const type = z.enum(['article', 'album', 'video', 'poll', 'quiz']);
@@ -37,7 +37,7 @@ export default async function newsRoutes(app) {
       config: { guest: true },
       schema: {
         summary: 'Published news, newest first',
-        querystring: z.object({ category: category.optional(), type: type.optional(), cursor }),
+        querystring: z.object({ category: unlessBlank(category), type: unlessBlank(type), cursor }),
         response: { 200: listOf(newsItem) },
       },
     },
