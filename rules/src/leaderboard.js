@@ -1,4 +1,6 @@
-const byName = new Intl.Collator('en').compare;
+// Making a collator is slow enough to show in the app's start-up, so it waits for the first name.
+let collator;
+export const byName = (a, b) => (collator ??= new Intl.Collator('en')).compare(a, b);
 
 const OUT_OF_THE_RUNNING = ['withdrawn', 'no_return', 'disqualified'];
 

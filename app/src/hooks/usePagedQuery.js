@@ -1,14 +1,16 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
+export const pagedOptions = ({ fetchPage, ...options }) => ({
+  queryFn: ({ pageParam }) => fetchPage(pageParam ?? undefined),
+  initialPageParam: null,
+  getNextPageParam: (page) => page.nextCursor,
+  ...options,
+});
+
 /** A query over a `{ items, nextCursor }` route. `items` holds every page loaded so far. */
-export default function usePagedQuery({ fetchPage, ...options }) {
-  const query = useInfiniteQuery({
-    queryFn: ({ pageParam }) => fetchPage(pageParam ?? undefined),
-    initialPageParam: null,
-    getNextPageParam: (page) => page.nextCursor,
-    ...options,
-  });
+export default function usePagedQuery(options) {
+  const query = useInfiniteQuery(pagedOptions(options));
   const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
   return { ...query, items };
 }

@@ -1,7 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import * as SplashScreen from 'expo-splash-screen';
-import { useState } from 'react';
 import QuestionDialog from '../components/Shell/QuestionDialog';
 import { navigatorTheme } from '../theme/libraries';
 import AfterFirstPaint from './AfterFirstPaint';
@@ -16,15 +15,13 @@ const BROWSER_TITLE = { formatter: () => 'Golf Community' };
 SplashScreen.preventAutoHideAsync();
 
 export default function AppNavigator() {
-  const [painted, setPainted] = useState(false);
-
-  function onReady() {
-    SplashScreen.hide();
-    setPainted(true);
-  }
-
   return (
-    <NavigationContainer theme={navigatorTheme} linking={linking} documentTitle={BROWSER_TITLE} onReady={onReady}>
+    <NavigationContainer
+      theme={navigatorTheme}
+      linking={linking}
+      documentTitle={BROWSER_TITLE}
+      onReady={SplashScreen.hide}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={HomeTabs} />
         {STACK_ROUTES.map((row) => (
@@ -33,7 +30,7 @@ export default function AppNavigator() {
           </Stack.Screen>
         ))}
       </Stack.Navigator>
-      {painted && <AfterFirstPaint />}
+      <AfterFirstPaint />
       <QuestionDialog />
     </NavigationContainer>
   );

@@ -1,3 +1,4 @@
+import { byName } from '@golf-community/rules/leaderboard';
 import { ENTRY_STATUSES } from '@golf-community/rules/tournament';
 import { useState } from 'react';
 import { FlatList } from 'react-native';
@@ -11,7 +12,6 @@ import { flightOf, handicapText, startText } from '../../helpers/tournament.help
 import useTournament from '../../hooks/useTournament';
 
 const MOST_WITHOUT_SEARCH = 8;
-const byName = new Intl.Collator().compare;
 
 export default function EntrantsScreen({ route, navigation }) {
   const { tournamentId } = route.params;
