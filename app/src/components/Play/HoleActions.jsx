@@ -1,5 +1,6 @@
 import { holeInPlay } from '@golf-community/rules/cardProgress';
 import { useNavigation } from '@react-navigation/native';
+import { memo, useDeferredValue } from 'react';
 import { isAt, isPending } from '../../helpers/draft.helper';
 import { pressOnLift } from '../../helpers/lift.helper';
 import useDrafts from '../../hooks/useDrafts';
@@ -26,9 +27,8 @@ function useNextStep(entry, hasDrafts) {
   return { label: card.mode === 'group' ? 'Finish this card' : 'Finish round', onPress: finish };
 }
 
-export default function HoleActions({ entry }) {
-  const { card, place, lastSave } = useHole();
-  const hasDrafts = useDrafts((drafts) => drafts.some((draft) => isAt(draft, card, place) && isPending(draft, card)));
+const Actions = memo(function Actions({ entry, hasDrafts }) {
+  const { place, lastSave } = useHole();
   const undoes = hasDrafts ? `changes to hole ${place.number}` : lastSave && `saving hole ${lastSave.number}`;
   const nextStep = useNextStep(entry, hasDrafts);
   return (
@@ -43,4 +43,12 @@ export default function HoleActions({ entry }) {
       <Button fill {...nextStep} {...pressOnLift(nextStep.onPress)} />
     </>
   );
+});
+
+export default function HoleActions({ entry }) {
+  const { card, place } = useHole();
+  const hasDrafts = useDrafts((drafts) => drafts.some((draft) => isAt(draft, card, place) && isPending(draft, card)));
+  // The eye is on the score just tapped, so its total is drawn first and Save lights up a frame later.
+  const hadDrafts = useDeferredValue(hasDrafts);
+  return <Actions entry={entry} hasDrafts={hasDrafts && hadDrafts} />;
 }
