@@ -1,6 +1,6 @@
 const METRES_PER_YARD = 0.9144;
 
-export const toYards = (metres) => Math.round(metres / METRES_PER_YARD);
+const toYards = (metres) => Math.round(metres / METRES_PER_YARD);
 export const toMetres = (yards) => Math.round(yards * METRES_PER_YARD);
 
 export const metresIn = (unit) => (unit === 'yards' ? METRES_PER_YARD : 1);

@@ -17,7 +17,7 @@ export const holesOf = ({ numbers, pars, strokes, putts, fairways, girs, penalti
   }));
 
 /** Eighteen holes, each holed out. */
-export const isFullRound = (line) => line.thru === 18 && line.gross !== null;
+const isFullRound = (line) => line.thru === 18 && line.gross !== null;
 
 const FULL_LENGTH_PAR = 66;
 

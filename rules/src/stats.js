@@ -3,7 +3,7 @@ import { sum } from './arithmetic.js';
 export const SCORE_NAMES = ['eagle', 'birdie', 'par', 'bogey', 'double'];
 
 /** Eagles take in anything better, and doubles anything worse. */
-export const scoreName = (toPar) => SCORE_NAMES[Math.max(-2, Math.min(2, toPar)) + 2];
+const scoreName = (toPar) => SCORE_NAMES[Math.max(-2, Math.min(2, toPar)) + 2];
 
 function tally(holes, figure) {
   const figures = holes.map(figure).filter((value) => value != null);

@@ -21,7 +21,7 @@ export function sideName(card, side) {
   return (playing.length > 0 ? playing : players).map((player) => shortName(player, card)).join(' & ');
 }
 
-export function scoreName(strokes, par) {
+function scoreName(strokes, par) {
   if (strokes === 1) return 'hole in one';
   return SCORE_NAMES[strokes - par] ?? `${strokes - par} over`;
 }

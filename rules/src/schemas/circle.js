@@ -3,7 +3,7 @@ import { MAX_IMAGES } from '../mediaLimits.js';
 import { MAX_TAGS } from '../notifications.js';
 import { id, mediaUrl, requiredText } from './fields.js';
 
-export const MAX_POST_LENGTH = 2000;
+const MAX_POST_LENGTH = 2000;
 export const IMAGES_OR_VIDEO = `Attach up to ${MAX_IMAGES} photos, or one video.`;
 
 /** What the golfer types and chooses. Files are not in it, as they have no URL until they are uploaded. */

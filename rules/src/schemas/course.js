@@ -3,20 +3,20 @@ import { settleStrokeIndexes } from '../strokeIndexes.js';
 import { country, id, requiredText, wholeNumber } from './fields.js';
 
 export const MAX_REVIEW_LENGTH = 1000;
-export const MAX_HOLE_NOTE_LENGTH = 1000;
+const MAX_HOLE_NOTE_LENGTH = 1000;
 export const MAX_TEE_SETS = 24;
 
 const RATING_RANGE = 'The course rating must be from 20.0 to 90.0.';
 // Wide enough for any real tee, and narrow enough to catch a nine's rating typed for eighteen holes.
 const RATING_TO_PAR = { min: 0.7, max: 1.3 };
 
-export const courseRating = z
+const courseRating = z
   .number(RATING_RANGE)
   .min(20, RATING_RANGE)
   .max(90, RATING_RANGE)
   .multipleOf(0.1, 'Give the course rating to one decimal, like 71.9.');
 
-export const slope = wholeNumber('Slope', 55, 155);
+const slope = wholeNumber('Slope', 55, 155);
 export const holeNumber = wholeNumber('The hole number', 1, 18);
 
 const holeSchema = z.object({

@@ -76,7 +76,7 @@ export const newRoundSchema = z.object({
     .max(MAX_PLAYERS, `A round takes up to ${MAX_PLAYERS} players.`),
 });
 
-export const holeScoreSchema = z.object({
+const holeScoreSchema = z.object({
   playerId: id,
   strokes: wholeNumber('Strokes', ...SCORE_RANGES.strokes).nullish(),
   pickedUp: z.boolean().nullish(),

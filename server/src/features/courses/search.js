@@ -7,12 +7,12 @@ import { courseColumns } from './store.js';
 export const matchesText = (c, text) => `(${c}.listed and ${c}.search @@ (select course_query(${text})))`;
 
 /** Sorts nearest first, on the index. Courses with no coordinates come last. */
-export const nearness = (c, lat, lng) => `(${c}.point <-> globe_point(${lat}, ${lng}))`;
+const nearness = (c, lat, lng) => `(${c}.point <-> globe_point(${lat}, ${lng}))`;
 
 const EARTH_DIAMETER_KM = 12742;
 
 /** The great-circle distance to a tenth of a kilometre, or null when either place is unknown. */
-export const distanceKm = (c, lat, lng) =>
+const distanceKm = (c, lat, lng) =>
   `case when ${c}.lat is not null and ${lat}::float8 is not null
      then round((${EARTH_DIAMETER_KM} * asin(least(1, ${nearness(c, lat, lng)} / 2)))::numeric, 1) end`;
 

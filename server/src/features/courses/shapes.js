@@ -26,7 +26,7 @@ export const courseSummary = z.object({
   reviewCount: z.number(),
 });
 
-export const teeSet = z.object({
+const teeSet = z.object({
   id: z.string(),
   name: z.string(),
   gender: z.enum(['men', 'women']).nullable(),

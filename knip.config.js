@@ -1,0 +1,21 @@
+// Finds unused files, exports and dependencies. An entry is loaded by a command, or by being in its folder.
+export default {
+  ignore: ['bench/skeleton/**'],
+  ignoreBinaries: ['psql', 'weed', 'golf-community'],
+  workspaces: {
+    '.': { entry: ['bench/*.bench.js', 'e2e/**/*.{journey,real}.js', 'scripts/*.js', 'scripts/demo/serve.js'] },
+    rules: { entry: ['tests/**/*.{test,real}.js'], includeEntryExports: true },
+    server: {
+      entry: [
+        'src/features/*/routes.js',
+        'src/{commands,importers/kinds,samples/kinds}/*.js',
+        'tests/**/*.{test,real,fault,check}.js',
+      ],
+    },
+    app: {
+      entry: ['src/**/*.{web,ios,android}.{js,jsx}', 'tests/support/device/*', 'scripts/*.mjs'],
+      // expo-font needs the first without declaring it, and app.config.js names the second only for plain HTTP.
+      ignoreDependencies: ['expo-asset', 'expo-build-properties'],
+    },
+  },
+};
