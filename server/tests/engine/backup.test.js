@@ -5,7 +5,7 @@ import { dirname, join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { after, test } from 'node:test';
 import { fileURLToPath } from 'node:url';
-import { FORMAT, writeArchive } from '../../src/backup/archive.js';
+import { FORMAT, readArchive, writeArchive } from '../../src/backup/archive.js';
 import { backUp } from '../../src/backup/backUp.js';
 import { listDataTables, listForeignKeys, listTables } from '../../src/backup/catalog.js';
 import { restore } from '../../src/backup/restore.js';
@@ -118,17 +118,18 @@ test("an earlier release's backup is migrated, and an editor's own table is name
   assert.deepEqual(await second.all('select email from users'), [{ email: 'ann@example.com' }]);
 });
 
-// One real backup from each release, of a sample golfer with three submitted rounds. They are never made again.
+// One real backup from each release, in which sample golfers have used every feature. They are never made again.
 const KEPT_BACKUPS = fileURLToPath(new URL('backups', import.meta.url));
 
 for (const file of readdirSync(KEPT_BACKUPS)) {
-  test(`${file} still restores, with the golfer's handicap and media`, async () => {
+  test(`${file} still restores, with every row, a golfer's handicap and the media`, async () => {
     const target = await emptied(second);
     await restore(target, join(KEPT_BACKUPS, file));
-    assert.deepEqual(await second.all('select display_name, handicap_index from users'), [
-      { displayName: 'Sample Ann', handicapIndex: 18 },
-    ]);
-    assert.equal(await second.run('select from score_writes'), 54);
+    for await (const { table, rows } of readArchive(join(KEPT_BACKUPS, file))) {
+      if (table) assert.equal(await second.run(`select from ${table}`), rows.length, table);
+    }
+    const ann = await second.one(`select handicap_index from users where display_name = 'Sample Ann'`);
+    assert.equal(ann.handicapIndex, 18);
     assert.equal(String(await buffer(await target.files.get('sample.txt'))), 'Fore!');
   });
 }
