@@ -87,7 +87,7 @@ test('a golfer sees their strokes and record, and with no signal reads the guide
   await figure(page, 'Hole 3, 148 yd, par 3, stroke index 17, You get 1 stroke');
   await snap(page, 'courses-strokes');
   await page.goBack();
-  await button(page, 'Hole 3 guide').click();
+  await button(page, /^Hole 3 Par/).click();
   await figure(page, 'Map of hole 3');
 
   await page.context().setOffline(true);
@@ -112,7 +112,7 @@ test('a golfer sees their strokes and record, and with no signal reads the guide
 
 test('a course once opened has its card and guide after a restart with no signal', async () => {
   const page = await openPhone({ path: GANNET_POINT });
-  await button(page, 'Hole 3 guide').waitFor();
+  await button(page, /^Hole 3 Par/).waitFor();
   await page.waitForFunction(() => Object.keys(localStorage).some((key) => /^opened-courses:.*guide/.test(key)));
   await page.route(
     (url) => !url.pathname.startsWith('/app'),
@@ -120,7 +120,7 @@ test('a course once opened has its card and guide after a restart with no signal
   );
 
   await page.reload();
-  await button(page, 'Hole 3 guide').click();
+  await button(page, /^Hole 3 Par/).click();
   await figure(page, 'Map of hole 3');
 });
 

@@ -28,7 +28,7 @@ test('a new golfer goes from sign-up to an index by typing three paper cards', a
   await page.getByRole('radio').first().click();
   await button(page, 'Continue').click();
 
-  await button(page, 'Handicap index not yet calculated').click();
+  await button(page, 'HCP: no handicap index yet').click();
   await see(page, 'Submit 3 rounds');
   await snap(page, 'handicap-none');
   await button(page, 'Add a past round').click();
@@ -64,7 +64,7 @@ test('a new golfer goes from sign-up to an index by typing three paper cards', a
   await see(page, '89 or better');
   await snap(page, 'handicap-today');
   await page.goto(`${server.origin}/app/`);
-  await button(page, `Handicap index ${index}`).waitFor();
+  await button(page, `HCP ${index}: your handicap index`).waitFor();
 });
 
 test('a spreadsheet is previewed and imported, and its export gives a new account the same index', async () => {

@@ -15,13 +15,13 @@ const picturesLoaded = (page, count) =>
 
 test('a guest reads an article, and pages through an album', async () => {
   const page = await openPhone({ path: 'news' });
-  await button(page, 'Why a bad hole cannot wreck your handicap').click();
+  await button(page, /Why a bad hole cannot wreck your handicap/).click();
   await see(page, 'Write down the 9, and the app does the rest.');
   await snap(page, 'news-article');
   await button(page, 'Back').click();
 
   await choose(page, /^Events/);
-  await button(page, 'From first light to last putt').click();
+  await button(page, /From first light to last putt/).click();
   await picturesLoaded(page, 3);
   await snap(page, 'news-album');
   await button(page, 'Open photo 3 of 3').click();
@@ -45,14 +45,14 @@ test("the editor's video shows its picture, plays when pressed, and stops on goi
   const page = await openPhone({ path: 'news', viewport: { width: 320, height: 640 } });
   await picturesLoaded(page, 2);
   await snap(page, 'news-list-narrow');
-  await button(page, 'The winning putt').click();
+  await button(page, /The winning putt/).click();
   await button(page, 'Play video').locator('img').waitFor();
   await snap(page, 'news-video');
   await button(page, 'Play video').click();
   await page.waitForFunction(() => document.querySelector('video')?.currentTime > 0);
   await snap(page, 'news-video-playing');
   await button(page, 'Back').click();
-  await button(page, 'The winning putt').waitFor();
+  await button(page, /The winning putt/).waitFor();
   assert.equal(await page.locator('video').count(), 0);
 });
 
@@ -62,7 +62,7 @@ test('acceptance check 10: a second vote is rejected and the results are shown',
   const page = await openPhone({ golfer, path: 'news' });
   await see(page, poll.title);
   await snap(page, 'news-list');
-  await button(page, poll.title).click();
+  await page.getByRole('button', { name: poll.title }).click();
   await choose(page, 'Driving');
   await golfer.post(`/polls/${poll.id}/vote`, { choice: 3 });
   await button(page, 'Vote').click();
@@ -74,7 +74,7 @@ test('acceptance check 10: a second vote is rejected and the results are shown',
 
 test('a quiz ends with its score', async () => {
   const page = await openPhone({ golfer: await server.makeGolfer(), path: 'news' });
-  await button(page, 'Three questions on the Rules').click();
+  await button(page, /Three questions on the Rules/).click();
   for (const answer of ['14', '5 minutes', 'Knee']) await choose(page, answer);
   await snap(page, 'news-quiz');
   await button(page, 'See my score').click();
@@ -85,7 +85,7 @@ test('a golfer starts a thread, replies and deletes the reply', async () => {
   const page = await openPhone({ golfer: await server.makeGolfer(), path: 'forum' });
   await field(page, 'Start a thread').fill('Best ball for winter?');
   await button(page, 'Send').click();
-  await button(page, 'Best ball for winter?').click();
+  await button(page, /Best ball for winter/).click();
   await field(page, 'Add a reply').fill('A yellow one.');
   await button(page, 'Send').click();
   await button(page, 'Delete reply').waitFor();

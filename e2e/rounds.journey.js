@@ -49,13 +49,13 @@ test('acceptance check 7: differentials of 18.2, 20.5 and 22.0 give an index of 
   for (const { id } of rounds.slice(0, 2)) await ana.post(`/rounds/${id}/submit`);
 
   const page = await openPhone({ golfer: ana, path: 'score' });
-  await button(page, 'Handicap index not yet calculated').waitFor();
+  await button(page, 'HCP: no handicap index yet').waitFor();
   await buttonWith(page, /Finished/).click();
   await button(page, 'Submit for handicap').click();
   await see(page, 'Your index is 18.2');
   await snap(page, 'rounds-submitted');
   await button(page, 'Back').click();
-  await button(page, 'Handicap index 18.2').waitFor();
+  await button(page, 'HCP 18.2: your handicap index').waitFor();
   await snap(page, 'rounds-home');
 
   const record = await ana.get('/me/handicap');

@@ -180,7 +180,7 @@ test('on 18, a 6 on hole 4 is changed to 5 from the full card, and we are back o
   await see(page, `${gross} (+1)`);
 
   await button(page, 'Full card').tap();
-  await button(page, 'Hole 4, par 5: Ana 6, bogey').tap();
+  await button(page, /^Hole 4, Par 5.* Ana 6, bogey/).tap();
   await saveHole(page, 4, 5);
   await onHole(page, 18);
   await see(page, `${gross - 1} (E)`);

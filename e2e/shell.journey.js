@@ -28,7 +28,7 @@ test('acceptance check 1: a guest who opens Score is asked to sign in, and is ba
   await snap(page, 'shell-first-profile');
   await button(page, 'Continue').click();
 
-  await button(page, 'Handicap index not yet calculated').waitFor();
+  await button(page, 'HCP: no handicap index yet').waitFor();
   assert.equal(await tab(page, 'Score').getAttribute('aria-selected'), 'true');
   await snap(page, 'shell-signed-in');
 });

@@ -13,7 +13,7 @@ const LISTED = LAST_NAMES.flatMap((last) => FIRST_NAMES.map((first) => `${first}
 const CHAT = ['Saturday:', ...LISTED.map((name, at) => `${at + 1}. ${name} (${(4 + at * 0.7).toFixed(1)})`)].join('\n');
 
 const choose = (page, name) => page.getByRole('radio', { name, exact: true }).click();
-const rowFor = (page, name) => page.getByRole('button', { name: new RegExp(`^${name}`) });
+const rowFor = (page, name) => page.getByRole('button', { name: new RegExp(`^(.* )?${name}`) });
 const back = (page) => button(page, 'Back').click();
 
 async function setUpTheDay(organiser) {
@@ -21,7 +21,7 @@ async function setUpTheDay(organiser) {
   await see(page, 'No tournaments yet');
   await button(page, 'Create').click();
   await field(page, 'Name').fill('Sample Society Cup');
-  await page.getByRole('button', { name: /^Tee: / }).waitFor();
+  await page.getByRole('button', { name: /^Tee[: ]/ }).waitFor();
   await choose(page, '2');
   await snap(page, 'tournament-new');
   await button(page, 'Create tournament').click();
@@ -134,15 +134,15 @@ test('a 40-player shotgun Stableford runs from a pasted list to the prizes', asy
   }
   await playHoles(0, 7);
 
-  await button(desk, 'Flights').click();
+  await button(desk, /^Flights/).click();
   await rowFor(desk, leaver.name).click();
-  await button(desk, 'Status').click();
+  await button(desk, /^Status/).click();
   await choose(desk, 'Withdrawn');
   await see(desk, 'Withdrawn. Scores are kept');
   await snap(desk, 'tournament-player');
   await back(desk);
   await rowFor(desk, paper.name).click();
-  await button(desk, 'Enter a paper card').click();
+  await button(desk, /^Enter a paper card/).click();
   await desk.getByRole('textbox', { name: /^Hole 1,/ }).click();
   await desk.keyboard.type(
     holesFrom(1, 18)
@@ -182,8 +182,8 @@ test('a 40-player shotgun Stableford runs from a pasted list to the prizes', asy
   await playHoles(7, 18);
   const anasLine = anasCard.players.find((line) => line.userId === ana.id);
   await desk.goto(`${server.origin}/app${url}/leaderboard`);
-  await rowFor(desk, 'Ana Lind, tied 1').click();
-  await button(desk, 'Enter a paper card').click();
+  await rowFor(desk, 'tied 1 Ana Lind').click();
+  await button(desk, /^Enter a paper card/).click();
   for (const [number, change] of [
     [3, -1],
     [12, 1],
@@ -195,7 +195,7 @@ test('a 40-player shotgun Stableford runs from a pasted list to the prizes', asy
   await eventually(async () => assert.equal((await organiser.get(`${url}/corrections`)).items.length, 2));
 
   await desk.goto(`${server.origin}/app${url}`);
-  await rowFor(desk, 'Ben Roy, tied 1').waitFor();
+  await rowFor(desk, 'tied 1 Ben Roy').waitFor();
   await snap(desk, 'tournament-live');
   await button(desk, 'Corrections').click();
   await see(desk, `${netPar(anasLine, 12)} → ${netPar(anasLine, 12) + 1}`);

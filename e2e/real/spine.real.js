@@ -51,7 +51,7 @@ test('a golfer finds College Fields, submits three rounds, and has the right ind
     await playAndSubmit(page, gross);
   }
   // The best of three counts: (85 − 71.9) × 113 ÷ 128 = 11.56.
-  await button(page, 'Handicap index 11.6').waitFor();
+  await button(page, 'HCP 11.6: your handicap index').waitFor();
 
   await server.restart();
   const newPhone = await openPhone({ path: 'score' });
@@ -59,7 +59,7 @@ test('a golfer finds College Fields, submits three rounds, and has the right ind
   await field(newPhone, 'Email').fill('mei@example.com');
   await field(newPhone, 'Password').fill('fairways and greens');
   await button(newPhone, 'Sign in').click();
-  await button(newPhone, 'Handicap index 11.6').waitFor();
+  await button(newPhone, 'HCP 11.6: your handicap index').waitFor();
   for (const gross of [89, 95, 85]) {
     await newPhone.getByRole('button', { name: new RegExp(`${COURSE}.*Submitted\\s*${gross}`) }).waitFor();
   }

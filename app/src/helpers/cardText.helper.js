@@ -26,10 +26,9 @@ function scoreName(strokes, par) {
   return SCORE_NAMES[strokes - par] ?? `${strokes - par} over`;
 }
 
-export function spokenScore(score) {
-  if (!score) return 'no score';
-  const strokes = score.pickedUp ? 'picked up' : `${score.strokes}, ${scoreName(score.strokes, score.par)}`;
-  return score.clash ? `${strokes}, in dispute` : strokes;
+export function spokenScore(score, received) {
+  const strokes = score && (score.pickedUp ? 'picked up' : `${score.strokes}, ${scoreName(score.strokes, score.par)}`);
+  return [strokes ?? 'no score', score?.clash && 'in dispute', receivedText(received)].filter(Boolean).join(', ');
 }
 
 export function receivedText(received) {

@@ -43,10 +43,11 @@ export const boardCells = (row, holeCount) => ({
   points: row.thru === 0 ? '–' : String(row.points),
 });
 
-export function spokenRow(row, format) {
-  const standing = row.position?.replace('T', 'tied ') ?? (row.status !== 'playing' && ENTRY_STATUSES[row.status].name);
-  const score = [formatToPar(row.toPar), format === 'stableford' && counted(row.points, 'point'), `thru ${row.thru}`];
-  return [row.name, standing, ...(row.thru === 0 ? ['not started'] : score)].filter(Boolean).join(', ');
+/** Each of a row's figures with its heading, for a screen reader. */
+export function spokenCells({ position, status, thru, points, toPar }) {
+  const standing = position ? position.replace('T', 'tied ') : status !== 'playing' && ENTRY_STATUSES[status].name;
+  const score = { thru: `thru ${thru}`, points: counted(points, 'point'), toPar: `${formatToPar(toPar)} to par` };
+  return { position: standing || undefined, ...(thru === 0 ? { thru: 'not started' } : score) };
 }
 
 export const teeOption = (tee) => ({ value: tee.id, label: teeTitle(tee), hint: ratingText(tee) });

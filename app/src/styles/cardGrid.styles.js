@@ -22,5 +22,4 @@ export default StyleSheet.create({
   },
   refusedBox: { borderColor: colors.bad, backgroundColor: colors.badTint },
   error: { paddingHorizontal: space.md, paddingBottom: space.xs },
-  pair: { alignItems: 'flex-start' },
 });

@@ -15,6 +15,7 @@ export default StyleSheet.create({
     borderWidth: 1,
   },
   compactButton: { minHeight: size.touch, paddingHorizontal: space.md },
+  fillingButton: { flex: 1, minWidth: 0, alignSelf: 'stretch' },
   shrinking: { flexShrink: 1 },
   iconButton: { ...centred, width: size.touch, height: size.touch, borderRadius: radius.pill },
   filledIconButton: { backgroundColor: colors.well },

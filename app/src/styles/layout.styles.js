@@ -5,6 +5,8 @@ export default StyleSheet.create({
   // A browser, unlike a phone, will not shrink text below its longest word unless told to.
   fill: { flex: 1, minWidth: 0 },
   row: { flexDirection: 'row', alignItems: 'center' },
+  halfLine: { flexGrow: 1, flexBasis: '40%', alignSelf: 'stretch' },
+  wholeLine: { width: '100%' },
   wrap: { flexWrap: 'wrap' },
   spread: { justifyContent: 'space-between' },
   column: { width: '100%', maxWidth: size.column, alignSelf: 'center' },

@@ -24,6 +24,6 @@ export default StyleSheet.create({
   tick: { flex: 1, height: 6, borderRadius: radius.pill, backgroundColor: colors.layerHigh },
   playedTick: { backgroundColor: colors.sky },
   ticks: { gap: 3 },
-  shortcut: { flexGrow: 1, flexBasis: '40%', padding: space.md },
+  shortcut: { flexGrow: 1, padding: space.md },
   total: { alignItems: 'flex-end', minWidth: 40 },
 });

@@ -20,6 +20,8 @@ export default StyleSheet.create({
   emptyDay: { backgroundColor: colors.well, borderColor: colors.well },
 
   searchList: { flexGrow: 1, padding: space.lg, paddingTop: space.xs, gap: space.md },
+  // Its own ground, or contrast checkers take the emblem's clipped hills for it.
+  prices: { flexShrink: 1, backgroundColor: colors.card },
   offer: { padding: space.md, gap: space.md },
 
   slotCell: { padding: space.xs },

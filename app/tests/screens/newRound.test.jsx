@@ -8,7 +8,7 @@ const YELLOW = { name: 'Yellow', courseRating: 69.5, slope: 122, holes };
 async function openOnCourse(golfer, teeSets) {
   const course = await golfer.post('/courses', { name: 'Sample Heath', country: 'GB', teeSets });
   await renderApp({ golfer, path: `new-round?courseId=${course.id}` });
-  await screen.findByRole('button', { name: 'Course: Sample Heath' });
+  await screen.findByRole('button', { name: 'Sample Heath' });
 }
 
 async function addGuest(button, name, handicap = '') {
@@ -37,13 +37,13 @@ test('a four-ball off mixed tees shows each player’s strokes with the working,
   await addGuest('Add players', 'Cho', '+1.6');
   await addGuest('Add players', 'Dev', '28');
 
-  await press(/^Dev, /);
+  await press('Dev');
   await press('Yellow', 'radio');
   await press('Side A', 'radio');
   await screen.findByText('Index × slope 122 ÷ 113 + rating 69.5 − par 72');
   await screen.findByText('Gets 2 on holes 1, 2, 3, 4, 5, 6, and 1 on the rest');
   await press('Done');
-  await screen.findByRole('button', { name: 'Cho, +2 strokes' });
+  expect(await screen.findByRole('button', { name: '+2' })).toHaveTextContent(/Cho/);
 
   const { players } = await startedCard(ana);
   expect(players.map(({ name, side, playingHandicap }) => [name, side, playingHandicap])).toEqual([
@@ -64,7 +64,7 @@ test('a group of two cards is set up for the back nine with no signal, and reach
   await press('Ben', 'checkbox');
   await setAirplaneMode(true);
   await press('Add to the card');
-  await press('Holes: All 18');
+  await press('All 18');
   await press('Back nine', 'radio');
   await press('Start round');
   await screen.findByRole('heading', { name: 'Hole 10' });
@@ -93,7 +93,7 @@ test('a typed +2.1 is still +2.1 after a restart with no signal, and signing out
   const ana = await makeGolfer('Ana');
   await openOnCourse(ana, [{ name: 'White', courseRating: 72, slope: 113, holes }]);
   await setAirplaneMode(true);
-  await press(/^Ana, /);
+  await press('Ana');
   await fillIn('Handicap index', '+2.1');
   await press('Done');
   await press('Start round');
@@ -102,7 +102,7 @@ test('a typed +2.1 is still +2.1 after a restart with no signal, and signing out
   await screen.findByRole('button', { name: 'Save hole 2' });
 
   await renderApp({ path: 'new-round' });
-  await screen.findByRole('button', { name: 'Ana, +2 strokes' });
+  expect(await screen.findByRole('button', { name: '+2' })).toHaveTextContent(/Ana/);
   expect(screen.getByText(/Index \+2\.1/)).toBeOnTheScreen();
 
   await renderApp({ path: 'profile' });

@@ -28,7 +28,7 @@ test('acceptance check 1: a guest who opens Score is asked to sign in, and is ba
   await press('Continue');
 
   await currentTab('Score');
-  expect(screen.getByRole('button', { name: 'Handicap index not yet calculated' })).toHaveTextContent(/—/);
+  expect(screen.getByRole('button', { name: 'HCP: no handicap index yet' })).toHaveTextContent(/—/);
 });
 
 test('a refused sign-in keeps what was typed, and the linked screen opens after the right password', async () => {

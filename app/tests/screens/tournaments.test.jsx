@@ -93,12 +93,12 @@ test('the board turns to net and to a division, and stays when the signal goes',
   const { score, par } = await day.draw();
   await score(day.ana, 1, par, par - 1, par + 2);
   await renderApp({ golfer: day.ana, path: `${day.url}/leaderboard` });
-  await row('Cat Diaz, 1, −1, thru 1');
-  await row('Find my row. Ana Lind, 3, +2, thru 1');
+  expect(await row('Cat Diaz')).toHaveTextContent('1Cat Diaz1−1');
+  expect(await row('Find my row. 3')).toHaveTextContent('3Ana Lind1+2');
 
   await press('Net', 'radio');
   await press('B: 12.1 and over', 'radio');
-  await row(/^Bob Roy, 1, −/);
+  expect(await row('Bob Roy')).toHaveTextContent(/^1Bob Roy1−/);
   expect(screen.queryByText('Cat Diaz')).toBeNull();
 
   await setAirplaneMode(true);
@@ -111,12 +111,12 @@ test('the organiser sets a handicap, moves a player and links a listed name to a
   await day.draw();
   await renderApp({ golfer: day.organiser, path: `${day.url}/players` });
   await press(/Bob Roy/);
-  await press('Tee and handicap');
+  await press(/Tee and handicap/);
   await fillIn('Handicap index', '+1.2');
   await press('Save');
   await screen.findByText(/Handicap \+1\.2$/);
 
-  await press('Move to another flight');
+  await press(/Move to another flight/);
   await press(/A new flight/, 'radio');
   await press('Save');
   // The flight sheet names Ana too, so it must be gone before she is picked from the next one.
@@ -159,7 +159,7 @@ test('correcting a hole on the paper grid keeps the putts and fairway that were 
   await day.ana.put(`/rounds/${roundId}/holes/1`, { scores: [{ playerId, strokes: 4, putts: 2, fairway: 'hit' }] });
 
   await renderApp({ golfer: day.organiser, path: `${day.url}/players/${id}` });
-  await press('Enter a paper card');
+  await press(/Enter a paper card/);
   await fillIn(/^Hole 1,/, '5');
   await press('Save card');
   await waitFor(async () =>

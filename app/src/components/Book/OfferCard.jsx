@@ -34,7 +34,7 @@ export default function OfferCard({ course, onPress }) {
         </Stack>
       </Row>
       <Row wrap spread>
-        <Row gap="xs" wrap>
+        <Row gap="xs" wrap style={styles.prices}>
           <Text variant="small" tone="third">
             From
           </Text>

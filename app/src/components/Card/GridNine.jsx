@@ -32,8 +32,9 @@ function ScoreLine({ player, numbers, label, onPressHole }) {
   const strokes = strokesOver(player, numbers) ?? '–';
   const cell = (number) => {
     const score = scoreOn(player, number);
-    const spoken = `${player.name}, hole ${number}: ${spokenScore(score)}`;
-    const mark = <ScoreMark score={score} received={holeOf(player, number).received} />;
+    const { received } = holeOf(player, number);
+    const spoken = `${player.name}, hole ${number}: ${spokenScore(score, received)}`;
+    const mark = <ScoreMark score={score} received={received} />;
     return onPressHole ? (
       <Tappable key={number} label={spoken} onPress={() => onPressHole(number, player)} style={styles.cell}>
         {mark}

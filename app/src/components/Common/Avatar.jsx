@@ -1,5 +1,6 @@
 import { Image, StyleSheet, View } from 'react-native';
 import { mediaUri } from '../../helpers/mediaUrl.helper';
+import { asPicture } from '../../helpers/spoken.helper';
 import styles from '../../styles/surfaces.styles';
 import { tints } from '../../theme';
 import Text from './Text';
@@ -14,12 +15,15 @@ function initialsOf(name) {
   return (letters.length > 1 ? [letters[0], letters.at(-1)] : letters).join('').toUpperCase();
 }
 
-/** Initials, on a tint that stays the same for a name. Decoration: show the name beside it. */
-export default function Avatar({ name, uri, size = 40, tint }) {
+/** Initials, on a tint that stays the same for a name. Decoration beside the name, unless it has a `label`. */
+export default function Avatar({ name, uri, size = 40, tint, label }) {
   const nameSum = [...(name ?? '')].reduce((sum, letter) => sum + letter.codePointAt(0), 0);
   const { ground, text } = tints[tint] ?? AVATAR_TINTS[nameSum % AVATAR_TINTS.length];
   return (
-    <View aria-hidden style={[styles.disc, { width: size, height: size, backgroundColor: ground }]}>
+    <View
+      {...(label ? asPicture(label) : { 'aria-hidden': true })}
+      style={[styles.disc, { width: size, height: size, backgroundColor: ground }]}
+    >
       <Text
         variant="tag"
         tone={text}

@@ -1,6 +1,5 @@
 import { ActivityIndicator } from 'react-native';
 import styles from '../../styles/controls.styles';
-import layout from '../../styles/layout.styles';
 import { colors } from '../../theme';
 import Icon from './Icon';
 import Tappable from './Tappable';
@@ -11,6 +10,7 @@ const KINDS = {
   secondary: { ground: 'card', edge: 'rule', tone: 'ink' },
   quiet: { ground: 'clear', edge: 'clear', tone: 'accent' },
   danger: { ground: 'clear', edge: 'bad', tone: 'bad' },
+  quietDanger: { ground: 'clear', edge: 'clear', tone: 'bad' },
   sky: { ground: 'sky', edge: 'sky', tone: 'ink' },
   onDark: { ground: 'layerMid', edge: 'clear', tone: 'onDark' },
   quietOnDark: { ground: 'clear', edge: 'clear', tone: 'sky' },
@@ -24,7 +24,7 @@ export default function Button({ label, kind = 'primary', icon, busy, compact, f
       label={label}
       aria-busy={busy}
       onPress={() => !busy && onPress()}
-      style={[styles.button, paint, compact && styles.compactButton, fill && layout.fill, style]}
+      style={[styles.button, paint, compact && styles.compactButton, fill && styles.fillingButton, style]}
       {...props}
     >
       {busy ? <ActivityIndicator aria-label="Working" color={colors[tone]} /> : null}

@@ -6,7 +6,7 @@ export default function OptionRow({ chosen, ...row }) {
     <ListRow
       role="radio"
       aria-checked={chosen}
-      trailing={chosen ? <Icon name="check" tone="accent" /> : null}
+      trailing={<Icon name={chosen ? 'radiobox-marked' : 'radiobox-blank'} tone={chosen ? 'accent' : 'edge'} />}
       {...row}
     />
   );

@@ -31,3 +31,4 @@ export { default as SwitchRow } from './SwitchRow';
 export { default as TabPage } from './TabPage';
 export { default as Tappable } from './Tappable';
 export { default as Text } from './Text';
+export { default as Tiles } from './Tiles';

@@ -18,7 +18,7 @@ function TextLine({ texts: [label, ...figures], variant, style }) {
         {label}
       </Text>
       {figures.map((text, column) => (
-        <Text key={FIGURES[column]} variant={variant} centred figures fill>
+        <Text key={FIGURES[column]} variant={variant} centred figures fill maxFontSizeMultiplier={1.4}>
           {text}
         </Text>
       ))}

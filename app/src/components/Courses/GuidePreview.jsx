@@ -30,13 +30,7 @@ export default function GuidePreview({ course }) {
         {pages.map((page) => {
           const hole = tee?.holes[page.number - 1];
           return (
-            <Card
-              key={page.number}
-              flush
-              label={`Hole ${page.number} guide`}
-              onPress={() => open(page.number)}
-              style={styles.holeTile}
-            >
+            <Card key={page.number} flush onPress={() => open(page.number)} style={styles.holeTile}>
               {isIllustrated && <HoleThumbnail page={page} />}
               <View style={styles.holeTileText}>
                 <Text variant="strong">Hole {page.number}</Text>

@@ -1,11 +1,9 @@
-import layout from '../../styles/layout.styles';
-import styles from '../../styles/cardGrid.styles';
-import { Row } from '../Common';
+import { Tiles } from '../Common';
 import { FormField } from '../Form';
 
 export default function RatingFields({ form, autoFocus }) {
   return (
-    <Row gap="md" style={styles.pair}>
+    <Tiles gap="md">
       <FormField
         form={form}
         name="courseRating"
@@ -14,17 +12,8 @@ export default function RatingFields({ form, autoFocus }) {
         inputMode="decimal"
         maxLength={5}
         autoFocus={autoFocus}
-        style={layout.fill}
       />
-      <FormField
-        form={form}
-        name="slope"
-        label="Slope"
-        hint="55 to 155"
-        inputMode="numeric"
-        maxLength={3}
-        style={layout.fill}
-      />
-    </Row>
+      <FormField form={form} name="slope" label="Slope" hint="55 to 155" inputMode="numeric" maxLength={3} />
+    </Tiles>
   );
 }

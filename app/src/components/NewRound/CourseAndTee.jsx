@@ -30,7 +30,6 @@ export default function CourseAndTee({ setup, onChangeCourse }) {
           title={course.name}
           subtitle="Change course"
           trailing={course.sample ? <SampleBadge /> : undefined}
-          label={`Course: ${course.name}`}
           onPress={onChangeCourse}
         />
         {course.hasCard && (

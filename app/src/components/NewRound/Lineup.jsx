@@ -25,7 +25,6 @@ function PlayerRow({ player, line, onPress }) {
       leading={<PlayerAvatar player={player} />}
       title={player.name}
       subtitle={dotted([index == null ? 'No handicap' : `Index ${formatHandicap(index)}`, teeTitle(player.tee)])}
-      label={line ? `${player.name}, ${strokes} strokes` : player.name}
       trailing={line ? <RowTotal figure={strokes} note={strokes === '1' ? 'stroke' : 'strokes'} /> : undefined}
       onPress={onPress}
     />

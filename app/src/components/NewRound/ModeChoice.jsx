@@ -1,10 +1,10 @@
 import { MODES } from '../../constants/rounds.constants';
 import styles from '../../styles/newRound.styles';
-import { Card, Icon, Row, Text } from '../Common';
+import { Card, Icon, Row, Text, Tiles } from '../Common';
 
 export default function ModeChoice({ value, onChange }) {
   return (
-    <Row wrap role="radiogroup" aria-label="Mode">
+    <Tiles role="radiogroup" aria-label="Mode">
       {Object.entries(MODES).map(([mode, { label, icon, hint }]) => {
         const chosen = mode === value;
         return (
@@ -29,6 +29,6 @@ export default function ModeChoice({ value, onChange }) {
           </Card>
         );
       })}
-    </Row>
+    </Tiles>
   );
 }

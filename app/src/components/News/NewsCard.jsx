@@ -7,7 +7,7 @@ import Headline from './Headline';
 export default function NewsCard({ item, onPress }) {
   const cover = item.mediaUrls[item.type === 'video' ? 1 : 0];
   return (
-    <Card label={item.title} onPress={onPress}>
+    <Card onPress={onPress}>
       <Row gap="md">
         <Stack fill>
           <Headline item={item} variant="subheading" />

@@ -4,6 +4,7 @@ import { Fragment } from 'react';
 import { View } from 'react-native';
 import { holeOf, shortName, spokenScore } from '../../helpers/cardText.helper';
 import { dotted } from '../../helpers/courseText.helper';
+import { asPicture } from '../../helpers/spoken.helper';
 import styles from '../../styles/holeEntry.styles';
 import { Card, Tappable, Text } from '../Common';
 import ScoreMark from '../Card/ScoreMark';
@@ -29,27 +30,33 @@ function FigureRow({ title, players, figureOf, style, ...text }) {
   );
 }
 
+function ScoreCell({ player, number }) {
+  const score = scoreOn(player, number);
+  const { received } = holeOf(player, number);
+  return (
+    <View {...asPicture(`${player.name} ${spokenScore(score, received)}`)} style={[styles.cardScore, styles.cardMark]}>
+      <ScoreMark size={32} score={score} received={received} />
+    </View>
+  );
+}
+
 function HoleRow({ number, players, isInView, onPress }) {
   const { par, strokeIndex } = holeOf(players[0], number);
-  const scores = players.map((player) => `${player.name} ${spokenScore(scoreOn(player, number))}`).join('; ');
+  const facts = dotted([`Par ${par}`, strokeIndex && `SI ${strokeIndex}`]);
   const Row = onPress ? Tappable : View;
-  const label = `Hole ${number}, par ${par}: ${scores}`;
-  const access = onPress ? { label, onPress } : { accessible: true, role: 'img', 'aria-label': label };
 
   return (
-    <Row {...access} style={[styles.cardRow, styles.ruled, isInView && styles.holeInView]}>
-      <View style={styles.cardHole}>
+    <Row accessible onPress={onPress} style={[styles.cardRow, styles.ruled, isInView && styles.holeInView]}>
+      <View {...asPicture(`Hole ${number}, ${facts}`)} style={styles.cardHole}>
         <Text variant="strong" {...FIGURE}>
           {number}
         </Text>
         <Text variant="caption" tone="third" {...FIGURE} maxFontSizeMultiplier={1}>
-          {dotted([`Par ${par}`, strokeIndex && `SI ${strokeIndex}`])}
+          {facts}
         </Text>
       </View>
       {players.map((player) => (
-        <View key={player.id} style={[styles.cardScore, styles.cardMark]}>
-          <ScoreMark size={32} score={scoreOn(player, number)} received={holeOf(player, number).received} />
-        </View>
+        <ScoreCell key={player.id} player={player} number={number} />
       ))}
     </Row>
   );

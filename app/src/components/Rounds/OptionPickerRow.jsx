@@ -7,7 +7,7 @@ export default function OptionPickerRow({ title, options, value, onChange, ...ro
   const shown = options.find((option) => option.value === value)?.label;
   return (
     <>
-      <ListRow {...row} title={title} value={shown} label={`${title}: ${shown}`} onPress={() => setOpen(true)} />
+      <ListRow {...row} title={title} value={shown} onPress={() => setOpen(true)} />
       <PickerSheet {...{ open, title, options, value, onChange }} onClose={() => setOpen(false)} />
     </>
   );

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import styles from '../../styles/scoreHome.styles';
-import { Card, IconDisc, Row, Text } from '../Common';
+import { Card, IconDisc, Text, Tiles } from '../Common';
 
 const PLACES = [
   { screen: 'Handicap', icon: 'calculator-variant-outline', tint: 'accent' },
@@ -12,7 +12,7 @@ const PLACES = [
 export default function Shortcuts() {
   const navigation = useNavigation();
   return (
-    <Row wrap gap="md">
+    <Tiles gap="md">
       {PLACES.map(({ screen, icon, tint }) => (
         <Card key={screen} label={screen} onPress={() => navigation.navigate(screen)} style={styles.shortcut}>
           <IconDisc name={icon} tint={tint} />
@@ -21,6 +21,6 @@ export default function Shortcuts() {
           </Text>
         </Card>
       ))}
-    </Row>
+    </Tiles>
   );
 }

@@ -10,7 +10,7 @@ export default function IndexPill({ index }) {
   const shown = formatHandicap(index);
   return (
     <Tappable
-      label={`Handicap index ${index == null ? 'not yet calculated' : shown}`}
+      label={index == null ? 'HCP: no handicap index yet' : `HCP ${shown}: your handicap index`}
       onPress={() => navigation.navigate('Handicap')}
       style={styles.headerTarget}
     >

@@ -31,7 +31,13 @@ export default function PushedHeader({ title, subtitle, action, closes, onBack, 
             </Text>
           ) : null}
           {subtitle ? (
-            <Text variant="caption" tone={dark ? 'onDarkSecond' : 'third'} centred numberOfLines={1}>
+            <Text
+              variant="caption"
+              tone={dark ? 'onDarkSecond' : 'third'}
+              centred
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.4}
+            >
               {subtitle}
             </Text>
           ) : null}

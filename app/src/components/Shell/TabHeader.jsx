@@ -24,8 +24,8 @@ export default function TabHeader({ title }) {
         <>
           <IndexPill index={user.handicapIndex} />
           <InboxBell />
-          <Tappable label="Profile" onPress={() => navigation.navigate('Profile')} style={styles.headerTarget}>
-            <Avatar name={user.displayName} uri={user.avatarUrl} size={34} tint="dark" />
+          <Tappable onPress={() => navigation.navigate('Profile')} style={styles.headerTarget}>
+            <Avatar label="Profile" name={user.displayName} uri={user.avatarUrl} size={34} tint="dark" />
           </Tappable>
         </>
       ) : (
@@ -34,7 +34,7 @@ export default function TabHeader({ title }) {
           onPress={() => navigation.navigate('SignIn')}
           style={[styles.headerTarget, styles.signInPill]}
         >
-          <Text variant="label" tone="accent" style={styles.indexPill}>
+          <Text variant="label" tone="accent" maxFontSizeMultiplier={1.4} style={styles.indexPill}>
             Sign in
           </Text>
         </Tappable>

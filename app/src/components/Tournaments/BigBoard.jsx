@@ -76,7 +76,7 @@ export default function BigBoard({ board, view, updatedAt, isStale }) {
   return (
     <View style={styles.board}>
       <View>
-        <Text role="heading" tone="onDark" numberOfLines={1} style={styles.title}>
+        <Text role="heading" tone="onDark" numberOfLines={1} allowFontScaling={false} style={styles.title}>
           {board.name}
         </Text>
         <Text tone="onDarkSecond" style={styles.note}>

@@ -4,7 +4,6 @@ import { useCallback, useMemo, useRef, useState } from 'react';
 import { FlatList } from 'react-native';
 import { WHOLE_FIELD } from '../../constants/tournaments.constants';
 import { formatClock } from '../../helpers/calendar.helper';
-import { spokenRow } from '../../helpers/tournament.helper';
 import useSession from '../../hooks/useSession';
 import styles from '../../styles/leaderboard.styles';
 import { Empty, IconButton, Notice, Page } from '../Common';
@@ -50,7 +49,7 @@ export default function BoardPage({ tournamentId, board, staleSince }) {
             row={ownRow}
             {...{ format, holeCount }}
             isOwn
-            label={`Find my row. ${spokenRow(ownRow, format)}`}
+            purpose="Find my row"
             onPress={showOwnRow}
             style={styles.pinnedRow}
           />

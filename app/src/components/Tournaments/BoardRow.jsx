@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { boardCells, spokenRow } from '../../helpers/tournament.helper';
+import { boardCells, spokenCells } from '../../helpers/tournament.helper';
 import styles, { ROW_HEIGHT } from '../../styles/leaderboard.styles';
 import { Tappable, Text } from '../Common';
 
@@ -29,30 +29,40 @@ export function BoardHeadings({ format }) {
   );
 }
 
-function BoardRow({ row, format, holeCount, isOwn, label = spokenRow(row, format), onPress, style }) {
+function BoardRow({ row, format, holeCount, isOwn, purpose, onPress, style }) {
   const cells = boardCells(row, holeCount);
+  const spoken = spokenCells(row);
   const tone = row.position ? 'ink' : 'third';
   return (
     <Tappable
-      label={label}
       onPress={() => onPress(row)}
       style={[styles.row, { height: useRowHeight() }, isOwn && styles.ownRow, style]}
     >
-      <Cell variant="label" tone="second" style={styles.position}>
+      <Cell
+        variant="label"
+        tone="second"
+        aria-label={purpose ? `${purpose}. ${spoken.position ?? ''}` : spoken.position}
+        style={styles.position}
+      >
         {cells.position}
       </Cell>
       <Cell variant={isOwn ? 'strong' : 'body'} tone={tone} figures={false} numberOfLines={2} fill style={styles.name}>
         {row.name}
       </Cell>
-      <Cell tone="third" style={styles.figure}>
+      <Cell tone="third" aria-label={spoken.thru} style={styles.figure}>
         {cells.thru}
       </Cell>
       {format === 'stableford' && (
-        <Cell variant="strong" tone={tone} style={styles.figure}>
+        <Cell variant="strong" tone={tone} aria-label={spoken.points} style={styles.figure}>
           {cells.points}
         </Cell>
       )}
-      <Cell variant="strong" tone={row.position && row.toPar < 0 ? 'bad' : tone} style={styles.toPar}>
+      <Cell
+        variant="strong"
+        tone={row.position && row.toPar < 0 ? 'bad' : tone}
+        aria-label={spoken.toPar}
+        style={styles.toPar}
+      >
         {cells.toPar}
       </Cell>
     </Tappable>

@@ -45,7 +45,7 @@ export default function EntryUpkeep({ event, entry }) {
   const linkable = event.entries.filter((other) => other.userId && !other.started);
 
   const row = (name, icon, title, subtitle) => (
-    <ListRow {...{ icon, title, subtitle }} label={title} onPress={() => setSheet(name)} />
+    <ListRow {...{ icon, title, subtitle }} onPress={() => setSheet(name)} />
   );
   const close = () => setSheet(null);
   const picker = (name, props) => <PickerSheet open={sheet === name} onClose={close} {...props} />;
@@ -69,7 +69,6 @@ export default function EntryUpkeep({ event, entry }) {
         {(entry.roundId || isInPlay) && (
           <ListRow
             icon="table-edit"
-            label="Enter a paper card"
             title="Enter a paper card"
             subtitle="Or correct any hole"
             onPress={openPaperCard}

@@ -7,7 +7,6 @@ export default function EventLinks({ event, isOrganiser }) {
   const navigation = useNavigation();
   const link = (screen, icon, title, more) => (
     <ListRow
-      label={title}
       icon={icon}
       title={title}
       onPress={() => navigation.navigate(screen, { tournamentId: event.id })}

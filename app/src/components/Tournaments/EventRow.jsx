@@ -8,7 +8,7 @@ import { Badge, Card, Row, Text } from '../Common';
 export default function EventRow({ event }) {
   const navigation = useNavigation();
   return (
-    <Card label={event.name} onPress={() => navigation.navigate('Tournament', { tournamentId: event.id })}>
+    <Card onPress={() => navigation.navigate('Tournament', { tournamentId: event.id })}>
       <Row>
         <Text variant="subheading" fill>
           {event.name}

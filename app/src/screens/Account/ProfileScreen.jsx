@@ -33,8 +33,8 @@ export default function ProfileScreen({ navigation }) {
         )}
         <ListRow icon="cancel" title="Blocked golfers" onPress={() => navigation.navigate('Blocked')} />
       </RowGroup>
-      <Button kind="danger" icon="logout" label="Sign out" onPress={() => signOut(browseAsGuest)} />
-      <Button kind="quiet" label="Delete account" busy={deletion.isPending} onPress={deletion.ask} />
+      <Button kind="secondary" icon="logout" label="Sign out" onPress={() => signOut(browseAsGuest)} />
+      <Button kind="quietDanger" label="Delete account" busy={deletion.isPending} onPress={deletion.ask} />
     </Page>
   );
 }

@@ -11,7 +11,7 @@ export default function ForumScreen({ navigation }) {
       <PagedList
         query={threads}
         renderItem={(thread) => (
-          <Card label={thread.title} onPress={() => navigation.navigate('Thread', { threadId: thread.id })}>
+          <Card onPress={() => navigation.navigate('Thread', { threadId: thread.id })}>
             <Text variant="subheading">{thread.title}</Text>
             <Byline entry={thread} />
           </Card>
