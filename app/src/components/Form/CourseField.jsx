@@ -7,7 +7,8 @@ import CoursePickerSheet from './CoursePickerSheet';
 /** Its value is a course's id. An `optional` one can be set back to null. */
 export default function CourseField({ value, onChange, optional, ...field }) {
   const [picked, setPicked] = useState(null);
-  const fetchedName = useCourse(value).data?.name;
+  const { data, isLoading } = useCourse(value);
+  const fetchedName = data?.name ?? (isLoading ? '…' : 'Name not loaded');
   const name = picked && picked.id === value ? picked.name : fetchedName;
 
   function pick(course) {
@@ -21,7 +22,7 @@ export default function CourseField({ value, onChange, optional, ...field }) {
   }
 
   return (
-    <ChoiceField shown={value ? (name ?? '…') : undefined} placeholder="Choose a course" icon="magnify" {...field}>
+    <ChoiceField shown={value ? name : undefined} placeholder="Choose a course" icon="magnify" {...field}>
       {(close) => (
         <CoursePickerSheet
           title={field.label}

@@ -26,6 +26,8 @@ function openMap(element) {
     maxZoom: MAP_ZOOM.closest,
     maxBounds: bounds,
     attributionControl: false,
+    // Leaflet's own tracking reports a move after the map is gone.
+    trackResize: false,
   });
   return map.addLayer(new BundledTiles('', { maxNativeZoom: MAP_ZOOM.drawn, noWrap: true, bounds }));
 }

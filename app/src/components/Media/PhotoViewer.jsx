@@ -28,6 +28,7 @@ export default function PhotoViewer({ urls, startAt = 0, onClose }) {
         </Row>
         <FlatList
           ref={strip}
+          tabIndex={0}
           horizontal
           pagingEnabled
           showsHorizontalScrollIndicator={false}

@@ -25,7 +25,7 @@ export default memo(function PlayerName({ name, side, received, facts }) {
         <StrokeDots strokes={received} across />
       </View>
       {about ? (
-        <Text variant="caption" tone="second" numberOfLines={facts ? 2 : 1}>
+        <Text variant="caption" tone="second">
           {about}
         </Text>
       ) : null}

@@ -15,7 +15,14 @@ const statKind = () => 'stat';
 function Stat({ title, style, children }) {
   return (
     <View style={style}>
-      <Text aria-hidden variant="tag" tone="second" numberOfLines={1} style={styles.statTitle}>
+      <Text
+        aria-hidden
+        variant="tag"
+        tone="second"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+        style={styles.statTitle}
+      >
         {title}
       </Text>
       {children}

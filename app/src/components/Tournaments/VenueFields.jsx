@@ -25,7 +25,9 @@ export default function VenueFields({ form, course }) {
   return (
     <>
       <FormField form={form} name="courseId" as={CourseField} label="Course" />
-      {!course.data && course.isError ? <Failure error={course.error} onRetry={course.refetch} /> : null}
+      {!course.data && (course.isError || course.isPaused) ? (
+        <Failure error={course.error} onRetry={course.refetch} />
+      ) : null}
       {lacksCard || lacksIndexes ? (
         <Notice
           tint="warning"
