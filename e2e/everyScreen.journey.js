@@ -2,8 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import axe from 'axe-core';
 import { PHONE } from './support/browser.js';
-import { button, see, snap, startJourneys } from './support/journey.js';
+import { button, field, see, snap, startJourneys } from './support/journey.js';
 import { enlargeText, illegibleWords, restoreText } from './support/legibility.js';
+import { DETOURS } from './support/detours.js';
 import { DEMO, demoGolfer, tourOf, visit } from './support/tour.js';
 
 const SMALL_PHONE = { width: 320, height: 568 };
@@ -75,13 +76,42 @@ test('every screen passes axe, and can be read at 320 px and at double text size
   assert.deepEqual(faults, []);
 });
 
-test('so can the screens that only a guest sees', async () => {
+test('so can the sheets, dialogs and other views that a tap brings up', async () => {
+  const page = await openForInspection({ golfer, path: 'news' });
+  await see(page, 'Breaking');
+  const paths = new Map(stops);
+  const faults = [];
+  for (const [screen, ...taps] of DETOURS) {
+    // By way of another screen, so that this one opens afresh.
+    await visit(page, 'blocked');
+    await visit(page, paths.get(screen));
+    for (const name of taps) {
+      const named = (role) => page.getByRole(role, { name });
+      await named('button').or(named('radio')).last().click();
+      await page.getByRole('progressbar').first().waitFor({ state: 'hidden' });
+      // A modal gets its role a moment after it is drawn.
+      await page.locator('[aria-modal]:not([role])').waitFor({ state: 'detached' });
+    }
+    faults.push(...(await inspect(page, `${screen}-${taps.join('-').replace(/[^\w-]+/g, '_')}`)));
+    await page.keyboard.press('Escape');
+  }
+  assert.deepEqual(faults, []);
+});
+
+test('so can the screens that only a guest or a newcomer sees', async () => {
   const page = await openForInspection({ path: 'score' });
   await button(page, 'Sign in to your account').waitFor();
   const faults = await inspect(page, 'SignInPrompt');
   await button(page, 'Sign in to your account').click();
   await see(page, 'Password');
-  assert.deepEqual([...faults, ...(await inspect(page, 'SignIn'))], []);
+  faults.push(...(await inspect(page, 'SignIn')));
+  await button(page, 'New here? Create an account').click();
+  await field(page, 'Email').fill('newcomer@example.com');
+  await field(page, 'Password').fill('fairways and greens');
+  faults.push(...(await inspect(page, 'SignUp')));
+  await button(page, 'Create account').click();
+  await field(page, 'Name').waitFor();
+  assert.deepEqual([...faults, ...(await inspect(page, 'FirstProfile'))], []);
 });
 
 test('the legibility check notices words that are cut off or printed over others', async () => {

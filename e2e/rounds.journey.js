@@ -147,7 +147,7 @@ test('a round is set up, played, finished and submitted with no signal, and arri
   await buttonWith(page, /Play again/).waitFor();
   await page.waitForFunction(
     (wanted) => wanted.every((text) => localStorage.getItem('first-tee')?.includes(text)),
-    [`["courses","${courseId}"]`, ben.id],
+    [`"${courseId}"]`, ben.id],
   );
   await page.addInitScript(() => localStorage.removeItem('browsing-cache'));
 
@@ -161,7 +161,7 @@ test('a round is set up, played, finished and submitted with no signal, and arri
   await button(page, 'Add players').click();
   await page.getByRole('checkbox', { name: 'Ben Okafor' }).click();
   await button(page, 'Add to the card').click();
-  await buttonWith(page, /^Ana Lind, /).click();
+  await buttonWith(page, /Ana Lind No handicap/).click();
   await field(page, 'Handicap index').fill('12,4');
   await see(page, 'At 95% allowance');
   await snap(page, 'rounds-working-narrow');

@@ -43,7 +43,8 @@ export function illegibleWords() {
   const outside = (box, frame, start, end) => box[start] < frame[start] - SLACK || box[end] > frame[end] + SLACK;
 
   const words = [];
-  const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+  const inFront = [...document.querySelectorAll('[aria-modal=true]')].at(-1) ?? document.body;
+  const walker = document.createTreeWalker(inFront, NodeFilter.SHOW_TEXT);
   while (walker.nextNode()) {
     const node = walker.currentNode;
     if (!node.parentElement.checkVisibility({ opacityProperty: true })) continue;

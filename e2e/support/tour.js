@@ -76,15 +76,18 @@ function missing(param, screen) {
   throw new Error(`The tour has no ${param} for the screen ${screen}.`);
 }
 
-/** Follows a link without reloading the app, and waits until the screen has what it asked for. */
-export const visit = (page, path) =>
-  page.evaluate(async (link) => {
-    const frame = () => new Promise(requestAnimationFrame);
-    const loading = () => [...document.querySelectorAll('[role=progressbar]')].some((node) => node.checkVisibility());
-    const started = performance.now();
-    history.pushState(null, '', link);
-    dispatchEvent(new PopStateEvent('popstate'));
-    do await frame().then(frame);
-    while (loading());
-    return performance.now() - started;
-  }, `/app/${path}`);
+/** Follows a link without reloading the app. Unless `impatient`, waits until the screen has what it asked for. */
+export const visit = (page, path, { impatient = false } = {}) =>
+  page.evaluate(
+    async ([link, waits]) => {
+      const frame = () => new Promise(requestAnimationFrame);
+      const loading = () => [...document.querySelectorAll('[role=progressbar]')].some((node) => node.checkVisibility());
+      const started = performance.now();
+      history.pushState(null, '', link);
+      dispatchEvent(new PopStateEvent('popstate'));
+      do await frame().then(frame);
+      while (waits && loading());
+      return performance.now() - started;
+    },
+    [`/app/${path}`, !impatient],
+  );
