@@ -29,6 +29,18 @@ function SoFar({ card }) {
   );
 }
 
+/** Holds the place, so that Resume does not move from under a thumb when the card arrives. */
+const SoFarToCome = () => (
+  <Stack gap="sm">
+    <Row aria-hidden style={styles.ticks}>
+      <View style={styles.tick} />
+    </Row>
+    <Text variant="label" tone="onDarkSecond">
+      Scores not on this phone yet
+    </Text>
+  </Stack>
+);
+
 export default function ResumeCard({ round }) {
   const navigation = useNavigation();
   const open = (screen) => () => navigation.navigate(screen, { roundId: round.id });
@@ -45,7 +57,7 @@ export default function ResumeCard({ round }) {
           {dotted([formatDay(round.startedAt), formatOf(round)])}
         </Text>
       </Stack>
-      {round.card ? <SoFar card={round.card} /> : null}
+      {round.card ? <SoFar card={round.card} /> : <SoFarToCome />}
       <Row>
         <Button fill kind="sky" label="Resume round" onPress={open('HoleEntry')} />
         <IconButton icon="dots-horizontal" tone="onDark" label="Round summary" onPress={open('RoundSummary')} />
