@@ -1,5 +1,5 @@
 import { readConfig } from '../../server/src/config.js';
-import { openServer } from '../../server/src/serve.js';
+import { listen, openServer } from '../../server/src/serve.js';
 import { addSampleClub } from './sampleClub.js';
 import { addTroublesomeSlots, FULL_AT, SLOW_AT } from './troublesomeSlots.js';
 
@@ -8,7 +8,7 @@ const config = readConfig({ PORT: process.env.PORT, HOST: process.env.HOST, DATA
 
 const app = await openServer(config);
 addTroublesomeSlots(app);
-const address = await app.listen({ port: config.PORT, host: config.HOST });
+const address = await listen(app);
 const { email, password } = await addSampleClub(address);
 
 console.log(`Golf Community is at ${address}

@@ -21,15 +21,33 @@ function parseJson(text, { issues }) {
   }
 }
 
+const A_PORT = 'Give a whole number from 0 to 65535';
+const port = z.string().trim().regex(/^\d+$/, A_PORT).transform(Number).pipe(z.number().max(65535, A_PORT));
+
+const host = z.union([z.ipv6(), z.string().regex(/^[\w.-]+$/)]);
+const proxy = z.union([z.enum(['loopback', 'linklocal', 'uniquelocal']), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+const isProxyList = (text) => text.split(',').every((entry) => proxy.safeParse(entry.trim()).success);
+
+const isDatabaseUrl = (text) => /^postgres(ql)?:\/\/[^#]*$/.test(text) && URL.canParse(text);
+
 const environment = z.object({
-  PORT: z.coerce.number().int().min(0).max(65535).default(4000),
-  HOST: z.string().default('127.0.0.1'),
+  PORT: port.default(4000),
+  HOST: z
+    .string()
+    .refine((text) => host.safeParse(text).success, 'Give a name or an address alone, such as 0.0.0.0')
+    .default('127.0.0.1'),
   DATA_DIR: z.string().default('./data'),
   DATABASE_URL: z
     .string()
-    .regex(/^postgres(ql)?:\/\//, 'Write it as postgres://user:password@host/database')
+    .refine(
+      isDatabaseUrl,
+      'Write it as postgres://user:password@host/database, with # / ? in a password as %23 %2F %3F',
+    )
     .optional(),
-  TRUST_PROXY: z.string().optional(),
+  TRUST_PROXY: z
+    .string()
+    .refine(isProxyList, 'Give addresses, ranges such as 10.0.0.0/8, or loopback, with commas between')
+    .optional(),
   S3_URL: z.url({ protocol: /^https?$/ }).optional(),
   S3_REGION: z.string().default('us-east-1'),
   S3_ACCESS_KEY_ID: z.string().optional(),

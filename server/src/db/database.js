@@ -36,9 +36,19 @@ const connect = (connectionString, limits) =>
     }),
   );
 
+/** Any other encoding starts well, and then refuses or garbles a golfer's name. */
+async function checkFitness(db) {
+  const { encoding, mayCreate } = await db.one(
+    `select current_setting('server_encoding') as encoding,
+       to_regclass('migrations') is not null or has_schema_privilege('public', 'create') as may_create`,
+  );
+  if (encoding !== 'UTF8') throw new Error(`The database at DATABASE_URL is in ${encoding}. Create it in UTF8.`);
+  if (!mayCreate) throw new Error('The user in DATABASE_URL may not create tables. Make it the owner of the database.');
+}
+
 /** A migration may take as long as it needs, so the limits begin after it. */
 async function openPostgres(connectionString, { serving, prepare }) {
-  const unlimited = await prepared(connect(connectionString), prepare);
+  const unlimited = await prepared(connect(connectionString), (db) => checkFitness(db).then(() => prepare(db)));
   if (!serving) return unlimited;
   await unlimited.close();
   return connect(connectionString, SERVING_LIMITS);

@@ -15,7 +15,10 @@ export function s3Store({ S3_URL, S3_REGION, S3_ACCESS_KEY_ID, S3_SECRET_ACCESS_
 
   /** Answers null for a file that is not there. */
   async function request(method, path, options) {
-    const response = await client.fetch(`${bucket}/${path}`, { method, ...options });
+    const response = await client.fetch(`${bucket}/${path}`, { method, ...options }).catch((error) => {
+      const reason = error.cause?.code ?? error.message;
+      throw new Error(`The media store at S3_URL cannot be reached (${reason}).`, { cause: error });
+    });
     if (response.ok) return response;
     const [code] = tagged(await response.text(), 'Code');
     if (response.status === 404 && code !== 'NoSuchBucket') return null;

@@ -74,4 +74,32 @@ test('calls made while a batch runs share the next one', async () => {
 test('a mistaken setting is named, and its value is not repeated', () => {
   assert.throws(() => readConfig({ DATABASE_URL: 'golf:hunter2@db' }), /^(?!.*hunter2).*DATABASE_URL/s);
   assert.throws(() => readConfig({ S3_URL: 'http://127.0.0.1/media' }), /together/);
+  const mistakes = {
+    PORT: ['40o0', ' ', '65536'],
+    HOST: ['0.0.0.0:4000', 'http://localhost'],
+    TRUST_PROXY: ['true', '1', '127.0.0.1, 10.0.0.0/33'],
+    DATABASE_URL: ['postgres://golf:hunter/2@db/golf', 'postgres://golf:12#hunter@db/golf'],
+  };
+  for (const [name, values] of Object.entries(mistakes)) {
+    for (const value of values) {
+      assert.throws(() => readConfig({ [name]: value }), new RegExp(`^(?!.*hunter).*at ${name}`, 's'), value);
+    }
+  }
+});
+
+test('every documented form of a setting is taken', () => {
+  const given = {
+    HOST: '::',
+    TRUST_PROXY: 'loopback, 10.0.0.0/8,fd00::/8, 192.0.2.1',
+    DATABASE_URL: 'postgres:///golf?host=/run/postgresql&user=golf',
+  };
+  assert.deepEqual(readConfig({ ...given, PORT: '8080' }), { ...readConfig({}), ...given, PORT: 8080 });
+});
+
+test('a PostgreSQL database that is not in UTF-8 is refused', onPostgres, async () => {
+  const { url, drop } = await createDatabase(
+    process.env.TEST_DATABASE_URL,
+    `template template0 encoding latin1 locale 'C'`,
+  );
+  await assert.rejects(openDatabase({ DATABASE_URL: url }).finally(drop), /is in LATIN1/);
 });

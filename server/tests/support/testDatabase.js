@@ -13,9 +13,9 @@ export async function openTestDatabase() {
 }
 
 /** Makes a database with no tables on a PostgreSQL server. */
-export async function createDatabase(serverUrl) {
+export async function createDatabase(serverUrl, options = '') {
   const name = `golf_${randomUUID().replaceAll('-', '')}`;
-  await runOn(serverUrl, `create database ${name}`);
+  await runOn(serverUrl, `create database ${name} ${options}`);
   const url = Object.assign(new URL(serverUrl), { pathname: name }).href;
   return { url, drop: () => runOn(serverUrl, `drop database ${name} with (force)`) };
 }

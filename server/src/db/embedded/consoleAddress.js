@@ -11,8 +11,12 @@ const MAX_SOCKET_PATH_BYTES = 103;
 /** Where the data directory's socket is: in a folder that only its owner can enter. */
 export function consoleAddress(dataDir) {
   const folder = join(dataDir, 'console');
-  mkdirSync(folder, { recursive: true, mode: 0o700 });
-  chmodSync(folder, 0o700);
+  try {
+    mkdirSync(folder, { recursive: true, mode: 0o700 });
+    chmodSync(folder, 0o700);
+  } catch (cause) {
+    throw new Error(`DATA_DIR must be a folder of this user's own (${cause.message}).`, { cause });
+  }
   const realFolder = realpathSync(folder);
 
   if (process.platform === 'win32') {
