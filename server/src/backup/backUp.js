@@ -1,15 +1,18 @@
 import { appliedMigrations } from '../db/migrate.js';
+import { fileKey } from '../features/media/names.js';
+import { listInUse } from '../features/media/store.js';
 import { FORMAT, writeArchive } from './archive.js';
 import { listDataTables, listSequences } from './catalog.js';
 
 const ROWS_A_RECORD = 2000;
 
-/** Writes the database as of one instant, then the media. Files are stored before their rows, so none is missed. */
-export function backUp({ db, files }, path) {
-  return writeArchive(path, async (write) => ({
+/** Writes the database as of one instant, then the media. `missing` names the files that it lists and the store lacks. */
+export async function backUp({ db, files }, path) {
+  const { rows, keys } = await writeArchive(path, async (write) => ({
     rows: await db.transaction((tx) => writeDatabase(tx, write)),
-    files: await writeMedia(files, write),
+    keys: await writeMedia(files, write),
   }));
+  return { rows, files: keys.size, missing: await findMissing({ db, files }, keys) };
 }
 
 async function writeDatabase(tx, write) {
@@ -34,14 +37,25 @@ async function writeDatabase(tx, write) {
 }
 
 async function writeMedia(files, write) {
-  let count = 0;
+  const keys = new Set();
   for await (const key of files.list()) {
     const content = await files.get(key);
     const wasJustDeleted = !content;
     if (wasJustDeleted) continue;
     for await (const piece of content) await write({ piece: piece.toString('base64') });
     await write({ file: key });
-    count++;
+    keys.add(key);
   }
-  return count;
+  return keys;
+}
+
+/** With PostgreSQL, a wrong DATA_DIR still finds every row, and only this shows that the photos were left behind. */
+async function findMissing({ db, files }, written) {
+  if (!(await listDataTables(db)).some(({ name }) => name === 'media')) return [];
+  const missing = [];
+  for (const { name } of await listInUse(db)) {
+    const key = fileKey(name);
+    if (!written.has(key) && (await files.size(key)) === null) missing.push(name);
+  }
+  return missing;
 }

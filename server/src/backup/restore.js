@@ -1,5 +1,5 @@
 import { migrate, readMigrations } from '../db/migrate.js';
-import { FORMAT, readArchive } from './archive.js';
+import { checkArchive, FORMAT, readArchive } from './archive.js';
 import { listDataTables, listForeignKeys, listTables } from './catalog.js';
 
 /**
@@ -13,6 +13,8 @@ export function restore({ db, files }, path) {
         'This database is already in use, so nothing was restored. Choose a new DATA_DIR or an empty database.',
       );
     }
+    // Media is outside the transaction, and may be written over the only good copy.
+    await checkArchive(path);
     const records = readArchive(path);
     const { value: header } = await records.next();
     await migrate(tx, migrationsAt(header, path));

@@ -1,13 +1,16 @@
+import { resolve } from 'node:path';
 import { readConfig } from '../config.js';
 
+const placeOfFiles = ({ S3_URL, DATA_DIR }) => (S3_URL ? 'the bucket' : resolve(DATA_DIR, 'media'));
+
 /** The tables are left as they are: a backup made before an upgrade must not migrate them. */
-async function withStores(work) {
-  const [{ openDatabase }, { openFiles }] = await Promise.all([
-    import('../db/database.js'),
+async function withStores({ mayCreate }, work) {
+  const [{ openForCommand }, { openFiles }] = await Promise.all([
+    import('../db/openForCommand.js'),
     import('../storage/files.js'),
   ]);
   const config = readConfig();
-  const db = await openDatabase(config, { prepare() {} });
+  const db = await openForCommand(config, { mayCreate, prepare() {} });
   return work({ db, files: openFiles(config) }).finally(db.close);
 }
 
@@ -17,8 +20,13 @@ export default function backupCommands(program) {
     .description('write the database and media to one file; the server may be running')
     .action(async (file) => {
       const { backUp } = await import('../backup/backUp.js');
-      const { rows, files } = await withStores((stores) => backUp(stores, file));
+      const { rows, files, missing } = await withStores({ mayCreate: false }, (stores) => backUp(stores, file));
       console.log(`Backed up ${rows} rows and ${files} media files to ${file}.`);
+      if (missing.length > 0) {
+        throw new Error(
+          `It lacks ${missing.length} of the photos and videos that the database lists, such as ${missing[0]}, since they are not in ${placeOfFiles(readConfig())}. Check DATA_DIR or S3_URL.`,
+        );
+      }
     });
 
   program
@@ -26,8 +34,8 @@ export default function backupCommands(program) {
     .description('load a backup into a new DATA_DIR or an empty PostgreSQL database')
     .action(async (file) => {
       const { restore } = await import('../backup/restore.js');
-      const { rows, files, leftOut } = await withStores((stores) => restore(stores, file));
-      console.log(`Restored ${rows} rows and ${files} media files.`);
+      const { rows, files, leftOut } = await withStores({ mayCreate: true }, (stores) => restore(stores, file));
+      console.log(`Restored ${rows} rows, and ${files} media files to ${placeOfFiles(readConfig())}.`);
       if (leftOut.length > 0) console.log(`Left out, since they are not Golf Community's own: ${leftOut.join(', ')}.`);
     });
 }

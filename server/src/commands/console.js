@@ -32,7 +32,7 @@ export default function consoleCommand(program) {
       const config = readConfig();
       if (!config.DATABASE_URL && config.DATA_DIR === 'memory') throw new Error('A database in memory has no console.');
       const connection = await psqlConnection(config);
-      const db = await (await import('../db/database.js')).openDatabase(config);
+      const db = await (await import('../db/openForCommand.js')).openForCommand(config);
       process.exitCode = await runPsql(connection, psqlOptions).finally(db.close);
     });
 }

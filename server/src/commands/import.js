@@ -21,9 +21,9 @@ export default function importCommand(program) {
     .option('--country <code>', 'courses: the country of rows that give none')
     .option('--metres', 'scorecard: lengths are metres unless the file says otherwise')
     .action(async (kind, files, options) => {
-      const { openDatabase } = await import('../db/database.js');
+      const { openForCommand } = await import('../db/openForCommand.js');
       const { runImport } = await import('../importers/runImport.js');
-      const db = await openDatabase(readConfig());
+      const db = await openForCommand(readConfig());
       await runImport(db, kind, files, { ...options, print: console.log, progress: console.error }).finally(db.close);
     });
 }

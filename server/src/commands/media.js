@@ -1,13 +1,13 @@
 import { readConfig } from '../config.js';
 
 async function addFiles(paths) {
-  const [{ openDatabase }, { openFiles }, { addMedia }] = await Promise.all([
-    import('../db/database.js'),
+  const [{ openForCommand }, { openFiles }, { addMedia }] = await Promise.all([
+    import('../db/openForCommand.js'),
     import('../storage/files.js'),
     import('../features/media/addMedia.js'),
   ]);
   const config = readConfig();
-  const stores = { db: await openDatabase(config), files: openFiles(config) };
+  const stores = { db: await openForCommand(config), files: openFiles(config) };
   for (const path of paths) {
     try {
       console.log(`${await addMedia(stores, path)}\t${path}`);

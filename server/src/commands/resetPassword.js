@@ -1,13 +1,13 @@
 import { readConfig } from '../config.js';
 
 async function printCode(address) {
-  const [{ openDatabase }, { issueResetCode, withdrawResetCode }, { RESET_CODE_MINUTES }] = await Promise.all([
-    import('../db/database.js'),
+  const [{ openForCommand }, { issueResetCode, withdrawResetCode }, { RESET_CODE_MINUTES }] = await Promise.all([
+    import('../db/openForCommand.js'),
     import('../features/accounts/resetCodes.js'),
     import('@golf-community/rules/schemas/account'),
   ]);
   const email = address.trim().toLowerCase();
-  const db = await openDatabase(readConfig());
+  const db = await openForCommand(readConfig(), { mayCreate: false });
   const code = await withdrawResetCode(db, email)
     .then(() => issueResetCode(db, email))
     .finally(db.close);

@@ -1,8 +1,11 @@
 import { readConfig } from '../config.js';
 
 async function change(action, outcome) {
-  const [{ openDatabase }, samples] = await Promise.all([import('../db/database.js'), import('../samples/index.js')]);
-  const db = await openDatabase(readConfig());
+  const [{ openForCommand }, samples] = await Promise.all([
+    import('../db/openForCommand.js'),
+    import('../samples/index.js'),
+  ]);
+  const db = await openForCommand(readConfig());
   await samples[action](db).finally(db.close);
   console.log(outcome);
 }

@@ -5,23 +5,26 @@ import { dirname, join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { after, test } from 'node:test';
 import { fileURLToPath } from 'node:url';
+import { gunzipSync, gzipSync } from 'node:zlib';
 import { FORMAT, readArchive, writeArchive } from '../../src/backup/archive.js';
 import { backUp } from '../../src/backup/backUp.js';
 import { listDataTables, listForeignKeys, listTables } from '../../src/backup/catalog.js';
 import { restore } from '../../src/backup/restore.js';
 import { openDatabase } from '../../src/db/database.js';
 import { appliedMigrations, migrate, readMigrations } from '../../src/db/migrate.js';
+import { addMedia } from '../../src/features/media/addMedia.js';
 import { openFiles } from '../../src/storage/files.js';
 import { scratchFolder } from '../support/scratchFolder.js';
 import { befriend, startApi } from '../support/testApi.js';
 import { listCourse } from '../support/testCourses.js';
 import { createDatabase } from '../support/testDatabase.js';
 
+const CLIP = fileURLToPath(new URL('../clips/60-seconds.mp4', import.meta.url));
 const newPath = () => join(scratchFolder(), 'club.backup');
 
 async function emptied(db) {
   await db.script('drop schema public cascade; create schema public');
-  return { db, files: openFiles({ DATA_DIR: 'memory' }) };
+  return { db, files: openFiles({ DATA_DIR: scratchFolder() }) };
 }
 
 async function contentsOf(db) {
@@ -73,7 +76,7 @@ test(
     alter database ${owner.pathname.slice(1)} owner to ${owner.username}`);
     const postgres = await openDatabase({ DATABASE_URL: owner.href }, { prepare() {} });
     try {
-      await restore({ db: postgres, files: openFiles({ DATA_DIR: 'memory' }) }, path);
+      await restore({ db: postgres, files: openFiles({ DATA_DIR: scratchFolder() }) }, path);
       assert.deepEqual(await contentsOf(postgres), await contentsOf(second));
     } finally {
       await postgres.close().then(drop);
@@ -99,10 +102,31 @@ test('a backup that is cut short, missing or too new is refused, and the databas
   assert.deepEqual(await listTables(second), []);
 });
 
+test('a backup with one changed byte never writes over a good media file', async () => {
+  const [target, path] = [await emptied(second), newPath()];
+  await target.files.put('ab/swing.mp4', video);
+  // Stored uncompressed, so that the changed byte leaves valid JSON and only the checksum shows it.
+  const records = Buffer.concat([gunzipSync(readFileSync(backup)), Buffer.from('{"table":"later"}\n'.repeat(50_000))]);
+  const damaged = gzipSync(records, { level: 0 });
+  damaged[damaged.indexOf(video.subarray(0, 30).toString('base64'))] ^= 0x20;
+  writeFileSync(path, damaged);
+
+  await assert.rejects(restore(target, path), /cannot be read as a whole backup/);
+  assert.ok(video.equals(await buffer(await target.files.get('ab/swing.mp4'))));
+});
+
+test('a backup names the media that the database lists and the store lacks', async () => {
+  const name = (await addMedia(app, CLIP)).split('/').at(-1);
+  await assert.rejects(addMedia({ db, files: { put: () => Promise.reject(new Error('Down')) } }, CLIP), /Down/);
+  assert.deepEqual((await backUp(app, newPath())).missing, []);
+  assert.deepEqual((await backUp({ db, files: openFiles({ DATA_DIR: scratchFolder() }) }, newPath())).missing, [name]);
+});
+
 test('a backup that fails leaves no file', async () => {
   const path = newPath();
   await assert.rejects(backUp(await emptied(second), path), /nothing to back up/);
-  await assert.rejects(backUp(app, join(path, 'no-such-folder')), /ENOENT/);
+  await assert.rejects(backUp(app, join(path, 'no-such-folder')), /no folder/);
+  await assert.rejects(backUp(app, dirname(path)), /is a folder/);
   assert.deepEqual(readdirSync(dirname(path)), []);
 });
 

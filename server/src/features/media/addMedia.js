@@ -6,7 +6,7 @@ import { sizeProblem } from '@golf-community/rules/mediaLimits';
 import { fileTypeFromFile } from 'file-type';
 import { invalid, tooLarge } from '../../http/refusals.js';
 import { fileKey, thumbnailKey } from './names.js';
-import { insertMedia } from './store.js';
+import { forgetMedia, insertMedia } from './store.js';
 
 const STORED_AS = {
   jpg: ['image', 'jpg'],
@@ -54,7 +54,11 @@ export async function addMedia({ db, files }, path, { uploaderId = null, posterP
       : await (await import('./cleanVideo.js')).cleanVideo(path, extension, scratch);
     // The row goes first, so that the sweep finds whatever a crash leaves.
     const url = await insertMedia(db, { name, kind, width, height, uploaderId });
-    await files.put(fileKey(name), content);
+    await files.put(fileKey(name), content).catch(async (error) => {
+      // The sweep never takes the editor's files.
+      if (!uploaderId) await forgetMedia(db, name);
+      throw error;
+    });
     if (thumbnail) await files.put(thumbnailKey(name), thumbnail);
     return url;
   } finally {

@@ -52,6 +52,9 @@ export async function setAvatar(tx, userId, url) {
 export const disownStaleUploads = (db) =>
   db.run(`update media set uploader_id = null where ${WAITING} and created_at < now() - interval '1 day'`);
 
+export const listInUse = (db) =>
+  db.all(`select name from media where audience = 'public' or (uploader_id is not null and not (${WAITING}))`);
+
 export const listWaste = (db) => db.all(`select name from media where uploader_id is null and audience <> 'public'`);
 
 export const forgetMedia = (db, name) => db.run('delete from media where name = $1', [name]);
