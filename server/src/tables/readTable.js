@@ -7,7 +7,9 @@ import { readWorkbook } from './readWorkbook.js';
 
 const DEFAULT_MAX_BYTES = 8 * MEGABYTE;
 const SAMPLE_ROWS = 30;
-const [CR, LF, ...SEPARATORS] = Buffer.from('\r\n,;\t|');
+const SAMPLE_CHARACTERS = 100_000;
+const DELIMITERS = ',;\t|';
+const [CR, LF, ...SEPARATORS] = Buffer.from(`\r\n${DELIMITERS}`);
 const EXCEL_TIME_ONLY = /^1899-12-3[01] /;
 
 export function decodeText(bytes) {
@@ -42,13 +44,25 @@ function spanOf(bytes) {
   return { rows, cells: rows + separators };
 }
 
+/** The separator that cuts the most rows to one width, so that neither a title nor decimal commas can mislead. */
+function separatorOf(text) {
+  const fits = [...DELIMITERS].flatMap((delimiter) => {
+    const { data } = Papa.parse(text.slice(0, SAMPLE_CHARACTERS), {
+      delimiter,
+      preview: SAMPLE_ROWS,
+      skipEmptyLines: true,
+    });
+    const widths = data.map((cells) => cells.length).filter((width) => width > 1);
+    return widths.map((width) => ({ delimiter, width, rows: widths.filter((other) => other === width).length }));
+  });
+  return fits.sort((a, b) => b.rows - a.rows || b.width - a.width)[0]?.delimiter ?? ',';
+}
+
 function readCsv(bytes, maxBytes) {
   const filled = withoutEmptyEnd(bytes);
   refuseVastTable(spanOf(filled), maxBytes);
   const text = decodeText(filled).replace(/\r\n?/g, '\n');
-  // Titles and empty rows would hide the separator, but row numbers need them kept.
-  const separated = text.split('\n', SAMPLE_ROWS).filter((line) => /[,;\t|]/.test(line));
-  const { data, errors } = Papa.parse(text, { delimiter: Papa.parse(separated.join('\n')).meta.delimiter });
+  const { data, errors } = Papa.parse(text, { delimiter: separatorOf(text) });
   if (errors.length) throw invalid(`Row ${errors[0].row + 1} has a quotation mark that is not closed.`);
   return data;
 }

@@ -183,3 +183,14 @@ test("women's stroke indexes that no tee takes are reported", async () => {
   const { leftOut } = await load(csv([headed('Hole', HOLES), headed('Red', RED), ...PAR_AND_INDEXES]), course);
   assert.deepEqual(leftOut, [{ where: `"Women's SI"`, reason: 'No tee is for women. Mark one, as "Red (W)".' }]);
 });
+
+test('a card with no ratings says which rating it takes away', async () => {
+  const course = await listCourse(db, { teeSets: [] });
+  await load(CLEAN, course);
+  const unrated = csv([CARD[0], CARD[1], CARD[3]].map((cells) => cells.slice(0, 10)));
+  const { understood } = await load(unrated, course, { dryRun: true });
+  assert.ok(
+    understood.includes('Blue (men) loses its rating of 35.6/128, since this card gives none'),
+    understood.join(),
+  );
+});

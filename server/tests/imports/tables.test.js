@@ -30,6 +30,18 @@ test('a list reads the same however it was saved', async () => {
   }
 });
 
+test('semicolons are found under a title or a "sep=" line, among decimal commas', async () => {
+  const rows = 'name;index;fee;cart\nAnn;12,4;49,50;7,50\nBen;8,1;49,50;7,50';
+  for (const above of ['sep=;', 'Club night, May', 'Club night; May', 'Saturday, 1 May, 2027\n']) {
+    const records = await recordsIn(`${above}\n${rows}`);
+    assert.deepEqual(
+      records.map(({ values }) => values.index),
+      ['12,4', '8,1'],
+      above,
+    );
+  }
+});
+
 test('rows keep the numbers that a spreadsheet shows, and one that slipped sideways is named', async () => {
   const [slipped] = await recordsIn('name,index\n\n\nSample, Ann,12.4');
   assert.deepEqual([slipped.number, slipped.values], [4, undefined]);

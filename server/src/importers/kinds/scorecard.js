@@ -10,15 +10,16 @@ export const read = async (bytes, options) => readScorecard(await readTable(byte
 
 const sumOf = (holes, field) => holes.reduce((sum, hole) => sum + hole[field], 0);
 const unitOf = ({ holes }) => ('metres' in holes[0] ? 'metres' : 'yards');
+const ratingOf = ({ courseRating, slope }) => `${courseRating.toFixed(1)}/${slope}`;
 
 function describe(tee) {
-  const { holes, courseRating, slope } = tee;
+  const { holes, courseRating } = tee;
   const unit = unitOf(tee);
   const length = sumOf(holes, unit) ? `${sumOf(holes, unit)} ${unit}` : 'no lengths';
   const indexes = holes[0].strokeIndex
     ? `stroke indexes ${holes.map((hole) => hole.strokeIndex).join(' ')}`
     : 'no stroke indexes';
-  const rating = courseRating ? `${courseRating.toFixed(1)}/${slope}` : 'unrated';
+  const rating = courseRating ? ratingOf(tee) : 'unrated';
   return `${teeTitle(tee)}: ${holes.length} holes, par ${sumOf(holes, 'par')}, ${length}, ${rating}, ${indexes}`;
 }
 
@@ -52,6 +53,9 @@ export async function plan(db, files, { course: wanted, credit }) {
   const understood = [
     `Course: ${course.name}`,
     ...teeSets.map(describe),
+    ...twins
+      .filter((twin, at) => twin?.courseRating && !teeSets[at].courseRating)
+      .map((twin) => `${teeTitle(twin)} loses its rating of ${ratingOf(twin)}, since this card gives none`),
     ...others.map(
       (tee) => `${teeTitle(tee)} is not on this card, and ${tee === parsOnly ? 'is replaced by it' : 'stays'}`,
     ),
