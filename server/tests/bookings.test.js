@@ -222,3 +222,17 @@ test('a golfer is told when the course moves, cancels or restores a booking, and
   );
   assert.deepEqual([told[0].subjectId, told[0].actor], [moved.id, null]);
 });
+
+test('places booked by phone and given back do not open a closed day', async () => {
+  const courseId = await bookableCourse({ name: 'Example Park' });
+  const slotId = await addSlot(db, courseId, { startAt: '2036-05-04T09:00+01', booked: 3 });
+  await runDocsSql(db, 'booking.md', 'Closing for a day');
+  for (const [given, left] of [
+    [2, 1],
+    [1, 0],
+  ]) {
+    await db.run('update tee_slots set booked = booked - $2 where id = $1', [slotId, given]);
+    const { capacity, booked } = await ana.get(`/slots/${slotId}`);
+    assert.deepEqual([capacity, booked], [left, left]);
+  }
+});

@@ -41,6 +41,8 @@ test('the database refuses an edit that cannot be right', async () => {
     await assert.rejects(db.run(`update tee_sets set ${edit} where course_id = $1`, [id]), /check constraint/, edit);
   for (const edit of [
     `time_zone = 'Europe/Lundon'`,
+    `time_zone = 'BST'`,
+    `time_zone = 'GMT+1'`,
     'lat = 52',
     `website = 'javascript:alert(1)'`,
     `country = 'Wales'`,
