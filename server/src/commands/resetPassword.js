@@ -7,7 +7,7 @@ async function printCode(address) {
     import('@golf-community/rules/schemas/account'),
   ]);
   const email = address.trim().toLowerCase();
-  const db = await openForCommand(readConfig(), { mayCreate: false });
+  const db = await openForCommand(readConfig(), { ifAbsent: 'refuse' });
   const code = await withdrawResetCode(db, email)
     .then(() => issueResetCode(db, email))
     .finally(db.close);

@@ -34,5 +34,9 @@ test('a command in the wrong folder says so, and a backup there makes no databas
   assert.match(stderr, /There is no database in/);
   assert.deepEqual([status, readdirSync(folder)], [1, []]);
   assert.match(run('samples', 'remove').stderr, /Starting a new database in/);
-  assert.equal(run('samples', 'remove').stderr, '');
+  assert.equal(run('backup', join(folder, 'club.backup')).stderr, '');
+
+  env.DATA_DIR = join(folder, 'restored');
+  const restored = run('restore', join(folder, 'club.backup'));
+  assert.deepEqual([restored.status, restored.stderr], [0, '']);
 });
