@@ -184,13 +184,19 @@ test("women's stroke indexes that no tee takes are reported", async () => {
   assert.deepEqual(leftOut, [{ where: `"Women's SI"`, reason: 'No tee is for women. Mark one, as "Red (W)".' }]);
 });
 
-test('a card with no ratings says which rating it takes away', async () => {
+test('a card that leaves out ratings, stroke indexes or lengths keeps those that the tee has', async () => {
   const course = await listCourse(db, { teeSets: [] });
   await load(CLEAN, course);
-  const unrated = csv([CARD[0], CARD[1], CARD[3]].map((cells) => cells.slice(0, 10)));
-  const { understood } = await load(unrated, course, { dryRun: true });
-  assert.ok(
-    understood.includes('Blue (men) loses its rating of 35.6/128, since this card gives none'),
-    understood.join(),
-  );
+  const [blue] = await teesOf(course);
+  const [holes, lengths, pars] = [CARD[0], CARD[1], CARD[3]].map((cells) => cells.slice(0, 10));
+
+  await load(csv([holes, lengths.with(1, 405), pars]), course);
+  const longer = blue.holes.with(0, { ...blue.holes[0], yards: 405, metres: 370 });
+  assert.deepEqual((await teesOf(course))[0], { ...blue, holes: longer });
+
+  const parsOnly = await listCourse(db, { teeSets: [] });
+  await load(csv([holes, lengths.with(0, 'Standard'), pars]), parsOnly);
+  const measured = await teesOf(parsOnly);
+  await load(csv([holes, pars]), parsOnly);
+  assert.deepEqual(await teesOf(parsOnly), measured);
 });

@@ -10,16 +10,15 @@ export const read = async (bytes, options) => readScorecard(await readTable(byte
 
 const sumOf = (holes, field) => holes.reduce((sum, hole) => sum + hole[field], 0);
 const unitOf = ({ holes }) => ('metres' in holes[0] ? 'metres' : 'yards');
-const ratingOf = ({ courseRating, slope }) => `${courseRating.toFixed(1)}/${slope}`;
 
 function describe(tee) {
-  const { holes, courseRating } = tee;
+  const { holes, courseRating, slope } = tee;
   const unit = unitOf(tee);
   const length = sumOf(holes, unit) ? `${sumOf(holes, unit)} ${unit}` : 'no lengths';
   const indexes = holes[0].strokeIndex
     ? `stroke indexes ${holes.map((hole) => hole.strokeIndex).join(' ')}`
     : 'no stroke indexes';
-  const rating = courseRating ? ratingOf(tee) : 'unrated';
+  const rating = courseRating ? `${courseRating.toFixed(1)}/${slope}` : 'unrated';
   return `${teeTitle(tee)}: ${holes.length} holes, par ${sumOf(holes, 'par')}, ${length}, ${rating}, ${indexes}`;
 }
 
@@ -39,11 +38,25 @@ function keptTwinOf(tee, kept, card) {
   );
 }
 
+/** What a card leaves out stays as it was, unless the tee now has another number of holes. */
+function filledFrom(twin, tee) {
+  if (twin?.holes.length !== tee.holes.length) return tee;
+  const { gender, courseRating, slope, lengthUnit } = twin;
+  const [source, unit] = sumOf(tee.holes, unitOf(tee)) ? [tee, unitOf(tee)] : [twin, lengthUnit];
+  const holes = tee.holes.map(({ yards, metres, ...hole }, at) => ({
+    ...hole,
+    strokeIndex: hole.strokeIndex ?? twin.holes[at].strokeIndex,
+    [unit]: source.holes[at][unit],
+  }));
+  return { ...tee, ...(!tee.courseRating && { gender: tee.gender ?? gender, courseRating, slope }), holes };
+}
+
 export async function plan(db, files, { course: wanted, credit }) {
-  const { teeSets, leftOut } = onlyFile(files);
+  const { teeSets: printed, leftOut } = onlyFile(files);
   const course = await namedCourse(db, wanted);
   const kept = await listTeeSets(db, { id: course.id, own: false }, null);
-  const twins = teeSets.map((tee) => keptTwinOf(tee, kept, teeSets));
+  const twins = printed.map((tee) => keptTwinOf(tee, kept, printed));
+  const teeSets = printed.map((tee, at) => filledFrom(twins[at], tee));
   const isSame = (tee, at) =>
     twins[at] && isDeepStrictEqual(figuresOf(tee, unitOf(tee)), figuresOf(twins[at], unitOf(tee)));
   const [added, unchanged] = [twins.filter((twin) => !twin).length, teeSets.filter(isSame).length];
@@ -53,9 +66,6 @@ export async function plan(db, files, { course: wanted, credit }) {
   const understood = [
     `Course: ${course.name}`,
     ...teeSets.map(describe),
-    ...twins
-      .filter((twin, at) => twin?.courseRating && !teeSets[at].courseRating)
-      .map((twin) => `${teeTitle(twin)} loses its rating of ${ratingOf(twin)}, since this card gives none`),
     ...others.map(
       (tee) => `${teeTitle(tee)} is not on this card, and ${tee === parsOnly ? 'is replaced by it' : 'stays'}`,
     ),
