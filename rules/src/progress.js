@@ -1,5 +1,5 @@
 import { sum } from './arithmetic.js';
-import { holeStats, SCORE_NAMES } from './stats.js';
+import { holeStats, holesToAverage, SCORE_NAMES } from './stats.js';
 
 // Everything here takes finished lines (`lineResult`s, each with `roundId`, `courseName` and `playedAt`), oldest first.
 
@@ -30,7 +30,7 @@ const scaled = ({ total, holes }, scale) => ({ value: holes > 0 ? (scale * total
 
 /** Each figure is `{ value, holes }`, with the number of holes that it rests on. */
 function summary(lines) {
-  const stats = holeStats(lines.flatMap(holesOf));
+  const stats = holeStats(holesToAverage(lines.map(holesOf)));
   const totals = lines.filter(isFullRound).map((line) => line.gross);
   const holed = sum(Object.values(stats.spread));
   const share = (name) => scaled({ total: stats.spread[name], holes: holed }, 100);
@@ -99,7 +99,7 @@ const HOLES_TO_JUDGE = 18;
  * worse cost beyond a bogey. A kind recorded on too few holes to judge is left out.
  */
 export function strokeLeaks(lines) {
-  const holes = lines.flatMap(holesOf);
+  const holes = holesToAverage(lines.map(holesOf));
   const leaks = {
     threePutts: ({ putts }) => (putts === null ? null : Math.max(0, putts - 2)),
     penalties: ({ penalties }) => penalties,

@@ -11,6 +11,24 @@ function tally(holes, figure) {
 }
 
 /**
+ * A round's holes with their penalties filled in. Golfers mark a penalty and never the lack of one, so a blank is none
+ * on any hole that has other stats, and on every hole of a round in which one was marked.
+ */
+function withCleanHoles(holes) {
+  const isMarked = holes.some((hole) => hole.penalties != null);
+  const hasStats = ({ putts, fairway, gir }) => putts != null || gir != null || fairway === 'hit' || fairway === 'miss';
+  return holes.map((hole) =>
+    hole.penalties == null && (isMarked || hasStats(hole)) ? { ...hole, penalties: 0 } : hole,
+  );
+}
+
+/** The holes of some rounds, for `holeStats`. Where no penalty is marked at all they may not be kept, so stay blank. */
+export function holesToAverage(rounds) {
+  const keepsPenalties = rounds.flat().some((hole) => hole.penalties != null);
+  return keepsPenalties ? rounds.flatMap(withCleanHoles) : rounds.flat();
+}
+
+/**
  * Stats over any scored holes `{ par, strokes, putts, fairway, gir, penalties }`. Each is `{ total, holes }`, where
  * `holes` counts only those on which it was recorded, so a skipped stat never drags an average down.
  */

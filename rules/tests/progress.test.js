@@ -65,11 +65,22 @@ test('a day on a par-3 course is not the lowest round or nine', () => {
 
 test('the biggest leak comes first, and one seen on a single hole is not judged', () => {
   const card = BOGEYS.map((strokes, i) => ({ strokes, putts: i < 3 ? 3 : 2 }));
+  assert.deepEqual(strokeLeaks(linesOf([[card[0], ...BOGEYS.slice(1)]])), []);
   const leaks = strokeLeaks(linesOf([[{ strokes: 7, putts: 3, penalties: 1 }, ...card.slice(1)]]));
   assert.deepEqual(leaks, [
     { kind: 'threePutts', value: 3, holes: 18 },
     { kind: 'bigNumbers', value: 2, holes: 18 },
+    { kind: 'penalties', value: 1, holes: 18 },
   ]);
+});
+
+test('penalties are averaged over the clean holes too, but not over rounds kept without stats', () => {
+  const penaltiesIn = (...cards) => periodProgress(linesOf(cards), 5).now.figures.penalties;
+  const oneInTheWater = BOGEYS.with(3, { strokes: 7, penalties: 1 });
+  const withPutts = BOGEYS.map((strokes) => ({ strokes, putts: 2 }));
+  assert.deepEqual(penaltiesIn(oneInTheWater), { value: 1, holes: 18 });
+  assert.deepEqual(penaltiesIn(oneInTheWater, withPutts, BOGEYS), { value: 0.5, holes: 36 });
+  assert.deepEqual(penaltiesIn(withPutts), { value: null, holes: 0 });
 });
 
 test('a 90 does not break 90, an ace on a par 3 is an eagle too, and a first index is not a new low', () => {

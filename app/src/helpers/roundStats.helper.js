@@ -1,4 +1,4 @@
-import { holeStats } from '@golf-community/rules/stats';
+import { holeStats, holesToAverage } from '@golf-community/rules/stats';
 
 const rate = ({ total, holes }) => (holes === 0 ? null : total / holes);
 
@@ -16,7 +16,8 @@ const fewest = (tally) => (tally.holes === 0 ? null : -rate(tally));
  * `merit` is per hole and higher is better, so that players who are not level on holes can be compared.
  */
 export function describeStats(player) {
-  const { putts, fairways, greens, scrambling, penalties, strokesByPar, spread } = holeStats(player.holes);
+  const holes = holesToAverage([player.holes]);
+  const { putts, fairways, greens, scrambling, penalties, strokesByPar, spread } = holeStats(holes);
   return {
     spread,
     play: [
