@@ -204,7 +204,8 @@ test('correcting hole 6’s par rescores this round and no earlier one, and a re
   await button(page, 'Save card').tap();
   await see(page, /repeats hole 5/);
   await index.fill(printed);
-  await button(page, 'Save card').tap();
+  // A script types so fast that another tap here would be half of a double tap.
+  await button(page, 'Save card').click();
   await see(page, 'This round has been scored again');
   await button(page, 'Back').tap();
 
@@ -313,4 +314,15 @@ test('a tournament flight scores on the same screen, a tap from the leaderboard'
   await button(page, 'Thru 1. Leaderboard').tap();
   await see(page, 'Sample Cup');
   await serverHas(flight, [[5], [3]]);
+});
+
+test('the keys and Save stay where they are when the signal goes', async () => {
+  const page = await (await playing()).open();
+  const places = () =>
+    Promise.all([key(page, 'Ana, strokes 4'), button(page, 'Save hole 1')].map((control) => control.boundingBox()));
+  await onHole(page, 1);
+  const withSignal = await places();
+  await loseSignal(page);
+  await see(page, 'You’re offline');
+  assert.deepEqual(await places(), withSignal);
 });

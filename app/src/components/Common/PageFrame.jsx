@@ -30,9 +30,8 @@ export default function PageFrame(props) {
     >
       {focused && <StatusBar style={dark ? 'light' : 'dark'} />}
       {header}
-      {focused && <NoSignalStrip note={offlineNote} />}
       {pinned ? <View style={[column, styles.pinned]}>{pinned}</View> : null}
-      <View style={[layout.fill, !footer && { marginBottom: homeBar }]}>
+      <View style={layout.fill}>
         {scroll ? (
           <ScrollView
             ref={scrollRef}
@@ -47,11 +46,15 @@ export default function PageFrame(props) {
         )}
         {focused && !underSheet && <Toast />}
       </View>
+      {/* Beneath the content, so that nothing moves under a thumb when the signal comes and goes. */}
+      {focused && <NoSignalStrip note={offlineNote} />}
       {footer ? (
         <View style={[styles.footer, inTab && styles.tabFooter, dark && styles.dark, { paddingBottom: homeBar }]}>
           <View style={[column, styles.footerContent]}>{footer}</View>
         </View>
-      ) : null}
+      ) : (
+        <View style={{ height: homeBar }} />
+      )}
     </KeyboardAvoidingView>
   );
 }
