@@ -8,7 +8,7 @@ import Text from './Text';
 /** `count` draws a badge; say the number in `label` too. */
 export default memo(function IconButton({ icon, tone, filled, count, style, ...props }) {
   return (
-    <Tappable style={[styles.iconButton, filled && styles.filledIconButton, style]} {...props}>
+    <Tappable repeatable style={[styles.iconButton, filled && styles.filledIconButton, style]} {...props}>
       <Icon name={icon} size={24} tone={tone} />
       {count > 0 && (
         <View style={styles.count}>

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { Animated, KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { isSecondTap } from '../../helpers/doubleTap.helper';
 import { openSheets } from '../../helpers/toast.helper';
 import useReducedMotion from '../../hooks/useReducedMotion';
 import layout from '../../styles/layout.styles';
@@ -75,7 +76,12 @@ function OpenSheet(panel) {
     >
       <KeyboardAvoidingView behavior="padding" style={styles.sheetDock}>
         <Panel {...panel} />
-        <Pressable accessible={false} tabIndex={-1} onPress={close} style={styles.scrim} />
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={(event) => isSecondTap(event) || close()}
+          style={styles.scrim}
+        />
       </KeyboardAvoidingView>
     </Modal>
   );
