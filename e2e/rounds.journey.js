@@ -186,3 +186,32 @@ test('a round is set up, played, finished and submitted with no signal, and arri
   assert.deepEqual(await statuses(ana), ['submitted', 'completed']);
   assert.deepEqual(await statuses(ben), ['completed']);
 });
+
+test('the second half of a double tap does not press the button that has taken the first one’s place', async () => {
+  const ana = await server.makeGolfer('Ana Lind');
+  const round = await teeOff(ana);
+  await round.score(holesFrom(1, 18));
+  const page = await openPhone({ golfer: ana, path: round.path });
+  const { x, y, width, height } = await button(page, 'Finish round').boundingBox();
+  await button(page, 'Finish round').tap();
+  await button(page, 'Submit for handicap').waitFor();
+  await page.mouse.move(x + width / 2, y + height / 2);
+  await page.mouse.down({ clickCount: 2 });
+  await page.mouse.up({ clickCount: 2 });
+
+  await button(page, 'Submit for handicap').click();
+  await see(page, 'Submitted for handicap');
+});
+
+test('the Score tab’s shortcuts do not move as the history arrives', async () => {
+  const page = await openPhone({ golfer: await server.makeGolfer('Ana Lind'), path: 'courses' });
+  await page.route(
+    (url) => url.pathname === '/rounds',
+    (request) => setTimeout(() => request.continue().catch(() => {}), 1000),
+  );
+  await page.evaluate(() => ['browsing-cache', 'first-tee'].forEach((name) => localStorage.removeItem(name)));
+  await page.goto(`${server.origin}/app/score`);
+  const firstSeen = await buttonWith(page, 'Tournaments').boundingBox();
+  await see(page, 'Start your first round');
+  assert.deepEqual(await buttonWith(page, 'Tournaments').boundingBox(), firstSeen);
+});

@@ -34,21 +34,23 @@ export default function PastRoundScreen({ route }) {
     >
       {card.lastSaved && <SavedCard {...card.lastSaved} />}
       <HandicapTeeFields choice={choice} />
-      <DateField
-        label="Date played"
-        value={card.date}
-        max={dayKey()}
-        error={card.errors.date}
-        onChange={card.setDate}
-      />
       {choice.played && (
-        <StrokesField
-          label="Strokes"
-          holes={choice.played.holes}
-          value={card.boxes}
-          error={card.errors.boxes}
-          onChange={card.setBoxes}
-        />
+        <>
+          <DateField
+            label="Date played"
+            value={card.date}
+            max={dayKey()}
+            error={card.errors.date}
+            onChange={card.setDate}
+          />
+          <StrokesField
+            label="Strokes"
+            holes={choice.played.holes}
+            value={card.boxes}
+            error={card.errors.boxes}
+            onChange={card.setBoxes}
+          />
+        </>
       )}
       {!choice.courseId && (
         <Empty icon="table-large" title="Copy a paper card" message="Choose the course, then type your 18 scores." />

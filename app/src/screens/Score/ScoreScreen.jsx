@@ -45,11 +45,15 @@ export default function ScoreScreen({ navigation }) {
           ))}
         </Section>
       )}
-      {!history.isSettled && <Skeleton count={1} />}
       {history.isLoadingError && others.length === 0 && <Failure error={history.error} onRetry={history.refetch} />}
-      <Section title="Your game">
-        <Shortcuts />
-      </Section>
+      {/* The history decides where these go, so they wait for it and do not move under a thumb. */}
+      {history.isSettled ? (
+        <Section title="Your game">
+          <Shortcuts />
+        </Section>
+      ) : (
+        <Skeleton count={2} />
+      )}
     </TabPage>
   );
 }
