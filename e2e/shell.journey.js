@@ -101,3 +101,12 @@ test('with no provider or mail set up, sign-in offers neither, and the operatorâ
   await button(page, 'Save and sign in').click();
   await button(page, 'Profile').waitFor();
 });
+
+test('a screen whose code failed to download loads by itself, though the API never went away', async () => {
+  const page = await openPhone();
+  await page.route(/laterCode/, (request) => request.abort());
+  await page.goto(`${server.origin}/app/sign-in`);
+  await see(page, 'No connection');
+  await page.unrouteAll();
+  await see(page, 'Welcome back');
+});
