@@ -20,8 +20,9 @@ export function indexMove({ indexBefore, indexAfter }) {
   return `Your index went from ${formatHandicap(indexBefore)} to ${formatHandicap(indexAfter)}.`;
 }
 
-export function standingOf({ counts, inLast20 }) {
+export function standingOf({ counts, inLast20 }, index) {
   if (counts) return 'This round is one of the lowest, so it counts today.';
+  if (index === null) return `This round is in your record. Your index appears after ${ROUNDS_FOR_AN_INDEX} rounds.`;
   return inLast20
     ? 'This round is in your record, but does not count today.'
     : 'This round has dropped out of your last 20.';

@@ -20,13 +20,20 @@ export default function useSummaryActions(card) {
   const queryClient = useQueryClient();
   const { user } = useSession();
 
-  async function withdraw() {
+  async function withdraw(title) {
     const sure = await confirm({
-      title: 'Withdraw this round?',
+      title,
       message: 'It stops counting for your handicap, and your scores unlock. You can submit it again.',
       confirmLabel: 'Withdraw',
     });
-    if (sure) await attempt({ type: 'withdraw' });
+    return sure && attempt({ type: 'withdraw' });
+  }
+
+  /** A card that holds only the golfer's submitted line has nothing to correct until that is withdrawn. */
+  async function correct() {
+    const isLocked = !card.tournamentId && card.players.every((line) => line.submitted && line.userId === user.id);
+    if (isLocked && !(await withdraw('Withdraw it to correct a score?'))) return;
+    navigation.navigate('FullCard', { roundId: card.id });
   }
 
   async function leave() {
@@ -39,7 +46,8 @@ export default function useSummaryActions(card) {
   return {
     submit: async () => (await attempt({ type: 'submit' })) && haptics.succeed(),
     showTo: (visibility) => attempt({ type: 'changeVisibility', visibility }),
-    withdraw,
+    withdraw: () => withdraw('Withdraw this round?'),
+    correct,
     leave,
   };
 }

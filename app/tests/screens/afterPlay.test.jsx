@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
 import { holesFrom, teeOff } from '../../../e2e/support/cards';
 import { answerDialog, fillIn, makeFriends, makeGolfer, press, renderApp, setAirplaneMode } from '../support/app';
@@ -42,6 +42,10 @@ test('a round is submitted and withdrawn, and one deleted with no signal stays o
   await press('Submit for handicap');
   await screen.findByText(/Your index appears after 3 rounds/);
   expect(await statuses(ana)).toEqual(['submitted']);
+
+  await press(/Submitted for handicap/);
+  await screen.findByText('This round is in your record. Your index appears after 3 rounds.');
+  await press('Back');
 
   await press('Withdraw from handicap');
   await answerDialog('Withdraw');
@@ -91,4 +95,32 @@ test('a golfer is found by name and asked, a request is accepted, and a friend i
   await press(`Add ${name}`);
   await screen.findByRole('button', { name: `Cancel request to ${name}` });
   expect(await circle()).toEqual([[cho.id, 'requested']]);
+});
+
+test('a double tap on Submit does not go on to press Share, which takes its place', async () => {
+  const ana = await makeGolfer('Ana Lind');
+  const round = await finishedRound(ana);
+  await renderApp({ golfer: ana, path: `rounds/${round.id}` });
+  const tapAt = async (timestamp, name) =>
+    fireEvent.press(await screen.findByRole('button', { name }), {
+      nativeEvent: { timestamp, pageX: 150, pageY: 800 },
+    });
+
+  await tapAt(1000, 'Submit for handicap');
+  await screen.findByText('Submitted for handicap');
+  await tapAt(1200, 'Share');
+  await expect(screen.findByText('Tag friends', {}, { timeout: 300 })).rejects.toThrow();
+  await tapAt(2000, 'Share');
+  await screen.findByText('Tag friends');
+});
+
+test('correcting a submitted round withdraws it first, so that the keys are not locked', async () => {
+  const ana = await makeGolfer('Ana Lind');
+  const round = await finishedRound(ana);
+  await ana.post(`/rounds/${round.id}/submit`);
+  await renderApp({ golfer: ana, path: `rounds/${round.id}` });
+  await press('Correct a score');
+  await answerDialog('Withdraw');
+  await screen.findByText('Tap a hole to change it.');
+  await waitFor(async () => expect(await statuses(ana)).toEqual(['completed']));
 });

@@ -145,7 +145,7 @@ test('a submitted line is locked, and a score held against it is offered once it
   await ben.post(`/rounds/${round.id}/submit`);
   await round.score([1], [null, 1]);
   await renderApp({ golfer: ana, path: `${round.path}?number=1` });
-  await screen.findByText(/This line is submitted/);
+  await screen.findByText(/Locked, as it is submitted/);
   await screen.findByText(/5 for Ben on hole 1, entered by you, came too late/);
   expect(screen.getByRole('radio', { name: 'Ben, strokes 5' })).toBeDisabled();
   expect(screen.queryByText('Use 5')).toBeNull();

@@ -21,7 +21,7 @@ test('acceptance check 1: a guest who opens Score is asked to sign in, and is ba
 
   await fillIn('Name', 'Mei Tanaka');
   await press('Continue');
-  await screen.findByText(/^Choose a country[,.]/);
+  await screen.findByText('Choose a country.');
   await press(/^Home country/);
   await fillIn('Search', 'jap');
   await press('Japan', 'radio');

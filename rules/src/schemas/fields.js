@@ -23,7 +23,9 @@ export const country = z
   .string('Choose a country.')
   .trim()
   .toUpperCase()
-  .regex(/^[A-Z]{2}$/, 'Choose a country, as its two-letter code.');
+  .regex(/^[A-Z]{2}$/, {
+    error: ({ input }) => (input ? 'Give the country as its two-letter code.' : 'Choose a country.'),
+  });
 
 /** A URL that `POST /media` answered. */
 export const mediaUrl = z.string().min(1).max(300);

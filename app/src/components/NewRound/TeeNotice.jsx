@@ -5,7 +5,7 @@ import { Button, Notice } from '../Common';
 import RatingSheet from '../Courses/RatingSheet';
 import TeeCardSheet from '../Courses/TeeCardSheet';
 
-const PLAIN_CARD = 'You can start now on a plain card of par 4s, and correct each par as you play.';
+const PLAIN_CARD = 'You can start now on a plain card of par 4s, and correct the pars from the round’s menu.';
 
 const GAPS = [
   {

@@ -21,7 +21,7 @@ import StatKeys from './StatKeys';
 const AROUND_PAR = [-1, 0, 1, 2, 3];
 
 const LOCKS = {
-  submitted: 'This line is submitted for handicap. Its player can withdraw it to change a score.',
+  submitted: 'Locked, as it is submitted for handicap. To unlock it, the player withdraws it on the round summary.',
   corrected: 'The organiser corrected this score, so only they can change it.',
   event_finished: 'The tournament is finished, so only its organiser can change a score.',
 };

@@ -24,8 +24,8 @@ export default function TeeCorrections({ card, teeSetId }) {
   return (
     <>
       <Text tone="second">
-        A change applies to everyone playing from {teeTitle(tee)} in this round who has not submitted. Earlier rounds
-        stay as they are.
+        A change applies to everyone in this round who plays from this tee ({teeTitle(tee)}) and has not submitted.
+        Earlier rounds stay as they are.
       </Text>
       <RowGroup>
         <ListRow

@@ -3,6 +3,7 @@ import { ROUNDS_FOR_AN_INDEX } from '@golf-community/rules/handicap';
 import { submitProblem } from '@golf-community/rules/submission';
 import { useNavigation } from '@react-navigation/native';
 import { dotted } from '../../helpers/courseText.helper';
+import { formatDifferential } from '../../helpers/handicapText.helper';
 import useHandicap from '../../hooks/useHandicap';
 import useOnline from '../../hooks/useOnline';
 import useOutbox from '../../hooks/useOutbox';
@@ -39,7 +40,7 @@ function Submitted({ roundId }) {
         icon="check"
         tint="good"
         title="Submitted for handicap"
-        subtitle={dotted([counted && `Differential ${counted.differential.toFixed(1)}`, index])}
+        subtitle={dotted([counted && `Differential ${formatDifferential(counted.differential)}`, index])}
         onPress={() => navigation.navigate('RoundWorking', { roundId })}
       />
     </RowGroup>

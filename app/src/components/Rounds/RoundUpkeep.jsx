@@ -10,7 +10,7 @@ import OptionPickerRow from './OptionPickerRow';
 export default function RoundUpkeep({ card }) {
   const navigation = useNavigation();
   const userId = useSession().user.id;
-  const { showTo, withdraw, leave } = useSummaryActions(card);
+  const { showTo, correct, withdraw, leave } = useSummaryActions(card);
   const { id: roundId, tournamentId, visibility } = card;
   const line = lineOf(card, userId);
   const isOwner = card.ownerId === userId && !tournamentId;
@@ -19,7 +19,7 @@ export default function RoundUpkeep({ card }) {
   return (
     <Section title="This round">
       <RowGroup>
-        <ListRow icon="pencil-outline" title="Correct a score" onPress={open('FullCard', { roundId })} />
+        <ListRow icon="pencil-outline" title="Correct a score" onPress={correct} />
         {tournamentId ? (
           <ListRow icon="trophy-outline" title="Leaderboard" onPress={open('Tournament', { tournamentId })} />
         ) : (

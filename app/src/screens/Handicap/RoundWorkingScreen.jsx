@@ -5,9 +5,11 @@ import { formatDate } from '../../helpers/calendar.helper';
 import { dotted } from '../../helpers/courseText.helper';
 import { indexMove, standingOf } from '../../helpers/handicapText.helper';
 import useRoundWorking from '../../hooks/useRoundWorking';
+import useSession from '../../hooks/useSession';
 
 export default function RoundWorkingScreen({ route, navigation }) {
   const { roundId } = route.params;
+  const { handicapIndex } = useSession().user;
   const working = useRoundWorking(roundId);
   const subtitle = working.data && dotted([formatDate(working.data.playedAt), working.data.courseName]);
 
@@ -18,7 +20,7 @@ export default function RoundWorkingScreen({ route, navigation }) {
           <>
             <Notice
               tint={round.counts ? 'good' : 'neutral'}
-              message={[indexMove(round), standingOf(round)].filter(Boolean).join(' ')}
+              message={[indexMove(round), standingOf(round, handicapIndex)].filter(Boolean).join(' ')}
             />
             <WorkingSteps round={round} />
             <HoleCaps round={round} />
