@@ -1,4 +1,5 @@
 import { holeStats, holesToAverage } from '@golf-community/rules/stats';
+import { counted } from './cardText.helper';
 
 const rate = ({ total, holes }) => (holes === 0 ? null : total / holes);
 
@@ -11,6 +12,13 @@ const share = (label, tally) => ({
 
 const fewest = (tally) => (tally.holes === 0 ? null : -rate(tally));
 
+/** A total from part of a round must not pass for the whole round's, so it has a `scope`. */
+function describePutts(putts, played) {
+  const scope = putts.holes > 0 && putts.holes < played ? `on ${counted(putts.holes, 'hole')}` : null;
+  const hint = scope ?? rate(putts)?.toFixed(1).concat(' a hole');
+  return { label: 'Putts', value: putts.total, scope, hint, merit: fewest(putts) };
+}
+
 /**
  * One player's stats in words, each `{ label, value, hint, merit }`. A stat that was never recorded has a null value.
  * `merit` is per hole and higher is better, so that players who are not level on holes can be compared.
@@ -21,7 +29,7 @@ export function describeStats(player) {
   return {
     spread,
     play: [
-      { label: 'Putts', value: putts.total, hint: rate(putts)?.toFixed(1).concat(' a hole'), merit: fewest(putts) },
+      describePutts(putts, holes.length),
       share('Fairways', fairways),
       share('Greens', greens),
       share('Scrambling', scrambling),

@@ -124,3 +124,18 @@ test('correcting a submitted round withdraws it first, so that the keys are not 
   await screen.findByText('Tap a hole to change it.');
   await waitFor(async () => expect(await statuses(ana)).toEqual(['completed']));
 });
+
+test('putts kept on only some holes say so, in the summary and on the shared picture', async () => {
+  const ana = await makeGolfer('Ana Lind');
+  const round = await teeOff(ana);
+  await round.score(holesFrom(3, 18));
+  for (const number of [1, 2]) {
+    const scores = [{ playerId: round.players[0].id, strokes: 5, putts: 2 }];
+    await ana.put(`/rounds/${round.id}/holes/${number}`, { scores });
+  }
+  await ana.post(`/rounds/${round.id}/finish`);
+  await renderApp({ golfer: ana, path: `rounds/${round.id}` });
+  await screen.findByText('on 2 holes');
+  await press('Share');
+  await screen.findByText(/Putts\s4 on 2 holes/);
+});

@@ -24,7 +24,7 @@ export default function RoundPoster({ ref, card, player }) {
         <Scorecard card={card} players={cardMatesOf(card, player)} style={styles.posterGrid} />
         {stats.length > 0 && (
           <Text variant="small" tone="onDarkSecond">
-            {dotted(stats.map(({ label, value }) => `${label}\u00a0${value}`))}
+            {dotted(stats.map(({ label, value, scope }) => `${label}\u00a0${value}${scope ? ` ${scope}` : ''}`))}
           </Text>
         )}
         <Row gap="xs">
