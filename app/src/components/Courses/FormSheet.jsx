@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import useFormSave from '../../hooks/useFormSave';
 import { confirmDiscard } from '../../hooks/useDiscardWarning';
 import { Button, Sheet } from '../Common';
@@ -5,9 +6,15 @@ import { Button, Sheet } from '../Common';
 /** A form in a sheet, which closes once `onSave(values)` has resolved and asks before dropping what was typed. */
 export default function FormSheet({ form, saveLabel, onSave, onClose, ...sheet }) {
   const { isDirty } = form.formState;
+  const isOpen = useRef(true);
+  useEffect(() => {
+    isOpen.current = true;
+    return () => (isOpen.current = false);
+  }, []);
   const saving = useFormSave(form, async (values) => {
     await onSave(values);
-    onClose();
+    // Dismissed while it saved, it would close whichever sheet has been opened since.
+    if (isOpen.current) onClose();
   });
   const close = async () => (!isDirty || (await confirmDiscard())) && onClose();
   return <Sheet {...sheet} onClose={close} footer={<Button label={saveLabel} {...saving} />} />;
