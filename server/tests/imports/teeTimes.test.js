@@ -164,12 +164,34 @@ test('times are read as clubs write them, and an afternoon with no PM never beco
       course,
       times.map((time) => `2098-05-01,${time},4,£65,£50,£,,`),
     );
-  await assert.rejects(loadTimes('9:00', '1:30'), /"1:30" could be night or afternoon/);
-  await assert.rejects(loadTimes('12:50', '01:00'), /"01:00" could be night or afternoon/);
+  await assert.rejects(loadTimes('9:00', '1:30'), /"1:30" could be AM or PM/);
+  await assert.rejects(loadTimes('12:50', '01:00'), /"01:00" could be AM or PM/);
+  await assert.rejects(loadTimes('12:00', '5:30'), /"5:30" could be AM or PM/);
+  await assert.rejects(loadTimes('9:00', '6:10'), /"6:10" could be AM or PM/);
 
   await loadTimes('4:50', '7am', '0730', '12:05 PM', '1.10pm', '17h20');
   assert.deepEqual(
     (await slotsOn(course, '2098-05-01')).map(({ time }) => time),
     ['04:50', '07:00', '07:30', '12:05', '13:10', '17:20'],
+  );
+});
+
+test('a dawn start after the day before ended at noon, and a morning out of order, are read as they stand', async () => {
+  const course = await listCourse(db);
+  const rows = [
+    '2098-05-01,12:00',
+    '2098-05-02,5:30',
+    '2098-05-02,8:10',
+    '2098-05-02,7:30',
+    '2098-05-02,12:00',
+    '2098-05-02,06:00',
+  ];
+  await load(
+    course,
+    rows.map((row) => `${row},4,£65,£50,£,,`),
+  );
+  assert.deepEqual(
+    (await slotsOn(course, '2098-05-02')).map(({ time }) => time),
+    ['05:30', '06:00', '07:30', '08:10', '12:00'],
   );
 });

@@ -70,7 +70,7 @@ export function readTeeSheet(rows) {
   const cellsOf = (...fields) => [
     ...new Set(records.flatMap(({ values }) => fields.flatMap((field) => values?.[field] ?? []))),
   ];
-  refuseUnmarkedAfternoons(records.flatMap(({ values }) => values?.time ?? []));
+  refuseUnmarkedAfternoons(records.flatMap(({ values }) => values ?? []));
   const spelling = {
     dateOrder: dateOrderOf(cellsOf('date')),
     decimalMark: decimalMarkOf(cellsOf('listPrice', 'discountPrice', 'caddieFee', 'cartFee')),

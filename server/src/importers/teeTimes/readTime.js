@@ -20,13 +20,18 @@ export function readTime(cell) {
   return time;
 }
 
+function couldBeAfternoon({ date, cell, hour }, before) {
+  if (hour >= 1 && hour <= 4) return /^[1-4]/.test(cell) || before?.hour === 12;
+  // From five it may be dawn, unless the day has already passed it.
+  return /^[5-8]/.test(cell) && before?.hour >= hour + 3 && before.date === date;
+}
+
 /** A sheet that runs 12:50, 1:00 means the afternoon, and then nothing tells its morning 6:00 from its evening one. */
-export function refuseUnmarkedAfternoons(cells) {
-  const unmarked = cells.filter((cell) => !HALF_OF_DAY.test(cell));
-  const times = unmarked.map((cell) => timeIn(cell) ?? '');
-  if (times.some((time) => time >= '13:00')) return;
-  const doubtful = unmarked.find(
-    (cell, at) => /^0[1-4]/.test(times[at]) && (/^[1-4]/.test(cell) || times[at - 1]?.startsWith('12')),
-  );
-  if (doubtful) throw invalid(`The time "${doubtful}" could be night or afternoon. Write times like 13:30 or 1:30 PM.`);
+export function refuseUnmarkedAfternoons(rows) {
+  const unmarked = rows
+    .filter(({ time }) => time && !HALF_OF_DAY.test(time))
+    .map(({ date, time }) => ({ date, cell: time, hour: parseInt(timeIn(time), 10) }));
+  if (unmarked.some(({ hour }) => hour > 12)) return;
+  const doubtful = unmarked.find((slot, at) => couldBeAfternoon(slot, unmarked[at - 1]));
+  if (doubtful) throw invalid(`The time "${doubtful.cell}" could be AM or PM. Write times like 13:30 or 1:30 PM.`);
 }
