@@ -64,6 +64,22 @@ test('a four-ball’s hole takes five taps, all in view, and the match follows',
   await serverHas(round, [[3], [5], [7], [5]]);
 });
 
+test('a double tap on the last Save does not go on to finish the round', async () => {
+  const { round, open } = await playing();
+  await round.score(holesFrom(1, 17));
+  const page = await open();
+  await onHole(page, 18);
+  await key(page, `Ana, strokes ${round.parOf(18)}`).tap();
+  const save = page.getByRole('button', { name: 'Save hole 18', disabled: false });
+  const { x, y, width, height } = await save.boundingBox();
+  const finger = await fingerOn(page);
+  await finger.doubleTap({ x: x + width / 2, y: y + height / 2 }, () => button(page, 'Finish round').waitFor());
+
+  await button(page, 'Undo saving hole 18').tap();
+  await button(page, 'Save hole 18').waitFor();
+  assert.equal((await round.live()).players[0].finished, false);
+});
+
 test('acceptance checks 5 and 6: a par 3’s fairway is fixed, and four putts in three strokes are refused', async () => {
   const { round, open } = await playing();
   await round.score([1, 2]);
@@ -151,9 +167,10 @@ test('starting on 10, hole 1 follows 18, and Finish is offered after hole 9', as
   assert.equal(await button(page, 'Finish round').count(), 0);
 
   await round.score(holesFrom(1, 8));
-  await button(page, 'Go to hole 9').tap();
+  // Clicked, since a script's tap on the button that it has just tapped would be half of a double tap.
+  await button(page, 'Go to hole 9').click();
   await saveHole(page, 9, round.parOf(9));
-  await button(page, 'Finish round').tap();
+  await button(page, 'Finish round').click();
   await eventually(async () => assert.equal((await round.live()).status, 'completed'));
 });
 

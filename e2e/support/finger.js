@@ -13,6 +13,17 @@ export async function fingerOn(page) {
       await pause(PRESS_MS);
       await touch('touchEnd');
     },
+    /** The touches are stamped 50 ms apart, however long the machine takes over `between`. */
+    async doubleTap(point, between) {
+      const start = Date.now() / 1000;
+      const touchAt = (step, type, ...touchPoints) =>
+        devTools.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp: start + step * 0.05 });
+      await touchAt(0, 'touchStart', point);
+      await touchAt(1, 'touchEnd');
+      await between();
+      await touchAt(2, 'touchStart', point);
+      await touchAt(3, 'touchEnd');
+    },
     async swipe({ x, y }, { right = 0, down = 0 }) {
       await touch('touchStart', { x, y });
       for (let step = 1; step <= SWIPE_STEPS; step++)

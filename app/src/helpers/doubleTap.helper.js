@@ -1,4 +1,5 @@
-const WITHIN_MS = 300;
+import { DOUBLE_TAP_MS } from '../constants/touch.constants';
+
 const WITHIN_POINTS = 24;
 
 let last = {};
@@ -10,7 +11,7 @@ export function isSecondTap(event) {
   last = { timestamp, pageX, pageY };
   return (
     timestamp > before.timestamp &&
-    timestamp - before.timestamp < WITHIN_MS &&
+    timestamp - before.timestamp < DOUBLE_TAP_MS &&
     Math.hypot(pageX - before.pageX, pageY - before.pageY) < WITHIN_POINTS
   );
 }

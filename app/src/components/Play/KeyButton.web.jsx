@@ -31,7 +31,7 @@ export default function KeyButton({ look, face, icon, text, checked, label, role
     'aria-checked': checked,
     disabled,
     onClick: onPress,
-    ...pressOnLift(onPress),
+    ...pressOnLift(onPress, { repeatable: true }),
     onPointerDown: dim,
     onPointerUp: undim,
     onPointerLeave: undim,
