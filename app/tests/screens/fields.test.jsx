@@ -2,7 +2,9 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
+import { useForm } from 'react-hook-form';
 import { Platform } from 'react-native';
+import FormSheet from '../../src/components/Courses/FormSheet';
 import { DateField, TimeField } from '../../src/components/Form';
 import LookProvider from '../../src/providers/LookProvider';
 
@@ -39,4 +41,23 @@ test('a time is read and written on the 24-hour clock', async () => {
   render(<Asked as={TimeField} initial="06:30" />, { wrapper: Surroundings });
   expect((await pick(new Date(2020, 4, 9, 14, 5))).getHours()).toBe(6);
   expect(screen.getByRole('button', { name: 'When: 14:05' })).toBeOnTheScreen();
+});
+
+test.each([
+  ['closes when its slow save is answered', { dismissed: false, closes: 1 }],
+  ['that was dismissed during a slow save does not close the next one', { dismissed: true, closes: 0 }],
+])('a form’s sheet %s', async (_, { dismissed, closes }) => {
+  let answer;
+  const onSave = () => new Promise((resolve) => (answer = resolve));
+  const onClose = jest.fn();
+  function Asking() {
+    return <FormSheet title="Note" form={useForm()} saveLabel="Save" onSave={onSave} onClose={onClose} />;
+  }
+  render(<Asking />, { wrapper: Surroundings });
+  await act(async () => {
+    fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  });
+  if (dismissed) screen.rerender(<></>);
+  await act(async () => answer());
+  expect(onClose).toHaveBeenCalledTimes(closes);
 });
