@@ -110,3 +110,11 @@ test('a screen whose code failed to download loads by itself, though the API nev
   await page.unrouteAll();
   await see(page, 'Welcome back');
 });
+
+test('opening the app asks for the first courses once', async () => {
+  const page = await openPhone();
+  await see(page, 'Gannet Point Links');
+  await page.waitForLoadState('networkidle');
+  const asked = await page.evaluate(() => performance.getEntriesByType('resource').map(({ name }) => name));
+  assert.equal(asked.filter((url) => url.includes('/courses?')).length, 1);
+});

@@ -36,7 +36,12 @@ export function authorise(next) {
 }
 
 /** The axios instance, for calls that need a response's status or headers. */
-export const http = axios.create({ baseURL: API_URL, timeout: PATIENCE_MS });
+export const http = axios.create({
+  baseURL: API_URL,
+  timeout: PATIENCE_MS,
+  // The API uses no cookies, and a browser would hold each request back while it looked for one.
+  withXSRFToken: false,
+});
 
 http.interceptors.request.use(
   (request) => {
