@@ -11,7 +11,7 @@ export default function HoleNumbers({ count, number, onChange }) {
   const [width, setWidth] = useState(0);
 
   useEffect(() => {
-    strip.current.scrollTo({ x: Math.max(0, (number - 0.5) * PITCH - width / 2) });
+    if (width > 0) strip.current.scrollTo({ x: Math.max(0, (number - 0.5) * PITCH - width / 2) });
   }, [number, width]);
 
   return (
