@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { teeSetSchema } from '@golf-community/rules/schemas/course';
-import { teeAsPlayed } from '@golf-community/rules/tees';
+import { isRated, teeAsPlayed } from '@golf-community/rules/tees';
 import { invalid } from '../../http/refusals.js';
 import { headingKey } from '../../tables/cells.js';
 import { findCourse } from '../courses/store.js';
 import { teeCopy } from '../rounds/startRound.js';
+
+const LEADING_THE = /^the /i;
 
 /**
  * The one course that a name means, or undefined. "Pebble Beach" finds "Pebble Beach Golf Links". Among several, the
@@ -23,6 +25,7 @@ export async function matchCourse(db, name, userId) {
      from named order by fit desc limit 2`,
     [name, userId],
   );
+  if (!best && LEADING_THE.test(name)) return matchCourse(db, name.replace(LEADING_THE, ''), userId);
   return best && best.fit !== second?.fit ? findCourse(db, best.id, userId) : undefined;
 }
 
@@ -47,6 +50,13 @@ function listedTee(card, course) {
   return sharesOneCard ? { holes } : undefined;
 }
 
+/** Eighteen scores beside the rating of the course's nine are that nine played twice. */
+function ratedAsPlayed(card, course) {
+  const isItsNine = (tee) => tee.holes.length === 9 && isRated(tee) && tee.courseRating === card.courseRating;
+  const isTwice = card.holes.length === 18 && course?.teeSets.some(isItsNine);
+  return isTwice ? { ...card, courseRating: card.courseRating * 2 } : card;
+}
+
 function whyNoPars({ courseName = '' }, course) {
   if (!course) return `No one course matches "${courseName}". Use its name in the app, or add Par and SI columns.`;
   if (course.teeSets.length === 0) return `${course.name} has no scorecard yet. Add one, or add Par and SI columns.`;
@@ -55,11 +65,12 @@ function whyNoPars({ courseName = '' }, course) {
 }
 
 /** The round's own copy of its tee: what the row says, with the course's card filling what it leaves out. */
-export function teeFor(card, course) {
+export function teeFor(row, course) {
+  const card = ratedAsPlayed(row, course);
   const listed = listedTee(card, course);
   if (!listed && card.holes.some((hole) => hole.par === null)) throw invalid(whyNoPars(card, course));
-  const isRated = card.courseRating !== null || card.slope !== null;
-  const { courseRating, slope } = isRated || !listed ? card : listed;
+  const givesRating = card.courseRating !== null || card.slope !== null;
+  const { courseRating, slope } = givesRating || !listed ? card : listed;
   const { data, error } = teeSetSchema.safeParse({
     id: listed?.id ?? randomUUID(),
     name: card.teeName ?? listed?.name ?? 'Tee',
