@@ -49,9 +49,20 @@ test('a new golfer goes from sign-up to an index by typing three paper cards', a
     await see(page, outcome);
   }
 
+  await page.getByRole('textbox', { name: /^Hole 1,/ }).click();
+  await page.keyboard.type(cards.at(-1)[1]);
+  await button(page, 'Submit 90').click();
+  await see(page, 'You already have a round of 90 here on 10 May 2025');
+  await snap(page, 'handicap-repeat');
+  await button(page, 'Cancel').click();
+  await page.getByLabel('Date played').fill('0026-06-08');
+  await button(page, 'Submit 90').click();
+  await see(page, 'check its year');
+
   const [tee] = (await server.guest.get(`/courses/${listed.id}`)).teeSets;
   const index = ((113 / tee.slope) * (90 - tee.courseRating)).toFixed(1);
   await button(page, 'My handicap').click();
+  await button(page, 'Discard').click();
   await page.getByLabel(`Index ${index}`, { exact: true }).waitFor();
   await see(page, `WHS estimate: ${(index - 2).toFixed(1)}`);
   await snap(page, 'handicap-first-index');

@@ -192,6 +192,22 @@ test('a row that cannot count says why, and the others go in', async () => {
   report.rows.forEach(({ note }, at) => assert.match(note ?? '', cases[at][2]));
 });
 
+test('a leading "The" is passed over, and the rating of a nine played twice is doubled', async () => {
+  const nine = plainTee({ courseRating: 35.5, holes: plainTee().holes.slice(0, 9) });
+  await listCourse(db, { name: 'Sample Heath Nine', teeSets: [nine] });
+  const ana = await golfer();
+  await upload(ana, roundsCsv([['2025-05-01', 'The Sample Heath', 'White', 35.5, 113, Array(18).fill(5)]]));
+  const [round] = (await ana.get('/me/handicap')).rounds;
+  assert.deepEqual([round.courseName, round.courseRating, round.differential], ['Sample Heath Nine', 71, 19]);
+});
+
+test('a year that the import would refuse is refused for any round', async () => {
+  const ana = await golfer();
+  const { teeSetId } = await startTestRound(ana, linksId, { startedAt: '1950-01-01T00:00:00+14:00' });
+  const round = { courseId: linksId, teeSetId, mode: 'individual', players: [{ userId: ana.id }] };
+  await assertRefused(ana.send('POST', '/rounds', { ...round, startedAt: '1926-06-08T09:00:00Z' }), 400, /before 1950/);
+});
+
 test("two courses of one name match neither, and another golfer's own course never matches", async () => {
   const [ana, ben] = [await golfer(), await golfer()];
   for (const town of ['Ayr', 'Rye']) await listCourse(db, { name: 'Twin Oaks', town });

@@ -9,6 +9,10 @@ import { id, requiredText, wholeNumber } from './fields.js';
 const MAX_PLAYERS = MAX_CARDS * PLAYERS_ON_A_CARD;
 const HANDICAP_RANGE = 'A handicap runs from +10.0 to 54.0, to one decimal.';
 
+/** An earlier date on a round is a mistyped year. */
+export const FIRST_DAY = '1950-01-01';
+const FIRST_INSTANT = Date.parse(`${FIRST_DAY}T00:00:00+14:00`);
+
 export const declaredIndex = z
   .number(HANDICAP_RANGE)
   .min(-10, HANDICAP_RANGE)
@@ -65,7 +69,10 @@ export const newRoundSchema = z.object({
   mode,
   game: game.optional(),
   allowance: allowance.optional(),
-  startedAt: z.iso.datetime({ offset: true, error: 'Give the start as an ISO 8601 instant.' }).optional(),
+  startedAt: z.iso
+    .datetime({ offset: true, error: 'Give the start as an ISO 8601 instant.' })
+    .refine((instant) => Date.parse(instant) >= FIRST_INSTANT, `A round cannot start before ${FIRST_DAY}.`)
+    .optional(),
   layout: layout.optional(),
   startHole: holeNumber.optional(),
   visibility: visibility.optional(),

@@ -1,3 +1,4 @@
+import { FIRST_DAY } from '@golf-community/rules/schemas/round';
 import { useEffect, useRef } from 'react';
 import { Button, Empty, Page } from '../../components/Common';
 import { DateField } from '../../components/Form';
@@ -39,6 +40,7 @@ export default function PastRoundScreen({ route }) {
           <DateField
             label="Date played"
             value={card.date}
+            min={FIRST_DAY}
             max={dayKey()}
             error={card.errors.date}
             onChange={card.setDate}

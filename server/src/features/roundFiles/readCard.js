@@ -1,4 +1,5 @@
 import { SCORE_RANGES, scoreProblem } from '@golf-community/rules/holeScore';
+import { FIRST_DAY } from '@golf-community/rules/schemas/round';
 import { invalid } from '../../http/refusals.js';
 import { fullCourseName } from '../../importers/directory/sameCourse.js';
 import { decimalIn, ratingAndSlopeIn, wholeNumberIn } from '../../tables/cells.js';
@@ -9,7 +10,6 @@ const PICK_UP = /^(x|0|nr|pu)$/i;
 const YES = /^(y|yes|true|1|hit|✓)$/i;
 const NO = /^(n|no|false|0|miss|missed|l|left|r|right|short|long)$/i;
 const MIDDAY = '12:00';
-const FIRST_DAY = '1950-01-01';
 
 /** One line with plain spaces, and without the apostrophe that keeps a spreadsheet from running it as a formula. */
 const nameIn = (cell) => cell?.replace(/^'(?=[=+\-@])/, '').replace(/[\s\p{Cc}]+/gu, ' ');
