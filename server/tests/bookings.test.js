@@ -166,10 +166,10 @@ test("the manual's SQL marks a no-show, cancels, counts a phone booking and read
   assert.equal((await ana.get(`/bookings/${absent.id}`)).status, 'no_show');
   const [{ rows }] = await runDocsSql(db, 'booking.md', "A day's tee sheet");
   assert.deepEqual(
-    rows.map((row) => [row.tee_time, row.free, row.reference, row.display_name, row.total]),
+    rows.map((row) => [row.tee_time, row.free, row.by_phone, row.reference, row.display_name, row.email, row.total]),
     [
-      ['07:30', 1, absent.reference, 'Ana Sample', 150],
-      ['07:40', 2, null, null, null],
+      ['07:30', 1, 0, absent.reference, 'Ana Sample', (await ana.get('/me')).email, 150],
+      ['07:40', 2, 2, null, null, null, null],
     ],
   );
   await assert.rejects(db.run('delete from tee_slots where id = $1', [early]), /booked_slot_must_stay/);
@@ -235,4 +235,13 @@ test('places booked by phone and given back do not open a closed day', async () 
     const { capacity, booked } = await ana.get(`/slots/${slotId}`);
     assert.deepEqual([capacity, booked], [left, left]);
   }
+});
+
+test('only places booked by phone can be given back by hand', async () => {
+  const slotId = await newSlot({ booked: 1 });
+  await ana.post('/bookings', { slotId, players: 3 });
+  const giveBack = (places) => db.run('update tee_slots set booked = booked - $2 where id = $1', [slotId, places]);
+  await assert.rejects(giveBack(2), /3 booked in the app and 1 by phone, so 2 cannot be given back/);
+  await giveBack(1);
+  assert.equal(await bookedOn(slotId), 3);
 });

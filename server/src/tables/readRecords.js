@@ -12,9 +12,9 @@ export function columnsOf(headings, fields) {
   });
 }
 
-export const valuesIn = (cells, columns) =>
+export const valuesIn = (cells, columns, isEmpty = isBlank) =>
   Object.fromEntries(
-    columns.filter(({ column }) => !isBlank(cells[column])).map(({ field, column }) => [field, cells[column]]),
+    columns.filter(({ column }) => !isEmpty(cells[column])).map(({ field, column }) => [field, cells[column]]),
   );
 
 /**
@@ -22,7 +22,7 @@ export const valuesIn = (cells, columns) =>
  * field's name to its other headings; a blank cell is left out of `values`. A row with more cells than there are
  * headings has slipped sideways, and gets a `problem` instead.
  */
-export function readRecords(rows, fields, required) {
+export function readRecords(rows, fields, required, isEmpty = isBlank) {
   const candidates = rows.slice(0, MAX_TITLE_ROWS).map(({ cells }) => columnsOf(cells, fields));
   const columns = candidates.reduce((best, candidate) => (candidate.length > best.length ? candidate : best));
   const absent = required.filter((name) => !columns.some(({ field }) => field === name));
@@ -39,6 +39,6 @@ export function readRecords(rows, fields, required) {
     .map(({ number, cells }) =>
       cells.slice(headings.length).some(Boolean)
         ? { number, problem: 'It has more cells than there are headings. Put quotes round a value with a comma.' }
-        : { number, values: valuesIn(cells, columns) },
+        : { number, values: valuesIn(cells, columns, isEmpty) },
     );
 }

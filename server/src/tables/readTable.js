@@ -81,12 +81,13 @@ function cellText(value) {
 /**
  * Reads CSV, gzipped CSV or a workbook's first sheet as `[{ number, cells }]`: the rows that hold anything, numbered as
  * a spreadsheet shows them, with each cell as trimmed text. An unreadable file is refused with a message fit to show.
+ * A workbook's failed formula is empty, or with `keepErrors` reads as it would in CSV, such as "#N/A".
  */
-export async function readTable(bytes, { maxBytes = DEFAULT_MAX_BYTES } = {}) {
+export async function readTable(bytes, { maxBytes = DEFAULT_MAX_BYTES, keepErrors = false } = {}) {
   if (bytes.length > maxBytes) throw beyond(maxBytes);
   const { ext } = (await fileTypeFromBuffer(bytes)) ?? {};
   const grid = ['xlsx', 'zip', 'cfb', 'ods'].includes(ext)
-    ? await readWorkbook(bytes, maxBytes)
+    ? await readWorkbook(bytes, maxBytes, keepErrors)
     : readCsv(ext === 'gz' ? gunzip(bytes, maxBytes) : bytes, maxBytes);
   const rows = grid
     .map((cells, at) => ({ number: at + 1, cells: cells.map(cellText) }))

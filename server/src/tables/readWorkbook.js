@@ -1,4 +1,4 @@
-import { strFromU8, unzipSync, zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { readSheet } from 'read-excel-file/node';
 import { invalid, Refusal } from '../http/refusals.js';
 import { beyond, refuseVastTable } from './limits.js';
@@ -29,14 +29,18 @@ function spanOf(sheetXml) {
   return { rows, cells: rows * columns };
 }
 
+/** The reader empties a cell whose type is error, so it is given the type of a formula's text. */
+const withErrorsAsText = (part) => strToU8(strFromU8(part, true).replace(/\st=(["'])e\1/g, ' t="str"'), true);
+
 /** The first sheet's rows of values. */
-export async function readWorkbook(bytes, maxBytes) {
+export async function readWorkbook(bytes, maxBytes, keepErrors) {
   try {
     const parts = unpack(bytes, maxBytes);
     const sheets = Object.values(parts)
       .map((part) => strFromU8(part, true))
       .filter((xml) => xml.includes('sheetData'));
     for (const xml of sheets) refuseVastTable(spanOf(xml), maxBytes);
+    if (keepErrors) for (const path of Object.keys(parts)) parts[path] = withErrorsAsText(parts[path]);
     return await readSheet(Buffer.from(zipSync(parts, { level: 0 })));
   } catch (error) {
     throw error instanceof Refusal ? error : invalid('That workbook could not be read. Save it again as .xlsx or CSV.');

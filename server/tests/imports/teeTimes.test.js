@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { readPrice } from '../../src/importers/teeTimes/readPrice.js';
+import { runDocsSql } from '../support/docsSql.js';
 import { assertRefused, startApi } from '../support/testApi.js';
 import { listCourse } from '../support/testCourses.js';
-import { countsOf, importContent } from '../support/testImports.js';
+import { countsOf, importContent, workbookOf } from '../support/testImports.js';
 
 const HEADINGS = 'date,time,capacity,listPrice,discountPrice,currency,caddieFee,cartFee';
 
@@ -194,4 +195,58 @@ test('a dawn start after the day before ended at noon, and a morning out of orde
     (await slotsOn(course, '2098-05-02')).map(({ time }) => time),
     ['05:30', '06:00', '07:30', '08:10', '12:00'],
   );
+});
+
+test('a 24-hour time or a PM elsewhere in the file does not vouch for an afternoon with neither', async () => {
+  const course = await listCourse(db);
+  const loadTimes = (...times) =>
+    load(
+      course,
+      times.map((time) => `2098-05-${time},4,65,50,GBP,,`),
+    );
+  await assert.rejects(loadTimes('01,12:50', '01,1:00', '01,1:10', '02,13:00'), /"1:00" could be AM or PM/);
+  await assert.rejects(loadTimes('01,11:50', '01,1:00', '01,13:10'), /"1:00" could be AM or PM/);
+  await assert.rejects(loadTimes('01,13:00', '02,2:30'), /"2:30" could be AM or PM/);
+  await assert.rejects(loadTimes('01,11:00', '02,17:30', '01,5:30'), /"5:30" could be AM or PM/);
+  await assert.rejects(loadTimes('01,4:50 PM', '01,5:00'), /"5:00" could be AM or PM/);
+  assert.equal((await loadTimes('01,4:50', '01,13:00', '01,7:30', '02,12:00', '03,04:50')).added, 5);
+});
+
+test("a spreadsheet's error in a money column leaves the row out by name, and the slot's prices stand", async () => {
+  const course = await listCourse(db);
+  const rowsWith = (discount, caddie, cart) => [
+    ['2098-05-01', '07:30', 4, 65, discount, 'GBP', 20, 15],
+    ['2098-05-01', '07:40', 4, 65, 50, 'GBP', caddie, 15],
+    ['2098-05-01', '07:50', 4, 65, 50, 'GBP', 20, cart],
+    ['2098-05-01', '08:00', 4, 65, 50, '£', 20, 15],
+  ];
+  await load(course, rowsWith(50, 20, 15));
+  const before = await slotsOn(course, '2098-05-01');
+
+  const errors = ['#N/A', '#N/A', '#REF!'];
+  const workbook = workbookOf([HEADINGS.split(','), ...rowsWith(...errors.map((error) => ({ error })))]);
+  const reports = [await load(course, rowsWith(...errors)), await importContent(db, 'tee-times', workbook, { course })];
+  for (const { leftOut } of reports) {
+    assert.deepEqual(leftOut, [
+      { where: 'Row 2', reason: `Its discountPrice is "#N/A", a spreadsheet's error.` },
+      { where: 'Row 3', reason: `Its caddieFee is "#N/A", a spreadsheet's error.` },
+      { where: 'Row 4', reason: `Its cartFee is "#REF!", a spreadsheet's error.` },
+    ]);
+  }
+  assert.deepEqual(await slotsOn(course, '2098-05-01'), before);
+});
+
+test("a day closed by the manual's SQL stays closed through an import, new times too, until it is reopened", async () => {
+  const course = await listCourse(db, { name: 'Example Park', timeZone: 'Asia/Bangkok' });
+  const rows = ['04,06:30', '05,06:30', '04,06:40'].map((time) => `2036-05-${time},3,65,50,GBP,,`);
+  const placesOn = async (date) => (await slotsOn(course, date)).map(({ capacity }) => capacity);
+  await load(course, rows.slice(0, 2));
+  await runDocsSql(db, 'booking.md', 'Closing for a day');
+
+  assert.match((await load(course, rows)).understood[1], /^2036-05-04 .*kept off sale\): 0 places/);
+  assert.deepEqual([await placesOn('2036-05-04'), await placesOn('2036-05-05')], [[0, 0], [3]]);
+
+  await runDocsSql(db, 'booking.md', 'Reopening a day');
+  await load(course, rows);
+  assert.deepEqual(await placesOn('2036-05-04'), [3, 3]);
 });

@@ -16,10 +16,11 @@ export const countsOf = ({ added, updated, unchanged, leftOut }) => [added, upda
 
 const columnName = (at) => (at < 26 ? '' : columnName(Math.floor(at / 26) - 1)) + String.fromCharCode(65 + (at % 26));
 
-/** The smallest .xlsx that holds these rows of text and numbers, in up to 26 columns. */
+/** The smallest .xlsx that holds these rows of text, numbers and `{ error }`, in up to 26 columns. */
 export function workbookOf(rows) {
   const cell = (value, column, row) => {
     const ref = `${columnName(column)}${row}`;
+    if (value?.error) return `<c r="${ref}" t="e"><v>${value.error}</v></c>`;
     return typeof value === 'number'
       ? `<c r="${ref}"><v>${value}</v></c>`
       : `<c r="${ref}" t="inlineStr"><is><t>${value}</t></is></c>`;

@@ -9,25 +9,30 @@ import { readTeeSheet } from '../teeTimes/readTeeSheet.js';
 const BATCH_SIZE = 2000;
 const PRICE_FIELDS = ['listPrice', 'discountPrice', 'currency', 'caddieFee', 'cartFee'];
 
-export const read = async (bytes) => readTeeSheet(await readTable(bytes));
+export const read = async (bytes) => readTeeSheet(await readTable(bytes, { keepErrors: true }));
 
 const inBatches = (slots) =>
   Array.from({ length: Math.ceil(slots.length / BATCH_SIZE) }, (_, at) =>
     slots.slice(at * BATCH_SIZE, (at + 1) * BATCH_SIZE),
   );
 
-/** Gives each slot its instant, whether the course's clocks skip that time, and the slot already `kept` there. */
+/**
+ * Gives each slot its instant, whether the course's clocks skip that time, and the slot already `kept` there. On a
+ * closed day it has no places.
+ */
 async function placeInTime(db, course, slots) {
   const rows = await db.all(
-    `select instant, instant at time zone $3 <> local as is_skipped, s.*
+    `select instant, instant at time zone $3 <> local as is_skipped, s.*,
+       exists (select from closed_days where course_id = $1 and date = local::date) as is_closed
      from unnest($2::timestamp[]) with ordinality as given (local, position)
        cross join lateral (select local at time zone $3 as instant) placed
        left join lateral (select * from tee_slots where course_id = $1 and start_at = instant limit 1) s on true
      order by position`,
     [course.id, slots.map((slot) => slot.local), course.timeZone],
   );
-  return rows.map(({ instant, isSkipped, ...kept }, at) => ({
+  return rows.map(({ instant, isSkipped, isClosed, ...kept }, at) => ({
     ...slots[at],
+    ...(isClosed && { isClosed, capacity: 0 }),
     startAt: instant,
     isSkipped,
     kept: kept.id && kept,
@@ -67,7 +72,8 @@ function describeDays(slots) {
     };
     const places = day.reduce((sum, slot) => sum + slot.capacity, 0);
     const passed = hasStarted(day.at(-1), new Date()) ? ' (already past)' : '';
-    return `${day[0].local} to ${day.at(-1).local.slice(11)}${passed}: ${places} places at ${span('discountPrice')}, list ${span('listPrice')}, caddie ${span('caddieFee')}, cart ${span('cartFee')}`;
+    const closed = day[0].isClosed ? ' (closed in the console, so kept off sale)' : '';
+    return `${day[0].local} to ${day.at(-1).local.slice(11)}${passed}${closed}: ${places} places at ${span('discountPrice')}, list ${span('listPrice')}, caddie ${span('caddieFee')}, cart ${span('cartFee')}`;
   });
 }
 

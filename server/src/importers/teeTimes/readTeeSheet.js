@@ -1,6 +1,6 @@
 import { MAX_PARTY } from '@golf-community/rules/booking';
 import { invalid, Refusal } from '../../http/refusals.js';
-import { wholeNumberIn } from '../../tables/cells.js';
+import { isBlank, wholeNumberIn } from '../../tables/cells.js';
 import { dateReadings, settleDateOrder } from '../../tables/dates.js';
 import { readRecords } from '../../tables/readRecords.js';
 import { decimalMarkOf, readPrice } from './readPrice.js';
@@ -19,6 +19,10 @@ const FIELDS = {
 const CURRENCIES = new Set(Intl.supportedValuesOf('currency'));
 const CURRENCY_SIGNS = { '£': 'GBP', '€': 'EUR' };
 const INCLUDED = /^(free|incl\.?|included)$/i;
+const FORMULA_ERROR = /^#/;
+
+/** A lookup that failed says nothing of the price, whereas a blank means no discount or no carts. */
+const isLeftBlank = (cell) => isBlank(cell) && !FORMULA_ERROR.test(cell);
 
 function dateOrderOf(cells) {
   const { order, question } = settleDateOrder(cells);
@@ -34,6 +38,8 @@ function readDate(cell, order) {
 }
 
 function readSlot(values, { dateOrder, decimalMark }) {
+  const failed = Object.keys(values).find((field) => FORMULA_ERROR.test(values[field]));
+  if (failed) throw invalid(`Its ${failed} is "${values[failed]}", a spreadsheet's error.`);
   const blank = ['date', 'time', 'capacity', 'listPrice', 'currency'].find((field) => !values[field]);
   if (blank) throw invalid(`It has no ${blank}.`);
 
@@ -66,7 +72,7 @@ function readSlot(values, { dateOrder, decimalMark }) {
 /** Answers `slots`, each with its `row` and its `local` time ("2027-05-01 07:30"), and the rows `leftOut`. */
 export function readTeeSheet(rows) {
   // Every heading is required, since a misspelt one would silently take carts off sale.
-  const records = readRecords(rows, FIELDS, Object.keys(FIELDS));
+  const records = readRecords(rows, FIELDS, Object.keys(FIELDS), isLeftBlank);
   const cellsOf = (...fields) => [
     ...new Set(records.flatMap(({ values }) => fields.flatMap((field) => values?.[field] ?? []))),
   ];

@@ -20,18 +20,30 @@ export function readTime(cell) {
   return time;
 }
 
-function couldBeAfternoon({ date, cell, hour }, before) {
-  if (hour >= 1 && hour <= 4) return /^[1-4]/.test(cell) || before?.hour === 12;
+function couldBeAfternoon({ cell, hour }, hourBefore, isDayIn24Hours) {
+  if (HALF_OF_DAY.test(cell)) return false;
+  const runsBack = hourBefore >= hour + 3;
+  if (hour >= 1 && hour <= 4) return hourBefore === 12 || (/^[1-4]/.test(cell) && (runsBack || !isDayIn24Hours));
   // From five it may be dawn, unless the day has already passed it.
-  return /^[5-8]/.test(cell) && before?.hour >= hour + 3 && before.date === date;
+  return /^[5-8]/.test(cell) && (hourBefore === 12 || (runsBack && !isDayIn24Hours));
 }
 
-/** A sheet that runs 12:50, 1:00 means the afternoon, and then nothing tells its morning 6:00 from its evening one. */
+/**
+ * A sheet that runs 12:50, 1:00 means the afternoon, and then nothing tells its morning 6:00 from its evening one. Each
+ * day is judged alone, as days may be pasted in from different sheets.
+ */
 export function refuseUnmarkedAfternoons(rows) {
-  const unmarked = rows
-    .filter(({ time }) => time && !HALF_OF_DAY.test(time))
+  const slots = rows
+    .filter(({ time }) => time)
     .map(({ date, time }) => ({ date, cell: time, hour: parseInt(timeIn(time), 10) }));
-  if (unmarked.some(({ hour }) => hour > 12)) return;
-  const doubtful = unmarked.find((slot, at) => couldBeAfternoon(slot, unmarked[at - 1]));
-  if (doubtful) throw invalid(`The time "${doubtful.cell}" could be AM or PM. Write times like 13:30 or 1:30 PM.`);
+  const daysIn24Hours = new Set(
+    slots.filter(({ cell, hour }) => hour > 12 && !HALF_OF_DAY.test(cell)).map(({ date }) => date),
+  );
+  const lastHours = new Map();
+  for (const slot of slots) {
+    if (couldBeAfternoon(slot, lastHours.get(slot.date), daysIn24Hours.has(slot.date))) {
+      throw invalid(`The time "${slot.cell}" could be AM or PM. Write times like 13:30 or 1:30 PM.`);
+    }
+    lastHours.set(slot.date, slot.hour);
+  }
 }
