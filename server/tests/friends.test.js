@@ -33,6 +33,18 @@ test('a declined or ended friendship leaves both lists, and can be asked for aga
   assert.deepEqual((await ben.get('/friendships')).items, []);
 });
 
+test('a request that is withdrawn or declined leaves the inbox, so asking again never piles up', async () => {
+  const [ann, ben, cat] = [await golfer('Sample Ann'), await golfer(), await golfer('Sample Cat')];
+  const ask = async (asker) => `/friendships/${(await asker.post('/friendships', { toId: ben.id })).id}`;
+  await ask(cat);
+  await ann.delete(await ask(ann));
+  await ben.post(`${await ask(ann)}/decline`);
+  assert.deepEqual(await inboxOf(ben), ['Sample Cat wants to be friends']);
+
+  await ask(ann);
+  assert.deepEqual(await inboxOf(ben), ['Sample Ann wants to be friends', 'Sample Cat wants to be friends']);
+});
+
 test('search ignores accents and word order, takes % literally and shows no email', async () => {
   const [seeker, emile] = [await golfer(), await golfer('Émile Sample-Søren')];
   const search = async (q) => (await seeker.get(`/golfers?q=${encodeURIComponent(q)}`)).items;

@@ -140,10 +140,13 @@ test("the editor's SQL shuts an abuser out at once, removes all that they wrote,
   const post = await abuser.post('/posts', { text: 'Abuse' });
   await abuser.post(`/posts/${post.id}/comments`, { text: 'Abuse' });
   await abuser.put(`/courses/${courseId}/review`, { stars: 1, text: 'Abuse' });
+  await abuser.patch('/me', { displayName: 'Sample Abuser' });
+  const seeker = await golfer();
 
   await runDocsSql(db, 'moderation.md', 'Suspending an account');
   await assertRefused(abuser.send('GET', '/me'), 401);
   await assertRefused(guest.send('POST', '/auth/email', credentials), 403, /suspended/);
+  assert.deepEqual(await itemsAt(seeker, '/golfers?q=abuser'), []);
   const code = await issueResetCode(db, credentials.email);
   await assertRefused(guest.send('POST', '/auth/reset', { ...credentials, code }), 403, /suspended/);
 
@@ -153,4 +156,23 @@ test("the editor's SQL shuts an abuser out at once, removes all that they wrote,
   await runDocsSql(db, 'moderation.md', 'Lifting a suspension');
   await assertRefused(abuser.send('GET', '/me'), 401);
   assert.equal((await guest.post('/auth/email', credentials)).user.id, id);
+  assert.equal((await itemsAt(seeker, '/golfers?q=abuser')).length, 1);
+});
+
+test("the editor's SQL finds a group, renames it, and deletes it with its posts and their files", async () => {
+  const [ann, ben] = [await golfer(), await golfer()];
+  const { id } = await ann.post('/groups', { id: '9f8e7d6c-0000-4000-8000-000000000000', name: 'A rude name' });
+  await ben.post(`/groups/${id}/join`);
+  const post = await ben.post('/posts', { groupId: id, mediaUrls: [await upload(ben)] });
+  const namesLike = async (q) => (await itemsAt(ben, `/groups?q=${q}`)).map(({ name }) => name);
+
+  const [{ rows }] = await runDocsSql(db, 'moderation.md', 'Finding a group');
+  assert.deepEqual(rows, [{ id, name: 'A rude name', members: 2 }]);
+  await runDocsSql(db, 'moderation.md', 'Renaming a group');
+  assert.deepEqual([await namesLike('rude'), await namesLike('saturday')], [[], ['Saturday golfers']]);
+
+  await runDocsSql(db, 'moderation.md', 'Deleting a group');
+  assert.deepEqual(await namesLike('saturday'), []);
+  await assertRefused(ben.send('GET', `/posts/${post.id}`), 404);
+  await assertRefused(guest.send('GET', post.mediaUrls[0]), 404);
 });

@@ -1,7 +1,6 @@
 import { id, requiredText } from '@golf-community/rules/schemas/fields';
 import { z } from 'zod';
 import { wholeList } from '../../http/paging.js';
-import { found } from '../../http/refusals.js';
 import { done, idParams, listOf } from '../../http/shapes.js';
 import { golfer } from '../accounts/shapes.js';
 import { answerRequest, endFriendship, listFriendships, requestFriendship, searchGolfers } from './store.js';
@@ -57,7 +56,7 @@ export default async function friendRoutes(app) {
     '/friendships/:id',
     { schema: { summary: 'Remove a friend or take back a request', params: idParams, response: { 200: done } } },
     async ({ userId, params }) => {
-      found(await endFriendship(db, userId, params.id), 'friendship');
+      await db.transaction((tx) => endFriendship(tx, userId, params.id));
       return {};
     },
   );

@@ -34,7 +34,7 @@ export async function searchGolfers(db, userId, name) {
     alias: 'u',
     column: 'display_name',
     columns: `${golferJson('u')} as golfer`,
-    allowed: `id <> $1 and ${notHidden('id')}`,
+    allowed: `id <> $1 and not suspended and ${notHidden('id')}`,
   });
   return rows.map((row) => row.golfer);
 }
@@ -77,6 +77,10 @@ async function refuseWhenFull(tx, userId) {
   if (count >= MAX_FRIENDS) throw conflict('circle_full', `A circle holds up to ${MAX_FRIENDS} friends and requests.`);
 }
 
+/** Otherwise each new request would add to those that can no longer be answered. */
+const clearFromInboxes = (tx, { id, fromId, toId }) =>
+  tx.run('delete from notifications where subject_id = $1 and user_id in ($2, $3)', [id, fromId, toId]);
+
 export async function answerRequest(tx, userId, friendshipId, status) {
   const friendship = found(
     await tx.one(`select ${COLUMNS} from friendships where id = $1 and $2 in (from_id, to_id) for update`, [
@@ -92,9 +96,16 @@ export async function answerRequest(tx, userId, friendshipId, status) {
   if (status === 'accepted') {
     await refuseWhenFull(tx, userId);
     await notify(tx, [friendship.fromId], { kind: 'friend_accepted', actorId: userId, subjectId: friendshipId });
+  } else {
+    await clearFromInboxes(tx, friendship);
   }
   return tx.one(`update friendships set status = $2 where id = $1 returning ${COLUMNS}`, [friendshipId, status]);
 }
 
-export const endFriendship = (db, userId, friendshipId) =>
-  db.run('delete from friendships where id = $1 and $2 in (from_id, to_id)', [friendshipId, userId]);
+export async function endFriendship(tx, userId, friendshipId) {
+  const ended = await tx.one(`delete from friendships where id = $1 and $2 in (from_id, to_id) returning ${COLUMNS}`, [
+    friendshipId,
+    userId,
+  ]);
+  await clearFromInboxes(tx, found(ended, 'friendship'));
+}
