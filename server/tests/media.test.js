@@ -4,8 +4,10 @@ import { test } from 'node:test';
 import { ALL_FORMATS, BufferSource, Input } from 'mediabunny';
 import sharp from 'sharp';
 import { addMedia } from '../src/features/media/addMedia.js';
-import { nameIn } from '../src/features/media/names.js';
+import { fileKey, nameIn } from '../src/features/media/names.js';
+import { insertMedia } from '../src/features/media/store.js';
 import { sweepMedia } from '../src/features/media/sweep.js';
+import { runDocsSql } from './support/docsSql.js';
 import { scratchFolder } from './support/scratchFolder.js';
 import { assertRefused, startApi } from './support/testApi.js';
 import { listCourse } from './support/testCourses.js';
@@ -129,4 +131,32 @@ test("a day-old upload that was never posted is swept away, and the editor's fil
   assert.equal(await statusFor(ann, fresh), 200);
   assert.equal(editors, unsigned(editors));
   assert.equal(await statusFor(guest, editors), 200);
+});
+
+test("the manual's SQL erases a news item's files unless they are used elsewhere, or one file everywhere", async () => {
+  const urls = [];
+  for (const name of ['OWN.jpg', 'FIRST.jpg', 'SECOND.jpg', 'HOLE.jpg']) {
+    await app.files.put(fileKey(name), await blankImage().jpeg().toBuffer());
+    urls.push(await insertMedia(db, { name, kind: 'image', width: 40, height: 30 }));
+  }
+  const [own, first, second, hole] = urls;
+  const statuses = () => Promise.all(urls.map((url) => statusFor(guest, url)));
+  await runDocsSql(db, 'news.md', 'An article');
+  await db.run('update news_items set media_urls = $1', [urls]);
+  await runDocsSql(db, 'news.md', 'An album');
+  await db.run('insert into holes (course_id, number, guide_image_url) values ($1, 1, $2), ($1, 2, $3)', [
+    await listCourse(db),
+    hole,
+    first,
+  ]);
+
+  await runDocsSql(db, 'news.md', 'Taking an item down');
+  assert.deepEqual(await statuses(), [404, 200, 200, 200]);
+  await runDocsSql(db, 'news.md', 'Erasing one file');
+  assert.deepEqual(await statuses(), [404, 404, 200, 200]);
+  assert.deepEqual((await guest.get('/news')).items[0].mediaUrls, [second]);
+  assert.deepEqual(await db.all('select from holes where guide_image_url = $1', [first]), []);
+
+  await sweepMedia(app);
+  assert.deepEqual([await storedFiles(app, own), await storedFiles(app, first)], [[], []]);
 });
