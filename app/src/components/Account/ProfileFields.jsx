@@ -9,7 +9,7 @@ export default function ProfileFields({ form, refusal }) {
         form={form}
         name="displayName"
         label="Name"
-        hint="Shown on scorecards and to friends."
+        hint="Any golfer can search for it, and anyone can see it on your reviews and in the forum."
         autoComplete="name"
         autoCapitalize="words"
       />
