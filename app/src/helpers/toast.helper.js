@@ -20,12 +20,16 @@ export function showToast(message, action) {
   expiry = setTimeout(hideToast, action ? DECIDING_MS : READING_MS);
 }
 
-/** Offers Retry unless the server has refused, when it would change nothing. Answers how to take the toast down. */
+/** Offers `retry`, if given, unless the server has refused. Answers how to take the toast down. */
 export function showFailure(error, retry) {
-  showToast(error.message, error.isFinal ? undefined : { label: 'Retry', onPress: retry });
+  showToast(error.message, retry && !error.isFinal ? { label: 'Retry', onPress: retry } : undefined);
   const shown = toastStore.get();
   return () => toastStore.get() === shown && hideToast();
 }
+
+/** For a repeated request that is answered with what an earlier version of it made. */
+export const showFirstTryStands = () =>
+  showToast('Your first try had gone through, so your later changes were not made.');
 
 /** How many sheets are open. While any is, it draws the toast instead of the page beneath. */
 export const openSheets = createStore(0);

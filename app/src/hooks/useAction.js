@@ -1,22 +1,34 @@
 import { replaceEqualDeep, useMutation, useQueryClient } from '@tanstack/react-query';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { showFailure } from '../helpers/toast.helper';
 
 /**
- * A write to the server. On success the query keys in `invalidates` are fetched again. A failure is toasted, with Retry
- * where that could help; with `inlineRefusal`, a refusal is left in `refusal` for the screen to show.
+ * A write to the server. Unless it is refused, the query keys in `invalidates` are fetched again. A failure is toasted,
+ * with Retry where that could help and for as long as the screen is open; with `inlineRefusal`, a refusal is left in
+ * `refusal` for the screen to show.
  */
 export default function useAction({ invalidates = [], inlineRefusal = false, onSuccess, ...options }) {
   const queryClient = useQueryClient();
+  const refresh = () => invalidates.forEach((queryKey) => queryClient.invalidateQueries({ queryKey }));
   const mutation = useMutation({
     ...options,
     onSuccess(...outcome) {
-      invalidates.forEach((queryKey) => queryClient.invalidateQueries({ queryKey }));
+      refresh();
       return onSuccess?.(...outcome);
     },
   });
   const lastTry = useRef(null);
+  const isOpen = useRef(false);
   const showsInline = (error) => inlineRefusal && error?.kind === 'refused' && error.status < 500;
+
+  // A Retry that outlived its screen would send what the golfer had abandoned.
+  useEffect(() => {
+    isOpen.current = true;
+    return () => {
+      isOpen.current = false;
+      if (lastTry.current?.offersRetry) lastTry.current.hideFailure();
+    };
+  }, []);
 
   // Retry goes through here again, so that the caller's own callbacks still run.
   function mutate(input, callbacks) {
@@ -30,7 +42,11 @@ export default function useAction({ invalidates = [], inlineRefusal = false, onS
     mutation
       .mutateAsync(input, callbacks)
       .catch((error) => {
-        if (!showsInline(error)) thisTry.hideFailure = showFailure(error, () => mutate(input, callbacks));
+        // A request whose answer was lost may still have gone through.
+        if (!error.isFinal) refresh();
+        if (showsInline(error)) return;
+        thisTry.offersRetry = isOpen.current && !error.isFinal;
+        thisTry.hideFailure = showFailure(error, thisTry.offersRetry && (() => mutate(input, callbacks)));
       })
       .finally(() => (thisTry.isSending = false));
   }

@@ -27,13 +27,11 @@ export function useBookingWrite({ onSuccess, ...options }) {
   const queryClient = useQueryClient();
   return useAction({
     ...options,
-    invalidates: [TEE_TIME_KEYS.all],
+    invalidates: [TEE_TIME_KEYS.all, MY_BOOKING_KEYS.lists],
     onSuccess(booking, input) {
       queryClient.setQueryData(MY_BOOKING_KEYS.one(booking.id), booking);
       onSuccess(booking, input);
     },
-    // A request whose answer was lost may still have gone through.
-    onSettled: () => void queryClient.invalidateQueries({ queryKey: MY_BOOKING_KEYS.lists }),
   });
 }
 

@@ -10,7 +10,7 @@ import { saveSession } from '../../src/services/session.service';
 
 export { answerDialog } from './device/dialogs';
 export { allowLocation } from './device/location';
-export { setAirplaneMode } from './device/network';
+export { loseNextAnswer, setAirplaneMode } from './device/network';
 export { chooseFromLibrary, denyPhotos } from './device/photos';
 
 export const { guest, makeGolfer, makeFriends } = apiAt(process.env.EXPO_PUBLIC_API_URL);

@@ -3,6 +3,7 @@ import axios, { AxiosError } from 'axios';
 
 const mockListeners = new Set();
 let mockConnected = true;
+let doomed = null;
 
 jest.mock('@react-native-community/netinfo', () => ({
   configure() {},
@@ -15,8 +16,19 @@ jest.mock('@react-native-community/netinfo', () => ({
 
 const send = axios.getAdapter('http');
 axios.defaults.proxy = false;
-axios.defaults.adapter = (request) =>
-  mockConnected ? send(request) : Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK, request));
+axios.defaults.adapter = async (request) => {
+  if (request.method === 'post' && request.url === doomed?.url) {
+    const { until } = doomed;
+    doomed = null;
+    await Promise.all([send(request), until]);
+  } else if (mockConnected) return send(request);
+  throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, request);
+};
+
+/** The next POST to `url` reaches the server and then fails on the phone, not before the promise `until` resolves. */
+export function loseNextAnswer(url, until) {
+  doomed = { url, until };
+}
 
 export async function setAirplaneMode(on) {
   mockConnected = !on;
@@ -25,4 +37,5 @@ export async function setAirplaneMode(on) {
 
 beforeEach(() => {
   mockConnected = true;
+  doomed = null;
 });
