@@ -23,6 +23,7 @@ writeFileSync(
 ${day},07:00,4,70,50,USD,20,15
 ${day},07:10,4,70,50,USD,20,15
 ${day},07:20,4,70,50,USD,20,15
+${day},13:00,4,70,50,USD,20,15
 ${day},16:00,4,70,42.5,USD,20,15
 ${soonDay},${soonTime},4,70,50,USD,20,15`,
 );
@@ -33,9 +34,9 @@ const slotAt = async (time, date = day) =>
 const radio = (page, name) => page.getByRole('radio', { name });
 const pressStarting = (page, name) => page.getByRole('button', { name }).click();
 
-async function openConfirm(time, date, players = 1) {
+async function openConfirm(time, date) {
   const golfer = await server.makeGolfer('Ana Sample');
-  const page = await openPhone({ golfer, path: `tee-times/${(await slotAt(time, date)).id}?players=${players}` });
+  const page = await openPhone({ golfer, path: `tee-times/${(await slotAt(time, date)).id}` });
   return { page, bookings: async () => (await golfer.get('/bookings')).items };
 }
 
@@ -79,16 +80,22 @@ test('acceptance check 2: two players, a caddie and a cart come to 135, and take
   await see(page, /^Cancelled$/);
 });
 
-test('acceptance check 3: two players for the last place get "Slot just filled", and no booking', async () => {
+test('acceptance check 3: two players for the last place get "Slot just filled", no booking, and keep their party', async () => {
   await starter.post('/bookings', { slotId: (await slotAt('07:10')).id, players: 3 });
-  const { page, bookings } = await openConfirm('07:10', day, 2);
-  await button(page, 'Confirm · $100.00').click();
+  const { page, bookings } = await openConfirm('07:10', day);
+  await button(page, 'Increase Players').click();
+  await page.getByRole('switch', { name: 'Caddie' }).click();
+  await button(page, 'Increase Carts').click();
+  await button(page, 'Confirm · $135.00').click();
   await see(page, 'Slot just filled');
   await snap(page, 'book-filled');
   assert.deepEqual(await bookings(), []);
   await button(page, 'Choose another time').click();
   await radio(page, '07:10 1 place left').waitFor();
   await snap(page, 'book-other-times');
+  await radio(page, '07:20').click();
+  await pressStarting(page, 'Continue with');
+  await button(page, 'Confirm · $135.00').waitFor();
 });
 
 test('acceptance check 4: 20 hours ahead, the golfer is warned before confirming, and Cancel is disabled', async () => {
@@ -114,6 +121,26 @@ test('a lost answer and a second try make one booking, even if the party was cha
     (await bookings()).map(({ players }) => players),
     [1],
   );
+});
+
+test('a lost answer, then Back, Continue and Confirm, shows the place taken and makes one booking', async () => {
+  const golfer = await server.makeGolfer('Ana Sample');
+  const page = await openPhone({ golfer, path: `courses/${juniperBench.id}/tee-times?date=${day}` });
+  await radio(page, '13:00').click();
+  await pressStarting(page, 'Continue with');
+  await page.route('**/bookings', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await button(page, 'Confirm · $50.00').click();
+  await button(page, 'Retry').waitFor();
+  await snap(page, 'book-unanswered');
+  await button(page, 'Back').click();
+  await radio(page, '13:00 3 places left').waitFor();
+  assert.equal(await button(page, 'Retry').count(), 0);
+
+  await pressStarting(page, 'Continue with');
+  await button(page, 'Confirm · $50.00').click();
+  await see(page, 'made one booking');
+  await snap(page, 'book-resumed');
+  assert.equal((await golfer.get('/bookings')).items.length, 1);
 });
 
 test('a Bangkok slot on Saturday at 06:30, seen from London, is on Saturday at 06:30 and in baht', async () => {

@@ -3,19 +3,18 @@ import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { TEE_TIME_KEYS } from '../constants/teeTimes.constants';
-import { newId } from '../helpers/id.helper';
 import { partyText, whenText } from '../helpers/teeTimeText.helper';
-import { hideToast, showToast } from '../helpers/toast.helper';
+import { hideToast, showFirstTryStands, showToast } from '../helpers/toast.helper';
 import { haptics } from '../helpers/touch.helper';
-import { bookSlot } from '../services/teeTimes.api';
+import useBookOnce from './useBookOnce';
 import { useBookingWrite } from './useMyBookings';
 
-/** The party, its bill and the request. Every try sends one id, so no lost answer can lead to a second booking. */
-export default function useConfirmSlot(slot, players) {
+/** The party, its bill and the request. */
+export default function useConfirmSlot(slot, firstParty) {
   const navigation = useNavigation();
   const queryClient = useQueryClient();
-  const [id] = useState(newId);
-  const [wanted, setWanted] = useState({ players, caddie: false, carts: 0 });
+  const { book, isResumed } = useBookOnce(slot.id);
+  const [wanted, setWanted] = useState(firstParty);
   // The course can withdraw either while the page is open.
   const party = { ...wanted, caddie: slot.offersCaddie && wanted.caddie, carts: slot.offersCarts ? wanted.carts : 0 };
   const { total } = billFor(slot, party);
@@ -23,15 +22,17 @@ export default function useConfirmSlot(slot, players) {
   function showBooking(booking, asked) {
     haptics.succeed();
     if (!navigation.isFocused()) return showToast(`Booked for ${whenText(booking)}`);
-    if (partyText(booking) !== partyText(asked)) {
-      showToast('Your first try had gone through, so your later changes were not made.');
-    }
+    if (partyText(booking) !== partyText(asked)) showFirstTryStands();
+    else if (isResumed(booking)) showToast('This and your earlier try made one booking.');
     const [tabs] = navigation.getState().routes;
-    navigation.reset({ index: 1, routes: [tabs, { name: 'Booking', params: { bookingId: id, justBooked: true } }] });
+    navigation.reset({
+      index: 1,
+      routes: [tabs, { name: 'Booking', params: { bookingId: booking.id, justBooked: true } }],
+    });
   }
 
   const request = useBookingWrite({
-    mutationFn: bookSlot,
+    mutationFn: book,
     inlineRefusal: true,
     onSuccess: showBooking,
     onError(error) {
@@ -54,6 +55,6 @@ export default function useConfirmSlot(slot, players) {
     refusal: request.refusal,
     isSending: request.isPending,
     isUnanswered: request.isError && !request.refusal,
-    send: () => request.mutate({ id, slotId: slot.id, ...party, quoted: { total, currency: slot.currency } }),
+    send: () => request.mutate({ ...party, quoted: { total, currency: slot.currency } }),
   };
 }

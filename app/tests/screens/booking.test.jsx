@@ -1,7 +1,15 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { addDays, dayKey, formatDay } from '../../src/helpers/calendar.helper';
-import { allowLocation, answerDialog, makeGolfer, press, renderApp, setAirplaneMode } from '../support/app';
+import {
+  allowLocation,
+  answerDialog,
+  loseNextAnswer,
+  makeGolfer,
+  press,
+  renderApp,
+  setAirplaneMode,
+} from '../support/app';
 
 const GANNET_POINT = '/courses/5a3b1e00-0000-4000-8000-000000000001';
 
@@ -46,6 +54,35 @@ test('with no signal a booking is kept for Retry, and once made it can be cancel
   await answerDialog('Yes, cancel');
   await screen.findByText('Cancelled');
   expect((await golfer.get(`/slots/${slot.id}`)).booked).toBe(0);
+});
+
+async function confirmUnanswered(day) {
+  const golfer = await makeGolfer();
+  const path = `tee-times/${(await freeSlot(golfer, day)).id}`;
+  await renderApp({ golfer, path });
+  loseNextAnswer('/bookings');
+  await press('Confirm · £50.00');
+  await screen.findByRole('button', { name: 'Retry' });
+
+  async function reopenAndConfirm() {
+    await renderApp({ golfer, path });
+    await press('Confirm · £50.00');
+    await screen.findByText('You’re booked');
+    return (await golfer.get('/bookings')).items.map(({ status }) => status).sort();
+  }
+  return { golfer, reopenAndConfirm };
+}
+
+test('a confirm whose answer was lost makes one booking after a restart, and the next makes another', async () => {
+  const { reopenAndConfirm } = await confirmUnanswered(6);
+  expect(await reopenAndConfirm()).toEqual(['confirmed']);
+  expect(await reopenAndConfirm()).toEqual(['confirmed', 'confirmed']);
+});
+
+test('a booking whose answer was lost can be cancelled and made afresh', async () => {
+  const { golfer, reopenAndConfirm } = await confirmUnanswered(8);
+  await golfer.post(`/bookings/${(await golfer.get('/bookings')).items[0].id}/cancel`);
+  expect(await reopenAndConfirm()).toEqual(['cancelled', 'confirmed']);
 });
 
 test('a golfer with no bookings is led to the search', async () => {

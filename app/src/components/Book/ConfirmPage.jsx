@@ -10,9 +10,10 @@ import StepDots from './StepDots';
 import TeeTimeCard from './TeeTimeCard';
 
 /** Stands by the button, so that it cannot be scrolled past: the last try's outcome, or else the terms. */
-function LastWord({ slot, refusal, isUnanswered }) {
+function LastWord({ slot, party, refusal, isUnanswered }) {
   const navigation = useNavigation();
-  const otherTimes = () => navigation.popTo('Slots', { courseId: slot.courseId, date: slot.date }, { merge: true });
+  const otherTimes = () =>
+    navigation.popTo('Slots', { courseId: slot.courseId, date: slot.date, ...party }, { merge: true });
 
   if (refusal) {
     return (
@@ -23,7 +24,10 @@ function LastWord({ slot, refusal, isUnanswered }) {
   }
   if (isUnanswered) {
     return (
-      <Notice tint="warning" message="No answer yet, so this may not be booked. Trying again here won’t book twice." />
+      <Notice
+        tint="warning"
+        message="This may or may not be booked. Trying again won’t book twice. Check My bookings before choosing another time."
+      />
     );
   }
   if (isInTimeToCancel(slot, new Date())) {
@@ -34,11 +38,11 @@ function LastWord({ slot, refusal, isUnanswered }) {
   );
 }
 
-export default function ConfirmPage({ title, slot, players }) {
-  const { party, changeParty, total, refusal, isSending, isUnanswered, send } = useConfirmSlot(slot, players);
+export default function ConfirmPage({ title, slot, firstParty }) {
+  const { party, changeParty, total, refusal, isSending, isUnanswered, send } = useConfirmSlot(slot, firstParty);
   const footer = (
     <>
-      <LastWord slot={slot} refusal={refusal} isUnanswered={isUnanswered} />
+      <LastWord slot={slot} party={party} refusal={refusal} isUnanswered={isUnanswered} />
       <Button label={`Confirm · ${formatMoney(total, slot.currency)}`} busy={isSending} onPress={send} />
     </>
   );

@@ -22,6 +22,7 @@ function NothingOn({ date, nextDay, onShow }) {
 
 export default function SlotsPage({ heading, courseId, calendar: { today, days }, search }) {
   const navigation = useNavigation();
+  const { players = 1, caddie = false, carts = 0 } = search;
   const [date, setDate] = useState(search.date ?? days[0] ?? today);
   const [chosenId, setChosenId] = useState(null);
   const slots = useDaySlots(courseId, date);
@@ -37,7 +38,7 @@ export default function SlotsPage({ heading, courseId, calendar: { today, days }
     <Button
       label={chosen ? `Continue with ${whenText(chosen)}` : 'Choose a time'}
       disabled={!chosen}
-      onPress={() => navigation.navigate('ConfirmSlot', { slotId: chosen.id, players: search.players ?? 1 })}
+      onPress={() => navigation.navigate('ConfirmSlot', { slotId: chosen.id, players, caddie, carts })}
     />
   );
 

@@ -5,8 +5,15 @@ import { useSlot } from '../../hooks/useSlots';
 const TITLE = 'Confirm booking';
 
 export default function ConfirmSlotScreen({ route }) {
-  const { slotId, players } = route.params;
+  const { slotId, players, caddie = false, carts } = route.params;
   const slot = useSlot(slotId);
   if (!slot.data) return <WaitingPage title={TITLE} query={slot} />;
-  return <ConfirmPage key={slotId} title={TITLE} slot={slot.data} players={players || 1} />;
+  return (
+    <ConfirmPage
+      key={slotId}
+      title={TITLE}
+      slot={slot.data}
+      firstParty={{ players: players || 1, caddie, carts: carts || 0 }}
+    />
+  );
 }
