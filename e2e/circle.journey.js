@@ -122,6 +122,29 @@ test('when the answer to a post is lost, the text is kept and Retry posts it onc
   );
 });
 
+test('a typo fixed after the answer was lost replaces the post, photo and all', async () => {
+  const ana = await server.makeGolfer('Ana Lind');
+  const page = await openPhone({ golfer: ana, path: 'new-post' });
+  await field(page, 'Your post').fill('Birdy');
+  await attach(page, 'Add photos', await photoUnder('#8fcbe8'));
+  await button(page, 'Remove photo 1').waitFor();
+  await page.route('**/posts', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await button(page, 'Post').click();
+  await button(page, 'Retry').waitFor();
+  await field(page, 'Your post').fill('Birdie');
+  await button(page, 'Retry').click();
+  await see(page, 'Your first try was posted');
+  await snap(page, 'circle-replace');
+  await confirmWith(page, 'Replace');
+  await see(page, /^Posted$/);
+
+  const { items } = await ana.get('/feed');
+  assert.deepEqual(
+    items.map(({ text, media }) => [text, media.length]),
+    [['Birdie', 1]],
+  );
+});
+
 test('a double tap on Post uploads once and posts once', async () => {
   const ana = await server.makeGolfer('Ana Lind');
   const page = await openPhone({ golfer: ana, path: 'new-post' });

@@ -2,14 +2,23 @@ import { emptyPostProblem, postDraftSchema } from '@golf-community/rules/schemas
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { POST_KEYS } from '../constants/circle.constants';
+import { confirm } from '../helpers/confirm.helper';
+import { isAsDrafted } from '../helpers/postDraft.helper';
 import { showToast } from '../helpers/toast.helper';
 import { haptics } from '../helpers/touch.helper';
-import { sendPost } from '../services/posts.api';
+import { removePost, sendPost } from '../services/posts.api';
 import useAction from './useAction';
 import useDiscardWarning from './useDiscardWarning';
 import useDraftId from './useDraftId';
 import useSchemaForm from './useSchemaForm';
 import useUpload from './useUpload';
+
+const REPLACE_QUESTION = {
+  title: 'Replace your post?',
+  message: 'Your first try was posted, without your later changes. Replacing it removes any likes and comments.',
+  confirmLabel: 'Replace',
+  cancelLabel: 'Keep the first',
+};
 
 /** A post being written. Nothing in it is lost when sending fails. */
 export default function useComposer({ groupId, roundId = null, achievement = null }) {
@@ -20,11 +29,20 @@ export default function useComposer({ groupId, roundId = null, achievement = nul
   const sendWithId = useDraftId();
   const allowLeaving = useDiscardWarning(form.formState.isDirty || files.length > 0);
 
+  async function publish(draft) {
+    const post = await sendPost(draft);
+    if (isAsDrafted(post, draft) || !navigation.isFocused() || !(await confirm(REPLACE_QUESTION))) return post;
+    // Its files are erased with it.
+    forget(files);
+    await removePost(post.id);
+    return sendPost({ ...draft, mediaUrls: await upload(files) });
+  }
+
   const send = useAction({
     // Read here, so that Retry sends the post as it now stands.
     async mutationFn() {
       const draft = { ...form.getValues(), groupId, mediaUrls: await upload(files) };
-      return sendWithId(draft, sendPost);
+      return sendWithId(draft, publish);
     },
     invalidates: [POST_KEYS.lists],
     inlineRefusal: true,

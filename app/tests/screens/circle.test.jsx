@@ -7,6 +7,7 @@ import {
   chooseFromLibrary,
   denyPhotos,
   fillIn,
+  loseNextAnswer,
   makeFriends,
   makeGolfer,
   press,
@@ -86,6 +87,80 @@ test('posting with no signal keeps the text, and Retry sends it', async () => {
   await press('Retry');
   await screen.findByRole('button', { name: 'Delete post' });
   expect((await ana.get('/feed')).items.map(({ text }) => text)).toEqual(['Birdie on the last']);
+});
+
+async function postAndLoseAnswer(until) {
+  const ana = await makeGolfer('Ana Lind');
+  await renderApp({ golfer: ana, path: 'circle' });
+  await press('Write a post');
+  await fillIn('Your post', 'Birdy');
+  loseNextAnswer('/posts', until);
+  await press('Post');
+  return ana;
+}
+
+async function discardPost() {
+  await press('Close');
+  await answerDialog('Discard');
+  await screen.findByRole('button', { name: 'Groups' });
+}
+
+test('Retry goes with a discarded post', async () => {
+  await postAndLoseAnswer();
+  await screen.findByRole('button', { name: 'Retry' });
+  await discardPost();
+  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+});
+
+test('a failure that comes after the post was discarded is told, with no Retry', async () => {
+  let fail;
+  await postAndLoseAnswer(new Promise((resolve) => (fail = resolve)));
+  await discardPost();
+  fail();
+  await screen.findByText('You’re offline. Check your connection and try again.');
+  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+});
+
+test.each([
+  ['Replace', 'Birdie'],
+  ['Keep the first', 'Birdy'],
+])('a post edited after its answer was lost asks, and "%s" leaves one post', async (choice, kept) => {
+  const ana = await postAndLoseAnswer();
+  await screen.findByRole('button', { name: 'Retry' });
+  await fillIn('Your post', 'Birdie');
+  await press('Retry');
+  await answerDialog(choice);
+  await screen.findByText('Posted');
+  expect((await ana.get('/feed')).items.map(({ text }) => text)).toEqual([kept]);
+});
+
+test('a comment edited after its answer was lost is made once, and the edit stays in the box', async () => {
+  const ana = await makeGolfer();
+  const path = `/posts/${(await ana.post('/posts', { text: 'Nine?' })).id}`;
+  await renderApp({ golfer: ana, path });
+  await fillIn('Add a comment', 'At tne');
+  loseNextAnswer(`${path}/comments`);
+  await press('Send');
+  await screen.findByRole('button', { name: 'Retry' });
+  await fillIn('Add a comment', 'At ten');
+  await press('Retry');
+  await screen.findByText(/Your first try had gone through/);
+  expect(screen.getByLabelText('Add a comment')).toHaveDisplayValue('At ten');
+  expect((await ana.get(`${path}/comments`)).items.map(({ text }) => text)).toEqual(['At tne']);
+});
+
+test('a group renamed after its answer was lost is made once, and the golfer is told', async () => {
+  const ana = await makeGolfer();
+  await renderApp({ golfer: ana, path: 'groups' });
+  await press('Start a group');
+  await fillIn('Group name', 'Dawn Patorl');
+  loseNextAnswer('/groups');
+  await press('Create group');
+  await screen.findByRole('button', { name: 'Retry' });
+  await fillIn('Group name', 'Dawn Patrol');
+  await press('Retry');
+  await screen.findByText(/Your first try had gone through/);
+  expect((await ana.get('/me/groups')).items).toHaveLength(1);
 });
 
 test("a like and a comment on a friend's post are in the feed on going back", async () => {

@@ -3,12 +3,12 @@ import { Button, Page } from '../../components/Common';
 import { FormField } from '../../components/Form';
 import SharingNotice from '../../components/Groups/SharingNotice';
 import useDiscardWarning from '../../hooks/useDiscardWarning';
-import useGroupActions from '../../hooks/useGroupActions';
+import { useStartGroup } from '../../hooks/useGroupActions';
 import useSchemaForm from '../../hooks/useSchemaForm';
 
 export default function NewGroupScreen({ navigation }) {
   const form = useSchemaForm(groupSchema, { name: '' });
-  const { start } = useGroupActions();
+  const start = useStartGroup(form);
   const allowLeaving = useDiscardWarning(form.formState.isDirty);
 
   function open(group) {
@@ -16,7 +16,7 @@ export default function NewGroupScreen({ navigation }) {
     navigation.replace('Group', { groupId: group.id });
   }
 
-  const submit = form.handleSubmit((draft) => start.mutate(draft, { onSuccess: open }));
+  const submit = form.handleSubmit(() => start.mutate(undefined, { onSuccess: open }));
   return (
     <Page title="New group" closes footer={<Button label="Create group" busy={start.isPending} onPress={submit} />}>
       <FormField form={form} name="name" label="Group name" placeholder="Sunday Swindle" autoCapitalize="words" />

@@ -4,7 +4,8 @@ import { golferJson, notHidden } from '../accounts/store.js';
 
 /** The posts in `chosen`, as the reader `$1` sees them. A round is read afresh, so it goes when its author leaves it. */
 const readingOf = (chosen) =>
-  `select p.id, p.author_id, ${golferJson('author')} as author, p.group_id, p.text, p.achievement, p.created_at,
+  `select p.id, p.author_id, ${golferJson('author')} as author, p.group_id, p.text, p.created_at,
+     p.achievement - 'key' as achievement, p.achievement ->> 'key' as achievement_key,
      (select name from groups where id = p.group_id) as group_name,
      array(select jsonb_build_object('url', media_link(name), 'kind', kind, 'width', width, 'height', height)
            from media where post_id = p.id order by position) as media,

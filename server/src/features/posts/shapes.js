@@ -23,6 +23,7 @@ export const post = z.object({
     })
     .nullable()
     .describe("The author's own line"),
+  achievementKey: z.string().nullable(),
   achievement: z.object({ title: z.string(), detail: z.string(), courseName: z.string() }).nullable(),
   taggedUserIds: z.array(z.string()),
   tagged: z.array(golfer),

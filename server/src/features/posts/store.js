@@ -46,7 +46,7 @@ async function attachAchievement(tx, userId, postId, key) {
   const earned = (await listAchievements(tx, userId)).find((achievement) => achievement.key === key);
   if (!earned) throw invalid('That achievement is not among yours.');
   const { title, detail, courseName } = earned;
-  await tx.run('update posts set achievement = $2 where id = $1', [postId, { title, detail, courseName }]);
+  await tx.run('update posts set achievement = $2 where id = $1', [postId, { key, title, detail, courseName }]);
 }
 
 async function tagInPost(tx, userId, postId, userIds) {
