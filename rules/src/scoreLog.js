@@ -14,6 +14,10 @@ function mergedStats(agreeing, playerUserId) {
   return Object.fromEntries(STATS.map((stat) => [stat, ownFirst.find((write) => write[stat] != null)?.[stat] ?? null]));
 }
 
+/** A hole that the organiser has emptied starts afresh, unlocked, so that its real score can still be marked. */
+export const sinceEmptied = (writes) =>
+  writes.slice(writes.findLastIndex((write) => write.correction && write.cleared) + 1);
+
 /**
  * Reads one player's writes for one hole, in order of arrival. `score` is what counts, or null; `held` are the writes
  * that met a lock and would change it. A score outlasts a clearing that did not know of it.
@@ -42,7 +46,7 @@ export function settleHole(writes, playerUserId) {
           writeIds: current.map((write) => write.writeId),
           clash: values.every(agrees) ? null : values.map(({ strokes, authorId }) => ({ strokes, authorId })),
           rivals: values.every(agrees) ? null : values.map(withItsStats),
-          corrected: lastCorrection >= 0,
+          corrected: sinceEmptied(writes).some((write) => write.correction),
         }
       : null,
   };

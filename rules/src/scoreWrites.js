@@ -1,6 +1,7 @@
 import { BrokenRule } from './brokenRule.js';
 import { scoreProblem } from './holeScore.js';
 import { isOrganiser, lineOf, mayScoreFor } from './roundRights.js';
+import { sinceEmptied } from './scoreLog.js';
 import { holesPlayed } from './tees.js';
 
 function checkedPlayer(round, number, score, authorId) {
@@ -34,7 +35,9 @@ export function writesFor(round, { number, scores }, authorId) {
   }
   return scores.map((score) => {
     const player = checkedPlayer(round, number, score, authorId);
-    const earlier = round.writes.filter((write) => write.playerId === player.id && write.number === number);
+    const earlier = sinceEmptied(
+      round.writes.filter((write) => write.playerId === player.id && write.number === number),
+    );
     const isLocked = player.submitted || round.eventFinished || earlier.some((write) => write.correction);
     const correction = isOrganiser(round, authorId) && (isLocked || overrules(round, score, earlier, authorId));
     if (correction && player.submitted && score.cleared) {

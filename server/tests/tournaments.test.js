@@ -293,3 +293,36 @@ test('a new score costs one reading of its card, however many are watching', asy
   assert.ok(boards.every((rows) => rows[0].points === 3));
   assert.deepEqual([readingsOf(card), readingsOf(other)], [1, 0]);
 });
+
+test('a false start that the organiser clears leaves the event open, and the hole free for its real score', async () => {
+  const day = await startTestEvent(api, ['Bob']);
+  const { organiser, url } = day;
+  const ann = await day.join('Ann');
+  const card = await ann.post('/rounds', day.flightOf([ann, day.entries[0]]));
+  const statuses = async () =>
+    [await ann.get(url), await ann.get(`${url}/leaderboard`), (await ann.get('/tournaments')).items[0]].map(
+      ({ status }) => status,
+    );
+  await saveHole(ann, card, 1, 5, 5);
+  await ann.post(`/rounds/${card.id}/finish`);
+  await saveHole(organiser, card, 1, { cleared: true });
+  assert.deepEqual(await statuses(), ['live', 'live', 'live']);
+  await saveHole(organiser, card, 1, undefined, { cleared: true });
+  assert.deepEqual(await statuses(), ['open', 'open', 'open']);
+
+  await organiser.patch(url, { allowance: 50 });
+  await organiser.patch(`${url}/entries/${day.entries[0].id}`, { declaredIndex: 9 });
+  await organiser.delete(`${url}/entries/${day.entries[0].id}`);
+  const { flights } = await organiser.post(`${url}/draw`, { start: 'interval', time: '08:00' });
+  await db.run('update users set handicap_index = 20 where id = $1', [ann.id]);
+  const drawn = () => ann.get(`/rounds/${flights[0].id}/live`);
+  assert.deepEqual(await saveHole(ann, await drawn(), 1, 4), { held: [] });
+  const [{ playingHandicap, finished, holes }] = (await drawn()).players;
+  assert.deepEqual([playingHandicap, finished, columns(holes, 'strokes', 'corrected')], [10, false, [[4, false]]]);
+
+  await assertRefused(organiser.send('DELETE', url), 409, /scores/);
+  await saveHole(ann, await drawn(), 1, { cleared: true, replaces: [] });
+  await assertRefused(organiser.send('DELETE', url), 409, /scores/);
+  await saveHole(ann, await drawn(), 1, { cleared: true, replaces: holes[0].writeIds });
+  await organiser.delete(url);
+});

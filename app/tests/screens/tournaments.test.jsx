@@ -4,7 +4,7 @@ import { SAMPLE_COURSE_ID } from '../../../e2e/support/cards';
 import { answerDialog, fillIn, makeGolfer, press, renderApp, setAirplaneMode } from '../support/app';
 
 /** A stroke-play day with two listed players, and Ana joined by code. */
-async function societyDay() {
+async function societyDay(setup) {
   const [organiser, ana] = [await makeGolfer('Olga Berg'), await makeGolfer('Ana Lind')];
   const { teeSets } = await organiser.get(`/courses/${SAMPLE_COURSE_ID}`);
   const details = { name: 'Sample Cup', date: '2099-06-05', format: 'stroke', divisionLimits: [12] };
@@ -12,6 +12,7 @@ async function societyDay() {
     ...details,
     courseId: SAMPLE_COURSE_ID,
     teeSetId: teeSets[0].id,
+    ...setup,
   });
   const url = `/tournaments/${event.id}`;
   const players = [
@@ -46,6 +47,7 @@ test('New round’s tournament mode refuses a wrong code, and opens the flight f
 
   await fillIn('Join code', day.event.joinCode.toLowerCase());
   await press('Join');
+  await answerDialog('Start now');
   expect(await row('Save hole 1')).toBeOnTheScreen();
 });
 
@@ -58,6 +60,7 @@ test('a player with no flight and no signal picks a partner and scores, and it r
 
   await setAirplaneMode(true);
   await press('Start my flight');
+  await answerDialog('Start now');
   await press('Cat Diaz', 'checkbox');
   await press('Start scoring');
   await press('Ana Lind, strokes 5', 'radio');
@@ -166,4 +169,19 @@ test('correcting a hole on the paper grid keeps the putts and fairway that were 
       { strokes: 5, putts: 2, fairway: 'hit', corrected: true },
     ]),
   );
+});
+
+test('scoring asks first ahead of the day, and not once the day has come', async () => {
+  const day = await societyDay();
+  await day.draw();
+  await renderApp({ golfer: day.ana, path: day.url });
+  await press('Score my flight');
+  await answerDialog('Not yet');
+  expect(screen.queryByRole('button', { name: 'Save hole 1' })).toBeNull();
+
+  const begun = await societyDay({ date: '2020-06-05' });
+  await begun.draw();
+  await renderApp({ golfer: begun.ana, path: begun.url });
+  await press('Score my flight');
+  expect(await row('Save hole 1')).toBeOnTheScreen();
 });

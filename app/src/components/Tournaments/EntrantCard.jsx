@@ -1,7 +1,7 @@
 import { formatStrokes, formatToPar } from '@golf-community/rules/format';
 import { mayScoreFor } from '@golf-community/rules/roundRights';
-import { useNavigation } from '@react-navigation/native';
 import useRound from '../../hooks/useRound';
+import useScoreFlight from '../../hooks/useScoreFlight';
 import useSession from '../../hooks/useSession';
 import Scorecard from '../Card/Scorecard';
 import { QueryState, StatTiles } from '../Common';
@@ -16,11 +16,11 @@ const totalsOf = (player, game) => [
     : { label: 'Net to par', value: player.thru ? formatToPar(player.netToPar) : null, hint: `thru ${player.thru}` },
 ];
 
-export default function EntrantCard({ entry: { roundId, playerId } }) {
-  const navigation = useNavigation();
+export default function EntrantCard({ event, entry: { roundId, playerId } }) {
+  const scoreFlight = useScoreFlight();
   const userId = useSession().user.id;
   const round = useRound(roundId);
-  const openHole = (number) => navigation.navigate('HoleEntry', { roundId, number });
+  const openHole = (number) => scoreFlight(event, roundId, number);
 
   return (
     <QueryState query={round}>

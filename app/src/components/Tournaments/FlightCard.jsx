@@ -2,12 +2,14 @@ import { formatHandicap } from '@golf-community/rules/format';
 import { ENTRY_STATUSES } from '@golf-community/rules/tournament';
 import { useNavigation } from '@react-navigation/native';
 import { entriesOn, startText } from '../../helpers/tournament.helper';
+import useScoreFlight from '../../hooks/useScoreFlight';
 import styles from '../../styles/leaderboard.styles';
 import { Button, IconButton, ListRow, Row, RowGroup, Text } from '../Common';
 
 /** `onEdit` is given for the organiser, who can also score the flight from here. */
 export default function FlightCard({ event, flight, ownId, onEdit }) {
   const navigation = useNavigation();
+  const scoreFlight = useScoreFlight();
   const start = startText(flight);
   return (
     <RowGroup>
@@ -23,7 +25,7 @@ export default function FlightCard({ event, flight, ownId, onEdit }) {
               kind="quiet"
               label="Score"
               aria-label={`Score ${start}`}
-              onPress={() => navigation.navigate('HoleEntry', { roundId: flight.id })}
+              onPress={() => scoreFlight(event, flight.id)}
             />
           </>
         ) : null}

@@ -1,5 +1,6 @@
 import { joinFormSchema } from '@golf-community/rules/schemas/tournament';
 import { useNavigation } from '@react-navigation/native';
+import { confirmIfEarly } from '../../helpers/earlyStart.helper';
 import useJoinTournament from '../../hooks/useJoinTournament';
 import useOwnFlight from '../../hooks/useOwnFlight';
 import useSchemaForm from '../../hooks/useSchemaForm';
@@ -19,10 +20,11 @@ export default function JoinByCode({ code = '' }) {
   const ownFlightIn = useOwnFlight();
   const current = useTournaments().items.filter((event) => event.status !== 'finished');
 
-  function open(event) {
+  async function open(event) {
     const { roundId } = ownFlightIn(event);
+    const opensCard = roundId && event.status !== 'finished' && (await confirmIfEarly(event, roundId));
     navigation.replace('Tournament', { tournamentId: event.id });
-    if (roundId && event.status !== 'finished') navigation.navigate('HoleEntry', { roundId });
+    if (opensCard) navigation.navigate('HoleEntry', { roundId });
   }
   const submit = form.handleSubmit((entry) => join.mutate(entry, { onSuccess: open }));
 

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { confirmIfEarly } from '../../helpers/earlyStart.helper';
 import useOwnFlight from '../../hooks/useOwnFlight';
+import useScoreFlight from '../../hooks/useScoreFlight';
 import { Button } from '../Common';
 import NewFlightSheet from './NewFlightSheet';
 
@@ -8,6 +10,7 @@ import NewFlightSheet from './NewFlightSheet';
 export default function NextStep({ event, isOrganiser }) {
   const navigation = useNavigation();
   const ownFlightIn = useOwnFlight();
+  const scoreFlight = useScoreFlight();
   const [isChoosing, setChoosing] = useState(false);
   const { entry, roundId, line } = ownFlightIn(event);
   const step = (label, screen, params = { tournamentId: event.id }) => (
@@ -17,11 +20,12 @@ export default function NextStep({ event, isOrganiser }) {
   function button() {
     if (line?.finished && line.thru > 0) return step('My card', 'RoundSummary', { roundId });
     if (event.status === 'finished') return step('See the prizes', 'Prizes');
-    if (roundId) return step('Score my flight', 'HoleEntry', { roundId });
+    if (roundId) return <Button label="Score my flight" onPress={() => scoreFlight(event, roundId)} />;
     if (isOrganiser && event.status === 'open' && event.flights.length === 0) {
       return event.entries.length < 2 ? step('Add players', 'Entrants') : step('Make the flights', 'Flights');
     }
-    if (entry?.status === 'playing') return <Button label="Start my flight" onPress={() => setChoosing(true)} />;
+    if (entry?.status === 'playing')
+      return <Button label="Start my flight" onPress={() => confirmIfEarly(event).then(setChoosing)} />;
     return step('Open the leaderboard', 'Leaderboard');
   }
 

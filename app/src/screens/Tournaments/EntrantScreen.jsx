@@ -17,7 +17,7 @@ function EntrantPage({ event, entry, isOrganiser }) {
         <Notice tint="warning" message={`${ENTRY_STATUSES[entry.status].name}. Scores are kept, but take no place.`} />
       )}
       {entry.roundId ? (
-        <EntrantCard key={entry.roundId} entry={entry} />
+        <EntrantCard key={entry.roundId} event={event} entry={entry} />
       ) : (
         <Notice message={`${handicapText(entry)}. The card appears with the flight.`} />
       )}

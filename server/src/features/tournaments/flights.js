@@ -6,7 +6,7 @@ import { conflict, found, invalid } from '../../http/refusals.js';
 import { idTaken } from '../rounds/saveRound.js';
 import { insertRound, putLines } from '../rounds/store.js';
 import { rememberFlights } from './formerFlights.js';
-import { lineFacts, recalculateSubmitted } from './lines.js';
+import { changeLines, lineFacts, recalculateSubmitted } from './lines.js';
 import { listEntries, listFlights, refuseWhenFinished } from './store.js';
 
 export const FLIGHT_IS_FULL = `A flight takes up to ${PLAYERS_ON_A_CARD} players.`;
@@ -89,6 +89,8 @@ export async function makeDraw(tx, event, options) {
   const entries = await listEntries(tx, event.id);
   const playing = entries.filter((entry) => entry.status === 'playing');
   if (playing.length === 0) throw conflict('no_players', 'Add some players first.');
+  // A false start may have finished a line, or held its handicap back.
+  await changeLines(tx, event, playing, (_line, entry) => ({ finished: false, ...lineFacts(event, entry) }));
 
   for (const flight of drawFlights(playing, eventHoles(event), options, Math.random)) {
     const startedAt = await teeTime(tx, event, options.time, flight.minutesAfter);

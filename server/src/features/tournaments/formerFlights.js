@@ -12,7 +12,7 @@ export const rememberFlights = (tx, event, entries) =>
     `insert into former_flights (round_id, player_id, tournament_id, entry_id, left_in_play_at)
      select r.id, p.id, $1, p.entry_id,
        case when r.started_at <= now() or exists (
-         select from round_players mate join score_writes on player_id = mate.id where mate.round_id = r.id)
+         select from round_players mate where mate.round_id = r.id and has_score(mate.id))
        then now() end
      from round_players p join rounds r on r.id = p.round_id where p.entry_id = any($2)
      on conflict (round_id, player_id) do update set left_in_play_at = excluded.left_in_play_at`,

@@ -34,10 +34,11 @@ export function standingsReader(db) {
     return [...kept.values()].flatMap((record) => record?.card ?? []);
   }
 
-  /** An open event is read afresh, since its first score changes its status and not its version. */
-  async function currentField(eventId, version) {
+  /** An event with no scores is read afresh, since gaining or losing them changes its status and not its version. */
+  async function currentField(eventId, version, cards) {
     const kept = keptFields.get(eventId);
-    if (kept?.version === version && kept.event.status !== 'open') return kept;
+    const hasScores = cards.some((card) => card.players.some((line) => line.thru > 0));
+    if (hasScores && kept?.version === version && kept.event.status !== 'open') return kept;
     const event = found(await findEvent(db, eventId), 'tournament');
     const field = { version, event, entries: await listEntries(db, eventId) };
     keptFields.set(eventId, field);
@@ -51,8 +52,8 @@ export function standingsReader(db) {
        from tournaments where id = $1`,
       [eventId],
     );
-    const { event, entries } = await currentField(eventId, found(versions, 'tournament').event);
-    const cards = await currentCards(versions.cards);
+    const cards = await currentCards(found(versions, 'tournament').cards);
+    const { event, entries } = await currentField(eventId, versions.event, cards);
     const lines = new Map(cards.flatMap((card) => card.players.map((line) => [line.entryId, line])));
 
     const rows = entries.map((entry) => {

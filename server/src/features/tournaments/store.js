@@ -5,7 +5,7 @@ import { conflict, found, notAllowed } from '../../http/refusals.js';
 const SUMMARY = `t.id, t.name, t.course_id, t.course_name, t.date, t.format, t.organiser_id,
   case when t.finished_at is not null then 'finished'
        when exists (select from rounds r, lateral (
-         select from round_players p join score_writes w on w.player_id = p.id where p.round_id = r.id limit 1) score
+         select from round_players p where p.round_id = r.id and has_score(p.id) limit 1) score
          where r.tournament_id = t.id) then 'live'
        else 'open' end as status`;
 
@@ -41,7 +41,7 @@ export const listEntries = (db, eventId) =>
     `select e.id, e.user_id, ${ENTRY_NAME} as name, e.status, e.tee_set_id, e.declared_index,
        case when p.id is null then coalesce(e.declared_index, u.handicap_index)
             else coalesce(p.index, p.declared_index) end as index,
-       p.id as player_id, p.round_id, coalesce((select true from score_writes where player_id = p.id limit 1), false) as started
+       p.id as player_id, p.round_id, has_score(p.id) as started
      from tournament_entries e left join users u on u.id = e.user_id left join round_players p on p.entry_id = e.id
      where e.tournament_id = $1 order by e.seq`,
     [eventId],
