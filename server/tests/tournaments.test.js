@@ -326,3 +326,18 @@ test('a false start that the organiser clears leaves the event open, and the hol
   await saveHole(ann, await drawn(), 1, { cleared: true, replaces: holes[0].writeIds });
   await organiser.delete(url);
 });
+
+test("a handicap typed on joining gives way to an index until the first score, and the organiser's does not", async () => {
+  const day = await startTestEvent(api);
+  const field = [];
+  for (const name of ['Drawn', 'Set', 'Started', 'Waiting']) field.push(await day.join(name, 28));
+  const card = await day.startFlight(field.slice(0, 3));
+  await day.organiser.patch(`${day.url}/entries/${field[1].entryId}`, { declaredIndex: 28 });
+  await saveHole(day.organiser, card, 1, undefined, undefined, 5);
+  async function handicapsWith(index) {
+    await db.run('update users set handicap_index = $2 where id = any($1)', [field.map(({ id }) => id), index]);
+    return Object.fromEntries(columns(await day.board(), 'name', 'playingHandicap'));
+  }
+  assert.deepEqual(await handicapsWith(9), { Drawn: 9, Set: 28, Started: 28, Waiting: 9 });
+  assert.deepEqual(await handicapsWith(null), { Drawn: 28, Set: 28, Started: 28, Waiting: 28 });
+});

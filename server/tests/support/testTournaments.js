@@ -39,9 +39,10 @@ export async function startTestEvent({ db, golfer }, players = [], { teeSets, ..
     flightOf,
     startFlight: (flight, more) => organiser.post('/rounds', flightOf(flight, more)),
     board: async () => (await organiser.get(`${url}/leaderboard`)).rows,
-    async join(name) {
+    async join(name, declaredIndex) {
       const player = await golfer(name);
-      return { ...player, ...(await player.post('/tournaments/join', { joinCode: event.joinCode.toLowerCase() })) };
+      const joinCode = event.joinCode.toLowerCase();
+      return { ...player, ...(await player.post('/tournaments/join', { joinCode, declaredIndex })) };
     },
   };
 }

@@ -16,3 +16,6 @@ begin
   where e.user_id = new.id and p.entry_id = e.id and e.declared_index is null and not p.finished and not has_score(p.id);
   return null;
 end $$;
+
+-- What a golfer with no index typed on joining. Unlike the organiser's `declared_index`, it gives way to an index.
+alter table tournament_entries add column typed_index numeric(4, 1) check (typed_index between -10 and 54);

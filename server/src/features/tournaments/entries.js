@@ -3,13 +3,10 @@ import { eventTee, FIELD_IS_FULL, MAX_ENTRIES } from '@golf-community/rules/tour
 import { conflict, found, invalid, notAllowed, Refusal } from '../../http/refusals.js';
 import { notHidden } from '../accounts/store.js';
 import { friendsAmong } from '../friends/store.js';
-import { storedIndex } from '../handicap/record.js';
 import { notify } from '../inbox/store.js';
 import { refuseWhenFlightIsFull, takeOffFlights } from './flights.js';
 import { changeLines, lineFacts } from './lines.js';
 import { asOrganiser, findEvent, listEntries, lockEvent, refuseWhenFinished } from './store.js';
-
-const accountIndex = async (tx, userId) => (userId ? storedIndex(tx, userId) : null);
 
 export const findEntry = async (tx, event, entryId) =>
   found(
@@ -29,9 +26,9 @@ async function enter(tx, event, players) {
     throw conflict('tournament_full', `${FIELD_IS_FULL} This one has room for ${MAX_ENTRIES - field.length} more.`);
   }
   const inserted = await tx.run(
-    `insert into tournament_entries (tournament_id, id, user_id, name, declared_index)
-     select $1, id, "userId", case when "userId" is null then name end, "declaredIndex"
-     from jsonb_to_recordset($2) as given (id uuid, "userId" uuid, name text, "declaredIndex" numeric)
+    `insert into tournament_entries (tournament_id, id, user_id, name, declared_index, typed_index)
+     select $1, id, "userId", case when "userId" is null then name end, "declaredIndex", "typedIndex"
+     from jsonb_to_recordset($2) as given (id uuid, "userId" uuid, name text, "declaredIndex" numeric, "typedIndex" numeric)
      on conflict do nothing`,
     [event.id, JSON.stringify(fresh)],
   );
@@ -65,14 +62,13 @@ export async function eventIdFor(db, joinCode, userId) {
 }
 
 /** Joining again answers the same entry, and gives its line back to a player who had deleted the round. */
-export async function joinEvent(tx, eventId, declaredIndex, userId) {
+export async function joinEvent(tx, eventId, typedIndex, userId) {
   found(await tx.run('select from tournaments where id = $1 for no key update', [eventId]), 'tournament');
-  const player = { userId, declaredIndex: (await storedIndex(tx, userId)) === null ? declaredIndex : null };
   const event = await findEvent(tx, eventId);
-  const [entry] = await enter(tx, event, [player]);
+  const [entry] = await enter(tx, event, [{ userId, typedIndex }]);
   // The organiser may have entered them first, without knowing their handicap.
-  if (player.declaredIndex != null && entry.index === null && !entry.started) {
-    await changeEntry(tx, await lockEvent(tx, eventId, userId), entry, { declaredIndex });
+  if (typedIndex != null && entry.index === null && !entry.started) {
+    await changeEntry(tx, await lockEvent(tx, eventId, userId), entry, { typedIndex });
   }
   await tx.run('update round_players set user_id = $2, guest_name = null where entry_id = $1 and user_id is null', [
     entry.id,
@@ -85,6 +81,7 @@ export async function changeEntry(tx, event, before, changes) {
   const entry = { ...before, ...changes };
   const changesStrokes =
     entry.declaredIndex !== before.declaredIndex ||
+    entry.typedIndex !== before.typedIndex ||
     eventTee(event, entry.teeSetId) !== eventTee(event, before.teeSetId);
   if (changesStrokes && before.started) {
     throw conflict('started', `${before.name} has started, so their tee and handicap are fixed.`);
@@ -95,15 +92,14 @@ export async function changeEntry(tx, event, before, changes) {
   }
 
   await tx.run(
-    `update tournament_entries set status = $2, tee_set_id = $3, declared_index = $4,
-       name = case when user_id is null then $5 end where id = $1`,
-    [entry.id, entry.status, entry.teeSetId, entry.declaredIndex, entry.name],
+    `update tournament_entries set status = $2, tee_set_id = $3, declared_index = $4, typed_index = $5,
+       name = case when user_id is null then $6 end where id = $1`,
+    [entry.id, entry.status, entry.teeSetId, entry.declaredIndex, entry.typedIndex, entry.name],
   );
-  const index = await accountIndex(tx, entry.userId);
   await changeLines(tx, event, [entry], () => ({
     retired: entry.status !== 'playing',
     ...(!entry.userId && { guestName: entry.name }),
-    ...(changesStrokes && lineFacts(event, { ...entry, index })),
+    ...(changesStrokes && lineFacts(event, entry)),
   }));
 }
 
@@ -131,12 +127,11 @@ export async function linkEntry(tx, event, listed, joined) {
   await tx.run('delete from tournament_entries where id = $1', [joined.id]);
 
   const declaredIndex = listed.started ? listed.declaredIndex : (listed.declaredIndex ?? joined.declaredIndex);
-  await tx.run('update tournament_entries set user_id = $2, name = null, declared_index = $3 where id = $1', [
-    listed.id,
-    userId,
-    declaredIndex,
-  ]);
-  const entry = { ...(await findEntry(tx, event, listed.id)), index: await accountIndex(tx, userId) };
+  await tx.run(
+    'update tournament_entries set user_id = $2, name = null, declared_index = $3, typed_index = $4 where id = $1',
+    [listed.id, userId, declaredIndex, joined.typedIndex],
+  );
+  const entry = await findEntry(tx, event, listed.id);
   await changeLines(tx, event, [entry], () => ({
     userId,
     guestName: null,

@@ -14,7 +14,7 @@ import { changeFlightStart, makeDraw, moveEntry, swapEntries } from './flights.j
 import { answersTournament, organiserChange } from './organiserChange.js';
 import { readPlayerList } from './playerList.js';
 import { entry, listedPlayer } from './shapes.js';
-import { asOrganiser, findVisibleEvent, listEntries, lockEvent } from './store.js';
+import { asOrganiser, findVisibleEvent, listEntries, lockEvent, shownEntry } from './store.js';
 
 const params = idParams.extend({ entryId: id });
 const otherEntry = z.object({ entryId: id });
@@ -62,7 +62,7 @@ export default async function fieldRoutes(app) {
     }),
     entryChange(async (tx, event, before, changes) => {
       await changeEntry(tx, event, before, changes);
-      return findEntry(tx, event, before.id);
+      return shownEntry(await findEntry(tx, event, before.id));
     }),
   );
 

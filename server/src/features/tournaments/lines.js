@@ -4,11 +4,11 @@ import { recalculateHandicap } from '../handicap/record.js';
 import { saveRound } from '../rounds/saveRound.js';
 import { loadRounds } from '../rounds/store.js';
 
-/** What an entry decides of its line. A handicap set by the organiser is played off in place of the account's. */
+/** What an entry decides of its line. The organiser's handicap comes first, then the account's, then the player's word. */
 export const lineFacts = (event, entry) => ({
   tee: eventTee(event, entry.teeSetId),
-  index: entry.declaredIndex === null ? entry.index : null,
-  declaredIndex: entry.declaredIndex,
+  index: entry.declaredIndex === null ? entry.accountIndex : null,
+  declaredIndex: entry.declaredIndex ?? entry.typedIndex,
 });
 
 /** Gives the line of each of these entries the fields that `changesFor(cardLine, entry)` answers. */

@@ -38,8 +38,9 @@ export async function listEvents(db, userId, [beforeDate = 'infinity', beforeId 
 /** In the order entered. `index` is the handicap played off; `playerId` and `roundId` are null without a flight. */
 export const listEntries = (db, eventId) =>
   db.all(
-    `select e.id, e.user_id, ${ENTRY_NAME} as name, e.status, e.tee_set_id, e.declared_index,
-       case when p.id is null then coalesce(e.declared_index, u.handicap_index)
+    `select e.id, e.user_id, ${ENTRY_NAME} as name, e.status, e.tee_set_id, e.declared_index, e.typed_index,
+       u.handicap_index as account_index,
+       case when p.id is null then coalesce(e.declared_index, u.handicap_index, e.typed_index)
             else coalesce(p.index, p.declared_index) end as index,
        p.id as player_id, p.round_id, has_score(p.id) as started
      from tournament_entries e left join users u on u.id = e.user_id left join round_players p on p.entry_id = e.id
@@ -57,9 +58,13 @@ export const listFlights = (db, eventId) =>
     [eventId],
   );
 
+/** The field sees the handicap played off, and not an account's index as it goes on changing. */
+export const shownEntry = ({ accountIndex, typedIndex, ...entry }) => entry;
+
 export async function describeEvent(db, eventId) {
   const event = found(await findEvent(db, eventId), 'tournament');
-  return { ...event, entries: await listEntries(db, eventId), flights: await listFlights(db, eventId) };
+  const entries = (await listEntries(db, eventId)).map(shownEntry);
+  return { ...event, entries, flights: await listFlights(db, eventId) };
 }
 
 /**
