@@ -341,3 +341,23 @@ test("a handicap typed on joining gives way to an index until the first score, a
   assert.deepEqual(await handicapsWith(9), { Drawn: 9, Set: 28, Started: 28, Waiting: 9 });
   assert.deepEqual(await handicapsWith(null), { Drawn: 28, Set: 28, Started: 28, Waiting: 28 });
 });
+
+test('a player who joined and scored is linked to their listed name, unless that has scores too', async () => {
+  const day = await startTestEvent(api, [{ name: 'Ann Lee', declaredIndex: 9 }, 'Bob']);
+  const [listed, bob] = day.entries;
+  const drawn = await day.startFlight(day.entries);
+  const ann = await day.join('Ann Lee', 18);
+  const card = await ann.post('/rounds', day.flightOf([ann]));
+  await saveHole(ann, card, 1, 5);
+  await saveHole(day.organiser, drawn, 1, undefined, 5);
+  await day.organiser.patch(`${day.url}/entries/${listed.id}`, { status: 'withdrawn' });
+  const link = ({ id }) => day.organiser.send('POST', `${day.url}/entries/${id}/link`, { entryId: ann.entryId });
+
+  await assertRefused(link(bob), 409, /Both entries have scores/);
+  assert.deepEqual(columns((await link(listed)).body.entries, 'roundId'), [[card.id], [drawn.id]]);
+  await saveHole(ann, card, 2, 5);
+  assert.deepEqual(columns(await day.board(), 'name', 'status', 'playingHandicap', 'points'), [
+    ['Ann Lee', 'playing', 18, 4],
+    ['Bob', 'playing', 0, 1],
+  ]);
+});

@@ -4,6 +4,7 @@ import { API_URL, WEB_BASE_PATH } from '../config';
 import { dayKey, formatDay } from './calendar.helper';
 import { counted } from './cardText.helper';
 import { dotted, ratingText, teeTitle } from './courseText.helper';
+import { nameKey } from './textSearch.helper';
 
 export const entryOf = (event, userId) => event.entries.find((entry) => entry.userId === userId);
 
@@ -14,7 +15,18 @@ export const entriesOn = (event, flight) =>
     .filter((entry) => entry.roundId === flight.id)
     .sort((a, b) => flight.entryIds.indexOf(a.id) - flight.entryIds.indexOf(b.id));
 
+export const mayLink = (listed, joined) => !listed.userId && joined.userId && !(listed.started && joined.started);
+
 export const withoutFlight = (event) => event.entries.filter((entry) => !entry.roundId && entry.status === 'playing');
+
+/** Each listed name that an entrant with an account shares, as `{ listed, joined }`: most likely one player, in twice. */
+export function namesakes({ entries }) {
+  const accounts = new Map(entries.filter((entry) => entry.userId).map((entry) => [nameKey(entry.name), entry]));
+  return entries
+    .filter((entry) => !entry.userId)
+    .map((listed) => ({ listed, joined: accounts.get(nameKey(listed.name)) }))
+    .filter(({ listed, joined }) => joined && mayLink(listed, joined));
+}
 
 /** The soonest of a golfer's events that are still to be played. The list comes latest first. */
 export const nextEvents = (events, count) =>

@@ -185,3 +185,17 @@ test('scoring asks first ahead of the day, and not once the day has come', async
   await press('Score my flight');
   expect(await row('Save hole 1')).toBeOnTheScreen();
 });
+
+test('the organiser is shown a listed name that has joined and scored, and links the two', async () => {
+  const day = await societyDay();
+  await (await day.draw()).score(day.ana, 1, 5, 5, 5);
+  await day.organiser.post(`${day.url}/entries`, { players: [{ name: 'LIND, Ána' }] });
+  await renderApp({ golfer: day.organiser, path: day.url });
+  await press('Check and link');
+  await press('Link to an account');
+  await screen.findByText('Same name');
+  await press(/Ana Lind/, 'radio');
+  await answerDialog('Link them');
+  await screen.findByRole('heading', { name: 'Ana Lind' });
+  expect((await day.read()).entries.map(({ started }) => started)).toEqual([true, true, true]);
+});

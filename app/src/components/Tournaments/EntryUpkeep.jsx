@@ -4,7 +4,16 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { confirm } from '../../helpers/confirm.helper';
 import { dotted, teeTitle } from '../../helpers/courseText.helper';
-import { entriesOn, flightOf, handicapText, namesOf, nextStart, startText } from '../../helpers/tournament.helper';
+import {
+  entriesOn,
+  flightOf,
+  handicapText,
+  mayLink,
+  namesakes,
+  namesOf,
+  nextStart,
+  startText,
+} from '../../helpers/tournament.helper';
 import useTournamentWrite from '../../hooks/useTournamentWrite';
 import { ListRow, PickerSheet, RowGroup } from '../Common';
 import EntrySheet from './EntrySheet';
@@ -42,7 +51,12 @@ export default function EntryUpkeep({ event, entry }) {
   const swappable = event.entries.filter(
     (other) => isPlaying(other) && other.roundId && other.roundId !== entry.roundId,
   );
-  const linkable = event.entries.filter((other) => other.userId && !other.started);
+  const namesake = namesakes(event).find(({ listed }) => listed.id === entryId)?.joined;
+  const linkable = event.entries.filter((other) => mayLink(entry, other));
+  const linkOptions = [
+    ...(namesake ? [{ ...optionOf(namesake), hint: 'Same name' }] : []),
+    ...linkable.filter((other) => other !== namesake).map(optionOf),
+  ];
 
   const row = (name, icon, title, subtitle) => (
     <ListRow {...{ icon, title, subtitle }} onPress={() => setSheet(name)} />
@@ -57,9 +71,12 @@ export default function EntryUpkeep({ event, entry }) {
   }
 
   async function askToLink(otherId) {
-    const { name } = linkable.find(({ id }) => id === otherId);
-    const message = `${name} takes over this entry, with its flight and scores. This cannot be undone.`;
-    if (await confirm({ title: `Is ${entry.name} ${name}?`, message, confirmLabel: 'Link them' }))
+    const { name, started } = linkable.find(({ id }) => id === otherId);
+    const outcome = started
+      ? 'keeps the flight, handicap and scores that they started with, and this entry goes'
+      : 'takes over this entry, with its flight and scores';
+    const message = `${name} ${outcome}. This cannot be undone.`;
+    if (await confirm({ title: 'Are they the same player?', message, confirmLabel: 'Link them' }))
       link.mutate({ entryId, otherId });
   }
 
@@ -93,9 +110,13 @@ export default function EntryUpkeep({ event, entry }) {
           isPlaying(entry) &&
           swappable.length > 0 &&
           row('swap', 'swap-horizontal', 'Swap with another player')}
-        {!entry.userId &&
-          linkable.length > 0 &&
-          row('link', 'link-variant', 'Link to an account', 'If they have joined with the code')}
+        {linkable.length > 0 &&
+          row(
+            'link',
+            'link-variant',
+            'Link to an account',
+            namesake ? `${namesake.name} has joined` : 'If they have joined with the code',
+          )}
       </RowGroup>
       {picker('status', {
         title: 'Status',
@@ -114,7 +135,7 @@ export default function EntryUpkeep({ event, entry }) {
         options: swappable.map(optionOf),
         onChange: (otherId) => swap.mutate({ entryId, otherId }),
       })}
-      {picker('link', { title: 'Who joined with the code', options: linkable.map(optionOf), onChange: askToLink })}
+      {picker('link', { title: 'Who joined with the code', options: linkOptions, onChange: askToLink })}
       {sheet === 'entry' && <EntrySheet event={event} entry={entry} onClose={close} />}
       {sheet === 'newFlight' && (
         <FlightStartSheet

@@ -4,6 +4,7 @@ import EventHero from '../../components/Tournaments/EventHero';
 import EventLinks from '../../components/Tournaments/EventLinks';
 import LateScoresNotice from '../../components/Tournaments/LateScoresNotice';
 import Leaders from '../../components/Tournaments/Leaders';
+import NamesakeNotice from '../../components/Tournaments/NamesakeNotice';
 import NextStep from '../../components/Tournaments/NextStep';
 import NoOrganiserNotice from '../../components/Tournaments/NoOrganiserNotice';
 import OwnFlight from '../../components/Tournaments/OwnFlight';
@@ -36,6 +37,7 @@ export default function TournamentScreen({ route, navigation }) {
         >
           <EventHero event={event} />
           {isOrganiser && <LateScoresNotice tournamentId={tournamentId} />}
+          {isOrganiser && <NamesakeNotice event={event} />}
           {event.organiserId === null && event.status !== 'finished' && <NoOrganiserNotice event={event} />}
           {ownEntry ? <OwnFlight event={event} entry={ownEntry} /> : null}
           {event.status !== 'open' && <Leaders tournamentId={tournamentId} />}

@@ -114,28 +114,34 @@ export async function removeEntry(tx, event, entry, userId) {
   await tx.run('delete from tournament_entries where id = $1', [entry.id]);
 }
 
-/** Gives a name from the organiser's list to the account that joined later, whose own entry then goes. */
+/**
+ * Gives a name from the organiser's list to the account that joined later, whose own entry then goes. If one of the two
+ * has scores, its line stands as it is.
+ */
 export async function linkEntry(tx, event, listed, joined) {
   if (listed.userId || !joined.userId) throw invalid('Link a name from your list to a player who joined by code.');
-  if (joined.started) {
-    throw conflict('started', `${joined.name} already has scores. Remove or withdraw the listed name instead.`);
+  if (listed.started && joined.started) {
+    throw conflict('started', 'Both entries have scores. Empty one of the two cards first, or withdraw it.');
   }
-  const { userId } = joined;
-  if (listed.roundId) await takeOffFlights(tx, event, [joined]);
-  else await tx.run('update round_players set entry_id = $1 where entry_id = $2', [listed.id, joined.id]);
+  const [kept, dropped] = joined.started || !listed.roundId ? [joined, listed] : [listed, joined];
+  await takeOffFlights(tx, event, [dropped]);
+  await tx.run('update round_players set entry_id = $1 where entry_id = $2', [listed.id, joined.id]);
   await tx.run('update former_flights set entry_id = $1 where entry_id = $2', [listed.id, joined.id]);
   await tx.run('delete from tournament_entries where id = $1', [joined.id]);
 
-  const declaredIndex = listed.started ? listed.declaredIndex : (listed.declaredIndex ?? joined.declaredIndex);
+  const { userId, typedIndex } = joined;
+  const { status, teeSetId, declaredIndex } = kept.started
+    ? kept
+    : { ...listed, declaredIndex: listed.declaredIndex ?? joined.declaredIndex };
   await tx.run(
-    'update tournament_entries set user_id = $2, name = null, declared_index = $3, typed_index = $4 where id = $1',
-    [listed.id, userId, declaredIndex, joined.typedIndex],
+    `update tournament_entries set user_id = $2, name = null, status = $3, tee_set_id = $4, declared_index = $5,
+       typed_index = $6 where id = $1`,
+    [listed.id, userId, status, teeSetId, declaredIndex, typedIndex],
   );
-  const entry = await findEntry(tx, event, listed.id);
-  await changeLines(tx, event, [entry], () => ({
+  await changeLines(tx, event, [await findEntry(tx, event, listed.id)], (_line, entry) => ({
     userId,
     guestName: null,
-    retired: entry.status !== 'playing',
-    ...(!listed.started && lineFacts(event, entry)),
+    retired: status !== 'playing',
+    ...(!kept.started && lineFacts(event, entry)),
   }));
 }
