@@ -361,3 +361,41 @@ test('a player who joined and scored is linked to their listed name, unless that
     ['Bob', 'playing', 0, 1],
   ]);
 });
+
+test('the history lists every change to a score that counted, whoever made it, a page at a time', async () => {
+  const day = await startTestEvent(api);
+  const { organiser } = day;
+  const ann = await day.join('Ann');
+  const card = await day.startFlight([
+    ann,
+    await organiser.post('/tournaments/join', { joinCode: day.event.joinCode }),
+  ]);
+  const over = async (at, strokes) => ({
+    strokes,
+    replaces: (await ann.get(`/rounds/${card.id}/live`)).players[at].holes[0].writeIds,
+  });
+  const history = (cursor = '') => ann.get(`${day.url}/corrections?cursor=${cursor}`);
+  await saveHole(organiser, card, 1, 6, 6);
+  await saveHole(ann, card, 1, { strokes: 6, putts: 2 });
+  await saveHole(ann, card, 1, await over(0, 5));
+  await saveHole(organiser, card, 1, undefined, await over(1, 4));
+  await saveHole(ann, card, 2, 7);
+  await ann.post(`/rounds/${card.id}/finish`);
+  await saveHole(ann, card, 2, { cleared: true });
+  await saveHole(ann, card, 2, 3);
+
+  const { items } = await history();
+  assert.deepEqual(
+    items.map(({ name, number, from, to, author }) => [name, number, from.strokes, to.strokes, author]),
+    [
+      ['Ann', 2, null, 3, 'Ann'],
+      ['Ann', 2, 7, null, 'Ann'],
+      ['Sample Organiser', 1, 6, 4, 'Sample Organiser'],
+      ['Ann', 1, 6, 5, 'Ann'],
+    ],
+  );
+  assert.ok(items.every(({ createdAt }) => Date.parse(createdAt) > 0));
+
+  for (let i = 0; i < 24; i++) await saveHole(ann, card, 2, 4 + (i % 2));
+  assert.deepEqual(await history((await history()).nextCursor), { items: items.slice(1), nextCursor: null });
+});

@@ -7,7 +7,7 @@ const correctionRow = ({ name, number, from, to, author, createdAt }) => (
   <Card flush>
     <ListRow
       title={`${name}, hole ${number}`}
-      subtitle={`${author ?? 'The organiser'}, ${formatDay(createdAt)} at ${formatClock(createdAt)}`}
+      subtitle={`${author ?? 'A deleted account'}, ${formatDay(createdAt)} at ${formatClock(createdAt)}`}
       value={`${strokesEntered(from)} → ${strokesEntered(to)}`}
     />
   </Card>
@@ -24,7 +24,7 @@ export default function CorrectionsScreen({ route }) {
           <Empty
             icon="history"
             title="No corrections"
-            message="Every score that the organiser changes is listed here."
+            message="Every score that a player, a marker or the organiser changes is listed here."
           />
         }
       />

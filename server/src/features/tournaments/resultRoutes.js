@@ -50,7 +50,7 @@ export default async function resultRoutes(app) {
     '/tournaments/:id/corrections',
     {
       schema: {
-        summary: "The organiser's corrections",
+        summary: 'Every change to a score, with who and when',
         params: idParams,
         querystring: z.object({ cursor }),
         response: { 200: listOf(correction) },
