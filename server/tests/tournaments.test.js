@@ -399,3 +399,20 @@ test('the history lists every change to a score that counted, whoever made it, a
   for (let i = 0; i < 24; i++) await saveHole(ann, card, 2, 4 + (i % 2));
   assert.deepEqual(await history((await history()).nextCursor), { items: items.slice(1), nextCursor: null });
 });
+
+test('stroke-play results give the net total and what settled a net tie, and write a plus handicap as text', async () => {
+  const players = [{ name: 'Plus', declaredIndex: -1 }, { name: 'One', declaredIndex: 1 }, 'Absent'];
+  const day = await startTestEvent(api, players, { format: 'stroke' });
+  await playOut(day.organiser, await day.startFlight(day.entries.slice(0, 2)), PARS, parsBut({ 1: 2 }));
+  await day.organiser.post(`${day.url}/finish`);
+  const csv = String(await day.organiser.get(`${day.url}/results.csv`)).split('\r\n');
+  assert.deepEqual(
+    csv.map((line) => line.split(',').slice(4, 13).join()),
+    [
+      'Playing handicap,Holes,Gross,To par,Tie,Net,Net to par,Net place,Net tie',
+      `"'+1",18,72,0,,73,1,2,Countback on the last 9 holes`,
+      '1,18,74,2,,73,1,1,Countback on the last 9 holes',
+      '0,0,,,,,,,',
+    ],
+  );
+});

@@ -1,3 +1,4 @@
+import { formatStrokes } from '@golf-community/rules/format';
 import { prizeLists, prizeReason } from '@golf-community/rules/prizes';
 import { ENTRY_STATUSES, eventHoles } from '@golf-community/rules/tournament';
 
@@ -45,6 +46,9 @@ export function resultsTable(standings) {
     const score = row.line?.holes.find((hole) => hole.number === number);
     return score?.pickedUp ? 'X' : score?.strokes;
   };
+  // A card measures mixed tees against its own lowest par. The field's keeps net totals in step across flights.
+  const lowestPar = Math.min(...rows.flatMap((row) => row.line?.tee.par ?? []));
+  const netTotal = (row) => (row.line?.net == null ? null : lowestPar + row.netToPar);
   const isStroke = event.format === 'stroke';
 
   const columns = [
@@ -53,13 +57,16 @@ export function resultsTable(standings) {
     ['Name', (row) => row.name],
     ['Status', (row) => ENTRY_STATUSES[row.status].name],
     event.divisionLimits.length > 0 && ['Division', (row) => row.division],
-    ['Playing handicap', (row) => row.playingHandicap],
+    ['Playing handicap', ({ playingHandicap: strokes }) => (strokes < 0 ? formatStrokes(strokes) : strokes)],
     ['Holes', (row) => row.thru],
     ['Gross', (row) => row.gross],
     ['To par', (row) => row.toPar],
-    isStroke ? ['Net to par', (row) => row.netToPar] : ['Points', (row) => row.points],
-    isStroke && ['Net place', (row) => prizeOf(row, netPrizes)?.place],
+    !isStroke && ['Points', (row) => row.points],
     ['Tie', (row) => prizeReason(prizeOf(row) ?? {})],
+    isStroke && ['Net', netTotal],
+    isStroke && ['Net to par', (row) => row.netToPar],
+    isStroke && ['Net place', (row) => prizeOf(row, netPrizes)?.place],
+    isStroke && ['Net tie', (row) => prizeReason(prizeOf(row, netPrizes) ?? {})],
     ...eventHoles(event).map(({ number }) => [`Hole ${number}`, (row) => strokesOn(row, number)]),
   ].filter(Boolean);
 
