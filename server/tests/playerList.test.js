@@ -21,6 +21,18 @@ const CHAT_LINES = {
   '"Big" Jim O\'Neil 28': ['"Big" Jim O\'Neil', 28],
   '[05/06/2027, 09:14] Bob: Émile Roux 9': ['Émile Roux', 9],
   'Ann Lee\tn/a': ['Ann Lee', null],
+  'Jo Low plus 2': ['Jo Low', -2],
+  'Hal Jay h/c 12': ['Hal Jay', 12],
+  'Ian Key HI 12.3': ['Ian Key', 12.3],
+  'Ian Key: Handicap Index 12.3': ['Ian Key', 12.3],
+  'Kay May = 14': ['Kay May', 14],
+  'Kay May plays off 14': ['Kay May', 14],
+  'Gus Ito 18hcp': ['Gus Ito', 18],
+  'Gus Ito (hcp18)': ['Gus Ito', 18],
+  'Lee Ng/14': ['Lee Ng', 14],
+  'Kim Soon-hi 14': ['Kim Soon-hi', 14],
+  "Tee O'Hara 7": ["Tee O'Hara", 7],
+  'Ralph 7': ['Ralph', 7],
   '=1+1': ['=1+1', null],
 };
 
@@ -59,4 +71,35 @@ test('a name already entered, or given twice, is marked', async () => {
     players.map((player) => player.repeated),
     [true, false, true],
   );
+});
+
+test('titles, and lines that could be read two ways, are flagged', async () => {
+  const doubts = [
+    [/title/, ['Group 1', 'Flight 3', '*Group B*', 'Tee 10 - 09:10', '1st tee', 'Reserves']],
+    [/just a name/, ['09:10 Ann Lee 12', 'Ann Lee12', 'Ann & Bob', 'Ann/Bob 14', 'Name Handicap', 'Who,Handicap']],
+    [/could mean either/, ['Jo Low minus 2', 'Jo Low hcp -2']],
+    [/part of the name/, ['Sun Hi 12']],
+    [/already allows for the course/, ['Ann Lee playing hcp 14', 'Ann Lee (CH 14)']],
+  ];
+  for (const [reason, lines] of doubts) {
+    for (const text of lines) assert.match(String(await read({ text })), reason, text);
+  }
+  assert.match((await read({ text: 'Name,Index\nGroup 1,\nAnn,9' }))[0], /title/);
+});
+
+test('any one heading for an index is read, and other handicaps refuse the list with the reason', async () => {
+  const under = (headings, cells = '12.4') => read({ text: `${headings}\nAnn Lee,${cells}` });
+  const ann = [['Ann Lee', 12.4]];
+  for (const heading of ['WHS Index', 'Exact Handicap', 'Current Handicap', 'GHIN Index', 'H.I.', "H'cap", 'H/C']) {
+    assert.deepEqual(await under(`Member Name,${heading}`), ann, heading);
+  }
+  assert.deepEqual(await read({ text: 'Golfer Name\tHandicap\nAnn Lee\t12.4' }), ann);
+  assert.deepEqual(await under('Players,24\nName,WHS Index'), ann);
+  for (const other of ['Course Handicap', 'Handicap', 'Index', 'WHS ID', 'Low Index']) {
+    assert.deepEqual(await under(`Name,${other},WHS Index`, '14,12.4'), ann, other);
+  }
+  for (const heading of ['Playing Handicap', 'Course Handicap', 'PH']) {
+    await assert.rejects(under(`Name,${heading}`), new RegExp(`"${heading}" already allows for the course`));
+  }
+  await assert.rejects(under('Name,Club Handicap,Society Handicap', '9,12'), /Either "Club Handicap" or "Society/);
 });

@@ -82,6 +82,19 @@ test('a player with no flight and no signal picks a partner and scores, and it r
   );
 });
 
+test('the preview of a list and the draw count the players with no handicap', async () => {
+  const day = await societyDay();
+  await renderApp({ golfer: day.organiser, path: `${day.url}/flights` });
+  await press('Draw flights');
+  await screen.findByText(/^1 player has no handicap/);
+
+  await renderApp({ golfer: day.organiser, path: `${day.url}/players` });
+  await press('Add a list');
+  await fillIn('Names and handicaps', 'Group 1\nDan Ito\nEve Ng\nFay May 12');
+  await press('Preview');
+  expect(await screen.findByText(/^2 players have no handicap/)).toBeOnTheScreen();
+});
+
 test('a player takes over from an organiser who has deleted their account', async () => {
   const day = await societyDay();
   await day.organiser.delete('/me');

@@ -5,6 +5,7 @@ import useTournamentWrite from '../../hooks/useTournamentWrite';
 import { Notice, Segments, Stepper } from '../Common';
 import FormSheet from '../Courses/FormSheet';
 import { Field, FormField, TimeField } from '../Form';
+import NoHandicapNotice from './NoHandicapNotice';
 
 const STARTS = [
   { value: 'interval', label: 'Tee times' },
@@ -27,6 +28,7 @@ export default function DrawSheet({ event, onClose }) {
   const form = useSchemaForm(drawSchema, { start: 'interval', time, intervalMinutes: 10, size: 4, order: 'random' });
   const isShotgun = useWatch({ control: form.control, name: 'start' }) === 'shotgun';
   const draw = useTournamentWrite('draw', event.id);
+  const offScratch = event.entries.filter(({ status, index }) => status === 'playing' && index === null);
 
   return (
     <FormSheet
@@ -37,6 +39,7 @@ export default function DrawSheet({ event, onClose }) {
       onClose={onClose}
     >
       {event.flights.length > 0 && <Notice tint="warning" message="This replaces the flights that you have now." />}
+      <NoHandicapNotice count={offScratch.length} />
       <FormField form={form} name="start" as={Choice} label="Start" options={STARTS} />
       <FormField form={form} name="time" as={TimeField} label={isShotgun ? 'Start time' : 'First tee time'} />
       <FormField

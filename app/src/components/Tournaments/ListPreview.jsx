@@ -1,9 +1,10 @@
-import { FlatList, View } from 'react-native';
+import { FlatList } from 'react-native';
 import { counted } from '../../helpers/cardText.helper';
 import { dotted } from '../../helpers/courseText.helper';
 import { handicapText } from '../../helpers/tournament.helper';
 import layout from '../../styles/layout.styles';
-import { Empty, Icon, ListRow, Notice } from '../Common';
+import { Empty, Icon, ListRow, Notice, Stack } from '../Common';
+import NoHandicapNotice from './NoHandicapNotice';
 import TickRow from './TickRow';
 
 /** What was read from a list. Lines that could not be read come first, so that they are not missed. */
@@ -31,14 +32,15 @@ export default function ListPreview({ rows, onToggle }) {
       keyExtractor={({ id }) => id}
       renderItem={row}
       ListHeaderComponent={
-        unread.length > 0 && (
-          <View style={layout.gutter}>
+        <Stack gap="sm" style={layout.gutter}>
+          {unread.length > 0 && (
             <Notice
               tint="warning"
               message={`${counted(unread.length, 'line')} could not be read, and will be left out.`}
             />
-          </View>
-        )
+          )}
+          <NoHandicapNotice count={rows.filter((each) => each.ticked && each.declaredIndex === null).length} />
+        </Stack>
       }
       ListEmptyComponent={
         <Empty icon="text-box-search-outline" title="No names found" message="Give one player a line." />
