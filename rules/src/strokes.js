@@ -1,5 +1,5 @@
 import { divideRounded, toTenths } from './arithmetic.js';
-import { isRated } from './tees.js';
+import { isRatedForStrokes } from './tees.js';
 
 export const STANDARD_SLOPE = 113;
 
@@ -9,7 +9,7 @@ const PARTS = 20 * STANDARD_SLOPE;
 function courseHandicapParts(index, tee, holeCount) {
   if (index == null) return 0;
   const tenths = holeCount === 9 ? divideRounded(toTenths(index), 2) : toTenths(index);
-  if (!isRated(tee)) return 2 * tenths * STANDARD_SLOPE;
+  if (!isRatedForStrokes(tee)) return 2 * tenths * STANDARD_SLOPE;
   return 2 * tenths * tee.slope + Math.round((tee.courseRating - tee.par) * 20) * STANDARD_SLOPE;
 }
 

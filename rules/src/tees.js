@@ -5,6 +5,9 @@ export const layoutsFor = (holeCount) => (holeCount === 18 ? ['all', 'front', 'b
 
 export const isRated = (tee) => tee.courseRating != null && tee.slope != null;
 
+/** A rating added to a tournament in play serves the handicap record alone, as strokes are fixed by then. */
+export const isRatedForStrokes = (tee) => isRated(tee) && tee.ratingAdded !== 'in_play';
+
 /**
  * Each hole's place from hardest to easiest, or null while stroke indexes are missing. Equal indexes go in playing
  * order, which turns two nines numbered 1–9 into odd on the first and even on the second.
@@ -36,6 +39,7 @@ export function teeAsPlayed(tee, layout = 'all') {
     gender: tee.gender ?? null,
     courseRating: isRated(tee) ? tee.courseRating * (holes.length / tee.holes.length) : null,
     slope: isRated(tee) ? tee.slope : null,
+    ...(tee.ratingAdded && { ratingAdded: tee.ratingAdded }),
     par: sum(holes.map((hole) => hole.par)),
     holes: holes.map((hole, i) => ({
       number: hole.number,

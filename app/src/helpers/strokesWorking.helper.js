@@ -1,7 +1,7 @@
 import { formatHandicap, formatStrokes } from '@golf-community/rules/format';
 import { isOffLowest } from '@golf-community/rules/games';
 import { STANDARD_SLOPE, unroundedCourseHandicap } from '@golf-community/rules/strokes';
-import { isRated } from '@golf-community/rules/tees';
+import { isRated, isRatedForStrokes } from '@golf-community/rules/tees';
 
 const exactly = (handicap) => formatHandicap(handicap, 2);
 
@@ -9,6 +9,7 @@ function courseHandicapSum({ tee }, index, holeCount) {
   if (index == null) return 'Plays off scratch without an index';
   const start = holeCount === 9 ? 'Half the index' : 'Index';
   if (!isRated(tee)) return `${start}, as this tee has no rating`;
+  if (!isRatedForStrokes(tee)) return `${start}, as this tee had no rating when play started`;
   return `${start} × slope ${tee.slope} ÷ ${STANDARD_SLOPE} + rating ${tee.courseRating} − par ${tee.par}`;
 }
 

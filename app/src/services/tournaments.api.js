@@ -17,6 +17,7 @@ export const fetchResultsCsv = (id) => api.get(`${eventUrl(id)}/results.csv`);
 /** Each takes the tournament's id and then its own input. */
 export const TOURNAMENT_WRITES = {
   change: (id, changes) => api.patch(eventUrl(id), changes),
+  completeTee: (id, tee) => api.put(`${eventUrl(id)}/tees/${tee.id}`, tee),
   delete: (id) => api.delete(eventUrl(id)),
   finish: (id) => api.post(`${eventUrl(id)}/finish`),
   reopen: (id) => api.post(`${eventUrl(id)}/reopen`),

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
-import { SAMPLE_COURSE_ID } from '../../../e2e/support/cards';
+import { holesFrom, SAMPLE_COURSE_ID } from '../../../e2e/support/cards';
 import { answerDialog, fillIn, makeGolfer, press, renderApp, setAirplaneMode } from '../support/app';
 
 /** A stroke-play day with two listed players, and Ana joined by code. */
@@ -211,4 +211,33 @@ test('the organiser is shown a listed name that has joined and scored, and links
   await answerDialog('Link them');
   await screen.findByRole('heading', { name: 'Ana Lind' });
   expect((await day.read()).entries.map(({ started }) => started)).toEqual([true, true, true]);
+});
+
+test('a player on an unrated tee is told to ask the organiser, who adds the rating', async () => {
+  const [organiser, ana] = [await makeGolfer('Olga Berg'), await makeGolfer('Ana Lind')];
+  const holes = holesFrom(1, 18).map((number) => ({ number, par: 4, strokeIndex: number }));
+  const course = await organiser.post('/courses', {
+    name: 'Paddock',
+    country: 'GB',
+    teeSets: [{ name: 'Only', holes }],
+  });
+  const details = { name: 'Cup', date: '2020-06-05', format: 'stroke', teeSetId: course.teeSets[0].id };
+  const { id: tournamentId, joinCode } = await organiser.post('/tournaments', { ...details, courseId: course.id });
+  const { entryId } = await ana.post('/tournaments/join', { joinCode });
+  const card = await ana.post('/rounds', { mode: 'tournament', tournamentId, players: [{ entryId }] });
+  const scores = [{ playerId: card.players[0].id, strokes: 5 }];
+  for (const { number } of holes) await ana.put(`/rounds/${card.id}/holes/${number}`, { scores });
+  await organiser.post(`/tournaments/${tournamentId}/finish`);
+
+  await renderApp({ golfer: ana, path: `/tournaments/${tournamentId}` });
+  await press('My card');
+  await screen.findByText(/Ask the organiser to add the rating and slope/);
+
+  await renderApp({ golfer: organiser, path: `/tournaments/${tournamentId}` });
+  await press(/Add the rating/);
+  await fillIn('Course rating', '70');
+  await fillIn('Slope', '113');
+  await press('Save rating');
+  await screen.findByText('Rated 70.0 / 113');
+  expect((await ana.post(`/rounds/${card.id}/submit`)).differential).toBe(20);
 });

@@ -121,6 +121,7 @@ const rowsFor = (w, at = (thing, body) => ({ id: thing.id, body })) => [
   ['GET /tournaments/:id/prizes', CIRCLE, at(w.finishedEvent)],
   ['GET /tournaments/:id/results.csv', CIRCLE, at(w.finishedEvent)],
   ['PATCH /tournaments/:id', OWNER_IN_CIRCLE, at(w.event, { name: 'Sample Vase' })],
+  ['PUT /tournaments/:id/tees/:teeSetId', OWNER_IN_CIRCLE, { ...at(w.event, w.event.tees[0]), teeSetId: w.event.tees[0].id }],
   ['DELETE /tournaments/:id', OWNER_IN_CIRCLE, at(w.event)],
   ['POST /tournaments/:id/finish', OWNER_IN_CIRCLE, at(w.event)],
   ['POST /tournaments/:id/take-over', [401, 404, 404, 409, 404, 200], at(w.event)],

@@ -1,5 +1,6 @@
 import { formatHandicap } from '@golf-community/rules/format';
 import { ROUNDS_FOR_AN_INDEX } from '@golf-community/rules/handicap';
+import { isOrganiser } from '@golf-community/rules/roundRights';
 import { submitProblem } from '@golf-community/rules/submission';
 import { useNavigation } from '@react-navigation/native';
 import { dotted } from '../../helpers/courseText.helper';
@@ -16,6 +17,9 @@ const FIXES = {
   unrated_tee: ({ teeSetId }) => ['Add the rating', 'RoundTee', { teeSetId }],
   no_stroke_indexes: ({ teeSetId }) => ['Add the stroke indexes', 'RoundTee', { teeSetId }],
 };
+
+const TEE_GAPS = { unrated_tee: 'the rating and slope', no_stroke_indexes: 'the stroke indexes' };
+const NOT_YET = 'This round cannot count for your handicap yet.';
 
 function Submitted({ roundId }) {
   const navigation = useNavigation();
@@ -50,16 +54,22 @@ function Submitted({ roundId }) {
 /** Whether the golfer's finished line counts for their handicap, or why it cannot and how to put that right. */
 export default function HandicapStatus({ card, line }) {
   const navigation = useNavigation();
+  const userId = useSession().user.id;
   if (line.submitted) return <Submitted roundId={card.id} />;
   const problem = submitProblem(line);
   if (!problem) return null;
 
   const [label, screen, params] = FIXES[problem.code]?.({ ...problem, teeSetId: line.tee.id }) ?? [];
-  const isOrganisersJob = card.tournamentId && screen === 'RoundTee';
-  if (!screen || isOrganisersJob) return <Notice tint="neutral" message={problem.message} />;
-  const fix = () => navigation.navigate(screen, { roundId: card.id, ...params });
+  if (!screen) return <Notice tint="neutral" message={problem.message} />;
+  const { id: roundId, tournamentId } = card;
+  const teeGap = tournamentId && TEE_GAPS[problem.code];
+  if (teeGap && !isOrganiser(card, userId)) {
+    return <Notice tint="warning" message={`${NOT_YET} Ask the organiser to add ${teeGap} for this tee.`} />;
+  }
+  const fix = () =>
+    teeGap ? navigation.navigate('Tournament', { tournamentId }) : navigation.navigate(screen, { roundId, ...params });
   return (
-    <Notice tint="warning" message={`This round cannot count for your handicap yet. ${problem.message}`}>
+    <Notice tint="warning" message={`${NOT_YET} ${problem.message}`}>
       <Button compact kind="secondary" label={label} onPress={fix} />
     </Notice>
   );

@@ -1,7 +1,9 @@
+import { refreshedTees } from '@golf-community/rules/eventTees';
 import { formatHandicap } from '@golf-community/rules/format';
 import { tournamentFormSchema } from '@golf-community/rules/schemas/tournament';
 import { useNavigation } from '@react-navigation/native';
 import { confirm } from '../../helpers/confirm.helper';
+import useCourse from '../../hooks/useCourse';
 import useDiscardWarning from '../../hooks/useDiscardWarning';
 import useSchemaForm from '../../hooks/useSchemaForm';
 import useTournamentWrite from '../../hooks/useTournamentWrite';
@@ -15,6 +17,8 @@ export default function EditTournamentPage({ event }) {
   const { name, date, teeSetId, format, allowance } = event;
   const divisionLimits = event.divisionLimits.map((limit) => formatHandicap(limit));
   const form = useSchemaForm(SCHEMA, { name, date, teeSetId, format, allowance, divisionLimits });
+  const course = useCourse(event.courseId).data;
+  const tees = course ? refreshedTees(event, course.teeSets) : event.tees;
   const allowLeaving = useDiscardWarning(form.formState.isDirty);
   const leaveFor = (screen, params) => () => {
     allowLeaving();
@@ -39,7 +43,7 @@ export default function EditTournamentPage({ event }) {
         <Button label="Save" busy={save.isPending} onPress={form.handleSubmit((changes) => save.mutate(changes))} />
       }
     >
-      <TournamentFields form={form} tees={event.tees} isUnderWay={event.status !== 'open'} refusal={save.refusal} />
+      <TournamentFields form={form} tees={tees} isUnderWay={event.status !== 'open'} refusal={save.refusal} />
       {event.entries.every((entry) => !entry.started) && (
         <Button kind="danger" label="Delete tournament" busy={remove.isPending} onPress={askToDelete} />
       )}

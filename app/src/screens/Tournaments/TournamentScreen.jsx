@@ -8,6 +8,7 @@ import NamesakeNotice from '../../components/Tournaments/NamesakeNotice';
 import NextStep from '../../components/Tournaments/NextStep';
 import NoOrganiserNotice from '../../components/Tournaments/NoOrganiserNotice';
 import OwnFlight from '../../components/Tournaments/OwnFlight';
+import TeeGaps from '../../components/Tournaments/TeeGaps';
 import { entryOf } from '../../helpers/tournament.helper';
 import useSession from '../../hooks/useSession';
 import useTournament from '../../hooks/useTournament';
@@ -40,6 +41,7 @@ export default function TournamentScreen({ route, navigation }) {
           {isOrganiser && <NamesakeNotice event={event} />}
           {event.organiserId === null && event.status !== 'finished' && <NoOrganiserNotice event={event} />}
           {ownEntry ? <OwnFlight event={event} entry={ownEntry} /> : null}
+          {isOrganiser && <TeeGaps event={event} />}
           {event.status !== 'open' && <Leaders tournamentId={tournamentId} />}
           <EventLinks event={event} isOrganiser={isOrganiser} />
         </Page>

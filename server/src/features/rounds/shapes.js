@@ -15,6 +15,7 @@ export const teeCopy = z.object({
   gender: z.string().nullable(),
   courseRating: figure,
   slope: figure,
+  ratingAdded: z.enum(['before_play', 'in_play']).optional().describe("When a tournament's organiser gave the rating"),
   holes: z.array(teeHole),
 });
 

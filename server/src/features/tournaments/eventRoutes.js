@@ -1,12 +1,15 @@
+import { teeSetSchema } from '@golf-community/rules/schemas/course';
+import { id } from '@golf-community/rules/schemas/fields';
 import { joinSchema, newTournamentSchema, tournamentChangesSchema } from '@golf-community/rules/schemas/tournament';
 import { z } from 'zod';
 import { cursor } from '../../http/paging.js';
-import { done, listOf } from '../../http/shapes.js';
+import { done, idParams, listOf } from '../../http/shapes.js';
 import { eventIdFor, joinEvent } from './entries.js';
 import { changeEvent, createEvent, deleteEvent, reopenEvent, takeOverEvent } from './events.js';
 import { answersTournament, organiserChange } from './organiserChange.js';
 import { joined, listedTournament, tournament } from './shapes.js';
 import { describeEvent, listEvents, lockEvent } from './store.js';
+import { completeTee } from './tees.js';
 
 const WRONG_CODES_PER_GOLFER = 10;
 // A whole field shares the clubhouse's one address.
@@ -47,6 +50,16 @@ export default async function eventRoutes(app) {
     '/tournaments/:id',
     answersTournament({ summary: "Change a tournament's details", body: tournamentChangesSchema }),
     organiserChange(db, (tx, event, { body }) => changeEvent(tx, event, body)),
+  );
+
+  app.put(
+    '/tournaments/:id/tees/:teeSetId',
+    answersTournament({
+      summary: "Add a missing rating or stroke indexes to the tournament's copy of a tee",
+      params: idParams.extend({ teeSetId: id }),
+      body: teeSetSchema,
+    }),
+    organiserChange(db, (tx, event, { params, body }) => completeTee(tx, event, params.teeSetId, body)),
   );
 
   app.delete(

@@ -7,6 +7,7 @@ import { notify } from '../inbox/store.js';
 import { teeCopy } from '../rounds/startRound.js';
 import { changeLines, lineFacts, recalculateSubmitted } from './lines.js';
 import { findEvent, listEntries, refuseWhenFinished } from './store.js';
+import { currentTees } from './tees.js';
 
 const newJoinCode = () =>
   Array.from({ length: JOIN_CODE_LENGTH }, () => JOIN_CODE_CHARACTERS[randomInt(JOIN_CODE_CHARACTERS.length)]).join('');
@@ -53,15 +54,19 @@ export async function createEvent(tx, request, userId) {
   return created ? id : createEvent(tx, { ...request, id }, userId);
 }
 
+/** Until play starts, every save takes the course's tees afresh. */
 export async function changeEvent(tx, before, changes) {
-  const event = { ...before, ...changes };
+  const isOpen = before.status === 'open';
+  const entries = await listEntries(tx, before.id);
+  const changed = { ...before, ...changes };
+  const event = isOpen ? { ...changed, tees: await currentTees(tx, changed, entries) } : changed;
   const changesStrokes = ['teeSetId', 'format', 'allowance'].some((field) => event[field] !== before[field]);
-  if (changesStrokes && before.status !== 'open') {
+  if (changesStrokes && !isOpen) {
     throw conflict('started', 'The tee, format and allowance are fixed once play has started.');
   }
   await tx.run(
-    `update tournaments set name = $2, date = $3, tee_set_id = $4, format = $5, allowance = $6, division_limits = $7
-     where id = $1`,
+    `update tournaments set name = $2, date = $3, tee_set_id = $4, format = $5, allowance = $6, division_limits = $7,
+       tees = $8 where id = $1`,
     [
       event.id,
       event.name,
@@ -70,6 +75,7 @@ export async function changeEvent(tx, before, changes) {
       event.format,
       event.allowance,
       JSON.stringify(event.divisionLimits),
+      JSON.stringify(event.tees),
     ],
   );
   await tx.run(
@@ -79,9 +85,8 @@ export async function changeEvent(tx, before, changes) {
     [event.id, event.teeSetId, event.format, event.allowance, event.timeZone, event.date, before.date],
   );
   if (event.date !== before.date) await recalculateSubmitted(tx, event.id);
-  if (!changesStrokes) return;
+  if (!isOpen) return;
 
-  const entries = await listEntries(tx, event.id);
   for (const teeSetId of new Set([null, ...entries.map((entry) => entry.teeSetId)])) eventTee(event, teeSetId);
   await changeLines(tx, event, entries, (_line, entry) => lineFacts(event, entry));
 }
