@@ -10,6 +10,9 @@ export const takesPart = (round, userId) => runsRound(round, userId) || lineOf(r
 export const mayScoreFor = (round, player, userId) =>
   runsRound(round, userId) || lineOf(round, userId)?.card === player.card;
 
+/** After a tournament's finish, only its organiser can change a card. */
+export const isClosedTo = (round, userId) => round.eventFinished && !isOrganiser(round, userId);
+
 /** Why a golfer's write over a Card's score would be held, or null. An organiser's never is. */
 export function lockOn(card, player, score, userId) {
   if (isOrganiser(card, userId)) return null;

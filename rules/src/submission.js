@@ -1,16 +1,18 @@
 import { hasStrokeIndexes, isRated } from './tees.js';
 
+export const namedHoles = (holes) => `${holes.length === 1 ? 'hole' : 'holes'} ${holes.join(', ')}`;
+
 /** Why a Card's player cannot submit for handicap, as `{ code, message, holes? }`, or null when they can. */
 export function submitProblem(player) {
   const { tee } = player;
   const missing = tee.holes.map((hole) => hole.number).filter((n) => !player.holes.some((hole) => hole.number === n));
   const clashing = player.holes.filter((hole) => hole.clash).map((hole) => hole.number);
-  const named = (holes) => `${holes.length === 1 ? 'hole' : 'holes'} ${holes.join(', ')}`;
 
   if (tee.holes.length !== 18) return { code: 'nine_holes', message: 'Only 18-hole rounds count for a handicap.' };
-  if (missing.length > 0) return { code: 'missing_holes', message: `Score ${named(missing)} first.`, holes: missing };
+  if (missing.length > 0)
+    return { code: 'missing_holes', message: `Score ${namedHoles(missing)} first.`, holes: missing };
   if (clashing.length > 0) {
-    return { code: 'open_clash', message: `Settle the clash on ${named(clashing)} first.`, holes: clashing };
+    return { code: 'open_clash', message: `Settle the clash on ${namedHoles(clashing)} first.`, holes: clashing };
   }
   if (!isRated(tee)) return { code: 'unrated_tee', message: 'Add the course rating and slope for this tee first.' };
   if (!hasStrokeIndexes(tee))

@@ -241,3 +241,17 @@ test('a player on an unrated tee is told to ask the organiser, who adds the rati
   await screen.findByText('Rated 70.0 / 113');
   expect((await ana.post(`/rounds/${card.id}/submit`)).differential).toBe(20);
 });
+
+test('after the finish, a player is told once that the organiser has their late hole', async () => {
+  const day = await societyDay();
+  const { score } = await day.draw();
+  for (const number of holesFrom(1, 16)) await score(day.ana, number, 5, 5, 5);
+  await day.organiser.post(`${day.url}/finish`);
+  await score(day.ana, 18, 5, 5, 5);
+
+  await renderApp({ golfer: day.ana, path: day.url });
+  await press('My card');
+  await screen.findByText(/^Scores for hole 18 came late.* can accept them\.$/);
+  expect(screen.getByText(/Ask the organiser to settle hole 17\.$/)).toBeOnTheScreen();
+  expect(screen.queryByText(/came too late|Score hole/)).toBeNull();
+});

@@ -1,6 +1,14 @@
+import WithOrganiserNotice from '../Tournaments/WithOrganiserNotice';
 import PlayerQuestions from './PlayerQuestions';
 
 /** Every clash and held score on the cards that this golfer may score. Draws nothing when there are none. */
 export default function OpenQuestions({ card }) {
-  return card.players.map((player) => <PlayerQuestions key={player.id} card={card} player={player} />);
+  return (
+    <>
+      <WithOrganiserNotice card={card} players={card.players} />
+      {card.players.map((player) => (
+        <PlayerQuestions key={player.id} card={card} player={player} />
+      ))}
+    </>
+  );
 }

@@ -1,5 +1,5 @@
 import { scoreOn } from '@golf-community/rules/cardProgress';
-import { lockOn, mayScoreFor } from '@golf-community/rules/roundRights';
+import { isClosedTo, lockOn, mayScoreFor } from '@golf-community/rules/roundRights';
 import useSession from '../../hooks/useSession';
 import { Stack } from '../Common';
 import ClashChoice from './ClashChoice';
@@ -10,7 +10,8 @@ export default function PlayerQuestions({ card, player, number, style }) {
   const userId = useSession().user.id;
   const isAsked = (score) => number === undefined || score.number === number;
   const clashes = player.holes.filter((score) => score.clash && isAsked(score));
-  const held = player.held.filter(isAsked);
+  // A whole card of a finished tournament has one notice for them all.
+  const held = number === undefined && isClosedTo(card, userId) ? [] : player.held.filter(isAsked);
   if (clashes.length + held.length === 0 || !mayScoreFor(card, player, userId)) return null;
   const isOpen = (score) => lockOn(card, player, scoreOn(player, score.number), userId) === null;
 

@@ -1,7 +1,7 @@
 import { formatHandicap } from '@golf-community/rules/format';
 import { ROUNDS_FOR_AN_INDEX } from '@golf-community/rules/handicap';
-import { isOrganiser } from '@golf-community/rules/roundRights';
-import { submitProblem } from '@golf-community/rules/submission';
+import { isClosedTo, isOrganiser } from '@golf-community/rules/roundRights';
+import { namedHoles, submitProblem } from '@golf-community/rules/submission';
 import { useNavigation } from '@react-navigation/native';
 import { dotted } from '../../helpers/courseText.helper';
 import { formatDifferential } from '../../helpers/handicapText.helper';
@@ -20,6 +20,8 @@ const FIXES = {
 
 const TEE_GAPS = { unrated_tee: 'the rating and slope', no_stroke_indexes: 'the stroke indexes' };
 const NOT_YET = 'This round cannot count for your handicap yet.';
+
+const AskOrganiser = ({ to }) => <Notice tint="warning" message={`${NOT_YET} Ask the organiser to ${to}.`} />;
 
 function Submitted({ roundId }) {
   const navigation = useNavigation();
@@ -63,8 +65,11 @@ export default function HandicapStatus({ card, line }) {
   if (!screen) return <Notice tint="neutral" message={problem.message} />;
   const { id: roundId, tournamentId } = card;
   const teeGap = tournamentId && TEE_GAPS[problem.code];
-  if (teeGap && !isOrganiser(card, userId)) {
-    return <Notice tint="warning" message={`${NOT_YET} Ask the organiser to add ${teeGap} for this tee.`} />;
+  if (teeGap && !isOrganiser(card, userId)) return <AskOrganiser to={`add ${teeGap} for this tee`} />;
+  if (isClosedTo(card, userId)) {
+    // The notice of late holes speaks for those that the organiser already has.
+    const unsent = problem.holes.filter((number) => !line.held.some((write) => write.number === number));
+    return unsent.length > 0 && <AskOrganiser to={`settle ${namedHoles(unsent)}`} />;
   }
   const fix = () =>
     teeGap ? navigation.navigate('Tournament', { tournamentId }) : navigation.navigate(screen, { roundId, ...params });

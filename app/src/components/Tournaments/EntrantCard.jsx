@@ -7,6 +7,7 @@ import Scorecard from '../Card/Scorecard';
 import { QueryState, StatTiles } from '../Common';
 import PlayerQuestions from '../Play/PlayerQuestions';
 import UnsentNotice from '../Play/UnsentNotice';
+import WithOrganiserNotice from './WithOrganiserNotice';
 
 const totalsOf = (player, game) => [
   { label: 'Plays off', value: formatStrokes(player.playingHandicap) },
@@ -31,6 +32,7 @@ export default function EntrantCard({ event, entry: { roundId, playerId } }) {
           <>
             <StatTiles stats={totalsOf(player, card.game)} />
             <UnsentNotice roundId={roundId} />
+            <WithOrganiserNotice card={card} players={[player]} />
             <PlayerQuestions card={card} player={player} />
             <Scorecard
               card={card}
