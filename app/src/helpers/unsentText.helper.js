@@ -1,7 +1,7 @@
 import { strokesEntered } from './cardText.helper';
 
-function scoresText({ number, scores }, card) {
-  const nameOf = (id) => card?.players.find((player) => player.id === id)?.name;
+function scoresText({ number, scores }, players) {
+  const nameOf = (id) => players.find((player) => player.id === id)?.name;
   const scoreText = (score) => [nameOf(score.playerId), strokesEntered(score)].filter(Boolean).join(' ');
   return `Hole ${number}: ${scores.map(scoreText).join(', ')}`;
 }
@@ -23,5 +23,5 @@ const WORDING = {
   leave: () => 'Deleting the round',
 };
 
-/** An outbox entry in a golfer's words. `card` names the players, while the round is still on the phone. */
-export const entryText = (entry, card) => WORDING[entry.type](entry, card);
+/** An outbox entry in a golfer's words. `players` are those whose names the phone still has. */
+export const entryText = (entry, players) => WORDING[entry.type](entry, players);

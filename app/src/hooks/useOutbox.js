@@ -15,6 +15,7 @@ export default function useOutbox() {
       parked,
       retry: outbox.retry,
       discard: outbox.discard,
+      handOver: outbox.handOver,
     };
   }, [entries, outbox]);
 }

@@ -102,8 +102,10 @@ export function createHoleEntry({ roundId, keeper, pencil, form }) {
   async function undo({ card, here, elsewhere, lastSave }) {
     form.clearErrors();
     if (here.length > 0) return pencil.write(roundId, { drafts: elsewhere });
-    const { number, cardNumber, reversal } = lastSave;
-    const undone = await write(reversal, card);
+    const { number, cardNumber } = lastSave;
+    // A player whom the server refused is no longer on the card.
+    const reversal = lastSave.reversal.filter(({ playerId }) => playerOf(card, playerId));
+    const undone = reversal.length > 0 ? await write(reversal, card) : card;
     // The taps come back unsaved, so that one slip does not cost the other three scores.
     const retap = (drafts, { playerId }) =>
       withTap(drafts, playerOf(undone, playerId), number, savedScore(playerOf(card, playerId), number));

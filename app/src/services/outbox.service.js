@@ -1,4 +1,4 @@
-import { dependsOn, sortOutbox } from '../helpers/outbox.helper';
+import { hasSeveralScores, heldUpBy, playerByPlayer, sortOutbox, supersedes } from '../helpers/outbox.helper';
 import { createStore } from '../helpers/store.helper';
 
 const FIRST_RETRY_MS = 1000;
@@ -32,6 +32,13 @@ export function createOutbox({ shelf, deliver, newId, defer = (send) => send() }
     entries.set(entries.get().filter((entry) => !ids.includes(entry.id)));
   }
 
+  async function split(entry) {
+    const parts = playerByPlayer(entry).map((part) => ({ ...part, id: newId() }));
+    await Promise.all(parts.map((part) => shelf.put(part.id, part)));
+    await shelf.remove([entry.id]);
+    entries.set(entries.get().flatMap((kept) => (kept.id === entry.id ? parts : kept)));
+  }
+
   const nextEntry = () => (isRunning ? sortOutbox(entries.get()).waiting[0] : undefined);
 
   async function sendEntry(entry) {
@@ -39,10 +46,12 @@ export function createOutbox({ shelf, deliver, newId, defer = (send) => send() }
       await deliver(entry);
     } catch (error) {
       if (!isRefusal(error)) throw error;
-      return update({ ...entry, refusal: error.message });
+      // One that the golfer changed on its way has not been judged yet.
+      if (!entries.get().includes(entry)) return;
+      const maySaveSome = hasSeveralScores(entry) && error.code !== 'missing';
+      return maySaveSome ? split(entry) : update({ ...entry, refusal: error.message });
     }
-    // Whatever was parked for a round goes when the golfer deletes that round.
-    return removeWhere((kept) => kept.id === entry.id || (entry.type === 'leave' && kept.roundId === entry.roundId));
+    return removeWhere((kept) => kept.id === entry.id || supersedes(entry, kept));
   }
 
   async function sendAll() {
@@ -64,9 +73,16 @@ export function createOutbox({ shelf, deliver, newId, defer = (send) => send() }
     return sending;
   }
 
+  async function discard(entry) {
+    const heldUp = heldUpBy(entry, entries.get());
+    await removeWhere((kept) => kept.id === entry.id || heldUp.includes(kept));
+    return flush();
+  }
+
   return {
     entries,
     flush,
+    discard,
     async load() {
       entries.set((await shelf.readAll()).sort((a, b) => a.position - b.position));
     },
@@ -80,12 +96,15 @@ export function createOutbox({ shelf, deliver, newId, defer = (send) => send() }
       await update({ ...entry, refusal: null });
       return flush();
     },
-    async discard(entry) {
-      const { parked } = sortOutbox(entries.get());
-      const goesWithIt = (later) =>
-        parked.includes(later) && later.position > entry.position && dependsOn(later, entry);
-      await removeWhere((kept) => kept.id === entry.id || goesWithIt(kept));
-      return flush();
+    /** Drops a refused `addPlayer`, and sends that player's scores as those of someone who is on the card. */
+    async handOver(joining, playerId) {
+      const isTheirs = (score) => score.playerId === joining.player.id;
+      const nextHole = () => entries.get().find((entry) => entry.scores?.some(isTheirs));
+      for (let hole = nextHole(); hole; hole = nextHole()) {
+        const scores = hole.scores.map((score) => (isTheirs(score) ? { ...score, playerId } : score));
+        await update({ ...hole, scores, refusal: null });
+      }
+      return discard(joining);
     },
     clear: () => removeWhere(() => true),
     start() {

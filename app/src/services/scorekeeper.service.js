@@ -1,6 +1,7 @@
 import { BrokenRule } from '@golf-community/rules/brokenRule';
 import { buildCard, withHoleRescored } from '@golf-community/rules/card';
 import { applyAction } from '@golf-community/rules/roundActions';
+import { lineOf } from '@golf-community/rules/roundRights';
 import { newRound } from '@golf-community/rules/roundSetup';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { withEntry, withOutbox } from '../helpers/outbox.helper';
@@ -91,7 +92,7 @@ export function createScorekeeper({ userId, storage, http, newId, defer }) {
   async function act(roundId, given) {
     const { round, card } = viewOf(roundId);
     if (!round) throw new BrokenRule('invalid', 'That round is no longer on this phone.');
-    const action = withIds(given, card, newId);
+    const action = withIds(given, card, userId, newId);
     applyAction(round, action, userId);
     await kept.pin(roundId);
     await outbox.add({ ...action, roundId, courseName: round.courseName });
@@ -129,8 +130,9 @@ export function createScorekeeper({ userId, storage, http, newId, defer }) {
 }
 
 /** A score replaces the writes on the card now, unless it names the ones that were showing when it was entered. */
-function withIds(action, card, newId) {
+function withIds(action, card, userId, newId) {
   if (action.type === 'addPlayer') return { ...action, player: { id: newId(), ...action.player } };
+  if (action.type === 'submit') return { ...action, playerId: lineOf(card, userId)?.id };
   if (action.type !== 'score') return action;
   const showing = (playerId) =>
     card.players.find((player) => player.id === playerId)?.holes.find((hole) => hole.number === action.number)

@@ -113,6 +113,69 @@ test('a round refused whole stays playable, with its holes parked behind it unti
   expect([phone.keeper.cards(), [...phone.disk.keys()]]).toEqual([[], []]);
 });
 
+describe('two phones add the same fourth player, and the one with no signal scores three holes', () => {
+  async function refusedGus() {
+    const { phones, card } = await sharedRound(ann, ben, cat);
+    const [hers, his] = phones;
+    his.hasSignal = false;
+    const player = { guestName: 'Gus', name: 'Gus', tee: roundFor(ann).players[0].tee, joinHole: 2 };
+    for (const phone of [hers, his]) await phone.keeper.act(card.id, { type: 'addPlayer', player });
+    const scores = his.keeper.cardOf(card.id).players.map(({ id }) => ({ playerId: id, strokes: 4 }));
+    for (const number of [2, 3, 4]) await his.keeper.act(card.id, { type: 'score', number, scores });
+
+    const shownForAnn = new Set();
+    his.keeper.subscribe(() => shownForAnn.add(his.keeper.cardOf(card.id).players[0].thru));
+    for (const phone of [hers, his]) await phone.reconnect(card.id);
+    await his.restart();
+    const served = async () => (await liveCard(ann, card)).players.map(({ thru }) => thru);
+    return { his, served, shownForAnn, joining: outboxOf(his).parked[0], gus: his.keeper.cardOf(card.id).players[3] };
+  }
+
+  test('the other three never leave the card, and outlast discarding him', async () => {
+    const { his, served, shownForAnn, joining } = await refusedGus();
+    expect([...shownForAnn]).toEqual([3]);
+    await his.keeper.outbox.discard(joining);
+    expect([await served(), outboxOf(his)]).toEqual([[3, 3, 3, 0], { parked: [], waiting: [] }]);
+  });
+
+  test('his scores can go to the line that the other phone made', async () => {
+    const { his, served, joining, gus } = await refusedGus();
+    await his.keeper.outbox.handOver(joining, gus.id);
+    expect([await served(), outboxOf(his)]).toEqual([[3, 3, 3, 3], { parked: [], waiting: [] }]);
+  });
+});
+
+test('a player who was moved to another card meanwhile costs nobody else their hole', async () => {
+  const card = await ann.post('/rounds', { ...roundFor(ann, ben, cat), mode: 'group' });
+  const phone = await openPhone(ben);
+  await phone.reconnect(card.id);
+  await ann.patch(`/rounds/${card.id}/players/${card.players[2].id}`, { card: 2 });
+  const scores = card.players.map(({ id }) => ({ playerId: id, strokes: 4 }));
+  await phone.keeper.act(card.id, { type: 'score', number: 1, scores });
+  await phone.reconnect();
+
+  expect((await liveCard(ann, card)).players.map(({ thru }) => thru)).toEqual([1, 1, 0]);
+  expect(outboxOf(phone).parked).toMatchObject([{ scores: [scores[2]], refusal: 'You can score only your own card.' }]);
+});
+
+test('a submit refused for a clash gives way to the one made after it is settled', async () => {
+  const { phones, card } = await sharedRound(ann, ben);
+  const [hers, his] = phones;
+  for (const hole of card.order) await hers.score(card, hole, 4);
+  await hers.keeper.act(card.id, { type: 'finish' });
+  await his.score(card, 7, 6);
+  for (const phone of phones) await phone.reconnect();
+  await hers.keeper.act(card.id, { type: 'submit' });
+  await hers.reconnect(card.id);
+  expect(outboxOf(hers).parked).toMatchObject([{ refusal: 'Settle the clash on hole 7 first.' }]);
+
+  await hers.score(card, 7, 4);
+  await hers.keeper.act(card.id, { type: 'submit' });
+  await hers.reconnect();
+  expect(outboxOf(hers)).toEqual({ parked: [], waiting: [] });
+  expect((await liveCard(ann, card)).players[0].submitted).toBe(true);
+});
+
 test("a second account on the phone neither sees nor sends the first one's holes", async () => {
   const {
     phones: [phone],

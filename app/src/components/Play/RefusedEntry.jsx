@@ -1,5 +1,6 @@
 import { confirm } from '../../helpers/confirm.helper';
 import { Button, Card, Row, Text } from '../Common';
+import HandOverScores from './HandOverScores';
 
 export default function RefusedEntry({ entry, title, onRetry, onDiscard }) {
   async function discard() {
@@ -21,6 +22,7 @@ export default function RefusedEntry({ entry, title, onRetry, onDiscard }) {
       <Text variant="small" tone="bad">
         {entry.refusal}
       </Text>
+      {entry.type === 'addPlayer' && <HandOverScores joining={entry} />}
       <Row>
         <Button compact fill kind="danger" label="Discard" onPress={discard} />
         <Button compact fill label="Try again" onPress={() => onRetry(entry)} />

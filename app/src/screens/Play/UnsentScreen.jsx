@@ -8,7 +8,11 @@ import useScorekeeper from '../../hooks/useScorekeeper';
 export default function UnsentScreen() {
   const { entries, waiting, parked, retry, discard } = useOutbox();
   const keeper = useScorekeeper();
-  const titleOf = (entry) => entryText(entry, entry.roundId && keeper.cardOf(entry.roundId));
+  const players = [
+    ...keeper.cards().flatMap((card) => card.players),
+    ...entries.flatMap((entry) => entry.player ?? []),
+  ];
+  const titleOf = (entry) => entryText(entry, players);
   const refused = parked.filter((entry) => entry.refusal);
   const heldUp = parked.filter((entry) => !entry.refusal);
 
