@@ -11,7 +11,8 @@ function checkedPlayer(round, number, score, authorId) {
 
   const hole = holesPlayed(player.tee, round.layout).find((played) => played.number === number);
   if (!hole) throw new BrokenRule('invalid', `Hole ${number} is not part of this round.`);
-  const problem = scoreProblem(score, hole.par);
+  // A par corrected since must not cost the strokes. The Card shows no fairway on a par 3, whatever the log holds.
+  const problem = scoreProblem(score, score.par ?? hole.par);
   if (problem) throw new BrokenRule('invalid', problem.message);
   return player;
 }

@@ -30,10 +30,12 @@ export function withTap(drafts, player, number, changes) {
 
 export const parOf = ({ playerId, number }, card) => holeOf(playerOf(card, playerId), number).par;
 
-/** A draft as a score to write. Stats with no strokes are left as they are, for the rules to refuse. */
+/** A draft as a score to write, on the hole's par now. Stats with no strokes are left for the rules to refuse. */
 export function writeOf(draft, card) {
-  const { playerId, score, replaces } = draft;
-  const isCleared = isSameScore(score, enteredScore(null, parOf(draft, card)));
+  const { playerId, replaces } = draft;
+  const par = parOf(draft, card);
+  const score = enteredScore(draft.score, par);
+  const isCleared = isSameScore(score, enteredScore(null, par));
   return isCleared ? { playerId, cleared: true, replaces } : { playerId, ...score, replaces };
 }
 

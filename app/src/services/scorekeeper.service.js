@@ -1,9 +1,12 @@
 import { BrokenRule } from '@golf-community/rules/brokenRule';
 import { buildCard, withHoleRescored } from '@golf-community/rules/card';
+import { scoreOn } from '@golf-community/rules/cardProgress';
 import { applyAction } from '@golf-community/rules/roundActions';
 import { lineOf } from '@golf-community/rules/roundRights';
 import { newRound } from '@golf-community/rules/roundSetup';
 import { replaceEqualDeep } from '@tanstack/react-query';
+import { holeOf } from '../helpers/cardText.helper';
+import { playerOf } from '../helpers/draft.helper';
 import { withEntry, withOutbox } from '../helpers/outbox.helper';
 import { createStore } from '../helpers/store.helper';
 import { createKeptRounds } from './keptRounds.service';
@@ -92,7 +95,7 @@ export function createScorekeeper({ userId, storage, http, newId, defer }) {
   async function act(roundId, given) {
     const { round, card } = viewOf(roundId);
     if (!round) throw new BrokenRule('invalid', 'That round is no longer on this phone.');
-    const action = withIds(given, card, userId, newId);
+    const action = asSent(given, card, userId, newId);
     applyAction(round, action, userId);
     await kept.pin(roundId);
     await outbox.add({ ...action, roundId, courseName: round.courseName });
@@ -129,18 +132,17 @@ export function createScorekeeper({ userId, storage, http, newId, defer }) {
   };
 }
 
-/** A score replaces the writes on the card now, unless it names the ones that were showing when it was entered. */
-function withIds(action, card, userId, newId) {
+/** Adds ids, and what the phone was showing, so that the action means the same whenever it arrives. */
+function asSent(action, card, userId, newId) {
   if (action.type === 'addPlayer') return { ...action, player: { id: newId(), ...action.player } };
   if (action.type === 'submit') return { ...action, playerId: lineOf(card, userId)?.id };
   if (action.type !== 'score') return action;
-  const showing = (playerId) =>
-    card.players.find((player) => player.id === playerId)?.holes.find((hole) => hole.number === action.number)
-      ?.writeIds;
-  const scores = action.scores.map((score) => ({
-    ...score,
-    writeId: newId(),
-    replaces: score.replaces ?? showing(score.playerId) ?? [],
-  }));
+  const scores = action.scores.map((score) => ({ ...score, writeId: newId(), ...showing(card, score, action.number) }));
   return { ...action, scores };
+}
+
+/** A score replaces the writes on the card now, unless it names the ones that were showing when it was entered. */
+function showing(card, { playerId, replaces }, number) {
+  const player = playerOf(card, playerId);
+  return player && { par: holeOf(player, number)?.par, replaces: replaces ?? scoreOn(player, number)?.writeIds ?? [] };
 }

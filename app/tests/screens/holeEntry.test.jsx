@@ -102,6 +102,22 @@ test('acceptance checks 5 and 6: a par 3 has no fairway, and a refused score is 
   await serverHas(round, [[3]]);
 });
 
+test('a score pencilled with its fairway is saved after the hole is corrected to a par 3', async () => {
+  const { ana, round } = await alone();
+  await renderApp({ golfer: ana, path: round.path });
+  await choose('Ana, strokes 4');
+  await choose('Ana, fairway hit');
+  const { tee } = round.players[0];
+  await ana.put(`/rounds/${round.id}/tees/${tee.id}`, {
+    ...tee,
+    holes: tee.holes.with(0, { ...tee.holes[0], par: 3 }),
+  });
+  await poll(ana, round);
+  await screen.findByLabelText('Ana, fairway: not applicable on a par 3');
+  await press('Save hole 1');
+  await serverHas(round, [[4]]);
+});
+
 test('reopening the app with no signal returns to the hole, with the score that was tapped', async () => {
   const { ana, round } = await alone();
   await round.score([1]);

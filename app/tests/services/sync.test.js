@@ -158,6 +158,19 @@ test('a player who was moved to another card meanwhile costs nobody else their h
   expect(outboxOf(phone).parked).toMatchObject([{ scores: [scores[2]], refusal: 'You can score only your own card.' }]);
 });
 
+test('a fairway hit on a hole since corrected to a par 3 keeps its strokes', async () => {
+  const { phones, card } = await sharedRound(ann, ben);
+  phones[1].hasSignal = false;
+  const scores = card.players.map(({ id }) => ({ playerId: id, strokes: 4, fairway: 'hit' }));
+  await phones[1].keeper.act(card.id, { type: 'score', number: 1, scores });
+  const { tee } = roundFor(ann).players[0];
+  await ann.put(`/rounds/${card.id}/tees/${tee.id}`, { ...tee, holes: tee.holes.with(0, { ...tee.holes[0], par: 3 }) });
+  await phones[1].reconnect();
+
+  const kept = { holes: [{ strokes: 4, fairway: 'na' }] };
+  expect((await liveCard(ann, card)).players).toMatchObject([kept, kept]);
+});
+
 test('a submit refused for a clash gives way to the one made after it is settled', async () => {
   const { phones, card } = await sharedRound(ann, ben);
   const [hers, his] = phones;

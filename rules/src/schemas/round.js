@@ -92,6 +92,7 @@ const holeScoreSchema = z.object({
   fairway: fairway.nullish(),
   gir: z.boolean().nullish(),
   penalties: wholeNumber('Penalties', ...SCORE_RANGES.penalties).nullish(),
+  par: wholeNumber('Par', 3, 5).optional().describe("The hole's par when the score was entered; without it, today's"),
   writeId: id.optional(),
   replaces: z.array(id).max(100).nullish(),
   correction: z.boolean().optional().describe('From an organiser on this card: as organiser, not as its marker'),
