@@ -1,4 +1,5 @@
 import { sum } from './arithmetic.js';
+import { hasStopped } from './cardProgress.js';
 import { isOffLowest } from './games.js';
 import { isBlank } from './holeScore.js';
 import { settleHole, writesByHole } from './scoreLog.js';
@@ -16,7 +17,7 @@ export function buildCard(round) {
 }
 
 export function roundStatus({ players, ownerId }) {
-  if (!players.every((player) => player.finished || player.retired)) return 'in_progress';
+  if (!players.every(hasStopped)) return 'in_progress';
   return players.some((player) => player.submitted && player.userId === ownerId) ? 'submitted' : 'completed';
 }
 

@@ -22,9 +22,20 @@ export function strokesOver(player, numbers) {
 /** The card that a golfer keeps in a group round. Someone who runs the round without playing starts on the first. */
 export const ownCardNumber = (card, userId) => (lineOf(card, userId) ?? card.players[0]).card;
 
+export const hasStopped = (player) => player.finished || player.retired;
+
+export const joinsAfter = (order, player, number) => order.indexOf(number) < order.indexOf(player.joinHole);
+
 /** False before a late joiner's first hole, and once a player has left. */
-export const isDueOn = (card, player, number) =>
-  !player.retired && card.order.indexOf(number) >= card.order.indexOf(player.joinHole);
+export const isDueOn = (card, player, number) => !player.retired && !joinsAfter(card.order, player, number);
+
+/** True with a score on this hole or a later one. */
+export function hasReached(order, player, number) {
+  const position = order.indexOf(number);
+  return player.holes.some((hole) => order.indexOf(hole.number) >= position);
+}
+
+export const hasHolesLeft = (card, player) => !hasStopped(player) && !scoreOn(player, card.order.at(-1));
 
 /** Holes, in playing order, on which someone among `players` is due a score and has none. */
 export const unscoredHoles = (card, players) =>

@@ -36,6 +36,12 @@ function matchResult(up, holesLeft) {
   return up === 0 ? 'Halved' : `${up} up`;
 }
 
+/** A match that its players end early stands as it is. */
+export const endedMatch = (match) => ({
+  ...match,
+  result: match.result ?? (match.thru > 0 ? matchResult(match.up, 0) : null),
+});
+
 export const isDormie = ({ up, thru }, holeCount) => up > 0 && up === holeCount - thru;
 
 export function matchStanding(match, holeCount) {

@@ -1,5 +1,6 @@
 import { BrokenRule } from './brokenRule.js';
 import { buildCard } from './card.js';
+import { hasHolesLeft } from './cardProgress.js';
 import { lineOf, mayScoreFor, takesPart } from './roundRights.js';
 import { checkedSetup, newLine } from './roundSetup.js';
 import { loggedWrite, writesFor } from './scoreWrites.js';
@@ -24,6 +25,14 @@ function refuseInTournament(round) {
 
 const lockedLine = () =>
   new BrokenRule('conflict', 'That line is submitted. Its player must withdraw it first.', 'submitted');
+
+/** Nobody waits for a golfer who has gone. In a tournament that is for the organiser to say. */
+function endOfPlay(round, userId) {
+  if (round.tournamentId || !lineOf(round, userId)) return {};
+  const card = buildCard(round);
+  const line = lineOf(card, userId);
+  return line.retired || hasHolesLeft(card, line) ? { retired: true } : { finished: true };
+}
 
 const ACTIONS = {
   score(round, action, userId) {
@@ -86,7 +95,7 @@ const ACTIONS = {
   /** Answers null when nobody else needs the round. Otherwise the line stays, so that the others' game stands. */
   leave(round, _action, userId) {
     const anonymous = { userId: null, submitted: false, guestName: ANONYMOUS_NAME, name: ANONYMOUS_NAME };
-    const left = withLines(round, (player) => player.userId === userId, anonymous);
+    const left = withLines(round, (player) => player.userId === userId, { ...anonymous, ...endOfPlay(round, userId) });
     if (round.ownerId !== userId) return left;
     const heirId = left.players.find((player) => player.userId)?.userId ?? null;
     return heirId || round.tournamentId ? { ...left, ownerId: heirId } : null;

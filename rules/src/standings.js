@@ -1,17 +1,13 @@
 import { sum } from './arithmetic.js';
-import { scoreOn } from './cardProgress.js';
-import { matchFrom, SIDES, skinsFrom } from './games.js';
+import { hasReached, hasStopped, joinsAfter, scoreOn } from './cardProgress.js';
+import { endedMatch, matchFrom, SIDES, skinsFrom } from './games.js';
+import { rankBoard } from './leaderboard.js';
 
 /** True once nothing more is expected from a player on a hole, so that one blank never stalls a game. */
-function isPast(player, number, order) {
-  const position = order.indexOf(number);
-  return (
-    player.finished ||
-    player.retired ||
-    position < order.indexOf(player.joinHole) ||
-    player.holes.some((hole) => order.indexOf(hole.number) >= position)
-  );
-}
+const isPast = (player, number, order) =>
+  hasStopped(player) || joinsAfter(order, player, number) || hasReached(order, player, number);
+
+const waitFor = (players, number) => (players.length > 0 ? { number, playerIds: players.map(({ id }) => id) } : null);
 
 /** A side's scores that were holed out: none when it picked up, and null while it has yet to finish the hole. */
 function ballsIn(side, number, order) {
@@ -24,18 +20,40 @@ function ballsIn(side, number, order) {
 /** Infinity when there is no ball, which loses to any score and halves with another pick-up. */
 const lowestNet = (scores) => Math.min(...scores.map((score) => score.net));
 
-const playersOn = (side, players) => players.filter((player) => player.side === side);
+export const playersOn = (side, players) => players.filter((player) => player.side === side);
 
+/** Null while a side has yet to play the hole. One that has stopped with no score there has given the hole up. */
+function matchHole(sides, number, order) {
+  const balls = sides.map((side) => ballsIn(side, number, order));
+  const isOut = (side, i) => balls[i] === null && !side.every(hasStopped);
+  if (!balls.some(Boolean) || sides.some(isOut)) return null;
+  const [a, b] = balls.map((holed) => lowestNet(holed ?? []));
+  return { number, winner: a === b ? null : SIDES[a < b ? 0 : 1] };
+}
+
+/** Those whose ball could still change a hole: their side is not winning it, and has not gone on without them. */
+function stillToPlay(sides, { number, winner }, order) {
+  const next = order[order.indexOf(number) + 1];
+  return sides
+    .filter((side) => !next || !side.some((player) => hasReached(order, player, next)))
+    .flat()
+    .filter((player) => player.side !== winner && !isPast(player, number, order));
+}
+
+/** One ball a side moves the standing, but the hole that ends the match waits for every ball that could change it. */
 export function matchStandings(players, order) {
-  const decided = order.flatMap((number) => {
-    const balls = SIDES.map((side) => ballsIn(playersOn(side, players), number, order));
-    if (balls.includes(null)) return [];
-    const [a, b] = balls.map(lowestNet);
-    return [{ number, winner: a === b ? null : SIDES[a < b ? 0 : 1] }];
-  });
-  const winners = decided.map((hole) => hole.winner);
-  const match = matchFrom(winners, order.length);
-  return { match, matchHoles: decided.slice(0, match.thru) };
+  const sides = SIDES.map((side) => playersOn(side, players));
+  const played = order.flatMap((number) => matchHole(sides, number, order) ?? []);
+  const winners = played.map((hole) => hole.winner);
+  const { result, thru } = matchFrom(winners, order.length);
+  const decider = result && played[thru - 1];
+  const waitingFor = decider && waitFor(stillToPlay(sides, decider, order), decider.number);
+  const match = matchFrom(waitingFor ? winners.slice(0, thru - 1) : winners, order.length);
+  return {
+    match: players.every(hasStopped) ? endedMatch(match) : match,
+    matchHoles: played.slice(0, match.thru),
+    waitingFor,
+  };
 }
 
 /** Each side's better ball, added up. A hole that the whole side picked up leaves it points but no total. */
@@ -58,9 +76,8 @@ export function betterBallStandings(players, order) {
 /** Skins stop at the first hole that someone has still to play, as its carry-over decides what the next is worth. */
 export function skinsStandings(players, order) {
   const waitingAt = order.findIndex((number) => players.some((player) => !isPast(player, number, order)));
-  const played = (waitingAt < 0 ? order : order.slice(0, waitingAt)).filter((number) =>
-    players.some((player) => scoreOn(player, number)),
-  );
+  const isBegun = (number) => players.some((player) => scoreOn(player, number));
+  const played = (waitingAt < 0 ? order : order.slice(0, waitingAt)).filter(isBegun);
   const winnerIds = played.map((number) => {
     const nets = players.map((player) => scoreOn(player, number)?.net ?? Infinity);
     const lowest = Math.min(...nets);
@@ -69,5 +86,29 @@ export function skinsStandings(players, order) {
   });
   const { won, worth, nextHoleWorth } = skinsFrom(winnerIds);
   const holes = played.map((number, i) => ({ number, winnerId: winnerIds[i], worth: worth[i] }));
-  return { skins: { won, holes, nextHoleWorth } };
+  const next = order[waitingAt];
+  const behind = isBegun(next) ? players.filter((player) => !isPast(player, next, order)) : [];
+  return { skins: { won, holes, nextHoleWorth }, waitingFor: waitFor(behind, next) };
+}
+
+/**
+ * Ranks a Card's lines or sides, as rows `{ name, players, thru, toPar }`. A hole that a row will never play, having
+ * joined late or stopped short of the others, scores no points in Stableford and leaves no return in stroke play.
+ */
+export function rankInRound({ game, order }, rows) {
+  const hasLeft = (row) => row.players.every((player) => player.retired);
+  const mostHoles = Math.max(...rows.filter((row) => !hasLeft(row)).map((row) => row.thru));
+  const cameTooLateFor = (number) => (player) => joinsAfter(order, player, number) && !scoreOn(player, number);
+  const holesMissed = ({ players, thru }) =>
+    players.every(hasStopped)
+      ? mostHoles - thru
+      : order.filter((number) => players.every(cameTooLateFor(number))).length;
+
+  function overTheSameHoles(row) {
+    if (hasLeft(row)) return { ...row, status: 'withdrawn' };
+    const missed = holesMissed(row);
+    if (missed === 0) return row;
+    return game === 'stableford' ? { ...row, toPar: row.toPar + 2 * missed } : { ...row, status: 'no_return' };
+  }
+  return rankBoard(rows.map(overTheSameHoles));
 }

@@ -1,59 +1,118 @@
+import { cardNumbersOf, scoreOn } from '@golf-community/rules/cardProgress';
 import { formatToPar } from '@golf-community/rules/format';
-import { matchStanding } from '@golf-community/rules/games';
+import { matchStanding, SIDES } from '@golf-community/rules/games';
 import { boardToPar, rankBoard } from '@golf-community/rules/leaderboard';
-import { counted, shortName, sideName } from './cardText.helper';
+import { playersOn, rankInRound } from '@golf-community/rules/standings';
+import { counted, holesText, shortName, sideName } from './cardText.helper';
+import { dotted } from './courseText.helper';
+import { namesText } from './roundText.helper';
+
+const isOver = (card) => card.status !== 'in_progress';
+
+/** A line's or a side's totals as a row of a board. */
+function scoreRow(card, totals, net) {
+  const toPar = boardToPar(totals, card.game, { net });
+  const figure = card.game === 'stableford' ? counted(totals.points ?? 0, 'pt') : formatToPar(toPar);
+  return { thru: totals.thru, toPar, figure };
+}
+
+function skinsRow(card, { id, thru }) {
+  const won = card.skins.won[id] ?? 0;
+  return { thru, toPar: -won, figure: counted(won, 'skin') };
+}
 
 /** Everyone in the round, on every card, best first. `figure` is what they are ranked on. */
 export function boardRows(card, { net = false } = {}) {
-  const rowOf = (player) => {
-    const row = { id: player.id, name: player.name, thru: player.thru, player };
-    if (card.skins) {
-      const won = card.skins.won[player.id] ?? 0;
-      return { ...row, toPar: -won, figure: counted(won, 'skin') };
-    }
-    const toPar = boardToPar(player, card.game, { net });
-    const figure = card.game === 'stableford' ? counted(player.points ?? 0, 'pt') : formatToPar(toPar);
-    return { ...row, toPar, figure, status: player.retired ? 'withdrawn' : undefined };
-  };
-  return rankBoard(card.players.map(rowOf));
+  const rows = card.players.map((player) => ({
+    id: player.id,
+    name: player.name,
+    players: [player],
+    ...(card.skins ? skinsRow(card, player) : scoreRow(card, player, net)),
+  }));
+  return card.skins ? rankBoard(rows) : rankInRound(card, rows);
+}
+
+/** One or two golfers by name, and more by their cards. */
+function awaitedText(card) {
+  const awaited = card.players.filter((player) => card.waitingFor.playerIds.includes(player.id));
+  if (awaited.length <= 2) return namesText(awaited.map((player) => shortName(player, card)));
+  if (cardNumbersOf(card.players).length === 1) return counted(awaited.length, 'player');
+  const cards = cardNumbersOf(awaited);
+  return cards.length === 1 ? `card ${cards[0]}` : counted(cards.length, 'card');
+}
+
+/** Why a match was not won or halved by holing out on every hole, or null. */
+function shortfallText(card) {
+  const gaps = SIDES.map((side) => {
+    const isBlank = (number) => !playersOn(side, card.players).some((player) => scoreOn(player, number));
+    const blanks = card.matchHoles.map((hole) => hole.number).filter(isBlank);
+    return blanks.length > 0 && `No score for ${sideName(card, side)} on ${holesText(blanks)}`;
+  });
+  const { up, thru } = card.match;
+  const holesLeft = card.order.length - thru;
+  return dotted([...gaps, holesLeft > 0 && up <= holesLeft && `Ended after ${counted(thru, 'hole')}`]) || null;
 }
 
 function matchSummary(card) {
   const { leader, result, thru } = card.match;
-  const standing = matchStanding(card.match, card.order.length);
   const sides = `${sideName(card, 'A')} v ${sideName(card, 'B')}`;
-  if (result) return { headline: leader ? `${sideName(card, leader)} won ${result}` : 'Match halved', detail: sides };
+  if (result) {
+    const headline = leader ? `${sideName(card, leader)} won ${result}` : 'Match halved';
+    return { headline, detail: shortfallText(card) ?? sides };
+  }
+  if (isOver(card)) return { headline: 'No result', detail: sides };
+  const standing = matchStanding(card.match, card.order.length);
   return {
     headline: leader ? `${sideName(card, leader)} ${standing}` : standing,
-    detail: `${card.order.length - thru} to play`,
+    detail: card.waitingFor
+      ? `Hole ${card.waitingFor.number} waits for ${awaitedText(card)}`
+      : `${card.order.length - thru} to play`,
   };
 }
 
 function betterBallSummary(card) {
-  const isStableford = card.game === 'stableford';
-  const figure = (side) => (isStableford ? counted(side.points, 'pt') : formatToPar(side.netToPar));
-  return {
-    headline: card.sides.map((side) => `${sideName(card, side.side)} ${figure(side)}`).join(' · '),
-    detail: `${isStableford ? 'Better ball' : 'Net better ball'}, thru ${Math.min(...card.sides.map((side) => side.thru))}`,
-  };
+  const game = card.game === 'stableford' ? 'Better ball' : 'Net better ball';
+  const rows = card.sides.map(({ side, ...totals }) => ({
+    name: sideName(card, side),
+    players: playersOn(side, card.players),
+    ...scoreRow(card, totals, true),
+  }));
+  const sideText = (row) => `${row.name} ${row.figure}`;
+  const [first, second] = isOver(card) ? rankInRound(card, rows) : [];
+  if (!second || first.position === null) {
+    return {
+      headline: dotted(rows.map(sideText)),
+      detail: `${game}, thru ${Math.min(...rows.map((row) => row.thru))}`,
+    };
+  }
+  if (first.position === second.position) {
+    return { headline: `Tied, ${first.figure}`, detail: dotted([game, `${rows[0].name} v ${rows[1].name}`]) };
+  }
+  const runnerUp = second.thru < first.thru ? `${sideText(second)} thru ${second.thru}` : sideText(second);
+  return { headline: `${first.name} won, ${first.figure}`, detail: dotted([game, runnerUp]) };
 }
 
-function leadersText(card, rows, isOver) {
+function leadersText(card, rows) {
   const leaders = rows.filter((row) => row.position === rows[0].position);
-  if (leaders.length > 2) return `${leaders.length} ${isOver ? 'tied' : 'share the lead'}`;
-  const names = leaders.map((row) => shortName(row.player, card)).join(' & ');
-  const [alone, together] = isOver ? ['won', 'tied'] : ['leads', 'lead'];
+  if (leaders.length > 2) return `${leaders.length} ${isOver(card) ? 'tied' : 'share the lead'}`;
+  const names = leaders.map(({ players: [player] }) => shortName(player, card)).join(' & ');
+  const [alone, together] = isOver(card) ? ['won', 'tied'] : ['leads', 'lead'];
   return `${names} ${leaders.length === 1 ? alone : together}`;
+}
+
+function stakeText(card) {
+  const worth = `worth ${counted(card.skins.nextHoleWorth, 'skin')}`;
+  if (!card.waitingFor) return `Next hole is ${worth}`;
+  return `Hole ${card.waitingFor.number}, ${worth}, waits for ${awaitedText(card)}`;
 }
 
 function boardSummary(card) {
   const rows = boardRows(card);
   const hasLeader = card.skins ? Object.keys(card.skins.won).length > 0 : rows[0].position !== null;
-  const isOver = card.status !== 'in_progress';
-  const stake = card.skins && !isOver && `Next hole is worth ${counted(card.skins.nextHoleWorth, 'skin')}`;
+  const nobody = isOver(card) ? 'No winner' : 'No leader yet';
   return {
-    headline: hasLeader ? `${leadersText(card, rows, isOver)}, ${rows[0].figure}` : 'No leader yet',
-    detail: stake || counted(rows.length, 'player'),
+    headline: hasLeader ? `${leadersText(card, rows)}, ${rows[0].figure}` : nobody,
+    detail: card.skins && !isOver(card) ? stakeText(card) : counted(rows.length, 'player'),
   };
 }
 

@@ -1,7 +1,7 @@
 import { totalOf } from '@golf-community/rules/printedCard';
 import { scoreOn, strokesOver } from '@golf-community/rules/cardProgress';
 import { View } from 'react-native';
-import { holeOf, spokenScore, totalText } from '../../helpers/cardText.helper';
+import { counted, holeOf, spokenScore, totalText } from '../../helpers/cardText.helper';
 import styles from '../../styles/scoreGrid.styles';
 import { Row, Tappable, Text } from '../Common';
 import ScoreMark from './ScoreMark';
@@ -58,6 +58,11 @@ function ScoreLine({ player, numbers, label, onPressHole }) {
   );
 }
 
+function totalLabel(player, game) {
+  const total = `Total ${totalText(player, game).replace('No total', '–')}`;
+  return player.thru < player.tee.holes.length ? `${total} for ${counted(player.thru, 'hole')}` : total;
+}
+
 /** Nine holes across. Names sit above their scores, which leaves room for the marks on the narrowest phone. */
 export default function GridNine({ numbers, label, players, game, showsTotal, onPressHole }) {
   const holesOf = (player) => numbers.map((number) => holeOf(player, number));
@@ -75,7 +80,7 @@ export default function GridNine({ numbers, label, players, game, showsTotal, on
             </Text>
             {showsTotal && player.thru > 0 ? (
               <Text variant="tag" figures>
-                Total {totalText(player, game).replace('No total', '–')}
+                {totalLabel(player, game)}
               </Text>
             ) : null}
           </Row>

@@ -9,7 +9,7 @@ const VIEWS = [
   { value: true, label: 'Net' },
 ];
 
-function progressText({ player }, card) {
+function progressText({ players: [player] }, card) {
   const skinHoles = card.skins?.holes.filter((hole) => hole.winnerId === player.id).map((hole) => hole.number) ?? [];
   return dotted([
     card.players.some((other) => other.card !== player.card) && `Card ${player.card}`,

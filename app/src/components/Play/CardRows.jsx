@@ -91,6 +91,9 @@ export default function CardRows({ card, players, holeInView, onPressHole }) {
           {nines.length > 1 && <FigureRow title={label} figureOf={(player) => strokesOver(player, numbers)} {...sum} />}
         </Fragment>
       ))}
+      {players.some((player) => player.thru < card.order.length) && (
+        <FigureRow title="Holes" figureOf={(player) => player.thru} {...sum} />
+      )}
       <FigureRow title="Total" figureOf={once((player) => player.gross)} {...sum} />
       <FigureRow title="To par" figureOf={once((player) => formatToPar(player.toPar))} {...sum} />
       {card.game === 'stroke' && (

@@ -119,6 +119,10 @@ export const card = facts.extend({
       nextHoleWorth: z.int(),
     })
     .optional(),
+  waitingFor: z
+    .object({ number: z.int(), playerIds: z.array(z.string()) })
+    .nullish()
+    .describe("The scores that the next skin, or a match's result, waits for"),
 });
 
 export const historyItem = facts
