@@ -41,15 +41,21 @@ export const hasHolesLeft = (card, player) => !hasStopped(player) && !scoreOn(pl
 export const unscoredHoles = (card, players) =>
   card.order.filter((number) => players.some((player) => isDueOn(card, player, number) && !scoreOn(player, number)));
 
-/** The hole after the furthest that any of `players` has scored, or the last. */
-export function holeInPlay(card, players) {
-  const furthest = card.order.findLastIndex((number) => players.some((player) => scoreOn(player, number)));
+/** A golfer goes by their own line, as others may be ahead on their own phones. A marker goes by the whole card. */
+export function isHolePlayed(card, players, number, userId) {
+  const own = players.find((player) => player.userId === userId && isDueOn(card, player, number));
+  return (own ? [own] : players).some((player) => scoreOn(player, number));
+}
+
+/** The hole after the furthest that is played, or the last. */
+export function holeInPlay(card, players, userId) {
+  const furthest = card.order.findLastIndex((number) => isHolePlayed(card, players, number, userId));
   return card.order[furthest + 1] ?? card.order.at(-1);
 }
 
 /** Where saving a hole leads: back to the hole in play after a fix, and otherwise to the next that lacks a score. */
-export function holeAfterSaving(card, players, number, wasFix) {
-  if (wasFix) return holeInPlay(card, players);
+export function holeAfterSaving(card, players, { number, wasFix, userId }) {
+  if (wasFix) return holeInPlay(card, players, userId);
   const isLater = (other) => card.order.indexOf(other) > card.order.indexOf(number);
   return unscoredHoles(card, players).find(isLater) ?? card.order.at(-1);
 }

@@ -73,9 +73,10 @@ const ACTIONS = {
     return { ...round, visibility };
   },
 
-  /** With a `card` or `playerIds`, finishes only those lines, while the others play on. */
-  finish(round, { card, playerIds }) {
-    const isMeant = (player) => (card == null || player.card === card) && (playerIds?.includes(player.id) ?? true);
+  /** With a `card`, `playerIds` or `justMe`, finishes only those lines, while the others play on. */
+  finish(round, { card, playerIds, justMe }, userId) {
+    const ids = justMe ? [ownLine(round, userId).id] : playerIds;
+    const isMeant = (player) => (card == null || player.card === card) && (ids?.includes(player.id) ?? true);
     return withLines(round, (player) => !player.finished && isMeant(player), { finished: true });
   },
 

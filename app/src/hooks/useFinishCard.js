@@ -1,33 +1,46 @@
-import { unscoredHoles } from '@golf-community/rules/cardProgress';
+import { hasHolesLeft, hasStopped, unscoredHoles } from '@golf-community/rules/cardProgress';
 import { useNavigation } from '@react-navigation/native';
-import { holesText } from '../helpers/cardText.helper';
+import { holesText, shortName } from '../helpers/cardText.helper';
 import { confirm } from '../helpers/confirm.helper';
 import { playerOf } from '../helpers/draft.helper';
+import { namesText } from '../helpers/roundText.helper';
 import { showToast } from '../helpers/toast.helper';
 import { haptics } from '../helpers/touch.helper';
 import useHole from './useHole';
 import useRoundAction from './useRoundAction';
 import useScorekeeper from './useScorekeeper';
+import useSession from './useSession';
 
-/** Finishes the card in view and opens the summary. In a group round the other cards play on. */
+const EVERYONE = 'Everyone';
+
+/** `{ justMe }` once the golfer is sure, or null to keep playing. */
+async function askToFinish(card, players, userId) {
+  const playing = players.filter((player) => !hasStopped(player));
+  const missing = unscoredHoles(card, playing);
+  if (missing.length === 0) return { justMe: false };
+
+  const others = playing.filter((player) => player.userId && player.userId !== userId && hasHolesLeft(card, player));
+  const names = others.map((player) => shortName(player, card));
+  const stillOut =
+    others.length > 0 && `${namesText(names)} ${others.length === 1 ? 'has' : 'have'} holes left to play.`;
+  const mayGoAlone = Boolean(stillOut) && playing.some((player) => player.userId === userId);
+  const answer = await confirm({
+    message: `${stillOut || `A score is missing on ${holesText(missing)}.`} You can still add scores from the full card.`,
+    cancelLabel: 'Keep playing',
+    ...(mayGoAlone
+      ? { title: 'Who is finishing?', confirmLabel: 'Just me', otherLabel: EVERYONE }
+      : { title: 'Finish with scores missing?', confirmLabel: 'Finish' }),
+  });
+  return answer ? { justMe: mayGoAlone && answer !== EVERYONE } : null;
+}
+
+/** Finishes the card in view, or the golfer's own line, and opens the summary. A group's other cards play on. */
 export default function useFinishCard(entry) {
   const { card, place } = useHole();
   const keeper = useScorekeeper();
   const attempt = useRoundAction(card.id);
   const navigation = useNavigation();
-
-  function isSure() {
-    const latest = keeper.cardOf(card.id);
-    const players = place.players.map((player) => playerOf(latest, player.id));
-    const missing = unscoredHoles(latest, players);
-    if (missing.length === 0) return true;
-    return confirm({
-      title: 'Finish with scores missing?',
-      message: `A score is missing on ${holesText(missing)}. You can still add scores from the full card.`,
-      confirmLabel: 'Finish',
-      cancelLabel: 'Keep playing',
-    });
-  }
+  const userId = useSession().user.id;
 
   return async function finish() {
     const { here, elsewhere } = entry.drafts();
@@ -37,8 +50,11 @@ export default function useFinishCard(entry) {
       showToast(`Save or undo hole ${unsaved.number} first.`);
       return navigation.setParams({ number: unsaved.number });
     }
+    const latest = keeper.cardOf(card.id);
+    const players = latest.players.filter((player) => player.card === place.cardNumber);
+    const whose = await askToFinish(latest, players, userId);
     const action = { type: 'finish', card: card.mode === 'group' ? place.cardNumber : undefined };
-    if (!(await isSure()) || !(await attempt(action))) return;
+    if (!whose || !(await attempt({ ...action, ...whose }))) return;
     haptics.succeed();
     navigation.popTo('RoundSummary', { roundId: card.id });
   };

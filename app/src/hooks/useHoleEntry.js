@@ -5,14 +5,16 @@ import { createHoleEntry } from '../services/holeEntry.service';
 import usePencil from './usePencil';
 import useSchemaForm from './useSchemaForm';
 import useScorekeeper from './useScorekeeper';
+import useSession from './useSession';
 
 /** What the buttons of one round's hole entry do. Leaving the screen saves, as leaving a hole does. */
 export default function useHoleEntry(roundId) {
   const navigation = useNavigation();
   const keeper = useScorekeeper();
+  const userId = useSession().user.id;
   const pencil = usePencil();
   const form = useSchemaForm(holeEntrySchema, { scores: {} });
-  const [entry] = useState(() => createHoleEntry({ roundId, keeper, pencil, form }));
+  const [entry] = useState(() => createHoleEntry({ roundId, userId, keeper, pencil, form }));
   useEffect(() => navigation.addListener('beforeRemove', () => entry.moveTo({})), [navigation, entry]);
   return entry;
 }

@@ -20,7 +20,7 @@ export default function useHolePlace(card) {
   const cardNumber = [params.card, noted.card].find((n) => cardNumbers.includes(n)) ?? ownCardNumber(card, userId);
   const playersOn = (wanted) => card.players.filter((player) => player.card === wanted);
   const players = playersOn(cardNumber);
-  const number = [params.number, noted.number].find((n) => card.order.includes(n)) ?? holeInPlay(card, players);
+  const number = [params.number, noted.number].find((n) => card.order.includes(n)) ?? holeInPlay(card, players, userId);
 
   useEffect(() => {
     pencil.write(card.id, { number, cardNumber, isOpen: true });
@@ -34,7 +34,7 @@ export default function useHolePlace(card) {
     [navigation, pencil, card.id],
   );
 
-  const placeOn = (wanted) => ({ cardNumber: wanted, number: holeInPlay(card, playersOn(wanted)) });
+  const placeOn = (wanted) => ({ cardNumber: wanted, number: holeInPlay(card, playersOn(wanted), userId) });
   const holeAt = (step) => card.order[card.order.indexOf(number) + step];
   return { number, previous: holeAt(-1), next: holeAt(1), players, cardNumber, cardNumbers, placeOn };
 }

@@ -11,7 +11,7 @@ const refusedAmong = (drafts, card) => drafts.filter((draft) => scoreProblem(wri
  * Tapping, saving and undoing scores on the hole in view. Nothing here waits on the network. It reads the stores and
  * never a render, so its functions last as long as the screen and redraw no button that holds one.
  */
-export function createHoleEntry({ roundId, keeper, pencil, form }) {
+export function createHoleEntry({ roundId, userId, keeper, pencil, form }) {
   let isBusy = false;
   const noted = () => pencil.notes.get()[roundId];
 
@@ -68,7 +68,7 @@ export function createHoleEntry({ roundId, keeper, pencil, form }) {
   function mentionSkipped(card, players, { number, lastSave }) {
     const wasKeptHere = (player) => lastSave?.reversal.some(({ playerId }) => playerId === player.id);
     const skipped = players.filter(
-      (player) => wasKeptHere(player) && isDueOn(card, player, number) && !scoreOn(player, number),
+      (player) => wasKeptHere(player) && !player.finished && isDueOn(card, player, number) && !scoreOn(player, number),
     );
     if (skipped.length === 0) return;
     const names = skipped.map((player) => shortName(player, card)).join(' or ');
@@ -83,7 +83,8 @@ export function createHoleEntry({ roundId, keeper, pencil, form }) {
     const wasFix = here.every((draft) => scoreOn(playerOf(card, draft.playerId), number));
     const { saved, lastSave } = await saveDrafts(here, now);
     const players = saved.players.filter((player) => player.card === cardNumber);
-    pencil.write(roundId, { drafts: elsewhere, lastSave, number: holeAfterSaving(saved, players, number, wasFix) });
+    const next = holeAfterSaving(saved, players, { number, wasFix, userId });
+    pencil.write(roundId, { drafts: elsewhere, lastSave, number: next });
     if (!wasFix) mentionSkipped(saved, players, now);
     return true;
   }

@@ -154,6 +154,49 @@ test('another phone’s scores never move a half-entered hole, and only what was
   expect(writes.filter((write) => write.playerId === round.players[1].id)).toHaveLength(1);
 });
 
+test('a golfer keeps to their own hole when a partner’s phone is ahead', async () => {
+  const { ana, ben, round } = await withBen();
+  await round.score([1], [0, null]);
+  await round.score([1, 2, 3], [null, 0], ben);
+  await renderApp({ golfer: ana, path: round.path });
+  await screen.findByRole('button', { name: 'Save hole 2', disabled: true });
+
+  await press('Previous hole');
+  await screen.findByRole('button', { name: 'Go to hole 2' });
+  await choose('Ana, strokes 5');
+  await press('Save hole 1');
+  await onHole(2);
+});
+
+test.each([
+  ['Just me', [false, true]],
+  ['Everyone', [true, true]],
+])('going home early asks who is finishing: %s', async (answer, finished) => {
+  const { ben, round } = await withBen();
+  await round.score([1]);
+  await renderApp({ golfer: ben, path: round.path });
+  await press('Round menu');
+  await press(/^Finish round/);
+  expect((await answerDialog(answer)).message).toMatch(/^Ana has holes left to play/);
+  await waitFor(async () => expect((await round.live()).players.map((player) => player.finished)).toEqual(finished));
+});
+
+test('a golfer whose card was finished for them plays on, and a correction returns to the summary', async () => {
+  const { ana, ben, round } = await withBen();
+  await round.score([1]);
+  await ben.post(`/rounds/${round.id}/finish`);
+  await renderApp({ golfer: ana, path: round.path });
+  await choose('Ana, strokes 5');
+  await press('Save hole 2');
+  await onHole(3);
+
+  await press('Previous hole');
+  await onHole(2);
+  await choose('Ana, strokes 4');
+  await press('Save hole 2');
+  await screen.findByText('Correct a score');
+});
+
 test('a submitted line is locked, and a score held against it is offered once it is withdrawn', async () => {
   const { ana, ben, round } = await withBen();
   await round.score(holesFrom(1, 18));

@@ -1,11 +1,13 @@
-import { holeInPlay } from '@golf-community/rules/cardProgress';
+import { hasReached, hasStopped, holeInPlay, isHolePlayed } from '@golf-community/rules/cardProgress';
+import { lineOf } from '@golf-community/rules/roundRights';
 import { useNavigation } from '@react-navigation/native';
 import { memo, useDeferredValue } from 'react';
-import { isAt, isPending } from '../../helpers/draft.helper';
+import { isAt, isPending, playerOf } from '../../helpers/draft.helper';
 import { pressOnLift } from '../../helpers/lift.helper';
 import useDrafts from '../../hooks/useDrafts';
 import useFinishCard from '../../hooks/useFinishCard';
 import useHole from '../../hooks/useHole';
+import useSession from '../../hooks/useSession';
 import { Button, IconButton } from '../Common';
 
 /** The one dark button says what comes next: save, go on to the hole in play, or finish. */
@@ -13,16 +15,23 @@ function useNextStep(entry, hasDrafts) {
   const { card, place } = useHole();
   const navigation = useNavigation();
   const finish = useFinishCard(entry);
+  const userId = useSession().user.id;
   const { number, players } = place;
-  const isFinished = players.every((player) => player.finished || player.retired);
+  const isFinished = lineOf(place, userId)?.finished || players.every(hasStopped);
   const toSummary = () => navigation.popTo('RoundSummary', { roundId: card.id });
-  const isScored = (hole) => players.some((player) => player.holes.some((score) => score.number === hole));
   const label = `Save hole ${number}`;
 
-  if (hasDrafts) return { label, onPress: async () => (await entry.save()) && isFinished && toSummary() };
+  /** A correction to a finished card goes back to its summary. Playing on does not. */
+  async function save() {
+    const isNewGround = ({ playerId }) => !hasReached(card.order, playerOf(card, playerId), number);
+    const isDone = isFinished && !(place.next && entry.drafts().here.some(isNewGround));
+    if ((await entry.save()) && isDone) toSummary();
+  }
+
+  if (hasDrafts) return { label, onPress: save };
   if (isFinished) return { label: 'Round summary', onPress: toSummary };
-  if (!isScored(number)) return { label, disabled: true };
-  const inPlay = holeInPlay(card, players);
+  if (!isHolePlayed(card, players, number, userId)) return { label, disabled: true };
+  const inPlay = holeInPlay(card, players, userId);
   if (number !== inPlay) return { label: `Go to hole ${inPlay}`, onPress: () => entry.moveTo({ number: inPlay }) };
   return { label: card.mode === 'group' ? 'Finish this card' : 'Finish round', onPress: finish };
 }

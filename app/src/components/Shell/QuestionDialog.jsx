@@ -8,7 +8,7 @@ import { Button, Card, Stack, Text } from '../Common';
 export default function QuestionDialog() {
   const question = useSyncExternalStore(questionStore.subscribe, questionStore.get);
   if (!question) return null;
-  const { title, message, confirmLabel, cancelLabel = 'Cancel', destructive, answer } = question;
+  const { title, message, confirmLabel, otherLabel, cancelLabel = 'Cancel', destructive, answer } = question;
 
   return (
     <Modal transparent aria-label={title} onRequestClose={() => answer(false)}>
@@ -21,6 +21,7 @@ export default function QuestionDialog() {
           {message ? <Text tone="second">{message}</Text> : null}
           <Stack gap="sm" style={styles.dialogButtons}>
             <Button kind="secondary" label={cancelLabel} onPress={() => answer(false)} />
+            {otherLabel ? <Button kind="secondary" label={otherLabel} onPress={() => answer(otherLabel)} /> : null}
             <Button kind={destructive ? 'danger' : 'primary'} label={confirmLabel} onPress={() => answer(true)} />
           </Stack>
         </Card>

@@ -39,9 +39,9 @@ export default async function playRoutes(app) {
     '/rounds/:id/finish',
     {
       schema: {
-        summary: 'Finish the round, or one card of a group round',
+        summary: "Finish the round, one card of a group round, or just the caller's line",
         params: idParams,
-        body: z.object({ card: cardNumber.nullish() }).nullish(),
+        body: z.object({ card: cardNumber.nullish(), justMe: z.boolean().optional() }).nullish(),
         response: { 200: card },
       },
     },
