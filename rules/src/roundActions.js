@@ -2,8 +2,9 @@ import { BrokenRule } from './brokenRule.js';
 import { buildCard } from './card.js';
 import { hasHolesLeft } from './cardProgress.js';
 import { lineOf, mayScoreFor, takesPart } from './roundRights.js';
-import { checkedSetup, newLine } from './roundSetup.js';
+import { checkedSetup, newLine, PLACES_IN } from './roundSetup.js';
 import { loggedWrite, writesFor } from './scoreWrites.js';
+import { playersOn } from './standings.js';
 import { submitProblem } from './submission.js';
 
 export const ANONYMOUS_NAME = 'Guest';
@@ -25,6 +26,14 @@ function refuseInTournament(round) {
 
 const lockedLine = () =>
   new BrokenRule('conflict', 'That line is submitted. Its player must withdraw it first.', 'submitted');
+
+/** Moving to a full side swaps with its last player, as no single move could put a two against two right. */
+function withRoomOnSide(round, mover, side) {
+  const there = playersOn(side, round.players).filter((player) => player !== mover && !player.retired);
+  if (round.mode !== 'fourball' || mover.retired || there.length < PLACES_IN.side) return round;
+  if (there.at(-1).submitted) throw lockedLine();
+  return withLines(round, (player) => player === there.at(-1), { side: mover.side });
+}
 
 /** Nobody waits for a golfer who has gone. In a tournament that is for the organiser to say. */
 function endOfPlay(round, userId) {
@@ -56,7 +65,8 @@ const ACTIONS = {
     if (player.submitted) throw lockedLine();
     const guestName = player.userId ? null : (changes.guestName ?? player.guestName);
     const name = guestName ?? player.name;
-    return checkedSetup(withLines(round, (line) => line === player, { ...changes, guestName, name }));
+    const withRoom = withRoomOnSide(round, player, changes.side);
+    return checkedSetup(withLines(withRoom, (line) => line === player, { ...changes, guestName, name }));
   },
 
   /** Edits this round's copy of a tee, for everyone on it who has not submitted. */

@@ -4,6 +4,7 @@ import { defaultAllowance, GAMES_BY_MODE, SIDES } from './games.js';
 import { holesPlayed, layoutsFor } from './tees.js';
 
 export const PLAYERS_ON_A_CARD = 4;
+export const PLACES_IN = { side: 2, card: PLAYERS_ON_A_CARD };
 export const MAX_CARDS = 12;
 
 /** One player's line, from a player with an `id`, a `name` and a copy of their `tee`. */
@@ -95,7 +96,7 @@ function playersProblem({ mode, game, players }) {
     return 'A card takes up to 4 players.';
   if (mode !== 'fourball') return null;
   if (players.some((player) => player.side === null)) return 'Put each player on side A or B.';
-  if (SIDES.some((side) => countBy('side', side) > 2)) return 'A side takes up to 2 players.';
+  if (SIDES.some((side) => countBy('side', side) > PLACES_IN.side)) return 'A side takes up to 2 players.';
   const hasEmptySide = SIDES.some((side) => countBy('side', side, players) === 0);
   return game === 'match' && hasEmptySide ? 'A match needs a player on each side.' : null;
 }

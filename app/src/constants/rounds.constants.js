@@ -1,3 +1,5 @@
+import { SIDES } from '@golf-community/rules/games';
+
 export const ROUND_KEYS = {
   history: ['rounds', 'history'],
   playingNow: ['rounds', 'playing-now'],
@@ -27,3 +29,5 @@ export const VISIBILITIES = [
 ];
 
 export const ALLOWANCES = [100, 95, 90, 85, 80, 75, 50, 0];
+
+export const SIDE_OPTIONS = SIDES.map((side) => ({ value: side, label: `Side ${side}` }));

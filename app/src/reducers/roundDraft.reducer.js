@@ -1,9 +1,7 @@
 import { GAMES_BY_MODE } from '@golf-community/rules/games';
 import { ANONYMOUS_NAME } from '@golf-community/rules/roundActions';
-import { PLAYERS_ON_A_CARD, withSides } from '@golf-community/rules/roundSetup';
+import { PLACES_IN, withSides } from '@golf-community/rules/roundSetup';
 import { newId } from '../helpers/id.helper';
-
-const PLACES_IN = { side: 2, card: PLAYERS_ON_A_CARD };
 
 /** A null `teeId` is the round's tee, and a null `side` is left to the rules. */
 export const draftPlayer = (player) => ({ teeId: null, side: null, card: 1, ...player, id: newId() });

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { holesFrom, teeOff } from '../../../e2e/support/cards';
@@ -252,4 +252,22 @@ test('a rating typed for a round is kept as the golfer’s own tee, once however
     await waitFor(async () => expect(await ownSlopes()).toEqual([slope]));
   }
   expect((await round.live()).players[0].tee.slope).toBe(141);
+});
+
+test('a guest’s name, handicap and side are corrected in play', async () => {
+  const ana = await makeGolfer('Ana');
+  const round = await teeOff(ana, {
+    mode: 'fourball',
+    players: [ana, { guestName: 'Bne', declaredIndex: 2 }, 'Cy', 'Dee'],
+  });
+  await renderApp({ golfer: ana, path: `rounds/${round.id}/players` });
+  await press('Edit Bne');
+  await fillIn('Guest’s name', 'Ben');
+  await fillIn('Handicap index', '20');
+  await press('Save');
+  fireEvent.press(within(await screen.findByLabelText('Ben')).getByRole('radio', { name: 'Side B' }));
+
+  const lineup = async () =>
+    (await round.live()).players.map((line) => `${line.name} ${line.side} ${line.playingHandicap}`);
+  await waitFor(async () => expect(await lineup()).toEqual(['Ana A 0', 'Ben B 21', 'Cy B 0', 'Dee A 0']));
 });

@@ -1,8 +1,8 @@
 import { formatHandicap } from '@golf-community/rules/format';
-import { SIDES } from '@golf-community/rules/games';
 import { MAX_CARDS } from '@golf-community/rules/roundSetup';
 import { typedHandicap } from '@golf-community/rules/schemas/guest';
 import { useState } from 'react';
+import { SIDE_OPTIONS } from '../../constants/rounds.constants';
 import { Button, ChipChoice, Sheet } from '../Common';
 import { Field } from '../Form';
 import HandicapField from '../Friends/HandicapField';
@@ -35,7 +35,6 @@ export default function DraftPlayerSheet({ setup, player, line, onClose }) {
   const moveTo = (field) => (to) => setup.movePlayer(player.id, field, to);
   const cardCount = Math.min(MAX_CARDS, new Set(players.map(({ card }) => card)).size + 1);
   const cards = Array.from({ length: cardCount }, (_, at) => ({ value: at + 1, label: `Card ${at + 1}` }));
-  const sides = SIDES.map((side) => ({ value: side, label: `Side ${side}` }));
 
   return (
     <Sheet title={player.name} onClose={onClose} footer={<Button label="Done" onPress={onClose} />}>
@@ -50,7 +49,9 @@ export default function DraftPlayerSheet({ setup, player, line, onClose }) {
           onChange={(teeId) => change({ teeId: teeId === setup.tee.id ? null : teeId })}
         />
       )}
-      {mode === 'fourball' && <Choice label="Side" options={sides} value={player.side} onChange={moveTo('side')} />}
+      {mode === 'fourball' && (
+        <Choice label="Side" options={SIDE_OPTIONS} value={player.side} onChange={moveTo('side')} />
+      )}
       {mode === 'group' && <Choice label="Card" options={cards} value={player.card} onChange={moveTo('card')} />}
       {line && <StrokesWorking card={setup.plan.card} player={line} />}
       {players.length > 1 && (

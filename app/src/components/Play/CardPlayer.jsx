@@ -1,11 +1,16 @@
 import { formatStrokes } from '@golf-community/rules/format';
+import { useState } from 'react';
+import { SIDE_OPTIONS } from '../../constants/rounds.constants';
 import { counted } from '../../helpers/cardText.helper';
 import { dotted, teeTitle } from '../../helpers/courseText.helper';
-import { Button, Card, Row, Stack, Text } from '../Common';
+import { Button, Card, ChipChoice, IconButton, Row, Stack, Text } from '../Common';
 import TeeChoice from '../Courses/TeeChoice';
+import PlayerDetailsSheet from './PlayerDetailsSheet';
 
 export default function CardPlayer({ player, tees, onChange }) {
   const { name, retired, submitted } = player;
+  const [isEditing, setEditing] = useState(false);
+  const hasTypedDetails = !player.userId || player.index === null;
   const about = dotted([
     player.side && `Side ${player.side}`,
     teeTitle(player.tee),
@@ -24,6 +29,9 @@ export default function CardPlayer({ player, tees, onChange }) {
             {about}
           </Text>
         </Stack>
+        {hasTypedDetails && !submitted && (
+          <IconButton icon="pencil-outline" tone="accent" label={`Edit ${name}`} onPress={() => setEditing(true)} />
+        )}
         {!submitted && (
           <Button
             compact
@@ -34,6 +42,9 @@ export default function CardPlayer({ player, tees, onChange }) {
           />
         )}
       </Row>
+      {!retired && !submitted && player.side && (
+        <ChipChoice label="Side" options={SIDE_OPTIONS} value={player.side} onChange={(side) => onChange({ side })} />
+      )}
       {!retired && !submitted && (
         <TeeChoice
           tees={tees}
@@ -41,6 +52,7 @@ export default function CardPlayer({ player, tees, onChange }) {
           onChange={(id) => onChange({ tee: tees.find((tee) => tee.id === id) })}
         />
       )}
+      {isEditing && <PlayerDetailsSheet player={player} onChange={onChange} onClose={() => setEditing(false)} />}
     </Card>
   );
 }

@@ -16,7 +16,8 @@ export default function CardPlayers({ card, cardNumber }) {
       ))}
       {room > 0 && <Button icon="account-plus-outline" label={joining} onPress={() => setAdding(true)} />}
       <Text variant="small" tone="third">
-        Someone who leaves keeps their scores. A change of tee rescores that player’s whole round.
+        Someone who leaves keeps their scores. Any other change rescores the whole round.
+        {card.mode === 'fourball' && ' Moving to a full side swaps with its last player.'}
       </Text>
       {isAdding && (
         <AddPlayersSheet

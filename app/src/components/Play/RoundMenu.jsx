@@ -22,7 +22,7 @@ export default function RoundMenu({ entry, onClose }) {
           <ListRow
             icon="account-multiple-outline"
             title="Players and tees"
-            subtitle="Someone joins, leaves or changes tee"
+            subtitle="Who plays, and their handicap or tee"
             onPress={open('RoundPlayers', { card: place.cardNumber })}
           />
         )}
