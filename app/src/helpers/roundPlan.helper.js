@@ -1,7 +1,8 @@
 import { BrokenRule } from '@golf-community/rules/brokenRule';
 import { buildCard } from '@golf-community/rules/card';
 import { defaultAllowance } from '@golf-community/rules/games';
-import { newRound, withSides } from '@golf-community/rules/roundSetup';
+import { ANONYMOUS_NAME } from '@golf-community/rules/roundActions';
+import { newRound, PLACES_IN, withSides } from '@golf-community/rules/roundSetup';
 import { layoutsFor, teeAsPlayed } from '@golf-community/rules/tees';
 
 /** Stands in where a course has no card. Its pars are corrected hole by hole in play. */
@@ -10,6 +11,14 @@ export const plainTee = (id, holeCount) => ({
   name: 'Plain card',
   holes: Array.from({ length: holeCount }, (_, at) => ({ number: at + 1, par: 4 })),
 });
+
+/** Who plays when a round is repeated: not the nameless, nor anyone who left and had their place taken. */
+export function playersToRepeat(card) {
+  const named = card.players.filter((player) => player.guestName !== ANONYMOUS_NAME);
+  const isOverfull = (player, field) =>
+    player[field] !== null && named.filter((other) => other[field] === player[field]).length > PLACES_IN[field];
+  return named.filter((player) => !(player.retired && (isOverfull(player, 'card') || isOverfull(player, 'side'))));
+}
 
 /** Today's name and index. `friends` is null while unknown; once known, someone outside it plays as a guest. */
 function asOfToday(player, user, friends) {

@@ -1,7 +1,7 @@
 import { GAMES_BY_MODE } from '@golf-community/rules/games';
-import { ANONYMOUS_NAME } from '@golf-community/rules/roundActions';
 import { PLACES_IN, withSides } from '@golf-community/rules/roundSetup';
 import { newId } from '../helpers/id.helper';
+import { playersToRepeat } from '../helpers/roundPlan.helper';
 
 /** A null `teeId` is the round's tee, and a null `side` is left to the rules. */
 export const draftPlayer = (player) => ({ teeId: null, side: null, card: 1, ...player, id: newId() });
@@ -22,12 +22,12 @@ export const freshDraft = (user, course, declaredIndex) => ({
 
 export function draftRepeating(card) {
   const { teeSetId, mode, game, allowance, layout, startHole, visibility } = card;
-  const players = card.players
-    .filter((player) => player.guestName !== ANONYMOUS_NAME)
-    .map(({ userId, guestName, name, index, declaredIndex, side, card: cardNumber, tee }) => {
+  const players = playersToRepeat(card).map(
+    ({ userId, guestName, name, index, declaredIndex, side, card: cardNumber, tee }) => {
       const teeId = tee.id === teeSetId ? null : tee.id;
       return draftPlayer({ userId, guestName, name, index, declaredIndex, side, card: cardNumber, teeId });
-    });
+    },
+  );
   const course = { id: card.courseId, name: card.courseName };
   return { id: newId(), course, teeId: teeSetId, mode, game, allowance, layout, startHole, visibility, players };
 }

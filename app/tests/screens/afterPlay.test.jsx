@@ -139,3 +139,16 @@ test('putts kept on only some holes say so, in the summary and on the shared pic
   await press('Share');
   await screen.findByText(/Putts\s4 on 2 holes/);
 });
+
+test('playing again after a substitution starts with the four who finished', async () => {
+  const ana = await makeGolfer('Ana');
+  const round = await teeOff(ana, { mode: 'fourball', players: [ana, 'Ben', 'Cy', 'Dee'] });
+  await ana.patch(`/rounds/${round.id}/players/${round.players[3].id}`, { retired: true });
+  await ana.post(`/rounds/${round.id}/players`, { guestName: 'Gus', side: 'B', joinHole: 10 });
+  await ana.post(`/rounds/${round.id}/finish`);
+  await renderApp({ golfer: ana, path: `rounds/${round.id}` });
+  await press(/^Play again/);
+  await press('Start round');
+  await screen.findByRole('radio', { name: 'Gus, strokes 4' });
+  expect(screen.queryByRole('radio', { name: 'Dee, strokes 4' })).toBeNull();
+});
