@@ -19,6 +19,16 @@ export function strokesOver(player, numbers) {
   return scores.length === 0 ? null : totalOf(scores, 'strokes');
 }
 
+/** A line's `gross` and `toPar` on the holes that were holed out, and how many `pickUps` they leave out. */
+export function runningScore({ gross, toPar, holes }) {
+  if (gross !== null) return { gross, toPar, pickUps: 0 };
+  const holed = holes.filter((hole) => !hole.pickedUp);
+  const pickUps = holes.length - holed.length;
+  if (holed.length === 0) return { gross, toPar, pickUps };
+  const strokes = totalOf(holed, 'strokes');
+  return { gross: strokes, toPar: strokes - totalOf(holed, 'par'), pickUps };
+}
+
 /** The card that a golfer keeps in a group round. Someone who runs the round without playing starts on the first. */
 export const ownCardNumber = (card, userId) => (lineOf(card, userId) ?? card.players[0]).card;
 

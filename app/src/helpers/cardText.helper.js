@@ -44,6 +44,8 @@ export function totalText({ thru, gross, toPar, points }, game) {
   return [strokes, counted(points, 'pt')].filter(Boolean).join(' · ');
 }
 
+export const pickUpsText = (pickUps) => (pickUps > 0 ? counted(pickUps, 'pick-up') : null);
+
 export const holesText = (numbers) =>
   numbers.length > 4
     ? counted(numbers.length, 'hole')

@@ -69,7 +69,7 @@ test('a player who was scored on the last hole and skipped on this one is mentio
   ]);
 });
 
-test('a swipe saves a pick-up and turns the hole; a nudge does not', async () => {
+test('a swipe saves a pick-up and turns the hole, where the total runs on; a nudge does not', async () => {
   const { ana, round } = await alone();
   await renderApp({ golfer: ana, path: round.path });
   await press('Ana, other strokes');
@@ -80,6 +80,8 @@ test('a swipe saves a pick-up and turns the hole; a nudge does not', async () =>
   await swipe(-150);
   await onHole(2);
   await serverHas(round, [[null]]);
+  await choose('Ana, strokes 5');
+  await screen.findByLabelText('Ana’s total: 5 (+1) · 1 pick-up');
   await swipe(150);
   await screen.findByRole('button', { name: 'Ana, other strokes: picked up' });
 });

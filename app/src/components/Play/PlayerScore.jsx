@@ -1,5 +1,5 @@
 import { withScore } from '@golf-community/rules/card';
-import { scoreOn } from '@golf-community/rules/cardProgress';
+import { runningScore, scoreOn } from '@golf-community/rules/cardProgress';
 import { scoreWarning } from '@golf-community/rules/holeScore';
 import { lockOn } from '@golf-community/rules/roundRights';
 import { useCallback } from 'react';
@@ -45,14 +45,7 @@ export default function PlayerScore({ player, error, unit, keepsStats, onKeepSta
     <View style={styles.player}>
       <View style={styles.playerHead}>
         <PlayerName name={name} side={player.side} received={hole.received} facts={unit && holeFacts(hole, unit)} />
-        <RunningTotal
-          name={name}
-          game={card.game}
-          thru={line.thru}
-          gross={line.gross}
-          toPar={line.toPar}
-          points={line.points}
-        />
+        <RunningTotal name={name} game={card.game} thru={line.thru} points={line.points} {...runningScore(line)} />
         <IconButton
           icon={keepsStats ? 'chevron-up' : 'chart-box-plus-outline'}
           tone="accent"

@@ -1,9 +1,9 @@
-import { scoreOn } from '@golf-community/rules/cardProgress';
+import { runningScore, scoreOn } from '@golf-community/rules/cardProgress';
 import { lineOf } from '@golf-community/rules/roundRights';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { formatDay } from '../../helpers/calendar.helper';
-import { totalText } from '../../helpers/cardText.helper';
+import { pickUpsText, totalText } from '../../helpers/cardText.helper';
 import { dotted } from '../../helpers/courseText.helper';
 import { formatOf } from '../../helpers/roundText.helper';
 import { standingSummary } from '../../helpers/standing.helper';
@@ -13,6 +13,8 @@ import { Button, Card, IconButton, Row, Stack, Text } from '../Common';
 
 function SoFar({ card }) {
   const line = lineOf(card, useSession().user.id) ?? card.players[0];
+  const running = { ...line, ...runningScore(line) };
+  const total = dotted([totalText(running, card.game), pickUpsText(running.pickUps)]);
   return (
     <Stack gap="sm">
       <Row aria-hidden style={styles.ticks}>
@@ -23,7 +25,7 @@ function SoFar({ card }) {
       <Text variant="label" tone="onDark" figures>
         {line.thru === 0
           ? `Starting on hole ${card.order[0]}`
-          : dotted([`Thru ${line.thru}`, totalText(line, card.game), standingSummary(card)?.headline])}
+          : dotted([`Thru ${line.thru}`, total, standingSummary(card)?.headline])}
       </Text>
     </Stack>
   );
