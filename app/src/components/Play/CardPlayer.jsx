@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { SIDE_OPTIONS } from '../../constants/rounds.constants';
 import { counted } from '../../helpers/cardText.helper';
 import { dotted, teeTitle } from '../../helpers/courseText.helper';
-import { Button, Card, ChipChoice, IconButton, Row, Stack, Text } from '../Common';
+import { Button, Card, ChipChoice, Row, Stack, Text } from '../Common';
 import TeeChoice from '../Courses/TeeChoice';
 import PlayerDetailsSheet from './PlayerDetailsSheet';
 
@@ -22,26 +22,12 @@ export default function CardPlayer({ player, tees, onChange }) {
 
   return (
     <Card role="group" aria-label={name}>
-      <Row>
-        <Stack gap="none" fill>
-          <Text variant="strong">{name}</Text>
-          <Text variant="small" tone="third">
-            {about}
-          </Text>
-        </Stack>
-        {hasTypedDetails && !submitted && (
-          <IconButton icon="pencil-outline" tone="accent" label={`Edit ${name}`} onPress={() => setEditing(true)} />
-        )}
-        {!submitted && (
-          <Button
-            compact
-            kind="secondary"
-            label={retired ? 'Rejoins' : 'Leaves'}
-            aria-label={`${name} ${retired ? 'rejoins' : 'leaves'}`}
-            onPress={() => onChange({ retired: !retired })}
-          />
-        )}
-      </Row>
+      <Stack gap="none">
+        <Text variant="strong">{name}</Text>
+        <Text variant="small" tone="third">
+          {about}
+        </Text>
+      </Stack>
       {!retired && !submitted && player.side && (
         <ChipChoice label="Side" options={SIDE_OPTIONS} value={player.side} onChange={(side) => onChange({ side })} />
       )}
@@ -51,6 +37,28 @@ export default function CardPlayer({ player, tees, onChange }) {
           tee={player.tee}
           onChange={(id) => onChange({ tee: tees.find((tee) => tee.id === id) })}
         />
+      )}
+      {!submitted && (
+        <Row>
+          {hasTypedDetails && (
+            <Button
+              compact
+              fill
+              kind="secondary"
+              label="Edit"
+              aria-label={`Edit ${name}`}
+              onPress={() => setEditing(true)}
+            />
+          )}
+          <Button
+            compact
+            fill
+            kind="secondary"
+            label={retired ? 'Rejoins' : 'Leaves'}
+            aria-label={`${name} ${retired ? 'rejoins' : 'leaves'}`}
+            onPress={() => onChange({ retired: !retired })}
+          />
+        </Row>
       )}
       {isEditing && <PlayerDetailsSheet player={player} onChange={onChange} onClose={() => setEditing(false)} />}
     </Card>
