@@ -88,6 +88,40 @@ test("clubs' ways of printing ratings and both genders' figures read as the same
   for (const [layout, rows] of Object.entries(layouts)) assert.deepEqual(await teesFrom(csv(rows)), clean, layout);
 });
 
+const withHeadings = (...headings) => [...headings, ...CARD.slice(1)];
+const holesThen = (...cells) => headed('Hole', HOLES, 'Out', ...cells);
+const blanksThen = (...cells) => [...Array(11).fill(''), ...cells];
+const holesDown = (rows) => CARD[0].map((_, at) => rows.map((row) => row[at]));
+const RATED_TWICE = ['Rating', 'Slope', 'Rating', 'Slope'];
+
+test("women's ratings are told apart by a letter, or by a heading of two lines", async () => {
+  const clean = await teesFrom(CLEAN);
+  for (const headings of [
+    [holesThen('Rating', 'Slope', 'Rating (F)', 'Slope (F)')],
+    [blanksThen('Men', '', 'Women', ''), holesThen(...RATED_TWICE)],
+    [holesThen('Men', '', 'Ladies', ''), blanksThen(...RATED_TWICE)],
+  ]) {
+    const rows = withHeadings(...headings);
+    for (const card of [rows, holesDown(rows)].map((each) => csv(each)))
+      assert.deepEqual(await teesFrom(card), clean, card);
+  }
+  const byFigure = csv(withHeadings(holesThen('Rating', '', 'Slope', ''), blanksThen('M', 'W', 'M', 'W')));
+  assert.deepEqual(await teesFrom(byFigure.replace('35.6,128,', '35.6,,128').replace('112,34.8', '34.8,112')), clean);
+});
+
+test('two different ratings for one tee and gender are refused', () =>
+  assert.rejects(teesFrom(csv(withHeadings(holesThen(...RATED_TWICE)))), /Red has two ratings, 32.1 and 34.8/));
+
+test('tees may be named by number', async () => {
+  for (const card of [CLEAN, csv(holesDown(CARD))]) {
+    const tees = await teesFrom(card.replace('Blue', '60').replace('Red', '52'));
+    assert.deepEqual(
+      tees.map((tee) => `${tee.name} ${tee.courseRating}`),
+      ['60 35.6', '52 32.1', '52 34.8'],
+    );
+  }
+});
+
 test('a second Par and SI belong to the tees that they are printed with, and are asked about otherwise', async () => {
   const [holes, blue, red] = [headed('Hole', HOLES), headed('Blue', BLUE), headed('Ladies Red', RED)];
   const [par, first, second] = [headed('Par', PARS), headed('SI', MENS), headed('SI', WOMENS)];
@@ -106,7 +140,7 @@ test('a card saved as people save it reads the same as a clean one', async () =>
   const saved = {
     'semicolons and decimal commas': `\uFEFF${csv(CARD, ';').replaceAll('.', ',').replaceAll('\n', '\r\n')}`,
     'title and empty rows': `Fern Gully Golf Club\n\n${CLEAN.replace('\nPar', '\n,,,\nPar')}\nPlease repair pitch marks`,
-    'holes down': csv(CARD[0].map((_, at) => CARD.map((row) => row[at]))),
+    'holes down': csv(holesDown(CARD)),
     'upper case': CLEAN.toUpperCase(),
     'one stroke index blank': CLEAN.replace('Index,3', 'Index,'),
     workbook: workbookOf(CARD),
@@ -135,6 +169,36 @@ test('metres come from a heading or the option', async () => {
     `Lengths in meters\n${CLEAN}`,
   ]) {
     assert.deepEqual(await firstHole(content), ['Blue', 400]);
+  }
+});
+
+test('a note sets the unit only when it speaks of the card, and one that is not believed is reported', async () => {
+  for (const [note, metres, unit, reported] of [
+    ['A ball may be moved 1 metre from a sprinkler', false, 'yards', 1],
+    ['Sprinklers are marked in metres', false, 'yards', 1],
+    ['Marker posts are 150 yards from the green', true, 'metres', 1],
+    ['Lengths in yards', true, 'metres', 1],
+    ['All distances are in metres to the centre of the green', false, 'metres', 0],
+    ['Fern Gully (metres)', false, 'metres', 0],
+    ['Fern Gully scorecard in metres', false, 'metres', 0],
+    ['Fern Gully – 3320 metres', false, 'metres', 0],
+  ]) {
+    const course = await listCourse(db, { teeSets: [] });
+    const { leftOut } = await load(`${CLEAN}\n${note}`, course, { metres });
+    assert.deepEqual([(await teesOf(course))[0].lengthUnit, leftOut.length], [unit, reported], note);
+  }
+});
+
+test('"(M)" is men beside a tee that is marked for women in its place', async () => {
+  for (const [red, blue] of [
+    ['Red (Ladies)', 'men yards'],
+    ['Red (F)', 'men yards'],
+    ['Ladies Red (M)', 'null metres'],
+  ]) {
+    const tees = await teesFrom(
+      csv([headed('Hole', HOLES), headed('Blue (M)', BLUE), headed(red, RED), headed('Par', PARS)]),
+    );
+    assert.deepEqual([`${tees[0].gender} ${tees[0].lengthUnit}`, tees[1].name, tees[1].gender], [blue, 'Red', 'women']);
   }
 });
 

@@ -1,7 +1,7 @@
 import { UNNAMED_TEE } from '../../features/courses/teeSets.js';
 
 const GENDERS = {
-  women: /^(wom[ae]ns?|lad(y|ys|ies)|female|damen|dames|w|l)$/,
+  women: /^(wom[ae]ns?|lad(y|ys|ies)|female|damen|dames|w|l|f)$/,
   men: /^(mens?|gents?|male|herren|messieurs)$/,
 };
 const UNITS = { metres: /^(metres?|meters?|mtrs?)$/, yards: /^(yards?|yds?|yardages?)$/ };
@@ -31,11 +31,24 @@ const isQualifier = (word) => word === 'm' || keyFitting({ ...GENDERS, ...UNITS 
 
 export const unitIn = (text) => keyFitting(UNITS, wordsIn(text));
 
-/** "(M)" beside a tee is metres, unless the card also marks some "(W)" or "(L)". */
-export const marksGenderByLetter = (labels) =>
-  labels.some((label) => wordsIn(label).some((word) => /^[wl]$/.test(word)));
+const UNIT_STATEMENT =
+  /(?:^|card )(?:(?:all|the|holes?|lengths?|distances?|measure\w+|total|are|shown|given|in|\d ?\d{3}) )*(\w+)(?:$| to | from )/;
 
-const RATING_IN_LABEL = /(?:\b([mwl]|men|women|ladies)\b['’]?s?[:\s]*)?(\d\d[.,]\d\s*\/\s*\d{2,3})/gi;
+/** The units that a note gives for the card itself: "All distances in metres" does, and "posts at 150 yards" does not. */
+export const unitsStatedIn = (note) =>
+  note
+    .split(/[.,-]\s|[;:()|–—]/)
+    .flatMap((phrase) => unitIn(UNIT_STATEMENT.exec(wordsIn(phrase).join(' '))?.[1] ?? '') ?? []);
+
+/** "(M)" beside a tee is metres, unless the card marks women's in its place, as "Red (Ladies)" or "SI (W)". */
+export function marksGenderByLetter(labels) {
+  const womens = labels.filter((label) => readLineLabel(label).gender === 'women');
+  const standsForLetter = (label) =>
+    readLineLabel(label).kind === 'tee' || wordsIn(label).some((word) => /^[wlf]$/.test(word));
+  return womens.some(standsForLetter) && !womens.some((label) => wordsIn(label).includes('m'));
+}
+
+const RATING_IN_LABEL = /(?:\b([mwlf]|men|women|ladies)\b['’]?s?[:\s]*)?(\d\d[.,]\d\s*\/\s*\d{2,3})/gi;
 
 /** American cards print "Blue 71.9/128" or "Red M: 66.1/115 W: 71.2/122". Answers the rest, and those as `figures`. */
 export function takeRatings(printed) {
@@ -59,15 +72,22 @@ function teeNameIn(label) {
   return isOneCase ? spaced.toLowerCase().replace(/(?<![\p{L}'’])\p{L}/gu, (letter) => letter.toUpperCase()) : spaced;
 }
 
-/** What a row's or column's label says: `{ kind, gender, unit, tee, name, number }`. One that names nothing else is a tee. */
-export function readLabel(label, letterMeansGender) {
+function wordingOf(label) {
   const all = wordsIn(label.replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2'));
-  const text = all.filter((word) => !isQualifier(word)).join(' ');
-  const number = /^(?:hole |h|no )?(\d+)(?: 0+|st|nd|rd|th)?$/.exec(text)?.[1];
-  if (number) return { kind: 'holeNumber', number: Number(number) };
+  return { all, text: all.filter((word) => !isQualifier(word)).join(' ') };
+}
 
+/** What a cell among the hole numbers says: a hole's `number`, or else the same as a line's label. */
+export function readLabel(label, letterMeansGender) {
+  const number = /^(?:hole |h|no )?(\d+)(?: 0+|st|nd|rd|th)?$/.exec(wordingOf(label).text)?.[1];
+  return number ? { kind: 'holeNumber', number: Number(number) } : readLineLabel(label, letterMeansGender);
+}
+
+/** What a line's label says: `{ kind, gender, unit, tee, name }`. One that names nothing else is a tee, "56" included. */
+export function readLineLabel(label, letterMeansGender) {
+  const { all, text } = wordingOf(label);
   const kind = Object.keys(KINDS).find((key) => KINDS[key].test(text)) ?? 'tee';
-  const letterIsMen = letterMeansGender || !['tee', 'hole'].includes(kind);
+  const letterIsMen = kind === 'tee' ? letterMeansGender : kind !== 'hole';
   const byLetter = all.includes('m') && (letterIsMen ? { gender: 'men' } : { unit: 'metres' });
   const tee = (kind === 'tee' ? text : text.replace(KINDS[kind], '')).replace(/\btees?\b/, '').trim();
   return {

@@ -1,9 +1,10 @@
 import { invalid } from '../../http/refusals.js';
 import { isBlank, ratingAndSlopeIn } from '../../tables/cells.js';
-import { marksGenderByLetter, readLabel, takeRatings } from './labels.js';
+import { marksGenderByLetter, readLabel, readLineLabel, takeRatings } from './labels.js';
 
 const MAX_SIDE = 200;
 const FIRST_NINE = [1, 2, 3, 4, 5, 6, 7, 8, 9];
+export const LENGTH_WITH_UNIT = /^(\d+)\s*(m|y|yds?)$/i;
 
 const transposed = (grid) =>
   Array.from({ length: Math.max(...grid.map((row) => row.length)) }, (_, at) => grid.map((row) => row[at] ?? ''));
@@ -38,6 +39,16 @@ function turned(rows) {
 
 const isRatingKind = ({ kind }) => ['rating', 'slope', 'ratingAndSlope'].includes(kind);
 const isPerHoleKind = ({ kind }) => kind === 'par' || kind === 'strokeIndex';
+const isGenderAlone = ({ kind, gender, tee }) => kind === 'tee' && gender && !tee;
+
+/** A merged cell is saved in its first column alone: "Men" spans "Rating, Slope", and "Rating" spans "Men, Women". */
+function underSpans(slots, above) {
+  return slots.map((slot, at) => {
+    const span = readLabel(above.slice(0, at + 1).findLast(Boolean) ?? '', true);
+    if (isRatingKind(slot) && !span.tee) return { ...slot, gender: slot.gender ?? span.gender };
+    return isGenderAlone(slot) && isRatingKind(span) ? { ...slot, kind: span.kind } : slot;
+  });
+}
 
 /** Under a heading such as "Men", a cell such as "71.9/128" speaks for itself. */
 const asFigure = (slot) =>
@@ -45,7 +56,7 @@ const asFigure = (slot) =>
 
 /** A length may carry its unit, as "340 m". */
 function addHole(line, { number, cell }) {
-  const [, length, unit] = /^(\d+)\s*(m|y|yds?)$/i.exec(cell) ?? [];
+  const [, length, unit] = LENGTH_WITH_UNIT.exec(cell) ?? [];
   if (unit) line.unit = /m/i.test(unit) ? 'metres' : 'yards';
   line.holes.set(number, length ?? cell);
 }
@@ -84,20 +95,27 @@ export function readLines(rows) {
     if (namesakes.length && !isPerHoleKind(namesakes[0])) {
       throw invalid(`Hole ${repeatedIn(namesakes[0]).number} is given twice for "${label}".`);
     }
-    lines.push({ ...readLabel(label, byLetter), label, holes: new Map(), figures: [] });
+    lines.push({ ...readLineLabel(label, byLetter), label, holes: new Map(), figures: [] });
     return lines.at(-1);
   }
 
-  for (const cells of grid) {
-    // Ratings may follow the holes, in a small table of their own.
-    const isHeading =
-      headings.includes(cells) || (!cells.some((cell) => /^\d/.test(cell)) && slotsOf(cells).some(isRatingKind));
-    if (isHeading) slots = slotsOf(cells);
+  /** The slots that a line sets for those below, if it is a heading: the holes', its second line, or a rating table's. */
+  function slotsSetBy(cells, above = []) {
+    if (headings.includes(cells)) return underSpans(slotsOf(cells), above);
+    if (cells.some((cell) => /^\d/.test(cell))) return undefined;
+    const own = underSpans(slotsOf(cells), above);
+    if (!own.some(isRatingKind)) return undefined;
+    return headings.includes(above) ? own.map((slot, at) => (slot.label ? slot : slots[at])) : own;
+  }
+
+  for (const [place, cells] of grid.entries()) {
+    const heading = slotsSetBy(cells, grid[place - 1]);
+    slots = heading ?? slots;
     const { label, figures } = takeRatings(cells[labelAt] ?? '');
     const filled = slots.map((slot, at) => ({ ...slot, cell: cells[at] })).filter(({ cell }) => !isBlank(cell));
     const onHoles = filled.filter(({ kind }) => kind === 'holeNumber');
     const ratesATee = !onHoles.length && lines.some((line) => line.label === label);
-    if (isHeading || !(ratesATee || onHoles.some(({ cell }) => /^\d/.test(cell)))) continue;
+    if (heading || !(ratesATee || onHoles.some(({ cell }) => /^\d/.test(cell)))) continue;
     if (cells.slice(slots.length).some(Boolean)) throw invalid(`"${label}" has more cells than there are headings.`);
 
     const line = lineFor(label, onHoles);

@@ -2,8 +2,8 @@ import { MAX_TEE_SETS, teeSetSchema } from '@golf-community/rules/schemas/course
 import { UNNAMED_TEE } from '../../features/courses/teeSets.js';
 import { invalid } from '../../http/refusals.js';
 import { decimalIn, wholeNumberIn } from '../../tables/cells.js';
-import { unitIn } from './labels.js';
-import { readLines } from './readLines.js';
+import { unitIn, unitsStatedIn } from './labels.js';
+import { LENGTH_WITH_UNIT, readLines } from './readLines.js';
 
 const SHORTEST_HOLE = 25;
 const SUMS = { out: [0, 9], in: [9, 18], total: [0, 18] };
@@ -46,12 +46,21 @@ function lineBeside(tee, repeats, lines) {
 /** A tee's ratings by the gender that each is marked with, or by `open`. */
 function ratingsOf(tee) {
   const ratings = {};
+  function rate(gender, field, figure) {
+    const earlier = ratings[gender]?.[field];
+    if (earlier !== undefined && !Object.is(earlier, figure)) {
+      const what = field === 'slope' ? 'slope' : 'rating';
+      throw invalid(
+        `${tee.name} has two ${what}s, ${earlier} and ${figure}. Say whose each is, as "Men's ${what}" and "Women's ${what}".`,
+      );
+    }
+    ratings[gender] = { ...ratings[gender], [field]: figure };
+  }
   for (const { kind, gender = tee.gender ?? 'open', cell } of tee.figures) {
     const [first, second] = cell.split(/\s*\/\s*/);
     const isRating = kind === 'rating' || kind === 'ratingAndSlope';
-    if (isRating) ratings[gender] = { ...ratings[gender], courseRating: decimalIn(first) };
-    if (kind === 'slope' || (isRating && second))
-      ratings[gender] = { ...ratings[gender], slope: wholeNumberIn(second ?? first) };
+    if (isRating) rate(gender, 'courseRating', decimalIn(first));
+    if (kind === 'slope' || (isRating && second)) rate(gender, 'slope', wholeNumberIn(second ?? first));
   }
   return ratings;
 }
@@ -109,6 +118,19 @@ const wrongSums = (line, holeCount) =>
       : [];
   });
 
+function unitOfNotes(notes) {
+  const stated = new Set(notes.flatMap(unitsStatedIn));
+  return stated.has('metres') && !stated.has('yards') ? 'metres' : 'yards';
+}
+
+/** A note may mean the card after all, so one that was not believed is pointed out. */
+const notesAgainst = (unit, notes) =>
+  notes.flatMap((note) => {
+    const other = [unitIn(note), ...unitsStatedIn(note)].find((named) => named !== unit);
+    const reason = `Lengths are read as ${unit}. If they are ${other}, head the holes "Hole (${other})".`;
+    return other ? [{ where: `"${note}"`, reason }] : [];
+  });
+
 /** One card's rows as `{ teeSets, leftOut }`. A card with any fault is refused whole, by hole and reason. */
 export function readScorecard(rows, { metres }) {
   const { lines, holeNumbers, holeLabel } = readLines(rows);
@@ -119,10 +141,11 @@ export function readScorecard(rows, { metres }) {
   );
 
   const teeLabels = new Set(measured.map((tee) => tee.label));
-  const unitsNamed = new Set(
-    rows.flatMap(({ cells }) => cells.filter((cell) => !teeLabels.has(cell)).map(unitIn)).filter(Boolean),
-  );
-  const unit = holeLabel.unit ?? (unitsNamed.size === 1 ? [...unitsNamed][0] : metres ? 'metres' : 'yards');
+  const unitNotes = rows
+    .flatMap(({ cells }) => cells)
+    .filter((cell) => unitIn(cell) && !teeLabels.has(cell) && !LENGTH_WITH_UNIT.test(cell));
+  const unit = holeLabel.unit ?? (metres ? 'metres' : unitOfNotes(unitNotes));
+  const isUnitMarked = holeLabel.unit || tees.every((tee) => tee.unit);
 
   const given = teeSetsOf(tees.length ? tees : [parsOnlyTee(lines)], lines, holeCount, unit);
   const checked = given.map((teeSet) => teeSetSchema.safeParse(teeSet));
@@ -150,6 +173,7 @@ export function readScorecard(rows, { metres }) {
       ...lines
         .filter((line) => isUsed(line) && line.kind !== 'strokeIndex')
         .flatMap((line) => wrongSums(line, holeCount)),
+      ...(isUnitMarked ? [] : notesAgainst(unit, unitNotes)),
     ],
   };
 }
