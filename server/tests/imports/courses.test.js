@@ -135,3 +135,17 @@ test('an Overpass answer is a directory, whose "multipolygon" is not a kind of c
     ['Fern Gully', '12 Mill Lane', null, 52, ['© OpenStreetMap contributors']],
   );
 });
+
+test('a point that lacks a coordinate is left out, and not put on the meridian', async () => {
+  const features = [[null, 52], [1, null], [1]].map((coordinates) => ({
+    geometry: { type: 'Point', coordinates },
+    properties: { name: 'Fern Gully', country: 'GB' },
+  }));
+  assert.deepEqual(countsOf(await load(JSON.stringify({ features }))), [0, 0, 0, 3]);
+});
+
+test('codes that a spreadsheet saved as numbers are read as codes', async () => {
+  await load('name,lat,lng,country,zip,phone\nFern Gully,42,-71,US,2134.0,6175550101.0');
+  const { postcode, phone } = await onlyCourse();
+  assert.deepEqual([postcode, phone], ['02134', '6175550101']);
+});

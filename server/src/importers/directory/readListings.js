@@ -52,7 +52,7 @@ function middleOf(geometry) {
   if (!positions.length) return {};
   const middle = (axis) => {
     const along = positions.map((position) => position[axis]).sort((a, b) => a - b);
-    return String((along[0] + along.at(-1)) / 2);
+    return along.every(Number.isFinite) ? String((along[0] + along.at(-1)) / 2) : '';
   };
   return { lng: middle(0), lat: middle(1) };
 }
@@ -79,6 +79,15 @@ function recordsOfJson(json) {
 
 const firstOf = (list) => list?.split(/\s*[;,]\s*|\s+\/\s+/)[0].replace(/\.$/, '');
 
+/** A spreadsheet takes a code for a number, and saves 48864 as 48864.0. */
+const asCode = (text) => text?.replace(/^(\d+)\.0$/, '$1');
+
+/** It also drops the zeros that start a ZIP code. */
+function postcodeIn(text, country) {
+  const code = asCode(text);
+  return country === 'US' && /^\d{3,4}$/.test(code) ? code.padStart(5, '0') : code;
+}
+
 function websiteIn(text) {
   const [address] = text?.split(/[;\s]/) ?? [];
   const url = /^https?:\/\//i.test(address) ? address : `https://${address}`;
@@ -104,20 +113,21 @@ function factsOf(values) {
   const osmId = /^(?:node|way|relation)\/(\d+)$/.exec(id)?.[1] ?? values.osmId?.match(/\d+/)?.[0];
   const perHole = (fields) => fields.map((field) => wholeNumberIn(values[field]) || (field in values ? 0 : null));
   const year = wholeNumberIn(values.yearBuilt);
+  const country = values.country && countryCode(values.country);
   const facts = {
     id: /^(node|way|relation)\//.test(id) ? undefined : id,
     osmId,
     name: fullCourseName(values.club, values.name)?.replace(/\s+/g, ' '),
     lat: decimalIn(values.lat),
     lng: decimalIn(values.lng),
-    country: values.country && countryCode(values.country),
+    country,
     region,
     town,
-    address: address && values.houseNumber ? `${values.houseNumber} ${address}` : address,
-    postcode,
+    address: address && values.houseNumber ? `${asCode(values.houseNumber)} ${address}` : address,
+    postcode: postcodeIn(postcode, country),
     architect,
     description,
-    phone: firstOf(values.phone),
+    phone: asCode(firstOf(values.phone)),
     email: firstOf(values.email)?.match(/^\S+@\S+$/)?.[0],
     website: websiteIn(values.website),
     access:
