@@ -47,6 +47,17 @@ test('a course is found as people type it', async () => {
   }
 });
 
+test('short forms and words run together find the course, and "mount" is not all of Montana', async () => {
+  await listCourse(db, { name: 'Mount Tabor Pines', town: 'Fort Ellis', country: 'US' });
+  await listCourse(db, { name: 'Ft. Sorrel', town: 'Mt Vesper', country: 'US' });
+  await listCourse(db, { name: 'Sage Flats', region: 'MT', country: 'US' });
+  for (const q of ['mt. tabor', 'ft ellis', 'mt tabro', 'taborpines', 'taborpi', 'mttaborpines', 'fortellis tabor']) {
+    assert.deepEqual(await namesFor({ q }), ['Mount Tabor Pines'], q);
+  }
+  assert.deepEqual(await namesFor({ q: 'fort sorrel' }), ['Ft. Sorrel']);
+  assert.deepEqual(await namesFor({ q: 'mount' }), ['Mount Tabor Pines', 'Ft. Sorrel']);
+});
+
 test('a country is a place too, and a word of a name as well', async () => {
   await listCourse(db, { name: 'Denmark Hill', town: 'Saltby' });
   assert.deepEqual(await namesFor({ q: 'Denmark' }), ['Denmark Hill', 'Sølvbæk Golfklub']);
