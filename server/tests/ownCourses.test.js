@@ -74,6 +74,26 @@ test('a tee added to a listed course is offered again to that golfer and to nobo
   assert.deepEqual(await teesOf(ann), [listed]);
 });
 
+test("a golfer's copy takes the place of the listed tee of its name and gender, which can still be asked for", async () => {
+  const ann = await golfer();
+  const unrated = plainTee({ name: 'Standard', courseRating: null, slope: null });
+  const courseId = await listCourse(db, { teeSets: [unrated, plainTee()] });
+  const save = (tee) => ann.put(`/courses/${courseId}/tees/${randomUUID()}`, plainTee(tee));
+  const listed = (await guest.get(`/courses/${courseId}`)).teeSets;
+  await save({ gender: 'women' });
+  const { teeSets } = await save({ name: 'standard', slope: 140 });
+  assert.deepEqual(
+    teeSets.map(({ name, slope, own }) => `${name} ${slope} ${own}`),
+    ['standard 140 true', 'White 113 false', 'White 113 true'],
+  );
+
+  const asListed = { courseId, teeSetId: listed[0].id };
+  const { players } = await ann.post('/rounds', { ...asListed, mode: 'individual', players: [{ userId: ann.id }] });
+  assert.equal(players[0].tee.slope, null);
+  await ann.post('/tournaments', { ...asListed, name: 'Spring Cup', date: '2027-06-05', format: 'stroke' });
+  assert.deepEqual((await ann.delete(`/courses/${courseId}/tees/${teeSets[0].id}`)).teeSets.slice(0, 2), listed);
+});
+
 test('an own course is seen by whoever can see a round on it', async () => {
   const [ann, friend, stranger] = [await golfer(), await golfer(), await golfer()];
   await befriend(ann, friend);

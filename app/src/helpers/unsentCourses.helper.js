@@ -1,3 +1,4 @@
+import { withoutOwnTee, withOwnTee } from '@golf-community/rules/ownTees';
 import { totalOf } from '@golf-community/rules/printedCard';
 
 const ownTee = (tee) => ({ ...tee, par: totalOf(tee.holes, 'par'), own: true });
@@ -12,17 +13,12 @@ function ownCourse(course) {
 export const unsentCourses = (entries) =>
   entries.filter(({ type }) => type === 'addCourse').map(({ course }) => ownCourse(course));
 
-function withTee(teeSets, tee) {
-  const isKept = teeSets.some(({ id }) => id === tee.id);
-  return isKept ? teeSets.map((kept) => (kept.id === tee.id ? tee : kept)) : [...teeSets, tee];
-}
-
 export const withUnsentTees = (course, entries) =>
   entries
     .filter(({ courseId }) => courseId === course.id)
     .reduce((shown, { type, tee }) => {
-      if (type === 'addTee') return { ...shown, teeSets: withTee(shown.teeSets, ownTee(tee)) };
-      if (type === 'removeTee') return { ...shown, teeSets: shown.teeSets.filter(({ id }) => id !== tee.id) };
+      if (type === 'addTee') return { ...shown, teeSets: withOwnTee(shown.teeSets, ownTee(tee)) };
+      if (type === 'removeTee') return { ...shown, teeSets: withoutOwnTee(shown.teeSets, tee.id) };
       return shown;
     }, course);
 

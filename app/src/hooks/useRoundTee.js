@@ -1,3 +1,4 @@
+import { isSameTee } from '@golf-community/rules/ownTees';
 import { useState } from 'react';
 import useCourse from './useCourse';
 import useOwnCards from './useOwnCards';
@@ -15,9 +16,7 @@ export default function useRoundTee(card, teeSetId) {
   async function correct(tee) {
     await keeper.act(card.id, { type: 'changeTee', tee });
     if (!keeps) return;
-    const earlierCopy = course.teeSets.find(
-      ({ own, name, gender }) => own && name === tee.name && (gender ?? null) === (tee.gender ?? null),
-    );
+    const earlierCopy = course.teeSets.find((other) => other.own && isSameTee(other, tee));
     const saved = await saveTee(course, { ...tee, id: earlierCopy?.id ?? tee.id });
     await chooseNextTime(saved.id);
   }

@@ -3,6 +3,7 @@ import { openURL } from 'expo-linking';
 import { Platform } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { newId } from '../../src/helpers/id.helper';
 import {
   allowLocation,
   answerDialog,
@@ -113,6 +114,22 @@ test('a correction made with no signal becomes the golfer’s own tee, and nobod
   await screen.findByLabelText('Hole 1, 372 yd, par 4, stroke index 5');
 
   setAirplaneMode(false);
-  await waitFor(async () => expect((await golfer.get(`/${GANNET_POINT}`)).teeSets).toHaveLength(5));
-  expect((await guest.get(`/${GANNET_POINT}`)).teeSets).toHaveLength(4);
+  const firstIndexFor = async (viewer) => (await viewer.get(`/${GANNET_POINT}`)).teeSets[0].holes[0].strokeIndex;
+  await waitFor(async () => expect(await firstIndexFor(golfer)).toBe(5));
+  expect(await firstIndexFor(guest)).toBe(11);
+});
+
+test('a tee corrected on another phone stands in for the listed one, which its removal brings back with no signal', async () => {
+  const golfer = await makeGolfer();
+  const [listed] = (await guest.get(`/${GANNET_POINT}`)).teeSets;
+  await golfer.put(`/${GANNET_POINT}/tees/${newId()}`, { ...listed, slope: 151 });
+  await renderApp({ golfer, path: `${GANNET_POINT}/scorecard` });
+  await screen.findByText('151');
+  expect(screen.getAllByRole('radio', { name: listed.name })).toHaveLength(1);
+
+  setAirplaneMode(true);
+  await press('Remove this tee');
+  await answerDialog('Remove');
+  await waitFor(() => expect(screen.queryByText('Remove this tee')).toBeNull());
+  expect(screen.getByRole('radio', { name: listed.name })).toBeChecked();
 });

@@ -46,7 +46,9 @@ export const course = courseSummary.extend({
   credits: z.array(z.string()),
   starCounts: z.array(z.number()).describe('How many reviews gave one star, two stars and so on'),
   own: z.boolean(),
-  teeSets: z.array(teeSet),
+  teeSets: z.array(
+    teeSet.extend({ listedTee: teeSet.optional().describe("The tee whose place the caller's own takes") }),
+  ),
 });
 
 export const marker = z.object({

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { inBothUnits, toMetres } from '@golf-community/rules/lengths';
+import { withOwnTee } from '@golf-community/rules/ownTees';
 
 /** The one tee of a card that gives pars and no tees. */
 export const UNNAMED_TEE = 'Standard';
 
-/** The course's own tees, then those that this viewer added. */
+/** The course's tees, with those that this viewer added. */
 export async function listTeeSets(db, course, viewerId) {
   const rows = await db.all(
     `select id, owner_id, name, gender, course_rating, slope, pars, stroke_indexes, lengths, length_unit from tee_sets
@@ -12,7 +13,7 @@ export async function listTeeSets(db, course, viewerId) {
      order by owner_id nulls first, position, created_at, id`,
     [course.id, viewerId],
   );
-  return rows.map(({ ownerId, pars, strokeIndexes, lengths, ...tee }) => ({
+  const tees = rows.map(({ ownerId, pars, strokeIndexes, lengths, ...tee }) => ({
     ...tee,
     own: course.own || ownerId !== null,
     par: pars.reduce((sum, par) => sum + par, 0),
@@ -23,6 +24,8 @@ export async function listTeeSets(db, course, viewerId) {
       ...inBothUnits(lengths?.[at], tee.lengthUnit),
     })),
   }));
+  const listed = tees.filter(({ own }) => !own);
+  return tees.filter(({ own }) => own).reduce(withOwnTee, listed);
 }
 
 /** A tee that comes back with both lengths was measured in the unit that the other converts from. */

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { withListedTee } from '@golf-community/rules/ownTees';
 import { ANONYMOUS_NAME } from '@golf-community/rules/roundActions';
 import { takesPart } from '@golf-community/rules/roundRights';
 import { newRound } from '@golf-community/rules/roundSetup';
@@ -55,7 +56,7 @@ export async function completePlayers(tx, players, { teeSets, teeSetId }, userId
   return players.map((player) => {
     if (player.entryId) throw invalid('Only a tournament round takes entries.');
     const wantedTeeId = player.teeSetId ?? teeSetId;
-    const tee = player.tee ?? teeSets.find((teeSet) => teeSet.id === wantedTeeId);
+    const tee = player.tee ?? withListedTee(teeSets, wantedTeeId).find((teeSet) => teeSet.id === wantedTeeId);
     if (!tee) throw invalid('Choose a tee of this course for each player.');
 
     const account = accounts.find((row) => row.id === player.userId);

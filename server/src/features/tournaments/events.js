@@ -1,5 +1,6 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { defaultAllowance } from '@golf-community/rules/games';
+import { withListedTee } from '@golf-community/rules/ownTees';
 import { eventTee, JOIN_CODE_CHARACTERS, JOIN_CODE_LENGTH } from '@golf-community/rules/tournament';
 import { conflict, found } from '../../http/refusals.js';
 import { findCourse } from '../courses/store.js';
@@ -28,8 +29,9 @@ export async function createEvent(tx, request, userId) {
   if (earlier) return id;
 
   const course = found(await findCourse(tx, request.courseId, userId), 'course');
-  const usual = eventTee({ tees: course.teeSets, teeSetId, layout, format });
-  const tees = course.teeSets.filter((tee) => tee.holes.length === usual.holes.length).map(teeCopy);
+  const teeSets = withListedTee(course.teeSets, teeSetId);
+  const usual = eventTee({ tees: teeSets, teeSetId, layout, format });
+  const tees = teeSets.filter((tee) => tee.holes.length === usual.holes.length).map(teeCopy);
   const created = await tx.run(
     `insert into tournaments (id, name, course_id, course_name, time_zone, tees, tee_set_id, layout, date, format,
        allowance, division_limits, join_code, organiser_id)
