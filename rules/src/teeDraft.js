@@ -45,11 +45,15 @@ export const teeOfDraft = ({ courseRating, slope, holeCount, unit, holes, ...tee
   })),
 });
 
+// From here up, a third digit would make the hole too long for its par. No par 5 is as short as two digits.
+const WHOLE_AT_TWO_DIGITS = { 3: 60, 4: 70, 5: Infinity, unknown: 80 };
+
 /** Whether the digits typed into a box can go no further. A stroke index of 1 may yet become 10 to 18. */
 const IS_WHOLE_FIGURE = {
   par: (digits) => digits.length >= 1,
   strokeIndex: (digits) => digits.length >= 2 || Number(digits) > 1,
-  length: (digits) => digits.length >= 3,
+  length: (digits, par) =>
+    digits.length >= 3 || Number(digits) >= (WHOLE_AT_TWO_DIGITS[par] ?? WHOLE_AT_TWO_DIGITS.unknown),
 };
 
 /** The grid's boxes in typing order: down the pars, then the stroke indexes, then the lengths. */
@@ -58,16 +62,17 @@ export const boxesOf = (holeCount) =>
 
 /**
  * Deals text typed into the first of `boxes` out over them, as fast fingers and pasting both outrun the cursor. Anything
- * but a digit ends a figure. Gives the `figures`, and how many of them are `finished`.
+ * but a digit ends a figure. `holes` are the draft's. Gives the `figures`, and how many of them are `finished`.
  */
-export function dealFigures(text, boxes) {
+export function dealFigures(text, boxes, holes = []) {
   const figures = [''];
   let finished = 0;
   for (const character of text) {
     if (finished === boxes.length) break;
+    const { figure, at } = boxes[finished];
     const isDigit = /\d/.test(character);
     if (isDigit) figures[finished] = (figures[finished] ?? '') + character;
-    if (figures[finished] && (!isDigit || IS_WHOLE_FIGURE[boxes[finished].figure](figures[finished]))) finished++;
+    if (figures[finished] && (!isDigit || IS_WHOLE_FIGURE[figure](figures[finished], holes[at]?.par))) finished++;
   }
   return { figures, finished };
 }

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { flatMapAround, metresBetween } from '../src/flatMap.js';
 import { cardLines, strokesFromTee, totalOf } from '../src/printedCard.js';
-import { ratedTeeSchema, teeSetSchema } from '../src/schemas/course.js';
+import { ratedTeeSchema, teeSetSchema, typedTeeSchema } from '../src/schemas/course.js';
 import { boxesOf, dealFigures, draftOfTee, teeOfDraft } from '../src/teeDraft.js';
 import { greenDistances, planHole } from '../src/yardageBook.js';
 
@@ -107,4 +107,23 @@ test('figures typed faster than the cursor moves, or pasted, go one to a box', (
   assert.deepEqual(dealFigures('45711', boxes.slice(7)), { figures: ['4', '5', '7', '11'], finished: 4 });
   assert.deepEqual(dealFigures('1 7 1', boxes.slice(9)), { figures: ['1', '7', '1'], finished: 2 });
   assert.deepEqual(dealFigures('98\t401\t377', boxes.slice(25)), { figures: ['98', '401'], finished: 2 });
+});
+
+test('a length under 100 ends at two digits, where a third could not fit the par', () => {
+  const lengths = (text, pars) =>
+    dealFigures(
+      text,
+      boxesOf(9).slice(18),
+      [...pars].map((par) => ({ par })),
+    ).figures;
+  for (const pars of ['5435', '']) assert.deepEqual(lengths('38125697431', pars), ['381', '256', '97', '431']);
+  assert.deepEqual(lengths('62620045841', '3535'), ['62', '620', '045', '841']);
+});
+
+test('a typed length that cannot fit its par is refused beside its hole', () => {
+  const holes = TEE.holes.with(2, { number: 3, par: 3, yards: 974 }).with(3, { number: 4, par: 5, yards: 31 });
+  assert.deepEqual(
+    typedTeeSchema.safeParse({ ...TEE, holes }).error.issues.map(({ path, message }) => `${path} ${message}`),
+    ['holes,2,yards That is too long for a par 3.', 'holes,3,yards That is too short for a par 5.'],
+  );
 });

@@ -9,6 +9,8 @@ export const MAX_TEE_SETS = 24;
 const RATING_RANGE = 'The course rating must be from 20.0 to 90.0.';
 // Wide enough for any real tee, and narrow enough to catch a nine's rating typed for eighteen holes.
 const RATING_TO_PAR = { min: 0.7, max: 1.3 };
+// From a junior's tee to the longest holes built.
+const YARDS_FOR_PAR = { 3: [20, 350], 4: [60, 650], 5: [100, 1200] };
 
 const courseRating = z
   .number(RATING_RANGE)
@@ -72,6 +74,22 @@ export const teeSetSchema = z
       .superRefine(checkHoles),
   })
   .superRefine(checkRating);
+
+function checkLengths({ holes }, context) {
+  holes.forEach(({ par, yards }, at) => {
+    const [min, max] = YARDS_FOR_PAR[par] ?? [];
+    const fault = yards != null && ((yards < min && 'short') || (yards > max && 'long'));
+    if (fault)
+      context.addIssue({
+        code: 'custom',
+        path: ['holes', at, 'yards'],
+        message: `That is too ${fault} for a par ${par}.`,
+      });
+  });
+}
+
+/** For the grid alone, where a slip can be put right. A tee that is already stored must never cost a round its upload. */
+export const typedTeeSchema = teeSetSchema.superRefine(checkLengths);
 
 export const ratedTeeSchema = teeSetSchema.refine((tee) => tee.courseRating != null, {
   path: ['courseRating'],

@@ -46,7 +46,7 @@ export default function CardGrid({ form }) {
   const moveTo = (place) => (boxes[place] ? inputs.current[nameOf(boxes[place])].focus() : Keyboard.dismiss());
 
   function type(place, text) {
-    const { figures, finished } = dealFigures(text, boxes.slice(place));
+    const { figures, finished } = dealFigures(text, boxes.slice(place), form.getValues('holes'));
     figures.forEach((figure, step) => form.setValue(nameOf(boxes[place + step]), figure, { shouldDirty: true }));
     if (isSubmitted) form.trigger('holes');
     if (finished) moveTo(place + finished);

@@ -21,7 +21,8 @@ export default function TeeFields({ form, correcting }) {
       </Section>
       <Section title="Holes">
         <Text variant="small" tone="third">
-          Type straight down each column: it moves on by itself. For stroke index 1, type 01. Only the pars are needed.
+          Type straight down each column: it moves on by itself. Type stroke index 1 as 01, and a length of 45 as 045.
+          Only the pars are needed.
         </Text>
         <Stack gap="xs">
           {!correcting && <FormField form={form} name="holeCount" as={Segments} label="Holes" options={HOLE_COUNTS} />}
