@@ -21,3 +21,7 @@ export function settleStrokeIndexes(indexes) {
   if (indexes.length !== 18 || !nines.every(isOneToNine)) return withLeftOver(indexes);
   return nines.flatMap((nine, back) => nine.map((index) => 2 * index - 1 + back));
 }
+
+/** The place of the first stroke index that is missing, out of range or a repeat, or -1. */
+export const faultyIndexAt = (indexes) =>
+  indexes.findIndex((index, at) => index < 1 || index > 18 || indexes.indexOf(index) < at);

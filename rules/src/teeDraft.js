@@ -32,6 +32,17 @@ export function draftOfTee(tee, usualUnit) {
   };
 }
 
+/**
+ * The pars and stroke indexes that a new tee starts from. A course's tees mostly share their pars, but men and women each
+ * have their own stroke indexes, so the other's are never offered. A tee for everyone goes by the men's.
+ */
+export function holesForNewTee({ teeSets, knownHoles }, gender) {
+  const ratedFor = (wanted) => teeSets.find((tee) => (tee.gender ?? null) === wanted);
+  const alike = ratedFor(gender) ?? ratedFor(gender ? null : 'men');
+  const holes = (alike ?? teeSets[0])?.holes.map(({ par, strokeIndex }) => (alike ? { par, strokeIndex } : { par }));
+  return holes ?? knownHoles;
+}
+
 /** What `teeSetSchema` checks. */
 export const teeOfDraft = ({ courseRating, slope, holeCount, unit, holes, ...tee }) => ({
   ...tee,

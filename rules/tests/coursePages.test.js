@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { flatMapAround, metresBetween } from '../src/flatMap.js';
 import { cardLines, strokesFromTee, totalOf } from '../src/printedCard.js';
 import { ratedTeeSchema, teeSetSchema, typedTeeSchema } from '../src/schemas/course.js';
-import { boxesOf, dealFigures, draftOfTee, teeOfDraft } from '../src/teeDraft.js';
+import { boxesOf, dealFigures, draftOfTee, holesForNewTee, teeOfDraft } from '../src/teeDraft.js';
 import { greenDistances, planHole } from '../src/yardageBook.js';
 
 // The hole plays due east, so its left is north.
@@ -125,5 +125,19 @@ test('a typed length that cannot fit its par is refused beside its hole', () => 
   assert.deepEqual(
     typedTeeSchema.safeParse({ ...TEE, holes }).error.issues.map(({ path, message }) => `${path} ${message}`),
     ['holes,2,yards That is too long for a par 3.', 'holes,3,yards That is too short for a par 5.'],
+  );
+});
+
+test("a new tee starts from its own gender's stroke indexes, or everyone's, or the directory's", () => {
+  const tee = (gender, strokeIndex) => ({ gender, holes: [{ par: 4, strokeIndex }] });
+  const [men, women, open] = [tee('men', 11), tee('women', 7), tee(null, 3)];
+  const first = (teeSets, gender) => holesForNewTee({ teeSets, knownHoles: [{ par: 5 }] }, gender)[0];
+  assert.deepEqual(
+    [null, 'men', 'women'].map((gender) => first([women, men], gender).strokeIndex),
+    [11, 11, 7],
+  );
+  assert.deepEqual(
+    [[men, open], [men], []].map((tees) => first(tees, 'women')),
+    [{ par: 4, strokeIndex: 3 }, { par: 4 }, { par: 5 }],
   );
 });

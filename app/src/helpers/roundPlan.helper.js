@@ -5,11 +5,15 @@ import { ANONYMOUS_NAME } from '@golf-community/rules/roundActions';
 import { newRound, PLACES_IN, withSides } from '@golf-community/rules/roundSetup';
 import { layoutsFor, teeAsPlayed } from '@golf-community/rules/tees';
 
-/** Stands in where a course has no card. Its pars are corrected hole by hole in play. */
-export const plainTee = (id, holeCount) => ({
+/** Stands in where a course has no card: what is known of it, and par 4 elsewhere. It is corrected in play. */
+export const plainTee = (id, { holes, knownHoles = [] }) => ({
   id,
   name: 'Plain card',
-  holes: Array.from({ length: holeCount }, (_, at) => ({ number: at + 1, par: 4 })),
+  holes: Array.from({ length: holes ?? 18 }, (_, at) => ({
+    number: at + 1,
+    par: knownHoles[at]?.par ?? 4,
+    strokeIndex: knownHoles[at]?.strokeIndex,
+  })),
 });
 
 /** Who plays when a round is repeated: not the nameless, nor anyone who left and had their place taken. */

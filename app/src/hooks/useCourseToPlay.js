@@ -24,6 +24,6 @@ export default function useCourseToPlay(chosen) {
   const lastTees = [...new Set(lastCard?.players.map((player) => player.tee.id))].map((id) => teeOf(lastCard.id, id));
   const known = query.data?.teeSets.length ? query.data.teeSets : lastTees;
   const hasCard = known.length > 0;
-  const teeSets = hasCard ? known : [plainTee(plainTeeId, (query.data ?? chosen).holes ?? 18)];
+  const teeSets = hasCard ? known : [plainTee(plainTeeId, query.data ?? chosen)];
   return { course: { ...chosen, ...query.data, teeSets, hasCard, isOnPhone: Boolean(query.data) }, isLoading };
 }

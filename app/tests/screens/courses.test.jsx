@@ -18,6 +18,13 @@ import { isLocationWatched } from '../support/device/location';
 
 const GANNET_POINT = 'courses/5a3b1e00-0000-4000-8000-000000000001';
 
+const nineHoles = (gender, indexAt) => ({
+  name: 'Red',
+  gender,
+  holes: Array.from({ length: 9 }, (_, at) => ({ number: at + 1, par: 4, strokeIndex: indexAt?.(at) })),
+});
+const BACK_FIELD = { name: 'Back Field', country: 'IE', teeSets: [nineHoles()] };
+
 const mockTileFiles = new Set();
 jest.mock('expo-file-system', () => ({
   Paths: { cache: 'file:///cache' },
@@ -132,4 +139,21 @@ test('a tee corrected on another phone stands in for the listed one, which its r
   await answerDialog('Remove');
   await waitFor(() => expect(screen.queryByText('Remove this tee')).toBeNull());
   expect(screen.getByRole('radio', { name: listed.name })).toBeChecked();
+});
+
+test('a new tee takes the stroke indexes of those it is rated for, and keeps a column that was typed in', async () => {
+  const golfer = await makeGolfer();
+  const { id } = await golfer.post('/courses', {
+    ...BACK_FIELD,
+    teeSets: [nineHoles('men', (at) => at + 1), nineHoles('women', (at) => 9 - at)],
+  });
+  await renderApp({ golfer, path: `courses/${id}` });
+  await press('Add a tee');
+  await fillIn('Tee name', 'Gold');
+  await fillIn('Hole 1 par', '5');
+  await press('Women', 'radio');
+  await press('Save tee');
+  await waitFor(async () =>
+    expect((await golfer.get(`/courses/${id}`)).teeSets[2].holes[0]).toMatchObject({ par: 5, strokeIndex: 9 }),
+  );
 });

@@ -149,3 +149,18 @@ test('codes that a spreadsheet saved as numbers are read as codes', async () => 
   const { postcode, phone } = await onlyCourse();
   assert.deepEqual([postcode, phone], ['02134', '6175550101']);
 });
+
+test('a course with no card offers the figures that it has, and the one par that its total settles', async () => {
+  for (const [figures, pars, indexes] of [
+    ['36,4,4,3,,4,4,3,5,4,1,2,3,,5,6,7,8,9', '4,4,3,5,4,4,3,5,4', '1,2,3,4,5,6,7,8,9'],
+    ['36,4,,3,,4,4,3,5,4,1,,3,,5,6,7,8,9', '4,,3,,4,4,3,5,4', '1,,3,,5,6,7,8,9'],
+    ['40,6,4,3,,4,4,3,5,4,1,1,3,,5,6,7,8,9', ',4,3,,4,4,3,5,4', ',,,,,,,,'],
+    ['36', '', ''],
+  ]) {
+    await db.run('delete from courses');
+    await load(file(`a1,,Fern Gully,52,0,GB,,${figures}`));
+    const { teeSets, knownHoles } = await onlyCourse();
+    const column = (figure) => knownHoles.map((hole) => hole[figure]).join();
+    assert.deepEqual([teeSets, column('par'), column('strokeIndex')], [[], pars, indexes]);
+  }
+});

@@ -5,7 +5,12 @@ import { Button, Notice } from '../Common';
 import RatingSheet from '../Courses/RatingSheet';
 import TeeCardSheet from '../Courses/TeeCardSheet';
 
-const PLAIN_CARD = 'You can start now on a plain card of par 4s, and correct the pars from the round’s menu.';
+function plainCardText({ knownHoles = [] }) {
+  const known = knownHoles.filter(({ par }) => par).length;
+  const gaps = known < knownHoles.length ? ` (${known} of ${knownHoles.length}, with par 4 elsewhere)` : '';
+  const card = known ? `the pars that we have${gaps}` : 'a plain card of par 4s';
+  return `You can start now on ${card}, and correct the pars from the round’s menu.`;
+}
 
 const GAPS = [
   {
@@ -28,12 +33,12 @@ export default function TeeNotice({ setup: { course, plan, correctTee } }) {
   const [editing, setEditing] = useState(null);
 
   if (!course.hasCard && !course.isOnPhone) {
-    return <Notice tint="warning" message={`This course’s card is not on your phone. ${PLAIN_CARD}`} />;
+    return <Notice tint="warning" message={`This course’s card is not on your phone. ${plainCardText(course)}`} />;
   }
   if (!course.hasCard) {
     const addCard = () => navigation.navigate('AddTee', { courseId: course.id });
     return (
-      <Notice message={`This course has no scorecard yet. ${PLAIN_CARD}`}>
+      <Notice message={`This course has no scorecard yet. ${plainCardText(course)}`}>
         <Button compact kind="secondary" label="Add the scorecard" onPress={addCard} />
       </Notice>
     );

@@ -46,6 +46,9 @@ export const course = courseSummary.extend({
   credits: z.array(z.string()),
   starCounts: z.array(z.number()).describe('How many reviews gave one star, two stars and so on'),
   own: z.boolean(),
+  knownHoles: z
+    .array(z.object({ number: z.number(), par: figure, strokeIndex: figure }))
+    .describe('With no tees, what the directory has of the card'),
   teeSets: z.array(
     teeSet.extend({ listedTee: teeSet.optional().describe("The tee whose place the caller's own takes") }),
   ),

@@ -1,3 +1,4 @@
+import { listKnownHoles } from './knownHoles.js';
 import { listTeeSets } from './teeSets.js';
 
 /** What a list shows of the `courses` row with this alias: the `courseSummary` shape. */
@@ -24,5 +25,7 @@ export async function findCourse(db, courseId, viewerId) {
      from courses c where id = $1 and ${courseSeenBy('c', '$2')}`,
     [courseId, viewerId],
   );
-  return course && { ...course, teeSets: await listTeeSets(db, course, viewerId) };
+  if (!course) return undefined;
+  const teeSets = await listTeeSets(db, course, viewerId);
+  return { ...course, teeSets, knownHoles: teeSets.length ? [] : await listKnownHoles(db, course) };
 }

@@ -1,4 +1,4 @@
-import { settleStrokeIndexes } from '@golf-community/rules/strokeIndexes';
+import { faultyIndexAt, settleStrokeIndexes } from '@golf-community/rules/strokeIndexes';
 
 const SMALLEST_PAR = { 9: 27, 18: 54 };
 const LARGEST_PAR_OF_NINE = 40;
@@ -14,7 +14,7 @@ export function holeCountOf({ pars, par, holes }) {
 }
 
 function strokeIndexProblem(indexes) {
-  const at = indexes.findIndex((index, hole) => index < 1 || index > 18 || indexes.indexOf(index) < hole);
+  const at = faultyIndexAt(indexes);
   if (at >= 0)
     return `Its stroke indexes are left out: hole ${at + 1} has ${indexes[at] ?? 'none'}${indexes[at] >= 1 && indexes[at] <= 18 ? ' again' : ''}.`;
 }
