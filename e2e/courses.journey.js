@@ -110,8 +110,8 @@ test('a golfer sees their strokes and record, and with no signal reads the guide
   });
 });
 
-test('a course once opened has its card and guide after a restart with no signal', async () => {
-  const page = await openPhone({ path: GANNET_POINT });
+test('a course once opened is found, with its card and guide, after a restart with no signal', async () => {
+  const page = await openPhone({ golfer: await server.makeGolfer(), path: GANNET_POINT });
   await button(page, /^Hole 3 Par/).waitFor();
   await page.waitForFunction(() => Object.keys(localStorage).some((key) => /^opened-courses:.*guide/.test(key)));
   await page.route(
@@ -119,9 +119,26 @@ test('a course once opened has its card and guide after a restart with no signal
     (request) => request.abort(),
   );
 
-  await page.reload();
+  await page.goto(`${server.origin}/app/courses`);
+  await page.getByRole('searchbox').fill('juniper');
+  await page.getByText('Gannet Point Links').waitFor({ state: 'hidden' });
+  await button(page, 'Add a missing course').waitFor();
+  await page.getByRole('searchbox').fill('gannet');
+  await listedFirst(page, 'Gannet');
+  await snap(page, 'courses-offline');
+  await page.getByText('Gannet Point Links').click();
   await button(page, /^Hole 3 Par/).click();
   await figure(page, 'Map of hole 3');
+
+  await page.goto(`${server.origin}/app/new-round`);
+  await page.getByText('Where are you playing?').click();
+  await page.getByRole('searchbox', { name: 'Course name or place' }).fill('gannet');
+  await see(page, 'Gannet Point Links');
+  await snap(page, 'courses-offline-chooser');
+  await button(page, /^Gannet Point Links/)
+    .last()
+    .click();
+  await see(page, 'Change course');
 });
 
 test('a guest signs in to review a course they played, then edits and deletes the review', async () => {

@@ -4,6 +4,7 @@ export const COURSE_KEYS = {
   markers: (view) => ['courses', 'markers', view],
   countries: ['courses', 'countries'],
   mine: ['courses', 'mine'],
+  onPhone: ['courses', 'on-phone'],
   opened: ['courses', 'opened'],
   course: (courseId) => ['courses', 'opened', courseId],
   guide: (courseId) => ['courses', 'opened', courseId, 'guide'],

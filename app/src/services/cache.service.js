@@ -8,7 +8,7 @@ import {
 } from '@tanstack/react-query-persist-client';
 import { firstThatFit } from '../helpers/room.helper';
 import { showFailure } from '../helpers/toast.helper';
-import { forgetOpenedCourses, isOpenedCourse, keepOpenedCourses } from './openedCourses.service';
+import { forgetOpenedCourses, isOpenedCourse, keepOpenedCourses, listOpenedCourses } from './openedCourses.service';
 
 // Raise this when a cached answer changes shape.
 const CACHE_VERSION = 1;
@@ -106,6 +106,8 @@ export async function restoreCache(accountId) {
 
 /** Stores just these answers apart from the rest, where neither other browsing nor a winter off can push them out. */
 export const keepForFirstTee = (queryKeys) => persistQueryClientSave(firstTeeFor(owner, queryKeys));
+
+export const readOpenedCourses = () => listOpenedCourses(storedFor(owner).buster);
 
 /** Forgets everything that the last account saw, on screen and on disk. */
 export function handCacheTo(accountId) {

@@ -31,6 +31,8 @@ async function store(key, text) {
   if (kept[0]?.key === key) await AsyncStorage.setItem(key, text);
 }
 
+const drop = (key) => rewriteIndex((rows) => rows.filter((row) => row.key !== key));
+
 /**
  * Stores each course page and guide in a row of its own, for as long as there is room, and reads it back only when a
  * screen asks for it. `stamp` names the account and version that may read it. Answers a function that stops.
@@ -48,6 +50,7 @@ export function keepOpenedCourses(queryClient, stamp) {
   const unsubscribe = queryClient.getQueryCache().subscribe(({ type, action, query }) => {
     if (!isOpenedCourse(query)) return;
     if (type === 'added') inTurn(() => restore(query));
+    if (action?.error?.status === 404) inTurn(() => drop(rowKeyOf(query)));
     if (action?.type !== 'success') return;
     const text = JSON.stringify({ stamp, data: query.state.data, updatedAt: query.state.dataUpdatedAt });
     inTurn(() => store(rowKeyOf(query), text));
@@ -56,6 +59,14 @@ export function keepOpenedCourses(queryClient, stamp) {
     isKeeping = false;
     unsubscribe();
   };
+}
+
+/** The stored course pages that `stamp` may read, the latest first. */
+export async function listOpenedCourses(stamp) {
+  await lastChange;
+  const pages = ((await readJson(INDEX_KEY)) ?? []).filter(({ key }) => !key.includes('guide'));
+  const rows = await Promise.all(pages.map(({ key }) => readJson(key)));
+  return rows.filter((row) => row?.stamp === stamp).map(({ data }) => data);
 }
 
 export const forgetOpenedCourses = () => inTurn(() => rewriteIndex(() => []));

@@ -157,3 +157,13 @@ test('a new tee takes the stroke indexes of those it is rated for, and keeps a c
     expect((await golfer.get(`/courses/${id}`)).teeSets[2].holes[0]).toMatchObject({ par: 5, strokeIndex: 9 }),
   );
 });
+
+test('search finds a course that the golfer added', async () => {
+  const golfer = await makeGolfer();
+  await golfer.post('/courses', { ...BACK_FIELD, name: 'O’Néill’s Meadow', town: 'Kilmoor' });
+  await golfer.post('/courses', BACK_FIELD);
+  await renderApp({ golfer, path: 'courses' });
+  await fillIn('Search courses', 'kilm oneills golf club');
+  await screen.findByText('O’Néill’s Meadow');
+  expect(screen.queryByText(/Back Field|No courses found/)).toBeNull();
+});

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import styles from '../../styles/directory.styles';
-import { Button, PagedList, Stack } from '../Common';
+import { Button, Stack } from '../Common';
 import CourseCard from './CourseCard';
+import FoundCourses from './FoundCourses';
 import LocationNotice from './LocationNotice';
 import NothingFound from './NothingFound';
 import OwnCoursesLink from './OwnCoursesLink';
@@ -22,7 +23,6 @@ function MissingCourse({ name }) {
 
 export default function DirectoryList({ directory }) {
   const { courses, location, filters, order } = directory;
-  const isWholeList = courses.items.length > 0 && !courses.hasNextPage;
   const header = (
     <Stack gap="sm">
       <LocationNotice status={location.status} outcome="courses are sorted by name" />
@@ -30,15 +30,16 @@ export default function DirectoryList({ directory }) {
     </Stack>
   );
   return (
-    <PagedList
+    <FoundCourses
       // A new search starts again from the top.
       key={[filters.q, filters.country, order].join()}
       query={courses}
+      filters={filters}
       header={header}
       initialNumToRender={ONE_SCREENFUL}
       renderItem={(course) => <CourseCard course={course} />}
       whenEmpty={<NothingFound directory={directory} />}
-      {...(isWholeList && { ListFooterComponent: <MissingCourse name={filters.q} /> })}
+      footer={<MissingCourse name={filters.q} />}
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.list}
     />

@@ -2,12 +2,14 @@ import { useState } from 'react';
 import { placeOf } from '../../helpers/courseText.helper';
 import useCourseSearch from '../../hooks/useCourseSearch';
 import useDebounced from '../../hooks/useDebounced';
-import { Empty, ListRow, PagedList, SampleBadge, SearchBox, Sheet } from '../Common';
+import { Empty, ListRow, SampleBadge, SearchBox, Sheet } from '../Common';
+import FoundCourses from '../Courses/FoundCourses';
 
 /** Searches the directory and gives `onPick` the course. `header` stands above the list until something is typed. */
 export default function CoursePickerSheet({ title = 'Choose a course', header, footer, onPick, onClose }) {
   const [text, setText] = useState('');
-  const courses = useCourseSearch({ q: useDebounced(text.trim()) || undefined });
+  const filters = { q: useDebounced(text.trim()) || undefined };
+  const courses = useCourseSearch(filters);
 
   function pick(course) {
     onClose();
@@ -22,9 +24,10 @@ export default function CoursePickerSheet({ title = 'Choose a course', header, f
       footer={footer}
       pinned={<SearchBox label="Course name or place" value={text} onChange={setText} />}
     >
-      <PagedList
+      <FoundCourses
         flush
         query={courses}
+        filters={filters}
         header={text ? null : header}
         renderItem={(course) => (
           <ListRow

@@ -4,7 +4,7 @@ import useCourseSearch from '../../hooks/useCourseSearch';
 import styles from '../../styles/map.styles';
 import { Button, Notice, PagedList, QueryState, Sheet } from '../Common';
 import CourseCard from '../Courses/CourseCard';
-import NothingFound from '../Courses/NothingFound';
+import DirectoryList from '../Courses/DirectoryList';
 import TiledMap from './TiledMap';
 
 function CoursesAround({ marker: { lat, lng }, filters, onClose }) {
@@ -22,7 +22,8 @@ function CoursesAround({ marker: { lat, lng }, filters, onClose }) {
 export default function DirectoryMap({ directory }) {
   const { filters, location } = directory;
   const { everywhere, inView, markers, frame, chosen, press, setView } = useCourseMap(filters, location.position);
-  if (!frame) return <QueryState query={everywhere}>{() => <NothingFound directory={directory} />}</QueryState>;
+  // A match may have no place on the map, as a golfer's own course has none.
+  if (!frame) return <QueryState query={everywhere}>{() => <DirectoryList directory={directory} />}</QueryState>;
 
   return (
     <View style={styles.frame}>
