@@ -180,7 +180,7 @@ test('a guest signs in to review a course they played, then edits and deletes th
   await see(page, /^1 review$/);
 });
 
-test('a missing course is typed in with no signal, rated in two fields, and offered again', async () => {
+test('a missing course is typed in with no signal, rated in two fields, found again, renamed and removed', async () => {
   const golfer = await server.makeGolfer();
   const page = await openPhone({ golfer, path: 'courses' });
   await page.getByRole('searchbox').fill('Quarry Field');
@@ -220,4 +220,20 @@ test('a missing course is typed in with no signal, rated in two fields, and offe
   await page.goto(`${server.origin}/app/courses`);
   await page.getByText('Courses you added').click();
   await see(page, 'Quarry Field');
+
+  await page.reload();
+  await page.getByRole('searchbox').fill('quarry');
+  await see(page, 'Quarry Field');
+  await snap(page, 'courses-own-found');
+  await page.getByText('Quarry Field').click();
+  await page.getByText('Change name or place').click();
+  await field(page, 'Course name').fill('Quarry Hill');
+  await snap(page, 'courses-rename');
+  await button(page, 'Save course').click();
+  await see(page, 'Quarry Hill');
+  await snap(page, 'courses-own');
+  await page.getByText('Remove this course').click();
+  await button(page, 'Remove').click();
+  await see(page, 'No courses found');
+  await page.waitForFunction(() => !Object.keys(localStorage).some((key) => key.startsWith('opened-courses:')));
 });

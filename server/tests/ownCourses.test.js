@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { assertRefused, befriend, startApi } from './support/testApi.js';
 import { listCourse, plainTee } from './support/testCourses.js';
-import { startTestRound } from './support/testRounds.js';
+import { saveHole, startTestRound } from './support/testRounds.js';
 
 const { db, golfer, guest } = await startApi();
 const ownCourse = (tee) => ({ id: randomUUID(), name: 'Back Field', country: 'ie', teeSets: [plainTee(tee)] });
@@ -104,6 +104,37 @@ test('an own course is seen by whoever can see a round on it', async () => {
   await startTestRound(ann, id);
   assert.equal((await friend.get(`/courses/${id}`)).own, false);
   for (const outsider of [stranger, guest]) await assertRefused(outsider.send('GET', `/courses/${id}/guide`), 404);
+});
+
+test('only its owner renames or removes a course, and rounds and events there stay whole', async () => {
+  const [ann, friend] = [await golfer(), await golfer()];
+  await befriend(ann, friend);
+  const { id, teeSets } = await ann.post('/courses', { ...ownCourse(), town: 'Kilmoor' });
+  const event = await ann.post('/tournaments', {
+    courseId: id,
+    teeSetId: teeSets[0].id,
+    name: 'Spring Cup',
+    date: '2027-06-05',
+    format: 'stroke',
+  });
+  const card = await startTestRound(ann, id);
+  for (const { number } of teeSets[0].holes) await saveHole(ann, card, number, 5);
+  for (const step of ['finish', 'submit']) await ann.post(`/rounds/${card.id}/${step}`);
+  const record = async () => {
+    const { courseName, players } = await friend.get(`/rounds/${card.id}/live`);
+    return [courseName, players, await ann.get('/me/handicap'), (await ann.get(`/tournaments/${event.id}`)).courseName];
+  };
+  const before = await record();
+
+  const { name, town, country } = await ann.patch(`/courses/${id}`, { name: 'Top Field' });
+  assert.deepEqual([name, town, country], ['Top Field', 'Kilmoor', 'IE']);
+  await assertRefused(ann.send('PATCH', `/courses/${id}`, { name: ' ' }), 400);
+  await assertRefused(friend.send('PATCH', `/courses/${id}`, { name: 'Mine' }), 403);
+  await assertRefused(friend.send('DELETE', `/courses/${id}`), 403);
+
+  await ann.delete(`/courses/${id}`);
+  assert.deepEqual((await ann.get('/me/courses')).items, []);
+  assert.deepEqual(await record(), before);
 });
 
 test('a typed card may leave one stroke index out, or number each nine 1 to 9', async () => {

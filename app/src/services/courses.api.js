@@ -6,3 +6,5 @@ export const fetchMarkers = (view) => api.get('/courses/markers', view);
 export const fetchCourse = (courseId) => api.get(`/courses/${courseId}`);
 export const fetchGuide = (courseId) => api.get(`/courses/${courseId}/guide`);
 export const fetchOwnCourses = () => api.get('/me/courses');
+export const patchOwnCourse = (courseId, details) => api.patch(`/courses/${courseId}`, details);
+export const removeOwnCourse = (courseId) => api.delete(`/courses/${courseId}`);

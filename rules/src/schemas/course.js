@@ -96,11 +96,14 @@ export const ratedTeeSchema = teeSetSchema.refine((tee) => tee.courseRating != n
   error: 'Enter the course rating.',
 });
 
-export const ownCourseSchema = z.object({
-  id: id.optional(),
+export const courseDetailsSchema = z.object({
   name: requiredText("the course's name", 200),
   country,
   town: z.string().trim().max(100, 'Keep the town to 100 characters.').nullish(),
+});
+
+export const ownCourseSchema = courseDetailsSchema.extend({
+  id: id.optional(),
   teeSets: z
     .array(teeSetSchema)
     .min(1, 'Add at least one tee.')

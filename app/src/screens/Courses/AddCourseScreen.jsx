@@ -1,7 +1,7 @@
-import { ownCourseSchema } from '@golf-community/rules/schemas/course';
+import { courseDetailsSchema } from '@golf-community/rules/schemas/course';
 import { Button, Notice, Page } from '../../components/Common';
+import OwnCourseFields from '../../components/Courses/OwnCourseFields';
 import TeeFields from '../../components/Courses/TeeFields';
-import { CountryField, FormField } from '../../components/Form';
 import { showToast } from '../../helpers/toast.helper';
 import useDiscardWarning from '../../hooks/useDiscardWarning';
 import useFormSave from '../../hooks/useFormSave';
@@ -10,12 +10,10 @@ import useSchemaForm from '../../hooks/useSchemaForm';
 import useSession from '../../hooks/useSession';
 import useTeeForm from '../../hooks/useTeeForm';
 
-const detailsSchema = ownCourseSchema.omit({ teeSets: true });
-
 /** Opens the new course's page, or with `returnTo` goes back to that route with the new `courseId`. */
 export default function AddCourseScreen({ navigation, route }) {
   const { name = '', returnTo } = route.params ?? {};
-  const form = useSchemaForm(detailsSchema, { name, town: '', country: useSession().user.country });
+  const form = useSchemaForm(courseDetailsSchema, { name, town: '', country: useSession().user.country });
   const teeForm = useTeeForm();
   const allowLeaving = useDiscardWarning([form.formState.isDirty, teeForm.formState.isDirty].includes(true));
   const { addCourse } = useOwnCards();
@@ -36,9 +34,7 @@ export default function AddCourseScreen({ navigation, route }) {
         icon="lock-outline"
         message="Only you and those who see your rounds there will see it. It needs no signal."
       />
-      <FormField form={form} name="name" label="Course name" autoCapitalize="words" />
-      <FormField form={form} name="town" label="Town" hint="Optional." autoCapitalize="words" />
-      <FormField form={form} name="country" as={CountryField} />
+      <OwnCourseFields form={form} />
       <TeeFields form={teeForm} />
     </Page>
   );

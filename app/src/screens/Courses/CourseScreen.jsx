@@ -4,6 +4,7 @@ import CourseActions from '../../components/Courses/CourseActions';
 import CourseDetails from '../../components/Courses/CourseDetails';
 import CourseHero from '../../components/Courses/CourseHero';
 import GuidePreview from '../../components/Courses/GuidePreview';
+import OwnCourseUpkeep from '../../components/Courses/OwnCourseUpkeep';
 import ReviewsPreview from '../../components/Courses/ReviewsPreview';
 import TeeList from '../../components/Courses/TeeList';
 import useCourse from '../../hooks/useCourse';
@@ -22,6 +23,7 @@ export default function CourseScreen({ route }) {
             <TeeList course={course} />
             {course.listed && <ReviewsPreview course={course} />}
             <CourseDetails course={course} />
+            {course.own && <OwnCourseUpkeep course={course} />}
           </>
         )}
       </QueryState>

@@ -30,6 +30,30 @@ export async function createOwnCourse(tx, userId, { id = randomUUID(), name, cou
   return course;
 }
 
+async function findOwnCourse(tx, userId, courseId) {
+  const course = found(await findCourse(tx, courseId, userId), 'course');
+  if (!course.own) throw notAllowed('That course is not yours to change.');
+  return course;
+}
+
+export async function changeOwnCourse(tx, userId, courseId, changes) {
+  const { name, country, town } = { ...(await findOwnCourse(tx, userId, courseId)), ...changes };
+  await tx.run(`update courses set (name, country, town) = ($3, $4, nullif($5, '')) where id = $1 and owner_id = $2`, [
+    courseId,
+    userId,
+    name,
+    country,
+    town,
+  ]);
+  return findOwnCourse(tx, userId, courseId);
+}
+
+/** Rounds and tournaments there keep its name and their own copies of its tees. */
+export async function removeOwnCourse(tx, userId, courseId) {
+  await findOwnCourse(tx, userId, courseId);
+  await tx.run('delete from courses where id = $1 and owner_id = $2', [courseId, userId]);
+}
+
 /** On the golfer's own course the tee joins the card; on any other it is theirs alone. */
 export async function saveOwnTee(tx, userId, courseId, tee) {
   const course = found(await findCourse(tx, courseId, userId), 'course');

@@ -1,11 +1,18 @@
-import { ownCourseSchema, teeSetSchema } from '@golf-community/rules/schemas/course';
+import { courseDetailsSchema, ownCourseSchema, teeSetSchema } from '@golf-community/rules/schemas/course';
 import { id } from '@golf-community/rules/schemas/fields';
 import { wholeList } from '../../http/paging.js';
 import { found } from '../../http/refusals.js';
-import { idParams, listOf } from '../../http/shapes.js';
+import { done, idParams, listOf } from '../../http/shapes.js';
 import directoryRoutes from './directoryRoutes.js';
 import guideRoutes from './guideRoutes.js';
-import { createOwnCourse, listOwnCourses, removeOwnTee, saveOwnTee } from './ownCourses.js';
+import {
+  changeOwnCourse,
+  createOwnCourse,
+  listOwnCourses,
+  removeOwnCourse,
+  removeOwnTee,
+  saveOwnTee,
+} from './ownCourses.js';
 import { course, courseSummary } from './shapes.js';
 import { findCourse } from './store.js';
 
@@ -28,6 +35,28 @@ export default async function courseRoutes(app) {
     '/courses',
     { schema: { summary: 'Add a course of your own', body: ownCourseSchema, response: { 200: course } } },
     ({ userId, body }) => db.transaction((tx) => createOwnCourse(tx, userId, body)),
+  );
+
+  app.patch(
+    '/courses/:id',
+    {
+      schema: {
+        summary: 'Rename a course of your own, or change its place',
+        params: idParams,
+        body: courseDetailsSchema.partial(),
+        response: { 200: course },
+      },
+    },
+    ({ userId, params, body }) => db.transaction((tx) => changeOwnCourse(tx, userId, params.id, body)),
+  );
+
+  app.delete(
+    '/courses/:id',
+    { schema: { summary: 'Remove a course of your own', params: idParams, response: { 200: done } } },
+    async ({ userId, params }) => {
+      await db.transaction((tx) => removeOwnCourse(tx, userId, params.id));
+      return {};
+    },
   );
 
   app.get(
