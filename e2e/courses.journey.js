@@ -68,6 +68,13 @@ test('the map leads to a course and calls no map service', async () => {
   assert.deepEqual(elsewhere, []);
 });
 
+test('the map marks the golfer once they ask', async () => {
+  const page = await openPhone({ path: 'courses', geolocation: BANGKOK });
+  await button(page, 'Show map').click();
+  await button(page, 'Show where I am').click();
+  await figure(page, 'You are here');
+});
+
 test('a golfer sees their strokes and record, and with no signal reads the guide and writes a note', async () => {
   const golfer = await server.makeGolfer();
   for (const overPar of [1, 1, 2]) {

@@ -80,6 +80,11 @@ test('the map finds a course on the bundled tiles', async () => {
     fireEvent(map(), 'press', map().props.markers[0]);
   }
   expect(await screen.findByText('Port Gannet, United Kingdom')).toBeOnTheScreen();
+
+  allowLocation({ latitude: 56, longitude: -3 });
+  await press('Show where I am');
+  if (Platform.OS === 'ios') await screen.findByLabelText('You are here');
+  else await waitFor(() => expect(map().props.position).toEqual({ lat: 56, lng: -3 }));
 });
 
 test('the guide swipes to the next hole, and measures to the green only until asked to stop', async () => {

@@ -2,9 +2,10 @@ import { View } from 'react-native';
 import useCourseMap from '../../hooks/useCourseMap';
 import useCourseSearch from '../../hooks/useCourseSearch';
 import styles from '../../styles/map.styles';
-import { Button, Notice, PagedList, QueryState, Sheet } from '../Common';
+import { Button, IconButton, Notice, PagedList, QueryState, Sheet } from '../Common';
 import CourseCard from '../Courses/CourseCard';
 import DirectoryList from '../Courses/DirectoryList';
+import LocationNotice from '../Courses/LocationNotice';
 import TiledMap from './TiledMap';
 
 function CoursesAround({ marker: { lat, lng }, filters, onClose }) {
@@ -20,7 +21,7 @@ function CoursesAround({ marker: { lat, lng }, filters, onClose }) {
 }
 
 export default function DirectoryMap({ directory }) {
-  const { filters, location } = directory;
+  const { filters, location, setOrder } = directory;
   const { everywhere, inView, markers, frame, chosen, press, setView } = useCourseMap(filters, location.position);
   // A match may have no place on the map, as a golfer's own course has none.
   if (!frame) return <QueryState query={everywhere}>{() => <DirectoryList directory={directory} />}</QueryState>;
@@ -30,12 +31,22 @@ export default function DirectoryMap({ directory }) {
       <TiledMap
         markers={markers}
         frame={frame}
+        position={location.position}
         chosenId={chosen?.course?.id ?? null}
         onView={setView}
         onPress={press}
         dom={{ scrollEnabled: false }}
       />
+      {location.status === 'off' && (
+        <IconButton
+          icon="crosshairs-gps"
+          label="Show where I am"
+          onPress={() => setOrder('distance')}
+          style={styles.locate}
+        />
+      )}
       <View style={styles.overlay}>
+        <LocationNotice status={location.status} outcome="you are not on the map" onDismiss={() => setOrder('name')} />
         {chosen?.course && <CourseCard course={chosen.course} />}
         {inView.isError && (
           <Notice tint="warning" message="The courses here could not be loaded.">

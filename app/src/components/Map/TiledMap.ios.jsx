@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import MapView, { Marker, UrlTile } from 'react-native-maps';
-import { MAP_ZOOM } from '../../constants/map.constants';
+import { GOLFER_MARK, MAP_ZOOM } from '../../constants/map.constants';
 import { markerFace, regionOfBounds, viewOfRegion } from '../../helpers/mapView.helper';
 import { unpackTiles } from '../../helpers/tileFiles.helper';
 import layout from '../../styles/layout.styles';
@@ -9,7 +9,7 @@ import styles from '../../styles/map.styles';
 import { Text } from '../Common';
 
 /** Apple's map view, with the bundled tiles in place of Apple's own. */
-export default function TiledMap({ markers, frame, chosenId, onView, onPress }) {
+export default function TiledMap({ markers, frame, position, chosenId, onView, onPress }) {
   const map = useRef(null);
   const { width } = useWindowDimensions();
   const [urlTemplate] = useState(unpackTiles);
@@ -33,6 +33,13 @@ export default function TiledMap({ markers, frame, chosenId, onView, onPress }) 
       onPress={({ nativeEvent }) => nativeEvent.action !== 'marker-press' && onPress(null)}
     >
       <UrlTile urlTemplate={urlTemplate} maximumNativeZ={MAP_ZOOM.drawn} shouldReplaceMapContent />
+      {position && (
+        <Marker coordinate={{ latitude: position.lat, longitude: position.lng }} zIndex={-1}>
+          <View accessible role="img" aria-label={GOLFER_MARK.label} style={styles.golfer}>
+            <View style={styles.golferDot} />
+          </View>
+        </Marker>
+      )}
       {markers.map((marker) => {
         const { key, label, text, size } = markerFace(marker);
         const look = [

@@ -4,7 +4,7 @@ import L from 'leaflet';
 import 'leaflet/dist/leaflet.css';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import TILES from '../../../assets/map-tiles.json';
-import { MAP_SEA, MAP_ZOOM, WHOLE_WORLD } from '../../constants/map.constants';
+import { GOLFER_MARK, MAP_SEA, MAP_ZOOM, WHOLE_WORLD } from '../../constants/map.constants';
 import { markerFace } from '../../helpers/mapView.helper';
 import { colors } from '../../theme/colors';
 import { size } from '../../theme/shape';
@@ -42,11 +42,18 @@ function pinFor(marker, chosenId) {
   return L.marker(marker, { icon, title: label });
 }
 
+/** Beneath the pins, and wider than a course's, so that it shows without hiding one. */
+function golferAt(position) {
+  const html = `<span role="img" aria-label="${GOLFER_MARK.label}"></span>`;
+  const icon = L.divIcon({ html, className: 'golfer', iconSize: [GOLFER_MARK.size, GOLFER_MARK.size] });
+  return L.marker(position, { icon, interactive: false, keyboard: false, zIndexOffset: -1000 });
+}
+
 /**
  * Leaflet, for the browser and, in a web view, for Android, whose own map needs a Google key. Props cross to the web
  * view as JSON, so `frame` is compared by its figures.
  */
-export default function TiledMap({ markers, frame, chosenId, onView, onPress }) {
+export default function TiledMap({ markers, frame, position, chosenId, onView, onPress }) {
   const element = useRef(null);
   const map = useRef(null);
   const { south, west, north, east } = frame;
@@ -85,6 +92,11 @@ export default function TiledMap({ markers, frame, chosenId, onView, onPress }) 
     pins.addTo(map.current);
     return () => pins.remove();
   }, [markers, chosenId]);
+
+  useEffect(() => {
+    const mark = position && golferAt(position).addTo(map.current);
+    return () => mark?.remove();
+  }, [position]);
 
   return <div ref={element} className="tiled-map" role="region" aria-label="Map of courses" style={FILL} />;
 }

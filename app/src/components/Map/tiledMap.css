@@ -26,6 +26,14 @@
   background: var(--sky);
 }
 
+.tiled-map .golfer span {
+  position: absolute;
+  inset: 0;
+  border: 2px solid var(--bad);
+  border-radius: 50%;
+  background: radial-gradient(var(--bad) 6px, transparent 7px);
+}
+
 .tiled-map.leaflet-container .leaflet-bar {
   border: 1px solid var(--rule);
   border-radius: 12px;
