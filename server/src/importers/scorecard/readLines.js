@@ -44,6 +44,7 @@ const isGenderAlone = ({ kind, gender, tee }) => kind === 'tee' && gender && !te
 /** A merged cell is saved in its first column alone: "Men" spans "Rating, Slope", and "Rating" spans "Men, Women". */
 function underSpans(slots, above) {
   return slots.map((slot, at) => {
+    if (!isRatingKind(slot) && !isGenderAlone(slot)) return slot;
     const span = readLabel(above.slice(0, at + 1).findLast(Boolean) ?? '', true);
     if (isRatingKind(slot) && !span.tee) return { ...slot, gender: slot.gender ?? span.gender };
     return isGenderAlone(slot) && isRatingKind(span) ? { ...slot, kind: span.kind } : slot;
