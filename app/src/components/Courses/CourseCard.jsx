@@ -41,7 +41,7 @@ export default function CourseCard({ course, onOpen }) {
             </Text>
           ) : null}
           {course.bookable && <Badge label="Tee times" tint="accent" />}
-          {course.listed === false && <Badge label="Yours" />}
+          {(course.own ?? course.listed === false) && <Badge label="Yours" />}
           {course.sample && <SampleBadge />}
         </Row>
       </Stack>
