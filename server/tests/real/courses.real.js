@@ -92,6 +92,21 @@ test('a name with one typo is found', async () => {
   }
 });
 
+test('short forms and words run together find their courses', async () => {
+  const wanted = {
+    'ft myers': /Fort Myers/,
+    'mt. hood': /Mount Hood/,
+    pebblebeach: /Pebble Beach/,
+    eaglecreek: /Eagle Creek/,
+  };
+  for (const [typed, name] of Object.entries(wanted)) assert.match((await search(typed))[0].name, name);
+});
+
+test("Bethpage Red has no card, but offers 18 pars that make its total's 70", async () => {
+  const { teeSets, knownHoles } = await guest.get(`/courses/${(await search('Red At Bethpage'))[0].id}`);
+  assert.deepEqual([teeSets, total({ holes: knownHoles }, 'par')], [[], 70]);
+});
+
 test('College Fields has five tees, and Blue is 6,522 yards, 71.9/128, par 71', async () => {
   const tees = await importCard('college-fields', 'College Fields');
   assert.deepEqual(
