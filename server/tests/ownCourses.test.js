@@ -131,6 +131,7 @@ test('only its owner renames or removes a course, and rounds and events there st
   await assertRefused(ann.send('PATCH', `/courses/${id}`, { name: ' ' }), 400);
   await assertRefused(friend.send('PATCH', `/courses/${id}`, { name: 'Mine' }), 403);
   await assertRefused(friend.send('DELETE', `/courses/${id}`), 403);
+  await assertRefused(ann.send('DELETE', `/courses/${await listCourse(db)}`), 403);
 
   await ann.delete(`/courses/${id}`);
   assert.deepEqual((await ann.get('/me/courses')).items, []);
