@@ -32,10 +32,16 @@ export function completedTee(event, tee, given) {
   return { ...completed, ...given, id: tee.id };
 }
 
+/** The organiser's own copy of a listed tee that the event has fills that tee's gaps, rather than standing beside it. */
+function asInEvent(event, { listedTee, ...tee }) {
+  return event.tees.some(({ id }) => id === listedTee?.id) ? withGapsFilled(listedTee, tee, 'before_play') : tee;
+}
+
 /** The tees of an event yet to start, as its course has them now. What the organiser added, and any tee in use, stay. */
 export function refreshedTees(event, courseTees) {
   const current = courseTees
     .filter((tee) => tee.holes.length === event.tees[0].holes.length)
+    .map((tee) => asInEvent(event, tee))
     .map((tee) => withGapsFilled(tee, event.tees.find(({ id }) => id === tee.id) ?? tee, 'before_play'));
   const gone = teesInUse(event).filter((tee) => !current.some(({ id }) => id === tee.id));
   return [...current, ...gone];

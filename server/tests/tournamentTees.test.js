@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { saveTeeSets } from '../src/features/courses/teeSets.js';
 import { assertRefused, startApi } from './support/testApi.js';
@@ -34,6 +35,15 @@ test("saving an event before play takes the course's tees afresh, and keeps a ra
   await onCourse({ id: day.event.teeSetId, ...HARD });
   assert.deepEqual(await afterSaving(), ['White,113', 16]);
   await assertRefused(completeTee(day, HARD), 409, /Only a missing rating/);
+});
+
+test("a rating that the organiser adds on the course page reaches the event's tee, which is listed once", async () => {
+  const day = await startTestEvent(api, [{ name: 'Bob', declaredIndex: 18 }], { teeSets: [plainTee(UNRATED)] });
+  await day.startFlight(day.entries);
+  await day.organiser.put(`/courses/${day.course.id}/tees/${randomUUID()}`, plainTee(HARD));
+  const { tees } = await day.organiser.patch(day.url, {});
+  assert.deepEqual(columns(tees, 'id', 'slope'), [[day.event.teeSetId, 140]]);
+  assert.equal((await day.board())[0].playingHandicap, 24);
 });
 
 test('a rating and stroke indexes added after the finish let cards be submitted, and change no result', async () => {

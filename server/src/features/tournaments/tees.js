@@ -5,10 +5,12 @@ import { teeCopy } from '../rounds/startRound.js';
 import { changeLines } from './lines.js';
 import { listEntries } from './store.js';
 
+const copyWithListed = (tee) => ({ ...teeCopy(tee), ...(tee.listedTee && { listedTee: teeCopy(tee.listedTee) }) });
+
 /** What an event that has not started would play from, were it made today. */
 export async function currentTees(tx, event, entries) {
   const course = await findCourse(tx, event.courseId, event.organiserId);
-  return course ? refreshedTees({ ...event, entries }, course.teeSets.map(teeCopy)) : event.tees;
+  return course ? refreshedTees({ ...event, entries }, course.teeSets.map(copyWithListed)) : event.tees;
 }
 
 /** Adds the rating or stroke indexes that a card needs to be submitted, to the event's tee and every line on it. */
