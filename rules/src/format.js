@@ -22,3 +22,5 @@ export function formatToPar(toPar, decimals = 0) {
   if (toPar === 0) return 'E';
   return `${toPar > 0 ? '+' : '−'}${Math.abs(toPar).toFixed(decimals)}`;
 }
+
+export const namedHoles = (holes) => `${holes.length === 1 ? 'hole' : 'holes'} ${holes.join(', ')}`;

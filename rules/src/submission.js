@@ -1,6 +1,5 @@
+import { namedHoles } from './format.js';
 import { hasStrokeIndexes, isRated } from './tees.js';
-
-export const namedHoles = (holes) => `${holes.length === 1 ? 'hole' : 'holes'} ${holes.join(', ')}`;
 
 /** Why a Card's player cannot submit for handicap, as `{ code, message, holes? }`, or null when they can. */
 export function submitProblem(player) {

@@ -1,4 +1,4 @@
-import { formatToPar } from '@golf-community/rules/format';
+import { formatToPar, namedHoles } from '@golf-community/rules/format';
 import { lineOf } from '@golf-community/rules/roundRights';
 import { dotted, formatLength } from './courseText.helper';
 
@@ -46,10 +46,7 @@ export function totalText({ thru, gross, toPar, points }, game) {
 
 export const pickUpsText = (pickUps) => (pickUps > 0 ? counted(pickUps, 'pick-up') : null);
 
-export const holesText = (numbers) =>
-  numbers.length > 4
-    ? counted(numbers.length, 'hole')
-    : `${numbers.length === 1 ? 'hole' : 'holes'} ${numbers.join(', ')}`;
+export const holesText = (numbers) => (numbers.length > 4 ? counted(numbers.length, 'hole') : namedHoles(numbers));
 
 export function strokesEntered({ strokes, cleared }) {
   if (cleared) return 'No score';

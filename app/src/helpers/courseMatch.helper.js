@@ -1,12 +1,11 @@
 import { placeOf } from './courseText.helper';
+import { plain } from './textSearch.helper';
 
 const COMMON_WORDS = ['the', 'and', 'at', 'of', 'gc', 'cc', 'golf', 'club', 'course', 'country', 'links'];
 
 const wordsOf = (text) =>
-  text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f'’]/g, '')
+  plain(text)
+    .replace(/['’]/g, '')
     .split(/[\s!-/:-@–]+/)
     .filter(Boolean);
 

@@ -1,4 +1,4 @@
-const plain = (text) =>
+export const plain = (text) =>
   text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')

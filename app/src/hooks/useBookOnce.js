@@ -1,6 +1,6 @@
-import { useRef, useState } from 'react';
-import { newId } from '../helpers/id.helper';
+import { useState } from 'react';
 import { bookSlot } from '../services/teeTimes.api';
+import useDraftId from './useDraftId';
 import usePreference from './usePreference';
 
 const MAX_REMEMBERED = 10;
@@ -12,14 +12,14 @@ const MAX_REMEMBERED = 10;
 export default function useBookOnce(slotId) {
   const [unanswered, setUnanswered] = usePreference('unansweredBookings', []);
   const [earlierId] = useState(unanswered.find((sent) => sent.slotId === slotId)?.id);
-  const id = useRef(earlierId);
+  const sendWithId = useDraftId(earlierId);
   const others = unanswered.filter((sent) => sent.slotId !== slotId);
 
   async function book(request) {
-    const sent = { slotId, id: (id.current ??= newId()) };
-    setUnanswered([sent, ...others].slice(0, MAX_REMEMBERED));
-    const booking = await bookSlot({ ...request, ...sent });
-    id.current = null;
+    const booking = await sendWithId({ ...request, slotId }, (sent) => {
+      setUnanswered([{ slotId, id: sent.id }, ...others].slice(0, MAX_REMEMBERED));
+      return bookSlot(sent);
+    });
     setUnanswered(others);
     // The earlier try's booking has since been cancelled, so this is a new one.
     return booking.status === 'cancelled' ? book(request) : booking;

@@ -1,7 +1,7 @@
-import { formatHandicap } from '@golf-community/rules/format';
+import { formatHandicap, namedHoles } from '@golf-community/rules/format';
 import { ROUNDS_FOR_AN_INDEX } from '@golf-community/rules/handicap';
 import { isClosedTo, isOrganiser } from '@golf-community/rules/roundRights';
-import { namedHoles, submitProblem } from '@golf-community/rules/submission';
+import { submitProblem } from '@golf-community/rules/submission';
 import { useNavigation } from '@react-navigation/native';
 import { dotted } from '../../helpers/courseText.helper';
 import { formatDifferential } from '../../helpers/handicapText.helper';

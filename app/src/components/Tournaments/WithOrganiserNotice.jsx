@@ -1,5 +1,5 @@
+import { namedHoles } from '@golf-community/rules/format';
 import { isClosedTo, takesPart } from '@golf-community/rules/roundRights';
-import { namedHoles } from '@golf-community/rules/submission';
 import useSession from '../../hooks/useSession';
 import { Notice } from '../Common';
 

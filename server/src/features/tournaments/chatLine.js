@@ -9,6 +9,7 @@ const PICTURES = /\p{Extended_Pictographic}|\p{Emoji_Modifier}|\p{Cf}|\uFE0F/gu;
 
 const HANDICAP_WORD = /handicap|hdcp|h['’/]?cap|hcp|h\/?c/.source;
 const COURSE_LABEL = String.raw`(?:playing|course) (?:${HANDICAP_WORD})|[pc]h`;
+const ONLY_COURSE_LABEL = new RegExp(`^(?:${COURSE_LABEL})$`, 'i');
 const LABEL = String.raw`${COURSE_LABEL}|(?:(?:${HANDICAP_WORD}|whs) )?index|${HANDICAP_WORD}|whs|(?<!-)h\.?i|(?:play(?:s|ing) )?off`;
 // A dash that touches the name, or stands alone, is a separator. One that touches only the figure is a minus sign.
 const SEPARATOR = /[\s,;:([/=|@]|(?<=\p{L})[-–—](?!\s)|[-–—](?=\s)/u.source;
@@ -38,7 +39,7 @@ const TITLE = new RegExp(
 export const isTitle = (text) => TITLE.test(text);
 
 function doubtAbout(name, label = '') {
-  if (new RegExp(`^(?:${COURSE_LABEL})$`, 'i').test(label)) return notAnIndex(label);
+  if (ONLY_COURSE_LABEL.test(label)) return notAnIndex(label);
   if (label === 'Hi') return '"Hi" could be part of the name. Write "hcp" before the figure.';
   return MORE_THAN_A_NAME.test(name) ? 'Give just a name and a handicap, or add a heading row.' : undefined;
 }

@@ -59,7 +59,7 @@ export async function createEvent(tx, request, userId) {
 /** Until play starts, every save takes the course's tees afresh. */
 export async function changeEvent(tx, before, changes) {
   const isOpen = before.status === 'open';
-  const entries = await listEntries(tx, before.id);
+  const entries = isOpen ? await listEntries(tx, before.id) : [];
   const changed = { ...before, ...changes };
   const event = isOpen ? { ...changed, tees: await currentTees(tx, changed, entries) } : changed;
   const changesStrokes = ['teeSetId', 'format', 'allowance'].some((field) => event[field] !== before[field]);
