@@ -7,7 +7,7 @@ import { configure } from '@testing-library/react-native';
 for (const file of readdirSync(join(__dirname, 'device'))) require(`./device/${file}`);
 
 // A lazy screen is compiled on first use, which is slow with a cold cache on a busy machine.
-configure({ asyncUtilTimeout: 120_000 });
+configure({ asyncUtilTimeout: 15_000 });
 
 // A real server answers whenever it likes, so updates cannot all be wrapped in act().
 const logError = console.error;

@@ -7,7 +7,8 @@ const publicPage = { config: { guest: true, rateLimit: false }, schema: { hide: 
 
 /** Serves the app's web build. Its bundles and assets have hashed names; every other path is a screen. */
 export async function webApp(app) {
-  await app.register(serveFiles, { root: WEB_BUILD, serve: false, preCompressed: true });
+  // The API runs without a web build, so a missing one is no cause for a warning.
+  await app.register(serveFiles, { root: WEB_BUILD, serve: false, preCompressed: true, suppressWarning: true });
 
   app.get('/', publicPage, (_request, reply) => reply.redirect('/app/'));
   // A phone's video player takes no data URL, as the sample pictures are.
