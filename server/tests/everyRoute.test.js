@@ -8,6 +8,7 @@ const table = routeTable(world);
 
 const allBut = (...left) => CALLERS.filter((caller) => !left.includes(caller));
 const IN_CIRCLE = ['friend', 'owner'];
+const IN_FIELD = ['disqualified', ...IN_CIRCLE];
 
 /** What is searched for in every answer, exactly who finds it, and any route whose purpose is to show it. */
 const SECRETS = [
@@ -17,14 +18,14 @@ const SECRETS = [
   ["the owner's own course", 'Hidden course', ['owner']],
   ['a booking', world.booking.id, ['owner']],
   ['a private round', world.privateRound.id, ['owner']],
-  ["the owner's index", '":31.7', IN_CIRCLE],
+  ["the owner's index", '":31.7', IN_FIELD],
   ['a round in play', 'Partner in play', IN_CIRCLE],
   ['a post to friends', 'For friends', IN_CIRCLE],
   ["that post's photo", world.photo, IN_CIRCLE],
   ['a post to a group', 'For members', IN_CIRCLE],
-  ["a tournament's code", world.event.joinCode, IN_CIRCLE],
-  ["a tournament's players", 'Entrant A', IN_CIRCLE],
-  ["the owner's avatar", world.avatar, allBut('guest', 'blocked')],
+  ["a tournament's code", world.event.joinCode, IN_FIELD],
+  ["a tournament's players", 'Entrant A', IN_FIELD],
+  ["the owner's avatar", world.avatar, allBut('guest', 'blocked', 'formerPartner')],
   ["the owner's id", world.owner.id, allBut('blocked')],
   ["the owner's name", 'Sample Owner', allBut('blocked')],
   ["the blocked golfer's id", world.blocked.id, allBut('owner'), 'GET /blocks'],
@@ -37,7 +38,7 @@ const SECRETS = [
 
 const answers = [];
 for (const row of table) {
-  for (const caller of CALLERS) {
+  for (const caller of Object.keys(row.statuses)) {
     const { status, body } = await sendRow(world[caller], row);
     answers.push({ row, caller, status, text: Buffer.isBuffer(body) ? body.toString() : JSON.stringify(body) });
     if (row.method !== 'GET' && status === 200) await world.reset();

@@ -3,20 +3,42 @@ import { plainTee } from './testCourses.js';
 import { uploadForm } from './testMedia.js';
 import { PARS } from './testRounds.js';
 
-export const CALLERS = ['guest', 'stranger', 'pending', 'friend', 'blocked', 'owner'];
+/** Each caller in the world, and whose status they get in a row that does not name them: the first that it does name. */
+const TREATED_AS = {
+  guest: [],
+  stranger: ['golfer'],
+  pending: ['golfer'],
+  removed: ['golfer'],
+  disqualified: ['entrant', 'golfer'],
+  formerPartner: ['blocked', 'golfer'],
+  friend: ['entrant', 'golfer'],
+  blocked: ['golfer'],
+  owner: ['golfer'],
+};
+export const CALLERS = Object.keys(TREATED_AS);
 
-// The status that each caller gets, in that order. 404 is for what is not theirs to know of; 403 for what they only see.
-const ANYONE = [200, 200, 200, 200, 200, 200];
-const GOLFERS = [401, 200, 200, 200, 200, 200];
-const UNBLOCKED = [401, 200, 200, 200, 404, 200];
-const MEMBERS = [401, 403, 403, 200, 200, 200];
-const CIRCLE = [401, 404, 404, 200, 404, 200];
-const OWNER_IN_CIRCLE = [401, 404, 404, 403, 404, 200];
-const OWNER_IN_PUBLIC = [401, 403, 403, 403, 404, 200];
-const OWNER_ALONE = [401, 404, 404, 404, 404, 200];
-const ID_TAKEN = [401, 409, 409, 409, 409, 200];
-const ANSWERER = [401, 404, 403, 404, 404, 200];
-const REDIRECT = [302, 302, 302, 302, 302, 302];
+// Away from play these are one more stranger or blocked golfer, and every write that succeeds has to be undone.
+const PLAYERS_ONLY = ['removed', 'disqualified', 'formerPartner'];
+const isAsked = (caller, method, path) =>
+  method === 'GET' || /^\/(rounds|tournaments)/.test(path) || !PLAYERS_ONLY.includes(caller);
+
+// 404 is for what is not theirs to know of; 403 for what they only see.
+const ANYONE = { anyone: 200 };
+const GOLFERS = { anyone: 401, golfer: 200 };
+const UNBLOCKED = { ...GOLFERS, blocked: 404 };
+const ownerElse = (golfer) => ({ ...GOLFERS, golfer, owner: 200 });
+const OWNER_ALONE = ownerElse(404);
+const CIRCLE = { ...OWNER_ALONE, friend: 200 };
+const OWNER_IN_CIRCLE = { ...OWNER_ALONE, friend: 403 };
+const OWNER_IN_PUBLIC = { ...ownerElse(403), blocked: 404 };
+const MEMBERS = { ...ownerElse(403), friend: 200, blocked: 200, formerPartner: 403 };
+const PARTNERS = { ...OWNER_IN_CIRCLE, formerPartner: 200 };
+const FIELD = { ...OWNER_ALONE, entrant: 200 };
+const ORGANISER = { ...OWNER_ALONE, entrant: 403 };
+const ID_TAKEN = ownerElse(409);
+const ANSWERER = { ...OWNER_ALONE, pending: 403 };
+const HIDDEN = { anyone: 404, owner: 200 };
+const REDIRECT = { anyone: 302 };
 
 /** The web build's files, which hold no data and may not have been built. */
 export const STATIC_ROUTES = ['GET /app/*', 'GET /samples/*'];
@@ -46,13 +68,13 @@ const rowsFor = (w, at = (thing, body) => ({ id: thing.id, body })) => [
 
   ['GET /golfers', GOLFERS, { query: { q: 'sample' } }],
   ['GET /friendships', GOLFERS],
-  ['POST /friendships', [401, 200, 200, 200, 404, 400], { body: { toId: w.owner.id } }],
+  ['POST /friendships', { ...UNBLOCKED, owner: 400 }, { body: { toId: w.owner.id } }],
   ['POST /friendships/:id/accept', ANSWERER, at(w.friendRequest)],
   ['POST /friendships/:id/decline', ANSWERER, at(w.friendRequest)],
   ['DELETE /friendships/:id', CIRCLE, at(w.friendship)],
-  ['POST /reports', [401, 404, 404, 200, 404, 400], { body: { kind: 'comment', subjectId: w.comment.id, reason: 'spam' } }],
+  ['POST /reports', { ...CIRCLE, owner: 400 }, { body: { kind: 'comment', subjectId: w.comment.id, reason: 'spam' } }],
   ['GET /blocks', GOLFERS],
-  ['PUT /blocks/:id', [401, 200, 200, 200, 200, 400], at(w.owner)],
+  ['PUT /blocks/:id', { ...GOLFERS, owner: 400 }, at(w.owner)],
   ['DELETE /blocks/:id', GOLFERS, at(w.blocked)],
 
   ['GET /courses', ANYONE, { query: { lat: 56, lng: -3 } }],
@@ -60,15 +82,15 @@ const rowsFor = (w, at = (thing, body) => ({ id: thing.id, body })) => [
   ['GET /courses/countries', ANYONE],
   ['GET /courses/markers', ANYONE, { query: { south: -80, north: 80, west: -180, east: 180, zoom: 2 } }],
   ['GET /courses/:id', ANYONE, at(w.course)],
-  ['GET /courses/:id', [404, 404, 404, 404, 404, 200], at(w.ownCourse)],
+  ['GET /courses/:id', HIDDEN, at(w.ownCourse)],
   ['GET /courses/:id/guide', ANYONE, at(w.course)],
-  ['GET /courses/:id/guide', [404, 404, 404, 404, 404, 200], at(w.ownCourse)],
+  ['GET /courses/:id/guide', HIDDEN, at(w.ownCourse)],
   ['GET /me/courses', GOLFERS],
   ['POST /courses', GOLFERS, { body: { name: 'Sample Park', country: 'GB', teeSets: [plainTee()] } }],
   ['POST /courses', ID_TAKEN, { body: { id: w.ownCourse.id, name: 'Sample Park', country: 'GB', teeSets: [plainTee()] } }],
   ['PATCH /courses/:id', OWNER_ALONE, at(w.ownCourse, { town: 'Saltby' })],
   ['DELETE /courses/:id', OWNER_ALONE, at(w.ownCourse)],
-  ['PUT /courses/:id/tees/:teeSetId', [401, 403, 403, 403, 403, 200], { ...at(w.course, plainTee()), teeSetId: w.ownTeeId }],
+  ['PUT /courses/:id/tees/:teeSetId', ownerElse(403), { ...at(w.course, plainTee()), teeSetId: w.ownTeeId }],
   ['DELETE /courses/:id/tees/:teeSetId', GOLFERS, { ...at(w.course), teeSetId: w.ownTeeId }],
   ['PUT /courses/:id/holes/:number/note', GOLFERS, { ...at(w.course, { text: 'Aim left' }), number: 1 }],
   ['GET /courses/:id/reviews', ANYONE, at(w.course)],
@@ -106,6 +128,14 @@ const rowsFor = (w, at = (thing, body) => ({ id: thing.id, body })) => [
   ['POST /rounds/:id/withdraw', OWNER_IN_CIRCLE, at(w.submitted)],
   ['POST /rounds/:id/share', OWNER_IN_CIRCLE, at(w.round, { taggedUserIds: [w.friend.id] })],
 
+  ['GET /rounds/:id/live', { ...PARTNERS, friend: 200 }, at(w.partnerRound)],
+  ['PUT /rounds/:id/holes/:n', PARTNERS, { ...at(w.partnerRound, { scores: [{ playerId: w.partnerRound.players[0].id, strokes: 9 }] }), n: 1 }],
+  ['POST /rounds/:id/players', PARTNERS, at(w.partnerRound, { guestName: 'Sam' })],
+
+  ['GET /rounds/:id/live', FIELD, at(w.flight)],
+  ['PUT /rounds/:id/holes/:n', FIELD, { ...at(w.flight, { scores: [{ playerId: w.event.entries[0].playerId, strokes: 5 }] }), n: 1 }],
+  ['POST /rounds/:id/finish', FIELD, at(w.flight)],
+
   ['GET /me/handicap', GOLFERS],
   ['GET /me/handicap/rounds/:id', OWNER_ALONE, at(w.submitted)],
   ['GET /me/progress', GOLFERS],
@@ -116,35 +146,35 @@ const rowsFor = (w, at = (thing, body) => ({ id: thing.id, body })) => [
   ['GET /tournaments', GOLFERS],
   ['POST /tournaments', GOLFERS, { body: { name: 'Sample Bowl', courseId: w.course.id, teeSetId: w.teeSetId, date: '2027-07-01', format: 'stableford' } }],
   ['POST /tournaments/join', UNBLOCKED, { body: { joinCode: w.event.joinCode } }],
-  ['GET /tournaments/:id', CIRCLE, at(w.event)],
-  ['GET /tournaments/:id/leaderboard', CIRCLE, at(w.event)],
-  ['GET /tournaments/:id/review', CIRCLE, at(w.event)],
-  ['GET /tournaments/:id/corrections', CIRCLE, at(w.event)],
-  ['GET /tournaments/:id/prizes', CIRCLE, at(w.finishedEvent)],
-  ['GET /tournaments/:id/results.csv', CIRCLE, at(w.finishedEvent)],
-  ['PATCH /tournaments/:id', OWNER_IN_CIRCLE, at(w.event, { name: 'Sample Vase' })],
-  ['PUT /tournaments/:id/tees/:teeSetId', OWNER_IN_CIRCLE, { ...at(w.event, w.event.tees[0]), teeSetId: w.event.tees[0].id }],
-  ['DELETE /tournaments/:id', OWNER_IN_CIRCLE, at(w.event)],
-  ['POST /tournaments/:id/finish', OWNER_IN_CIRCLE, at(w.event)],
-  ['POST /tournaments/:id/take-over', [401, 404, 404, 409, 404, 200], at(w.event)],
-  ['POST /tournaments/:id/reopen', OWNER_IN_CIRCLE, at(w.finishedEvent)],
-  ['POST /tournaments/:id/draw', OWNER_IN_CIRCLE, at(w.event, { start: 'shotgun', time: '10:00' })],
-  ['PATCH /tournaments/:id/flights/:flightId', OWNER_IN_CIRCLE, { ...at(w.event, { time: '11:00', startHole: 10 }), flightId: w.event.flights[0].id }],
-  ['POST /tournaments/:id/entries', OWNER_IN_CIRCLE, at(w.event, { players: [{ name: 'Sam', declaredIndex: 9 }] })],
-  ['POST /tournaments/:id/entries/preview', OWNER_IN_CIRCLE, at(w.event, { text: 'Sam, 9' })],
-  ['PATCH /tournaments/:id/entries/:entryId', OWNER_IN_CIRCLE, { ...at(w.event, { status: 'withdrawn' }), entryId: w.listedEntryId }],
-  ['DELETE /tournaments/:id/entries/:entryId', OWNER_IN_CIRCLE, { ...at(w.event), entryId: w.listedEntryId }],
-  ['POST /tournaments/:id/entries/:entryId/link', OWNER_IN_CIRCLE, { ...at(w.event, { entryId: w.joinedEntryId }), entryId: w.listedEntryId }],
-  ['POST /tournaments/:id/entries/:entryId/swap', OWNER_IN_CIRCLE, { ...at(w.event, { entryId: w.joinedEntryId }), entryId: w.listedEntryId }],
-  ['POST /tournaments/:id/entries/:entryId/move', OWNER_IN_CIRCLE, { ...at(w.event, { time: '12:00', startHole: 1 }), entryId: w.listedEntryId }],
+  ['GET /tournaments/:id', FIELD, at(w.event)],
+  ['GET /tournaments/:id/leaderboard', FIELD, at(w.event)],
+  ['GET /tournaments/:id/review', FIELD, at(w.event)],
+  ['GET /tournaments/:id/corrections', FIELD, at(w.event)],
+  ['GET /tournaments/:id/prizes', FIELD, at(w.finishedEvent)],
+  ['GET /tournaments/:id/results.csv', FIELD, at(w.finishedEvent)],
+  ['PATCH /tournaments/:id', ORGANISER, at(w.event, { name: 'Sample Vase' })],
+  ['PUT /tournaments/:id/tees/:teeSetId', ORGANISER, { ...at(w.event, w.event.tees[0]), teeSetId: w.event.tees[0].id }],
+  ['DELETE /tournaments/:id', ORGANISER, at(w.event)],
+  ['POST /tournaments/:id/finish', ORGANISER, at(w.event)],
+  ['POST /tournaments/:id/take-over', { ...ORGANISER, entrant: 409 }, at(w.event)],
+  ['POST /tournaments/:id/reopen', ORGANISER, at(w.finishedEvent)],
+  ['POST /tournaments/:id/draw', ORGANISER, at(w.event, { start: 'shotgun', time: '10:00' })],
+  ['PATCH /tournaments/:id/flights/:flightId', ORGANISER, { ...at(w.event, { time: '11:00', startHole: 10 }), flightId: w.event.flights[0].id }],
+  ['POST /tournaments/:id/entries', ORGANISER, at(w.event, { players: [{ name: 'Sam', declaredIndex: 9 }] })],
+  ['POST /tournaments/:id/entries/preview', ORGANISER, at(w.event, { text: 'Sam, 9' })],
+  ['PATCH /tournaments/:id/entries/:entryId', ORGANISER, { ...at(w.event, { status: 'withdrawn' }), entryId: w.listedEntryId }],
+  ['DELETE /tournaments/:id/entries/:entryId', ORGANISER, { ...at(w.event), entryId: w.listedEntryId }],
+  ['POST /tournaments/:id/entries/:entryId/link', ORGANISER, { ...at(w.event, { entryId: w.joinedEntryId }), entryId: w.listedEntryId }],
+  ['POST /tournaments/:id/entries/:entryId/swap', ORGANISER, { ...at(w.event, { entryId: w.joinedEntryId }), entryId: w.listedEntryId }],
+  ['POST /tournaments/:id/entries/:entryId/move', ORGANISER, { ...at(w.event, { time: '12:00', startHole: 1 }), entryId: w.listedEntryId }],
 
   ['POST /media', GOLFERS, { body: uploadForm(w.jpeg) }],
-  ['GET /media/:name', [404, 404, 404, 200, 404, 200], { name: w.photo }],
-  ['GET /media/:name', [404, 200, 200, 200, 404, 200], { name: w.avatar }],
-  ['PUT /me/avatar', [401, 400, 400, 400, 400, 200], { body: { url: w.waitingUpload } }],
+  ['GET /media/:name', { ...HIDDEN, friend: 200 }, { name: w.photo }],
+  ['GET /media/:name', { ...UNBLOCKED, anyone: 404 }, { name: w.avatar }],
+  ['PUT /me/avatar', ownerElse(400), { body: { url: w.waitingUpload } }],
 
   ['GET /feed', GOLFERS],
-  ['POST /posts', [401, 400, 400, 400, 400, 200], { body: { text: 'Look', mediaUrls: [w.waitingUpload], roundId: w.submitted.id, taggedUserIds: [w.friend.id] } }],
+  ['POST /posts', ownerElse(400), { body: { text: 'Look', mediaUrls: [w.waitingUpload], roundId: w.submitted.id, taggedUserIds: [w.friend.id] } }],
   ['POST /posts', MEMBERS, { body: { text: 'Saturday?', groupId: w.group.id } }],
   ['POST /posts', ID_TAKEN, { body: { id: w.post.id, text: 'Again' } }],
   ['GET /posts/:id', CIRCLE, at(w.post)],
@@ -152,7 +182,7 @@ const rowsFor = (w, at = (thing, body) => ({ id: thing.id, body })) => [
   ['PUT /posts/:id/like', CIRCLE, at(w.post)],
   ['DELETE /posts/:id/like', CIRCLE, at(w.post)],
   ['GET /posts/:id/comments', CIRCLE, at(w.post)],
-  ['GET /posts/:id/comments', [401, 404, 404, 200, 200, 200], at(w.mutualPost)],
+  ['GET /posts/:id/comments', { ...CIRCLE, blocked: 200, formerPartner: 404 }, at(w.mutualPost)],
   ['POST /posts/:id/comments', CIRCLE, at(w.post, { text: 'Nice' })],
   ['DELETE /comments/:id', OWNER_IN_CIRCLE, at(w.comment)],
 
@@ -169,23 +199,26 @@ const rowsFor = (w, at = (thing, body) => ({ id: thing.id, body })) => [
   ['GET /news', ANYONE, { query: { category: 'soft' } }],
   ['GET /news/:id', ANYONE, at(w.poll)],
   ['GET /news/:id', ANYONE, at(w.quiz)],
-  ['POST /polls/:id/vote', [401, 200, 200, 200, 200, 409], at(w.poll, { choice: 1 })],
+  ['POST /polls/:id/vote', { ...GOLFERS, owner: 409 }, at(w.poll, { choice: 1 })],
   ['POST /quizzes/:id/attempts', GOLFERS, at(w.quiz, { answers: [0, 1] })],
   ['GET /forum/threads', ANYONE],
   ['POST /forum/threads', GOLFERS, { body: { title: 'Slow play' } }],
-  ['GET /forum/threads/:id', [200, 200, 200, 200, 404, 200], at(w.thread)],
+  ['GET /forum/threads/:id', { ...ANYONE, blocked: 404 }, at(w.thread)],
   ['DELETE /forum/threads/:id', OWNER_IN_PUBLIC, at(w.thread)],
   ['GET /forum/threads/:id/replies', ANYONE, at(w.mutualThread)],
   ['POST /forum/threads/:id/replies', UNBLOCKED, at(w.thread, { text: 'Preferred lies' })],
   ['DELETE /forum/replies/:id', OWNER_IN_PUBLIC, at(w.reply)],
 ];
 
-/** Each row as `{ route, method, path, params, query, body, statuses }`, with `statuses` by caller. */
+const statusFor = (caller, named) => named[[caller, ...TREATED_AS[caller], 'anyone'].find((name) => name in named)];
+
+/** Each row as `{ route, method, path, params, query, body, statuses }`, with `statuses` for each caller to ask. */
 export const routeTable = (world) =>
-  rowsFor(world).map(([route, statuses, { query, body, ...params } = {}]) => {
+  rowsFor(world).map(([route, named, { query, body, ...params } = {}]) => {
     const [method, path] = route.split(' ');
-    const byCaller = Object.fromEntries(CALLERS.map((caller, at) => [caller, statuses[at]]));
-    return { route, method, path, params, query, body, statuses: byCaller };
+    const asked = CALLERS.filter((caller) => isAsked(caller, method, path));
+    const statuses = Object.fromEntries(asked.map((caller) => [caller, statusFor(caller, named)]));
+    return { route, method, path, params, query, body, statuses };
   });
 
 export function sendRow(caller, { method, path, params, query, body }) {

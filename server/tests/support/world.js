@@ -16,7 +16,7 @@ import { addSlot } from './testSlots.js';
 
 async function addGolfers({ golfer, guest }) {
   const world = { guest };
-  for (const role of ['Stranger', 'Pending', 'Friend', 'Blocked', 'Owner']) {
+  for (const role of ['Stranger', 'Pending', 'Removed', 'Disqualified', 'Friend', 'Blocked', 'Owner']) {
     world[role.toLowerCase()] = await golfer(`Sample ${role}`);
   }
   const { owner, friend, blocked, pending } = world;
@@ -82,14 +82,28 @@ async function addRounds({ db, owner, friend, blocked, course }) {
   return { round, privateRound, mutualRound, submitted };
 }
 
-async function addTournaments({ owner, friend, course, teeSetId }) {
+async function addFormerPartner({ golfer, owner, course }) {
+  const formerPartner = await golfer('Sample Former Partner');
+  await befriend(formerPartner, owner);
+  const players = [{ userId: owner.id }, { userId: formerPartner.id }];
+  const started = await startTestRound(owner, course.id, { mode: 'group', players });
+  const partnerRound = await playOut(owner, started, [4, 4], [5, 5]);
+  await owner.put(`/blocks/${formerPartner.id}`);
+  return { formerPartner, partnerRound };
+}
+
+async function addTournaments({ owner, friend, removed, disqualified, course, teeSetId }) {
   async function drawn(name) {
-    const details = { name, courseId: course.id, teeSetId, date: '2027-06-05', format: 'stroke' };
+    const details = { name, courseId: course.id, teeSetId, date: '2026-06-05', format: 'stroke' };
     const { id, joinCode } = await owner.post('/tournaments', details);
-    await friend.post('/tournaments/join', { joinCode });
+    for (const entrant of [friend, removed, disqualified]) await entrant.post('/tournaments/join', { joinCode });
     const players = [{ userId: owner.id }, ...['A', 'B', 'C'].map((letter) => ({ name: `Entrant ${letter}` }))];
     await owner.post(`/tournaments/${id}/entries`, { players });
-    return owner.post(`/tournaments/${id}/draw`, { start: 'interval', time: '09:00', order: 'listed' });
+    const draw = { start: 'interval', time: '09:00', order: 'listed' };
+    const { entries } = await owner.post(`/tournaments/${id}/draw`, draw);
+    await owner.delete(`/tournaments/${id}/entries/${entries[1].id}`);
+    await owner.patch(`/tournaments/${id}/entries/${entries[2].id}`, { status: 'disqualified' });
+    return owner.get(`/tournaments/${id}`);
   }
   const [event, finishedEvent] = [await drawn('Sample Cup'), await drawn('Sample Plate')];
   const movedEntry = finishedEvent.entries.find(({ userId }) => userId === owner.id);
@@ -98,6 +112,7 @@ async function addTournaments({ owner, friend, course, teeSetId }) {
   return {
     event,
     finishedEvent,
+    flight: event.flights[0],
     formerFlight: { id: movedEntry.roundId },
     joinedEntryId: event.entries[0].id,
     listedEntryId: event.entries.at(-1).id,
@@ -167,6 +182,7 @@ const STEPS = [
   addSignInMethods,
   addCourses,
   addBookings,
+  addFormerPartner,
   addRounds,
   addTournaments,
   addCircle,
@@ -176,8 +192,9 @@ const STEPS = [
 
 /**
  * An API in which `owner` has used every feature, watched by a `guest`, a `stranger`, a `pending` friend, a `friend`,
- * and `blocked`, who was a friend until the owner blocked them. `routes` names every route that the server registered,
- * and `reset()` undoes whatever was written since.
+ * and `blocked`, who was a friend until the owner blocked them. `formerPartner` was blocked after finishing
+ * `partnerRound` with the owner. `removed` and `disqualified` were drawn in the friend's `flight` of the owner's events.
+ * `routes` names every route that the server registered, and `reset()` undoes whatever was written since.
  */
 export async function startWorld(env) {
   const routes = [];
