@@ -1,32 +1,15 @@
-import { fork } from 'node:child_process';
-import { once } from 'node:events';
-import { join } from 'node:path';
 import { screen, waitFor } from '@testing-library/react-native';
 import RouteScreen from '../../src/navigation/RouteScreen';
 import { STACK_ROUTES, TAB_ROUTES } from '../../src/navigation/routes';
 import { queryClient } from '../../src/services/cache.service';
-import { http } from '../../src/services/http.service';
 import { renderApp } from '../support/app';
+import { withOwnServer } from '../support/ownServer';
 
 const FAILURES = /^(Something went wrong|Couldn’t load this|Not available|No connection)$/;
 const FLAGS = ['accessible', 'editable', 'focusable', 'multiline', 'secureTextEntry'];
 const TEXT_HOSTS = ['Text', 'TextInput'];
 
-let demo;
-let tour;
-
-beforeAll(async () => {
-  demo = fork(join(__dirname, '../support/serveTour.mjs'), { execArgv: [] });
-  tour = await new Promise((resolve, reject) =>
-    demo.once('message', resolve).once('exit', () => reject(new Error('The demo did not start.'))),
-  );
-  http.defaults.baseURL = tour.origin;
-});
-
-afterAll(() => {
-  demo.disconnect();
-  return once(demo, 'exit');
-});
+const tour = withOwnServer(require.resolve('../support/serveTour.mjs'));
 
 /** What a browser forgives and a phone does not: text outside a Text, and a flag that is not a boolean. */
 function nativeFaults({ type, props, children }) {
