@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, afterEach } from 'node:test';
+import '../../server/tests/support/quickEngine.js';
 import { launchBrowser, PHONE, storedSession } from './browser.js';
 import { startServer } from './server.js';
 

@@ -1,5 +1,6 @@
 import { startServer } from '../../../e2e/support/server.js';
 import { startOpenIdProvider } from '../../../server/tests/support/openIdProvider.js';
+import '../../../server/tests/support/quickEngine.js';
 
 export default async function () {
   globalThis.testProvider = await startOpenIdProvider();

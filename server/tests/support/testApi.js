@@ -4,6 +4,7 @@ import { after } from 'node:test';
 import { buildApp } from '../../src/app.js';
 import { readConfig } from '../../src/config.js';
 import { startSession } from '../../src/features/accounts/sessions.js';
+import './quickEngine.js';
 import { openTestDatabase } from './testDatabase.js';
 
 /**
