@@ -15,16 +15,23 @@ const { server, openPhone } = await startJourneys({
 
 const NEW_PASSWORD = 'a better long walk';
 
+const ageSessions = () => server.sql(`update sessions set created_at = now() - interval '2 days'`);
+
+async function askToDelete(page) {
+  await button(page, 'Delete account').click();
+  await button(page.getByRole('dialog'), 'Delete for good').click();
+}
+
 /** The mock approves at once, so this gives it a page of its own, as every real provider has. */
-async function signInAtProvider(page) {
+async function signInAtProvider(page, label = 'Continue with Sample ID') {
   const approval = (route) =>
     route.fulfill({ contentType: 'text/html', body: `<a href="${route.request().url()}">Allow</a>` });
   await page.context().route(`${provider.setting.issuer}/authorize?*`, approval, { times: 1 });
-  const [popup] = await Promise.all([page.waitForEvent('popup'), button(page, 'Continue with Sample ID').click()]);
+  const [popup] = await Promise.all([page.waitForEvent('popup'), button(page, label).click()]);
   await popup.getByRole('link', { name: 'Allow' }).click();
 }
 
-test('a golfer joins through a provider, and finds the same account from another phone', async () => {
+test('a golfer joins through a provider, finds the account from another phone, and signs in again to delete it', async () => {
   const page = await openPhone({ path: 'sign-in' });
   await button(page, 'Continue with Sample ID').waitFor();
   await snap(page, 'account-sign-in');
@@ -40,10 +47,37 @@ test('a golfer joins through a provider, and finds the same account from another
   await button(other, 'Profile').click();
   await see(other, 'Sample Mei');
   assert.equal(await button(other, 'Change password').count(), 0);
+
+  await ageSessions();
+  await askToDelete(other);
+  await signInAtProvider(other, 'Sign in with Sample ID and delete');
+  await button(other, 'Sign in').waitFor();
+  assert.deepEqual(await server.sql('select from identities'), []);
+});
+
+test('a golfer is asked about their address on opening the app, corrects it and confirms it', async () => {
+  const [ann, email] = [await server.makeGolfer('Sample Ann'), 'sample.ann@example.com'];
+  const page = await openPhone({ golfer: ann, viewport: { width: 320, height: 640 } });
+  await see(page, `Is ${ann.email} right?`);
+  await snap(page, 'account-asked');
+  await button(page, 'Confirm address').click();
+  await button(page, 'Change address').click();
+  await field(page, 'New address').fill(email);
+  await field(page, 'Password').fill(ann.password);
+  await snap(page, 'account-new-address');
+  await button(page, 'Save address').click();
+  await see(page, 'Address saved');
+  await button(page, 'Email me a code').click();
+  await field(page, 'Code').fill(await mail.codeSentTo(email));
+  await snap(page, 'account-confirm');
+  await button(page, 'Confirm').click();
+  await see(page, 'Address confirmed');
+  assert.equal((await ann.get('/me')).emailConfirmed, true);
 });
 
 test('a forgotten password is reset with a mailed code', async () => {
   const ann = await server.makeGolfer('Sample Ann');
+  await mail.confirmAddressOf(ann);
   const page = await openPhone({ path: 'sign-in', viewport: { width: 320, height: 640 } });
   await field(page, 'Email').fill(ann.email);
   await button(page, 'Forgot your password?').click();
@@ -124,12 +158,18 @@ test('with Friends turned off, a request waits in Friends and never reaches the 
   assert.equal((await ann.get('/friendships')).items.length, 1);
 });
 
-test('a deleted account is gone from a friend’s list, and cannot sign in', async () => {
+test('an account deleted with its password is gone from a friend’s list, and cannot sign in', async () => {
   const [ann, ben] = await Promise.all([server.makeGolfer('Sample Ann'), server.makeGolfer('Sample Ben')]);
   await server.makeFriends(ann, ben);
   const page = await openPhone({ golfer: ann, path: 'profile' });
-  await button(page, 'Delete account').click();
-  await button(page.getByRole('dialog'), 'Delete for good').click();
+  await ageSessions();
+  await askToDelete(page);
+  await field(page, 'Password').fill('a guess');
+  await button(page, 'Delete for good').click();
+  await see(page, 'That is not your current password');
+  await snap(page, 'account-delete');
+  await field(page, 'Password').fill(ann.password);
+  await button(page, 'Delete for good').click();
   await button(page, 'Sign in').waitFor();
 
   await see(await openPhone({ golfer: ben, path: 'friends' }), 'No friends yet');

@@ -179,7 +179,25 @@ test('one golfer starts a group; another finds it, joins, reads its posts and bo
   await chos.getByRole('button', { name: /Sunday Swindle/ }).click();
   await see(chos, 'Members see totals from your finished rounds');
   await snap(chos, 'circle-join');
-  await button(chos, 'Join group').click();
+  await button(chos, 'Ask to join').click();
+  await see(chos, 'Request sent');
+  await snap(chos, 'circle-asked');
+
+  await choose(anas, 'Members');
+  await button(anas, '1 request to join').click();
+  await button(anas, 'Approve Cho Min-seo').waitFor();
+  await snap(anas, 'circle-requests');
+  await button(anas, 'Approve Cho Min-seo').click();
+  await see(anas, 'Nobody is waiting');
+  await button(anas, 'Close').click();
+  await see(anas, '2 members');
+  await snap(anas, 'circle-owner');
+  await button(anas, 'Group settings').click();
+  await anas.getByRole('switch', { name: 'Open to all' }).click();
+  await snap(anas, 'circle-settings');
+  await button(anas, 'Save').click();
+
+  await chos.reload();
   await see(chos, 'First tee at eight.');
   await snap(chos, 'circle-group');
   await choose(chos, 'Leaderboard');
@@ -194,7 +212,8 @@ test('one golfer starts a group; another finds it, joins, reads its posts and bo
   await choose(chos, 'Members');
   await see(chos, 'Owner');
   await snap(chos, 'circle-members');
-  assert.equal((await cho.get('/me/groups')).items[0].ownerId, cho.id);
+  const [{ ownerId, open }] = (await cho.get('/me/groups')).items;
+  assert.deepEqual([ownerId, open], [cho.id, true]);
 });
 
 test("a round's Share screen starts a post with that round attached", async () => {

@@ -6,9 +6,13 @@ export const NOTIFICATION_TOPICS = {
   tournaments: { label: 'Tournaments', hint: 'Entries, corrected scores and results' },
   tags: { label: 'Tags', hint: 'A friend tags you in a round or a post' },
   comments: { label: 'Comments', hint: 'Someone comments on your post' },
+  groups: { label: 'Groups', hint: 'Invitations, and requests to join' },
 };
 
-/** Every kind of notification: the settings toggle that mutes it, what its `subjectId` names, and its sentence. */
+/**
+ * Every kind of notification: the settings toggle that mutes it, what its `subjectId` names, and its sentence. It shows
+ * only while its reader can open that subject, unless it has `outlivesSubject`.
+ */
 export const NOTIFICATION_KINDS = {
   booking_cancelled: {
     topic: 'bookings',
@@ -44,6 +48,9 @@ export const NOTIFICATION_KINDS = {
   },
   post_tag: { topic: 'tags', subject: 'post', says: (who) => `${who} tagged you in a post` },
   post_comment: { topic: 'comments', subject: 'post', says: (who) => `${who} commented on your post` },
+  group_request: { topic: 'groups', subject: 'group', says: (who, group) => `${who} asks to join ${group}` },
+  group_invitation: { topic: 'groups', subject: 'group', says: (who, group) => `${who} invites you to join ${group}` },
+  group_approval: { topic: 'groups', subject: 'group', says: (who, group) => `${who} let you into ${group}` },
 };
 
 /** The most friends who can be tagged at once. */

@@ -28,6 +28,7 @@ async function addCircle([ana, ben, cleo, dev]) {
   for (const friend of [ben, cleo, dev]) {
     const { id } = await ana.post('/friendships', { toId: friend.id });
     await friend.post(`/friendships/${id}/accept`, {});
+    await ana.put(`/groups/${group.id}/members/${friend.id}`, {});
     await friend.post(`/groups/${group.id}/join`, {});
   }
 

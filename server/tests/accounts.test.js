@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { issueResetCode } from '../src/features/accounts/resetCodes.js';
 import { assertRefused, startApi } from './support/testApi.js';
 
 const { db, guest, withToken } = await startApi({ RATE_LIMITS: 'on' });
@@ -45,6 +46,16 @@ test('ten wrong passwords stop the guessing', async () => {
   const guess = () => guest.send('POST', '/auth/email', { email: 'guessed@example.com', password: 'not this one' });
   for (let tries = 0; tries < 10; tries++) await assertRefused(guess(), 401, /do not match/);
   await assertRefused(guess(), 429, /Too many wrong tries/);
+});
+
+test('a reset lifts the lock-out', async () => {
+  const [email, chosen] = ['locked@example.com', 'a password to remember'];
+  await signUp(email);
+  const signIn = () => guest.send('POST', '/auth/email', { email, password: chosen });
+  await Promise.all(Array.from({ length: 10 }, signIn));
+  await assertRefused(signIn(), 429);
+  await guest.post('/auth/reset', { email, password: chosen, code: await issueResetCode(db, email) });
+  assert.equal((await signIn()).status, 200);
 });
 
 test('every kind of error has one shape', async () => {

@@ -13,7 +13,7 @@ const [{ id: courseId }] = (await guest.get('/courses')).items;
 
 async function groupOf(...names) {
   const members = await Promise.all(names.map((name) => golfer(name)));
-  const { id } = await members[0].post('/groups', { name: 'Sunday Swindle' });
+  const { id } = await members[0].post('/groups', { name: 'Sunday Swindle', open: true });
   for (const member of members.slice(1)) await member.post(`/groups/${id}/join`);
   return { id, path: `/groups/${id}`, members };
 }

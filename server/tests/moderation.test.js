@@ -117,6 +117,16 @@ test("after a block neither can watch the other on a friend's card, and a card t
   for (const player of [ann, ben]) assert.equal((await player.get(`/rounds/${withBoth.id}/live`)).players.length, 2);
 });
 
+test("a blocked golfer's reply goes from the blocker's thread for everyone, until the block is lifted", async () => {
+  const { ann, ben, cat } = await threeFriends();
+  const replies = `/forum/threads/${(await ann.post('/forum/threads', { title: 'My first par' })).id}/replies`;
+  await ben.post(replies, { text: 'A fluke' });
+  await ann.put(`/blocks/${ben.id}`);
+  for (const reader of [cat, guest]) assert.deepEqual(await itemsAt(reader, replies), []);
+  await ann.delete(`/blocks/${ben.id}`);
+  assert.equal((await itemsAt(guest, replies)).length, 1);
+});
+
 test('a friend request made at the moment of a block does not outlive it', async () => {
   const ann = await golfer();
   const askers = await Promise.all(Array.from({ length: 8 }, () => golfer()));
@@ -161,7 +171,11 @@ test("the editor's SQL shuts an abuser out at once, removes all that they wrote,
 
 test("the editor's SQL finds a group, renames it, and deletes it with its posts and their files", async () => {
   const [ann, ben] = [await golfer(), await golfer()];
-  const { id } = await ann.post('/groups', { id: '9f8e7d6c-0000-4000-8000-000000000000', name: 'A rude name' });
+  const { id } = await ann.post('/groups', {
+    id: '9f8e7d6c-0000-4000-8000-000000000000',
+    name: 'A rude name',
+    open: true,
+  });
   await ben.post(`/groups/${id}/join`);
   const post = await ben.post('/posts', { groupId: id, mediaUrls: [await upload(ben)] });
   const namesLike = async (q) => (await itemsAt(ben, `/groups?q=${q}`)).map(({ name }) => name);

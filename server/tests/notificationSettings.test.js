@@ -34,8 +34,9 @@ test('every kind of notification has a toggle, which stops its own kinds and no 
     const ann = await golfer();
     await turn(ann, topic, false);
     for (const kind of kinds) await notify(db, [ann.id], { kind, actorId: actor.id, subjectId: randomUUID() });
+    const stored = await db.all('select kind from notifications where user_id = $1 order by id', [ann.id]);
     assert.deepEqual(
-      await kindsHeardBy(ann),
+      stored.map(({ kind }) => kind),
       kinds.filter((kind) => topicOf(kind) !== topic),
     );
   }

@@ -8,7 +8,7 @@ import { assertRefused, startApi } from './support/testApi.js';
 
 const [club, league, closed] = await Promise.all(['Club', 'League', 'Closed'].map((name) => startOpenIdProvider(name)));
 after(() => Promise.all([club.stop(), league.stop()]));
-const { guest, withToken } = await startApi({
+const { db, guest, withToken } = await startApi({
   OPENID_PROVIDERS: JSON.stringify([club, league, closed].map(({ setting }) => setting)),
 });
 
@@ -81,6 +81,27 @@ test('after deleting the account, the same person starts afresh', async () => {
   const { token, user } = await signIn({ sub: 'dev' });
   await withToken(token).delete('/me');
   assert.notEqual((await signIn({ sub: 'dev' })).user.id, user.id);
+});
+
+test('a session over a day old deletes the account only after signing in again as the same person', async () => {
+  const { token, user } = await signIn({ sub: 'eve' });
+  await db.run(`update sessions set created_at = now() - interval '25 hours' where user_id = $1`, [user.id]);
+  const spent = await proof({ sub: 'eve' });
+  await guest.post('/auth/social', spent);
+
+  for (const weak of [
+    undefined,
+    spent,
+    { password: 'there is none' },
+    await proof({ sub: 'ann' }),
+    await proof({ sub: 'eve' }, league),
+    await proof({ sub: 'eve', nonce: 'another' }),
+    await proof({ sub: 'eve', auth_time: minutesFromNow(-60) }),
+  ]) {
+    await assertRefused(withToken(token).send('DELETE', '/me', weak), 403);
+  }
+  await withToken(token).delete('/me', await proof({ sub: 'eve', auth_time: minutesFromNow(0) }));
+  await assertRefused(withToken(token).send('GET', '/me'), 401);
 });
 
 test('a mistaken provider stops the start', () => {

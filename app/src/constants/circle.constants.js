@@ -12,5 +12,6 @@ export const GROUP_KEYS = {
   search: (words) => ['groups', 'search', words],
   one: (groupId) => ['groups', 'one', groupId],
   members: (groupId) => ['groups', 'members', groupId],
+  admissions: (groupId) => ['groups', 'admissions', groupId],
   board: (groupId, days) => ['groups', 'board', groupId, days],
 };

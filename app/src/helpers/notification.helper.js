@@ -5,6 +5,7 @@ const SCREENS = {
   friendship: () => ['Friends'],
   round: (roundId) => ['RoundSummary', { roundId }],
   tournament: (tournamentId) => ['Tournament', { tournamentId }],
+  group: (groupId) => ['Group', { groupId }],
   post: (postId) => ['Post', { postId }],
 };
 

@@ -10,9 +10,12 @@ import { newId } from './id.helper';
 const RETURN_PATH = Platform.OS === 'web' ? `${WEB_BASE_PATH}/sign-in` : 'sign-in';
 maybeCompleteAuthSession();
 
-async function authorise({ clientId, ...endpoints }) {
+// Otherwise a provider that remembers this phone would let through whoever is holding it.
+const ASK_AGAIN = { prompt: 'login', max_age: '0' };
+
+async function authorise({ clientId, ...endpoints }, demands) {
   const [nonce, redirectUri] = [newId(), createURL(RETURN_PATH)];
-  const request = new AuthRequest({ clientId, redirectUri, scopes: ['openid'], extraParams: { nonce } });
+  const request = new AuthRequest({ clientId, redirectUri, scopes: ['openid'], extraParams: { nonce, ...demands } });
   const { type, error, params } = await request.promptAsync(endpoints);
   if (error && error.code !== 'access_denied') throw error;
   if (type !== 'success') return null;
@@ -24,7 +27,7 @@ async function authorise({ clientId, ...endpoints }) {
 }
 
 /** Sends the golfer to the provider, with PKCE. Resolves to `{ idToken, nonce }`, or null if they back out. */
-export const askProvider = (provider) =>
-  authorise(provider).catch((cause) => {
+export const askProvider = (provider, { afresh = false } = {}) =>
+  authorise(provider, afresh && ASK_AGAIN).catch((cause) => {
     throw new Error(`Signing in with ${provider.name} did not finish.`, { cause });
   });

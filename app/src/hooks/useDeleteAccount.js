@@ -1,4 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import { confirm } from '../helpers/confirm.helper';
+import { askProvider } from '../helpers/providerSignIn.helper';
 import { deleteMe } from '../services/account.api';
 import { eraseAccountData } from '../services/session.service';
 import useAction from './useAction';
@@ -13,18 +15,31 @@ const QUESTION = {
   destructive: true,
 };
 
-/** `ask()` confirms first. `onLeaving` runs once the server has deleted the account, before the session ends. */
+async function proveAndDelete({ provider, ...typed } = {}) {
+  const proof = provider ? await askProvider(provider, { afresh: true }) : typed;
+  return proof && deleteMe(proof);
+}
+
+/**
+ * `ask()` confirms first, and leads on if the server wants proof, which `mutate` takes as `{ password }` or
+ * `{ provider }`. `onLeaving` runs once the server has deleted the account, before the session ends.
+ */
 export default function useDeleteAccount(onLeaving) {
+  const navigation = useNavigation();
   const { user, endSession } = useSession();
   const keeper = useScorekeeper();
   const deletion = useAction({
-    mutationFn: deleteMe,
-    async onSuccess() {
+    mutationFn: proveAndDelete,
+    inlineRefusal: true,
+    gcTime: 0,
+    async onSuccess(deleted) {
+      if (!deleted) return;
       onLeaving();
       await endSession();
       await keeper.forgetAll();
       await eraseAccountData(user.id);
     },
   });
-  return { isPending: deletion.isPending, ask: async () => (await confirm(QUESTION)) && deletion.mutate() };
+  const onError = ({ code }) => code === 'proof_needed' && navigation.navigate('ProveAndDelete');
+  return { ...deletion, ask: async () => (await confirm(QUESTION)) && deletion.mutate(undefined, { onError }) };
 }

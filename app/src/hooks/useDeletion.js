@@ -13,17 +13,18 @@ const KINDS = {
   reply: { remove: removeReply, keys: FORUM_KEYS },
 };
 
-/** Answers a function that asks, and then deletes something that the golfer wrote. */
-export default function useDeletion(kind, id, onDeleted) {
+/** Answers a function that asks, and then deletes what the golfer wrote, or else what `author` did. */
+export default function useDeletion(kind, id, onDeleted, author) {
   const { remove, keys, message = 'This cannot be undone.' } = KINDS[kind];
   const deletion = useAction({
     mutationFn: () => remove(id),
     invalidates: [keys.all],
     onSuccess() {
-      showToast(`Your ${kind} is deleted`);
+      showToast(`${author ? 'The' : 'Your'} ${kind} is deleted`);
       onDeleted?.();
     },
   });
-  const question = { title: `Delete your ${kind}?`, message, confirmLabel: 'Delete', destructive: true };
+  const whose = author ? `${author.displayName}’s` : 'your';
+  const question = { title: `Delete ${whose} ${kind}?`, message, confirmLabel: 'Delete', destructive: true };
   return async () => (await confirm(question)) && deletion.mutate();
 }

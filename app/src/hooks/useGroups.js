@@ -11,8 +11,9 @@ export default function useGroups(finding, text) {
       ? {
           queryKey: GROUP_KEYS.search(words),
           fetchPage: (cursor) => findGroups(words, cursor),
+          staleTime: 0,
           meta: { persist: false },
         }
-      : { queryKey: GROUP_KEYS.mine, fetchPage: fetchOwnGroups },
+      : { queryKey: GROUP_KEYS.mine, fetchPage: fetchOwnGroups, staleTime: 0 },
   );
 }

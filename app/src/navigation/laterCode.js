@@ -9,6 +9,8 @@ export default {
   Profile: () => require('../screens/Account/ProfileScreen'),
   EditProfile: () => require('../screens/Account/EditProfileScreen'),
   ChangePassword: () => require('../screens/Account/ChangePasswordScreen'),
+  EmailAddress: () => require('../screens/Account/EmailAddressScreen'),
+  ProveAndDelete: () => require('../screens/Account/ProveAndDeleteScreen'),
   NotificationSettings: () => require('../screens/Account/NotificationSettingsScreen'),
 
   Slots: () => require('../screens/Book/SlotsScreen'),

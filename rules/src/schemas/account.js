@@ -2,11 +2,11 @@ import { z } from 'zod';
 import { country, id, requiredText } from './fields.js';
 
 export const MIN_PASSWORD_LENGTH = 8;
-export const RESET_CODE_LENGTH = 8;
-export const RESET_CODE_MINUTES = 30;
+export const CODE_LENGTH = 8;
+export const CODE_MINUTES = 30;
 
 const TOO_SHORT = `Choose a password of at least ${MIN_PASSWORD_LENGTH} characters.`;
-const NOT_A_CODE = `Enter the code’s ${RESET_CODE_LENGTH} letters and digits.`;
+const NOT_A_CODE = `Enter the code’s ${CODE_LENGTH} letters and digits.`;
 
 const email = z
   .string('Enter your email address.')
@@ -19,10 +19,10 @@ const password = z.string('Enter your password.').min(1, 'Enter your password.')
 
 const newPassword = password.min(MIN_PASSWORD_LENGTH, TOO_SHORT);
 
-const resetCode = z
+const oneTimeCode = z
   .string(NOT_A_CODE)
   .overwrite((typed) => typed.replace(/[\s-]/g, '').toUpperCase())
-  .length(RESET_CODE_LENGTH, NOT_A_CODE);
+  .length(CODE_LENGTH, NOT_A_CODE);
 
 export const credentialsSchema = z
   .object({ email, password, create: z.boolean().optional() })
@@ -33,7 +33,10 @@ export const credentialsSchema = z
 
 export const passwordChangeSchema = z.object({ currentPassword: password, password: newPassword });
 export const resetRequestSchema = z.object({ email });
-export const passwordResetSchema = z.object({ email, code: resetCode, password: newPassword });
+export const passwordResetSchema = z.object({ email, code: oneTimeCode, password: newPassword });
+export const passwordProofSchema = z.object({ password });
+export const emailChangeSchema = z.object({ email, password });
+export const emailConfirmationSchema = z.object({ code: oneTimeCode });
 
 export const profileSchema = z.object({
   displayName: requiredText('your name', 60),

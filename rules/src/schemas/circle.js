@@ -34,4 +34,9 @@ export const postSchema = postDraftSchema
 
 export const commentSchema = z.object({ id: id.optional(), text: requiredText('a comment', 1000) });
 
-export const groupSchema = z.object({ id: id.optional(), name: requiredText('a group name', 60) });
+export const groupSettingsSchema = z.object({
+  name: requiredText('a group name', 60),
+  open: z.boolean().optional().describe('Whether anyone may join without approval'),
+});
+
+export const groupSchema = groupSettingsSchema.extend({ id: id.optional() });

@@ -1,18 +1,16 @@
 import { readConfig } from '../config.js';
 
 async function printCode(address) {
-  const [{ openForCommand }, { issueResetCode, withdrawResetCode }, { RESET_CODE_MINUTES }] = await Promise.all([
+  const [{ openForCommand }, { issueResetCode }, { CODE_MINUTES }] = await Promise.all([
     import('../db/openForCommand.js'),
     import('../features/accounts/resetCodes.js'),
     import('@golf-community/rules/schemas/account'),
   ]);
   const email = address.trim().toLowerCase();
   const db = await openForCommand(readConfig(), { ifAbsent: 'refuse' });
-  const code = await withdrawResetCode(db, email)
-    .then(() => issueResetCode(db, email))
-    .finally(db.close);
+  const code = await issueResetCode(db, email).finally(db.close);
   if (!code) throw new Error(`No account has the address ${email}.`);
-  console.log(`${code}\nThe golfer enters it under "Forgot your password?" within ${RESET_CODE_MINUTES} minutes.`);
+  console.log(`${code}\nThe golfer enters it under "Forgot your password?" within ${CODE_MINUTES} minutes.`);
 }
 
 export default function resetPasswordCommand(program) {

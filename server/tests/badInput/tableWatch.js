@@ -1,5 +1,5 @@
 // A wrong guess is meant to be counted.
-const COUNTS_REFUSALS = ['guesses', 'password_resets'];
+const COUNTS_REFUSALS = ['guesses', 'password_resets', 'email_confirmations'];
 
 /** Answers a function that names the tables changed since it was last called. What is rolled back leaves no trace. */
 export async function watchTables(db) {

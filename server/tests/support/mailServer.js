@@ -20,10 +20,22 @@ export async function startMailServer() {
   after(() => new Promise((closed) => server.close(closed)));
 
   const lettersTo = (address) => letters.filter(({ to }) => to === address);
+
+  /** Waits for the next unopened letter to this address, and answers the code in it. */
+  const codeSentTo = (address) =>
+    eventually(() => {
+      const letter = lettersTo(address).find(({ opened }) => !opened);
+      letter.opened = true;
+      return /Your code is (\w+)/.exec(letter.source)[1];
+    });
+
   return {
     settings: { SMTP_URL: `smtp://127.0.0.1:${server.server.address().port}`, MAIL_FROM: 'club@example.com' },
     lettersTo,
-    /** Waits for the first letter to this address, and answers the code in it. */
-    codeSentTo: (address) => eventually(() => /Your code is (\w+)/.exec(lettersTo(address)[0].source)[1]),
+    codeSentTo,
+    async confirmAddressOf(golfer) {
+      await golfer.post('/me/email/code');
+      return golfer.post('/me/email/confirm', { code: await codeSentTo(golfer.email) });
+    },
   };
 }

@@ -31,7 +31,7 @@ const OWNER_ALONE = ownerElse(404);
 const CIRCLE = { ...OWNER_ALONE, friend: 200 };
 const OWNER_IN_CIRCLE = { ...OWNER_ALONE, friend: 403 };
 const OWNER_IN_PUBLIC = { ...ownerElse(403), blocked: 404 };
-const MEMBERS = { ...ownerElse(403), friend: 200, blocked: 200, formerPartner: 403 };
+const MEMBERS = { ...OWNER_IN_PUBLIC, friend: 200 };
 const PARTNERS = { ...OWNER_IN_CIRCLE, formerPartner: 200 };
 const FIELD = { ...OWNER_ALONE, entrant: 200 };
 const ORGANISER = { ...OWNER_ALONE, entrant: 403 };
@@ -57,6 +57,9 @@ const rowsFor = (w, at = (thing, body) => ({ id: thing.id, body })) => [
   ['POST /auth/reset-code', ANYONE, { body: { email: 'newcomer@example.com' } }],
   ['POST /auth/reset', ANYONE, { body: { ...w.resetCode, password: 'another sample phrase' } }],
   ['PUT /me/password', GOLFERS, { body: { currentPassword: w.password, password: 'another sample phrase' } }],
+  ['PUT /me/email', GOLFERS, { body: { email: 'corrected@example.com', password: w.password } }],
+  ['POST /me/email/code', GOLFERS],
+  ['POST /me/email/confirm', ownerElse(403), { body: { code: w.confirmationCode } }],
   ['GET /me/notifications', GOLFERS],
   ['PUT /me/notifications', GOLFERS, { body: { topic: 'tags', enabled: false } }],
   ['POST /auth/sign-out', GOLFERS],
@@ -189,8 +192,12 @@ const rowsFor = (w, at = (thing, body) => ({ id: thing.id, body })) => [
   ['GET /groups', GOLFERS, { query: { q: 'society' } }],
   ['GET /me/groups', GOLFERS],
   ['POST /groups', GOLFERS, { body: { name: 'Sample Swindle' } }],
-  ['GET /groups/:id', GOLFERS, at(w.group)],
-  ['POST /groups/:id/join', GOLFERS, at(w.group)],
+  ['GET /groups/:id', UNBLOCKED, at(w.group)],
+  ['PATCH /groups/:id', OWNER_IN_PUBLIC, at(w.group, { name: 'Sample Swindle', open: true })],
+  ['GET /groups/:id/admissions', OWNER_IN_PUBLIC, at(w.group)],
+  ['PUT /groups/:id/members/:userId', OWNER_IN_PUBLIC, { ...at(w.group), userId: w.pending.id }],
+  ['DELETE /groups/:id/members/:userId', OWNER_IN_PUBLIC, { ...at(w.group), userId: w.friend.id }],
+  ['POST /groups/:id/join', UNBLOCKED, at(w.group)],
   ['POST /groups/:id/leave', GOLFERS, at(w.group)],
   ['GET /groups/:id/members', MEMBERS, at(w.group)],
   ['GET /groups/:id/posts', MEMBERS, at(w.group)],

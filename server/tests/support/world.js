@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { subscribe } from 'node:diagnostics_channel';
 import { after } from 'node:test';
 import { hash } from '@node-rs/argon2';
+import { confirmationCodes } from '../../src/features/accounts/emailAddress.js';
 import { issueResetCode } from '../../src/features/accounts/resetCodes.js';
 import { nameIn } from '../../src/features/media/names.js';
 import { checkpoint } from './checkpoint.js';
@@ -39,6 +40,7 @@ async function addSignInMethods({ db, provider, owner, pending, email }) {
   const forgetful = (await pending.get('/me')).email;
   return {
     password,
+    confirmationCode: await confirmationCodes.issue(db, email),
     resetCode: { email: forgetful, code: await issueResetCode(db, forgetful) },
     socialProof: { nonce, idToken: await provider.signToken({ sub: 'newcomer', nonce }) },
   };
@@ -119,9 +121,11 @@ async function addTournaments({ owner, friend, removed, disqualified, course, te
   };
 }
 
-async function addCircle({ owner, friend, blocked, submitted }) {
+async function addCircle({ owner, friend, pending, blocked, submitted }) {
   const group = await owner.post('/groups', { name: 'Sample Society' });
-  for (const member of [friend, blocked]) await member.post(`/groups/${group.id}/join`);
+  for (const asker of [friend, blocked, pending]) await asker.post(`/groups/${group.id}/join`);
+  for (const { id } of [friend, blocked]) await owner.put(`/groups/${group.id}/members/${id}`);
+  await owner.post(`/groups/${(await friend.post('/groups', { name: 'Sample Seniors' })).id}/join`);
   const post = await owner.post('/posts', {
     text: 'For friends',
     mediaUrls: [await upload(owner)],

@@ -1,4 +1,4 @@
-import { RESET_CODE_MINUTES } from '@golf-community/rules/schemas/account';
+import { CODE_MINUTES } from '@golf-community/rules/schemas/account';
 import { View } from 'react-native';
 import usePasswordReset from '../../hooks/usePasswordReset';
 import useSignInMethods from '../../hooks/useSignInMethods';
@@ -7,12 +7,13 @@ import { Button, Notice, Page, QueryState, Stack, Text } from '../Common';
 import { CodeField, EmailField, PasswordField } from './CredentialFields';
 
 const WHERE_CODES_COME_FROM = {
-  email: 'We will email you a code to choose a new one.',
+  email:
+    'We will email you a code to choose a new one. If you never confirmed your address, ask your club for the code.',
   operator: 'This server sends no email. Ask your club, or whoever runs it, for a reset code, and enter it here.',
 };
 
 const sentTo = (email) =>
-  `If ${email.trim()} has an account, a code is on its way. Only the newest works, for ${RESET_CODE_MINUTES} minutes.`;
+  `If ${email.trim()} is a confirmed address, a code is on its way. If not, ask your club for one. Only the newest works, for ${CODE_MINUTES} minutes.`;
 
 function AskForCode({ reset }) {
   return (

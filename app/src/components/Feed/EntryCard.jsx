@@ -5,12 +5,12 @@ import { Card, IconButton, Text } from '../Common';
 import MoreMenu from '../Moderation/MoreMenu';
 import Byline from './Byline';
 
-function DeleteButton({ kind, id, onDeleted }) {
-  const askToDelete = useDeletion(kind, id, onDeleted);
+function DeleteButton({ kind, id, author, onDeleted }) {
+  const askToDelete = useDeletion(kind, id, onDeleted, author);
   return (
     <IconButton
       icon="trash-can-outline"
-      label={`Delete ${kind}`}
+      label={author ? `Delete ${author.displayName}'s ${kind}` : `Delete ${kind}`}
       tone="third"
       onPress={askToDelete}
       style={styles.bylineAction}
@@ -24,6 +24,9 @@ export default function EntryCard({ kind, entry, onGone, children = <Text tone="
   return (
     <Card role="article">
       <Byline entry={entry} avatarSize={kind === 'post' ? 40 : 32}>
+        {!isMine && entry.canDelete && (
+          <DeleteButton kind={kind} id={entry.id} author={entry.author} onDeleted={onGone} />
+        )}
         {isMine ? (
           <DeleteButton kind={kind} id={entry.id} onDeleted={onGone} />
         ) : (

@@ -3,6 +3,13 @@ import { counted } from '../../helpers/cardText.helper';
 import { dotted } from '../../helpers/courseText.helper';
 import { Avatar, Card, ListRow } from '../Common';
 
+const ADMISSIONS = { open: 'Open to all', asked: 'You asked to join', invited: 'You are invited' };
+
+function standingIn({ joined, admission, requestCount }) {
+  if (requestCount > 0) return `${counted(requestCount, 'request')} to join`;
+  return joined ? 'Joined' : ADMISSIONS[admission];
+}
+
 export default function GroupRow({ group }) {
   const navigation = useNavigation();
   return (
@@ -10,7 +17,7 @@ export default function GroupRow({ group }) {
       <ListRow
         leading={<Avatar name={group.name} />}
         title={group.name}
-        subtitle={dotted([counted(group.memberCount, 'member'), group.joined && 'Joined'])}
+        subtitle={dotted([counted(group.memberCount, 'member'), standingIn(group)])}
         onPress={() => navigation.navigate('Group', { groupId: group.id })}
       />
     </Card>

@@ -1,9 +1,30 @@
+import { confirm } from '../../helpers/confirm.helper';
+import { useTurnAway } from '../../hooks/useGroupActions';
 import useGroupMembers from '../../hooks/useGroupMembers';
-import { Badge, Card, PagedList, Row } from '../Common';
+import { Badge, Card, IconButton, PagedList, Row } from '../Common';
 import GolferRow from '../Friends/GolferRow';
 import MoreMenu from '../Moderation/MoreMenu';
 
-export default function Roster({ group }) {
+function RemoveButton({ group, golfer }) {
+  const removal = useTurnAway(group.id, golfer.id);
+  const question = {
+    title: `Remove ${golfer.displayName}?`,
+    message: 'They can come back only if you approve. Their posts stay until you delete them.',
+    confirmLabel: 'Remove',
+    destructive: true,
+  };
+  return (
+    <IconButton
+      icon="account-minus-outline"
+      tone="third"
+      label={`Remove ${golfer.displayName}`}
+      disabled={removal.isPending}
+      onPress={async () => (await confirm(question)) && removal.mutate()}
+    />
+  );
+}
+
+export default function Roster({ group, canRemove, header }) {
   const members = useGroupMembers(group.id);
   const row = (golfer) => (
     <Card flush>
@@ -11,12 +32,16 @@ export default function Roster({ group }) {
         golfer={golfer}
         trailing={
           <Row gap="none">
-            {golfer.id === group.ownerId && <Badge label="Owner" tint="accent" />}
+            {golfer.id === group.ownerId ? (
+              <Badge label="Owner" tint="accent" />
+            ) : (
+              canRemove && <RemoveButton group={group} golfer={golfer} />
+            )}
             <MoreMenu kind="profile" author={golfer} />
           </Row>
         }
       />
     </Card>
   );
-  return <PagedList query={members} renderItem={row} />;
+  return <PagedList query={members} header={header} renderItem={row} />;
 }

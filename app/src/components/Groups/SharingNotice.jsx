@@ -2,6 +2,6 @@ import { Notice } from '../Common';
 
 export default function SharingNotice() {
   return (
-    <Notice message="Anyone can join. Members see totals from your finished rounds on the leaderboard, but not your cards. Private rounds are left out." />
+    <Notice message="Members see totals from your finished rounds on the leaderboard, but not your cards. Private rounds are left out." />
   );
 }

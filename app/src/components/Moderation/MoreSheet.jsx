@@ -39,6 +39,7 @@ function Block({ author, onBlocked, onClose }) {
         You will stop seeing each other&apos;s posts, comments, reviews and rounds, and any friendship ends. Cards and
         tournaments that you share stay as they are.
       </Text>
+      <Text tone="second">They leave any group that you own, and you leave any that they own.</Text>
       <Text tone="second">They are not told. You can unblock them from your profile.</Text>
       <Button kind="danger" label="Block" busy={block.isPending} onPress={() => block.mutate()} />
     </>

@@ -4,5 +4,7 @@ export default [
   { name: 'Profile', path: 'profile' },
   { name: 'EditProfile', path: 'profile/edit' },
   { name: 'ChangePassword', path: 'profile/password' },
+  { name: 'EmailAddress', path: 'profile/email' },
+  { name: 'ProveAndDelete', path: 'profile/delete' },
   { name: 'NotificationSettings', path: 'profile/notifications' },
 ];

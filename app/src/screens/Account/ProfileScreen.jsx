@@ -4,10 +4,12 @@ import { Button, ListRow, Page, RowGroup } from '../../components/Common';
 import useDeleteAccount from '../../hooks/useDeleteAccount';
 import useSession from '../../hooks/useSession';
 import useSignOut from '../../hooks/useSignOut';
+import useUnconfirmedAddress from '../../hooks/useUnconfirmedAddress';
 
 export default function ProfileScreen({ navigation }) {
   const { user } = useSession();
   const signOut = useSignOut();
+  const unconfirmed = useUnconfirmedAddress();
 
   const browseAsGuest = () => navigation.popTo('Tabs', { screen: 'Courses' });
   const deletion = useDeleteAccount(browseAsGuest);
@@ -28,6 +30,15 @@ export default function ProfileScreen({ navigation }) {
           title="Notifications"
           onPress={() => navigation.navigate('NotificationSettings')}
         />
+        {user.email && (
+          <ListRow
+            icon="email-outline"
+            tint={unconfirmed ? 'warning' : undefined}
+            title={unconfirmed ? 'Confirm your address' : 'Email address'}
+            subtitle={user.email}
+            onPress={() => navigation.navigate('EmailAddress')}
+          />
+        )}
         {user.email && (
           <ListRow icon="lock-outline" title="Change password" onPress={() => navigation.navigate('ChangePassword')} />
         )}

@@ -1,13 +1,13 @@
 import { groupSchema } from '@golf-community/rules/schemas/circle';
 import { Button, Page } from '../../components/Common';
-import { FormField } from '../../components/Form';
+import GroupFields from '../../components/Groups/GroupFields';
 import SharingNotice from '../../components/Groups/SharingNotice';
 import useDiscardWarning from '../../hooks/useDiscardWarning';
 import { useStartGroup } from '../../hooks/useGroupActions';
 import useSchemaForm from '../../hooks/useSchemaForm';
 
 export default function NewGroupScreen({ navigation }) {
-  const form = useSchemaForm(groupSchema, { name: '' });
+  const form = useSchemaForm(groupSchema, { name: '', open: false });
   const start = useStartGroup(form);
   const allowLeaving = useDiscardWarning(form.formState.isDirty);
 
@@ -19,7 +19,7 @@ export default function NewGroupScreen({ navigation }) {
   const submit = form.handleSubmit(() => start.mutate(undefined, { onSuccess: open }));
   return (
     <Page title="New group" closes footer={<Button label="Create group" busy={start.isPending} onPress={submit} />}>
-      <FormField form={form} name="name" label="Group name" placeholder="Sunday Swindle" autoCapitalize="words" />
+      <GroupFields form={form} />
       <SharingNotice />
     </Page>
   );

@@ -1,3 +1,4 @@
+import ConfirmAddressNotice from '../../components/Account/ConfirmAddressNotice';
 import { Failure, ListRow, RowGroup, Section, Skeleton, TabPage } from '../../components/Common';
 import UnsentNotice from '../../components/Play/UnsentNotice';
 import HistoryCard from '../../components/Rounds/HistoryCard';
@@ -34,6 +35,7 @@ export default function ScoreScreen({ navigation }) {
           {lastPlayed && <PlayAgainRow round={lastPlayed} />}
         </RowGroup>
       ) : null}
+      <ConfirmAddressNotice />
       <PlayingNow query={playingNow} />
       {others.length > 0 && (
         <Section

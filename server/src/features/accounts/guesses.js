@@ -2,6 +2,25 @@ import { tooFast } from '../../http/refusals.js';
 import { digest } from './sessions.js';
 
 const WINDOW_MINUTES = 15;
+const CODES_IN_A_WINDOW = 3;
+
+/** Counts one more under this key, and answers how many there have been in its window. */
+async function tally(db, key) {
+  await db.run('delete from guesses where resets_at < now()');
+  const { count } = await db.one(
+    `insert into guesses values ($1, 1, now() + make_interval(mins => $2))
+     on conflict (key_hash) do update set count = guesses.count + 1 returning count`,
+    [digest(key), WINDOW_MINUTES],
+  );
+  return count;
+}
+
+/** Each code brings a letter and fresh guesses, so this limit holds even with rate limits off. */
+export async function limitCodes(db, key) {
+  if ((await tally(db, key)) > CODES_IN_A_WINDOW) {
+    throw tooFast(`No more codes can be sent just now. Use the newest, or ask again in ${WINDOW_MINUTES} minutes.`);
+  }
+}
 
 /**
  * `limitGuesses({ [key]: max }, guess)` runs `guess`, which throws when the password or code is wrong. Each guess is
@@ -9,13 +28,8 @@ const WINDOW_MINUTES = 15;
  */
 export function guessLimiter(db) {
   return async function limitGuesses(limits, guess) {
-    await db.run('delete from guesses where resets_at < now()');
     for (const [key, max] of Object.entries(limits)) {
-      const { count } = await db.one(
-        `insert into guesses values ($1, 1, now() + make_interval(mins => $2))
-         on conflict (key_hash) do update set count = guesses.count + 1 returning count`,
-        [digest(key), WINDOW_MINUTES],
-      );
+      const count = await tally(db, key);
       if (count > max) throw tooFast(`Too many wrong tries. Wait ${WINDOW_MINUTES} minutes, then try again.`);
     }
     const result = await guess();

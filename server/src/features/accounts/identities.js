@@ -13,10 +13,13 @@ export async function spendIdToken(tx, idToken) {
   if (!isNew) throw signInRefused();
 }
 
+export const findIdentity = (db, { issuer, subject }) =>
+  db.one('select user_id from identities where issuer = $1 and subject = $2', [issuer, subject]);
+
 /** The account of this person at this provider, made on their first visit. */
 export async function accountFor(tx, { issuer, subject }) {
   await tx.run('select pg_advisory_xact_lock(hashtext($1), hashtext($2))', [issuer, subject]);
-  const known = await tx.one('select user_id from identities where issuer = $1 and subject = $2', [issuer, subject]);
+  const known = await findIdentity(tx, { issuer, subject });
   if (known) return known.userId;
   const { id } = await tx.one('insert into users default values returning id');
   await tx.run('insert into identities (issuer, subject, user_id) values ($1, $2, $3)', [issuer, subject, id]);

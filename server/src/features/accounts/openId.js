@@ -84,7 +84,7 @@ export function openIdProviders({ config, log }) {
       throw error instanceof errors.JOSEError && !(error instanceof errors.JWKSTimeout) ? signInRefused() : unreachable;
     });
     if (payload.nonce !== nonce || !payload.sub) throw signInRefused();
-    return { issuer: provider.issuer, subject: payload.sub };
+    return { issuer: provider.issuer, subject: payload.sub, authTime: payload.auth_time };
   }
 
   return { offered, verify };

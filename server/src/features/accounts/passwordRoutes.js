@@ -1,9 +1,9 @@
 import { passwordChangeSchema, passwordResetSchema, resetRequestSchema } from '@golf-community/rules/schemas/account';
-import { conflict } from '../../http/refusals.js';
 import { done } from '../../http/shapes.js';
+import { limitCodes } from './guesses.js';
 import { changePassword } from './passwords.js';
-import { issueResetCode, resetPassword } from './resetCodes.js';
-import { mailResetCode } from './resetMail.js';
+import { resetPassword, sendResetCode } from './resetCodes.js';
+import { requireMail } from './resetMail.js';
 import { signIn } from './sessions.js';
 import { signedIn } from './shapes.js';
 
@@ -11,11 +11,6 @@ const lockedOut = { guest: true, rateLimit: { max: 30 } };
 
 export default async function passwordRoutes(app) {
   const { db, config } = app;
-
-  async function sendCode(email) {
-    const code = await issueResetCode(db, email);
-    if (code) await mailResetCode(config, email, code);
-  }
 
   app.put(
     '/me/password',
@@ -27,7 +22,7 @@ export default async function passwordRoutes(app) {
       },
     },
     async ({ userId, token, body }) => {
-      await app.limitGuesses({ [`own password ${userId}`]: 10 }, () => changePassword(db, { userId, token, ...body }));
+      await changePassword(app, { userId, token, ...body });
       return {};
     },
   );
@@ -37,15 +32,16 @@ export default async function passwordRoutes(app) {
     {
       config: lockedOut,
       schema: {
-        summary: 'Mail a reset code, if the address has an account',
+        summary: 'Mail a reset code, if an account has confirmed the address',
         body: resetRequestSchema,
         response: { 200: done },
       },
     },
     async ({ body, log }) => {
-      if (!config.SMTP_URL) throw conflict('no_mail', 'This server sends no email. Ask whoever runs it for a code.');
+      requireMail(config);
+      await limitCodes(db, `reset ${body.email}`);
       // Not awaited: neither the time taken nor a failure may tell whether the address has an account.
-      sendCode(body.email).catch((error) => log.error({ err: error }, 'A reset code could not be mailed'));
+      sendResetCode(app, body.email).catch((error) => log.error({ err: error }, 'A reset code could not be mailed'));
       return {};
     },
   );

@@ -14,10 +14,23 @@ export async function createEmailAccount(db, { email, password }) {
   return created.id;
 }
 
-export async function checkPassword(db, { email, password }) {
+/** Wrong tries are counted against the stored password, so a new one lifts a lock-out. */
+export async function checkPassword({ db, limitGuesses }, { email, password }, ip) {
   const account = await db.one('select id, password_hash from users where email = $1', [email]);
-  if (!(await matches(account?.passwordHash, password))) throw noSession('That email and password do not match.');
+  const target = `password ${email} ${account?.passwordHash}`;
+  // The tighter limit is per address, so that a stranger's guesses do not lock the owner out.
+  await limitGuesses({ [`${target} ${ip}`]: 10, [target]: 100 }, async () => {
+    if (!(await matches(account?.passwordHash, password))) throw noSession('That email and password do not match.');
+  });
   return account.id;
+}
+
+export async function checkOwnPassword({ db, limitGuesses }, userId, password) {
+  const account = await db.one('select password_hash from users where id = $1', [userId]);
+  await limitGuesses({ [`own password ${userId} ${account?.passwordHash}`]: 10 }, async () => {
+    // Not a 401, which would sign the phone out.
+    if (!(await matches(account?.passwordHash, password))) throw notAllowed('That is not your current password.');
+  });
 }
 
 /** Whoever knew the old password, or holds a reset code, is shut out. */
@@ -27,10 +40,8 @@ export async function setPassword(tx, userId, passwordHash, keptToken) {
   await endSessionsOf(tx, userId, keptToken);
 }
 
-export async function changePassword(db, { userId, token, currentPassword, password }) {
-  const account = await db.one('select password_hash from users where id = $1', [userId]);
-  // Not a 401, which would sign the phone out.
-  if (!(await matches(account?.passwordHash, currentPassword))) throw notAllowed('That is not your current password.');
+export async function changePassword(app, { userId, token, currentPassword, password }) {
+  await checkOwnPassword(app, userId, currentPassword);
   const passwordHash = await hash(password);
-  await db.transaction((tx) => setPassword(tx, userId, passwordHash, token));
+  await app.db.transaction((tx) => setPassword(tx, userId, passwordHash, token));
 }

@@ -1,15 +1,20 @@
-import { profileSchema } from '@golf-community/rules/schemas/account';
+import { passwordProofSchema, profileSchema } from '@golf-community/rules/schemas/account';
 import { done } from '../../http/shapes.js';
 import { sweepMedia } from '../media/sweep.js';
 import { deleteAccount } from './deleteAccount.js';
+import emailRoutes from './emailRoutes.js';
+import { requireFreshProof } from './freshProof.js';
+import { openIdProviders } from './openId.js';
 import passwordRoutes from './passwordRoutes.js';
-import { user } from './shapes.js';
+import { providerProof, user } from './shapes.js';
 import signInRoutes from './signInRoutes.js';
 import { findUser, updateProfile } from './store.js';
 
 export default async function accountRoutes(app) {
   const { db } = app;
-  app.register(signInRoutes);
+  const providers = openIdProviders(app);
+  app.register(signInRoutes, { providers });
+  app.register(emailRoutes);
   app.register(passwordRoutes);
 
   app.get('/me', { schema: { summary: 'The signed-in golfer', response: { 200: user } } }, ({ userId }) =>
@@ -25,9 +30,20 @@ export default async function accountRoutes(app) {
     },
   );
 
-  app.delete('/me', { schema: { summary: 'Delete the account', response: { 200: done } } }, async ({ userId }) => {
-    await db.transaction((tx) => deleteAccount(tx, userId));
-    await sweepMedia(app);
-    return {};
-  });
+  app.delete(
+    '/me',
+    {
+      schema: {
+        summary: "Delete the account. A session over a day old must send the password, or its provider's new ID token",
+        body: passwordProofSchema.extend(providerProof.shape).partial().nullish(),
+        response: { 200: done },
+      },
+    },
+    async (request) => {
+      await requireFreshProof(app, providers, request);
+      await db.transaction((tx) => deleteAccount(tx, request.userId));
+      await sweepMedia(app);
+      return {};
+    },
+  );
 }

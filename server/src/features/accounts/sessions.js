@@ -21,6 +21,9 @@ export const signIn = async (db, userId) => ({
   user: await findUser(db, userId),
 });
 
+export const isFreshSession = (db, token) =>
+  db.run(`select from sessions where token_hash = $1 and created_at > now() - interval '1 day'`, [digest(token)]);
+
 export const endSession = (db, token) => db.run('delete from sessions where token_hash = $1', [digest(token)]);
 
 export const endSessionsOf = (db, userId, keptToken = '') =>

@@ -11,12 +11,15 @@ export const golfer = z.object({
 export const user = golfer.extend({
   displayName: z.string().nullable(),
   email: z.string().nullable(),
+  emailConfirmed: z.boolean(),
   homeCourseId: z.string().nullable(),
   handicapIndex: z.number().nullable(),
   createdAt: instant,
 });
 
 export const signedIn = z.object({ token: z.string(), user });
+
+export const providerProof = z.object({ idToken: z.string().max(16_000), nonce: z.string().min(1).max(200) });
 
 const provider = z.object({
   name: z.string(),

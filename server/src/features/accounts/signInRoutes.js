@@ -1,17 +1,14 @@
 import { credentialsSchema } from '@golf-community/rules/schemas/account';
-import { z } from 'zod';
 import { done } from '../../http/shapes.js';
 import { accountFor, spendIdToken } from './identities.js';
-import { openIdProviders } from './openId.js';
 import { checkPassword, createEmailAccount } from './passwords.js';
 import { endSession, signIn } from './sessions.js';
-import { signedIn, signInMethods } from './shapes.js';
+import { providerProof, signedIn, signInMethods } from './shapes.js';
 
 const entrance = { guest: true, rateLimit: { max: 600 } };
 
-export default async function signInRoutes(app) {
+export default async function signInRoutes(app, { providers }) {
   const { db, config } = app;
-  const providers = openIdProviders(app);
 
   app.get(
     '/auth/methods',
@@ -29,11 +26,7 @@ export default async function signInRoutes(app) {
       schema: { summary: 'Sign in, or make an account', body: credentialsSchema, response: { 200: signedIn } },
     },
     async ({ body, ip }) => {
-      // The tighter limit is per address, so that a stranger's guesses do not lock the owner out.
-      const limits = { [`password ${body.email} ${ip}`]: 10, [`password ${body.email}`]: 100 };
-      const userId = body.create
-        ? await createEmailAccount(db, body)
-        : await app.limitGuesses(limits, () => checkPassword(db, body));
+      const userId = await (body.create ? createEmailAccount(db, body) : checkPassword(app, body, ip));
       return signIn(db, userId);
     },
   );
@@ -44,7 +37,7 @@ export default async function signInRoutes(app) {
       config: entrance,
       schema: {
         summary: "Sign in, or make an account, with an OpenID provider's ID token",
-        body: z.object({ idToken: z.string().max(16_000), nonce: z.string().min(1).max(200) }),
+        body: providerProof,
         response: { 200: signedIn },
       },
     },

@@ -6,9 +6,14 @@ export const golferJson = (alias) =>
 /** True unless the golfer in this column and the caller, who must be `$1`, are hidden from each other by a block. */
 export const notHidden = (column) => `${column} <> all (array(select hidden_id from hidden_users where user_id = $1))`;
 
+/** True unless a block stands between these two golfers. What one wrote under the other's words then shows to nobody. */
+export const noBlockBetween = (one, other) =>
+  `not exists (select from hidden_users pair where pair.user_id = ${one} and pair.hidden_id = ${other})`;
+
 export const findUser = (db, userId) =>
   db.one(
-    `select id, email, display_name, country, home_course_id, media_link(avatar) as avatar_url, handicap_index, created_at
+    `select id, email, email_confirmed, display_name, country, home_course_id, media_link(avatar) as avatar_url,
+       handicap_index, created_at
      from users where id = $1`,
     [userId],
   );

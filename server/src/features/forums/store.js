@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { PAGE_SIZE, pageOf } from '../../http/paging.js';
 import { conflict, found, notAllowed } from '../../http/refusals.js';
-import { golferJson, notHidden } from '../accounts/store.js';
+import { golferJson, noBlockBetween, notHidden } from '../accounts/store.js';
 
 const BYLINE = `id, author_id, created_at, (select ${golferJson('u')} from users u where u.id = author_id) as author`;
 const THREADS = { table: 'forum_threads', columns: `${BYLINE}, title`, noun: 'thread' };
@@ -35,12 +35,13 @@ export async function listThreads(db, userId, [before = 'infinity', beforeId = n
 
 /** Newest first, so that a reply just made is on the first page. */
 export async function listReplies(db, userId, threadId, [before = 'infinity', beforeId = null]) {
-  await findThread(db, userId, threadId);
+  const thread = await findThread(db, userId, threadId);
   const rows = await db.all(
     `select ${REPLIES.columns}, jsonb_build_array(created_at, id) as page_key from forum_replies
      where thread_id = $2 and (created_at, id) < ($3::timestamptz, $4::uuid) and ${notHidden('author_id')}
+       and ${noBlockBetween('$6', 'author_id')}
      order by created_at desc, id desc limit $5`,
-    [userId, threadId, before, beforeId, PAGE_SIZE + 1],
+    [userId, threadId, before, beforeId, PAGE_SIZE + 1, thread.authorId],
   );
   return pageOf(rows);
 }

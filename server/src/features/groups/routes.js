@@ -1,19 +1,12 @@
 import { BOARD_PERIODS } from '@golf-community/rules/groupBoard';
-import { groupSchema } from '@golf-community/rules/schemas/circle';
+import { groupSchema, groupSettingsSchema } from '@golf-community/rules/schemas/circle';
+import { id } from '@golf-community/rules/schemas/fields';
 import { z } from 'zod';
 import { cursor, wholeList } from '../../http/paging.js';
 import { done, idParams, listOf } from '../../http/shapes.js';
 import { golfer } from '../accounts/shapes.js';
-import {
-  createGroup,
-  joinGroup,
-  leaveGroup,
-  listMembers,
-  listOwnGroups,
-  readGroup,
-  readGroupBoard,
-  searchGroups,
-} from './store.js';
+import { approveOrInvite, createGroup, joinOrAsk, leaveGroup, listAdmissions, turnAway } from './membership.js';
+import { changeGroup, listMembers, listOwnGroups, readGroup, readGroupBoard, searchGroups } from './store.js';
 
 const groupSummary = z.object({
   id: z.string(),
@@ -21,6 +14,12 @@ const groupSummary = z.object({
   ownerId: z.string().nullable(),
   memberCount: z.int(),
   joined: z.boolean(),
+  open: z.boolean(),
+  admission: z
+    .enum(['open', 'by_request', 'asked', 'invited'])
+    .nullable()
+    .describe("The caller's way in. Null for a member"),
+  requestCount: z.int().describe('How many ask to join. Zero unless the caller is the owner'),
 });
 const group = groupSummary.extend({ memberIds: z.array(z.string()).describe('Empty until the caller has joined') });
 
@@ -50,8 +49,16 @@ export default async function groupRoutes(app) {
 
   app.get(
     '/me/groups',
-    { schema: { summary: "The caller's groups", response: { 200: listOf(groupSummary) } } },
-    async ({ userId }) => wholeList(await listOwnGroups(db, userId)),
+    {
+      schema: {
+        summary: "The caller's groups",
+        querystring: z.object({
+          waiting: z.stringbool().default(false).describe('Add those that they have asked or been invited to join'),
+        }),
+        response: { 200: listOf(groupSummary) },
+      },
+    },
+    async ({ userId, query }) => wholeList(await listOwnGroups(db, userId, query)),
   );
 
   app.post(
@@ -66,24 +73,46 @@ export default async function groupRoutes(app) {
     ({ userId, params }) => readGroup(db, userId, params.id),
   );
 
+  app.patch(
+    '/groups/:id',
+    {
+      schema: {
+        summary: 'Rename, open or close your group',
+        params: idParams,
+        body: groupSettingsSchema.partial(),
+        response: { 200: group },
+      },
+    },
+    async ({ userId, params, body }) => {
+      await db.transaction((tx) => changeGroup(tx, userId, params.id, body));
+      return readGroup(db, userId, params.id);
+    },
+  );
+
   app.post(
     '/groups/:id/join',
     {
       schema: {
-        summary: 'Join, which shares the totals of your non-private rounds with the members',
+        summary: 'Join, or ask the owner. Members see the totals of your non-private rounds',
         params: idParams,
         response: { 200: group },
       },
     },
     async ({ userId, params }) => {
-      await db.transaction((tx) => joinGroup(tx, userId, params.id));
+      await db.transaction((tx) => joinOrAsk(tx, userId, params.id));
       return readGroup(db, userId, params.id);
     },
   );
 
   app.post(
     '/groups/:id/leave',
-    { schema: { summary: 'Leave a group', params: idParams, response: { 200: done } } },
+    {
+      schema: {
+        summary: 'Leave a group, take back a request or decline an invitation',
+        params: idParams,
+        response: { 200: done },
+      },
+    },
     async ({ userId, params }) => {
       await db.transaction((tx) => leaveGroup(tx, userId, params.id));
       return {};
@@ -102,6 +131,36 @@ export default async function groupRoutes(app) {
     },
     ({ userId, params, query }) => listMembers(db, userId, params.id, query.cursor),
   );
+
+  app.get(
+    '/groups/:id/admissions',
+    {
+      schema: {
+        summary: 'Who has asked, or been invited, to join your group',
+        params: idParams,
+        querystring: z.object({ cursor }),
+        response: { 200: listOf(golfer.extend({ admission: z.enum(['asked', 'invited']) })) },
+      },
+    },
+    ({ userId, params, query }) => listAdmissions(db, userId, params.id, query.cursor),
+  );
+
+  for (const [verb, change, summary] of [
+    ['put', approveOrInvite, 'Approve a request to join your group, or invite a friend'],
+    ['delete', turnAway, 'Remove a member of your group, decline a request or take back an invitation'],
+  ]) {
+    app[verb](
+      '/groups/:id/members/:userId',
+      {
+        config: { rateLimit: { max: 120 } },
+        schema: { summary, params: idParams.extend({ userId: id }), response: { 200: done } },
+      },
+      async ({ userId, params }) => {
+        await db.transaction((tx) => change(tx, userId, params.id, params.userId));
+        return {};
+      },
+    );
+  }
 
   app.get(
     '/groups/:id/leaderboard',

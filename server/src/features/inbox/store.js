@@ -2,6 +2,21 @@ import { NOTIFICATION_KINDS } from '@golf-community/rules/notifications';
 import { PAGE_SIZE, pageOf } from '../../http/paging.js';
 import { golferJson } from '../accounts/store.js';
 
+const CAN_OPEN = {
+  round: 'can_see_round(n.subject_id, $1)',
+  tournament: 'can_see_tournament(n.subject_id, $1)',
+  post: 'can_see_post(n.subject_id, $1)',
+  group: `exists (select from group_members where group_id = n.subject_id and user_id = $1
+    union all select from group_admissions where group_id = n.subject_id and user_id = $1 and waiting = 'invited')`,
+};
+
+const checksByKind = Object.entries(NOTIFICATION_KINDS)
+  .filter(([, { subject, outlivesSubject }]) => CAN_OPEN[subject] && !outlivesSubject)
+  .map(([kind, { subject }]) => `when '${kind}' then ${CAN_OPEN[subject]}`);
+
+// Asked on reading, so that no way of losing a round, event, post or group leaves a notification that leads nowhere.
+const LEADS_SOMEWHERE = `case n.kind ${checksByKind.join(' ')} else true end`;
+
 /** Tells each golfer once: never the actor, someone who muted the topic or blocked them, or has the same note unread. */
 export function notify(db, userIds, { kind, actorId, subjectId, detail = null }) {
   return db.run(
@@ -21,12 +36,13 @@ export async function readInbox(db, userId, [beforeId = Number.MAX_SAFE_INTEGER]
     `select n.id::text, kind, subject_id, detail, read, n.created_at,
        (select ${golferJson('u')} from users u where u.id = actor_id) as actor,
        jsonb_build_array(n.id) as page_key
-     from notifications n where n.user_id = $1 and n.id < $2 order by n.id desc limit $3`,
+     from notifications n where n.user_id = $1 and n.id < $2 and ${LEADS_SOMEWHERE} order by n.id desc limit $3`,
     [userId, beforeId, PAGE_SIZE + 1],
   );
-  const { unread } = await db.one('select count(*) as unread from notifications where user_id = $1 and not read', [
-    userId,
-  ]);
+  const { unread } = await db.one(
+    `select count(*) as unread from notifications n where user_id = $1 and not read and ${LEADS_SOMEWHERE}`,
+    [userId],
+  );
   const worded = rows.map(({ detail, ...note }) => ({
     ...note,
     text: NOTIFICATION_KINDS[note.kind].says(note.actor?.displayName, detail),

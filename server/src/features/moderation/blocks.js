@@ -11,6 +11,10 @@ const TIES = [
   `delete from friendships where ${between('from_id', 'to_id')}`,
   `delete from round_tags where ${between('user_id', 'tagger_id')}`,
   `delete from post_tags using posts where posts.id = post_id and ${between('user_id', 'author_id')}`,
+  // The lock keeps a golfer who joins at this moment from being missed.
+  'select from groups where owner_id in ($1, $2) order by id for no key update',
+  `delete from group_members using groups where groups.id = group_id and ${between('user_id', 'owner_id')}`,
+  `update group_admissions set waiting = null from groups where groups.id = group_id and ${between('user_id', 'owner_id')}`,
   `delete from notifications where ${between('user_id', 'actor_id')}`,
 ];
 

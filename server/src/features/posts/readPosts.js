@@ -1,6 +1,9 @@
 import { PAGE_SIZE, pageOf } from '../../http/paging.js';
 import { found } from '../../http/refusals.js';
-import { golferJson, notHidden } from '../accounts/store.js';
+import { golferJson, noBlockBetween, notHidden } from '../accounts/store.js';
+import { CAN_DELETE } from './store.js';
+
+const isWelcome = (column) => `${notHidden(column)} and ${noBlockBetween('p.author_id', column)}`;
 
 /** The posts in `chosen`, as the reader `$1` sees them. A round is read afresh, so it goes when its author leaves it. */
 const readingOf = (chosen) =>
@@ -12,9 +15,10 @@ const readingOf = (chosen) =>
      line.round_id, line.round,
      array(select ${golferJson('u')} from post_tags join users u on u.id = user_id
            where post_id = p.id and ${notHidden('u.id')} order by u.display_name, u.id) as tagged,
-     (select count(*) from post_likes where post_id = p.id and ${notHidden('user_id')}) as like_count,
+     (select count(*) from post_likes l where post_id = p.id and ${isWelcome('l.user_id')}) as like_count,
      exists (select from post_likes where post_id = p.id and user_id = $1) as liked,
-     (select count(*) from comments where post_id = p.id and ${notHidden('author_id')}) as comment_count,
+     (select count(*) from comments c where post_id = p.id and ${isWelcome('c.author_id')}) as comment_count,
+     ${CAN_DELETE} as can_delete,
      jsonb_build_array(p.created_at, p.id) as page_key
    from (${chosen}) p
      cross join lateral (select * from users where id = p.author_id limit 1) author

@@ -50,7 +50,7 @@ export default async function postRoutes(app) {
 
   app.get('/posts/:id', byId('One post', post), ({ userId, params }) => readPost(db, userId, params.id));
 
-  app.delete('/posts/:id', byId('Delete your post, with its comments and files', done), async ({ userId, params }) => {
+  app.delete('/posts/:id', byId('Delete a post, with its comments and files', done), async ({ userId, params }) => {
     await db.transaction((tx) => deletePost(tx, userId, params.id));
     await sweepMedia(app);
     return {};
@@ -75,7 +75,7 @@ export default async function postRoutes(app) {
     ({ userId, params, body }) => db.transaction((tx) => addComment(tx, userId, params.id, body)),
   );
 
-  app.delete('/comments/:id', byId('Delete your comment', done), async ({ userId, params }) => {
+  app.delete('/comments/:id', byId('Delete a comment', done), async ({ userId, params }) => {
     await deleteComment(db, userId, params.id);
     return {};
   });

@@ -30,6 +30,7 @@ export const post = z.object({
   likeCount: z.int(),
   liked: z.boolean(),
   commentCount: z.int(),
+  canDelete: z.boolean(),
   createdAt: instant,
 });
 
@@ -39,5 +40,6 @@ export const comment = z.object({
   authorId: z.string(),
   author: golfer,
   text: z.string(),
+  canDelete: z.boolean(),
   createdAt: instant,
 });

@@ -7,8 +7,14 @@ import { listAchievements } from '../handicap/achievements.js';
 import { notify } from '../inbox/store.js';
 import { attachMedia } from '../media/store.js';
 
+/** Whether the caller, `$1`, may delete the post `p` and any comment on it: they wrote it, or own its group. */
+export const CAN_DELETE = '(p.author_id = $1 or exists (select from groups where id = p.group_id and owner_id = $1))';
+
 export async function findVisiblePost(db, userId, postId) {
-  const post = await db.one('select author_id from posts where id = $2 and can_see_post(id, $1)', [userId, postId]);
+  const post = await db.one(
+    `select author_id, ${CAN_DELETE} as can_delete from posts p where id = $2 and can_see_post(id, $1)`,
+    [userId, postId],
+  );
   return found(post, 'post');
 }
 
@@ -63,9 +69,9 @@ async function tagInPost(tx, userId, postId, userIds) {
 
 /** Its files are left for the sweep. */
 export async function deletePost(tx, userId, postId) {
-  const { authorId } = await findVisiblePost(tx, userId, postId);
-  if (authorId !== userId) throw notAllowed('You can delete only your own posts.');
-  await tx.run('delete from posts where id = $1', [postId]);
+  if (await tx.run(`delete from posts p where id = $2 and ${CAN_DELETE}`, [userId, postId])) return;
+  await findVisiblePost(tx, userId, postId);
+  throw notAllowed('You can delete only your own posts, and those in a group that you own.');
 }
 
 export async function setLike(db, userId, postId, liked) {

@@ -1,0 +1,50 @@
+import { passwordProofSchema } from '@golf-community/rules/schemas/account';
+import { PasswordField } from '../../components/Account/CredentialFields';
+import { Button, Notice, Page, QueryState, Text } from '../../components/Common';
+import useDeleteAccount from '../../hooks/useDeleteAccount';
+import useSchemaForm from '../../hooks/useSchemaForm';
+import useSession from '../../hooks/useSession';
+import useSignInMethods from '../../hooks/useSignInMethods';
+
+function PasswordProof({ deletion }) {
+  const form = useSchemaForm(passwordProofSchema, { password: '' });
+  const submit = form.handleSubmit((proof) => deletion.mutate(proof));
+  return (
+    <>
+      <PasswordField form={form} onSubmitEditing={submit} />
+      <Button kind="danger" label="Delete for good" busy={deletion.isPending} onPress={submit} />
+    </>
+  );
+}
+
+function ProviderProof({ deletion }) {
+  const button = (provider) => (
+    <Button
+      key={provider.name}
+      kind="danger"
+      label={`Sign in with ${provider.name} and delete`}
+      busy={deletion.isPending}
+      onPress={() => deletion.mutate({ provider })}
+    />
+  );
+  const noneAnswers = <Notice tint="warning" message="Your sign-in provider is not answering. Try again later." />;
+  return (
+    <QueryState query={useSignInMethods()}>
+      {({ providers }) => (providers.length > 0 ? providers.map(button) : noneAnswers)}
+    </QueryState>
+  );
+}
+
+export default function ProveAndDeleteScreen({ navigation }) {
+  const { email } = useSession().user;
+  const deletion = useDeleteAccount(() => navigation.popTo('Tabs', { screen: 'Courses' }));
+  return (
+    <Page title="Delete account">
+      <Text tone="second">
+        This cannot be undone, so {email ? 'enter your password' : 'sign in again'} to show that it is you.
+      </Text>
+      {deletion.refusal && <Notice tint="bad" message={deletion.refusal.message} />}
+      {email ? <PasswordProof deletion={deletion} /> : <ProviderProof deletion={deletion} />}
+    </Page>
+  );
+}
