@@ -1,10 +1,17 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 import { existsSync, readdirSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import { join, resolve } from 'node:path';
+import { text } from 'node:stream/consumers';
+import '../server/tests/support/quickEngine.js';
 import { installWhatIsMissing } from './support/install.js';
 import { startPostgres } from './support/postgres.js';
 import { ROOT, run } from './support/run.js';
 import { buildWebAppIfStale } from './support/webBuild.js';
+
+// They share one server, and each takes about a gigabyte.
+const MAX_JEST_WORKERS = 6;
 
 const [suiteName = 'everyday', ...rest] = process.argv.slice(2);
 const flags = rest.filter((argument) => argument.startsWith('--'));
@@ -25,11 +32,29 @@ function runTests(folders, ending, { env, atOnce = availableParallelism() } = {}
 
 const runJourneys = (env) => runTests(['e2e'], '.journey.js', { env, atOnce: Math.ceil(availableParallelism() / 2) });
 
+/** Runs two suites at once, so that one has the cores while the other waits. The second's report is held until last. */
+async function runSideBySide(first, second) {
+  const start = (suite, stdio) => spawn(process.execPath, [import.meta.filename, suite, ...rest], { stdio });
+  const [shown, held] = [start(first, 'inherit'), start(second, 'pipe')];
+  const reports = Promise.all([held.stdout, held.stderr].map((output) => text(output)));
+  const exits = await Promise.all([shown, held].map((suite) => once(suite, 'close')));
+  console.log(...(await reports));
+
+  const failed = [first, second].filter((_, at) => exits[at][0] !== 0);
+  if (failed.length === 0) return;
+  console.error(`Failed: ${failed.join(' and ')}.`);
+  process.exitCode = 1;
+}
+
 const suites = {
-  everyday() {
-    runTests(['rules/tests', 'server/tests'], '.test.js');
-    run('npm', ['test', '-w', 'app']);
-  },
+  everyday: () => runSideBySide('rules+server', 'app'),
+  'rules+server': () =>
+    runTests(['rules/tests', 'server/tests'], '.test.js', { atOnce: Math.max(1, availableParallelism() - 1) }),
+  app: () =>
+    run('npm', ['test', '-w', 'app', '--', `--maxWorkers=${Math.min(availableParallelism(), MAX_JEST_WORKERS)}`], {
+      // Rendering and compiling make much short-lived garbage.
+      NODE_OPTIONS: `${process.env.NODE_OPTIONS} --max-semi-space-size=64`,
+    }),
   rules: () => runTests(['rules/tests'], '.test.js'),
   server: () => runTests(['server/tests'], '.test.js'),
   async postgres() {
