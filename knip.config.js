@@ -13,7 +13,11 @@ export default {
       ],
     },
     app: {
-      entry: ['src/**/*.{web,ios,android}.{js,jsx}', 'tests/support/device/*', 'scripts/*.mjs'],
+      entry: [
+        'src/**/*.{web,ios,android}.{js,jsx}',
+        'tests/support/{device/*,compiler.js,loadWholeApp.js}',
+        'scripts/*.mjs',
+      ],
       // expo-font needs the first without declaring it, and app.config.js names the second only for plain HTTP.
       ignoreDependencies: ['expo-asset', 'expo-build-properties'],
     },

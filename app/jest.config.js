@@ -2,6 +2,7 @@ const project = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/tests/**/*.test.{js,jsx}'],
+  transform: { '\\.[jt]sx?$': ['<rootDir>/tests/support/compiler.js', { platform }] },
   resolver: 'react-native-worklets/jest/resolver.js',
   // jest-expo's fetch and XMLHttpRequest go nowhere; Node's build of axios reaches the test server.
   moduleNameMapper: { '^axios$': require.resolve('axios') },
@@ -13,5 +14,5 @@ module.exports = {
   projects: [project('ios'), project('android')],
   globalSetup: '<rootDir>/tests/support/startServer.mjs',
   globalTeardown: '<rootDir>/tests/support/stopServer.mjs',
-  testTimeout: 400_000,
+  testTimeout: 180_000,
 };

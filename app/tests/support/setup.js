@@ -7,8 +7,8 @@ import { View } from 'react-native';
 // Each file in device/ stands in for one part of the phone.
 for (const file of readdirSync(join(__dirname, 'device'))) require(`./device/${file}`);
 
-// A lazy screen is compiled on first use, which is slow with a cold cache on a busy machine.
-configure({ asyncUtilTimeout: 15_000 });
+// Twice the five seconds between a live screen's polls.
+configure({ asyncUtilTimeout: 10_000 });
 
 // React records a stack for each element that it makes, and Jest asks for a hundred frames of each.
 Error.stackTraceLimit = 10;
