@@ -1,4 +1,6 @@
+import { sum } from './arithmetic.js';
 import { inBothUnits } from './lengths.js';
+import { cardLines } from './printedCard.js';
 
 const asText = (figure) => String(figure ?? '');
 
@@ -56,6 +58,14 @@ export const teeOfDraft = ({ courseRating, slope, holeCount, unit, holes, ...tee
   })),
 });
 
+/** A draft's lengths in the other unit. Those unchanged since they were `earlier` in it go back exactly as they were. */
+export function convertedLengths(lengths, { from, to, earlier = [] }) {
+  const converted = (text, unit, other) => (figureIn(text) ? asText(inBothUnits(figureIn(text), unit)[other]) : text);
+  return lengths.map((text, at) =>
+    earlier[at] && converted(earlier[at], to, from) === text ? earlier[at] : converted(text, from, to),
+  );
+}
+
 // From here up, a third digit would make the hole too long for its par. No par 5 is as short as two digits.
 const WHOLE_AT_TWO_DIGITS = { 3: 60, 4: 70, 5: Infinity, unknown: 80 };
 
@@ -71,11 +81,7 @@ const IS_WHOLE_FIGURE = {
 export const boxesOf = (holeCount) =>
   Object.keys(IS_WHOLE_FIGURE).flatMap((figure) => Array.from({ length: holeCount }, (_, at) => ({ figure, at })));
 
-/**
- * Deals text typed into the first of `boxes` out over them, as fast fingers and pasting both outrun the cursor. Anything
- * but a digit ends a figure. `holes` are the draft's. Gives the `figures`, and how many of them are `finished`.
- */
-export function dealFigures(text, boxes, holes = []) {
+function dealDigits(text, boxes, holes) {
   const figures = [''];
   let finished = 0;
   for (const character of text) {
@@ -86,4 +92,60 @@ export function dealFigures(text, boxes, holes = []) {
     if (figures[finished] && (!isDigit || IS_WHOLE_FIGURE[figure](figures[finished], holes[at]?.par))) finished++;
   }
   return { figures, finished };
+}
+
+const MOST_DIGITS = { par: 1, strokeIndex: 2, length: 4 };
+const HIGHEST_STROKE_INDEX = 18;
+// A total length may be printed as 3,107 or 3.107.
+const PRINTED_FIGURE = /\d[,.'\u00a0\u202f]\d{3}(?!\d)|\d+/g;
+
+/** After a nine, a figure nearer to the size of nine holes than of one. `column` has 0 for a hole not yet typed. */
+function isTotal(figure, column) {
+  const known = column.filter(Boolean);
+  return column.length % 9 === 0 && figure > Math.max(HIGHEST_STROKE_INDEX, (5 * sum(known)) / known.length);
+}
+
+/** Why a figure is none of Out, In and Total, or null. One that takes in holes not yet typed cannot be checked. */
+function totalProblem(total, column) {
+  if (column.includes(0)) return null;
+  const lines = cardLines(column.length).filter((line) => line.isTotal);
+  const gap = ({ from, to }) => Math.abs(sum(column.slice(from, to)) - total);
+  const [nearest] = lines.reverse().sort((a, b) => gap(a) - gap(b));
+  if (gap(nearest) === 0) return null;
+  const { from, to } = nearest;
+  return `Holes ${from + 1} to ${to} add up to ${sum(column.slice(from, to))}, but the pasted total is ${total}.`;
+}
+
+function dealRow(row, boxes, holes) {
+  const figures = [];
+  const refusal = (problem) => ({ figures: [], finished: 0, problem });
+  const columnTo = ({ figure, at: last }) =>
+    Array.from({ length: last + 1 }, (_, at) =>
+      Number(figures[figures.length - 1 - last + at] ?? holes[at]?.[figure] ?? 0),
+    );
+
+  for (const digits of row) {
+    const [previous, box] = [boxes[figures.length - 1], boxes[figures.length]];
+    if (previous && previous.figure !== 'strokeIndex' && isTotal(Number(digits), columnTo(previous))) {
+      const problem = totalProblem(Number(digits), columnTo(previous));
+      if (problem) return refusal(problem);
+    } else if (box && digits.length > MOST_DIGITS[box.figure]) {
+      return refusal(`${digits} does not fit hole ${box.at + 1}. Is a figure missing from the pasted row?`);
+    } else if (box) {
+      figures.push(digits);
+    }
+  }
+  const { figure, at } = boxes[figures.length - 1];
+  const isLastWhole = IS_WHOLE_FIGURE[figure](figures.at(-1), holes[at]?.par);
+  return { figures, finished: figures.length - (isLastWhole ? 0 : 1) };
+}
+
+/**
+ * Deals text typed into the first of `boxes` out over them, as fast fingers and pasting both outrun the cursor. Anything
+ * but a digit ends a figure, and a pasted row's totals are checked and left out. `holes` are the draft's. Gives the
+ * `figures` and how many of them are `finished`, or none and the `problem`.
+ */
+export function dealFigures(text, boxes, holes = []) {
+  const row = (text.match(PRINTED_FIGURE) ?? []).map((figure) => figure.replace(/\D/g, ''));
+  return row.length > 1 ? dealRow(row, boxes, holes) : dealDigits(text, boxes, holes);
 }

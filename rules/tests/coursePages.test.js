@@ -109,6 +109,28 @@ test('figures typed faster than the cursor moves, or pasted, go one to a box', (
   assert.deepEqual(dealFigures('98\t401\t377', boxes.slice(25)), { figures: ['98', '401'], finished: 2 });
 });
 
+test('the totals in a pasted row are checked and left out', () => {
+  const pasted = (text, from = 0) => {
+    const { figures, problem } = dealFigures(text, boxesOf(18).slice(from));
+    return problem ?? figures.join(' ');
+  };
+  const [out, back] = ['4 4 3 5 4 3 4 4 4', '4 5 3 4 4 3 4 5 4'];
+  for (const row of [`${out} 35 ${back} 36 71`, `Par\t${out} ${back} 71\r\n`, `${out} 35 ${back} 36 35 71`]) {
+    assert.equal(pasted(row), `${out} ${back}`);
+  }
+  assert.equal(pasted(`${back} 36 71`, 9), back);
+  const lengths = '381 402 97 520 377 165 410 356 399';
+  assert.equal(pasted(`${lengths} 3,107 ${lengths} 3107 6.214`, 36), `${lengths} ${lengths}`);
+  assert.equal(pasted('98,401,377', 43), '98 401 377');
+
+  assert.equal(pasted(`${out} 36 ${back} 36 72`), 'Holes 1 to 9 add up to 35, but the pasted total is 36.');
+  assert.equal(pasted(`${out} 35 ${back} 36 72`), 'Holes 1 to 18 add up to 71, but the pasted total is 72.');
+  assert.equal(
+    pasted(`4 4 3 5 4 3 4 4 35 ${back}`),
+    '35 does not fit hole 9. Is a figure missing from the pasted row?',
+  );
+});
+
 test('a length under 100 ends at two digits, where a third could not fit the par', () => {
   const lengths = (text, pars) =>
     dealFigures(

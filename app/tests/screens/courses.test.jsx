@@ -172,3 +172,18 @@ test('search finds a course that the golfer added', async () => {
   await screen.findByText('O’Néill’s Meadow');
   expect(screen.queryByText(/Back Field|No courses found/)).toBeNull();
 });
+
+test('changing a typed card’s unit converts its lengths, and changing back moves none', async () => {
+  const ana = await makeGolfer('Ana');
+  await renderApp({ golfer: ana, path: `courses/${(await ana.post('/courses', BACK_FIELD)).id}` });
+  await press('Add a tee');
+  await fillIn('Hole 1 yards', '403');
+  await press('Metres', 'radio');
+  expect(screen.getByLabelText('Hole 1 metres')).toHaveProp('placeholder', '369');
+  await press('Yards', 'radio');
+  expect(screen.getByLabelText('Hole 1 yards')).toHaveProp('placeholder', '403');
+
+  await press('Metres', 'radio');
+  await press('Keep as typed');
+  expect(screen.getByLabelText('Hole 1 metres')).toHaveProp('placeholder', '403');
+});

@@ -3,6 +3,7 @@ import { boxesOf, dealFigures } from '@golf-community/rules/teeDraft';
 import { useRef } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { Keyboard, View } from 'react-native';
+import { showToast } from '../../helpers/toast.helper';
 import styles from '../../styles/cardGrid.styles';
 import { Card, Row, Text } from '../Common';
 import CardBox from './CardBox';
@@ -46,7 +47,8 @@ export default function CardGrid({ form }) {
   const moveTo = (place) => (boxes[place] ? inputs.current[nameOf(boxes[place])].focus() : Keyboard.dismiss());
 
   function type(place, text) {
-    const { figures, finished } = dealFigures(text, boxes.slice(place), form.getValues('holes'));
+    const { figures, finished, problem } = dealFigures(text, boxes.slice(place), form.getValues('holes'));
+    if (problem) return showToast(problem);
     figures.forEach((figure, step) => form.setValue(nameOf(boxes[place + step]), figure, { shouldDirty: true }));
     if (isSubmitted) form.trigger('holes');
     if (finished) moveTo(place + finished);

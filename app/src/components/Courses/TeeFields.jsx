@@ -1,4 +1,8 @@
+import { convertedLengths } from '@golf-community/rules/teeDraft';
+import { useRef } from 'react';
+import { useController } from 'react-hook-form';
 import { GENDERS, LENGTH_UNITS } from '../../constants/courses.constants';
+import { showToast } from '../../helpers/toast.helper';
 import { Section, Segments, Stack, Text } from '../Common';
 import { FormField } from '../Form';
 import CardGrid from './CardGrid';
@@ -6,6 +10,26 @@ import RatingFields from './RatingFields';
 
 const RATED_FOR = [{ value: null, label: 'Everyone' }, ...GENDERS];
 const HOLE_COUNTS = [18, 9].map((value) => ({ value, label: `${value} holes` }));
+
+/** Converts the lengths already there, with a way out for a golfer who typed them under the wrong heading. */
+function UnitField({ form }) {
+  const { value: unit, onChange } = useController({ control: form.control, name: 'unit' }).field;
+  const earlier = useRef([]);
+  const show = (lengths) => lengths.forEach((length, at) => form.setValue(`holes.${at}.length`, length));
+
+  function convert(to) {
+    if (to === unit) return;
+    const lengths = form.getValues('holes').map((hole) => hole.length);
+    show(convertedLengths(lengths, { from: unit, to, earlier: earlier.current }));
+    earlier.current = lengths;
+    onChange(to);
+    if (lengths.some(Boolean)) {
+      showToast(`Lengths converted to ${to}.`, { label: 'Keep as typed', onPress: () => show(lengths) });
+    }
+  }
+
+  return <Segments label="The card's lengths" options={LENGTH_UNITS} value={unit} onChange={convert} />;
+}
 
 /** Every field of a `useTeeForm`. A tee that is being corrected keeps its number of holes. */
 export default function TeeFields({ form, correcting }) {
@@ -26,7 +50,7 @@ export default function TeeFields({ form, correcting }) {
         </Text>
         <Stack gap="xs">
           {!correcting && <FormField form={form} name="holeCount" as={Segments} label="Holes" options={HOLE_COUNTS} />}
-          <FormField form={form} name="unit" as={Segments} label="The card's lengths" options={LENGTH_UNITS} />
+          <UnitField form={form} />
         </Stack>
         <CardGrid form={form} />
       </Section>
