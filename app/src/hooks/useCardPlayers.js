@@ -4,11 +4,13 @@ import { PLAYERS_ON_A_CARD } from '@golf-community/rules/roundSetup';
 import useCourse from './useCourse';
 import useRoundAction from './useRoundAction';
 import useScorekeeper from './useScorekeeper';
+import useTypedHandicaps from './useTypedHandicaps';
 
 /** Who is on one card, the `tees` open to them, and how someone joins or is changed mid-round. */
 export default function useCardPlayers(card, cardNumber) {
   const keeper = useScorekeeper();
   const attempt = useRoundAction(card.id);
+  const handicaps = useTypedHandicaps();
   const courseTees = useCourse(card.courseId).data?.teeSets ?? [];
   const players = card.players.filter((player) => player.card === cardNumber);
 
@@ -30,8 +32,18 @@ export default function useCardPlayers(card, cardNumber) {
     const tee = keeper.teeOf(card.id, players[0].tee.id);
     for (const newcomer of newcomers) {
       const side = card.mode === 'fourball' ? smallerSide() : null;
-      await attempt({ type: 'addPlayer', player: { ...newcomer, tee, side, joinHole, card: cardNumber } });
+      const declaredIndex = handicaps.recall(newcomer);
+      await attempt({
+        type: 'addPlayer',
+        player: { ...newcomer, declaredIndex, tee, side, joinHole, card: cardNumber },
+      });
     }
+  }
+
+  async function change(player, changes) {
+    const isStored = await attempt({ type: 'changePlayer', playerId: player.id, changes });
+    if (isStored && 'declaredIndex' in changes) handicaps.remember([{ ...player, ...changes }]);
+    return isStored;
   }
 
   return {
@@ -40,6 +52,6 @@ export default function useCardPlayers(card, cardNumber) {
     room: PLAYERS_ON_A_CARD - players.filter((player) => !player.retired).length,
     joinHole,
     add,
-    change: (player, changes) => attempt({ type: 'changePlayer', playerId: player.id, changes }),
+    change,
   };
 }

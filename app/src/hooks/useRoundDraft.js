@@ -11,6 +11,7 @@ import useFriends from './useFriends';
 import useOwnCards from './useOwnCards';
 import useSession from './useSession';
 import useStartRound from './useStartRound';
+import useTypedHandicaps from './useTypedHandicaps';
 
 const NO_COURSE = { id: null, teeSets: [] };
 
@@ -21,7 +22,12 @@ export default function useRoundDraft(makeDraft, courseId) {
   const circle = useFriends();
   const startRound = useStartRound();
   const { saveTee } = useOwnCards();
-  const [first] = useState(makeDraft);
+  const handicaps = useTypedHandicaps();
+  const withHandicap = (player) => ({ ...player, declaredIndex: handicaps.recall(player) });
+  const [first] = useState(() => {
+    const made = makeDraft();
+    return { ...made, players: made.players.map(withHandicap) };
+  });
   const [draft, dispatch] = useReducer(reviseDraft, first);
   const hasNewGuest = draft.players.some(
     ({ id, guestName }) => guestName && !first.players.some((old) => old.id === id),
@@ -37,6 +43,7 @@ export default function useRoundDraft(makeDraft, courseId) {
   async function start() {
     try {
       const { id } = await startRound(plan.request);
+      handicaps.remember(plan.request.players);
       haptics.succeed();
       allowLeaving();
       navigation.replace('HoleEntry', { roundId: id });
@@ -69,7 +76,10 @@ export default function useRoundDraft(makeDraft, courseId) {
     correctTee,
     chooseMode: (mode) => dispatch({ type: 'chooseMode', mode }),
     addPlayers: (players, card) =>
-      dispatch({ type: 'addPlayers', players: players.map((player) => draftPlayer({ ...player, card })) }),
+      dispatch({
+        type: 'addPlayers',
+        players: players.map((player) => draftPlayer({ ...withHandicap(player), card })),
+      }),
     changePlayer: (id, changes) => dispatch({ type: 'changePlayer', id, changes }),
     movePlayer: (id, field, to) => dispatch({ type: 'movePlayer', id, field, to }),
     removePlayer: (id) => dispatch({ type: 'removePlayer', id }),

@@ -1,5 +1,6 @@
-import { GAMES_BY_MODE } from '@golf-community/rules/games';
+import { defaultAllowance, GAMES_BY_MODE, SIDES } from '@golf-community/rules/games';
 import { PLACES_IN, withSides } from '@golf-community/rules/roundSetup';
+import { playersOn } from '@golf-community/rules/standings';
 import { newId } from '../helpers/id.helper';
 import { playersToRepeat } from '../helpers/roundPlan.helper';
 
@@ -20,8 +21,15 @@ export const freshDraft = (user, course, declaredIndex) => ({
   players: [draftPlayer({ userId: user.id, name: user.displayName, declaredIndex })],
 });
 
+/** Null where a round had the usual allowance for those who started it, as nobody chose that. */
+function chosenAllowance({ mode, game, allowance, players }) {
+  const starters = players.filter((player) => player.joinHole === null);
+  return allowance === defaultAllowance(mode, game, starters.length) ? null : allowance;
+}
+
 export function draftRepeating(card) {
-  const { teeSetId, mode, game, allowance, layout, startHole, visibility } = card;
+  const { teeSetId, mode, game, layout, startHole, visibility } = card;
+  const allowance = chosenAllowance(card);
   const players = playersToRepeat(card).map(
     ({ userId, guestName, name, index, declaredIndex, side, card: cardNumber, tee }) => {
       const teeId = tee.id === teeSetId ? null : tee.id;
@@ -40,6 +48,13 @@ function withoutEmptyCards(players) {
 const changing = (players, id, changes) =>
   players.map((player) => (player.id === id ? { ...player, ...changes } : player));
 
+/** Everyone keeps their side, unless that leaves one empty or overfull. */
+function onPlayableSides(players) {
+  const sizes = SIDES.map((side) => playersOn(side, players).length);
+  const isPlayable = sizes.every((size) => size > 0 && size <= PLACES_IN.side);
+  return isPlayable ? players : players.map((player) => ({ ...player, side: null }));
+}
+
 const CHANGES = {
   set: (_draft, { changes }) => changes,
 
@@ -49,11 +64,10 @@ const CHANGES = {
 
   changePlayer: ({ players }, { id, changes }) => ({ players: changing(players, id, changes) }),
 
-  removePlayer: ({ players }, { id }) => ({
-    players: withoutEmptyCards(
-      players.filter((player) => player.id !== id).map((player) => ({ ...player, side: null })),
-    ),
-  }),
+  removePlayer({ mode, players }, { id }) {
+    const asShown = mode === 'fourball' ? withSides(players) : players;
+    return { players: withoutEmptyCards(onPlayableSides(asShown.filter((player) => player.id !== id))) };
+  },
 
   /** Moving to a full side or card swaps places with its last player. */
   movePlayer(draft, { id, field, to }) {

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { teeOff } from '../../../e2e/support/cards';
 import { answerDialog, fillIn, makeFriends, makeGolfer, press, renderApp, setAirplaneMode } from '../support/app';
 
 const holes = Array.from({ length: 18 }, (_, at) => ({ number: at + 1, par: 4, strokeIndex: at + 1 }));
@@ -109,4 +110,77 @@ test('a typed +2.1 is still +2.1 after a restart with no signal, and signing out
   await screen.findByText('Ana');
   await press('Sign out');
   expect((await answerDialog('Cancel')).message).toMatch(/^1 hole has not been sent yet/);
+});
+
+describe('setting up keeps only what the golfer chose', () => {
+  async function takeOff(name) {
+    await press(name);
+    await press('Take off the card');
+  }
+
+  test.each([
+    [undefined, '100%'],
+    [75, '75%'],
+  ])('a four-ball with an allowance of %s is played again as singles at %s', async (allowance, shown) => {
+    const ana = await makeGolfer('Ana');
+    const round = await teeOff(ana, { mode: 'fourball', allowance, players: [ana, 'Ben', 'Cho', 'Dev'] });
+    await renderApp({ golfer: ana, path: `new-round?repeatId=${round.id}` });
+    await takeOff('Cho');
+    await takeOff('Dev');
+    expect(screen.getByText(shown)).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Start round' })).toBeEnabled();
+  });
+
+  test('taking one player off a four-ball leaves the others on their sides', async () => {
+    const ana = await makeGolfer('Ana');
+    await openOnCourse(ana, [WHITE]);
+    await press('Four-ball', 'radio');
+    for (const name of ['Ben', 'Cho', 'Dev']) await addGuest('Add players', name);
+    await takeOff('Ben');
+    expect((await startedCard(ana)).players.map(({ side }) => side)).toEqual(['A', 'B', 'B']);
+  });
+
+  test('a handicap of 124 keeps its sheet open, and closing it keeps the old one', async () => {
+    await openOnCourse(await makeGolfer('Ana'), [WHITE]);
+    await addGuest('Add players', 'Ben', '18');
+    await press('Ben');
+    await fillIn('Handicap index', '124');
+    await press('Done');
+    expect(screen.getByText(/^A handicap runs from/)).toBeVisible();
+    await press('Close');
+    expect(screen.getByText(/^Index 18.0/)).toBeVisible();
+  });
+
+  test('a friend’s typed handicap is there for the next round', async () => {
+    const [ana, ben] = await Promise.all([makeGolfer('Ana'), makeGolfer('Ben')]);
+    await makeFriends(ana, ben);
+    async function addBen() {
+      await press('Add players');
+      await press('Friends', 'radio');
+      await press('Ben', 'checkbox');
+      await press('Add to the card');
+    }
+    await openOnCourse(ana, [WHITE]);
+    await addBen();
+    await press('Ben');
+    await fillIn('Handicap index', '21.3');
+    await press('Done');
+    const { courseId } = await startedCard(ana);
+
+    await renderApp({ golfer: ana, path: `new-round?courseId=${courseId}` });
+    await addBen();
+    expect(screen.getByText(/^Index 21.3/)).toBeVisible();
+  });
+
+  test('a round starts from the tee that was opened on the course page', async () => {
+    const ana = await makeGolfer('Ana');
+    const teeSets = [WHITE, { ...YELLOW, name: 'Gold', gender: 'women' }];
+    const course = await ana.post('/courses', { name: 'Sample Heath', country: 'GB', teeSets });
+    await renderApp({ golfer: ana, path: `courses/${course.id}` });
+    await press('Gold (women)');
+    await screen.findByText('Slope');
+    await press('Back');
+    await press('Start a round');
+    expect((await startedCard(ana)).players[0].tee.name).toBe('Gold');
+  });
 });

@@ -3,6 +3,7 @@ import { strokesFromTee, totalOf } from '@golf-community/rules/printedCard';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { dotted, formatLength, ratingText, teeTitle } from '../../helpers/courseText.helper';
+import useChosenTee from '../../hooks/useChosenTee';
 import useLengthUnit from '../../hooks/useLengthUnit';
 import useSession from '../../hooks/useSession';
 import styles from '../../styles/coursePage.styles';
@@ -35,13 +36,20 @@ function TeeRow({ tee, mine, onPress }) {
 
 export default function TeeList({ course }) {
   const navigation = useNavigation();
+  const [, chooseTee] = useChosenTee(course);
   const hasCard = course.teeSets.length > 0;
   const openCard = (teeSetId) => navigation.navigate('Scorecard', { courseId: course.id, teeSetId });
+
+  function openTee({ id }) {
+    chooseTee(id);
+    openCard(id);
+  }
+
   return (
     <Section title="Tees" action={hasCard && { label: 'Scorecard', onPress: () => openCard() }}>
       <RowGroup>
         {course.teeSets.map((tee) => (
-          <TeeRow key={tee.id} tee={tee} mine={tee.own && !course.own} onPress={() => openCard(tee.id)} />
+          <TeeRow key={tee.id} tee={tee} mine={tee.own && !course.own} onPress={() => openTee(tee)} />
         ))}
         <ListRow
           icon="plus"

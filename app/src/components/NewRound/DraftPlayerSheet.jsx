@@ -9,16 +9,25 @@ import HandicapField from '../Friends/HandicapField';
 import { teeOptions } from './CourseAndTee';
 import StrokesWorking from './StrokesWorking';
 
-function DeclaredIndex({ value, onChange }) {
-  const [text, setText] = useState(value == null ? '' : formatHandicap(value));
+/** The strokes follow the typing. Text that is no handicap leaves the one that the sheet opened with. */
+function useHandicapText(declaredIndex, onChange) {
+  const [opening] = useState(declaredIndex ?? null);
+  const [text, setText] = useState(opening === null ? '' : formatHandicap(opening));
+  const [isChecked, setChecked] = useState(false);
+  const problem = typedHandicap.safeParse(text).error?.issues[0].message;
 
   function type(typed) {
+    const { success, data } = typedHandicap.safeParse(typed);
     setText(typed);
-    onChange(typedHandicap.safeParse(typed).data ?? null);
+    onChange(success ? data : opening);
   }
 
-  const error = text === '+' ? null : typedHandicap.safeParse(text).error?.issues[0].message;
-  return <HandicapField value={text} onChange={type} error={error} />;
+  function check() {
+    setChecked(true);
+    return !problem;
+  }
+
+  return { check, field: { value: text, onChange: type, error: text === '+' && !isChecked ? null : problem } };
 }
 
 function Choice({ label, ...choice }) {
@@ -32,15 +41,18 @@ function Choice({ label, ...choice }) {
 export default function DraftPlayerSheet({ setup, player, line, onClose }) {
   const { mode, players } = setup.plan.request;
   const change = (changes) => setup.changePlayer(player.id, changes);
+  const handicap = useHandicapText(player.declaredIndex, (declaredIndex) => change({ declaredIndex }));
   const moveTo = (field) => (to) => setup.movePlayer(player.id, field, to);
   const cardCount = Math.min(MAX_CARDS, new Set(players.map(({ card }) => card)).size + 1);
   const cards = Array.from({ length: cardCount }, (_, at) => ({ value: at + 1, label: `Card ${at + 1}` }));
 
   return (
-    <Sheet title={player.name} onClose={onClose} footer={<Button label="Done" onPress={onClose} />}>
-      {player.index == null && (
-        <DeclaredIndex value={player.declaredIndex} onChange={(declaredIndex) => change({ declaredIndex })} />
-      )}
+    <Sheet
+      title={player.name}
+      onClose={onClose}
+      footer={<Button label="Done" onPress={() => handicap.check() && onClose()} />}
+    >
+      {player.index == null && <HandicapField {...handicap.field} />}
       {setup.course.teeSets.length > 1 && (
         <Choice
           label="Tee"
