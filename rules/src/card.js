@@ -1,9 +1,9 @@
 import { sum } from './arithmetic.js';
 import { hasStopped } from './cardProgress.js';
 import { isOffLowest } from './games.js';
-import { isBlank } from './holeScore.js';
+import { girOf, isBlank } from './holeScore.js';
 import { settleHole, writesByHole } from './scoreLog.js';
-import { betterBallStandings, matchStandings, skinsStandings } from './standings.js';
+import { betterBallStandings, groupStandings, matchStandings, skinsStandings } from './standings.js';
 import { courseHandicap, playingHandicap, stablefordPoints, strokesOffLowest, strokesReceived } from './strokes.js';
 import { playingOrder, teeAsPlayed } from './tees.js';
 
@@ -24,6 +24,7 @@ export function roundStatus({ players, ownerId }) {
 function standings({ mode, game }, players, order) {
   if (game === 'match') return matchStandings(players, order);
   if (game === 'skins') return skinsStandings(players, order);
+  if (mode === 'group') return groupStandings(players, order);
   return mode === 'fourball' ? betterBallStandings(players, order) : {};
 }
 
@@ -103,5 +104,5 @@ function scoredHole(score, { par, received }) {
   const net = score.pickedUp || received === null ? null : score.strokes - received;
   const awaitsStrokeIndexes = received === null && !score.pickedUp;
   const points = awaitsStrokeIndexes ? null : stablefordPoints(net === null ? null : net - par);
-  return { ...score, par, fairway: par === 3 ? 'na' : score.fairway, net, points };
+  return { ...score, par, fairway: par === 3 ? 'na' : score.fairway, gir: girOf(score, par), net, points };
 }

@@ -20,12 +20,17 @@ export function scoreWarning({ strokes, putts, penalties }) {
 export const suggestedGir = ({ strokes, putts }, par) =>
   strokes == null || putts == null ? null : strokes - putts <= par - 2;
 
+/** A score's green in regulation on the hole's par as it is now. */
+export const girOf = (score, par) => (score.girFollows ? suggestedGir(score, par) : score.gir);
+
 const NO_SCORE = { strokes: null, pickedUp: false, putts: null, fairway: null, gir: null, penalties: null };
 const FIELDS = Object.keys(NO_SCORE);
 
 /** Just what a golfer enters for a hole, from a Card's score, a write, or nothing. */
 export function enteredScore(score, par) {
   const entered = Object.fromEntries(FIELDS.map((field) => [field, score?.[field] ?? NO_SCORE[field]]));
+  entered.girFollows = score?.girFollows ?? null;
+  entered.gir = girOf(entered, par);
   return par === 3
     ? { ...entered, fairway: 'na' }
     : { ...entered, fairway: entered.fairway === 'na' ? null : entered.fairway };
@@ -35,9 +40,12 @@ export const isBlank = (score) => score.strokes === null && !score.pickedUp;
 
 export const isSameScore = (a, b) => FIELDS.every((field) => a[field] === b[field]);
 
-/** The green follows the strokes and putts, until the golfer says otherwise. */
+/**
+ * The green follows the strokes and putts, until the golfer says otherwise. Where a score does not say who set its
+ * green, one that agrees with them goes on following.
+ */
 export function editedScore(score, changes, par) {
-  const edited = { ...score, ...changes };
-  const follows = !('gir' in changes) && (score.gir === null || score.gir === suggestedGir(score, par));
-  return follows ? { ...edited, gir: suggestedGir(edited, par) } : edited;
+  const wasFollowing = score.gir === null || (score.girFollows ?? score.gir === suggestedGir(score, par));
+  const edited = { ...score, girFollows: wasFollowing && !('gir' in changes), ...changes };
+  return { ...edited, gir: girOf(edited, par) };
 }

@@ -11,7 +11,10 @@ function unreplaced(writes) {
 function mergedStats(agreeing, playerUserId) {
   const isOwn = (write) => Number(write.authorId === playerUserId);
   const ownFirst = [...agreeing].sort((a, b) => isOwn(b) - isOwn(a));
-  return Object.fromEntries(STATS.map((stat) => [stat, ownFirst.find((write) => write[stat] != null)?.[stat] ?? null]));
+  const recording = (stat) => ownFirst.find((write) => write[stat] != null);
+  const stats = Object.fromEntries(STATS.map((stat) => [stat, recording(stat)?.[stat] ?? null]));
+  // A green that anyone set comes before one that is left to follow the score.
+  return { ...stats, girFollows: (recording('gir') ?? recording('girFollows'))?.girFollows ?? null };
 }
 
 /** A hole that the organiser has emptied starts afresh, unlocked, so that its real score can still be marked. */

@@ -3,9 +3,12 @@ import { hasReached, hasStopped, joinsAfter, scoreOn } from './cardProgress.js';
 import { endedMatch, matchFrom, SIDES, skinsFrom } from './games.js';
 import { rankBoard } from './leaderboard.js';
 
-/** True once nothing more is expected from a player on a hole, so that one blank never stalls a game. */
-const isPast = (player, number, order) =>
-  hasStopped(player) || joinsAfter(order, player, number) || hasReached(order, player, number);
+const isExcused = (player, number, order) => hasStopped(player) || joinsAfter(order, player, number);
+
+const owesScore = (player, number, order) => !scoreOn(player, number) && !isExcused(player, number, order);
+
+/** True once a partner has gone by a hole, so that the side's other ball stands for it. */
+const isPast = (player, number, order) => isExcused(player, number, order) || hasReached(order, player, number);
 
 const waitFor = (players, number) => (players.length > 0 ? { number, playerIds: players.map(({ id }) => id) } : null);
 
@@ -20,15 +23,37 @@ function ballsIn(side, number, order) {
 /** Infinity when there is no ball, which loses to any score and halves with another pick-up. */
 const lowestNet = (scores) => Math.min(...scores.map((score) => score.net));
 
+const winnerOf = (a, b) => (a === b ? null : SIDES[a < b ? 0 : 1]);
+
 export const playersOn = (side, players) => players.filter((player) => player.side === side);
+
+/** Holes that a side has gone on from with no ball, each as `{ number, playerIds }` of those who owe a score. */
+function openHolesOf(sides, order) {
+  const furthest = sides.map((side) => order.findLastIndex((number) => side.some((player) => scoreOn(player, number))));
+  return order.flatMap((number, position) => {
+    const blank = sides.filter((side, i) => position < furthest[i] && !ballsIn(side, number, order)).flat();
+    const owing = blank.filter((player) => owesScore(player, number, order));
+    return waitFor(owing, number) ?? [];
+  });
+}
+
+const clashesAmong = (players, numbers) =>
+  numbers.filter((number) => players.some((player) => scoreOn(player, number)?.clash));
+
+/** What could still change a game's standing on the holes already played. */
+const doubts = (openHoles, disputedHoles) => ({
+  openHoles,
+  disputedHoles,
+  provisional: openHoles.length + disputedHoles.length > 0,
+});
 
 /** Null while a side has yet to play the hole. One that has stopped with no score there has given the hole up. */
 function matchHole(sides, number, order) {
   const balls = sides.map((side) => ballsIn(side, number, order));
-  const isOut = (side, i) => balls[i] === null && !side.every(hasStopped);
+  const isOut = (side, i) => balls[i] === null && side.some((player) => owesScore(player, number, order));
   if (!balls.some(Boolean) || sides.some(isOut)) return null;
   const [a, b] = balls.map((holed) => lowestNet(holed ?? []));
-  return { number, winner: a === b ? null : SIDES[a < b ? 0 : 1] };
+  return { number, winner: winnerOf(a, b) };
 }
 
 /** Those whose ball could still change a hole: their side is not winning it, and has not gone on without them. */
@@ -40,6 +65,20 @@ function stillToPlay(sides, { number, winner }, order) {
     .filter((player) => player.side !== winner && !isPast(player, number, order));
 }
 
+/** Whether the way that its clashes are settled could change who wins a hole. */
+function turnsOnClash(sides, number) {
+  function possibleNets(player) {
+    const score = scoreOn(player, number);
+    const { received } = player.tee.holes.find((hole) => hole.number === number);
+    return (score?.clash ?? [score]).map((value) => (value?.strokes ?? Infinity) - received);
+  }
+  const [a, b] = sides.map((side) => {
+    const nets = side.map(possibleNets);
+    return { best: Math.min(...nets.flat()), worst: Math.min(...nets.map((each) => Math.max(...each))) };
+  });
+  return winnerOf(a.best, b.worst) !== winnerOf(a.worst, b.best);
+}
+
 /** One ball a side moves the standing, but the hole that ends the match waits for every ball that could change it. */
 export function matchStandings(players, order) {
   const sides = SIDES.map((side) => playersOn(side, players));
@@ -49,10 +88,15 @@ export function matchStandings(players, order) {
   const decider = result && played[thru - 1];
   const waitingFor = decider && waitFor(stillToPlay(sides, decider, order), decider.number);
   const match = matchFrom(waitingFor ? winners.slice(0, thru - 1) : winners, order.length);
+  const matchHoles = played.slice(0, match.thru);
+  const inMatch = match.result ? order.slice(0, order.indexOf(decider.number) + 1) : order;
+  const open = openHolesOf(sides, order).filter((hole) => inMatch.includes(hole.number));
+  const disputed = clashesAmong(players, inMatch).filter((number) => turnsOnClash(sides, number));
   return {
     match: players.every(hasStopped) ? endedMatch(match) : match,
-    matchHoles: played.slice(0, match.thru),
+    matchHoles,
     waitingFor,
+    ...doubts(open, disputed),
   };
 }
 
@@ -70,12 +114,16 @@ export function betterBallStandings(players, order) {
       points: sum(holes.map((balls) => Math.max(0, ...balls.map((ball) => ball.points)))),
     };
   });
-  return { sides };
+  const partners = SIDES.map((side) => playersOn(side, players));
+  return { sides, ...doubts(openHolesOf(partners, order), clashesAmong(players, order)) };
 }
 
-/** Skins stop at the first hole that someone has still to play, as its carry-over decides what the next is worth. */
+/** A board ranks each line on the holes that it has, so no blank holds it up. */
+export const groupStandings = (players, order) => doubts([], clashesAmong(players, order));
+
+/** Skins stop at the first hole that someone has still to score, as its carry-over decides what the next is worth. */
 export function skinsStandings(players, order) {
-  const waitingAt = order.findIndex((number) => players.some((player) => !isPast(player, number, order)));
+  const waitingAt = order.findIndex((number) => players.some((player) => owesScore(player, number, order)));
   const isBegun = (number) => players.some((player) => scoreOn(player, number));
   const played = (waitingAt < 0 ? order : order.slice(0, waitingAt)).filter(isBegun);
   const winnerIds = played.map((number) => {
@@ -87,8 +135,14 @@ export function skinsStandings(players, order) {
   const { won, worth, nextHoleWorth } = skinsFrom(winnerIds);
   const holes = played.map((number, i) => ({ number, winnerId: winnerIds[i], worth: worth[i] }));
   const next = order[waitingAt];
-  const behind = isBegun(next) ? players.filter((player) => !isPast(player, next, order)) : [];
-  return { skins: { won, holes, nextHoleWorth }, waitingFor: waitFor(behind, next) };
+  const isUnderWay = waitingAt >= 0 && order.slice(waitingAt).some(isBegun);
+  const behind = isUnderWay ? players.filter((player) => owesScore(player, next, order)) : [];
+  const eachAlone = players.map((player) => [player]);
+  return {
+    skins: { won, holes, nextHoleWorth },
+    waitingFor: waitFor(behind, next),
+    ...doubts(openHolesOf(eachAlone, order), clashesAmong(players, played)),
+  };
 }
 
 /**

@@ -3,7 +3,9 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { buildCard, withHoleRescored } from '../src/card.js';
 import { editedScore, enteredScore } from '../src/holeScore.js';
-import { roundOf } from './support/rounds.js';
+import { applyAction } from '../src/roundActions.js';
+import { holeStats } from '../src/stats.js';
+import { firstLine, OWNER, PARS, roundOf, scoreHole, teeOf } from './support/rounds.js';
 
 const tapped = (par, ...taps) => taps.reduce((score, tap) => editedScore(score, tap, par), enteredScore(null, par));
 
@@ -16,6 +18,22 @@ test('the green in regulation follows the strokes and putts', () => {
 
 test('a green marked as missed stays missed after two putts from the fringe', () => {
   assert.equal(tapped(4, { gir: false }, { strokes: 4 }, { putts: 2 }).gir, false);
+});
+
+test('a green that the golfer set stays, even where the strokes once said the same', () => {
+  assert.equal(tapped(4, { gir: false }, { strokes: 5 }, { putts: 2 }, { strokes: 4 }).gir, false);
+});
+
+test('a green that the golfer never set follows a corrected par', () => {
+  const onParFive = (...taps) => {
+    const round = scoreHole(roundOf([{}]), 1, [tapped(4, ...taps)]);
+    const { holes } = firstLine(
+      applyAction(round, { type: 'changeTee', tee: teeOf({ pars: PARS.with(0, 5) }) }, OWNER),
+    );
+    return [holes[0].gir, holeStats(holes).scrambling.holes];
+  };
+  assert.deepEqual(onParFive({ strokes: 5 }, { putts: 2 }), [true, 0]);
+  assert.deepEqual(onParFive({ gir: false }, { strokes: 5 }, { putts: 2 }), [false, 1]);
 });
 
 test('a hole whose par is corrected from 3 to 4 has a fairway to record', () => {

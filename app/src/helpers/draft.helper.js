@@ -3,6 +3,7 @@ import { editedScore, enteredScore, isSameScore } from '@golf-community/rules/ho
 import { holeOf } from './cardText.helper';
 
 // A draft is `{ playerId, number, score, replaces }`: one player's hole as tapped, and the writes it began from.
+// One that Undo brought back is also `isUndone`, until the golfer taps on its hole again.
 
 export const playerOf = (card, playerId) => card.players.find((player) => player.id === playerId);
 

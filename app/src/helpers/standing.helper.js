@@ -21,6 +21,13 @@ function skinsRow(card, { id, thru }) {
   return { thru, toPar: -won, figure: counted(won, 'skin') };
 }
 
+/** Points over different numbers of holes do not explain an order, so each gets its score against two a hole. */
+function withPace(rows) {
+  const ranked = rows.filter((row) => row.position !== null);
+  if (new Set(ranked.map((row) => row.players[0].points + row.toPar)).size <= 1) return rows;
+  return rows.map((row) => (row.position ? { ...row, figure: `${row.figure} (${formatToPar(row.toPar)})` } : row));
+}
+
 /** Everyone in the round, on every card, best first. `figure` is what they are ranked on. */
 export function boardRows(card, { net = false } = {}) {
   const rows = card.players.map((player) => ({
@@ -29,7 +36,9 @@ export function boardRows(card, { net = false } = {}) {
     players: [player],
     ...(card.skins ? skinsRow(card, player) : scoreRow(card, player, net)),
   }));
-  return card.skins ? rankBoard(rows) : rankInRound(card, rows);
+  if (card.skins) return rankBoard(rows);
+  const ranked = rankInRound(card, rows);
+  return card.game === 'stableford' ? withPace(ranked) : ranked;
 }
 
 /** One or two golfers by name, and more by their cards. */
@@ -62,11 +71,12 @@ function matchSummary(card) {
   }
   if (isOver(card)) return { headline: 'No result', detail: sides };
   const standing = matchStanding(card.match, card.order.length);
+  const toPlay = card.order.length - thru - (card.openHoles?.length ?? 0);
   return {
     headline: leader ? `${sideName(card, leader)} ${standing}` : standing,
     detail: card.waitingFor
       ? `Hole ${card.waitingFor.number} waits for ${awaitedText(card)}`
-      : `${card.order.length - thru} to play`,
+      : toPlay > 0 && `${toPlay} to play`,
   };
 }
 
@@ -106,19 +116,38 @@ function stakeText(card) {
   return `Hole ${card.waitingFor.number}, ${worth}, waits for ${awaitedText(card)}`;
 }
 
-function boardSummary(card) {
-  const rows = boardRows(card);
+function boardSummary(card, net) {
+  const rows = boardRows(card, { net });
   const hasLeader = card.skins ? Object.keys(card.skins.won).length > 0 : rows[0].position !== null;
   const nobody = isOver(card) ? 'No winner' : 'No leader yet';
   return {
-    headline: hasLeader ? `${leadersText(card, rows)}, ${rows[0].figure}` : nobody,
+    headline: hasLeader ? `${leadersText(card, rows)}, ${rows[0].figure}${net ? ' net' : ''}` : nobody,
     detail: card.skins && !isOver(card) ? stakeText(card) : counted(rows.length, 'player'),
   };
 }
 
-/** The game in a line, as `{ headline, detail }`, or null where each golfer plays only their own ball. */
-export function standingSummary(card) {
+function gameSummary(card, net) {
   if (card.match) return matchSummary(card);
   if (card.sides) return betterBallSummary(card);
-  return card.mode === 'group' ? boardSummary(card) : null;
+  return card.mode === 'group' ? boardSummary(card, net) : null;
+}
+
+/** Skins already say which hole they wait at. */
+function doubtsText({ openHoles, disputedHoles, skins }) {
+  const open = skins ? [] : openHoles.map((hole) => hole.number);
+  return dotted([
+    open.length > 0 && (open.length === 1 ? `Hole ${open[0]} is open` : `${open.length} holes are open`),
+    disputedHoles.length > 0 && `Scores differ on ${holesText(disputedHoles)}`,
+  ]);
+}
+
+/** The game in a line, as `{ headline, detail }`, or null where each golfer plays only their own ball. */
+export function standingSummary(card, { net = false } = {}) {
+  const summary = gameSummary(card, net);
+  if (!summary || !card.provisional) return summary;
+  const isResult = isOver(card) || card.match?.result;
+  return {
+    headline: isResult ? `${summary.headline} (provisional)` : summary.headline,
+    detail: dotted([doubtsText(card), summary.detail]),
+  };
 }

@@ -44,7 +44,7 @@ export default function useFinishCard(entry) {
 
   return async function finish() {
     const { here, elsewhere } = entry.drafts();
-    if (here.length > 0 && !(await entry.save())) return;
+    if (here.some((draft) => !draft.isUndone) && !(await entry.save())) return;
     const unsaved = elsewhere.find((draft) => playerOf(card, draft.playerId).card === place.cardNumber);
     if (unsaved) {
       showToast(`Save or undo hole ${unsaved.number} first.`);

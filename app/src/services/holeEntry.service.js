@@ -20,7 +20,10 @@ export function createHoleEntry({ roundId, userId, keeper, pencil, form }) {
     const { drafts, number } = noted();
     haptics.choose();
     if (form.getFieldState(`scores.${playerId}`).invalid) form.clearErrors(`scores.${playerId}`);
-    pencil.write(roundId, { drafts: withTap(drafts, playerOf(keeper.cardOf(roundId), playerId), number, changes) });
+    const takenUp = drafts.map((draft) =>
+      draft.isUndone && draft.number === number ? { ...draft, isUndone: false } : draft,
+    );
+    pencil.write(roundId, { drafts: withTap(takenUp, playerOf(keeper.cardOf(roundId), playerId), number, changes) });
   }
 
   /** Runs `work` on things as they are now. A double tap writes once, and a failure leaves the drafts where they are. */
@@ -89,11 +92,15 @@ export function createHoleEntry({ roundId, userId, keeper, pencil, form }) {
     return true;
   }
 
-  /** Leaving a hole, or the screen, saves each score that the rules allow. The rest stay pencilled in. */
+  /**
+   * Leaving a hole, or the screen, saves each score that the rules allow. The rest stay pencilled in, and what was undone
+   * stays undone.
+   */
   const moveTo = (destination) =>
     inTurn(async (now) => {
-      const refused = refusedAmong(now.here, now.card);
-      const sound = now.here.filter((draft) => !refused.includes(draft));
+      const meant = now.here.filter((draft) => !draft.isUndone);
+      const refused = refusedAmong(meant, now.card);
+      const sound = meant.filter((draft) => !refused.includes(draft));
       const { lastSave } = sound.length > 0 ? await saveDrafts(sound, now) : now;
       form.clearErrors();
       pencil.write(roundId, { drafts: [...now.elsewhere, ...refused], lastSave, ...destination });
@@ -110,8 +117,19 @@ export function createHoleEntry({ roundId, userId, keeper, pencil, form }) {
     // The taps come back unsaved, so that one slip does not cost the other three scores.
     const retap = (drafts, { playerId }) =>
       withTap(drafts, playerOf(undone, playerId), number, savedScore(playerOf(card, playerId), number));
-    pencil.write(roundId, { drafts: reversal.reduce(retap, elsewhere), number, cardNumber, lastSave: null });
+    const drafts = reversal
+      .reduce(retap, elsewhere)
+      .map((draft) => (elsewhere.includes(draft) ? draft : { ...draft, isUndone: true }));
+    pencil.write(roundId, { drafts, number, cardNumber, lastSave: null });
   }
+
+  /** Settles an earlier hole without leaving this one. */
+  const pickUpOn = (number, players) =>
+    inTurn(async (now) => {
+      const drafts = players.flatMap(({ id }) => withTap([], playerOf(now.card, id), number, { pickedUp: true }));
+      const { lastSave } = await saveDrafts(drafts, { ...now, number });
+      pencil.write(roundId, { lastSave });
+    });
 
   function turn(step) {
     const { order } = keeper.cardOf(roundId);
@@ -124,6 +142,7 @@ export function createHoleEntry({ roundId, userId, keeper, pencil, form }) {
     drafts: () => pendingDrafts(keeper.cardOf(roundId), noted().drafts, noted()),
     tap,
     moveTo,
+    pickUpOn,
     turn,
     toPrevious: () => turn(-1),
     toNext: () => turn(1),

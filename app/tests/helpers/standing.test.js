@@ -1,7 +1,7 @@
 import { buildCard } from '@golf-community/rules/card';
 import { applyAction } from '@golf-community/rules/roundActions';
 import { OWNER, PARS, play, roundOf, scoreHole, teeOf } from '../../../rules/tests/support/rounds';
-import { standingSummary } from '../../src/helpers/standing.helper';
+import { boardRows, standingSummary } from '../../src/helpers/standing.helper';
 
 const NAMES = ['Ana', 'Ben', 'Cy', 'Dee'];
 const named = (players) => players.map((player, i) => ({ name: NAMES[i], ...player }));
@@ -54,7 +54,7 @@ describe('a finished match', () => {
 
   test('gives a hole left blank to the side that played it', () => {
     const round = singles(PARS, PARS.with(0, 5).with(6, undefined));
-    expect(said(round)).toEqual(['Ana 1 up, dormie', '1 to play']);
+    expect(said(round)).toEqual(['Ana 1 up, dormie', 'Hole 7 is open']);
     expect(said(finished(round))).toEqual(['Ana won 2&1', 'No score for Ben on hole 7']);
   });
 
@@ -91,4 +91,57 @@ test('a finished better-ball round names its winner, who has played as many hole
   expect(result('stroke', over(1), PARS)).toEqual(['Cy & Dee won, E', 'Net better ball · Ana & Ben +18']);
   expect(result('stroke', over(1), over(0, 5))).toEqual(['Ana & Ben won, +18', 'Net better ball · Cy & Dee E thru 5']);
   expect(result('stableford', PARS, PARS)).toEqual(['Tied, 36 pts', 'Better ball · Ana & Ben v Cy & Dee']);
+});
+
+describe('a blank that play has moved past', () => {
+  test('is an open hole all through a match, and not a hole to play', () => {
+    const after = (holes) => play(fourball('match', 2), over(0, holes), PARS.with(1, undefined).with(4, 3));
+    expect(said(after(2))).toEqual(['All square', '17 to play']);
+    expect(said(after(3))).toEqual(['All square', 'Hole 2 is open · 15 to play']);
+    expect(said(after(17))).toEqual(['Ben 1 up', 'Hole 2 is open · 1 to play']);
+    expect(said(scoreHole(after(17), 2, [undefined, null]))).toEqual(['All square', '1 to play']);
+    expect(said(finished(after(18)))).toEqual(['Match halved', 'No score for Ben on hole 2']);
+  });
+
+  test('leaves a win provisional, unless it comes after the match was won', () => {
+    const withBlank = (at) => play(fourball('match', 2), over(0, 13), over(1).with(at, undefined));
+    expect(said(withBlank(1))[0]).toBe('Ana won 10&8 (provisional)');
+    expect(said(withBlank(11))).toEqual(['Ana won 10&8', 'Ana v Ben']);
+  });
+
+  test('holds up skins until the line is finished', () => {
+    const round = play(group('skins', {}, {}), [4, 6, 3], [4, undefined, 3]);
+    expect(said(round)).toEqual(['No leader yet', 'Hole 2, worth 2 skins, waits for Ben']);
+    expect(said(finished(round))[0]).toBe('Ana won, 2 skins');
+  });
+
+  test('is open in a better-ball round only when neither partner has a score', () => {
+    const round = play(fourball('stroke', 4), [4, 4, 3], [], [4, undefined, 3], [4]);
+    expect(buildCard(round).openHoles).toEqual([{ number: 2, playerIds: ['p2', 'p3'] }]);
+  });
+});
+
+describe('two phones that disagree', () => {
+  const players = named([{}, { userId: 'ben' }]);
+  const disputed = (setup, strokes) =>
+    scoreHole(play(roundOf(players, setup), PARS, PARS.with(17, 5)), 18, [undefined, strokes], 'ben');
+
+  test('on the deciding hole leave a match provisional', () => {
+    const round = finished(disputed({ mode: 'fourball' }, 3));
+    expect(said(round)).toEqual(['Ana won 1 up (provisional)', 'Scores differ on hole 18 · Ana v Ben']);
+  });
+
+  test('leave it final when the hole is lost either way', () => {
+    expect(said(disputed({ mode: 'fourball' }, 6))).toEqual(['Ana won 1 up', 'Ana v Ben']);
+  });
+
+  test.each(['stroke', 'stableford', 'skins'])('leave a group’s %s provisional', (game) => {
+    expect(said(finished(disputed({ mode: 'group', game }, 3)))[0]).toMatch(/^Ana won, .* \(provisional\)$/);
+  });
+});
+
+test('a Stableford board shows why 12 points are ahead of 16', () => {
+  const round = play(group('stableford', {}, { card: 2 }), over(0, 8), [3, 3, 3, 5, 4]);
+  expect(boardRows(buildCard(round)).map((row) => row.figure)).toEqual(['12 pts (−2)', '16 pts (E)']);
+  expect(said(round)[0]).toBe('Ben leads, 12 pts (−2)');
 });

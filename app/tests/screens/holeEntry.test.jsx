@@ -273,3 +273,68 @@ test('a guest’s name, handicap and side are corrected in play', async () => {
     (await round.live()).players.map((line) => `${line.name} ${line.side} ${line.playingHandicap}`);
   await waitFor(async () => expect(await lineup()).toEqual(['Ana A 0', 'Ben B 21', 'Cy B 0', 'Dee A 0']));
 });
+
+test('an undone score is not saved again by leaving its hole', async () => {
+  const { ana, round } = await alone();
+  await round.score([1, 2]);
+  await renderApp({ golfer: ana, path: round.path });
+  await choose('Ana, strokes 6');
+  await press('Save hole 3');
+  await press('Undo saving hole 3');
+  await onHole(3);
+  await swipe(150);
+  await onHole(2);
+  expect(strokesOf(scorekeeperFor(ana.id).cardOf(round.id))).toEqual([[1, 2].map(round.parOf)]);
+});
+
+test('an undone hole with one slip put right is saved whole by leaving it', async () => {
+  const { ana, round } = await withBen();
+  await renderApp({ golfer: ana, path: round.path });
+  await choose('Ana, strokes 4');
+  await choose('Ben, strokes 5');
+  await press('Save hole 1');
+  await press('Undo saving hole 1');
+  await onHole(1);
+  await choose('Ben, strokes 6');
+  await swipe(-150);
+  await serverHas(round, [[4], [6]]);
+});
+
+test('one tap settles a match’s open hole from the hole in play', async () => {
+  const ana = await makeGolfer('Ana');
+  const round = await teeOff(ana, { mode: 'fourball', players: [ana, 'Ben'] });
+  await round.score([1, 3]);
+  await round.score([2], [0, null]);
+  await renderApp({ golfer: ana, path: round.path });
+  await onHole(4);
+  expect(screen.getByText('Hole 2 is open · 15 to play')).toBeVisible();
+  await press('Ben picked up');
+  await screen.findByText('Ana 1 up');
+  await onHole(4);
+  await waitFor(async () => expect(await round.live()).toMatchObject({ match: { thru: 3 }, provisional: false }));
+});
+
+test('a suggested green follows a corrected par on the server too', async () => {
+  const { ana, round } = await alone();
+  await renderApp({ golfer: ana, path: round.path });
+  await choose('Ana, strokes 5');
+  await choose('Ana, putts 2');
+  await press('Save hole 1');
+  await serverHas(round, [[5]]);
+  const { tee, holes } = (await round.live()).players[0];
+  expect(holes[0].gir).toBe(false);
+  const corrected = { ...tee, holes: tee.holes.with(0, { ...tee.holes[0], par: 5 }) };
+  expect((await ana.put(`/rounds/${round.id}/tees/${tee.id}`, corrected)).players[0].holes[0].gir).toBe(true);
+});
+
+test('a group’s headline names the leader of the board in view', async () => {
+  const ana = await makeGolfer('Ana');
+  const round = await teeOff(ana, { mode: 'group', players: [ana, { guestName: 'Ben', declaredIndex: 40 }] });
+  await round.score([1], [0, 1]);
+  await renderApp({ golfer: ana, path: round.path });
+  await press('Full card');
+  await screen.findByText('Ana leads, E');
+  await choose('Net');
+  expect(screen.getByText(/^Ben leads, −\d net$/)).toBeVisible();
+  expect(screen.queryByText(/^Ana leads/, { includeHiddenElements: true })).toBeNull();
+});

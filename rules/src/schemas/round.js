@@ -25,6 +25,10 @@ export const game = z.enum(['stroke', 'stableford', 'match', 'skins']);
 export const layout = z.enum(['all', 'front', 'back', 'twice']);
 export const visibility = z.enum(['circle', 'private']);
 export const fairway = z.enum(['hit', 'miss', 'na']);
+export const girFollows = z
+  .boolean()
+  .nullish()
+  .describe('True where `gir` is worked out from the strokes, putts and par');
 export const cardNumber = wholeNumber('The card number', 1, MAX_CARDS);
 export const playerName = requiredText("the player's name", 60);
 
@@ -91,6 +95,7 @@ const holeScoreSchema = z.object({
   putts: wholeNumber('Putts', ...SCORE_RANGES.putts).nullish(),
   fairway: fairway.nullish(),
   gir: z.boolean().nullish(),
+  girFollows,
   penalties: wholeNumber('Penalties', ...SCORE_RANGES.penalties).nullish(),
   par: wholeNumber('Par', 3, 5).optional().describe("The hole's par when the score was entered; without it, today's"),
   writeId: id.optional(),

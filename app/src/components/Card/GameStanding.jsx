@@ -1,11 +1,11 @@
-import { standingSummary } from '../../helpers/standing.helper';
+import useStanding from '../../hooks/useStanding';
 import { Card, Stack, Text } from '../Common';
 import GroupBoard from './GroupBoard';
 import MatchHoles from './MatchHoles';
 
 /** The match, the better-ball totals, or a group's board or skins. Draws nothing for the other modes. */
 export default function GameStanding({ card }) {
-  const summary = standingSummary(card);
+  const { summary, net, setNet } = useStanding(card);
   if (!summary) return null;
   return (
     <Stack gap="md">
@@ -20,7 +20,7 @@ export default function GameStanding({ card }) {
         </Stack>
         {card.match ? <MatchHoles card={card} /> : null}
       </Card>
-      {card.mode === 'group' && <GroupBoard card={card} />}
+      {card.mode === 'group' && <GroupBoard card={card} net={net} onChangeNet={setNet} />}
     </Stack>
   );
 }

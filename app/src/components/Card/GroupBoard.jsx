@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { dotted } from '../../helpers/courseText.helper';
 import { boardRows } from '../../helpers/standing.helper';
 import styles from '../../styles/scoreGrid.styles';
@@ -19,11 +18,10 @@ function progressText({ players: [player] }, card) {
 }
 
 /** One board for every card of a group round. */
-export default function GroupBoard({ card }) {
-  const [net, setNet] = useState(false);
+export default function GroupBoard({ card, net, onChangeNet }) {
   return (
     <>
-      {card.game === 'stroke' && <Segments label="Rank by" options={VIEWS} value={net} onChange={setNet} />}
+      {card.game === 'stroke' && <Segments label="Rank by" options={VIEWS} value={net} onChange={onChangeNet} />}
       <RowGroup>
         {boardRows(card, { net }).map((row) => (
           <ListRow
@@ -44,6 +42,11 @@ export default function GroupBoard({ card }) {
           />
         ))}
       </RowGroup>
+      {card.game === 'stableford' && card.status === 'in_progress' && (
+        <Text variant="small" tone="third">
+          Ranked against two points a hole, so −1 is a point ahead of that.
+        </Text>
+      )}
     </>
   );
 }

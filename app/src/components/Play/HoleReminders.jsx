@@ -1,9 +1,37 @@
 import { View } from 'react-native';
+import { shortName } from '../../helpers/cardText.helper';
 import { isAt, isPending, playerOf } from '../../helpers/draft.helper';
 import useDrafts from '../../hooks/useDrafts';
 import useHole from '../../hooks/useHole';
 import styles from '../../styles/holeEntry.styles';
-import { Button, Notice } from '../Common';
+import { Button, Notice, Row } from '../Common';
+
+/** The first hole that the game still needs from someone on this card. */
+function BlankHole({ entry, pencilledNumber }) {
+  const { card, place } = useHole();
+  const owing = ({ playerIds }) => place.players.filter((player) => playerIds.includes(player.id));
+  const hole = card.openHoles?.find(
+    (open) => ![place.number, pencilledNumber].includes(open.number) && owing(open).length > 0,
+  );
+  if (!hole) return null;
+  const { number } = hole;
+  const names = owing(hole).map((player) => shortName(player, card));
+  return (
+    <View style={styles.aside}>
+      <Notice tint="warning" message={`Hole ${number} has no score for ${names.join(' or ')}.`}>
+        <Row wrap>
+          <Button compact kind="secondary" label={`Score hole ${number}`} onPress={() => entry.moveTo({ number })} />
+          <Button
+            compact
+            kind="secondary"
+            label={`${names.length === 1 ? names[0] : 'They'} picked up`}
+            onPress={() => entry.pickUpOn(number, owing(hole))}
+          />
+        </Row>
+      </Notice>
+    </View>
+  );
+}
 
 /** What needs the scorer away from this hole. It sits below the players, so that it never moves a button. */
 export default function HoleReminders({ entry }) {
@@ -28,6 +56,7 @@ export default function HoleReminders({ entry }) {
           number: unsaved.number,
           cardNumber: playerOf(card, unsaved.playerId).card,
         })}
+      <BlankHole entry={entry} pencilledNumber={unsaved?.number} />
       {clash && reminder(`Two phones disagree on hole ${clash.number}.`, { number: clash.number })}
     </>
   );

@@ -1,7 +1,7 @@
 import { formatToPar } from '@golf-community/rules/format';
 import { dotted } from '../../helpers/courseText.helper';
-import { standingSummary } from '../../helpers/standing.helper';
 import useHole from '../../hooks/useHole';
+import useStanding from '../../hooks/useStanding';
 import styles from '../../styles/holeEntry.styles';
 import layout from '../../styles/layout.styles';
 import { Icon, Tappable, Text } from '../Common';
@@ -17,7 +17,7 @@ function ownSummary(card, { thru, playingHandicap, netToPar }) {
 /** How the game stands, or how the golfer does where there is none. It opens the full card, or an event's board. */
 export default function StandingBar({ onOpen }) {
   const { card, lead } = useHole();
-  const { headline, detail } = standingSummary(card) ?? ownSummary(card, lead);
+  const { headline, detail } = useStanding(card).summary ?? ownSummary(card, lead);
   const text = { numberOfLines: 3, maxFontSizeMultiplier: 1.3 };
   return (
     <Tappable label={`${headline}. ${detail}`} onPress={() => onOpen(card)} style={[layout.row, styles.standing]}>

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { dotted } from '../../helpers/courseText.helper';
 import { cardMatesOf } from '../../helpers/featuredLine.helper';
 import { describeStats } from '../../helpers/roundStats.helper';
-import { standingSummary } from '../../helpers/standing.helper';
+import useStanding from '../../hooks/useStanding';
 import styles from '../../styles/roundReport.styles';
 import Scorecard from '../Card/Scorecard';
 import { Icon, Row, Text } from '../Common';
@@ -10,7 +10,7 @@ import RoundHeadline from './RoundHeadline';
 
 /** The picture that is shared. `ref` is the view to capture. */
 export default function RoundPoster({ ref, card, player }) {
-  const standing = standingSummary(card)?.headline;
+  const standing = useStanding(card).summary?.headline;
   const stats = describeStats(player).play.filter(({ value }) => value !== null);
   return (
     <View style={styles.posterFrame}>

@@ -6,13 +6,14 @@ import { formatDay } from '../../helpers/calendar.helper';
 import { pickUpsText, totalText } from '../../helpers/cardText.helper';
 import { dotted } from '../../helpers/courseText.helper';
 import { formatOf } from '../../helpers/roundText.helper';
-import { standingSummary } from '../../helpers/standing.helper';
 import useSession from '../../hooks/useSession';
+import useStanding from '../../hooks/useStanding';
 import styles from '../../styles/scoreHome.styles';
 import { Button, Card, IconButton, Row, Stack, Text } from '../Common';
 
 function SoFar({ card }) {
   const line = lineOf(card, useSession().user.id) ?? card.players[0];
+  const { summary } = useStanding(card);
   const running = { ...line, ...runningScore(line) };
   const total = dotted([totalText(running, card.game), pickUpsText(running.pickUps)]);
   return (
@@ -25,7 +26,7 @@ function SoFar({ card }) {
       <Text variant="label" tone="onDark" figures>
         {line.thru === 0
           ? `Starting on hole ${card.order[0]}`
-          : dotted([`Thru ${line.thru}`, total, standingSummary(card)?.headline])}
+          : dotted([`Thru ${line.thru}`, total, summary?.headline])}
       </Text>
     </Stack>
   );

@@ -1,4 +1,4 @@
-import { fairway, game, layout, mode, visibility } from '@golf-community/rules/schemas/round';
+import { fairway, game, girFollows, layout, mode, visibility } from '@golf-community/rules/schemas/round';
 import { z } from 'zod';
 import { instant } from '../../http/shapes.js';
 
@@ -26,6 +26,7 @@ const score = z.object({
   putts: figure,
   fairway: fairway.nullable(),
   gir: z.boolean().nullable(),
+  girFollows,
   penalties: figure,
 });
 
@@ -105,6 +106,8 @@ export const cardPlayer = line.extend({
   held: z.array(write),
 });
 
+const awaitedScores = z.object({ number: z.int(), playerIds: z.array(z.string()) });
+
 export const card = facts.extend({
   status,
   order: z.array(z.int()).describe('Hole numbers in the order played'),
@@ -119,10 +122,10 @@ export const card = facts.extend({
       nextHoleWorth: z.int(),
     })
     .optional(),
-  waitingFor: z
-    .object({ number: z.int(), playerIds: z.array(z.string()) })
-    .nullish()
-    .describe("The scores that the next skin, or a match's result, waits for"),
+  waitingFor: awaitedScores.nullish().describe("The scores that the next skin, or a match's result, waits for"),
+  openHoles: z.array(awaitedScores).optional().describe('Blanks that play has moved past, and that the game needs'),
+  disputedHoles: z.array(z.int()).optional().describe('Holes on which a clash could change the game'),
+  provisional: z.boolean().optional().describe('True while the game has an open or a disputed hole'),
 });
 
 export const historyItem = facts

@@ -14,7 +14,8 @@ const LOG = `
   select coalesce(json_agg(json_build_object(
       'writeId', write_id, 'playerId', player_id, 'number', number, 'strokes', strokes, 'pickedUp', picked_up,
       'cleared', cleared, 'putts', putts, 'fairway', fairway, 'gir', gir, 'penalties', penalties, 'replaces', replaces,
-      'authorId', author_id, 'correction', correction, 'held', held) order by seq), '[]') as writes,
+      'girFollows', gir_follows, 'authorId', author_id, 'correction', correction, 'held', held)
+      order by seq), '[]') as writes,
     array_agg(distinct author_id) as author_ids
   from score_writes where player_id = any(array(select id from round_players where round_id = r.id))`;
 
@@ -123,14 +124,15 @@ export async function appendScores(db, batch) {
     `with locked as (select setup_version from rounds where id = any($1) order by id for no key update),
      given as (
        select * from json_to_recordset($2) as given ("playerId" uuid, "writeId" uuid, number int, strokes int,
-         "pickedUp" boolean, cleared boolean, putts int, fairway text, gir boolean, penalties int, replaces uuid[],
+         "pickedUp" boolean, cleared boolean, putts int, fairway text, gir boolean, "girFollows" boolean,
+         penalties int, replaces uuid[],
          "authorId" uuid, correction boolean, held boolean, "roundId" uuid, "setupVersion" bigint)
        where "setupVersion" = any(array(table locked))),
      logged as (
        insert into score_writes (player_id, write_id, number, strokes, picked_up, cleared, putts, fairway, gir,
-         penalties, replaces, author_id, correction, held)
-       select "playerId", "writeId", number, strokes, "pickedUp", cleared, putts, fairway, gir, penalties, replaces,
-         "authorId", correction, held from given
+         gir_follows, penalties, replaces, author_id, correction, held)
+       select "playerId", "writeId", number, strokes, "pickedUp", cleared, putts, fairway, gir, "girFollows",
+         penalties, replaces, "authorId", correction, held from given
        on conflict do nothing returning player_id),
      moved as (
        update rounds set version = nextval('round_versions')
