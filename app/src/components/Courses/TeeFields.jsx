@@ -15,16 +15,21 @@ const HOLE_COUNTS = [18, 9].map((value) => ({ value, label: `${value} holes` }))
 function UnitField({ form }) {
   const { value: unit, onChange } = useController({ control: form.control, name: 'unit' }).field;
   const earlier = useRef([]);
-  const show = (lengths) => lengths.forEach((length, at) => form.setValue(`holes.${at}.length`, length));
+  const lengthsNow = () => form.getValues('holes').map((hole) => hole.length);
+
+  function replace(old, fresh) {
+    lengthsNow().forEach((length, at) => length === old[at] && form.setValue(`holes.${at}.length`, fresh[at]));
+  }
 
   function convert(to) {
     if (to === unit) return;
-    const lengths = form.getValues('holes').map((hole) => hole.length);
-    show(convertedLengths(lengths, { from: unit, to, earlier: earlier.current }));
-    earlier.current = lengths;
+    const typed = lengthsNow();
+    const converted = convertedLengths(typed, { from: unit, to, earlier: earlier.current });
+    replace(typed, converted);
+    earlier.current = typed;
     onChange(to);
-    if (lengths.some(Boolean)) {
-      showToast(`Lengths converted to ${to}.`, { label: 'Keep as typed', onPress: () => show(lengths) });
+    if (typed.some(Boolean)) {
+      showToast(`Lengths converted to ${to}.`, { label: 'Keep as typed', onPress: () => replace(converted, typed) });
     }
   }
 
