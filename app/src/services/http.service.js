@@ -18,11 +18,18 @@ class RequestError extends Error {
   }
 }
 
-function explain({ code, response }) {
+/** Android reports its own timeout as a network error, so there only the clock tells them apart. */
+const ranOutOfTime = ({ code, config }) =>
+  code === 'ECONNABORTED' ||
+  code === 'ETIMEDOUT' ||
+  (code === 'ERR_NETWORK' && Date.now() - config.sentAt >= config.timeout);
+
+function explain(failure) {
+  const { response } = failure;
   if (response && !GATEWAY_DOWN.includes(response.status)) {
     return new RequestError('refused', response.data?.message ?? 'Something went wrong. Please try again.', response);
   }
-  if (code === 'ECONNABORTED' || code === 'ETIMEDOUT') {
+  if (ranOutOfTime(failure)) {
     return new RequestError('timeout', 'The server is taking too long to answer.');
   }
   return new RequestError('offline', 'You’re offline. Check your connection and try again.');
@@ -45,6 +52,7 @@ export const http = axios.create({
 
 http.interceptors.request.use(
   (request) => {
+    request.sentAt = Date.now();
     if (session) request.headers.Authorization = `Bearer ${session.token}`;
     return request;
   },
