@@ -6,7 +6,6 @@ export default StyleSheet.create({
   fill: { flex: 1, minWidth: 0 },
   row: { flexDirection: 'row', alignItems: 'center' },
   halfLine: { flexGrow: 1, flexBasis: '40%', alignSelf: 'stretch' },
-  wholeLine: { width: '100%' },
   wrap: { flexWrap: 'wrap' },
   spread: { justifyContent: 'space-between' },
   column: { width: '100%', maxWidth: size.column, alignSelf: 'center' },

@@ -4,6 +4,7 @@ import { STACK_ROUTES, TAB_ROUTES } from '../../src/navigation/routes';
 import { queryClient } from '../../src/services/cache.service';
 import { renderApp } from '../support/app';
 import { withOwnServer } from '../support/ownServer';
+import { overgrownBoxes } from '../support/phoneLayout';
 
 const FAILURES = /^(Something went wrong|Couldn’t load this|Not available|No connection)$/;
 const FLAGS = ['accessible', 'editable', 'focusable', 'multiline', 'secureTextEntry'];
@@ -39,6 +40,7 @@ test.each(NAMES)('%s opens from its link with native components, and nothing war
     expect(screen.UNSAFE_getAllByType(RouteScreen).at(-1).props.row.name).toBe(name);
     expect(screen.queryAllByText(FAILURES)).toEqual([]);
     expect([screen.toJSON()].flat().flatMap(nativeFaults)).toEqual([]);
+    expect(overgrownBoxes()).toEqual([]);
   }
   const warnings = complaints.flatMap((spy) => spy.mock.calls.map(([message]) => String(message)));
   expect(warnings.filter((message) => !message.includes('act('))).toEqual([]);
