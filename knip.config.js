@@ -3,7 +3,7 @@ export default {
   ignore: ['bench/skeleton/**'],
   ignoreBinaries: ['psql', 'weed', 'golf-community'],
   workspaces: {
-    '.': { entry: ['bench/*.bench.js', 'e2e/**/*.{journey,real}.js', 'scripts/*.js', 'scripts/demo/serve.js'] },
+    '.': { entry: ['bench/*.bench.js', 'e2e/**/*.{journey,real,check}.js', 'scripts/*.js', 'scripts/demo/serve.js'] },
     rules: { entry: ['tests/**/*.{test,real}.js'], includeEntryExports: true },
     server: {
       entry: [
@@ -18,7 +18,7 @@ export default {
         'tests/support/{device/*,compiler.js,loadWholeApp.js}',
         'scripts/*.mjs',
       ],
-      // expo-font needs the first without declaring it, and app.config.js names the second only for plain HTTP.
+      // expo-font needs the first without declaring it, and the second is named only in app.config.js.
       ignoreDependencies: ['expo-asset', 'expo-build-properties'],
     },
   },

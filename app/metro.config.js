@@ -1,8 +1,23 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
-const config = getDefaultConfig(__dirname);
+const ORIGIN = /^https?:\/\/[^/?#\s]+$/;
 
-// Every checkout on a machine shares Metro's cache, and Expo compiles the Android map's absolute path into it.
-config.cacheVersion = __dirname;
+const config = getDefaultConfig(__dirname);
+const address = process.env.EXPO_PUBLIC_API_URL ?? '';
+
+// Every checkout on a machine shares Metro's cache, and Expo compiles the Android map's absolute path and the server's
+// address into it.
+config.cacheVersion = __dirname + address;
+
+// Xcode, Gradle and `expo export` all pass through here, once for each bundle.
+const { getTransformOptions } = config.transformer;
+config.transformer.getTransformOptions = (entryFiles, bundle, ...rest) => {
+  if (!bundle.dev && bundle.platform !== 'web' && !ORIGIN.test(address)) {
+    throw new Error(
+      'Set EXPO_PUBLIC_API_URL in app/.env to the server’s address, such as https://golf.example.org, with no slash at the end.',
+    );
+  }
+  return getTransformOptions(entryFiles, bundle, ...rest);
+};
 
 module.exports = config;

@@ -79,6 +79,7 @@ const suites = {
   },
   faults: () => runTests(['server/tests/faults'], '.fault.js'),
   s3: () => runTests(['server/tests/s3'], '.check.js'),
+  native: () => runTests(['e2e/native'], '.check.js'),
   package: () => runTests(['server/tests/package'], '.check.js'),
 };
 

@@ -10,7 +10,13 @@ import page from '../../src/styles/page.styles';
 import { overgrownBoxes } from '../support/phoneLayout';
 
 const SLOTS = ['07:00', '07:10', '07:20', '07:30', '07:40'].map((time) => ({
-  id: time, time, capacity: 4, booked: 0, listPrice: 60, discountPrice: 50, currency: 'GBP',
+  id: time,
+  time,
+  capacity: 4,
+  booked: 0,
+  listPrice: 60,
+  discountPrice: 50,
+  currency: 'GBP',
 }));
 const CHOICES = ['Gross', 'Net', 'Points', 'Putts'].map((label, value) => ({ label, value }));
 

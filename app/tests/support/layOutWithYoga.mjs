@@ -61,7 +61,12 @@ function laidOut(errata) {
 
 /** Names only the innermost, since a box that grows takes its parents with it. */
 function overgrown(box, nodes) {
-  const within = box.children.flatMap((child, at) => overgrown(child, nodes.map((node) => node.getChild(at))));
+  const within = box.children.flatMap((child, at) =>
+    overgrown(
+      child,
+      nodes.map((node) => node.getChild(at)),
+    ),
+  );
   const [onPhone, intended] = nodes.map((node) => node.getComputedHeight());
   if (within.length > 0 || !(onPhone > intended + 1)) return within;
   return [`"${box.text.slice(0, 40)}" is ${onPhone} points tall, not ${intended}`];

@@ -10,7 +10,9 @@ function boxOf(host, given) {
   // Jest's ScrollView leaves out the styles that the real one gives itself and its content.
   const along = type === 'RCTScrollView' && { flexDirection: props.horizontal ? 'row' : 'column' };
   const scrolling = along && { ...along, flexGrow: 1, flexShrink: 1, overflow: 'scroll' };
-  const children = isText ? [] : (host.children ?? []).filter((child) => child.type && child.type !== 'RCTRefreshControl');
+  const children = isText
+    ? []
+    : (host.children ?? []).filter((child) => child.type && child.type !== 'RCTRefreshControl');
   return {
     isText,
     text: textOf(host),
