@@ -75,6 +75,8 @@ test('a golfer posts photos and a round; the tagged friend likes and comments; b
   await snap(later, 'circle-feed');
   await button(later, '1 comment').click();
   await see(later, 'Steady as ever.');
+  await button(later, "Delete Ben Okafor's comment").scrollIntoViewIfNeeded();
+  await snap(later, 'circle-own-post');
   await button(bens, 'Delete comment').click();
   await confirmWith(bens, 'Delete');
   await see(bens, 'No comments yet');

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { confirm } from '../helpers/confirm.helper';
 import { askProvider } from '../helpers/providerSignIn.helper';
+import { showFailure } from '../helpers/toast.helper';
 import { deleteMe } from '../services/account.api';
 import { eraseAccountData } from '../services/session.service';
 import useAction from './useAction';
@@ -40,6 +41,7 @@ export default function useDeleteAccount(onLeaving) {
       await eraseAccountData(user.id);
     },
   });
-  const onError = ({ code }) => code === 'proof_needed' && navigation.navigate('ProveAndDelete');
+  const onError = (error) =>
+    error.code === 'proof_needed' ? navigation.navigate('ProveAndDelete') : showFailure(error);
   return { ...deletion, ask: async () => (await confirm(QUESTION)) && deletion.mutate(undefined, { onError }) };
 }

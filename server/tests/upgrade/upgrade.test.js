@@ -7,6 +7,7 @@ import { restore } from '../../src/backup/restore.js';
 import { readConfig } from '../../src/config.js';
 import { openDatabase } from '../../src/db/database.js';
 import { readMigrations } from '../../src/db/migrate.js';
+import { startSession } from '../../src/features/accounts/sessions.js';
 import { openFiles } from '../../src/storage/files.js';
 import { scratchFolder } from '../support/scratchFolder.js';
 import { createDatabase } from '../support/testDatabase.js';
@@ -117,6 +118,14 @@ for (const release of RELEASES) {
             assert.deepEqual(news, [], `${name}: ${path} now shows ${news}`);
           }
         }
+      });
+
+      test("lets nobody new into a group without its owner's approval", async () => {
+        const { id } = await app.db.one('select id from groups');
+        const newcomer = await app.db.one('insert into users default values returning id');
+        const headers = { authorization: `Bearer ${await startSession(app.db, newcomer.id)}` };
+        const { joined, admission } = (await app.inject({ method: 'POST', url: `/groups/${id}/join`, headers })).json();
+        assert.deepEqual([joined, admission], [false, 'asked']);
       });
     });
   }

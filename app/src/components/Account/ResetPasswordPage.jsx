@@ -13,7 +13,7 @@ const WHERE_CODES_COME_FROM = {
 };
 
 const sentTo = (email) =>
-  `If ${email.trim()} is a confirmed address, a code is on its way. If not, ask your club for one. Only the newest works, for ${CODE_MINUTES} minutes.`;
+  `If ${email.trim()} is a confirmed address, a ${CODE_MINUTES}-minute code is on its way. If not, ask your club for one.`;
 
 function AskForCode({ reset }) {
   return (
