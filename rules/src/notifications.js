@@ -2,7 +2,7 @@
 export const NOTIFICATION_TOPICS = {
   bookings: { label: 'Bookings', hint: 'The course cancels or moves your tee time' },
   friends: { label: 'Friends', hint: 'Requests, and answers to yours' },
-  rounds: { label: 'Rounds', hint: 'A card of yours is started or finished' },
+  rounds: { label: 'Rounds', hint: 'A card of yours is started, finished or changed' },
   tournaments: { label: 'Tournaments', hint: 'Entries, corrected scores and results' },
   tags: { label: 'Tags', hint: 'A friend tags you in a round or a post' },
   comments: { label: 'Comments', hint: 'Someone comments on your post' },
@@ -33,8 +33,19 @@ export const NOTIFICATION_KINDS = {
   friend_accepted: { topic: 'friends', subject: 'friendship', says: (who) => `${who} accepted your friend request` },
   put_on_card: { topic: 'rounds', subject: 'round', says: (who, course) => `${who} put you on a card at ${course}` },
   card_finished: { topic: 'rounds', subject: 'round', says: (who, course) => `${who} finished your card at ${course}` },
+  card_changed: {
+    topic: 'rounds',
+    subject: 'round',
+    says: (who, course) => `${who} changed your finished card at ${course}`,
+  },
+  score_changed: { topic: 'rounds', subject: 'round', says: (who, hole) => `${who} changed your ${hole}` },
+  score_proposed: { topic: 'rounds', subject: 'round', says: (who, hole) => `${who} asks to change your ${hole}` },
   card_shared: { topic: 'tags', subject: 'round', says: (who, course) => `${who} tagged you in a round at ${course}` },
-  score_corrected: { topic: 'tournaments', subject: 'round', says: (who, hole) => `${who} corrected your ${hole}` },
+  score_corrected: {
+    topic: 'tournaments',
+    subject: 'round',
+    says: (who, hole) => `${who ?? 'The organiser'} corrected your ${hole}`,
+  },
   entered_in_tournament: {
     topic: 'tournaments',
     subject: 'tournament',

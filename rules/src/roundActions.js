@@ -1,13 +1,23 @@
 import { BrokenRule } from './brokenRule.js';
 import { buildCard } from './card.js';
 import { hasHolesLeft } from './cardProgress.js';
-import { lineOf, mayScoreFor, takesPart } from './roundRights.js';
+import { isBlockedFrom, isOrganiser, isSealedFrom, lineOf, mayScoreFor, takesPart } from './roundRights.js';
 import { checkedSetup, newLine, PLACES_IN } from './roundSetup.js';
 import { loggedWrite, writesFor } from './scoreWrites.js';
 import { playersOn } from './standings.js';
 import { submitProblem } from './submission.js';
 
 export const ANONYMOUS_NAME = 'Guest';
+
+const NOBODYS = {
+  userId: null,
+  guestName: ANONYMOUS_NAME,
+  name: ANONYMOUS_NAME,
+  submitted: false,
+  shown: false,
+  sealed: false,
+  blockedIds: [],
+};
 
 const withLines = (round, isChosen, changes) => ({
   ...round,
@@ -27,11 +37,19 @@ function refuseInTournament(round) {
 const lockedLine = () =>
   new BrokenRule('conflict', 'That line is submitted. Its player must withdraw it first.', 'submitted');
 
+const isOutOfReach = (player, userId) => isBlockedFrom(player, userId) || isSealedFrom(player, userId);
+
+function checkOpen(player, userId) {
+  if (player.submitted) throw lockedLine();
+  if (isOutOfReach(player, userId))
+    throw new BrokenRule('not_allowed', 'Only its own player can change that line now.');
+}
+
 /** Moving to a full side swaps with its last player, as no single move could put a two against two right. */
-function withRoomOnSide(round, mover, side) {
+function withRoomOnSide(round, mover, side, userId) {
   const there = playersOn(side, round.players).filter((player) => player !== mover && !player.retired);
   if (round.mode !== 'fourball' || mover.retired || there.length < PLACES_IN.side) return round;
-  if (there.at(-1).submitted) throw lockedLine();
+  checkOpen(there.at(-1), userId);
   return withLines(round, (player) => player === there.at(-1), { side: mover.side });
 }
 
@@ -62,20 +80,21 @@ const ACTIONS = {
     const player = round.players.find((line) => line.id === playerId);
     if (!player) throw new BrokenRule('invalid', 'That player is not on this card.');
     if (!mayScoreFor(round, player, userId)) throw new BrokenRule('not_allowed', 'You can change only your own card.');
-    if (player.submitted) throw lockedLine();
+    checkOpen(player, userId);
     const guestName = player.userId ? null : (changes.guestName ?? player.guestName);
     const name = guestName ?? player.name;
-    const withRoom = withRoomOnSide(round, player, changes.side);
+    const withRoom = withRoomOnSide(round, player, changes.side, userId);
     return checkedSetup(withLines(withRoom, (line) => line === player, { ...changes, guestName, name }));
   },
 
-  /** Edits this round's copy of a tee, for everyone on it who has not submitted. */
-  changeTee(round, { tee }) {
+  /** Edits this round's copy of a tee, for everyone on it whose line is still open to the golfer. */
+  changeTee(round, { tee }, userId) {
     refuseInTournament(round);
     const onTee = round.players.filter((player) => player.tee.id === tee.id);
     if (onTee.length === 0) throw new BrokenRule('invalid', 'Nobody in this round plays from that tee.');
-    if (onTee.every((player) => player.submitted)) throw lockedLine();
-    return checkedSetup(withLines(round, (player) => onTee.includes(player) && !player.submitted, { tee }));
+    const open = onTee.filter((player) => !player.submitted && !isOutOfReach(player, userId));
+    if (open.length === 0) checkOpen(onTee[0], userId);
+    return checkedSetup(withLines(round, (player) => open.includes(player), { tee }));
   },
 
   changeVisibility(round, { visibility }, userId) {
@@ -83,11 +102,17 @@ const ACTIONS = {
     return { ...round, visibility };
   },
 
+  showLine(round, { shown }, userId) {
+    const line = ownLine(round, userId);
+    return withLines(round, (player) => player === line, { shown });
+  },
+
   /** With a `card`, `playerIds` or `justMe`, finishes only those lines, while the others play on. */
   finish(round, { card, playerIds, justMe }, userId) {
     const ids = justMe ? [ownLine(round, userId).id] : playerIds;
     const isMeant = (player) => (card == null || player.card === card) && (ids?.includes(player.id) ?? true);
-    return withLines(round, (player) => !player.finished && isMeant(player), { finished: true });
+    const mayFinish = (player) => !player.finished && (isOrganiser(round, userId) || !isBlockedFrom(player, userId));
+    return withLines(round, (player) => mayFinish(player) && isMeant(player), { finished: true });
   },
 
   submit(round, _action, userId) {
@@ -105,8 +130,7 @@ const ACTIONS = {
 
   /** Answers null when nobody else needs the round. Otherwise the line stays, so that the others' game stands. */
   leave(round, _action, userId) {
-    const anonymous = { userId: null, submitted: false, guestName: ANONYMOUS_NAME, name: ANONYMOUS_NAME };
-    const left = withLines(round, (player) => player.userId === userId, { ...anonymous, ...endOfPlay(round, userId) });
+    const left = withLines(round, (player) => player.userId === userId, { ...NOBODYS, ...endOfPlay(round, userId) });
     if (round.ownerId !== userId) return left;
     const heirId = left.players.find((player) => player.userId)?.userId ?? null;
     return heirId || round.tournamentId ? { ...left, ownerId: heirId } : null;

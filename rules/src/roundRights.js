@@ -10,6 +10,12 @@ export const takesPart = (round, userId) => runsRound(round, userId) || lineOf(r
 export const mayScoreFor = (round, player, userId) =>
   runsRound(round, userId) || lineOf(round, userId)?.card === player.card;
 
+// A round that a phone stored before blocks reached cards has no list.
+export const isBlockedFrom = (player, userId) => player.blockedIds?.includes(userId) ?? false;
+
+/** A day after play, a finished line changes only by its own player's hand. */
+export const isSealedFrom = (player, userId) => Boolean(player.sealed) && player.userId !== userId;
+
 /** After a tournament's finish, only its organiser can change a card. */
 export const isClosedTo = (round, userId) => round.eventFinished && !isOrganiser(round, userId);
 
@@ -18,5 +24,6 @@ export function lockOn(card, player, score, userId) {
   if (isOrganiser(card, userId)) return null;
   if (card.eventFinished) return 'event_finished';
   if (score?.corrected) return 'corrected';
+  if (isBlockedFrom(player, userId)) return 'blocked';
   return player.submitted ? 'submitted' : null;
 }

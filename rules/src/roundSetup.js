@@ -24,6 +24,9 @@ export function newLine(player) {
     retired: false,
     finished: false,
     submitted: false,
+    shown: player.shown === undefined ? true : player.shown,
+    sealed: false,
+    blockedIds: [],
   };
 }
 

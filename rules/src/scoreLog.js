@@ -55,6 +55,16 @@ export function settleHole(writes, playerUserId) {
   };
 }
 
+/** Whether counting `write` would change or dispute the hole's score. Filling a blank, or a blank stat, does neither. */
+export function altersScore(writes, write, playerUserId) {
+  const before = settleHole(writes, playerUserId).score;
+  if (!before) return false;
+  if (write.cleared || write.strokes !== before.strokes) return true;
+  const after = settleHole([...writes, { ...write, held: false }], playerUserId).score;
+  const isChanged = (field) => before[field] !== null && after[field] !== before[field];
+  return STATS.some(isChanged) || after.strokes !== before.strokes || Boolean(before.clash) !== Boolean(after.clash);
+}
+
 /** Indexes a round's log, answering `(playerId, holeNumber) => writes`. */
 export function writesByHole(log) {
   const groups = new Map();

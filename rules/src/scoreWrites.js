@@ -1,7 +1,7 @@
 import { BrokenRule } from './brokenRule.js';
 import { scoreProblem } from './holeScore.js';
-import { isOrganiser, lineOf, mayScoreFor } from './roundRights.js';
-import { sinceEmptied } from './scoreLog.js';
+import { isBlockedFrom, isOrganiser, isSealedFrom, lineOf, mayScoreFor } from './roundRights.js';
+import { altersScore, sinceEmptied } from './scoreLog.js';
 import { holesPlayed } from './tees.js';
 
 function checkedPlayer(round, number, score, authorId) {
@@ -39,12 +39,7 @@ export function writesFor(round, { number, scores }, authorId) {
     const earlier = sinceEmptied(
       round.writes.filter((write) => write.playerId === player.id && write.number === number),
     );
-    const isLocked = player.submitted || round.eventFinished || earlier.some((write) => write.correction);
-    const correction = isOrganiser(round, authorId) && (isLocked || overrules(round, score, earlier, authorId));
-    if (correction && player.submitted && score.cleared) {
-      throw new BrokenRule('conflict', 'A submitted card needs every hole. Correct the score instead.', 'submitted');
-    }
-    return {
+    const entered = {
       writeId: score.writeId,
       playerId: player.id,
       number,
@@ -58,9 +53,17 @@ export function writesFor(round, { number, scores }, authorId) {
       penalties: score.penalties ?? null,
       replaces: score.replaces ?? null,
       authorId,
-      correction,
-      held: isLocked && !correction,
     };
+    const needsAgreement =
+      isBlockedFrom(player, authorId) ||
+      (isSealedFrom(player, authorId) && altersScore(earlier, entered, player.userId));
+    const isLocked =
+      needsAgreement || player.submitted || round.eventFinished || earlier.some((write) => write.correction);
+    const correction = isOrganiser(round, authorId) && (isLocked || overrules(round, score, earlier, authorId));
+    if (correction && player.submitted && score.cleared) {
+      throw new BrokenRule('conflict', 'A submitted card needs every hole. Correct the score instead.', 'submitted');
+    }
+    return { ...entered, correction, held: isLocked && !correction };
   });
 }
 

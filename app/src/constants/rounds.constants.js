@@ -24,7 +24,7 @@ export const GAMES = {
 };
 
 export const VISIBILITIES = [
-  { value: 'circle', label: 'Friends', hint: 'Your friends can follow it live.' },
+  { value: 'circle', label: 'Friends', hint: 'Each player’s friends can follow their scores live.' },
   { value: 'private', label: 'Private', hint: 'Only those on the card, and friends whom they tag.' },
 ];
 

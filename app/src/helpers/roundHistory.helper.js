@@ -36,12 +36,6 @@ export function mergeHistory({ served, hasMore, cards, entries, userId }) {
     .sort((a, b) => Date.parse(b.startedAt) - Date.parse(a.startedAt));
 }
 
-const outcome = (item) => [item?.status, item?.result?.gross, item?.result?.points].join();
-
-/** True when another phone has finished, corrected or deleted a round since this one kept it. */
-export const isBehindServer = (item, served) =>
-  Boolean(item.card) && !item.isUnsent && outcome(item) !== outcome(served.find(({ id }) => id === item.id));
-
 /** The round to offer back: not a flight drawn for another day, nor a card abandoned last week. */
 export const roundToResume = (items) =>
   items.find(({ status, startedAt }) => {

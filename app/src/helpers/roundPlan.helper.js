@@ -16,9 +16,9 @@ export const plainTee = (id, { holes, knownHoles = [] }) => ({
   })),
 });
 
-/** Who plays when a round is repeated: not the nameless, nor anyone who left and had their place taken. */
+/** Who plays when a round is repeated: not the nameless or blocked, nor anyone who left and had their place taken. */
 export function playersToRepeat(card) {
-  const named = card.players.filter((player) => player.guestName !== ANONYMOUS_NAME);
+  const named = card.players.filter((player) => player.guestName !== ANONYMOUS_NAME && !player.blockedIds?.length);
   const isOverfull = (player, field) =>
     player[field] !== null && named.filter((other) => other[field] === player[field]).length > PLACES_IN[field];
   return named.filter((player) => !(player.retired && (isOverfull(player, 'card') || isOverfull(player, 'side'))));
@@ -29,7 +29,7 @@ function asOfToday(player, user, friends) {
   if (!player.userId) return player;
   const account = [user, ...(friends ?? [])].find(({ id }) => id === player.userId);
   if (account) return { ...player, name: account.displayName, index: account.handicapIndex };
-  return friends ? { ...player, userId: null, guestName: player.name } : player;
+  return friends ? { ...player, userId: null, formerUserId: player.userId, guestName: player.name } : player;
 }
 
 function preview(request, userId) {

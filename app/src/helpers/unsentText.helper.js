@@ -17,6 +17,7 @@ const WORDING = {
   changePlayer: () => 'A change to a player',
   changeTee: ({ tee }) => `A correction to the ${tee.name} tee`,
   changeVisibility: () => 'Who sees the round',
+  showLine: ({ shown }) => (shown ? 'Showing your scores to friends' : 'Hiding your scores from friends'),
   finish: () => 'Finishing the round',
   submit: () => 'Submitting for handicap',
   withdraw: () => 'Withdrawing from your handicap',

@@ -5,7 +5,6 @@ import { showFailure } from '../helpers/toast.helper';
 import { deleteMe } from '../services/account.api';
 import { eraseAccountData } from '../services/session.service';
 import useAction from './useAction';
-import useScorekeeper from './useScorekeeper';
 import useSession from './useSession';
 
 const QUESTION = {
@@ -28,7 +27,6 @@ async function proveAndDelete({ provider, ...typed } = {}) {
 export default function useDeleteAccount(onLeaving) {
   const navigation = useNavigation();
   const { user, endSession } = useSession();
-  const keeper = useScorekeeper();
   const deletion = useAction({
     mutationFn: proveAndDelete,
     inlineRefusal: true,
@@ -37,7 +35,6 @@ export default function useDeleteAccount(onLeaving) {
       if (!deleted) return;
       onLeaving();
       await endSession();
-      await keeper.forgetAll();
       await eraseAccountData(user.id);
     },
   });

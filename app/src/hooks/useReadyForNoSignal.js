@@ -4,7 +4,6 @@ import { COURSE_KEYS } from '../constants/courses.constants';
 import { FRIEND_KEYS } from '../constants/friends.constants';
 import { ROUND_KEYS } from '../constants/rounds.constants';
 import { TOURNAMENT_KEYS } from '../constants/tournaments.constants';
-import { isBehindServer } from '../helpers/roundHistory.helper';
 import { nextEvents } from '../helpers/tournament.helper';
 import { keepForFirstTee } from '../services/cache.service';
 import { fetchCourse } from '../services/courses.api';
@@ -28,13 +27,14 @@ const eventQuery = ({ id }) => ({
   staleTime: FRESH_MS,
 });
 
+/** Any change on the server reaches a kept round, so that a partner who has gone does not live on in it. */
 function useLatestRoundsKept({ items, served, dataUpdatedAt }) {
   const keeper = useScorekeeper();
-  const wanted = items.filter((item, at) => (item.card ? isBehindServer(item, served) : at < LATEST_ROUNDS));
-  const wantedIds = wanted.map(({ id }) => id).join();
+  const wanted = items.filter((item, at) => item.card || at < LATEST_ROUNDS);
+  const etags = JSON.stringify(wanted.map(({ id }) => [id, served.find((row) => row.id === id)?.etag]));
   useEffect(() => {
-    if (wantedIds && dataUpdatedAt) Promise.allSettled(wantedIds.split(',').map(keeper.refresh));
-  }, [keeper, wantedIds, dataUpdatedAt]);
+    if (dataUpdatedAt) Promise.allSettled(JSON.parse(etags).map(([id, etag]) => keeper.catchUp(id, etag)));
+  }, [keeper, etags, dataUpdatedAt]);
 }
 
 /** Keeps what a first tee with no signal needs: friends, home and recent courses, next events and latest rounds. */

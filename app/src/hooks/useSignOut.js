@@ -1,7 +1,8 @@
 import { confirm } from '../helpers/confirm.helper';
 import { countHoles } from '../helpers/outbox.helper';
+import { eraseAllButUnsent } from '../services/session.service';
 import useOutbox from './useOutbox';
-import useScorekeeper from './useScorekeeper';
+import usePencil from './usePencil';
 import useSession from './useSession';
 
 function unsentWarning(entries) {
@@ -11,22 +12,26 @@ function unsentWarning(entries) {
   return `${unsent} not been sent yet. Nothing is lost: sign in again on this phone to send what is waiting.`;
 }
 
+const unsavedWarning = (notes) =>
+  Object.values(notes ?? {}).some((note) => note.drafts.length > 0) &&
+  'Scores that you tapped but have not saved will be cleared.';
+
 /** `signOut(onLeaving)` asks first, with a warning if anything is unsent. */
 export default function useSignOut() {
-  const { signOut } = useSession();
-  const keeper = useScorekeeper();
+  const { user, signOut } = useSession();
+  const pencil = usePencil();
   const { entries } = useOutbox();
 
   return async (onLeaving) => {
     const question = {
       title: 'Sign out?',
-      message: unsentWarning(entries),
+      message: [unsentWarning(entries), unsavedWarning(pencil.notes.get())].filter(Boolean).join(' ') || undefined,
       confirmLabel: 'Sign out',
       destructive: true,
     };
     if (!(await confirm(question))) return;
     onLeaving();
     await signOut();
-    await keeper.forgetSent();
+    await eraseAllButUnsent(user.id);
   };
 }

@@ -8,7 +8,14 @@ import { handCacheTo, queryClient, restoreCache } from '../services/cache.servic
 import { watchConnection } from '../services/connection.service';
 import { authorise } from '../services/http.service';
 import { restorePreferences } from '../services/preferences.service';
-import { eraseSession, readSession, saveSession, saveUser } from '../services/session.service';
+import {
+  eraseAccountData,
+  eraseCopies,
+  eraseSession,
+  readSession,
+  saveSession,
+  saveUser,
+} from '../services/session.service';
 
 export default function SessionProvider({ children }) {
   // Undefined while the phone's storage is read, and null for a guest.
@@ -21,10 +28,12 @@ export default function SessionProvider({ children }) {
   }, []);
 
   const adopt = useCallback(
-    (token) => {
-      const onRefused = () => {
-        endSession();
-        showToast('Please sign in again. Your scores are safe.');
+    ({ token, user }) => {
+      const onRefused = async ({ code, message }) => {
+        const isDeleted = code === 'account_deleted';
+        showToast(isDeleted ? message : 'Please sign in again. Your scores are safe.');
+        await endSession();
+        await (isDeleted ? eraseAccountData(user.id) : eraseCopies(user.id));
       };
       authorise({ token, onRefused });
     },
@@ -33,7 +42,7 @@ export default function SessionProvider({ children }) {
 
   useEffect(() => {
     readSession().then(async (stored) => {
-      if (stored) adopt(stored.token);
+      if (stored) adopt(stored);
       await Promise.allSettled([restoreCache(stored?.user.id ?? null), restorePreferences()]);
       setAccount(stored?.user ?? null);
     });
@@ -62,7 +71,7 @@ export default function SessionProvider({ children }) {
       endSession,
       async beginSession(session) {
         await saveSession(session);
-        adopt(session.token);
+        adopt(session);
         handCacheTo(session.user.id);
         setAccount(session.user);
       },

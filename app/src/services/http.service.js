@@ -72,7 +72,7 @@ http.interceptors.response.use(
     if (error.kind !== 'timeout') onlineManager.setOnline(error.kind === 'refused');
     // A late answer to an earlier session must not end this one.
     if (error.status === 401 && session && failure.config.headers.Authorization === `Bearer ${session.token}`) {
-      session.onRefused();
+      session.onRefused(error);
     }
     throw error;
   },

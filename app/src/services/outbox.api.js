@@ -9,6 +9,7 @@ const REQUESTS = {
   changePlayer: ({ roundId, playerId, changes }) => ['patch', `/rounds/${roundId}/players/${playerId}`, changes],
   changeTee: ({ roundId, tee }) => ['put', `/rounds/${roundId}/tees/${tee.id}`, tee],
   changeVisibility: ({ roundId, visibility }) => ['patch', `/rounds/${roundId}`, { visibility }],
+  showLine: ({ roundId, shown }) => ['put', `/rounds/${roundId}/shown`, { shown }],
   finish: ({ roundId, card, justMe }) => ['post', `/rounds/${roundId}/finish`, { card, justMe }],
   submit: ({ roundId }) => ['post', `/rounds/${roundId}/submit`, {}],
   withdraw: ({ roundId }) => ['post', `/rounds/${roundId}/withdraw`, {}],

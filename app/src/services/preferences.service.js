@@ -18,3 +18,8 @@ export function savePreference(key, value = null) {
   preferences.set({ ...preferences.get(), [key]: value });
   return AsyncStorage.setItem(key, JSON.stringify(value));
 }
+
+export function forgetPreferences(accountId) {
+  const isOthers = ([key]) => !key.startsWith(preferenceKey(accountId, ''));
+  preferences.set(Object.fromEntries(Object.entries(preferences.get()).filter(isOthers)));
+}

@@ -40,7 +40,7 @@ export function createScorekeeper({ userId, storage, http, newId, defer }) {
   function rebuilt(last, [served, ...entries]) {
     const round = withOutbox(served, entries, userId);
     // Unchanged parts keep their identity, so a sync that changes nothing redraws nothing.
-    return { round, card: round && replaceEqualDeep(last?.card, buildCard(round)) };
+    return { round, card: round && replaceEqualDeep(last?.card, round.card ?? buildCard(round)) };
   }
 
   const views = new Map();
@@ -63,18 +63,35 @@ export function createScorekeeper({ userId, storage, http, newId, defer }) {
     delivered.set({ entry, answer });
   }
 
-  /** Fetches the server's state. An answer that something else overtook on its way is older than what is kept. */
+  let timesForgotten = 0;
+  function forgetSent() {
+    timesForgotten += 1;
+    return loading.then(kept.dropSent);
+  }
+
+  /** Fetches the server's state. An answer is dropped if a newer state, or signing out, overtook it on its way. */
   async function refresh(roundId) {
     await loading;
     if (entriesOf(roundId).some((entry) => entry.type === 'start')) return;
-    const asked = kept.records.get()[roundId];
+    const [asked, forgottenThen] = [kept.records.get()[roundId], timesForgotten];
     try {
       const fresh = await fetchRound(http, roundId, asked?.etag);
-      if (fresh && kept.records.get()[roundId] === asked) await kept.put(fresh);
+      if (fresh && kept.records.get()[roundId] === asked && timesForgotten === forgottenThen) await kept.put(fresh);
     } catch (error) {
       if (error.code === 'missing') await kept.drop([roundId]);
       throw error;
     }
+  }
+
+  /** Fetches a round unless this phone is ahead of the server, or already has the state with this ETag. */
+  async function catchUp(roundId, etag) {
+    const isCurrent = Boolean(etag) && etag === kept.records.get()[roundId]?.etag;
+    if (!isCurrent && !hasUnsent(roundId)) await refresh(roundId);
+  }
+
+  function teeOf(roundId, teeSetId) {
+    const players = viewOf(roundId).round?.players.filter((player) => player.tee.id === teeSetId) ?? [];
+    return (lineOf({ players }, userId) ?? players[0])?.tee;
   }
 
   // Actions take turns, so that each is checked against the one before it.
@@ -109,6 +126,7 @@ export function createScorekeeper({ userId, storage, http, newId, defer }) {
     delivered,
     loading,
     refresh,
+    catchUp,
     startRound: inTurn(startRound),
     act: inTurn(act),
     addCourse: inTurn((course) => outbox.add({ type: 'addCourse', course, courseName: course.name })),
@@ -117,14 +135,14 @@ export function createScorekeeper({ userId, storage, http, newId, defer }) {
     noteHole: inTurn((course, number, text) => addForCourse(course, { type: 'noteHole', number, text })),
     isLoaded: isLoaded.get,
     cardOf: (roundId) => viewOf(roundId).card,
-    /** The round's whole copy of a tee, where a Card has just the holes being played. */
-    teeOf: (roundId, teeSetId) => viewOf(roundId).round?.players.find((player) => player.tee.id === teeSetId)?.tee,
+    /** The round's whole copy of a tee, the golfer's own if they are on it, where a Card has just the holes being played. */
+    teeOf,
     cards() {
       const ids = [...Object.keys(kept.records.get()), ...outbox.entries.get().map((entry) => entry.roundId)];
       return [...new Set(ids)].flatMap((id) => (id && viewOf(id).card) || []);
     },
-    forgetSent: kept.dropSent,
-    forgetAll: () => outbox.clear().then(kept.dropSent),
+    forgetSent,
+    forgetAll: () => loading.then(outbox.clear).then(forgetSent),
     subscribe(listener) {
       const stops = [isLoaded, outbox.entries, kept.records].map((store) => store.subscribe(listener));
       return () => stops.forEach((stop) => stop());

@@ -1,4 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { clearPhotoCache } from '../helpers/photoCache.helper';
+import { scorekeeperFor } from './accountScorekeeper.service';
+import { pencilFor } from './pencil.service';
+import { forgetPreferences } from './preferences.service';
 import { eraseToken, readToken, writeToken } from './token.service';
 
 const USER_KEY = 'session-user';
@@ -20,8 +24,20 @@ export async function readSession() {
   }
 }
 
-/** Every row that the phone keeps for an account is named `kind:account:…`. */
+/** The rounds and photos that the server has too, which a phone may keep only while its session lasts. */
+export const eraseCopies = (userId) => Promise.all([scorekeeperFor(userId).forgetSent(), clearPhotoCache()]);
+
+/** Leaves only the outbox and the rounds that it stands on. Every row kept for an account is named `kind:account:…`. */
+export async function eraseAllButUnsent(userId) {
+  const pencil = pencilFor(userId);
+  await Promise.all([eraseCopies(userId), pencil.loading]);
+  await pencil.erase(Object.keys(pencil.notes.get()));
+  forgetPreferences(userId);
+  const isErased = (key) => key.includes(`:${userId}:`) && !/^(outbox|round):/.test(key);
+  await Promise.all((await AsyncStorage.getAllKeys()).filter(isErased).map((key) => AsyncStorage.removeItem(key)));
+}
+
 export async function eraseAccountData(userId) {
-  const keys = await AsyncStorage.getAllKeys();
-  await Promise.all(keys.filter((key) => key.includes(`:${userId}:`)).map((key) => AsyncStorage.removeItem(key)));
+  await scorekeeperFor(userId).forgetAll();
+  await eraseAllButUnsent(userId);
 }

@@ -43,3 +43,5 @@ export const profileSchema = z.object({
   country,
   homeCourseId: id.nullish(),
 });
+
+export const accountChangesSchema = profileSchema.extend({ showsRounds: z.boolean() }).partial();

@@ -38,6 +38,7 @@ export const roundPlayerSchema = z
     userId: id.nullish(),
     guestName: playerName.nullish(),
     entryId: id.nullish(),
+    formerUserId: id.nullish().describe("The account that a guest's name was copied from, in case it has been deleted"),
     name: playerName.optional().describe("The phone's copy, used if the player is no longer a friend"),
     teeSetId: id.nullish(),
     tee: teeSetSchema.optional().describe("The phone's copy of the tee; without it, today's"),

@@ -3,6 +3,8 @@ import { LRUCache } from 'lru-cache';
 
 const CACHE_BYTES = 32 * 1024 * 1024;
 
+export const etagOf = (version) => `W/"${version}"`;
+
 /**
  * Serves something that many viewers poll. The caller reads the current version from the database on every request;
  * the body is rendered once for each version, however many ask at once, and a matching ETag gets 304.
@@ -16,8 +18,7 @@ export function versionedReplies() {
   });
 
   return async function sendVersioned(request, reply, { key, version, render }) {
-    const etag = `W/"${version}"`;
-    reply.header('etag', etag).header('cache-control', 'private, no-cache').header('vary', 'accept-encoding');
+    reply.header('etag', etagOf(version)).header('vary', 'accept-encoding');
     if (request.headers['if-none-match']?.includes(`"${version}"`)) return reply.code(304).send();
 
     const body = await bodies.fetch(`${key}@${version}`, { context: render });

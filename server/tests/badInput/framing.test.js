@@ -92,10 +92,10 @@ test('a whole field can reach sign-in from the clubhouse, and a flood is told wh
   assert.equal((await ann.get('/me')).id, ann.id);
 });
 
-test('a golfer’s answers stay out of the phone’s HTTP cache, and a file still sets its own rule', async () => {
+test('a golfer’s answers and photos stay out of the phone’s HTTP cache', async () => {
   const { headers } = await ann.send('GET', '/me');
   assert.equal(headers['cache-control'], 'no-store');
 
   const { body } = await sendUpload(ann, jpeg);
-  assert.match((await ann.send('GET', body.url)).headers['cache-control'], /max-age/);
+  assert.equal((await ann.send('GET', body.url)).headers['cache-control'], 'no-store');
 });

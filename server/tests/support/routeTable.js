@@ -121,6 +121,7 @@ const rowsFor = (w, at = (thing, body) => ({ id: thing.id, body })) => [
   ['GET /rounds/:id/live', OWNER_ALONE, at(w.privateRound)],
   ['GET /rounds/:id/live', CIRCLE, at(w.mutualRound)],
   ['PATCH /rounds/:id', OWNER_IN_CIRCLE, at(w.round, { visibility: 'private' })],
+  ['PUT /rounds/:id/shown', OWNER_IN_CIRCLE, at(w.round, { shown: false })],
   ['DELETE /rounds/:id', OWNER_IN_CIRCLE, at(w.round)],
   ['POST /rounds/:id/players', OWNER_IN_CIRCLE, at(w.round, { guestName: 'Sam', side: 'B' })],
   ['PATCH /rounds/:id/players/:playerId', OWNER_IN_CIRCLE, { ...at(w.round, { declaredIndex: 12 }), playerId: w.round.players[1].id }],
@@ -133,6 +134,12 @@ const rowsFor = (w, at = (thing, body) => ({ id: thing.id, body })) => [
 
   ['GET /rounds/:id/live', { ...PARTNERS, friend: 200 }, at(w.partnerRound)],
   ['PUT /rounds/:id/holes/:n', PARTNERS, { ...at(w.partnerRound, { scores: [{ playerId: w.partnerRound.players[0].id, strokes: 9 }] }), n: 1 }],
+  ['GET /rounds/:id', { ...PARTNERS, friend: 200 }, at(w.partnerRound)],
+  ['PATCH /rounds/:id/players/:playerId', { ...PARTNERS, formerPartner: 403 }, { ...at(w.partnerRound, { retired: true }), playerId: w.partnerRound.players[0].id }],
+  ['PUT /rounds/:id/tees/:teeSetId', PARTNERS, { ...at(w.partnerRound, plainTee({ slope: 120 })), teeSetId: w.partnerRound.teeSetId }],
+  ['PUT /rounds/:id/shown', PARTNERS, at(w.partnerRound, { shown: false })],
+  ['POST /rounds/:id/finish', PARTNERS, at(w.partnerRound)],
+  ['DELETE /rounds/:id', PARTNERS, at(w.partnerRound)],
   ['POST /rounds/:id/players', PARTNERS, at(w.partnerRound, { guestName: 'Sam' })],
 
   ['GET /rounds/:id/live', FIELD, at(w.flight)],

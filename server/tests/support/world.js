@@ -91,6 +91,7 @@ async function addFormerPartner({ golfer, owner, course }) {
   const started = await startTestRound(owner, course.id, { mode: 'group', players });
   const partnerRound = await playOut(owner, started, [4, 4], [5, 5]);
   await owner.put(`/blocks/${formerPartner.id}`);
+  await formerPartner.post(`/rounds/${partnerRound.id}/players`, { guestName: 'Unwanted message' });
   return { formerPartner, partnerRound };
 }
 

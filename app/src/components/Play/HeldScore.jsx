@@ -1,12 +1,22 @@
 import { scoreOn } from '@golf-community/rules/cardProgress';
 import { enteredScore } from '@golf-community/rules/holeScore';
-import { authorName, holeOf, strokesEntered } from '../../helpers/cardText.helper';
+import { lockOn } from '@golf-community/rules/roundRights';
+import { authorName, holeOf, shortName, strokesEntered } from '../../helpers/cardText.helper';
 import { savedScore, writeOf } from '../../helpers/draft.helper';
 import useRoundAction from '../../hooks/useRoundAction';
 import useSession from '../../hooks/useSession';
 import { Button, Notice, Row } from '../Common';
 
-/** A score that met a lock, or came from a former marker. While the line is open it can be taken or turned down. */
+function verdictOn(write, card, player, userId) {
+  const lock = lockOn(card, player, scoreOn(player, write.number), userId);
+  if (lock === 'blocked') return 'does not count.';
+  const awaitsPlayer = player.sealed && write.authorId !== player.userId && [null, 'submitted'].includes(lock);
+  if (!awaitsPlayer || card.eventFinished) return 'came too late and does not count.';
+  if (player.userId !== userId) return `counts once ${shortName(player, card)} agrees.`;
+  return `counts only if you agree.${lock ? ' To use it, first withdraw the round from your handicap.' : ''}`;
+}
+
+/** A score that met a lock, or that waits for its player. While the line is open it can be taken or turned down. */
 export default function HeldScore({ card, player, write, maySettle }) {
   const attempt = useRoundAction(card.id);
   const userId = useSession().user.id;
@@ -15,7 +25,7 @@ export default function HeldScore({ card, player, write, maySettle }) {
   const offered = strokesEntered(write);
   const message =
     `${offered} for ${player.name} on hole ${number}, entered by ${authorName(card, write.authorId, userId)}, ` +
-    'came too late and does not count.';
+    verdictOn(write, card, player, userId);
 
   function keep(score) {
     const replaces = [...(counting?.writeIds ?? []), write.writeId];

@@ -1,5 +1,5 @@
 import { scoreOn } from '@golf-community/rules/cardProgress';
-import { isClosedTo, lockOn, mayScoreFor } from '@golf-community/rules/roundRights';
+import { isClosedTo, isSealedFrom, lockOn, mayScoreFor } from '@golf-community/rules/roundRights';
 import useSession from '../../hooks/useSession';
 import { Stack } from '../Common';
 import ClashChoice from './ClashChoice';
@@ -13,7 +13,8 @@ export default function PlayerQuestions({ card, player, number, style }) {
   // A whole card of a finished tournament has one notice for them all.
   const held = number === undefined && isClosedTo(card, userId) ? [] : player.held.filter(isAsked);
   if (clashes.length + held.length === 0 || !mayScoreFor(card, player, userId)) return null;
-  const isOpen = (score) => lockOn(card, player, scoreOn(player, score.number), userId) === null;
+  const isOpen = (score) =>
+    !isSealedFrom(player, userId) && lockOn(card, player, scoreOn(player, score.number), userId) === null;
 
   return (
     <Stack gap="sm" style={style}>

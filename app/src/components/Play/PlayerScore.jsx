@@ -23,6 +23,7 @@ const AROUND_PAR = [-1, 0, 1, 2, 3];
 const LOCKS = {
   submitted: 'Locked, as it is submitted for handicap. To unlock it, the player withdraws it on the round summary.',
   corrected: 'The organiser corrected this score, so only they can change it.',
+  blocked: 'You can no longer score for this player.',
   event_finished: 'The tournament is finished, so only its organiser can change a score.',
 };
 

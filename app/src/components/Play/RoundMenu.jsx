@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import useFinishCard from '../../hooks/useFinishCard';
 import useHole from '../../hooks/useHole';
 import { ListRow, RowGroup, Sheet } from '../Common';
+import ShowLineSwitch from '../Rounds/ShowLineSwitch';
 
 export default function RoundMenu({ entry, onClose }) {
   const { card, place, lead } = useHole();
@@ -41,6 +42,7 @@ export default function RoundMenu({ entry, onClose }) {
           onPress={closing(finish)}
         />
       </RowGroup>
+      <ShowLineSwitch card={card} />
     </Sheet>
   );
 }

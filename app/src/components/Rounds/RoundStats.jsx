@@ -1,7 +1,10 @@
 import { View } from 'react-native';
 import { describeStats, SPREAD_LABELS } from '../../helpers/roundStats.helper';
 import styles from '../../styles/roundReport.styles';
-import { Card, Row, Section, StatTiles, Text } from '../Common';
+import { Card, Notice, Row, Section, StatTiles, Text } from '../Common';
+
+const STROKES_ONLY =
+  'You see only this player’s strokes. A golfer’s name, handicap and stats are for the friends they choose.';
 
 function ScoreSpread({ spread }) {
   const most = Math.max(1, ...Object.values(spread));
@@ -25,6 +28,7 @@ function ScoreSpread({ spread }) {
 }
 
 export default function RoundStats({ player, title }) {
+  if (player.strokesOnly) return <Notice icon="eye-off-outline" tint="neutral" message={STROKES_ONLY} />;
   if (player.thru === 0) return null;
   const { play, byPar, spread } = describeStats(player);
   return (

@@ -6,6 +6,7 @@ import useSummaryActions from '../../hooks/useSummaryActions';
 import useSession from '../../hooks/useSession';
 import { ListRow, RowGroup, Section } from '../Common';
 import OptionPickerRow from './OptionPickerRow';
+import ShowLineSwitch from './ShowLineSwitch';
 
 export default function RoundUpkeep({ card }) {
   const navigation = useNavigation();
@@ -46,6 +47,7 @@ export default function RoundUpkeep({ card }) {
           />
         )}
       </RowGroup>
+      <ShowLineSwitch card={card} />
     </Section>
   );
 }

@@ -1,5 +1,6 @@
 import { formatHandicap } from '@golf-community/rules/format';
 import NameCard from '../../components/Account/NameCard';
+import ShowRoundsSwitch from '../../components/Account/ShowRoundsSwitch';
 import { Button, ListRow, Page, RowGroup } from '../../components/Common';
 import useDeleteAccount from '../../hooks/useDeleteAccount';
 import useSession from '../../hooks/useSession';
@@ -44,6 +45,7 @@ export default function ProfileScreen({ navigation }) {
         )}
         <ListRow icon="cancel" title="Blocked golfers" onPress={() => navigation.navigate('Blocked')} />
       </RowGroup>
+      <ShowRoundsSwitch />
       <Button kind="secondary" icon="logout" label="Sign out" onPress={() => signOut(browseAsGuest)} />
       <Button kind="quietDanger" label="Delete account" busy={deletion.isPending} onPress={deletion.ask} />
     </Page>

@@ -1,4 +1,4 @@
-import { passwordProofSchema, profileSchema } from '@golf-community/rules/schemas/account';
+import { accountChangesSchema, passwordProofSchema } from '@golf-community/rules/schemas/account';
 import { done } from '../../http/shapes.js';
 import { sweepMedia } from '../media/sweep.js';
 import { deleteAccount } from './deleteAccount.js';
@@ -23,7 +23,7 @@ export default async function accountRoutes(app) {
 
   app.patch(
     '/me',
-    { schema: { summary: 'Edit the profile', body: profileSchema.partial(), response: { 200: user } } },
+    { schema: { summary: 'Edit the profile', body: accountChangesSchema, response: { 200: user } } },
     async ({ userId, body }) => {
       await updateProfile(db, userId, body);
       return findUser(db, userId);

@@ -40,3 +40,6 @@ export function sessionFinder(db) {
     return rows.map((row) => row.userId);
   });
 }
+
+export const isOfDeletedAccount = async (db, token) =>
+  (await db.run('select from deleted_sessions where token_hash = $1', [digest(token)])) > 0;

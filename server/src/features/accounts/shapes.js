@@ -15,6 +15,7 @@ export const user = golfer.extend({
   homeCourseId: z.string().nullable(),
   handicapIndex: z.number().nullable(),
   createdAt: instant,
+  showsRounds: z.boolean().describe("Whether the golfer's own lines are shown to their friends and groups"),
 });
 
 export const signedIn = z.object({ token: z.string(), user });

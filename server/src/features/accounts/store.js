@@ -13,15 +13,15 @@ export const noBlockBetween = (one, other) =>
 export const findUser = (db, userId) =>
   db.one(
     `select id, email, email_confirmed, display_name, country, home_course_id, media_link(avatar) as avatar_url,
-       handicap_index, created_at
+       handicap_index, created_at, shows_rounds
      from users where id = $1`,
     [userId],
   );
 
-export const updateProfile = (db, userId, { displayName, country, homeCourseId }) =>
+export const updateProfile = (db, userId, { displayName, country, homeCourseId, showsRounds }) =>
   db.run(
     `update users set display_name = coalesce($2, display_name), country = coalesce($3, country),
-       home_course_id = case when $4 then $5 else home_course_id end
+       home_course_id = case when $4 then $5 else home_course_id end, shows_rounds = coalesce($6, shows_rounds)
      where id = $1`,
-    [userId, displayName, country, homeCourseId !== undefined, homeCourseId],
+    [userId, displayName, country, homeCourseId !== undefined, homeCourseId, showsRounds],
   );

@@ -22,10 +22,10 @@ export function notify(db, userIds, { kind, actorId, subjectId, detail = null })
   return db.run(
     `insert into notifications (user_id, kind, actor_id, subject_id, detail)
      select id, $2, $3, $4, $5 from users
-     where id = any($1) and id <> $3 and not $6 = any(muted_notifications)
+     where id = any($1) and id is distinct from $3 and not $6 = any(muted_notifications)
        and not exists (select from hidden_users where user_id = users.id and hidden_id = $3)
        and not exists (
-         select from notifications where user_id = users.id and not read and kind = $2 and actor_id = $3
+         select from notifications where user_id = users.id and not read and kind = $2 and actor_id is not distinct from $3
            and subject_id = $4 and detail is not distinct from $5)`,
     [userIds, kind, actorId, subjectId, detail, NOTIFICATION_KINDS[kind].topic],
   );

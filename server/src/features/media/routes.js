@@ -69,7 +69,7 @@ export default async function mediaRoutes(app) {
       const { params, query, userId } = request;
       const { audience } = found(await findVisibleMedia(db, params.name, { ...query, userId }), 'file');
       const key = query.size ? thumbnailKey(params.name) : fileKey(params.name);
-      const keeping = audience === 'public' ? 'public, max-age=31536000, immutable' : 'private, max-age=3600';
+      const keeping = audience === 'public' ? 'public, max-age=31536000, immutable' : 'no-store';
       return sendFile(request, reply, key, keeping);
     },
   );

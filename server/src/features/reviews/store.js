@@ -9,7 +9,8 @@ const COLUMNS = `r.id, r.course_id, r.user_id, r.stars, r.text, r.created_at, r.
   exists (
     select from round_players line join rounds on rounds.id = line.round_id
     where line.user_id = r.user_id and line.finished and (line.result ->> 'thru')::int > 0
-      and rounds.course_id = r.course_id and rounds.visibility <> 'private'
+      and rounds.course_id = r.course_id and rounds.visibility <> 'private' and line.shown is not false
+      and (select shows_rounds from users where id = r.user_id)
     offset 0
   ) as played_here`;
 

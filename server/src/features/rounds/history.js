@@ -1,4 +1,6 @@
 import { PAGE_SIZE, pageOf } from '../../http/paging.js';
+import { etagOf } from '../../http/versionedReplies.js';
+import { versionFor } from './audience.js';
 
 /** The rounds that a golfer played or marked, newest first, each with their own line once it is finished. */
 export async function listHistory(db, userId, [beforeStart = 'infinity', beforeId = null]) {
@@ -18,10 +20,10 @@ export async function listHistory(db, userId, [beforeStart = 'infinity', beforeI
        (select to_jsonb(brief) from jsonb_to_record(own.result)
           as brief ("teeName" text, thru int, gross int, "toPar" int, net int, points int)
         where own.finished) as result,
-       jsonb_build_array(started_at, r.id) as page_key
+       version, round_audience(r.id, $1) as audience, jsonb_build_array(started_at, r.id) as page_key
      from page r left join round_players own on own.round_id = r.id and own.user_id = $1
      order by started_at desc, r.id desc`,
     [userId, beforeStart, beforeId, PAGE_SIZE + 1],
   );
-  return pageOf(rows);
+  return pageOf(rows.map(({ version, audience, ...row }) => ({ ...row, etag: etagOf(versionFor(version, audience)) })));
 }

@@ -1,4 +1,3 @@
-import { buildCard } from '@golf-community/rules/card';
 import { applyAction } from '@golf-community/rules/roundActions';
 import { holeNumber } from '@golf-community/rules/schemas/course';
 import { cardNumber, holeScoresSchema } from '@golf-community/rules/schemas/round';
@@ -7,6 +6,7 @@ import { found } from '../../http/refusals.js';
 import { idParams } from '../../http/shapes.js';
 import { readScoringRecord, storedIndex } from '../handicap/record.js';
 import { flightAfterMove } from '../tournaments/formerFlights.js';
+import { cardSeenBy } from './audience.js';
 import { holeSaver } from './holeSaver.js';
 import { actOnRound, saveRound } from './saveRound.js';
 import { card, newIndex, submitted } from './shapes.js';
@@ -49,7 +49,7 @@ export default async function playRoutes(app) {
       db.transaction(async (tx) => {
         const moved = await flightAfterMove(tx, params.id, userId);
         const { roundId, playerIds } = moved && !moved.stillRun ? moved : { roundId: params.id };
-        return buildCard(await actOnRound(tx, roundId, { type: 'finish', ...body, playerIds }, userId));
+        return cardSeenBy(tx, await actOnRound(tx, roundId, { type: 'finish', ...body, playerIds }, userId), userId);
       }),
   );
 

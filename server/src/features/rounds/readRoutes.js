@@ -1,4 +1,3 @@
-import { buildCard } from '@golf-community/rules/card';
 import { z } from 'zod';
 import { batched } from '../../db/batched.js';
 import { cursor } from '../../http/paging.js';
@@ -6,6 +5,7 @@ import { found } from '../../http/refusals.js';
 import { idParams, listOf } from '../../http/shapes.js';
 import { versionedReplies } from '../../http/versionedReplies.js';
 import { flightAfterMove } from '../tournaments/formerFlights.js';
+import { cardFor, roundFor, versionFor } from './audience.js';
 import { listHistory } from './history.js';
 import { card, historyItem, round } from './shapes.js';
 import { loadRound, visibleVersions } from './store.js';
@@ -17,9 +17,9 @@ export default async function readRoutes(app) {
 
   const polled = (view, present) => async (request, reply) => {
     const roundId = request.params.id;
-    const version = found(await visibleVersion({ roundId, userId: request.userId }), 'round');
-    const render = async () => present(found(await loadRound(db, roundId), 'round').round);
-    return sendVersioned(request, reply, { key: `${view} ${roundId}`, version, render });
+    const { version, audience } = found(await visibleVersion({ roundId, userId: request.userId }), 'round');
+    const render = async () => present(found(await loadRound(db, roundId), 'round').round, audience);
+    return sendVersioned(request, reply, { key: `${view} ${roundId}`, version: versionFor(version, audience), render });
   };
 
   app.get(
@@ -37,13 +37,13 @@ export default async function readRoutes(app) {
   app.get(
     '/rounds/:id',
     { schema: { summary: 'The round with its score log, and an ETag', params: idParams, response: { 200: round } } },
-    polled('log', (stored) => stored),
+    polled('log', roundFor),
   );
 
   app.get(
     '/rounds/:id/live',
     { schema: { summary: 'The card as it stands, with an ETag', params: idParams, response: { 200: card } } },
-    polled('card', buildCard),
+    polled('card', cardFor),
   );
 
   app.get(

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { buildCard } from '@golf-community/rules/card';
 import { applyAction } from '@golf-community/rules/roundActions';
+import { altersScore, settleHole, writesByHole } from '@golf-community/rules/scoreLog';
 import { lineResult } from '@golf-community/rules/submission';
 import { conflict, found } from '../../http/refusals.js';
 import { recalculateHandicap } from '../handicap/record.js';
@@ -28,7 +29,7 @@ export async function saveRound(tx, before, after, actorId) {
   const [linesBefore, linesAfter] = [linesOf(before), linesOf(after)];
 
   if (after) {
-    await storeChanges(tx, before, after, changedLines(linesBefore, linesAfter));
+    await storeChanges(tx, before, after, changedLines(linesBefore, linesAfter), actorId);
     await tellPlayers(tx, before, after, actorId);
   } else {
     await deleteRound(tx, before.id);
@@ -57,8 +58,10 @@ const changedLines = (before, after) => after.filter((line) => !before.some((old
 const submittedResults = (lines) =>
   lines.filter((line) => line.submitted && line.userId).map(({ userId, result }) => ({ userId, result }));
 
-async function storeChanges(tx, before, after, lines) {
-  if (lines.length > 0 && !(await putLines(tx, after.id, lines))) throw idTaken();
+async function storeChanges(tx, before, after, lines, actorId) {
+  // A tournament's names are the event's, whoever saves its cards.
+  const typistId = after.tournamentId ? null : actorId;
+  if (lines.length > 0 && !(await putLines(tx, after.id, lines, typistId))) throw idTaken();
   const setupVersion = await updateRound(tx, after);
   const writes = after.writes.slice(before.writes.length);
   if (writes.length > 0) await appendScores(tx, [{ roundId: after.id, setupVersion, writes }]);
@@ -67,7 +70,9 @@ async function storeChanges(tx, before, after, lines) {
 async function tellPlayers(tx, before, after, actorId) {
   const tell = async (player, kind, detail) => {
     if (player.userId === null || player.userId === actorId) return;
-    await notify(tx, [player.userId], { kind, actorId, subjectId: after.id, detail });
+    // No block stops a correction, so its player hears of it, without the organiser's name.
+    const isUnsigned = kind === 'score_corrected' && player.blockedIds.includes(actorId);
+    await notify(tx, [player.userId], { kind, actorId: isUnsigned ? null : actorId, subjectId: after.id, detail });
   };
   const corrections = after.writes.slice(before.writes.length).filter((write) => write.correction);
 
@@ -75,8 +80,25 @@ async function tellPlayers(tx, before, after, actorId) {
     const earlier = before.players.find((line) => line.id === player.id);
     if (!earlier) await tell(player, 'put_on_card', after.courseName);
     if (player.finished && !earlier?.finished) await tell(player, 'card_finished', after.courseName);
+    if (earlier?.finished) {
+      for (const [kind, detail] of changesToFinished(earlier, player, before, after)) await tell(player, kind, detail);
+    }
     for (const { playerId, number } of corrections) {
       if (playerId === player.id) await tell(player, 'score_corrected', `hole ${number}`);
     }
+  }
+}
+
+const termsOf = ({ tee, declaredIndex, side, retired }) => ({ tee, declaredIndex, side, retired });
+
+/** What a player should hear of their finished line, corrections apart, each as a notification's kind and detail. */
+function* changesToFinished(earlier, player, before, { writes, courseName, tournamentId, eventFinished }) {
+  if (!tournamentId && !isDeepStrictEqual(termsOf(earlier), termsOf(player))) yield ['card_changed', courseName];
+  for (const write of writes.slice(before.writes.length)) {
+    if (write.playerId !== player.id || write.correction || eventFinished) continue;
+    const logged = writesByHole(before.writes)(player.id, write.number);
+    const hole = `hole ${write.number} at ${courseName}`;
+    if (altersScore(logged, write, player.userId)) yield [write.held ? 'score_proposed' : 'score_changed', hole];
+    else if (!write.held && !settleHole(logged).score) yield ['card_changed', courseName];
   }
 }

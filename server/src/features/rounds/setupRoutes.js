@@ -1,4 +1,3 @@
-import { buildCard } from '@golf-community/rules/card';
 import { teeSetSchema } from '@golf-community/rules/schemas/course';
 import { id } from '@golf-community/rules/schemas/fields';
 import {
@@ -11,6 +10,7 @@ import { z } from 'zod';
 import { found } from '../../http/refusals.js';
 import { idParams } from '../../http/shapes.js';
 import { findCourse } from '../courses/store.js';
+import { cardSeenBy } from './audience.js';
 import { actOnRound } from './saveRound.js';
 import { card } from './shapes.js';
 import { completePlayers, startRound, teeCopy } from './startRound.js';
@@ -19,17 +19,26 @@ import { lockVisibleRound } from './store.js';
 export default async function setupRoutes(app) {
   const { db } = app;
   const answersCard = (schema) => ({ schema: { params: idParams, ...schema, response: { 200: card } } });
-  const cardAfter = async ({ params, userId }, action) =>
-    buildCard(await db.transaction((tx) => actOnRound(tx, params.id, action, userId)));
+  const cardAfter = ({ params, userId }, action) =>
+    db.transaction(async (tx) => cardSeenBy(tx, await actOnRound(tx, params.id, action, userId), userId));
 
   app.post(
     '/rounds',
     { schema: { summary: 'Start a round', body: newRoundSchema, response: { 200: card } } },
-    async ({ body, userId }) => buildCard(await db.transaction((tx) => startRound(tx, body, userId))),
+    ({ body, userId }) => db.transaction(async (tx) => cardSeenBy(tx, await startRound(tx, body, userId), userId)),
   );
 
   app.patch('/rounds/:id', answersCard({ summary: 'Choose who sees it', body: z.object({ visibility }) }), (request) =>
     cardAfter(request, { type: 'changeVisibility', ...request.body }),
+  );
+
+  app.put(
+    '/rounds/:id/shown',
+    answersCard({
+      summary: "Show the caller's own line to their friends, or hide it",
+      body: z.object({ shown: z.boolean() }),
+    }),
+    (request) => cardAfter(request, { type: 'showLine', ...request.body }),
   );
 
   app.post(
@@ -40,8 +49,8 @@ export default async function setupRoutes(app) {
         const round = found(await lockVisibleRound(tx, params.id, userId), 'round');
         const course = round.courseId && (await findCourse(tx, round.courseId, userId));
         const teeSets = [...round.players.map((line) => line.tee), ...(course?.teeSets ?? [])];
-        const [player] = await completePlayers(tx, [body], { teeSets, teeSetId: round.teeSetId }, userId);
-        return buildCard(await actOnRound(tx, round.id, { type: 'addPlayer', player }, userId));
+        const [player] = await completePlayers(tx, [body], { ...round, teeSets }, userId);
+        return cardSeenBy(tx, await actOnRound(tx, round.id, { type: 'addPlayer', player }, userId), userId);
       }),
   );
 

@@ -55,6 +55,16 @@ const line = z.object({
   retired: z.boolean(),
   finished: z.boolean(),
   submitted: z.boolean(),
+  shown: z
+    .boolean()
+    .nullable()
+    .describe("Whether it is shown to its player's friends; null if they never had the choice"),
+  sealed: z.boolean().describe("Finished and over a day old, so that a change needs its player's agreement"),
+  blockedIds: z.array(z.string()).describe('Holds the caller, if a block stops them from changing this line'),
+  strokesOnly: z
+    .literal(true)
+    .optional()
+    .describe('The name, account, handicap and stats are withheld from the caller'),
 });
 
 const facts = z.object({
@@ -76,8 +86,6 @@ const facts = z.object({
   authors: z.record(z.string(), z.string()).describe('The name of each author of a score, by id'),
 });
 
-export const round = facts.extend({ players: z.array(line), writes: z.array(write) });
-
 const scoredHole = score.extend({
   par: z.int(),
   net: figure,
@@ -93,8 +101,8 @@ const scoredHole = score.extend({
 
 export const cardPlayer = line.extend({
   tee: teeCopy.extend({ par: z.int(), holes: z.array(teeHole.extend({ rank: figure, received: figure })) }),
-  courseHandicap: z.int(),
-  playingHandicap: z.int(),
+  courseHandicap: figure,
+  playingHandicap: figure,
   parDifference: z.int().describe('Added to the playing handicap in net totals, on a tee of higher par'),
   thru: z.int(),
   gross: figure,
@@ -128,11 +136,18 @@ export const card = facts.extend({
   provisional: z.boolean().optional().describe('True while the game has an open or a disputed hole'),
 });
 
+export const round = facts.extend({
+  players: z.array(line),
+  writes: z.array(write),
+  card: card.optional().describe('Given when a line is strokes only, as the result cannot then be worked out'),
+});
+
 export const historyItem = facts
   .pick({ id: true, courseId: true, courseName: true, mode: true, game: true, startedAt: true, tournamentId: true })
   .extend({
     status,
     playerCount: z.int(),
+    etag: z.string().describe('The ETag that the round has now, to tell whether a kept copy is behind'),
     result: z
       .object({ teeName: z.string(), thru: z.int(), gross: figure, toPar: figure, net: figure, points: figure })
       .nullable(),

@@ -24,7 +24,9 @@ export async function startRound(tx, request, userId) {
   const bringsOwnFacts = request.courseName && request.players.every((player) => player.tee);
   if (!course && !bringsOwnFacts) throw missing('course');
 
-  const players = await completePlayers(tx, request.players, { ...request, teeSets: course?.teeSets ?? [] }, userId);
+  const startedAt = new Date(request.startedAt ?? Date.now()).toISOString();
+  const teeSets = course?.teeSets ?? [];
+  const players = await completePlayers(tx, request.players, { ...request, startedAt, teeSets }, userId);
   const round = newRound(
     {
       ...request,
@@ -32,7 +34,7 @@ export async function startRound(tx, request, userId) {
       courseId: course?.id ?? null,
       courseName: course?.name ?? request.courseName,
       teeSetId: request.teeSetId ?? players[0].tee.id,
-      startedAt: new Date(request.startedAt ?? Date.now()).toISOString(),
+      startedAt,
       players,
     },
     userId,
@@ -42,15 +44,27 @@ export async function startRound(tx, request, userId) {
   return round;
 }
 
+const accountIdOf = (player) => player.userId ?? player.formerUserId;
+
+/** Their handicap stays only where the others' game was played against it. */
+const deletedPlayer = (mode) => ({
+  guestName: ANONYMOUS_NAME,
+  name: ANONYMOUS_NAME,
+  ...(mode === 'individual' && { index: null, declaredIndex: null }),
+});
+
 /**
  * Fills in what a request left to the server: ids, names, today's index, and the tee from `teeSets`. An account outside
- * the caller's circle becomes a guest, so a friendship that ended meanwhile never costs the card.
+ * the caller's circle becomes a guest, so a friendship that ended meanwhile never costs the card. That guest is
+ * shown to no watcher, and has no name if the account has been deleted.
  */
-export async function completePlayers(tx, players, { teeSets, teeSetId }, userId) {
+export async function completePlayers(tx, players, { teeSets, teeSetId, mode, startedAt }, userId) {
   const accounts = await tx.all(
-    `select id, coalesce(display_name, 'Golfer') as name, handicap_index from users
-     where id = any($2) and (id = $1 or id in (select friend_id from friends where user_id = $1))`,
-    [userId, players.map((player) => player.userId)],
+    `select id, coalesce(display_name, 'Golfer') as name, handicap_index,
+       id = $1 or id in (select friend_id from friends where user_id = $1) as in_circle,
+       case when id = $1 or shown_since is null or shown_since <= $3 then true end as shown
+     from users where id = any($2)`,
+    [userId, players.map(accountIdOf), startedAt],
   );
 
   return players.map((player) => {
@@ -59,7 +73,8 @@ export async function completePlayers(tx, players, { teeSets, teeSetId }, userId
     const tee = player.tee ?? withListedTee(teeSets, wantedTeeId).find((teeSet) => teeSet.id === wantedTeeId);
     if (!tee) throw invalid('Choose a tee of this course for each player.');
 
-    const account = accounts.find((row) => row.id === player.userId);
+    const known = accounts.find((row) => row.id === accountIdOf(player));
+    const account = player.userId && known?.inCircle ? known : undefined;
     const guestName = player.guestName ?? player.name ?? ANONYMOUS_NAME;
     return {
       ...player,
@@ -69,6 +84,8 @@ export async function completePlayers(tx, players, { teeSets, teeSetId }, userId
       name: account?.name ?? guestName,
       index: player.index === undefined ? account?.handicapIndex : player.index,
       tee: teeCopy({ ...tee, id: tee.id ?? wantedTeeId ?? randomUUID() }),
+      shown: account ? account.shown : !accountIdOf(player),
+      ...(accountIdOf(player) && !known && deletedPlayer(mode)),
     };
   });
 }

@@ -1,11 +1,18 @@
 import { ANONYMOUS_NAME } from '@golf-community/rules/roundActions';
 
+const BLOCKED_PARTNERS = `
+  select distinct hidden_id from hidden_users where user_id = p.user_id
+    and (hidden_id = r.owner_id or hidden_id in (select user_id from round_players where round_id = r.id)
+         or r.tournament_id is not null)`;
+
 const PLAYERS = `
   select json_agg(json_build_object(
     'id', p.id, 'userId', p.user_id, 'guestName', p.guest_name, 'entryId', p.entry_id,
     'name', coalesce(u.display_name, e.name, p.guest_name, '${ANONYMOUS_NAME}'), 'tee', p.tee, 'index', p.index,
     'declaredIndex', p.declared_index, 'side', p.side, 'card', p.card, 'joinHole', p.join_hole, 'retired', p.retired,
-    'finished', p.finished, 'submitted', p.submitted) order by p.position)
+    'finished', p.finished, 'submitted', p.submitted, 'shown', p.shown,
+    'sealed', p.finished and p.user_id is not null and least(r.started_at, p.finished_at) < now() - interval '1 day',
+    'blockedIds', array(${BLOCKED_PARTNERS})) order by p.position)
   from round_players p left join tournament_entries e on e.id = p.entry_id
     left join users u on u.id = coalesce(p.user_id, e.user_id)
   where p.round_id = r.id`;
@@ -50,14 +57,14 @@ export async function lockVisibleRound(tx, roundId, userId) {
   return locked ? (await loadRound(tx, roundId)).round : undefined;
 }
 
-/** The current version for each `{ roundId, userId }`, or null where the round is missing or not theirs to see. */
+/** The `{ version, audience }` for each `{ roundId, userId }`, or null where the round is missing or not theirs to see. */
 export async function visibleVersions(db, views) {
   const rows = await db.all(
-    `select (select version from rounds where id = round_id and can_see_round(round_id, user_id))
+    `select (select version from rounds where id = round_id), round_audience(round_id, user_id) as audience
      from unnest($1::uuid[], $2::uuid[]) with ordinality as asked (round_id, user_id, position) order by position`,
     [views.map((view) => view.roundId), views.map((view) => view.userId)],
   );
-  return rows.map((row) => row.version);
+  return rows.map((row) => row.audience && row);
 }
 
 /** False when a round already has this id. */
@@ -96,20 +103,28 @@ export async function updateRound(tx, { id, ownerId, visibility }) {
 
 export const deleteRound = (tx, roundId) => tx.run('delete from rounds where id = $1', [roundId]);
 
-/** Writes lines, each with its `position` and `result`. False when one of their ids belongs to another round. */
-export async function putLines(tx, roundId, lines) {
+/**
+ * Writes lines, each with its `position` and `result`, noting `typistId` as the author of any new name. False when one
+ * of their ids belongs to another round.
+ */
+export async function putLines(tx, roundId, lines, typistId = null) {
   const written = await tx.run(
     `insert into round_players (round_id, id, position, user_id, guest_name, entry_id, tee, index, declared_index, side,
-       card, join_hole, retired, finished, submitted, result)
-     select $1, * from jsonb_to_recordset($2) as given (id uuid, position int, "userId" uuid, "guestName" text,
+       card, join_hole, retired, finished, submitted, result, shown, named_by, tee_named_by)
+     select $1, *, case when "guestName" is not null then $3::uuid end,
+       case when exists (select from round_players where round_id = $1) then $3::uuid end
+     from jsonb_to_recordset($2) as given (id uuid, position int, "userId" uuid, "guestName" text,
        "entryId" uuid, tee jsonb, index numeric, "declaredIndex" numeric, side text, card int, "joinHole" int,
-       retired boolean, finished boolean, submitted boolean, result jsonb)
+       retired boolean, finished boolean, submitted boolean, result jsonb, shown boolean)
      on conflict (id) do update set position = excluded.position, user_id = excluded.user_id,
        guest_name = excluded.guest_name, tee = excluded.tee, index = excluded.index,
        declared_index = excluded.declared_index, side = excluded.side, card = excluded.card, retired = excluded.retired,
-       finished = excluded.finished, submitted = excluded.submitted, result = excluded.result
+       finished = excluded.finished, submitted = excluded.submitted, result = excluded.result, shown = excluded.shown,
+       named_by = case when round_players.guest_name <> excluded.guest_name then $3 else round_players.named_by end,
+       tee_named_by = case when round_players.tee -> 'name' <> excluded.tee -> 'name' then $3
+                      else round_players.tee_named_by end
      where round_players.round_id = $1`,
-    [roundId, JSON.stringify(lines)],
+    [roundId, JSON.stringify(lines), typistId],
   );
   return written === lines.length;
 }

@@ -11,7 +11,7 @@ const friendsRound = historyItem
   .extend({
     players: z
       .array(cardPlayer.pick({ id: true, userId: true, name: true, thru: true, toPar: true, points: true }))
-      .describe("Up to four, the round's owner first"),
+      .describe("Up to four of those shown to the caller, the round's owner first"),
   });
 
 export default async function sharingRoutes(app) {

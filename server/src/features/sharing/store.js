@@ -1,10 +1,10 @@
-import { buildCard } from '@golf-community/rules/card';
 import { takesPart } from '@golf-community/rules/roundRights';
 import { PLAYERS_ON_A_CARD } from '@golf-community/rules/roundSetup';
 import { PAGE_SIZE, pageOf } from '../../http/paging.js';
 import { found, notAllowed } from '../../http/refusals.js';
 import { friendsAmong } from '../friends/store.js';
 import { notify } from '../inbox/store.js';
+import { cardFor } from '../rounds/audience.js';
 import { loadRounds, lockVisibleRound } from '../rounds/store.js';
 
 // A card that nobody finished must not look live for ever.
@@ -34,28 +34,40 @@ export const listPlayingNow = (db, userId, cursor) => listFriendsRounds(db, user
 
 export const listCircleRounds = (db, userId, cursor) => listFriendsRounds(db, userId, cursor, SHOWN_TO_FRIENDS);
 
+/** The rounds that the friend `f` started and those that they joined, less any in which they hide their line. */
+const FRIENDS_ROUNDS = [
+  `select id, started_at, visibility, tournament_id from rounds where owner_id = f.friend_id
+     and id <> all(array(select round_id from round_players where user_id = f.friend_id and not shown))`,
+  `select round_id as id, round_started_at as started_at, (select visibility from rounds where id = round_id),
+     null as tournament_id
+   from round_players where user_id = f.friend_id and shown and round_started_at is not null`,
+];
+
 /** The friends' rounds that the golfer may see and that meet `condition`, newest first. A block shortens a page. */
 async function listFriendsRounds(db, userId, [beforeStart = 'infinity', beforeId = null], condition) {
+  const latest = (source) =>
+    `(select id, started_at from (${source}) rounds where (started_at, id) < ($2::timestamptz, $3::uuid) and ${condition}
+      order by started_at desc, id desc limit $4)`;
   const rows = await db.all(
-    `select id, can_see_round(id, $1) as visible, jsonb_build_array(started_at, id) as page_key
-     from (select r.* from friends f, lateral (
-             select id, started_at from rounds
-             where owner_id = f.friend_id and (started_at, id) < ($2::timestamptz, $3::uuid) and ${condition}
-             order by started_at desc, id desc limit $4) r
-           where f.user_id = $1 order by started_at desc, id desc limit $4) page
+    `select id, round_audience(id, $1) as audience, jsonb_build_array(started_at, id) as page_key
+     from (select distinct r.* from friends f, lateral (${FRIENDS_ROUNDS.map(latest).join(' union all ')}) r
+           where f.user_id = $1 and (select shows_rounds from users where id = f.friend_id)
+           order by started_at desc, id desc limit $4) page
      order by started_at desc, id desc`,
     [userId, beforeStart, beforeId, PAGE_SIZE + 1],
   );
   const { items, nextCursor } = pageOf(rows);
-  const ids = items.filter(({ visible }) => visible).map(({ id }) => id);
-  const rounds = (await loadRounds(db, ids)).map(({ round }) => round);
-  return { items: rounds.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id)).map(inBrief), nextCursor };
+  const audiences = new Map(items.filter((item) => item.audience).map(({ id, audience }) => [id, audience]));
+  const ids = [...audiences.keys()];
+  const cards = (await loadRounds(db, ids)).map(({ round }) => cardFor(round, audiences.get(round.id)));
+  const briefs = cards.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id)).map(inBrief);
+  return { items: briefs.filter(({ players }) => players.length > 0), nextCursor };
 }
 
-function inBrief(round) {
-  const { id, courseId, courseName, mode, game, startedAt, ownerId, players } = buildCard(round);
+function inBrief({ id, courseId, courseName, mode, game, startedAt, ownerId, players }) {
   const isOwner = (player) => Number(player.userId === ownerId);
-  const shown = [...players].sort((a, b) => isOwner(b) - isOwner(a)).slice(0, PLAYERS_ON_A_CARD);
+  const named = players.filter((player) => !player.strokesOnly);
+  const shown = named.sort((a, b) => isOwner(b) - isOwner(a)).slice(0, PLAYERS_ON_A_CARD);
   return {
     id,
     courseId,

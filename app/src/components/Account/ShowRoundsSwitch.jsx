@@ -1,0 +1,20 @@
+import useSaveProfile from '../../hooks/useSaveProfile';
+import useSession from '../../hooks/useSession';
+import { Card, SwitchRow } from '../Common';
+
+/** Moves at once, and moves back if the server does not get the change. */
+export default function ShowRoundsSwitch() {
+  const { user } = useSession();
+  const save = useSaveProfile();
+  const { showsRounds = true } = save.isPending ? save.variables : user;
+  return (
+    <Card>
+      <SwitchRow
+        label="Show my rounds to friends"
+        hint="When off, your scores carry your name only for those you play with or tag, and leave your groups’ boards."
+        value={showsRounds}
+        onChange={(wanted) => save.mutate({ showsRounds: wanted })}
+      />
+    </Card>
+  );
+}
