@@ -90,3 +90,13 @@ test('a watcher reads the true result of a match against someone whose handicap 
   await screen.findByText(/^Player\s2 won/);
   expect(screen.queryByText(/Ben/)).toBeNull();
 });
+
+test('a watcher is named no winner on points that they cannot all see', async () => {
+  const { ana, url } = await playedTogether({ mode: 'group', game: 'stableford' });
+  const cho = await makeGolfer('Cho Sample');
+  await makeFriends(ana, cho);
+  await renderApp({ golfer: cho, path: `${url}/live` });
+  await press(/^Player\s2/, 'radio');
+  await screen.findByText(/only this player’s strokes/);
+  expect(screen.queryByText(/ won/)).toBeNull();
+});

@@ -21,7 +21,9 @@ function progressText({ players: [player] }, card) {
 export default function GroupBoard({ card, net, onChangeNet }) {
   return (
     <>
-      {card.game === 'stroke' && <Segments label="Rank by" options={VIEWS} value={net} onChange={onChangeNet} />}
+      {card.game === 'stroke' && onChangeNet && (
+        <Segments label="Rank by" options={VIEWS} value={net} onChange={onChangeNet} />
+      )}
       <RowGroup>
         {boardRows(card, { net }).map((row) => (
           <ListRow

@@ -7,7 +7,7 @@ import { ANONYMOUS_NAME } from '@golf-community/rules/roundActions';
 //   { role: 'watcher', friendIds }           those friends' lines, and the strokes alone of the rest
 
 const STRANGER = { role: 'watcher', friendIds: [] };
-const NO_STATS = { putts: null, fairway: null, gir: null, penalties: null };
+const NO_STATS = { putts: null, fairway: null, gir: null, girFollows: null, penalties: null };
 const NO_HANDICAP = { courseHandicap: null, playingHandicap: null, net: null, netToPar: null, points: null };
 
 /** Differs whenever what this audience is sent could differ, though the round itself may not have changed. */
