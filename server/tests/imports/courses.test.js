@@ -22,7 +22,7 @@ const file = (...rows) => [HEADINGS, ...rows].join('\n');
 const NINE = '36,4,4,3,5,4,4,3,5,4,1,2,3,4,5,6,7,8,9';
 
 test('a course gets its time zone and credit, and a dry run or a second import adds nothing', async () => {
-  const content = file(`a1,,Fern Gully,13.7,100.5,Thailand,555 0101; 555 0102,${NINE}`);
+  const content = file(`a1,,Fern Gully,13.7,100.5,Thailand,02 555 0101; 02 555 0102,${NINE}`);
   assert.deepEqual(countsOf(await load(content, { dryRun: true })), [1, 0, 0, 0]);
   assert.deepEqual(await listed(), []);
   await load(content, { credit: 'From a sample list' });
@@ -31,7 +31,7 @@ test('a course gets its time zone and credit, and a dry run or a second import a
   const { country, timeZone, phone, credits, holes, teeSets } = await onlyCourse();
   assert.deepEqual(
     [country, timeZone, phone, credits, holes],
-    ['TH', 'Asia/Bangkok', '555 0101', ['From a sample list'], 9],
+    ['TH', 'Asia/Bangkok', '02 555 0101', ['From a sample list'], 9],
   );
   assert.deepEqual(
     teeSets.map((tee) => [tee.par, tee.courseRating]),
@@ -40,11 +40,11 @@ test('a course gets its time zone and credit, and a dry run or a second import a
 });
 
 test('releases that each omit different holes add up to a card, and a blank erases nothing', async () => {
-  await load(file('a1,,Fern Gully,52,0,UK,555 0101,36,4,,3,5,4,4,3,5,4,1,,3,4,5,6,7,8,9'));
+  await load(file('a1,,Fern Gully,52,0,UK,020 7946 0101,36,4,,3,5,4,4,3,5,4,1,,3,4,5,6,7,8,9'));
   assert.deepEqual((await onlyCourse()).teeSets, []);
   assert.deepEqual(countsOf(await load(file('a1,,Fern Gully,,,,,,4,4,,5,4,4,3,5,4,1,2,,4,5,6,7,8,9'))), [0, 1, 0, 0]);
   const { country, phone, teeSets } = await onlyCourse();
-  assert.deepEqual([country, phone, teeSets[0].par], ['GB', '555 0101', 36]);
+  assert.deepEqual([country, phone, teeSets[0].par], ['GB', '020 7946 0101', 36]);
 });
 
 test('the front nine of an 18-hole course is not taken for a card', async () => {
@@ -104,11 +104,11 @@ test("a club's several courses, and namesakes far apart, stay separate", async (
 });
 
 test("an editor's corrections outlive the next release", async () => {
-  await load(file(`a1,,Fern Guly,52,0,GB,555 0101,${NINE}`));
+  await load(file(`a1,,Fern Guly,52,0,GB,020 7946 0101,${NINE}`));
   await db.script(`update courses set name = 'Fern Gully'; update tee_sets set pars[1] = 5`);
-  await load(file(`a1,,Fern Guly,52,0,GB,555 0199,${NINE}`));
+  await load(file(`a1,,Fern Guly,52,0,GB,020 7946 0199,${NINE}`));
   const { name, phone, par } = await onlyCourse();
-  assert.deepEqual([name, phone, par], ['Fern Gully', '555 0199', 37]);
+  assert.deepEqual([name, phone, par], ['Fern Gully', '020 7946 0199', 37]);
 });
 
 test('a file that is not a directory is refused whole', async () => {

@@ -42,6 +42,15 @@ test("OpenGolfAPI's three releases add up to 7,016 18-hole and 2,817 9-hole card
   );
 });
 
+test('no American course has a placeholder for a phone number, and thousands keep a real one', async () => {
+  const shared = await db.all(
+    `select phone from courses where country = 'US' and phone is not null group by phone
+     having count(distinct region) > 3 or phone in ('9999999999', '2545352419', '2147483647')`,
+  );
+  assert.deepEqual(shared, []);
+  assert.ok((await db.run(`select from courses where country = 'US' and phone is not null`)) > 6000);
+});
+
 test("Europe's 1,126 nameless points are left out, and each phone is one number", async () => {
   assert.deepEqual(
     reports.at(-1).leftOut.map(({ reason }) => reason),

@@ -31,8 +31,11 @@ function lacking({ name, lat, country }) {
 export class Directory {
   #sources = new Map();
   #candidates = new Map();
+  #isReachable;
 
-  constructor(courses) {
+  /** `isReachable` is a `phoneCheck`. */
+  constructor(courses, isReachable) {
+    this.#isReachable = isReachable;
     for (const course of courses) {
       if (course.details.lat !== undefined) this.#index(course, course.details);
       for (const source of course.sources) this.#remember(course, source);
@@ -40,7 +43,7 @@ export class Directory {
   }
 
   /**
-   * Finds or starts the course that a row is about, and answers `{ course, apply }` or `{ problem }`.
+   * Finds or starts the course that a row is about, and answers `{ course, apply, refusesPhone }` or `{ problem }`.
    * `keysInFile` is shared by a file's rows, to catch one id used for several courses.
    */
   place(given, keysInFile, defaults) {
@@ -49,8 +52,10 @@ export class Directory {
     const facts = { ...defaults, ...overlay(known?.source.facts, given) };
     const problem = lacking(facts);
     if (problem) return { problem };
+    const refusesPhone = Boolean(given.phone) && !this.#isReachable(facts);
+    if (refusesPhone) Object.assign(facts, { phone: known?.source.facts.phone, refusedPhone: given.phone });
     const course = known?.course ?? this.#twinOf(facts) ?? { id: randomUUID(), details: {}, credits: [], sources: [] };
-    return { course, apply: (credit) => this.#apply(course, known?.source ?? { key }, facts, credit) };
+    return { course, refusesPhone, apply: (credit) => this.#apply(course, known?.source ?? { key }, facts, credit) };
   }
 
   #keyOf({ id, osmId, name = '', lat, lng, par }, keysInFile) {
@@ -117,6 +122,13 @@ export class Directory {
 }
 
 const dropUndefined = (facts) => Object.fromEntries(Object.entries(facts).filter(([, value]) => value !== undefined));
+
+/** A number that came from an earlier import can be shown up as a filler by a later one. */
+export function withdrawPhone({ details, sources }, source) {
+  const { phone, ...facts } = source.facts;
+  Object.assign(source, { facts: { ...facts, refusedPhone: phone }, isChanged: true });
+  if (details.phone === phone) details.phone = sources.find((other) => other.facts.phone)?.facts.phone;
+}
 
 /** A value that no file gave, or a blank where a file gave one, is an editor's correction. */
 function isEdited({ details, sources }, field) {

@@ -1,6 +1,7 @@
 import { invalid } from '../../http/refusals.js';
 import { countryCode } from '../directory/countries.js';
-import { DETAILS, Directory } from '../directory/Directory.js';
+import { DETAILS, Directory, withdrawPhone } from '../directory/Directory.js';
+import { phoneCheck } from '../directory/phones.js';
 import { readListings } from '../directory/readListings.js';
 import { loadCourses, saveCourses } from '../directory/store.js';
 
@@ -31,9 +32,9 @@ function describe({
 /** Lays one file over the directory. `firstSeen` gathers each course as it was before any file touched it. */
 function layOver(directory, listings, firstSeen, { credit, defaults, dryRun }) {
   const [before, keysInFile, leftOut] = [new Map(), new Set(), []];
-  let added = 0;
+  let [added, refusedPhones] = [0, 0];
   for (const { where, facts, problem: unreadable } of listings) {
-    const { course, apply, problem } = unreadable
+    const { course, apply, problem, refusesPhone } = unreadable
       ? { problem: unreadable }
       : directory.place(facts, keysInFile, defaults);
     if (course && !before.has(course)) {
@@ -41,6 +42,7 @@ function layOver(directory, listings, firstSeen, { credit, defaults, dryRun }) {
       if (!firstSeen.has(course)) firstSeen.set(course, snapshot(course));
       if (!course.details.name) added += 1;
     }
+    if (refusesPhone) refusedPhones += 1;
     const reason = problem ?? apply(credit);
     if (reason) leftOut.push({ where: facts?.name ? `${where} (${facts.name})` : where, reason });
   }
@@ -51,16 +53,33 @@ function layOver(directory, listings, firstSeen, { credit, defaults, dryRun }) {
   const understood = [
     `${listings.length} rows, about ${courses.length} courses, ${courses.filter(({ card }) => card).length} with a card`,
     ...(dryRun ? courses.slice(0, COURSES_SHOWN).map(describe) : []),
+    ...(refusedPhones ? [`Phone numbers left out as placeholders or not valid: ${refusedPhones}`] : []),
   ];
   return { understood, added, updated, unchanged: changes.length - updated, leftOut };
+}
+
+/** Judges phone numbers by the listed courses and all the files together, and withdraws stored ones that fail. */
+function vetPhones(courses, files, defaults) {
+  const isReachable = phoneCheck([
+    ...courses.flatMap(({ sources }) => sources.map(({ facts }) => facts)),
+    ...files.flatMap(({ content }) => content.map(({ facts }) => ({ ...defaults, ...facts }))),
+  ]);
+  const firstSeen = new Map();
+  for (const course of courses) {
+    const failing = course.sources.filter(({ facts }) => facts.phone && !isReachable(facts));
+    if (failing.length > 0) firstSeen.set(course, snapshot(course));
+    for (const source of failing) withdrawPhone(course, source);
+  }
+  return { isReachable, firstSeen };
 }
 
 export async function plan(db, files, { credit, country, dryRun, progress }) {
   const defaults = country ? { country: countryCode(country) } : {};
   if (country && !defaults.country) throw invalid(`"${country}" is not a country's code or English name.`);
 
-  const directory = new Directory(await loadCourses(db));
-  const firstSeen = new Map();
+  const courses = await loadCourses(db);
+  const { isReachable, firstSeen } = vetPhones(courses, files, defaults);
+  const directory = new Directory(courses, isReachable);
   const reports = files.map(({ content }) => layOver(directory, content, firstSeen, { credit, defaults, dryRun }));
   const changes = [...firstSeen]
     .map(([course, was]) => changesSince(was, course))
