@@ -1,18 +1,32 @@
 import { appliedMigrations } from '../db/migrate.js';
-import { fileKey } from '../features/media/names.js';
+import { fileKey, thumbnailKey } from '../features/media/names.js';
 import { listInUse } from '../features/media/store.js';
 import { FORMAT, writeArchive } from './archive.js';
 import { listDataTables, listSequences } from './catalog.js';
 
 const ROWS_A_RECORD = 2000;
 
-/** Writes the database as of one instant, then the media. `missing` names the files that it lists and the store lacks. */
-export async function backUp({ db, files }, path) {
-  const { rows, keys } = await writeArchive(path, async (write) => ({
-    rows: await db.transaction((tx) => writeDatabase(tx, write)),
-    keys: await writeMedia(files, write),
-  }));
-  return { rows, files: keys.size, missing: await findMissing({ db, files }, keys) };
+/**
+ * Writes the database as of one instant, then the media, then which of those media were `erased` meanwhile. `missing`
+ * names the files that the database lists and the store lacks: with PostgreSQL, a wrong DATA_DIR still finds every
+ * row, and only this shows that the photos were left behind.
+ */
+export function backUp({ db, files }, path) {
+  return writeArchive(path, async (write) => {
+    const [rows, listed] = await db.transaction(async (tx) => [await writeDatabase(tx, write), await namesInUse(tx)]);
+    const written = await writeMedia(files, listed, write);
+
+    const standing = new Set(await namesInUse(db));
+    const erased = listed.filter((name) => !standing.has(name));
+    if (erased.length > 0) await write({ erased });
+    const missing = listed.filter((name) => standing.has(name) && !written.has(fileKey(name)));
+    return { rows, files: written.size, missing };
+  });
+}
+
+async function namesInUse(db) {
+  const hasMedia = (await listDataTables(db)).some(({ name }) => name === 'media');
+  return hasMedia ? (await listInUse(db)).map(({ name }) => name) : [];
 }
 
 async function writeDatabase(tx, write) {
@@ -36,26 +50,18 @@ async function writeDatabase(tx, write) {
   return count;
 }
 
-async function writeMedia(files, write) {
-  const keys = new Set();
-  for await (const key of files.list()) {
-    const content = await files.get(key);
-    const wasJustDeleted = !content;
-    if (wasJustDeleted) continue;
+async function writeMedia(files, names, write) {
+  const written = new Set();
+  async function copy(key) {
+    const content = !written.has(key) && (await files.get(key));
+    if (!content) return;
     for await (const piece of content) await write({ piece: piece.toString('base64') });
     await write({ file: key });
-    keys.add(key);
+    written.add(key);
   }
-  return keys;
-}
 
-/** With PostgreSQL, a wrong DATA_DIR still finds every row, and only this shows that the photos were left behind. */
-async function findMissing({ db, files }, written) {
-  if (!(await listDataTables(db)).some(({ name }) => name === 'media')) return [];
-  const missing = [];
-  for (const { name } of await listInUse(db)) {
-    const key = fileKey(name);
-    if (!written.has(key) && (await files.size(key)) === null) missing.push(name);
-  }
-  return missing;
+  for await (const key of files.list()) await copy(key);
+  // A file is stored after its row, so the listing can pass it by.
+  for (const key of names.flatMap((name) => [fileKey(name), thumbnailKey(name)])) await copy(key);
+  return written;
 }

@@ -20,11 +20,12 @@ export function restore({ db, files }, path) {
     await migrate(tx, migrationsAt(header, path));
 
     const tables = await listDataTables(tx);
-    const restored = await withoutTriggers(tx, tables, () => load({ tx, files, tables }, records));
+    const { erased, ...restored } = await withoutTriggers(tx, tables, () => load({ tx, files, tables }, records));
     for (const { name, lastValue } of header.sequences) {
       await tx.run('select setval(to_regclass($1), $2)', [name, lastValue]);
     }
     await migrate(tx);
+    await eraseAgain(tx, erased);
     await tx.script(`analyze ${(await listTables(tx)).map(({ name }) => name)}`);
     return restored;
   });
@@ -35,6 +36,13 @@ function migrationsAt(header, path) {
   const known = readMigrations().filter(({ name }) => header.migrations.includes(name));
   if (known.length < header.migrations.length) throw new Error(`${path} was made by a newer release. Upgrade first.`);
   return known;
+}
+
+/** Posts and avatars that went while the backup was being made took their files with them, so they stay gone. */
+async function eraseAgain(tx, names) {
+  await tx.run('delete from posts where id in (select post_id from media where name = any($1))', [names]);
+  await tx.run('update users set avatar = null where avatar = any($1)', [names]);
+  await tx.run(`update media set uploader_id = null, audience = 'private' where name = any($1)`, [names]);
 }
 
 /** The rows already hold what triggers derive. Only a superuser may switch foreign keys off, so they are made again. */
@@ -58,6 +66,7 @@ async function load({ tx, files, tables }, records) {
   const counts = { rows: 0, files: 0 };
   const leftOut = new Set();
   const pieces = [];
+  let erased = [];
 
   async function insert({ table, columns, rows }) {
     const types = tables.find(({ name }) => name === table)?.types;
@@ -75,10 +84,11 @@ async function load({ tx, files, tables }, records) {
   for await (const record of records) {
     if (record.table) await insert(record);
     else if (record.piece) pieces.push(Buffer.from(record.piece, 'base64'));
+    else if (record.erased) erased = record.erased;
     else {
       await files.put(record.file, Buffer.concat(pieces.splice(0)));
       counts.files++;
     }
   }
-  return { ...counts, leftOut: [...leftOut] };
+  return { ...counts, erased, leftOut: [...leftOut] };
 }

@@ -13,11 +13,14 @@ import { restore } from '../../src/backup/restore.js';
 import { openDatabase } from '../../src/db/database.js';
 import { appliedMigrations, migrate, readMigrations } from '../../src/db/migrate.js';
 import { addMedia } from '../../src/features/media/addMedia.js';
+import { fileKey, thumbnailKey } from '../../src/features/media/names.js';
+import { listInUse } from '../../src/features/media/store.js';
 import { openFiles } from '../../src/storage/files.js';
 import { scratchFolder } from '../support/scratchFolder.js';
 import { befriend, startApi } from '../support/testApi.js';
 import { listCourse } from '../support/testCourses.js';
 import { createDatabase } from '../support/testDatabase.js';
+import { upload } from '../support/testMedia.js';
 
 const CLIP = fileURLToPath(new URL('../clips/60-seconds.mp4', import.meta.url));
 const newPath = () => join(scratchFolder(), 'club.backup');
@@ -120,6 +123,34 @@ test('a backup names the media that the database lists and the store lacks', asy
   await assert.rejects(addMedia({ db, files: { put: () => Promise.reject(new Error('Down')) } }, CLIP), /Down/);
   assert.deepEqual((await backUp(app, newPath())).missing, []);
   assert.deepEqual((await backUp({ db, files: openFiles({ DATA_DIR: scratchFolder() }) }, newPath())).missing, [name]);
+});
+
+test('a post deleted or an avatar changed during a backup leaves nothing that points at a missing file', async () => {
+  const postPhoto = async (text) => ann.post('/posts', { text, mediaUrls: [await upload(ann)] });
+  const [staying, going] = [await postPhoto('Stays'), await postPhoto('Goes')];
+  await ann.put('/me/avatar', { url: await upload(ann) });
+  async function* listAfterDeleting() {
+    await ann.delete(`/posts/${going.id}`);
+    await ann.put('/me/avatar', { url: await upload(ann) });
+    yield* app.files.list();
+  }
+  const [target, path] = [await emptied(second), newPath()];
+  assert.deepEqual((await backUp({ db, files: { ...app.files, list: listAfterDeleting } }, path)).missing, []);
+
+  await restore(target, path);
+  for (const { name } of await listInUse(second)) assert.ok(await target.files.size(fileKey(name)), `${name} is there`);
+  assert.deepEqual(await second.all('select id from posts'), [{ id: staying.id }]);
+  assert.equal(await second.run('select from users where avatar is not null'), 0);
+});
+
+test('a file that reaches the store after its folder was listed is still backed up', async () => {
+  const [target, path] = [await emptied(second), newPath()];
+  await backUp({ db, files: { ...app.files, list: () => [] } }, path);
+  await restore(target, path);
+  const keys = (await listInUse(db)).flatMap(({ name }) => [fileKey(name), thumbnailKey(name)]);
+  const sizesIn = ({ files }) => Promise.all(keys.map((key) => files.size(key)));
+  assert.ok(keys.length > 0);
+  assert.deepEqual(await sizesIn(target), await sizesIn(app));
 });
 
 test('a backup that fails leaves no file', async () => {
