@@ -109,6 +109,20 @@ test('acceptance check 4: 20 hours ahead, the golfer is warned before confirming
   await snap(page, 'book-too-late');
 });
 
+test('after a lost answer, another time is not booked without asking', async () => {
+  const { page, bookings } = await openConfirm(soonTime, soonDay);
+  await page.route('**/bookings', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await button(page, 'Confirm · $50.00').click();
+  await button(page, 'Retry').waitFor();
+  await page.goto(`${server.origin}/app/tee-times/${(await slotAt('13:00')).id}`);
+  await button(page, 'Confirm · $50.00').click();
+  await see(page, 'Your earlier booking went through');
+  await snap(page, 'book-earlier-try');
+  await button(page, 'Keep only that').click();
+  await see(page, 'You’re booked');
+  assert.deepEqual((await bookings()).map(({ time }) => time), [soonTime]);
+});
+
 test('a lost answer and a second try make one booking, even if the party was changed in between', async () => {
   const { page, bookings } = await openConfirm('07:20');
   await page.route('**/bookings', (route) => route.fetch().then(() => route.abort()), { times: 1 });

@@ -22,7 +22,7 @@ export default function useConfirmSlot(slot, firstParty) {
   function showBooking(booking, asked) {
     haptics.succeed();
     if (!navigation.isFocused()) return showToast(`Booked for ${whenText(booking)}`);
-    if (partyText(booking) !== partyText(asked)) showFirstTryStands();
+    if (booking.slotId === slot.id && partyText(booking) !== partyText(asked)) showFirstTryStands();
     else if (isResumed(booking)) showToast('This and your earlier try made one booking.');
     const [tabs] = navigation.getState().routes;
     navigation.reset({

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { addDays, dayKey, formatDay } from '../../src/helpers/calendar.helper';
+import { api } from '../../src/services/http.service';
 import {
   allowLocation,
   answerDialog,
@@ -14,10 +15,10 @@ import {
 const GANNET_POINT = '/courses/5a3b1e00-0000-4000-8000-000000000001';
 
 /** A sample tee time at 50 on a day of this preset's own, since the iOS and Android runs share one server. */
-async function freeSlot(golfer, day) {
+async function freeSlot(golfer, day, position = 0) {
   const { days } = await golfer.get(`${GANNET_POINT}/open-days`);
   const { items } = await golfer.get(`${GANNET_POINT}/slots?date=${days[day + (Platform.OS === 'ios' ? 1 : 0)]}`);
-  return items[0];
+  return items[position];
 }
 
 const coursesListed = () => screen.getAllByText(/(Links|Golf Club|Nine)$/).map((name) => name.props.children);
@@ -83,6 +84,43 @@ test('a booking whose answer was lost can be cancelled and made afresh', async (
   const { golfer, reopenAndConfirm } = await confirmUnanswered(8);
   await golfer.post(`/bookings/${(await golfer.get('/bookings')).items[0].id}/cancel`);
   expect(await reopenAndConfirm()).toEqual(['cancelled', 'confirmed']);
+});
+
+async function confirmAnotherTime(golfer, day) {
+  const slot = await freeSlot(golfer, day, 1);
+  await renderApp({ golfer, path: `tee-times/${slot.id}` });
+  await press(/^Confirm · /);
+  return slot;
+}
+
+test.each([
+  ['Keep only that', 1],
+  ['Book both', 2],
+])('after a lost answer, another time finds the first booking and asks: %s', async (answer, count) => {
+  const { golfer } = await confirmUnanswered(10);
+  const [first] = (await golfer.get('/bookings')).items;
+  await confirmAnotherTime(golfer, 10);
+  expect((await answerDialog(answer)).message).toContain(`at ${first.time}`);
+  await screen.findByText('You’re booked');
+  expect((await golfer.get('/bookings')).items).toHaveLength(count);
+});
+
+test('a confirm that reaches the server only after another time was booked makes no second booking', async () => {
+  const golfer = await makeGolfer();
+  await renderApp({ golfer, path: `tee-times/${(await freeSlot(golfer, 2)).id}` });
+  const post = jest.spyOn(api, 'post');
+  await screen.findByText(/^Confirm · /);
+  await setAirplaneMode(true);
+  await press(/^Confirm · /);
+  await screen.findByRole('button', { name: 'Retry' });
+  const delayed = post.mock.calls.find(([url]) => url === '/bookings');
+  post.mockRestore();
+  await setAirplaneMode(false);
+
+  const slot = await confirmAnotherTime(golfer, 2);
+  await screen.findByText('You’re booked');
+  await golfer.post(...delayed);
+  expect((await golfer.get('/bookings')).items).toMatchObject([{ slotId: slot.id }]);
 });
 
 test('a golfer with no bookings is led to the search', async () => {

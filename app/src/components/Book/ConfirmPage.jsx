@@ -26,7 +26,7 @@ function LastWord({ slot, party, refusal, isUnanswered }) {
     return (
       <Notice
         tint="warning"
-        message="This may or may not be booked. Trying again won’t book twice. Check My bookings before choosing another time."
+        message="This may or may not be booked. Trying again, or choosing another time, won’t book twice."
       />
     );
   }
