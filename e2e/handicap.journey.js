@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { OWN_CARD, roundsCsv } from '../server/tests/support/roundFiles.js';
+import { plainTee } from '../server/tests/support/testCourses.js';
 import { overPar } from '../server/tests/support/testRounds.js';
 import { button, field, see, snap, startJourneys, tab } from './support/journey.js';
 
@@ -110,4 +111,21 @@ test('a spreadsheet is previewed and imported, and its export gives a new accoun
   await chooseFile(other, exported);
   await button(other, 'Import 24 rounds').click();
   await other.getByLabel('Index 12.3', { exact: true }).waitFor();
+});
+
+test("a society's file asks which player and which course before anything is added", async () => {
+  const golfer = await server.makeGolfer('Sam Sample');
+  for (const [town, courseRating] of Object.entries({ Ayr: 70, Rye: 72 })) {
+    await golfer.post('/courses', { name: 'Sample Heath', town, country: 'GB', teeSets: [plainTee({ courseRating })] });
+  }
+  const page = await openPhone({ golfer, path: 'import-rounds' });
+  await chooseFile(page, readFileSync(new URL('../server/tests/imports/files/rounds-several-golfers.csv', import.meta.url)));
+  await see(page, 'Which player are you?');
+  await snap(page, 'handicap-import-player');
+  await row(page, 'Sam Sample').click();
+  await row(page, /Rye/).click();
+  await see(page, 'your index will be 24.0');
+  await snap(page, 'handicap-import-answered');
+  await button(page, 'Import 3 rounds').click();
+  await page.getByLabel('Index 24.0', { exact: true }).waitFor();
 });

@@ -215,8 +215,8 @@ test("two courses of one name match neither, and another golfer's own course nev
   const file = roundsCsv(
     ['Twin Oaks', 'Back Garden'].map((name, at) => ['2025-05-01', name, 'White', 72, 113, overPar(at)]),
   );
-  assert.deepEqual(outcomes(await upload(ana, file)), ['left_out', 'left_out']);
-  assert.deepEqual(outcomes(await upload(ben, file)), ['left_out', 'submitted']);
+  assert.deepEqual(outcomes(await upload(ana, file)), ['needs_course', 'left_out']);
+  assert.deepEqual(outcomes(await upload(ben, file)), ['needs_course', 'submitted']);
 });
 
 test('a file that is not a list of cards is refused whole, with the cause', async () => {

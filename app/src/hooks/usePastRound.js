@@ -1,10 +1,11 @@
+import { lineOf } from '@golf-community/rules/roundRights';
 import { FIRST_DAY } from '@golf-community/rules/schemas/round';
 import dayjs from 'dayjs';
 import { useRef, useState } from 'react';
 import { dayKey, formatDate } from '../helpers/calendar.helper';
 import { confirm } from '../helpers/confirm.helper';
 import { newId } from '../helpers/id.helper';
-import { boxScore, boxTotal } from '../helpers/paperCard.helper';
+import { boxScore, boxTotal, PICKED_UP } from '../helpers/paperCard.helper';
 import { showFailure } from '../helpers/toast.helper';
 import { haptics } from '../helpers/touch.helper';
 import useHandicap from './useHandicap';
@@ -18,39 +19,51 @@ const startOn = (date) => dayjs(`${date}T${dayjs().format('HH:mm:ss.SSS')}`);
 
 const isPastDay = (date) => date?.length === FIRST_DAY.length && date >= FIRST_DAY && date <= dayKey();
 
-function problemsWith(date, boxes) {
-  const empty = boxes.flatMap((box, at) => (box === null ? [at + 1] : []));
-  return {
-    date: isPastDay(date) ? null : 'Choose the day that you played, and check its year.',
-    boxes: empty.length > 0 ? `Hole ${empty[0]} needs a score, or 0 for a pick-up.` : null,
-  };
+function boxesProblem(boxes) {
+  if (boxes.includes(null)) return `Hole ${boxes.indexOf(null) + 1} needs a score, or 0 for a pick-up.`;
+  const lacksANine = [boxes.slice(0, 9), boxes.slice(9)].some((nine) => nine.every((box) => box === PICKED_UP));
+  return lacksANine ? 'A card for your handicap needs all 18 holes played. 0 is only for a pick-up.' : null;
 }
 
-const confirmRepeat = ({ date, gross }) =>
-  confirm({
+const problemsWith = (date, boxes) => ({
+  date: isPastDay(date) ? null : 'Choose the day that you played, and check its year.',
+  boxes: boxesProblem(boxes),
+});
+
+function confirmRepeat({ date, gross, courseName }, earlier) {
+  const place = earlier.courseName === courseName ? 'here' : `at ${earlier.courseName}`;
+  return confirm({
     title: 'Add this round again?',
-    message: `You already have a round${gross ? ` of ${gross}` : ''} here on ${formatDate(date)}. Both would count.`,
+    message: `You already have a round${gross ? ` of ${gross}` : ''} ${place} on ${formatDate(date)}. You would have both.`,
     confirmLabel: 'Add it again',
   });
+}
 
 /** One paper card after another, each played into the outbox and submitted, so that none needs a signal. */
 export default function usePastRound({ course, tee, layout }) {
   const { user } = useSession();
   const keeper = useScorekeeper();
-  const { trend = [], rounds = [] } = useHandicap().data ?? {};
+  const { trend = [], rounds = [], otherRounds = [] } = useHandicap().data ?? {};
   const [date, setDate] = useState(dayKey);
   const [boxes, setBoxes] = useState(EMPTY_CARD);
   const [status, setStatus] = useState('typing');
-  // With no signal, the record does not have these yet.
-  const [saved, setSaved] = useState([]);
+  const [lastSaved, setLastSaved] = useState();
   // A second tap, or a retry after a failure, goes on with the same round.
   const roundId = useRef(null);
   const problems = problemsWith(date, boxes);
 
-  const isRepeat = (card) =>
-    [...saved, ...rounds.map((round) => ({ ...round, date: dayKey(round.playedAt) }))].some(
-      (other) => other.date === card.date && other.gross === card.gross && other.courseName === card.courseName,
+  /** By day and total alone, since a course can be renamed, or spelt another way in an import. */
+  function findEarlier(card) {
+    // With no signal, the record does not have these yet.
+    const onPhone = keeper.cards().flatMap((kept) => {
+      const line = lineOf(kept, user.id);
+      const isEarlier = line?.finished && kept.id !== roundId.current;
+      return isEarlier ? { courseName: kept.courseName, playedAt: kept.startedAt, gross: line.gross } : [];
+    });
+    return [...onPhone, ...rounds, ...otherRounds].find(
+      ({ playedAt, gross }) => gross === card.gross && dayKey(playedAt) === card.date,
     );
+  }
 
   async function playCard() {
     const startedAt = startOn(date);
@@ -79,10 +92,11 @@ export default function usePastRound({ course, tee, layout }) {
       return setStatus('refused');
     }
     const card = { date, gross: boxTotal(boxes), courseName: course.name };
-    if (isRepeat(card) && !(await confirmRepeat(card))) return;
+    const earlier = findEarlier(card);
+    if (earlier && !(await confirmRepeat(card, earlier))) return;
     setStatus('saving');
     try {
-      setSaved([...saved, { ...card, roundId: await playCard() }]);
+      setLastSaved({ ...card, roundId: await playCard() });
       roundId.current = null;
       setBoxes(EMPTY_CARD);
       haptics.succeed();
@@ -93,5 +107,5 @@ export default function usePastRound({ course, tee, layout }) {
   }
 
   const errors = status === 'refused' ? problems : {};
-  return { date, setDate, boxes, setBoxes, errors, lastSaved: saved.at(-1), submit, isSaving: status === 'saving' };
+  return { date, setDate, boxes, setBoxes, errors, lastSaved, submit, isSaving: status === 'saving' };
 }

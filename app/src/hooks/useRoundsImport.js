@@ -1,12 +1,13 @@
 import { MAX_ROUND_FILE_BYTES, MAX_ROUND_FILE_MB } from '@golf-community/rules/roundFiles';
 import { useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
 import { pickFile } from '../helpers/files.helper';
 import { showFailure, showToast } from '../helpers/toast.helper';
 import { sendRoundsFile } from '../services/handicap.api';
 import useAction from './useAction';
 import useSession from './useSession';
 
-/** Choose a file, answer any question about its dates, read the `report`, then `save`. Nothing is added before that. */
+/** Choose a file, answer any questions about it, read the `report`, then `save`. Nothing is added before that. */
 export default function useRoundsImport(onSaved) {
   const queryClient = useQueryClient();
   const { patchUser } = useSession();
@@ -20,21 +21,50 @@ export default function useRoundsImport(onSaved) {
     },
   });
 
+  // Each is `{ name, course }`. The file is sent again only once the last course is answered.
+  const [courses, setCourses] = useState([]);
+  const courseQuestions = (preview.data?.courseQuestions ?? []).filter(
+    (question) => !courses.some(({ name }) => name === question.name),
+  );
+
+  function read(request) {
+    setCourses(request.courses);
+    preview.mutate(request);
+  }
+  const readWith = (answers) => read({ ...preview.variables, courses, ...answers });
+
   async function choose() {
     const file = await pickFile();
     if (file?.size > MAX_ROUND_FILE_BYTES)
       showToast(`That file is over ${MAX_ROUND_FILE_MB} MB. Split it, and import each part.`);
-    else if (file) preview.mutate({ name: file.name, bytes: await file.readBytes() });
+    else if (file) read({ name: file.name, bytes: await file.readBytes(), courses: [] });
+  }
+
+  function chooseCourse(answer) {
+    const answered = [...courses, answer];
+    if (courseQuestions.length > 1) setCourses(answered);
+    else readWith({ courses: answered });
   }
 
   return {
     fileName: preview.variables?.name,
     report: preview.data,
+    courseQuestions,
+    answers: {
+      player: preview.variables?.player,
+      courses,
+      onChangePlayer: () => readWith({ player: undefined, courses: [] }),
+      onChangeCourse: (name) => readWith({ courses: courses.filter((answer) => answer.name !== name) }),
+    },
     refusal: preview.refusal,
+    isUnread: preview.isError && !preview.error.isFinal,
     isReading: preview.isPending,
     isSaving: saving.isPending,
     chooseFile: () => choose().catch(showFailure),
-    chooseDateOrder: (dateOrder) => preview.mutate({ ...preview.variables, dateOrder }),
+    readAgain: () => readWith(),
+    choosePlayer: (player) => readWith({ player }),
+    chooseDateOrder: (dateOrder) => readWith({ dateOrder }),
+    chooseCourse,
     save: () => saving.mutate(preview.variables),
   };
 }

@@ -13,9 +13,11 @@ export const fetchProgress = () => api.get('/me/progress');
 
 export const fetchRoundsCsv = () => api.get('/me/rounds.csv', { timeZone: phoneTimeZone() });
 
-export const sendRoundsFile = ({ bytes, dateOrder, preview }) =>
+const courseAnswers = (courses) => JSON.stringify(courses.map(({ name, course }) => ({ name, courseId: course?.id ?? null })));
+
+export const sendRoundsFile = ({ bytes, player, dateOrder, courses, preview }) =>
   api.post('/me/rounds/import', bytes, {
-    params: { timeZone: phoneTimeZone(), dateOrder, preview },
+    params: { timeZone: phoneTimeZone(), player, dateOrder, courses: courseAnswers(courses), preview },
     headers: { 'Content-Type': 'application/octet-stream' },
     timeout: IMPORT_PATIENCE_MS,
   });

@@ -2,7 +2,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { fillIn, guest, makeGolfer, press, renderApp, setAirplaneMode } from '../support/app';
+import { dayKey } from '../../src/helpers/calendar.helper';
+import { answerDialog, fillIn, guest, makeGolfer, press, renderApp, setAirplaneMode } from '../support/app';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn(async () => ({ canceled: true })) }));
 
@@ -90,4 +91,74 @@ test('a plus golfer imports a file, sees one point on the trend and the working,
   await renderApp({ golfer: await makeGolfer(), path: 'import-rounds' });
   await press('Choose a file');
   expect(await screen.findByText('With these rounds your index will be +4.0.')).toBeOnTheScreen();
+});
+
+const everyHole = (strokes) => HOLES.map(() => strokes);
+
+async function previewFile(golfer, headings, rows) {
+  offerFile('file:///cards.csv', [[headings, HOLES], ...rows].join('\n'));
+  await renderApp({ golfer, path: 'import-rounds' });
+  await press('Choose a file');
+}
+
+test('the import asks which player and which course, and an answer can be changed', async () => {
+  const golfer = await makeGolfer();
+  const holes = HOLES.map((number) => ({ number, par: 4, strokeIndex: number }));
+  for (const [town, courseRating] of Object.entries({ Ayr: 72, Rye: 70 })) {
+    const teeSets = [{ name: 'White', courseRating, slope: 113, holes }];
+    await golfer.post('/courses', { name: 'Twin Oaks', town, country: 'GB', teeSets });
+  }
+  await previewFile(golfer, 'Date,Course,Player', [
+    ['2025-05-01,Twin Oaks,Sam Sample', everyHole(5)],
+    ['2025-05-01,Twin Oaks,Eve Example', everyHole(4)],
+  ]);
+  await press('Eve Example');
+  await press('Change player');
+  await press('Sam Sample');
+  await press(/Ayr/);
+  await screen.findByText('Import 1 round');
+  await press('Change Twin Oaks');
+  await press(/Rye/);
+  await press('Import 1 round');
+  await screen.findByText('Imported 1 round');
+  expect((await golfer.get('/me/handicap')).rounds).toMatchObject([{ gross: 90, differential: 20 }]);
+});
+
+async function submitCard(digits, label) {
+  await fillIn(/^Hole 1, par/, digits);
+  await press(label);
+}
+
+test('a paper card asks before repeating a round that is older than the last 20', async () => {
+  const golfer = await openPastRound('Gannet');
+  const today = (minute, strokes) => [dayKey(), `00:${minute}`, 'Gannet Point,White,72,113', everyHole(strokes)];
+  const later = Array.from({ length: 20 }, (_, at) => today(11 + at, 6));
+  await previewFile(golfer, 'Date,Time,Course,Tee,Rating,Slope', [today(10, 5), ...later]);
+  await press('Import 21 rounds');
+  await screen.findByTestId('index-trend');
+  await press(/Add a past round/);
+
+  await submitCard('5'.repeat(18), 'Submit 90');
+  expect((await answerDialog('Cancel')).message).toMatch(/already have a round of 90 here/);
+});
+
+test('a paper card asks before repeating one that is still queued from an earlier visit', async () => {
+  const golfer = await openPastRound('Gannet');
+  await renderApp({ golfer, path: 'handicap' });
+  await press(/Add a past round/);
+  await screen.findByLabelText(/^Hole 18, par/);
+  await setAirplaneMode(true);
+  await submitCard('5'.repeat(18), 'Submit 90');
+  await screen.findByText(/It is queued/);
+  await press('Back');
+  await press(/Add a past round/);
+
+  await submitCard('5'.repeat(18), 'Submit 90');
+  expect((await answerDialog('Cancel')).title).toBe('Add this round again?');
+});
+
+test('a paper card of nine holes and nine zeros is not taken for nine pick-ups', async () => {
+  await openPastRound('Gannet');
+  await submitCard('5'.repeat(9) + '0'.repeat(9), 'Submit round');
+  expect(await screen.findByText(/needs all 18 holes played/)).toBeOnTheScreen();
 });

@@ -25,12 +25,12 @@ function OutcomeRows({ label, rows, ...disc }) {
   return (
     <Section title={`${label} (${rows.length})`}>
       <RowGroup>
-        {rows.slice(0, shown).map(({ number, note, date, courseName, gross }) => (
+        {rows.slice(0, shown).map(({ number, note, date, courseName, town, gross }) => (
           <ListRow
             key={number}
             {...disc}
             title={courseName ?? 'No course'}
-            subtitle={[dotted([`Row ${number}`, date && formatDate(date)]), note].filter(Boolean).join('\n')}
+            subtitle={[dotted([`Row ${number}`, date && formatDate(date), town]), note].filter(Boolean).join('\n')}
             value={gross}
           />
         ))}

@@ -1,7 +1,9 @@
+import { useEffect, useRef } from 'react';
 import { Button, Notice, Page, Skeleton } from '../../components/Common';
 import DateQuestion from '../../components/RoundFiles/DateQuestion';
 import FileGuide from '../../components/RoundFiles/FileGuide';
 import ImportPreview from '../../components/RoundFiles/ImportPreview';
+import { Answers, CourseQuestion, PlayerQuestion } from '../../components/RoundFiles/ImportQuestions';
 import { counted } from '../../helpers/cardText.helper';
 import { showToast } from '../../helpers/toast.helper';
 import useRoundsImport from '../../hooks/useRoundsImport';
@@ -14,13 +16,18 @@ export default function ImportRoundsScreen({ navigation }) {
     navigation.popTo('Handicap');
     showToast(`Imported ${counted(countAdded(saved), 'round')}`);
   });
-  const adding = countAdded(report);
+  const [courseQuestion, ...toFollow] = file.courseQuestions;
+  const adding = courseQuestion ? 0 : countAdded(report);
+  const isAsking = Boolean(report?.playerQuestion ?? report?.dateQuestion ?? courseQuestion);
+  const scrollRef = useRef();
+  useEffect(() => void scrollRef.current?.scrollTo({ y: 0, animated: false }), [courseQuestion]);
 
   const footer = (
     <>
       {adding > 0 && <Button label={`Import ${counted(adding, 'round')}`} busy={file.isSaving} onPress={file.save} />}
+      {file.isUnread && <Button label="Read it again" onPress={file.readAgain} />}
       <Button
-        kind={adding > 0 ? 'quiet' : 'primary'}
+        kind={adding > 0 || isAsking || file.isUnread ? 'quiet' : 'primary'}
         label={file.fileName ? 'Choose another file' : 'Choose a file'}
         disabled={file.isReading || file.isSaving}
         onPress={file.chooseFile}
@@ -29,12 +36,17 @@ export default function ImportRoundsScreen({ navigation }) {
   );
 
   return (
-    <Page title="Import rounds" subtitle={file.fileName} footer={footer}>
+    <Page title="Import rounds" subtitle={file.fileName} footer={footer} scrollRef={scrollRef}>
       {refusal && <Notice tint="bad" message={refusal.message} />}
       {file.isReading && <Skeleton />}
       {!file.isReading && !report && <FileGuide />}
+      {report?.playerQuestion && <PlayerQuestion question={report.playerQuestion} onAnswer={file.choosePlayer} />}
       {report?.dateQuestion && <DateQuestion question={report.dateQuestion} onAnswer={file.chooseDateOrder} />}
-      {report && <ImportPreview report={report} />}
+      {courseQuestion && (
+        <CourseQuestion key={courseQuestion.name} question={courseQuestion} toFollow={toFollow.length} onAnswer={file.chooseCourse} />
+      )}
+      {report && <Answers {...file.answers} disabled={file.isSaving} />}
+      {report && !isAsking && <ImportPreview report={report} />}
     </Page>
   );
 }

@@ -1,5 +1,5 @@
 import { achievementsFrom } from '@golf-community/rules/achievements';
-import { holeWorking, indexTrend, ROUNDS_IN_RECORD } from '@golf-community/rules/handicap';
+import { holeWorking, indexTrend, ROUNDS_IN_RECORD, scoringRecord } from '@golf-community/rules/handicap';
 import { periodProgress, PERIODS, personalBests, strokeLeaks } from '@golf-community/rules/progress';
 import { whsEstimate } from '@golf-community/rules/whsEstimate';
 import { wholeList } from '../../http/paging.js';
@@ -23,11 +23,16 @@ export default async function handicapRoutes(app) {
     '/me/handicap',
     answers('The index, the last 20 rounds and each recalculation, newest first', handicap),
     async ({ userId }) => {
-      const { index, rounds } = await readScoringRecord(db, userId);
+      const lines = await readFinishedLines(db, userId);
+      const { index, rounds } = scoringRecord(lines.filter((line) => line.submitted));
+      const last20 = rounds.slice(-ROUNDS_IN_RECORD).reverse();
       return {
         index,
         lowIndex: index === null ? null : Math.min(...rounds.map((round) => round.indexAfter ?? index)),
-        rounds: rounds.slice(-ROUNDS_IN_RECORD).reverse().map(brief),
+        rounds: last20.map(brief),
+        otherRounds: lines
+          .filter((line) => !last20.some(({ roundId }) => roundId === line.roundId))
+          .map(({ courseName, playedAt, gross }) => ({ courseName, playedAt, gross })),
         trend: indexTrend(rounds),
         whsEstimate: whsEstimate(rounds),
         history: await listHandicapRecords(db, userId, RECORDS_SHOWN),

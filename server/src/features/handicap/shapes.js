@@ -24,6 +24,9 @@ export const handicap = z.object({
   index: figure,
   lowIndex: figure,
   rounds: z.array(recordRound),
+  otherRounds: z
+    .array(recordRound.pick({ courseName: true, playedAt: true, gross: true }))
+    .describe('Finished rounds that are older or not submitted, so that a phone can spot a repeat with no signal'),
   trend: z.array(z.object({ playedAt: instant, index: z.number() })).describe('By date played, oldest first'),
   whsEstimate: z
     .object({ index: z.number(), reasons: z.array(z.enum(['short_record', 'exceptional_score', 'limited_rise'])) })

@@ -31,5 +31,11 @@ const holeColumns = Object.entries(HOLE_HEADINGS).flatMap(([field, headings]) =>
 
 export const COLUMNS = { ...ROUND_HEADINGS, ...Object.fromEntries(holeColumns), ...LAST_HEADINGS };
 
-/** An import also reads a club that has a column beside its course. */
-export const IMPORTED_COLUMNS = { ...COLUMNS, club: ['Club name', 'Golf club', 'Facility'] };
+/** An import also reads a club that has a column beside its course, and whose round each row is. */
+export const IMPORTED_COLUMNS = {
+  ...COLUMNS,
+  club: ['Club name', 'Golf club', 'Facility'],
+  player: ['Player name', 'Players', 'Golfer', 'Golfer name', 'Member name', 'Full name', 'Name', 'Member', 'Who'],
+  firstName: ['Forename', 'Given name'],
+  lastName: ['Surname', 'Family name'],
+};

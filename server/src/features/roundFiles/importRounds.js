@@ -6,19 +6,18 @@ import { readTable } from '../../tables/readTable.js';
 import { lockRecord, recalculateHandicap } from '../handicap/record.js';
 import { linesOf } from '../rounds/saveRound.js';
 import { appendScores, insertRound, putLines, updateRound } from '../rounds/store.js';
+import { choosePlayer } from './choosePlayer.js';
 import { IMPORTED_COLUMNS } from './columns.js';
-import { ALREADY_THERE, planImport } from './planImport.js';
+import { ALREADY_THERE, saveOrigins } from './duplicates.js';
+import { planImport } from './planImport.js';
+import { givesScores } from './readCard.js';
 
 const ROUNDS_A_BATCH = 25;
+const EMPTY_REPORT = { playerQuestion: null, dateQuestion: null, courseQuestions: [], rows: [], handicapIndex: null };
 
 async function readRoundRecords(bytes) {
   const records = readRecords(await readTable(bytes), IMPORTED_COLUMNS, ['date', 'course']);
-  if (records.length > MAX_IMPORTED_ROUNDS) {
-    throw tooLarge(
-      `A file holds up to ${MAX_IMPORTED_ROUNDS.toLocaleString('en')} rounds. Split it and import each part.`,
-    );
-  }
-  if (!records.some(({ values = {} }) => Object.keys(values).some((field) => field.startsWith('strokes')))) {
+  if (!records.some(givesScores)) {
     throw invalid('That file has no hole scores. Give a row to each round, with columns headed Hole 1 to Hole 18.');
   }
   return records;
@@ -47,6 +46,7 @@ async function storeBatch(tx, userId, additions, knownIds) {
     logs.push({ roundId: round.id, setupVersion: await updateRound(tx, round), writes: round.writes });
   }
   await appendScores(tx, logs);
+  await saveOrigins(tx, fresh);
   if (fresh.some(({ line }) => line.submitted)) await recalculateHandicap(tx, userId);
   return duplicates;
 }
@@ -55,13 +55,21 @@ async function storeBatch(tx, userId, additions, knownIds) {
  * Adds a file's rounds a batch at a time, so that golfers on the course can save holes in between. The index is right
  * after each batch, and sending an interrupted file again adds the rest. With `preview`, only says what that would do.
  */
-export async function importRounds(db, bytes, { preview, ...reading }) {
-  const records = await readRoundRecords(bytes);
-  const { order, question } = settleDateOrder(records.flatMap(({ values }) => values?.date ?? []));
-  const dateOrder = reading.dateOrder ?? order;
-  if (!dateOrder) return { dateQuestion: question, rows: [], handicapIndex: null };
+export async function importRounds(db, bytes, { preview, player, ...reading }) {
+  const everyones = await readRoundRecords(bytes);
+  const { records, question: playerQuestion } = choosePlayer(everyones, player);
+  if (playerQuestion) return { ...EMPTY_REPORT, playerQuestion };
+  if (records.length > MAX_IMPORTED_ROUNDS) {
+    throw tooLarge(
+      `A file holds up to ${MAX_IMPORTED_ROUNDS.toLocaleString('en')} rounds. Split it and import each part.`,
+    );
+  }
 
-  const { rows, handicapIndex, additions, knownIds } = await planImport(db, records, { ...reading, dateOrder });
+  const { order, question: dateQuestion } = settleDateOrder(everyones.flatMap(({ values }) => values?.date ?? []));
+  const dateOrder = reading.dateOrder ?? order;
+  if (!dateOrder) return { ...EMPTY_REPORT, dateQuestion };
+
+  const { rows, additions, knownIds, ...plan } = await planImport(db, records, { ...reading, dateOrder });
   const overtaken = new Set();
   for (let from = 0; !preview && from < additions.length; from += ROUNDS_A_BATCH) {
     const batch = additions.slice(from, from + ROUNDS_A_BATCH);
@@ -69,5 +77,5 @@ export async function importRounds(db, bytes, { preview, ...reading }) {
     for (const { number } of duplicates) overtaken.add(number);
   }
   const settled = rows.map((row) => (overtaken.has(row.number) ? { ...row, ...ALREADY_THERE } : row));
-  return { dateQuestion: null, rows: settled, handicapIndex };
+  return { ...EMPTY_REPORT, ...plan, rows: settled };
 }

@@ -6,13 +6,23 @@ import { decimalIn, ratingAndSlopeIn, wholeNumberIn } from '../../tables/cells.j
 import { clockIn, dateReadings } from '../../tables/dates.js';
 import { HOLE_NUMBERS, holeField } from './columns.js';
 
-const PICK_UP = /^(x|0|nr|pu)$/i;
+export const MAX_NAME_LENGTH = 200;
+
+const PICK_UP = /^(x|pu)$/i;
+const NO_RETURN = /^(0+([.,]0+)?|nr)$/i;
 const YES = /^(y|yes|true|1|hit|✓)$/i;
 const NO = /^(n|no|false|0|miss|missed|l|left|r|right|short|long)$/i;
 const MIDDAY = '12:00';
 
 /** One line with plain spaces, and without the apostrophe that keeps a spreadsheet from running it as a formula. */
-const nameIn = (cell) => cell?.replace(/^'(?=[=+\-@])/, '').replace(/[\s\p{Cc}]+/gu, ' ');
+export const nameIn = (cell) => cell?.replace(/^'(?=[=+\-@])/, '').replace(/[\s\p{Cc}]+/gu, ' ');
+
+/** One key for a name, however it is spaced or capitalised. */
+export const nameKey = (name = '') => nameIn(name).normalize().trim().toLowerCase();
+
+export const givesScores = ({ values = {} }) => Object.keys(values).some((field) => field.startsWith('strokes'));
+
+export const strokesOn = (card) => card.holes.map(({ score }) => score?.strokes ?? null);
 
 function flagIn(cell, label) {
   if (cell === undefined) return null;
@@ -26,10 +36,28 @@ function countIn(cell, label, [min, max]) {
   throw invalid(`${label} should be from ${min} to ${max}, not "${cell}".`);
 }
 
-function holeIn(values, number) {
+/**
+ * 0 and NR mark a pick-up among scored holes. Spreadsheets and other apps also fill unplayed holes with them, which
+ * shows as three in a row or the last two.
+ */
+function unplayedHoles(values) {
+  const runs = [...HOLE_NUMBERS.slice(2).map((last) => [last - 2, last - 1, last]), HOLE_NUMBERS.slice(-2)];
+  return runs.filter((run) => run.every((number) => NO_RETURN.test(values[holeField('strokes', number)]))).flat();
+}
+
+function holeIn(values, number, isUnplayed) {
   const cell = (field) => values[holeField(field, number)];
   const on = (label) => `${label} on hole ${number}`;
-  const pickedUp = PICK_UP.test(cell('strokes'));
+  const printed = (field) => (isUnplayed && NO_RETURN.test(cell(field)) ? undefined : cell(field));
+  const hole = {
+    number,
+    par: countIn(printed('par'), on('Par'), [3, 5]),
+    strokeIndex: countIn(printed('strokeIndex'), on('The stroke index'), [1, 18]),
+    score: null,
+  };
+  if (isUnplayed) return hole;
+
+  const pickedUp = PICK_UP.test(cell('strokes')) || NO_RETURN.test(cell('strokes'));
   const score = {
     strokes: pickedUp ? null : countIn(cell('strokes'), on('The score'), SCORE_RANGES.strokes),
     pickedUp,
@@ -41,12 +69,7 @@ function holeIn(values, number) {
   const isScored = pickedUp || score.strokes !== null;
   const problem = isScored && scoreProblem(score);
   if (problem) throw invalid(`Hole ${number}: ${problem.message}`);
-  return {
-    number,
-    par: countIn(cell('par'), on('Par'), [3, 5]),
-    strokeIndex: countIn(cell('strokeIndex'), on('The stroke index'), [1, 18]),
-    score: isScored ? score : null,
-  };
+  return isScored ? { ...hole, score } : hole;
 }
 
 function whenPlayed({ date: dateCell, time: timeCell }, dateOrder) {
@@ -59,27 +82,32 @@ function whenPlayed({ date: dateCell, time: timeCell }, dateOrder) {
   return { date, localTime: `${date} ${time ?? MIDDAY}` };
 }
 
-/** A row that speaks of only one nine, and gives its pars, is a nine-hole round. */
+/** A row with scores on only one nine is a nine-hole round: on a card of its own, if it gives just that nine's pars. */
 function holesPlayed(holes) {
-  const [front, back] = [holes.slice(0, 9), holes.slice(9)];
-  const standsAlone = (nine, other) => nine.every((hole) => hole.par) && !other.some((hole) => hole.par || hole.score);
-  if (standsAlone(front, back)) return front;
-  return standsAlone(back, front) ? back.map((hole) => ({ ...hole, number: hole.number - 9 })) : holes;
+  const nines = { front: holes.slice(0, 9), back: holes.slice(9) };
+  const [layout, alsoPlayed] = Object.keys(nines).filter((nine) => nines[nine].some((hole) => hole.score));
+  if (alsoPlayed) return { holes, layout: 'all' };
+  const nine = nines[layout];
+  if (holes.every((hole) => Boolean(hole.par) === nine.includes(hole))) {
+    return { holes: nine.map((hole, at) => ({ ...hole, number: at + 1 })), layout: 'all' };
+  }
+  return { holes, layout: nine.every((hole) => hole.score) ? layout : 'all' };
 }
 
 /** What one row says, before any course is looked up. Throws a refusal that names the cell at fault. */
 export function readCard(values, dateOrder) {
-  const holes = HOLE_NUMBERS.map((number) => holeIn(values, number));
-  if (!holes.some((hole) => hole.score)) throw invalid('It has no scores.');
+  const unplayed = unplayedHoles(values);
+  const holes = HOLE_NUMBERS.map((number) => holeIn(values, number, unplayed.includes(number)));
+  if (!holes.some((hole) => hole.score?.strokes)) throw invalid('It has no scores.');
   return {
     ...whenPlayed(values, dateOrder),
-    sourceId: values.roundId,
+    sourceId: nameIn(values.roundId)?.slice(0, MAX_NAME_LENGTH),
     courseName: nameIn(fullCourseName(values.club, values.course)),
     teeName: nameIn(values.tee),
     courseRating: decimalIn(values.rating),
     slope: wholeNumberIn(values.slope),
     ...ratingAndSlopeIn(values.rating),
-    holes: holesPlayed(holes),
+    ...holesPlayed(holes),
     forHandicap: flagIn(values.submitted, 'Submitted') ?? true,
   };
 }
