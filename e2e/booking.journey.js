@@ -120,7 +120,10 @@ test('after a lost answer, another time is not booked without asking', async () 
   await snap(page, 'book-earlier-try');
   await button(page, 'Keep only that').click();
   await see(page, 'You’re booked');
-  assert.deepEqual((await bookings()).map(({ time }) => time), [soonTime]);
+  assert.deepEqual(
+    (await bookings()).map(({ time }) => time),
+    [soonTime],
+  );
 });
 
 test('a lost answer and a second try make one booking, even if the party was changed in between', async () => {

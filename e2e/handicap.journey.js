@@ -119,7 +119,10 @@ test("a society's file asks which player and which course before anything is add
     await golfer.post('/courses', { name: 'Sample Heath', town, country: 'GB', teeSets: [plainTee({ courseRating })] });
   }
   const page = await openPhone({ golfer, path: 'import-rounds' });
-  await chooseFile(page, readFileSync(new URL('../server/tests/imports/files/rounds-several-golfers.csv', import.meta.url)));
+  await chooseFile(
+    page,
+    readFileSync(new URL('../server/tests/imports/files/rounds-several-golfers.csv', import.meta.url)),
+  );
   await see(page, 'Which player are you?');
   await snap(page, 'handicap-import-player');
   await row(page, 'Sam Sample').click();

@@ -24,7 +24,15 @@ async function submit(player, ...round) {
 
 test('a new golfer has no index, trend, stats or achievements', async () => {
   const ana = await golfer();
-  const nothing = { index: null, lowIndex: null, rounds: [], otherRounds: [], trend: [], whsEstimate: null, history: [] };
+  const nothing = {
+    index: null,
+    lowIndex: null,
+    rounds: [],
+    otherRounds: [],
+    trend: [],
+    whsEstimate: null,
+    history: [],
+  };
   assert.deepEqual(await ana.get('/me/handicap'), nothing);
   const { periods, bests, achievements } = await ana.get('/me/progress');
   assert.deepEqual([periods.all.now.figures.putts, bests, achievements], [{ value: null, holes: 0 }, [], []]);

@@ -13,7 +13,8 @@ export const fetchProgress = () => api.get('/me/progress');
 
 export const fetchRoundsCsv = () => api.get('/me/rounds.csv', { timeZone: phoneTimeZone() });
 
-const courseAnswers = (courses) => JSON.stringify(courses.map(({ name, course }) => ({ name, courseId: course?.id ?? null })));
+const courseAnswers = (courses) =>
+  JSON.stringify(courses.map(({ name, course }) => ({ name, courseId: course?.id ?? null })));
 
 export const sendRoundsFile = ({ bytes, player, dateOrder, courses, preview }) =>
   api.post('/me/rounds/import', bytes, {

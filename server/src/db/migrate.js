@@ -31,7 +31,9 @@ export async function migrate(tx, migrations = readMigrations()) {
   const applied = await appliedMigrations(tx);
   for (const migration of migrations.filter(({ name }) => !applied.includes(name))) {
     const { name } = migration;
-    await apply(tx, migration).catch((cause) => Promise.reject(new Error(`Migration ${name}: ${cause.message}`, { cause })));
+    await apply(tx, migration).catch((cause) =>
+      Promise.reject(new Error(`Migration ${name}: ${cause.message}`, { cause })),
+    );
     await tx.run('insert into migrations (name) values ($1)', [name]);
   }
 }

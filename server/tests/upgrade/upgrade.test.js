@@ -70,7 +70,7 @@ for (const release of RELEASES) {
   const { migrations, callers } = recordOf(release);
 
   test(`the migrations released in ${release} have not changed`, () => {
-    const today = Object.fromEntries(readMigrations().map(({ name, sql }) => [name, sha256(sql)]));
+    const today = Object.fromEntries(readMigrations().map(({ name, sql, js }) => [name, sha256(sql ?? js)]));
     assert.deepEqual(changes(migrations, today, 'migrations'), []);
   });
 

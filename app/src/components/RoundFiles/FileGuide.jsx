@@ -13,7 +13,11 @@ export default function FileGuide() {
           subtitle="Name the course as it is in the app."
         />
         <ListRow icon="slope-uphill" title="Rating, Slope" subtitle="Leave them out to use the tee’s own." />
-        <ListRow icon="table-large" title="Hole 1 to Hole 18" subtitle="Strokes, X for a pick-up, or blank if not played." />
+        <ListRow
+          icon="table-large"
+          title="Hole 1 to Hole 18"
+          subtitle="Strokes, X for a pick-up, or blank if not played."
+        />
         <ListRow
           icon="golf"
           title="Par 1 to 18, SI 1 to 18"

@@ -70,7 +70,13 @@ export function Answers({ player, courses, onChangePlayer, onChangeCourse, disab
   return (
     <RowGroup>
       {player !== undefined && (
-        <ListRow {...row} icon="account-outline" label="Change player" title={player || UNNAMED} onPress={onChangePlayer} />
+        <ListRow
+          {...row}
+          icon="account-outline"
+          label="Change player"
+          title={player || UNNAMED}
+          onPress={onChangePlayer}
+        />
       )}
       {courses.map(({ name, course }) => (
         <ListRow

@@ -43,7 +43,12 @@ export default function ImportRoundsScreen({ navigation }) {
       {report?.playerQuestion && <PlayerQuestion question={report.playerQuestion} onAnswer={file.choosePlayer} />}
       {report?.dateQuestion && <DateQuestion question={report.dateQuestion} onAnswer={file.chooseDateOrder} />}
       {courseQuestion && (
-        <CourseQuestion key={courseQuestion.name} question={courseQuestion} toFollow={toFollow.length} onAnswer={file.chooseCourse} />
+        <CourseQuestion
+          key={courseQuestion.name}
+          question={courseQuestion}
+          toFollow={toFollow.length}
+          onAnswer={file.chooseCourse}
+        />
       )}
       {report && <Answers {...file.answers} disabled={file.isSaving} />}
       {report && !isAsking && <ImportPreview report={report} />}
