@@ -14,7 +14,7 @@ function findChromium() {
   return found;
 }
 
-export const launchBrowser = () => chromium.launch({ executablePath: findChromium() });
+export const launchBrowser = (args) => chromium.launch({ executablePath: findChromium(), args });
 
 /** Saves e2e/screenshots/NAME.png. */
 export async function snap(page, name) {

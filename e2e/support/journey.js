@@ -8,9 +8,20 @@ export { button, field, see, snap, tab } from './browser.js';
 
 const PATIENCE_MS = 20_000;
 
+// Chromium spends about a second on these for each phone that is opened, even with no address bar to show.
+const ADDRESS_BAR_PAGES =
+  'WebUIOmniboxPopup,WebUIOmniboxAimPopup,WebUIOmniboxFullPopup,PreloadTopChromeWebUI,InitialWebUI';
+// Our flag replaces Playwright's own, so its features are named again.
+const OFF_IN_PLAYWRIGHT = [
+  'AvoidUnnecessaryBeforeUnloadCheckSync,AvoidCorsURLLoaderRestartOnRedirect,DestroyProfileOnBrowserClose',
+  'HttpsUpgrades,HttpsFirstBalancedModeAutoEnable,ThirdPartyStoragePartitioning,SuppressFullscreenFromUnfocusedView',
+  'PaintHolding,AimEnabled,LensOverlay,MediaRouter,NetworkTimeServiceQuerying,OptimizationHints,PreconnectToSearch',
+];
+const BROWSER_FLAGS = [`--disable-features=${[ADDRESS_BAR_PAGES, ...OFF_IN_PLAYWRIGHT].join()}`];
+
 /** One server and browser for a file of journeys. Phones are closed after each test, which fails if one of them threw. */
 export async function startJourneys(settings, command) {
-  const [server, browser] = await Promise.all([startServer(settings, command), launchBrowser()]);
+  const [server, browser] = await Promise.all([startServer(settings, command), launchBrowser(BROWSER_FLAGS)]);
   const pageErrors = [];
 
   afterEach(async () => {
