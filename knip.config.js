@@ -18,8 +18,8 @@ export default {
         'tests/support/{device/*,compiler.js,loadWholeApp.js}',
         'scripts/*.mjs',
       ],
-      // expo-font needs the first without declaring it, and the second is named only in app.config.js.
-      ignoreDependencies: ['expo-asset', 'expo-build-properties'],
+      // expo-font needs it without declaring it.
+      ignoreDependencies: ['expo-asset'],
     },
   },
 };

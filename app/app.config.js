@@ -16,7 +16,7 @@ module.exports = ({ config }) => {
   };
   return {
     ...config,
-    ios: { ...config.ios, infoPlist: { ...config.ios.infoPlist, ...(isPlain && plainHttpTo(address)) } },
+    ios: { ...config.ios, infoPlist: { ...config.ios?.infoPlist, ...(isPlain && plainHttpTo(address)) } },
     plugins: [...config.plugins, ['expo-build-properties', buildProperties]],
   };
 };
