@@ -1,3 +1,5 @@
+import { countbackScores, placeByCountback } from './countback.js';
+
 // Making a collator is slow enough to show in the app's start-up, so it waits for the first name.
 let collator;
 export const byName = (a, b) => (collator ??= new Intl.Collator('en')).compare(a, b);
@@ -19,6 +21,8 @@ function tier({ status, thru, toPar }) {
   return toPar === null ? 1 : 0;
 }
 
+const positionText = ({ place, shared }) => `${shared ? 'T' : ''}${place}`;
+
 /** Orders rows `{ name, toPar, thru, status? }` and gives each a `position`: "1", "T2", or null when unranked. */
 export function rankBoard(rows) {
   const isRanked = (row) => tier(row) === 0;
@@ -29,25 +33,42 @@ export function rankBoard(rows) {
   return ordered.map((row) => {
     if (!isRanked(row)) return { ...row, position: null };
     const first = scores.indexOf(row.toPar);
-    return { ...row, position: `${scores[first + 1] === row.toPar ? 'T' : ''}${first + 1}` };
+    return { ...row, position: positionText({ place: first + 1, shared: scores[first + 1] === row.toPar }) };
   });
 }
 
 /** What the board shows of an entry's line on a Card, if it has one. A pick-up in stroke play is a no-return. */
 export function boardScore(status, line, format) {
   if (!line || line.thru === 0) return { status, thru: 0, toPar: null, netToPar: null, gross: null, points: 0 };
+  const isNoReturn = format === 'stroke' && line.gross === null;
+  const countback = isNoReturn ? null : countbackScores(line, format);
   return {
-    status: status === 'playing' && format === 'stroke' && line.gross === null ? 'no_return' : status,
+    status: status === 'playing' && isNoReturn ? 'no_return' : status,
     thru: line.thru,
     toPar: boardToPar(line, format),
     netToPar: boardToPar(line, format, { net: true }),
     gross: line.gross,
     points: line.points,
+    ...(countback && { countback, netCountback: countbackScores(line, format, { net: true }) }),
   };
 }
 
-/** The board ranked afresh on net scores, or within one division. */
-export function boardView(rows, { net = false, division = null }) {
+/** Whole cards are placed, each with its `prize`, and the rest follow unplaced. */
+function inPrizeOrder(ranked) {
+  const isPlaced = (row) => row.position !== null && Boolean(row.countback);
+  return [
+    ...placeByCountback(ranked.filter(isPlaced)).map((row) => ({ ...row, position: positionText(row.prize) })),
+    ...ranked.filter((row) => !isPlaced(row)).map((row) => ({ ...row, position: null, prize: null })),
+  ];
+}
+
+/**
+ * The one ranking behind every view of an event, on gross or net scores and for the field or one division. Once the
+ * event is finished it is the prize order.
+ */
+export function boardView({ rows, status }, { net = false, division = null } = {}) {
   const field = rows.filter((row) => division === null || row.division === division);
-  return rankBoard(net ? field.map((row) => ({ ...row, toPar: row.netToPar })) : field);
+  const onNet = (row) => ({ ...row, toPar: row.netToPar, countback: row.netCountback });
+  const ranked = rankBoard(net ? field.map(onNet) : field);
+  return status === 'finished' ? inPrizeOrder(ranked) : ranked;
 }

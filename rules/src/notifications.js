@@ -3,7 +3,7 @@ export const NOTIFICATION_TOPICS = {
   bookings: { label: 'Bookings', hint: 'The course cancels or moves your tee time' },
   friends: { label: 'Friends', hint: 'Requests, and answers to yours' },
   rounds: { label: 'Rounds', hint: 'A card of yours is started, finished or changed' },
-  tournaments: { label: 'Tournaments', hint: 'Entries, corrected scores and results' },
+  tournaments: { label: 'Tournaments', hint: 'Entries, tee times, corrections and results' },
   tags: { label: 'Tags', hint: 'A friend tags you in a round or a post' },
   comments: { label: 'Comments', hint: 'Someone comments on your post' },
   groups: { label: 'Groups', hint: 'Invitations, and requests to join' },
@@ -50,6 +50,34 @@ export const NOTIFICATION_KINDS = {
     topic: 'tournaments',
     subject: 'tournament',
     says: (who, event) => `${who} entered you in ${event}`,
+  },
+  paper_card_entered: {
+    topic: 'tournaments',
+    subject: 'round',
+    says: (who, course) => `${who} entered your paper card at ${course}`,
+  },
+  entry_corrected: {
+    topic: 'tournaments',
+    subject: 'tournament',
+    says: (who, event) => `${who} corrected your handicap or tee in ${event}`,
+  },
+  entry_claimed: {
+    topic: 'tournaments',
+    subject: 'tournament',
+    says: (who, entry) => `${who} took the place of ${entry}`,
+  },
+  entry_status: { topic: 'tournaments', subject: 'tournament', says: (_who, status) => `Your status in ${status}` },
+  entry_removed: {
+    topic: 'tournaments',
+    subject: 'lostTournament',
+    says: (who, event) => `${who} removed you from ${event}`,
+  },
+  flight_start: { topic: 'tournaments', subject: 'tournament', says: (_who, start) => `Your start in ${start}` },
+  tournament_date: { topic: 'tournaments', subject: 'tournament', says: (_who, date) => `New date for ${date}` },
+  tournament_deleted: {
+    topic: 'tournaments',
+    subject: 'lostTournament',
+    says: (who, event) => `${who} cancelled ${event}`,
   },
   tournament_finished: { topic: 'tournaments', subject: 'tournament', says: (_who, event) => `${event} has finished` },
   tournament_taken_over: {

@@ -1,7 +1,15 @@
 import { BrokenRule } from './brokenRule.js';
 import { buildCard } from './card.js';
 import { hasHolesLeft } from './cardProgress.js';
-import { isBlockedFrom, isOrganiser, isSealedFrom, lineOf, mayScoreFor, takesPart } from './roundRights.js';
+import {
+  isBlockedFrom,
+  isOrganiser,
+  isOutOfEvent,
+  isSealedFrom,
+  lineOf,
+  mayScoreFor,
+  takesPart,
+} from './roundRights.js';
 import { checkedSetup, newLine, PLACES_IN } from './roundSetup.js';
 import { loggedWrite, writesFor } from './scoreWrites.js';
 import { playersOn } from './standings.js';
@@ -109,7 +117,7 @@ const ACTIONS = {
 
   /** With a `card`, `playerIds` or `justMe`, finishes only those lines, while the others play on. */
   finish(round, { card, playerIds, justMe }, userId) {
-    const ids = justMe ? [ownLine(round, userId).id] : playerIds;
+    const ids = justMe || isOutOfEvent(round, userId) ? [ownLine(round, userId).id] : playerIds;
     const isMeant = (player) => (card == null || player.card === card) && (ids?.includes(player.id) ?? true);
     const mayFinish = (player) => !player.finished && (isOrganiser(round, userId) || !isBlockedFrom(player, userId));
     return withLines(round, (player) => mayFinish(player) && isMeant(player), { finished: true });

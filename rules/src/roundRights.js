@@ -19,10 +19,21 @@ export const isSealedFrom = (player, userId) => Boolean(player.sealed) && player
 /** After a tournament's finish, only its organiser can change a card. */
 export const isClosedTo = (round, userId) => round.eventFinished && !isOrganiser(round, userId);
 
+/** An entrant who is withdrawn, a no-return or disqualified can finish no card but their own. */
+export const isOutOfEvent = (round, userId) =>
+  Boolean(round.tournamentId && lineOf(round, userId)?.retired) && !isOrganiser(round, userId);
+
+/** A disqualified player no longer marks for their partners. */
+export function isBarredFrom(round, player, userId) {
+  const own = lineOf(round, userId);
+  return Boolean(round.disqualifiedIds?.includes(own?.id)) && own.id !== player.id && !isOrganiser(round, userId);
+}
+
 /** Why a golfer's write over a Card's score would be held, or null. An organiser's never is. */
 export function lockOn(card, player, score, userId) {
   if (isOrganiser(card, userId)) return null;
   if (card.eventFinished) return 'event_finished';
+  if (isBarredFrom(card, player, userId)) return 'disqualified';
   if (score?.corrected) return 'corrected';
   if (isBlockedFrom(player, userId)) return 'blocked';
   return player.submitted ? 'submitted' : null;

@@ -51,6 +51,7 @@ export function newRound(request, ownerId) {
     tournamentId: mode === 'tournament' ? request.tournamentId : null,
     organiserId: request.organiserId ?? null,
     eventFinished: false,
+    disqualifiedIds: [],
     authors: {},
     players: mode === 'fourball' ? withSides(lines) : lines.map((line) => ({ ...line, side: null })),
     writes: [],

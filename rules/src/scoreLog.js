@@ -75,3 +75,11 @@ export function writesByHole(log) {
   }
   return (playerId, number) => groups.get(`${playerId} ${number}`) ?? [];
 }
+
+/** The holes of a Card's line on which its player replaced the write that someone else `marked` with a lower score. */
+export const loweredHoles = (line, writesOn) =>
+  line.holes.flatMap(({ number, strokes, pickedUp, writeIds }) => {
+    const marked = writesOn(line.id, number).findLast((write) => !write.held && write.authorId !== line.userId);
+    const isReplaced = marked && !marked.cleared && !writeIds.includes(marked.writeId);
+    return isReplaced && !pickedUp && (marked.pickedUp || strokes < marked.strokes) ? { number, strokes, marked } : [];
+  });

@@ -1,6 +1,6 @@
 import { BrokenRule } from './brokenRule.js';
 import { scoreProblem } from './holeScore.js';
-import { isBlockedFrom, isOrganiser, isSealedFrom, lineOf, mayScoreFor } from './roundRights.js';
+import { isBarredFrom, isBlockedFrom, isOrganiser, isSealedFrom, lineOf, mayScoreFor } from './roundRights.js';
 import { altersScore, sinceEmptied } from './scoreLog.js';
 import { holesPlayed } from './tees.js';
 
@@ -18,11 +18,12 @@ function checkedPlayer(round, number, score, authorId) {
 }
 
 /**
- * In their own flight an organiser is a marker like the others, unless the score asks to be a `correction`. One that
- * goes over another marker's without naming what it `replaces` is taken to be asking.
+ * A score from the paper card asks to be a `correction`, even on a blank hole. Otherwise an organiser in their own flight
+ * is a marker like the others, unless they go over another marker's score without naming what it `replaces`.
  */
 function overrules(round, score, earlier, organiserId) {
-  if (score.correction || !lineOf(round, organiserId)) return earlier.length > 0;
+  if (score.correction) return true;
+  if (!lineOf(round, organiserId)) return earlier.length > 0;
   return !score.replaces && earlier.some((write) => write.authorId !== organiserId);
 }
 
@@ -63,7 +64,7 @@ export function writesFor(round, { number, scores }, authorId) {
     if (correction && player.submitted && score.cleared) {
       throw new BrokenRule('conflict', 'A submitted card needs every hole. Correct the score instead.', 'submitted');
     }
-    return { ...entered, correction, held: isLocked && !correction };
+    return { ...entered, correction, held: (isLocked && !correction) || isBarredFrom(round, player, authorId) };
   });
 }
 

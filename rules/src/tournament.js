@@ -1,5 +1,6 @@
 import { BrokenRule } from './brokenRule.js';
 import { formatHandicap } from './format.js';
+import { mayBeSamePlayer } from './names.js';
 import { hasStrokeIndexes, layoutsFor, teeAsPlayed } from './tees.js';
 
 export const MAX_ENTRIES = 288;
@@ -34,6 +35,16 @@ export function eventTee({ tees, teeSetId, layout, format }, chosenId) {
 }
 
 export const eventHoles = (event) => teeAsPlayed(eventTee(event), event.layout).holes;
+
+/** The names on the organiser's list that an entrant with an account may take as their own. */
+export const claimableEntries = (entries, own) =>
+  entries.filter(
+    (listed) =>
+      !listed.userId &&
+      own.status === 'playing' &&
+      !(listed.started && own.started) &&
+      mayBeSamePlayer(listed.name, own.name),
+  );
 
 const divisionLetter = (position) => String.fromCharCode('A'.charCodeAt(0) + position);
 

@@ -1,12 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { drawFlights } from '../src/draw.js';
+import { mayBeSamePlayer } from '../src/names.js';
 import { prizeList } from '../src/prizes.js';
 import { divisionOf, divisionsOf } from '../src/tournament.js';
 import { boardRow, PARS, teeOf } from './support/rounds.js';
 
 const parsBut = (over) => PARS.map((par, i) => par + (over[i + 1] ?? 0));
-const places = (rows, game) => prizeList(rows, game).map(({ name, place, decidedBy }) => [name, place, decidedBy]);
+const places = (rows, view) => prizeList(rows, view).map(({ name, place, decidedBy }) => [name, place, decidedBy]);
 
 function draw(count, options) {
   const entries = Array.from({ length: count }, (_, i) => ({ index: i === 0 ? null : count - i }));
@@ -61,7 +62,7 @@ test('a handicap on the limit is in the lower division', () => {
 
 test('countback goes through the last nine, six, three and one, and names the step that decided', () => {
   const rows = [1, 10, 13, 16, 18].map((hole) => boardRow(`Bogey on ${hole}`, parsBut({ [hole]: 1 })));
-  assert.deepEqual(places(rows, { format: 'stroke' }), [
+  assert.deepEqual(places(rows), [
     ['Bogey on 1', 1, 'last9'],
     ['Bogey on 10', 2, 'last6'],
     ['Bogey on 13', 3, 'last3'],
@@ -72,7 +73,7 @@ test('countback goes through the last nine, six, three and one, and names the st
 
 test('net countback keeps half a stroke of an odd handicap', () => {
   const rows = [boardRow('Off 2', parsBut({ 1: 1, 10: 1 }), 2), boardRow('Off 3', parsBut({ 1: 1, 2: 1, 18: 1 }), 3)];
-  assert.deepEqual(places(rows, { format: 'stroke', net: true }), [
+  assert.deepEqual(places(rows, { net: true }), [
     ['Off 3', 1, 'last9'],
     ['Off 2', 2, 'last9'],
   ]);
@@ -80,5 +81,14 @@ test('net countback keeps half a stroke of an odd handicap', () => {
 
 test('a card with a hole to play takes no prize', () => {
   const rows = [boardRow('Thru 17', parsBut({ 1: -1 }).slice(0, 17)), boardRow('In', PARS)];
-  assert.deepEqual(places(rows, { format: 'stroke' }), [['In', 1, null]]);
+  assert.deepEqual(places(rows), [['In', 1, null]]);
+});
+
+test('a listed name may be a player’s if it is theirs shortened, in any order, and not for a surname alone', () => {
+  const alike = ['Robert Léa', 'LEA, robert', 'R. Lea', 'Rob Lea', 'Robert L', 'Robert', 'Robert J Lea'];
+  const others = ['Ann Lea', 'Robert Roy', 'R. L.', 'L. Lea', 'Lea Leach', '.'];
+  assert.deepEqual(
+    [...alike, ...others].filter((listed) => mayBeSamePlayer(listed, 'Robert Lea')),
+    alike,
+  );
 });

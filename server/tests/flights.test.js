@@ -3,19 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { assertRefused, startApi } from './support/testApi.js';
 import { PARS, playOut, saveHole } from './support/testRounds.js';
-import { columns, startTestEvent } from './support/testTournaments.js';
+import { columns, startedOnPhone, startTestEvent } from './support/testTournaments.js';
 
 const api = await startApi();
 const { db, golfer } = api;
 
 const thruByName = async (day) => Object.fromEntries(columns(await day.board(), 'name', 'thru'));
-
-/** A flight as a phone with no signal makes it: the body of its `POST /rounds`, which serves as its card too. */
-function startedOnPhone(day, flight) {
-  const request = day.flightOf(flight, { id: randomUUID() });
-  const players = request.players.map((player) => ({ ...player, id: randomUUID(), tee: day.course.teeSets[0] }));
-  return { ...request, players };
-}
 
 test('two phones starting the same flight end on one card', async () => {
   const day = await startTestEvent(api, ['Cat']);
@@ -103,6 +96,7 @@ test('being drawn with someone last week gives no say over their card', async ()
   const draw = (size) => day.organiser.post(`${day.url}/draw`, { start: 'interval', time: '08:00', size });
   const firstDraw = await ann.get(`/rounds/${(await draw(2)).flights[0].id}/live`);
   await draw(1);
+  await day.organiser.patch(day.url, { date: '2026-06-05' });
   assert.deepEqual(await saveHole(ann, firstDraw, 1, 9, 4), { held: [firstDraw.players[0].id] });
   assert.deepEqual(await thruByName(day), { Ann: 1, Bob: 0 });
 });

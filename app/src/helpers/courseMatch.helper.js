@@ -1,5 +1,5 @@
+import { plain } from '@golf-community/rules/names';
 import { placeOf } from './courseText.helper';
-import { plain } from './textSearch.helper';
 
 const COMMON_WORDS = ['the', 'and', 'at', 'of', 'gc', 'cc', 'golf', 'club', 'course', 'country', 'links'];
 

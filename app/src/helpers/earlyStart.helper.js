@@ -1,13 +1,21 @@
 import { dayKey, formatDay } from './calendar.helper';
 import { confirm } from './confirm.helper';
+import { showToast } from './toast.helper';
 
-/** Whether to go on and score. One score makes the whole event live, so a flight's first is questioned ahead of the day. */
-export async function confirmIfEarly(event, roundId) {
-  const hasStarted = event.entries.some((entry) => entry.started && entry.roundId === roundId);
-  if (hasStarted || event.status === 'finished' || event.date <= dayKey()) return true;
+/** One score fixes the draw and the format, so ahead of the day play waits for the organiser to start it. */
+export const awaitsItsDay = (event) => event.status === 'open' && event.date > dayKey();
+
+/** Whether to go on and score. */
+export async function confirmIfEarly(event, userId) {
+  if (!awaitsItsDay(event)) return true;
+  const when = `${event.name} is on ${formatDay(event.date)}.`;
+  if (event.organiserId !== userId) {
+    showToast(`${when} Only the organiser can start play before then.`);
+    return false;
+  }
   return confirm({
     title: 'Start before the day?',
-    message: `${event.name} is on ${formatDay(event.date)}. A score saved now counts, and fixes the draw and the format for everyone.`,
+    message: `${when} A score saved now counts, and fixes the draw and the format for everyone.`,
     confirmLabel: 'Start now',
     cancelLabel: 'Not yet',
   });

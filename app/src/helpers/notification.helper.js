@@ -3,6 +3,7 @@ import { NOTIFICATION_KINDS } from '@golf-community/rules/notifications';
 const SCREENS = {
   booking: (bookingId) => ['Booking', { bookingId }],
   friendship: () => ['Friends'],
+  lostTournament: () => ['Tournaments'],
   round: (roundId) => ['RoundSummary', { roundId }],
   tournament: (tournamentId) => ['Tournament', { tournamentId }],
   group: (groupId) => ['Group', { groupId }],

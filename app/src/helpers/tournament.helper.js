@@ -1,10 +1,10 @@
 import { formatHandicap, formatToPar } from '@golf-community/rules/format';
+import { nameKey } from '@golf-community/rules/names';
 import { ENTRY_STATUSES, eventHoles, eventTee, FORMAT_NAMES } from '@golf-community/rules/tournament';
 import { API_URL, WEB_BASE_PATH } from '../config';
 import { dayKey, formatDay } from './calendar.helper';
 import { counted } from './cardText.helper';
 import { dotted, ratingText, teeTitle } from './courseText.helper';
-import { nameKey } from './textSearch.helper';
 
 export const entryOf = (event, userId) => event.entries.find((entry) => entry.userId === userId);
 

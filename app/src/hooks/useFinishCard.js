@@ -1,4 +1,5 @@
 import { hasHolesLeft, hasStopped, unscoredHoles } from '@golf-community/rules/cardProgress';
+import { isOutOfEvent } from '@golf-community/rules/roundRights';
 import { useNavigation } from '@react-navigation/native';
 import { holesText, shortName } from '../helpers/cardText.helper';
 import { confirm } from '../helpers/confirm.helper';
@@ -15,6 +16,10 @@ const EVERYONE = 'Everyone';
 
 /** `{ justMe }` once the golfer is sure, or null to keep playing. */
 async function askToFinish(card, players, userId) {
+  if (isOutOfEvent(card, userId)) {
+    const question = { title: 'Finish your card?', message: 'The rest of your flight plays on.' };
+    return (await confirm({ ...question, confirmLabel: 'Finish my card' })) ? { justMe: true } : null;
+  }
   const playing = players.filter((player) => !hasStopped(player));
   const missing = unscoredHoles(card, playing);
   if (missing.length === 0) return { justMe: false };
@@ -23,7 +28,7 @@ async function askToFinish(card, players, userId) {
   const names = others.map((player) => shortName(player, card));
   const stillOut =
     others.length > 0 && `${namesText(names)} ${others.length === 1 ? 'has' : 'have'} holes left to play.`;
-  const mayGoAlone = Boolean(stillOut) && playing.some((player) => player.userId === userId);
+  const mayGoAlone = Boolean(stillOut) && players.some((player) => player.userId === userId);
   const answer = await confirm({
     message: `${stillOut || `A score is missing on ${holesText(missing)}.`} You can still add scores from the full card.`,
     cancelLabel: 'Keep playing',

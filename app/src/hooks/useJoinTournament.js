@@ -1,7 +1,9 @@
+import { claimableEntries } from '@golf-community/rules/tournament';
 import { useQueryClient } from '@tanstack/react-query';
 import { TOURNAMENT_KEYS } from '../constants/tournaments.constants';
+import { confirmListedName } from '../helpers/listedName.helper';
 import { entryOf } from '../helpers/tournament.helper';
-import { fetchTournamentView, joinTournament } from '../services/tournaments.api';
+import { fetchTournamentView, joinTournament, TOURNAMENT_WRITES } from '../services/tournaments.api';
 import useAction from './useAction';
 import useSession from './useSession';
 
@@ -16,12 +18,25 @@ export default function useJoinTournament() {
       .map(([, answer]) => answer?.body)
       .find((event) => event?.joinCode === joinCode && entryOf(event, userId));
 
+  async function fetchEvent(tournamentId) {
+    const answer = await fetchTournamentView('event', tournamentId);
+    queryClient.setQueryData(TOURNAMENT_KEYS.view('event', tournamentId), answer);
+    return answer.body;
+  }
+
+  /** The organiser may have listed and drawn this golfer already, who would otherwise be in twice. */
+  async function withOwnNameTaken(event) {
+    for (const listed of event.status === 'finished' ? [] : claimableEntries(event.entries, entryOf(event, userId))) {
+      if (!(await confirmListedName(event, listed))) continue;
+      await TOURNAMENT_WRITES.claimEntry(event.id, listed.id);
+      return fetchEvent(event.id);
+    }
+    return event;
+  }
+
   async function join(entry) {
     try {
-      const { tournamentId } = await joinTournament(entry);
-      const answer = await fetchTournamentView('event', tournamentId);
-      queryClient.setQueryData(TOURNAMENT_KEYS.view('event', tournamentId), answer);
-      return answer.body;
+      return await fetchEvent((await joinTournament(entry)).tournamentId);
     } catch (error) {
       const kept = error.kind !== 'refused' && keptEvent(entry.joinCode);
       if (!kept) throw error;
@@ -29,5 +44,9 @@ export default function useJoinTournament() {
     }
   }
 
-  return useAction({ mutationFn: join, invalidates: [TOURNAMENT_KEYS.mine], inlineRefusal: true });
+  return useAction({
+    mutationFn: (entry) => join(entry).then(withOwnNameTaken),
+    invalidates: [TOURNAMENT_KEYS.mine],
+    inlineRefusal: true,
+  });
 }

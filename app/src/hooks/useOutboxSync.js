@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { KEPT_ROUND_KEYS } from '../constants/outbox.constants';
 import { sortOutbox } from '../helpers/outbox.helper';
+import { showToast } from '../helpers/toast.helper';
 import { cacheDelivered } from '../services/deliveredCourses.service';
 import useOnline from './useOnline';
 import useScorekeeper from './useScorekeeper';
@@ -36,6 +37,8 @@ export default function useOutboxSync() {
       const { entry, answer } = keeper.delivered.get();
       cacheDelivered({ entry, answer });
       if (answer.handicapIndex !== undefined) patchUser({ handicapIndex: answer.handicapIndex });
+      // Its player may have left this card, which then has nowhere to show it.
+      if (answer.held?.length > 0) showToast(`A score on hole ${entry.number} is held, and does not count yet.`);
       changedMoreThanScores ||= entry.type !== 'score' || keeper.cardOf(entry.roundId)?.status !== 'in_progress';
 
       const isLastWaiting = sortOutbox(keeper.outbox.entries.get()).waiting.length === 1;

@@ -20,7 +20,7 @@ export function createKeptRounds({ shelf, userId, hasUnsent }) {
 
   function idsNotWorthStoring() {
     const latest = rounds()
-      .filter((round) => takesPart(round, userId))
+      .filter((round) => takesPart(round, userId) && !records.get()[round.id].isGone)
       .sort(byNeedOf(userId))
       .slice(0, ROUNDS_STORED);
     return rounds()
@@ -50,6 +50,11 @@ export function createKeptRounds({ shelf, userId, hasUnsent }) {
     /** Stores an old round that was only being looked at, once the golfer starts to change it. */
     async pin(roundId) {
       if (idsNotWorthStoring().includes(roundId)) await shelf.put(roundId, records.get()[roundId]);
+    },
+    /** The server no longer has it. Unsent scores still need its names and tees, so with those it stays, as `isGone`. */
+    lose(roundId) {
+      const { round } = records.get()[roundId] ?? {};
+      return round && hasUnsent(roundId) ? put({ round, etag: null, isGone: true }) : drop([roundId]);
     },
     dropSent: () => drop(Object.keys(records.get()).filter((id) => !hasUnsent(id))),
   };

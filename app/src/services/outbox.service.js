@@ -49,7 +49,7 @@ export function createOutbox({ shelf, deliver, newId, defer = (send) => send() }
       // One that the golfer changed on its way has not been judged yet.
       if (!entries.get().includes(entry)) return;
       const maySaveSome = hasSeveralScores(entry) && error.code !== 'missing';
-      return maySaveSome ? split(entry) : update({ ...entry, refusal: error.message });
+      return maySaveSome ? split(entry) : update({ ...entry, refusal: error.message, refusalCode: error.code });
     }
     return removeWhere((kept) => kept.id === entry.id || supersedes(entry, kept));
   }
@@ -106,6 +106,7 @@ export function createOutbox({ shelf, deliver, newId, defer = (send) => send() }
       }
       return discard(joining);
     },
+    discardRound: (roundId) => removeWhere((entry) => entry.roundId === roundId),
     clear: () => removeWhere(() => true),
     start() {
       isRunning = true;

@@ -22,8 +22,11 @@ function isOneScoreOn(view, inputs) {
   return type === 'score' && !refusal && Boolean(view?.round) && sameItems(view.inputs, inputs.slice(0, -1));
 }
 
-/** One account's rounds on this phone: the last server state of each, with the outbox laid over it. */
-export function createScorekeeper({ userId, storage, http, newId, defer }) {
+/**
+ * One account's rounds on this phone: the last server state of each, with the outbox laid over it.
+ * `beforeChange(card, round)` is awaited before a Card gives way to the server's newer round, or to null.
+ */
+export function createScorekeeper({ userId, storage, http, newId, defer, beforeChange }) {
   const isLoaded = createStore(false);
   const delivered = createStore(null);
   const outbox = createOutbox({ shelf: openShelf(storage, 'outbox', userId), deliver, newId, defer });
@@ -45,7 +48,8 @@ export function createScorekeeper({ userId, storage, http, newId, defer }) {
 
   const views = new Map();
   function viewOf(roundId) {
-    const inputs = [kept.records.get()[roundId]?.round, ...entriesOf(roundId)];
+    const record = kept.records.get()[roundId];
+    const inputs = [record?.isGone ? undefined : record?.round, ...entriesOf(roundId)];
     const last = views.get(roundId);
     if (last && sameItems(last.inputs, inputs)) return last;
     const view = { inputs, ...(isOneScoreOn(last, inputs) ? rescored(last, inputs.at(-1)) : rebuilt(last, inputs)) };
@@ -57,8 +61,9 @@ export function createScorekeeper({ userId, storage, http, newId, defer }) {
   async function deliver(entry) {
     const answer = await deliverEntry(http, entry);
     if (entry.roundId) {
-      const round = withEntry(kept.records.get()[entry.roundId]?.round, entry, userId);
-      await (round ? kept.put({ round, etag: null }) : kept.drop([entry.roundId]));
+      const record = kept.records.get()[entry.roundId];
+      const round = withEntry(record?.round, entry, userId);
+      await (round ? kept.put({ ...record, round, etag: null }) : kept.drop([entry.roundId]));
     }
     delivered.set({ entry, answer });
   }
@@ -74,11 +79,16 @@ export function createScorekeeper({ userId, storage, http, newId, defer }) {
     await loading;
     if (entriesOf(roundId).some((entry) => entry.type === 'start')) return;
     const [asked, forgottenThen] = [kept.records.get()[roundId], timesForgotten];
+    const warn = (round) => asked && viewOf(roundId).card && beforeChange?.(viewOf(roundId).card, round);
     try {
       const fresh = await fetchRound(http, roundId, asked?.etag);
+      if (fresh) await warn(fresh.round);
       if (fresh && kept.records.get()[roundId] === asked && timesForgotten === forgottenThen) await kept.put(fresh);
     } catch (error) {
-      if (error.code === 'missing') await kept.drop([roundId]);
+      if (error.code === 'missing') {
+        await warn(null);
+        await kept.lose(roundId);
+      }
       throw error;
     }
   }
@@ -137,6 +147,13 @@ export function createScorekeeper({ userId, storage, http, newId, defer }) {
     cardOf: (roundId) => viewOf(roundId).card,
     /** The round's whole copy of a tee, the golfer's own if they are on it, where a Card has just the holes being played. */
     teeOf,
+    /** The round with all that this phone scored on it, refused or not, even once the server has lost it. */
+    roundAsScored: (roundId) =>
+      withOutbox(
+        kept.records.get()[roundId]?.round,
+        entriesOf(roundId).map((entry) => ({ ...entry, refusal: null })),
+        userId,
+      ),
     cards() {
       const ids = [...Object.keys(kept.records.get()), ...outbox.entries.get().map((entry) => entry.roundId)];
       return [...new Set(ids)].flatMap((id) => (id && viewOf(id).card) || []);

@@ -12,6 +12,7 @@ export const joinTournament = (entry) => api.post('/tournaments/join', entry);
 export const fetchTournamentView = (view, id, last) =>
   fetchVersioned(view === 'event' ? eventUrl(id) : `${eventUrl(id)}/${view}`, last);
 export const fetchCorrections = (id, cursor) => api.get(`${eventUrl(id)}/corrections`, { cursor });
+export const fetchRemoved = (id) => api.get(`${eventUrl(id)}/removed`);
 export const fetchResultsCsv = (id) => api.get(`${eventUrl(id)}/results.csv`);
 
 /** Each takes the tournament's id and then its own input. */
@@ -22,10 +23,14 @@ export const TOURNAMENT_WRITES = {
   finish: (id) => api.post(`${eventUrl(id)}/finish`),
   reopen: (id) => api.post(`${eventUrl(id)}/reopen`),
   takeOver: (id) => api.post(`${eventUrl(id)}/take-over`),
+  newCode: (id) => api.post(`${eventUrl(id)}/new-code`),
   previewList: (id, list) => api.post(`${eventUrl(id)}/entries/preview`, list),
   addEntries: (id, players) => api.post(`${eventUrl(id)}/entries`, { players }),
   changeEntry: (id, { entryId, ...changes }) => api.patch(entryUrl(id, entryId), changes),
   removeEntry: (id, entryId) => api.delete(entryUrl(id, entryId)),
+  restoreEntry: (id, entryId) => api.post(`${entryUrl(id, entryId)}/restore`),
+  turnDownScores: (id, entryId) => api.delete(`${entryUrl(id, entryId)}/held-scores`),
+  claimEntry: (id, entryId) => api.post(`${entryUrl(id, entryId)}/claim`),
   linkEntry: (id, { entryId, otherId }) => api.post(`${entryUrl(id, entryId)}/link`, { entryId: otherId }),
   swapEntries: (id, { entryId, otherId }) => api.post(`${entryUrl(id, entryId)}/swap`, { entryId: otherId }),
   moveEntry: (id, { entryId, ...to }) => api.post(`${entryUrl(id, entryId)}/move`, to),

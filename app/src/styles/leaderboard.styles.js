@@ -14,6 +14,7 @@ export default StyleSheet.create({
     borderTopColor: colors.hairline,
   },
   headings: { paddingVertical: space.sm, borderTopWidth: 0 },
+  footnote: { padding: space.lg },
   ownRow: { backgroundColor: colors.accentTint },
   pinnedRow: { marginHorizontal: -space.lg, marginVertical: -space.md, borderTopWidth: 0 },
   position: { minWidth: 40 },

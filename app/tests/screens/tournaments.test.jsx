@@ -7,7 +7,7 @@ import { answerDialog, fillIn, makeGolfer, press, renderApp, setAirplaneMode } f
 async function societyDay(setup) {
   const [organiser, ana] = [await makeGolfer('Olga Berg'), await makeGolfer('Ana Lind')];
   const { teeSets } = await organiser.get(`/courses/${SAMPLE_COURSE_ID}`);
-  const details = { name: 'Sample Cup', date: '2099-06-05', format: 'stroke', divisionLimits: [12] };
+  const details = { name: 'Sample Cup', date: '2020-06-05', format: 'stroke', divisionLimits: [12] };
   const event = await organiser.post('/tournaments', {
     ...details,
     courseId: SAMPLE_COURSE_ID,
@@ -47,7 +47,6 @@ test('New round’s tournament mode refuses a wrong code, and opens the flight f
 
   await fillIn('Join code', day.event.joinCode.toLowerCase());
   await press('Join');
-  await answerDialog('Start now');
   expect(await row('Save hole 1')).toBeOnTheScreen();
 });
 
@@ -60,7 +59,6 @@ test('a player with no flight and no signal picks a partner and scores, and it r
 
   await setAirplaneMode(true);
   await press('Start my flight');
-  await answerDialog('Start now');
   await press('Cat Diaz', 'checkbox');
   await press('Start scoring');
   await press('Ana Lind, strokes 5', 'radio');
@@ -184,18 +182,16 @@ test('correcting a hole on the paper grid keeps the putts and fairway that were 
   );
 });
 
-test('scoring asks first ahead of the day, and not once the day has come', async () => {
-  const day = await societyDay();
+test('ahead of the day a player is not offered their card, and the organiser is asked first', async () => {
+  const day = await societyDay({ date: '2099-06-05' });
   await day.draw();
   await renderApp({ golfer: day.ana, path: day.url });
-  await press('Score my flight');
-  await answerDialog('Not yet');
-  expect(screen.queryByRole('button', { name: 'Save hole 1' })).toBeNull();
+  await row('See the flights');
+  expect(screen.queryByRole('button', { name: 'Score my flight' })).toBeNull();
 
-  const begun = await societyDay({ date: '2020-06-05' });
-  await begun.draw();
-  await renderApp({ golfer: begun.ana, path: begun.url });
-  await press('Score my flight');
+  await renderApp({ golfer: day.organiser, path: `${day.url}/flights` });
+  await press(/^Score 08:00/);
+  await answerDialog('Start now');
   expect(await row('Save hole 1')).toBeOnTheScreen();
 });
 

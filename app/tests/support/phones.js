@@ -22,10 +22,11 @@ const forever = () => new Promise(() => {});
 
 /**
  * The phone's scorekeeper against the real server, with its own disk and a network that misbehaves on demand: `faults`
- * are used up one a request. `restart()` kills the app wherever it is and opens it again on the same disk.
+ * are used up one a request, and one that meets a delay waits in `delayed` to arrive out of turn.
+ * `restart()` kills the app wherever it is and opens it again on the same disk.
  */
 export async function openPhone(golfer, disk = new Map()) {
-  const phone = { disk, token: golfer.token, hasSignal: true, faults: [], requests: new Set() };
+  const phone = { disk, token: golfer.token, hasSignal: true, faults: [], delayed: [], requests: new Set() };
 
   async function request(config) {
     if (!phone.hasSignal) throw noSignal();
@@ -33,6 +34,10 @@ export async function openPhone(golfer, disk = new Map()) {
     if (fault === 'login page') return { status: 200, data: '<html>Welcome to the clubhouse</html>', headers: {} };
     const send = () =>
       http.request({ ...config, headers: { ...config.headers, Authorization: `Bearer ${phone.token}` } });
+    if (fault === 'delay') {
+      phone.delayed.push(send);
+      throw noSignal();
+    }
     if (fault === 'duplicate') await send();
     const response = await send();
     if (fault === 'lost reply') throw noSignal();

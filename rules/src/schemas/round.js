@@ -101,7 +101,10 @@ const holeScoreSchema = z.object({
   par: wholeNumber('Par', 3, 5).optional().describe("The hole's par when the score was entered; without it, today's"),
   writeId: id.optional(),
   replaces: z.array(id).max(100).nullish(),
-  correction: z.boolean().optional().describe('From an organiser on this card: as organiser, not as its marker'),
+  correction: z
+    .boolean()
+    .optional()
+    .describe('From the organiser, as organiser and not as a marker: it locks the hole'),
 });
 
 export const holeScoresSchema = z.object({ scores: z.array(holeScoreSchema).min(1).max(MAX_PLAYERS) });

@@ -31,7 +31,7 @@ test("a club's published countback has the same winner, on the same step", () =>
         handicap,
       ),
     );
-    const [winner] = prizeList(rows, { format: 'stroke', net: true });
+    const [winner] = prizeList(rows, { net: true });
     assert.deepEqual([Number(winner.name), winner.decidedBy], [expected.winner, expected.decidedOn]);
   }
 });

@@ -1,4 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { listCourse } from './testCourses.js';
+import { PARS } from './testRounds.js';
+
+/** Pars, but for these holes' strokes over par. */
+export const parsBut = (over = {}) => PARS.map((par, i) => par + (over[i + 1] ?? 0));
 
 export const columns = (rows, ...fields) => rows.map((row) => fields.map((field) => row[field]));
 
@@ -13,7 +18,7 @@ export async function startTestEvent({ db, golfer }, players = [], { teeSets, ..
     name: 'Sample Cup',
     courseId: course.id,
     teeSetId: course.teeSets[0].id,
-    date: '2027-06-05',
+    date: '2026-06-05',
     format: 'stableford',
     allowance: 100,
     ...setup,
@@ -45,4 +50,11 @@ export async function startTestEvent({ db, golfer }, players = [], { teeSets, ..
       return { ...player, ...(await player.post('/tournaments/join', { joinCode, declaredIndex })) };
     },
   };
+}
+
+/** A flight as a phone with no signal makes it: the body of its `POST /rounds`, which serves as its card too. */
+export function startedOnPhone(day, flight) {
+  const request = day.flightOf(flight, { id: randomUUID() });
+  const players = request.players.map((player) => ({ ...player, id: randomUUID(), tee: day.course.teeSets[0] }));
+  return { ...request, players };
 }

@@ -96,21 +96,26 @@ async function addFormerPartner({ golfer, owner, course }) {
 }
 
 async function addTournaments({ owner, friend, removed, disqualified, course, teeSetId }) {
-  async function drawn(name) {
-    const details = { name, courseId: course.id, teeSetId, date: '2026-06-05', format: 'stroke' };
+  async function drawn(title) {
+    const details = { name: title, courseId: course.id, teeSetId, date: '2026-06-05', format: 'stroke' };
     const { id, joinCode } = await owner.post('/tournaments', details);
     for (const entrant of [friend, removed, disqualified]) await entrant.post('/tournaments/join', { joinCode });
-    const players = [{ userId: owner.id }, ...['A', 'B', 'C'].map((letter) => ({ name: `Entrant ${letter}` }))];
+    const players = [{ userId: owner.id }, ...['Entrant A', 'Entrant B', 'S. Friend'].map((name) => ({ name }))];
     await owner.post(`/tournaments/${id}/entries`, { players });
     const draw = { start: 'interval', time: '09:00', order: 'listed' };
     const { entries } = await owner.post(`/tournaments/${id}/draw`, draw);
     await owner.delete(`/tournaments/${id}/entries/${entries[1].id}`);
     await owner.patch(`/tournaments/${id}/entries/${entries[2].id}`, { status: 'disqualified' });
-    return owner.get(`/tournaments/${id}`);
+    return { ...(await owner.get(`/tournaments/${id}`)), removedEntry: entries[1] };
   }
   const [event, finishedEvent] = [await drawn('Sample Cup'), await drawn('Sample Plate')];
   const movedEntry = finishedEvent.entries.find(({ userId }) => userId === owner.id);
   await owner.post(`/tournaments/${finishedEvent.id}/entries/${movedEntry.id}/move`, { time: '12:00', startHole: 1 });
+  const [scored] = finishedEvent.entries;
+  for (const { roundId, playerId } of [scored, finishedEvent.removedEntry]) {
+    await owner.put(`/rounds/${roundId}/holes/1`, { scores: [{ playerId, strokes: 5 }] });
+  }
+  await owner.patch(`/tournaments/${finishedEvent.id}/entries/${scored.id}`, { declaredIndex: 12 });
   await owner.post(`/tournaments/${finishedEvent.id}/finish`);
   return {
     event,

@@ -22,7 +22,8 @@ const AROUND_PAR = [-1, 0, 1, 2, 3];
 
 const LOCKS = {
   submitted: 'Locked, as it is submitted for handicap. To unlock it, the player withdraws it on the round summary.',
-  corrected: 'The organiser corrected this score, so only they can change it.',
+  corrected: 'The organiser set this score, so only they can change it.',
+  disqualified: 'You are disqualified, so someone else marks this card.',
   blocked: 'You can no longer score for this player.',
   event_finished: 'The tournament is finished, so only its organiser can change a score.',
 };

@@ -64,7 +64,7 @@ export default function BigBoard({ board, view, updatedAt, isStale }) {
   const { width, height } = useWindowDimensions();
   const unit = Math.min(height / 100, width / COLUMN_UNITS);
   const styles = useMemo(() => bigScreenStyles(unit), [unit]);
-  const rows = boardView(board.rows, view);
+  const rows = boardView(board, view);
   const columnCount = width >= 2 * COLUMN_UNITS * unit && rows.length > ROWS_IN_A_COLUMN ? 2 : 1;
   const pageCount = Math.max(1, Math.ceil(rows.length / (columnCount * ROWS_IN_A_COLUMN)));
   const page = useTurningPage(pageCount);
@@ -83,7 +83,7 @@ export default function BigBoard({ board, view, updatedAt, isStale }) {
           {dotted([
             board.courseName,
             viewTitle(board.format, view),
-            board.status === 'finished' && 'Final scores',
+            board.status === 'finished' && 'Final scores, after countback',
             rows.length === 0 && 'No players yet',
           ])}
         </Text>

@@ -6,7 +6,7 @@ import { WHOLE_FIELD } from '../../constants/tournaments.constants';
 import { formatClock } from '../../helpers/calendar.helper';
 import useSession from '../../hooks/useSession';
 import styles from '../../styles/leaderboard.styles';
-import { Empty, IconButton, Notice, Page } from '../Common';
+import { Empty, IconButton, Notice, Page, Text } from '../Common';
 import BoardRow, { BoardHeadings, useRowHeight } from './BoardRow';
 import ViewChoice from './ViewChoice';
 
@@ -17,7 +17,7 @@ export default function BoardPage({ tournamentId, board, staleSince }) {
   const list = useRef(null);
   const height = useRowHeight();
   const { format, holeCount, divisionLimits } = board;
-  const rows = useMemo(() => boardView(board.rows, view), [board.rows, view]);
+  const rows = useMemo(() => boardView(board, view), [board, view]);
   const ownRow = rows.find((row) => row.userId === userId);
 
   const open = useCallback(
@@ -67,6 +67,13 @@ export default function BoardPage({ tournamentId, board, staleSince }) {
         renderItem={({ item }) => (
           <BoardRow row={item} {...{ format, holeCount }} isOwn={item === ownRow} onPress={open} />
         )}
+        ListFooterComponent={
+          board.status === 'finished' && rows.length > 0 ? (
+            <Text variant="small" tone="third" style={styles.footnote}>
+              Ties go to countback. A card with holes missing takes no place.
+            </Text>
+          ) : null
+        }
         ListEmptyComponent={
           <Empty icon="trophy-outline" title="Nobody here yet" message="Players appear as they are entered." />
         }

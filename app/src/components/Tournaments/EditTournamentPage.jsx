@@ -3,11 +3,12 @@ import { formatHandicap } from '@golf-community/rules/format';
 import { tournamentFormSchema } from '@golf-community/rules/schemas/tournament';
 import { useNavigation } from '@react-navigation/native';
 import { confirm } from '../../helpers/confirm.helper';
+import { showToast } from '../../helpers/toast.helper';
 import useCourse from '../../hooks/useCourse';
 import useDiscardWarning from '../../hooks/useDiscardWarning';
 import useSchemaForm from '../../hooks/useSchemaForm';
 import useTournamentWrite from '../../hooks/useTournamentWrite';
-import { Button, Page } from '../Common';
+import { Button, ListRow, Page, RowGroup } from '../Common';
 import TournamentFields from './TournamentFields';
 
 const SCHEMA = tournamentFormSchema.omit({ id: true, courseId: true, layout: true });
@@ -30,8 +31,17 @@ export default function EditTournamentPage({ event }) {
   });
   const remove = useTournamentWrite('delete', event.id, { onSuccess: leaveFor('Tabs', { screen: 'Score' }) });
 
+  const newCode = useTournamentWrite('newCode', event.id, {
+    onSuccess: ({ joinCode }) => showToast(`The new code is ${joinCode}`),
+  });
+
+  async function askForNewCode() {
+    const message = `${event.joinCode} and its link will stop working. Everyone who has joined stays in.`;
+    if (await confirm({ title: 'Change the join code?', message, confirmLabel: 'Change it' })) newCode.mutate();
+  }
+
   async function askToDelete() {
-    const message = 'Its players and flights go with it. This cannot be undone.';
+    const message = 'Its flights go with it, and its players are told. This cannot be undone.';
     if (await confirm({ title: `Delete ${name}?`, message, confirmLabel: 'Delete', destructive: true }))
       remove.mutate();
   }
@@ -44,6 +54,11 @@ export default function EditTournamentPage({ event }) {
       }
     >
       <TournamentFields form={form} tees={tees} isUnderWay={event.status !== 'open'} refusal={save.refusal} />
+      {event.status !== 'finished' && (
+        <RowGroup>
+          <ListRow icon="link-variant" title="Change the join code" value={event.joinCode} onPress={askForNewCode} />
+        </RowGroup>
+      )}
       {event.entries.every((entry) => !entry.started) && (
         <Button kind="danger" label="Delete tournament" busy={remove.isPending} onPress={askToDelete} />
       )}

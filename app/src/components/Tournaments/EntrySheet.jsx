@@ -24,18 +24,15 @@ export default function EntrySheet({ event, entry, onClose }) {
   return (
     <FormSheet title={entry.name} form={form} saveLabel="Save" onSave={save} onClose={onClose}>
       {!entry.userId && <FormField form={form} name="name" label="Name" autoCapitalize="words" maxLength={60} />}
-      {entry.started ? (
-        <Notice message="They have started, so their tee and handicap are fixed." />
-      ) : (
-        <>
-          <FormField form={form} name="teeSetId" as={PickerField} label="Tee" options={event.tees.map(teeOption)} />
-          <FormField
-            form={form}
-            name="declaredIndex"
-            as={HandicapField}
-            {...(entry.userId && { hint: 'Leave it blank to use their own index' })}
-          />
-        </>
+      <FormField form={form} name="teeSetId" as={PickerField} label="Tee" options={event.tees.map(teeOption)} />
+      <FormField
+        form={form}
+        name="declaredIndex"
+        as={HandicapField}
+        {...(entry.userId && { hint: 'Leave it blank to use their own index' })}
+      />
+      {entry.started && (
+        <Notice message="They have started. A new tee or handicap counts for every hole, and shows in Corrections." />
       )}
     </FormSheet>
   );

@@ -73,7 +73,7 @@ export default function EntryUpkeep({ event, entry }) {
   async function askToLink(otherId) {
     const { name, started } = linkable.find(({ id }) => id === otherId);
     const outcome = started
-      ? 'keeps the flight, handicap and scores that they started with, and this entry goes'
+      ? 'keeps their scores, which then count off the handicap and tee on your list'
       : 'takes over this entry, with its flight and scores';
     const message = `${name} ${outcome}. This cannot be undone.`;
     if (await confirm({ title: 'Are they the same player?', message, confirmLabel: 'Link them' }))

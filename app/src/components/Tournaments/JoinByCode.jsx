@@ -1,6 +1,6 @@
 import { joinFormSchema } from '@golf-community/rules/schemas/tournament';
 import { useNavigation } from '@react-navigation/native';
-import { confirmIfEarly } from '../../helpers/earlyStart.helper';
+import { awaitsItsDay } from '../../helpers/earlyStart.helper';
 import useJoinTournament from '../../hooks/useJoinTournament';
 import useOwnFlight from '../../hooks/useOwnFlight';
 import useSchemaForm from '../../hooks/useSchemaForm';
@@ -20,9 +20,9 @@ export default function JoinByCode({ code = '' }) {
   const ownFlightIn = useOwnFlight();
   const current = useTournaments().items.filter((event) => event.status !== 'finished');
 
-  async function open(event) {
+  function open(event) {
     const { roundId } = ownFlightIn(event);
-    const opensCard = roundId && event.status !== 'finished' && (await confirmIfEarly(event, roundId));
+    const opensCard = roundId && event.status !== 'finished' && !awaitsItsDay(event);
     navigation.replace('Tournament', { tournamentId: event.id });
     if (opensCard) navigation.navigate('HoleEntry', { roundId });
   }

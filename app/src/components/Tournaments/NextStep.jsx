@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { confirmIfEarly } from '../../helpers/earlyStart.helper';
+import { awaitsItsDay, confirmIfEarly } from '../../helpers/earlyStart.helper';
 import useOwnFlight from '../../hooks/useOwnFlight';
 import useScoreFlight from '../../hooks/useScoreFlight';
 import { Button } from '../Common';
@@ -20,12 +20,14 @@ export default function NextStep({ event, isOrganiser }) {
   function button() {
     if (line?.finished && line.thru > 0) return step('My card', 'RoundSummary', { roundId });
     if (event.status === 'finished') return step('See the prizes', 'Prizes');
+    if (!isOrganiser && awaitsItsDay(event))
+      return roundId ? step('See the flights', 'Flights') : step('See who is playing', 'Entrants');
     if (roundId) return <Button label="Score my flight" onPress={() => scoreFlight(event, roundId)} />;
     if (isOrganiser && event.status === 'open' && event.flights.length === 0) {
       return event.entries.length < 2 ? step('Add players', 'Entrants') : step('Make the flights', 'Flights');
     }
     if (entry?.status === 'playing')
-      return <Button label="Start my flight" onPress={() => confirmIfEarly(event).then(setChoosing)} />;
+      return <Button label="Start my flight" onPress={() => confirmIfEarly(event, entry.userId).then(setChoosing)} />;
     return step('Open the leaderboard', 'Leaderboard');
   }
 

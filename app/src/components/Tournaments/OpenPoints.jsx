@@ -8,12 +8,12 @@ function disputeText({ counted: current, held }) {
   return `${late} came too late to count. The card has: ${strokesEntered(current[0]).toLowerCase()}.`;
 }
 
-/** A tournament's clashes, held scores and unfinished cards, each leading to the card where it is settled. */
-export default function OpenPoints({ tournamentId, review: { disputes, unfinished } }) {
+/** A tournament's clashes, held and lowered scores and unfinished cards, each leading to the card where it is settled. */
+export default function OpenPoints({ tournamentId, review: { disputes, unfinished, lowered = [] } }) {
   const navigation = useNavigation();
   const open = (entryId) => () => navigation.navigate('Entrant', { tournamentId, entryId });
 
-  if (disputes.length + unfinished.length === 0) {
+  if (disputes.length + lowered.length + unfinished.length === 0) {
     return (
       <Empty
         icon="check-decagram-outline"
@@ -29,12 +29,27 @@ export default function OpenPoints({ tournamentId, review: { disputes, unfinishe
           <RowGroup>
             {disputes.map((hole) => (
               <ListRow
-                key={`${hole.entryId} ${hole.number}`}
+                key={`${hole.roundId} ${hole.playerId} ${hole.number}`}
                 icon="alert-outline"
                 tint="warning"
                 title={`${hole.name}, hole ${hole.number}`}
                 subtitle={disputeText(hole)}
                 onPress={open(hole.entryId)}
+              />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
+      {lowered.length > 0 && (
+        <Section title="Lowered by the player">
+          <RowGroup>
+            {lowered.map(({ entryId, name, number, strokes, marked }) => (
+              <ListRow
+                key={`${entryId} ${number}`}
+                title={`${name}, hole ${number}`}
+                subtitle={`First entered by ${marked.author ?? 'a marker'}`}
+                value={`${strokesEntered(marked)} → ${strokes}`}
+                onPress={open(entryId)}
               />
             ))}
           </RowGroup>

@@ -6,7 +6,9 @@ import { ListRow, RowGroup } from '../Common';
 export default function OwnFlight({ event, entry }) {
   const navigation = useNavigation();
   const flight = flightOf(event, entry);
-  const partners = flight ? entriesOn(event, flight).filter(({ id }) => id !== entry.id) : [];
+  const partners = flight
+    ? entriesOn(event, flight).filter(({ id, status }) => id !== entry.id && status !== 'withdrawn')
+    : [];
   return (
     <RowGroup>
       <ListRow

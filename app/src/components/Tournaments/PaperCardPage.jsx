@@ -63,7 +63,7 @@ export default function PaperCardPage({ card, player }) {
         autoFocus={player.thru === 0}
       />
       <Text variant="small" tone="third">
-        Changing a score that is already there is a correction. It locks that hole, and shows in the history.
+        Only you can change a hole that you enter here. Changing a score that is already there shows in Corrections.
       </Text>
     </RoundPage>
   );

@@ -13,7 +13,8 @@ export default function RemoveEntryButton({ event, entry, isOrganiser }) {
   const verb = isOrganiser ? 'Remove' : 'Leave';
   async function ask() {
     const title = `${verb} ${isOrganiser ? entry.name : event.name}?`;
-    const message = 'The place in the field, and in any flight, is given up.';
+    const isBarred = isOrganiser && entry.userId && entry.userId !== event.organiserId;
+    const message = `The place in the field, and in any flight, is given up.${isBarred ? ' The code will not let them back in.' : ''}`;
     if (await confirm({ title, message, confirmLabel: verb, destructive: true })) remove.mutate(entry.id);
   }
 

@@ -1,4 +1,5 @@
 import { Empty, ListRow, RowGroup, Section } from '../../components/Common';
+import LostFlightNotice from '../../components/Play/LostFlightNotice';
 import RefusedEntry from '../../components/Play/RefusedEntry';
 import RoundPage from '../../components/Play/RoundPage';
 import { entryText } from '../../helpers/unsentText.helper';
@@ -8,13 +9,15 @@ import useScorekeeper from '../../hooks/useScorekeeper';
 export default function UnsentScreen() {
   const { entries, waiting, parked, retry, discard } = useOutbox();
   const keeper = useScorekeeper();
-  const players = [
-    ...keeper.cards().flatMap((card) => card.players),
-    ...entries.flatMap((entry) => entry.player ?? []),
-  ];
+  const rounds = [...new Set(entries.map((entry) => entry.roundId))].flatMap(
+    (id) => (id && keeper.roundAsScored(id)) || [],
+  );
+  const players = [...rounds.flatMap((round) => round.players), ...entries.flatMap((entry) => entry.player ?? [])];
   const titleOf = (entry) => entryText(entry, players);
   const refused = parked.filter((entry) => entry.refusal);
   const heldUp = parked.filter((entry) => !entry.refusal);
+  const isLostFlight = ({ id, tournamentId }) =>
+    tournamentId && refused.some((entry) => entry.roundId === id && entry.refusalCode === 'missing');
 
   const listed = (title, some) =>
     some.length > 0 && (
@@ -37,6 +40,9 @@ export default function UnsentScreen() {
           message="The server has all your scores."
         />
       )}
+      {rounds.filter(isLostFlight).map((flight) => (
+        <LostFlightNotice key={flight.id} flight={flight} />
+      ))}
       {refused.map((entry) => (
         <RefusedEntry key={entry.id} entry={entry} title={titleOf(entry)} onRetry={retry} onDiscard={discard} />
       ))}

@@ -1,14 +1,22 @@
+import { formatHandicap } from '@golf-community/rules/format';
 import { Card, Empty, ListRow, Page, PagedList } from '../../components/Common';
 import { formatClock, formatDay } from '../../helpers/calendar.helper';
 import { strokesEntered } from '../../helpers/cardText.helper';
 import useCorrections from '../../hooks/useCorrections';
 
-const correctionRow = ({ name, number, from, to, author, createdAt }) => (
+function changeText({ name, number, from, to }) {
+  const change = (text) => `${text(from)} → ${text(to)}`;
+  if (number) return { title: `${name}, hole ${number}`, value: change(strokesEntered) };
+  if (from.index === to.index) return { title: `${name}, tee`, value: change(({ tee }) => tee) };
+  const title = `${name}, handicap${from.tee === to.tee ? '' : ` and tee (now ${to.tee})`}`;
+  return { title, value: change(({ index }) => (index === null ? 'None' : formatHandicap(index))) };
+}
+
+const correctionRow = ({ author, createdAt, ...change }) => (
   <Card flush>
     <ListRow
-      title={`${name}, hole ${number}`}
+      {...changeText(change)}
       subtitle={`${author ?? 'A deleted account'}, ${formatDay(createdAt)} at ${formatClock(createdAt)}`}
-      value={`${strokesEntered(from)} → ${strokesEntered(to)}`}
     />
   </Card>
 );
@@ -24,7 +32,7 @@ export default function CorrectionsScreen({ route }) {
           <Empty
             icon="history"
             title="No corrections"
-            message="Every score that a player, a marker or the organiser changes is listed here."
+            message="Every score, handicap or tee that is changed in play is listed here."
           />
         }
       />

@@ -1,13 +1,16 @@
 import { ENTRY_STATUSES } from '@golf-community/rules/tournament';
-import { Empty, Notice } from '../../components/Common';
+import { Button, Empty, Notice } from '../../components/Common';
 import RoundPage from '../../components/Play/RoundPage';
 import Awaiting from '../../components/Tournaments/Awaiting';
 import EntrantCard from '../../components/Tournaments/EntrantCard';
 import EntryUpkeep from '../../components/Tournaments/EntryUpkeep';
 import RemoveEntryButton from '../../components/Tournaments/RemoveEntryButton';
+import StrayScoresNotice from '../../components/Tournaments/StrayScoresNotice';
 import { flightOf, handicapText, startText } from '../../helpers/tournament.helper';
+import useRemovedEntries from '../../hooks/useRemovedEntries';
 import useSession from '../../hooks/useSession';
 import useTournament from '../../hooks/useTournament';
+import useTournamentWrite from '../../hooks/useTournamentWrite';
 
 function EntrantPage({ event, entry, isOrganiser }) {
   const { user } = useSession();
@@ -21,6 +24,7 @@ function EntrantPage({ event, entry, isOrganiser }) {
       ) : (
         <Notice message={`${handicapText(entry)}. The card appears with the flight.`} />
       )}
+      {isOrganiser && !entry.roundId && <StrayScoresNotice tournamentId={event.id} entryId={entry.id} />}
       {isOrganiser && <EntryUpkeep event={event} entry={entry} />}
       {(isOrganiser || entry.userId === user.id) && (
         <RemoveEntryButton event={event} entry={entry} isOrganiser={isOrganiser} />
@@ -29,20 +33,43 @@ function EntrantPage({ event, entry, isOrganiser }) {
   );
 }
 
+const NotEntered = ({ message = 'Go back to see who is playing.' }) => (
+  <Empty icon="account-off-outline" title="Not in this tournament" message={message} />
+);
+
+/** What the organiser sees of a player who has left or been removed. */
+function FormerEntrantPage({ event, entryId }) {
+  const removed = useRemovedEntries(event.id).find(({ id }) => id === entryId);
+  const restore = useTournamentWrite('restoreEntry', event.id);
+  const footer = removed && (
+    <Button label="Put back in the tournament" busy={restore.isPending} onPress={() => restore.mutate(entryId)} />
+  );
+  return (
+    <RoundPage title={removed?.name ?? 'Player'} footer={footer}>
+      <StrayScoresNotice tournamentId={event.id} entryId={entryId} />
+      <NotEntered message={removed ? 'You removed them.' : 'A player who has left can join again with the code.'} />
+    </RoundPage>
+  );
+}
+
 export default function EntrantScreen({ route }) {
-  const tournament = useTournament(route.params.tournamentId);
-  const entry = tournament.data?.entries.find(({ id }) => id === route.params.entryId);
+  const { tournamentId, entryId } = route.params;
+  const tournament = useTournament(tournamentId);
+
+  function page(event) {
+    const entry = event.entries.find(({ id }) => id === entryId);
+    if (entry) return <EntrantPage event={event} entry={entry} isOrganiser={tournament.isOrganiser} />;
+    if (tournament.isOrganiser) return <FormerEntrantPage event={event} entryId={entryId} />;
+    return (
+      <RoundPage title="Player">
+        <NotEntered />
+      </RoundPage>
+    );
+  }
+
   return (
     <Awaiting title="Player" query={tournament}>
-      {(event) =>
-        entry ? (
-          <EntrantPage event={event} entry={entry} isOrganiser={tournament.isOrganiser} />
-        ) : (
-          <RoundPage title="Player">
-            <Empty icon="account-off-outline" title="Not in this tournament" message="Go back to see who is playing." />
-          </RoundPage>
-        )
-      }
+      {page}
     </Awaiting>
   );
 }

@@ -5,6 +5,7 @@ import { FlatList } from 'react-native';
 import { Empty, ListRow, Page, SearchBox } from '../../components/Common';
 import AddEntrants from '../../components/Tournaments/AddEntrants';
 import Awaiting from '../../components/Tournaments/Awaiting';
+import RemovedEntrants from '../../components/Tournaments/RemovedEntrants';
 import { counted } from '../../helpers/cardText.helper';
 import { dotted } from '../../helpers/courseText.helper';
 import { matchesTyped } from '../../helpers/textSearch.helper';
@@ -44,6 +45,9 @@ export default function EntrantsScreen({ route, navigation }) {
             keyExtractor={({ id }) => id}
             keyboardShouldPersistTaps="handled"
             ListEmptyComponent={<Empty {...whenEmpty} />}
+            ListFooterComponent={
+              tournament.isOrganiser ? <RemovedEntrants tournamentId={tournamentId} searched={text} /> : null
+            }
             renderItem={({ item: entry }) => (
               <ListRow
                 icon={entry.userId ? 'cellphone' : 'account-outline'}

@@ -8,6 +8,7 @@ import NamesakeNotice from '../../components/Tournaments/NamesakeNotice';
 import NextStep from '../../components/Tournaments/NextStep';
 import NoOrganiserNotice from '../../components/Tournaments/NoOrganiserNotice';
 import OwnFlight from '../../components/Tournaments/OwnFlight';
+import OwnNameNotice from '../../components/Tournaments/OwnNameNotice';
 import TeeGaps from '../../components/Tournaments/TeeGaps';
 import { entryOf } from '../../helpers/tournament.helper';
 import useSession from '../../hooks/useSession';
@@ -39,6 +40,7 @@ export default function TournamentScreen({ route, navigation }) {
           <EventHero event={event} />
           {isOrganiser && <LateScoresNotice tournamentId={tournamentId} />}
           {isOrganiser && <NamesakeNotice event={event} />}
+          {ownEntry && !isOrganiser ? <OwnNameNotice event={event} entry={ownEntry} /> : null}
           {event.organiserId === null && event.status !== 'finished' && <NoOrganiserNotice event={event} />}
           {ownEntry ? <OwnFlight event={event} entry={ownEntry} /> : null}
           {isOrganiser && <TeeGaps event={event} />}

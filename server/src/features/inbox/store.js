@@ -53,6 +53,13 @@ export async function readInbox(db, userId, [beforeId = Number.MAX_SAFE_INTEGER]
 export const markRead = (db, userId, upToId) =>
   db.run('update notifications set read = true where user_id = $1 and not read and id <= $2', [userId, upToId]);
 
+export const dropUnread = (db, userIds, { kind, subjectId }) =>
+  db.run('delete from notifications where user_id = any($1) and not read and kind = $2 and subject_id = $3', [
+    userIds,
+    kind,
+    subjectId,
+  ]);
+
 export const readMutedTopics = (db, userId) =>
   db.one('select muted_notifications as muted from users where id = $1', [userId]);
 

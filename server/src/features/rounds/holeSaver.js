@@ -4,6 +4,7 @@ import { isOrganiser } from '@golf-community/rules/roundRights';
 import { loggedWrite, writesFor } from '@golf-community/rules/scoreWrites';
 import { LRUCache } from 'lru-cache';
 import { batched } from '../../db/batched.js';
+import { awaitsItsDay, refuseEarlyPlay } from '../tournaments/earlyPlay.js';
 import { scoreAcrossFlights } from '../tournaments/formerFlights.js';
 import { actOnRound } from './saveRound.js';
 import { appendScores, loadRound } from './store.js';
@@ -24,7 +25,8 @@ export function holeSaver(db) {
     async fetchMethod(roundId) {
       const loaded = await loadRound(db, roundId);
       const corrections = loaded?.round.writes.filter((write) => write.correction);
-      return loaded && { ...loaded, round: { ...loaded.round, writes: corrections } };
+      const isEarly = loaded?.round.tournamentId && (await awaitsItsDay(db, { roundId }));
+      return loaded && { ...loaded, isEarly, round: { ...loaded.round, writes: corrections } };
     },
   });
 
@@ -33,13 +35,15 @@ export function holeSaver(db) {
     const action = { type: 'score', number, scores };
 
     const setup = await setups.fetch(roundId);
-    const writes = setup && routineWrites(setup.round, action, userId);
+    const writes = setup && !setup.isEarly && routineWrites(setup.round, action, userId);
     if (writes && (await append({ roundId, setupVersion: setup.setupVersion, writes }))) return { held: [] };
 
     setups.delete(roundId);
-    return db.transaction(async (tx) => ({
-      held: (await scoreAcrossFlights(tx, roundId, action, userId)) ?? (await scoreOnCard(tx, roundId, action, userId)),
-    }));
+    return db.transaction(async (tx) => {
+      await refuseEarlyPlay(tx, { roundId }, userId);
+      const held = await scoreAcrossFlights(tx, roundId, action, userId);
+      return { held: held ?? (await scoreOnCard(tx, roundId, action, userId)) };
+    });
   };
 }
 

@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { found } from '../../http/refusals.js';
 import { idParams } from '../../http/shapes.js';
 import { readScoringRecord, storedIndex } from '../handicap/record.js';
+import { refuseEarlyPlay } from '../tournaments/earlyPlay.js';
 import { flightAfterMove } from '../tournaments/formerFlights.js';
 import { cardSeenBy } from './audience.js';
 import { holeSaver } from './holeSaver.js';
@@ -49,6 +50,7 @@ export default async function playRoutes(app) {
       db.transaction(async (tx) => {
         const moved = await flightAfterMove(tx, params.id, userId);
         const { roundId, playerIds } = moved && !moved.stillRun ? moved : { roundId: params.id };
+        await refuseEarlyPlay(tx, { roundId }, userId);
         return cardSeenBy(tx, await actOnRound(tx, roundId, { type: 'finish', ...body, playerIds }, userId), userId);
       }),
   );

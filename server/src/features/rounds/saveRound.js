@@ -83,8 +83,10 @@ async function tellPlayers(tx, before, after, actorId) {
     if (earlier?.finished) {
       for (const [kind, detail] of changesToFinished(earlier, player, before, after)) await tell(player, kind, detail);
     }
-    for (const { playerId, number } of corrections) {
-      if (playerId === player.id) await tell(player, 'score_corrected', `hole ${number}`);
+    for (const { number } of corrections.filter(({ playerId }) => playerId === player.id)) {
+      const hadScore = before.writes.some((write) => write.playerId === player.id && write.number === number);
+      if (hadScore) await tell(player, 'score_corrected', `hole ${number}`);
+      else await tell(player, 'paper_card_entered', after.courseName);
     }
   }
 }

@@ -83,6 +83,7 @@ const facts = z.object({
   tournamentId: maybeId,
   organiserId: maybeId,
   eventFinished: z.boolean(),
+  disqualifiedIds: z.array(z.string()).describe('The players on a tournament card who may no longer mark it'),
   authors: z.record(z.string(), z.string()).describe('The name of each author of a score, by id'),
 });
 

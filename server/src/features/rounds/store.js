@@ -34,6 +34,8 @@ export async function loadRounds(db, roundIds) {
        t.finished_at is not null as event_finished, (${PLAYERS}) as players, log.writes,
        (select coalesce(json_object_agg(id, coalesce(display_name, 'Golfer')), '{}') from users
         where id = any(log.author_ids)) as authors,
+       to_json(array(select p.id from round_players p join tournament_entries e on e.id = p.entry_id
+         where t.id is not null and p.round_id = r.id and e.status = 'disqualified' order by p.position)) as disqualified_ids,
        r.version, r.setup_version
      from rounds r left join tournaments t on t.id = r.tournament_id, lateral (${LOG}) log
      where r.id = any($1)`,

@@ -1,12 +1,22 @@
 import { randomUUID } from 'node:crypto';
-import { eventTee, FIELD_IS_FULL, MAX_ENTRIES } from '@golf-community/rules/tournament';
+import {
+  claimableEntries,
+  ENTRY_STATUSES,
+  eventTee,
+  FIELD_IS_FULL,
+  MAX_ENTRIES,
+} from '@golf-community/rules/tournament';
 import { conflict, found, invalid, notAllowed, Refusal } from '../../http/refusals.js';
 import { notHidden } from '../accounts/store.js';
 import { friendsAmong } from '../friends/store.js';
 import { notify } from '../inbox/store.js';
-import { refuseWhenFlightIsFull, takeOffFlights } from './flights.js';
-import { changeLines, lineFacts } from './lines.js';
-import { asOrganiser, findEvent, listEntries, lockEvent, refuseWhenFinished } from './store.js';
+import { placeOnFlight, refuseWhenFlightIsFull, takeOffFlights } from './flights.js';
+import { logEntryCorrection } from './history.js';
+import { changeLines, lineFacts, recalculateSubmitted } from './lines.js';
+import { tell } from './notices.js';
+import { bringBack, findRemoved, listFormerEntries, listRemoved } from './removals.js';
+import { findEvent, listEntries, lockEvent, refuseWhenFinished } from './store.js';
+import { logStrayScores } from './strayScores.js';
 
 export const findEntry = async (tx, event, entryId) =>
   found(
@@ -25,14 +35,21 @@ async function enter(tx, event, players) {
   if (field.length + fresh.length > MAX_ENTRIES) {
     throw conflict('tournament_full', `${FIELD_IS_FULL} This one has room for ${MAX_ENTRIES - field.length} more.`);
   }
+  const former = await listFormerEntries(tx, event.id);
+  const newcomers = [];
+  for (const player of fresh) {
+    const earlier = former.find((entry) => isSame(entry, player));
+    if (earlier) await bringBack(tx, event, earlier.id, player);
+    else newcomers.push(player);
+  }
   const inserted = await tx.run(
     `insert into tournament_entries (tournament_id, id, user_id, name, declared_index, typed_index)
      select $1, id, "userId", case when "userId" is null then name end, "declaredIndex", "typedIndex"
      from jsonb_to_recordset($2) as given (id uuid, "userId" uuid, name text, "declaredIndex" numeric, "typedIndex" numeric)
      on conflict do nothing`,
-    [event.id, JSON.stringify(fresh)],
+    [event.id, JSON.stringify(newcomers)],
   );
-  if (inserted < fresh.length) throw conflict('id_taken', 'One of those ids belongs to another entry.');
+  if (inserted < newcomers.length) throw conflict('id_taken', 'One of those ids belongs to another entry.');
   const entries = await listEntries(tx, event.id);
   return given.map((player) => entries.find((entry) => isSame(entry, player)));
 }
@@ -50,6 +67,11 @@ export async function addEntries(tx, event, players) {
   return entries.map(({ id, name }) => ({ id, name }));
 }
 
+export async function restoreEntry(tx, event, entryId) {
+  const { id } = await findRemoved(tx, event, entryId);
+  await tell(tx, event, await enter(tx, event, [{ id }]), 'entered_in_tournament');
+}
+
 /** A block between a golfer and the organiser keeps them out, unless they are in already. */
 export async function eventIdFor(db, joinCode, userId) {
   const event = await db.one(
@@ -65,6 +87,9 @@ export async function eventIdFor(db, joinCode, userId) {
 export async function joinEvent(tx, eventId, typedIndex, userId) {
   found(await tx.run('select from tournaments where id = $1 for no key update', [eventId]), 'tournament');
   const event = await findEvent(tx, eventId);
+  if ((await listRemoved(tx, eventId)).some((removed) => removed.userId === userId)) {
+    throw notAllowed('The organiser removed you from this tournament. Ask them to put you back in.');
+  }
   const [entry] = await enter(tx, event, [{ userId, typedIndex }]);
   // The organiser may have entered them first, without knowing their handicap.
   if (typedIndex != null && entry.index === null && !entry.started) {
@@ -77,15 +102,28 @@ export async function joinEvent(tx, eventId, typedIndex, userId) {
   return { tournamentId: eventId, entryId: entry.id };
 }
 
+/**
+ * Brings an entry's line into step with it. A player who had started keeps the index that they began with, unless it
+ * `isNewIndex`, and any change to their index or tee is a correction that the field can see.
+ */
+async function updateLine(tx, event, { before, entry, isNewIndex }, authorId) {
+  const { tee, ...handicap } = lineFacts(event, entry);
+  await changeLines(tx, event, [entry], () => ({
+    retired: entry.status !== 'playing',
+    tee,
+    ...(!entry.userId && { guestName: entry.name }),
+    ...(entry.userId !== before.userId && { userId: entry.userId, guestName: null }),
+    ...((isNewIndex || !before.started) && handicap),
+  }));
+  if (!before.started) return;
+  const after = await findEntry(tx, event, entry.id);
+  if (after.index === before.index && tee === eventTee(event, before.teeSetId)) return;
+  await logEntryCorrection(tx, event, { before, after }, authorId);
+  if (authorId !== entry.userId) await tell(tx, event, [entry], 'entry_corrected');
+}
+
 export async function changeEntry(tx, event, before, changes) {
   const entry = { ...before, ...changes };
-  const changesStrokes =
-    entry.declaredIndex !== before.declaredIndex ||
-    entry.typedIndex !== before.typedIndex ||
-    eventTee(event, entry.teeSetId) !== eventTee(event, before.teeSetId);
-  if (changesStrokes && before.started) {
-    throw conflict('started', `${before.name} has started, so their tee and handicap are fixed.`);
-  }
   if (entry.userId && entry.name !== before.name) throw invalid('A player with an account goes by their own name.');
   if (entry.roundId && entry.status === 'playing' && before.status !== 'playing') {
     refuseWhenFlightIsFull((await listEntries(tx, event.id)).filter(({ roundId }) => roundId === entry.roundId));
@@ -96,52 +134,67 @@ export async function changeEntry(tx, event, before, changes) {
        name = case when user_id is null then $6 end where id = $1`,
     [entry.id, entry.status, entry.teeSetId, entry.declaredIndex, entry.typedIndex, entry.name],
   );
-  await changeLines(tx, event, [entry], () => ({
-    retired: entry.status !== 'playing',
-    ...(!entry.userId && { guestName: entry.name }),
-    ...(changesStrokes && lineFacts(event, entry)),
-  }));
+  const isNewIndex = entry.declaredIndex !== before.declaredIndex;
+  await updateLine(tx, event, { before, entry, isNewIndex }, event.organiserId);
+  if (entry.status !== before.status) await tell(tx, event, [entry], 'entry_status', ENTRY_STATUSES[entry.status].name);
 }
 
-/** The organiser removes a player, or a player takes their own name down. */
-export async function removeEntry(tx, event, entry, userId) {
-  if (entry.userId !== userId) asOrganiser(event, userId);
-  // Once play is under way, a flight without signal may be holding scores that the server has yet to see.
-  if (entry.roundId && event.status !== 'open') {
-    throw conflict('started', 'Play has started, so the organiser marks a player withdrawn instead.');
+/** Of two entries for one player, leaves the line that has scores, or else the drawn one, and answers whose it was. */
+async function keepOneLine(tx, event, listed, joined) {
+  const [kept, dropped] = joined.started || !listed.roundId ? [joined, listed] : [listed, joined];
+  const isPartner = ({ id, roundId }) => roundId === joined.roundId && id !== joined.id;
+  // Someone who is out on the course with other partners stays with them.
+  const wentOffAlone = joined.started && !(await listEntries(tx, event.id)).some(isPartner);
+  if (wentOffAlone && listed.roundId && listed.status === 'playing') {
+    await placeOnFlight(tx, event, listed.roundId, [joined]);
   }
-  await takeOffFlights(tx, event, [entry]);
-  await tx.run('delete from tournament_entries where id = $1', [entry.id]);
+  await takeOffFlights(tx, event, [dropped]);
+  return kept;
 }
 
 /**
- * Gives a name from the organiser's list to the account that joined later, whose own entry then goes. If one of the two
- * has scores, its line stands as it is.
+ * Gives a name from the organiser's list to the account that joined later, whose own entry then goes. The organiser's
+ * handicap and tee win, even over scores already made.
  */
-export async function linkEntry(tx, event, listed, joined) {
+export async function linkEntry(tx, event, listed, joined, authorId = event.organiserId) {
   if (listed.userId || !joined.userId) throw invalid('Link a name from your list to a player who joined by code.');
   if (listed.started && joined.started) {
     throw conflict('started', 'Both entries have scores. Empty one of the two cards first, or withdraw it.');
   }
-  const [kept, dropped] = joined.started || !listed.roundId ? [joined, listed] : [listed, joined];
-  await takeOffFlights(tx, event, [dropped]);
-  await tx.run('update round_players set entry_id = $1 where entry_id = $2', [listed.id, joined.id]);
-  await tx.run('update former_flights set entry_id = $1 where entry_id = $2', [listed.id, joined.id]);
+  const before = await keepOneLine(tx, event, listed, joined);
+  for (const table of ['round_players', 'former_flights', 'stray_scores', 'entry_corrections']) {
+    await tx.run(`update ${table} set entry_id = $1 where entry_id = $2`, [listed.id, joined.id]);
+  }
   await tx.run('delete from tournament_entries where id = $1', [joined.id]);
-
-  const { userId, typedIndex } = joined;
-  const { status, teeSetId, declaredIndex } = kept.started
-    ? kept
-    : { ...listed, declaredIndex: listed.declaredIndex ?? joined.declaredIndex };
   await tx.run(
-    `update tournament_entries set user_id = $2, name = null, status = $3, tee_set_id = $4, declared_index = $5,
-       typed_index = $6 where id = $1`,
-    [listed.id, userId, status, teeSetId, declaredIndex, typedIndex],
+    `update tournament_entries set user_id = $2, name = null, status = $3, tee_set_id = coalesce(tee_set_id, $4),
+       declared_index = coalesce(declared_index, $5), typed_index = $6 where id = $1`,
+    [
+      listed.id,
+      joined.userId,
+      (before.started ? before : listed).status,
+      joined.teeSetId,
+      joined.declaredIndex,
+      joined.typedIndex,
+    ],
   );
-  await changeLines(tx, event, [await findEntry(tx, event, listed.id)], (_line, entry) => ({
-    userId,
-    guestName: null,
-    retired: status !== 'playing',
-    ...(!kept.started && lineFacts(event, entry)),
-  }));
+
+  const entry = await findEntry(tx, event, listed.id);
+  const isNewIndex = entry.declaredIndex !== null || before.index === null;
+  await updateLine(tx, event, { before, entry, isNewIndex }, authorId);
+  await logStrayScores(tx, event, [entry.id]);
+  await recalculateSubmitted(tx, event.id, [entry.id]);
+}
+
+/** An entrant links themself to a listed name like their own, and the organiser is told. */
+export async function claimEntry(tx, event, listed, userId) {
+  if (listed.userId === userId) return;
+  const field = await listEntries(tx, event.id);
+  const own = field.find((entry) => entry.userId === userId);
+  if (!own || claimableEntries([listed], own).length === 0)
+    throw notAllowed('Ask the organiser to link you to that name.');
+  refuseWhenFinished(event);
+  await linkEntry(tx, event, listed, own, userId);
+  const detail = `${listed.name} in ${event.name}`;
+  await notify(tx, [event.organiserId], { kind: 'entry_claimed', actorId: userId, subjectId: event.id, detail });
 }

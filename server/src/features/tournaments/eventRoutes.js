@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { cursor } from '../../http/paging.js';
 import { done, idParams, listOf } from '../../http/shapes.js';
 import { eventIdFor, joinEvent } from './entries.js';
-import { changeEvent, createEvent, deleteEvent, reopenEvent, takeOverEvent } from './events.js';
+import { changeEvent, createEvent, deleteEvent, renewJoinCode, reopenEvent, takeOverEvent } from './events.js';
 import { answersTournament, organiserChange } from './organiserChange.js';
 import { joined, listedTournament, tournament } from './shapes.js';
 import { describeEvent, listEvents, lockEvent } from './store.js';
@@ -50,6 +50,12 @@ export default async function eventRoutes(app) {
     '/tournaments/:id',
     answersTournament({ summary: "Change a tournament's details", body: tournamentChangesSchema }),
     organiserChange(db, (tx, event, { body }) => changeEvent(tx, event, body)),
+  );
+
+  app.post(
+    '/tournaments/:id/new-code',
+    answersTournament({ summary: 'Replace the join code' }),
+    organiserChange(db, renewJoinCode),
   );
 
   app.put(

@@ -2,12 +2,13 @@ import { randomInt, randomUUID } from 'node:crypto';
 import { defaultAllowance } from '@golf-community/rules/games';
 import { withListedTee } from '@golf-community/rules/ownTees';
 import { eventTee, JOIN_CODE_CHARACTERS, JOIN_CODE_LENGTH } from '@golf-community/rules/tournament';
-import { conflict, found } from '../../http/refusals.js';
+import { conflict, found, notAllowed } from '../../http/refusals.js';
 import { findCourse } from '../courses/store.js';
-import { notify } from '../inbox/store.js';
 import { teeCopy } from '../rounds/startRound.js';
 import { changeLines, lineFacts, recalculateSubmitted } from './lines.js';
+import { tellField, tellNewDate } from './notices.js';
 import { findEvent, listEntries, refuseWhenFinished } from './store.js';
+import { listStrayScores } from './strayScores.js';
 import { currentTees } from './tees.js';
 
 const newJoinCode = () =>
@@ -15,11 +16,6 @@ const newJoinCode = () =>
 
 const knownTimeZone = async (tx, name) =>
   (await tx.one('select name from pg_timezone_names where name = $1', [name]))?.name ?? 'UTC';
-
-async function tellField(tx, event, kind) {
-  const userIds = (await listEntries(tx, event.id)).map((entry) => entry.userId);
-  await notify(tx, userIds, { kind, actorId: event.organiserId, subjectId: event.id, detail: event.name });
-}
 
 /** Answers the event's id. Sending the same id again changes nothing. */
 export async function createEvent(tx, request, userId) {
@@ -86,17 +82,31 @@ export async function changeEvent(tx, before, changes) {
      where tournament_id = $1`,
     [event.id, event.teeSetId, event.format, event.allowance, event.timeZone, event.date, before.date],
   );
-  if (event.date !== before.date) await recalculateSubmitted(tx, event.id);
+  if (event.date !== before.date) {
+    await recalculateSubmitted(tx, event.id);
+    await tellNewDate(tx, event);
+  }
   if (!isOpen) return;
 
   for (const teeSetId of new Set([null, ...entries.map((entry) => entry.teeSetId)])) eventTee(event, teeSetId);
   await changeLines(tx, event, entries, (_line, entry) => lineFacts(event, entry));
 }
 
+/** The old code, and links that hold it, let nobody else in. */
+export async function renewJoinCode(tx, event) {
+  const renewed = await tx.run(
+    'update tournaments set join_code = $2 where id = $1 and not exists (select from tournaments where join_code = $2)',
+    [event.id, newJoinCode()],
+  );
+  if (!renewed) await renewJoinCode(tx, event);
+}
+
 export async function deleteEvent(tx, event) {
-  if ((await listEntries(tx, event.id)).some((entry) => entry.started)) {
+  const hasStarted = (await listEntries(tx, event.id)).some((entry) => entry.started);
+  if (hasStarted || (await listStrayScores(tx, event.id)).length > 0) {
     throw conflict('started', 'A tournament with scores cannot be deleted. Finish it instead.');
   }
+  await tellField(tx, event, 'tournament_deleted');
   await tx.run('delete from tournaments where id = $1', [event.id]);
 }
 
@@ -122,6 +132,8 @@ export async function takeOverEvent(tx, event, userId) {
   if (event.organiserId === userId) return;
   if (event.organiserId) throw conflict('has_organiser', 'This tournament already has an organiser.');
   refuseWhenFinished(event);
+  const own = (await listEntries(tx, event.id)).find((entry) => entry.userId === userId);
+  if (own.status === 'disqualified') throw notAllowed('A disqualified player cannot run the tournament.');
   await tx.run('update tournaments set organiser_id = $2 where id = $1', [event.id, userId]);
   await tellField(tx, { ...event, organiserId: userId }, 'tournament_taken_over');
 }

@@ -9,15 +9,18 @@ import {
 import { z } from 'zod';
 import { wholeList } from '../../http/paging.js';
 import { done, idParams, listOf } from '../../http/shapes.js';
-import { addEntries, changeEntry, findEntry, linkEntry, removeEntry } from './entries.js';
+import { addEntries, changeEntry, claimEntry, findEntry, linkEntry, restoreEntry } from './entries.js';
 import { changeFlightStart, makeDraw, moveEntry, swapEntries } from './flights.js';
 import { answersTournament, organiserChange } from './organiserChange.js';
 import { readPlayerList } from './playerList.js';
+import { listRemoved, removeEntry } from './removals.js';
 import { entry, listedPlayer } from './shapes.js';
 import { asOrganiser, findVisibleEvent, listEntries, lockEvent, shownEntry } from './store.js';
+import { turnDownStrayScores } from './strayScores.js';
 
 const params = idParams.extend({ entryId: id });
 const otherEntry = z.object({ entryId: id });
+const names = listOf(entry.pick({ id: true, name: true }));
 
 export default async function fieldRoutes(app) {
   const { db } = app;
@@ -33,7 +36,7 @@ export default async function fieldRoutes(app) {
     answersTournament({
       summary: 'Add players',
       body: newEntriesSchema,
-      response: { 200: listOf(entry.pick({ id: true, name: true })) },
+      response: { 200: names },
     }),
     organiserChange(db, async (tx, event, { body }) => wholeList(await addEntries(tx, event, body.players))),
   );
@@ -74,6 +77,42 @@ export default async function fieldRoutes(app) {
         const event = await lockEvent(tx, eventId, userId);
         await removeEntry(tx, event, await findEntry(tx, event, entryId), userId);
         return {};
+      }),
+  );
+
+  app.get(
+    '/tournaments/:id/removed',
+    answersTournament({ summary: 'The players whom the organiser has removed', response: { 200: names } }),
+    async ({ params: { id: eventId }, userId }) => {
+      asOrganiser(await findVisibleEvent(db, eventId, userId), userId);
+      return wholeList((await listRemoved(db, eventId)).map((removed) => ({ id: removed.id, name: removed.name })));
+    },
+  );
+
+  app.post(
+    '/tournaments/:id/entries/:entryId/restore',
+    answersTournament({ summary: 'Put a removed player back in', params }),
+    organiserChange(db, (tx, event, request) => restoreEntry(tx, event, request.params.entryId)),
+  );
+
+  app.delete(
+    '/tournaments/:id/entries/:entryId/held-scores',
+    answersTournament({ summary: 'Turn down the scores held for a player who has no flight', params }),
+    organiserChange(db, (tx, event, request) => turnDownStrayScores(tx, event, request.params.entryId)),
+  );
+
+  app.post(
+    '/tournaments/:id/entries/:entryId/claim',
+    answersTournament({
+      summary: "Take a listed name that is like the caller's own",
+      params,
+      response: { 200: entry },
+    }),
+    ({ params: { id: eventId, entryId }, userId }) =>
+      db.transaction(async (tx) => {
+        const event = await lockEvent(tx, eventId, userId);
+        await claimEntry(tx, event, await findEntry(tx, event, entryId), userId);
+        return shownEntry(await findEntry(tx, event, entryId));
       }),
   );
 

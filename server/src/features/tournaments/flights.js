@@ -7,7 +7,9 @@ import { idTaken } from '../rounds/saveRound.js';
 import { insertRound, putLines } from '../rounds/store.js';
 import { rememberFlights } from './formerFlights.js';
 import { changeLines, lineFacts, recalculateSubmitted } from './lines.js';
+import { tellStarts } from './notices.js';
 import { listEntries, listFlights, refuseWhenFinished } from './store.js';
+import { logStrayScores } from './strayScores.js';
 
 export const FLIGHT_IS_FULL = `A flight takes up to ${PLAYERS_ON_A_CARD} players.`;
 const AFTER_THE_OTHERS = 1000;
@@ -36,10 +38,11 @@ export async function insertFlight(tx, event, { id = randomUUID(), ownerId = nul
 
 /** An entry that has a line keeps it, and with it its scores. */
 export async function placeOnFlight(tx, event, roundId, entries) {
+  const entryIds = entries.map((entry) => entry.id);
   await rememberFlights(tx, event, entries);
   await tx.run(
     'update round_players set round_id = $1, position = $3 + array_position($2, entry_id) - 1 where entry_id = any($2)',
-    [roundId, entries.map((entry) => entry.id), AFTER_THE_OTHERS],
+    [roundId, entryIds, AFTER_THE_OTHERS],
   );
   const newLines = entries.flatMap((entry, position) => {
     if (entry.roundId) return [];
@@ -53,6 +56,7 @@ export async function placeOnFlight(tx, event, roundId, entries) {
     };
   });
   if (!(await putLines(tx, roundId, newLines))) throw idTaken();
+  await logStrayScores(tx, event, entryIds);
 }
 
 /** Closes the gaps that moves leave: empty flights go, and an owner who was moved off a card stops owning it. */
@@ -62,7 +66,7 @@ export async function tidyFlights(tx, event) {
     [event.id],
   );
   await tx.run(
-    `update rounds r set owner_id = null where tournament_id = $1 and owner_id <> $2
+    `update rounds r set owner_id = null where tournament_id = $1 and owner_id is not null and owner_id is distinct from $2
        and not exists (select from round_players where round_id = r.id and user_id = r.owner_id)`,
     [event.id, event.organiserId],
   );
@@ -102,6 +106,11 @@ export async function makeDraw(tx, event, options) {
     event,
     entries.filter((entry) => !playing.includes(entry)),
   );
+  await tellStarts(
+    tx,
+    event,
+    playing.map(({ id }) => id),
+  );
 }
 
 /** Moves an entry to the flight with `flightId`, or without one to a new flight starting at `time` on `startHole`. */
@@ -117,6 +126,7 @@ export async function moveEntry(tx, event, entry, { flightId, time, startHole })
   await placeOnFlight(tx, event, roundId, [entry]);
   await tidyFlights(tx, event);
   await recalculateSubmitted(tx, event.id, [entry.id]);
+  await tellStarts(tx, event, [entry.id]);
 }
 
 /** Two players change places, which is the only way to rearrange flights that are full. */
@@ -129,6 +139,7 @@ export async function swapEntries(tx, event, first, second) {
   await placeOnFlight(tx, event, first.roundId, [second]);
   await tidyFlights(tx, event);
   await recalculateSubmitted(tx, event.id, [first.id, second.id]);
+  await tellStarts(tx, event, [first.id, second.id]);
 }
 
 export function refuseWhenFlightIsFull(mates) {
@@ -147,4 +158,5 @@ export async function changeFlightStart(tx, event, flightId, { time, startHole }
     checkedStartHole(event, startHole),
   ]);
   await recalculateSubmitted(tx, event.id, flight.entryIds);
+  await tellStarts(tx, event, flight.entryIds);
 }

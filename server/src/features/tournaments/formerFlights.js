@@ -1,6 +1,7 @@
 import { loggedWrite, writesFor } from '@golf-community/rules/scoreWrites';
 import { saveRound } from '../rounds/saveRound.js';
 import { loadRound } from '../rounds/store.js';
+import { holdStrayScore } from './strayScores.js';
 
 // A phone without signal goes on scoring a flight as it last saw it. These follow its players to where they are now.
 
@@ -40,7 +41,8 @@ const pastAndPresent = (db, roundId) =>
        known as (select player_id, entry_id, tournament_id from former
                  union select p.id, p.entry_id, r.tournament_id from rounds r join round_players p on p.round_id = r.id
                  where r.id = $1 and r.tournament_id in (select tournament_id from former))
-     select known.player_id, e.user_id, t.organiser_id, now.id as line_id, now.round_id, former.left_in_play_at
+     select known.*, e.user_id, e.status, e.tee_set_id, t.organiser_id, now.id as line_id, now.round_id,
+       former.left_in_play_at
      from known join tournaments t on t.id = known.tournament_id left join tournament_entries e on e.id = known.entry_id
        left join round_players now on now.entry_id = known.entry_id
        left join former on former.player_id = known.player_id`,
@@ -76,16 +78,24 @@ async function fillsGap(tx, { lineId, number, authorId, leavers }) {
   return fills;
 }
 
+/** Taken before any card's lock, so that two markers whose players were swapped never wait for each other. */
+const lockEventIfChanged = (tx, roundId) =>
+  tx.run(
+    'select from tournaments where id = (select tournament_id from former_flights where round_id = $1 limit 1) for no key update',
+    [roundId],
+  );
+
 const lockRound = (tx, roundId) => tx.run('select from rounds where id = $1 for no key update', [roundId]);
 
 /** Logs each score on its player's line now, and answers the players whose score was held. Null if nobody has moved. */
 export async function scoreAcrossFlights(tx, roundId, { number, scores }, authorId) {
+  await lockEventIfChanged(tx, roundId);
   await lockRound(tx, roundId);
   const flight = await pastAndPresent(tx, roundId);
   const players = scores.map((score) => flight.find(({ playerId }) => playerId === score.playerId));
   const author = flight.find((player) => player.userId === authorId);
   const isOrganiser = flight[0]?.organiserId === authorId;
-  const hasMoved = (player) => player && player.roundId !== roundId;
+  const hasMoved = (player) => player && (player.roundId !== roundId || player.lineId !== player.playerId);
   if (!(author || isOrganiser) || players.includes(undefined) || ![author, ...players].some(hasMoved)) return null;
 
   async function log(player, score) {
@@ -94,8 +104,9 @@ export async function scoreAcrossFlights(tx, roundId, { number, scores }, author
     if (loggedWrite(round, score)) return loggedWrite(round, score);
 
     const leavers = [author, player].filter(hasMoved);
-    const isMarker = isOrganiser || author.roundId === player.roundId;
-    const counts = isMarker || (await fillsGap(tx, { lineId: player.lineId, number, authorId, leavers }));
+    const mayMark = async () =>
+      author.roundId === player.roundId || fillsGap(tx, { lineId: player.lineId, number, authorId, leavers });
+    const counts = isOrganiser || player.userId === authorId || (author.status !== 'disqualified' && (await mayMark()));
     const [checked] = writesFor({ ...round, ownerId: authorId }, { number, scores: [score] }, authorId);
     const write = { ...checked, held: checked.held || !counts };
     await saveRound(tx, round, { ...round, writes: [...round.writes, write] }, authorId);
@@ -104,9 +115,10 @@ export async function scoreAcrossFlights(tx, roundId, { number, scores }, author
 
   const held = [];
   for (const [position, player] of players.entries()) {
-    // A player with no line was taken out of the event before play began.
-    const write = player.lineId && (await log(player, { ...scores[position], playerId: player.lineId }));
-    if (write?.held) held.push(player.playerId);
+    const score = scores[position];
+    if (!player.lineId) await holdStrayScore(tx, player, { roundId, number, score }, authorId);
+    const isHeld = !player.lineId || (await log(player, { ...score, playerId: player.lineId })).held;
+    if (isHeld) held.push(player.playerId);
   }
   return held;
 }

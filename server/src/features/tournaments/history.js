@@ -1,21 +1,24 @@
 import { isDeepStrictEqual } from 'node:util';
 import { settleHole } from '@golf-community/rules/scoreLog';
+import { eventTee } from '@golf-community/rules/tournament';
 import { PAGE_SIZE, pageOf } from '../../http/paging.js';
 import { ENTRY_NAME } from './store.js';
 
-/** The log of each hole that was corrected or given more than one value, with its player's name. */
+/** The log of each hole that was given more than one value or corrected, with its player's name. */
 const rewrittenHoles = (db, eventId, beforeSeq) =>
   db.all(
     `select ${ENTRY_NAME} as name, hole.writes
-     from tournament_entries e left join users u on u.id = e.user_id join round_players p on p.entry_id = e.id,
+     from tournaments t join tournament_entries e on e.tournament_id = t.id left join users u on u.id = e.user_id
+       join round_players p on p.entry_id = e.id,
        lateral (select number from score_writes where player_id = p.id and seq < $2 group by number
-                having bool_or(correction) or count(distinct (strokes, cleared, held)) > 1) rewritten,
+                having bool_or(correction) and (count(*) > 1 or max(created_at) > t.finished_at)
+                  or count(distinct (strokes, cleared, held)) > 1) rewritten,
        lateral (select json_agg(json_build_object('seq', seq, 'writeId', write_id, 'number', number, 'strokes', strokes,
                   'cleared', cleared, 'replaces', replaces, 'correction', correction, 'held', held,
-                  'createdAt', created_at, 'authorId', author_id,
+                  'createdAt', w.created_at, 'isLate', w.created_at > t.finished_at, 'authorId', author_id,
                   'author', (select coalesce(display_name, 'Golfer') from users where id = w.author_id)) order by seq) as writes
                 from score_writes w where player_id = p.id and number = rewritten.number and seq < $2) hole
-     where e.tournament_id = $1`,
+     where t.id = $1`,
     [eventId, beforeSeq],
   );
 
@@ -24,19 +27,48 @@ function valueAfter(writes) {
   return { strokes: score?.strokes ?? null, cleared: !score };
 }
 
-/** Newest first: the organiser's corrections, and anyone's write that changed what a hole counts once it had a score. */
-export async function listCorrections(db, eventId, [beforeSeq = Number.MAX_SAFE_INTEGER]) {
+/**
+ * The organiser's corrections, and anyone's write that changed what a hole counts once it had a score. A paper card's
+ * first entry corrects nothing, unless it comes after the finish.
+ */
+async function scoreChanges(db, eventId, beforeSeq) {
   const newestFirst = (await rewrittenHoles(db, eventId, beforeSeq))
     .flatMap((hole) => hole.writes.map((write, at) => ({ ...write, ...hole, at })))
     .sort((a, b) => b.seq - a.seq);
 
   const changes = [];
-  for (const { seq, name, number, author, createdAt, correction, writes, at } of newestFirst) {
+  for (const { seq, name, number, author, createdAt, correction, isLate, writes, at } of newestFirst) {
     if (changes.length > PAGE_SIZE) break;
     const [from, to] = [at, at + 1].map((count) => valueAfter(writes.slice(0, count)));
-    if (correction || (at > 0 && !isDeepStrictEqual(from, to))) {
-      changes.push({ id: String(seq), name, number, from, to, author, createdAt: new Date(createdAt), pageKey: [seq] });
+    if (at === 0 ? correction && isLate : correction || !isDeepStrictEqual(from, to)) {
+      changes.push({ seq, name, number, from, to, author, createdAt: new Date(createdAt) });
     }
   }
-  return pageOf(changes);
+  return changes;
+}
+
+export function logEntryCorrection(tx, event, { before, after }, authorId) {
+  const figures = ({ index, teeSetId }) => JSON.stringify({ index, tee: eventTee(event, teeSetId).name });
+  return tx.run('insert into entry_corrections (entry_id, was, became, author_id) values ($1, $2, $3, $4)', [
+    after.id,
+    figures(before),
+    figures(after),
+    authorId,
+  ]);
+}
+
+const entryChanges = (db, eventId, beforeSeq) =>
+  db.all(
+    `select c.seq, ${ENTRY_NAME} as name, null as number, was as "from", became as "to", c.created_at,
+       (select coalesce(display_name, 'Golfer') from users where id = c.author_id) as author
+     from tournament_entries e left join users u on u.id = e.user_id join entry_corrections c on c.entry_id = e.id
+     where e.tournament_id = $1 and e.gone is null and c.seq < $2 order by c.seq desc limit $3`,
+    [eventId, beforeSeq, PAGE_SIZE + 1],
+  );
+
+/** Changes to scores, handicaps and tees, newest first. */
+export async function listCorrections(db, eventId, [beforeSeq = Number.MAX_SAFE_INTEGER]) {
+  const changes = [...(await scoreChanges(db, eventId, beforeSeq)), ...(await entryChanges(db, eventId, beforeSeq))];
+  const newest = changes.sort((a, b) => b.seq - a.seq).slice(0, PAGE_SIZE + 1);
+  return pageOf(newest.map(({ seq, ...change }) => ({ id: String(seq), ...change, pageKey: [seq] })));
 }

@@ -1,11 +1,14 @@
 import { formatStrokes } from '@golf-community/rules/format';
+import { boardView } from '@golf-community/rules/leaderboard';
 import { prizeLists, prizeReason } from '@golf-community/rules/prizes';
 import { ENTRY_STATUSES, eventHoles } from '@golf-community/rules/tournament';
 
 export function leaderboardOf({ event, rows }) {
   const { name, courseName, format, status, divisionLimits } = event;
   const holeCount = eventHoles(event).length;
-  return { name, courseName, format, status, divisionLimits, holeCount, rows: rows.map(({ line, ...row }) => row) };
+  const shown = ({ line, prize, countback, netCountback, ...row }) =>
+    status === 'finished' ? { ...row, countback, netCountback } : row;
+  return { name, courseName, format, status, divisionLimits, holeCount, rows: rows.map(shown) };
 }
 
 /** Worked out from the cards as they stand, so the prizes follow a correction made after the finish. */
@@ -14,18 +17,24 @@ export function prizesOf({ event, rows }) {
   return { prizes: lists[0]?.prizes ?? [], lists };
 }
 
+const NO_SCORE = { strokes: null, cleared: true };
+
 /** What the organiser should look at before the prize-giving. */
-export function reviewOf({ event, cards, rows }) {
+export function reviewOf({ event, cards, rows }, strayScores) {
   const holeCount = eventHoles(event).length;
   const authors = Object.assign({}, ...cards.map((card) => card.authors));
-  const value = ({ strokes, cleared = false, authorId }) => ({ strokes, cleared, author: authors[authorId] ?? null });
+  const value = ({ strokes, cleared = false, authorId, author = authors[authorId] ?? null }) => ({
+    strokes,
+    cleared,
+    author,
+  });
 
   const disputes = rows.flatMap(({ entryId, name, roundId, line }) => {
     const clashing = line?.holes.filter((hole) => hole.clash) ?? [];
     const numbers = new Set([...clashing, ...(line?.held ?? [])].map((hole) => hole.number));
     return [...numbers].map((number) => {
       const score = line.holes.find((hole) => hole.number === number);
-      const counted = score?.clash ?? [score ?? { strokes: null, cleared: true }];
+      const counted = score?.clash ?? [score ?? NO_SCORE];
       const held = line.held.filter((write) => write.number === number);
       return { entryId, name, roundId, playerId: line.id, number, counted: counted.map(value), held: held.map(value) };
     });
@@ -33,15 +42,17 @@ export function reviewOf({ event, cards, rows }) {
   const unfinished = rows
     .filter((row) => row.status === 'playing' && row.thru < holeCount)
     .map(({ entryId, name, thru }) => ({ entryId, name, thru }));
-  return { unfinished, disputes };
+  const strays = strayScores.map((hole) => ({ ...hole, counted: [value(NO_SCORE)], held: hole.held.map(value) }));
+  const lowered = rows.flatMap(({ entryId, name, line }) =>
+    (line?.lowered ?? []).map((hole) => ({ entryId, name, ...hole, marked: value(hole.marked) })),
+  );
+  return { unfinished, disputes: [...disputes, ...strays], lowered };
 }
 
-/** The results as a spreadsheet's rows, in the board's order but with countback applied. */
-export function resultsTable(standings) {
-  const { event, rows } = standings;
-  const { prizes, lists } = prizesOf(standings);
-  const netPrizes = lists.find((list) => list.net)?.prizes ?? [];
-  const prizeOf = (row, list = prizes) => list.find((prize) => prize.entryId === row.entryId);
+/** The results as a spreadsheet's rows, in the board's order. */
+export function resultsTable({ event, rows }) {
+  const netRows = boardView({ rows, status: event.status }, { net: true });
+  const netPrize = ({ entryId }) => netRows.find((row) => row.entryId === entryId).prize;
   const strokesOn = (row, number) => {
     const score = row.line?.holes.find((hole) => hole.number === number);
     return score?.pickedUp ? 'X' : score?.strokes;
@@ -52,7 +63,7 @@ export function resultsTable(standings) {
   const isStroke = event.format === 'stroke';
 
   const columns = [
-    ['Place', (row) => prizeOf(row)?.place],
+    ['Place', (row) => row.prize?.place],
     ['Position', (row) => row.position],
     ['Name', (row) => row.name],
     ['Status', (row) => ENTRY_STATUSES[row.status].name],
@@ -62,15 +73,13 @@ export function resultsTable(standings) {
     ['Gross', (row) => row.gross],
     ['To par', (row) => row.toPar],
     !isStroke && ['Points', (row) => row.points],
-    ['Tie', (row) => prizeReason(prizeOf(row) ?? {})],
+    ['Tie', (row) => prizeReason(row.prize ?? {})],
     isStroke && ['Net', netTotal],
     isStroke && ['Net to par', (row) => row.netToPar],
-    isStroke && ['Net place', (row) => prizeOf(row, netPrizes)?.place],
-    isStroke && ['Net tie', (row) => prizeReason(prizeOf(row, netPrizes) ?? {})],
+    isStroke && ['Net place', (row) => netPrize(row)?.place],
+    isStroke && ['Net tie', (row) => prizeReason(netPrize(row) ?? {})],
     ...eventHoles(event).map(({ number }) => [`Hole ${number}`, (row) => strokesOn(row, number)]),
   ].filter(Boolean);
 
-  const placed = prizes.map((prize) => rows.find((row) => row.entryId === prize.entryId));
-  const inOrder = [...new Set([...placed, ...rows])];
-  return [columns.map(([heading]) => heading), ...inOrder.map((row) => columns.map(([, cell]) => cell(row)))];
+  return [columns.map(([heading]) => heading), ...rows.map((row) => columns.map(([, cell]) => cell(row)))];
 }

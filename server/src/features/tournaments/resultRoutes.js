@@ -12,6 +12,7 @@ import { leaderboardOf, prizesOf, resultsTable, reviewOf } from './reports.js';
 import { correction, leaderboard, prizes, review, tournament } from './shapes.js';
 import { standingsReader } from './standings.js';
 import { describeEvent, findVisibleEvent, visibleVersions } from './store.js';
+import { listStrayScores } from './strayScores.js';
 
 export default async function resultRoutes(app) {
   const { db } = app;
@@ -31,10 +32,11 @@ export default async function resultRoutes(app) {
       },
     );
   const fromStandings = (present) => async (eventId) => present(await readStandings(eventId));
+  const readReview = async (eventId) => reviewOf(await readStandings(eventId), await listStrayScores(db, eventId));
 
   polled('/tournaments/:id', 'The tournament, its players and flights', tournament, (id) => describeEvent(db, id));
   polled('/tournaments/:id/leaderboard', 'The leaderboard', leaderboard, fromStandings(leaderboardOf));
-  polled('/tournaments/:id/review', 'Unfinished cards, clashes and held scores', review, fromStandings(reviewOf));
+  polled('/tournaments/:id/review', 'Unfinished cards, clashes, and held and lowered scores', review, readReview);
   polled('/tournaments/:id/prizes', 'The prizes of a finished tournament', prizes, fromStandings(prizesOf));
 
   app.post(
@@ -50,7 +52,7 @@ export default async function resultRoutes(app) {
     '/tournaments/:id/corrections',
     {
       schema: {
-        summary: 'Every change to a score, with who and when',
+        summary: 'Every change to a score, handicap or tee, with who and when',
         params: idParams,
         querystring: z.object({ cursor }),
         response: { 200: listOf(correction) },

@@ -1,4 +1,4 @@
-import { COUNTBACK_STEPS } from '@golf-community/rules/prizes';
+import { COUNTBACK_STEPS } from '@golf-community/rules/countback';
 import { layout } from '@golf-community/rules/schemas/round';
 import { entryStatus, format } from '@golf-community/rules/schemas/tournament';
 import { z } from 'zod';
@@ -9,6 +9,8 @@ const maybeText = z.string().nullable();
 const figure = z.number().nullable();
 const named = z.object({ entryId: z.string(), name: z.string() });
 const holeValue = z.object({ strokes: figure.describe('Null when picked up or cleared'), cleared: z.boolean() });
+
+const countback = z.array(z.int()).optional().describe('Of a whole card once finished: each step, lower being better');
 
 const summary = z.object({
   id: z.string(),
@@ -82,6 +84,8 @@ export const leaderboard = tournament
         netToPar: figure,
         gross: figure,
         points: figure,
+        countback,
+        netCountback: countback,
       }),
     ),
   });
@@ -101,7 +105,8 @@ export const prizes = z.object({
   lists: z.array(z.object({ net: z.boolean(), division: maybeText, prizes: prizeList })),
 });
 
-const authoredValues = z.array(holeValue.extend({ author: maybeText }));
+const authoredValue = holeValue.extend({ author: maybeText });
+const authoredValues = z.array(authoredValue);
 
 export const review = z.object({
   unfinished: z.array(named.extend({ thru: z.int() })),
@@ -114,14 +119,19 @@ export const review = z.object({
       held: authoredValues,
     }),
   ),
+  lowered: z
+    .array(named.extend({ number: z.int(), strokes: z.int(), marked: authoredValue }))
+    .describe("Holes on which a player's own score replaced a higher one from someone else"),
 });
+
+const correctedValue = z.union([holeValue, z.object({ index: figure, tee: z.string() })]);
 
 export const correction = z.object({
   id: z.string(),
   name: z.string(),
-  number: z.int(),
-  from: holeValue,
-  to: holeValue,
+  number: z.int().nullable().describe('The hole, or null for a handicap or tee'),
+  from: correctedValue,
+  to: correctedValue,
   author: maybeText,
   createdAt: instant,
 });

@@ -1,5 +1,6 @@
 import { buildCard } from '@golf-community/rules/card';
-import { boardScore, rankBoard } from '@golf-community/rules/leaderboard';
+import { boardScore, boardView } from '@golf-community/rules/leaderboard';
+import { loweredHoles, writesByHole } from '@golf-community/rules/scoreLog';
 import { playingHandicap } from '@golf-community/rules/strokes';
 import { teeAsPlayed } from '@golf-community/rules/tees';
 import { divisionOf, eventTee } from '@golf-community/rules/tournament';
@@ -16,6 +17,12 @@ function handicapBeforeStarting(event, entry) {
   return playingHandicap(entry.index, tee, event.allowance, tee.holes.length);
 }
 
+/** The Card, with each line's `lowered` holes, which only the log can tell. */
+function cardToCheck(round) {
+  const [card, writesOn] = [buildCard(round), writesByHole(round.writes)];
+  return { ...card, players: card.players.map((line) => ({ ...line, lowered: loweredHoles(line, writesOn) })) };
+}
+
 /**
  * Answers `readStandings(eventId)`, which gives `{ event, cards, rows }`: the ranked board, each row with its `line` on
  * a Card. A new score costs one card's rebuilding, as the rest are remembered by version.
@@ -28,7 +35,7 @@ export function standingsReader(db) {
     const kept = new Map(versions.map(({ id }) => [id, keptCards.get(id)]));
     const staleIds = versions.filter(({ id, version }) => kept.get(id)?.version !== version).map(({ id }) => id);
     for (const { round, version } of staleIds.length > 0 ? await loadRounds(db, staleIds) : []) {
-      kept.set(round.id, { version, card: buildCard(round) });
+      kept.set(round.id, { version, card: cardToCheck(round) });
       keptCards.set(round.id, kept.get(round.id));
     }
     return [...kept.values()].flatMap((record) => record?.card ?? []);
@@ -69,6 +76,6 @@ export function standingsReader(db) {
         line,
       };
     });
-    return { event, cards, rows: rankBoard(rows) };
+    return { event, cards, rows: boardView({ rows, status: event.status }) };
   };
 }

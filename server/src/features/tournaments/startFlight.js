@@ -2,6 +2,7 @@ import { hasRepeats, PLAYERS_ON_A_CARD } from '@golf-community/rules/roundSetup'
 import { conflict, invalid, notAllowed } from '../../http/refusals.js';
 import { notify } from '../inbox/store.js';
 import { loadRound } from '../rounds/store.js';
+import { refuseEarlyPlay } from './earlyPlay.js';
 import { FLIGHT_IS_FULL, insertFlight, placeOnFlight, tidyFlights } from './flights.js';
 import { isKnownFlight, rememberPhonesCard } from './formerFlights.js';
 import { listEntries, lockEvent, refuseWhenFinished } from './store.js';
@@ -16,15 +17,18 @@ export async function startFlight(tx, request, userId) {
   }
   const event = await lockEvent(tx, tournamentId, userId);
   const field = await listEntries(tx, event.id);
-  const entries = players.flatMap((player) =>
-    field
-      .filter(({ id }) => id === player.entryId)
-      .map((entry) => ({ ...entry, playerId: entry.playerId ?? player.id })),
-  );
+  // An account's entry has a new id once it is linked to a listed name, and the two may both be on this card.
+  const entryOf = ({ entryId, userId: accountId }) =>
+    field.find(({ id }) => id === entryId) ?? field.find((entry) => accountId && entry.userId === accountId);
+  const asked = players.map((player) => ({ ...player, entryId: entryOf(player)?.id ?? player.entryId }));
+  const entries = [...new Set(players.map(entryOf))].filter(Boolean).map((entry) => ({
+    ...entry,
+    playerId: entry.playerId ?? asked.find(({ entryId }) => entryId === entry.id).id,
+  }));
 
   const own = entries.find((entry) => entry.userId === userId);
   const wasStartedOnPhone = own && players.every((player) => player.id && player.tee);
-  const start = { request, entries, userId };
+  const start = { request: { ...request, players: asked }, entries, userId };
   const roundId = wasStartedOnPhone
     ? await fitIntoDraw(tx, event, { ...start, own, field })
     : await startAsAsked(tx, event, start);
@@ -59,7 +63,7 @@ async function fitIntoDraw(tx, event, { request, entries, userId, own, field }) 
   const roundId = joinsOwn ? own.roundId : await newFlight(tx, event, request, userId);
   await seat(tx, event, roundId, waiting, userId);
 
-  const isAsAsked = (player) => !joinsOwn && waiting.some(({ id }) => id === player.entryId);
+  const isAsAsked = (player) => !joinsOwn && waiting.some(({ playerId }) => playerId === player.id);
   await rememberPhonesCard(
     tx,
     event,
@@ -73,6 +77,7 @@ const newFlight = (tx, event, { id, startHole, visibility, startedAt = new Date(
   insertFlight(tx, event, { id, ownerId, visibility, startHole, startedAt });
 
 async function seat(tx, event, roundId, entries, actorId) {
+  await refuseEarlyPlay(tx, { eventId: event.id }, actorId);
   await placeOnFlight(tx, event, roundId, entries);
   await tidyFlights(tx, event);
   const userIds = entries.map((entry) => entry.userId);

@@ -22,7 +22,7 @@ export const findEvent = (db, eventId) =>
 /** The events that a golfer runs or is entered in, latest date first. */
 export async function listEvents(db, userId, [beforeDate = 'infinity', beforeId = null]) {
   const rows = await db.all(
-    `select ${SUMMARY}, (select count(*) from tournament_entries where tournament_id = t.id) as entry_count,
+    `select ${SUMMARY}, (select count(*) from tournament_entries where tournament_id = t.id and gone is null) as entry_count,
        jsonb_build_array(t.date, t.id) as page_key
      from (select * from tournaments
            where id = any(array(select tournament_id from tournament_entries where user_id = $1
@@ -44,7 +44,7 @@ export const listEntries = (db, eventId) =>
             else coalesce(p.index, p.declared_index) end as index,
        p.id as player_id, p.round_id, has_score(p.id) as started
      from tournament_entries e left join users u on u.id = e.user_id left join round_players p on p.entry_id = e.id
-     where e.tournament_id = $1 order by e.seq`,
+     where e.tournament_id = $1 and e.gone is null order by e.seq`,
     [eventId],
   );
 
