@@ -55,6 +55,7 @@ test('golfers are told apart under other headings, and one name typed in two way
   }
   assert.deepEqual(await asked(file.replace('Player', 'First name,Surname').replace(/(Sam|Eve) /g, '$1,')), { names });
   assert.equal(await asked(file.replaceAll('Eve Example', 'sam  SAMPLE')), null);
+  assert.deepEqual(await asked(`${file}Total,,,${PARS}`), { names });
 });
 
 test('rounds with no name beside named ones are given to nobody unasked', async () => {

@@ -5,12 +5,15 @@ import { givesScores, MAX_NAME_LENGTH, nameIn, nameKey } from './readCard.js';
 const playerIn = ({ player, firstName, lastName }) =>
   nameIn([firstName, player, lastName].filter(Boolean).join(' ')).slice(0, MAX_NAME_LENGTH).trim();
 
+// A row of totals or averages has figures too, but no date.
+const isRound = (record) => givesScores(record) && /\d/.test(record.values.date ?? '');
+
 /**
  * The `records` that are the importer's own, or a `question` when the file holds several golfers and no `player` is
  * given. Rounds with no name are those of the player ''.
  */
 export function choosePlayer(records, player) {
-  const typed = records.filter(givesScores).flatMap(({ values }) => (values.date ? playerIn(values) : []));
+  const typed = records.filter(isRound).map(({ values }) => playerIn(values));
   const spellings = new Map();
   for (const name of typed) if (!spellings.has(nameKey(name))) spellings.set(nameKey(name), name);
   const names = [...spellings.values()].filter(Boolean);
