@@ -87,7 +87,7 @@ test('a watcher reads the true result of a match against someone whose handicap 
   const cho = await makeGolfer('Cho Sample');
   await makeFriends(ana, cho);
   await renderApp({ golfer: cho, path: url });
-  await screen.findByText(/^Player\s2 won/);
+  await screen.findByText(/^Player\s\(2\) won/);
   expect(screen.queryByText(/Ben/)).toBeNull();
 });
 
@@ -96,7 +96,7 @@ test('a watcher is named no winner on points that they cannot all see', async ()
   const cho = await makeGolfer('Cho Sample');
   await makeFriends(ana, cho);
   await renderApp({ golfer: cho, path: `${url}/live` });
-  await press(/^Player\s2/, 'radio');
+  await press(/^Player\s\(2\)/, 'radio');
   await screen.findByText(/only this player’s strokes/);
   expect(screen.queryByText(/ won/)).toBeNull();
 });

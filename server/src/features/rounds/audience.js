@@ -69,8 +69,8 @@ function people({ ownerId, organiserId, authors }, { idOf, blocks }) {
 
 const signed = (score, { idOf }) => ({ ...score, authorId: idOf(score.authorId) });
 
-// The space does not break, so that the number stays wherever only first names are shown.
-const standInName = (at) => `Player\u00a0${at + 1}`;
+// An unbreakable space keeps the number where only first names show, and brackets keep it apart from a match's "5 up".
+const standInName = (at) => `Player\u00a0(${at + 1})`;
 
 /** Only the two golfers in a block learn of it. */
 function wholeLine(line, at, { blocks }) {
