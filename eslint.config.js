@@ -36,7 +36,7 @@ export default [
   {
     // Jest and the browser have all of these, so no test would notice one.
     files: ['app/src/**', 'rules/src/**'],
-    ignores: ['**/*.web.*', 'app/src/{config/index.js,helpers/download.helper.js}'],
+    ignores: ['**/*.web.*', 'app/src/{config/index.js,helpers/Device/download.helper.js}'],
     rules: {
       'no-restricted-globals': ['error', ...BROWSER_ONLY.map((name) => ({ name, message: NOT_ON_A_PHONE }))],
       'no-restricted-properties': ['error', ...BEYOND_HERMES.map((use) => ({ ...use, message: NOT_ON_A_PHONE }))],

@@ -1,10 +1,10 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import CrashGuard from './src/components/Shell/CrashGuard';
+import CrashGuard from './src/components/Common/Shell/CrashGuard';
 import AppNavigator from './src/navigation/AppNavigator';
-import LookProvider from './src/providers/LookProvider';
 import SessionProvider from './src/providers/SessionProvider';
-import { queryClient } from './src/services/cache.service';
+import LookProvider from './src/providers/ThemeProvider';
+import { queryClient } from './src/services/Common/cache.service';
 
 export default function App() {
   return (

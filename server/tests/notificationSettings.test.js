@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { NOTIFICATION_KINDS, NOTIFICATION_TOPICS } from '@golf-community/rules/notifications';
+import { NOTIFICATION_KINDS, NOTIFICATION_TOPICS } from '@golf-community/rules/common/notifications';
 import { notify } from '../src/features/inbox/store.js';
 import { assertRefused, startApi } from './support/testApi.js';
 

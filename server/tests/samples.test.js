@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { flatMapAround } from '@golf-community/rules/geometry/projection';
 import { teeSetSchema } from '@golf-community/rules/schemas/course';
-import { flatMapAround } from '@golf-community/rules/flatMap';
 import { addSamples, addSamplesOnFirstStart, removeSamples } from '../src/samples/index.js';
 import { startApi } from './support/testApi.js';
 

@@ -1,4 +1,4 @@
-import { SIDES } from '@golf-community/rules/games';
+import { SIDES } from '@golf-community/rules/games/games';
 
 export const ROUND_KEYS = {
   history: ['rounds', 'history'],

@@ -1,4 +1,4 @@
-import useSession from '../hooks/useSession';
+import useSession from '../hooks/Account/useSession';
 import useLaterComponent from './useLaterComponent';
 
 /** A guest's browser fetches the rest of the app too, while it still has signal. */

@@ -1,7 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import * as SplashScreen from 'expo-splash-screen';
-import QuestionDialog from '../components/Shell/QuestionDialog';
+import QuestionDialog from '../components/Common/Shell/QuestionDialog';
 import { navigatorTheme } from '../theme/libraries';
 import AfterFirstPaint from './AfterFirstPaint';
 import HomeTabs from './HomeTabs';

@@ -1,7 +1,7 @@
-import useBackToTheHole from '../hooks/useBackToTheHole';
-import useNotificationToasts from '../hooks/useNotificationToasts';
-import useOutboxSync from '../hooks/useOutboxSync';
-import useReadyForNoSignal from '../hooks/useReadyForNoSignal';
+import useNotificationToasts from '../hooks/Account/useNotificationToasts';
+import useBackToTheHole from '../hooks/Scoring/useBackToTheHole';
+import useOutboxSync from '../hooks/Scoring/useOutboxSync';
+import useReadyForNoSignal from '../hooks/Scoring/useReadyForNoSignal';
 
 /** What runs while a golfer is signed in, whatever screen they are on. */
 export default function BackgroundWork() {

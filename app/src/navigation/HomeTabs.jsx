@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useState } from 'react';
-import CapsuleTabBar from '../components/Shell/CapsuleTabBar';
-import useSession from '../hooks/useSession';
+import CapsuleTabBar from '../components/Common/Shell/CapsuleTabBar';
+import useSession from '../hooks/Account/useSession';
 import { TAB_ROUTES } from './routes';
 import RouteScreen from './RouteScreen';
 

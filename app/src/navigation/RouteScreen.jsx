@@ -1,6 +1,6 @@
 import { Failure, Page, Skeleton, TabPage } from '../components/Common';
-import SignInPrompt from '../components/Shell/SignInPrompt';
-import useSession from '../hooks/useSession';
+import SignInPrompt from '../components/Common/Shell/SignInPrompt';
+import useSession from '../hooks/Account/useSession';
 import useLaterComponent from './useLaterComponent';
 
 function Frame({ row, children }) {

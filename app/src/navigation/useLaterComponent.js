@@ -1,4 +1,4 @@
-import useLazyImport from '../hooks/useLazyImport';
+import useLazyImport from '../hooks/Common/useLazyImport';
 
 const load = () => import('./laterCode');
 

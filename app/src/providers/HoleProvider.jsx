@@ -1,7 +1,7 @@
-import { lineOf } from '@golf-community/rules/roundRights';
+import { lineOf } from '@golf-community/rules/round/roundRights';
 import HoleContext from '../context/Hole.context';
-import useHolePlace from '../hooks/useHolePlace';
-import useSession from '../hooks/useSession';
+import useSession from '../hooks/Account/useSession';
+import useHolePlace from '../hooks/Scoring/useHolePlace';
 
 /** Carries a new hole or Card past hole entry's frame, to just the parts that show it. */
 export default function HoleProvider({ card, lastSave, children }) {

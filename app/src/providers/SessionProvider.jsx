@@ -2,12 +2,8 @@ import { useQuery } from '@tanstack/react-query';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { ACCOUNT_KEYS } from '../constants/account.constants';
 import SessionContext from '../context/Session.context';
-import { showToast } from '../helpers/toast.helper';
-import { fetchMe, revokeSession } from '../services/account.api';
-import { handCacheTo, queryClient, restoreCache } from '../services/cache.service';
-import { watchConnection } from '../services/connection.service';
-import { authorise } from '../services/http.service';
-import { restorePreferences } from '../services/preferences.service';
+import { showToast } from '../helpers/Common/toast.helper';
+import { fetchMe, revokeSession } from '../services/Account/account.api';
 import {
   eraseAccountData,
   eraseCopies,
@@ -15,7 +11,11 @@ import {
   readSession,
   saveSession,
   saveUser,
-} from '../services/session.service';
+} from '../services/Account/session.service';
+import { handCacheTo, queryClient, restoreCache } from '../services/Common/cache.service';
+import { watchConnection } from '../services/Common/connection.service';
+import { authorise } from '../services/Common/http.service';
+import { restorePreferences } from '../services/Common/preferences.service';
 
 export default function SessionProvider({ children }) {
   // Undefined while the phone's storage is read, and null for a guest.

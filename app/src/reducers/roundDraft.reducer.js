@@ -1,8 +1,8 @@
-import { defaultAllowance, GAMES_BY_MODE, SIDES } from '@golf-community/rules/games';
-import { PLACES_IN, withSides } from '@golf-community/rules/roundSetup';
-import { playersOn } from '@golf-community/rules/standings';
-import { newId } from '../helpers/id.helper';
-import { playersToRepeat } from '../helpers/roundPlan.helper';
+import { defaultAllowance, GAMES_BY_MODE, SIDES } from '@golf-community/rules/games/games';
+import { playersOn } from '@golf-community/rules/games/standings';
+import { PLACES_IN, withSides } from '@golf-community/rules/round/roundSetup';
+import { newId } from '../helpers/Device/id.helper';
+import { playersToRepeat } from '../helpers/Rounds/roundPlan.helper';
 
 /** A null `teeId` is the round's tee, and a null `side` is left to the rules. */
 export const draftPlayer = (player) => ({ teeId: null, side: null, card: 1, ...player, id: newId() });

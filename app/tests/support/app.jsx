@@ -3,10 +3,10 @@ import { cleanupAsync, fireEvent, render, screen } from '@testing-library/react-
 import { Linking } from 'react-native';
 import { apiAt } from '../../../e2e/support/api';
 import App from '../../App';
-import { hideToast } from '../../src/helpers/toast.helper';
-import { queryClient } from '../../src/services/cache.service';
-import { authorise } from '../../src/services/http.service';
-import { saveSession } from '../../src/services/session.service';
+import { hideToast } from '../../src/helpers/Common/toast.helper';
+import { saveSession } from '../../src/services/Account/session.service';
+import { queryClient } from '../../src/services/Common/cache.service';
+import { authorise } from '../../src/services/Common/http.service';
 
 export { answerDialog } from './device/dialogs';
 export { allowLocation } from './device/location';

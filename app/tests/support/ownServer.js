@@ -1,6 +1,6 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
-import { http } from '../../src/services/http.service';
+import { http } from '../../src/services/Common/http.service';
 
 /** Points the app, for one test file, at the server that a script starts. The answer is filled with what it sends. */
 export function withOwnServer(script, ...args) {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { http } from '../../src/services/http.service';
-import { createScorekeeper } from '../../src/services/scorekeeper.service';
+import { http } from '../../src/services/Common/http.service';
+import { createScorekeeper } from '../../src/services/Scoring/scorekeeper.service';
 
 const PARS = [4, 4, 3, 5, 4, 4, 3, 5, 4, 4, 4, 3, 5, 4, 4, 3, 5, 4];
 const TEE = {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MAX_PARTY } from '../booking.js';
+import { MAX_PARTY } from '../booking/booking.js';
 import { id, wholeNumber } from './fields.js';
 
 export const partySize = wholeNumber('Players', 1, MAX_PARTY);

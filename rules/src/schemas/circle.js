@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { MAX_IMAGES } from '../mediaLimits.js';
-import { MAX_TAGS } from '../notifications.js';
+import { MAX_IMAGES } from '../common/mediaLimits.js';
+import { MAX_TAGS } from '../common/notifications.js';
 import { id, mediaUrl, requiredText } from './fields.js';
 
 const MAX_POST_LENGTH = 2000;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { settleStrokeIndexes } from '../strokeIndexes.js';
+import { settleStrokeIndexes } from '../courses/strokeIndexes.js';
 import { country, id, requiredText, wholeNumber } from './fields.js';
 
 export const MAX_REVIEW_LENGTH = 1000;

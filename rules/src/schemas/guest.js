@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { parseHandicap } from '../format.js';
+import { parseHandicap } from '../common/format.js';
 import { declaredIndex, playerName } from './round.js';
 
 /** A handicap as a golfer types it: "12.4", "12,4", "+1.2", or blank for none. */

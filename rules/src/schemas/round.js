@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { GAMES_BY_MODE, SIDES } from '../games.js';
-import { MAX_INDEX } from '../handicap.js';
-import { SCORE_RANGES, scoreProblem } from '../holeScore.js';
-import { MAX_CARDS, PLAYERS_ON_A_CARD } from '../roundSetup.js';
+import { GAMES_BY_MODE, SIDES } from '../games/games.js';
+import { MAX_INDEX } from '../handicap/handicap.js';
+import { SCORE_RANGES, scoreProblem } from '../round/holeScore.js';
+import { MAX_CARDS, PLAYERS_ON_A_CARD } from '../round/roundSetup.js';
 import { holeNumber, teeSetSchema } from './course.js';
 import { id, requiredText, wholeNumber } from './fields.js';
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { PLAYERS_ON_A_CARD } from '../roundSetup.js';
+import { PLAYERS_ON_A_CARD } from '../round/roundSetup.js';
 import {
   ENTRY_STATUSES,
   FIELD_IS_FULL,
@@ -7,7 +7,7 @@ import {
   JOIN_CODE_LENGTH,
   MAX_DIVISIONS,
   MAX_ENTRIES,
-} from '../tournament.js';
+} from '../tournaments/tournament.js';
 import { holeNumber } from './course.js';
 import { calendarDate, clockTime, id, requiredText, wholeNumber } from './fields.js';
 import { typedHandicap } from './guest.js';

@@ -1,13 +1,13 @@
 import { test } from 'node:test';
-import { divideRounded, sum, toTenths } from '../../src/arithmetic.js';
-import { buildCard } from '../../src/card.js';
-import { isDormie, matchFrom, skinsFrom } from '../../src/games.js';
-import { adjustCard, countingPositions, holeCap, indexFrom, scoreDifferential } from '../../src/handicap.js';
-import * as strokes from '../../src/strokes.js';
-import { rankStrokeIndexes } from '../../src/tees.js';
-import { exceptionalReduction, limitedRise, whsAverage } from '../../src/whsEstimate.js';
-import { firstLine, handicapsIn, play, roundOf, scoreHole, teeOf } from '../support/rounds.js';
+import { divideRounded, sum, toTenths } from '../../src/common/arithmetic.js';
+import { rankStrokeIndexes } from '../../src/courses/tees.js';
+import { isDormie, matchFrom, skinsFrom } from '../../src/games/games.js';
+import { adjustCard, countingPositions, holeCap, indexFrom, scoreDifferential } from '../../src/handicap/handicap.js';
+import * as strokes from '../../src/handicap/strokes.js';
+import { exceptionalReduction, limitedRise, whsAverage } from '../../src/handicap/whsEstimate.js';
+import { buildCard } from '../../src/round/card.js';
 import { assertAgrees, figuresOfKind } from '../support/publishedFigures.js';
+import { firstLine, handicapsIn, play, roundOf, scoreHole, teeOf } from '../support/rounds.js';
 
 const ratedTee = ({ rating, slope, par }) => ({ courseRating: rating, slope, par });
 const unrated = { courseRating: null, slope: null };

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { sum } from '../../src/arithmetic.js';
-import { rankBoard } from '../../src/leaderboard.js';
-import { prizeList } from '../../src/prizes.js';
+import { sum } from '../../src/common/arithmetic.js';
+import { rankBoard } from '../../src/tournaments/leaderboard.js';
+import { prizeList } from '../../src/tournaments/prizes.js';
 import { figuresOfKind } from '../support/publishedFigures.js';
 import { boardRow, teeOf } from '../support/rounds.js';
 

@@ -1,7 +1,7 @@
-import { buildCard } from '../../src/card.js';
-import { boardScore } from '../../src/leaderboard.js';
-import { applyAction } from '../../src/roundActions.js';
-import { newRound } from '../../src/roundSetup.js';
+import { buildCard } from '../../src/round/card.js';
+import { applyAction } from '../../src/round/roundActions.js';
+import { newRound } from '../../src/round/roundSetup.js';
+import { boardScore } from '../../src/tournaments/leaderboard.js';
 
 export const PARS = [4, 4, 3, 5, 4, 4, 3, 5, 4, 4, 4, 3, 5, 4, 4, 3, 5, 4];
 export const OWNER = 'owner';

@@ -1,4 +1,4 @@
-import { BrokenRule } from '@golf-community/rules/brokenRule';
+import { BrokenRule } from '@golf-community/rules/common/brokenRule';
 import { DatabaseUnavailable } from '../db/pool.js';
 import { invalid, missing, Refusal, tooLarge } from '../http/refusals.js';
 

@@ -6,8 +6,8 @@ import { after, test } from 'node:test';
 import pg from 'pg';
 import { openDatabase } from '../../src/db/database.js';
 import { consoleAddress } from '../../src/db/embedded/consoleAddress.js';
+import { tidy } from '../../src/db/embedded/maintenance.js';
 import { startOnDisk } from '../../src/db/embedded/pglite.js';
-import { tidy } from '../../src/db/embedded/upkeep.js';
 import { DatabaseUnavailable } from '../../src/db/pool.js';
 import { scratchFolder } from '../support/scratchFolder.js';
 

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { flatMapAround } from '@golf-community/rules/flatMap';
+import { flatMapAround } from '@golf-community/rules/geometry/projection';
 import { startApi } from '../support/testApi.js';
 import { listCourse } from '../support/testCourses.js';
 import { countsOf, importContent } from '../support/testImports.js';

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { directoryFiles, realData } from '../../../scripts/support/realData.js';
-import { listedCard } from '../../src/importers/directory/listedCard.js';
+import { listedCard } from '../../src/importers/directory/listedScorecard.js';
 import { readListings } from '../../src/importers/directory/readListings.js';
 import { runImport } from '../../src/importers/runImport.js';
 import { startApi } from '../support/testApi.js';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import usePreference from '../../hooks/usePreference';
-import useUnconfirmedAddress from '../../hooks/useUnconfirmedAddress';
+import useUnconfirmedAddress from '../../hooks/Account/useUnconfirmedAddress';
+import usePreference from '../../hooks/Common/usePreference';
 import { Button, Notice, Row } from '../Common';
 
 export default function ConfirmAddressNotice() {

@@ -1,5 +1,5 @@
 import { MIN_PASSWORD_LENGTH } from '@golf-community/rules/schemas/account';
-import { FormField } from '../Form';
+import { FormField } from '../Common/Form';
 
 /** Text that the keyboard must leave as typed. Its Enter key moves to the field named `next`, or else submits. */
 function VerbatimField({ form, next, ...props }) {

@@ -1,8 +1,8 @@
 import { profileSchema } from '@golf-community/rules/schemas/account';
-import useSaveProfile from '../../hooks/useSaveProfile';
-import useSchemaForm from '../../hooks/useSchemaForm';
-import useSession from '../../hooks/useSession';
-import styles from '../../styles/entrance.styles';
+import useSaveProfile from '../../hooks/Account/useSaveProfile';
+import useSession from '../../hooks/Account/useSession';
+import useSchemaForm from '../../hooks/Common/useSchemaForm';
+import styles from '../../styles/Account/entrance.styles';
 import { Button, Page, Stack, Text } from '../Common';
 import ProfileFields from './ProfileFields';
 

@@ -1,5 +1,5 @@
 import { Notice, Stack } from '../Common';
-import { CountryField, CourseField, FormField } from '../Form';
+import { CountryField, CourseField, FormField } from '../Common/Form';
 
 export default function ProfileFields({ form, refusal }) {
   return (

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import useProviderSignIn from '../../hooks/useProviderSignIn';
-import useSignInMethods from '../../hooks/useSignInMethods';
-import styles from '../../styles/entrance.styles';
+import useProviderSignIn from '../../hooks/Account/useProviderSignIn';
+import useSignInMethods from '../../hooks/Account/useSignInMethods';
+import styles from '../../styles/Account/entrance.styles';
 import { Button, Notice, Row, Stack, Text } from '../Common';
 
 /** Draws nothing unless the operator has set up a provider. */

@@ -1,5 +1,5 @@
-import useSaveProfile from '../../hooks/useSaveProfile';
-import useSession from '../../hooks/useSession';
+import useSaveProfile from '../../hooks/Account/useSaveProfile';
+import useSession from '../../hooks/Account/useSession';
 import { Card, SwitchRow } from '../Common';
 
 /** Moves at once, and moves back if the server does not get the change. */

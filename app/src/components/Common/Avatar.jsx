@@ -1,7 +1,7 @@
 import { Image, StyleSheet, View } from 'react-native';
-import { mediaUri } from '../../helpers/mediaUrl.helper';
-import { asPicture } from '../../helpers/spoken.helper';
-import styles from '../../styles/surfaces.styles';
+import { mediaUri } from '../../helpers/Common/mediaUrl.helper';
+import { asPicture } from '../../helpers/Common/spoken.helper';
+import styles from '../../styles/Common/surfaces.styles';
 import { tints } from '../../theme';
 import Text from './Text';
 

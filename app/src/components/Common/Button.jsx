@@ -1,5 +1,5 @@
 import { ActivityIndicator } from 'react-native';
-import styles from '../../styles/controls.styles';
+import styles from '../../styles/Common/controls.styles';
 import { colors } from '../../theme';
 import Icon from './Icon';
 import Tappable from './Tappable';

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { haptics } from '../../helpers/touch.helper';
-import styles from '../../styles/controls.styles';
+import { haptics } from '../../helpers/Device/touch.helper';
+import styles from '../../styles/Common/controls.styles';
 import Icon from './Icon';
 import Tappable from './Tappable';
 import Text from './Text';

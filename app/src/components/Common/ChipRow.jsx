@@ -1,6 +1,6 @@
 import { ScrollView, View } from 'react-native';
-import styles from '../../styles/controls.styles';
-import layout from '../../styles/layout.styles';
+import styles from '../../styles/Common/controls.styles';
+import layout from '../../styles/Common/layout.styles';
 
 /** Chips that wrap or, with `scroll`, run sideways out to the page's edges. */
 export default function ChipRow({ scroll, ...props }) {

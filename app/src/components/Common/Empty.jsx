@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import styles from '../../styles/states.styles';
+import styles from '../../styles/Common/states.styles';
 import Button from './Button';
 import IconDisc from './IconDisc';
 import Text from './Text';

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import styles from '../../styles/controls.styles';
+import styles from '../../styles/Common/controls.styles';
 import Icon from './Icon';
 import Tappable from './Tappable';
 import Text from './Text';

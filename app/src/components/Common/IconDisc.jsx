@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import styles from '../../styles/surfaces.styles';
+import styles from '../../styles/Common/surfaces.styles';
 import { tints } from '../../theme';
 import Icon from './Icon';
 

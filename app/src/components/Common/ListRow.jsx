@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import layout from '../../styles/layout.styles';
-import styles from '../../styles/surfaces.styles';
+import layout from '../../styles/Common/layout.styles';
+import styles from '../../styles/Common/surfaces.styles';
 import Icon from './Icon';
 import IconDisc from './IconDisc';
 import Tappable from './Tappable';

@@ -1,4 +1,4 @@
-import styles from '../../styles/surfaces.styles';
+import styles from '../../styles/Common/surfaces.styles';
 import { tints } from '../../theme';
 import Icon from './Icon';
 import Row from './Row';

@@ -1,5 +1,5 @@
-import PushedHeader from '../Shell/PushedHeader';
 import PageFrame from './PageFrame';
+import PushedHeader from './Shell/PushedHeader';
 
 /** The frame of every screen that is pushed over the tabs. */
 export default function Page({ title, subtitle, action, closes, onBack, ...frame }) {

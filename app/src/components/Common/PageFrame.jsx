@@ -3,11 +3,11 @@ import { StatusBar } from 'expo-status-bar';
 import { useSyncExternalStore } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { openSheets } from '../../helpers/toast.helper';
-import usePullToRefresh from '../../hooks/usePullToRefresh';
-import layout from '../../styles/layout.styles';
-import styles from '../../styles/page.styles';
-import NoSignalStrip from '../Shell/NoSignalStrip';
+import { openSheets } from '../../helpers/Common/toast.helper';
+import usePullToRefresh from '../../hooks/Common/usePullToRefresh';
+import layout from '../../styles/Common/layout.styles';
+import styles from '../../styles/Common/page.styles';
+import NoSignalStrip from './Shell/NoSignalStrip';
 import Toast from './Toast';
 
 /** What a tab's page and a pushed page share. Screens use `Page` or `TabPage`. */

@@ -1,7 +1,7 @@
 import { ActivityIndicator, FlatList, RefreshControl } from 'react-native';
-import usePullToRefresh from '../../hooks/usePullToRefresh';
-import useRefreshOnReturn from '../../hooks/useRefreshOnReturn';
-import styles from '../../styles/states.styles';
+import usePullToRefresh from '../../hooks/Common/usePullToRefresh';
+import useRefreshOnReturn from '../../hooks/Common/useRefreshOnReturn';
+import styles from '../../styles/Common/states.styles';
 import { colors } from '../../theme';
 import Button from './Button';
 import QueryState from './QueryState';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { FlatList } from 'react-native';
-import { matchesTyped } from '../../helpers/textSearch.helper';
+import { matchesTyped } from '../../helpers/Common/textSearch.helper';
 import Empty from './Empty';
 import OptionRow from './OptionRow';
 import SearchBox from './SearchBox';

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import layout from '../../styles/layout.styles';
+import layout from '../../styles/Common/layout.styles';
 import { space } from '../../theme';
 
 export default function Row({ gap = 'sm', wrap, spread, fill, style, ...props }) {

@@ -1,6 +1,6 @@
 import { Children, Fragment } from 'react';
 import { Divider } from 'react-native-paper';
-import Card from './Card';
+import Card from './Panel';
 
 /** Rows in one card, with a hairline between each two. */
 export default function RowGroup({ children }) {

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
-import styles from '../../styles/fields.styles';
+import styles from '../../styles/Common/fields.styles';
 import { colors } from '../../theme';
 import Icon from './Icon';
 import IconButton from './IconButton';

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import { Animated, Platform, View } from 'react-native';
-import useReducedMotion from '../../hooks/useReducedMotion';
-import styles from '../../styles/states.styles';
-import Card from './Card';
+import useReducedMotion from '../../hooks/Common/useReducedMotion';
+import styles from '../../styles/Common/states.styles';
+import Card from './Panel';
 
 // Most answers come sooner, and animating meanwhile would only slow their drawing.
 const STILL_MS = 600;

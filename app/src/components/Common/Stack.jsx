@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import layout from '../../styles/layout.styles';
+import layout from '../../styles/Common/layout.styles';
 import { space } from '../../theme';
 
 export default function Stack({ gap = 'md', fill, style, ...props }) {

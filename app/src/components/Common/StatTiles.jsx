@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import styles from '../../styles/surfaces.styles';
-import Card from './Card';
+import styles from '../../styles/Common/surfaces.styles';
+import Card from './Panel';
 import Text from './Text';
 
 /** Each stat is `{ label, value, hint? }`. */

@@ -1,5 +1,5 @@
-import { haptics } from '../../helpers/touch.helper';
-import styles from '../../styles/controls.styles';
+import { haptics } from '../../helpers/Device/touch.helper';
+import styles from '../../styles/Common/controls.styles';
 import ControlLabel from './ControlLabel';
 import IconButton from './IconButton';
 import Row from './Row';

@@ -1,6 +1,6 @@
 import { Pressable } from 'react-native';
 import { Switch } from 'react-native-paper';
-import styles from '../../styles/controls.styles';
+import styles from '../../styles/Common/controls.styles';
 import { colors } from '../../theme';
 import ControlLabel from './ControlLabel';
 import Row from './Row';

@@ -1,5 +1,5 @@
-import TabHeader from '../Shell/TabHeader';
 import PageFrame from './PageFrame';
+import TabHeader from './Shell/TabHeader';
 
 /** The frame of a tab's first screen. */
 export default function TabPage({ title, ...frame }) {

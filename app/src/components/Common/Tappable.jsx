@@ -1,6 +1,6 @@
 import { Pressable } from 'react-native';
-import { isSecondTap } from '../../helpers/doubleTap.helper';
-import layout from '../../styles/layout.styles';
+import { isSecondTap } from '../../helpers/Device/doubleTap.helper';
+import layout from '../../styles/Common/layout.styles';
 
 /**
  * The base of everything that can be pressed: a role, a label, and pressed and disabled looks. Unless it is `repeatable`

@@ -1,6 +1,6 @@
 import { Children } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import layout from '../../styles/layout.styles';
+import layout from '../../styles/Common/layout.styles';
 import Row from './Row';
 import Stack from './Stack';
 

@@ -1,8 +1,8 @@
 import { useSyncExternalStore } from 'react';
 import { View } from 'react-native';
-import { hideToast, toastStore } from '../../helpers/toast.helper';
-import layout from '../../styles/layout.styles';
-import styles from '../../styles/overlays.styles';
+import { hideToast, toastStore } from '../../helpers/Common/toast.helper';
+import layout from '../../styles/Common/layout.styles';
+import styles from '../../styles/Common/overlays.styles';
 import Tappable from './Tappable';
 import Text from './Text';
 

@@ -1,7 +1,7 @@
 export { default as Avatar } from './Avatar';
 export { default as Badge, SampleBadge } from './Badge';
 export { default as Button } from './Button';
-export { default as Card } from './Card';
+export { default as Card } from './Panel';
 export { default as Chip } from './Chip';
 export { default as ChipChoice } from './ChipChoice';
 export { default as ChipRow } from './ChipRow';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { courseLinks } from '../../helpers/courseLinks.helper';
+import { courseLinks } from '../../helpers/Courses/courseLinks.helper';
 import { Button, Row } from '../Common';
 
 export default function CourseActions({ course }) {

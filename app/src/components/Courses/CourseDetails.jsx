@@ -1,5 +1,5 @@
-import { courseLinks } from '../../helpers/courseLinks.helper';
-import styles from '../../styles/coursePage.styles';
+import { courseLinks } from '../../helpers/Courses/courseLinks.helper';
+import styles from '../../styles/Courses/coursePage.styles';
 import { ListRow, RowGroup, Section, Text } from '../Common';
 
 const capitalised = (text) => text && text[0].toUpperCase() + text.slice(1);

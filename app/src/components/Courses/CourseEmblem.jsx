@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import styles from '../../styles/directory.styles';
+import styles from '../../styles/Courses/directory.styles';
 import { landscapes } from '../../theme';
 
 /** Decoration that stays the same for a course. It is no picture of the place. */

@@ -1,10 +1,10 @@
-import { totalOf } from '@golf-community/rules/printedCard';
+import { totalOf } from '@golf-community/rules/courses/scorecard';
 import { View } from 'react-native';
-import { grouped, placeOf } from '../../helpers/courseText.helper';
-import useLengthUnit from '../../hooks/useLengthUnit';
-import styles from '../../styles/coursePage.styles';
+import { grouped, placeOf } from '../../helpers/Courses/courseText.helper';
+import useLengthUnit from '../../hooks/Courses/useLengthUnit';
+import styles from '../../styles/Courses/coursePage.styles';
 import { Badge, Card, Row, SampleBadge, Stack, Text } from '../Common';
-import AverageRating from './AverageRating';
+import AverageRating from './Reviews/AverageRating';
 
 const TALLEST_BAR = 56;
 

@@ -1,4 +1,4 @@
-import { openSettings } from '../../helpers/phoneSettings.helper';
+import { openSettings } from '../../helpers/Device/phoneSettings.helper';
 import { Button, Notice, Row } from '../Common';
 
 /** Says why there is no position. `outcome` finishes the sentence with what the golfer gets instead. */

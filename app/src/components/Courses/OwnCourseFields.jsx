@@ -1,4 +1,4 @@
-import { CountryField, FormField } from '../Form';
+import { CountryField, FormField } from '../Common/Form';
 
 export default function OwnCourseFields({ form }) {
   return (

@@ -1,5 +1,5 @@
 import { LENGTH_UNITS } from '../../constants/courses.constants';
-import useLengthUnit from '../../hooks/useLengthUnit';
+import useLengthUnit from '../../hooks/Courses/useLengthUnit';
 import { Segments } from '../Common';
 
 export default function UnitSwitch() {

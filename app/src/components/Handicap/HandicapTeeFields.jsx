@@ -1,14 +1,14 @@
-import { isRated } from '@golf-community/rules/tees';
+import { isRated } from '@golf-community/rules/courses/tees';
 import { useState } from 'react';
-import { dotted, ratingText, teeTitle } from '../../helpers/courseText.helper';
-import useOwnCards from '../../hooks/useOwnCards';
+import { dotted, ratingText, teeTitle } from '../../helpers/Courses/courseText.helper';
+import useOwnCards from '../../hooks/Courses/useOwnCards';
 import { Button, Notice, QueryState } from '../Common';
-import NoCardYet from '../Courses/NoCardYet';
-import RatingSheet from '../Courses/RatingSheet';
-import TeeCardSheet from '../Courses/TeeCardSheet';
-import TeeChoice from '../Courses/TeeChoice';
-import { ChoiceField } from '../Form';
-import CourseChooser from '../NewRound/CourseChooser';
+import { ChoiceField } from '../Common/Form';
+import NoCardYet from '../Courses/Scorecard/NoScorecardYet';
+import RatingSheet from '../Courses/Scorecard/RatingSheet';
+import TeeCardSheet from '../Courses/Scorecard/ScorecardSheet';
+import TeeChoice from '../Courses/Scorecard/TeeChoice';
+import CourseChooser from '../Rounds/Setup/CourseChooser';
 
 /** Chooses `useHandicapTee`'s course and tee, and asks for whatever that tee lacks. */
 export default function HandicapTeeFields({ choice }) {

@@ -1,4 +1,4 @@
-import styles from '../../styles/handicap.styles';
+import styles from '../../styles/Handicap/handicap.styles';
 import { Card, Row, Section, Text } from '../Common';
 
 const HEADINGS = ['Hole', 'Par', 'SI', 'Cap', 'Score', 'Counts'];

@@ -1,8 +1,8 @@
-import { formatHandicap } from '@golf-community/rules/format';
-import { ROUNDS_FOR_AN_INDEX } from '@golf-community/rules/handicap';
+import { formatHandicap } from '@golf-community/rules/common/format';
+import { ROUNDS_FOR_AN_INDEX } from '@golf-community/rules/handicap/handicap';
 import { View } from 'react-native';
-import { indexMove, indexSource, roundsToGo } from '../../helpers/handicapText.helper';
-import styles from '../../styles/handicap.styles';
+import { indexMove, indexSource, roundsToGo } from '../../helpers/Handicap/handicapText.helper';
+import styles from '../../styles/Handicap/handicap.styles';
 import { Card, Row, Stack, Text } from '../Common';
 
 export default function IndexHero({ record }) {

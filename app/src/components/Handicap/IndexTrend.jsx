@@ -1,12 +1,12 @@
-import { formatHandicap } from '@golf-community/rules/format';
+import { formatHandicap } from '@golf-community/rules/common/format';
 import dayjs from 'dayjs';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { LineChart } from 'react-native-chart-kit/v2';
 import { TREND_RANGES } from '../../constants/handicap.constants';
-import { formatDate } from '../../helpers/calendar.helper';
-import { indexAxis, trendWithin } from '../../helpers/trend.helper';
-import styles, { CHART_HEIGHT, chartTheme } from '../../styles/handicap.styles';
+import { formatDate } from '../../helpers/Common/calendar.helper';
+import { indexAxis, trendWithin } from '../../helpers/Handicap/trend.helper';
+import styles, { CHART_HEIGHT, chartTheme } from '../../styles/Handicap/handicap.styles';
 import { Card, Segments, Text } from '../Common';
 
 const MOST_DOTS = 30;

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import useRoundsExport from '../../hooks/useRoundsExport';
+import useRoundsExport from '../../hooks/Handicap/useRoundsExport';
 import { ListRow, RowGroup, Section } from '../Common';
 
 export default function OldCards() {

@@ -1,7 +1,7 @@
-import { formatHandicap, formatStrokes, formatToPar } from '@golf-community/rules/format';
-import { nextRoundOutlook, scoreDifferential } from '@golf-community/rules/handicap';
-import { formatDifferential } from '../../helpers/handicapText.helper';
-import styles from '../../styles/handicap.styles';
+import { formatHandicap, formatStrokes, formatToPar } from '@golf-community/rules/common/format';
+import { nextRoundOutlook, scoreDifferential } from '@golf-community/rules/handicap/handicap';
+import { formatDifferential } from '../../helpers/Handicap/handicapText.helper';
+import styles from '../../styles/Handicap/handicap.styles';
 import { Card, ListRow, RowGroup, Section, Text } from '../Common';
 
 const STROKES_BETTER = [0, 2, 4, 6];

@@ -1,5 +1,5 @@
-import { counted } from '../../helpers/cardText.helper';
-import useOutbox from '../../hooks/useOutbox';
+import { counted } from '../../helpers/Scoring/cardText.helper';
+import useOutbox from '../../hooks/Scoring/useOutbox';
 import { Notice } from '../Common';
 
 export default function QueuedSubmits() {

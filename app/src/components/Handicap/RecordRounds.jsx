@@ -1,10 +1,10 @@
-import { ROUNDS_IN_RECORD } from '@golf-community/rules/handicap';
+import { ROUNDS_IN_RECORD } from '@golf-community/rules/handicap/handicap';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { formatDate } from '../../helpers/calendar.helper';
-import { dotted } from '../../helpers/courseText.helper';
-import { formatDifferential } from '../../helpers/handicapText.helper';
-import styles from '../../styles/handicap.styles';
+import { formatDate } from '../../helpers/Common/calendar.helper';
+import { dotted } from '../../helpers/Courses/courseText.helper';
+import { formatDifferential } from '../../helpers/Handicap/handicapText.helper';
+import styles from '../../styles/Handicap/handicap.styles';
 import { ListRow, RowGroup, Section, Text } from '../Common';
 
 export default function RecordRounds({ rounds }) {

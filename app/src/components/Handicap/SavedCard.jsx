@@ -1,9 +1,9 @@
-import { formatHandicap } from '@golf-community/rules/format';
+import { formatHandicap } from '@golf-community/rules/common/format';
 import { useNavigation } from '@react-navigation/native';
-import { formatDate } from '../../helpers/calendar.helper';
-import { roundsToGo } from '../../helpers/handicapText.helper';
-import useHandicap from '../../hooks/useHandicap';
-import useOutbox from '../../hooks/useOutbox';
+import { formatDate } from '../../helpers/Common/calendar.helper';
+import { roundsToGo } from '../../helpers/Handicap/handicapText.helper';
+import useHandicap from '../../hooks/Handicap/useHandicap';
+import useOutbox from '../../hooks/Scoring/useOutbox';
 import { Button, Notice, Row } from '../Common';
 
 /** What became of the last card, shown above the next. */

@@ -1,4 +1,4 @@
-import { formatHandicap } from '@golf-community/rules/format';
+import { formatHandicap } from '@golf-community/rules/common/format';
 import { WHS_REASONS } from '../../constants/handicap.constants';
 import { Notice, Text } from '../Common';
 

@@ -1,8 +1,8 @@
-import { sum } from '@golf-community/rules/arithmetic';
-import { formatHandicap, formatStrokes } from '@golf-community/rules/format';
-import { STANDARD_SLOPE } from '@golf-community/rules/strokes';
-import { counted } from '../../helpers/cardText.helper';
-import { formatDifferential } from '../../helpers/handicapText.helper';
+import { sum } from '@golf-community/rules/common/arithmetic';
+import { formatHandicap, formatStrokes } from '@golf-community/rules/common/format';
+import { STANDARD_SLOPE } from '@golf-community/rules/handicap/strokes';
+import { formatDifferential } from '../../helpers/Handicap/handicapText.helper';
+import { counted } from '../../helpers/Scoring/cardText.helper';
 import { ListRow, RowGroup, Text } from '../Common';
 
 const Step = ({ figure, ...row }) => (

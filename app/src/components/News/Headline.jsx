@@ -1,6 +1,6 @@
 import { NEWS_CATEGORIES, NEWS_TYPES } from '../../constants/news.constants';
-import { formatAgo } from '../../helpers/calendar.helper';
-import { dotted } from '../../helpers/courseText.helper';
+import { formatAgo } from '../../helpers/Common/calendar.helper';
+import { dotted } from '../../helpers/Courses/courseText.helper';
 import { Badge, Row, SampleBadge, Stack, Text } from '../Common';
 
 export default function Headline({ item, variant }) {

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useVote } from '../../hooks/useNews';
-import useRequireSignIn from '../../hooks/useRequireSignIn';
+import useRequireSignIn from '../../hooks/Account/useRequireSignIn';
+import { useVote } from '../../hooks/News/useNews';
 import { Button, ListRow, RowGroup, Section } from '../Common';
 import Choices from './Choices';
 

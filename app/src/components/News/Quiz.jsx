@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useQuizMarking } from '../../hooks/useNews';
-import useRequireSignIn from '../../hooks/useRequireSignIn';
+import useRequireSignIn from '../../hooks/Account/useRequireSignIn';
+import { useQuizMarking } from '../../hooks/News/useNews';
 import { Button, Card, Empty, Stack, Text } from '../Common';
 import Choices from './Choices';
 

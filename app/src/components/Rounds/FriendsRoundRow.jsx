@@ -1,10 +1,10 @@
-import { formatToPar } from '@golf-community/rules/format';
+import { formatToPar } from '@golf-community/rules/common/format';
 import { useNavigation } from '@react-navigation/native';
-import { formatDay } from '../../helpers/calendar.helper';
-import { dotted } from '../../helpers/courseText.helper';
-import { namesText } from '../../helpers/roundText.helper';
+import { formatDay } from '../../helpers/Common/calendar.helper';
+import { dotted } from '../../helpers/Courses/courseText.helper';
+import { namesText } from '../../helpers/Rounds/roundText.helper';
 import { ListRow } from '../Common';
-import PlayerAvatar from '../Friends/PlayerAvatar';
+import PlayerAvatar from './PlayerAvatar';
 import RowTotal from './RowTotal';
 
 export default function FriendsRoundRow({ round, dated }) {

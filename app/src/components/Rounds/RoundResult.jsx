@@ -1,4 +1,4 @@
-import { formatToPar } from '@golf-community/rules/format';
+import { formatToPar } from '@golf-community/rules/common/format';
 import RowTotal from './RowTotal';
 
 export default function RoundResult({ game, result: { gross, toPar, points } }) {

@@ -1,4 +1,4 @@
-import styles from '../../styles/scoreHome.styles';
+import styles from '../../styles/Rounds/scoreHome.styles';
 import { Stack, Text } from '../Common';
 
 export default function RowTotal({ figure, note }) {

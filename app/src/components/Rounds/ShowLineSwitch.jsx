@@ -1,6 +1,6 @@
-import { lineOf } from '@golf-community/rules/roundRights';
-import useRoundAction from '../../hooks/useRoundAction';
-import useSession from '../../hooks/useSession';
+import { lineOf } from '@golf-community/rules/round/roundRights';
+import useSession from '../../hooks/Account/useSession';
+import useRoundAction from '../../hooks/Scoring/useRoundAction';
 import { Card, SwitchRow } from '../Common';
 
 /** Whether the golfer's own line in this round is shown. Draws nothing where no friend could see it anyway. */

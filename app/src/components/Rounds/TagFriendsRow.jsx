@@ -1,9 +1,9 @@
-import { MAX_TAGS } from '@golf-community/rules/notifications';
+import { MAX_TAGS } from '@golf-community/rules/common/notifications';
 import { useState } from 'react';
-import { namesText } from '../../helpers/roundText.helper';
-import useFriends from '../../hooks/useFriends';
+import { namesText } from '../../helpers/Rounds/roundText.helper';
+import useFriends from '../../hooks/Circle/useFriends';
+import FriendChecklist from '../Circle/Friends/FriendChecklist';
 import { Button, ListRow, RowGroup, Sheet } from '../Common';
-import FriendChecklist from '../Friends/FriendChecklist';
 
 const WHAT_TAGGING_DOES = 'They are told, and can open this round even if it is private.';
 

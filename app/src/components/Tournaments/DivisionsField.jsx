@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
 import { Segments } from '../Common';
-import { Field, FormField } from '../Form';
-import HandicapField from '../Friends/HandicapField';
+import { Field, FormField } from '../Common/Form';
+import HandicapField from '../Handicap/HandicapField';
 
 const USUAL_LIMITS = [[], ['18'], ['12', '24'], ['9', '18', '28']];
 const COUNTS = USUAL_LIMITS.map(({ length }) => ({ value: length, label: length === 0 ? 'None' : String(length + 1) }));

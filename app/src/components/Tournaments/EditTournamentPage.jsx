@@ -1,13 +1,13 @@
-import { refreshedTees } from '@golf-community/rules/eventTees';
-import { formatHandicap } from '@golf-community/rules/format';
+import { formatHandicap } from '@golf-community/rules/common/format';
 import { tournamentFormSchema } from '@golf-community/rules/schemas/tournament';
+import { refreshedTees } from '@golf-community/rules/tournaments/eventTees';
 import { useNavigation } from '@react-navigation/native';
-import { confirm } from '../../helpers/confirm.helper';
-import { showToast } from '../../helpers/toast.helper';
-import useCourse from '../../hooks/useCourse';
-import useDiscardWarning from '../../hooks/useDiscardWarning';
-import useSchemaForm from '../../hooks/useSchemaForm';
-import useTournamentWrite from '../../hooks/useTournamentWrite';
+import { showToast } from '../../helpers/Common/toast.helper';
+import { confirm } from '../../helpers/Device/confirm.helper';
+import useDiscardWarning from '../../hooks/Common/useDiscardWarning';
+import useSchemaForm from '../../hooks/Common/useSchemaForm';
+import useCourse from '../../hooks/Courses/useCourse';
+import useTournamentWrite from '../../hooks/Tournaments/useTournamentWrite';
 import { Button, ListRow, Page, RowGroup } from '../Common';
 import TournamentFields from './TournamentFields';
 

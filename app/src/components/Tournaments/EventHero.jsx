@@ -1,9 +1,9 @@
-import { eventTee } from '@golf-community/rules/tournament';
+import { eventTee } from '@golf-community/rules/tournaments/tournament';
 import { EVENT_BADGES } from '../../constants/tournaments.constants';
-import { dotted, teeTitle } from '../../helpers/courseText.helper';
-import { shareText } from '../../helpers/shareText.helper';
-import { eventFacts, invitation } from '../../helpers/tournament.helper';
-import styles from '../../styles/leaderboard.styles';
+import { dotted, teeTitle } from '../../helpers/Courses/courseText.helper';
+import { shareText } from '../../helpers/Device/shareText.helper';
+import { eventFacts, invitation } from '../../helpers/Tournaments/tournament.helper';
+import styles from '../../styles/Tournaments/leaderboard.styles';
 import { Badge, Button, Card, Row, Stack, Text } from '../Common';
 
 export default function EventHero({ event }) {

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { counted } from '../../helpers/cardText.helper';
-import { withoutFlight } from '../../helpers/tournament.helper';
+import { counted } from '../../helpers/Scoring/cardText.helper';
+import { withoutFlight } from '../../helpers/Tournaments/tournament.helper';
 import { ListRow, RowGroup } from '../Common';
 
 export default function EventLinks({ event, isOrganiser }) {

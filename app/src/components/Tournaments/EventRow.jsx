@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { EVENT_BADGES } from '../../constants/tournaments.constants';
-import { counted } from '../../helpers/cardText.helper';
-import { dotted } from '../../helpers/courseText.helper';
-import { eventFacts } from '../../helpers/tournament.helper';
+import { dotted } from '../../helpers/Courses/courseText.helper';
+import { counted } from '../../helpers/Scoring/cardText.helper';
+import { eventFacts } from '../../helpers/Tournaments/tournament.helper';
 import { Badge, Card, Row, Text } from '../Common';
 
 export default function EventRow({ event }) {

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { counted } from '../../helpers/cardText.helper';
-import useTournamentView from '../../hooks/useTournamentView';
+import { counted } from '../../helpers/Scoring/cardText.helper';
+import useTournamentView from '../../hooks/Tournaments/useTournamentView';
 import { Button, Notice } from '../Common';
 
 /** Tells the organiser of clashes and held scores wherever they are. Draws nothing when there are none. */

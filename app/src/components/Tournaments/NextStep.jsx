@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { awaitsItsDay, confirmIfEarly } from '../../helpers/earlyStart.helper';
-import useOwnFlight from '../../hooks/useOwnFlight';
-import useScoreFlight from '../../hooks/useScoreFlight';
+import { awaitsItsDay, confirmIfEarly } from '../../helpers/Tournaments/earlyStart.helper';
+import useOwnFlight from '../../hooks/Tournaments/useOwnFlight';
+import useScoreFlight from '../../hooks/Tournaments/useScoreFlight';
 import { Button } from '../Common';
-import NewFlightSheet from './NewFlightSheet';
+import NewFlightSheet from './Flights/NewFlightSheet';
 
 /** The one thing that this golfer most likely came to do. */
 export default function NextStep({ event, isOrganiser }) {

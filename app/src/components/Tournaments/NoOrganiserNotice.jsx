@@ -1,5 +1,5 @@
-import { confirm } from '../../helpers/confirm.helper';
-import useTournamentWrite from '../../hooks/useTournamentWrite';
+import { confirm } from '../../helpers/Device/confirm.helper';
+import useTournamentWrite from '../../hooks/Tournaments/useTournamentWrite';
 import { Button, Notice } from '../Common';
 
 export default function NoOrganiserNotice({ event }) {

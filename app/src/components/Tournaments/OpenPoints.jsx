@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { counted, strokesEntered } from '../../helpers/cardText.helper';
+import { counted, strokesEntered } from '../../helpers/Scoring/cardText.helper';
 import { Empty, ListRow, RowGroup, Section } from '../Common';
 
 function disputeText({ counted: current, held }) {

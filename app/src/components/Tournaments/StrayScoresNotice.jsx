@@ -1,7 +1,7 @@
-import { strokesEntered } from '../../helpers/cardText.helper';
-import { confirm } from '../../helpers/confirm.helper';
-import useTournamentView from '../../hooks/useTournamentView';
-import useTournamentWrite from '../../hooks/useTournamentWrite';
+import { confirm } from '../../helpers/Device/confirm.helper';
+import { strokesEntered } from '../../helpers/Scoring/cardText.helper';
+import useTournamentView from '../../hooks/Tournaments/useTournamentView';
+import useTournamentWrite from '../../hooks/Tournaments/useTournamentWrite';
 import { Button, Notice } from '../Common';
 
 const holeText = ({ number, held }) => `${held.map(strokesEntered).join(' or ')} on hole ${number}`;

@@ -1,11 +1,11 @@
-import { lacksStrokeIndexes, mayRate, teesInUse } from '@golf-community/rules/eventTees';
-import { isRated } from '@golf-community/rules/tees';
+import { isRated } from '@golf-community/rules/courses/tees';
+import { lacksStrokeIndexes, mayRate, teesInUse } from '@golf-community/rules/tournaments/eventTees';
 import { useState } from 'react';
-import { ratingText, teeTitle } from '../../helpers/courseText.helper';
-import useTournamentWrite from '../../hooks/useTournamentWrite';
+import { ratingText, teeTitle } from '../../helpers/Courses/courseText.helper';
+import useTournamentWrite from '../../hooks/Tournaments/useTournamentWrite';
 import { ListRow, RowGroup, Section, Text } from '../Common';
-import RatingSheet from '../Courses/RatingSheet';
-import TeeCardSheet from '../Courses/TeeCardSheet';
+import RatingSheet from '../Courses/Scorecard/RatingSheet';
+import TeeCardSheet from '../Courses/Scorecard/ScorecardSheet';
 
 const gapsIn = (event, tee) =>
   [

@@ -1,9 +1,9 @@
-import { FORMAT_NAMES } from '@golf-community/rules/tournament';
+import { FORMAT_NAMES } from '@golf-community/rules/tournaments/tournament';
 import { useWatch } from 'react-hook-form';
 import { ALLOWANCES } from '../../constants/rounds.constants';
-import { teeOption } from '../../helpers/tournament.helper';
+import { teeOption } from '../../helpers/Tournaments/tournament.helper';
 import { Notice, Segments } from '../Common';
-import { DateField, Field, FormField, PickerField } from '../Form';
+import { DateField, Field, FormField, PickerField } from '../Common/Form';
 import DivisionsField from './DivisionsField';
 
 const FORMATS = Object.entries(FORMAT_NAMES).map(([value, label]) => ({ value, label }));

@@ -1,10 +1,10 @@
-import { hasStrokeIndexes, layoutsFor, teeAsPlayed } from '@golf-community/rules/tees';
+import { hasStrokeIndexes, layoutsFor, teeAsPlayed } from '@golf-community/rules/courses/tees';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
-import { layoutOptions } from '../../helpers/courseText.helper';
+import { layoutOptions } from '../../helpers/Courses/courseText.helper';
 import { Button, Failure, Notice } from '../Common';
-import { CourseField, FormField, PickerField } from '../Form';
+import { CourseField, FormField, PickerField } from '../Common/Form';
 
 /** The course and its holes. Choosing a course chooses its first tee. `course` is the query for the chosen one. */
 export default function VenueFields({ form, course }) {

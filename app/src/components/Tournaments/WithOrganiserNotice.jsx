@@ -1,6 +1,6 @@
-import { namedHoles } from '@golf-community/rules/format';
-import { isClosedTo, takesPart } from '@golf-community/rules/roundRights';
-import useSession from '../../hooks/useSession';
+import { namedHoles } from '@golf-community/rules/common/format';
+import { isClosedTo, takesPart } from '@golf-community/rules/round/roundRights';
+import useSession from '../../hooks/Account/useSession';
 import { Notice } from '../Common';
 
 /** One notice for all that is held for these players after the finish, since their flight can do nothing about it. */

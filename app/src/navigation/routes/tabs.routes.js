@@ -12,7 +12,7 @@ export default [
     path: 'score',
     icon: 'flag-variant',
     reason: 'to keep score',
-    upFront: () => require('../../screens/Score/ScoreScreen'),
+    upFront: () => require('../../screens/Rounds/ScoreScreen'),
   },
   { name: 'Circle', path: 'circle', icon: 'account-group', reason: 'to join your friends' },
   { name: 'News', path: 'news', icon: 'newspaper-variant', guests: true },

@@ -1,11 +1,11 @@
 import { profileSchema } from '@golf-community/rules/schemas/account';
 import ProfileFields from '../../components/Account/ProfileFields';
 import { Button, Page } from '../../components/Common';
-import { showToast } from '../../helpers/toast.helper';
-import useDiscardWarning from '../../hooks/useDiscardWarning';
-import useSaveProfile from '../../hooks/useSaveProfile';
-import useSchemaForm from '../../hooks/useSchemaForm';
-import useSession from '../../hooks/useSession';
+import { showToast } from '../../helpers/Common/toast.helper';
+import useSaveProfile from '../../hooks/Account/useSaveProfile';
+import useSession from '../../hooks/Account/useSession';
+import useDiscardWarning from '../../hooks/Common/useDiscardWarning';
+import useSchemaForm from '../../hooks/Common/useSchemaForm';
 
 export default function EditProfileScreen({ navigation }) {
   const { displayName, country, homeCourseId } = useSession().user;

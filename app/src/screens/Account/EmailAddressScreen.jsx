@@ -2,10 +2,10 @@ import { CODE_MINUTES } from '@golf-community/rules/schemas/account';
 import { useState } from 'react';
 import { CodeField, EmailField, PasswordField } from '../../components/Account/CredentialFields';
 import { Badge, Button, Card, Notice, Page, Sheet, Text } from '../../components/Common';
-import { confirmDiscard } from '../../hooks/useDiscardWarning';
-import { useAddressChange, useAddressConfirmation, useConfirmationCode } from '../../hooks/useEmailAddress';
-import useSession from '../../hooks/useSession';
-import useUnconfirmedAddress from '../../hooks/useUnconfirmedAddress';
+import { useAddressChange, useAddressConfirmation, useConfirmationCode } from '../../hooks/Account/useEmailAddress';
+import useSession from '../../hooks/Account/useSession';
+import useUnconfirmedAddress from '../../hooks/Account/useUnconfirmedAddress';
+import { confirmDiscard } from '../../hooks/Common/useDiscardWarning';
 
 function CodeEntry() {
   const { form, submit, isSaving, refusal } = useAddressConfirmation();

@@ -1,6 +1,6 @@
-import { NOTIFICATION_TOPICS } from '@golf-community/rules/notifications';
+import { NOTIFICATION_TOPICS } from '@golf-community/rules/common/notifications';
 import { Card, Page, QueryState, SwitchRow, Text } from '../../components/Common';
-import { useNotificationSettings, useNotificationTopic } from '../../hooks/useNotificationSettings';
+import { useNotificationSettings, useNotificationTopic } from '../../hooks/Account/useNotificationSettings';
 
 function TopicSwitch({ topic, muted }) {
   return <SwitchRow {...NOTIFICATION_TOPICS[topic]} {...useNotificationTopic(topic, muted)} />;

@@ -1,11 +1,11 @@
-import { formatHandicap } from '@golf-community/rules/format';
-import NameCard from '../../components/Account/NameCard';
+import { formatHandicap } from '@golf-community/rules/common/format';
+import NameCard from '../../components/Account/NamePanel';
 import ShowRoundsSwitch from '../../components/Account/ShowRoundsSwitch';
 import { Button, ListRow, Page, RowGroup } from '../../components/Common';
-import useDeleteAccount from '../../hooks/useDeleteAccount';
-import useSession from '../../hooks/useSession';
-import useSignOut from '../../hooks/useSignOut';
-import useUnconfirmedAddress from '../../hooks/useUnconfirmedAddress';
+import useDeleteAccount from '../../hooks/Account/useDeleteAccount';
+import useSession from '../../hooks/Account/useSession';
+import useSignOut from '../../hooks/Account/useSignOut';
+import useUnconfirmedAddress from '../../hooks/Account/useUnconfirmedAddress';
 
 export default function ProfileScreen({ navigation }) {
   const { user } = useSession();

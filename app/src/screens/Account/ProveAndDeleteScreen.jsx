@@ -1,10 +1,10 @@
 import { passwordProofSchema } from '@golf-community/rules/schemas/account';
 import { PasswordField } from '../../components/Account/CredentialFields';
 import { Button, Notice, Page, QueryState, Text } from '../../components/Common';
-import useDeleteAccount from '../../hooks/useDeleteAccount';
-import useSchemaForm from '../../hooks/useSchemaForm';
-import useSession from '../../hooks/useSession';
-import useSignInMethods from '../../hooks/useSignInMethods';
+import useDeleteAccount from '../../hooks/Account/useDeleteAccount';
+import useSession from '../../hooks/Account/useSession';
+import useSignInMethods from '../../hooks/Account/useSignInMethods';
+import useSchemaForm from '../../hooks/Common/useSchemaForm';
 
 function PasswordProof({ deletion }) {
   const form = useSchemaForm(passwordProofSchema, { password: '' });

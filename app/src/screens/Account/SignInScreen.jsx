@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import CredentialsPage from '../../components/Account/CredentialsPage';
 import FirstProfilePage from '../../components/Account/FirstProfilePage';
-import useSession from '../../hooks/useSession';
+import useSession from '../../hooks/Account/useSession';
 
 /** Opens over whatever the golfer was doing, and closes back onto it. */
 export default function SignInScreen({ navigation, route }) {

@@ -1,6 +1,6 @@
+import GolferRow from '../../components/Circle/Friends/GolferRow';
 import { Button, Card, Empty, Page, PagedList } from '../../components/Common';
-import GolferRow from '../../components/Friends/GolferRow';
-import { useBlocked, useUnblock } from '../../hooks/useModeration';
+import { useBlocked, useUnblock } from '../../hooks/Circle/useModeration';
 
 function BlockedRow({ golfer }) {
   const unblock = useUnblock(golfer);

@@ -1,6 +1,6 @@
+import CircleLinks from '../../components/Circle/Posts/CircleLinks';
+import PostList from '../../components/Circle/Posts/PostList';
 import { Button, Empty, TabPage } from '../../components/Common';
-import CircleLinks from '../../components/Feed/CircleLinks';
-import PostList from '../../components/Feed/PostList';
 
 export default function CircleScreen({ navigation }) {
   return (

@@ -1,13 +1,13 @@
+import AchievementField from '../../components/Circle/Posts/AchievementField';
+import MediaField from '../../components/Circle/Posts/MediaField';
+import RoundField from '../../components/Circle/Posts/RoundField';
+import TagsField from '../../components/Circle/Posts/TagsField';
 import { Button, Notice, Page, Stack } from '../../components/Common';
-import AchievementField from '../../components/Compose/AchievementField';
-import MediaField from '../../components/Compose/MediaField';
-import RoundField from '../../components/Compose/RoundField';
-import TagsField from '../../components/Compose/TagsField';
-import { FormField } from '../../components/Form';
-import UploadProgress from '../../components/Media/UploadProgress';
-import useComposer from '../../hooks/useComposer';
-import useGroup from '../../hooks/useGroup';
-import styles from '../../styles/circle.styles';
+import { FormField } from '../../components/Common/Form';
+import UploadProgress from '../../components/Common/Media/UploadProgress';
+import useComposer from '../../hooks/Circle/useComposer';
+import useGroup from '../../hooks/Circle/useGroup';
+import styles from '../../styles/Circle/circle.styles';
 
 export default function ComposeScreen({ route: { params = {} } }) {
   const { form, files, changeFiles, progress, submit, isSending, refusal } = useComposer(params);

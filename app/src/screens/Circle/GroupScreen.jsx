@@ -1,9 +1,9 @@
-import WaitingPage from '../../components/Courses/WaitingPage';
-import JoinPage from '../../components/Groups/JoinPage';
-import MembersPage from '../../components/Groups/MembersPage';
-import { counted } from '../../helpers/cardText.helper';
-import useGroup from '../../hooks/useGroup';
-import useRefreshOnReturn from '../../hooks/useRefreshOnReturn';
+import JoinPage from '../../components/Circle/Groups/JoinPage';
+import MembersPage from '../../components/Circle/Groups/MembersPage';
+import WaitingPage from '../../components/Common/WaitingPage';
+import { counted } from '../../helpers/Scoring/cardText.helper';
+import useGroup from '../../hooks/Circle/useGroup';
+import useRefreshOnReturn from '../../hooks/Common/useRefreshOnReturn';
 
 export default function GroupScreen({ route }) {
   const query = useGroup(route.params.groupId);

@@ -1,7 +1,7 @@
 import { useState } from 'react';
+import GroupRow from '../../components/Circle/Groups/GroupRow';
 import { Button, Empty, Page, PagedList, SearchBox, Segments, Stack } from '../../components/Common';
-import GroupRow from '../../components/Groups/GroupRow';
-import useGroups from '../../hooks/useGroups';
+import useGroups from '../../hooks/Circle/useGroups';
 
 const VIEWS = [
   { value: false, label: 'My groups' },

@@ -1,10 +1,10 @@
 import { groupSchema } from '@golf-community/rules/schemas/circle';
+import GroupFields from '../../components/Circle/Groups/GroupFields';
+import SharingNotice from '../../components/Circle/Groups/SharingNotice';
 import { Button, Page } from '../../components/Common';
-import GroupFields from '../../components/Groups/GroupFields';
-import SharingNotice from '../../components/Groups/SharingNotice';
-import useDiscardWarning from '../../hooks/useDiscardWarning';
-import { useStartGroup } from '../../hooks/useGroupActions';
-import useSchemaForm from '../../hooks/useSchemaForm';
+import { useStartGroup } from '../../hooks/Circle/useGroupActions';
+import useDiscardWarning from '../../hooks/Common/useDiscardWarning';
+import useSchemaForm from '../../hooks/Common/useSchemaForm';
 
 export default function NewGroupScreen({ navigation }) {
   const form = useSchemaForm(groupSchema, { name: '', open: false });

@@ -1,6 +1,6 @@
-import WaitingPage from '../../components/Courses/WaitingPage';
-import Discussion from '../../components/Feed/Discussion';
-import usePost from '../../hooks/usePost';
+import Discussion from '../../components/Circle/Posts/Discussion';
+import WaitingPage from '../../components/Common/WaitingPage';
+import usePost from '../../hooks/Circle/usePost';
 
 export default function PostScreen({ route }) {
   const post = usePost(route.params.postId);

@@ -1,14 +1,14 @@
 import { courseDetailsSchema } from '@golf-community/rules/schemas/course';
 import { Button, Notice, Page } from '../../components/Common';
 import OwnCourseFields from '../../components/Courses/OwnCourseFields';
-import TeeFields from '../../components/Courses/TeeFields';
-import { showToast } from '../../helpers/toast.helper';
-import useDiscardWarning from '../../hooks/useDiscardWarning';
-import useFormSave from '../../hooks/useFormSave';
-import useOwnCards from '../../hooks/useOwnCards';
-import useSchemaForm from '../../hooks/useSchemaForm';
-import useSession from '../../hooks/useSession';
-import useTeeForm from '../../hooks/useTeeForm';
+import TeeFields from '../../components/Courses/Scorecard/TeeFields';
+import { showToast } from '../../helpers/Common/toast.helper';
+import useSession from '../../hooks/Account/useSession';
+import useDiscardWarning from '../../hooks/Common/useDiscardWarning';
+import useFormSave from '../../hooks/Common/useFormSave';
+import useSchemaForm from '../../hooks/Common/useSchemaForm';
+import useOwnCards from '../../hooks/Courses/useOwnCards';
+import useTeeForm from '../../hooks/Courses/useTeeForm';
 
 /** Opens the new course's page, or with `returnTo` goes back to that route with the new `courseId`. */
 export default function AddCourseScreen({ navigation, route }) {

@@ -1,6 +1,6 @@
-import NewTeePage from '../../components/Courses/NewTeePage';
-import WaitingPage from '../../components/Courses/WaitingPage';
-import useCourse from '../../hooks/useCourse';
+import WaitingPage from '../../components/Common/WaitingPage';
+import NewTeePage from '../../components/Courses/Scorecard/NewTeePage';
+import useCourse from '../../hooks/Courses/useCourse';
 
 export default function AddTeeScreen({ route }) {
   const query = useCourse(route.params.courseId);

@@ -3,11 +3,11 @@ import ContactButtons from '../../components/Courses/ContactButtons';
 import CourseActions from '../../components/Courses/CourseActions';
 import CourseDetails from '../../components/Courses/CourseDetails';
 import CourseHero from '../../components/Courses/CourseHero';
-import GuidePreview from '../../components/Courses/GuidePreview';
-import OwnCourseUpkeep from '../../components/Courses/OwnCourseUpkeep';
-import ReviewsPreview from '../../components/Courses/ReviewsPreview';
-import TeeList from '../../components/Courses/TeeList';
-import useCourse from '../../hooks/useCourse';
+import GuidePreview from '../../components/Courses/Guide/GuidePreview';
+import OwnCourseUpkeep from '../../components/Courses/OwnCourseActions';
+import ReviewsPreview from '../../components/Courses/Reviews/ReviewsPreview';
+import TeeList from '../../components/Courses/Scorecard/TeeList';
+import useCourse from '../../hooks/Courses/useCourse';
 
 export default function CourseScreen({ route }) {
   const query = useCourse(route.params.courseId);

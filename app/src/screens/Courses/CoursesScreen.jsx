@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { IconButton, Row, SearchBox, Stack, TabPage } from '../../components/Common';
-import DirectoryFilters from '../../components/Courses/DirectoryFilters';
-import DirectoryList from '../../components/Courses/DirectoryList';
-import LazyDirectoryMap from '../../components/Map/LazyDirectoryMap';
-import useDirectory from '../../hooks/useDirectory';
-import styles from '../../styles/directory.styles';
+import DirectoryFilters from '../../components/Courses/Directory/DirectoryFilters';
+import DirectoryList from '../../components/Courses/Directory/DirectoryList';
+import LazyDirectoryMap from '../../components/Courses/Directory/LazyDirectoryMap';
+import useDirectory from '../../hooks/Courses/useDirectory';
+import styles from '../../styles/Courses/directory.styles';
 
 export default function CoursesScreen() {
   const directory = useDirectory();

@@ -1,6 +1,6 @@
-import Booklet from '../../components/Guide/Booklet';
-import WaitingPage from '../../components/Courses/WaitingPage';
-import useCourse from '../../hooks/useCourse';
+import WaitingPage from '../../components/Common/WaitingPage';
+import Booklet from '../../components/Courses/Guide/Booklet';
+import useCourse from '../../hooks/Courses/useCourse';
 
 export default function HoleGuideScreen({ navigation, route }) {
   const { courseId, number, teeSetId } = route.params;

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { ChipChoice, Empty, Page, PagedList, Stack } from '../../components/Common';
-import RatingHistogram from '../../components/Courses/RatingHistogram';
-import ReviewCard from '../../components/Courses/ReviewCard';
-import WriteReviewButton from '../../components/Courses/WriteReviewButton';
+import RatingHistogram from '../../components/Courses/Reviews/RatingHistogram';
+import ReviewCard from '../../components/Courses/Reviews/ReviewPanel';
+import WriteReviewButton from '../../components/Courses/Reviews/WriteReviewButton';
 import { REVIEW_SORTS } from '../../constants/courses.constants';
-import useCourse from '../../hooks/useCourse';
-import useReviews from '../../hooks/useReviews';
+import useCourse from '../../hooks/Courses/useCourse';
+import useReviews from '../../hooks/Courses/useReviews';
 
 export default function ReviewsScreen({ route }) {
   const { courseId } = route.params;

@@ -1,7 +1,7 @@
 import { Page, QueryState } from '../../components/Common';
-import CourseScorecard from '../../components/Courses/CourseScorecard';
-import NoCardYet from '../../components/Courses/NoCardYet';
-import useCourse from '../../hooks/useCourse';
+import CourseScorecard from '../../components/Courses/Scorecard/CourseScorecard';
+import NoCardYet from '../../components/Courses/Scorecard/NoScorecardYet';
+import useCourse from '../../hooks/Courses/useCourse';
 
 export default function ScorecardScreen({ route }) {
   const { courseId, teeSetId } = route.params;

@@ -1,7 +1,7 @@
-import ReviewEditor from '../../components/Courses/ReviewEditor';
-import WaitingPage from '../../components/Courses/WaitingPage';
-import useCourse from '../../hooks/useCourse';
-import useReviews from '../../hooks/useReviews';
+import WaitingPage from '../../components/Common/WaitingPage';
+import ReviewEditor from '../../components/Courses/Reviews/ReviewEditor';
+import useCourse from '../../hooks/Courses/useCourse';
+import useReviews from '../../hooks/Courses/useReviews';
 
 export default function WriteReviewScreen({ route }) {
   const { courseId } = route.params;

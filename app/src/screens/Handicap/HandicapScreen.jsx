@@ -5,8 +5,8 @@ import OldCards from '../../components/Handicap/OldCards';
 import QueuedSubmits from '../../components/Handicap/QueuedSubmits';
 import RecordRounds from '../../components/Handicap/RecordRounds';
 import UnofficialNote from '../../components/Handicap/UnofficialNote';
-import UnsentNotice from '../../components/Play/UnsentNotice';
-import useHandicap from '../../hooks/useHandicap';
+import UnsentNotice from '../../components/Scoring/UnsentNotice';
+import useHandicap from '../../hooks/Handicap/useHandicap';
 
 export default function HandicapScreen({ navigation }) {
   const handicap = useHandicap();

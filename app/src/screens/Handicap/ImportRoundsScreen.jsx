@@ -1,12 +1,12 @@
 import { useEffect, useRef } from 'react';
 import { Button, Notice, Page, Skeleton } from '../../components/Common';
-import DateQuestion from '../../components/RoundFiles/DateQuestion';
-import FileGuide from '../../components/RoundFiles/FileGuide';
-import ImportPreview from '../../components/RoundFiles/ImportPreview';
-import { Answers, CourseQuestion, PlayerQuestion } from '../../components/RoundFiles/ImportQuestions';
-import { counted } from '../../helpers/cardText.helper';
-import { showToast } from '../../helpers/toast.helper';
-import useRoundsImport from '../../hooks/useRoundsImport';
+import DateQuestion from '../../components/Handicap/Import/DateQuestion';
+import FileGuide from '../../components/Handicap/Import/FileGuide';
+import ImportPreview from '../../components/Handicap/Import/ImportPreview';
+import { Answers, CourseQuestion, PlayerQuestion } from '../../components/Handicap/Import/ImportQuestions';
+import { showToast } from '../../helpers/Common/toast.helper';
+import { counted } from '../../helpers/Scoring/cardText.helper';
+import useRoundsImport from '../../hooks/Handicap/useRoundsImport';
 
 const countAdded = (report) =>
   report?.rows.filter(({ outcome }) => outcome === 'submitted' || outcome === 'kept').length;

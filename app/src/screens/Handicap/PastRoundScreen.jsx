@@ -1,15 +1,15 @@
 import { FIRST_DAY } from '@golf-community/rules/schemas/round';
 import { useEffect, useRef } from 'react';
 import { Button, Empty, Page } from '../../components/Common';
-import { DateField } from '../../components/Form';
+import { DateField } from '../../components/Common/Form';
 import HandicapTeeFields from '../../components/Handicap/HandicapTeeFields';
 import SavedCard from '../../components/Handicap/SavedCard';
-import StrokesField from '../../components/PaperCard/StrokesField';
-import { dayKey } from '../../helpers/calendar.helper';
-import { boxTotal } from '../../helpers/paperCard.helper';
-import useDiscardWarning from '../../hooks/useDiscardWarning';
-import useHandicapTee from '../../hooks/useHandicapTee';
-import usePastRound from '../../hooks/usePastRound';
+import StrokesField from '../../components/Scoring/Card/StrokesField';
+import { dayKey } from '../../helpers/Common/calendar.helper';
+import { boxTotal } from '../../helpers/Scoring/paperCard.helper';
+import useDiscardWarning from '../../hooks/Common/useDiscardWarning';
+import useHandicapTee from '../../hooks/Handicap/useHandicapTee';
+import usePastRound from '../../hooks/Handicap/usePastRound';
 
 export default function PastRoundScreen({ route }) {
   const scrollRef = useRef();

@@ -1,9 +1,9 @@
 import { Empty, Page, QueryState } from '../../components/Common';
-import Achievements from '../../components/Progress/Achievements';
-import PeriodStats from '../../components/Progress/PeriodStats';
-import PersonalBests from '../../components/Progress/PersonalBests';
-import WhatToPractise from '../../components/Progress/WhatToPractise';
-import useProgress from '../../hooks/useProgress';
+import Achievements from '../../components/Handicap/Progress/Achievements';
+import PeriodStats from '../../components/Handicap/Progress/PeriodStats';
+import PersonalBests from '../../components/Handicap/Progress/PersonalBests';
+import WhatToPractise from '../../components/Handicap/Progress/WhatToPractise';
+import useProgress from '../../hooks/Handicap/useProgress';
 
 export default function ProgressScreen({ navigation }) {
   const progress = useProgress();

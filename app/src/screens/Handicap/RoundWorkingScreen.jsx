@@ -1,11 +1,11 @@
 import { Button, Notice, Page, QueryState } from '../../components/Common';
 import HoleCaps from '../../components/Handicap/HoleCaps';
 import WorkingSteps from '../../components/Handicap/WorkingSteps';
-import { formatDate } from '../../helpers/calendar.helper';
-import { dotted } from '../../helpers/courseText.helper';
-import { indexMove, standingOf } from '../../helpers/handicapText.helper';
-import useRoundWorking from '../../hooks/useRoundWorking';
-import useSession from '../../hooks/useSession';
+import { formatDate } from '../../helpers/Common/calendar.helper';
+import { dotted } from '../../helpers/Courses/courseText.helper';
+import { indexMove, standingOf } from '../../helpers/Handicap/handicapText.helper';
+import useSession from '../../hooks/Account/useSession';
+import useRoundWorking from '../../hooks/Handicap/useRoundWorking';
 
 export default function RoundWorkingScreen({ route, navigation }) {
   const { roundId } = route.params;

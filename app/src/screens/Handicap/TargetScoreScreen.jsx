@@ -1,9 +1,9 @@
 import { Empty, Page, QueryState } from '../../components/Common';
 import HandicapTeeFields from '../../components/Handicap/HandicapTeeFields';
 import Outlook from '../../components/Handicap/Outlook';
-import { roundsToGo } from '../../helpers/handicapText.helper';
-import useHandicap from '../../hooks/useHandicap';
-import useHandicapTee from '../../hooks/useHandicapTee';
+import { roundsToGo } from '../../helpers/Handicap/handicapText.helper';
+import useHandicap from '../../hooks/Handicap/useHandicap';
+import useHandicapTee from '../../hooks/Handicap/useHandicapTee';
 
 export default function TargetScoreScreen({ route }) {
   const handicap = useHandicap();

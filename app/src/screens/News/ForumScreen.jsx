@@ -1,7 +1,7 @@
+import Byline from '../../components/Circle/Posts/Byline';
+import WritingBar from '../../components/Circle/Posts/WritingBar';
 import { Card, Empty, Page, PagedList, Text } from '../../components/Common';
-import Byline from '../../components/Feed/Byline';
-import WritingBar from '../../components/Feed/WritingBar';
-import { useThreadForm, useThreads } from '../../hooks/useForum';
+import { useThreadForm, useThreads } from '../../hooks/News/useForum';
 
 export default function ForumScreen({ navigation }) {
   const threads = useThreads();

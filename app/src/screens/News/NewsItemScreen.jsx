@@ -1,10 +1,10 @@
 import { Page, QueryState, Text } from '../../components/Common';
-import Clip from '../../components/Media/Clip';
-import PhotoGrid from '../../components/Media/PhotoGrid';
+import Clip from '../../components/Common/Media/Clip';
+import PhotoGrid from '../../components/Common/Media/PhotoGrid';
 import Headline from '../../components/News/Headline';
 import Poll from '../../components/News/Poll';
 import Quiz from '../../components/News/Quiz';
-import { useNewsItem } from '../../hooks/useNews';
+import { useNewsItem } from '../../hooks/News/useNews';
 
 function NewsMedia({ item: { type, mediaUrls } }) {
   if (type === 'video') return <Clip url={mediaUrls[0]} posterUrl={mediaUrls[1]} />;

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { ChipChoice, Empty, ListRow, PagedList, RowGroup, TabPage } from '../../components/Common';
-import NewsCard from '../../components/News/NewsCard';
+import NewsCard from '../../components/News/NewsPanel';
 import { NEWS_CATEGORIES } from '../../constants/news.constants';
-import { useNews } from '../../hooks/useNews';
+import { useNews } from '../../hooks/News/useNews';
 
 const FILTERS = [
   { value: null, label: 'All' },

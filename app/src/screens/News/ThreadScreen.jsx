@@ -1,7 +1,7 @@
+import WritingBar from '../../components/Circle/Posts/WritingBar';
+import EntryCard from '../../components/Circle/Posts/WritingPanel';
 import { Empty, Page, PagedList, QueryState, Text } from '../../components/Common';
-import EntryCard from '../../components/Feed/EntryCard';
-import WritingBar from '../../components/Feed/WritingBar';
-import { useReplies, useReplyForm, useThread } from '../../hooks/useForum';
+import { useReplies, useReplyForm, useThread } from '../../hooks/News/useForum';
 
 export default function ThreadScreen({ navigation, route }) {
   const { threadId } = route.params;

@@ -1,6 +1,6 @@
 import { Page, QueryState } from '../../components/Common';
-import Comparison from '../../components/Rounds/Comparison';
-import useRound from '../../hooks/useRound';
+import Comparison from '../../components/Rounds/Summary/Comparison';
+import useRound from '../../hooks/Scoring/useRound';
 
 export default function CompareScreen({ route }) {
   const { roundId, playerId } = route.params;

@@ -1,7 +1,7 @@
 import { Page, QueryState } from '../../components/Common';
-import LiveStatus from '../../components/Rounds/LiveStatus';
-import RoundReport from '../../components/Rounds/RoundReport';
-import useLiveCard from '../../hooks/useLiveCard';
+import LiveStatus from '../../components/Rounds/Summary/LiveStatus';
+import RoundReport from '../../components/Rounds/Summary/RoundReport';
+import useLiveCard from '../../hooks/Rounds/useLiveCard';
 
 export default function LiveRoundScreen({ route }) {
   const live = useLiveCard(route.params.roundId);

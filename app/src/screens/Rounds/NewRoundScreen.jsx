@@ -1,9 +1,9 @@
-import { lineOf } from '@golf-community/rules/roundRights';
+import { lineOf } from '@golf-community/rules/round/roundRights';
 import { Page, QueryState, Skeleton } from '../../components/Common';
-import RoundSetupPage from '../../components/NewRound/RoundSetupPage';
-import useRound from '../../hooks/useRound';
-import useRoundHistory from '../../hooks/useRoundHistory';
-import useSession from '../../hooks/useSession';
+import RoundSetupPage from '../../components/Rounds/Setup/RoundSetupPage';
+import useSession from '../../hooks/Account/useSession';
+import useRoundHistory from '../../hooks/Rounds/useRoundHistory';
+import useRound from '../../hooks/Scoring/useRound';
 import { draftRepeating, freshDraft } from '../../reducers/roundDraft.reducer';
 
 function RepeatedRound({ repeatId, courseId }) {

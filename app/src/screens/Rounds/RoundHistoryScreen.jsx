@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Empty, IconButton, PagedList, Segments } from '../../components/Common';
-import RoundPage from '../../components/Play/RoundPage';
 import FriendsRoundRow from '../../components/Rounds/FriendsRoundRow';
-import HistoryCard from '../../components/Rounds/HistoryCard';
-import useCircleRounds from '../../hooks/useCircleRounds';
-import useRoundHistory from '../../hooks/useRoundHistory';
+import HistoryCard from '../../components/Rounds/HistoryPanel';
+import RoundPage from '../../components/Scoring/RoundPage';
+import useCircleRounds from '../../hooks/Rounds/useCircleRounds';
+import useRoundHistory from '../../hooks/Rounds/useRoundHistory';
 
 const WHOSE = [
   { value: 'own', label: 'Yours' },

@@ -1,15 +1,15 @@
-import { lineOf, takesPart } from '@golf-community/rules/roundRights';
+import { lineOf, takesPart } from '@golf-community/rules/round/roundRights';
 import { QueryState } from '../../components/Common';
-import OpenQuestions from '../../components/Play/OpenQuestions';
-import RoundPage from '../../components/Play/RoundPage';
-import UnsentNotice from '../../components/Play/UnsentNotice';
-import HandicapStatus from '../../components/Rounds/HandicapStatus';
-import RoundReport from '../../components/Rounds/RoundReport';
-import RoundUpkeep from '../../components/Rounds/RoundUpkeep';
-import SummaryButtons from '../../components/Rounds/SummaryButtons';
-import useFollowFlight from '../../hooks/useFollowFlight';
-import useRound from '../../hooks/useRound';
-import useSession from '../../hooks/useSession';
+import HandicapStatus from '../../components/Rounds/Summary/HandicapStatus';
+import RoundReport from '../../components/Rounds/Summary/RoundReport';
+import RoundUpkeep from '../../components/Rounds/Summary/SummaryActions';
+import SummaryButtons from '../../components/Rounds/Summary/SummaryButtons';
+import OpenQuestions from '../../components/Scoring/OpenQuestions';
+import RoundPage from '../../components/Scoring/RoundPage';
+import UnsentNotice from '../../components/Scoring/UnsentNotice';
+import useSession from '../../hooks/Account/useSession';
+import useRound from '../../hooks/Scoring/useRound';
+import useFollowFlight from '../../hooks/Tournaments/useFollowFlight';
 
 function PlayersSummary({ card }) {
   const line = lineOf(card, useSession().user.id);

@@ -1,11 +1,11 @@
-import { lineOf } from '@golf-community/rules/roundRights';
+import { lineOf } from '@golf-community/rules/round/roundRights';
 import { Button, Page, QueryState } from '../../components/Common';
-import RoundPoster from '../../components/Rounds/RoundPoster';
+import RoundPoster from '../../components/Rounds/Summary/RoundPoster';
 import TagFriendsRow from '../../components/Rounds/TagFriendsRow';
-import { featuredLine } from '../../helpers/featuredLine.helper';
-import useRound from '../../hooks/useRound';
-import useSession from '../../hooks/useSession';
-import useShareRound from '../../hooks/useShareRound';
+import { featuredLine } from '../../helpers/Rounds/featuredLine.helper';
+import useSession from '../../hooks/Account/useSession';
+import useShareRound from '../../hooks/Rounds/useShareRound';
+import useRound from '../../hooks/Scoring/useRound';
 
 export default function ShareRoundScreen({ route, navigation }) {
   const round = useRound(route.params.roundId);

@@ -1,10 +1,10 @@
 import { Button, Page, QueryState } from '../../components/Common';
 import OpenPoints from '../../components/Tournaments/OpenPoints';
-import { counted } from '../../helpers/cardText.helper';
-import { confirm } from '../../helpers/confirm.helper';
-import useTournament from '../../hooks/useTournament';
-import useTournamentView from '../../hooks/useTournamentView';
-import useTournamentWrite from '../../hooks/useTournamentWrite';
+import { confirm } from '../../helpers/Device/confirm.helper';
+import { counted } from '../../helpers/Scoring/cardText.helper';
+import useTournament from '../../hooks/Tournaments/useTournament';
+import useTournamentView from '../../hooks/Tournaments/useTournamentView';
+import useTournamentWrite from '../../hooks/Tournaments/useTournamentWrite';
 
 const finishWarning = ({ unfinished, disputes }) =>
   [

@@ -1,8 +1,8 @@
 import { Page } from '../../components/Common';
 import Awaiting from '../../components/Tournaments/Awaiting';
-import BigBoard from '../../components/Tournaments/BigBoard';
-import useScreenAwake from '../../hooks/useScreenAwake';
-import useTournamentView from '../../hooks/useTournamentView';
+import BigBoard from '../../components/Tournaments/Board/BigBoard';
+import useScreenAwake from '../../hooks/Common/useScreenAwake';
+import useTournamentView from '../../hooks/Tournaments/useTournamentView';
 
 export default function ClubhouseScreen({ route }) {
   const { tournamentId, net = false, division = null } = route.params;

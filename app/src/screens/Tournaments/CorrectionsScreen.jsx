@@ -1,8 +1,8 @@
-import { formatHandicap } from '@golf-community/rules/format';
+import { formatHandicap } from '@golf-community/rules/common/format';
 import { Card, Empty, ListRow, Page, PagedList } from '../../components/Common';
-import { formatClock, formatDay } from '../../helpers/calendar.helper';
-import { strokesEntered } from '../../helpers/cardText.helper';
-import useCorrections from '../../hooks/useCorrections';
+import { formatClock, formatDay } from '../../helpers/Common/calendar.helper';
+import { strokesEntered } from '../../helpers/Scoring/cardText.helper';
+import useCorrections from '../../hooks/Tournaments/useCorrections';
 
 function changeText({ name, number, from, to }) {
   const change = (text) => `${text(from)} → ${text(to)}`;

@@ -1,6 +1,6 @@
 import Awaiting from '../../components/Tournaments/Awaiting';
 import EditTournamentPage from '../../components/Tournaments/EditTournamentPage';
-import useTournament from '../../hooks/useTournament';
+import useTournament from '../../hooks/Tournaments/useTournament';
 
 export default function EditTournamentScreen({ route }) {
   const tournament = useTournament(route.params.tournamentId);

@@ -1,7 +1,7 @@
 import { Empty, Page } from '../../components/Common';
 import Awaiting from '../../components/Tournaments/Awaiting';
-import PaperCardPage from '../../components/Tournaments/PaperCardPage';
-import useRound from '../../hooks/useRound';
+import PaperCardPage from '../../components/Tournaments/Entries/PaperCardPage';
+import useRound from '../../hooks/Scoring/useRound';
 
 export default function EntrantPaperCardScreen({ route }) {
   const round = useRound(route.params.roundId);

@@ -1,16 +1,16 @@
-import { ENTRY_STATUSES } from '@golf-community/rules/tournament';
+import { ENTRY_STATUSES } from '@golf-community/rules/tournaments/tournament';
 import { Button, Empty, Notice } from '../../components/Common';
-import RoundPage from '../../components/Play/RoundPage';
+import RoundPage from '../../components/Scoring/RoundPage';
 import Awaiting from '../../components/Tournaments/Awaiting';
-import EntrantCard from '../../components/Tournaments/EntrantCard';
-import EntryUpkeep from '../../components/Tournaments/EntryUpkeep';
-import RemoveEntryButton from '../../components/Tournaments/RemoveEntryButton';
+import EntrantCard from '../../components/Tournaments/Entries/EntrantCard';
+import EntryUpkeep from '../../components/Tournaments/Entries/EntryActions';
+import RemoveEntryButton from '../../components/Tournaments/Entries/RemoveEntryButton';
 import StrayScoresNotice from '../../components/Tournaments/StrayScoresNotice';
-import { flightOf, handicapText, startText } from '../../helpers/tournament.helper';
-import useRemovedEntries from '../../hooks/useRemovedEntries';
-import useSession from '../../hooks/useSession';
-import useTournament from '../../hooks/useTournament';
-import useTournamentWrite from '../../hooks/useTournamentWrite';
+import { flightOf, handicapText, startText } from '../../helpers/Tournaments/tournament.helper';
+import useSession from '../../hooks/Account/useSession';
+import useRemovedEntries from '../../hooks/Tournaments/useRemovedEntries';
+import useTournament from '../../hooks/Tournaments/useTournament';
+import useTournamentWrite from '../../hooks/Tournaments/useTournamentWrite';
 
 function EntrantPage({ event, entry, isOrganiser }) {
   const { user } = useSession();

@@ -1,16 +1,16 @@
-import { byName } from '@golf-community/rules/leaderboard';
-import { ENTRY_STATUSES } from '@golf-community/rules/tournament';
+import { byName } from '@golf-community/rules/tournaments/leaderboard';
+import { ENTRY_STATUSES } from '@golf-community/rules/tournaments/tournament';
 import { useState } from 'react';
 import { FlatList } from 'react-native';
 import { Empty, ListRow, Page, SearchBox } from '../../components/Common';
-import AddEntrants from '../../components/Tournaments/AddEntrants';
 import Awaiting from '../../components/Tournaments/Awaiting';
-import RemovedEntrants from '../../components/Tournaments/RemovedEntrants';
-import { counted } from '../../helpers/cardText.helper';
-import { dotted } from '../../helpers/courseText.helper';
-import { matchesTyped } from '../../helpers/textSearch.helper';
-import { flightOf, handicapText, startText } from '../../helpers/tournament.helper';
-import useTournament from '../../hooks/useTournament';
+import AddEntrants from '../../components/Tournaments/Entries/AddEntrants';
+import RemovedEntrants from '../../components/Tournaments/Entries/RemovedEntrants';
+import { matchesTyped } from '../../helpers/Common/textSearch.helper';
+import { dotted } from '../../helpers/Courses/courseText.helper';
+import { counted } from '../../helpers/Scoring/cardText.helper';
+import { flightOf, handicapText, startText } from '../../helpers/Tournaments/tournament.helper';
+import useTournament from '../../hooks/Tournaments/useTournament';
 
 const MOST_WITHOUT_SEARCH = 8;
 

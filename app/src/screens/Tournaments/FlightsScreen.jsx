@@ -2,16 +2,16 @@ import { useState } from 'react';
 import { FlatList } from 'react-native';
 import { Button, Empty, Notice, Page, Row } from '../../components/Common';
 import Awaiting from '../../components/Tournaments/Awaiting';
-import DrawSheet from '../../components/Tournaments/DrawSheet';
-import FlightCard from '../../components/Tournaments/FlightCard';
-import FlightStartSheet from '../../components/Tournaments/FlightStartSheet';
-import NewFlightSheet from '../../components/Tournaments/NewFlightSheet';
-import { counted } from '../../helpers/cardText.helper';
-import { withoutFlight } from '../../helpers/tournament.helper';
-import useSession from '../../hooks/useSession';
-import useTournament from '../../hooks/useTournament';
-import useTournamentWrite from '../../hooks/useTournamentWrite';
-import styles from '../../styles/states.styles';
+import DrawSheet from '../../components/Tournaments/Flights/DrawSheet';
+import FlightCard from '../../components/Tournaments/Flights/FlightPanel';
+import FlightStartSheet from '../../components/Tournaments/Flights/FlightStartSheet';
+import NewFlightSheet from '../../components/Tournaments/Flights/NewFlightSheet';
+import { counted } from '../../helpers/Scoring/cardText.helper';
+import { withoutFlight } from '../../helpers/Tournaments/tournament.helper';
+import useSession from '../../hooks/Account/useSession';
+import useTournament from '../../hooks/Tournaments/useTournament';
+import useTournamentWrite from '../../hooks/Tournaments/useTournamentWrite';
+import styles from '../../styles/Common/states.styles';
 
 function FlightsPage({ event, isOrganiser }) {
   const { user } = useSession();

@@ -1,5 +1,5 @@
 import { Page } from '../../components/Common';
-import JoinByCode from '../../components/Tournaments/JoinByCode';
+import JoinByCode from '../../components/Tournaments/Entries/JoinByCode';
 
 export default function JoinTournamentScreen({ route }) {
   const code = route.params?.code;

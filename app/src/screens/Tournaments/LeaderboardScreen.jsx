@@ -1,6 +1,6 @@
 import Awaiting from '../../components/Tournaments/Awaiting';
-import BoardPage from '../../components/Tournaments/BoardPage';
-import useTournamentView from '../../hooks/useTournamentView';
+import BoardPage from '../../components/Tournaments/Board/BoardPage';
+import useTournamentView from '../../hooks/Tournaments/useTournamentView';
 
 export default function LeaderboardScreen({ route }) {
   const { tournamentId } = route.params;

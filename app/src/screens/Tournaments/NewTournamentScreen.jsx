@@ -1,15 +1,15 @@
-import { defaultAllowance } from '@golf-community/rules/games';
+import { defaultAllowance } from '@golf-community/rules/games/games';
 import { tournamentFormSchema } from '@golf-community/rules/schemas/tournament';
 import { useWatch } from 'react-hook-form';
 import { Button, Page } from '../../components/Common';
 import TournamentFields from '../../components/Tournaments/TournamentFields';
 import VenueFields from '../../components/Tournaments/VenueFields';
-import { dayKey } from '../../helpers/calendar.helper';
-import useCourse from '../../hooks/useCourse';
-import useCreateTournament from '../../hooks/useCreateTournament';
-import useDiscardWarning from '../../hooks/useDiscardWarning';
-import useSchemaForm from '../../hooks/useSchemaForm';
-import useSession from '../../hooks/useSession';
+import { dayKey } from '../../helpers/Common/calendar.helper';
+import useSession from '../../hooks/Account/useSession';
+import useDiscardWarning from '../../hooks/Common/useDiscardWarning';
+import useSchemaForm from '../../hooks/Common/useSchemaForm';
+import useCourse from '../../hooks/Courses/useCourse';
+import useCreateTournament from '../../hooks/Tournaments/useCreateTournament';
 
 export default function NewTournamentScreen({ navigation }) {
   const { user } = useSession();

@@ -1,14 +1,14 @@
 import { MAX_LIST_CHARACTERS } from '@golf-community/rules/schemas/tournament';
 import { useState } from 'react';
 import { Button, Page } from '../../components/Common';
-import { TextField } from '../../components/Form';
-import ListPreview from '../../components/Tournaments/ListPreview';
-import { counted } from '../../helpers/cardText.helper';
-import { showToast } from '../../helpers/toast.helper';
-import useDiscardWarning from '../../hooks/useDiscardWarning';
-import usePlayerList from '../../hooks/usePlayerList';
-import useTournament from '../../hooks/useTournament';
-import useTournamentWrite from '../../hooks/useTournamentWrite';
+import { TextField } from '../../components/Common/Form';
+import ListPreview from '../../components/Tournaments/Entries/ListPreview';
+import { showToast } from '../../helpers/Common/toast.helper';
+import { counted } from '../../helpers/Scoring/cardText.helper';
+import useDiscardWarning from '../../hooks/Common/useDiscardWarning';
+import usePlayerList from '../../hooks/Tournaments/usePlayerList';
+import useTournament from '../../hooks/Tournaments/useTournament';
+import useTournamentWrite from '../../hooks/Tournaments/useTournamentWrite';
 
 export default function PlayerListScreen({ route, navigation }) {
   const { tournamentId } = route.params;

@@ -1,6 +1,6 @@
 import Awaiting from '../../components/Tournaments/Awaiting';
-import PrizesPage from '../../components/Tournaments/PrizesPage';
-import useTournament from '../../hooks/useTournament';
+import PrizesPage from '../../components/Tournaments/Board/PrizesPage';
+import useTournament from '../../hooks/Tournaments/useTournament';
 
 export default function PrizesScreen({ route }) {
   const tournament = useTournament(route.params.tournamentId);

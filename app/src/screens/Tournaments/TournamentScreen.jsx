@@ -1,18 +1,18 @@
 import { IconButton, Page } from '../../components/Common';
 import Awaiting from '../../components/Tournaments/Awaiting';
+import Leaders from '../../components/Tournaments/Board/Leaders';
+import NamesakeNotice from '../../components/Tournaments/Entries/NamesakeNotice';
+import OwnNameNotice from '../../components/Tournaments/Entries/OwnNameNotice';
 import EventHero from '../../components/Tournaments/EventHero';
 import EventLinks from '../../components/Tournaments/EventLinks';
+import OwnFlight from '../../components/Tournaments/Flights/OwnFlight';
 import LateScoresNotice from '../../components/Tournaments/LateScoresNotice';
-import Leaders from '../../components/Tournaments/Leaders';
-import NamesakeNotice from '../../components/Tournaments/NamesakeNotice';
 import NextStep from '../../components/Tournaments/NextStep';
 import NoOrganiserNotice from '../../components/Tournaments/NoOrganiserNotice';
-import OwnFlight from '../../components/Tournaments/OwnFlight';
-import OwnNameNotice from '../../components/Tournaments/OwnNameNotice';
 import TeeGaps from '../../components/Tournaments/TeeGaps';
-import { entryOf } from '../../helpers/tournament.helper';
-import useSession from '../../hooks/useSession';
-import useTournament from '../../hooks/useTournament';
+import { entryOf } from '../../helpers/Tournaments/tournament.helper';
+import useSession from '../../hooks/Account/useSession';
+import useTournament from '../../hooks/Tournaments/useTournament';
 
 export default function TournamentScreen({ route, navigation }) {
   const { tournamentId } = route.params;

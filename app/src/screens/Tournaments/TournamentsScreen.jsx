@@ -1,6 +1,6 @@
 import { Button, Empty, Page, PagedList, Row } from '../../components/Common';
 import EventRow from '../../components/Tournaments/EventRow';
-import useTournaments from '../../hooks/useTournaments';
+import useTournaments from '../../hooks/Tournaments/useTournaments';
 
 export default function TournamentsScreen({ navigation }) {
   const tournaments = useTournaments();

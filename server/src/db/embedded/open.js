@@ -7,8 +7,8 @@ import { consoleAddress } from './consoleAddress.js';
 import { createEngine } from './engine.js';
 import { EngineSocket } from './engineSocket.js';
 import { claimDirectory } from './lock.js';
+import { keepTidy } from './maintenance.js';
 import { migratedTemplate } from './template.js';
-import { keepTidy } from './upkeep.js';
 
 export async function openInMemory({ prepare }) {
   const template = await migratedTemplate();

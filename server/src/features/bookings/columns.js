@@ -1,4 +1,4 @@
-import { CANCEL_NOTICE_HOURS } from '@golf-community/rules/booking';
+import { CANCEL_NOTICE_HOURS } from '@golf-community/rules/booking/booking';
 
 // Each of these takes the aliases of rows, and answers SQL.
 

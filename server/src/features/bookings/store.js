@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { billFor, CANCEL_NOTICE_HOURS, hasStarted, isInTimeToCancel } from '@golf-community/rules/booking';
-import { formatMoney } from '@golf-community/rules/money';
+import { billFor, CANCEL_NOTICE_HOURS, hasStarted, isInTimeToCancel } from '@golf-community/rules/booking/booking';
+import { formatMoney } from '@golf-community/rules/booking/money';
 import { pageOf, PAGE_SIZE } from '../../http/paging.js';
 import { conflict, found } from '../../http/refusals.js';
 import { teeTimeColumns, venueColumn } from './columns.js';

@@ -1,5 +1,5 @@
-import { sum } from '@golf-community/rules/arithmetic';
-import { faultyIndexAt, settleStrokeIndexes } from '@golf-community/rules/strokeIndexes';
+import { sum } from '@golf-community/rules/common/arithmetic';
+import { faultyIndexAt, settleStrokeIndexes } from '@golf-community/rules/courses/strokeIndexes';
 
 const asPar = (figure) => (figure >= 3 && figure <= 5 ? figure : null);
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { inBothUnits, toMetres } from '@golf-community/rules/lengths';
-import { withOwnTee } from '@golf-community/rules/ownTees';
+import { inBothUnits, toMetres } from '@golf-community/rules/courses/lengths';
+import { withOwnTee } from '@golf-community/rules/courses/ownTees';
 
 /** The one tee of a card that gives pars and no tees. */
 export const UNNAMED_TEE = 'Standard';

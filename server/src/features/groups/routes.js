@@ -1,4 +1,4 @@
-import { BOARD_PERIODS } from '@golf-community/rules/groupBoard';
+import { BOARD_PERIODS } from '@golf-community/rules/common/groupBoard';
 import { groupSchema, groupSettingsSchema } from '@golf-community/rules/schemas/circle';
 import { id } from '@golf-community/rules/schemas/fields';
 import { z } from 'zod';

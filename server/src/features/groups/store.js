@@ -1,4 +1,4 @@
-import { groupBoard } from '@golf-community/rules/groupBoard';
+import { groupBoard } from '@golf-community/rules/common/groupBoard';
 import { namedLike } from '../../db/namedLike.js';
 import { PAGE_SIZE, pageOf, wholeList } from '../../http/paging.js';
 import { found, notAllowed } from '../../http/refusals.js';

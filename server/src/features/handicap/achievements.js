@@ -1,4 +1,4 @@
-import { achievementsFrom } from '@golf-community/rules/achievements';
+import { achievementsFrom } from '@golf-community/rules/handicap/achievements';
 import { readFinishedLines } from './record.js';
 
 /** Worked out afresh from the golfer's rounds, so whatever shows one later should keep a copy of it. */

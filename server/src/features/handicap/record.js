@@ -1,4 +1,4 @@
-import { byWhenPlayed, scoringRecord } from '@golf-community/rules/handicap';
+import { byWhenPlayed, scoringRecord } from '@golf-community/rules/handicap/handicap';
 
 /** Every line that the golfer has finished, oldest first, as the rules' `lineResult` with its round's facts. */
 export async function readFinishedLines(db, userId) {

@@ -1,7 +1,7 @@
-import { achievementsFrom } from '@golf-community/rules/achievements';
-import { holeWorking, indexTrend, ROUNDS_IN_RECORD, scoringRecord } from '@golf-community/rules/handicap';
-import { periodProgress, PERIODS, personalBests, strokeLeaks } from '@golf-community/rules/progress';
-import { whsEstimate } from '@golf-community/rules/whsEstimate';
+import { achievementsFrom } from '@golf-community/rules/handicap/achievements';
+import { holeWorking, indexTrend, ROUNDS_IN_RECORD, scoringRecord } from '@golf-community/rules/handicap/handicap';
+import { periodProgress, PERIODS, personalBests, strokeLeaks } from '@golf-community/rules/handicap/progress';
+import { whsEstimate } from '@golf-community/rules/handicap/whsEstimate';
 import { wholeList } from '../../http/paging.js';
 import { found } from '../../http/refusals.js';
 import { idParams, listOf } from '../../http/shapes.js';

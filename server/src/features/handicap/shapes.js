@@ -1,5 +1,5 @@
-import { PERIODS } from '@golf-community/rules/progress';
-import { SCORE_NAMES } from '@golf-community/rules/stats';
+import { PERIODS } from '@golf-community/rules/handicap/progress';
+import { SCORE_NAMES } from '@golf-community/rules/round/stats';
 import { z } from 'zod';
 import { instant } from '../../http/shapes.js';
 

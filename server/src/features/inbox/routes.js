@@ -1,4 +1,4 @@
-import { NOTIFICATION_KINDS, NOTIFICATION_TOPICS } from '@golf-community/rules/notifications';
+import { NOTIFICATION_KINDS, NOTIFICATION_TOPICS } from '@golf-community/rules/common/notifications';
 import { z } from 'zod';
 import { cursor } from '../../http/paging.js';
 import { done, instant, listOf } from '../../http/shapes.js';

@@ -1,4 +1,4 @@
-import { NOTIFICATION_KINDS } from '@golf-community/rules/notifications';
+import { NOTIFICATION_KINDS } from '@golf-community/rules/common/notifications';
 import { PAGE_SIZE, pageOf } from '../../http/paging.js';
 import { golferJson } from '../accounts/store.js';
 

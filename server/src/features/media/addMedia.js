@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { rm, stat } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { sizeProblem } from '@golf-community/rules/mediaLimits';
+import { sizeProblem } from '@golf-community/rules/common/mediaLimits';
 import { fileTypeFromFile } from 'file-type';
 import { invalid, tooLarge } from '../../http/refusals.js';
 import { fileKey, thumbnailKey } from './names.js';

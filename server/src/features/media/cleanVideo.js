@@ -1,6 +1,6 @@
 import { openAsBlob } from 'node:fs';
 import { open } from 'node:fs/promises';
-import { lengthProblem } from '@golf-community/rules/mediaLimits';
+import { lengthProblem } from '@golf-community/rules/common/mediaLimits';
 import {
   Conversion,
   FilePathSource,

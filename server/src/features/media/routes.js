@@ -1,5 +1,5 @@
 import multipart from '@fastify/multipart';
-import { MAX_UPLOAD_BYTES, MEDIA_LIMITS } from '@golf-community/rules/mediaLimits';
+import { MAX_UPLOAD_BYTES, MEDIA_LIMITS } from '@golf-community/rules/common/mediaLimits';
 import { mediaUrl } from '@golf-community/rules/schemas/fields';
 import { z } from 'zod';
 import { found, invalid, tooLarge } from '../../http/refusals.js';

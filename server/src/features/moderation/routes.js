@@ -1,4 +1,4 @@
-import { REPORT_KINDS, REPORT_REASONS } from '@golf-community/rules/reports';
+import { REPORT_KINDS, REPORT_REASONS } from '@golf-community/rules/common/reports';
 import { id } from '@golf-community/rules/schemas/fields';
 import { z } from 'zod';
 import { cursor } from '../../http/paging.js';

@@ -1,4 +1,4 @@
-import { MAX_IMPORTED_ROUNDS } from '@golf-community/rules/roundFiles';
+import { MAX_IMPORTED_ROUNDS } from '@golf-community/rules/handicap/roundFiles';
 import { invalid, tooLarge } from '../../http/refusals.js';
 import { givesScores, MAX_NAME_LENGTH, nameIn, nameKey } from './readCard.js';
 

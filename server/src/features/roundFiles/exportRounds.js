@@ -1,4 +1,4 @@
-import { holesOf } from '@golf-community/rules/progress';
+import { holesOf } from '@golf-community/rules/handicap/progress';
 import { readFinishedLines } from '../handicap/record.js';
 import { COLUMNS, holeField } from './columns.js';
 import { toLocalTimes } from './localTimes.js';

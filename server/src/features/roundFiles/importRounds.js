@@ -1,4 +1,4 @@
-import { MAX_IMPORTED_ROUNDS } from '@golf-community/rules/roundFiles';
+import { MAX_IMPORTED_ROUNDS } from '@golf-community/rules/handicap/roundFiles';
 import { invalid, tooLarge } from '../../http/refusals.js';
 import { settleDateOrder } from '../../tables/dates.js';
 import { readRecords } from '../../tables/readRecords.js';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { isRated, teeAsPlayed } from '@golf-community/rules/courses/tees';
 import { teeSetSchema } from '@golf-community/rules/schemas/course';
-import { isRated, teeAsPlayed } from '@golf-community/rules/tees';
 import { found, invalid } from '../../http/refusals.js';
 import { headingKey } from '../../tables/cells.js';
 import { findCourse } from '../courses/store.js';

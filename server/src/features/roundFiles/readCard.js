@@ -1,4 +1,4 @@
-import { SCORE_RANGES, scoreProblem } from '@golf-community/rules/holeScore';
+import { SCORE_RANGES, scoreProblem } from '@golf-community/rules/round/holeScore';
 import { FIRST_DAY } from '@golf-community/rules/schemas/round';
 import { invalid } from '../../http/refusals.js';
 import { fullCourseName } from '../../importers/directory/sameCourse.js';

@@ -1,4 +1,4 @@
-import { MAX_ROUND_FILE_BYTES } from '@golf-community/rules/roundFiles';
+import { MAX_ROUND_FILE_BYTES } from '@golf-community/rules/handicap/roundFiles';
 import { id } from '@golf-community/rules/schemas/fields';
 import { z } from 'zod';
 import { sendCsv } from '../../http/csv.js';

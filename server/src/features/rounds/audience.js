@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
-import { buildCard } from '@golf-community/rules/card';
-import { ANONYMOUS_NAME } from '@golf-community/rules/roundActions';
+import { buildCard } from '@golf-community/rules/round/card';
+import { ANONYMOUS_NAME } from '@golf-community/rules/round/roundActions';
 
 // No Round or Card leaves the server but through here. An audience is what the database's `round_audience` answers:
 //   { role: 'player' | 'entrant', blocks? }  every line, less the words of anyone blocked

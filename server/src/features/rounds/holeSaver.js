@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { BrokenRule } from '@golf-community/rules/brokenRule';
-import { isOrganiser } from '@golf-community/rules/roundRights';
-import { loggedWrite, writesFor } from '@golf-community/rules/scoreWrites';
+import { BrokenRule } from '@golf-community/rules/common/brokenRule';
+import { isOrganiser } from '@golf-community/rules/round/roundRights';
+import { loggedWrite, writesFor } from '@golf-community/rules/round/scoreWrites';
 import { LRUCache } from 'lru-cache';
 import { batched } from '../../db/batched.js';
 import { awaitsItsDay, refuseEarlyPlay } from '../tournaments/earlyPlay.js';

@@ -1,4 +1,4 @@
-import { applyAction } from '@golf-community/rules/roundActions';
+import { applyAction } from '@golf-community/rules/round/roundActions';
 import { holeNumber } from '@golf-community/rules/schemas/course';
 import { cardNumber, holeScoresSchema } from '@golf-community/rules/schemas/round';
 import { z } from 'zod';

@@ -1,8 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
-import { buildCard } from '@golf-community/rules/card';
-import { applyAction } from '@golf-community/rules/roundActions';
-import { altersScore, settleHole, writesByHole } from '@golf-community/rules/scoreLog';
-import { lineResult } from '@golf-community/rules/submission';
+import { lineResult } from '@golf-community/rules/handicap/submission';
+import { buildCard } from '@golf-community/rules/round/card';
+import { applyAction } from '@golf-community/rules/round/roundActions';
+import { altersScore, settleHole, writesByHole } from '@golf-community/rules/round/scoreLog';
 import { conflict, found } from '../../http/refusals.js';
 import { recalculateHandicap } from '../handicap/record.js';
 import { notify } from '../inbox/store.js';

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { withListedTee } from '@golf-community/rules/ownTees';
-import { ANONYMOUS_NAME } from '@golf-community/rules/roundActions';
-import { takesPart } from '@golf-community/rules/roundRights';
-import { newRound } from '@golf-community/rules/roundSetup';
+import { withListedTee } from '@golf-community/rules/courses/ownTees';
+import { ANONYMOUS_NAME } from '@golf-community/rules/round/roundActions';
+import { takesPart } from '@golf-community/rules/round/roundRights';
+import { newRound } from '@golf-community/rules/round/roundSetup';
 import { invalid, missing } from '../../http/refusals.js';
 import { findCourse } from '../courses/store.js';
 import { startFlight } from '../tournaments/startFlight.js';

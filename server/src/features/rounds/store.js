@@ -1,4 +1,4 @@
-import { ANONYMOUS_NAME } from '@golf-community/rules/roundActions';
+import { ANONYMOUS_NAME } from '@golf-community/rules/round/roundActions';
 
 const BLOCKED_PARTNERS = `
   select distinct hidden_id from hidden_users where user_id = p.user_id

@@ -1,4 +1,4 @@
-import { MAX_TAGS } from '@golf-community/rules/notifications';
+import { MAX_TAGS } from '@golf-community/rules/common/notifications';
 import { id } from '@golf-community/rules/schemas/fields';
 import { z } from 'zod';
 import { cursor } from '../../http/paging.js';

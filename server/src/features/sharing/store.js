@@ -1,5 +1,5 @@
-import { takesPart } from '@golf-community/rules/roundRights';
-import { PLAYERS_ON_A_CARD } from '@golf-community/rules/roundSetup';
+import { takesPart } from '@golf-community/rules/round/roundRights';
+import { PLAYERS_ON_A_CARD } from '@golf-community/rules/round/roundSetup';
 import { PAGE_SIZE, pageOf } from '../../http/paging.js';
 import { found, notAllowed } from '../../http/refusals.js';
 import { friendsAmong } from '../friends/store.js';

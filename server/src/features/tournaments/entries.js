@@ -5,7 +5,7 @@ import {
   eventTee,
   FIELD_IS_FULL,
   MAX_ENTRIES,
-} from '@golf-community/rules/tournament';
+} from '@golf-community/rules/tournaments/tournament';
 import { conflict, found, invalid, notAllowed, Refusal } from '../../http/refusals.js';
 import { notHidden } from '../accounts/store.js';
 import { friendsAmong } from '../friends/store.js';

@@ -1,7 +1,7 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import { defaultAllowance } from '@golf-community/rules/games';
-import { withListedTee } from '@golf-community/rules/ownTees';
-import { eventTee, JOIN_CODE_CHARACTERS, JOIN_CODE_LENGTH } from '@golf-community/rules/tournament';
+import { withListedTee } from '@golf-community/rules/courses/ownTees';
+import { defaultAllowance } from '@golf-community/rules/games/games';
+import { eventTee, JOIN_CODE_CHARACTERS, JOIN_CODE_LENGTH } from '@golf-community/rules/tournaments/tournament';
 import { conflict, found, notAllowed } from '../../http/refusals.js';
 import { findCourse } from '../courses/store.js';
 import { teeCopy } from '../rounds/startRound.js';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { drawFlights } from '@golf-community/rules/draw';
-import { newLine, PLAYERS_ON_A_CARD } from '@golf-community/rules/roundSetup';
-import { eventHoles } from '@golf-community/rules/tournament';
+import { newLine, PLAYERS_ON_A_CARD } from '@golf-community/rules/round/roundSetup';
+import { drawFlights } from '@golf-community/rules/tournaments/draw';
+import { eventHoles } from '@golf-community/rules/tournaments/tournament';
 import { conflict, found, invalid } from '../../http/refusals.js';
 import { idTaken } from '../rounds/saveRound.js';
 import { insertRound, putLines } from '../rounds/store.js';

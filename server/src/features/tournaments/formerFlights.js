@@ -1,4 +1,4 @@
-import { loggedWrite, writesFor } from '@golf-community/rules/scoreWrites';
+import { loggedWrite, writesFor } from '@golf-community/rules/round/scoreWrites';
 import { saveRound } from '../rounds/saveRound.js';
 import { loadRound } from '../rounds/store.js';
 import { holdStrayScore } from './strayScores.js';

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
-import { settleHole } from '@golf-community/rules/scoreLog';
-import { eventTee } from '@golf-community/rules/tournament';
+import { settleHole } from '@golf-community/rules/round/scoreLog';
+import { eventTee } from '@golf-community/rules/tournaments/tournament';
 import { PAGE_SIZE, pageOf } from '../../http/paging.js';
 import { ENTRY_NAME } from './store.js';
 

@@ -1,5 +1,5 @@
-import { buildCard } from '@golf-community/rules/card';
-import { eventTee } from '@golf-community/rules/tournament';
+import { buildCard } from '@golf-community/rules/round/card';
+import { eventTee } from '@golf-community/rules/tournaments/tournament';
 import { recalculateHandicap } from '../handicap/record.js';
 import { saveRound } from '../rounds/saveRound.js';
 import { loadRounds } from '../rounds/store.js';

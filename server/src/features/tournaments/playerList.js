@@ -1,6 +1,6 @@
-import { parseHandicap } from '@golf-community/rules/format';
+import { parseHandicap } from '@golf-community/rules/common/format';
 import { declaredIndex, playerName } from '@golf-community/rules/schemas/round';
-import { MAX_ENTRIES } from '@golf-community/rules/tournament';
+import { MAX_ENTRIES } from '@golf-community/rules/tournaments/tournament';
 import { invalid } from '../../http/refusals.js';
 import { readRecords } from '../../tables/readRecords.js';
 import { readTable } from '../../tables/readTable.js';

@@ -1,7 +1,7 @@
-import { formatStrokes } from '@golf-community/rules/format';
-import { boardView } from '@golf-community/rules/leaderboard';
-import { prizeLists, prizeReason } from '@golf-community/rules/prizes';
-import { ENTRY_STATUSES, eventHoles } from '@golf-community/rules/tournament';
+import { formatStrokes } from '@golf-community/rules/common/format';
+import { boardView } from '@golf-community/rules/tournaments/leaderboard';
+import { prizeLists, prizeReason } from '@golf-community/rules/tournaments/prizes';
+import { ENTRY_STATUSES, eventHoles } from '@golf-community/rules/tournaments/tournament';
 
 export function leaderboardOf({ event, rows }) {
   const { name, courseName, format, status, divisionLimits } = event;

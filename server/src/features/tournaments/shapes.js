@@ -1,6 +1,6 @@
-import { COUNTBACK_STEPS } from '@golf-community/rules/countback';
 import { layout } from '@golf-community/rules/schemas/round';
 import { entryStatus, format } from '@golf-community/rules/schemas/tournament';
+import { COUNTBACK_STEPS } from '@golf-community/rules/tournaments/countback';
 import { z } from 'zod';
 import { instant } from '../../http/shapes.js';
 import { teeCopy } from '../rounds/shapes.js';

@@ -1,9 +1,9 @@
-import { buildCard } from '@golf-community/rules/card';
-import { boardScore, boardView } from '@golf-community/rules/leaderboard';
-import { loweredHoles, writesByHole } from '@golf-community/rules/scoreLog';
-import { playingHandicap } from '@golf-community/rules/strokes';
-import { teeAsPlayed } from '@golf-community/rules/tees';
-import { divisionOf, eventTee } from '@golf-community/rules/tournament';
+import { teeAsPlayed } from '@golf-community/rules/courses/tees';
+import { playingHandicap } from '@golf-community/rules/handicap/strokes';
+import { buildCard } from '@golf-community/rules/round/card';
+import { loweredHoles, writesByHole } from '@golf-community/rules/round/scoreLog';
+import { boardScore, boardView } from '@golf-community/rules/tournaments/leaderboard';
+import { divisionOf, eventTee } from '@golf-community/rules/tournaments/tournament';
 import { LRUCache } from 'lru-cache';
 import { found } from '../../http/refusals.js';
 import { loadRounds } from '../rounds/store.js';

@@ -1,4 +1,4 @@
-import { hasRepeats, PLAYERS_ON_A_CARD } from '@golf-community/rules/roundSetup';
+import { hasRepeats, PLAYERS_ON_A_CARD } from '@golf-community/rules/round/roundSetup';
 import { conflict, invalid, notAllowed } from '../../http/refusals.js';
 import { notify } from '../inbox/store.js';
 import { loadRound } from '../rounds/store.js';

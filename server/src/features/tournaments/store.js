@@ -1,4 +1,4 @@
-import { ANONYMOUS_NAME } from '@golf-community/rules/roundActions';
+import { ANONYMOUS_NAME } from '@golf-community/rules/round/roundActions';
 import { PAGE_SIZE, pageOf } from '../../http/paging.js';
 import { conflict, found, notAllowed } from '../../http/refusals.js';
 

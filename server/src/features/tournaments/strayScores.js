@@ -1,7 +1,7 @@
-import { newRound } from '@golf-community/rules/roundSetup';
-import { settleHole } from '@golf-community/rules/scoreLog';
-import { writesFor } from '@golf-community/rules/scoreWrites';
-import { eventTee } from '@golf-community/rules/tournament';
+import { newRound } from '@golf-community/rules/round/roundSetup';
+import { settleHole } from '@golf-community/rules/round/scoreLog';
+import { writesFor } from '@golf-community/rules/round/scoreWrites';
+import { eventTee } from '@golf-community/rules/tournaments/tournament';
 import { conflict } from '../../http/refusals.js';
 import { saveRound } from '../rounds/saveRound.js';
 import { loadRounds } from '../rounds/store.js';

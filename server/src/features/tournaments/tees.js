@@ -1,4 +1,4 @@
-import { completedTee, refreshedTees } from '@golf-community/rules/eventTees';
+import { completedTee, refreshedTees } from '@golf-community/rules/tournaments/eventTees';
 import { found } from '../../http/refusals.js';
 import { findCourse } from '../courses/store.js';
 import { teeCopy } from '../rounds/startRound.js';

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import timeZoneAt from '@photostructure/tz-lookup';
 import { OPENSTREETMAP_CREDIT } from '../credits.js';
-import { holeCountOf, listedCard } from './listedCard.js';
+import { holeCountOf, listedCard } from './listedScorecard.js';
 import { areSiblings, isSameCourse, plainName, tellingWords } from './sameCourse.js';
 
 export const DETAILS =

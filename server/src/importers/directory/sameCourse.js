@@ -1,4 +1,4 @@
-import { metresBetween } from '@golf-community/rules/flatMap';
+import { metresBetween } from '@golf-community/rules/geometry/projection';
 
 // Sources pin one course at its clubhouse or its middle. A different wording may be a neighbour, so must be nearer.
 const REACH_METRES = { sameId: 5000, sameName: 2000, sameWords: 600 };

@@ -1,4 +1,4 @@
-import { flatMapAround } from '@golf-community/rules/flatMap';
+import { flatMapAround } from '@golf-community/rules/geometry/projection';
 import { invalid } from '../../http/refusals.js';
 
 const STEP_METRES = 5;

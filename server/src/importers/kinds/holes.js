@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
+import { metresBetween } from '@golf-community/rules/geometry/projection';
 import { saveHoleShapes } from '../../features/courses/guide.js';
-import { metresBetween } from '@golf-community/rules/flatMap';
 import { invalid } from '../../http/refusals.js';
 import { addCredit, OPENSTREETMAP_CREDIT } from '../credits.js';
 import { gatherHoles } from '../holes/gatherHoles.js';

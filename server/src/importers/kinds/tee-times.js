@@ -1,5 +1,5 @@
-import { hasStarted } from '@golf-community/rules/booking';
-import { formatMoney } from '@golf-community/rules/money';
+import { hasStarted } from '@golf-community/rules/booking/booking';
+import { formatMoney } from '@golf-community/rules/booking/money';
 import { invalid } from '../../http/refusals.js';
 import { readTable } from '../../tables/readTable.js';
 import { namedCourse, onlyFile } from '../namedCourse.js';

@@ -1,4 +1,4 @@
-import { currencyDecimals, fromCoins, toCoins } from '@golf-community/rules/money';
+import { currencyDecimals, fromCoins, toCoins } from '@golf-community/rules/booking/money';
 import { invalid } from '../../http/refusals.js';
 import { decimalIn } from '../../tables/cells.js';
 

@@ -1,4 +1,4 @@
-import { MAX_PARTY } from '@golf-community/rules/booking';
+import { MAX_PARTY } from '@golf-community/rules/booking/booking';
 import { invalid, Refusal } from '../../http/refusals.js';
 import { isBlank, wholeNumberIn } from '../../tables/cells.js';
 import { dateReadings, settleDateOrder } from '../../tables/dates.js';

@@ -1,4 +1,4 @@
-import { flatMapAround } from '@golf-community/rules/flatMap';
+import { flatMapAround } from '@golf-community/rules/geometry/projection';
 
 const DRIVE_METRES = 225;
 const OUTLINE_POINTS = 20;

@@ -1,4 +1,4 @@
-import { inBothUnits } from '@golf-community/rules/lengths';
+import { inBothUnits } from '@golf-community/rules/courses/lengths';
 import { saveHoleShapes } from '../../features/courses/guide.js';
 import { saveTeeSets } from '../../features/courses/teeSets.js';
 import { drawHole } from '../courses/drawHole.js';

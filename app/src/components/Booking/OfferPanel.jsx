@@ -1,0 +1,50 @@
+import { percentOff } from '@golf-community/rules/booking/booking';
+import { formatMoney } from '@golf-community/rules/booking/money';
+import { dotted, formatJourney, placeOf } from '../../helpers/Courses/courseText.helper';
+import { counted } from '../../helpers/Scoring/cardText.helper';
+import useLengthUnit from '../../hooks/Courses/useLengthUnit';
+import styles from '../../styles/Booking/teeTimes.styles';
+import { Badge, Card, Row, SampleBadge, Stack, Text } from '../Common';
+import CourseEmblem from '../Courses/CourseEmblem';
+import ListPrice from './ListPrice';
+
+export default function OfferCard({ course, onPress }) {
+  const [unit] = useLengthUnit();
+  const { offer, distanceKm } = course;
+  const times = [...new Set([offer.firstTime, offer.lastTime])].join('–');
+  const discount = percentOff(offer);
+
+  return (
+    <Card onPress={onPress} style={styles.offer}>
+      <Row gap="md">
+        <CourseEmblem courseId={course.id} />
+        <Stack gap="none" fill>
+          <Text variant="strong" numberOfLines={2}>
+            {course.name}
+          </Text>
+          <Text variant="small" tone="third" numberOfLines={1}>
+            {dotted([distanceKm != null && formatJourney(distanceKm, unit), placeOf(course)])}
+          </Text>
+          <Row wrap gap="xs">
+            <Text variant="small" tone="second" figures>
+              {dotted([counted(offer.slotCount, 'tee time'), times])}
+            </Text>
+            {course.sample && <SampleBadge />}
+          </Row>
+        </Stack>
+      </Row>
+      <Row wrap spread>
+        <Row gap="xs" wrap style={styles.prices}>
+          <Text variant="small" tone="third">
+            From
+          </Text>
+          <Text variant="strong" tone="accent" figures>
+            {formatMoney(offer.discountPrice, offer.currency)}
+          </Text>
+          <ListPrice slot={offer} />
+        </Row>
+        {discount > 0 && <Badge label={`${discount}% off`} tint="good" />}
+      </Row>
+    </Card>
+  );
+}

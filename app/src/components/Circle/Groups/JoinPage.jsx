@@ -1,0 +1,35 @@
+import useGroupActions from '../../../hooks/Circle/useGroupActions';
+import { Button, Empty, Page } from '../../Common';
+import SharingNotice from './SharingNotice';
+
+const WHY_JOIN = 'Join to read this group’s posts, meet its members and take your place on its leaderboard.';
+
+const BY_ADMISSION = {
+  open: { title: 'Open to all', message: WHY_JOIN, forward: 'Join group' },
+  by_request: {
+    title: 'For members',
+    message: 'The owner decides who joins. Members share posts and a leaderboard.',
+    forward: 'Ask to join',
+  },
+  asked: { title: 'Request sent', message: 'You will be told when the owner lets you in.', back: 'Cancel request' },
+  invited: { title: 'You are invited', message: WHY_JOIN, forward: 'Accept invitation', back: 'Decline' },
+};
+
+export default function JoinPage({ group: { id, admission }, ...page }) {
+  const { join, leave } = useGroupActions();
+  const { title, message, forward, back } = BY_ADMISSION[admission ?? 'by_request'];
+  return (
+    <Page
+      {...page}
+      footer={forward && <Button label={forward} busy={join.isPending} onPress={() => join.mutate(id)} />}
+    >
+      <Empty
+        icon="account-group-outline"
+        title={title}
+        message={message}
+        action={back && { kind: 'secondary', label: back, busy: leave.isPending, onPress: () => leave.mutate(id) }}
+      />
+      <SharingNotice />
+    </Page>
+  );
+}

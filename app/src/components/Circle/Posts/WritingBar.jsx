@@ -1,0 +1,20 @@
+import styles from '../../../styles/Circle/circle.styles';
+import layout from '../../../styles/Common/layout.styles';
+import { Button, Row } from '../../Common';
+import { FormField } from '../../Common/Form';
+
+export default function WritingBar({ label, writing: { form, name, isSending, submit } }) {
+  return (
+    <Row style={styles.commentBar}>
+      <FormField
+        form={form}
+        name={name}
+        label={label}
+        enterKeyHint="send"
+        onSubmitEditing={submit}
+        style={layout.fill}
+      />
+      <Button label="Send" busy={isSending} onPress={submit} />
+    </Row>
+  );
+}

@@ -1,0 +1,70 @@
+import { useEffect, useRef, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import MapView, { Marker, UrlTile } from 'react-native-maps';
+import { GOLFER_MARK, MAP_ZOOM } from '../../../constants/map.constants';
+import { markerFace, regionOfBounds, viewOfRegion } from '../../../helpers/Courses/mapView.helper';
+import { unpackTiles } from '../../../helpers/Device/tileFiles.helper';
+import layout from '../../../styles/Common/layout.styles';
+import styles from '../../../styles/Courses/map.styles';
+import { Text } from '../../Common';
+
+/** Apple's map view, with the bundled tiles in place of Apple's own. */
+export default function TiledMap({ markers, frame, position, chosenId, onView, onPress }) {
+  const map = useRef(null);
+  const { width } = useWindowDimensions();
+  const [urlTemplate] = useState(unpackTiles);
+  const [firstRegion] = useState(() => regionOfBounds(frame));
+  const report = (region) => onView(viewOfRegion(region, width));
+
+  useEffect(() => {
+    map.current.animateToRegion(regionOfBounds(frame));
+  }, [frame]);
+
+  return (
+    <MapView
+      ref={map}
+      style={layout.fill}
+      initialRegion={firstRegion}
+      maxZoomLevel={MAP_ZOOM.closest + 1}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      onMapReady={() => report(firstRegion)}
+      onRegionChangeComplete={report}
+      onPress={({ nativeEvent }) => nativeEvent.action !== 'marker-press' && onPress(null)}
+    >
+      <UrlTile urlTemplate={urlTemplate} maximumNativeZ={MAP_ZOOM.drawn} shouldReplaceMapContent />
+      {position && (
+        <Marker coordinate={{ latitude: position.lat, longitude: position.lng }} zIndex={-1}>
+          <View accessible role="img" aria-label={GOLFER_MARK.label} style={styles.golfer}>
+            <View style={styles.golferDot} />
+          </View>
+        </Marker>
+      )}
+      {markers.map((marker) => {
+        const { key, label, text, size } = markerFace(marker);
+        const look = [
+          styles.pin,
+          { width: size, height: size },
+          marker.course && styles.coursePin,
+          key === chosenId && styles.chosenPin,
+        ];
+        return (
+          <Marker
+            key={key}
+            coordinate={{ latitude: marker.lat, longitude: marker.lng }}
+            stopPropagation
+            onPress={() => onPress(marker)}
+          >
+            <View accessible role="button" aria-label={label} style={styles.pinTarget}>
+              <View style={look}>
+                <Text variant="tag" tone="onDark" allowFontScaling={false}>
+                  {text}
+                </Text>
+              </View>
+            </View>
+          </Marker>
+        );
+      })}
+    </MapView>
+  );
+}

@@ -1,0 +1,48 @@
+import { measuredIn } from '@golf-community/rules/courses/lengths';
+import { planHole } from '@golf-community/rules/geometry/yardageBook';
+import { useMemo } from 'react';
+import useLengthUnit from '../../../hooks/Courses/useLengthUnit';
+import { Card, Failure, Skeleton, Stack, Text } from '../../Common';
+import GreenCloseUp from './GreenCloseUp';
+import GreenDistances from './GreenDistances';
+import HazardTable from './HazardTable';
+import HoleHeading from './HoleHeading';
+import HolePicture from './HolePicture';
+import OwnHoleNotes from './OwnHoleNotes';
+import TeeLengths from './TeeLengths';
+
+function AwaitedGuide({ guide }) {
+  return guide.isLoading ? <Skeleton count={2} /> : <Failure error={guide.error} onRetry={guide.refetch} />;
+}
+
+export default function HolePage({ course, guide, tee, number }) {
+  const [unit] = useLengthUnit();
+  const page = guide.pageOf(number);
+  const { shapes, guideNotes } = page;
+  const cardLength = tee?.holes[number - 1]?.metres;
+  const plan = useMemo(() => shapes && planHole(shapes, cardLength), [shapes, cardLength]);
+
+  return (
+    <Stack>
+      <HoleHeading number={number} tee={tee} unit={unit} mappedLength={plan && measuredIn(unit, plan.length)} />
+      <GreenDistances courseId={course.id} number={number} />
+      {guide.data ? (
+        <HolePicture key={number} page={page} plan={plan} tee={tee} unit={unit} />
+      ) : (
+        <AwaitedGuide guide={guide} />
+      )}
+      {guideNotes ? (
+        <Card>
+          <Text variant="eyebrow" tone="third">
+            How to play it
+          </Text>
+          <Text>{guideNotes}</Text>
+        </Card>
+      ) : null}
+      {plan && <HazardTable hazards={plan.hazards} unit={unit} />}
+      {plan?.green && <GreenCloseUp plan={plan} unit={unit} />}
+      <TeeLengths teeSets={course.teeSets} tee={tee} number={number} unit={unit} />
+      {guide.data && <OwnHoleNotes course={course} page={page} />}
+    </Stack>
+  );
+}

@@ -1,0 +1,34 @@
+import { formatDate } from '../../../helpers/Common/calendar.helper';
+import { dotted } from '../../../helpers/Courses/courseText.helper';
+import useSession from '../../../hooks/Account/useSession';
+import MoreMenu from '../../Circle/Moderation/MoreMenu';
+import { Avatar, Badge, Card, Row, Stack, Text } from '../../Common';
+import Stars from './Stars';
+
+export default function ReviewCard({ review, numberOfLines }) {
+  const { author, stars, text, playedHere, createdAt, editedAt } = review;
+  const mine = useSession().user?.id === author.id;
+  return (
+    <Card>
+      <Row gap="md">
+        <Avatar name={author.displayName} uri={author.avatarUrl} />
+        <Stack gap="none" fill>
+          <Text variant="strong">{author.displayName}</Text>
+          <Text variant="caption" tone="third">
+            {dotted([mine && 'Your review', formatDate(createdAt), editedAt && 'Edited'])}
+          </Text>
+        </Stack>
+        <MoreMenu kind="review" id={review.id} author={author} />
+      </Row>
+      <Row wrap>
+        <Stars stars={stars} size={18} />
+        {playedHere && <Badge label="Played here" tint="good" icon="check" />}
+      </Row>
+      {text ? (
+        <Text tone="second" numberOfLines={numberOfLines}>
+          {text}
+        </Text>
+      ) : null}
+    </Card>
+  );
+}

@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import useReviews from '../../../hooks/Courses/useReviews';
+import { Section, Text } from '../../Common';
+import RatingHistogram from './RatingHistogram';
+import ReviewCard from './ReviewPanel';
+import WriteReviewButton from './WriteReviewButton';
+
+const SHOWN = 2;
+
+export default function ReviewsPreview({ course }) {
+  const navigation = useNavigation();
+  const { items, summary } = useReviews(course.id);
+  const reviewed = course.reviewCount > 0;
+  const seeAll = { label: 'All reviews', onPress: () => navigation.navigate('Reviews', { courseId: course.id }) };
+  return (
+    <Section title="Reviews" action={reviewed && seeAll}>
+      {reviewed ? (
+        <RatingHistogram ratings={course} />
+      ) : (
+        <Text tone="third">No reviews yet. Played it? Tell others what to expect.</Text>
+      )}
+      {items.slice(0, SHOWN).map((review) => (
+        <ReviewCard key={review.id} review={review} numberOfLines={4} />
+      ))}
+      <WriteReviewButton kind="secondary" courseId={course.id} mine={summary?.mine} />
+    </Section>
+  );
+}

@@ -1,7 +1,0 @@
-import { View } from 'react-native';
-import { teePaint } from '../../helpers/courseText.helper';
-import styles from '../../styles/coursePage.styles';
-
-export default function TeeSwatch({ name, size = 24 }) {
-  return <View style={[styles.swatch, { width: size, height: size, backgroundColor: teePaint(name).ground }]} />;
-}

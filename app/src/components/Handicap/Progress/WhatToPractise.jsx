@@ -1,0 +1,27 @@
+import { LEAKS } from '../../../constants/progress.constants';
+import { ListRow, RowGroup, Section, Text } from '../../Common';
+
+export default function WhatToPractise({ leaks }) {
+  if (leaks.length === 0) return null;
+  return (
+    <Section title="What to practise">
+      <Text variant="small" tone="third">
+        Strokes lost a round, in your last 20.
+      </Text>
+      <RowGroup>
+        {leaks.map(({ kind, value, holes }) => {
+          const { advice, ...row } = LEAKS[kind];
+          return (
+            <ListRow
+              key={kind}
+              {...row}
+              tint="warning"
+              subtitle={`${advice} Over ${holes} holes.`}
+              value={value.toFixed(1)}
+            />
+          );
+        })}
+      </RowGroup>
+    </Section>
+  );
+}

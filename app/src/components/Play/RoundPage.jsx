@@ -1,7 +1,0 @@
-import useOfflineNote from '../../hooks/useOfflineNote';
-import { Page } from '../Common';
-
-/** A page whose offline banner counts the holes waiting. */
-export default function RoundPage(props) {
-  return <Page offlineNote={useOfflineNote()} {...props} />;
-}

@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import { dayKey, formatDay } from '../../helpers/Common/calendar.helper';
+import { dotted } from '../../helpers/Courses/courseText.helper';
+import { formatOf } from '../../helpers/Rounds/roundText.helper';
+import { counted } from '../../helpers/Scoring/cardText.helper';
+import { Badge, Card, Row, Stack, Text } from '../Common';
+import RoundResult from './RoundResult';
+
+const STATUS_BADGES = {
+  upcoming: { label: 'Upcoming', tint: 'accent' },
+  in_progress: { label: 'In play', tint: 'accent' },
+  completed: { label: 'Finished' },
+  submitted: { label: 'Submitted', tint: 'good', icon: 'check' },
+};
+
+export default function HistoryCard({ round }) {
+  const navigation = useNavigation();
+  const isUpcoming = round.status === 'in_progress' && dayKey(round.startedAt) > dayKey();
+  const thru = round.result?.thru;
+  return (
+    <Card onPress={() => navigation.navigate('RoundSummary', { roundId: round.id })}>
+      <Row gap="md">
+        <Stack gap="xs" fill>
+          <Text variant="strong" numberOfLines={2}>
+            {round.courseName}
+          </Text>
+          <Text variant="small" tone="third">
+            {dotted([formatDay(round.startedAt), formatOf(round), thru < 18 && counted(thru, 'hole')])}
+          </Text>
+          <Row wrap>
+            <Badge {...STATUS_BADGES[isUpcoming ? 'upcoming' : round.status]} />
+            {round.isUnsent ? <Badge label="Not sent yet" tint="warning" icon="cloud-upload-outline" /> : null}
+          </Row>
+        </Stack>
+        {thru > 0 && <RoundResult {...round} />}
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,49 @@
+import { dotted, ratingText, teeTitle } from '../../../helpers/Courses/courseText.helper';
+import { ListRow, RowGroup, SampleBadge, Skeleton } from '../../Common';
+import CourseEmblem from '../../Courses/CourseEmblem';
+import TeeSwatch from '../../Courses/Scorecard/TeeSwatch';
+import OptionPickerRow from '../OptionPickerRow';
+import TeeNotice from './TeeNotice';
+
+export const teeOptions = (course) =>
+  course.teeSets.map((tee) => ({
+    value: tee.id,
+    label: teeTitle(tee),
+    hint: dotted([ratingText(tee), tee.own && 'Your own']),
+  }));
+
+export default function CourseAndTee({ setup, onChangeCourse }) {
+  const { course, tee } = setup;
+  if (setup.isLoading) return <Skeleton count={1} />;
+  if (!course) {
+    return (
+      <RowGroup>
+        <ListRow icon="magnify" tint="accent" title="Where are you playing?" onPress={onChangeCourse} />
+      </RowGroup>
+    );
+  }
+  return (
+    <>
+      <RowGroup>
+        <ListRow
+          leading={course.id && <CourseEmblem courseId={course.id} />}
+          title={course.name}
+          subtitle="Change course"
+          trailing={course.sample ? <SampleBadge /> : undefined}
+          onPress={onChangeCourse}
+        />
+        {course.hasCard && (
+          <OptionPickerRow
+            title="Tee"
+            subtitle={ratingText(tee)}
+            leading={<TeeSwatch name={tee.name} />}
+            options={teeOptions(course)}
+            value={tee.id}
+            onChange={setup.chooseTee}
+          />
+        )}
+      </RowGroup>
+      <TeeNotice setup={setup} />
+    </>
+  );
+}

@@ -1,0 +1,76 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { View } from 'react-native';
+import { formatJourney } from '../../../helpers/Courses/courseText.helper';
+import useSession from '../../../hooks/Account/useSession';
+import useCourse from '../../../hooks/Courses/useCourse';
+import useLengthUnit from '../../../hooks/Courses/useLengthUnit';
+import useNearbyCourses from '../../../hooks/Courses/useNearbyCourses';
+import useOwnCourses from '../../../hooks/Courses/useOwnCourses';
+import useRoundHistory from '../../../hooks/Rounds/useRoundHistory';
+import styles from '../../../styles/Rounds/newRound.styles';
+import ListHeading from '../../Circle/Friends/ListHeading';
+import { Button, ListRow, SampleBadge, SwitchRow } from '../../Common';
+import { CoursePickerSheet } from '../../Common/Form';
+import LocationNotice from '../../Courses/LocationNotice';
+
+function Suggestions({ onPick }) {
+  const [unit] = useLengthUnit();
+  const home = useCourse(useSession().user.homeCourseId).data;
+  const nearby = useNearbyCourses();
+  const as = (icon, reason) => (course) => ({ course, icon, reason });
+
+  const familiar = [
+    ...useRoundHistory().courses.map(as('history', 'Played recently')),
+    ...useOwnCourses().map(as('pencil-outline', 'Added by you')),
+  ];
+  const suggestions = [...(home ? [as('home-outline', 'Home course')(home)] : []), ...familiar].filter(
+    ({ course }, at, all) => all.findIndex((other) => other.course.id === course.id) === at,
+  );
+  const row = ({ course, icon, reason }) => (
+    <ListRow
+      key={course.id}
+      icon={icon}
+      tint="accent"
+      title={course.name}
+      subtitle={reason}
+      trailing={course.sample ? <SampleBadge /> : null}
+      onPress={() => onPick(course)}
+    />
+  );
+
+  return (
+    <>
+      {suggestions.map(row)}
+      <View style={styles.listNotice}>
+        <SwitchRow label="Courses near me" value={nearby.isWanted} onChange={nearby.setWanted} />
+        <LocationNotice status={nearby.status} outcome="search by name instead" />
+      </View>
+      {nearby.courses.map((course) => row({ course, icon: 'near-me', reason: formatJourney(course.distanceKm, unit) }))}
+      <ListHeading title="All courses" />
+    </>
+  );
+}
+
+export default function CourseChooser({ onPick, onClose }) {
+  const navigation = useNavigation();
+  const returnTo = useRoute().name;
+
+  function pickSuggested(course) {
+    onClose();
+    onPick(course);
+  }
+
+  function addCourse() {
+    onClose();
+    navigation.navigate('AddCourse', { returnTo });
+  }
+
+  return (
+    <CoursePickerSheet
+      header={<Suggestions onPick={pickSuggested} />}
+      footer={<Button kind="secondary" icon="plus" label="Add a course" onPress={addCourse} />}
+      onPick={onPick}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,74 @@
+import { formatHandicap } from '@golf-community/rules/common/format';
+import { MAX_CARDS } from '@golf-community/rules/round/roundSetup';
+import { typedHandicap } from '@golf-community/rules/schemas/guest';
+import { useState } from 'react';
+import { SIDE_OPTIONS } from '../../../constants/rounds.constants';
+import { Button, ChipChoice, Sheet } from '../../Common';
+import { Field } from '../../Common/Form';
+import HandicapField from '../../Handicap/HandicapField';
+import { teeOptions } from './CourseAndTee';
+import StrokesWorking from './StrokesWorking';
+
+/** The strokes follow the typing. Text that is no handicap leaves the one that the sheet opened with. */
+function useHandicapText(declaredIndex, onChange) {
+  const [opening] = useState(declaredIndex ?? null);
+  const [text, setText] = useState(opening === null ? '' : formatHandicap(opening));
+  const [isChecked, setChecked] = useState(false);
+  const problem = typedHandicap.safeParse(text).error?.issues[0].message;
+
+  function type(typed) {
+    const { success, data } = typedHandicap.safeParse(typed);
+    setText(typed);
+    onChange(success ? data : opening);
+  }
+
+  function check() {
+    setChecked(true);
+    return !problem;
+  }
+
+  return { check, field: { value: text, onChange: type, error: text === '+' && !isChecked ? null : problem } };
+}
+
+function Choice({ label, ...choice }) {
+  return (
+    <Field label={label}>
+      <ChipChoice label={label} {...choice} />
+    </Field>
+  );
+}
+
+export default function DraftPlayerSheet({ setup, player, line, onClose }) {
+  const { mode, players } = setup.plan.request;
+  const change = (changes) => setup.changePlayer(player.id, changes);
+  const handicap = useHandicapText(player.declaredIndex, (declaredIndex) => change({ declaredIndex }));
+  const moveTo = (field) => (to) => setup.movePlayer(player.id, field, to);
+  const cardCount = Math.min(MAX_CARDS, new Set(players.map(({ card }) => card)).size + 1);
+  const cards = Array.from({ length: cardCount }, (_, at) => ({ value: at + 1, label: `Card ${at + 1}` }));
+
+  return (
+    <Sheet
+      title={player.name}
+      onClose={onClose}
+      footer={<Button label="Done" onPress={() => handicap.check() && onClose()} />}
+    >
+      {player.index == null && <HandicapField {...handicap.field} />}
+      {setup.course.teeSets.length > 1 && (
+        <Choice
+          label="Tee"
+          options={teeOptions(setup.course).map(({ value, label }) => ({ value, label }))}
+          value={player.tee.id}
+          onChange={(teeId) => change({ teeId: teeId === setup.tee.id ? null : teeId })}
+        />
+      )}
+      {mode === 'fourball' && (
+        <Choice label="Side" options={SIDE_OPTIONS} value={player.side} onChange={moveTo('side')} />
+      )}
+      {mode === 'group' && <Choice label="Card" options={cards} value={player.card} onChange={moveTo('card')} />}
+      {line && <StrokesWorking card={setup.plan.card} player={line} />}
+      {players.length > 1 && (
+        <Button kind="danger" compact label="Take off the card" onPress={() => setup.removePlayer(player.id)} />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,88 @@
+import { formatHandicap, formatStrokes } from '@golf-community/rules/common/format';
+import { SIDES } from '@golf-community/rules/games/games';
+import { MAX_CARDS, PLAYERS_ON_A_CARD } from '@golf-community/rules/round/roundSetup';
+import { useState } from 'react';
+import { dotted, teeTitle } from '../../../helpers/Courses/courseText.helper';
+import useSession from '../../../hooks/Account/useSession';
+import { Button, ListRow, RowGroup, Section, Stack, Text } from '../../Common';
+import AddPlayersSheet from '../AddPlayersSheet';
+import PlayerAvatar from '../PlayerAvatar';
+import RowTotal from '../RowTotal';
+import DraftPlayerSheet from './DraftPlayerSheet';
+
+function groupsOf(mode, players) {
+  const among = (field, value) => players.filter((player) => player[field] === value);
+  if (mode === 'fourball') return SIDES.map((side) => ({ title: `Side ${side}`, members: among('side', side) }));
+  const numbers = [...new Set(players.map((player) => player.card))].sort((a, b) => a - b);
+  return numbers.map((card) => ({ title: mode === 'group' && `Card ${card}`, card, members: among('card', card) }));
+}
+
+function PlayerRow({ player, line, onPress }) {
+  const index = player.index ?? player.declaredIndex;
+  const strokes = line && formatStrokes(line.playingHandicap);
+  return (
+    <ListRow
+      leading={<PlayerAvatar player={player} />}
+      title={player.name}
+      subtitle={dotted([index == null ? 'No handicap' : `Index ${formatHandicap(index)}`, teeTitle(player.tee)])}
+      trailing={line ? <RowTotal figure={strokes} note={strokes === '1' ? 'stroke' : 'strokes'} /> : undefined}
+      onPress={onPress}
+    />
+  );
+}
+
+export default function Lineup({ setup }) {
+  const { user } = useSession();
+  const [openId, setOpenId] = useState(null);
+  const [addingTo, setAddingTo] = useState(null);
+  const { mode, players } = setup.plan.request;
+  const groups = groupsOf(mode, players).filter(({ members }) => members.length > 0);
+  const opened = players.find(({ id }) => id === openId);
+
+  const lineOf = (player) => setup.plan.card?.players.find(({ id }) => id === player.id);
+  const roomOn = (card) => PLAYERS_ON_A_CARD - players.filter((player) => player.card === card).length;
+  const addButton = (label, card) => (
+    <Button compact kind="secondary" icon="plus" label={label} onPress={() => setAddingTo(card)} />
+  );
+  const isMarkerOnly = !players.some(({ userId }) => userId === user.id);
+  const cardWithRoom = mode === 'group' ? groups.find(({ card }) => roomOn(card) > 0)?.card : roomOn(1) > 0 && 1;
+  const addSelf = () => setup.addPlayers([{ userId: user.id, name: user.displayName }], cardWithRoom);
+
+  return (
+    <Section title="Players">
+      {groups.map(({ title, card, members }) => (
+        <Stack key={title || 'everyone'} gap="sm">
+          {title && (
+            <Text variant="eyebrow" tone="third">
+              {title}
+            </Text>
+          )}
+          <RowGroup>
+            {members.map((player) => (
+              <PlayerRow key={player.id} player={player} line={lineOf(player)} onPress={() => setOpenId(player.id)} />
+            ))}
+          </RowGroup>
+          {mode === 'group' && roomOn(card) > 0 && addButton(`Add to card ${card}`, card)}
+        </Stack>
+      ))}
+      {mode !== 'group' && roomOn(1) > 0 && addButton('Add players', 1)}
+      {mode === 'group' && groups.length < MAX_CARDS && addButton('Add another card', groups.length + 1)}
+      {isMarkerOnly && cardWithRoom && <Button compact kind="quiet" label="Add yourself" onPress={addSelf} />}
+      <Text variant="small" tone="third">
+        Tap a player to change their tee, or see how their strokes are worked out.
+      </Text>
+
+      {opened && (
+        <DraftPlayerSheet setup={setup} player={opened} line={lineOf(opened)} onClose={() => setOpenId(null)} />
+      )}
+      {addingTo && (
+        <AddPlayersSheet
+          takenIds={players.map(({ userId }) => userId)}
+          room={roomOn(addingTo)}
+          onAdd={(added) => setup.addPlayers(added, addingTo)}
+          onClose={() => setAddingTo(null)}
+        />
+      )}
+    </Section>
+  );
+}

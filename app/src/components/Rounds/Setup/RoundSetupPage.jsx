@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import useRoundDraft from '../../../hooks/Rounds/useRoundDraft';
+import { Button, Page, Text } from '../../Common';
+import GameChoice from '../../Games/GameChoice';
+import JoinByCode from '../../Tournaments/Entries/JoinByCode';
+import CourseAndTee from './CourseAndTee';
+import CourseChooser from './CourseChooser';
+import Lineup from './Lineup';
+import ModeChoice from './ModeChoice';
+import RoundOptions from './RoundOptions';
+
+function NextStep({ setup: { plan, isLoading, start }, onChooseCourse }) {
+  if (!plan) return <Button label="Choose a course" busy={isLoading} onPress={onChooseCourse} />;
+  return (
+    <>
+      {plan.problem && (
+        <Text role="alert" variant="small" tone="warning" centred>
+          {plan.problem}
+        </Text>
+      )}
+      <Button label="Start round" disabled={Boolean(plan.problem)} onPress={start} />
+    </>
+  );
+}
+
+export default function RoundSetupPage({ makeDraft, courseId }) {
+  const setup = useRoundDraft(makeDraft, courseId);
+  const [isChoosing, setChoosing] = useState(false);
+  const chooseCourse = () => setChoosing(true);
+  const isTournament = setup.draft.mode === 'tournament';
+
+  return (
+    <Page title="New round" footer={!isTournament && <NextStep setup={setup} onChooseCourse={chooseCourse} />}>
+      <ModeChoice value={setup.draft.mode} onChange={setup.chooseMode} />
+      {isTournament ? (
+        <JoinByCode />
+      ) : (
+        <>
+          <GameChoice setup={setup} />
+          <CourseAndTee setup={setup} onChangeCourse={chooseCourse} />
+          {setup.plan && <Lineup setup={setup} />}
+          {setup.plan && <RoundOptions setup={setup} />}
+        </>
+      )}
+      {isChoosing && <CourseChooser onPick={setup.chooseCourse} onClose={() => setChoosing(false)} />}
+    </Page>
+  );
+}

@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { cardMatesOf, featuredLine } from '../../../helpers/Rounds/featuredLine.helper';
+import { shortName } from '../../../helpers/Scoring/cardText.helper';
+import useSession from '../../../hooks/Account/useSession';
+import styles from '../../../styles/Rounds/roundReport.styles';
+import { Button, Card, ChipChoice, Segments } from '../../Common';
+import GameStanding from '../../Games/GameStanding';
+import Scorecard from '../../Scoring/Card/ClassicCard';
+import HoleByHole from './HoleByHole';
+import RoundHeadline from './RoundHeadline';
+import RoundStats from './RoundStats';
+
+const VIEWS = [
+  { value: 'card', label: 'Scorecard' },
+  { value: 'holes', label: 'Hole by hole' },
+];
+
+/** A round as anyone who may see it reads it, one player at a time. `children` go under the result. */
+export default function RoundReport({ card, children }) {
+  const navigation = useNavigation();
+  const { user } = useSession();
+  const [playerId, setPlayerId] = useState(null);
+  const [view, setView] = useState('card');
+  const player = card.players.find(({ id }) => id === playerId) ?? featuredLine(card, user.id);
+  const everyone = card.players.map((line) => ({ value: line.id, label: shortName(line, card) }));
+  const compare = () => navigation.navigate('Compare', { roundId: card.id, playerId: player.id });
+
+  return (
+    <>
+      {everyone.length > 1 && (
+        <ChipChoice scroll label="Player" options={everyone} value={player.id} onChange={setPlayerId} />
+      )}
+      <Card dark style={styles.hero}>
+        <RoundHeadline card={card} player={player} />
+      </Card>
+      {children}
+      <GameStanding card={card} />
+      <Segments label="Show" options={VIEWS} value={view} onChange={setView} />
+      {view === 'card' ? (
+        <Scorecard card={card} players={cardMatesOf(card, player)} />
+      ) : (
+        <HoleByHole card={card} player={player} />
+      )}
+      <RoundStats
+        player={player}
+        title={player.userId === user.id ? 'Your stats' : `${shortName(player, card)}’s stats`}
+      />
+      <Button kind="secondary" icon="compare-horizontal" label="Compare" onPress={compare} />
+    </>
+  );
+}

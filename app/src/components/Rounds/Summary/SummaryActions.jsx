@@ -1,0 +1,53 @@
+import { lineOf } from '@golf-community/rules/round/roundRights';
+import { useNavigation } from '@react-navigation/native';
+import { VISIBILITIES } from '../../../constants/rounds.constants';
+import { leavingQuestion } from '../../../helpers/Rounds/roundText.helper';
+import useSession from '../../../hooks/Account/useSession';
+import useSummaryActions from '../../../hooks/Rounds/useSummaryActions';
+import { ListRow, RowGroup, Section } from '../../Common';
+import OptionPickerRow from '../OptionPickerRow';
+import ShowLineSwitch from '../ShowLineSwitch';
+
+export default function RoundUpkeep({ card }) {
+  const navigation = useNavigation();
+  const userId = useSession().user.id;
+  const { showTo, correct, withdraw, leave } = useSummaryActions(card);
+  const { id: roundId, tournamentId, visibility } = card;
+  const line = lineOf(card, userId);
+  const isOwner = card.ownerId === userId && !tournamentId;
+  const open = (screen, params) => () => navigation.navigate(screen, params);
+
+  return (
+    <Section title="This round">
+      <RowGroup>
+        <ListRow icon="pencil-outline" title="Correct a score" onPress={correct} />
+        {tournamentId ? (
+          <ListRow icon="trophy-outline" title="Leaderboard" onPress={open('Tournament', { tournamentId })} />
+        ) : (
+          <ListRow icon="replay" title="Play again" onPress={open('NewRound', { repeatId: roundId })} />
+        )}
+        {isOwner && (
+          <OptionPickerRow
+            icon="eye-outline"
+            title="Seen by"
+            options={VISIBILITIES}
+            value={visibility}
+            onChange={showTo}
+          />
+        )}
+        {line?.submitted && <ListRow icon="undo" title="Withdraw from handicap" trailing={null} onPress={withdraw} />}
+        {(line || isOwner) && (
+          <ListRow
+            icon="trash-can-outline"
+            tint="bad"
+            tone="bad"
+            title={leavingQuestion(card, userId).confirmLabel}
+            trailing={null}
+            onPress={leave}
+          />
+        )}
+      </RowGroup>
+      <ShowLineSwitch card={card} />
+    </Section>
+  );
+}

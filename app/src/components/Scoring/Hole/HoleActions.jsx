@@ -1,0 +1,63 @@
+import { hasReached, hasStopped, holeInPlay, isHolePlayed } from '@golf-community/rules/round/cardProgress';
+import { lineOf } from '@golf-community/rules/round/roundRights';
+import { useNavigation } from '@react-navigation/native';
+import { memo, useDeferredValue } from 'react';
+import { pressOnLift } from '../../../helpers/Device/lift.helper';
+import { isAt, isPending, playerOf } from '../../../helpers/Scoring/draft.helper';
+import useSession from '../../../hooks/Account/useSession';
+import useDrafts from '../../../hooks/Scoring/useDrafts';
+import useFinishCard from '../../../hooks/Scoring/useFinishCard';
+import useHole from '../../../hooks/Scoring/useHole';
+import { Button, IconButton } from '../../Common';
+
+/** The one dark button says what comes next: save, go on to the hole in play, or finish. */
+function useNextStep(entry, hasDrafts) {
+  const { card, place } = useHole();
+  const navigation = useNavigation();
+  const finish = useFinishCard(entry);
+  const userId = useSession().user.id;
+  const { number, players } = place;
+  const isFinished = lineOf(place, userId)?.finished || players.every(hasStopped);
+  const toSummary = () => navigation.popTo('RoundSummary', { roundId: card.id });
+  const label = `Save hole ${number}`;
+
+  /** A correction to a finished card goes back to its summary. Playing on does not. */
+  async function save() {
+    const isNewGround = ({ playerId }) => !hasReached(card.order, playerOf(card, playerId), number);
+    const isDone = isFinished && !(place.next && entry.drafts().here.some(isNewGround));
+    if ((await entry.save()) && isDone) toSummary();
+  }
+
+  if (hasDrafts) return { label, onPress: save };
+  if (isFinished) return { label: 'Round summary', onPress: toSummary };
+  if (!isHolePlayed(card, players, number, userId)) return { label, disabled: true };
+  const inPlay = holeInPlay(card, players, userId);
+  if (number !== inPlay) return { label: `Go to hole ${inPlay}`, onPress: () => entry.moveTo({ number: inPlay }) };
+  return { label: card.mode === 'group' ? 'Finish this card' : 'Finish round', onPress: finish };
+}
+
+const Actions = memo(function Actions({ entry, hasDrafts }) {
+  const { place, lastSave } = useHole();
+  const undoes = hasDrafts ? `changes to hole ${place.number}` : lastSave && `saving hole ${lastSave.number}`;
+  const nextStep = useNextStep(entry, hasDrafts);
+  return (
+    <>
+      <IconButton
+        filled
+        icon="undo-variant"
+        label={undoes ? `Undo ${undoes}` : 'Undo'}
+        disabled={!undoes}
+        onPress={entry.undo}
+      />
+      <Button fill {...nextStep} {...pressOnLift(nextStep.onPress)} />
+    </>
+  );
+});
+
+export default function HoleActions({ entry }) {
+  const { card, place } = useHole();
+  const hasDrafts = useDrafts((drafts) => drafts.some((draft) => isAt(draft, card, place) && isPending(draft, card)));
+  // The eye is on the score just tapped, so its total is drawn first and Save lights up a frame later.
+  const hadDrafts = useDeferredValue(hasDrafts);
+  return <Actions entry={entry} hasDrafts={hasDrafts && hadDrafts} />;
+}

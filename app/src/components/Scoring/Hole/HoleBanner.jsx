@@ -1,0 +1,30 @@
+import { View } from 'react-native';
+import { holeFacts, holeOf } from '../../../helpers/Scoring/cardText.helper';
+import useHole from '../../../hooks/Scoring/useHole';
+import styles from '../../../styles/Scoring/holeEntry.styles';
+import { IconButton, Text } from '../../Common';
+
+export default function HoleBanner({ entry, unit }) {
+  const { place, lead } = useHole();
+  const hole = holeOf(lead, place.number);
+  return (
+    <View style={styles.hole}>
+      <IconButton
+        icon="chevron-left"
+        tone="onDark"
+        label="Previous hole"
+        disabled={!place.previous}
+        onPress={entry.toPrevious}
+      />
+      <View aria-live="polite" style={styles.holeFacts}>
+        <Text role="heading" aria-level={2} variant="title" tone="onDark" maxFontSizeMultiplier={1.3}>
+          {`Hole ${hole.number}`}
+        </Text>
+        <Text variant="strong" tone="sky" centred maxFontSizeMultiplier={1.3}>
+          {holeFacts(hole, unit)}
+        </Text>
+      </View>
+      <IconButton icon="chevron-right" tone="onDark" label="Next hole" disabled={!place.next} onPress={entry.toNext} />
+    </View>
+  );
+}

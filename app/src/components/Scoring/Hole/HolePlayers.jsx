@@ -1,0 +1,41 @@
+import { isDueOn, scoreOn } from '@golf-community/rules/round/cardProgress';
+import { useFormState } from 'react-hook-form';
+import { draftFor } from '../../../helpers/Scoring/draft.helper';
+import useDrafts from '../../../hooks/Scoring/useDrafts';
+import useHole from '../../../hooks/Scoring/useHole';
+import { Empty } from '../../Common';
+import PlayerScore from './PlayerScore';
+
+const bySide = (a, b) => Number(a.side === 'B') - Number(b.side === 'B');
+
+/** Those on the card for this hole, partners together. Their rows stay mounted from one hole to the next. */
+export default function HolePlayers({ entry, unit, statKeepers }) {
+  const { card, place, lead } = useHole();
+  const { number, players } = place;
+  const { errors } = useFormState({ control: entry.control });
+  const isOnHole = (player) => isDueOn(card, player, number) || scoreOn(player, number);
+  // Someone can leave, on another phone, with a score still pencilled in on this one.
+  const hasLeaversDraft = useDrafts((drafts) =>
+    players.some((player) => !isOnHole(player) && draftFor(drafts, player, number)),
+  );
+  const playing = hasLeaversDraft ? [...players] : players.filter(isOnHole);
+
+  if (playing.length === 0) {
+    return (
+      <Empty icon="account-off-outline" title="Nobody on this hole" message="Add players from the round’s menu." />
+    );
+  }
+  return playing
+    .sort(bySide)
+    .map((player) => (
+      <PlayerScore
+        key={player.id}
+        player={player}
+        error={errors.scores?.[player.id]?.message}
+        unit={player.tee.id === lead.tee.id ? undefined : unit}
+        keepsStats={statKeepers.choiceOf(player) ?? players.length === 1}
+        onKeepStats={statKeepers.choose}
+        onTap={entry.tap}
+      />
+    ));
+}

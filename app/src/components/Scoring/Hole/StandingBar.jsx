@@ -1,0 +1,33 @@
+import { formatToPar } from '@golf-community/rules/common/format';
+import { dotted } from '../../../helpers/Courses/courseText.helper';
+import useStanding from '../../../hooks/Games/useStanding';
+import useHole from '../../../hooks/Scoring/useHole';
+import layout from '../../../styles/Common/layout.styles';
+import styles from '../../../styles/Scoring/holeEntry.styles';
+import { Icon, Tappable, Text } from '../../Common';
+
+function ownSummary(card, { thru, playingHandicap, netToPar }) {
+  const showsNet = card.game === 'stroke' && thru > 0 && playingHandicap !== 0 && netToPar !== null;
+  return {
+    headline: dotted([`Thru ${thru}`, showsNet && `Net ${formatToPar(netToPar)}`]),
+    detail: card.tournamentId ? 'Leaderboard' : `${card.order.length - thru} to play`,
+  };
+}
+
+/** How the game stands, or how the golfer does where there is none. It opens the full card, or an event's board. */
+export default function StandingBar({ onOpen }) {
+  const { card, lead } = useHole();
+  const { headline, detail } = useStanding(card).summary ?? ownSummary(card, lead);
+  const text = { numberOfLines: 3, maxFontSizeMultiplier: 1.3 };
+  return (
+    <Tappable label={`${headline}. ${detail}`} onPress={() => onOpen(card)} style={[layout.row, styles.standing]}>
+      <Text variant="label" tone="onDark" fill {...text}>
+        {headline}
+      </Text>
+      <Text variant="caption" tone="onDarkSecond" style={styles.standingDetail} {...text}>
+        {detail}
+      </Text>
+      <Icon name="chevron-right" size={18} tone="onDarkSecond" />
+    </Tappable>
+  );
+}

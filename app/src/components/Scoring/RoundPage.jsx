@@ -1,0 +1,7 @@
+import useOfflineNote from '../../hooks/Scoring/useOfflineNote';
+import { Page } from '../Common';
+
+/** A page whose offline banner counts the holes waiting. */
+export default function RoundPage(props) {
+  return <Page offlineNote={useOfflineNote()} {...props} />;
+}

@@ -1,0 +1,37 @@
+import { MAX_ENTRIES } from '@golf-community/rules/tournaments/tournament';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { newId } from '../../../helpers/Device/id.helper';
+import { entryOf } from '../../../helpers/Tournaments/tournament.helper';
+import useTournamentWrite from '../../../hooks/Tournaments/useTournamentWrite';
+import { Button, Row } from '../../Common';
+import AddPlayersSheet from '../../Rounds/AddPlayersSheet';
+
+export default function AddEntrants({ event }) {
+  const navigation = useNavigation();
+  const [isOpen, setOpen] = useState(false);
+  const add = useTournamentWrite('addEntries', event.id);
+  const enter = (players) =>
+    add.mutate(players.map(({ userId, name, declaredIndex }) => ({ id: newId(), userId, name, declaredIndex })));
+
+  return (
+    <>
+      {!entryOf(event, event.organiserId) && (
+        <Button kind="quiet" label="I’m playing too" onPress={() => enter([{ userId: event.organiserId }])} />
+      )}
+      <Row>
+        <Button fill kind="secondary" label="Add players" busy={add.isPending} onPress={() => setOpen(true)} />
+        <Button fill label="Add a list" onPress={() => navigation.navigate('PlayerList', { tournamentId: event.id })} />
+      </Row>
+      {isOpen && (
+        <AddPlayersSheet
+          addLabel="Add friends"
+          takenIds={event.entries.map((entry) => entry.userId)}
+          room={MAX_ENTRIES - event.entries.length}
+          onAdd={enter}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </>
+  );
+}

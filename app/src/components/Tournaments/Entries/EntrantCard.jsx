@@ -1,0 +1,47 @@
+import { formatStrokes, formatToPar } from '@golf-community/rules/common/format';
+import { mayScoreFor } from '@golf-community/rules/round/roundRights';
+import useSession from '../../../hooks/Account/useSession';
+import useRound from '../../../hooks/Scoring/useRound';
+import useScoreFlight from '../../../hooks/Tournaments/useScoreFlight';
+import { QueryState, StatTiles } from '../../Common';
+import Scorecard from '../../Scoring/Card/ClassicCard';
+import PlayerQuestions from '../../Scoring/PlayerQuestions';
+import UnsentNotice from '../../Scoring/UnsentNotice';
+import WithOrganiserNotice from '../WithOrganiserNotice';
+
+const totalsOf = (player, game) => [
+  { label: 'Plays off', value: formatStrokes(player.playingHandicap) },
+  { label: 'Gross', value: player.gross || null, hint: player.gross ? formatToPar(player.toPar) : null },
+  game === 'stableford'
+    ? { label: 'Points', value: player.points, hint: `thru ${player.thru}` }
+    : { label: 'Net to par', value: player.thru ? formatToPar(player.netToPar) : null, hint: `thru ${player.thru}` },
+];
+
+export default function EntrantCard({ event, entry: { roundId, playerId } }) {
+  const scoreFlight = useScoreFlight();
+  const userId = useSession().user.id;
+  const round = useRound(roundId);
+  const openHole = (number) => scoreFlight(event, roundId, number);
+
+  return (
+    <QueryState query={round}>
+      {(card) => {
+        const player = card.players.find(({ id }) => id === playerId);
+        if (!player) return null;
+        return (
+          <>
+            <StatTiles stats={totalsOf(player, card.game)} />
+            <UnsentNotice roundId={roundId} />
+            <WithOrganiserNotice card={card} players={[player]} />
+            <PlayerQuestions card={card} player={player} />
+            <Scorecard
+              card={card}
+              players={[player]}
+              onPressHole={mayScoreFor(card, player, userId) ? openHole : undefined}
+            />
+          </>
+        );
+      }}
+    </QueryState>
+  );
+}

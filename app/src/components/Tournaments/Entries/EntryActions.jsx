@@ -1,0 +1,151 @@
+import { PLAYERS_ON_A_CARD } from '@golf-community/rules/round/roundSetup';
+import { ENTRY_STATUSES, eventTee } from '@golf-community/rules/tournaments/tournament';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { dotted, teeTitle } from '../../../helpers/Courses/courseText.helper';
+import { confirm } from '../../../helpers/Device/confirm.helper';
+import {
+  entriesOn,
+  flightOf,
+  handicapText,
+  mayLink,
+  namesakes,
+  namesOf,
+  nextStart,
+  startText,
+} from '../../../helpers/Tournaments/tournament.helper';
+import useTournamentWrite from '../../../hooks/Tournaments/useTournamentWrite';
+import { ListRow, PickerSheet, RowGroup } from '../../Common';
+import FlightStartSheet from '../Flights/FlightStartSheet';
+import EntrySheet from './EntrySheet';
+
+const STATUSES = Object.entries(ENTRY_STATUSES).map(([value, { name }]) => ({ value, label: name }));
+const NEW_FLIGHT = { value: 'new', label: 'A new flight' };
+
+const isPlaying = (entry) => entry.status === 'playing';
+
+const flightsWithRoom = (event, entry) =>
+  event.flights
+    .map((flight) => ({ flight, mates: entriesOn(event, flight) }))
+    .filter(({ flight, mates }) => flight.id !== entry.roundId && mates.filter(isPlaying).length < PLAYERS_ON_A_CARD)
+    .map(({ flight, mates }) => ({
+      value: flight.id,
+      label: startText(flight),
+      hint: namesOf(mates),
+      aliases: namesOf(mates),
+    }));
+
+/** What the organiser can do to one entry. */
+export default function EntryUpkeep({ event, entry }) {
+  const navigation = useNavigation();
+  const [sheet, setSheet] = useState(null);
+  const change = useTournamentWrite('changeEntry', event.id);
+  const move = useTournamentWrite('moveEntry', event.id);
+  const swap = useTournamentWrite('swapEntries', event.id);
+  const link = useTournamentWrite('linkEntry', event.id);
+  const startFlight = useTournamentWrite('startFlight', event.id);
+
+  const entryId = entry.id;
+  const isInPlay = event.status !== 'finished';
+  const optionOf = (other) => ({ value: other.id, label: other.name, hint: startText(flightOf(event, other)) });
+  const swappable = event.entries.filter(
+    (other) => isPlaying(other) && other.roundId && other.roundId !== entry.roundId,
+  );
+  const namesake = namesakes(event).find(({ listed }) => listed.id === entryId)?.joined;
+  const linkable = event.entries.filter((other) => mayLink(entry, other));
+  const linkOptions = [
+    ...(namesake ? [{ ...optionOf(namesake), hint: 'Same name' }] : []),
+    ...linkable.filter((other) => other !== namesake).map(optionOf),
+  ];
+
+  const row = (name, icon, title, subtitle) => (
+    <ListRow {...{ icon, title, subtitle }} onPress={() => setSheet(name)} />
+  );
+  const close = () => setSheet(null);
+  const picker = (name, props) => <PickerSheet open={sheet === name} onClose={close} {...props} />;
+
+  function openPaperCard() {
+    const open = (roundId, playerId) => navigation.navigate('EntrantPaperCard', { roundId, playerId });
+    if (entry.roundId) open(entry.roundId, entry.playerId);
+    else startFlight.mutate({ entryIds: [entryId] }, { onSuccess: (card) => open(card.id, card.players[0].id) });
+  }
+
+  async function askToLink(otherId) {
+    const { name, started } = linkable.find(({ id }) => id === otherId);
+    const outcome = started
+      ? 'keeps their scores, which then count off the handicap and tee on your list'
+      : 'takes over this entry, with its flight and scores';
+    const message = `${name} ${outcome}. This cannot be undone.`;
+    if (await confirm({ title: 'Are they the same player?', message, confirmLabel: 'Link them' }))
+      link.mutate({ entryId, otherId });
+  }
+
+  return (
+    <>
+      <RowGroup>
+        {(entry.roundId || isInPlay) && (
+          <ListRow
+            icon="table-edit"
+            title="Enter a paper card"
+            subtitle="Or correct any hole"
+            onPress={openPaperCard}
+          />
+        )}
+        {row('status', 'flag-outline', 'Status', ENTRY_STATUSES[entry.status].name)}
+        {row(
+          'entry',
+          'account-edit-outline',
+          'Tee and handicap',
+          dotted([teeTitle(eventTee(event, entry.teeSetId)), handicapText(entry)]),
+        )}
+        {isInPlay &&
+          row(
+            'move',
+            'account-arrow-right-outline',
+            entry.roundId ? 'Move to another flight' : 'Put in a flight',
+            entry.started && 'Their scores go with them',
+          )}
+        {isInPlay &&
+          entry.roundId &&
+          isPlaying(entry) &&
+          swappable.length > 0 &&
+          row('swap', 'swap-horizontal', 'Swap with another player')}
+        {linkable.length > 0 &&
+          row(
+            'link',
+            'link-variant',
+            'Link to an account',
+            namesake ? `${namesake.name} has joined` : 'If they have joined with the code',
+          )}
+      </RowGroup>
+      {picker('status', {
+        title: 'Status',
+        options: STATUSES,
+        value: entry.status,
+        onChange: (status) => change.mutate({ entryId, status }),
+      })}
+      {picker('move', {
+        title: 'Flights with room',
+        options: [...flightsWithRoom(event, entry), NEW_FLIGHT],
+        onChange: (flightId) =>
+          flightId === NEW_FLIGHT.value ? setSheet('newFlight') : move.mutate({ entryId, flightId }),
+      })}
+      {picker('swap', {
+        title: 'Swap with',
+        options: swappable.map(optionOf),
+        onChange: (otherId) => swap.mutate({ entryId, otherId }),
+      })}
+      {picker('link', { title: 'Who joined with the code', options: linkOptions, onChange: askToLink })}
+      {sheet === 'entry' && <EntrySheet event={event} entry={entry} onClose={close} />}
+      {sheet === 'newFlight' && (
+        <FlightStartSheet
+          title="New flight"
+          event={event}
+          start={nextStart(event)}
+          onSave={(start) => move.mutateAsync({ entryId, ...start })}
+          onClose={close}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import { FlatList } from 'react-native';
+import { dotted } from '../../../helpers/Courses/courseText.helper';
+import { counted } from '../../../helpers/Scoring/cardText.helper';
+import { handicapText } from '../../../helpers/Tournaments/tournament.helper';
+import layout from '../../../styles/Common/layout.styles';
+import { Empty, Icon, ListRow, Notice, Stack } from '../../Common';
+import NoHandicapNotice from './NoHandicapNotice';
+import TickRow from './TickRow';
+
+/** What was read from a list. Lines that could not be read come first, so that they are not missed. */
+export default function ListPreview({ rows, onToggle }) {
+  const unread = rows.filter((row) => row.problem);
+  const row = ({ item: { id, line, name, declaredIndex, problem, repeated, ticked } }) =>
+    problem ? (
+      <ListRow
+        title={dotted([`Line ${line}`, name])}
+        subtitle={problem}
+        trailing={<Icon name="alert-circle-outline" tone="bad" />}
+      />
+    ) : (
+      <TickRow
+        title={name}
+        subtitle={dotted([handicapText({ index: declaredIndex }), repeated && 'Same name as another player'])}
+        ticked={ticked}
+        onPress={() => onToggle(id)}
+      />
+    );
+
+  return (
+    <FlatList
+      data={[...unread, ...rows.filter((each) => !each.problem)]}
+      keyExtractor={({ id }) => id}
+      renderItem={row}
+      ListHeaderComponent={
+        <Stack gap="sm" style={layout.gutter}>
+          {unread.length > 0 && (
+            <Notice
+              tint="warning"
+              message={`${counted(unread.length, 'line')} could not be read, and will be left out.`}
+            />
+          )}
+          <NoHandicapNotice count={rows.filter((each) => each.ticked && each.declaredIndex === null).length} />
+        </Stack>
+      }
+      ListEmptyComponent={
+        <Empty icon="text-box-search-outline" title="No names found" message="Give one player a line." />
+      }
+    />
+  );
+}

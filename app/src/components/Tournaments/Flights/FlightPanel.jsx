@@ -1,0 +1,44 @@
+import { formatHandicap } from '@golf-community/rules/common/format';
+import { ENTRY_STATUSES } from '@golf-community/rules/tournaments/tournament';
+import { useNavigation } from '@react-navigation/native';
+import { entriesOn, startText } from '../../../helpers/Tournaments/tournament.helper';
+import useScoreFlight from '../../../hooks/Tournaments/useScoreFlight';
+import styles from '../../../styles/Tournaments/leaderboard.styles';
+import { Button, IconButton, ListRow, Row, RowGroup, Text } from '../../Common';
+
+/** `onEdit` is given for the organiser, who can also score the flight from here. */
+export default function FlightCard({ event, flight, ownId, onEdit }) {
+  const navigation = useNavigation();
+  const scoreFlight = useScoreFlight();
+  const start = startText(flight);
+  return (
+    <RowGroup>
+      <Row gap="none" style={styles.flightStart}>
+        <Text variant="subheading" tone="accent" figures fill>
+          {start}
+        </Text>
+        {onEdit ? (
+          <>
+            <IconButton icon="clock-edit-outline" label={`Change the start of ${start}`} onPress={onEdit} />
+            <Button
+              compact
+              kind="quiet"
+              label="Score"
+              aria-label={`Score ${start}`}
+              onPress={() => scoreFlight(event, flight.id)}
+            />
+          </>
+        ) : null}
+      </Row>
+      {entriesOn(event, flight).map((entry) => (
+        <ListRow
+          key={entry.id}
+          title={entry.name}
+          value={ENTRY_STATUSES[entry.status].short ?? formatHandicap(entry.index)}
+          style={entry.userId === ownId && styles.ownRow}
+          onPress={() => navigation.navigate('Entrant', { tournamentId: event.id, entryId: entry.id })}
+        />
+      ))}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,13 @@
+import { placesLeft } from '@golf-community/rules/booking/booking';
+import { formatDay } from '../Common/calendar.helper';
+import { dotted } from '../Courses/courseText.helper';
+import { counted } from '../Scoring/cardText.helper';
+
+export const whenText = ({ date, time }) => `${formatDay(date)} at ${time}`;
+
+export const deadlineText = ({ cancelByDate, cancelByTime }) => whenText({ date: cancelByDate, time: cancelByTime });
+
+export const placesText = (slot) => (placesLeft(slot) > 0 ? `${counted(placesLeft(slot), 'place')} left` : 'Full');
+
+export const partyText = ({ players, caddie, carts }) =>
+  dotted([counted(players, 'player'), caddie && 'caddie', carts && counted(carts, 'cart')]);

@@ -1,0 +1,58 @@
+import { formatHandicap, formatStrokes } from '@golf-community/rules/common/format';
+import { isRated, isRatedForStrokes } from '@golf-community/rules/courses/tees';
+import { isOffLowest } from '@golf-community/rules/games/games';
+import { STANDARD_SLOPE, unroundedCourseHandicap } from '@golf-community/rules/handicap/strokes';
+
+const exactly = (handicap) => formatHandicap(handicap, 2);
+
+function courseHandicapSum({ tee }, index, holeCount) {
+  if (index == null) return 'Plays off scratch without an index';
+  const start = holeCount === 9 ? 'Half the index' : 'Index';
+  if (!isRated(tee)) return `${start}, as this tee has no rating`;
+  if (!isRatedForStrokes(tee)) return `${start}, as this tee had no rating when play started`;
+  return `${start} × slope ${tee.slope} ÷ ${STANDARD_SLOPE} + rating ${tee.courseRating} − par ${tee.par}`;
+}
+
+function whereStrokesFall({ tee, playingHandicap }) {
+  if (playingHandicap === 0) return 'None on any hole';
+  if (tee.holes[0].received === null) return 'Off the total, as this tee has no stroke indexes';
+  const most = Math.max(...tee.holes.map((hole) => Math.abs(hole.received)));
+  const numbers = tee.holes.filter((hole) => Math.abs(hole.received) === most).map((hole) => hole.number);
+  const isEverywhere = numbers.length === tee.holes.length;
+  const holes = isEverywhere ? 'every hole' : `${numbers.length === 1 ? 'hole' : 'holes'} ${numbers.join(', ')}`;
+  const elsewhere = most > 1 && !isEverywhere ? `, and ${most - 1} on the rest` : '';
+  return `${playingHandicap < 0 ? 'Gives back' : 'Gets'} ${most} on ${holes}${elsewhere}`;
+}
+
+/** The steps from a player's index to their strokes, each `{ title, subtitle, value }`. */
+export function strokesWorking(card, player) {
+  const holeCount = card.order.length;
+  const indexOf = (line) => line.index ?? line.declaredIndex;
+  const handicapOf = (line) => unroundedCourseHandicap(indexOf(line), line.tee, holeCount);
+  const allowed = (line) => (handicapOf(line) * card.allowance) / 100;
+  const mark = (line) => allowed(line) + line.tee.par;
+
+  const steps = [
+    { title: 'Handicap index', value: formatHandicap(indexOf(player)) },
+    {
+      title: 'Course handicap',
+      subtitle: courseHandicapSum(player, indexOf(player), holeCount),
+      value: exactly(handicapOf(player)),
+    },
+    { title: `At ${card.allowance}% allowance`, value: exactly(allowed(player)) },
+  ];
+  if (isOffLowest(card.game)) {
+    const [lowest] = card.players.filter((line) => line.joinHole === null).sort((a, b) => mark(a) - mark(b));
+    const pars = lowest.tee.par === player.tee.par ? '' : `, with par ${player.tee.par} against ${lowest.tee.par}`;
+    steps.push({
+      title: 'Off the lowest',
+      subtitle:
+        lowest === player ? 'The others play off this player' : `${lowest.name}’s ${exactly(allowed(lowest))}${pars}`,
+      value: exactly(mark(player) - mark(lowest)),
+    });
+  }
+  return [
+    ...steps,
+    { title: 'Strokes', subtitle: whereStrokesFall(player), value: formatStrokes(player.playingHandicap) },
+  ];
+}

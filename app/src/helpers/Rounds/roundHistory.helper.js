@@ -1,0 +1,50 @@
+import { lineOf } from '@golf-community/rules/round/roundRights';
+import dayjs from 'dayjs';
+
+const RESUME_HOURS = { before: 12, after: 72 };
+
+function statusFor(card, line) {
+  if (line?.submitted) return 'submitted';
+  return (line ? line.finished : card.status !== 'in_progress') ? 'completed' : 'in_progress';
+}
+
+/** A Card as a row of `GET /rounds`, which tells of the golfer's own line. */
+function asHistoryItem(card, userId) {
+  const line = lineOf(card, userId);
+  const { id, courseId, courseName, mode, game, startedAt } = card;
+  const [status, result] = [statusFor(card, line), line?.finished ? line : null];
+  return { id, courseId, courseName, mode, game, startedAt, status, result, playerCount: card.players.length, card };
+}
+
+/** A flight that the golfer only marked for a tournament is theirs until it is finished. */
+const belongsInHistory = (card, userId) =>
+  lineOf(card, userId) || (card.ownerId === userId && (!card.tournamentId || card.status === 'in_progress'));
+
+/**
+ * The server's rows so far with this phone's Cards laid over them: each round once, newest first, and none that is
+ * waiting to be deleted. A round that is on the phone has its `card`.
+ */
+export function mergeHistory({ served, hasMore, cards, entries, userId }) {
+  const hasEntry = (id, type) => entries.some((entry) => entry.roundId === id && (!type || entry.type === type));
+  const isInReach = (card) => !hasMore || card.startedAt >= served.at(-1).startedAt || hasEntry(card.id);
+  const kept = cards
+    .filter((card) => belongsInHistory(card, userId) && isInReach(card))
+    .map((card) => ({ ...asHistoryItem(card, userId), isUnsent: hasEntry(card.id) }));
+
+  return [...new Map([...served, ...kept].map((item) => [item.id, item])).values()]
+    .filter((item) => !hasEntry(item.id, 'leave'))
+    .sort((a, b) => Date.parse(b.startedAt) - Date.parse(a.startedAt));
+}
+
+/** The round to offer back: not a flight drawn for another day, nor a card abandoned last week. */
+export const roundToResume = (items) =>
+  items.find(({ status, startedAt }) => {
+    const hoursAgo = dayjs().diff(startedAt, 'hour');
+    return status === 'in_progress' && hoursAgo > -RESUME_HOURS.before && hoursAgo < RESUME_HOURS.after;
+  });
+
+/** The different courses among history rows, as `{ id, name }`, latest first. */
+export function recentCourses(items, count) {
+  const courses = new Map(items.filter((item) => item.courseId).map((item) => [item.courseId, item.courseName]));
+  return [...courses].slice(0, count).map(([id, name]) => ({ id, name }));
+}

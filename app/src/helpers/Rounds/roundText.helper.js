@@ -1,0 +1,23 @@
+import { lineOf } from '@golf-community/rules/round/roundRights';
+import { GAMES, MODES } from '../../constants/rounds.constants';
+import { dotted } from '../Courses/courseText.helper';
+
+/** "Four-ball · Match". An individual round goes by its game alone. */
+export const formatOf = ({ mode, game }) => dotted([mode !== 'individual' && MODES[mode].label, GAMES[game].label]);
+
+/** "Ana", "Ana and Ben", "Ana, Ben and Cho", or "Ana, Ben and 5 others". */
+export function namesText(names, count = names.length) {
+  if (count > 4) return `${names.slice(0, 2).join(', ')} and ${count - 2} others`;
+  return count === 1 ? names[0] : `${names.slice(0, -1).join(', ')} and ${names.at(-1)}`;
+}
+
+/** A round that others still need is left, and any other is deleted. */
+export function leavingQuestion(card, userId) {
+  const from = lineOf(card, userId)?.submitted ? 'your history and your handicap' : 'your history';
+  const isShared = card.tournamentId || card.players.some((player) => player.userId && player.userId !== userId);
+  if (!isShared && card.ownerId === userId) {
+    return { title: 'Delete this round?', message: `It goes from ${from} for good.`, confirmLabel: 'Delete round' };
+  }
+  const stays = card.tournamentId ? 'Your tournament entry stands.' : 'The others keep the card, without your name.';
+  return { title: 'Leave this round?', message: `It goes from ${from}. ${stays}`, confirmLabel: 'Leave round' };
+}

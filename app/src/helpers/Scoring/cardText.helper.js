@@ -1,0 +1,62 @@
+import { formatToPar, namedHoles } from '@golf-community/rules/common/format';
+import { lineOf } from '@golf-community/rules/round/roundRights';
+import { dotted, formatLength } from '../Courses/courseText.helper';
+
+const SCORE_NAMES = { '-3': 'albatross', '-2': 'eagle', '-1': 'birdie', 0: 'par', 1: 'bogey', 2: 'double bogey' };
+
+export const holeOf = (player, number) => player.tee.holes.find((hole) => hole.number === number);
+
+export const counted = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;
+
+/** First names, unless two players in the round share one. */
+export function shortName(player, card) {
+  const firstName = ({ name }) => name.split(' ')[0];
+  const isShared = card.players.some((other) => other.id !== player.id && firstName(other) === firstName(player));
+  return isShared ? player.name : firstName(player);
+}
+
+export function sideName(card, side) {
+  const players = card.players.filter((player) => player.side === side);
+  const playing = players.filter((player) => !player.retired);
+  return (playing.length > 0 ? playing : players).map((player) => shortName(player, card)).join(' & ');
+}
+
+function scoreName(strokes, par) {
+  if (strokes === 1) return 'hole in one';
+  return SCORE_NAMES[strokes - par] ?? `${strokes - par} over`;
+}
+
+export function spokenScore(score, received) {
+  const strokes = score && (score.pickedUp ? 'picked up' : `${score.strokes}, ${scoreName(score.strokes, score.par)}`);
+  return [strokes ?? 'no score', score?.clash && 'in dispute', receivedText(received)].filter(Boolean).join(', ');
+}
+
+export function receivedText(received) {
+  if (!received) return null;
+  return `${received > 0 ? 'gets' : 'gives'} ${counted(Math.abs(received), 'stroke')}`;
+}
+
+/** "41 (+5)", with points in Stableford. A pick-up leaves no gross total. */
+export function totalText({ thru, gross, toPar, points }, game) {
+  if (thru === 0) return 'No score';
+  const strokes = gross === null ? null : `${gross} (${formatToPar(toPar)})`;
+  if (game !== 'stableford' || points === null) return strokes ?? 'No total';
+  return [strokes, counted(points, 'pt')].filter(Boolean).join(' · ');
+}
+
+export const pickUpsText = (pickUps) => (pickUps > 0 ? counted(pickUps, 'pick-up') : null);
+
+export const holesText = (numbers) => (numbers.length > 4 ? counted(numbers.length, 'hole') : namedHoles(numbers));
+
+export function strokesEntered({ strokes, cleared }) {
+  if (cleared) return 'No score';
+  return strokes == null ? 'Pick-up' : String(strokes);
+}
+
+export function authorName(card, authorId, userId) {
+  if (authorId === userId) return 'you';
+  return card.authors[authorId] ?? lineOf(card, authorId ?? undefined)?.name ?? 'another scorer';
+}
+
+export const holeFacts = (hole, unit) =>
+  dotted([`Par ${hole.par}`, formatLength(hole[unit], unit), hole.strokeIndex && `SI ${hole.strokeIndex}`]);

@@ -1,0 +1,67 @@
+import { BrokenRule } from '@golf-community/rules/common/brokenRule';
+import { applyAction } from '@golf-community/rules/round/roundActions';
+import { newRound } from '@golf-community/rules/round/roundSetup';
+
+const playerIdsIn = (entry) => entry.scores?.map((score) => score.playerId) ?? [entry.playerId];
+
+/** A submit locks the golfer's line, so it waits for what would change that line, and for nothing else. */
+const holdsUpSubmit = (earlier, { playerId }) =>
+  earlier.type === 'changeTee' || (earlier.type !== 'submit' && playerIdsIn(earlier).includes(playerId));
+
+function dependsOn(entry, earlier) {
+  if (earlier.type === 'addCourse') return entry.courseId === earlier.course.id;
+  if (!entry.roundId || entry.roundId !== earlier.roundId || entry.type === 'leave') return false;
+  if (earlier.type === 'start') return true;
+  if (entry.type === 'submit') return holdsUpSubmit(earlier, entry);
+  return earlier.type === 'addPlayer' && playerIdsIn(entry).every((id) => id === earlier.player.id);
+}
+
+/** True when the server's taking `entry` leaves no point in sending `earlier`: it was done again, or its round is gone. */
+export function supersedes(entry, earlier) {
+  if (!entry.roundId || entry.roundId !== earlier.roundId) return false;
+  if (entry.type === 'leave') return true;
+  if (!earlier.refusal || earlier.type !== entry.type || earlier.position > entry.position) return false;
+  if (entry.type === 'changeTee') return entry.tee.id === earlier.tee.id;
+  if (entry.type !== 'score') return entry.type === 'submit';
+  return entry.number === earlier.number && playerIdsIn(earlier).every((id) => playerIdsIn(entry).includes(id));
+}
+
+/** An entry is parked when the server refused it, or one that it depends on. The rest are waiting, in order. */
+export function sortOutbox(entries) {
+  const parked = [];
+  const waiting = [];
+  for (const entry of entries) {
+    const isParked = entry.refusal || parked.some((earlier) => dependsOn(entry, earlier));
+    (isParked ? parked : waiting).push(entry);
+  }
+  return { parked, waiting };
+}
+
+export const heldUpBy = (refused, entries) =>
+  entries.filter((later) => later.position > refused.position && dependsOn(later, refused));
+
+export const hasSeveralScores = (entry) => entry.scores?.length > 1;
+
+/** One bad score refuses a whole hole, so a refused hole is tried again a player at a time. */
+export const playerByPlayer = (entry) => entry.scores.map((score) => ({ ...entry, scores: [score] }));
+
+export const countHoles = (entries) =>
+  new Set(entries.filter((entry) => entry.type === 'score').map((entry) => `${entry.roundId} ${entry.number}`)).size;
+
+/** The round after one entry. One that no longer fits is left for the server to accept or refuse. */
+export function withEntry(round, entry, userId) {
+  if (entry.type === 'start') return round ?? newRound(entry.request, userId);
+  if (!round || entry.type === 'leave') return null;
+  try {
+    return applyAction(round, entry, userId);
+  } catch (error) {
+    if (!(error instanceof BrokenRule)) throw error;
+    return hasSeveralScores(entry) ? withOutbox(round, playerByPlayer(entry), userId) : round;
+  }
+}
+
+/** The last server state with the round's entries laid over it. A round that was refused whole can still be played. */
+export const withOutbox = (round, entries, userId) =>
+  entries
+    .filter((entry) => !entry.refusal || entry.type === 'start')
+    .reduce((shown, entry) => withEntry(shown, entry, userId), round ?? null);

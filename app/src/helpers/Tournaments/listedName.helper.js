@@ -1,0 +1,12 @@
+import { dotted } from '../Courses/courseText.helper';
+import { confirm } from '../Device/confirm.helper';
+import { flightOf, handicapText, startText } from './tournament.helper';
+
+/** Asks a golfer whether a name on the organiser's list is theirs. */
+export const confirmListedName = (event, listed) =>
+  confirm({
+    title: `Are you ${listed.name}?`,
+    message: `That name is on the organiser’s list: ${dotted([handicapText(listed), startText(flightOf(event, listed))])}. If it is you, you take that entry.`,
+    confirmLabel: 'That’s me',
+    cancelLabel: 'Not me',
+  });

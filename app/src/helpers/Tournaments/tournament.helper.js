@@ -1,0 +1,92 @@
+import { formatHandicap, formatToPar } from '@golf-community/rules/common/format';
+import { nameKey } from '@golf-community/rules/common/names';
+import { ENTRY_STATUSES, eventHoles, eventTee, FORMAT_NAMES } from '@golf-community/rules/tournaments/tournament';
+import { API_URL, WEB_BASE_PATH } from '../../config';
+import { dayKey, formatDay } from '../Common/calendar.helper';
+import { dotted, ratingText, teeTitle } from '../Courses/courseText.helper';
+import { counted } from '../Scoring/cardText.helper';
+
+export const entryOf = (event, userId) => event.entries.find((entry) => entry.userId === userId);
+
+export const flightOf = (event, entry) => event.flights.find((flight) => flight.id === entry?.roundId);
+
+export const entriesOn = (event, flight) =>
+  event.entries
+    .filter((entry) => entry.roundId === flight.id)
+    .sort((a, b) => flight.entryIds.indexOf(a.id) - flight.entryIds.indexOf(b.id));
+
+export const mayLink = (listed, joined) => !listed.userId && joined.userId && !(listed.started && joined.started);
+
+export const withoutFlight = (event) => event.entries.filter((entry) => !entry.roundId && entry.status === 'playing');
+
+/** Each listed name that an entrant with an account shares, as `{ listed, joined }`: most likely one player, in twice. */
+export function namesakes({ entries }) {
+  const accounts = new Map(entries.filter((entry) => entry.userId).map((entry) => [nameKey(entry.name), entry]));
+  return entries
+    .filter((entry) => !entry.userId)
+    .map((listed) => ({ listed, joined: accounts.get(nameKey(listed.name)) }))
+    .filter(({ listed, joined }) => joined && mayLink(listed, joined));
+}
+
+/** The soonest of a golfer's events that are still to be played. The list comes latest first. */
+export const nextEvents = (events, count) =>
+  events.filter(({ status, date }) => status !== 'finished' && date >= dayKey()).slice(-count);
+
+export const namesOf = (entries) => entries.map((entry) => entry.name).join(', ');
+
+export const startText = (flight) => (flight ? `${flight.time} · Hole ${flight.startHole}` : 'No flight yet');
+
+export const eventFacts = ({ date, format }) => dotted([formatDay(date), FORMAT_NAMES[format]]);
+
+export const handicapText = ({ index }) => (index === null ? 'No handicap' : `Handicap ${formatHandicap(index)}`);
+
+export const invitation = ({ name, courseName, date, joinCode }) =>
+  `Join ${name} at ${courseName} on ${formatDay(date)}. The code is ${joinCode}: ${API_URL}/${WEB_BASE_PATH}/join/${joinCode}`;
+
+/** "Net · Division A". Stableford has only the one score, so it needs no word. */
+export const viewTitle = (format, { net, division }) =>
+  dotted([format === 'stroke' && (net ? 'Net' : 'Gross'), division ? `Division ${division}` : 'Overall']);
+
+/** A board row's cells as text. Someone out of the running shows why in place of a position. */
+export const boardCells = (row, holeCount) => ({
+  position: row.position ?? ENTRY_STATUSES[row.status].short ?? '–',
+  thru: row.thru === holeCount ? 'F' : String(row.thru || '–'),
+  toPar: row.toPar === null ? '–' : formatToPar(row.toPar),
+  points: row.thru === 0 ? '–' : String(row.points),
+});
+
+/** Each of a row's figures with its heading, for a screen reader. */
+export function spokenCells({ position, status, thru, points, toPar }) {
+  const standing = position ? position.replace('T', 'tied ') : status !== 'playing' && ENTRY_STATUSES[status].name;
+  const score = { thru: `thru ${thru}`, points: counted(points, 'point'), toPar: `${formatToPar(toPar)} to par` };
+  return { position: standing || undefined, ...(thru === 0 ? { thru: 'not started' } : score) };
+}
+
+export const teeOption = (tee) => ({ value: tee.id, label: teeTitle(tee), hint: ratingText(tee) });
+
+/** A first guess at a new flight's start. */
+export const nextStart = (event) => ({
+  time: event.flights.at(-1)?.time ?? '09:00',
+  startHole: eventHoles(event)[0].number,
+});
+
+/** The set-up of a flight that a player starts on their phone, with the event's copies of each tee and handicap. */
+export const flightSetup = (event, entries, startHole) => ({
+  mode: 'tournament',
+  tournamentId: event.id,
+  organiserId: event.organiserId,
+  courseId: event.courseId,
+  courseName: event.courseName,
+  teeSetId: event.teeSetId,
+  game: event.format,
+  allowance: event.allowance,
+  layout: event.layout,
+  startHole,
+  players: entries.map(({ id, userId, name, teeSetId, index }) => ({
+    entryId: id,
+    userId,
+    name,
+    index,
+    tee: eventTee(event, teeSetId),
+  })),
+});

@@ -1,0 +1,31 @@
+import { passwordResetSchema } from '@golf-community/rules/schemas/account';
+import { useState } from 'react';
+import { authenticateByResetCode, requestResetCode } from '../../services/Account/account.api';
+import useAction from '../Common/useAction';
+import useSchemaForm from '../Common/useSchemaForm';
+import useSignIn from './useSignIn';
+
+/** Asking for a code, then choosing a password with it, which signs the golfer in. */
+export default function usePasswordReset(email) {
+  const form = useSchemaForm(passwordResetSchema, { email, code: '', password: '' });
+  const [hasCode, setHasCode] = useState(false);
+  const request = useAction({ mutationFn: requestResetCode, onSuccess: () => setHasCode(true), inlineRefusal: true });
+  const signIn = useSignIn(authenticateByResetCode);
+
+  async function askForCode() {
+    signIn.reset();
+    if (!request.isPending && (await form.trigger('email'))) request.mutate(form.getValues('email'));
+  }
+
+  return {
+    form,
+    hasCode,
+    askForCode,
+    skipAsking: () => setHasCode(true),
+    isAsking: request.isPending,
+    askedFor: request.isSuccess ? request.variables : null,
+    submit: form.handleSubmit((values) => !signIn.isPending && signIn.mutate(values)),
+    isSubmitting: signIn.isPending,
+    refusal: signIn.refusal ?? request.refusal,
+  };
+}

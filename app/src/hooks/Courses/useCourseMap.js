@@ -1,0 +1,44 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useMemo, useState } from 'react';
+import { COURSE_KEYS } from '../../constants/courses.constants';
+import { MAP_ZOOM, WHOLE_WORLD } from '../../constants/map.constants';
+import { boundsAround, boundsOfMarkers, withoutOverlaps } from '../../helpers/Courses/mapView.helper';
+import { fetchMarkers } from '../../services/Courses/courses.api';
+
+const isSamePlace = (a, b) => Object.keys(a).every((side) => a[side] === b[side]);
+
+function useMarkers(view, filters, options) {
+  const asked = { ...view, ...filters };
+  return useQuery({
+    queryKey: COURSE_KEYS.markers(asked),
+    queryFn: () => fetchMarkers(asked),
+    meta: { persist: false },
+    ...options,
+  });
+}
+
+/**
+ * The markers in view, and the `frame` that the map should move to: the search's matches, the golfer's surroundings, or
+ * a cluster that was pressed. `chosen` is a pressed course, or a cluster that zooming can part no further.
+ */
+export default function useCourseMap(filters, position) {
+  const [view, setView] = useState(null);
+  const [pressed, setPressed] = useState(null);
+  const inView = useMarkers(view, filters, { enabled: Boolean(view), placeholderData: keepPreviousData });
+  const everywhere = useMarkers({ ...WHOLE_WORLD, zoom: 0 }, filters, { placeholderData: keepPreviousData });
+
+  const markers = useMemo(() => withoutOverlaps(inView.data?.items ?? [], view?.zoom), [inView.data, view]);
+  const nearby = !filters.q && !filters.country && position;
+  const matches = everywhere.data?.items;
+  const home = useMemo(() => (nearby ? boundsAround(nearby) : boundsOfMarkers(matches ?? [])), [nearby, matches]);
+  // A press belongs to the search that it was made in.
+  const { frame = home, chosen = null } = pressed?.home === home ? pressed : {};
+
+  function press(marker) {
+    // Courses that stayed together when the map last closed in on them are listed instead.
+    const canPart = marker?.count > 1 && Math.round(view.zoom) < MAP_ZOOM.closest && !isSamePlace(marker.bounds, frame);
+    setPressed(canPart ? { home, frame: marker.bounds } : { home, frame, chosen: marker });
+  }
+
+  return { everywhere, inView, markers, frame, chosen, press, setView };
+}

@@ -1,0 +1,36 @@
+import { MAX_LIST_FILE_BYTES } from '@golf-community/rules/schemas/tournament';
+import { useState } from 'react';
+import { showToast } from '../../helpers/Common/toast.helper';
+import { pickFile } from '../../helpers/Device/files.helper';
+import { newId } from '../../helpers/Device/id.helper';
+import useTournamentWrite from './useTournamentWrite';
+
+const toBase64 = (bytes) => btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
+
+/** Reads a pasted list or a file into `rows` to tick. Each row has its own id, so that a retry adds nobody twice. */
+export default function usePlayerList(tournamentId) {
+  const [rows, setRows] = useState(null);
+  const preview = useTournamentWrite('previewList', tournamentId, {
+    invalidates: [],
+    inlineRefusal: true,
+    onSuccess: ({ items }) =>
+      setRows(items.map((row) => ({ ...row, id: newId(), ticked: !row.problem && !row.repeated }))),
+  });
+
+  async function readFile() {
+    const file = await pickFile();
+    if (file?.size > MAX_LIST_FILE_BYTES) showToast(`Keep the file to ${MAX_LIST_FILE_BYTES / 1000} kB.`);
+    else if (file) preview.mutate({ file: toBase64(await file.readBytes()) });
+  }
+
+  return {
+    rows,
+    players: rows?.filter((row) => row.ticked).map(({ id, name, declaredIndex }) => ({ id, name, declaredIndex })),
+    isReading: preview.isPending,
+    refusal: preview.refusal,
+    readText: (text) => preview.mutate({ text }),
+    readFile,
+    toggle: (id) => setRows(rows.map((row) => (row.id === id ? { ...row, ticked: !row.ticked } : row))),
+    startAgain: () => setRows(null),
+  };
+}

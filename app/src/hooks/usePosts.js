@@ -1,8 +1,0 @@
-import { POST_KEYS } from '../constants/circle.constants';
-import { fetchPosts } from '../services/posts.api';
-import usePagedQuery from './usePagedQuery';
-
-/** The golfer's feed, or one group's posts. */
-export default function usePosts(groupId) {
-  return usePagedQuery({ queryKey: POST_KEYS.list(groupId), fetchPage: (cursor) => fetchPosts(groupId, cursor) });
-}

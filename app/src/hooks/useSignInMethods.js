@@ -1,7 +1,0 @@
-import { useQuery } from '@tanstack/react-query';
-import { ACCOUNT_KEYS } from '../constants/account.constants';
-import { fetchSignInMethods } from '../services/account.api';
-
-export default function useSignInMethods(options) {
-  return useQuery({ queryKey: ACCOUNT_KEYS.signInMethods, queryFn: fetchSignInMethods, ...options });
-}

@@ -1,0 +1,10 @@
+import { api } from '../Common/http.service';
+
+export const searchDirectory = (filters, cursor) => api.get('/courses', { ...filters, cursor });
+export const fetchCourseCountries = () => api.get('/courses/countries');
+export const fetchMarkers = (view) => api.get('/courses/markers', view);
+export const fetchCourse = (courseId) => api.get(`/courses/${courseId}`);
+export const fetchGuide = (courseId) => api.get(`/courses/${courseId}/guide`);
+export const fetchOwnCourses = () => api.get('/me/courses');
+export const patchOwnCourse = (courseId, details) => api.patch(`/courses/${courseId}`, details);
+export const removeOwnCourse = (courseId) => api.delete(`/courses/${courseId}`);

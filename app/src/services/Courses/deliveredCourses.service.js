@@ -1,0 +1,18 @@
+import { COURSE_KEYS } from '../../constants/courses.constants';
+import { withUnsentNote } from '../../helpers/Courses/unsentCourses.helper';
+import { queryClient } from '../Common/cache.service';
+
+/** Caches what the outbox has delivered for a course, so that it still shows if the signal goes again at once. */
+export function cacheDelivered({ entry, answer }) {
+  const { type, courseId } = entry;
+  if (['addCourse', 'addTee', 'removeTee'].includes(type))
+    queryClient.setQueryData(COURSE_KEYS.course(answer.id), answer);
+  if (type === 'addCourse') {
+    const others = (mine) => mine?.items.filter(({ id }) => id !== answer.id) ?? [];
+    queryClient.setQueryData(COURSE_KEYS.mine, (mine) => ({ items: [answer, ...others(mine)] }));
+  }
+  if (type === 'noteHole') {
+    const noted = (page) => withUnsentNote(page, courseId, [entry]);
+    queryClient.setQueryData(COURSE_KEYS.guide(courseId), (guide) => guide && { holes: guide.holes.map(noted) });
+  }
+}

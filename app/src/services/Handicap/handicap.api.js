@@ -1,0 +1,24 @@
+import { api } from '../Common/http.service';
+
+const IMPORT_PATIENCE_MS = 120_000;
+
+const phoneTimeZone = () => Intl.DateTimeFormat().resolvedOptions().timeZone;
+
+/** No screen shows the log of recalculations, so it stays out of the phone's cache. */
+export const fetchHandicap = () => api.get('/me/handicap').then(({ history, ...record }) => record);
+
+export const fetchWorking = (roundId) => api.get(`/me/handicap/rounds/${roundId}`);
+
+export const fetchProgress = () => api.get('/me/progress');
+
+export const fetchRoundsCsv = () => api.get('/me/rounds.csv', { timeZone: phoneTimeZone() });
+
+const courseAnswers = (courses) =>
+  JSON.stringify(courses.map(({ name, course }) => ({ name, courseId: course?.id ?? null })));
+
+export const sendRoundsFile = ({ bytes, player, dateOrder, courses, preview }) =>
+  api.post('/me/rounds/import', bytes, {
+    params: { timeZone: phoneTimeZone(), player, dateOrder, courses: courseAnswers(courses), preview },
+    headers: { 'Content-Type': 'application/octet-stream' },
+    timeout: IMPORT_PATIENCE_MS,
+  });

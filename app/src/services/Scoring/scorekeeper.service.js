@@ -1,0 +1,183 @@
+import { BrokenRule } from '@golf-community/rules/common/brokenRule';
+import { buildCard, withHoleRescored } from '@golf-community/rules/round/card';
+import { scoreOn } from '@golf-community/rules/round/cardProgress';
+import { applyAction } from '@golf-community/rules/round/roundActions';
+import { lineOf } from '@golf-community/rules/round/roundRights';
+import { newRound } from '@golf-community/rules/round/roundSetup';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { createStore } from '../../helpers/Common/store.helper';
+import { holeOf } from '../../helpers/Scoring/cardText.helper';
+import { playerOf } from '../../helpers/Scoring/draft.helper';
+import { withEntry, withOutbox } from '../../helpers/Scoring/outbox.helper';
+import { openShelf } from '../Common/recordStorage.service';
+import { createKeptRounds } from './keptRounds.service';
+import { deliverEntry, fetchRound } from './outbox.api';
+import { createOutbox } from './outbox.service';
+
+const sameItems = (a, b) => a.length === b.length && a.every((item, i) => item === b[i]);
+
+/** True straight after Save, which is when the golfer is waiting for the Card. */
+function isOneScoreOn(view, inputs) {
+  const { type, refusal } = inputs.at(-1) ?? {};
+  return type === 'score' && !refusal && Boolean(view?.round) && sameItems(view.inputs, inputs.slice(0, -1));
+}
+
+/**
+ * One account's rounds on this phone: the last server state of each, with the outbox laid over it.
+ * `beforeChange(card, round)` is awaited before a Card gives way to the server's newer round, or to null.
+ */
+export function createScorekeeper({ userId, storage, http, newId, defer, beforeChange }) {
+  const isLoaded = createStore(false);
+  const delivered = createStore(null);
+  const outbox = createOutbox({ shelf: openShelf(storage, 'outbox', userId), deliver, newId, defer });
+  const entriesOf = (roundId) => outbox.entries.get().filter((entry) => entry.roundId === roundId);
+  const hasUnsent = (roundId) => entriesOf(roundId).length > 0;
+  const kept = createKeptRounds({ shelf: openShelf(storage, 'round', userId), userId, hasUnsent });
+  const loading = Promise.all([outbox.load(), kept.load()]).then(() => isLoaded.set(true));
+
+  function rescored(last, entry) {
+    const round = withEntry(last.round, entry, userId);
+    return { round, card: withHoleRescored(last.card, round, entry.number) };
+  }
+
+  function rebuilt(last, [served, ...entries]) {
+    const round = withOutbox(served, entries, userId);
+    // Unchanged parts keep their identity, so a sync that changes nothing redraws nothing.
+    return { round, card: round && replaceEqualDeep(last?.card, round.card ?? buildCard(round)) };
+  }
+
+  const views = new Map();
+  function viewOf(roundId) {
+    const record = kept.records.get()[roundId];
+    const inputs = [record?.isGone ? undefined : record?.round, ...entriesOf(roundId)];
+    const last = views.get(roundId);
+    if (last && sameItems(last.inputs, inputs)) return last;
+    const view = { inputs, ...(isOneScoreOn(last, inputs) ? rescored(last, inputs.at(-1)) : rebuilt(last, inputs)) };
+    views.set(roundId, view);
+    return view;
+  }
+
+  /** The accepted entry joins the kept round before it leaves the outbox, so it shows throughout. */
+  async function deliver(entry) {
+    const answer = await deliverEntry(http, entry);
+    if (entry.roundId) {
+      const record = kept.records.get()[entry.roundId];
+      const round = withEntry(record?.round, entry, userId);
+      await (round ? kept.put({ ...record, round, etag: null }) : kept.drop([entry.roundId]));
+    }
+    delivered.set({ entry, answer });
+  }
+
+  let timesForgotten = 0;
+  function forgetSent() {
+    timesForgotten += 1;
+    return loading.then(kept.dropSent);
+  }
+
+  /** Fetches the server's state. An answer is dropped if a newer state, or signing out, overtook it on its way. */
+  async function refresh(roundId) {
+    await loading;
+    if (entriesOf(roundId).some((entry) => entry.type === 'start')) return;
+    const [asked, forgottenThen] = [kept.records.get()[roundId], timesForgotten];
+    const warn = (round) => asked && viewOf(roundId).card && beforeChange?.(viewOf(roundId).card, round);
+    try {
+      const fresh = await fetchRound(http, roundId, asked?.etag);
+      if (fresh) await warn(fresh.round);
+      if (fresh && kept.records.get()[roundId] === asked && timesForgotten === forgottenThen) await kept.put(fresh);
+    } catch (error) {
+      if (error.code === 'missing') {
+        await warn(null);
+        await kept.lose(roundId);
+      }
+      throw error;
+    }
+  }
+
+  /** Fetches a round unless this phone is ahead of the server, or already has the state with this ETag. */
+  async function catchUp(roundId, etag) {
+    const isCurrent = Boolean(etag) && etag === kept.records.get()[roundId]?.etag;
+    if (!isCurrent && !hasUnsent(roundId)) await refresh(roundId);
+  }
+
+  function teeOf(roundId, teeSetId) {
+    const players = viewOf(roundId).round?.players.filter((player) => player.tee.id === teeSetId) ?? [];
+    return (lineOf({ players }, userId) ?? players[0])?.tee;
+  }
+
+  // Actions take turns, so that each is checked against the one before it.
+  let lastTurn = loading;
+  const inTurn =
+    (work) =>
+    (...args) =>
+      (lastTurn = lastTurn.catch(() => loading).then(() => work(...args)));
+
+  async function startRound(setup) {
+    const players = setup.players.map((player) => ({ id: newId(), ...player }));
+    const request = { id: newId(), startedAt: new Date().toISOString(), ...setup, players };
+    const { id, courseName } = newRound(request, userId);
+    if (!viewOf(id).round) await outbox.add({ type: 'start', roundId: id, courseName, request });
+    return viewOf(id).card;
+  }
+
+  async function act(roundId, given) {
+    const { round, card } = viewOf(roundId);
+    if (!round) throw new BrokenRule('invalid', 'That round is no longer on this phone.');
+    const action = asSent(given, card, userId, newId);
+    applyAction(round, action, userId);
+    await kept.pin(roundId);
+    await outbox.add({ ...action, roundId, courseName: round.courseName });
+    return viewOf(roundId).card;
+  }
+
+  const addForCourse = ({ id, name }, action) => outbox.add({ ...action, courseId: id, courseName: name });
+
+  return {
+    outbox,
+    delivered,
+    loading,
+    refresh,
+    catchUp,
+    startRound: inTurn(startRound),
+    act: inTurn(act),
+    addCourse: inTurn((course) => outbox.add({ type: 'addCourse', course, courseName: course.name })),
+    addTee: inTurn((course, tee) => addForCourse(course, { type: 'addTee', tee })),
+    removeTee: inTurn((course, tee) => addForCourse(course, { type: 'removeTee', tee })),
+    noteHole: inTurn((course, number, text) => addForCourse(course, { type: 'noteHole', number, text })),
+    isLoaded: isLoaded.get,
+    cardOf: (roundId) => viewOf(roundId).card,
+    /** The round's whole copy of a tee, the golfer's own if they are on it, where a Card has just the holes being played. */
+    teeOf,
+    /** The round with all that this phone scored on it, refused or not, even once the server has lost it. */
+    roundAsScored: (roundId) =>
+      withOutbox(
+        kept.records.get()[roundId]?.round,
+        entriesOf(roundId).map((entry) => ({ ...entry, refusal: null })),
+        userId,
+      ),
+    cards() {
+      const ids = [...Object.keys(kept.records.get()), ...outbox.entries.get().map((entry) => entry.roundId)];
+      return [...new Set(ids)].flatMap((id) => (id && viewOf(id).card) || []);
+    },
+    forgetSent,
+    forgetAll: () => loading.then(outbox.clear).then(forgetSent),
+    subscribe(listener) {
+      const stops = [isLoaded, outbox.entries, kept.records].map((store) => store.subscribe(listener));
+      return () => stops.forEach((stop) => stop());
+    },
+  };
+}
+
+/** Adds ids, and what the phone was showing, so that the action means the same whenever it arrives. */
+function asSent(action, card, userId, newId) {
+  if (action.type === 'addPlayer') return { ...action, player: { id: newId(), ...action.player } };
+  if (action.type === 'submit') return { ...action, playerId: lineOf(card, userId)?.id };
+  if (action.type !== 'score') return action;
+  const scores = action.scores.map((score) => ({ ...score, writeId: newId(), ...showing(card, score, action.number) }));
+  return { ...action, scores };
+}
+
+/** A score replaces the writes on the card now, unless it names the ones that were showing when it was entered. */
+function showing(card, { playerId, replaces }, number) {
+  const player = playerOf(card, playerId);
+  return player && { par: holeOf(player, number)?.par, replaces: replaces ?? scoreOn(player, number)?.writeIds ?? [] };
+}

@@ -1,0 +1,46 @@
+import { api } from '../Common/http.service';
+import { fetchVersioned } from '../Common/versioned.api';
+
+const eventUrl = (tournamentId) => `/tournaments/${tournamentId}`;
+const entryUrl = (tournamentId, entryId) => `${eventUrl(tournamentId)}/entries/${entryId}`;
+
+export const fetchTournaments = (cursor) => api.get('/tournaments', { cursor });
+export const createTournament = (tournament) => api.post('/tournaments', tournament);
+export const joinTournament = (entry) => api.post('/tournaments/join', entry);
+
+/** `view` is `event`, `leaderboard`, `review` or `prizes`. */
+export const fetchTournamentView = (view, id, last) =>
+  fetchVersioned(view === 'event' ? eventUrl(id) : `${eventUrl(id)}/${view}`, last);
+export const fetchCorrections = (id, cursor) => api.get(`${eventUrl(id)}/corrections`, { cursor });
+export const fetchRemoved = (id) => api.get(`${eventUrl(id)}/removed`);
+export const fetchResultsCsv = (id) => api.get(`${eventUrl(id)}/results.csv`);
+
+/** Each takes the tournament's id and then its own input. */
+export const TOURNAMENT_WRITES = {
+  change: (id, changes) => api.patch(eventUrl(id), changes),
+  completeTee: (id, tee) => api.put(`${eventUrl(id)}/tees/${tee.id}`, tee),
+  delete: (id) => api.delete(eventUrl(id)),
+  finish: (id) => api.post(`${eventUrl(id)}/finish`),
+  reopen: (id) => api.post(`${eventUrl(id)}/reopen`),
+  takeOver: (id) => api.post(`${eventUrl(id)}/take-over`),
+  newCode: (id) => api.post(`${eventUrl(id)}/new-code`),
+  previewList: (id, list) => api.post(`${eventUrl(id)}/entries/preview`, list),
+  addEntries: (id, players) => api.post(`${eventUrl(id)}/entries`, { players }),
+  changeEntry: (id, { entryId, ...changes }) => api.patch(entryUrl(id, entryId), changes),
+  removeEntry: (id, entryId) => api.delete(entryUrl(id, entryId)),
+  restoreEntry: (id, entryId) => api.post(`${entryUrl(id, entryId)}/restore`),
+  turnDownScores: (id, entryId) => api.delete(`${entryUrl(id, entryId)}/held-scores`),
+  claimEntry: (id, entryId) => api.post(`${entryUrl(id, entryId)}/claim`),
+  linkEntry: (id, { entryId, otherId }) => api.post(`${entryUrl(id, entryId)}/link`, { entryId: otherId }),
+  swapEntries: (id, { entryId, otherId }) => api.post(`${entryUrl(id, entryId)}/swap`, { entryId: otherId }),
+  moveEntry: (id, { entryId, ...to }) => api.post(`${entryUrl(id, entryId)}/move`, to),
+  draw: (id, options) => api.post(`${eventUrl(id)}/draw`, options),
+  changeFlight: (id, { flightId, ...start }) => api.patch(`${eventUrl(id)}/flights/${flightId}`, start),
+  startFlight: (tournamentId, { entryIds, startHole }) =>
+    api.post('/rounds', {
+      mode: 'tournament',
+      tournamentId,
+      startHole,
+      players: entryIds.map((entryId) => ({ entryId })),
+    }),
+};

@@ -1,8 +1,0 @@
-import { api } from './http.service';
-
-export const fetchFriendships = () => api.get('/friendships');
-export const findGolfers = (q) => api.get('/golfers', { q });
-export const askToBeFriends = (toId) => api.post('/friendships', { toId });
-export const acceptFriendship = (friendshipId) => api.post(`/friendships/${friendshipId}/accept`);
-export const declineFriendship = (friendshipId) => api.post(`/friendships/${friendshipId}/decline`);
-export const endFriendship = (friendshipId) => api.delete(`/friendships/${friendshipId}`);

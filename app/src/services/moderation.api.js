@@ -1,6 +1,0 @@
-import { api } from './http.service';
-
-export const sendReport = (report) => api.post('/reports', report);
-export const fetchBlocked = (cursor) => api.get('/blocks', { cursor });
-export const blockGolfer = (golferId) => api.put(`/blocks/${golferId}`);
-export const unblockGolfer = (golferId) => api.delete(`/blocks/${golferId}`);

@@ -1,0 +1,52 @@
+import { StyleSheet } from 'react-native';
+import { GOLFER_MARK } from '../../constants/map.constants';
+import { colors, radius, shadow, size, space } from '../../theme';
+
+export default StyleSheet.create({
+  frame: {
+    flex: 1,
+    marginHorizontal: space.lg,
+    marginBottom: space.sm,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.rule,
+    overflow: 'hidden',
+  },
+  overlay: {
+    ...shadow.floating,
+    position: 'absolute',
+    left: space.sm,
+    right: space.sm,
+    bottom: space.sm,
+    borderRadius: radius.card,
+  },
+  locate: {
+    position: 'absolute',
+    top: space.sm,
+    right: space.sm,
+    borderWidth: 1,
+    borderColor: colors.rule,
+    backgroundColor: colors.card,
+  },
+  pinTarget: { width: size.touch, height: size.touch, alignItems: 'center', justifyContent: 'center' },
+  pin: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    borderWidth: 2,
+    borderColor: colors.card,
+    backgroundColor: colors.charcoal,
+  },
+  golfer: {
+    width: GOLFER_MARK.size,
+    height: GOLFER_MARK.size,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    borderWidth: 2,
+    borderColor: colors.bad,
+  },
+  golferDot: { padding: 6, borderRadius: radius.pill, backgroundColor: colors.bad },
+  coursePin: { backgroundColor: colors.accent },
+  chosenPin: { borderWidth: 4, borderColor: colors.ink, backgroundColor: colors.sky },
+});

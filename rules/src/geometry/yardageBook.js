@@ -1,0 +1,109 @@
+import {
+  boundsOf,
+  centreOf,
+  crossesOutline,
+  crossings,
+  distance,
+  distanceToEdge,
+  lengthOf,
+  lineBeyond,
+  nearestOn,
+} from './plane.js';
+import { flatMapAround } from './projection.js';
+
+const ORIGIN = { x: 0, y: 0 };
+const GREENSIDE_METRES = 20;
+
+/** Front, middle and back of an outline on the line through its centre. From on the green there is no front. */
+function acrossGreen(from, green) {
+  const centre = centreOf(green);
+  const edges = crossings(from, centre, green);
+  const middle = distance(from, centre);
+  const isOutside = edges.length > 0 && edges.length % 2 === 0;
+  return { front: isOutside ? Math.min(...edges) : null, middle, back: Math.max(middle, ...edges) };
+}
+
+/** Metres to the front, middle and back of a green from where a golfer stands. */
+export const greenDistances = (position, green) => acrossGreen(ORIGIN, green.map(flatMapAround(position).toPoint));
+
+/** Turns points so that the way from one to another is straight up (y), and right is right (x). */
+function facing(from, to) {
+  const angle = Math.atan2(to.x - from.x, to.y - from.y);
+  const [sin, cos] = [Math.sin(angle), Math.cos(angle)];
+  return ({ x, y }) => ({ x: x * cos - y * sin, y: x * sin + y * cos });
+}
+
+/** A green's depth and width, as they lie for the shot that comes into it. */
+function sizeSeenFrom(approach, green) {
+  const turn = facing(approach, centreOf(green));
+  const { left, right, bottom, top } = boundsOf(green.map(turn));
+  return { depth: top - bottom, width: right - left };
+}
+
+function sideOf(point, line) {
+  const end = line.at(-1);
+  const fromEnd = facing(line.at(-2), end)({ x: point.x - end.x, y: point.y - end.y });
+  if (fromEnd.y > 2 * Math.abs(fromEnd.x)) return 'behind';
+  return point.x < nearestOn(line, point).x ? 'left' : 'right';
+}
+
+function measureHazard(kind, outline, { line, green }) {
+  const [tee] = line;
+  const centre = centreOf(outline);
+  const isAcross = crossesOutline(line, outline);
+  // A lake can run on far to one side, so where the line of play crosses it, that is the carry.
+  const onTheLine = isAcross && kind === 'water' ? wetStretch(line, outline) : null;
+  return {
+    kind,
+    centre,
+    side: isAcross ? 'across' : sideOf(centre, line),
+    reach: onTheLine?.reach ?? distanceToEdge(tee, outline),
+    carry: onTheLine?.carry ?? Math.max(...outline.map((corner) => distance(tee, corner))),
+    isGreenside: outline.some((corner) => distanceToEdge(corner, green ?? line.slice(-1)) < GREENSIDE_METRES),
+  };
+}
+
+function wetStretch(line, outline) {
+  const banks = line.slice(1).flatMap((to, at) =>
+    crossings(line[at], to, outline)
+      .filter((along) => along <= distance(line[at], to))
+      .map((along) => distance(line[0], lineBeyond([line[at], to], along)[0])),
+  );
+  return banks.length > 1 ? { reach: Math.min(...banks), carry: Math.max(...banks) } : null;
+}
+
+/**
+ * A mapped hole as a page of a yardage book, in metres. The line of play starts `cardLength` from the green, where the
+ * golfer's tee is shorter than the mapped line. Each hazard ahead has its `reach` and `carry` from there.
+ */
+export function planHole(shapes, cardLength) {
+  const { toPoint } = flatMapAround(shapes.line[0]);
+  const upright = facing(ORIGIN, toPoint(shapes.line.at(-1)));
+  const toPlan = (place) => upright(toPoint(place));
+  const outlines = (kind) => shapes[kind].map((outline) => outline.map(toPlan));
+  const wholeLine = shapes.line.map(toPlan);
+  const forward = cardLength ? Math.max(0, lengthOf(wholeLine) - cardLength) : 0;
+  const line = lineBeyond(wholeLine, forward);
+  const green = shapes.green?.map(toPlan) ?? null;
+  const [bunkers, water] = [outlines('bunkers'), outlines('water')];
+  const measured = (kind) => (outline) =>
+    outline.some(({ y }) => y > line[0].y) ? [measureHazard(kind, outline, { line, green })] : [];
+
+  return {
+    line,
+    length: lengthOf(line),
+    isFromBackTee: forward === 0,
+    green,
+    greenSize: green && sizeSeenFrom(line.at(-2), green),
+    tees: outlines('tees'),
+    fairways: outlines('fairways'),
+    bunkers,
+    water,
+    hazards: [...bunkers.flatMap(measured('bunker')), ...water.flatMap(measured('water'))].sort(
+      (a, b) => a.reach - b.reach,
+    ),
+  };
+}
+
+/** The point on the line of play that is this far from the green. */
+export const pointShortOfGreen = ({ line, length }, metres) => lineBeyond(line, length - metres)[0];

@@ -1,0 +1,48 @@
+import { namedHoles } from '../common/format.js';
+import { hasStrokeIndexes, isRated } from '../courses/tees.js';
+
+/** Why a Card's player cannot submit for handicap, as `{ code, message, holes? }`, or null when they can. */
+export function submitProblem(player) {
+  const { tee } = player;
+  const missing = tee.holes.map((hole) => hole.number).filter((n) => !player.holes.some((hole) => hole.number === n));
+  const clashing = player.holes.filter((hole) => hole.clash).map((hole) => hole.number);
+
+  if (tee.holes.length !== 18) return { code: 'nine_holes', message: 'Only 18-hole rounds count for a handicap.' };
+  if (missing.length > 0)
+    return { code: 'missing_holes', message: `Score ${namedHoles(missing)} first.`, holes: missing };
+  if (clashing.length > 0) {
+    return { code: 'open_clash', message: `Settle the clash on ${namedHoles(clashing)} first.`, holes: clashing };
+  }
+  if (!isRated(tee)) return { code: 'unrated_tee', message: 'Add the course rating and slope for this tee first.' };
+  if (!hasStrokeIndexes(tee))
+    return { code: 'no_stroke_indexes', message: 'Add the stroke indexes for this tee first.' };
+  return player.finished ? null : { code: 'not_finished', message: 'Finish the round first.' };
+}
+
+/**
+ * A finished line in brief, so that handicaps, histories and progress need not replay logs. Each list runs by hole
+ * number, with null where nothing was recorded; a pick-up has null strokes.
+ */
+export function lineResult({ tee, holes, thru, gross, toPar, net, points }) {
+  const scores = tee.holes.map(({ number }) => holes.find((hole) => hole.number === number));
+  const column = (field) => scores.map((score) => score?.[field] ?? null);
+  return {
+    teeName: tee.name,
+    courseRating: tee.courseRating,
+    slope: tee.slope,
+    par: tee.par,
+    thru,
+    gross,
+    toPar,
+    net,
+    points,
+    numbers: tee.holes.map((hole) => hole.number),
+    pars: tee.holes.map((hole) => hole.par),
+    ranks: tee.holes.map((hole) => hole.rank),
+    strokes: column('strokes'),
+    putts: column('putts'),
+    fairways: column('fairway'),
+    girs: column('gir'),
+    penalties: column('penalties'),
+  };
+}

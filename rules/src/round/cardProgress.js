@@ -1,0 +1,73 @@
+import { totalOf } from '../courses/scorecard.js';
+import { lineOf } from './roundRights.js';
+
+export const scoreOn = (player, number) => player.holes.find((hole) => hole.number === number);
+
+/** A Card's hole numbers as printed, a nine at a time. */
+export function ninesOf(card) {
+  const numbers = card.players[0].tee.holes.map((hole) => hole.number);
+  const nines = [
+    { label: 'Out', numbers: numbers.filter((number) => number <= 9) },
+    { label: 'In', numbers: numbers.filter((number) => number > 9) },
+  ];
+  return nines.filter((nine) => nine.numbers.length > 0);
+}
+
+/** Null with nothing scored on those holes, or with a pick-up among them. */
+export function strokesOver(player, numbers) {
+  const scores = player.holes.filter((hole) => numbers.includes(hole.number));
+  return scores.length === 0 ? null : totalOf(scores, 'strokes');
+}
+
+/** A line's `gross` and `toPar` on the holes that were holed out, and how many `pickUps` they leave out. */
+export function runningScore({ gross, toPar, holes }) {
+  if (gross !== null) return { gross, toPar, pickUps: 0 };
+  const holed = holes.filter((hole) => !hole.pickedUp);
+  const pickUps = holes.length - holed.length;
+  if (holed.length === 0) return { gross, toPar, pickUps };
+  const strokes = totalOf(holed, 'strokes');
+  return { gross: strokes, toPar: strokes - totalOf(holed, 'par'), pickUps };
+}
+
+/** The card that a golfer keeps in a group round. Someone who runs the round without playing starts on the first. */
+export const ownCardNumber = (card, userId) => (lineOf(card, userId) ?? card.players[0]).card;
+
+export const hasStopped = (player) => player.finished || player.retired;
+
+export const joinsAfter = (order, player, number) => order.indexOf(number) < order.indexOf(player.joinHole);
+
+/** False before a late joiner's first hole, and once a player has left. */
+export const isDueOn = (card, player, number) => !player.retired && !joinsAfter(card.order, player, number);
+
+/** True with a score on this hole or a later one. */
+export function hasReached(order, player, number) {
+  const position = order.indexOf(number);
+  return player.holes.some((hole) => order.indexOf(hole.number) >= position);
+}
+
+export const hasHolesLeft = (card, player) => !hasStopped(player) && !scoreOn(player, card.order.at(-1));
+
+/** Holes, in playing order, on which someone among `players` is due a score and has none. */
+export const unscoredHoles = (card, players) =>
+  card.order.filter((number) => players.some((player) => isDueOn(card, player, number) && !scoreOn(player, number)));
+
+/** A golfer goes by their own line, as others may be ahead on their own phones. A marker goes by the whole card. */
+export function isHolePlayed(card, players, number, userId) {
+  const own = players.find((player) => player.userId === userId && isDueOn(card, player, number));
+  return (own ? [own] : players).some((player) => scoreOn(player, number));
+}
+
+/** The hole after the furthest that is played, or the last. */
+export function holeInPlay(card, players, userId) {
+  const furthest = card.order.findLastIndex((number) => isHolePlayed(card, players, number, userId));
+  return card.order[furthest + 1] ?? card.order.at(-1);
+}
+
+/** Where saving a hole leads: back to the hole in play after a fix, and otherwise to the next that lacks a score. */
+export function holeAfterSaving(card, players, { number, wasFix, userId }) {
+  if (wasFix) return holeInPlay(card, players, userId);
+  const isLater = (other) => card.order.indexOf(other) > card.order.indexOf(number);
+  return unscoredHoles(card, players).find(isLater) ?? card.order.at(-1);
+}
+
+export const cardNumbersOf = (players) => [...new Set(players.map((player) => player.card))].sort((a, b) => a - b);

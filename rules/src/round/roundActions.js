@@ -1,0 +1,155 @@
+import { BrokenRule } from '../common/brokenRule.js';
+import { playersOn } from '../games/standings.js';
+import { submitProblem } from '../handicap/submission.js';
+import { buildCard } from './card.js';
+import { hasHolesLeft } from './cardProgress.js';
+import {
+  isBlockedFrom,
+  isOrganiser,
+  isOutOfEvent,
+  isSealedFrom,
+  lineOf,
+  mayScoreFor,
+  takesPart,
+} from './roundRights.js';
+import { checkedSetup, newLine, PLACES_IN } from './roundSetup.js';
+import { loggedWrite, writesFor } from './scoreWrites.js';
+
+export const ANONYMOUS_NAME = 'Guest';
+
+const NOBODYS = {
+  userId: null,
+  guestName: ANONYMOUS_NAME,
+  name: ANONYMOUS_NAME,
+  submitted: false,
+  shown: false,
+  sealed: false,
+  blockedIds: [],
+};
+
+const withLines = (round, isChosen, changes) => ({
+  ...round,
+  players: round.players.map((player) => (isChosen(player) ? { ...player, ...changes } : player)),
+});
+
+function ownLine(round, userId) {
+  const line = lineOf(round, userId);
+  if (!line) throw new BrokenRule('not_allowed', 'Only a player on the card can do that, for their own line.');
+  return line;
+}
+
+function refuseInTournament(round) {
+  if (round.tournamentId) throw new BrokenRule('not_allowed', "The organiser sets a tournament's players and tees.");
+}
+
+const lockedLine = () =>
+  new BrokenRule('conflict', 'That line is submitted. Its player must withdraw it first.', 'submitted');
+
+const isOutOfReach = (player, userId) => isBlockedFrom(player, userId) || isSealedFrom(player, userId);
+
+function checkOpen(player, userId) {
+  if (player.submitted) throw lockedLine();
+  if (isOutOfReach(player, userId))
+    throw new BrokenRule('not_allowed', 'Only its own player can change that line now.');
+}
+
+/** Moving to a full side swaps with its last player, as no single move could put a two against two right. */
+function withRoomOnSide(round, mover, side, userId) {
+  const there = playersOn(side, round.players).filter((player) => player !== mover && !player.retired);
+  if (round.mode !== 'fourball' || mover.retired || there.length < PLACES_IN.side) return round;
+  checkOpen(there.at(-1), userId);
+  return withLines(round, (player) => player === there.at(-1), { side: mover.side });
+}
+
+/** Nobody waits for a golfer who has gone. In a tournament that is for the organiser to say. */
+function endOfPlay(round, userId) {
+  if (round.tournamentId || !lineOf(round, userId)) return {};
+  const card = buildCard(round);
+  const line = lineOf(card, userId);
+  return line.retired || hasHolesLeft(card, line) ? { retired: true } : { finished: true };
+}
+
+const ACTIONS = {
+  score(round, action, userId) {
+    const unseen = action.scores.filter((score) => !loggedWrite(round, score));
+    return { ...round, writes: [...round.writes, ...writesFor(round, { ...action, scores: unseen }, userId)] };
+  },
+
+  addPlayer(round, { player }) {
+    refuseInTournament(round);
+    if (round.players.some((line) => line.id === player.id)) return round;
+    const line = newLine({ ...player, side: round.mode === 'fourball' ? player.side : null });
+    return checkedSetup({ ...round, players: [...round.players, line] });
+  },
+
+  /** A player who leaves mid-round is `retired`, never removed: another phone may still hold their scores. */
+  changePlayer(round, { playerId, changes }, userId) {
+    refuseInTournament(round);
+    const player = round.players.find((line) => line.id === playerId);
+    if (!player) throw new BrokenRule('invalid', 'That player is not on this card.');
+    if (!mayScoreFor(round, player, userId)) throw new BrokenRule('not_allowed', 'You can change only your own card.');
+    checkOpen(player, userId);
+    const guestName = player.userId ? null : (changes.guestName ?? player.guestName);
+    const name = guestName ?? player.name;
+    const withRoom = withRoomOnSide(round, player, changes.side, userId);
+    return checkedSetup(withLines(withRoom, (line) => line === player, { ...changes, guestName, name }));
+  },
+
+  /** Edits this round's copy of a tee, for everyone on it whose line is still open to the golfer. */
+  changeTee(round, { tee }, userId) {
+    refuseInTournament(round);
+    const onTee = round.players.filter((player) => player.tee.id === tee.id);
+    if (onTee.length === 0) throw new BrokenRule('invalid', 'Nobody in this round plays from that tee.');
+    const open = onTee.filter((player) => !player.submitted && !isOutOfReach(player, userId));
+    if (open.length === 0) checkOpen(onTee[0], userId);
+    return checkedSetup(withLines(round, (player) => open.includes(player), { tee }));
+  },
+
+  changeVisibility(round, { visibility }, userId) {
+    if (round.ownerId !== userId) throw new BrokenRule('not_allowed', 'Only its owner chooses who sees a round.');
+    return { ...round, visibility };
+  },
+
+  showLine(round, { shown }, userId) {
+    const line = ownLine(round, userId);
+    return withLines(round, (player) => player === line, { shown });
+  },
+
+  /** With a `card`, `playerIds` or `justMe`, finishes only those lines, while the others play on. */
+  finish(round, { card, playerIds, justMe }, userId) {
+    const ids = justMe || isOutOfEvent(round, userId) ? [ownLine(round, userId).id] : playerIds;
+    const isMeant = (player) => (card == null || player.card === card) && (ids?.includes(player.id) ?? true);
+    const mayFinish = (player) => !player.finished && (isOrganiser(round, userId) || !isBlockedFrom(player, userId));
+    return withLines(round, (player) => mayFinish(player) && isMeant(player), { finished: true });
+  },
+
+  submit(round, _action, userId) {
+    const line = ownLine(round, userId);
+    if (line.submitted) return round;
+    const problem = submitProblem(lineOf(buildCard(round), userId));
+    if (problem) throw new BrokenRule('conflict', problem.message, problem.code);
+    return withLines(round, (player) => player === line, { submitted: true });
+  },
+
+  withdraw(round, _action, userId) {
+    const line = ownLine(round, userId);
+    return withLines(round, (player) => player === line && player.submitted, { submitted: false });
+  },
+
+  /** Answers null when nobody else needs the round. Otherwise the line stays, so that the others' game stands. */
+  leave(round, _action, userId) {
+    const left = withLines(round, (player) => player.userId === userId, { ...NOBODYS, ...endOfPlay(round, userId) });
+    if (round.ownerId !== userId) return left;
+    const heirId = left.players.find((player) => player.userId)?.userId ?? null;
+    return heirId || round.tournamentId ? { ...left, ownerId: heirId } : null;
+  },
+};
+
+/**
+ * The Round after one golfer's action `{ type, … }`, or a BrokenRule. The phone runs this to show a result with no
+ * signal, and the server runs it to decide. An action that was already applied changes nothing, so a retry is safe.
+ */
+export function applyAction(round, action, userId) {
+  if (!takesPart(round, userId)) throw new BrokenRule('not_allowed', 'Only those playing can change this round.');
+  return ACTIONS[action.type](round, action, userId);
+}

@@ -1,0 +1,72 @@
+import { BrokenRule } from '../common/brokenRule.js';
+import { holesPlayed } from '../courses/tees.js';
+import { scoreProblem } from './holeScore.js';
+import { isBarredFrom, isBlockedFrom, isOrganiser, isSealedFrom, lineOf, mayScoreFor } from './roundRights.js';
+import { altersScore, sinceEmptied } from './scoreLog.js';
+
+function checkedPlayer(round, number, score, authorId) {
+  const player = round.players.find((line) => line.id === score.playerId);
+  if (!player) throw new BrokenRule('invalid', 'That player is not on this card.');
+  if (!mayScoreFor(round, player, authorId)) throw new BrokenRule('not_allowed', 'You can score only your own card.');
+
+  const hole = holesPlayed(player.tee, round.layout).find((played) => played.number === number);
+  if (!hole) throw new BrokenRule('invalid', `Hole ${number} is not part of this round.`);
+  // A par corrected since must not cost the strokes. The Card shows no fairway on a par 3, whatever the log holds.
+  const problem = scoreProblem(score, score.par ?? hole.par);
+  if (problem) throw new BrokenRule('invalid', problem.message);
+  return player;
+}
+
+/**
+ * A score from the paper card asks to be a `correction`, even on a blank hole. Otherwise an organiser in their own flight
+ * is a marker like the others, unless they go over another marker's score without naming what it `replaces`.
+ */
+function overrules(round, score, earlier, organiserId) {
+  if (score.correction) return true;
+  if (!lineOf(round, organiserId)) return earlier.length > 0;
+  return !score.replaces && earlier.some((write) => write.authorId !== organiserId);
+}
+
+/**
+ * Turns one hole's scores, each with a `writeId`, into entries for the log. A write that meets a lock is held. An
+ * organiser's write over a lock, or that overrules a score, is a correction. One invalid score refuses them all.
+ */
+export function writesFor(round, { number, scores }, authorId) {
+  if (new Set(scores.map((score) => score.playerId)).size < scores.length) {
+    throw new BrokenRule('invalid', 'Give each player one score for the hole.');
+  }
+  return scores.map((score) => {
+    const player = checkedPlayer(round, number, score, authorId);
+    const earlier = sinceEmptied(
+      round.writes.filter((write) => write.playerId === player.id && write.number === number),
+    );
+    const entered = {
+      writeId: score.writeId,
+      playerId: player.id,
+      number,
+      strokes: score.strokes ?? null,
+      pickedUp: Boolean(score.pickedUp) && !score.cleared,
+      cleared: Boolean(score.cleared),
+      putts: score.putts ?? null,
+      fairway: score.fairway ?? null,
+      gir: score.girFollows ? null : (score.gir ?? null),
+      girFollows: score.girFollows ?? null,
+      penalties: score.penalties ?? null,
+      replaces: score.replaces ?? null,
+      authorId,
+    };
+    const needsAgreement =
+      isBlockedFrom(player, authorId) ||
+      (isSealedFrom(player, authorId) && altersScore(earlier, entered, player.userId));
+    const isLocked =
+      needsAgreement || player.submitted || round.eventFinished || earlier.some((write) => write.correction);
+    const correction = isOrganiser(round, authorId) && (isLocked || overrules(round, score, earlier, authorId));
+    if (correction && player.submitted && score.cleared) {
+      throw new BrokenRule('conflict', 'A submitted card needs every hole. Correct the score instead.', 'submitted');
+    }
+    return { ...entered, correction, held: (isLocked && !correction) || isBarredFrom(round, player, authorId) };
+  });
+}
+
+export const loggedWrite = (round, { playerId, writeId }) =>
+  round.writes.find((write) => write.writeId === writeId && write.playerId === playerId);

@@ -1,0 +1,49 @@
+import { sum } from '../common/arithmetic.js';
+
+export const SCORE_NAMES = ['eagle', 'birdie', 'par', 'bogey', 'double'];
+
+/** Eagles take in anything better, and doubles anything worse. */
+const scoreName = (toPar) => SCORE_NAMES[Math.max(-2, Math.min(2, toPar)) + 2];
+
+function tally(holes, figure) {
+  const figures = holes.map(figure).filter((value) => value != null);
+  return { total: figures.length > 0 ? sum(figures.map(Number)) : null, holes: figures.length };
+}
+
+/**
+ * A round's holes with their penalties filled in. Golfers mark a penalty and never the lack of one, so a blank is none
+ * on any hole that has other stats, and on every hole of a round in which one was marked.
+ */
+function withCleanHoles(holes) {
+  const isMarked = holes.some((hole) => hole.penalties != null);
+  const hasStats = ({ putts, fairway, gir }) => putts != null || gir != null || fairway === 'hit' || fairway === 'miss';
+  return holes.map((hole) =>
+    hole.penalties == null && (isMarked || hasStats(hole)) ? { ...hole, penalties: 0 } : hole,
+  );
+}
+
+/** The holes of some rounds, for `holeStats`. Where no penalty is marked at all they may not be kept, so stay blank. */
+export function holesToAverage(rounds) {
+  const keepsPenalties = rounds.flat().some((hole) => hole.penalties != null);
+  return keepsPenalties ? rounds.flatMap(withCleanHoles) : rounds.flat();
+}
+
+/**
+ * Stats over any scored holes `{ par, strokes, putts, fairway, gir, penalties }`. Each is `{ total, holes }`, where
+ * `holes` counts only those on which it was recorded, so a skipped stat never drags an average down.
+ */
+export function holeStats(holes) {
+  const holed = holes.filter((hole) => hole.strokes != null);
+  const names = holed.map((hole) => scoreName(hole.strokes - hole.par));
+  return {
+    putts: tally(holes, (hole) => hole.putts),
+    fairways: tally(holes, (hole) => ({ hit: true, miss: false })[hole.fairway]),
+    greens: tally(holes, (hole) => hole.gir),
+    penalties: tally(holes, (hole) => hole.penalties),
+    scrambling: tally(holes, (hole) => (hole.gir === false ? hole.strokes != null && hole.strokes <= hole.par : null)),
+    strokesByPar: Object.fromEntries(
+      [3, 4, 5].map((par) => [par, tally(holed, (hole) => (hole.par === par ? hole.strokes : null))]),
+    ),
+    spread: Object.fromEntries(SCORE_NAMES.map((name) => [name, names.filter((scored) => scored === name).length])),
+  };
+}

@@ -1,0 +1,41 @@
+import { sum } from '../common/arithmetic.js';
+
+export const COUNTBACK_STEPS = { last9: 9, last6: 6, last3: 3, last1: 1 };
+const STEPS = Object.keys(COUNTBACK_STEPS);
+
+/**
+ * A line's score at each step, over the holes with the highest numbers wherever it started; lower is better. Net play
+ * takes off that share of the handicap, so the figure is multiplied by the number of holes to keep the fraction whole.
+ * Null while a hole is missing.
+ */
+export function countbackScores({ holes, tee, playingHandicap }, format, { net = false } = {}) {
+  if (holes.length < tee.holes.length) return null;
+  return Object.values(COUNTBACK_STEPS).map((count) => {
+    const last = holes.slice(-count);
+    if (format === 'stableford') return sum(last.map((hole) => 2 - hole.points));
+    return holes.length * sum(last.map((hole) => hole.strokes - hole.par)) - (net ? count * playingHandicap : 0);
+  });
+}
+
+function groupsByScore(rows, scoreOf) {
+  const scores = [...new Set(rows.map(scoreOf))].sort((a, b) => a - b);
+  return scores.map((score) => rows.filter((row) => scoreOf(row) === score));
+}
+
+/** Splits tied rows into `{ rows, decidedBy }` groups, best first, each with the last step that set it apart. */
+function breakTie(rows, step = 0, decidedBy = null) {
+  if (rows.length === 1 || step === STEPS.length) return [{ rows, decidedBy }];
+  const groups = groupsByScore(rows, (row) => row.countback[step]);
+  return groups.flatMap((group) => breakTie(group, step + 1, groups.length > 1 ? STEPS[step] : decidedBy));
+}
+
+/** Orders rows `{ toPar, countback }` and gives each its `prize`. Those still level after countback share a place. */
+export function placeByCountback(rows) {
+  const groups = groupsByScore(rows, (row) => row.toPar).flatMap((tied) => breakTie(tied));
+  let placed = 0;
+  return groups.flatMap(({ rows: level, decidedBy }) => {
+    const prize = { place: placed + 1, decidedBy, shared: level.length > 1 };
+    placed += level.length;
+    return level.map((row) => ({ ...row, prize }));
+  });
+}
