@@ -1,5 +1,9 @@
+import { createRequire } from 'node:module';
 import expo from 'eslint-config-expo/flat.js';
 import globals from 'globals';
+
+// An `import` would warn that app/ is not a package of ES modules.
+const { ROUTES } = createRequire(import.meta.url)('./app/src/constants/routes.constants.js');
 
 const forbidImports = (files, group, message) => ({
   files,
@@ -42,7 +46,28 @@ export default [
       'no-restricted-properties': ['error', ...BEYOND_HERMES.map((use) => ({ ...use, message: NOT_ON_A_PHONE }))],
     },
   },
+  {
+    files: ['app/src/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "CallExpression[callee.object.name='navigation'][callee.property.name=/^(navigate|push|replace|popTo)$/] > Literal:first-child",
+          message: 'Name the route by its constant in ROUTES.',
+        },
+        {
+          selector: `MemberExpression[object.name='ROUTES'][property.name!=/^(${Object.keys(ROUTES).join('|')})$/]`,
+          message: 'ROUTES has no such name.',
+        },
+      ],
+    },
+  },
   forbidImports(['rules/src/**'], ['node:*', 'react', 'pg'], 'Rules are pure functions.'),
-  forbidImports(['app/src/screens/**', 'app/src/components/**'], ['**/services/*'], 'Reach services through a hook.'),
-  forbidImports(['app/src/services/**'], ['react', '**/hooks/*', '**/providers/*'], 'Services know nothing of React.'),
+  forbidImports(['app/src/screens/**', 'app/src/components/**'], ['**/services/**'], 'Reach services through a hook.'),
+  forbidImports(
+    ['app/src/services/**'],
+    ['react', '**/hooks/**', '**/providers/**'],
+    'Services know nothing of React.',
+  ),
 ];

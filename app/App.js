@@ -3,13 +3,13 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import CrashGuard from './src/components/Common/Shell/CrashGuard';
 import AppNavigator from './src/navigation/AppNavigator';
 import SessionProvider from './src/providers/SessionProvider';
-import LookProvider from './src/providers/ThemeProvider';
+import ThemeProvider from './src/providers/ThemeProvider';
 import { queryClient } from './src/services/Common/cache.service';
 
 export default function App() {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <LookProvider>
+      <ThemeProvider>
         <CrashGuard>
           <QueryClientProvider client={queryClient}>
             <SessionProvider>
@@ -17,7 +17,7 @@ export default function App() {
             </SessionProvider>
           </QueryClientProvider>
         </CrashGuard>
-      </LookProvider>
+      </ThemeProvider>
     </SafeAreaProvider>
   );
 }

@@ -1,5 +1,6 @@
 import { readdirSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
+import { ROUTES } from '../../app/src/constants/routes.constants.js';
 import { httpCaller } from '../../scripts/support/httpCaller.js';
 import { SAMPLE_COURSE_ID, teeOff } from './cards.js';
 
@@ -48,13 +49,13 @@ async function paramsOf(golfer) {
     code: tournament.joinCode,
   };
   const byScreen = {
-    HoleEntry: [playing],
-    FullCard: [playing],
-    RoundPlayers: [playing],
-    RoundTee: [playing],
-    LiveRound: [playing],
-    EntrantPaperCard: [{ roundId: flight.id, playerId: flight.players[0].id }],
-    NewsItem: (await list('/news')).map(({ id, type }) => ({ itemId: id, variant: type })),
+    [ROUTES.HOLE_ENTRY]: [playing],
+    [ROUTES.FULL_CARD]: [playing],
+    [ROUTES.ROUND_PLAYERS]: [playing],
+    [ROUTES.ROUND_TEE]: [playing],
+    [ROUTES.LIVE_ROUND]: [playing],
+    [ROUTES.ENTRANT_PAPER_CARD]: [{ roundId: flight.id, playerId: flight.players[0].id }],
+    [ROUTES.NEWS_ITEM]: (await list('/news')).map(({ id, type }) => ({ itemId: id, variant: type })),
   };
   return { usual, byScreen };
 }
@@ -69,7 +70,7 @@ export async function tourOf(golfer) {
     }),
   );
   // The sign-in screen closes itself for a golfer who is signed in.
-  return [...new Map(stops)].filter(([name]) => name !== 'SignIn');
+  return [...new Map(stops)].filter(([name]) => name !== ROUTES.SIGN_IN);
 }
 
 function missing(param, screen) {

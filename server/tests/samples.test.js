@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { flatMapAround } from '@golf-community/rules/geometry/projection';
+import { projectionAround } from '@golf-community/rules/geometry/projection';
 import { teeSetSchema } from '@golf-community/rules/schemas/course';
 import { addSamples, addSamplesOnFirstStart, removeSamples } from '../src/samples/index.js';
 import { startApi } from './support/testApi.js';
@@ -27,7 +27,7 @@ test('each sample hole has a sound card, a note and a drawing as long as the car
     const course = await guest.get(`/courses/${id}`);
     course.teeSets.forEach((tee) => teeSetSchema.parse(tee));
     for (const { number, guideNotes, shapes } of (await guest.get(`/courses/${id}/guide`)).holes) {
-      const line = shapes.line.map(flatMapAround(course).toPoint);
+      const line = shapes.line.map(projectionAround(course).toPoint);
       const drawn = line.slice(1).reduce((sum, to, at) => sum + Math.hypot(to.x - line[at].x, to.y - line[at].y), 0);
       assert.equal(Math.round(drawn), course.teeSets[0].holes[number - 1].metres);
       assert.ok(guideNotes && shapes.green && shapes.bunkers.length);

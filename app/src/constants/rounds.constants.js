@@ -1,14 +1,5 @@
 import { SIDES } from '@golf-community/rules/games/games';
 
-export const ROUND_KEYS = {
-  history: ['rounds', 'history'],
-  playingNow: ['rounds', 'playing-now'],
-  circle: ['rounds', 'circle'],
-  newFlight: (roundId) => ['rounds', 'new-flight', roundId],
-  live: (roundId) => ['rounds', 'live', roundId],
-  nearbyCourses: (position) => ['rounds', 'nearby-courses', position],
-};
-
 export const MODES = {
   individual: { label: 'Individual', icon: 'golf-tee', hint: 'Your own ball' },
   fourball: { label: 'Four-ball', icon: 'account-multiple', hint: 'Two sides' },

@@ -1,17 +1,3 @@
-export const TEE_TIME_KEYS = {
-  all: ['tee-times'],
-  search: (search) => ['tee-times', 'search', search],
-  openDays: (courseId) => ['tee-times', 'open-days', courseId],
-  day: (courseId, date) => ['tee-times', 'day', courseId, date],
-  slot: (slotId) => ['tee-times', 'slot', slotId],
-};
-
-export const MY_BOOKING_KEYS = {
-  lists: ['bookings', 'list'],
-  list: (when) => ['bookings', 'list', when],
-  one: (bookingId) => ['bookings', 'one', bookingId],
-};
-
 export const DAY_PARTS = [
   { value: 'early', label: 'Early', hint: 'Before 09:00', from: '00:00', before: '09:00' },
   { value: 'morning', label: 'Morning', hint: '09:00 to noon', from: '09:00', before: '12:00' },

@@ -1,10 +1,3 @@
-export const TOURNAMENT_KEYS = {
-  all: ['tournaments'],
-  mine: ['tournaments', 'mine'],
-  events: ['tournaments', 'event'],
-  view: (view, tournamentId) => ['tournaments', view, tournamentId],
-};
-
 export const EVENT_BADGES = {
   open: { label: 'Not started', tint: 'accent' },
   live: { label: 'Live', tint: 'good', icon: 'access-point' },

@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import * as SplashScreen from 'expo-splash-screen';
 import QuestionDialog from '../components/Common/Shell/QuestionDialog';
+import { ROUTES } from '../constants/routes.constants';
 import { navigatorTheme } from '../theme/libraries';
 import AfterFirstPaint from './AfterFirstPaint';
 import HomeTabs from './HomeTabs';
@@ -23,7 +24,7 @@ export default function AppNavigator() {
       onReady={SplashScreen.hide}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="Tabs" component={HomeTabs} />
+        <Stack.Screen name={ROUTES.TABS} component={HomeTabs} />
         {STACK_ROUTES.map((row) => (
           <Stack.Screen key={row.name} name={row.name} options={row.options}>
             {(screen) => <RouteScreen row={row} {...screen} />}

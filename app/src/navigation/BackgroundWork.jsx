@@ -1,6 +1,6 @@
-import useNotificationToasts from '../hooks/Account/useNotificationToasts';
+import { useNotificationToasts } from '../hooks/Account/useInbox';
 import useBackToTheHole from '../hooks/Scoring/useBackToTheHole';
-import useOutboxSync from '../hooks/Scoring/useOutboxSync';
+import { useOutboxSync } from '../hooks/Scoring/useOutbox';
 import useReadyForNoSignal from '../hooks/Scoring/useReadyForNoSignal';
 
 /** What runs while a golfer is signed in, whatever screen they are on. */

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useState } from 'react';
 import CapsuleTabBar from '../components/Common/Shell/CapsuleTabBar';
+import { ROUTES } from '../constants/routes.constants';
 import useSession from '../hooks/Account/useSession';
 import { TAB_ROUTES } from './routes';
 import RouteScreen from './RouteScreen';
@@ -9,7 +10,7 @@ const Tabs = createBottomTabNavigator();
 
 export default function HomeTabs() {
   const { user } = useSession();
-  const [firstTab] = useState(user ? 'Score' : 'Courses');
+  const [firstTab] = useState(user ? ROUTES.SCORE : ROUTES.COURSES);
 
   return (
     <Tabs.Navigator

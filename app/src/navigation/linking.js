@@ -1,6 +1,7 @@
 import { createURL } from 'expo-linking';
 import { Platform } from 'react-native';
 import { WEB_BASE_PATH } from '../config';
+import { ROUTES } from '../constants/routes.constants';
 import { STACK_ROUTES, TAB_ROUTES } from './routes';
 
 const pathsOf = (routes) => Object.fromEntries(routes.map(({ name, path, parse }) => [name, { path, parse }]));
@@ -10,7 +11,7 @@ export default {
   config: {
     path: Platform.OS === 'web' ? WEB_BASE_PATH : undefined,
     // A screen opened by a link has the tabs beneath it to go back to.
-    initialRouteName: 'Tabs',
+    initialRouteName: ROUTES.TABS,
     screens: { Tabs: { screens: pathsOf(TAB_ROUTES) }, ...pathsOf(STACK_ROUTES) },
   },
 };

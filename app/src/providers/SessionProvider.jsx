@@ -1,9 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { useCallback, useEffect, useMemo, useState } from 'react';
-import { ACCOUNT_KEYS } from '../constants/account.constants';
 import SessionContext from '../context/Session.context';
 import { showToast } from '../helpers/Common/toast.helper';
-import { fetchMe, revokeSession } from '../services/Account/account.api';
+import { ACCOUNT_KEYS, fetchMe, revokeSession } from '../services/Account/account.api';
 import {
   eraseAccountData,
   eraseCopies,

@@ -9,7 +9,7 @@ import { materialTheme } from '../theme/libraries';
 
 const FONT_FILES = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold, ...MaterialCommunityIcons.font };
 
-export default function LookProvider({ children }) {
+export default function ThemeProvider({ children }) {
   const [loaded, failure] = useFonts(FONT_FILES);
   // A phone does not redraw text when its font arrives; a browser does.
   if (!loaded && !failure && Platform.OS !== 'web') return null;

@@ -74,8 +74,8 @@ const CHANGES = {
     const players = field === 'side' ? withSides(draft.players) : draft.players;
     const from = players.find((player) => player.id === id)[field];
     const there = players.filter((player) => player[field] === to && player.id !== id);
-    const madeRoom = there.length < PLACES_IN[field] ? players : changing(players, there.at(-1).id, { [field]: from });
-    return { players: withoutEmptyCards(changing(madeRoom, id, { [field]: to })) };
+    const swapped = there.length < PLACES_IN[field] ? players : changing(players, there.at(-1).id, { [field]: from });
+    return { players: withoutEmptyCards(changing(swapped, id, { [field]: to })) };
   },
 
   /** Everyone who was on the tee `fromId` goes to its corrected copy. */

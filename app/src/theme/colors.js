@@ -1,6 +1,6 @@
 export const colors = {
   page: '#F8F9FA',
-  card: '#FFFFFF',
+  panel: '#FFFFFF',
   well: '#F1F3F5',
   hairline: '#E9ECEF',
   rule: '#D5DADF',

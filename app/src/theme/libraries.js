@@ -12,7 +12,7 @@ export const materialTheme = {
     onPrimary: colors.onDark,
     secondary: colors.accent,
     background: colors.page,
-    surface: colors.card,
+    surface: colors.panel,
     onSurface: colors.ink,
     surfaceVariant: colors.well,
     onSurfaceVariant: colors.second,

@@ -30,7 +30,7 @@ const deep = (ground) => ({ ground, tone: 'onDark' });
 export const teePaints = {
   black: deep(colors.charcoal),
   blue: deep('#1D5FBF'),
-  white: light(colors.card),
+  white: light(colors.panel),
   yellow: light('#FFD84D'),
   gold: light('#E3B94B'),
   red: deep('#C62828'),

@@ -9,7 +9,7 @@ export function totalOf(holes, figure) {
 }
 
 /** A card's lines in printed order. Each covers the holes `from` one place up `to` another, as `slice` takes them. */
-export function cardLines(holeCount) {
+export function scorecardLines(holeCount) {
   const nine = (start) =>
     Array.from({ length: 9 }, (_, i) => ({ label: String(start + i + 1), from: start + i, to: start + i + 1 }));
   const total = (label, from, to) => ({ label, from, to, isTotal: true });

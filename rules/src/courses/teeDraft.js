@@ -1,6 +1,6 @@
 import { sum } from '../common/arithmetic.js';
 import { inBothUnits } from './lengths.js';
-import { cardLines } from './scorecard.js';
+import { scorecardLines } from './scorecard.js';
 
 const asText = (figure) => String(figure ?? '');
 
@@ -108,7 +108,7 @@ function isTotal(figure, column) {
 /** Why a figure is none of Out, In and Total, or null. One that takes in holes not yet typed cannot be checked. */
 function totalProblem(total, column) {
   if (column.includes(0)) return null;
-  const lines = cardLines(column.length).filter((line) => line.isTotal);
+  const lines = scorecardLines(column.length).filter((line) => line.isTotal);
   const gap = ({ from, to }) => Math.abs(sum(column.slice(from, to)) - total);
   const [nearest] = lines.reverse().sort((a, b) => gap(a) - gap(b));
   if (gap(nearest) === 0) return null;

@@ -5,7 +5,7 @@ function metresPerDegreeAt(lat) {
 }
 
 /** Treats the ground near `origin` as flat, in metres east (x) and north (y), which is exact enough for one course. */
-export function flatMapAround(origin) {
+export function projectionAround(origin) {
   const { north, east } = metresPerDegreeAt(origin.lat);
   const toCentimetre = (degrees) => Number(degrees.toFixed(7));
   return {
@@ -22,6 +22,6 @@ export function flatMapAround(origin) {
 
 /** For places near each other. Between far ones it is rough, but still large. */
 export function metresBetween(from, to) {
-  const { x, y } = flatMapAround(from).toPoint(to);
+  const { x, y } = projectionAround(from).toPoint(to);
   return Math.hypot(x, y);
 }

@@ -9,7 +9,7 @@ import {
   lineBeyond,
   nearestOn,
 } from './plane.js';
-import { flatMapAround } from './projection.js';
+import { projectionAround } from './projection.js';
 
 const ORIGIN = { x: 0, y: 0 };
 const GREENSIDE_METRES = 20;
@@ -24,7 +24,7 @@ function acrossGreen(from, green) {
 }
 
 /** Metres to the front, middle and back of a green from where a golfer stands. */
-export const greenDistances = (position, green) => acrossGreen(ORIGIN, green.map(flatMapAround(position).toPoint));
+export const greenDistances = (position, green) => acrossGreen(ORIGIN, green.map(projectionAround(position).toPoint));
 
 /** Turns points so that the way from one to another is straight up (y), and right is right (x). */
 function facing(from, to) {
@@ -73,16 +73,16 @@ function wetStretch(line, outline) {
 }
 
 /**
- * A mapped hole as a page of a yardage book, in metres. The line of play starts `cardLength` from the green, where the
+ * A mapped hole as a page of a yardage book, in metres. The line of play starts `scorecardLength` from the green, where the
  * golfer's tee is shorter than the mapped line. Each hazard ahead has its `reach` and `carry` from there.
  */
-export function planHole(shapes, cardLength) {
-  const { toPoint } = flatMapAround(shapes.line[0]);
+export function planHole(shapes, scorecardLength) {
+  const { toPoint } = projectionAround(shapes.line[0]);
   const upright = facing(ORIGIN, toPoint(shapes.line.at(-1)));
   const toPlan = (place) => upright(toPoint(place));
   const outlines = (kind) => shapes[kind].map((outline) => outline.map(toPlan));
   const wholeLine = shapes.line.map(toPlan);
-  const forward = cardLength ? Math.max(0, lengthOf(wholeLine) - cardLength) : 0;
+  const forward = scorecardLength ? Math.max(0, lengthOf(wholeLine) - scorecardLength) : 0;
   const line = lineBeyond(wholeLine, forward);
   const green = shapes.green?.map(toPlan) ?? null;
   const [bunkers, water] = [outlines('bunkers'), outlines('water')];

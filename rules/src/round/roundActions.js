@@ -54,7 +54,7 @@ function checkOpen(player, userId) {
 }
 
 /** Moving to a full side swaps with its last player, as no single move could put a two against two right. */
-function withRoomOnSide(round, mover, side, userId) {
+function withPlaceOnSide(round, mover, side, userId) {
   const there = playersOn(side, round.players).filter((player) => player !== mover && !player.retired);
   if (round.mode !== 'fourball' || mover.retired || there.length < PLACES_IN.side) return round;
   checkOpen(there.at(-1), userId);
@@ -91,8 +91,8 @@ const ACTIONS = {
     checkOpen(player, userId);
     const guestName = player.userId ? null : (changes.guestName ?? player.guestName);
     const name = guestName ?? player.name;
-    const withRoom = withRoomOnSide(round, player, changes.side, userId);
-    return checkedSetup(withLines(withRoom, (line) => line === player, { ...changes, guestName, name }));
+    const withPlace = withPlaceOnSide(round, player, changes.side, userId);
+    return checkedSetup(withLines(withPlace, (line) => line === player, { ...changes, guestName, name }));
   },
 
   /** Edits this round's copy of a tee, for everyone on it whose line is still open to the golfer. */
@@ -116,9 +116,10 @@ const ACTIONS = {
   },
 
   /** With a `card`, `playerIds` or `justMe`, finishes only those lines, while the others play on. */
-  finish(round, { card, playerIds, justMe }, userId) {
+  finish(round, { card: cardNumber, playerIds, justMe }, userId) {
     const ids = justMe || isOutOfEvent(round, userId) ? [ownLine(round, userId).id] : playerIds;
-    const isMeant = (player) => (card == null || player.card === card) && (ids?.includes(player.id) ?? true);
+    const isMeant = (player) =>
+      (cardNumber == null || player.card === cardNumber) && (ids?.includes(player.id) ?? true);
     const mayFinish = (player) => !player.finished && (isOrganiser(round, userId) || !isBlockedFrom(player, userId));
     return withLines(round, (player) => mayFinish(player) && isMeant(player), { finished: true });
   },

@@ -29,7 +29,7 @@ const holeSchema = z.object({
   metres: wholeNumber('Length', 1, 1200).nullish(),
 });
 
-function asPrintedCardMeans(given) {
+function asScorecardMeans(given) {
   const holes = [...given].sort((a, b) => a.number - b.number);
   const settled = settleStrokeIndexes(holes.map((hole) => hole.strokeIndex));
   return holes.map((hole, at) => (settled[at] == null ? hole : { ...hole, strokeIndex: settled[at] }));
@@ -70,7 +70,7 @@ export const teeSetSchema = z
     holes: z
       .array(holeSchema)
       .refine((holes) => holes.length === 9 || holes.length === 18, { error: 'A card has 9 or 18 holes.', abort: true })
-      .overwrite(asPrintedCardMeans)
+      .overwrite(asScorecardMeans)
       .superRefine(checkHoles),
   })
   .superRefine(checkRating);

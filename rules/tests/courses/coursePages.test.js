@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { cardLines, strokesFromTee, totalOf } from '../../src/courses/scorecard.js';
+import { scorecardLines, strokesFromTee, totalOf } from '../../src/courses/scorecard.js';
 import { boxesOf, dealFigures, draftOfTee, holesForNewTee, teeOfDraft } from '../../src/courses/teeDraft.js';
-import { flatMapAround, metresBetween } from '../../src/geometry/projection.js';
+import { projectionAround, metresBetween } from '../../src/geometry/projection.js';
 import { greenDistances, planHole } from '../../src/geometry/yardageBook.js';
 import { ratedTeeSchema, teeSetSchema, typedTeeSchema } from '../../src/schemas/course.js';
 
 // The hole plays due east, so its left is north.
-const { toPlace } = flatMapAround({ lat: 56, lng: -3 });
+const { toPlace } = projectionAround({ lat: 56, lng: -3 });
 const at = (ahead, right = 0) => toPlace({ x: ahead, y: -right });
 const box = (near, far, left, right) => [at(near, left), at(far, left), at(far, right), at(near, right)];
 const GREEN = box(385, 415, -10, 10);
@@ -74,7 +74,7 @@ const TEE = {
 
 test('a card has Out, In and Total, and no total where a length is missing', () => {
   const totals = (holes) =>
-    cardLines(holes.length)
+    scorecardLines(holes.length)
       .filter((line) => line.isTotal)
       .map(({ label, from, to }) => [label, totalOf(holes.slice(from, to), 'yards')]);
   assert.deepEqual(totals(TEE.holes.with(17, { par: 4 })), [

@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { flatMapAround } from '@golf-community/rules/geometry/projection';
+import { projectionAround } from '@golf-community/rules/geometry/projection';
 import { startApi } from '../support/testApi.js';
 import { listCourse } from '../support/testCourses.js';
 import { countsOf, importContent } from '../support/testImports.js';
 
 const { db, guest } = await startApi();
 const CLUBHOUSE = { lat: 52, lng: 0.1 };
-const at = (x, y) => flatMapAround(CLUBHOUSE).toPlace({ x, y });
+const at = (x, y) => projectionAround(CLUBHOUSE).toPlace({ x, y });
 const square = (x, y, half = 8) => [
   at(x - half, y - half),
   at(x + half, y - half),

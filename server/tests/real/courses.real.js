@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { directoryFiles, realData } from '../../../scripts/support/realData.js';
-import { listedCard } from '../../src/importers/directory/listedScorecard.js';
+import { listedScorecard } from '../../src/importers/directory/listedScorecard.js';
 import { readListings } from '../../src/importers/directory/readListings.js';
 import { runImport } from '../../src/importers/runImport.js';
 import { startApi } from '../support/testApi.js';
@@ -33,8 +33,10 @@ test("OpenGolfAPI's three releases add up to 7,016 18-hole and 2,817 9-hole card
   const newestIds = new Set(newest.map(({ facts }) => facts.id));
   assert.equal(newestIds.size, 15_667);
 
-  const carded = sources.filter(({ facts }) => newestIds.has(facts.id) && listedCard(facts).holes?.[0].strokeIndex);
-  const countOf = (holeCount) => carded.filter(({ facts }) => listedCard(facts).holes.length === holeCount).length;
+  const carded = sources.filter(
+    ({ facts }) => newestIds.has(facts.id) && listedScorecard(facts).holes?.[0].strokeIndex,
+  );
+  const countOf = (holeCount) => carded.filter(({ facts }) => listedScorecard(facts).holes.length === holeCount).length;
   assert.deepEqual([countOf(18), countOf(9)], [7016, 2817]);
   assert.deepEqual(
     carded.filter(({ hasCard }) => !hasCard),

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import useUnconfirmedAddress from '../../hooks/Account/useUnconfirmedAddress';
+import { ROUTES } from '../../constants/routes.constants';
+import { useUnconfirmedAddress } from '../../hooks/Account/useSignInMethods';
 import usePreference from '../../hooks/Common/usePreference';
 import { Button, Notice, Row } from '../Common';
 
@@ -20,7 +21,7 @@ export default function ConfirmAddressNotice() {
           kind="secondary"
           label="Confirm"
           aria-label="Confirm address"
-          onPress={() => navigation.navigate('EmailAddress')}
+          onPress={() => navigation.navigate(ROUTES.EMAIL_ADDRESS)}
         />
         <Button compact kind="secondary" label="Not now" onPress={() => setPutOff(true)} />
       </Row>

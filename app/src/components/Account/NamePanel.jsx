@@ -1,12 +1,12 @@
 import { countryName } from '../../helpers/Common/countries.helper';
-import { dotted } from '../../helpers/Courses/courseText.helper';
-import useOwnPhoto from '../../hooks/Account/useOwnPhoto';
-import useCourse from '../../hooks/Courses/useCourse';
+import { dotted } from '../../helpers/Common/wording.helper';
+import { useOwnPhoto } from '../../hooks/Account/useAccount';
+import { useCourse } from '../../hooks/Courses/useCourse';
 import styles from '../../styles/Account/entrance.styles';
-import { Avatar, Button, Card, Row, Stack, Text } from '../Common';
+import { Avatar, Button, Panel, Row, Stack, Text } from '../Common';
 import UploadProgress from '../Common/Media/UploadProgress';
 
-export default function NameCard({ user }) {
+export default function NamePanel({ user }) {
   const homeCourse = useCourse(user.homeCourseId).data?.name;
   const photo = useOwnPhoto();
   const photoButton = (label, onPress) => (
@@ -14,8 +14,8 @@ export default function NameCard({ user }) {
   );
 
   return (
-    <Card>
-      <Stack gap="sm" style={styles.nameCard}>
+    <Panel>
+      <Stack gap="sm" style={styles.namePanel}>
         <Avatar name={user.displayName} uri={user.avatarUrl} size={88} tint="dark" />
         <Text variant="heading" centred>
           {user.displayName}
@@ -29,6 +29,6 @@ export default function NameCard({ user }) {
         </Row>
       </Stack>
       <UploadProgress progress={photo.progress} />
-    </Card>
+    </Panel>
   );
 }

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import useProviderSignIn from '../../hooks/Account/useProviderSignIn';
-import useSignInMethods from '../../hooks/Account/useSignInMethods';
+import { useProviderSignIn } from '../../hooks/Account/useSignIn';
+import { useSignInMethods } from '../../hooks/Account/useSignInMethods';
 import styles from '../../styles/Account/entrance.styles';
 import { Button, Notice, Row, Stack, Text } from '../Common';
 

@@ -1,7 +1,7 @@
 import { CODE_MINUTES } from '@golf-community/rules/schemas/account';
 import { View } from 'react-native';
-import usePasswordReset from '../../hooks/Account/usePasswordReset';
-import useSignInMethods from '../../hooks/Account/useSignInMethods';
+import { usePasswordReset } from '../../hooks/Account/useSignIn';
+import { useSignInMethods } from '../../hooks/Account/useSignInMethods';
 import styles from '../../styles/Account/entrance.styles';
 import { Button, Notice, Page, QueryState, Stack, Text } from '../Common';
 import { CodeField, EmailField, PasswordField } from './CredentialFields';

@@ -1,6 +1,6 @@
-import useSaveProfile from '../../hooks/Account/useSaveProfile';
+import { useSaveProfile } from '../../hooks/Account/useAccount';
 import useSession from '../../hooks/Account/useSession';
-import { Card, SwitchRow } from '../Common';
+import { Panel, SwitchRow } from '../Common';
 
 /** Moves at once, and moves back if the server does not get the change. */
 export default function ShowRoundsSwitch() {
@@ -8,13 +8,13 @@ export default function ShowRoundsSwitch() {
   const save = useSaveProfile();
   const { showsRounds = true } = save.isPending ? save.variables : user;
   return (
-    <Card>
+    <Panel>
       <SwitchRow
         label="Show my rounds to friends"
         hint="When off, your scores carry your name only for those you play with or tag, and leave your groups’ boards."
         value={showsRounds}
         onChange={(wanted) => save.mutate({ showsRounds: wanted })}
       />
-    </Card>
+    </Panel>
   );
 }

@@ -1,9 +1,9 @@
 import { billFor } from '@golf-community/rules/booking/booking';
 import { formatMoney } from '@golf-community/rules/booking/money';
 import { View } from 'react-native';
-import { counted } from '../../helpers/Scoring/cardText.helper';
+import { counted } from '../../helpers/Common/wording.helper';
 import styles from '../../styles/Booking/teeTimes.styles';
-import { Card, Row, Text } from '../Common';
+import { Panel, Row, Text } from '../Common';
 
 /** `prices` is a slot or a booking, and only a booking has a `total` of its own. */
 export default function Bill({ prices, party, note }) {
@@ -16,7 +16,7 @@ export default function Bill({ prices, party, note }) {
   ].filter(Boolean);
 
   return (
-    <Card>
+    <Panel>
       {lines.map(([label, amount]) => (
         <Row key={label}>
           <Text variant="small" tone="second" fill>
@@ -39,6 +39,6 @@ export default function Bill({ prices, party, note }) {
           {note}
         </Text>
       ) : null}
-    </Card>
+    </Panel>
   );
 }

@@ -1,21 +1,21 @@
 import { percentOff } from '@golf-community/rules/booking/booking';
 import { formatMoney } from '@golf-community/rules/booking/money';
-import { dotted, formatJourney, placeOf } from '../../helpers/Courses/courseText.helper';
-import { counted } from '../../helpers/Scoring/cardText.helper';
+import { counted, dotted } from '../../helpers/Common/wording.helper';
+import { formatJourney, placeOf } from '../../helpers/Courses/courseText.helper';
 import useLengthUnit from '../../hooks/Courses/useLengthUnit';
 import styles from '../../styles/Booking/teeTimes.styles';
-import { Badge, Card, Row, SampleBadge, Stack, Text } from '../Common';
+import { Badge, Panel, Row, SampleBadge, Stack, Text } from '../Common';
 import CourseEmblem from '../Courses/CourseEmblem';
 import ListPrice from './ListPrice';
 
-export default function OfferCard({ course, onPress }) {
+export default function OfferPanel({ course, onPress }) {
   const [unit] = useLengthUnit();
   const { offer, distanceKm } = course;
   const times = [...new Set([offer.firstTime, offer.lastTime])].join('–');
   const discount = percentOff(offer);
 
   return (
-    <Card onPress={onPress} style={styles.offer}>
+    <Panel onPress={onPress} style={styles.offer}>
       <Row gap="md">
         <CourseEmblem courseId={course.id} />
         <Stack gap="none" fill>
@@ -45,6 +45,6 @@ export default function OfferCard({ course, onPress }) {
         </Row>
         {discount > 0 && <Badge label={`${discount}% off`} tint="good" />}
       </Row>
-    </Card>
+    </Panel>
   );
 }

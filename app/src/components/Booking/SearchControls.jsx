@@ -1,14 +1,26 @@
 import { MAX_PARTY } from '@golf-community/rules/booking/booking';
+import { useState } from 'react';
 import { DAY_PARTS } from '../../constants/teeTimes.constants';
 import { dayKey } from '../../helpers/Common/calendar.helper';
-import { counted } from '../../helpers/Scoring/cardText.helper';
-import { Chip, ChipRow, SearchBox, Stack } from '../Common';
+import { counted } from '../../helpers/Common/wording.helper';
+import { Chip, ChipRow, PickerSheet, SearchBox, Stack } from '../Common';
 import LocationNotice from '../Courses/LocationNotice';
 import DayStrip from './DayStrip';
-import PickerChip from './PickerChip';
 
 const PARTIES = Array.from({ length: MAX_PARTY }, (_, at) => ({ value: at + 1, label: counted(at + 1, 'player') }));
 const TIMES = [{ value: null, label: 'Any time' }, ...DAY_PARTS];
+
+/** Shows the chosen one of `options`, and opens a sheet of them. */
+function PickerChip({ title, options, value, onChange }) {
+  const [open, setOpen] = useState(false);
+  const { label } = options.find((option) => option.value === value);
+  return (
+    <>
+      <Chip opens label={label} onPress={() => setOpen(true)} />
+      <PickerSheet {...{ open, title, options, value, onChange }} onClose={() => setOpen(false)} />
+    </>
+  );
+}
 
 export default function SearchControls({ search }) {
   const { nearMe, setNearMe } = search;

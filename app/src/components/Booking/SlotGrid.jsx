@@ -8,8 +8,8 @@ const NARROWEST_CELL = 118;
 /** Lays `items` out in as many equal columns as the screen and the text size allow. */
 export default function SlotGrid({ items, children }) {
   const { width, fontScale } = useWindowDimensions();
-  const room = Math.min(width, size.column) - 2 * space.lg + space.sm;
-  const columns = Math.max(1, Math.floor(room / (NARROWEST_CELL * Math.max(1, fontScale))));
+  const usableWidth = Math.min(width, size.column) - 2 * space.lg + space.sm;
+  const columns = Math.max(1, Math.floor(usableWidth / (NARROWEST_CELL * Math.max(1, fontScale))));
   const share = { width: `${Math.floor(1000 / columns) / 10}%` };
   return (
     <View style={styles.slotGrid}>

@@ -1,14 +1,14 @@
 import { STATUS_BADGES } from '../../constants/teeTimes.constants';
 import { whenText } from '../../helpers/Booking/teeTimeText.helper';
 import { placeOf } from '../../helpers/Courses/courseText.helper';
-import { Badge, Card, Row, SampleBadge, Stack, Text } from '../Common';
+import { Badge, Panel, Row, SampleBadge, Stack, Text } from '../Common';
 import CourseEmblem from '../Courses/CourseEmblem';
 
 /** When and where a slot or a booking is. */
-export default function TeeTimeCard({ teeTime, status, onPress }) {
+export default function TeeTimePanel({ teeTime, status, onPress }) {
   const { course } = teeTime;
   return (
-    <Card onPress={onPress}>
+    <Panel onPress={onPress}>
       <Row gap="md">
         <CourseEmblem courseId={course.id} />
         <Stack gap="none" fill>
@@ -27,6 +27,6 @@ export default function TeeTimeCard({ teeTime, status, onPress }) {
           {course.sample && <SampleBadge />}
         </Row>
       )}
-    </Card>
+    </Panel>
   );
 }

@@ -7,7 +7,7 @@ import Text from './Text';
 
 const KINDS = {
   primary: { ground: 'charcoal', edge: 'charcoal', tone: 'onDark' },
-  secondary: { ground: 'card', edge: 'rule', tone: 'ink' },
+  secondary: { ground: 'panel', edge: 'rule', tone: 'ink' },
   quiet: { ground: 'clear', edge: 'clear', tone: 'accent' },
   danger: { ground: 'clear', edge: 'bad', tone: 'bad' },
   quietDanger: { ground: 'clear', edge: 'clear', tone: 'bad' },

@@ -4,7 +4,7 @@ import { useSyncExternalStore } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { openSheets } from '../../helpers/Common/toast.helper';
-import usePullToRefresh from '../../hooks/Common/usePullToRefresh';
+import { usePullToRefresh } from '../../hooks/Common/useRefresh';
 import layout from '../../styles/Common/layout.styles';
 import styles from '../../styles/Common/page.styles';
 import NoSignalStrip from './Shell/NoSignalStrip';

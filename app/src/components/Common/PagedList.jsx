@@ -1,6 +1,5 @@
 import { ActivityIndicator, FlatList, RefreshControl } from 'react-native';
-import usePullToRefresh from '../../hooks/Common/usePullToRefresh';
-import useRefreshOnReturn from '../../hooks/Common/useRefreshOnReturn';
+import { usePullToRefresh, useRefreshOnReturn } from '../../hooks/Common/useRefresh';
 import styles from '../../styles/Common/states.styles';
 import { colors } from '../../theme';
 import Button from './Button';

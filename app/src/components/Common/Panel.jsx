@@ -2,8 +2,14 @@ import { View } from 'react-native';
 import styles from '../../styles/Common/surfaces.styles';
 import Tappable from './Tappable';
 
-export default function Card({ flush, dark, selected, style, ...props }) {
+export default function Panel({ flush, dark, selected, style, ...props }) {
   const Surface = props.onPress ? Tappable : View;
-  const look = [styles.card, flush && styles.flushCard, dark && styles.darkCard, selected && styles.chosenCard, style];
+  const look = [
+    styles.panel,
+    flush && styles.flushPanel,
+    dark && styles.darkPanel,
+    selected && styles.chosenPanel,
+    style,
+  ];
   return <Surface style={look} {...props} />;
 }

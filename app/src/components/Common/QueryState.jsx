@@ -1,4 +1,4 @@
-import useRefreshOnReturn from '../../hooks/Common/useRefreshOnReturn';
+import { useRefreshOnReturn } from '../../hooks/Common/useRefresh';
 import Failure from './Failure';
 import Skeleton from './Skeleton';
 

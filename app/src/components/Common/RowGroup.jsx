@@ -1,17 +1,17 @@
 import { Children, Fragment } from 'react';
 import { Divider } from 'react-native-paper';
-import Card from './Panel';
+import Panel from './Panel';
 
 /** Rows in one card, with a hairline between each two. */
 export default function RowGroup({ children }) {
   return (
-    <Card flush>
+    <Panel flush>
       {Children.toArray(children).map((row, position) => (
         <Fragment key={row.key}>
           {position > 0 && <Divider />}
           {row}
         </Fragment>
       ))}
-    </Card>
+    </Panel>
   );
 }

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { Animated, Platform, View } from 'react-native';
 import useReducedMotion from '../../hooks/Common/useReducedMotion';
 import styles from '../../styles/Common/states.styles';
-import Card from './Panel';
+import Panel from './Panel';
 
 // Most answers come sooner, and animating meanwhile would only slow their drawing.
 const STILL_MS = 600;
@@ -32,11 +32,11 @@ export default function Skeleton({ count = 4, children }) {
     <Animated.View accessible role="progressbar" aria-label="Loading" style={[styles.ghosts, { opacity }]}>
       {children ??
         Array.from({ length: count }, (_, position) => (
-          <Card key={position}>
+          <Panel key={position}>
             <Bone width="65%" height={20} />
             <Bone width="45%" />
             <Bone width="30%" />
-          </Card>
+          </Panel>
         ))}
     </Animated.View>
   );

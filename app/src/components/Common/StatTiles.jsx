@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import styles from '../../styles/Common/surfaces.styles';
-import Card from './Panel';
+import Panel from './Panel';
 import Text from './Text';
 
 /** Each stat is `{ label, value, hint? }`. */
@@ -9,7 +9,7 @@ export default function StatTiles({ stats, columns = 3 }) {
   return (
     <View style={styles.tiles}>
       {stats.map(({ label, value, hint }) => (
-        <Card key={label} accessible style={[styles.tile, { flexBasis }]}>
+        <Panel key={label} accessible style={[styles.tile, { flexBasis }]}>
           <Text variant="heading" figures centred maxFontSizeMultiplier={1.4}>
             {value ?? '—'}
           </Text>
@@ -21,7 +21,7 @@ export default function StatTiles({ stats, columns = 3 }) {
               {hint}
             </Text>
           ) : null}
-        </Card>
+        </Panel>
       ))}
     </View>
   );

@@ -1,4 +1,5 @@
-import { Page, QueryState } from './index';
+import Page from './Page';
+import QueryState from './QueryState';
 
 /** Stands in for a page whose header or footer needs a query's answer, until there is one. */
 export default function WaitingPage({ query, ...page }) {

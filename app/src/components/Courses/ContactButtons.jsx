@@ -1,6 +1,6 @@
 import { courseLinks } from '../../helpers/Courses/courseLinks.helper';
 import styles from '../../styles/Courses/coursePage.styles';
-import { Card, IconDisc, Row, Text } from '../Common';
+import { IconDisc, Panel, Row, Text } from '../Common';
 
 const WAYS = [
   { link: 'call', label: 'Call', icon: 'phone-outline' },
@@ -16,12 +16,12 @@ export default function ContactButtons({ course }) {
   return (
     <Row>
       {ways.map(({ link, label, icon }) => (
-        <Card key={link} label={label} onPress={links[link]} style={styles.contact}>
+        <Panel key={link} label={label} onPress={links[link]} style={styles.contact}>
           <IconDisc name={icon} />
           <Text variant="tag" maxFontSizeMultiplier={1.3}>
             {label}
           </Text>
-        </Card>
+        </Panel>
       ))}
     </Row>
   );

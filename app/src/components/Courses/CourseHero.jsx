@@ -1,15 +1,16 @@
 import { totalOf } from '@golf-community/rules/courses/scorecard';
 import { View } from 'react-native';
-import { grouped, placeOf } from '../../helpers/Courses/courseText.helper';
+import { grouped } from '../../helpers/Common/wording.helper';
+import { placeOf } from '../../helpers/Courses/courseText.helper';
 import useLengthUnit from '../../hooks/Courses/useLengthUnit';
 import styles from '../../styles/Courses/coursePage.styles';
-import { Badge, Card, Row, SampleBadge, Stack, Text } from '../Common';
+import { Badge, Panel, Row, SampleBadge, Stack, Text } from '../Common';
 import AverageRating from './Reviews/AverageRating';
 
 const TALLEST_BAR = 56;
 
 /** A bar a hole, as tall as the hole is long, or by par where the card has no lengths. */
-function CardProfile({ holes }) {
+function HoleLengthBars({ holes }) {
   const measured = totalOf(holes, 'yards') !== null;
   const sizes = holes.map((hole) => (measured ? hole.yards : hole.par - 2));
   const barOf = (size) => ({ height: (TALLEST_BAR * size) / Math.max(...sizes) });
@@ -37,7 +38,7 @@ export default function CourseHero({ course }) {
   ].filter(([, figure]) => figure);
 
   return (
-    <Card dark style={styles.hero}>
+    <Panel dark style={styles.hero}>
       <Stack gap="xs">
         <Text role="heading" aria-level={2} variant="title" tone="onDark">
           {course.name}
@@ -49,7 +50,7 @@ export default function CourseHero({ course }) {
           {course.own && <Badge label="Added by you" tint="accent" />}
         </Row>
       </Stack>
-      {longest && <CardProfile holes={longest.holes} />}
+      {longest && <HoleLengthBars holes={longest.holes} />}
       {facts.length > 0 && (
         <Row wrap gap="xxl" style={styles.heroFacts}>
           {facts.map(([label, figure]) => (
@@ -64,6 +65,6 @@ export default function CourseHero({ course }) {
           ))}
         </Row>
       )}
-    </Card>
+    </Panel>
   );
 }

@@ -3,10 +3,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { showToast } from '../../helpers/Common/toast.helper';
 import { confirm } from '../../helpers/Device/confirm.helper';
-import useSchemaForm from '../../hooks/Common/useSchemaForm';
-import useOwnCourseActions from '../../hooks/Courses/useOwnCourseActions';
+import { useSchemaForm } from '../../hooks/Common/useSchemaForm';
+import { useOwnCourseActions } from '../../hooks/Courses/useOwnCourses';
 import { ListRow, Notice, RowGroup } from '../Common';
-import FormSheet from '../Common/Form/FormSheet';
+import { FormSheet } from '../Common/Form';
 import OwnCourseFields from './OwnCourseFields';
 
 function NameAndPlaceSheet({ course: { name, town, country }, ...sheet }) {
@@ -18,7 +18,7 @@ function NameAndPlaceSheet({ course: { name, town, country }, ...sheet }) {
   );
 }
 
-export default function OwnCourseUpkeep({ course }) {
+export default function OwnCourseActions({ course }) {
   const navigation = useNavigation();
   const [isEditing, setEditing] = useState(false);
   const { hasUnsent, change, remove } = useOwnCourseActions(course.id);

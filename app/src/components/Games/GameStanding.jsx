@@ -1,5 +1,5 @@
 import useStanding from '../../hooks/Games/useStanding';
-import { Card, Stack, Text } from '../Common';
+import { Panel, Stack, Text } from '../Common';
 import GroupBoard from './GroupBoard';
 import MatchHoles from './MatchHoles';
 
@@ -9,7 +9,7 @@ export default function GameStanding({ card }) {
   if (!summary) return null;
   return (
     <Stack gap="md">
-      <Card dark>
+      <Panel dark>
         <Stack gap="none">
           <Text variant="subheading" tone="onDark">
             {summary.headline}
@@ -19,7 +19,7 @@ export default function GameStanding({ card }) {
           </Text>
         </Stack>
         {card.match ? <MatchHoles card={card} /> : null}
-      </Card>
+      </Panel>
       {card.mode === 'group' && <GroupBoard card={card} net={net} onChangeNet={setNet} />}
     </Stack>
   );

@@ -1,4 +1,4 @@
-import { dotted } from '../../helpers/Courses/courseText.helper';
+import { dotted } from '../../helpers/Common/wording.helper';
 import { boardRows } from '../../helpers/Games/standing.helper';
 import styles from '../../styles/Scoring/scoreGrid.styles';
 import { ListRow, RowGroup, Segments, Text } from '../Common';

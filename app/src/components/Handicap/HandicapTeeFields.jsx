@@ -1,12 +1,13 @@
 import { isRated } from '@golf-community/rules/courses/tees';
 import { useState } from 'react';
-import { dotted, ratingText, teeTitle } from '../../helpers/Courses/courseText.helper';
-import useOwnCards from '../../hooks/Courses/useOwnCards';
+import { dotted } from '../../helpers/Common/wording.helper';
+import { ratingText, teeTitle } from '../../helpers/Courses/courseText.helper';
+import { useOwnScorecards } from '../../hooks/Courses/useOwnCourses';
 import { Button, Notice, QueryState } from '../Common';
 import { ChoiceField } from '../Common/Form';
-import NoCardYet from '../Courses/Scorecard/NoScorecardYet';
+import NoScorecardYet from '../Courses/Scorecard/NoScorecardYet';
 import RatingSheet from '../Courses/Scorecard/RatingSheet';
-import TeeCardSheet from '../Courses/Scorecard/ScorecardSheet';
+import ScorecardSheet from '../Courses/Scorecard/ScorecardSheet';
 import TeeChoice from '../Courses/Scorecard/TeeChoice';
 import CourseChooser from '../Rounds/Setup/CourseChooser';
 
@@ -22,16 +23,18 @@ export default function HandicapTeeFields({ choice }) {
         {(close) => <CourseChooser onPick={({ id }) => choice.chooseCourse(id)} onClose={close} />}
       </ChoiceField>
       {courseId ? (
-        <QueryState query={query}>{() => (tee ? <Tees {...choice} /> : <NoCardYet courseId={courseId} />)}</QueryState>
+        <QueryState query={query}>
+          {() => (tee ? <Tees {...choice} /> : <NoScorecardYet courseId={courseId} />)}
+        </QueryState>
       ) : null}
     </>
   );
 }
 
 function Tees({ course, tee, chooseTee, played }) {
-  const { saveTee } = useOwnCards();
+  const { saveTee } = useOwnScorecards();
   const [isMending, setMending] = useState(false);
-  const [lacking, MendSheet] = isRated(tee) ? ['stroke indexes', TeeCardSheet] : ['rating and slope', RatingSheet];
+  const [lacking, MendSheet] = isRated(tee) ? ['stroke indexes', ScorecardSheet] : ['rating and slope', RatingSheet];
   const save = async (mended) => chooseTee((await saveTee(course, mended)).id);
 
   return (

@@ -1,5 +1,5 @@
 import styles from '../../styles/Handicap/handicap.styles';
-import { Card, Row, Section, Text } from '../Common';
+import { Panel, Row, Section, Text } from '../Common';
 
 const HEADINGS = ['Hole', 'Par', 'SI', 'Cap', 'Score', 'Counts'];
 
@@ -23,7 +23,7 @@ export default function HoleCaps({ round }) {
           ? 'With no index yet, a hole counts at most par + 5.'
           : 'A hole counts at most net double bogey: par + 2 + the strokes that you get there, and never over par + 5.'}
       </Text>
-      <Card flush>
+      <Panel flush>
         <Line cells={HEADINGS} variant="tag" tone="second" style={styles.headLine} />
         {round.holes.map(({ number, par, strokeIndex, cap, strokes, counted }) => (
           <Line
@@ -38,7 +38,7 @@ export default function HoleCaps({ round }) {
           variant="label"
           style={styles.headLine}
         />
-      </Card>
+      </Panel>
     </Section>
   );
 }

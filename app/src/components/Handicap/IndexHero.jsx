@@ -3,16 +3,16 @@ import { ROUNDS_FOR_AN_INDEX } from '@golf-community/rules/handicap/handicap';
 import { View } from 'react-native';
 import { indexMove, indexSource, roundsToGo } from '../../helpers/Handicap/handicapText.helper';
 import styles from '../../styles/Handicap/handicap.styles';
-import { Card, Row, Stack, Text } from '../Common';
+import { Panel, Row, Stack, Text } from '../Common';
 
 export default function IndexHero({ record }) {
   return (
-    <Card dark style={styles.hero}>
+    <Panel dark style={styles.hero}>
       <Text variant="eyebrow" tone="sky">
         Handicap index
       </Text>
       {record.index === null ? <NoIndexYet submitted={record.rounds.length} /> : <CurrentIndex {...record} />}
-    </Card>
+    </Panel>
   );
 }
 

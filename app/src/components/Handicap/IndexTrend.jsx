@@ -1,15 +1,35 @@
 import { formatHandicap } from '@golf-community/rules/common/format';
+import { ROUNDS_IN_RECORD } from '@golf-community/rules/handicap/handicap';
 import dayjs from 'dayjs';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { LineChart } from 'react-native-chart-kit/v2';
-import { TREND_RANGES } from '../../constants/handicap.constants';
 import { formatDate } from '../../helpers/Common/calendar.helper';
-import { indexAxis, trendWithin } from '../../helpers/Handicap/trend.helper';
 import styles, { CHART_HEIGHT, chartTheme } from '../../styles/Handicap/handicap.styles';
-import { Card, Segments, Text } from '../Common';
+import { Panel, Segments, Text } from '../Common';
+
+const TREND_RANGES = [
+  { value: 'last20', label: 'Last 20' },
+  { value: 3, label: '3 mo' },
+  { value: 12, label: '1 yr' },
+  { value: 'all', label: 'All' },
+];
 
 const MOST_DOTS = 30;
+
+/** `range` is 'last20', 'all' or a number of months. */
+function trendWithin(trend, range) {
+  if (range === 'all') return trend;
+  if (range === 'last20') return trend.slice(-ROUNDS_IN_RECORD);
+  const from = dayjs().subtract(range, 'month');
+  return trend.filter((point) => from.isBefore(point.playedAt));
+}
+
+/** Whole strokes either side, so that one point or a flat line sits mid-chart and a tenth never looks like a cliff. */
+function indexAxis(points) {
+  const indexes = points.map((point) => point.index);
+  return [Math.ceil(Math.min(...indexes) - 1.5), Math.floor(Math.max(...indexes) + 1.5)];
+}
 
 const described = ({ index, playedAt }) => `${formatHandicap(index)} on ${formatDate(playedAt)}`;
 
@@ -22,7 +42,7 @@ export default function IndexTrend({ trend }) {
   const isLong = dayjs(ends.at(-1)?.playedAt).diff(ends[0]?.playedAt, 'month') > 9;
 
   return (
-    <Card>
+    <Panel>
       <Segments label="Range" options={TREND_RANGES} value={range} onChange={setRange} />
       <View
         testID="index-trend"
@@ -50,6 +70,6 @@ export default function IndexTrend({ trend }) {
       <Text variant="small" tone="third" centred>
         {summary}
       </Text>
-    </Card>
+    </Panel>
   );
 }

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import useRoundsExport from '../../hooks/Handicap/useRoundsExport';
+import { ROUTES } from '../../constants/routes.constants';
+import { useRoundsExport } from '../../hooks/Handicap/useRoundFiles';
 import { ListRow, RowGroup, Section } from '../Common';
 
 export default function OldCards() {
@@ -12,7 +13,7 @@ export default function OldCards() {
           icon="tray-arrow-down"
           title="Import rounds"
           subtitle="From a CSV or Excel file"
-          onPress={() => navigation.navigate('ImportRounds')}
+          onPress={() => navigation.navigate(ROUTES.IMPORT_ROUNDS)}
         />
         <ListRow
           icon="tray-arrow-up"

@@ -2,7 +2,7 @@ import { formatHandicap, formatStrokes, formatToPar } from '@golf-community/rule
 import { nextRoundOutlook, scoreDifferential } from '@golf-community/rules/handicap/handicap';
 import { formatDifferential } from '../../helpers/Handicap/handicapText.helper';
 import styles from '../../styles/Handicap/handicap.styles';
-import { Card, ListRow, RowGroup, Section, Text } from '../Common';
+import { ListRow, Panel, RowGroup, Section, Text } from '../Common';
 
 const STROKES_BETTER = [0, 2, 4, 6];
 
@@ -13,7 +13,7 @@ export default function Outlook({ record: { index, rounds }, tee }) {
 
   return (
     <>
-      <Card dark style={styles.hero}>
+      <Panel dark style={styles.hero}>
         <Text variant="eyebrow" tone="sky">
           To go below {formatHandicap(index)}
         </Text>
@@ -29,7 +29,7 @@ export default function Outlook({ record: { index, rounds }, tee }) {
         <Text variant="small" tone="onDarkSecond" style={styles.heroFacts}>
           {risk}
         </Text>
-      </Card>
+      </Panel>
       {target !== null && (
         <Section title="Your new index">
           <RowGroup>

@@ -1,8 +1,9 @@
 import { ROUNDS_IN_RECORD } from '@golf-community/rules/handicap/handicap';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
+import { ROUTES } from '../../constants/routes.constants';
 import { formatDate } from '../../helpers/Common/calendar.helper';
-import { dotted } from '../../helpers/Courses/courseText.helper';
+import { dotted } from '../../helpers/Common/wording.helper';
 import { formatDifferential } from '../../helpers/Handicap/handicapText.helper';
 import styles from '../../styles/Handicap/handicap.styles';
 import { ListRow, RowGroup, Section, Text } from '../Common';
@@ -25,7 +26,7 @@ export default function RecordRounds({ rounds }) {
               round.gross === round.adjustedGross ? round.gross : `${round.adjustedGross} adjusted`,
               position === ROUNDS_IN_RECORD - 1 && 'Next to drop out',
             ])}
-            onPress={() => navigation.navigate('RoundWorking', { roundId: round.roundId })}
+            onPress={() => navigation.navigate(ROUTES.ROUND_WORKING, { roundId: round.roundId })}
           />
         ))}
       </RowGroup>

@@ -1,9 +1,10 @@
 import { formatHandicap } from '@golf-community/rules/common/format';
 import { useNavigation } from '@react-navigation/native';
+import { ROUTES } from '../../constants/routes.constants';
 import { formatDate } from '../../helpers/Common/calendar.helper';
 import { roundsToGo } from '../../helpers/Handicap/handicapText.helper';
-import useHandicap from '../../hooks/Handicap/useHandicap';
-import useOutbox from '../../hooks/Scoring/useOutbox';
+import { useHandicap } from '../../hooks/Handicap/useHandicap';
+import { useOutbox } from '../../hooks/Scoring/useOutbox';
 import { Button, Notice, Row } from '../Common';
 
 /** What became of the last card, shown above the next. */
@@ -23,8 +24,13 @@ export default function SavedCard({ roundId, date, gross }) {
   return (
     <Notice tint="good" message={`Saved your ${gross ?? 'round'} of ${formatDate(date)}. ${outcome()}`}>
       <Row wrap>
-        <Button compact kind="secondary" label="My handicap" onPress={() => navigation.popTo('Handicap')} />
-        <Button compact kind="quiet" label="Open it" onPress={() => navigation.navigate('RoundSummary', { roundId })} />
+        <Button compact kind="secondary" label="My handicap" onPress={() => navigation.popTo(ROUTES.HANDICAP)} />
+        <Button
+          compact
+          kind="quiet"
+          label="Open it"
+          onPress={() => navigation.navigate(ROUTES.ROUND_SUMMARY, { roundId })}
+        />
       </Row>
     </Notice>
   );

@@ -1,8 +1,8 @@
 import { sum } from '@golf-community/rules/common/arithmetic';
 import { formatHandicap, formatStrokes } from '@golf-community/rules/common/format';
 import { STANDARD_SLOPE } from '@golf-community/rules/handicap/strokes';
+import { counted } from '../../helpers/Common/wording.helper';
 import { formatDifferential } from '../../helpers/Handicap/handicapText.helper';
-import { counted } from '../../helpers/Scoring/cardText.helper';
 import { ListRow, RowGroup, Text } from '../Common';
 
 const Step = ({ figure, ...row }) => (

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import useRequireSignIn from '../../hooks/Account/useRequireSignIn';
 import { useQuizMarking } from '../../hooks/News/useNews';
-import { Button, Card, Empty, Stack, Text } from '../Common';
+import { Button, Empty, Panel, Stack, Text } from '../Common';
 import Choices from './Choices';
 
 export default function Quiz({ quiz: { id, questions, bestScore } }) {
@@ -18,11 +18,11 @@ export default function Quiz({ quiz: { id, questions, bestScore } }) {
   if (!questions.length) return <Empty icon="help-circle-outline" title="No questions yet" message="Come back soon." />;
   if (marking.data) {
     return (
-      <Card>
+      <Panel>
         <Text variant="title" centred>{`You scored ${marking.data.score} of ${marking.data.outOf}`}</Text>
         <Text tone="second" centred>{`Your best is ${marking.data.bestScore}`}</Text>
         <Button label="Try again" kind="secondary" onPress={retake} />
-      </Card>
+      </Panel>
     );
   }
   return (

@@ -1,22 +1,22 @@
 import { guestSchema } from '@golf-community/rules/schemas/guest';
 import { useState } from 'react';
-import useFriends from '../../hooks/Circle/useFriends';
+import { useFriends } from '../../hooks/Circle/useFriends';
 import { confirmDiscard } from '../../hooks/Common/useDiscardWarning';
-import useSchemaForm from '../../hooks/Common/useSchemaForm';
+import { useSchemaForm } from '../../hooks/Common/useSchemaForm';
 import FriendChecklist from '../Circle/Friends/FriendChecklist';
 import { Button, Segments, Sheet } from '../Common';
 import { FormField } from '../Common/Form';
 import HandicapField from '../Handicap/HandicapField';
 
 /**
- * Picks up to `room` friends who are not in `takenIds`, or fewer and a guest. `onAdd` is given players as a round takes
+ * Picks up to `freePlaces` friends who are not in `takenIds`, or fewer and a guest. `onAdd` is given players as a round takes
  * them: `{ userId, name, index }` or `{ guestName, name, declaredIndex }`.
  */
 export default function AddPlayersSheet({
   title = 'Add players',
   addLabel = 'Add to the card',
   takenIds = [],
-  room = Infinity,
+  freePlaces = Infinity,
   onAdd,
   onClose,
 }) {
@@ -40,7 +40,7 @@ export default function AddPlayersSheet({
   const addGuest = form.handleSubmit((guest) => add([...ticked, { ...guest, name: guest.guestName }]));
   const kinds = [
     { value: 'friends', label: 'Friends' },
-    { value: 'guest', label: 'Guest', disabled: ticked.length >= room },
+    { value: 'guest', label: 'Guest', disabled: ticked.length >= freePlaces },
   ];
 
   return (
@@ -62,7 +62,7 @@ export default function AddPlayersSheet({
           <FormField form={form} name="declaredIndex" as={HandicapField} onSubmitEditing={addGuest} />
         </>
       ) : (
-        <FriendChecklist value={tickedIds} onChange={setTickedIds} max={room} exceptIds={takenIds} />
+        <FriendChecklist value={tickedIds} onChange={setTickedIds} max={freePlaces} exceptIds={takenIds} />
       )}
     </Sheet>
   );

@@ -1,8 +1,8 @@
 import { formatToPar } from '@golf-community/rules/common/format';
 import { useNavigation } from '@react-navigation/native';
+import { ROUTES } from '../../constants/routes.constants';
 import { formatDay } from '../../helpers/Common/calendar.helper';
-import { dotted } from '../../helpers/Courses/courseText.helper';
-import { namesText } from '../../helpers/Rounds/roundText.helper';
+import { dotted, namesText } from '../../helpers/Common/wording.helper';
 import { ListRow } from '../Common';
 import PlayerAvatar from './PlayerAvatar';
 import RowTotal from './RowTotal';
@@ -19,7 +19,7 @@ export default function FriendsRoundRow({ round, dated }) {
       title={namesText(names, round.playerCount)}
       subtitle={dotted([dated && formatDay(round.startedAt), round.courseName])}
       trailing={<RowTotal figure={thru > 0 && figure} note={thru > 0 ? `thru ${thru}` : unstarted} />}
-      onPress={() => navigation.navigate('LiveRound', { roundId: round.id })}
+      onPress={() => navigation.navigate(ROUTES.LIVE_ROUND, { roundId: round.id })}
     />
   );
 }

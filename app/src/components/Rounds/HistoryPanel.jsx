@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { ROUTES } from '../../constants/routes.constants';
 import { dayKey, formatDay } from '../../helpers/Common/calendar.helper';
-import { dotted } from '../../helpers/Courses/courseText.helper';
+import { counted, dotted } from '../../helpers/Common/wording.helper';
 import { formatOf } from '../../helpers/Rounds/roundText.helper';
-import { counted } from '../../helpers/Scoring/cardText.helper';
-import { Badge, Card, Row, Stack, Text } from '../Common';
+import { Badge, Panel, Row, Stack, Text } from '../Common';
 import RoundResult from './RoundResult';
 
 const STATUS_BADGES = {
@@ -13,12 +13,12 @@ const STATUS_BADGES = {
   submitted: { label: 'Submitted', tint: 'good', icon: 'check' },
 };
 
-export default function HistoryCard({ round }) {
+export default function HistoryPanel({ round }) {
   const navigation = useNavigation();
   const isUpcoming = round.status === 'in_progress' && dayKey(round.startedAt) > dayKey();
   const thru = round.result?.thru;
   return (
-    <Card onPress={() => navigation.navigate('RoundSummary', { roundId: round.id })}>
+    <Panel onPress={() => navigation.navigate(ROUTES.ROUND_SUMMARY, { roundId: round.id })}>
       <Row gap="md">
         <Stack gap="xs" fill>
           <Text variant="strong" numberOfLines={2}>
@@ -34,6 +34,6 @@ export default function HistoryCard({ round }) {
         </Stack>
         {thru > 0 && <RoundResult {...round} />}
       </Row>
-    </Card>
+    </Panel>
   );
 }

@@ -1,5 +1,5 @@
 import useSession from '../../hooks/Account/useSession';
-import useFriends from '../../hooks/Circle/useFriends';
+import { useFriends } from '../../hooks/Circle/useFriends';
 import { Avatar } from '../Common';
 
 /** A card holds only names, so the photo comes from the golfer's own profile or their list of friends. */

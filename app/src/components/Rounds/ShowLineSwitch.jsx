@@ -1,7 +1,7 @@
 import { lineOf } from '@golf-community/rules/round/roundRights';
 import useSession from '../../hooks/Account/useSession';
-import useRoundAction from '../../hooks/Scoring/useRoundAction';
-import { Card, SwitchRow } from '../Common';
+import { useRoundAction } from '../../hooks/Scoring/useKeptRounds';
+import { Panel, SwitchRow } from '../Common';
 
 /** Whether the golfer's own line in this round is shown. Draws nothing where no friend could see it anyway. */
 export default function ShowLineSwitch({ card }) {
@@ -12,7 +12,7 @@ export default function ShowLineSwitch({ card }) {
   // A round that this phone stored before lines had the choice showed only its owner's.
   const { shown = card.ownerId === userId } = line;
   return (
-    <Card>
+    <Panel>
       <SwitchRow
         label="Show my scores to friends"
         hint={
@@ -22,6 +22,6 @@ export default function ShowLineSwitch({ card }) {
         disabled={!showsRounds}
         onChange={(wanted) => attempt({ type: 'showLine', shown: wanted })}
       />
-    </Card>
+    </Panel>
   );
 }

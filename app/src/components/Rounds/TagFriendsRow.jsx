@@ -1,7 +1,7 @@
 import { MAX_TAGS } from '@golf-community/rules/common/notifications';
 import { useState } from 'react';
-import { namesText } from '../../helpers/Rounds/roundText.helper';
-import useFriends from '../../hooks/Circle/useFriends';
+import { namesText } from '../../helpers/Common/wording.helper';
+import { useFriends } from '../../hooks/Circle/useFriends';
 import FriendChecklist from '../Circle/Friends/FriendChecklist';
 import { Button, ListRow, RowGroup, Sheet } from '../Common';
 

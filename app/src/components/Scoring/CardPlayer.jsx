@@ -1,11 +1,34 @@
-import { formatStrokes } from '@golf-community/rules/common/format';
+import { formatHandicap, formatStrokes } from '@golf-community/rules/common/format';
+import { guestSchema } from '@golf-community/rules/schemas/guest';
 import { useState } from 'react';
 import { SIDE_OPTIONS } from '../../constants/rounds.constants';
-import { dotted, teeTitle } from '../../helpers/Courses/courseText.helper';
-import { counted } from '../../helpers/Scoring/cardText.helper';
-import { Button, Card, ChipChoice, Row, Stack, Text } from '../Common';
+import { counted, dotted } from '../../helpers/Common/wording.helper';
+import { teeTitle } from '../../helpers/Courses/courseText.helper';
+import { confirmDiscard } from '../../hooks/Common/useDiscardWarning';
+import { useSchemaForm } from '../../hooks/Common/useSchemaForm';
+import { Button, ChipChoice, Panel, Row, Sheet, Stack, Text } from '../Common';
+import { FormField } from '../Common/Form';
 import TeeChoice from '../Courses/Scorecard/TeeChoice';
-import PlayerDetailsSheet from './PlayerDetailsSheet';
+import HandicapField from '../Handicap/HandicapField';
+
+/** What was typed for a player: a guest's name, and the handicap of anyone with no index. */
+function PlayerDetailsSheet({ player, onChange, onClose }) {
+  const { name, userId, index, declaredIndex } = player;
+  const form = useSchemaForm(userId ? guestSchema.omit({ guestName: true }) : guestSchema, {
+    guestName: name,
+    declaredIndex: declaredIndex === null ? '' : formatHandicap(declaredIndex),
+  });
+  const { isDirty } = form.formState;
+  const save = form.handleSubmit(async (changes) => (await onChange(changes)) && onClose());
+  const close = async () => (!isDirty || (await confirmDiscard())) && onClose();
+
+  return (
+    <Sheet title={name} onClose={close} footer={<Button label="Save" onPress={save} />}>
+      {!userId && <FormField form={form} name="guestName" label="Guest’s name" autoCapitalize="words" maxLength={60} />}
+      {index === null && <FormField form={form} name="declaredIndex" as={HandicapField} onSubmitEditing={save} />}
+    </Sheet>
+  );
+}
 
 export default function CardPlayer({ player, tees, onChange }) {
   const { name, retired, submitted } = player;
@@ -21,7 +44,7 @@ export default function CardPlayer({ player, tees, onChange }) {
   ]);
 
   return (
-    <Card role="group" aria-label={name}>
+    <Panel role="group" aria-label={name}>
       <Stack gap="none">
         <Text variant="strong">{name}</Text>
         <Text variant="small" tone="third">
@@ -61,6 +84,6 @@ export default function CardPlayer({ player, tees, onChange }) {
         </Row>
       )}
       {isEditing && <PlayerDetailsSheet player={player} onChange={onChange} onClose={() => setEditing(false)} />}
-    </Card>
+    </Panel>
   );
 }

@@ -2,7 +2,7 @@ import { enteredScore } from '@golf-community/rules/round/holeScore';
 import { haptics } from '../../helpers/Device/touch.helper';
 import { authorName, strokesEntered } from '../../helpers/Scoring/cardText.helper';
 import useSession from '../../hooks/Account/useSession';
-import useRoundAction from '../../hooks/Scoring/useRoundAction';
+import { useRoundAction } from '../../hooks/Scoring/useKeptRounds';
 import { Button, Notice } from '../Common';
 
 /** Two phones gave one player different strokes. Each is shown with its author, and a tap keeps it. */

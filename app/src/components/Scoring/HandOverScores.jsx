@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { counted } from '../../helpers/Scoring/cardText.helper';
+import { counted } from '../../helpers/Common/wording.helper';
 import { heldUpBy } from '../../helpers/Scoring/outbox.helper';
-import useOutbox from '../../hooks/Scoring/useOutbox';
-import useRound from '../../hooks/Scoring/useRound';
+import { useRound } from '../../hooks/Scoring/useKeptRounds';
+import { useOutbox } from '../../hooks/Scoring/useOutbox';
 import { Button, PickerSheet, Text } from '../Common';
 
 /** When two phones add the same player, one is refused. Its scores can go to the line that the other made. */

@@ -4,7 +4,7 @@ import { lockOn } from '@golf-community/rules/round/roundRights';
 import { authorName, holeOf, shortName, strokesEntered } from '../../helpers/Scoring/cardText.helper';
 import { savedScore, writeOf } from '../../helpers/Scoring/draft.helper';
 import useSession from '../../hooks/Account/useSession';
-import useRoundAction from '../../hooks/Scoring/useRoundAction';
+import { useRoundAction } from '../../hooks/Scoring/useKeptRounds';
 import { Button, Notice, Row } from '../Common';
 
 function verdictOn(write, card, player, userId) {

@@ -1,4 +1,4 @@
-import useKeepLostFlight from '../../hooks/Tournaments/useKeepLostFlight';
+import { useKeepLostFlight } from '../../hooks/Tournaments/useFlights';
 import { Button, Notice } from '../Common';
 
 /** For scores made in a tournament that has since been deleted, or from which the golfer was removed. */

@@ -1,5 +1,5 @@
 import { confirm } from '../../helpers/Device/confirm.helper';
-import { Button, Card, Row, Text } from '../Common';
+import { Button, Panel, Row, Text } from '../Common';
 import HandOverScores from './HandOverScores';
 
 export default function RefusedEntry({ entry, title, onRetry, onDiscard }) {
@@ -14,7 +14,7 @@ export default function RefusedEntry({ entry, title, onRetry, onDiscard }) {
   }
 
   return (
-    <Card role="group" aria-label={title}>
+    <Panel role="group" aria-label={title}>
       <Text variant="eyebrow" tone="third">
         {entry.courseName}
       </Text>
@@ -27,6 +27,6 @@ export default function RefusedEntry({ entry, title, onRetry, onDiscard }) {
         <Button compact fill kind="danger" label="Discard" onPress={discard} />
         <Button compact fill label="Try again" onPress={() => onRetry(entry)} />
       </Row>
-    </Card>
+    </Panel>
   );
 }

@@ -1,4 +1,4 @@
-import useOfflineNote from '../../hooks/Scoring/useOfflineNote';
+import { useOfflineNote } from '../../hooks/Scoring/useOutbox';
 import { Page } from '../Common';
 
 /** A page whose offline banner counts the holes waiting. */

@@ -1,14 +1,15 @@
 import { eventTee } from '@golf-community/rules/tournaments/tournament';
 import { EVENT_BADGES } from '../../constants/tournaments.constants';
-import { dotted, teeTitle } from '../../helpers/Courses/courseText.helper';
+import { dotted } from '../../helpers/Common/wording.helper';
+import { teeTitle } from '../../helpers/Courses/courseText.helper';
 import { shareText } from '../../helpers/Device/shareText.helper';
 import { eventFacts, invitation } from '../../helpers/Tournaments/tournament.helper';
 import styles from '../../styles/Tournaments/leaderboard.styles';
-import { Badge, Button, Card, Row, Stack, Text } from '../Common';
+import { Badge, Button, Panel, Row, Stack, Text } from '../Common';
 
 export default function EventHero({ event }) {
   return (
-    <Card dark>
+    <Panel dark>
       <Badge {...EVENT_BADGES[event.status]} />
       <Text role="heading" aria-level={2} variant="title" tone="onDark">
         {event.name}
@@ -35,6 +36,6 @@ export default function EventHero({ event }) {
           />
         </Row>
       )}
-    </Card>
+    </Panel>
   );
 }

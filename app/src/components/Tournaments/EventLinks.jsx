@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { counted } from '../../helpers/Scoring/cardText.helper';
+import { ROUTES } from '../../constants/routes.constants';
+import { counted } from '../../helpers/Common/wording.helper';
 import { withoutFlight } from '../../helpers/Tournaments/tournament.helper';
 import { ListRow, RowGroup } from '../Common';
 
@@ -18,18 +19,18 @@ export default function EventLinks({ event, isOrganiser }) {
 
   return (
     <RowGroup>
-      {isFinished && link('Prizes', 'trophy-outline', 'Prizes', { tint: 'warning' })}
-      {link('Entrants', 'account-multiple-outline', 'Players', { value: event.entries.length })}
-      {link('Flights', 'clock-outline', 'Flights', {
+      {isFinished && link(ROUTES.PRIZES, 'trophy-outline', 'Prizes', { tint: 'warning' })}
+      {link(ROUTES.ENTRANTS, 'account-multiple-outline', 'Players', { value: event.entries.length })}
+      {link(ROUTES.FLIGHTS, 'clock-outline', 'Flights', {
         value: event.flights.length,
         subtitle: waiting > 0 && `${counted(waiting, 'player')} without one`,
       })}
-      {link('BigScreen', 'television', 'Clubhouse screen', { subtitle: 'For a laptop on the TV' })}
-      {event.status !== 'open' && link('Corrections', 'history', 'Corrections')}
+      {link(ROUTES.BIG_SCREEN, 'television', 'Clubhouse screen', { subtitle: 'For a laptop on the TV' })}
+      {event.status !== 'open' && link(ROUTES.CORRECTIONS, 'history', 'Corrections')}
       {isOrganiser &&
         event.status !== 'open' &&
         link(
-          'CheckCards',
+          ROUTES.CHECK_CARDS,
           'clipboard-check-outline',
           isFinished ? 'Late scores and reopening' : 'Check cards and finish',
         )}

@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
+import { ROUTES } from '../../constants/routes.constants';
 import { EVENT_BADGES } from '../../constants/tournaments.constants';
-import { dotted } from '../../helpers/Courses/courseText.helper';
-import { counted } from '../../helpers/Scoring/cardText.helper';
+import { counted, dotted } from '../../helpers/Common/wording.helper';
 import { eventFacts } from '../../helpers/Tournaments/tournament.helper';
-import { Badge, Card, Row, Text } from '../Common';
+import { Badge, Panel, Row, Text } from '../Common';
 
 export default function EventRow({ event }) {
   const navigation = useNavigation();
   return (
-    <Card onPress={() => navigation.navigate('Tournament', { tournamentId: event.id })}>
+    <Panel onPress={() => navigation.navigate(ROUTES.TOURNAMENT, { tournamentId: event.id })}>
       <Row>
         <Text variant="subheading" fill>
           {event.name}
@@ -18,6 +18,6 @@ export default function EventRow({ event }) {
       <Text variant="small" tone="second">
         {`${event.courseName}\n${dotted([eventFacts(event), counted(event.entryCount, 'player')])}`}
       </Text>
-    </Card>
+    </Panel>
   );
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { counted } from '../../helpers/Scoring/cardText.helper';
-import useTournamentView from '../../hooks/Tournaments/useTournamentView';
+import { ROUTES } from '../../constants/routes.constants';
+import { counted } from '../../helpers/Common/wording.helper';
+import { useTournamentView } from '../../hooks/Tournaments/useTournaments';
 import { Button, Notice } from '../Common';
 
 /** Tells the organiser of clashes and held scores wherever they are. Draws nothing when there are none. */
@@ -14,7 +15,7 @@ export default function LateScoresNotice({ tournamentId }) {
         compact
         kind="secondary"
         label="Look at them"
-        onPress={() => navigation.navigate('CheckCards', { tournamentId })}
+        onPress={() => navigation.navigate(ROUTES.CHECK_CARDS, { tournamentId })}
       />
     </Notice>
   );

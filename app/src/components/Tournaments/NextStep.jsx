@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { ROUTES } from '../../constants/routes.constants';
 import { awaitsItsDay, confirmIfEarly } from '../../helpers/Tournaments/earlyStart.helper';
-import useOwnFlight from '../../hooks/Tournaments/useOwnFlight';
-import useScoreFlight from '../../hooks/Tournaments/useScoreFlight';
+import { useOwnFlight, useScoreFlight } from '../../hooks/Tournaments/useFlights';
 import { Button } from '../Common';
 import NewFlightSheet from './Flights/NewFlightSheet';
 
@@ -18,17 +18,17 @@ export default function NextStep({ event, isOrganiser }) {
   );
 
   function button() {
-    if (line?.finished && line.thru > 0) return step('My card', 'RoundSummary', { roundId });
-    if (event.status === 'finished') return step('See the prizes', 'Prizes');
+    if (line?.finished && line.thru > 0) return step('My card', ROUTES.ROUND_SUMMARY, { roundId });
+    if (event.status === 'finished') return step('See the prizes', ROUTES.PRIZES);
     if (!isOrganiser && awaitsItsDay(event))
-      return roundId ? step('See the flights', 'Flights') : step('See who is playing', 'Entrants');
+      return roundId ? step('See the flights', ROUTES.FLIGHTS) : step('See who is playing', ROUTES.ENTRANTS);
     if (roundId) return <Button label="Score my flight" onPress={() => scoreFlight(event, roundId)} />;
     if (isOrganiser && event.status === 'open' && event.flights.length === 0) {
-      return event.entries.length < 2 ? step('Add players', 'Entrants') : step('Make the flights', 'Flights');
+      return event.entries.length < 2 ? step('Add players', ROUTES.ENTRANTS) : step('Make the flights', ROUTES.FLIGHTS);
     }
     if (entry?.status === 'playing')
       return <Button label="Start my flight" onPress={() => confirmIfEarly(event, entry.userId).then(setChoosing)} />;
-    return step('Open the leaderboard', 'Leaderboard');
+    return step('Open the leaderboard', ROUTES.LEADERBOARD);
   }
 
   return (
@@ -38,7 +38,7 @@ export default function NextStep({ event, isOrganiser }) {
         <NewFlightSheet
           event={event}
           ownEntry={entry}
-          onStarted={(id) => navigation.navigate('HoleEntry', { roundId: id })}
+          onStarted={(id) => navigation.navigate(ROUTES.HOLE_ENTRY, { roundId: id })}
           onClose={() => setChoosing(false)}
         />
       )}

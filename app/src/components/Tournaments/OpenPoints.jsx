@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { counted, strokesEntered } from '../../helpers/Scoring/cardText.helper';
+import { ROUTES } from '../../constants/routes.constants';
+import { counted } from '../../helpers/Common/wording.helper';
+import { strokesEntered } from '../../helpers/Scoring/cardText.helper';
 import { Empty, ListRow, RowGroup, Section } from '../Common';
 
 function disputeText({ counted: current, held }) {
@@ -11,7 +13,7 @@ function disputeText({ counted: current, held }) {
 /** A tournament's clashes, held and lowered scores and unfinished cards, each leading to the card where it is settled. */
 export default function OpenPoints({ tournamentId, review: { disputes, unfinished, lowered = [] } }) {
   const navigation = useNavigation();
-  const open = (entryId) => () => navigation.navigate('Entrant', { tournamentId, entryId });
+  const open = (entryId) => () => navigation.navigate(ROUTES.ENTRANT, { tournamentId, entryId });
 
   if (disputes.length + lowered.length + unfinished.length === 0) {
     return (

@@ -1,7 +1,6 @@
 import { confirm } from '../../helpers/Device/confirm.helper';
 import { strokesEntered } from '../../helpers/Scoring/cardText.helper';
-import useTournamentView from '../../hooks/Tournaments/useTournamentView';
-import useTournamentWrite from '../../hooks/Tournaments/useTournamentWrite';
+import { useTournamentView, useTournamentWrite } from '../../hooks/Tournaments/useTournaments';
 import { Button, Notice } from '../Common';
 
 const holeText = ({ number, held }) => `${held.map(strokesEntered).join(' or ')} on hole ${number}`;

@@ -2,10 +2,10 @@ import { isRated } from '@golf-community/rules/courses/tees';
 import { lacksStrokeIndexes, mayRate, teesInUse } from '@golf-community/rules/tournaments/eventTees';
 import { useState } from 'react';
 import { ratingText, teeTitle } from '../../helpers/Courses/courseText.helper';
-import useTournamentWrite from '../../hooks/Tournaments/useTournamentWrite';
+import { useTournamentWrite } from '../../hooks/Tournaments/useTournaments';
 import { ListRow, RowGroup, Section, Text } from '../Common';
 import RatingSheet from '../Courses/Scorecard/RatingSheet';
-import TeeCardSheet from '../Courses/Scorecard/ScorecardSheet';
+import ScorecardSheet from '../Courses/Scorecard/ScorecardSheet';
 
 const gapsIn = (event, tee) =>
   [
@@ -14,7 +14,7 @@ const gapsIn = (event, tee) =>
       title: isRated(tee) ? `Rated ${ratingText(tee)}` : 'Add the rating',
       Form: RatingSheet,
     },
-    lacksStrokeIndexes(tee) && { tee, title: 'Add the stroke indexes', Form: TeeCardSheet },
+    lacksStrokeIndexes(tee) && { tee, title: 'Add the stroke indexes', Form: ScorecardSheet },
   ].filter(Boolean);
 
 /** Where the organiser gives what the course's card lacks. Draws nothing when the tees in use are whole. */

@@ -2,6 +2,7 @@ import { hasStrokeIndexes, layoutsFor, teeAsPlayed } from '@golf-community/rules
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
+import { ROUTES } from '../../constants/routes.constants';
 import { layoutOptions } from '../../helpers/Courses/courseText.helper';
 import { Button, Failure, Notice } from '../Common';
 import { CourseField, FormField, PickerField } from '../Common/Form';
@@ -20,7 +21,7 @@ export default function VenueFields({ form, course }) {
     if (!fitsLayout) form.setValue('layout', 'all');
   }, [form, tee, firstTeeId, fitsLayout]);
 
-  const lacksCard = course.data && !firstTeeId;
+  const lacksScorecard = course.data && !firstTeeId;
   const lacksIndexes = tee && format === 'stableford' && !hasStrokeIndexes(teeAsPlayed(tee));
   return (
     <>
@@ -28,16 +29,16 @@ export default function VenueFields({ form, course }) {
       {!course.data && (course.isError || course.isPaused) ? (
         <Failure error={course.error} onRetry={course.refetch} />
       ) : null}
-      {lacksCard || lacksIndexes ? (
+      {lacksScorecard || lacksIndexes ? (
         <Notice
           tint="warning"
-          message={lacksCard ? 'This course has no scorecard yet.' : 'Stableford needs a tee with stroke indexes.'}
+          message={lacksScorecard ? 'This course has no scorecard yet.' : 'Stableford needs a tee with stroke indexes.'}
         >
           <Button
             compact
             kind="secondary"
             label="Add a tee"
-            onPress={() => navigation.navigate('AddTee', { courseId: course.data.id })}
+            onPress={() => navigation.navigate(ROUTES.ADD_TEE, { courseId: course.data.id })}
           />
         </Notice>
       ) : null}

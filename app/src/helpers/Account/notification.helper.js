@@ -1,13 +1,14 @@
 import { NOTIFICATION_KINDS } from '@golf-community/rules/common/notifications';
+import { ROUTES } from '../../constants/routes.constants';
 
 const SCREENS = {
-  booking: (bookingId) => ['Booking', { bookingId }],
-  friendship: () => ['Friends'],
-  lostTournament: () => ['Tournaments'],
-  round: (roundId) => ['RoundSummary', { roundId }],
-  tournament: (tournamentId) => ['Tournament', { tournamentId }],
-  group: (groupId) => ['Group', { groupId }],
-  post: (postId) => ['Post', { postId }],
+  booking: (bookingId) => [ROUTES.BOOKING, { bookingId }],
+  friendship: () => [ROUTES.FRIENDS],
+  lostTournament: () => [ROUTES.TOURNAMENTS],
+  round: (roundId) => [ROUTES.ROUND_SUMMARY, { roundId }],
+  tournament: (tournamentId) => [ROUTES.TOURNAMENT, { tournamentId }],
+  group: (groupId) => [ROUTES.GROUP, { groupId }],
+  post: (postId) => [ROUTES.POST, { postId }],
 };
 
 /** Does nothing for a kind that is newer than this version of the app. */

@@ -1,7 +1,6 @@
 import { placesLeft } from '@golf-community/rules/booking/booking';
 import { formatDay } from '../Common/calendar.helper';
-import { dotted } from '../Courses/courseText.helper';
-import { counted } from '../Scoring/cardText.helper';
+import { counted, dotted } from '../Common/wording.helper';
 
 export const whenText = ({ date, time }) => `${formatDay(date)} at ${time}`;
 

@@ -1,14 +1,11 @@
 import { isRated } from '@golf-community/rules/courses/tees';
 import { plainTeePaint, teePaints } from '../../theme';
 import { countryName } from '../Common/countries.helper';
+import { grouped } from '../Common/wording.helper';
 
 const KM_PER_MILE = 1.609344;
 
 export const UNIT_MARKS = { yards: 'yd', metres: 'm' };
-
-export const dotted = (parts) => parts.filter(Boolean).join(' · ');
-
-export const grouped = (number) => number.toLocaleString('en');
 
 export const formatLength = (length, unit) => (length == null ? null : `${grouped(length)} ${UNIT_MARKS[unit]}`);
 

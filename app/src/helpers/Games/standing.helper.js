@@ -3,9 +3,8 @@ import { matchStanding, SIDES } from '@golf-community/rules/games/games';
 import { playersOn, rankInRound } from '@golf-community/rules/games/standings';
 import { cardNumbersOf, scoreOn } from '@golf-community/rules/round/cardProgress';
 import { boardToPar, rankBoard } from '@golf-community/rules/tournaments/leaderboard';
-import { dotted } from '../Courses/courseText.helper';
-import { namesText } from '../Rounds/roundText.helper';
-import { counted, holesText, shortName, sideName } from '../Scoring/cardText.helper';
+import { counted, dotted, namesText } from '../Common/wording.helper';
+import { holesText, shortName, sideName } from '../Scoring/cardText.helper';
 
 const isOver = (card) => card.status !== 'in_progress';
 
@@ -46,8 +45,8 @@ function awaitedText(card) {
   const awaited = card.players.filter((player) => card.waitingFor.playerIds.includes(player.id));
   if (awaited.length <= 2) return namesText(awaited.map((player) => shortName(player, card)));
   if (cardNumbersOf(card.players).length === 1) return counted(awaited.length, 'player');
-  const cards = cardNumbersOf(awaited);
-  return cards.length === 1 ? `card ${cards[0]}` : counted(cards.length, 'card');
+  const cardNumbers = cardNumbersOf(awaited);
+  return cardNumbers.length === 1 ? `card ${cardNumbers[0]}` : counted(cardNumbers.length, 'card');
 }
 
 /** Why a match was not won or halved by holing out on every hole, or null. */

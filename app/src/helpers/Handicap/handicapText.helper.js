@@ -1,6 +1,6 @@
 import { formatHandicap } from '@golf-community/rules/common/format';
 import { ROUNDS_FOR_AN_INDEX, ROUNDS_IN_RECORD } from '@golf-community/rules/handicap/handicap';
-import { counted } from '../Scoring/cardText.helper';
+import { counted } from '../Common/wording.helper';
 
 /** A differential is a plain number, so one under the rating takes a minus sign where a handicap takes a plus. */
 export const formatDifferential = (differential) => differential.toFixed(1).replace('-', '−');

@@ -1,7 +1,7 @@
 import { formatToPar } from '@golf-community/rules/common/format';
 import { lineOf } from '@golf-community/rules/round/roundRights';
 import { formatDay } from '../Common/calendar.helper';
-import { dotted } from '../Courses/courseText.helper';
+import { dotted } from '../Common/wording.helper';
 import { formatOf } from './roundText.helper';
 
 // A contender is one line of one round, as a picker's option. The golfer's own line needs no `playerId`.

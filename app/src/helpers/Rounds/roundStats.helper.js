@@ -1,5 +1,5 @@
 import { holeStats, holesToAverage } from '@golf-community/rules/round/stats';
-import { counted } from '../Scoring/cardText.helper';
+import { counted } from '../Common/wording.helper';
 
 const rate = ({ total, holes }) => (holes === 0 ? null : total / holes);
 

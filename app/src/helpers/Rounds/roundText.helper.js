@@ -1,15 +1,9 @@
 import { lineOf } from '@golf-community/rules/round/roundRights';
 import { GAMES, MODES } from '../../constants/rounds.constants';
-import { dotted } from '../Courses/courseText.helper';
+import { dotted } from '../Common/wording.helper';
 
 /** "Four-ball · Match". An individual round goes by its game alone. */
 export const formatOf = ({ mode, game }) => dotted([mode !== 'individual' && MODES[mode].label, GAMES[game].label]);
-
-/** "Ana", "Ana and Ben", "Ana, Ben and Cho", or "Ana, Ben and 5 others". */
-export function namesText(names, count = names.length) {
-  if (count > 4) return `${names.slice(0, 2).join(', ')} and ${count - 2} others`;
-  return count === 1 ? names[0] : `${names.slice(0, -1).join(', ')} and ${names.at(-1)}`;
-}
 
 /** A round that others still need is left, and any other is deleted. */
 export function leavingQuestion(card, userId) {

@@ -1,12 +1,11 @@
 import { formatToPar, namedHoles } from '@golf-community/rules/common/format';
 import { lineOf } from '@golf-community/rules/round/roundRights';
-import { dotted, formatLength } from '../Courses/courseText.helper';
+import { counted, dotted } from '../Common/wording.helper';
+import { formatLength } from '../Courses/courseText.helper';
 
 const SCORE_NAMES = { '-3': 'albatross', '-2': 'eagle', '-1': 'birdie', 0: 'par', 1: 'bogey', 2: 'double bogey' };
 
 export const holeOf = (player, number) => player.tee.holes.find((hole) => hole.number === number);
-
-export const counted = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;
 
 /** First names, unless two players in the round share one. */
 export function shortName(player, card) {

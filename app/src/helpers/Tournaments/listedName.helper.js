@@ -1,4 +1,4 @@
-import { dotted } from '../Courses/courseText.helper';
+import { dotted } from '../Common/wording.helper';
 import { confirm } from '../Device/confirm.helper';
 import { flightOf, handicapText, startText } from './tournament.helper';
 

@@ -3,8 +3,8 @@ import { nameKey } from '@golf-community/rules/common/names';
 import { ENTRY_STATUSES, eventHoles, eventTee, FORMAT_NAMES } from '@golf-community/rules/tournaments/tournament';
 import { API_URL, WEB_BASE_PATH } from '../../config';
 import { dayKey, formatDay } from '../Common/calendar.helper';
-import { dotted, ratingText, teeTitle } from '../Courses/courseText.helper';
-import { counted } from '../Scoring/cardText.helper';
+import { counted, dotted } from '../Common/wording.helper';
+import { ratingText, teeTitle } from '../Courses/courseText.helper';
 
 export const entryOf = (event, userId) => event.entries.find((entry) => entry.userId === userId);
 

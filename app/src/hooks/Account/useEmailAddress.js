@@ -1,9 +1,13 @@
 import { emailChangeSchema, emailConfirmationSchema } from '@golf-community/rules/schemas/account';
-import { ACCOUNT_KEYS } from '../../constants/account.constants';
 import { showToast } from '../../helpers/Common/toast.helper';
-import { confirmAddress, replaceAddress, requestConfirmationCode } from '../../services/Account/account.api';
+import {
+  ACCOUNT_KEYS,
+  confirmAddress,
+  replaceAddress,
+  requestConfirmationCode,
+} from '../../services/Account/account.api';
 import useAction from '../Common/useAction';
-import useSchemaForm from '../Common/useSchemaForm';
+import { useSchemaForm } from '../Common/useSchemaForm';
 import useSession from './useSession';
 
 function useAddressForm(form, request, onSaved) {

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
+import { ROUTES } from '../../constants/routes.constants';
 import useSession from './useSession';
 
 /** Gives `requireSignIn(then)`, which runs `then(user)` now, or on coming back signed in from the sign-in screen. */
@@ -21,6 +22,6 @@ export default function useRequireSignIn() {
   return (then) => {
     if (user) return then(user);
     waiting.current = then;
-    navigation.navigate('SignIn');
+    navigation.navigate(ROUTES.SIGN_IN);
   };
 }

@@ -1,12 +1,17 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { MY_BOOKING_KEYS, TEE_TIME_KEYS } from '../../constants/teeTimes.constants';
 import { whenText } from '../../helpers/Booking/teeTimeText.helper';
-import { listedCopy } from '../../helpers/Common/listedCopy.helper';
 import { showToast } from '../../helpers/Common/toast.helper';
 import { confirm } from '../../helpers/Device/confirm.helper';
 import { cancelMyBooking, fetchMyBooking, fetchMyBookings } from '../../services/Booking/teeTimes.api';
 import useAction from '../Common/useAction';
-import usePagedQuery from '../Common/usePagedQuery';
+import { listedCopy, usePagedQuery } from '../Common/usePagedQuery';
+import { TEE_TIME_KEYS } from './useTeeTimes';
+
+const MY_BOOKING_KEYS = {
+  lists: ['bookings', 'list'],
+  list: (when) => ['bookings', 'list', when],
+  one: (bookingId) => ['bookings', 'one', bookingId],
+};
 
 /** `when` is upcoming or past. */
 export const useMyBookings = (when) =>

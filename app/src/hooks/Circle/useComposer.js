@@ -1,17 +1,16 @@
 import { emptyPostProblem, postDraftSchema } from '@golf-community/rules/schemas/circle';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { POST_KEYS } from '../../constants/circle.constants';
-import { isAsDrafted } from '../../helpers/Circle/postDraft.helper';
 import { showToast } from '../../helpers/Common/toast.helper';
 import { confirm } from '../../helpers/Device/confirm.helper';
 import { haptics } from '../../helpers/Device/touch.helper';
 import { removePost, sendPost } from '../../services/Circle/posts.api';
 import useAction from '../Common/useAction';
 import useDiscardWarning from '../Common/useDiscardWarning';
-import useDraftId from '../Common/useDraftId';
-import useSchemaForm from '../Common/useSchemaForm';
+import { useSchemaForm } from '../Common/useSchemaForm';
+import { useDraftId } from '../Common/useSendOnce';
 import useUpload from '../Common/useUpload';
+import { POST_KEYS } from './usePosts';
 
 const REPLACE_QUESTION = {
   title: 'Replace your post?',
@@ -19,6 +18,13 @@ const REPLACE_QUESTION = {
   confirmLabel: 'Replace',
   cancelLabel: 'Keep the first',
 };
+
+const unsigned = (url) => url.split('?')[0];
+
+const contentOf = ({ text, roundId, achievementKey, taggedUserIds, mediaUrls }) =>
+  JSON.stringify([text.trim(), roundId, achievementKey, [...taggedUserIds].sort(), mediaUrls.map(unsigned)]);
+
+const isAsDrafted = (post, draft) => contentOf(post) === contentOf(draft);
 
 /** A post being written. Nothing in it is lost when sending fails. */
 export default function useComposer({ groupId, roundId = null, achievement = null }) {

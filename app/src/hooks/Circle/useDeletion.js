@@ -1,10 +1,10 @@
-import { POST_KEYS } from '../../constants/circle.constants';
-import { FORUM_KEYS } from '../../constants/news.constants';
 import { showToast } from '../../helpers/Common/toast.helper';
 import { confirm } from '../../helpers/Device/confirm.helper';
 import { removeComment, removePost } from '../../services/Circle/posts.api';
 import { removeReply, removeThread } from '../../services/News/forum.api';
 import useAction from '../Common/useAction';
+import { FORUM_KEYS } from '../News/useForum';
+import { POST_KEYS } from './usePosts';
 
 const KINDS = {
   post: { remove: removePost, keys: POST_KEYS, message: 'Its photos, likes and comments go with it.' },

@@ -1,7 +1,22 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { FRIEND_KEYS } from '../../constants/friends.constants';
-import { fetchFriendships } from '../../services/Circle/friends.api';
+import { confirm } from '../../helpers/Device/confirm.helper';
+import {
+  acceptFriendship,
+  askToBeFriends,
+  declineFriendship,
+  endFriendship,
+  fetchFriendships,
+  findGolfers,
+} from '../../services/Circle/friends.api';
+import useAction from '../Common/useAction';
+import useDebounced from '../Common/useDebounced';
+import { usePagedQuery } from '../Common/usePagedQuery';
+
+export const FRIEND_KEYS = {
+  all: ['friendships'],
+  search: (name) => ['golfers', name],
+};
 
 function golferOf({ id, golfer, handicapIndex, status, fromId }) {
   const request = fromId === golfer.id ? 'received' : 'sent';
@@ -9,7 +24,7 @@ function golferOf({ id, golfer, handicapIndex, status, fromId }) {
 }
 
 /** A query with `friends`, and the golfers whose requests were `received` or `sent`, each by name. */
-export default function useFriends() {
+export function useFriends() {
   const query = useQuery({ queryKey: FRIEND_KEYS.all, queryFn: fetchFriendships });
   const lists = useMemo(() => {
     const everyone = query.data?.items.map(golferOf) ?? [];
@@ -17,4 +32,44 @@ export default function useFriends() {
     return { everyone, friends: those('friend'), received: those('received'), sent: those('sent') };
   }, [query.data]);
   return { ...query, ...lists };
+}
+
+export function useGolferSearch(text) {
+  const name = useDebounced(text.trim());
+  return usePagedQuery({
+    queryKey: FRIEND_KEYS.search(name),
+    fetchPage: () => findGolfers(name),
+    enabled: name !== '',
+    meta: { persist: false },
+  });
+}
+
+/** What can be done about one golfer, who has a `friendshipId` once either has asked. */
+export function useFriendship({ id, displayName, friendshipId }) {
+  const queryClient = useQueryClient();
+  // A friendship decides which rounds and posts can be seen, so everything is fetched again.
+  const { mutate, isPending } = useAction({
+    mutationFn: (send) => send(),
+    onSuccess: () => queryClient.invalidateQueries(),
+  });
+  const end = () => mutate(() => endFriendship(friendshipId));
+
+  async function remove() {
+    const sure = await confirm({
+      title: `Remove ${displayName}?`,
+      message: 'You will stop seeing each other’s rounds and posts. Cards that you played together stay.',
+      confirmLabel: 'Remove',
+      destructive: true,
+    });
+    if (sure) end();
+  }
+
+  return {
+    isPending,
+    ask: () => mutate(() => askToBeFriends(id)),
+    accept: () => mutate(() => acceptFriendship(friendshipId)),
+    decline: () => mutate(() => declineFriendship(friendshipId)),
+    takeBack: end,
+    remove,
+  };
 }

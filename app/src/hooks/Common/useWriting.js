@@ -1,7 +1,7 @@
 import useRequireSignIn from '../Account/useRequireSignIn';
 import useDiscardWarning from './useDiscardWarning';
-import useSchemaForm from './useSchemaForm';
-import useSendField from './useSendField';
+import { useSchemaForm } from './useSchemaForm';
+import { useSendField } from './useSendOnce';
 
 /** A `WritingBar`'s form of one field, which keeps what was typed through signing in and through a failure. */
 export default function useWriting({ schema, name = 'text', request, invalidates }) {

@@ -1,12 +1,13 @@
+import { isRated } from '@golf-community/rules/courses/tees';
 import { useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
-import { COURSE_KEYS } from '../../constants/courses.constants';
-import { unsentCourses, withUnsentTees } from '../../helpers/Courses/unsentCourses.helper';
-import { fetchCourse } from '../../services/Courses/courses.api';
-import useOutbox from '../Scoring/useOutbox';
+import { useMemo, useState } from 'react';
+import { unsentCourses, withUnsentNote, withUnsentTees } from '../../helpers/Courses/unsentCourses.helper';
+import { COURSE_KEYS, fetchCourse, fetchGuide } from '../../services/Courses/courses.api';
+import usePreference from '../Common/usePreference';
+import { useOutbox } from '../Scoring/useOutbox';
 
 /** A query for a course, with the golfer's unsent tees laid over it. A course that is itself unsent needs no server. */
-export default function useCourse(courseId) {
+export function useCourse(courseId) {
   const { entries } = useOutbox();
   const unsent = useMemo(() => unsentCourses(entries).find(({ id }) => id === courseId), [entries, courseId]);
   const query = useQuery({
@@ -18,4 +19,38 @@ export default function useCourse(courseId) {
   const course = unsent ?? query.data;
   const data = useMemo(() => course && withUnsentTees(course, entries), [course, entries]);
   return { ...query, data, error: unsent ? null : query.error };
+}
+
+/** A query for a course's guide. `pageOf(number)` always gives a page, blank until the guide has come. */
+export function useGuide(courseId) {
+  const { entries } = useOutbox();
+  const isUnsent = unsentCourses(entries).some(({ id }) => id === courseId);
+  const query = useQuery({
+    queryKey: COURSE_KEYS.guide(courseId),
+    queryFn: () => fetchGuide(courseId),
+    enabled: Boolean(courseId) && !isUnsent,
+  });
+  const pages = query.data?.holes ?? [];
+  return {
+    ...query,
+    data: isUnsent ? { holes: [] } : query.data,
+    /** The guide can have pages for a course that has no card, and the card for one that has no guide. */
+    holeCountWith: (tee) => Math.max(pages.length, tee?.holes.length ?? 0),
+    pageOf: (number) => withUnsentNote(pages[number - 1] ?? { number }, courseId, entries),
+  };
+}
+
+/** `[tee, chooseTee]`: the tee asked for, else the one last chosen at this course, else its first, a rated one if any. */
+export function useChosenTee(course, askedId) {
+  const [lastId, remember] = usePreference(`tee:${course.id}`, null);
+  const [chosenId, setChosenId] = useState(askedId);
+  const withId = (teeId) =>
+    course.teeSets.find(({ id, listedTee }) => id === teeId || (listedTee && listedTee.id === teeId));
+
+  function chooseTee(teeId) {
+    setChosenId(teeId);
+    remember(teeId);
+  }
+
+  return [withId(chosenId) ?? withId(lastId) ?? course.teeSets.find(isRated) ?? course.teeSets[0], chooseTee];
 }

@@ -1,9 +1,8 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
-import { COURSE_KEYS } from '../../constants/courses.constants';
 import { MAP_ZOOM, WHOLE_WORLD } from '../../constants/map.constants';
 import { boundsAround, boundsOfMarkers, withoutOverlaps } from '../../helpers/Courses/mapView.helper';
-import { fetchMarkers } from '../../services/Courses/courses.api';
+import { COURSE_KEYS, fetchMarkers } from '../../services/Courses/courses.api';
 
 const isSamePlace = (a, b) => Object.keys(a).every((side) => a[side] === b[side]);
 

@@ -1,7 +1,20 @@
 import { useQuery } from '@tanstack/react-query';
-import { HANDICAP_KEYS } from '../../constants/handicap.constants';
-import { fetchHandicap } from '../../services/Handicap/handicap.api';
+import { fetchHandicap, fetchProgress, fetchWorking } from '../../services/Handicap/handicap.api';
 
-export default function useHandicap() {
+const HANDICAP_KEYS = {
+  record: ['handicap', 'record'],
+  working: (roundId) => ['handicap', 'working', roundId],
+  progress: ['handicap', 'progress'],
+};
+
+export function useHandicap() {
   return useQuery({ queryKey: HANDICAP_KEYS.record, queryFn: fetchHandicap });
+}
+
+export function useRoundWorking(roundId) {
+  return useQuery({ queryKey: HANDICAP_KEYS.working(roundId), queryFn: () => fetchWorking(roundId) });
+}
+
+export function useProgress() {
+  return useQuery({ queryKey: HANDICAP_KEYS.progress, queryFn: fetchProgress });
 }

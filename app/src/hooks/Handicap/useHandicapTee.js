@@ -2,9 +2,8 @@ import { hasStrokeIndexes, isRated, teeAsPlayed } from '@golf-community/rules/co
 import { useEffect, useEffectEvent } from 'react';
 import useSession from '../Account/useSession';
 import usePreference from '../Common/usePreference';
-import useChosenTee from '../Courses/useChosenTee';
-import useCourse from '../Courses/useCourse';
-import useRoundHistory from '../Rounds/useRoundHistory';
+import { useChosenTee, useCourse } from '../Courses/useCourse';
+import { useRoundHistory } from '../Rounds/useRounds';
 
 const NO_COURSE = { id: null, teeSets: [] };
 

@@ -10,7 +10,7 @@ import { haptics } from '../../helpers/Device/touch.helper';
 import { boxScore, boxTotal, PICKED_UP } from '../../helpers/Scoring/paperCard.helper';
 import useSession from '../Account/useSession';
 import useScorekeeper from '../Scoring/useScorekeeper';
-import useHandicap from './useHandicap';
+import { useHandicap } from './useHandicap';
 
 const EMPTY_CARD = Array(18).fill(null);
 

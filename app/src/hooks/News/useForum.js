@@ -1,9 +1,15 @@
 import { replySchema, threadSchema } from '@golf-community/rules/schemas/forum';
 import { useQuery } from '@tanstack/react-query';
-import { FORUM_KEYS } from '../../constants/news.constants';
 import { fetchReplies, fetchThread, fetchThreads, sendReply, sendThread } from '../../services/News/forum.api';
-import usePagedQuery from '../Common/usePagedQuery';
+import { usePagedQuery } from '../Common/usePagedQuery';
 import useWriting from '../Common/useWriting';
+
+export const FORUM_KEYS = {
+  all: ['forum'],
+  threads: ['forum', 'threads'],
+  thread: (threadId) => ['forum', 'thread', threadId],
+  replies: (threadId) => ['forum', 'replies', threadId],
+};
 
 export const useThreads = () => usePagedQuery({ queryKey: FORUM_KEYS.threads, fetchPage: fetchThreads, staleTime: 0 });
 

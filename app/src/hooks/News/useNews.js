@@ -1,10 +1,14 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { NEWS_KEYS } from '../../constants/news.constants';
-import { listedCopy } from '../../helpers/Common/listedCopy.helper';
 import { showToast } from '../../helpers/Common/toast.helper';
 import { fetchNews, fetchNewsItem, sendQuizAnswers, sendVote } from '../../services/News/news.api';
 import useAction from '../Common/useAction';
-import usePagedQuery from '../Common/usePagedQuery';
+import { listedCopy, usePagedQuery } from '../Common/usePagedQuery';
+
+const NEWS_KEYS = {
+  lists: ['news', 'list'],
+  list: (category) => ['news', 'list', category],
+  item: (itemId) => ['news', 'item', itemId],
+};
 
 export const useNews = (category) =>
   usePagedQuery({

@@ -2,9 +2,8 @@ import { useState } from 'react';
 import { contendersFor, lineOfContender } from '../../helpers/Rounds/comparison.helper';
 import { featuredLine } from '../../helpers/Rounds/featuredLine.helper';
 import useSession from '../Account/useSession';
-import useRound from '../Scoring/useRound';
-import useCircleRounds from './useCircleRounds';
-import useRoundHistory from './useRoundHistory';
+import { useRound } from '../Scoring/useKeptRounds';
+import { useCircleRounds, useRoundHistory } from './useRounds';
 
 /** A contender's `round` as a query, and their `player` once it has come. */
 function useSide(contender, userId) {

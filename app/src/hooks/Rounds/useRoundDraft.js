@@ -1,27 +1,52 @@
 import { useNavigation } from '@react-navigation/native';
 import { useReducer, useState } from 'react';
+import { ROUTES } from '../../constants/routes.constants';
 import { showToast } from '../../helpers/Common/toast.helper';
+import { newId } from '../../helpers/Device/id.helper';
 import { haptics } from '../../helpers/Device/touch.helper';
-import { planRound } from '../../helpers/Rounds/roundPlan.helper';
+import { plainTee, planRound } from '../../helpers/Rounds/roundPlan.helper';
 import { draftPlayer, reviseDraft } from '../../reducers/roundDraft.reducer';
 import useSession from '../Account/useSession';
-import useFriends from '../Circle/useFriends';
+import { useFriends } from '../Circle/useFriends';
 import useDiscardWarning from '../Common/useDiscardWarning';
-import useChosenTee from '../Courses/useChosenTee';
-import useOwnCards from '../Courses/useOwnCards';
-import useStartRound from '../Scoring/useStartRound';
-import useCourseToPlay from './useCourseToPlay';
+import { useChosenTee, useCourse } from '../Courses/useCourse';
+import { useOwnScorecards } from '../Courses/useOwnCourses';
+import { useKeptRounds, useStartRound } from '../Scoring/useKeptRounds';
+import useScorekeeper from '../Scoring/useScorekeeper';
 import useTypedHandicaps from './useTypedHandicaps';
 
 const NO_COURSE = { id: null, teeSets: [] };
 
+/**
+ * A course `{ id, name, holes? }` with at least one tee to play from, whatever the signal: its own, else those of the
+ * last round there on this phone, else a plain card. Null while there is no course to show.
+ */
+function useCourseToPlay(chosen) {
+  const query = useCourse(chosen?.id);
+  const { teeOf } = useScorekeeper();
+  const [plainTeeId] = useState(newId);
+  // A course that has left the directory lives on in its rounds by name.
+  const isThere = (card) => (card.courseId ?? card.courseName) === (chosen?.id ?? chosen?.name);
+  const lastCard = useKeptRounds().cards.find(isThere);
+
+  const name = query.data?.name ?? chosen?.name;
+  const isLoading = query.isLoading && !lastCard;
+  if (!name || isLoading) return { course: null, isLoading };
+
+  const lastTees = [...new Set(lastCard?.players.map((player) => player.tee.id))].map((id) => teeOf(lastCard.id, id));
+  const known = query.data?.teeSets.length ? query.data.teeSets : lastTees;
+  const hasScorecard = known.length > 0;
+  const teeSets = hasScorecard ? known : [plainTee(plainTeeId, query.data ?? chosen)];
+  return { course: { ...chosen, ...query.data, teeSets, hasScorecard, isOnPhone: Boolean(query.data) }, isLoading };
+}
+
 /** Setting up a round, from `makeDraft()`. The route's `courseId` comes first, as other screens return with one. */
-export default function useRoundDraft(makeDraft, courseId) {
+export function useRoundDraft(makeDraft, courseId) {
   const navigation = useNavigation();
   const { user } = useSession();
   const circle = useFriends();
   const startRound = useStartRound();
-  const { saveTee } = useOwnCards();
+  const { saveTee } = useOwnScorecards();
   const handicaps = useTypedHandicaps();
   const withHandicap = (player) => ({ ...player, declaredIndex: handicaps.recall(player) });
   const [first] = useState(() => {
@@ -46,7 +71,7 @@ export default function useRoundDraft(makeDraft, courseId) {
       handicaps.remember(plan.request.players);
       haptics.succeed();
       allowLeaving();
-      navigation.replace('HoleEntry', { roundId: id });
+      navigation.replace(ROUTES.HOLE_ENTRY, { roundId: id });
     } catch (error) {
       showToast(error.message);
     }
@@ -75,10 +100,10 @@ export default function useRoundDraft(makeDraft, courseId) {
     chooseTee,
     correctTee,
     chooseMode: (mode) => dispatch({ type: 'chooseMode', mode }),
-    addPlayers: (players, card) =>
+    addPlayers: (players, cardNumber) =>
       dispatch({
         type: 'addPlayers',
-        players: players.map((player) => draftPlayer({ ...withHandicap(player), card })),
+        players: players.map((player) => draftPlayer({ ...withHandicap(player), card: cardNumber })),
       }),
     changePlayer: (id, changes) => dispatch({ type: 'changePlayer', id, changes }),
     movePlayer: (id, field, to) => dispatch({ type: 'movePlayer', id, field, to }),

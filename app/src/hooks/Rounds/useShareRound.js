@@ -1,8 +1,8 @@
 import { useRef, useState } from 'react';
 import { dayKey } from '../../helpers/Common/calendar.helper';
 import { showToast } from '../../helpers/Common/toast.helper';
+import { counted } from '../../helpers/Common/wording.helper';
 import { shareViewAsImage } from '../../helpers/Device/snapshot.helper';
-import { counted } from '../../helpers/Scoring/cardText.helper';
 import { tagFriendsIn } from '../../services/Rounds/rounds.api';
 import useAction from '../Common/useAction';
 import useScorekeeper from '../Scoring/useScorekeeper';

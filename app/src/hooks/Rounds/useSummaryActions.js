@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
-import { ROUND_KEYS } from '../../constants/rounds.constants';
+import { ROUTES } from '../../constants/routes.constants';
 import { confirm } from '../../helpers/Device/confirm.helper';
 import { haptics } from '../../helpers/Device/touch.helper';
 import { leavingQuestion } from '../../helpers/Rounds/roundText.helper';
 import useSession from '../Account/useSession';
-import useRoundAction from '../Scoring/useRoundAction';
+import { useRoundAction } from '../Scoring/useKeptRounds';
+import { ROUND_KEYS } from './useRounds';
 
 const withoutRound = (roundId) => (history) =>
   history && {
@@ -33,14 +34,14 @@ export default function useSummaryActions(card) {
   async function correct() {
     const isLocked = !card.tournamentId && card.players.every((line) => line.submitted && line.userId === user.id);
     if (isLocked && !(await withdraw('Withdraw it to correct a score?'))) return;
-    navigation.navigate('FullCard', { roundId: card.id });
+    navigation.navigate(ROUTES.FULL_CARD, { roundId: card.id });
   }
 
   async function leave() {
     const sure = await confirm({ ...leavingQuestion(card, user.id), destructive: true });
     if (!sure || !(await attempt({ type: 'leave' }))) return;
     queryClient.setQueryData(ROUND_KEYS.history, withoutRound(card.id));
-    navigation.popTo('Tabs', { screen: 'Score' });
+    navigation.popTo(ROUTES.TABS, { screen: ROUTES.SCORE });
   }
 
   return {

@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
 import { useEffect } from 'react';
 import { Linking } from 'react-native';
+import { ROUTES } from '../../constants/routes.constants';
 import useScorekeeper from './useScorekeeper';
-import usePencil from './useScoringState';
+import { useScoringState } from './useScoringState';
 
 // Expo Go always starts the app with its bare address.
 const leadsSomewhere = (link) => Boolean(link) && link !== createURL('');
@@ -12,17 +13,17 @@ const leadsSomewhere = (link) => Boolean(link) && link !== createURL('');
 export default function useBackToTheHole() {
   const navigation = useNavigation();
   const keeper = useScorekeeper();
-  const pencil = usePencil();
+  const scoringState = useScoringState();
 
   useEffect(() => {
-    Promise.all([Linking.getInitialURL(), keeper.loading, pencil.loading]).then(([link]) => {
-      const notes = Object.values(pencil.notes.get());
+    Promise.all([Linking.getInitialURL(), keeper.loading, scoringState.loading]).then(([link]) => {
+      const notes = Object.values(scoringState.notes.get());
       const isInPlay = (note) => keeper.cardOf(note.roundId)?.status === 'in_progress';
       const isSpent = (note) => !isInPlay(note) && !note.isOpen && note.drafts.length === 0;
-      pencil.erase(notes.filter(isSpent).map((note) => note.roundId));
+      scoringState.erase(notes.filter(isSpent).map((note) => note.roundId));
 
       const open = notes.find((note) => note.isOpen && isInPlay(note));
-      if (open && !leadsSomewhere(link)) navigation.navigate('HoleEntry', { roundId: open.roundId });
+      if (open && !leadsSomewhere(link)) navigation.navigate(ROUTES.HOLE_ENTRY, { roundId: open.roundId });
     });
-  }, [navigation, keeper, pencil]);
+  }, [navigation, keeper, scoringState]);
 }

@@ -1,15 +1,16 @@
 import { hasHolesLeft, hasStopped, unscoredHoles } from '@golf-community/rules/round/cardProgress';
 import { isOutOfEvent } from '@golf-community/rules/round/roundRights';
 import { useNavigation } from '@react-navigation/native';
+import { ROUTES } from '../../constants/routes.constants';
 import { showToast } from '../../helpers/Common/toast.helper';
+import { namesText } from '../../helpers/Common/wording.helper';
 import { confirm } from '../../helpers/Device/confirm.helper';
 import { haptics } from '../../helpers/Device/touch.helper';
-import { namesText } from '../../helpers/Rounds/roundText.helper';
 import { holesText, shortName } from '../../helpers/Scoring/cardText.helper';
 import { playerOf } from '../../helpers/Scoring/draft.helper';
 import useSession from '../Account/useSession';
 import useHole from './useHole';
-import useRoundAction from './useRoundAction';
+import { useRoundAction } from './useKeptRounds';
 import useScorekeeper from './useScorekeeper';
 
 const EVERYONE = 'Everyone';
@@ -61,6 +62,6 @@ export default function useFinishCard(entry) {
     const action = { type: 'finish', card: card.mode === 'group' ? place.cardNumber : undefined };
     if (!whose || !(await attempt({ ...action, ...whose }))) return;
     haptics.succeed();
-    navigation.popTo('RoundSummary', { roundId: card.id });
+    navigation.popTo(ROUTES.ROUND_SUMMARY, { roundId: card.id });
   };
 }

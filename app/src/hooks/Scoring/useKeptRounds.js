@@ -1,14 +1,24 @@
 import { takesPart } from '@golf-community/rules/round/roundRights';
-import { replaceEqualDeep } from '@tanstack/react-query';
-import { useRef } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { replaceEqualDeep, useQuery } from '@tanstack/react-query';
+import { useCallback, useRef, useSyncExternalStore } from 'react';
+import { showToast } from '../../helpers/Common/toast.helper';
 import useSession from '../Account/useSession';
 import useScorekeeper from './useScorekeeper';
 import useStoreInView from './useStoreInView';
 
+export const KEPT_ROUND_KEYS = {
+  all: ['kept-round'],
+  one: (roundId) => ['kept-round', roundId],
+};
+
+const POLL_MS = 5000;
+const DELETED = { kind: 'refused', status: 404, message: 'This round has been deleted.', isFinal: true };
+
 const newestFirst = (a, b) => Date.parse(b.startedAt) - Date.parse(a.startedAt);
 
 /** The golfer's own Cards on this phone, newest first, unsent ones included. */
-export default function useKeptRounds() {
+export function useKeptRounds() {
   const keeper = useScorekeeper();
   const userId = useSession().user?.id;
   const last = useRef();
@@ -17,4 +27,58 @@ export default function useKeptRounds() {
     last.current = replaceEqualDeep(last.current, { cards: cards.sort(newestFirst), isLoaded: keeper.isLoaded() });
     return last.current;
   });
+}
+
+/** A round's Card as this phone has it, or null. `useRound` also keeps it fresh. */
+export function useKeptCard(roundId) {
+  const keeper = useScorekeeper();
+  return useStoreInView(keeper.subscribe, () => keeper.cardOf(roundId));
+}
+
+/** Reads like a query whose `data` is the Card, but never waits on the network for a round that is on the phone. */
+export function useRound(roundId) {
+  const keeper = useScorekeeper();
+  const isFocused = useIsFocused();
+  const card = useKeptCard(roundId);
+  const isLoaded = useSyncExternalStore(keeper.subscribe, keeper.isLoaded);
+  const act = useCallback((action) => keeper.act(roundId, action), [keeper, roundId]);
+
+  const poll = useQuery({
+    queryKey: KEPT_ROUND_KEYS.one(roundId),
+    queryFn: () => keeper.refresh(roundId).then(() => true),
+    refetchInterval: isFocused && POLL_MS,
+    staleTime: 0,
+    gcTime: 0,
+    meta: { persist: false },
+  });
+
+  const wasDeletedHere = isLoaded && poll.isSuccess;
+  const error = card ? null : (poll.error ?? (wasDeletedHere ? DELETED : null));
+  return {
+    data: card ?? undefined,
+    error,
+    isError: error !== null,
+    isPaused: !card && isLoaded && poll.isPaused,
+    refetch: poll.refetch,
+    act,
+  };
+}
+
+/** `await startRound(body)` answers the Card once the round is stored on the phone, or throws the rule it breaks. */
+export function useStartRound() {
+  return useScorekeeper().startRound;
+}
+
+/** `await attempt(action)` is true once the action is stored. A rule that it breaks is shown as a toast. */
+export function useRoundAction(roundId) {
+  const keeper = useScorekeeper();
+  return async function attempt(action) {
+    try {
+      await keeper.act(roundId, action);
+      return true;
+    } catch (error) {
+      showToast(error.message);
+      return false;
+    }
+  };
 }

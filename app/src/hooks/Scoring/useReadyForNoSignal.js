@@ -1,17 +1,13 @@
 import { useQueries } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { COURSE_KEYS } from '../../constants/courses.constants';
-import { FRIEND_KEYS } from '../../constants/friends.constants';
-import { ROUND_KEYS } from '../../constants/rounds.constants';
-import { TOURNAMENT_KEYS } from '../../constants/tournaments.constants';
 import { nextEvents } from '../../helpers/Tournaments/tournament.helper';
 import { keepForFirstTee } from '../../services/Common/cache.service';
-import { fetchCourse } from '../../services/Courses/courses.api';
+import { COURSE_KEYS, fetchCourse } from '../../services/Courses/courses.api';
 import { fetchTournamentView } from '../../services/Tournaments/tournaments.api';
 import useSession from '../Account/useSession';
-import useFriends from '../Circle/useFriends';
-import useRoundHistory from '../Rounds/useRoundHistory';
-import useTournaments from '../Tournaments/useTournaments';
+import { FRIEND_KEYS, useFriends } from '../Circle/useFriends';
+import { ROUND_KEYS, useRoundHistory } from '../Rounds/useRounds';
+import { TOURNAMENT_KEYS, useTournaments } from '../Tournaments/useTournaments';
 import useScorekeeper from './useScorekeeper';
 
 const FRESH_MS = 10 * 60 * 1000;

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { showToast } from '../../helpers/Common/toast.helper';
 import { pickFile } from '../../helpers/Device/files.helper';
 import { newId } from '../../helpers/Device/id.helper';
-import useTournamentWrite from './useTournamentWrite';
+import { useTournamentWrite } from './useTournaments';
 
 const toBase64 = (bytes) => btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
 

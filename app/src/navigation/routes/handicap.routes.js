@@ -1,10 +1,12 @@
+import { ROUTES } from '../../constants/routes.constants.js';
+
 const reason = 'to keep a handicap';
 
 export default [
-  { name: 'Handicap', path: 'handicap', reason },
-  { name: 'RoundWorking', path: 'handicap/rounds/:roundId', reason },
-  { name: 'TargetScore', path: 'handicap/today', reason },
-  { name: 'PastRound', path: 'past-round', reason },
-  { name: 'ImportRounds', path: 'import-rounds', reason },
-  { name: 'Progress', path: 'progress', reason: 'to see your progress' },
+  { name: ROUTES.HANDICAP, path: 'handicap', reason },
+  { name: ROUTES.ROUND_WORKING, path: 'handicap/rounds/:roundId', reason },
+  { name: ROUTES.TARGET_SCORE, path: 'handicap/today', reason },
+  { name: ROUTES.PAST_ROUND, path: 'past-round', reason },
+  { name: ROUTES.IMPORT_ROUNDS, path: 'import-rounds', reason },
+  { name: ROUTES.PROGRESS, path: 'progress', reason: 'to see your progress' },
 ];

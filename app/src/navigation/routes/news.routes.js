@@ -1,5 +1,7 @@
+import { ROUTES } from '../../constants/routes.constants.js';
+
 export default [
-  { name: 'NewsItem', path: 'news/:itemId', guests: true },
-  { name: 'Forum', path: 'forum', guests: true },
-  { name: 'Thread', path: 'forum/:threadId', guests: true },
+  { name: ROUTES.NEWS_ITEM, path: 'news/:itemId', guests: true },
+  { name: ROUTES.FORUM, path: 'forum', guests: true },
+  { name: ROUTES.THREAD, path: 'forum/:threadId', guests: true },
 ];

@@ -1,10 +1,10 @@
+import { ROUTES } from '../../constants/routes.constants.js';
+
 export default [
-  { name: 'NewRound', path: 'new-round', reason: 'to keep score' },
-  { name: 'RoundHistory', path: 'rounds', reason: 'to see your rounds' },
-  { name: 'RoundSummary', path: 'rounds/:roundId', reason: 'to see this round' },
-  { name: 'ShareRound', path: 'rounds/:roundId/share', reason: 'to share this round' },
-  { name: 'LiveRound', path: 'rounds/:roundId/live', reason: 'to follow this round' },
-  { name: 'Compare', path: 'rounds/:roundId/compare', reason: 'to see this round' },
-  { name: 'Friends', path: 'friends', reason: 'to find your friends' },
-  { name: 'Inbox', path: 'inbox', reason: 'to see your inbox' },
+  { name: ROUTES.NEW_ROUND, path: 'new-round', reason: 'to keep score' },
+  { name: ROUTES.ROUND_HISTORY, path: 'rounds', reason: 'to see your rounds' },
+  { name: ROUTES.ROUND_SUMMARY, path: 'rounds/:roundId', reason: 'to see this round' },
+  { name: ROUTES.SHARE_ROUND, path: 'rounds/:roundId/share', reason: 'to share this round' },
+  { name: ROUTES.LIVE_ROUND, path: 'rounds/:roundId/live', reason: 'to follow this round' },
+  { name: ROUTES.COMPARE, path: 'rounds/:roundId/compare', reason: 'to see this round' },
 ];

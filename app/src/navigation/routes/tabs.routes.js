@@ -1,19 +1,21 @@
+import { ROUTES } from '../../constants/routes.constants.js';
+
 export default [
-  { name: 'Book', path: 'book', icon: 'calendar-clock', reason: 'to book a tee time' },
+  { name: ROUTES.BOOK, path: 'book', icon: 'calendar-clock', reason: 'to book a tee time' },
   {
-    name: 'Courses',
+    name: ROUTES.COURSES,
     path: 'courses',
     icon: 'map-marker',
     guests: true,
     upFront: () => require('../../screens/Courses/CoursesScreen'),
   },
   {
-    name: 'Score',
+    name: ROUTES.SCORE,
     path: 'score',
     icon: 'flag-variant',
     reason: 'to keep score',
     upFront: () => require('../../screens/Rounds/ScoreScreen'),
   },
-  { name: 'Circle', path: 'circle', icon: 'account-group', reason: 'to join your friends' },
-  { name: 'News', path: 'news', icon: 'newspaper-variant', guests: true },
+  { name: ROUTES.CIRCLE, path: 'circle', icon: 'account-group', reason: 'to join your friends' },
+  { name: ROUTES.NEWS, path: 'news', icon: 'newspaper-variant', guests: true },
 ];

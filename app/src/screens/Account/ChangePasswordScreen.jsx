@@ -1,6 +1,6 @@
 import { PasswordField } from '../../components/Account/CredentialFields';
 import { Button, Notice, Page, Stack, Text } from '../../components/Common';
-import usePasswordChange from '../../hooks/Account/usePasswordChange';
+import { usePasswordChange } from '../../hooks/Account/useAccount';
 
 export default function ChangePasswordScreen() {
   const { form, submit, isSaving, refusal } = usePasswordChange();

@@ -2,10 +2,10 @@ import { profileSchema } from '@golf-community/rules/schemas/account';
 import ProfileFields from '../../components/Account/ProfileFields';
 import { Button, Page } from '../../components/Common';
 import { showToast } from '../../helpers/Common/toast.helper';
-import useSaveProfile from '../../hooks/Account/useSaveProfile';
+import { useSaveProfile } from '../../hooks/Account/useAccount';
 import useSession from '../../hooks/Account/useSession';
 import useDiscardWarning from '../../hooks/Common/useDiscardWarning';
-import useSchemaForm from '../../hooks/Common/useSchemaForm';
+import { useSchemaForm } from '../../hooks/Common/useSchemaForm';
 
 export default function EditProfileScreen({ navigation }) {
   const { displayName, country, homeCourseId } = useSession().user;

@@ -1,10 +1,10 @@
 import { CODE_MINUTES } from '@golf-community/rules/schemas/account';
 import { useState } from 'react';
 import { CodeField, EmailField, PasswordField } from '../../components/Account/CredentialFields';
-import { Badge, Button, Card, Notice, Page, Sheet, Text } from '../../components/Common';
+import { Badge, Button, Notice, Page, Panel, Sheet, Text } from '../../components/Common';
 import { useAddressChange, useAddressConfirmation, useConfirmationCode } from '../../hooks/Account/useEmailAddress';
 import useSession from '../../hooks/Account/useSession';
-import useUnconfirmedAddress from '../../hooks/Account/useUnconfirmedAddress';
+import { useUnconfirmedAddress } from '../../hooks/Account/useSignInMethods';
 import { confirmDiscard } from '../../hooks/Common/useDiscardWarning';
 
 function CodeEntry() {
@@ -71,7 +71,7 @@ export default function EmailAddressScreen() {
   }
   return (
     <Page title="Email address">
-      <Card>
+      <Panel>
         <Text variant="strong">{email}</Text>
         {emailConfirmed && <Badge label="Confirmed" tint="good" />}
         {unconfirmed && <Badge label="Not confirmed" tint="warning" />}
@@ -79,7 +79,7 @@ export default function EmailAddressScreen() {
           You sign in with this address. Other golfers never see it.
         </Text>
         <Button kind="secondary" label="Change address" onPress={() => setChanging(true)} />
-      </Card>
+      </Panel>
       {unconfirmed && <AddressConfirmation key={email} />}
       {isChanging && <AddressSheet email={email} onClose={() => setChanging(false)} />}
     </Page>

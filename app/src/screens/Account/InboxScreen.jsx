@@ -1,6 +1,32 @@
-import NotificationRow from '../../components/Account/NotificationRow';
-import { Empty, Page, PagedList } from '../../components/Common';
-import useInbox from '../../hooks/Account/useInbox';
+import { useNavigation } from '@react-navigation/native';
+import { Avatar, Badge, Empty, IconDisc, Page, PagedList, Panel, Row, Stack, Text } from '../../components/Common';
+import { openSubject } from '../../helpers/Account/notification.helper';
+import { formatAgo } from '../../helpers/Common/calendar.helper';
+import { useInbox } from '../../hooks/Account/useInbox';
+
+function NotificationRow({ note }) {
+  const navigation = useNavigation();
+  return (
+    <Panel onPress={() => openSubject(navigation, note)}>
+      <Row gap="md">
+        {note.actor ? (
+          <Avatar name={note.actor.displayName} uri={note.actor.avatarUrl} />
+        ) : (
+          <IconDisc name="ticket-confirmation-outline" size={40} />
+        )}
+        <Stack gap="xs" fill>
+          <Text variant={note.read ? 'body' : 'strong'}>{note.text}</Text>
+          <Row>
+            {!note.read && <Badge label="New" tint="accent" />}
+            <Text variant="small" tone="third">
+              {formatAgo(note.createdAt)}
+            </Text>
+          </Row>
+        </Stack>
+      </Row>
+    </Panel>
+  );
+}
 
 export default function InboxScreen() {
   return (

@@ -1,6 +1,6 @@
 import { NOTIFICATION_TOPICS } from '@golf-community/rules/common/notifications';
-import { Card, Page, QueryState, SwitchRow, Text } from '../../components/Common';
-import { useNotificationSettings, useNotificationTopic } from '../../hooks/Account/useNotificationSettings';
+import { Page, Panel, QueryState, SwitchRow, Text } from '../../components/Common';
+import { useNotificationSettings, useNotificationTopic } from '../../hooks/Account/useInbox';
 
 function TopicSwitch({ topic, muted }) {
   return <SwitchRow {...NOTIFICATION_TOPICS[topic]} {...useNotificationTopic(topic, muted)} />;
@@ -11,11 +11,11 @@ export default function NotificationSettingsScreen() {
     <Page title="Notifications">
       <QueryState query={useNotificationSettings()}>
         {({ muted }) => (
-          <Card>
+          <Panel>
             {Object.keys(NOTIFICATION_TOPICS).map((topic) => (
               <TopicSwitch key={topic} topic={topic} muted={muted} />
             ))}
-          </Card>
+          </Panel>
         )}
       </QueryState>
       <Text variant="small" tone="third">

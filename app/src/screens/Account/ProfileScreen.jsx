@@ -1,35 +1,39 @@
 import { formatHandicap } from '@golf-community/rules/common/format';
-import NameCard from '../../components/Account/NamePanel';
+import NamePanel from '../../components/Account/NamePanel';
 import ShowRoundsSwitch from '../../components/Account/ShowRoundsSwitch';
 import { Button, ListRow, Page, RowGroup } from '../../components/Common';
-import useDeleteAccount from '../../hooks/Account/useDeleteAccount';
+import { ROUTES } from '../../constants/routes.constants';
+import { useDeleteAccount, useSignOut } from '../../hooks/Account/useAccount';
 import useSession from '../../hooks/Account/useSession';
-import useSignOut from '../../hooks/Account/useSignOut';
-import useUnconfirmedAddress from '../../hooks/Account/useUnconfirmedAddress';
+import { useUnconfirmedAddress } from '../../hooks/Account/useSignInMethods';
 
 export default function ProfileScreen({ navigation }) {
   const { user } = useSession();
   const signOut = useSignOut();
   const unconfirmed = useUnconfirmedAddress();
 
-  const browseAsGuest = () => navigation.popTo('Tabs', { screen: 'Courses' });
+  const browseAsGuest = () => navigation.popTo(ROUTES.TABS, { screen: ROUTES.COURSES });
   const deletion = useDeleteAccount(browseAsGuest);
 
   return (
     <Page title="Profile">
-      <NameCard user={user} />
+      <NamePanel user={user} />
       <RowGroup>
-        <ListRow icon="account-edit-outline" title="Edit profile" onPress={() => navigation.navigate('EditProfile')} />
+        <ListRow
+          icon="account-edit-outline"
+          title="Edit profile"
+          onPress={() => navigation.navigate(ROUTES.EDIT_PROFILE)}
+        />
         <ListRow
           icon="chart-line"
           title="Handicap"
           value={formatHandicap(user.handicapIndex)}
-          onPress={() => navigation.navigate('Handicap')}
+          onPress={() => navigation.navigate(ROUTES.HANDICAP)}
         />
         <ListRow
           icon="bell-outline"
           title="Notifications"
-          onPress={() => navigation.navigate('NotificationSettings')}
+          onPress={() => navigation.navigate(ROUTES.NOTIFICATION_SETTINGS)}
         />
         {user.email && (
           <ListRow
@@ -37,13 +41,17 @@ export default function ProfileScreen({ navigation }) {
             tint={unconfirmed ? 'warning' : undefined}
             title={unconfirmed ? 'Confirm your address' : 'Email address'}
             subtitle={user.email}
-            onPress={() => navigation.navigate('EmailAddress')}
+            onPress={() => navigation.navigate(ROUTES.EMAIL_ADDRESS)}
           />
         )}
         {user.email && (
-          <ListRow icon="lock-outline" title="Change password" onPress={() => navigation.navigate('ChangePassword')} />
+          <ListRow
+            icon="lock-outline"
+            title="Change password"
+            onPress={() => navigation.navigate(ROUTES.CHANGE_PASSWORD)}
+          />
         )}
-        <ListRow icon="cancel" title="Blocked golfers" onPress={() => navigation.navigate('Blocked')} />
+        <ListRow icon="cancel" title="Blocked golfers" onPress={() => navigation.navigate(ROUTES.BLOCKED)} />
       </RowGroup>
       <ShowRoundsSwitch />
       <Button kind="secondary" icon="logout" label="Sign out" onPress={() => signOut(browseAsGuest)} />

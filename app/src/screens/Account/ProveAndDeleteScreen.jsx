@@ -1,10 +1,11 @@
 import { passwordProofSchema } from '@golf-community/rules/schemas/account';
 import { PasswordField } from '../../components/Account/CredentialFields';
 import { Button, Notice, Page, QueryState, Text } from '../../components/Common';
-import useDeleteAccount from '../../hooks/Account/useDeleteAccount';
+import { ROUTES } from '../../constants/routes.constants';
+import { useDeleteAccount } from '../../hooks/Account/useAccount';
 import useSession from '../../hooks/Account/useSession';
-import useSignInMethods from '../../hooks/Account/useSignInMethods';
-import useSchemaForm from '../../hooks/Common/useSchemaForm';
+import { useSignInMethods } from '../../hooks/Account/useSignInMethods';
+import { useSchemaForm } from '../../hooks/Common/useSchemaForm';
 
 function PasswordProof({ deletion }) {
   const form = useSchemaForm(passwordProofSchema, { password: '' });
@@ -37,7 +38,7 @@ function ProviderProof({ deletion }) {
 
 export default function ProveAndDeleteScreen({ navigation }) {
   const { email } = useSession().user;
-  const deletion = useDeleteAccount(() => navigation.popTo('Tabs', { screen: 'Courses' }));
+  const deletion = useDeleteAccount(() => navigation.popTo(ROUTES.TABS, { screen: ROUTES.COURSES }));
   return (
     <Page title="Delete account">
       <Text tone="second">

@@ -1,7 +1,30 @@
+import { profileSchema } from '@golf-community/rules/schemas/account';
 import { useEffect } from 'react';
 import CredentialsPage from '../../components/Account/CredentialsPage';
-import FirstProfilePage from '../../components/Account/FirstProfilePage';
+import ProfileFields from '../../components/Account/ProfileFields';
+import { Button, Page, Stack, Text } from '../../components/Common';
+import { useSaveProfile } from '../../hooks/Account/useAccount';
 import useSession from '../../hooks/Account/useSession';
+import { useSchemaForm } from '../../hooks/Common/useSchemaForm';
+import styles from '../../styles/Account/entrance.styles';
+
+function FirstProfilePage() {
+  const { signOut } = useSession();
+  const form = useSchemaForm(profileSchema, { displayName: '', country: '', homeCourseId: null });
+  const save = useSaveProfile();
+  const submit = form.handleSubmit((profile) => save.mutate(profile));
+
+  return (
+    <Page closes title="Your profile" footer={<Button label="Continue" busy={save.isPending} onPress={submit} />}>
+      <Stack gap="xs" style={styles.greeting}>
+        <Text variant="title">Who’s on the tee?</Text>
+        <Text tone="second">You can change any of this later.</Text>
+      </Stack>
+      <ProfileFields form={form} refusal={save.refusal} />
+      <Button kind="quiet" label="Use another account" onPress={signOut} />
+    </Page>
+  );
+}
 
 /** Opens over whatever the golfer was doing, and closes back onto it. */
 export default function SignInScreen({ navigation, route }) {

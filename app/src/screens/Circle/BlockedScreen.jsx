@@ -1,5 +1,5 @@
 import GolferRow from '../../components/Circle/Friends/GolferRow';
-import { Button, Card, Empty, Page, PagedList } from '../../components/Common';
+import { Button, Empty, Page, PagedList, Panel } from '../../components/Common';
 import { useBlocked, useUnblock } from '../../hooks/Circle/useModeration';
 
 function BlockedRow({ golfer }) {
@@ -15,9 +15,9 @@ function BlockedRow({ golfer }) {
     />
   );
   return (
-    <Card flush>
+    <Panel flush>
       <GolferRow golfer={golfer} trailing={button} />
-    </Card>
+    </Panel>
   );
 }
 

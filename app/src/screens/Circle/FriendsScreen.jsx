@@ -1,10 +1,44 @@
 import { useState } from 'react';
 import FriendList from '../../components/Circle/Friends/FriendList';
-import GolferResults from '../../components/Circle/Friends/GolferResults';
+import FriendshipRow from '../../components/Circle/Friends/FriendshipRow';
 import InviteNotice from '../../components/Circle/Friends/InviteNotice';
-import InviteNumbers from '../../components/Circle/Friends/InviteNumbers';
-import { Button, Page, SearchBox, Stack } from '../../components/Common';
+import { Button, Empty, Notice, Page, PagedList, Row, SearchBox, Stack } from '../../components/Common';
+import { useFriends, useGolferSearch } from '../../hooks/Circle/useFriends';
 import useInvite from '../../hooks/Circle/useInvite';
+
+function GolferResults({ text }) {
+  const search = useGolferSearch(text);
+  const { everyone } = useFriends();
+  return (
+    <PagedList
+      flush
+      query={search}
+      items={search.items.map((found) => everyone.find(({ id }) => id === found.id) ?? found)}
+      renderItem={(golfer) => <FriendshipRow golfer={golfer} />}
+      whenEmpty={
+        <Empty
+          icon="magnify"
+          title="Nobody by that name"
+          message="Try fewer letters. Someone without the app can still play on your card as a guest."
+        />
+      }
+    />
+  );
+}
+
+/** Shown even for one number, since iOS cannot open Messages while its contact picker is still closing. */
+function InviteNumbers({ invite: { numbers, text, dismiss } }) {
+  return (
+    <Notice icon="message-text-outline" message="The invitation opens in your messages, for you to send.">
+      <Row wrap>
+        {numbers.map((number) => (
+          <Button compact key={number} label={`Text ${number}`} onPress={() => text(number)} />
+        ))}
+        <Button compact kind="quiet" label="Not now" onPress={dismiss} />
+      </Row>
+    </Notice>
+  );
+}
 
 export default function FriendsScreen() {
   const [text, setText] = useState('');

@@ -1,7 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import GroupRow from '../../components/Circle/Groups/GroupRow';
-import { Button, Empty, Page, PagedList, SearchBox, Segments, Stack } from '../../components/Common';
-import useGroups from '../../hooks/Circle/useGroups';
+import {
+  Avatar,
+  Button,
+  Empty,
+  ListRow,
+  Page,
+  PagedList,
+  Panel,
+  SearchBox,
+  Segments,
+  Stack,
+} from '../../components/Common';
+import { ROUTES } from '../../constants/routes.constants';
+import { counted, dotted } from '../../helpers/Common/wording.helper';
+import { useGroups } from '../../hooks/Circle/useGroups';
+
+const ADMISSIONS = { open: 'Open to all', asked: 'You asked to join', invited: 'You are invited' };
 
 const VIEWS = [
   { value: false, label: 'My groups' },
@@ -9,6 +24,25 @@ const VIEWS = [
 ];
 const NONE_JOINED = { title: 'No groups yet', message: 'Find your club or society, or start a group of your own.' };
 const NONE_FOUND = { title: 'No group found', message: 'Check the spelling, or start the group yourself.' };
+
+function standingIn({ joined, admission, requestCount }) {
+  if (requestCount > 0) return `${counted(requestCount, 'request')} to join`;
+  return joined ? 'Joined' : ADMISSIONS[admission];
+}
+
+function GroupRow({ group }) {
+  const navigation = useNavigation();
+  return (
+    <Panel flush>
+      <ListRow
+        leading={<Avatar name={group.name} />}
+        title={group.name}
+        subtitle={dotted([counted(group.memberCount, 'member'), standingIn(group)])}
+        onPress={() => navigation.navigate(ROUTES.GROUP, { groupId: group.id })}
+      />
+    </Panel>
+  );
+}
 
 export default function GroupsScreen({ navigation }) {
   const [finding, setFinding] = useState(false);
@@ -26,7 +60,7 @@ export default function GroupsScreen({ navigation }) {
       title="Groups"
       scroll={false}
       pinned={pinned}
-      footer={<Button icon="plus" label="Start a group" onPress={() => navigation.navigate('NewGroup')} />}
+      footer={<Button icon="plus" label="Start a group" onPress={() => navigation.navigate(ROUTES.NEW_GROUP)} />}
     >
       <PagedList
         query={groups}

@@ -2,9 +2,10 @@ import { groupSchema } from '@golf-community/rules/schemas/circle';
 import GroupFields from '../../components/Circle/Groups/GroupFields';
 import SharingNotice from '../../components/Circle/Groups/SharingNotice';
 import { Button, Page } from '../../components/Common';
-import { useStartGroup } from '../../hooks/Circle/useGroupActions';
+import { ROUTES } from '../../constants/routes.constants';
+import { useStartGroup } from '../../hooks/Circle/useGroups';
 import useDiscardWarning from '../../hooks/Common/useDiscardWarning';
-import useSchemaForm from '../../hooks/Common/useSchemaForm';
+import { useSchemaForm } from '../../hooks/Common/useSchemaForm';
 
 export default function NewGroupScreen({ navigation }) {
   const form = useSchemaForm(groupSchema, { name: '', open: false });
@@ -13,7 +14,7 @@ export default function NewGroupScreen({ navigation }) {
 
   function open(group) {
     allowLeaving();
-    navigation.replace('Group', { groupId: group.id });
+    navigation.replace(ROUTES.GROUP, { groupId: group.id });
   }
 
   const submit = form.handleSubmit(() => start.mutate(undefined, { onSuccess: open }));

@@ -2,13 +2,13 @@ import { courseDetailsSchema } from '@golf-community/rules/schemas/course';
 import { Button, Notice, Page } from '../../components/Common';
 import OwnCourseFields from '../../components/Courses/OwnCourseFields';
 import TeeFields from '../../components/Courses/Scorecard/TeeFields';
+import { ROUTES } from '../../constants/routes.constants';
 import { showToast } from '../../helpers/Common/toast.helper';
 import useSession from '../../hooks/Account/useSession';
 import useDiscardWarning from '../../hooks/Common/useDiscardWarning';
-import useFormSave from '../../hooks/Common/useFormSave';
-import useSchemaForm from '../../hooks/Common/useSchemaForm';
-import useOwnCards from '../../hooks/Courses/useOwnCards';
-import useTeeForm from '../../hooks/Courses/useTeeForm';
+import { useFormSave, useSchemaForm } from '../../hooks/Common/useSchemaForm';
+import { useOwnScorecards } from '../../hooks/Courses/useOwnCourses';
+import { useTeeForm } from '../../hooks/Courses/useTeeForm';
 
 /** Opens the new course's page, or with `returnTo` goes back to that route with the new `courseId`. */
 export default function AddCourseScreen({ navigation, route }) {
@@ -16,14 +16,14 @@ export default function AddCourseScreen({ navigation, route }) {
   const form = useSchemaForm(courseDetailsSchema, { name, town: '', country: useSession().user.country });
   const teeForm = useTeeForm();
   const allowLeaving = useDiscardWarning([form.formState.isDirty, teeForm.formState.isDirty].includes(true));
-  const { addCourse } = useOwnCards();
+  const { addCourse } = useOwnScorecards();
 
   async function save(details, tee) {
     const courseId = await addCourse(details, tee);
     allowLeaving();
     showToast('Course saved');
     if (returnTo) navigation.popTo(returnTo, { courseId }, { merge: true });
-    else navigation.replace('Course', { courseId });
+    else navigation.replace(ROUTES.COURSE, { courseId });
   }
 
   const saving = useFormSave(form, (details) => teeForm.handleSubmit((tee) => save(details, tee))());

@@ -1,6 +1,6 @@
-import WaitingPage from '../../components/Common/WaitingPage';
+import { WaitingPage } from '../../components/Common';
 import Booklet from '../../components/Courses/Guide/Booklet';
-import useCourse from '../../hooks/Courses/useCourse';
+import { useCourse } from '../../hooks/Courses/useCourse';
 
 export default function HoleGuideScreen({ navigation, route }) {
   const { courseId, number, teeSetId } = route.params;

@@ -1,11 +1,16 @@
 import { useState } from 'react';
 import { ChipChoice, Empty, Page, PagedList, Stack } from '../../components/Common';
 import RatingHistogram from '../../components/Courses/Reviews/RatingHistogram';
-import ReviewCard from '../../components/Courses/Reviews/ReviewPanel';
+import ReviewPanel from '../../components/Courses/Reviews/ReviewPanel';
 import WriteReviewButton from '../../components/Courses/Reviews/WriteReviewButton';
-import { REVIEW_SORTS } from '../../constants/courses.constants';
-import useCourse from '../../hooks/Courses/useCourse';
-import useReviews from '../../hooks/Courses/useReviews';
+import { useCourse } from '../../hooks/Courses/useCourse';
+import { useReviews } from '../../hooks/Courses/useReviews';
+
+const REVIEW_SORTS = [
+  { value: 'newest', label: 'Newest' },
+  { value: 'highest', label: 'Highest' },
+  { value: 'lowest', label: 'Lowest' },
+];
 
 export default function ReviewsScreen({ route }) {
   const { courseId } = route.params;
@@ -31,7 +36,7 @@ export default function ReviewsScreen({ route }) {
       <PagedList
         query={reviews}
         header={ratings}
-        renderItem={(review) => <ReviewCard review={review} />}
+        renderItem={(review) => <ReviewPanel review={review} />}
         whenEmpty={
           <Empty icon="star-outline" title="No reviews yet" message="Played it? Tell others what to expect." />
         }

@@ -1,7 +1,7 @@
 import { Page, QueryState } from '../../components/Common';
 import CourseScorecard from '../../components/Courses/Scorecard/CourseScorecard';
-import NoCardYet from '../../components/Courses/Scorecard/NoScorecardYet';
-import useCourse from '../../hooks/Courses/useCourse';
+import NoScorecardYet from '../../components/Courses/Scorecard/NoScorecardYet';
+import { useCourse } from '../../hooks/Courses/useCourse';
 
 export default function ScorecardScreen({ route }) {
   const { courseId, teeSetId } = route.params;
@@ -13,7 +13,7 @@ export default function ScorecardScreen({ route }) {
           course.teeSets.length > 0 ? (
             <CourseScorecard course={course} teeSetId={teeSetId} />
           ) : (
-            <NoCardYet courseId={courseId} />
+            <NoScorecardYet courseId={courseId} />
           )
         }
       </QueryState>

@@ -1,19 +1,32 @@
 import { useEffect, useRef } from 'react';
-import { Button, Notice, Page, Skeleton } from '../../components/Common';
-import DateQuestion from '../../components/Handicap/Import/DateQuestion';
+import { Button, Notice, Page, Panel, Skeleton, Text } from '../../components/Common';
 import FileGuide from '../../components/Handicap/Import/FileGuide';
 import ImportPreview from '../../components/Handicap/Import/ImportPreview';
 import { Answers, CourseQuestion, PlayerQuestion } from '../../components/Handicap/Import/ImportQuestions';
+import { ROUTES } from '../../constants/routes.constants';
+import { formatDate } from '../../helpers/Common/calendar.helper';
 import { showToast } from '../../helpers/Common/toast.helper';
-import { counted } from '../../helpers/Scoring/cardText.helper';
-import useRoundsImport from '../../hooks/Handicap/useRoundsImport';
+import { counted } from '../../helpers/Common/wording.helper';
+import { useRoundsImport } from '../../hooks/Handicap/useRoundFiles';
+
+function DateQuestion({ question, onAnswer }) {
+  return (
+    <Panel>
+      <Text variant="subheading">Which day is {question.example}?</Text>
+      <Text tone="second">The dates in this file read either way. Your answer goes for them all.</Text>
+      {['dayFirst', 'monthFirst'].map((order) => (
+        <Button key={order} kind="secondary" label={formatDate(question[order])} onPress={() => onAnswer(order)} />
+      ))}
+    </Panel>
+  );
+}
 
 const countAdded = (report) =>
   report?.rows.filter(({ outcome }) => outcome === 'submitted' || outcome === 'kept').length;
 
 export default function ImportRoundsScreen({ navigation }) {
   const { report, refusal, ...file } = useRoundsImport((saved) => {
-    navigation.popTo('Handicap');
+    navigation.popTo(ROUTES.HANDICAP);
     showToast(`Imported ${counted(countAdded(saved), 'round')}`);
   });
   const [courseQuestion, ...toFollow] = file.courseQuestions;

@@ -14,10 +14,10 @@ import usePastRound from '../../hooks/Handicap/usePastRound';
 export default function PastRoundScreen({ route }) {
   const scrollRef = useRef();
   const choice = useHandicapTee(route.params?.courseId);
-  const card = usePastRound(choice);
-  const total = card.boxes.includes(null) ? null : boxTotal(card.boxes);
-  useDiscardWarning(card.boxes.some(Boolean));
-  useEffect(() => void scrollRef.current?.scrollTo({ y: 0, animated: false }), [card.lastSaved]);
+  const pastRound = usePastRound(choice);
+  const total = pastRound.boxes.includes(null) ? null : boxTotal(pastRound.boxes);
+  useDiscardWarning(pastRound.boxes.some(Boolean));
+  useEffect(() => void scrollRef.current?.scrollTo({ y: 0, animated: false }), [pastRound.lastSaved]);
 
   return (
     <Page
@@ -28,29 +28,29 @@ export default function PastRoundScreen({ route }) {
         <Button
           label={total ? `Submit ${total}` : 'Submit round'}
           disabled={!choice.played}
-          busy={card.isSaving}
-          onPress={card.submit}
+          busy={pastRound.isSaving}
+          onPress={pastRound.submit}
         />
       }
     >
-      {card.lastSaved && <SavedCard {...card.lastSaved} />}
+      {pastRound.lastSaved && <SavedCard {...pastRound.lastSaved} />}
       <HandicapTeeFields choice={choice} />
       {choice.played && (
         <>
           <DateField
             label="Date played"
-            value={card.date}
+            value={pastRound.date}
             min={FIRST_DAY}
             max={dayKey()}
-            error={card.errors.date}
-            onChange={card.setDate}
+            error={pastRound.errors.date}
+            onChange={pastRound.setDate}
           />
           <StrokesField
             label="Strokes"
             holes={choice.played.holes}
-            value={card.boxes}
-            error={card.errors.boxes}
-            onChange={card.setBoxes}
+            value={pastRound.boxes}
+            error={pastRound.errors.boxes}
+            onChange={pastRound.setBoxes}
           />
         </>
       )}

@@ -3,7 +3,8 @@ import Achievements from '../../components/Handicap/Progress/Achievements';
 import PeriodStats from '../../components/Handicap/Progress/PeriodStats';
 import PersonalBests from '../../components/Handicap/Progress/PersonalBests';
 import WhatToPractise from '../../components/Handicap/Progress/WhatToPractise';
-import useProgress from '../../hooks/Handicap/useProgress';
+import { ROUTES } from '../../constants/routes.constants';
+import { useProgress } from '../../hooks/Handicap/useHandicap';
 
 export default function ProgressScreen({ navigation }) {
   const progress = useProgress();
@@ -16,7 +17,7 @@ export default function ProgressScreen({ navigation }) {
               icon="chart-line"
               title="No finished rounds yet"
               message="Your averages, bests and achievements start with your first card."
-              action={{ label: 'Add a past round', onPress: () => navigation.navigate('PastRound') }}
+              action={{ label: 'Add a past round', onPress: () => navigation.navigate(ROUTES.PAST_ROUND) }}
             />
           ) : (
             <>

@@ -1,11 +1,12 @@
 import { Button, Notice, Page, QueryState } from '../../components/Common';
 import HoleCaps from '../../components/Handicap/HoleCaps';
 import WorkingSteps from '../../components/Handicap/WorkingSteps';
+import { ROUTES } from '../../constants/routes.constants';
 import { formatDate } from '../../helpers/Common/calendar.helper';
-import { dotted } from '../../helpers/Courses/courseText.helper';
+import { dotted } from '../../helpers/Common/wording.helper';
 import { indexMove, standingOf } from '../../helpers/Handicap/handicapText.helper';
 import useSession from '../../hooks/Account/useSession';
-import useRoundWorking from '../../hooks/Handicap/useRoundWorking';
+import { useRoundWorking } from '../../hooks/Handicap/useHandicap';
 
 export default function RoundWorkingScreen({ route, navigation }) {
   const { roundId } = route.params;
@@ -27,7 +28,7 @@ export default function RoundWorkingScreen({ route, navigation }) {
             <Button
               kind="secondary"
               label="Open the round"
-              onPress={() => navigation.navigate('RoundSummary', { roundId })}
+              onPress={() => navigation.navigate(ROUTES.ROUND_SUMMARY, { roundId })}
             />
           </>
         )}

@@ -2,7 +2,7 @@ import { Empty, Page, QueryState } from '../../components/Common';
 import HandicapTeeFields from '../../components/Handicap/HandicapTeeFields';
 import Outlook from '../../components/Handicap/Outlook';
 import { roundsToGo } from '../../helpers/Handicap/handicapText.helper';
-import useHandicap from '../../hooks/Handicap/useHandicap';
+import { useHandicap } from '../../hooks/Handicap/useHandicap';
 import useHandicapTee from '../../hooks/Handicap/useHandicapTee';
 
 export default function TargetScoreScreen({ route }) {

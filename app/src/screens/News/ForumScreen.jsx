@@ -1,6 +1,7 @@
 import Byline from '../../components/Circle/Posts/Byline';
 import WritingBar from '../../components/Circle/Posts/WritingBar';
-import { Card, Empty, Page, PagedList, Text } from '../../components/Common';
+import { Empty, Page, PagedList, Panel, Text } from '../../components/Common';
+import { ROUTES } from '../../constants/routes.constants';
 import { useThreadForm, useThreads } from '../../hooks/News/useForum';
 
 export default function ForumScreen({ navigation }) {
@@ -11,10 +12,10 @@ export default function ForumScreen({ navigation }) {
       <PagedList
         query={threads}
         renderItem={(thread) => (
-          <Card onPress={() => navigation.navigate('Thread', { threadId: thread.id })}>
+          <Panel onPress={() => navigation.navigate(ROUTES.THREAD, { threadId: thread.id })}>
             <Text variant="subheading">{thread.title}</Text>
             <Byline entry={thread} />
-          </Card>
+          </Panel>
         )}
         whenEmpty={<Empty icon="forum-outline" title="No threads yet" message="Ask the first question below." />}
       />

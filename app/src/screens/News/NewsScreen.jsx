@@ -1,13 +1,35 @@
 import { useState } from 'react';
-import { ChipChoice, Empty, ListRow, PagedList, RowGroup, TabPage } from '../../components/Common';
-import NewsCard from '../../components/News/NewsPanel';
+import { View } from 'react-native';
+import { ChipChoice, Empty, ListRow, PagedList, Panel, Row, RowGroup, Stack, TabPage } from '../../components/Common';
+import Photo from '../../components/Common/Media/Photo';
+import Headline from '../../components/News/Headline';
 import { NEWS_CATEGORIES } from '../../constants/news.constants';
+import { ROUTES } from '../../constants/routes.constants';
 import { useNews } from '../../hooks/News/useNews';
+import styles from '../../styles/Common/pictures.styles';
 
 const FILTERS = [
   { value: null, label: 'All' },
   ...Object.entries(NEWS_CATEGORIES).map(([value, label]) => ({ value, label })),
 ];
+
+function NewsPanel({ item, onPress }) {
+  const cover = item.mediaUrls[item.type === 'video' ? 1 : 0];
+  return (
+    <Panel onPress={onPress}>
+      <Row gap="md">
+        <Stack fill>
+          <Headline item={item} variant="subheading" />
+        </Stack>
+        {cover && (
+          <View style={[styles.frame, styles.cover]}>
+            <Photo small url={cover} />
+          </View>
+        )}
+      </Row>
+    </Panel>
+  );
+}
 
 export default function NewsScreen({ navigation }) {
   const [category, setCategory] = useState(null);
@@ -26,12 +48,12 @@ export default function NewsScreen({ navigation }) {
               icon="forum-outline"
               title="Forum"
               subtitle="Talk golf with everyone"
-              onPress={() => navigation.navigate('Forum')}
+              onPress={() => navigation.navigate(ROUTES.FORUM)}
             />
           </RowGroup>
         }
         renderItem={(item) => (
-          <NewsCard item={item} onPress={() => navigation.navigate('NewsItem', { itemId: item.id })} />
+          <NewsPanel item={item} onPress={() => navigation.navigate(ROUTES.NEWS_ITEM, { itemId: item.id })} />
         )}
         whenEmpty={
           <Empty

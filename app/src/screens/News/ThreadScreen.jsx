@@ -1,5 +1,5 @@
 import WritingBar from '../../components/Circle/Posts/WritingBar';
-import EntryCard from '../../components/Circle/Posts/WritingPanel';
+import WritingPanel from '../../components/Circle/Posts/WritingPanel';
 import { Empty, Page, PagedList, QueryState, Text } from '../../components/Common';
 import { useReplies, useReplyForm, useThread } from '../../hooks/News/useForum';
 
@@ -15,11 +15,11 @@ export default function ThreadScreen({ navigation, route }) {
           <PagedList
             query={replies}
             header={
-              <EntryCard kind="thread" entry={thread} onGone={navigation.goBack}>
+              <WritingPanel kind="thread" entry={thread} onGone={navigation.goBack}>
                 <Text variant="heading">{thread.title}</Text>
-              </EntryCard>
+              </WritingPanel>
             }
-            renderItem={(reply) => <EntryCard kind="reply" entry={reply} />}
+            renderItem={(reply) => <WritingPanel kind="reply" entry={reply} />}
             whenEmpty={<Empty icon="forum-outline" title="No replies yet" message="Write the first." />}
           />
         )}

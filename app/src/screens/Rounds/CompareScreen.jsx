@@ -1,6 +1,6 @@
 import { Page, QueryState } from '../../components/Common';
 import Comparison from '../../components/Rounds/Summary/Comparison';
-import useRound from '../../hooks/Scoring/useRound';
+import { useRound } from '../../hooks/Scoring/useKeptRounds';
 
 export default function CompareScreen({ route }) {
   const { roundId, playerId } = route.params;

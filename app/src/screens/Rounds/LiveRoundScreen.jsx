@@ -1,7 +1,15 @@
-import { Page, QueryState } from '../../components/Common';
-import LiveStatus from '../../components/Rounds/Summary/LiveStatus';
+import { Badge, Notice, Page, QueryState } from '../../components/Common';
 import RoundReport from '../../components/Rounds/Summary/RoundReport';
-import useLiveCard from '../../hooks/Rounds/useLiveCard';
+import { formatClock } from '../../helpers/Common/calendar.helper';
+import { useLiveCard } from '../../hooks/Rounds/useRounds';
+
+function LiveStatus({ card, staleSince }) {
+  if (staleSince) {
+    return <Notice tint="warning" message={`Not updating. These are the scores as of ${formatClock(staleSince)}.`} />;
+  }
+  if (card.status !== 'in_progress') return <Badge label="Finished" icon="flag-checkered" />;
+  return <Badge label="Live" tint="good" icon="access-point" />;
+}
 
 export default function LiveRoundScreen({ route }) {
   const live = useLiveCard(route.params.roundId);

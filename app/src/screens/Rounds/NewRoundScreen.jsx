@@ -2,8 +2,8 @@ import { lineOf } from '@golf-community/rules/round/roundRights';
 import { Page, QueryState, Skeleton } from '../../components/Common';
 import RoundSetupPage from '../../components/Rounds/Setup/RoundSetupPage';
 import useSession from '../../hooks/Account/useSession';
-import useRoundHistory from '../../hooks/Rounds/useRoundHistory';
-import useRound from '../../hooks/Scoring/useRound';
+import { useRoundHistory } from '../../hooks/Rounds/useRounds';
+import { useRound } from '../../hooks/Scoring/useKeptRounds';
 import { draftRepeating, freshDraft } from '../../reducers/roundDraft.reducer';
 
 function RepeatedRound({ repeatId, courseId }) {

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Empty, IconButton, PagedList, Segments } from '../../components/Common';
 import FriendsRoundRow from '../../components/Rounds/FriendsRoundRow';
-import HistoryCard from '../../components/Rounds/HistoryPanel';
+import HistoryPanel from '../../components/Rounds/HistoryPanel';
 import RoundPage from '../../components/Scoring/RoundPage';
-import useCircleRounds from '../../hooks/Rounds/useCircleRounds';
-import useRoundHistory from '../../hooks/Rounds/useRoundHistory';
+import { ROUTES } from '../../constants/routes.constants';
+import { useCircleRounds, useRoundHistory } from '../../hooks/Rounds/useRounds';
 
 const WHOSE = [
   { value: 'own', label: 'Yours' },
@@ -17,12 +17,12 @@ function OwnRounds() {
   return (
     <PagedList
       query={useRoundHistory()}
-      renderItem={(round) => <HistoryCard round={round} />}
+      renderItem={(round) => <HistoryPanel round={round} />}
       whenEmpty={
         <Empty
           title="Start your first round"
           message="Every card that you keep, or are put on, is listed here."
-          action={{ label: 'New round', onPress: () => navigation.navigate('NewRound') }}
+          action={{ label: 'New round', onPress: () => navigation.navigate(ROUTES.NEW_ROUND) }}
         />
       }
     />
@@ -41,7 +41,7 @@ function FriendsRounds() {
           icon="account-multiple-outline"
           title="Nothing from your friends yet"
           message="The rounds that they let friends see are listed here, to read or compare."
-          action={{ label: 'Find friends', onPress: () => navigation.navigate('Friends') }}
+          action={{ label: 'Find friends', onPress: () => navigation.navigate(ROUTES.FRIENDS) }}
         />
       }
     />
@@ -55,7 +55,9 @@ export default function RoundHistoryScreen({ navigation }) {
       title="Rounds"
       scroll={false}
       pinned={<Segments label="Whose rounds" options={WHOSE} value={whose} onChange={setWhose} />}
-      action={<IconButton icon="plus" label="Add a past round" onPress={() => navigation.navigate('PastRound')} />}
+      action={
+        <IconButton icon="plus" label="Add a past round" onPress={() => navigation.navigate(ROUTES.PAST_ROUND)} />
+      }
     >
       {whose === 'own' ? <OwnRounds /> : <FriendsRounds />}
     </RoundPage>

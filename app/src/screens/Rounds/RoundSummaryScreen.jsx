@@ -2,14 +2,14 @@ import { lineOf, takesPart } from '@golf-community/rules/round/roundRights';
 import { QueryState } from '../../components/Common';
 import HandicapStatus from '../../components/Rounds/Summary/HandicapStatus';
 import RoundReport from '../../components/Rounds/Summary/RoundReport';
-import RoundUpkeep from '../../components/Rounds/Summary/SummaryActions';
+import SummaryActions from '../../components/Rounds/Summary/SummaryActions';
 import SummaryButtons from '../../components/Rounds/Summary/SummaryButtons';
 import OpenQuestions from '../../components/Scoring/OpenQuestions';
 import RoundPage from '../../components/Scoring/RoundPage';
 import UnsentNotice from '../../components/Scoring/UnsentNotice';
 import useSession from '../../hooks/Account/useSession';
-import useRound from '../../hooks/Scoring/useRound';
-import useFollowFlight from '../../hooks/Tournaments/useFollowFlight';
+import { useRound } from '../../hooks/Scoring/useKeptRounds';
+import { useFollowFlight } from '../../hooks/Tournaments/useFlights';
 
 function PlayersSummary({ card }) {
   const line = lineOf(card, useSession().user.id);
@@ -20,7 +20,7 @@ function PlayersSummary({ card }) {
         <OpenQuestions card={card} />
         {line?.finished ? <HandicapStatus card={card} line={line} /> : null}
       </RoundReport>
-      <RoundUpkeep card={card} />
+      <SummaryActions card={card} />
     </>
   );
 }

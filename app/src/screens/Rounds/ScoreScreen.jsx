@@ -1,19 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
 import ConfirmAddressNotice from '../../components/Account/ConfirmAddressNotice';
-import { Failure, ListRow, RowGroup, Section, Skeleton, TabPage } from '../../components/Common';
-import HistoryCard from '../../components/Rounds/HistoryPanel';
-import PlayAgainRow from '../../components/Rounds/Home/PlayAgainRow';
-import PlayingNow from '../../components/Rounds/Home/PlayingNow';
-import ResumeCard from '../../components/Rounds/Home/ResumePanel';
+import { Button, Failure, ListRow, RowGroup, Section, Skeleton, TabPage } from '../../components/Common';
+import FriendsRoundRow from '../../components/Rounds/FriendsRoundRow';
+import HistoryPanel from '../../components/Rounds/HistoryPanel';
+import ResumePanel from '../../components/Rounds/Home/ResumePanel';
 import Shortcuts from '../../components/Rounds/Home/Shortcuts';
-import StartCard from '../../components/Rounds/Home/StartPanel';
+import StartPanel from '../../components/Rounds/Home/StartPanel';
 import UnsentNotice from '../../components/Scoring/UnsentNotice';
+import { ROUTES } from '../../constants/routes.constants';
+import { dotted, namesText } from '../../helpers/Common/wording.helper';
 import { roundToResume } from '../../helpers/Rounds/roundHistory.helper';
-import useRefreshOnReturn from '../../hooks/Common/useRefreshOnReturn';
-import usePlayingNow from '../../hooks/Rounds/usePlayingNow';
-import useRoundHistory from '../../hooks/Rounds/useRoundHistory';
-import useOfflineNote from '../../hooks/Scoring/useOfflineNote';
+import { playersToRepeat } from '../../helpers/Rounds/roundPlan.helper';
+import { formatOf } from '../../helpers/Rounds/roundText.helper';
+import { shortName } from '../../helpers/Scoring/cardText.helper';
+import useSession from '../../hooks/Account/useSession';
+import useOnline from '../../hooks/Common/useOnline';
+import { useRefreshOnReturn } from '../../hooks/Common/useRefresh';
+import { usePlayingNow, useRoundHistory } from '../../hooks/Rounds/useRounds';
+import { useOfflineNote } from '../../hooks/Scoring/useOutbox';
 
 const RECENT_ROUNDS = 3;
+
+function PlayAgainRow({ round }) {
+  const navigation = useNavigation();
+  const { user } = useSession();
+  const { card } = round;
+  const players = card ? playersToRepeat(card) : [];
+  const others = players.filter(({ userId }) => userId !== user.id).map((player) => shortName(player, card));
+  return (
+    <ListRow
+      icon="replay"
+      tint="accent"
+      title="Play again"
+      subtitle={dotted([round.courseName, formatOf(round), others.length && `with ${namesText(others)}`])}
+      onPress={() => navigation.navigate(ROUTES.NEW_ROUND, { repeatId: round.id })}
+    />
+  );
+}
+
+/** Draws nothing with no signal, when the list could only be out of date. */
+function PlayingNow({ query }) {
+  const online = useOnline();
+  if (!online || query.items.length === 0) return null;
+  return (
+    <Section title="Playing now">
+      <RowGroup>
+        {query.items.map((round) => (
+          <FriendsRoundRow key={round.id} round={round} />
+        ))}
+      </RowGroup>
+      {query.hasNextPage ? (
+        <Button kind="quiet" label="Show more" busy={query.isFetchingNextPage} onPress={query.fetchNextPage} />
+      ) : null}
+    </Section>
+  );
+}
 
 export default function ScoreScreen({ navigation }) {
   const history = useRoundHistory();
@@ -28,10 +69,10 @@ export default function ScoreScreen({ navigation }) {
   return (
     <TabPage title="Score" refresh={{ refetch }} offlineNote={useOfflineNote()}>
       <UnsentNotice />
-      {inPlay ? <ResumeCard round={inPlay} /> : <StartCard isFirst={history.isSuccess && others.length === 0} />}
+      {inPlay ? <ResumePanel round={inPlay} /> : <StartPanel isFirst={history.isSuccess && others.length === 0} />}
       {inPlay || lastPlayed ? (
         <RowGroup>
-          {inPlay && <ListRow icon="plus" title="New round" onPress={() => navigation.navigate('NewRound')} />}
+          {inPlay && <ListRow icon="plus" title="New round" onPress={() => navigation.navigate(ROUTES.NEW_ROUND)} />}
           {lastPlayed && <PlayAgainRow round={lastPlayed} />}
         </RowGroup>
       ) : null}
@@ -40,10 +81,10 @@ export default function ScoreScreen({ navigation }) {
       {others.length > 0 && (
         <Section
           title="Recent rounds"
-          action={{ label: 'All rounds', onPress: () => navigation.navigate('RoundHistory') }}
+          action={{ label: 'All rounds', onPress: () => navigation.navigate(ROUTES.ROUND_HISTORY) }}
         >
           {others.slice(0, RECENT_ROUNDS).map((round) => (
-            <HistoryCard key={round.id} round={round} />
+            <HistoryPanel key={round.id} round={round} />
           ))}
         </Section>
       )}

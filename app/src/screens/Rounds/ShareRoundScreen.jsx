@@ -2,10 +2,11 @@ import { lineOf } from '@golf-community/rules/round/roundRights';
 import { Button, Page, QueryState } from '../../components/Common';
 import RoundPoster from '../../components/Rounds/Summary/RoundPoster';
 import TagFriendsRow from '../../components/Rounds/TagFriendsRow';
+import { ROUTES } from '../../constants/routes.constants';
 import { featuredLine } from '../../helpers/Rounds/featuredLine.helper';
 import useSession from '../../hooks/Account/useSession';
 import useShareRound from '../../hooks/Rounds/useShareRound';
-import useRound from '../../hooks/Scoring/useRound';
+import { useRound } from '../../hooks/Scoring/useKeptRounds';
 
 export default function ShareRoundScreen({ route, navigation }) {
   const round = useRound(route.params.roundId);
@@ -28,7 +29,7 @@ export default function ShareRoundScreen({ route, navigation }) {
                 kind="secondary"
                 icon="pencil-outline"
                 label="Post to your circle"
-                onPress={() => navigation.navigate('Compose', { roundId: card.id })}
+                onPress={() => navigation.navigate(ROUTES.COMPOSE, { roundId: card.id })}
               />
             )}
           </>

@@ -1,9 +1,40 @@
 import { cardNumbersOf, ownCardNumber } from '@golf-community/rules/round/cardProgress';
-import { QueryState } from '../../components/Common';
-import CardPlayers from '../../components/Scoring/CardPlayers';
+import { useState } from 'react';
+import { Button, QueryState, Text } from '../../components/Common';
+import AddPlayersSheet from '../../components/Rounds/AddPlayersSheet';
+import CardPlayer from '../../components/Scoring/CardPlayer';
 import RoundPage from '../../components/Scoring/RoundPage';
 import useSession from '../../hooks/Account/useSession';
-import useRound from '../../hooks/Scoring/useRound';
+import { useRound } from '../../hooks/Scoring/useKeptRounds';
+import { useCardPlayers } from '../../hooks/Scoring/useRoundEdits';
+
+function CardPlayers({ card, cardNumber }) {
+  const { players, tees, freePlaces, joinHole, add, change } = useCardPlayers(card, cardNumber);
+  const [isAdding, setAdding] = useState(false);
+  const joining = joinHole ? `Add a player from hole ${joinHole}` : 'Add a player';
+
+  return (
+    <>
+      {players.map((player) => (
+        <CardPlayer key={player.id} player={player} tees={tees} onChange={(changes) => change(player, changes)} />
+      ))}
+      {freePlaces > 0 && <Button icon="account-plus-outline" label={joining} onPress={() => setAdding(true)} />}
+      <Text variant="small" tone="third">
+        Someone who leaves keeps their scores. Any other change rescores the whole round.
+        {card.mode === 'fourball' && ' Moving to a full side swaps with its last player.'}
+      </Text>
+      {isAdding && (
+        <AddPlayersSheet
+          title={joining}
+          takenIds={card.players.map((player) => player.userId)}
+          freePlaces={freePlaces}
+          onAdd={add}
+          onClose={() => setAdding(false)}
+        />
+      )}
+    </>
+  );
+}
 
 export default function RoundPlayersScreen({ route }) {
   const { roundId, card: asked } = route.params;

@@ -1,7 +1,58 @@
-import { QueryState } from '../../components/Common';
+import { isRated } from '@golf-community/rules/courses/tees';
+import { useState } from 'react';
+import { Empty, ListRow, Panel, QueryState, RowGroup, SwitchRow, Text } from '../../components/Common';
+import RatingSheet from '../../components/Courses/Scorecard/RatingSheet';
+import ScorecardSheet from '../../components/Courses/Scorecard/ScorecardSheet';
+import ScorecardTable from '../../components/Courses/Scorecard/ScorecardTable';
 import RoundPage from '../../components/Scoring/RoundPage';
-import TeeCorrections from '../../components/Scoring/TeeCorrections';
-import useRound from '../../hooks/Scoring/useRound';
+import { showToast } from '../../helpers/Common/toast.helper';
+import { ratingText, teeTitle } from '../../helpers/Courses/courseText.helper';
+import useLengthUnit from '../../hooks/Courses/useLengthUnit';
+import { useRound } from '../../hooks/Scoring/useKeptRounds';
+import { useRoundTee } from '../../hooks/Scoring/useRoundEdits';
+
+function TeeCorrections({ card, teeSetId }) {
+  const { tee, correct, keeps, setKeeps } = useRoundTee(card, teeSetId);
+  const [unit] = useLengthUnit();
+  const [editing, setEditing] = useState(null);
+  if (!tee) return <Empty title="Nobody in this round plays from that tee" />;
+
+  async function save(corrected) {
+    await correct(corrected);
+    showToast('Saved. This round has been scored again.');
+  }
+  const sheet = { tee, onSave: save, onClose: () => setEditing(null) };
+
+  return (
+    <>
+      <Text tone="second">
+        A change applies to everyone in this round who plays from this tee ({teeTitle(tee)}) and has not submitted.
+        Earlier rounds stay as they are.
+      </Text>
+      <RowGroup>
+        <ListRow
+          title={isRated(tee) ? 'Rating and slope' : 'Add the rating and slope'}
+          value={isRated(tee) ? ratingText(tee) : null}
+          onPress={() => setEditing('rating')}
+        />
+        <ListRow title="Pars and stroke indexes" onPress={() => setEditing('scorecard')} />
+      </RowGroup>
+      {card.courseId ? (
+        <Panel>
+          <SwitchRow
+            label="Keep for next time"
+            hint="Saved as your own tee at this course"
+            value={keeps}
+            onChange={setKeeps}
+          />
+        </Panel>
+      ) : null}
+      <ScorecardTable tee={tee} tees={[tee]} unit={unit} />
+      {editing === 'rating' && <RatingSheet {...sheet} />}
+      {editing === 'scorecard' && <ScorecardSheet {...sheet} />}
+    </>
+  );
+}
 
 export default function RoundTeeScreen({ route }) {
   const { roundId, teeSetId } = route.params;

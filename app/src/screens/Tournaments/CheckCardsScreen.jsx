@@ -1,10 +1,9 @@
 import { Button, Page, QueryState } from '../../components/Common';
 import OpenPoints from '../../components/Tournaments/OpenPoints';
+import { ROUTES } from '../../constants/routes.constants';
+import { counted } from '../../helpers/Common/wording.helper';
 import { confirm } from '../../helpers/Device/confirm.helper';
-import { counted } from '../../helpers/Scoring/cardText.helper';
-import useTournament from '../../hooks/Tournaments/useTournament';
-import useTournamentView from '../../hooks/Tournaments/useTournamentView';
-import useTournamentWrite from '../../hooks/Tournaments/useTournamentWrite';
+import { useTournament, useTournamentView, useTournamentWrite } from '../../hooks/Tournaments/useTournaments';
 
 const finishWarning = ({ unfinished, disputes }) =>
   [
@@ -20,10 +19,10 @@ export default function CheckCardsScreen({ route, navigation }) {
   const tournament = useTournament(tournamentId);
   const review = useTournamentView('review', tournamentId);
   const finish = useTournamentWrite('finish', tournamentId, {
-    onSuccess: () => navigation.replace('Prizes', { tournamentId }),
+    onSuccess: () => navigation.replace(ROUTES.PRIZES, { tournamentId }),
   });
   const reopen = useTournamentWrite('reopen', tournamentId, {
-    onSuccess: () => navigation.popTo('Tournament', { tournamentId }),
+    onSuccess: () => navigation.popTo(ROUTES.TOURNAMENT, { tournamentId }),
   });
 
   async function askToFinish() {

@@ -1,8 +1,8 @@
 import { formatHandicap } from '@golf-community/rules/common/format';
-import { Card, Empty, ListRow, Page, PagedList } from '../../components/Common';
+import { Empty, ListRow, Page, PagedList, Panel } from '../../components/Common';
 import { formatClock, formatDay } from '../../helpers/Common/calendar.helper';
 import { strokesEntered } from '../../helpers/Scoring/cardText.helper';
-import useCorrections from '../../hooks/Tournaments/useCorrections';
+import { useCorrections } from '../../hooks/Tournaments/useTournaments';
 
 function changeText({ name, number, from, to }) {
   const change = (text) => `${text(from)} → ${text(to)}`;
@@ -13,12 +13,12 @@ function changeText({ name, number, from, to }) {
 }
 
 const correctionRow = ({ author, createdAt, ...change }) => (
-  <Card flush>
+  <Panel flush>
     <ListRow
       {...changeText(change)}
       subtitle={`${author ?? 'A deleted account'}, ${formatDay(createdAt)} at ${formatClock(createdAt)}`}
     />
-  </Card>
+  </Panel>
 );
 
 export default function CorrectionsScreen({ route }) {

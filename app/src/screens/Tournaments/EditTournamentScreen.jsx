@@ -1,6 +1,72 @@
+import { formatHandicap } from '@golf-community/rules/common/format';
+import { tournamentFormSchema } from '@golf-community/rules/schemas/tournament';
+import { refreshedTees } from '@golf-community/rules/tournaments/eventTees';
+import { useNavigation } from '@react-navigation/native';
+import { Button, ListRow, Page, RowGroup } from '../../components/Common';
 import Awaiting from '../../components/Tournaments/Awaiting';
-import EditTournamentPage from '../../components/Tournaments/EditTournamentPage';
-import useTournament from '../../hooks/Tournaments/useTournament';
+import TournamentFields from '../../components/Tournaments/TournamentFields';
+import { ROUTES } from '../../constants/routes.constants';
+import { showToast } from '../../helpers/Common/toast.helper';
+import { confirm } from '../../helpers/Device/confirm.helper';
+import useDiscardWarning from '../../hooks/Common/useDiscardWarning';
+import { useSchemaForm } from '../../hooks/Common/useSchemaForm';
+import { useCourse } from '../../hooks/Courses/useCourse';
+import { useTournament, useTournamentWrite } from '../../hooks/Tournaments/useTournaments';
+
+const SCHEMA = tournamentFormSchema.omit({ id: true, courseId: true, layout: true });
+
+function EditTournamentPage({ event }) {
+  const navigation = useNavigation();
+  const { name, date, teeSetId, format, allowance } = event;
+  const divisionLimits = event.divisionLimits.map((limit) => formatHandicap(limit));
+  const form = useSchemaForm(SCHEMA, { name, date, teeSetId, format, allowance, divisionLimits });
+  const course = useCourse(event.courseId).data;
+  const tees = course ? refreshedTees(event, course.teeSets) : event.tees;
+  const allowLeaving = useDiscardWarning(form.formState.isDirty);
+  const leaveFor = (screen, params) => () => {
+    allowLeaving();
+    navigation.popTo(screen, params);
+  };
+  const save = useTournamentWrite('change', event.id, {
+    inlineRefusal: true,
+    onSuccess: leaveFor(ROUTES.TOURNAMENT, { tournamentId: event.id }),
+  });
+  const remove = useTournamentWrite('delete', event.id, { onSuccess: leaveFor(ROUTES.TABS, { screen: ROUTES.SCORE }) });
+
+  const newCode = useTournamentWrite('newCode', event.id, {
+    onSuccess: ({ joinCode }) => showToast(`The new code is ${joinCode}`),
+  });
+
+  async function askForNewCode() {
+    const message = `${event.joinCode} and its link will stop working. Everyone who has joined stays in.`;
+    if (await confirm({ title: 'Change the join code?', message, confirmLabel: 'Change it' })) newCode.mutate();
+  }
+
+  async function askToDelete() {
+    const message = 'Its flights go with it, and its players are told. This cannot be undone.';
+    if (await confirm({ title: `Delete ${name}?`, message, confirmLabel: 'Delete', destructive: true }))
+      remove.mutate();
+  }
+
+  return (
+    <Page
+      title="Edit tournament"
+      footer={
+        <Button label="Save" busy={save.isPending} onPress={form.handleSubmit((changes) => save.mutate(changes))} />
+      }
+    >
+      <TournamentFields form={form} tees={tees} isUnderWay={event.status !== 'open'} refusal={save.refusal} />
+      {event.status !== 'finished' && (
+        <RowGroup>
+          <ListRow icon="link-variant" title="Change the join code" value={event.joinCode} onPress={askForNewCode} />
+        </RowGroup>
+      )}
+      {event.entries.every((entry) => !entry.started) && (
+        <Button kind="danger" label="Delete tournament" busy={remove.isPending} onPress={askToDelete} />
+      )}
+    </Page>
+  );
+}
 
 export default function EditTournamentScreen({ route }) {
   const tournament = useTournament(route.params.tournamentId);

@@ -1,16 +1,41 @@
 import { ENTRY_STATUSES } from '@golf-community/rules/tournaments/tournament';
+import { useNavigation } from '@react-navigation/native';
 import { Button, Empty, Notice } from '../../components/Common';
 import RoundPage from '../../components/Scoring/RoundPage';
 import Awaiting from '../../components/Tournaments/Awaiting';
 import EntrantCard from '../../components/Tournaments/Entries/EntrantCard';
-import EntryUpkeep from '../../components/Tournaments/Entries/EntryActions';
-import RemoveEntryButton from '../../components/Tournaments/Entries/RemoveEntryButton';
+import EntryActions from '../../components/Tournaments/Entries/EntryActions';
 import StrayScoresNotice from '../../components/Tournaments/StrayScoresNotice';
+import { ROUTES } from '../../constants/routes.constants';
+import { confirm } from '../../helpers/Device/confirm.helper';
 import { flightOf, handicapText, startText } from '../../helpers/Tournaments/tournament.helper';
 import useSession from '../../hooks/Account/useSession';
-import useRemovedEntries from '../../hooks/Tournaments/useRemovedEntries';
-import useTournament from '../../hooks/Tournaments/useTournament';
-import useTournamentWrite from '../../hooks/Tournaments/useTournamentWrite';
+import { useRemovedEntries, useTournament, useTournamentWrite } from '../../hooks/Tournaments/useTournaments';
+
+/** The organiser removes a player; anyone else is taking their own name down, and loses sight of the event. */
+function RemoveEntryButton({ event, entry, isOrganiser }) {
+  const navigation = useNavigation();
+  const onSuccess = () => (isOrganiser ? navigation.goBack() : navigation.popTo(ROUTES.TABS, { screen: ROUTES.SCORE }));
+  const remove = useTournamentWrite('removeEntry', event.id, { onSuccess });
+  if (entry.roundId && event.status !== 'open') return null;
+
+  const verb = isOrganiser ? 'Remove' : 'Leave';
+  async function ask() {
+    const title = `${verb} ${isOrganiser ? entry.name : event.name}?`;
+    const isBarred = isOrganiser && entry.userId && entry.userId !== event.organiserId;
+    const message = `The place in the field, and in any flight, is given up.${isBarred ? ' The code will not let them back in.' : ''}`;
+    if (await confirm({ title, message, confirmLabel: verb, destructive: true })) remove.mutate(entry.id);
+  }
+
+  return (
+    <Button
+      kind="danger"
+      label={isOrganiser ? 'Remove from the tournament' : 'Leave the tournament'}
+      busy={remove.isPending}
+      onPress={ask}
+    />
+  );
+}
 
 function EntrantPage({ event, entry, isOrganiser }) {
   const { user } = useSession();
@@ -25,7 +50,7 @@ function EntrantPage({ event, entry, isOrganiser }) {
         <Notice message={`${handicapText(entry)}. The card appears with the flight.`} />
       )}
       {isOrganiser && !entry.roundId && <StrayScoresNotice tournamentId={event.id} entryId={entry.id} />}
-      {isOrganiser && <EntryUpkeep event={event} entry={entry} />}
+      {isOrganiser && <EntryActions event={event} entry={entry} />}
       {(isOrganiser || entry.userId === user.id) && (
         <RemoveEntryButton event={event} entry={entry} isOrganiser={isOrganiser} />
       )}

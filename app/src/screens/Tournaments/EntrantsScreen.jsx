@@ -6,11 +6,11 @@ import { Empty, ListRow, Page, SearchBox } from '../../components/Common';
 import Awaiting from '../../components/Tournaments/Awaiting';
 import AddEntrants from '../../components/Tournaments/Entries/AddEntrants';
 import RemovedEntrants from '../../components/Tournaments/Entries/RemovedEntrants';
+import { ROUTES } from '../../constants/routes.constants';
 import { matchesTyped } from '../../helpers/Common/textSearch.helper';
-import { dotted } from '../../helpers/Courses/courseText.helper';
-import { counted } from '../../helpers/Scoring/cardText.helper';
+import { counted, dotted } from '../../helpers/Common/wording.helper';
 import { flightOf, handicapText, startText } from '../../helpers/Tournaments/tournament.helper';
-import useTournament from '../../hooks/Tournaments/useTournament';
+import { useTournament } from '../../hooks/Tournaments/useTournaments';
 
 const MOST_WITHOUT_SEARCH = 8;
 
@@ -55,7 +55,7 @@ export default function EntrantsScreen({ route, navigation }) {
                 title={entry.name}
                 subtitle={dotted([handicapText(entry), startText(flightOf(event, entry))])}
                 value={ENTRY_STATUSES[entry.status].short}
-                onPress={() => navigation.navigate('Entrant', { tournamentId, entryId: entry.id })}
+                onPress={() => navigation.navigate(ROUTES.ENTRANT, { tournamentId, entryId: entry.id })}
               />
             )}
           />

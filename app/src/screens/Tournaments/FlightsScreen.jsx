@@ -3,14 +3,13 @@ import { FlatList } from 'react-native';
 import { Button, Empty, Notice, Page, Row } from '../../components/Common';
 import Awaiting from '../../components/Tournaments/Awaiting';
 import DrawSheet from '../../components/Tournaments/Flights/DrawSheet';
-import FlightCard from '../../components/Tournaments/Flights/FlightPanel';
+import FlightPanel from '../../components/Tournaments/Flights/FlightPanel';
 import FlightStartSheet from '../../components/Tournaments/Flights/FlightStartSheet';
 import NewFlightSheet from '../../components/Tournaments/Flights/NewFlightSheet';
-import { counted } from '../../helpers/Scoring/cardText.helper';
+import { counted } from '../../helpers/Common/wording.helper';
 import { withoutFlight } from '../../helpers/Tournaments/tournament.helper';
 import useSession from '../../hooks/Account/useSession';
-import useTournament from '../../hooks/Tournaments/useTournament';
-import useTournamentWrite from '../../hooks/Tournaments/useTournamentWrite';
+import { useTournament, useTournamentWrite } from '../../hooks/Tournaments/useTournaments';
 import styles from '../../styles/Common/states.styles';
 
 function FlightsPage({ event, isOrganiser }) {
@@ -51,7 +50,7 @@ function FlightsPage({ event, isOrganiser }) {
         }
         ListEmptyComponent={<Empty icon="clock-outline" title="No flights yet" message={whenEmpty} />}
         renderItem={({ item }) => (
-          <FlightCard event={event} flight={item} ownId={user.id} onEdit={isOrganiser && (() => setEdited(item))} />
+          <FlightPanel event={event} flight={item} ownId={user.id} onEdit={isOrganiser && (() => setEdited(item))} />
         )}
       />
       {sheet === 'draw' && <DrawSheet event={event} onClose={() => setSheet(null)} />}

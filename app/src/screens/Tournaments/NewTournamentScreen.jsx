@@ -4,12 +4,13 @@ import { useWatch } from 'react-hook-form';
 import { Button, Page } from '../../components/Common';
 import TournamentFields from '../../components/Tournaments/TournamentFields';
 import VenueFields from '../../components/Tournaments/VenueFields';
+import { ROUTES } from '../../constants/routes.constants';
 import { dayKey } from '../../helpers/Common/calendar.helper';
 import useSession from '../../hooks/Account/useSession';
 import useDiscardWarning from '../../hooks/Common/useDiscardWarning';
-import useSchemaForm from '../../hooks/Common/useSchemaForm';
-import useCourse from '../../hooks/Courses/useCourse';
-import useCreateTournament from '../../hooks/Tournaments/useCreateTournament';
+import { useSchemaForm } from '../../hooks/Common/useSchemaForm';
+import { useCourse } from '../../hooks/Courses/useCourse';
+import { useCreateTournament } from '../../hooks/Tournaments/useTournaments';
 
 export default function NewTournamentScreen({ navigation }) {
   const { user } = useSession();
@@ -29,7 +30,7 @@ export default function NewTournamentScreen({ navigation }) {
 
   function onSuccess({ id }) {
     allowLeaving();
-    navigation.replace('Tournament', { tournamentId: id });
+    navigation.replace(ROUTES.TOURNAMENT, { tournamentId: id });
   }
   const submit = form.handleSubmit((details) => create.mutate(details, { onSuccess }));
 

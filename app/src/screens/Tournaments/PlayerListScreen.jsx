@@ -4,11 +4,10 @@ import { Button, Page } from '../../components/Common';
 import { TextField } from '../../components/Common/Form';
 import ListPreview from '../../components/Tournaments/Entries/ListPreview';
 import { showToast } from '../../helpers/Common/toast.helper';
-import { counted } from '../../helpers/Scoring/cardText.helper';
+import { counted } from '../../helpers/Common/wording.helper';
 import useDiscardWarning from '../../hooks/Common/useDiscardWarning';
 import usePlayerList from '../../hooks/Tournaments/usePlayerList';
-import useTournament from '../../hooks/Tournaments/useTournament';
-import useTournamentWrite from '../../hooks/Tournaments/useTournamentWrite';
+import { useTournament, useTournamentWrite } from '../../hooks/Tournaments/useTournaments';
 
 export default function PlayerListScreen({ route, navigation }) {
   const { tournamentId } = route.params;

@@ -1,13 +1,14 @@
 import { Button, Empty, Page, PagedList, Row } from '../../components/Common';
 import EventRow from '../../components/Tournaments/EventRow';
-import useTournaments from '../../hooks/Tournaments/useTournaments';
+import { ROUTES } from '../../constants/routes.constants';
+import { useTournaments } from '../../hooks/Tournaments/useTournaments';
 
 export default function TournamentsScreen({ navigation }) {
   const tournaments = useTournaments();
   const footer = (
     <Row>
-      <Button fill kind="secondary" label="Create" onPress={() => navigation.navigate('NewTournament')} />
-      <Button fill label="Join by code" onPress={() => navigation.navigate('JoinTournament')} />
+      <Button fill kind="secondary" label="Create" onPress={() => navigation.navigate(ROUTES.NEW_TOURNAMENT)} />
+      <Button fill label="Join by code" onPress={() => navigation.navigate(ROUTES.JOIN_TOURNAMENT)} />
     </Row>
   );
   return (

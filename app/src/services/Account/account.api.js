@@ -1,5 +1,10 @@
 import { api } from '../Common/http.service';
 
+export const ACCOUNT_KEYS = {
+  me: ['me'],
+  signInMethods: ['sign-in-methods'],
+};
+
 export const authenticateByEmail = (credentials) => api.post('/auth/email', credentials);
 export const authenticateByIdToken = (proof) => api.post('/auth/social', proof);
 export const authenticateByResetCode = (reset) => api.post('/auth/reset', reset);

@@ -1,5 +1,10 @@
-import { INBOX_KEYS } from '../../constants/inbox.constants';
 import { api } from '../Common/http.service';
+
+export const INBOX_KEYS = {
+  latest: ['inbox', 'latest'],
+  pages: ['inbox', 'pages'],
+  settings: ['notification-settings'],
+};
 
 export const fetchInbox = (cursor) => api.get('/notifications', { cursor });
 export const markInboxRead = (upToId) => api.post('/notifications/read', { upToId });

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { clearPhotoCache } from '../../helpers/Device/photoCache.helper';
 import { forgetPreferences } from '../Common/preferences.service';
 import { scorekeeperFor } from '../Scoring/accountScorekeeper.service';
-import { pencilFor } from '../Scoring/scoringState.service';
+import { scoringStateFor } from '../Scoring/scoringState.service';
 import { eraseToken, readToken, writeToken } from './token.service';
 
 const USER_KEY = 'session-user';
@@ -29,9 +29,9 @@ export const eraseCopies = (userId) => Promise.all([scorekeeperFor(userId).forge
 
 /** Leaves only the outbox and the rounds that it stands on. Every row kept for an account is named `kind:account:…`. */
 export async function eraseAllButUnsent(userId) {
-  const pencil = pencilFor(userId);
-  await Promise.all([eraseCopies(userId), pencil.loading]);
-  await pencil.erase(Object.keys(pencil.notes.get()));
+  const scoringState = scoringStateFor(userId);
+  await Promise.all([eraseCopies(userId), scoringState.loading]);
+  await scoringState.erase(Object.keys(scoringState.notes.get()));
   forgetPreferences(userId);
   const isErased = (key) => key.includes(`:${userId}:`) && !/^(outbox|round):/.test(key);
   await Promise.all((await AsyncStorage.getAllKeys()).filter(isErased).map((key) => AsyncStorage.removeItem(key)));

@@ -2,7 +2,7 @@
 const FORMAT = 1;
 
 /** One account's records of one kind, a storage row each, so that no write can damage or overwrite another record. */
-export function openShelf(storage, kind, userId) {
+export function openRecordStorage(storage, kind, userId) {
   const prefix = `${kind}:${userId}:`;
   return {
     async readAll() {

@@ -1,5 +1,18 @@
 import { api } from '../Common/http.service';
 
+export const COURSE_KEYS = {
+  all: ['courses'],
+  search: (filters) => ['courses', 'search', filters],
+  markers: (view) => ['courses', 'markers', view],
+  countries: ['courses', 'countries'],
+  mine: ['courses', 'mine'],
+  onPhone: ['courses', 'on-phone'],
+  opened: ['courses', 'opened'],
+  course: (courseId) => ['courses', 'opened', courseId],
+  guide: (courseId) => ['courses', 'opened', courseId, 'guide'],
+  reviews: (courseId, sort) => ['courses', courseId, 'reviews', sort],
+};
+
 export const searchDirectory = (filters, cursor) => api.get('/courses', { ...filters, cursor });
 export const fetchCourseCountries = () => api.get('/courses/countries');
 export const fetchMarkers = (view) => api.get('/courses/markers', view);

@@ -1,6 +1,6 @@
-import { COURSE_KEYS } from '../../constants/courses.constants';
 import { withUnsentNote } from '../../helpers/Courses/unsentCourses.helper';
 import { queryClient } from '../Common/cache.service';
+import { COURSE_KEYS } from './courses.api';
 
 /** Caches what the outbox has delivered for a course, so that it still shows if the signal goes again at once. */
 export function cacheDelivered({ entry, answer }) {

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { COURSE_KEYS } from '../../constants/courses.constants';
 import { firstThatFit } from '../../helpers/Common/storageBudget.helper';
+import { COURSE_KEYS } from './courses.api';
 
 const INDEX_KEY = 'opened-courses';
 // A third of what Android gives AsyncStorage: a page is a few thousand characters, and a mapped guide 200,000.

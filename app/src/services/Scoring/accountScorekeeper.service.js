@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { newId } from '../../helpers/Device/id.helper';
 import { http } from '../Common/http.service';
 import { createScorekeeper } from './scorekeeper.service';
-import { pencilFor } from './scoringState.service';
+import { scoringStateFor } from './scoringState.service';
 import { saveStrandedTaps } from './strandedTaps.service';
 
 // The screen shows a save before any work goes into sending it.
@@ -10,7 +10,8 @@ const SEND_AFTER_MS = 100;
 const defer = (send) => setTimeout(send, SEND_AFTER_MS);
 
 function openScorekeeper(userId) {
-  const beforeChange = (card, round) => saveStrandedTaps({ keeper, pencil: pencilFor(userId), userId }, card, round);
+  const beforeChange = (card, round) =>
+    saveStrandedTaps({ keeper, scoringState: scoringStateFor(userId), userId }, card, round);
   const keeper = createScorekeeper({ userId, storage: AsyncStorage, http, newId, defer, beforeChange });
   return keeper;
 }

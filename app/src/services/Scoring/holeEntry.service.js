@@ -19,9 +19,9 @@ const refusedAmong = (drafts, card) => drafts.filter((draft) => scoreProblem(wri
  * Tapping, saving and undoing scores on the hole in view. Nothing here waits on the network. It reads the stores and
  * never a render, so its functions last as long as the screen and redraw no button that holds one.
  */
-export function createHoleEntry({ roundId, userId, keeper, pencil, form }) {
+export function createHoleEntry({ roundId, userId, keeper, scoringState, form }) {
   let isBusy = false;
-  const noted = () => pencil.notes.get()[roundId];
+  const noted = () => scoringState.notes.get()[roundId];
 
   function tap(playerId, changes) {
     if (isBusy) return;
@@ -31,7 +31,9 @@ export function createHoleEntry({ roundId, userId, keeper, pencil, form }) {
     const takenUp = drafts.map((draft) =>
       draft.isUndone && draft.number === number ? { ...draft, isUndone: false } : draft,
     );
-    pencil.write(roundId, { drafts: withTap(takenUp, playerOf(keeper.cardOf(roundId), playerId), number, changes) });
+    scoringState.write(roundId, {
+      drafts: withTap(takenUp, playerOf(keeper.cardOf(roundId), playerId), number, changes),
+    });
   }
 
   /** Runs `work` on things as they are now. A double tap writes once, and a failure leaves the drafts where they are. */
@@ -95,13 +97,13 @@ export function createHoleEntry({ roundId, userId, keeper, pencil, form }) {
     const { saved, lastSave } = await saveDrafts(here, now);
     const players = saved.players.filter((player) => player.card === cardNumber);
     const next = holeAfterSaving(saved, players, { number, wasFix, userId });
-    pencil.write(roundId, { drafts: elsewhere, lastSave, number: next });
+    scoringState.write(roundId, { drafts: elsewhere, lastSave, number: next });
     if (!wasFix) mentionSkipped(saved, players, now);
     return true;
   }
 
   /**
-   * Leaving a hole, or the screen, saves each score that the rules allow. The rest stay pencilled in, and what was undone
+   * Leaving a hole, or the screen, saves each score that the rules allow. The rest stay as drafts, and what was undone
    * stays undone.
    */
   const moveTo = (destination) =>
@@ -111,13 +113,13 @@ export function createHoleEntry({ roundId, userId, keeper, pencil, form }) {
       const sound = meant.filter((draft) => !refused.includes(draft));
       const { lastSave } = sound.length > 0 ? await saveDrafts(sound, now) : now;
       form.clearErrors();
-      pencil.write(roundId, { drafts: [...now.elsewhere, ...refused], lastSave, ...destination });
+      scoringState.write(roundId, { drafts: [...now.elsewhere, ...refused], lastSave, ...destination });
       return true;
     });
 
   async function undo({ card, here, elsewhere, lastSave }) {
     form.clearErrors();
-    if (here.length > 0) return pencil.write(roundId, { drafts: elsewhere });
+    if (here.length > 0) return scoringState.write(roundId, { drafts: elsewhere });
     const { number, cardNumber } = lastSave;
     // A player whom the server refused is no longer on the card.
     const reversal = lastSave.reversal.filter(({ playerId }) => playerOf(card, playerId));
@@ -128,7 +130,7 @@ export function createHoleEntry({ roundId, userId, keeper, pencil, form }) {
     const drafts = reversal
       .reduce(retap, elsewhere)
       .map((draft) => (elsewhere.includes(draft) ? draft : { ...draft, isUndone: true }));
-    pencil.write(roundId, { drafts, number, cardNumber, lastSave: null });
+    scoringState.write(roundId, { drafts, number, cardNumber, lastSave: null });
   }
 
   /** Settles an earlier hole without leaving this one. */
@@ -136,7 +138,7 @@ export function createHoleEntry({ roundId, userId, keeper, pencil, form }) {
     inTurn(async (now) => {
       const drafts = players.flatMap(({ id }) => withTap([], playerOf(now.card, id), number, { pickedUp: true }));
       const { lastSave } = await saveDrafts(drafts, { ...now, number });
-      pencil.write(roundId, { lastSave });
+      scoringState.write(roundId, { lastSave });
     });
 
   function turn(step) {

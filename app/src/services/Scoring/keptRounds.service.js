@@ -14,7 +14,7 @@ const byNeedOf = (userId) => (a, b) =>
  * The last server state of each round seen, as `{ round, etag }` by id. The golfer's own latest are stored, and so is
  * any that `hasUnsent` entries, which need it to stand on.
  */
-export function createKeptRounds({ shelf, userId, hasUnsent }) {
+export function createKeptRounds({ recordStorage, userId, hasUnsent }) {
   const records = createStore({});
   const rounds = () => Object.values(records.get()).map((record) => record.round);
 
@@ -30,14 +30,14 @@ export function createKeptRounds({ shelf, userId, hasUnsent }) {
 
   async function drop(ids) {
     records.set(Object.fromEntries(Object.entries(records.get()).filter(([id]) => !ids.includes(id))));
-    await shelf.remove(ids);
+    await recordStorage.remove(ids);
   }
 
   async function put(record) {
     records.set({ ...records.get(), [record.round.id]: record });
     const unstored = idsNotWorthStoring();
-    if (!unstored.includes(record.round.id)) await shelf.put(record.round.id, record);
-    await shelf.remove(unstored);
+    if (!unstored.includes(record.round.id)) await recordStorage.put(record.round.id, record);
+    await recordStorage.remove(unstored);
   }
 
   return {
@@ -45,11 +45,11 @@ export function createKeptRounds({ shelf, userId, hasUnsent }) {
     put,
     drop,
     async load() {
-      records.set(Object.fromEntries((await shelf.readAll()).map((record) => [record.round.id, record])));
+      records.set(Object.fromEntries((await recordStorage.readAll()).map((record) => [record.round.id, record])));
     },
     /** Stores an old round that was only being looked at, once the golfer starts to change it. */
     async pin(roundId) {
-      if (idsNotWorthStoring().includes(roundId)) await shelf.put(roundId, records.get()[roundId]);
+      if (idsNotWorthStoring().includes(roundId)) await recordStorage.put(roundId, records.get()[roundId]);
     },
     /** The server no longer has it. Unsent scores still need its names and tees, so with those it stays, as `isGone`. */
     lose(roundId) {

@@ -17,7 +17,7 @@ const isRefusal = (error) => error.isFinal && error.code && error.status !== 401
  * A durable queue, sent in order while it is running. An entry is stored before it shows, and is removed only after
  * `deliver` has resolved, so at worst it is sent twice. `defer` says when a new entry starts to be sent.
  */
-export function createOutbox({ shelf, deliver, newId, defer = (send) => send() }) {
+export function createOutbox({ recordStorage, deliver, newId, defer = (send) => send() }) {
   const entries = createStore([]);
   let isRunning = false;
   let sending = null;
@@ -25,7 +25,7 @@ export function createOutbox({ shelf, deliver, newId, defer = (send) => send() }
   let retryMs = FIRST_RETRY_MS;
 
   async function update(entry) {
-    await shelf.put(entry.id, entry);
+    await recordStorage.put(entry.id, entry);
     entries.set(entries.get().map((kept) => (kept.id === entry.id ? entry : kept)));
   }
 
@@ -34,14 +34,14 @@ export function createOutbox({ shelf, deliver, newId, defer = (send) => send() }
       .get()
       .filter(isGone)
       .map((entry) => entry.id);
-    await shelf.remove(ids);
+    await recordStorage.remove(ids);
     entries.set(entries.get().filter((entry) => !ids.includes(entry.id)));
   }
 
   async function split(entry) {
     const parts = playerByPlayer(entry).map((part) => ({ ...part, id: newId() }));
-    await Promise.all(parts.map((part) => shelf.put(part.id, part)));
-    await shelf.remove([entry.id]);
+    await Promise.all(parts.map((part) => recordStorage.put(part.id, part)));
+    await recordStorage.remove([entry.id]);
     entries.set(entries.get().flatMap((kept) => (kept.id === entry.id ? parts : kept)));
   }
 
@@ -90,11 +90,11 @@ export function createOutbox({ shelf, deliver, newId, defer = (send) => send() }
     flush,
     discard,
     async load() {
-      entries.set((await shelf.readAll()).sort((a, b) => a.position - b.position));
+      entries.set((await recordStorage.readAll()).sort((a, b) => a.position - b.position));
     },
     async add(action) {
       const entry = { ...action, id: newId(), position: (entries.get().at(-1)?.position ?? 0) + 1 };
-      await shelf.put(entry.id, entry);
+      await recordStorage.put(entry.id, entry);
       entries.set([...entries.get(), entry]);
       defer(flush);
     },

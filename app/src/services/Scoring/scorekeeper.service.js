@@ -9,7 +9,7 @@ import { createStore } from '../../helpers/Common/store.helper';
 import { holeOf } from '../../helpers/Scoring/cardText.helper';
 import { playerOf } from '../../helpers/Scoring/draft.helper';
 import { withEntry, withOutbox } from '../../helpers/Scoring/outbox.helper';
-import { openShelf } from '../Common/recordStorage.service';
+import { openRecordStorage } from '../Common/recordStorage.service';
 import { createKeptRounds } from './keptRounds.service';
 import { deliverEntry, fetchRound } from './outbox.api';
 import { createOutbox } from './outbox.service';
@@ -29,10 +29,10 @@ function isOneScoreOn(view, inputs) {
 export function createScorekeeper({ userId, storage, http, newId, defer, beforeChange }) {
   const isLoaded = createStore(false);
   const delivered = createStore(null);
-  const outbox = createOutbox({ shelf: openShelf(storage, 'outbox', userId), deliver, newId, defer });
+  const outbox = createOutbox({ recordStorage: openRecordStorage(storage, 'outbox', userId), deliver, newId, defer });
   const entriesOf = (roundId) => outbox.entries.get().filter((entry) => entry.roundId === roundId);
   const hasUnsent = (roundId) => entriesOf(roundId).length > 0;
-  const kept = createKeptRounds({ shelf: openShelf(storage, 'round', userId), userId, hasUnsent });
+  const kept = createKeptRounds({ recordStorage: openRecordStorage(storage, 'round', userId), userId, hasUnsent });
   const loading = Promise.all([outbox.load(), kept.load()]).then(() => isLoaded.set(true));
 
   function rescored(last, entry) {

@@ -1,14 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createStore } from '../../helpers/Common/store.helper';
-import { openShelf } from '../Common/recordStorage.service';
+import { openRecordStorage } from '../Common/recordStorage.service';
 
 /**
- * What is pencilled in on one account's rounds, by round id: the hole and card in view, whether hole entry is open,
+ * Where scoring stands in one account's rounds, by round id: the hole and card in view, whether hole entry is open,
  * and `drafts`, the scores tapped and not yet saved. Each tap is stored, so that closing the app loses none.
  */
-function createPencil(shelf) {
+function createScoringState(recordStorage) {
   const notes = createStore(null);
-  const loading = shelf.readAll().then((all) => notes.set(Object.fromEntries(all.map((note) => [note.roundId, note]))));
+  const loading = recordStorage
+    .readAll()
+    .then((all) => notes.set(Object.fromEntries(all.map((note) => [note.roundId, note]))));
 
   return {
     notes,
@@ -16,18 +18,21 @@ function createPencil(shelf) {
     write(roundId, changes) {
       const note = { roundId, drafts: [], ...notes.get()[roundId], ...changes };
       notes.set({ ...notes.get(), [roundId]: note });
-      return shelf.put(roundId, note);
+      return recordStorage.put(roundId, note);
     },
     erase(roundIds) {
       notes.set(Object.fromEntries(Object.entries(notes.get()).filter(([id]) => !roundIds.includes(id))));
-      return shelf.remove(roundIds);
+      return recordStorage.remove(roundIds);
     },
   };
 }
 
-const pencils = new Map();
+// Phones already hold rows under this name.
+const STORAGE_KIND = 'pencil';
+const scoringStates = new Map();
 
-export function pencilFor(userId) {
-  if (!pencils.has(userId)) pencils.set(userId, createPencil(openShelf(AsyncStorage, 'pencil', userId)));
-  return pencils.get(userId);
+export function scoringStateFor(userId) {
+  if (!scoringStates.has(userId))
+    scoringStates.set(userId, createScoringState(openRecordStorage(AsyncStorage, STORAGE_KIND, userId)));
+  return scoringStates.get(userId);
 }

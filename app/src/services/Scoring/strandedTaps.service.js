@@ -7,16 +7,16 @@ import { isPending, playerOf, writeOf } from '../../helpers/Scoring/draft.helper
  * player from whom the marker is being parted would have no Save button left, so they are saved now, to the old
  * flight. The server takes them to where that player is.
  */
-export async function saveStrandedTaps({ keeper, pencil, userId }, card, round) {
-  await pencil.loading;
-  const drafts = () => pencil.notes.get()[card.id]?.drafts ?? [];
+export async function saveStrandedTaps({ keeper, scoringState, userId }, card, round) {
+  await scoringState.loading;
+  const drafts = () => scoringState.notes.get()[card.id]?.drafts ?? [];
   const stays = ({ playerId }) => round && takesPart(round, userId) && playerOf(round, playerId);
   const stranded = drafts().filter((draft) => !stays(draft) && !draft.isUndone && isPending(draft, card));
   if (!card.tournamentId || stranded.length === 0) return;
 
   const save = (draft) => keeper.act(card.id, { type: 'score', number: draft.number, scores: [writeOf(draft, card)] });
   const refusal = (await Promise.allSettled(stranded.map(save))).find(({ reason }) => reason)?.reason;
-  await pencil.write(card.id, { drafts: drafts().filter((draft) => !stranded.includes(draft)) });
+  await scoringState.write(card.id, { drafts: drafts().filter((draft) => !stranded.includes(draft)) });
   showToast(
     `The flight has changed. ${refusal ? `A score was not saved: ${refusal.message}` : 'What you had tapped is saved.'}`,
   );

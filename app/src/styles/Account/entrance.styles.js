@@ -18,6 +18,6 @@ export default StyleSheet.create({
   promptButtons: { marginTop: space.lg },
   orRule: { flex: 1, height: 1, backgroundColor: colors.layerMid },
   forgotten: { alignSelf: 'flex-end', marginVertical: -space.md, paddingHorizontal: 0 },
-  nameCard: { alignItems: 'center', paddingTop: space.sm },
+  namePanel: { alignItems: 'center', paddingTop: space.sm },
   photoButtons: { justifyContent: 'center' },
 });

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { colors, radius, space } from '../../theme';
 
 const centred = { alignItems: 'center', justifyContent: 'center' };
-const tile = { borderRadius: radius.control, borderWidth: 1, borderColor: colors.rule, backgroundColor: colors.card };
+const tile = { borderRadius: radius.control, borderWidth: 1, borderColor: colors.rule, backgroundColor: colors.panel };
 const dot = { width: 8, height: 8, borderRadius: radius.pill };
 
 export default StyleSheet.create({
@@ -21,7 +21,7 @@ export default StyleSheet.create({
 
   searchList: { flexGrow: 1, padding: space.lg, paddingTop: space.xs, gap: space.md },
   // Its own ground, or contrast checkers take the emblem's clipped hills for it.
-  prices: { flexShrink: 1, backgroundColor: colors.card },
+  prices: { flexShrink: 1, backgroundColor: colors.panel },
   offer: { padding: space.md, gap: space.md },
 
   slotCell: { padding: space.xs },

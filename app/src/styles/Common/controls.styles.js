@@ -42,7 +42,7 @@ export default StyleSheet.create({
     borderRadius: radius.pill,
     borderWidth: 1,
     borderColor: colors.rule,
-    backgroundColor: colors.card,
+    backgroundColor: colors.panel,
   },
   chosenChip: { backgroundColor: colors.charcoal, borderColor: colors.charcoal },
   chips: { flexDirection: 'row', columnGap: space.sm },
@@ -52,7 +52,7 @@ export default StyleSheet.create({
   segments: { flexDirection: 'row', borderRadius: radius.control, backgroundColor: colors.hairline },
   segmentTarget: { flexGrow: 1, flexShrink: 1, minHeight: size.touch, padding: 3 },
   segment: { ...centred, flexGrow: 1, paddingHorizontal: space.sm, borderRadius: radius.control - 3 },
-  chosenSegment: { ...shadow.raised, backgroundColor: colors.card },
+  chosenSegment: { ...shadow.raised, backgroundColor: colors.panel },
 
   stepperValue: { minWidth: 40 },
   switchLabel: { flex: 1, minHeight: size.touch, justifyContent: 'center' },

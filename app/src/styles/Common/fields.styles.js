@@ -13,7 +13,7 @@ export default StyleSheet.create({
     borderRadius: radius.control,
     borderWidth: 1,
     borderColor: colors.edge,
-    backgroundColor: colors.card,
+    backgroundColor: colors.panel,
   },
   darkBox: { borderColor: colors.onDarkThird, backgroundColor: colors.layerLow },
   focused: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },

@@ -8,7 +8,7 @@ export default StyleSheet.create({
     flexShrink: 1,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
-    backgroundColor: colors.card,
+    backgroundColor: colors.panel,
     overflow: 'hidden',
   },
   tallSheet: { flex: 1 },

@@ -6,11 +6,11 @@ export default StyleSheet.create({
   dark: { backgroundColor: colors.charcoal, borderColor: colors.charcoal },
   content: { flexGrow: 1, padding: space.lg, paddingBottom: space.xl, gap: space.md },
   pinned: { paddingHorizontal: space.lg, paddingVertical: space.sm, gap: space.sm },
-  footer: { backgroundColor: colors.card, borderTopWidth: 1, borderColor: colors.hairline },
+  footer: { backgroundColor: colors.panel, borderTopWidth: 1, borderColor: colors.hairline },
   tabFooter: { backgroundColor: colors.page, borderTopWidth: 0 },
   footerContent: { paddingHorizontal: space.lg, paddingVertical: space.md, gap: space.sm },
 
-  header: { backgroundColor: colors.card, borderBottomWidth: 1, borderColor: colors.hairline },
+  header: { backgroundColor: colors.panel, borderBottomWidth: 1, borderColor: colors.hairline },
   headerRow: { minHeight: size.control, paddingHorizontal: space.xs },
   headerSide: { flexGrow: 1, flexShrink: 0, minWidth: size.touch, flexDirection: 'row' },
   headerEnd: { justifyContent: 'flex-end' },

@@ -2,18 +2,18 @@ import { StyleSheet } from 'react-native';
 import { colors, radius, shadow, size, space } from '../../theme';
 
 export default StyleSheet.create({
-  card: {
-    ...shadow.card,
+  panel: {
+    ...shadow.panel,
     padding: space.lg,
     gap: space.sm,
-    borderRadius: radius.card,
+    borderRadius: radius.panel,
     borderWidth: 1,
     borderColor: colors.hairline,
-    backgroundColor: colors.card,
+    backgroundColor: colors.panel,
   },
-  flushCard: { padding: 0, gap: 0, overflow: 'hidden' },
-  darkCard: { backgroundColor: colors.charcoal, borderColor: colors.charcoal },
-  chosenCard: { borderColor: colors.ink, boxShadow: `0 0 0 1px ${colors.ink}` },
+  flushPanel: { padding: 0, gap: 0, overflow: 'hidden' },
+  darkPanel: { backgroundColor: colors.charcoal, borderColor: colors.charcoal },
+  chosenPanel: { borderColor: colors.ink, boxShadow: `0 0 0 1px ${colors.ink}` },
   section: { gap: space.sm, marginTop: space.md },
   sectionAction: {
     minHeight: size.touch,

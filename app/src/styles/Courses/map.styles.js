@@ -7,7 +7,7 @@ export default StyleSheet.create({
     flex: 1,
     marginHorizontal: space.lg,
     marginBottom: space.sm,
-    borderRadius: radius.card,
+    borderRadius: radius.panel,
     borderWidth: 1,
     borderColor: colors.rule,
     overflow: 'hidden',
@@ -18,7 +18,7 @@ export default StyleSheet.create({
     left: space.sm,
     right: space.sm,
     bottom: space.sm,
-    borderRadius: radius.card,
+    borderRadius: radius.panel,
   },
   locate: {
     position: 'absolute',
@@ -26,7 +26,7 @@ export default StyleSheet.create({
     right: space.sm,
     borderWidth: 1,
     borderColor: colors.rule,
-    backgroundColor: colors.card,
+    backgroundColor: colors.panel,
   },
   pinTarget: { width: size.touch, height: size.touch, alignItems: 'center', justifyContent: 'center' },
   pin: {
@@ -34,7 +34,7 @@ export default StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.pill,
     borderWidth: 2,
-    borderColor: colors.card,
+    borderColor: colors.panel,
     backgroundColor: colors.charcoal,
   },
   golfer: {

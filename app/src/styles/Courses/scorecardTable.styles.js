@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { colors, radius, space } from '../../theme';
 
 export default StyleSheet.create({
-  card: { flexDirection: 'row', borderColor: colors.rule },
+  table: { flexDirection: 'row', borderColor: colors.rule },
   column: { flex: 1 },
   ruled: { borderLeftWidth: 1, borderColor: colors.rule },
   chosenColumn: { backgroundColor: colors.accentTint },

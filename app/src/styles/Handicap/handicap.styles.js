@@ -4,8 +4,8 @@ import { colors, fonts, radius, space } from '../../theme';
 export const CHART_HEIGHT = 180;
 
 export const chartTheme = {
-  background: colors.card,
-  plotBackground: colors.card,
+  background: colors.panel,
+  plotBackground: colors.panel,
   grid: colors.hairline,
   axis: colors.rule,
   text: colors.ink,

@@ -14,7 +14,7 @@ export default StyleSheet.create({
   poster: { gap: space.lg, padding: space.lg, backgroundColor: colors.charcoal },
   // The browser's capture would paint the card's shadow over its face.
   posterGrid: { boxShadow: 'none' },
-  posterFrame: { borderRadius: radius.card, overflow: 'hidden' },
+  posterFrame: { borderRadius: radius.panel, overflow: 'hidden' },
 
   tableRow: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: 2 },
   tableHead: { minHeight: 28, backgroundColor: colors.charcoal },

@@ -8,7 +8,7 @@ export default StyleSheet.create({
     borderRadius: radius.badge,
     borderWidth: 1,
     borderColor: colors.edge,
-    backgroundColor: colors.card,
+    backgroundColor: colors.panel,
   },
   totalBox: { borderColor: colors.well, backgroundColor: colors.well },
   corners: { position: 'absolute', top: 1, left: space.xs, right: space.xs, pointerEvents: 'none' },

@@ -4,7 +4,7 @@ import { colors, radius, size, space } from '../../theme';
 export const ROW_HEIGHT = 52;
 
 export default StyleSheet.create({
-  list: { backgroundColor: colors.card },
+  list: { backgroundColor: colors.panel },
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -24,6 +24,6 @@ export default StyleSheet.create({
   code: { letterSpacing: 4 },
   flightStart: { minHeight: size.control, paddingLeft: space.lg, paddingRight: space.xs },
   place: { minWidth: 32 },
-  posterFrame: { borderRadius: radius.card, overflow: 'hidden' },
+  posterFrame: { borderRadius: radius.panel, overflow: 'hidden' },
   poster: { padding: space.xl, gap: space.lg, backgroundColor: colors.charcoal },
 });

@@ -4,14 +4,13 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Platform } from 'react-native';
-import { DateField, TimeField } from '../../../src/components/Common/Form';
-import FormSheet from '../../../src/components/Common/Form/FormSheet';
-import LookProvider from '../../../src/providers/ThemeProvider';
+import { DateField, FormSheet, TimeField } from '../../../src/components/Common/Form';
+import ThemeProvider from '../../../src/providers/ThemeProvider';
 
 const Surroundings = ({ children }) => (
-  <LookProvider>
+  <ThemeProvider>
     <NavigationContainer>{children}</NavigationContainer>
-  </LookProvider>
+  </ThemeProvider>
 );
 
 function Asked({ as: Control, initial }) {

@@ -104,7 +104,7 @@ test('acceptance checks 5 and 6: a par 3 has no fairway, and a refused score is 
   await serverHas(round, [[3]]);
 });
 
-test('a score pencilled with its fairway is saved after the hole is corrected to a par 3', async () => {
+test('a score tapped with its fairway is saved after the hole is corrected to a par 3', async () => {
   const { ana, round } = await alone();
   await renderApp({ golfer: ana, path: round.path });
   await choose('Ana, strokes 4');

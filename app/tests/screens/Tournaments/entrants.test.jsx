@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { holesFrom, SAMPLE_COURSE_ID } from '../../../../e2e/support/cards';
-import { KEPT_ROUND_KEYS } from '../../../src/constants/outbox.constants';
+import { KEPT_ROUND_KEYS } from '../../../src/hooks/Scoring/useKeptRounds';
 import { latestInboxQuery } from '../../../src/services/Account/inbox.api';
 import { queryClient } from '../../../src/services/Common/cache.service';
 import { answerDialog, fillIn, makeGolfer, press, renderApp, setAirplaneMode } from '../../support/app';

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
-import { COURSE_KEYS } from '../../../src/constants/courses.constants';
 import { handCacheTo, keepForFirstTee, queryClient, restoreCache } from '../../../src/services/Common/cache.service';
+import { COURSE_KEYS } from '../../../src/services/Courses/courses.api';
 
 const stored = async () => (await AsyncStorage.getItem('browsing-cache')) ?? '';
 const untilStored = (text) => waitFor(async () => expect(await stored()).toContain(text));

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import timeZoneAt from '@photostructure/tz-lookup';
 import { OPENSTREETMAP_CREDIT } from '../credits.js';
-import { holeCountOf, listedCard } from './listedScorecard.js';
+import { holeCountOf, listedScorecard } from './listedScorecard.js';
 import { areSiblings, isSameCourse, plainName, tellingWords } from './sameCourse.js';
 
 export const DETAILS =
@@ -26,7 +26,7 @@ function lacking({ name, lat, country }) {
 
 /**
  * The listed courses in memory, while files are laid over them. A course is `{ id, details, credits, sources, card }`,
- * where `card` is the holes of the directory's own tee, and `hasOwnCard` says that an editor's tees have replaced it.
+ * where `scorecard` is the holes of the directory's own tee, and `hasOwnScorecard` says that an editor's tees have replaced it.
  */
 export class Directory {
   #sources = new Map();
@@ -98,8 +98,8 @@ export class Directory {
     }
     if (credit && !course.credits.includes(credit)) course.credits.push(credit);
 
-    const { holes, problem } = listedCard(facts);
-    if (holes && mayReplaceCard(course, holes)) course.card = holes;
+    const { holes, problem } = listedScorecard(facts);
+    if (holes && mayReplaceScorecard(course, holes)) course.scorecard = holes;
 
     if (!isDeepStrictEqual(source.facts, stated)) {
       if (!source.facts) course.sources.push(source);
@@ -136,9 +136,9 @@ function isEdited({ details, sources }, field) {
   return details[field] === undefined ? stated.length > 0 : !stated.includes(details[field]);
 }
 
-function mayReplaceCard({ card, hasOwnCard, sources }, holes) {
-  if (hasOwnCard) return false;
-  if (!card) return true;
-  const losesIndexes = card[0].strokeIndex && !holes[0].strokeIndex;
-  return !losesIndexes && sources.some(({ facts }) => isDeepStrictEqual(listedCard(facts).holes, card));
+function mayReplaceScorecard({ scorecard, hasOwnScorecard, sources }, holes) {
+  if (hasOwnScorecard) return false;
+  if (!scorecard) return true;
+  const losesIndexes = scorecard[0].strokeIndex && !holes[0].strokeIndex;
+  return !losesIndexes && sources.some(({ facts }) => isDeepStrictEqual(listedScorecard(facts).holes, scorecard));
 }

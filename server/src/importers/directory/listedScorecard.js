@@ -19,8 +19,8 @@ function strokeIndexProblem(indexes) {
     return `Its stroke indexes are left out: hole ${at + 1} has ${indexes[at] ?? 'none'}${indexes[at] >= 1 && indexes[at] <= 18 ? ' again' : ''}.`;
 }
 
-/** The card that a listing's figures make: `holes` when every par is there, and a `problem` for what is left out. */
-export function listedCard(facts) {
+/** The scorecard that a listing's figures make: `holes` when every par is there, and a `problem` for what is left out. */
+export function listedScorecard(facts) {
   const pars = facts.pars.slice(0, holeCountOf(facts) ?? 9);
   if (!pars.every(isGiven)) return {};
   const badAt = pars.findIndex((par) => par < 3 || par > 5);

@@ -24,8 +24,8 @@ function courseOf({ id, credits, sources, tees, ...details }) {
     credits,
     sources,
     details: Object.fromEntries(Object.entries(details).filter(([, value]) => value !== null)),
-    hasOwnCard: tees.length > 0 && !isDirectoryTee,
-    card: isDirectoryTee
+    hasOwnScorecard: tees.length > 0 && !isDirectoryTee,
+    scorecard: isDirectoryTee
       ? tee.pars.map((par, at) => ({ number: at + 1, par, strokeIndex: tee.indexes?.[at] ?? null }))
       : undefined,
   };
@@ -69,11 +69,11 @@ async function saveBatch(tx, changes) {
   );
   await saveTeeSets(
     tx,
-    changed('card').map(({ id, card }) => ({
+    changed('scorecard').map(({ id, scorecard }) => ({
       id: directoryTeeId(id),
       courseId: id,
       name: UNNAMED_TEE,
-      holes: card,
+      holes: scorecard,
     })),
   );
   const sources = changes.flatMap(({ course }) =>
@@ -87,7 +87,7 @@ async function saveBatch(tx, changes) {
 }
 
 /**
- * Saves `[{ course, details, card }]`, where the flags say which parts changed. A course is saved whole within a batch,
+ * Saves `[{ course, details, scorecard }]`, where the flags say which parts changed. A course is saved whole within a batch,
  * and a running server answers its requests between batches.
  */
 export async function saveCourses(db, changes, progress) {

@@ -1,4 +1,4 @@
-import { flatMapAround } from '@golf-community/rules/geometry/projection';
+import { projectionAround } from '@golf-community/rules/geometry/projection';
 import { invalid } from '../../http/refusals.js';
 
 const STEP_METRES = 5;
@@ -57,7 +57,7 @@ function numberedLines(features, leftOut) {
 export function gatherHoles(features) {
   const leftOut = [];
   const lines = numberedLines(features, leftOut);
-  const { toPoint } = flatMapAround(lines[0][1][0]);
+  const { toPoint } = projectionAround(lines[0][1][0]);
   const areas = features
     .filter(({ kind }) => kind !== 'hole')
     .map((area) => ({ ...area, outline: stepsAlong(area.path.map(toPoint)) }));

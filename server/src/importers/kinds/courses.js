@@ -9,22 +9,22 @@ const COURSES_SHOWN = 10;
 
 export const read = readListings;
 
-const snapshot = ({ details, credits, card }) => ({
+const snapshot = ({ details, credits, scorecard }) => ({
   details: JSON.stringify([DETAILS.map((field) => details[field]), credits]),
-  card: JSON.stringify(card),
+  scorecard: JSON.stringify(scorecard),
 });
 
 function changesSince(before, course) {
   const now = snapshot(course);
-  return { course, details: now.details !== before.details, card: now.card !== before.card };
+  return { course, details: now.details !== before.details, scorecard: now.scorecard !== before.scorecard };
 }
 
 function describe({
   details: { name, address, town, region, postcode, country, lat, lng, timeZone, phone, website },
-  card,
+  scorecard,
 }) {
   const place = [address, town, region, postcode, country].filter(Boolean).join(', ');
-  return [name, place, `${lat} ${lng}`, timeZone, phone, website, card && `card of ${card.length} holes`]
+  return [name, place, `${lat} ${lng}`, timeZone, phone, website, scorecard && `card of ${scorecard.length} holes`]
     .filter(Boolean)
     .join(' | ');
 }
@@ -48,10 +48,10 @@ function layOver(directory, listings, firstSeen, { credit, defaults, dryRun }) {
   }
 
   const changes = [...before].filter(([, was]) => was).map(([course, was]) => changesSince(was, course));
-  const updated = changes.filter(({ details, card }) => details || card).length;
+  const updated = changes.filter(({ details, scorecard }) => details || scorecard).length;
   const courses = [...before.keys()];
   const understood = [
-    `${listings.length} rows, about ${courses.length} courses, ${courses.filter(({ card }) => card).length} with a card`,
+    `${listings.length} rows, about ${courses.length} courses, ${courses.filter(({ scorecard }) => scorecard).length} with a card`,
     ...(dryRun ? courses.slice(0, COURSES_SHOWN).map(describe) : []),
     ...(refusedPhones ? [`Phone numbers left out as placeholders or not valid: ${refusedPhones}`] : []),
   ];
@@ -83,6 +83,8 @@ export async function plan(db, files, { credit, country, dryRun, progress }) {
   const reports = files.map(({ content }) => layOver(directory, content, firstSeen, { credit, defaults, dryRun }));
   const changes = [...firstSeen]
     .map(([course, was]) => changesSince(was, course))
-    .filter(({ course, details, card }) => details || card || course.sources.some(({ isChanged }) => isChanged));
+    .filter(
+      ({ course, details, scorecard }) => details || scorecard || course.sources.some(({ isChanged }) => isChanged),
+    );
   return { reports, write: () => saveCourses(db, changes, progress) };
 }

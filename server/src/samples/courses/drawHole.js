@@ -1,4 +1,4 @@
-import { flatMapAround } from '@golf-community/rules/geometry/projection';
+import { projectionAround } from '@golf-community/rules/geometry/projection';
 
 const DRIVE_METRES = 225;
 const OUTLINE_POINTS = 20;
@@ -64,7 +64,7 @@ function sketch({ metres, par, bend, sand, water, teeSetbacks, seed }) {
 
 /** Invents a sample hole's shapes from its description. The holes run out and back, side by side. */
 export function drawHole(clubhouse, number, description) {
-  const { toPlace } = flatMapAround(clubhouse);
+  const { toPlace } = projectionAround(clubhouse);
   const outward = number % 2 ? 1 : -1;
   const place = ({ x, y }) =>
     toPlace({ x: (number - 1) * CORRIDOR_METRES + outward * x, y: outward > 0 ? y : description.metres - y });

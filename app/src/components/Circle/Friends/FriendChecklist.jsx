@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { matchesTyped } from '../../../helpers/Common/textSearch.helper';
-import useFriends from '../../../hooks/Circle/useFriends';
+import { useFriends } from '../../../hooks/Circle/useFriends';
 import { Icon, QueryState, RowGroup, SearchBox, Skeleton, Stack, Text } from '../../Common';
 import GolferRow from './GolferRow';
 

@@ -1,4 +1,4 @@
-import useFriends from '../../../hooks/Circle/useFriends';
+import { useFriends } from '../../../hooks/Circle/useFriends';
 import { Empty, PagedList, Stack } from '../../Common';
 import FriendshipRow from './FriendshipRow';
 import ListHeading from './ListHeading';

@@ -1,9 +1,40 @@
 import { View } from 'react-native';
+import { useFriendship } from '../../../hooks/Circle/useFriends';
 import styles from '../../../styles/Circle/friends.styles';
-import { Row } from '../../Common';
+import { Button, IconButton, Row } from '../../Common';
 import MoreMenu from '../Moderation/MoreMenu';
-import FriendshipButtons from './FriendshipButtons';
 import GolferRow from './GolferRow';
+
+function FriendshipButtons({ golfer }) {
+  const { ask, accept, decline, takeBack, remove, isPending } = useFriendship(golfer);
+  const button = (label, kind, onPress, spoken = `${label} ${golfer.displayName}`) => (
+    <Button compact label={label} aria-label={spoken} kind={kind} busy={isPending} onPress={onPress} />
+  );
+
+  switch (golfer.relation) {
+    case 'friend':
+      return (
+        <IconButton
+          icon="account-minus-outline"
+          tone="third"
+          label={`Remove ${golfer.displayName}`}
+          disabled={isPending}
+          onPress={remove}
+        />
+      );
+    case 'sent':
+      return <Row>{button('Cancel request', 'secondary', takeBack, `Cancel request to ${golfer.displayName}`)}</Row>;
+    case 'received':
+      return (
+        <Row>
+          {button('Accept', 'primary', accept)}
+          {button('Decline', 'secondary', decline)}
+        </Row>
+      );
+    default:
+      return button('Add', 'secondary', ask);
+  }
+}
 
 /** A request's buttons go beneath the name, which they would crowd out on a small phone. */
 export default function FriendshipRow({ golfer }) {

@@ -1,6 +1,6 @@
 import { formatHandicap } from '@golf-community/rules/common/format';
 import { countryName } from '../../../helpers/Common/countries.helper';
-import { dotted } from '../../../helpers/Courses/courseText.helper';
+import { dotted } from '../../../helpers/Common/wording.helper';
 import { Avatar, ListRow } from '../../Common';
 
 export default function GolferRow({ golfer, ...row }) {

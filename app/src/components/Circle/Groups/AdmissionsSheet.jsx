@@ -1,8 +1,7 @@
 import { View } from 'react-native';
-import { useAdmit, useTurnAway } from '../../../hooks/Circle/useGroupActions';
-import { useAdmissions } from '../../../hooks/Circle/useGroupMembers';
+import { useAdmissions, useAdmit, useTurnAway } from '../../../hooks/Circle/useGroups';
 import styles from '../../../styles/Circle/friends.styles';
-import { Button, Card, Empty, PagedList, Row, Sheet } from '../../Common';
+import { Button, Empty, PagedList, Panel, Row, Sheet } from '../../Common';
 import GolferRow from '../Friends/GolferRow';
 
 function WaitingGolfer({ groupId, golfer }) {
@@ -10,7 +9,7 @@ function WaitingGolfer({ groupId, golfer }) {
   const turnAway = useTurnAway(groupId, golfer.id);
   const hasAsked = golfer.admission === 'asked';
   return (
-    <Card flush>
+    <Panel flush>
       <GolferRow golfer={golfer} />
       <View style={styles.answers}>
         <Row wrap>
@@ -33,7 +32,7 @@ function WaitingGolfer({ groupId, golfer }) {
           />
         </Row>
       </View>
-    </Card>
+    </Panel>
   );
 }
 

@@ -1,18 +1,17 @@
 import { formatToPar } from '@golf-community/rules/common/format';
 import { BOARD_PERIODS } from '@golf-community/rules/common/groupBoard';
 import { useState } from 'react';
-import { dotted } from '../../../helpers/Courses/courseText.helper';
-import { counted } from '../../../helpers/Scoring/cardText.helper';
+import { counted, dotted } from '../../../helpers/Common/wording.helper';
 import useSession from '../../../hooks/Account/useSession';
-import useGroupBoard from '../../../hooks/Circle/useGroupBoard';
+import { useGroupBoard } from '../../../hooks/Circle/useGroups';
 import styles from '../../../styles/Circle/circle.styles';
-import { Card, ChipChoice, ListRow, PagedList, Stack, Text } from '../../Common';
+import { ChipChoice, ListRow, PagedList, Panel, Stack, Text } from '../../Common';
 
 const PERIODS = BOARD_PERIODS.map((days) => ({ value: days, label: `${days} days` }));
 
 function Standing({ row: { id, name, position, rounds, toPar, bestToPar } }) {
   return (
-    <Card flush selected={useSession().user.id === id}>
+    <Panel flush selected={useSession().user.id === id}>
       <ListRow
         accessible
         leading={
@@ -32,7 +31,7 @@ function Standing({ row: { id, name, position, rounds, toPar, bestToPar } }) {
           )
         }
       />
-    </Card>
+    </Panel>
   );
 }
 

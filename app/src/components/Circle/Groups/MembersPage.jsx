@@ -1,18 +1,73 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { ROUTES } from '../../../constants/routes.constants';
+import { counted } from '../../../helpers/Common/wording.helper';
 import { confirm } from '../../../helpers/Device/confirm.helper';
-import { counted } from '../../../helpers/Scoring/cardText.helper';
 import useSession from '../../../hooks/Account/useSession';
-import useGroupActions from '../../../hooks/Circle/useGroupActions';
-import { Button, Empty, IconButton, ListRow, Page, Row, RowGroup, Segments } from '../../Common';
+import { useGroupActions, useGroupMembers, useTurnAway } from '../../../hooks/Circle/useGroups';
+import {
+  Badge,
+  Button,
+  Empty,
+  IconButton,
+  ListRow,
+  Page,
+  PagedList,
+  Panel,
+  Row,
+  RowGroup,
+  Segments,
+} from '../../Common';
+import GolferRow from '../Friends/GolferRow';
+import MoreMenu from '../Moderation/MoreMenu';
 import PostList from '../Posts/PostList';
 import AdmissionsSheet from './AdmissionsSheet';
 import MemberStandings from './MemberStandings';
 import { GroupInvitationSheet, GroupSettingsSheet } from './OwnerSheets';
-import Roster from './Roster';
 
 const VIEWS = ['Posts', 'Leaderboard', 'Members'].map((label) => ({ value: label, label }));
 const SHEETS = { settings: GroupSettingsSheet, invite: GroupInvitationSheet, admissions: AdmissionsSheet };
+
+function RemoveButton({ group, golfer }) {
+  const removal = useTurnAway(group.id, golfer.id);
+  const question = {
+    title: `Remove ${golfer.displayName}?`,
+    message: 'They can come back only if you approve. Their posts stay until you delete them.',
+    confirmLabel: 'Remove',
+    destructive: true,
+  };
+  return (
+    <IconButton
+      icon="account-minus-outline"
+      tone="third"
+      label={`Remove ${golfer.displayName}`}
+      disabled={removal.isPending}
+      onPress={async () => (await confirm(question)) && removal.mutate()}
+    />
+  );
+}
+
+function Roster({ group, canRemove, header }) {
+  const members = useGroupMembers(group.id);
+  const row = (golfer) => (
+    <Panel flush>
+      <GolferRow
+        golfer={golfer}
+        trailing={
+          <Row gap="none">
+            {golfer.id === group.ownerId ? (
+              <Badge label="Owner" tint="accent" />
+            ) : (
+              canRemove && <RemoveButton group={group} golfer={golfer} />
+            )}
+            <MoreMenu kind="profile" author={golfer} />
+          </Row>
+        }
+      />
+    </Panel>
+  );
+  return <PagedList query={members} header={header} renderItem={row} />;
+}
 
 function whatLeavingDoes({ memberCount, ownerId }, userId) {
   if (memberCount === 1) return 'If nobody else is left, the group closes and its posts are deleted.';
@@ -37,7 +92,7 @@ export default function MembersPage({ group, ...page }) {
     }
   }
 
-  const compose = () => navigation.navigate('Compose', { groupId: group.id });
+  const compose = () => navigation.navigate(ROUTES.COMPOSE, { groupId: group.id });
   const footers = {
     Posts: <Button icon="pencil-outline" label="Post to the group" onPress={compose} />,
     Members: isOwner && (

@@ -1,10 +1,10 @@
 import { groupSettingsSchema } from '@golf-community/rules/schemas/circle';
 import { useState } from 'react';
 import { showToast } from '../../../helpers/Common/toast.helper';
-import { counted } from '../../../helpers/Scoring/cardText.helper';
-import { useAdmit, useChangeGroup } from '../../../hooks/Circle/useGroupActions';
+import { counted } from '../../../helpers/Common/wording.helper';
+import { useAdmit, useChangeGroup } from '../../../hooks/Circle/useGroups';
 import { confirmDiscard } from '../../../hooks/Common/useDiscardWarning';
-import useSchemaForm from '../../../hooks/Common/useSchemaForm';
+import { useSchemaForm } from '../../../hooks/Common/useSchemaForm';
 import { Button, Sheet } from '../../Common';
 import FriendChecklist from '../Friends/FriendChecklist';
 import GroupFields from './GroupFields';

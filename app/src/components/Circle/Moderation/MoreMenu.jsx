@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { ROUTES } from '../../../constants/routes.constants';
 import useSession from '../../../hooks/Account/useSession';
 import styles from '../../../styles/Circle/circle.styles';
 import { IconButton } from '../../Common';
@@ -18,7 +19,7 @@ export default function MoreMenu({ kind, author, id = author.id, onBlocked }) {
         icon="dots-horizontal"
         label={`More about ${author.displayName}'s ${kind}`}
         tone="third"
-        onPress={() => (user ? setOpen(true) : navigation.navigate('SignIn'))}
+        onPress={() => (user ? setOpen(true) : navigation.navigate(ROUTES.SIGN_IN))}
         style={styles.bylineAction}
       />
       {isOpen && <MoreSheet kind={kind} id={id} author={author} onBlocked={onBlocked} onClose={() => setOpen(false)} />}

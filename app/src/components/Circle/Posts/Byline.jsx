@@ -1,5 +1,5 @@
 import { formatAgo } from '../../../helpers/Common/calendar.helper';
-import { dotted } from '../../../helpers/Courses/courseText.helper';
+import { dotted } from '../../../helpers/Common/wording.helper';
 import { Avatar, Row, Stack, Text } from '../../Common';
 
 export default function Byline({ entry: { author, createdAt, groupName }, avatarSize = 32, children }) {

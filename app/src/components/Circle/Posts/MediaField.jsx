@@ -24,7 +24,7 @@ function Previews({ photos, onRemove }) {
 /** `value` is files from `pickMedia`: up to four photos, or one video. */
 export default function MediaField({ value: files, onChange }) {
   const hasVideo = files[0]?.kind === 'video';
-  const room = hasVideo ? 0 : MAX_IMAGES - files.length;
+  const imagesLeft = hasVideo ? 0 : MAX_IMAGES - files.length;
   const add = async (kind, limit) => onChange([...files, ...(await pickMedia(kind, limit))]);
   const remove = (file) => onChange(files.filter((other) => other !== file));
 
@@ -41,14 +41,14 @@ export default function MediaField({ value: files, onChange }) {
       )}
       {!hasVideo && files.length > 0 && <Previews photos={files} onRemove={remove} />}
       <Row>
-        {room > 0 && (
+        {imagesLeft > 0 && (
           <Button
             fill
             compact
             kind="secondary"
             icon="image-outline"
             label="Add photos"
-            onPress={() => add('image', room)}
+            onPress={() => add('image', imagesLeft)}
           />
         )}
         {files.length === 0 && (

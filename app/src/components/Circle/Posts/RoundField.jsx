@@ -1,7 +1,7 @@
 import { formatDay } from '../../../helpers/Common/calendar.helper';
-import { dotted } from '../../../helpers/Courses/courseText.helper';
+import { dotted } from '../../../helpers/Common/wording.helper';
 import { totalText } from '../../../helpers/Scoring/cardText.helper';
-import useRoundHistory from '../../../hooks/Rounds/useRoundHistory';
+import { useRoundHistory } from '../../../hooks/Rounds/useRounds';
 import { Empty, OptionRow, PagedList, Sheet } from '../../Common';
 import { ChoiceField } from '../../Common/Form';
 

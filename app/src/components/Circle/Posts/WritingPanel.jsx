@@ -1,7 +1,7 @@
 import useSession from '../../../hooks/Account/useSession';
 import useDeletion from '../../../hooks/Circle/useDeletion';
 import styles from '../../../styles/Circle/circle.styles';
-import { Card, IconButton, Text } from '../../Common';
+import { IconButton, Panel, Text } from '../../Common';
 import MoreMenu from '../Moderation/MoreMenu';
 import Byline from './Byline';
 
@@ -19,10 +19,10 @@ function DeleteButton({ kind, id, author, onDeleted }) {
 }
 
 /** A `post`, `comment`, `thread` or `reply`. `onGone` runs when the reader deletes it or blocks its author. */
-export default function EntryCard({ kind, entry, onGone, children = <Text tone="second">{entry.text}</Text> }) {
+export default function WritingPanel({ kind, entry, onGone, children = <Text tone="second">{entry.text}</Text> }) {
   const isMine = useSession().user?.id === entry.authorId;
   return (
-    <Card role="article">
+    <Panel role="article">
       <Byline entry={entry} avatarSize={kind === 'post' ? 40 : 32}>
         {!isMine && entry.canDelete && (
           <DeleteButton kind={kind} id={entry.id} author={entry.author} onDeleted={onGone} />
@@ -34,6 +34,6 @@ export default function EntryCard({ kind, entry, onGone, children = <Text tone="
         )}
       </Byline>
       {children}
-    </Card>
+    </Panel>
   );
 }

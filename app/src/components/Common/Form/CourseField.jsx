@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import useCourse from '../../../hooks/Courses/useCourse';
+import { useCourse } from '../../../hooks/Courses/useCourse';
 import { Button } from '../index';
 import ChoiceField from './ChoiceField';
 import CoursePickerSheet from './CoursePickerSheet';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { placeOf } from '../../../helpers/Courses/courseText.helper';
 import useDebounced from '../../../hooks/Common/useDebounced';
-import useCourseSearch from '../../../hooks/Courses/useCourseSearch';
+import { useCourseSearch } from '../../../hooks/Courses/useDirectory';
 import FoundCourses from '../../Courses/Directory/FoundCourses';
 import { Empty, ListRow, SampleBadge, SearchBox, Sheet } from '../index';
 

@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { confirmDiscard } from '../../../hooks/Common/useDiscardWarning';
-import useFormSave from '../../../hooks/Common/useFormSave';
+import { useFormSave } from '../../../hooks/Common/useSchemaForm';
 import { Button, Sheet } from '../index';
 
 /** A form in a sheet, which closes once `onSave(values)` has resolved and asks before dropping what was typed. */

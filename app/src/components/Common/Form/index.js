@@ -5,6 +5,7 @@ export { default as CoursePickerSheet } from './CoursePickerSheet';
 export { default as DateField } from './DateField';
 export { default as Field } from './Field';
 export { default as FormField } from './FormField';
+export { default as FormSheet } from './FormSheet';
 export { default as PickerField } from './PickerField';
 export { default as TextField } from './TextField';
 export { default as TimeField } from './TimeField';

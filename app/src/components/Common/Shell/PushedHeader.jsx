@@ -1,11 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
+import { useEffect } from 'react';
+import { BackHandler, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import useHardwareBack from '../../../hooks/Common/useHardwareBack';
 import layout from '../../../styles/Common/layout.styles';
 import styles from '../../../styles/Common/page.styles';
 import IconButton from '../IconButton';
 import Text from '../Text';
+
+/** Has Android's back button call `onBack`, where one is given, instead of leaving the screen. */
+function useHardwareBack(onBack) {
+  const navigation = useNavigation();
+
+  useEffect(() => {
+    if (!onBack || Platform.OS !== 'android') return;
+    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+      if (!navigation.isFocused()) return false;
+      onBack();
+      return true;
+    });
+    return () => listener.remove();
+  }, [navigation, onBack]);
+}
 
 export default function PushedHeader({ title, subtitle, action, closes, onBack, dark, wide }) {
   const navigation = useNavigation();

@@ -2,7 +2,7 @@ import { useSyncExternalStore } from 'react';
 import { Modal, View } from 'react-native';
 import { questionStore } from '../../../helpers/Common/question.helper';
 import styles from '../../../styles/Common/overlays.styles';
-import { Button, Card, Stack, Text } from '../index';
+import { Button, Panel, Stack, Text } from '../index';
 
 /** Draws `confirm` in the web build, where `Alert` does nothing. */
 export default function QuestionDialog() {
@@ -14,7 +14,7 @@ export default function QuestionDialog() {
     <Modal transparent aria-label={title} onRequestClose={() => answer(false)}>
       <View style={styles.dialogDock}>
         <View style={styles.scrim} />
-        <Card style={styles.dialog}>
+        <Panel style={styles.dialog}>
           <Text role="heading" variant="subheading">
             {title}
           </Text>
@@ -24,7 +24,7 @@ export default function QuestionDialog() {
             {otherLabel ? <Button kind="secondary" label={otherLabel} onPress={() => answer(otherLabel)} /> : null}
             <Button kind={destructive ? 'danger' : 'primary'} label={confirmLabel} onPress={() => answer(true)} />
           </Stack>
-        </Card>
+        </Panel>
       </View>
     </Modal>
   );

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { Image } from 'react-native';
 import mark from '../../../../assets/mark.png';
+import { ROUTES } from '../../../constants/routes.constants';
 import useSession from '../../../hooks/Account/useSession';
 import styles from '../../../styles/Account/entrance.styles';
-import { Button, Card, ListRow, RowGroup, Stack, Text } from '../index';
+import { Button, ListRow, Panel, RowGroup, Stack, Text } from '../index';
 
 const PERKS = [
   { icon: 'cloud-check-outline', title: 'Score with no signal', subtitle: 'Alone, four-ball, group or tournament' },
@@ -15,11 +16,11 @@ const PERKS = [
 export default function SignInPrompt({ reason = 'to continue' }) {
   const navigation = useNavigation();
   const { needsProfile } = useSession();
-  const open = (params) => () => navigation.navigate('SignIn', params);
+  const open = (params) => () => navigation.navigate(ROUTES.SIGN_IN, params);
 
   return (
     <>
-      <Card dark style={styles.prompt}>
+      <Panel dark style={styles.prompt}>
         <Image aria-hidden source={mark} style={styles.promptMark} />
         <Text role="heading" aria-level={2} variant="title" tone="onDark">
           {`${needsProfile ? 'Finish your profile' : 'Sign in'} ${reason}`}
@@ -28,7 +29,7 @@ export default function SignInPrompt({ reason = 'to continue' }) {
           <Button kind="sky" label={needsProfile ? 'Continue' : 'Sign in to your account'} onPress={open()} />
           {!needsProfile && <Button kind="onDark" label="Create an account" onPress={open({ mode: 'create' })} />}
         </Stack>
-      </Card>
+      </Panel>
       <RowGroup>
         {PERKS.map((perk) => (
           <ListRow key={perk.title} {...perk} />

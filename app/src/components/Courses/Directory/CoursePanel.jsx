@@ -1,23 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
-import { dotted, formatJourney, placeOf } from '../../../helpers/Courses/courseText.helper';
+import { ROUTES } from '../../../constants/routes.constants';
+import { dotted } from '../../../helpers/Common/wording.helper';
+import { formatJourney, placeOf } from '../../../helpers/Courses/courseText.helper';
 import useLengthUnit from '../../../hooks/Courses/useLengthUnit';
 import styles from '../../../styles/Courses/directory.styles';
-import { Badge, Card, Row, SampleBadge, Stack, Text } from '../../Common';
+import { Badge, Panel, Row, SampleBadge, Stack, Text } from '../../Common';
 import CourseEmblem from '../CourseEmblem';
 import AverageRating from '../Reviews/AverageRating';
 
-export default function CourseCard({ course, onOpen }) {
+export default function CoursePanel({ course, onOpen }) {
   const navigation = useNavigation();
   const [unit] = useLengthUnit();
   const facts = dotted([course.holes && `${course.holes} holes`, course.par && `Par ${course.par}`]);
 
   function open() {
     onOpen?.();
-    navigation.navigate('Course', { courseId: course.id });
+    navigation.navigate(ROUTES.COURSE, { courseId: course.id });
   }
 
   return (
-    <Card onPress={open} style={styles.course}>
+    <Panel onPress={open} style={styles.course}>
       <CourseEmblem courseId={course.id} />
       <Stack gap="none" fill>
         <Text variant="strong" numberOfLines={2}>
@@ -45,6 +47,6 @@ export default function CourseCard({ course, onOpen }) {
           {course.sample && <SampleBadge />}
         </Row>
       </Stack>
-    </Card>
+    </Panel>
   );
 }

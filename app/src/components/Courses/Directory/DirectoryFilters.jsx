@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { countryName } from '../../../helpers/Common/countries.helper';
-import useCourseCountries from '../../../hooks/Courses/useCourseCountries';
+import { useCourseCountries } from '../../../hooks/Courses/useDirectory';
 import { Chip, ChipChoice, ChipRow, PickerSheet } from '../../Common';
 
 const EVERYWHERE = { value: null, label: 'All countries' };

@@ -1,13 +1,53 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { ROUTES } from '../../../constants/routes.constants';
+import { countryName } from '../../../helpers/Common/countries.helper';
+import { useOwnCourses } from '../../../hooks/Courses/useOwnCourses';
 import styles from '../../../styles/Courses/directory.styles';
-import { Button, Stack } from '../../Common';
+import { Button, Empty, ListRow, RowGroup, Sheet, Stack } from '../../Common';
 import LocationNotice from '../LocationNotice';
-import CourseCard from './CoursePanel';
+import CoursePanel from './CoursePanel';
 import FoundCourses from './FoundCourses';
-import NothingFound from './NothingFound';
-import OwnCoursesLink from './OwnCoursesLink';
 
 const ONE_SCREENFUL = 6;
+
+function NothingFound({ directory: { country, setCountry, filters } }) {
+  const navigation = useNavigation();
+  return (
+    <Empty
+      icon="magnify"
+      title={country ? `No courses found in ${countryName(country)}` : 'No courses found'}
+      message="Try the town, or fewer words. If the course is missing, add it and play today."
+      action={{ label: 'Add a course', onPress: () => navigation.navigate(ROUTES.ADD_COURSE, { name: filters.q }) }}
+    >
+      {country && <Button kind="quiet" label="Search all countries" onPress={() => setCountry(null)} />}
+    </Empty>
+  );
+}
+
+function OwnCoursesLink() {
+  const courses = useOwnCourses();
+  const [open, setOpen] = useState(false);
+  const close = () => setOpen(false);
+  if (courses.length === 0) return null;
+  return (
+    <>
+      <RowGroup>
+        <ListRow
+          icon="account-edit-outline"
+          title="Courses you added"
+          value={courses.length}
+          onPress={() => setOpen(true)}
+        />
+      </RowGroup>
+      <Sheet open={open} title="Courses you added" onClose={close}>
+        {courses.map((course) => (
+          <CoursePanel key={course.id} course={course} onOpen={close} />
+        ))}
+      </Sheet>
+    </>
+  );
+}
 
 function MissingCourse({ name }) {
   const navigation = useNavigation();
@@ -16,7 +56,7 @@ function MissingCourse({ name }) {
       kind="quiet"
       icon="plus"
       label="Add a missing course"
-      onPress={() => navigation.navigate('AddCourse', { name })}
+      onPress={() => navigation.navigate(ROUTES.ADD_COURSE, { name })}
     />
   );
 }
@@ -37,7 +77,7 @@ export default function DirectoryList({ directory }) {
       filters={filters}
       header={header}
       initialNumToRender={ONE_SCREENFUL}
-      renderItem={(course) => <CourseCard course={course} />}
+      renderItem={(course) => <CoursePanel course={course} />}
       whenEmpty={<NothingFound directory={directory} />}
       footer={<MissingCourse name={filters.q} />}
       keyboardDismissMode="on-drag"

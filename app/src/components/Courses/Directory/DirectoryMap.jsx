@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 import useCourseMap from '../../../hooks/Courses/useCourseMap';
-import useCourseSearch from '../../../hooks/Courses/useCourseSearch';
+import { useCourseSearch } from '../../../hooks/Courses/useDirectory';
 import styles from '../../../styles/Courses/map.styles';
 import { Button, IconButton, Notice, PagedList, QueryState, Sheet } from '../../Common';
 import LocationNotice from '../LocationNotice';
-import CourseCard from './CoursePanel';
+import CoursePanel from './CoursePanel';
 import DirectoryList from './DirectoryList';
 import TiledMap from './TiledMap';
 
@@ -14,7 +14,7 @@ function CoursesAround({ marker: { lat, lng }, filters, onClose }) {
     <Sheet title="Courses around here" scroll={false} onClose={onClose}>
       <PagedList
         query={courses}
-        renderItem={(course) => <CourseCard course={{ ...course, distanceKm: null }} onOpen={onClose} />}
+        renderItem={(course) => <CoursePanel course={{ ...course, distanceKm: null }} onOpen={onClose} />}
       />
     </Sheet>
   );
@@ -47,7 +47,7 @@ export default function DirectoryMap({ directory }) {
       )}
       <View style={styles.overlay}>
         <LocationNotice status={location.status} outcome="you are not on the map" onDismiss={() => setOrder('name')} />
-        {chosen?.course && <CourseCard course={chosen.course} />}
+        {chosen?.course && <CoursePanel course={chosen.course} />}
         {inView.isError && (
           <Notice tint="warning" message="The courses here could not be loaded.">
             <Button compact kind="secondary" label="Try again" onPress={inView.refetch} />

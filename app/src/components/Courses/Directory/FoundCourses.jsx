@@ -1,4 +1,4 @@
-import useFoundCourses from '../../../hooks/Courses/useFoundCourses';
+import { useFoundCourses } from '../../../hooks/Courses/useDirectory';
 import { PagedList, QueryState } from '../../Common';
 
 /** A search's results, with those on the phone. `footer` follows the last that can be had. Other props are a PagedList's. */

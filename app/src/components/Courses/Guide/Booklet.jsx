@@ -1,13 +1,12 @@
 import { useRef, useState } from 'react';
-import { teeTitle, ratingText } from '../../../helpers/Courses/courseText.helper';
-import useChosenTee from '../../../hooks/Courses/useChosenTee';
-import useGuide from '../../../hooks/Courses/useGuide';
+import { ratingText, teeTitle } from '../../../helpers/Courses/courseText.helper';
+import { useChosenTee, useGuide } from '../../../hooks/Courses/useCourse';
 import { IconButton, OptionRow, Page, QueryState, RowGroup, Sheet } from '../../Common';
 import HoleSwiper from '../../Scoring/Hole/HoleSwiper';
-import NoCardYet from '../Scorecard/NoScorecardYet';
+import NoScorecardYet from '../Scorecard/NoScorecardYet';
 import TeeSwatch from '../Scorecard/TeeSwatch';
 import UnitSwitch from '../UnitSwitch';
-import HolePage from './GuidePage';
+import GuidePage from './GuidePage';
 import HoleNumbers from './HoleNumbers';
 
 export default function Booklet({ course, asked, teeSetId, onTurn }) {
@@ -29,7 +28,7 @@ export default function Booklet({ course, asked, teeSetId, onTurn }) {
   if (count === 0) {
     return (
       <Page {...page}>
-        <QueryState query={guide}>{() => <NoCardYet courseId={course.id} />}</QueryState>
+        <QueryState query={guide}>{() => <NoScorecardYet courseId={course.id} />}</QueryState>
       </Page>
     );
   }
@@ -41,7 +40,7 @@ export default function Booklet({ course, asked, teeSetId, onTurn }) {
       footer={<HoleNumbers count={count} number={number} onChange={turnTo} />}
     >
       <HoleSwiper hasPrevious hasNext onTurn={(step) => turnTo(number + step)}>
-        <HolePage course={course} guide={guide} tee={tee} number={number} />
+        <GuidePage course={course} guide={guide} tee={tee} number={number} />
       </HoleSwiper>
       <Sheet open={choosing} title="Tee and units" onClose={() => setChoosing(false)}>
         <UnitSwitch />

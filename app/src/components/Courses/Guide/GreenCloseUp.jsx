@@ -4,7 +4,7 @@ import Svg from 'react-native-svg';
 import { formatLength } from '../../../helpers/Courses/courseText.helper';
 import { frameGreen } from '../../../helpers/Courses/holeFrame.helper';
 import styles from '../../../styles/Courses/guide.styles';
-import { Card, Row, Stack, Text } from '../../Common';
+import { Panel, Row, Stack, Text } from '../../Common';
 import HoleGround from './HoleGround';
 
 const SIDE = 148;
@@ -12,7 +12,7 @@ const SIDE = 148;
 export default function GreenCloseUp({ plan, unit }) {
   const sizes = { Deep: plan.greenSize.depth, Wide: plan.greenSize.width };
   return (
-    <Card>
+    <Panel>
       <Row gap="lg">
         <View aria-hidden style={styles.closeUp}>
           <Svg width={SIDE} height={SIDE}>
@@ -33,6 +33,6 @@ export default function GreenCloseUp({ plan, unit }) {
           ))}
         </Stack>
       </Row>
-    </Card>
+    </Panel>
   );
 }

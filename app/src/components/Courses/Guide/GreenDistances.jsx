@@ -1,12 +1,13 @@
 import { measuredIn } from '@golf-community/rules/courses/lengths';
 import { greenDistances } from '@golf-community/rules/geometry/yardageBook';
-import { dotted, formatLength } from '../../../helpers/Courses/courseText.helper';
-import useLivePosition from '../../../hooks/Common/useLivePosition';
+import { dotted } from '../../../helpers/Common/wording.helper';
+import { formatLength } from '../../../helpers/Courses/courseText.helper';
+import { useLivePosition } from '../../../hooks/Common/useDeviceLocation';
 import usePreference from '../../../hooks/Common/usePreference';
-import useGuide from '../../../hooks/Courses/useGuide';
+import { useGuide } from '../../../hooks/Courses/useCourse';
 import useLengthUnit from '../../../hooks/Courses/useLengthUnit';
 import styles from '../../../styles/Courses/guide.styles';
-import { Button, Card, IconButton, Row, Stack, Text } from '../../Common';
+import { Button, IconButton, Panel, Row, Stack, Text } from '../../Common';
 import LocationNotice from '../LocationNotice';
 
 const ON_THE_HOLE_METRES = 900;
@@ -22,7 +23,7 @@ function Readout({ distances, accuracy, onStop }) {
     accuracy > WEAK_FIX_METRES && 'weak',
   ]);
   return (
-    <Card dark style={styles.readout}>
+    <Panel dark style={styles.readout}>
       {isNear && (
         <Row style={styles.greenFigures}>
           {Object.entries(PARTS).map(([part, label]) => {
@@ -58,7 +59,7 @@ function Readout({ distances, accuracy, onStop }) {
           style={styles.stopMeasuring}
         />
       </Row>
-    </Card>
+    </Panel>
   );
 }
 

@@ -2,7 +2,7 @@ import { measuredIn } from '@golf-community/rules/courses/lengths';
 import { planHole } from '@golf-community/rules/geometry/yardageBook';
 import { useMemo } from 'react';
 import useLengthUnit from '../../../hooks/Courses/useLengthUnit';
-import { Card, Failure, Skeleton, Stack, Text } from '../../Common';
+import { Failure, Panel, Skeleton, Stack, Text } from '../../Common';
 import GreenCloseUp from './GreenCloseUp';
 import GreenDistances from './GreenDistances';
 import HazardTable from './HazardTable';
@@ -15,12 +15,12 @@ function AwaitedGuide({ guide }) {
   return guide.isLoading ? <Skeleton count={2} /> : <Failure error={guide.error} onRetry={guide.refetch} />;
 }
 
-export default function HolePage({ course, guide, tee, number }) {
+export default function GuidePage({ course, guide, tee, number }) {
   const [unit] = useLengthUnit();
   const page = guide.pageOf(number);
   const { shapes, guideNotes } = page;
-  const cardLength = tee?.holes[number - 1]?.metres;
-  const plan = useMemo(() => shapes && planHole(shapes, cardLength), [shapes, cardLength]);
+  const scorecardLength = tee?.holes[number - 1]?.metres;
+  const plan = useMemo(() => shapes && planHole(shapes, scorecardLength), [shapes, scorecardLength]);
 
   return (
     <Stack>
@@ -32,12 +32,12 @@ export default function HolePage({ course, guide, tee, number }) {
         <AwaitedGuide guide={guide} />
       )}
       {guideNotes ? (
-        <Card>
+        <Panel>
           <Text variant="eyebrow" tone="third">
             How to play it
           </Text>
           <Text>{guideNotes}</Text>
-        </Card>
+        </Panel>
       ) : null}
       {plan && <HazardTable hazards={plan.hazards} unit={unit} />}
       {plan?.green && <GreenCloseUp plan={plan} unit={unit} />}

@@ -1,12 +1,34 @@
+import { planHole } from '@golf-community/rules/geometry/yardageBook';
 import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
 import { ScrollView, View } from 'react-native';
-import { dotted, formatLength } from '../../../helpers/Courses/courseText.helper';
-import useChosenTee from '../../../hooks/Courses/useChosenTee';
-import useGuide from '../../../hooks/Courses/useGuide';
+import Svg from 'react-native-svg';
+import { ROUTES } from '../../../constants/routes.constants';
+import { dotted } from '../../../helpers/Common/wording.helper';
+import { formatLength } from '../../../helpers/Courses/courseText.helper';
+import { frameHole } from '../../../helpers/Courses/holeFrame.helper';
+import { useChosenTee, useGuide } from '../../../hooks/Courses/useCourse';
 import useLengthUnit from '../../../hooks/Courses/useLengthUnit';
 import styles from '../../../styles/Courses/coursePage.styles';
-import { Card, Section, Text } from '../../Common';
-import HoleThumbnail from './HoleThumbnail';
+import { Panel, Section, Text } from '../../Common';
+import GuideImage from './GuideImage';
+import HoleGround from './HoleGround';
+
+const BOX = { width: 92, height: styles.holeThumbnail.height, marginX: 8, marginY: 10 };
+
+function HoleThumbnail({ page: { shapes, guideImageUrl } }) {
+  const plan = useMemo(() => shapes && planHole(shapes), [shapes]);
+  return (
+    <View aria-hidden style={styles.holeThumbnail}>
+      {plan && (
+        <Svg width={BOX.width} height={BOX.height}>
+          <HoleGround plan={plan} frame={frameHole(plan, BOX)} />
+        </Svg>
+      )}
+      {guideImageUrl && <GuideImage url={guideImageUrl} contentFit="cover" />}
+    </View>
+  );
+}
 
 /** A tile for each hole. Showing it fetches the guide, which is then on the phone for the round. */
 export default function GuidePreview({ course }) {
@@ -16,7 +38,7 @@ export default function GuidePreview({ course }) {
   const [unit] = useLengthUnit();
   const pages = Array.from({ length: guide.holeCountWith(tee) }, (_, at) => guide.pageOf(at + 1));
   const isIllustrated = pages.some((page) => page.shapes || page.guideImageUrl);
-  const open = (number) => navigation.navigate('HoleGuide', { courseId: course.id, number });
+  const open = (number) => navigation.navigate(ROUTES.HOLE_GUIDE, { courseId: course.id, number });
   if (!tee && !isIllustrated && !pages.some((page) => page.guideNotes || page.note)) return null;
 
   return (
@@ -30,7 +52,7 @@ export default function GuidePreview({ course }) {
         {pages.map((page) => {
           const hole = tee?.holes[page.number - 1];
           return (
-            <Card key={page.number} flush onPress={() => open(page.number)} style={styles.holeTile}>
+            <Panel key={page.number} flush onPress={() => open(page.number)} style={styles.holeTile}>
               {isIllustrated && <HoleThumbnail page={page} />}
               <View style={styles.holeTileText}>
                 <Text variant="strong">Hole {page.number}</Text>
@@ -40,7 +62,7 @@ export default function GuidePreview({ course }) {
                   </Text>
                 )}
               </View>
-            </Card>
+            </Panel>
           );
         })}
       </ScrollView>

@@ -2,7 +2,7 @@ import { measuredIn } from '@golf-community/rules/courses/lengths';
 import { View } from 'react-native';
 import styles from '../../../styles/Courses/guide.styles';
 import { terrain } from '../../../theme';
-import { Card, Row, Text } from '../../Common';
+import { Panel, Row, Text } from '../../Common';
 
 const MARKS = {
   bunker: { backgroundColor: terrain.sand, borderColor: terrain.sandEdge },
@@ -18,7 +18,7 @@ function nameOf({ kind, side, isGreenside }) {
 export default function HazardTable({ hazards, unit }) {
   if (hazards.length === 0) return null;
   return (
-    <Card>
+    <Panel>
       <Row aria-hidden>
         {['From the tee', 'Reach', 'Carry'].map((heading, column) => (
           <Text
@@ -48,6 +48,6 @@ export default function HazardTable({ hazards, unit }) {
           </Row>
         );
       })}
-    </Card>
+    </Panel>
   );
 }

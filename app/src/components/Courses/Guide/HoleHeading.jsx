@@ -1,6 +1,7 @@
 import { strokesFromTee } from '@golf-community/rules/courses/scorecard';
 import { View } from 'react-native';
-import { dotted, strokesText } from '../../../helpers/Courses/courseText.helper';
+import { dotted } from '../../../helpers/Common/wording.helper';
+import { strokesText } from '../../../helpers/Courses/courseText.helper';
 import useSession from '../../../hooks/Account/useSession';
 import styles from '../../../styles/Courses/guide.styles';
 import { Row, Stack, Text } from '../../Common';

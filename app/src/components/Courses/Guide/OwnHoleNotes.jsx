@@ -1,15 +1,14 @@
 import { holeNoteSchema } from '@golf-community/rules/schemas/course';
 import { useState } from 'react';
 import useRequireSignIn from '../../../hooks/Account/useRequireSignIn';
-import useSchemaForm from '../../../hooks/Common/useSchemaForm';
-import useOwnCards from '../../../hooks/Courses/useOwnCards';
+import { useSchemaForm } from '../../../hooks/Common/useSchemaForm';
+import { useOwnScorecards } from '../../../hooks/Courses/useOwnCourses';
 import { ListRow, RowGroup, StatTiles } from '../../Common';
-import { FormField } from '../../Common/Form';
-import FormSheet from '../../Common/Form/FormSheet';
+import { FormField, FormSheet } from '../../Common/Form';
 
 function NoteSheet({ course, page: { number, note }, onClose }) {
   const form = useSchemaForm(holeNoteSchema, { text: note ?? '' });
-  const { noteHole } = useOwnCards();
+  const { noteHole } = useOwnScorecards();
   return (
     <FormSheet
       form={form}

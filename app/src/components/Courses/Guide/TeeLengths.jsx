@@ -2,7 +2,7 @@ import { teesFor } from '@golf-community/rules/courses/scorecard';
 import { View } from 'react-native';
 import { formatLength, teePaint } from '../../../helpers/Courses/courseText.helper';
 import styles from '../../../styles/Courses/guide.styles';
-import { Card, Row, Text } from '../../Common';
+import { Panel, Row, Text } from '../../Common';
 
 export default function TeeLengths({ teeSets, tee, number, unit }) {
   const lengthFrom = ({ holes }) => holes[number - 1]?.[unit];
@@ -14,7 +14,7 @@ export default function TeeLengths({ teeSets, tee, number, unit }) {
   if (tees.length === 0) return null;
 
   return (
-    <Card>
+    <Panel>
       <Text variant="eyebrow" tone="third">
         From each tee
       </Text>
@@ -38,6 +38,6 @@ export default function TeeLengths({ teeSets, tee, number, unit }) {
           </Row>
         );
       })}
-    </Card>
+    </Panel>
   );
 }

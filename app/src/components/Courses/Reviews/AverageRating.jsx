@@ -1,4 +1,5 @@
-import { grouped, reviewCountText } from '../../../helpers/Courses/courseText.helper';
+import { grouped } from '../../../helpers/Common/wording.helper';
+import { reviewCountText } from '../../../helpers/Courses/courseText.helper';
 import { Icon, Row, Text } from '../../Common';
 
 export default function AverageRating({ course: { avgRating, reviewCount }, dark }) {

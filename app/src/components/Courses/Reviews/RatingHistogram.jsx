@@ -1,13 +1,14 @@
 import { View } from 'react-native';
-import { grouped, reviewCountText } from '../../../helpers/Courses/courseText.helper';
+import { grouped } from '../../../helpers/Common/wording.helper';
+import { reviewCountText } from '../../../helpers/Courses/courseText.helper';
 import styles from '../../../styles/Courses/reviews.styles';
-import { Card, Row, Stack, Text } from '../../Common';
+import { Panel, Row, Stack, Text } from '../../Common';
 import Stars from './Stars';
 
 export default function RatingHistogram({ ratings: { avgRating, reviewCount, starCounts } }) {
   const bars = starCounts.map((count, place) => ({ stars: place + 1, count })).reverse();
   return (
-    <Card>
+    <Panel>
       <Row gap="xl" wrap>
         <Stack gap="xs" style={styles.average}>
           <Text variant="display">{avgRating.toFixed(1)}</Text>
@@ -32,6 +33,6 @@ export default function RatingHistogram({ ratings: { avgRating, reviewCount, sta
           ))}
         </Stack>
       </Row>
-    </Card>
+    </Panel>
   );
 }

@@ -1,15 +1,15 @@
 import { formatDate } from '../../../helpers/Common/calendar.helper';
-import { dotted } from '../../../helpers/Courses/courseText.helper';
+import { dotted } from '../../../helpers/Common/wording.helper';
 import useSession from '../../../hooks/Account/useSession';
 import MoreMenu from '../../Circle/Moderation/MoreMenu';
-import { Avatar, Badge, Card, Row, Stack, Text } from '../../Common';
+import { Avatar, Badge, Panel, Row, Stack, Text } from '../../Common';
 import Stars from './Stars';
 
-export default function ReviewCard({ review, numberOfLines }) {
+export default function ReviewPanel({ review, numberOfLines }) {
   const { author, stars, text, playedHere, createdAt, editedAt } = review;
   const mine = useSession().user?.id === author.id;
   return (
-    <Card>
+    <Panel>
       <Row gap="md">
         <Avatar name={author.displayName} uri={author.avatarUrl} />
         <Stack gap="none" fill>
@@ -29,6 +29,6 @@ export default function ReviewCard({ review, numberOfLines }) {
           {text}
         </Text>
       ) : null}
-    </Card>
+    </Panel>
   );
 }

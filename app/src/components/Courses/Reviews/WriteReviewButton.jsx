@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { ROUTES } from '../../../constants/routes.constants';
 import { Button } from '../../Common';
 
 export default function WriteReviewButton({ courseId, mine, kind }) {
@@ -8,7 +9,7 @@ export default function WriteReviewButton({ courseId, mine, kind }) {
       kind={kind}
       icon="pencil-outline"
       label={mine ? 'Edit your review' : 'Write review'}
-      onPress={() => navigation.navigate('WriteReview', { courseId })}
+      onPress={() => navigation.navigate(ROUTES.WRITE_REVIEW, { courseId })}
     />
   );
 }

@@ -3,12 +3,12 @@ import { strokesFromTee, teesFor } from '@golf-community/rules/courses/scorecard
 import { isRated } from '@golf-community/rules/courses/tees';
 import { GENDERS } from '../../../constants/courses.constants';
 import useSession from '../../../hooks/Account/useSession';
-import useChosenTee from '../../../hooks/Courses/useChosenTee';
+import { useChosenTee } from '../../../hooks/Courses/useCourse';
 import useLengthUnit from '../../../hooks/Courses/useLengthUnit';
 import { Row, Segments, Stack, StatTiles, Text } from '../../Common';
 import UnitSwitch from '../UnitSwitch';
-import PrintedCard from './ScorecardTable';
-import TeeUpkeep from './TeeActions';
+import ScorecardTable from './ScorecardTable';
+import TeeActions from './TeeActions';
 import TeeChoice from './TeeChoice';
 
 function strokesNote(user, { handicap, byHole }) {
@@ -60,12 +60,12 @@ export default function CourseScorecard({ course, teeSetId }) {
         />
       </Stack>
       {figures.length > 0 && <StatTiles stats={figures} />}
-      <TeeUpkeep course={course} tee={tee} onSaved={chooseTee}>
-        <PrintedCard tee={tee} tees={tees} unit={unit} strokes={strokes.byHole} />
+      <TeeActions course={course} tee={tee} onSaved={chooseTee}>
+        <ScorecardTable tee={tee} tees={tees} unit={unit} strokes={strokes.byHole} />
         <Text variant="small" tone="third">
           {strokesNote(user, strokes)}
         </Text>
-      </TeeUpkeep>
+      </TeeActions>
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { ratedTeeSchema } from '@golf-community/rules/schemas/course';
-import useTeeForm from '../../../hooks/Courses/useTeeForm';
+import { useTeeForm } from '../../../hooks/Courses/useTeeForm';
 import { Text } from '../../Common';
-import FormSheet from '../../Common/Form/FormSheet';
+import { FormSheet } from '../../Common/Form';
 import RatingFields from './RatingFields';
 
 /** Asks for a tee's rating and slope, and gives `onSave` the whole tee. Mount it only while it is open. */

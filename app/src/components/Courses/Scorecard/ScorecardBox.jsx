@@ -5,8 +5,8 @@ import fields from '../../../styles/Common/fields.styles';
 import styles from '../../../styles/Courses/scorecardGrid.styles';
 import { colors } from '../../../theme';
 
-/** One figure of a card. While focused it shows its old figure as a placeholder, so that typing replaces it. */
-export default function CardBox({ form, name, label, refused, onType, onDone, onInput }) {
+/** One figure of a scorecard. While focused it shows its old figure as a placeholder, so that typing replaces it. */
+export default function ScorecardBox({ form, name, label, refused, onType, onDone, onInput }) {
   const { ref, value, onChange } = useController({ control: form.control, name }).field;
   const [focused, setFocused] = useState(false);
   const [untouched, setUntouched] = useState(false);

@@ -1,12 +1,12 @@
-import { cardLines, totalOf } from '@golf-community/rules/courses/scorecard';
+import { scorecardLines, totalOf } from '@golf-community/rules/courses/scorecard';
 import { boxesOf, dealFigures } from '@golf-community/rules/courses/teeDraft';
 import { useRef } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { Keyboard, View } from 'react-native';
 import { showToast } from '../../../helpers/Common/toast.helper';
 import styles from '../../../styles/Courses/scorecardGrid.styles';
-import { Card, Row, Text } from '../../Common';
-import CardBox from './ScorecardBox';
+import { Panel, Row, Text } from '../../Common';
+import ScorecardBox from './ScorecardBox';
 
 const FIGURES = ['par', 'strokeIndex', 'length'];
 
@@ -36,7 +36,7 @@ function TotalLine({ form, line }) {
 }
 
 /** The holes of a `useTeeForm`. Typing runs down a column and on to the next, as the eye runs along the paper card. */
-export default function CardGrid({ form }) {
+export default function ScorecardGrid({ form }) {
   const [holeCount, unit] = useWatch({ control: form.control, name: ['holeCount', 'unit'] });
   const { errors, isSubmitted } = useFormState({ control: form.control });
   const titles = { par: 'Par', strokeIndex: 'Stroke index', length: unit === 'yards' ? 'Yards' : 'Metres' };
@@ -65,7 +65,7 @@ export default function CardGrid({ form }) {
             {label}
           </Text>
           {FIGURES.map((figure, column) => (
-            <CardBox
+            <ScorecardBox
               key={figure}
               form={form}
               name={nameOf({ at, figure })}
@@ -87,11 +87,11 @@ export default function CardGrid({ form }) {
   }
 
   return (
-    <Card flush>
+    <Panel flush>
       <TextLine texts={['Hole', ...Object.values(titles)]} variant="tag" style={styles.headings} />
-      {cardLines(holeCount).map((line) =>
+      {scorecardLines(holeCount).map((line) =>
         line.isTotal ? <TotalLine key={line.label} form={form} line={line} /> : holeLine(line),
       )}
-    </Card>
+    </Panel>
   );
 }

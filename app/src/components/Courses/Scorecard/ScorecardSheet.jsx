@@ -1,9 +1,9 @@
-import useTeeForm from '../../../hooks/Courses/useTeeForm';
-import FormSheet from '../../Common/Form/FormSheet';
+import { useTeeForm } from '../../../hooks/Courses/useTeeForm';
+import { FormSheet } from '../../Common/Form';
 import TeeFields from './TeeFields';
 
 /** Types or corrects a whole tee, and gives it to `onSave`. Mount it only while it is open. */
-export default function TeeCardSheet({ tee, title = 'Correct the card', onSave, onClose }) {
+export default function ScorecardSheet({ tee, title = 'Correct the card', onSave, onClose }) {
   const form = useTeeForm(tee);
   return (
     <FormSheet tall form={form} title={title} saveLabel="Save card" onSave={onSave} onClose={onClose}>

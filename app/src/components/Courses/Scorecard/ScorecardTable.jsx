@@ -1,9 +1,9 @@
-import { cardLines, totalOf } from '@golf-community/rules/courses/scorecard';
+import { scorecardLines, totalOf } from '@golf-community/rules/courses/scorecard';
 import { useWindowDimensions, View } from 'react-native';
 import { formatLength, strokesText, teePaint } from '../../../helpers/Courses/courseText.helper';
 import styles from '../../../styles/Courses/scorecardTable.styles';
 import { size, space } from '../../../theme';
-import { Card, Text } from '../../Common';
+import { Panel, Text } from '../../Common';
 import StrokeDots from './StrokeDots';
 
 const SIZE = { heading: 40, line: 34, column: 44 };
@@ -14,9 +14,9 @@ const useTextScale = () => Math.min(useWindowDimensions().fontScale, LARGEST_TEX
 /** As many tees as fit beside the hole, par and index, around the chosen one. A cut-off column would show a wrong figure. */
 function useTeesThatFit(tees, chosen) {
   const width = Math.min(useWindowDimensions().width, size.column) - 2 * space.lg;
-  const room = Math.max(1, Math.floor(width / (SIZE.column * useTextScale())) - 3);
-  const first = Math.max(0, Math.min(tees.indexOf(chosen) - Math.floor(room / 2), tees.length - room));
-  return tees.slice(first, first + room);
+  const columnCount = Math.max(1, Math.floor(width / (SIZE.column * useTextScale())) - 3);
+  const first = Math.max(0, Math.min(tees.indexOf(chosen) - Math.floor(columnCount / 2), tees.length - columnCount));
+  return tees.slice(first, first + columnCount);
 }
 
 /** Columns stand side by side, so every line has one height, which grows with the phone's text size. */
@@ -52,8 +52,8 @@ function Column({ title, paint, lines, figureOf, markOf, spokenOf, strong, style
 }
 
 /** Holes down the page, a column of lengths for each of `tees`, and the par, index and `strokes` of the chosen `tee`. */
-export default function PrintedCard({ tee, tees, unit, strokes }) {
-  const lines = cardLines(tee.holes.length);
+export default function ScorecardTable({ tee, tees, unit, strokes }) {
+  const lines = scorecardLines(tee.holes.length);
   const figure = ({ holes }, name, { from, to }) => totalOf(holes.slice(from, to), name);
   const indexOf = (line) => (line.isTotal ? null : tee.holes[line.from].strokeIndex);
   const strokesOn = (line) => (line.isTotal ? 0 : strokes?.[line.from]);
@@ -72,7 +72,7 @@ export default function PrintedCard({ tee, tees, unit, strokes }) {
       .join(', ');
 
   return (
-    <Card flush style={styles.card}>
+    <Panel flush style={styles.table}>
       <Column strong title="Hole" lines={lines} figureOf={(line) => line.label} spokenOf={spokenOf} />
       {shown.map((each) => (
         <Column
@@ -93,6 +93,6 @@ export default function PrintedCard({ tee, tees, unit, strokes }) {
         markOf={(line) => <StrokeDots strokes={strokesOn(line)} />}
         style={styles.ruled}
       />
-    </Card>
+    </Panel>
   );
 }

@@ -3,16 +3,16 @@ import { useState } from 'react';
 import { showToast } from '../../../helpers/Common/toast.helper';
 import { confirm } from '../../../helpers/Device/confirm.helper';
 import useRequireSignIn from '../../../hooks/Account/useRequireSignIn';
-import useOwnCards from '../../../hooks/Courses/useOwnCards';
+import { useOwnScorecards } from '../../../hooks/Courses/useOwnCourses';
 import { Button, ListRow, Notice, RowGroup } from '../../Common';
 import RatingSheet from './RatingSheet';
-import TeeCardSheet from './ScorecardSheet';
+import ScorecardSheet from './ScorecardSheet';
 
-/** Stands around a tee's card, with the ways to rate, correct and remove it. */
-export default function TeeUpkeep({ course, tee, onSaved, children }) {
+/** Stands around a tee's scorecard, with the ways to rate, correct and remove it. */
+export default function TeeActions({ course, tee, onSaved, children }) {
   const requireSignIn = useRequireSignIn();
   const [editing, setEditing] = useState(null);
-  const { saveTee, removeTee } = useOwnCards();
+  const { saveTee, removeTee } = useOwnScorecards();
   const edit = (part) => () => requireSignIn(() => setEditing(part));
 
   async function save(changed) {
@@ -40,7 +40,7 @@ export default function TeeUpkeep({ course, tee, onSaved, children }) {
           icon="pencil-outline"
           title="Correct this card"
           subtitle="Only you see your changes."
-          onPress={edit('card')}
+          onPress={edit('scorecard')}
         />
         {tee.own && (
           <ListRow
@@ -54,7 +54,7 @@ export default function TeeUpkeep({ course, tee, onSaved, children }) {
         )}
       </RowGroup>
       {editing === 'rating' && <RatingSheet {...sheet} />}
-      {editing === 'card' && <TeeCardSheet {...sheet} />}
+      {editing === 'scorecard' && <ScorecardSheet {...sheet} />}
     </>
   );
 }

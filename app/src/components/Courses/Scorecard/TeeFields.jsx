@@ -6,7 +6,7 @@ import { showToast } from '../../../helpers/Common/toast.helper';
 import { Section, Segments, Stack, Text } from '../../Common';
 import { FormField } from '../../Common/Form';
 import RatingFields from './RatingFields';
-import CardGrid from './ScorecardGrid';
+import ScorecardGrid from './ScorecardGrid';
 
 const RATED_FOR = [{ value: null, label: 'Everyone' }, ...GENDERS];
 const HOLE_COUNTS = [18, 9].map((value) => ({ value, label: `${value} holes` }));
@@ -57,7 +57,7 @@ export default function TeeFields({ form, correcting }) {
           {!correcting && <FormField form={form} name="holeCount" as={Segments} label="Holes" options={HOLE_COUNTS} />}
           <UnitField form={form} />
         </Stack>
-        <CardGrid form={form} />
+        <ScorecardGrid form={form} />
       </Section>
     </>
   );

@@ -2,9 +2,11 @@ import { formatStrokes } from '@golf-community/rules/common/format';
 import { strokesFromTee, totalOf } from '@golf-community/rules/courses/scorecard';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { dotted, formatLength, ratingText, teeTitle } from '../../../helpers/Courses/courseText.helper';
+import { ROUTES } from '../../../constants/routes.constants';
+import { dotted } from '../../../helpers/Common/wording.helper';
+import { formatLength, ratingText, teeTitle } from '../../../helpers/Courses/courseText.helper';
 import useSession from '../../../hooks/Account/useSession';
-import useChosenTee from '../../../hooks/Courses/useChosenTee';
+import { useChosenTee } from '../../../hooks/Courses/useCourse';
 import useLengthUnit from '../../../hooks/Courses/useLengthUnit';
 import styles from '../../../styles/Courses/coursePage.styles';
 import { ListRow, RowGroup, Section, Text } from '../../Common';
@@ -37,25 +39,25 @@ function TeeRow({ tee, mine, onPress }) {
 export default function TeeList({ course }) {
   const navigation = useNavigation();
   const [, chooseTee] = useChosenTee(course);
-  const hasCard = course.teeSets.length > 0;
-  const openCard = (teeSetId) => navigation.navigate('Scorecard', { courseId: course.id, teeSetId });
+  const hasScorecard = course.teeSets.length > 0;
+  const openScorecard = (teeSetId) => navigation.navigate(ROUTES.SCORECARD, { courseId: course.id, teeSetId });
 
   function openTee({ id }) {
     chooseTee(id);
-    openCard(id);
+    openScorecard(id);
   }
 
   return (
-    <Section title="Tees" action={hasCard && { label: 'Scorecard', onPress: () => openCard() }}>
+    <Section title="Tees" action={hasScorecard && { label: 'Scorecard', onPress: () => openScorecard() }}>
       <RowGroup>
         {course.teeSets.map((tee) => (
           <TeeRow key={tee.id} tee={tee} mine={tee.own && !course.own} onPress={() => openTee(tee)} />
         ))}
         <ListRow
           icon="plus"
-          title={hasCard ? 'Add a tee' : 'Add the scorecard'}
-          subtitle={hasCard ? null : 'There is no card for this course yet. Copy the paper one in a minute.'}
-          onPress={() => navigation.navigate('AddTee', { courseId: course.id })}
+          title={hasScorecard ? 'Add a tee' : 'Add the scorecard'}
+          subtitle={hasScorecard ? null : 'There is no card for this course yet. Copy the paper one in a minute.'}
+          onPress={() => navigation.navigate(ROUTES.ADD_TEE, { courseId: course.id })}
         />
       </RowGroup>
     </Section>

@@ -1,9 +1,15 @@
 import { formatHandicap } from '@golf-community/rules/common/format';
 import { useState } from 'react';
-import { IMPORT_OUTCOMES } from '../../../constants/handicap.constants';
 import { formatDate } from '../../../helpers/Common/calendar.helper';
-import { dotted } from '../../../helpers/Courses/courseText.helper';
+import { dotted } from '../../../helpers/Common/wording.helper';
 import { Button, ListRow, Notice, RowGroup, Section } from '../../Common';
+
+const IMPORT_OUTCOMES = {
+  left_out: { label: 'Left out', icon: 'close', tint: 'bad' },
+  kept: { label: 'History only', icon: 'history', tint: 'warning' },
+  submitted: { label: 'For handicap', icon: 'check', tint: 'good' },
+  duplicate: { label: 'Duplicates', icon: 'content-duplicate', tint: 'neutral' },
+};
 
 const ROWS_AT_A_TIME = 20;
 

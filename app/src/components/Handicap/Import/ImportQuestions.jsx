@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { matchesTyped } from '../../../helpers/Common/textSearch.helper';
-import { dotted, placeOf } from '../../../helpers/Courses/courseText.helper';
-import { counted } from '../../../helpers/Scoring/cardText.helper';
+import { counted, dotted } from '../../../helpers/Common/wording.helper';
+import { placeOf } from '../../../helpers/Courses/courseText.helper';
 import { ListRow, RowGroup, SearchBox, Section, Text } from '../../Common';
 
 const CHOICES_SHOWN = 10;

@@ -1,7 +1,8 @@
 import { MILESTONES } from '@golf-community/rules/handicap/achievements';
 import { useNavigation } from '@react-navigation/native';
+import { ROUTES } from '../../../constants/routes.constants';
 import { formatDate } from '../../../helpers/Common/calendar.helper';
-import { dotted } from '../../../helpers/Courses/courseText.helper';
+import { dotted } from '../../../helpers/Common/wording.helper';
 import { IconButton, ListRow, RowGroup, Section } from '../../Common';
 
 export default function Achievements({ earned }) {
@@ -21,7 +22,7 @@ export default function Achievements({ earned }) {
               <IconButton
                 icon="share-variant-outline"
                 label={`Share ${title}`}
-                onPress={() => navigation.navigate('Compose', { achievement: key })}
+                onPress={() => navigation.navigate(ROUTES.COMPOSE, { achievement: key })}
               />
             }
           />

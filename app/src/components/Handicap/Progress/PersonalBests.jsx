@@ -1,9 +1,19 @@
 import { formatToPar } from '@golf-community/rules/common/format';
 import { useNavigation } from '@react-navigation/native';
-import { BEST_LABELS } from '../../../constants/progress.constants';
+import { ROUTES } from '../../../constants/routes.constants';
 import { formatDate } from '../../../helpers/Common/calendar.helper';
-import { dotted } from '../../../helpers/Courses/courseText.helper';
+import { dotted } from '../../../helpers/Common/wording.helper';
 import { ListRow, RowGroup, Section } from '../../Common';
+
+const BEST_LABELS = {
+  gross: 'Lowest round',
+  toPar: 'Best to par',
+  nine: 'Lowest nine',
+  putts: 'Fewest putts',
+  fairways: 'Most fairways',
+  greens: 'Most greens',
+  birdies: 'Most birdies',
+};
 
 export default function PersonalBests({ bests }) {
   const navigation = useNavigation();
@@ -17,7 +27,7 @@ export default function PersonalBests({ bests }) {
             title={BEST_LABELS[kind]}
             subtitle={dotted([formatDate(playedAt), courseName])}
             value={kind === 'toPar' ? formatToPar(value) : value}
-            onPress={() => navigation.navigate('RoundSummary', { roundId })}
+            onPress={() => navigation.navigate(ROUTES.ROUND_SUMMARY, { roundId })}
           />
         ))}
       </RowGroup>

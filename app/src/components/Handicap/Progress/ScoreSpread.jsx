@@ -1,9 +1,10 @@
 import { sum } from '@golf-community/rules/common/arithmetic';
 import { View } from 'react-native';
-import { SPREAD_LABELS } from '../../../constants/progress.constants';
-import { counted } from '../../../helpers/Scoring/cardText.helper';
+import { counted } from '../../../helpers/Common/wording.helper';
 import styles from '../../../styles/Handicap/handicap.styles';
-import { Card, Row, Section, Text } from '../../Common';
+import { Panel, Row, Section, Text } from '../../Common';
+
+const SPREAD_LABELS = { eagle: 'Eagles', birdie: 'Birdies', par: 'Pars', bogey: 'Bogeys', double: 'Doubles+' };
 
 export default function ScoreSpread({ now, before }) {
   const holes = sum(Object.values(now).map(({ count }) => count));
@@ -13,7 +14,7 @@ export default function ScoreSpread({ now, before }) {
 
   return (
     <Section title="Eagles to doubles">
-      <Card>
+      <Panel>
         {Object.entries(SPREAD_LABELS).map(([name, label]) => (
           <Row key={name} accessible>
             <Text variant="label" maxFontSizeMultiplier={1.1} style={styles.barLabel}>
@@ -31,7 +32,7 @@ export default function ScoreSpread({ now, before }) {
         <Text variant="caption" tone="third">
           Over {counted(holes, 'hole')}.{before ? ' The thin bars are the rounds before.' : ''}
         </Text>
-      </Card>
+      </Panel>
     </Section>
   );
 }

@@ -1,5 +1,10 @@
-import { LEAKS } from '../../../constants/progress.constants';
 import { ListRow, RowGroup, Section, Text } from '../../Common';
+
+const LEAKS = {
+  bigNumbers: { icon: 'chart-bell-curve', title: 'Doubles and worse', advice: 'From trouble, play for a bogey.' },
+  threePutts: { icon: 'golf', title: 'Three-putts', advice: 'Practise pace on long putts.' },
+  penalties: { icon: 'waves', title: 'Penalties', advice: 'Take the club that stays in play.' },
+};
 
 export default function WhatToPractise({ leaks }) {
   if (leaks.length === 0) return null;

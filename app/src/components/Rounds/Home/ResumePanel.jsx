@@ -2,14 +2,15 @@ import { runningScore, scoreOn } from '@golf-community/rules/round/cardProgress'
 import { lineOf } from '@golf-community/rules/round/roundRights';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
+import { ROUTES } from '../../../constants/routes.constants';
 import { formatDay } from '../../../helpers/Common/calendar.helper';
-import { dotted } from '../../../helpers/Courses/courseText.helper';
+import { dotted } from '../../../helpers/Common/wording.helper';
 import { formatOf } from '../../../helpers/Rounds/roundText.helper';
 import { pickUpsText, totalText } from '../../../helpers/Scoring/cardText.helper';
 import useSession from '../../../hooks/Account/useSession';
 import useStanding from '../../../hooks/Games/useStanding';
 import styles from '../../../styles/Rounds/scoreHome.styles';
-import { Button, Card, IconButton, Row, Stack, Text } from '../../Common';
+import { Button, IconButton, Panel, Row, Stack, Text } from '../../Common';
 
 function SoFar({ card }) {
   const line = lineOf(card, useSession().user.id) ?? card.players[0];
@@ -44,11 +45,11 @@ const SoFarToCome = () => (
   </Stack>
 );
 
-export default function ResumeCard({ round }) {
+export default function ResumePanel({ round }) {
   const navigation = useNavigation();
   const open = (screen) => () => navigation.navigate(screen, { roundId: round.id });
   return (
-    <Card dark style={styles.hero}>
+    <Panel dark style={styles.hero}>
       <Stack gap="xs">
         <Text variant="eyebrow" tone="sky">
           In play
@@ -62,9 +63,9 @@ export default function ResumeCard({ round }) {
       </Stack>
       {round.card ? <SoFar card={round.card} /> : <SoFarToCome />}
       <Row>
-        <Button fill kind="sky" label="Resume round" onPress={open('HoleEntry')} />
-        <IconButton icon="dots-horizontal" tone="onDark" label="Round summary" onPress={open('RoundSummary')} />
+        <Button fill kind="sky" label="Resume round" onPress={open(ROUTES.HOLE_ENTRY)} />
+        <IconButton icon="dots-horizontal" tone="onDark" label="Round summary" onPress={open(ROUTES.ROUND_SUMMARY)} />
       </Row>
-    </Card>
+    </Panel>
   );
 }

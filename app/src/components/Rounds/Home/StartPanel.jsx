@@ -1,18 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
+import { ROUTES } from '../../../constants/routes.constants';
 import styles from '../../../styles/Rounds/scoreHome.styles';
-import { Button, Card, Stack, Text } from '../../Common';
+import { Button, Panel, Stack, Text } from '../../Common';
 
 const WORDS = {
   first: ['Start your first round', 'One tap a player a hole, with or without signal. Three rounds earn a handicap.'],
   next: ['Ready for the first tee?', 'Pick the course and the players. The strokes are worked out for you.'],
 };
 
-export default function StartCard({ isFirst }) {
+export default function StartPanel({ isFirst }) {
   const navigation = useNavigation();
   const [title, message] = isFirst ? WORDS.first : WORDS.next;
   return (
-    <Card dark style={styles.hero}>
+    <Panel dark style={styles.hero}>
       <View aria-hidden style={styles.scene}>
         <View style={styles.moon} />
         <View style={styles.farHill} />
@@ -30,7 +31,7 @@ export default function StartCard({ isFirst }) {
           {message}
         </Text>
       </Stack>
-      <Button kind="sky" label="New round" onPress={() => navigation.navigate('NewRound')} />
-    </Card>
+      <Button kind="sky" label="New round" onPress={() => navigation.navigate(ROUTES.NEW_ROUND)} />
+    </Panel>
   );
 }

@@ -1,4 +1,5 @@
-import { dotted, ratingText, teeTitle } from '../../../helpers/Courses/courseText.helper';
+import { dotted } from '../../../helpers/Common/wording.helper';
+import { ratingText, teeTitle } from '../../../helpers/Courses/courseText.helper';
 import { ListRow, RowGroup, SampleBadge, Skeleton } from '../../Common';
 import CourseEmblem from '../../Courses/CourseEmblem';
 import TeeSwatch from '../../Courses/Scorecard/TeeSwatch';
@@ -32,7 +33,7 @@ export default function CourseAndTee({ setup, onChangeCourse }) {
           trailing={course.sample ? <SampleBadge /> : undefined}
           onPress={onChangeCourse}
         />
-        {course.hasCard && (
+        {course.hasScorecard && (
           <OptionPickerRow
             title="Tee"
             subtitle={ratingText(tee)}

@@ -1,12 +1,13 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { View } from 'react-native';
+import { ROUTES } from '../../../constants/routes.constants';
 import { formatJourney } from '../../../helpers/Courses/courseText.helper';
 import useSession from '../../../hooks/Account/useSession';
-import useCourse from '../../../hooks/Courses/useCourse';
+import { useCourse } from '../../../hooks/Courses/useCourse';
+import { useNearbyCourses } from '../../../hooks/Courses/useDirectory';
 import useLengthUnit from '../../../hooks/Courses/useLengthUnit';
-import useNearbyCourses from '../../../hooks/Courses/useNearbyCourses';
-import useOwnCourses from '../../../hooks/Courses/useOwnCourses';
-import useRoundHistory from '../../../hooks/Rounds/useRoundHistory';
+import { useOwnCourses } from '../../../hooks/Courses/useOwnCourses';
+import { useRoundHistory } from '../../../hooks/Rounds/useRounds';
 import styles from '../../../styles/Rounds/newRound.styles';
 import ListHeading from '../../Circle/Friends/ListHeading';
 import { Button, ListRow, SampleBadge, SwitchRow } from '../../Common';
@@ -62,7 +63,7 @@ export default function CourseChooser({ onPick, onClose }) {
 
   function addCourse() {
     onClose();
-    navigation.navigate('AddCourse', { returnTo });
+    navigation.navigate(ROUTES.ADD_COURSE, { returnTo });
   }
 
   return (

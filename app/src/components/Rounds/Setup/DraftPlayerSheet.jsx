@@ -3,11 +3,21 @@ import { MAX_CARDS } from '@golf-community/rules/round/roundSetup';
 import { typedHandicap } from '@golf-community/rules/schemas/guest';
 import { useState } from 'react';
 import { SIDE_OPTIONS } from '../../../constants/rounds.constants';
-import { Button, ChipChoice, Sheet } from '../../Common';
+import { strokesWorking } from '../../../helpers/Games/strokesWorking.helper';
+import { Button, ChipChoice, ListRow, RowGroup, Sheet } from '../../Common';
 import { Field } from '../../Common/Form';
 import HandicapField from '../../Handicap/HandicapField';
 import { teeOptions } from './CourseAndTee';
-import StrokesWorking from './StrokesWorking';
+
+function StrokesWorking({ card, player }) {
+  return (
+    <RowGroup>
+      {strokesWorking(card, player).map((step) => (
+        <ListRow key={step.title} accessible {...step} />
+      ))}
+    </RowGroup>
+  );
+}
 
 /** The strokes follow the typing. Text that is no handicap leaves the one that the sheet opened with. */
 function useHandicapText(declaredIndex, onChange) {
@@ -43,7 +53,7 @@ export default function DraftPlayerSheet({ setup, player, line, onClose }) {
   const change = (changes) => setup.changePlayer(player.id, changes);
   const handicap = useHandicapText(player.declaredIndex, (declaredIndex) => change({ declaredIndex }));
   const moveTo = (field) => (to) => setup.movePlayer(player.id, field, to);
-  const cardCount = Math.min(MAX_CARDS, new Set(players.map(({ card }) => card)).size + 1);
+  const cardCount = Math.min(MAX_CARDS, new Set(players.map((other) => other.card)).size + 1);
   const cards = Array.from({ length: cardCount }, (_, at) => ({ value: at + 1, label: `Card ${at + 1}` }));
 
   return (

@@ -2,7 +2,8 @@ import { formatHandicap, formatStrokes } from '@golf-community/rules/common/form
 import { SIDES } from '@golf-community/rules/games/games';
 import { MAX_CARDS, PLAYERS_ON_A_CARD } from '@golf-community/rules/round/roundSetup';
 import { useState } from 'react';
-import { dotted, teeTitle } from '../../../helpers/Courses/courseText.helper';
+import { dotted } from '../../../helpers/Common/wording.helper';
+import { teeTitle } from '../../../helpers/Courses/courseText.helper';
 import useSession from '../../../hooks/Account/useSession';
 import { Button, ListRow, RowGroup, Section, Stack, Text } from '../../Common';
 import AddPlayersSheet from '../AddPlayersSheet';
@@ -14,7 +15,11 @@ function groupsOf(mode, players) {
   const among = (field, value) => players.filter((player) => player[field] === value);
   if (mode === 'fourball') return SIDES.map((side) => ({ title: `Side ${side}`, members: among('side', side) }));
   const numbers = [...new Set(players.map((player) => player.card))].sort((a, b) => a - b);
-  return numbers.map((card) => ({ title: mode === 'group' && `Card ${card}`, card, members: among('card', card) }));
+  return numbers.map((cardNumber) => ({
+    title: mode === 'group' && `Card ${cardNumber}`,
+    cardNumber,
+    members: among('card', cardNumber),
+  }));
 }
 
 function PlayerRow({ player, line, onPress }) {
@@ -40,17 +45,21 @@ export default function Lineup({ setup }) {
   const opened = players.find(({ id }) => id === openId);
 
   const lineOf = (player) => setup.plan.card?.players.find(({ id }) => id === player.id);
-  const roomOn = (card) => PLAYERS_ON_A_CARD - players.filter((player) => player.card === card).length;
-  const addButton = (label, card) => (
-    <Button compact kind="secondary" icon="plus" label={label} onPress={() => setAddingTo(card)} />
+  const freePlacesOn = (cardNumber) =>
+    PLAYERS_ON_A_CARD - players.filter((player) => player.card === cardNumber).length;
+  const addButton = (label, cardNumber) => (
+    <Button compact kind="secondary" icon="plus" label={label} onPress={() => setAddingTo(cardNumber)} />
   );
   const isMarkerOnly = !players.some(({ userId }) => userId === user.id);
-  const cardWithRoom = mode === 'group' ? groups.find(({ card }) => roomOn(card) > 0)?.card : roomOn(1) > 0 && 1;
-  const addSelf = () => setup.addPlayers([{ userId: user.id, name: user.displayName }], cardWithRoom);
+  const freeCardNumber =
+    mode === 'group'
+      ? groups.find(({ cardNumber }) => freePlacesOn(cardNumber) > 0)?.cardNumber
+      : freePlacesOn(1) > 0 && 1;
+  const addSelf = () => setup.addPlayers([{ userId: user.id, name: user.displayName }], freeCardNumber);
 
   return (
     <Section title="Players">
-      {groups.map(({ title, card, members }) => (
+      {groups.map(({ title, cardNumber, members }) => (
         <Stack key={title || 'everyone'} gap="sm">
           {title && (
             <Text variant="eyebrow" tone="third">
@@ -62,12 +71,12 @@ export default function Lineup({ setup }) {
               <PlayerRow key={player.id} player={player} line={lineOf(player)} onPress={() => setOpenId(player.id)} />
             ))}
           </RowGroup>
-          {mode === 'group' && roomOn(card) > 0 && addButton(`Add to card ${card}`, card)}
+          {mode === 'group' && freePlacesOn(cardNumber) > 0 && addButton(`Add to card ${cardNumber}`, cardNumber)}
         </Stack>
       ))}
-      {mode !== 'group' && roomOn(1) > 0 && addButton('Add players', 1)}
+      {mode !== 'group' && freePlacesOn(1) > 0 && addButton('Add players', 1)}
       {mode === 'group' && groups.length < MAX_CARDS && addButton('Add another card', groups.length + 1)}
-      {isMarkerOnly && cardWithRoom && <Button compact kind="quiet" label="Add yourself" onPress={addSelf} />}
+      {isMarkerOnly && freeCardNumber && <Button compact kind="quiet" label="Add yourself" onPress={addSelf} />}
       <Text variant="small" tone="third">
         Tap a player to change their tee, or see how their strokes are worked out.
       </Text>
@@ -78,7 +87,7 @@ export default function Lineup({ setup }) {
       {addingTo && (
         <AddPlayersSheet
           takenIds={players.map(({ userId }) => userId)}
-          room={roomOn(addingTo)}
+          freePlaces={freePlacesOn(addingTo)}
           onAdd={(added) => setup.addPlayers(added, addingTo)}
           onClose={() => setAddingTo(null)}
         />

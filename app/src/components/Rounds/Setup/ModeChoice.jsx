@@ -1,6 +1,6 @@
 import { MODES } from '../../../constants/rounds.constants';
 import styles from '../../../styles/Rounds/newRound.styles';
-import { Card, Icon, Row, Text, Tiles } from '../../Common';
+import { Icon, Panel, Row, Text, Tiles } from '../../Common';
 
 export default function ModeChoice({ value, onChange }) {
   return (
@@ -8,7 +8,7 @@ export default function ModeChoice({ value, onChange }) {
       {Object.entries(MODES).map(([mode, { label, icon, hint }]) => {
         const chosen = mode === value;
         return (
-          <Card
+          <Panel
             key={mode}
             role="radio"
             label={label}
@@ -26,7 +26,7 @@ export default function ModeChoice({ value, onChange }) {
             <Text variant="caption" tone={chosen ? 'onDarkSecond' : 'third'}>
               {hint}
             </Text>
-          </Card>
+          </Panel>
         );
       })}
     </Tiles>

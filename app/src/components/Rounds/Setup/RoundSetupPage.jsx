@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import useRoundDraft from '../../../hooks/Rounds/useRoundDraft';
+import { useRoundDraft } from '../../../hooks/Rounds/useRoundDraft';
 import { Button, Page, Text } from '../../Common';
 import GameChoice from '../../Games/GameChoice';
 import JoinByCode from '../../Tournaments/Entries/JoinByCode';

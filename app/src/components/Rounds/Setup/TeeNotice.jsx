@@ -1,11 +1,12 @@
 import { hasStrokeIndexes, isRated, teeAsPlayed } from '@golf-community/rules/courses/tees';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { ROUTES } from '../../../constants/routes.constants';
 import { Button, Notice } from '../../Common';
 import RatingSheet from '../../Courses/Scorecard/RatingSheet';
-import TeeCardSheet from '../../Courses/Scorecard/ScorecardSheet';
+import ScorecardSheet from '../../Courses/Scorecard/ScorecardSheet';
 
-function plainCardText({ knownHoles = [] }) {
+function plainScorecardText({ knownHoles = [] }) {
   const known = knownHoles.filter(({ par }) => par).length;
   const gaps = known < knownHoles.length ? ` (${known} of ${knownHoles.length}, with par 4 elsewhere)` : '';
   const card = known ? `the pars that we have${gaps}` : 'a plain card of par 4s';
@@ -17,7 +18,7 @@ const GAPS = [
     isIn: (tee) => !hasStrokeIndexes(teeAsPlayed(tee)),
     says: 'has no stroke indexes. Stroke play works without them; other games and your handicap need them.',
     label: 'Add stroke indexes',
-    Form: TeeCardSheet,
+    Form: ScorecardSheet,
   },
   {
     isIn: (tee) => !isRated(tee),
@@ -32,14 +33,14 @@ export default function TeeNotice({ setup: { course, plan, correctTee } }) {
   const navigation = useNavigation();
   const [editing, setEditing] = useState(null);
 
-  if (!course.hasCard && !course.isOnPhone) {
-    return <Notice tint="warning" message={`This course’s card is not on your phone. ${plainCardText(course)}`} />;
+  if (!course.hasScorecard && !course.isOnPhone) {
+    return <Notice tint="warning" message={`This course’s card is not on your phone. ${plainScorecardText(course)}`} />;
   }
-  if (!course.hasCard) {
-    const addCard = () => navigation.navigate('AddTee', { courseId: course.id });
+  if (!course.hasScorecard) {
+    const addScorecard = () => navigation.navigate(ROUTES.ADD_TEE, { courseId: course.id });
     return (
-      <Notice message={`This course has no scorecard yet. ${plainCardText(course)}`}>
-        <Button compact kind="secondary" label="Add the scorecard" onPress={addCard} />
+      <Notice message={`This course has no scorecard yet. ${plainScorecardText(course)}`}>
+        <Button compact kind="secondary" label="Add the scorecard" onPress={addScorecard} />
       </Notice>
     );
   }

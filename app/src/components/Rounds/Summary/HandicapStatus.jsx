@@ -3,19 +3,20 @@ import { ROUNDS_FOR_AN_INDEX } from '@golf-community/rules/handicap/handicap';
 import { submitProblem } from '@golf-community/rules/handicap/submission';
 import { isClosedTo, isOrganiser } from '@golf-community/rules/round/roundRights';
 import { useNavigation } from '@react-navigation/native';
-import { dotted } from '../../../helpers/Courses/courseText.helper';
+import { ROUTES } from '../../../constants/routes.constants';
+import { dotted } from '../../../helpers/Common/wording.helper';
 import { formatDifferential } from '../../../helpers/Handicap/handicapText.helper';
 import useSession from '../../../hooks/Account/useSession';
 import useOnline from '../../../hooks/Common/useOnline';
-import useHandicap from '../../../hooks/Handicap/useHandicap';
-import useOutbox from '../../../hooks/Scoring/useOutbox';
+import { useHandicap } from '../../../hooks/Handicap/useHandicap';
+import { useOutbox } from '../../../hooks/Scoring/useOutbox';
 import { Button, ListRow, Notice, RowGroup } from '../../Common';
 
 const FIXES = {
-  missing_holes: ({ holes: [number] }) => [`Score hole ${number}`, 'HoleEntry', { number }],
-  open_clash: ({ holes: [number] }) => [`Open hole ${number}`, 'HoleEntry', { number }],
-  unrated_tee: ({ teeSetId }) => ['Add the rating', 'RoundTee', { teeSetId }],
-  no_stroke_indexes: ({ teeSetId }) => ['Add the stroke indexes', 'RoundTee', { teeSetId }],
+  missing_holes: ({ holes: [number] }) => [`Score hole ${number}`, ROUTES.HOLE_ENTRY, { number }],
+  open_clash: ({ holes: [number] }) => [`Open hole ${number}`, ROUTES.HOLE_ENTRY, { number }],
+  unrated_tee: ({ teeSetId }) => ['Add the rating', ROUTES.ROUND_TEE, { teeSetId }],
+  no_stroke_indexes: ({ teeSetId }) => ['Add the stroke indexes', ROUTES.ROUND_TEE, { teeSetId }],
 };
 
 const TEE_GAPS = { unrated_tee: 'the rating and slope', no_stroke_indexes: 'the stroke indexes' };
@@ -47,7 +48,7 @@ function Submitted({ roundId }) {
         tint="good"
         title="Submitted for handicap"
         subtitle={dotted([counted && `Differential ${formatDifferential(counted.differential)}`, index])}
-        onPress={() => navigation.navigate('RoundWorking', { roundId })}
+        onPress={() => navigation.navigate(ROUTES.ROUND_WORKING, { roundId })}
       />
     </RowGroup>
   );
@@ -72,7 +73,9 @@ export default function HandicapStatus({ card, line }) {
     return unsent.length > 0 && <AskOrganiser to={`settle ${namedHoles(unsent)}`} />;
   }
   const fix = () =>
-    teeGap ? navigation.navigate('Tournament', { tournamentId }) : navigation.navigate(screen, { roundId, ...params });
+    teeGap
+      ? navigation.navigate(ROUTES.TOURNAMENT, { tournamentId })
+      : navigation.navigate(screen, { roundId, ...params });
   return (
     <Notice tint="warning" message={`${NOT_YET} ${problem.message}`}>
       <Button compact kind="secondary" label={label} onPress={fix} />

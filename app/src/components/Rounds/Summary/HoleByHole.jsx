@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { spokenScore } from '../../../helpers/Scoring/cardText.helper';
 import useLengthUnit from '../../../hooks/Courses/useLengthUnit';
 import styles from '../../../styles/Rounds/roundReport.styles';
-import { Card, Text } from '../../Common';
+import { Panel, Text } from '../../Common';
 import ScoreMark from '../../Scoring/Card/ScoreMark';
 
 const FIGURE = { figures: true, centred: true, numberOfLines: 1, maxFontSizeMultiplier: 1.15 };
@@ -62,7 +62,7 @@ export default function HoleByHole({ card, player }) {
   const headings = [{ heading: 'Hole' }, ...before, SCORE, ...after];
 
   return (
-    <Card flush>
+    <Panel flush>
       <View aria-hidden style={[styles.tableRow, styles.tableHead]}>
         {headings.map((column) => (
           <Text
@@ -79,6 +79,6 @@ export default function HoleByHole({ card, player }) {
       {holes.map((hole) => (
         <HoleRow key={hole.number} {...{ hole, before, after }} score={scoreOn(player, hole.number)} />
       ))}
-    </Card>
+    </Panel>
   );
 }

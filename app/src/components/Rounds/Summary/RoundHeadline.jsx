@@ -1,7 +1,7 @@
 import { formatStrokes, formatToPar } from '@golf-community/rules/common/format';
 import { isOffLowest } from '@golf-community/rules/games/games';
 import { formatDay } from '../../../helpers/Common/calendar.helper';
-import { dotted } from '../../../helpers/Courses/courseText.helper';
+import { dotted } from '../../../helpers/Common/wording.helper';
 import { formatOf } from '../../../helpers/Rounds/roundText.helper';
 import { receivedText } from '../../../helpers/Scoring/cardText.helper';
 import styles from '../../../styles/Rounds/roundReport.styles';

@@ -1,11 +1,11 @@
 import { View } from 'react-native';
-import { dotted } from '../../../helpers/Courses/courseText.helper';
+import { dotted } from '../../../helpers/Common/wording.helper';
 import { cardMatesOf } from '../../../helpers/Rounds/featuredLine.helper';
 import { describeStats } from '../../../helpers/Rounds/roundStats.helper';
 import useStanding from '../../../hooks/Games/useStanding';
 import styles from '../../../styles/Rounds/roundReport.styles';
 import { Icon, Row, Text } from '../../Common';
-import Scorecard from '../../Scoring/Card/ClassicCard';
+import ClassicCard from '../../Scoring/Card/ClassicCard';
 import RoundHeadline from './RoundHeadline';
 
 /** The picture that is shared. `ref` is the view to capture. */
@@ -21,7 +21,7 @@ export default function RoundPoster({ ref, card, player }) {
             {standing}
           </Text>
         ) : null}
-        <Scorecard card={card} players={cardMatesOf(card, player)} style={styles.posterGrid} />
+        <ClassicCard card={card} players={cardMatesOf(card, player)} style={styles.posterGrid} />
         {stats.length > 0 && (
           <Text variant="small" tone="onDarkSecond">
             {dotted(stats.map(({ label, value, scope }) => `${label}\u00a0${value}${scope ? ` ${scope}` : ''}`))}

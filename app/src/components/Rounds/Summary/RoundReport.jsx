@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { ROUTES } from '../../../constants/routes.constants';
 import { cardMatesOf, featuredLine } from '../../../helpers/Rounds/featuredLine.helper';
 import { shortName } from '../../../helpers/Scoring/cardText.helper';
 import useSession from '../../../hooks/Account/useSession';
 import styles from '../../../styles/Rounds/roundReport.styles';
-import { Button, Card, ChipChoice, Segments } from '../../Common';
+import { Button, ChipChoice, Panel, Segments } from '../../Common';
 import GameStanding from '../../Games/GameStanding';
-import Scorecard from '../../Scoring/Card/ClassicCard';
+import ClassicCard from '../../Scoring/Card/ClassicCard';
 import HoleByHole from './HoleByHole';
 import RoundHeadline from './RoundHeadline';
 import RoundStats from './RoundStats';
@@ -24,21 +25,21 @@ export default function RoundReport({ card, children }) {
   const [view, setView] = useState('card');
   const player = card.players.find(({ id }) => id === playerId) ?? featuredLine(card, user.id);
   const everyone = card.players.map((line) => ({ value: line.id, label: shortName(line, card) }));
-  const compare = () => navigation.navigate('Compare', { roundId: card.id, playerId: player.id });
+  const compare = () => navigation.navigate(ROUTES.COMPARE, { roundId: card.id, playerId: player.id });
 
   return (
     <>
       {everyone.length > 1 && (
         <ChipChoice scroll label="Player" options={everyone} value={player.id} onChange={setPlayerId} />
       )}
-      <Card dark style={styles.hero}>
+      <Panel dark style={styles.hero}>
         <RoundHeadline card={card} player={player} />
-      </Card>
+      </Panel>
       {children}
       <GameStanding card={card} />
       <Segments label="Show" options={VIEWS} value={view} onChange={setView} />
       {view === 'card' ? (
-        <Scorecard card={card} players={cardMatesOf(card, player)} />
+        <ClassicCard card={card} players={cardMatesOf(card, player)} />
       ) : (
         <HoleByHole card={card} player={player} />
       )}

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { describeStats, SPREAD_LABELS } from '../../../helpers/Rounds/roundStats.helper';
 import styles from '../../../styles/Rounds/roundReport.styles';
-import { Card, Notice, Row, Section, StatTiles, Text } from '../../Common';
+import { Notice, Panel, Row, Section, StatTiles, Text } from '../../Common';
 
 const STROKES_ONLY =
   'You see only this player’s strokes. A golfer’s name, handicap and stats are for the friends they choose.';
@@ -9,7 +9,7 @@ const STROKES_ONLY =
 function ScoreSpread({ spread }) {
   const most = Math.max(1, ...Object.values(spread));
   return (
-    <Card>
+    <Panel>
       {Object.entries(spread).map(([name, count]) => (
         <Row key={name} accessible>
           <Text variant="small" tone="second" style={styles.spreadLabel}>
@@ -23,7 +23,7 @@ function ScoreSpread({ spread }) {
           </Text>
         </Row>
       ))}
-    </Card>
+    </Panel>
   );
 }
 

@@ -1,6 +1,7 @@
 import { lineOf } from '@golf-community/rules/round/roundRights';
 import { useNavigation } from '@react-navigation/native';
 import { VISIBILITIES } from '../../../constants/rounds.constants';
+import { ROUTES } from '../../../constants/routes.constants';
 import { leavingQuestion } from '../../../helpers/Rounds/roundText.helper';
 import useSession from '../../../hooks/Account/useSession';
 import useSummaryActions from '../../../hooks/Rounds/useSummaryActions';
@@ -8,7 +9,7 @@ import { ListRow, RowGroup, Section } from '../../Common';
 import OptionPickerRow from '../OptionPickerRow';
 import ShowLineSwitch from '../ShowLineSwitch';
 
-export default function RoundUpkeep({ card }) {
+export default function SummaryActions({ card }) {
   const navigation = useNavigation();
   const userId = useSession().user.id;
   const { showTo, correct, withdraw, leave } = useSummaryActions(card);
@@ -22,9 +23,9 @@ export default function RoundUpkeep({ card }) {
       <RowGroup>
         <ListRow icon="pencil-outline" title="Correct a score" onPress={correct} />
         {tournamentId ? (
-          <ListRow icon="trophy-outline" title="Leaderboard" onPress={open('Tournament', { tournamentId })} />
+          <ListRow icon="trophy-outline" title="Leaderboard" onPress={open(ROUTES.TOURNAMENT, { tournamentId })} />
         ) : (
-          <ListRow icon="replay" title="Play again" onPress={open('NewRound', { repeatId: roundId })} />
+          <ListRow icon="replay" title="Play again" onPress={open(ROUTES.NEW_ROUND, { repeatId: roundId })} />
         )}
         {isOwner && (
           <OptionPickerRow

@@ -1,6 +1,7 @@
 import { submitProblem } from '@golf-community/rules/handicap/submission';
 import { lineOf } from '@golf-community/rules/round/roundRights';
 import { useNavigation } from '@react-navigation/native';
+import { ROUTES } from '../../../constants/routes.constants';
 import useSession from '../../../hooks/Account/useSession';
 import useSummaryActions from '../../../hooks/Rounds/useSummaryActions';
 import { Button, IconButton, Row } from '../../Common';
@@ -14,15 +15,15 @@ export default function SummaryButtons({ card }) {
 
   const isInPlay = line ? !line.finished : card.status === 'in_progress';
   const canSubmit = line && !line.submitted && !submitProblem(line);
-  if (!isInPlay && !canSubmit) return <Button icon="export-variant" label="Share" onPress={open('ShareRound')} />;
+  if (!isInPlay && !canSubmit) return <Button icon="export-variant" label="Share" onPress={open(ROUTES.SHARE_ROUND)} />;
   return (
     <Row>
       {isInPlay ? (
-        <Button fill label="Keep score" onPress={open('HoleEntry')} />
+        <Button fill label="Keep score" onPress={open(ROUTES.HOLE_ENTRY)} />
       ) : (
         <Button fill label="Submit for handicap" onPress={submit} />
       )}
-      <IconButton filled icon="export-variant" label="Share" onPress={open('ShareRound')} />
+      <IconButton filled icon="export-variant" label="Share" onPress={open(ROUTES.SHARE_ROUND)} />
     </Row>
   );
 }

@@ -3,10 +3,10 @@ import { ninesOf, scoreOn, strokesOver } from '@golf-community/rules/round/cardP
 import { Fragment } from 'react';
 import { View } from 'react-native';
 import { asPicture } from '../../../helpers/Common/spoken.helper';
-import { dotted } from '../../../helpers/Courses/courseText.helper';
+import { dotted } from '../../../helpers/Common/wording.helper';
 import { holeOf, shortName, spokenScore } from '../../../helpers/Scoring/cardText.helper';
 import styles from '../../../styles/Scoring/holeEntry.styles';
-import { Card, Tappable, Text } from '../../Common';
+import { Panel, Tappable, Text } from '../../Common';
 import ScoreMark from './ScoreMark';
 
 const FIGURE = { figures: true, numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
@@ -69,7 +69,7 @@ export default function CardRows({ card, players, holeInView, onPressHole }) {
   const once = (field) => (player) => (player.thru === 0 ? null : field(player));
 
   return (
-    <Card flush>
+    <Panel flush>
       {nines.map(({ label, numbers }) => (
         <Fragment key={label}>
           <FigureRow
@@ -100,6 +100,6 @@ export default function CardRows({ card, players, holeInView, onPressHole }) {
         <FigureRow title="Net" figureOf={once((player) => player.net ?? formatToPar(player.netToPar))} {...sum} />
       )}
       {card.game === 'stableford' && <FigureRow title="Points" figureOf={once((player) => player.points)} {...sum} />}
-    </Card>
+    </Panel>
   );
 }

@@ -1,12 +1,12 @@
 import { ninesOf } from '@golf-community/rules/round/cardProgress';
-import { Card } from '../../Common';
+import { Panel } from '../../Common';
 import GridNine from './GridNine';
 
 /** The classic card. `players` are some of the Card's, all by default. `onPressHole(number, player)` is optional. */
-export default function Scorecard({ card, players = card.players, onPressHole, style }) {
+export default function ClassicCard({ card, players = card.players, onPressHole, style }) {
   const nines = ninesOf(card);
   return (
-    <Card flush style={style}>
+    <Panel flush style={style}>
       {nines.map((nine) => (
         <GridNine
           key={nine.label}
@@ -17,6 +17,6 @@ export default function Scorecard({ card, players = card.players, onPressHole, s
           onPressHole={onPressHole}
         />
       ))}
-    </Card>
+    </Panel>
   );
 }

@@ -1,7 +1,8 @@
 import { totalOf } from '@golf-community/rules/courses/scorecard';
 import { scoreOn, strokesOver } from '@golf-community/rules/round/cardProgress';
 import { View } from 'react-native';
-import { counted, holeOf, spokenScore, totalText } from '../../../helpers/Scoring/cardText.helper';
+import { counted } from '../../../helpers/Common/wording.helper';
+import { holeOf, spokenScore, totalText } from '../../../helpers/Scoring/cardText.helper';
 import styles from '../../../styles/Scoring/scoreGrid.styles';
 import { Row, Tappable, Text } from '../../Common';
 import ScoreMark from './ScoreMark';

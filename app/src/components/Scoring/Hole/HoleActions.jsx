@@ -2,12 +2,13 @@ import { hasReached, hasStopped, holeInPlay, isHolePlayed } from '@golf-communit
 import { lineOf } from '@golf-community/rules/round/roundRights';
 import { useNavigation } from '@react-navigation/native';
 import { memo, useDeferredValue } from 'react';
+import { ROUTES } from '../../../constants/routes.constants';
 import { pressOnLift } from '../../../helpers/Device/lift.helper';
 import { isAt, isPending, playerOf } from '../../../helpers/Scoring/draft.helper';
 import useSession from '../../../hooks/Account/useSession';
-import useDrafts from '../../../hooks/Scoring/useDrafts';
 import useFinishCard from '../../../hooks/Scoring/useFinishCard';
 import useHole from '../../../hooks/Scoring/useHole';
+import { useDrafts } from '../../../hooks/Scoring/useScoringState';
 import { Button, IconButton } from '../../Common';
 
 /** The one dark button says what comes next: save, go on to the hole in play, or finish. */
@@ -18,7 +19,7 @@ function useNextStep(entry, hasDrafts) {
   const userId = useSession().user.id;
   const { number, players } = place;
   const isFinished = lineOf(place, userId)?.finished || players.every(hasStopped);
-  const toSummary = () => navigation.popTo('RoundSummary', { roundId: card.id });
+  const toSummary = () => navigation.popTo(ROUTES.ROUND_SUMMARY, { roundId: card.id });
   const label = `Save hole ${number}`;
 
   /** A correction to a finished card goes back to its summary. Playing on does not. */

@@ -1,22 +1,60 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useState } from 'react';
-import { View } from 'react-native';
+import { memo, useEffect, useMemo, useRef, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { ROUTES } from '../../../constants/routes.constants';
 import useLengthUnit from '../../../hooks/Courses/useLengthUnit';
-import useHoleEntry from '../../../hooks/Scoring/useHoleEntry';
-import useStatKeepers from '../../../hooks/Scoring/useStatKeepers';
+import useHole from '../../../hooks/Scoring/useHole';
+import { useHoleEntry, useStatKeepers } from '../../../hooks/Scoring/useHoleEntry';
+import useSteadyHandler from '../../../hooks/Scoring/useSteadyHandler';
 import styles from '../../../styles/Scoring/holeEntry.styles';
 import { IconButton, Row } from '../../Common';
+import CardNumberChoice from '../CardNumberChoice';
 import RoundPage from '../RoundPage';
 import UnsentNotice from '../UnsentNotice';
-import CardSwitch from './CardNumberSwitch';
-import GuideButton from './GuideButton';
 import HoleActions from './HoleActions';
 import HoleBanner from './HoleBanner';
 import HolePlayers from './HolePlayers';
 import HoleReminders from './HoleReminders';
-import HoleScroller from './HoleScroller';
+import HoleSwiper from './HoleSwiper';
 import RoundMenu from './RoundMenu';
 import StandingBar from './StandingBar';
+
+/** For whoever may score more than one card of a group round. */
+function CardNumberSwitch({ entry }) {
+  const { cardNumbers, cardNumber, placeOn } = useHole().place;
+  if (cardNumbers.length < 2) return null;
+  return (
+    <View style={styles.cards}>
+      <CardNumberChoice cardNumbers={cardNumbers} value={cardNumber} onChange={(to) => entry.moveTo(placeOn(to))} />
+    </View>
+  );
+}
+
+function GuideButton() {
+  const navigation = useNavigation();
+  const { card, place, lead } = useHole();
+  const number = card.layout === 'twice' && place.number > 9 ? place.number - 9 : place.number;
+  const open = useSteadyHandler(() =>
+    navigation.navigate(ROUTES.HOLE_GUIDE, { courseId: card.courseId, number, teeSetId: lead.tee.id }),
+  );
+  return card.courseId ? <IconButton filled icon="golf" label="Hole guide and green distances" onPress={open} /> : null;
+}
+
+/** Its children scroll, from the top on each hole, and a swipe turns the hole. */
+function HoleScroller({ entry, children }) {
+  const { number, previous, next } = useHole().place;
+  const scroller = useRef();
+  useEffect(() => {
+    scroller.current.scrollTo({ y: 0, animated: false });
+  }, [number]);
+  const list = useMemo(() => <ScrollView ref={scroller}>{children}</ScrollView>, [children]);
+
+  return (
+    <HoleSwiper hasPrevious={Boolean(previous)} hasNext={Boolean(next)} onTurn={entry.turn}>
+      {list}
+    </HoleSwiper>
+  );
+}
 
 /** The frame, which neither a tap nor a new hole draws again. Each part reads what it shows from `useHole`. */
 export default memo(function HolePage({ roundId, title }) {
@@ -27,8 +65,9 @@ export default memo(function HolePage({ roundId, title }) {
   const entry = useHoleEntry(roundId);
 
   const saveAndOpen = async (...route) => (await entry.moveTo({})) && navigation.navigate(...route);
-  const openCard = () => saveAndOpen('FullCard', { roundId });
-  const openStanding = ({ tournamentId }) => (tournamentId ? saveAndOpen('Leaderboard', { tournamentId }) : openCard());
+  const openCard = () => saveAndOpen(ROUTES.FULL_CARD, { roundId });
+  const openStanding = ({ tournamentId }) =>
+    tournamentId ? saveAndOpen(ROUTES.LEADERBOARD, { tournamentId }) : openCard();
 
   return (
     <RoundPage
@@ -51,7 +90,7 @@ export default memo(function HolePage({ roundId, title }) {
         <HoleBanner entry={entry} unit={unit} />
         <StandingBar onOpen={openStanding} />
       </View>
-      <CardSwitch entry={entry} />
+      <CardNumberSwitch entry={entry} />
       <HoleScroller entry={entry}>
         <HolePlayers entry={entry} unit={unit} statKeepers={statKeepers} />
         <HoleReminders entry={entry} />

@@ -1,8 +1,8 @@
 import { isDueOn, scoreOn } from '@golf-community/rules/round/cardProgress';
 import { useFormState } from 'react-hook-form';
 import { draftFor } from '../../../helpers/Scoring/draft.helper';
-import useDrafts from '../../../hooks/Scoring/useDrafts';
 import useHole from '../../../hooks/Scoring/useHole';
+import { useDrafts } from '../../../hooks/Scoring/useScoringState';
 import { Empty } from '../../Common';
 import PlayerScore from './PlayerScore';
 
@@ -14,7 +14,7 @@ export default function HolePlayers({ entry, unit, statKeepers }) {
   const { number, players } = place;
   const { errors } = useFormState({ control: entry.control });
   const isOnHole = (player) => isDueOn(card, player, number) || scoreOn(player, number);
-  // Someone can leave, on another phone, with a score still pencilled in on this one.
+  // Someone can leave, on another phone, with a score still unsaved on this one.
   const hasLeaversDraft = useDrafts((drafts) =>
     players.some((player) => !isOnHole(player) && draftFor(drafts, player, number)),
   );

@@ -1,17 +1,17 @@
 import { View } from 'react-native';
 import { shortName } from '../../../helpers/Scoring/cardText.helper';
 import { isAt, isPending, playerOf } from '../../../helpers/Scoring/draft.helper';
-import useDrafts from '../../../hooks/Scoring/useDrafts';
 import useHole from '../../../hooks/Scoring/useHole';
+import { useDrafts } from '../../../hooks/Scoring/useScoringState';
 import styles from '../../../styles/Scoring/holeEntry.styles';
 import { Button, Notice, Row } from '../../Common';
 
 /** The first hole that the game still needs from someone on this card. */
-function BlankHole({ entry, pencilledNumber }) {
+function BlankHole({ entry, unsavedNumber }) {
   const { card, place } = useHole();
   const owing = ({ playerIds }) => place.players.filter((player) => playerIds.includes(player.id));
   const hole = card.openHoles?.find(
-    (open) => ![place.number, pencilledNumber].includes(open.number) && owing(open).length > 0,
+    (open) => ![place.number, unsavedNumber].includes(open.number) && owing(open).length > 0,
   );
   if (!hole) return null;
   const { number } = hole;
@@ -56,7 +56,7 @@ export default function HoleReminders({ entry }) {
           number: unsaved.number,
           cardNumber: playerOf(card, unsaved.playerId).card,
         })}
-      <BlankHole entry={entry} pencilledNumber={unsaved?.number} />
+      <BlankHole entry={entry} unsavedNumber={unsaved?.number} />
       {clash && reminder(`Two phones disagree on hole ${clash.number}.`, { number: clash.number })}
     </>
   );

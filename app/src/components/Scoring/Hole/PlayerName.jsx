@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { dotted } from '../../../helpers/Courses/courseText.helper';
+import { dotted } from '../../../helpers/Common/wording.helper';
 import { receivedText } from '../../../helpers/Scoring/cardText.helper';
 import layout from '../../../styles/Common/layout.styles';
 import styles from '../../../styles/Scoring/holeEntry.styles';

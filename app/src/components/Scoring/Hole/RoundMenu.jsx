@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { ROUTES } from '../../../constants/routes.constants';
 import useFinishCard from '../../../hooks/Scoring/useFinishCard';
 import useHole from '../../../hooks/Scoring/useHole';
 import { ListRow, RowGroup, Sheet } from '../../Common';
@@ -24,7 +25,7 @@ export default function RoundMenu({ entry, onClose }) {
             icon="account-multiple-outline"
             title="Players and tees"
             subtitle="Who plays, and their handicap or tee"
-            onPress={open('RoundPlayers', { card: place.cardNumber })}
+            onPress={open(ROUTES.ROUND_PLAYERS, { card: place.cardNumber })}
           />
         )}
         {isEditable && (
@@ -32,7 +33,7 @@ export default function RoundMenu({ entry, onClose }) {
             icon="pencil-outline"
             title="Correct the card"
             subtitle="A par, stroke index or rating"
-            onPress={open('RoundTee', { teeSetId: lead.tee.id })}
+            onPress={open(ROUTES.ROUND_TEE, { teeSetId: lead.tee.id })}
           />
         )}
         <ListRow

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { dotted } from '../../../helpers/Courses/courseText.helper';
-import { counted, pickUpsText, totalText } from '../../../helpers/Scoring/cardText.helper';
+import { counted, dotted } from '../../../helpers/Common/wording.helper';
+import { pickUpsText, totalText } from '../../../helpers/Scoring/cardText.helper';
 import styles from '../../../styles/Scoring/holeEntry.styles';
 import { Text } from '../../Common';
 

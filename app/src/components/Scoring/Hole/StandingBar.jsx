@@ -1,5 +1,5 @@
 import { formatToPar } from '@golf-community/rules/common/format';
-import { dotted } from '../../../helpers/Courses/courseText.helper';
+import { dotted } from '../../../helpers/Common/wording.helper';
 import useStanding from '../../../hooks/Games/useStanding';
 import useHole from '../../../hooks/Scoring/useHole';
 import layout from '../../../styles/Common/layout.styles';

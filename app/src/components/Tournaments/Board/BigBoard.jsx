@@ -1,14 +1,14 @@
 import { boardView } from '@golf-community/rules/tournaments/leaderboard';
-import { useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { formatClock } from '../../../helpers/Common/calendar.helper';
-import { dotted } from '../../../helpers/Courses/courseText.helper';
+import { dotted } from '../../../helpers/Common/wording.helper';
 import { boardCells, viewTitle } from '../../../helpers/Tournaments/tournament.helper';
-import useTurningPage from '../../../hooks/Common/useTurningPage';
 import layout from '../../../styles/Common/layout.styles';
 import bigScreenStyles from '../../../styles/Tournaments/bigScreen.styles';
 import { Row, Text } from '../../Common';
 
+const SECONDS_A_PAGE = 10;
 const ROWS_IN_A_COLUMN = 10;
 const COLUMN_UNITS = 84;
 
@@ -19,6 +19,16 @@ const COLUMNS = [
   { key: 'points', heading: 'Pts', style: 'figure', tone: 'onDark' },
   { key: 'toPar', heading: 'To par', style: 'figure', tone: 'sky' },
 ];
+
+/** The page to show, from 0, turning by itself and starting again after the last. */
+function useTurningPage(pageCount) {
+  const [turns, setTurns] = useState(0);
+  useEffect(() => {
+    const timer = setInterval(() => setTurns((count) => count + 1), SECONDS_A_PAGE * 1000);
+    return () => clearInterval(timer);
+  }, []);
+  return turns % pageCount;
+}
 
 function BoardColumn({ rows, board, styles }) {
   const columns = COLUMNS.filter(({ key }) => key !== 'points' || board.format === 'stableford');

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
+import { ROUTES } from '../../../constants/routes.constants';
 import useSession from '../../../hooks/Account/useSession';
-import useTournamentView from '../../../hooks/Tournaments/useTournamentView';
-import { Card, QueryState, Section, Skeleton } from '../../Common';
+import { useTournamentView } from '../../../hooks/Tournaments/useTournaments';
+import { Panel, QueryState, Section, Skeleton } from '../../Common';
 import BoardRow, { BoardHeadings } from './BoardRow';
 
 const LEADERS = 3;
@@ -12,16 +13,16 @@ export default function Leaders({ tournamentId }) {
   const navigation = useNavigation();
   const userId = useSession().user.id;
   const board = useTournamentView('leaderboard', tournamentId);
-  const open = ({ entryId }) => navigation.navigate('Entrant', { tournamentId, entryId });
+  const open = ({ entryId }) => navigation.navigate(ROUTES.ENTRANT, { tournamentId, entryId });
 
   return (
     <Section
       title="Leaderboard"
-      action={{ label: 'See all', onPress: () => navigation.navigate('Leaderboard', { tournamentId }) }}
+      action={{ label: 'See all', onPress: () => navigation.navigate(ROUTES.LEADERBOARD, { tournamentId }) }}
     >
       <QueryState query={board} skeleton={<Skeleton count={1} />}>
         {({ rows, format, holeCount }) => (
-          <Card flush>
+          <Panel flush>
             <View>
               <BoardHeadings format={format} />
               {rows
@@ -35,7 +36,7 @@ export default function Leaders({ tournamentId }) {
                   />
                 ))}
             </View>
-          </Card>
+          </Panel>
         )}
       </QueryState>
     </Section>

@@ -1,6 +1,6 @@
 import { formatToPar } from '@golf-community/rules/common/format';
 import { prizeReason } from '@golf-community/rules/tournaments/prizes';
-import { counted } from '../../../helpers/Scoring/cardText.helper';
+import { counted } from '../../../helpers/Common/wording.helper';
 import styles from '../../../styles/Tournaments/leaderboard.styles';
 import { Row, Stack, Text } from '../../Common';
 

@@ -1,9 +1,10 @@
 import { MAX_ENTRIES } from '@golf-community/rules/tournaments/tournament';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { ROUTES } from '../../../constants/routes.constants';
 import { newId } from '../../../helpers/Device/id.helper';
 import { entryOf } from '../../../helpers/Tournaments/tournament.helper';
-import useTournamentWrite from '../../../hooks/Tournaments/useTournamentWrite';
+import { useTournamentWrite } from '../../../hooks/Tournaments/useTournaments';
 import { Button, Row } from '../../Common';
 import AddPlayersSheet from '../../Rounds/AddPlayersSheet';
 
@@ -21,13 +22,17 @@ export default function AddEntrants({ event }) {
       )}
       <Row>
         <Button fill kind="secondary" label="Add players" busy={add.isPending} onPress={() => setOpen(true)} />
-        <Button fill label="Add a list" onPress={() => navigation.navigate('PlayerList', { tournamentId: event.id })} />
+        <Button
+          fill
+          label="Add a list"
+          onPress={() => navigation.navigate(ROUTES.PLAYER_LIST, { tournamentId: event.id })}
+        />
       </Row>
       {isOpen && (
         <AddPlayersSheet
           addLabel="Add friends"
           takenIds={event.entries.map((entry) => entry.userId)}
-          room={MAX_ENTRIES - event.entries.length}
+          freePlaces={MAX_ENTRIES - event.entries.length}
           onAdd={enter}
           onClose={() => setOpen(false)}
         />

@@ -1,10 +1,10 @@
 import { formatStrokes, formatToPar } from '@golf-community/rules/common/format';
 import { mayScoreFor } from '@golf-community/rules/round/roundRights';
 import useSession from '../../../hooks/Account/useSession';
-import useRound from '../../../hooks/Scoring/useRound';
-import useScoreFlight from '../../../hooks/Tournaments/useScoreFlight';
+import { useRound } from '../../../hooks/Scoring/useKeptRounds';
+import { useScoreFlight } from '../../../hooks/Tournaments/useFlights';
 import { QueryState, StatTiles } from '../../Common';
-import Scorecard from '../../Scoring/Card/ClassicCard';
+import ClassicCard from '../../Scoring/Card/ClassicCard';
 import PlayerQuestions from '../../Scoring/PlayerQuestions';
 import UnsentNotice from '../../Scoring/UnsentNotice';
 import WithOrganiserNotice from '../WithOrganiserNotice';
@@ -34,7 +34,7 @@ export default function EntrantCard({ event, entry: { roundId, playerId } }) {
             <UnsentNotice roundId={roundId} />
             <WithOrganiserNotice card={card} players={[player]} />
             <PlayerQuestions card={card} player={player} />
-            <Scorecard
+            <ClassicCard
               card={card}
               players={[player]}
               onPressHole={mayScoreFor(card, player, userId) ? openHole : undefined}

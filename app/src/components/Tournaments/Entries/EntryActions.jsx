@@ -2,7 +2,9 @@ import { PLAYERS_ON_A_CARD } from '@golf-community/rules/round/roundSetup';
 import { ENTRY_STATUSES, eventTee } from '@golf-community/rules/tournaments/tournament';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { dotted, teeTitle } from '../../../helpers/Courses/courseText.helper';
+import { ROUTES } from '../../../constants/routes.constants';
+import { dotted } from '../../../helpers/Common/wording.helper';
+import { teeTitle } from '../../../helpers/Courses/courseText.helper';
 import { confirm } from '../../../helpers/Device/confirm.helper';
 import {
   entriesOn,
@@ -14,7 +16,7 @@ import {
   nextStart,
   startText,
 } from '../../../helpers/Tournaments/tournament.helper';
-import useTournamentWrite from '../../../hooks/Tournaments/useTournamentWrite';
+import { useTournamentWrite } from '../../../hooks/Tournaments/useTournaments';
 import { ListRow, PickerSheet, RowGroup } from '../../Common';
 import FlightStartSheet from '../Flights/FlightStartSheet';
 import EntrySheet from './EntrySheet';
@@ -36,7 +38,7 @@ const flightsWithRoom = (event, entry) =>
     }));
 
 /** What the organiser can do to one entry. */
-export default function EntryUpkeep({ event, entry }) {
+export default function EntryActions({ event, entry }) {
   const navigation = useNavigation();
   const [sheet, setSheet] = useState(null);
   const change = useTournamentWrite('changeEntry', event.id);
@@ -65,7 +67,7 @@ export default function EntryUpkeep({ event, entry }) {
   const picker = (name, props) => <PickerSheet open={sheet === name} onClose={close} {...props} />;
 
   function openPaperCard() {
-    const open = (roundId, playerId) => navigation.navigate('EntrantPaperCard', { roundId, playerId });
+    const open = (roundId, playerId) => navigation.navigate(ROUTES.ENTRANT_PAPER_CARD, { roundId, playerId });
     if (entry.roundId) open(entry.roundId, entry.playerId);
     else startFlight.mutate({ entryIds: [entryId] }, { onSuccess: (card) => open(card.id, card.players[0].id) });
   }

@@ -1,11 +1,10 @@
 import { formatHandicap } from '@golf-community/rules/common/format';
 import { entryFormSchema } from '@golf-community/rules/schemas/tournament';
 import { teeOption } from '../../../helpers/Tournaments/tournament.helper';
-import useSchemaForm from '../../../hooks/Common/useSchemaForm';
-import useTournamentWrite from '../../../hooks/Tournaments/useTournamentWrite';
+import { useSchemaForm } from '../../../hooks/Common/useSchemaForm';
+import { useTournamentWrite } from '../../../hooks/Tournaments/useTournaments';
 import { Notice } from '../../Common';
-import { FormField, PickerField } from '../../Common/Form';
-import FormSheet from '../../Common/Form/FormSheet';
+import { FormField, FormSheet, PickerField } from '../../Common/Form';
 import HandicapField from '../../Handicap/HandicapField';
 
 export default function EntrySheet({ event, entry, onClose }) {

@@ -1,12 +1,12 @@
 import { joinFormSchema } from '@golf-community/rules/schemas/tournament';
 import { useNavigation } from '@react-navigation/native';
+import { ROUTES } from '../../../constants/routes.constants';
 import { awaitsItsDay } from '../../../helpers/Tournaments/earlyStart.helper';
 import useSession from '../../../hooks/Account/useSession';
-import useSchemaForm from '../../../hooks/Common/useSchemaForm';
-import useJoinTournament from '../../../hooks/Tournaments/useJoinTournament';
-import useOwnFlight from '../../../hooks/Tournaments/useOwnFlight';
-import useTournaments from '../../../hooks/Tournaments/useTournaments';
-import { Button, Card, Notice, Section } from '../../Common';
+import { useSchemaForm } from '../../../hooks/Common/useSchemaForm';
+import { useOwnFlight } from '../../../hooks/Tournaments/useFlights';
+import { useJoinTournament, useTournaments } from '../../../hooks/Tournaments/useTournaments';
+import { Button, Notice, Panel, Section } from '../../Common';
 import { FormField } from '../../Common/Form';
 import HandicapField from '../../Handicap/HandicapField';
 import EventRow from '../EventRow';
@@ -23,14 +23,14 @@ export default function JoinByCode({ code = '' }) {
   function open(event) {
     const { roundId } = ownFlightIn(event);
     const opensCard = roundId && event.status !== 'finished' && !awaitsItsDay(event);
-    navigation.replace('Tournament', { tournamentId: event.id });
-    if (opensCard) navigation.navigate('HoleEntry', { roundId });
+    navigation.replace(ROUTES.TOURNAMENT, { tournamentId: event.id });
+    if (opensCard) navigation.navigate(ROUTES.HOLE_ENTRY, { roundId });
   }
   const submit = form.handleSubmit((entry) => join.mutate(entry, { onSuccess: open }));
 
   return (
     <>
-      <Card>
+      <Panel>
         <FormField
           form={form}
           name="joinCode"
@@ -53,7 +53,7 @@ export default function JoinByCode({ code = '' }) {
         )}
         {join.refusal ? <Notice tint="bad" message={join.refusal.message} /> : null}
         <Button label="Join" busy={join.isPending} onPress={submit} />
-      </Card>
+      </Panel>
       {current.length > 0 && (
         <Section title="Your tournaments">
           {current.map((event) => (
@@ -61,7 +61,11 @@ export default function JoinByCode({ code = '' }) {
           ))}
         </Section>
       )}
-      <Button kind="quiet" label="Run a tournament of your own" onPress={() => navigation.navigate('NewTournament')} />
+      <Button
+        kind="quiet"
+        label="Run a tournament of your own"
+        onPress={() => navigation.navigate(ROUTES.NEW_TOURNAMENT)}
+      />
     </>
   );
 }

@@ -1,6 +1,5 @@
 import { FlatList } from 'react-native';
-import { dotted } from '../../../helpers/Courses/courseText.helper';
-import { counted } from '../../../helpers/Scoring/cardText.helper';
+import { counted, dotted } from '../../../helpers/Common/wording.helper';
 import { handicapText } from '../../../helpers/Tournaments/tournament.helper';
 import layout from '../../../styles/Common/layout.styles';
 import { Empty, Icon, ListRow, Notice, Stack } from '../../Common';

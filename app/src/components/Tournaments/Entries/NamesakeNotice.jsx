@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { counted } from '../../../helpers/Scoring/cardText.helper';
+import { ROUTES } from '../../../constants/routes.constants';
+import { counted } from '../../../helpers/Common/wording.helper';
 import { namesakes } from '../../../helpers/Tournaments/tournament.helper';
 import { Button, Notice } from '../../Common';
 
@@ -16,7 +17,7 @@ export default function NamesakeNotice({ event }) {
         compact
         kind="secondary"
         label="Check and link"
-        onPress={() => navigation.navigate('Entrant', { tournamentId: event.id, entryId })}
+        onPress={() => navigation.navigate(ROUTES.ENTRANT, { tournamentId: event.id, entryId })}
       />
     </Notice>
   );

@@ -1,4 +1,4 @@
-import { counted } from '../../../helpers/Scoring/cardText.helper';
+import { counted } from '../../../helpers/Common/wording.helper';
 import { Notice } from '../../Common';
 
 export default function NoHandicapNotice({ count }) {

@@ -1,6 +1,6 @@
 import { confirmListedName } from '../../../helpers/Tournaments/listedName.helper';
 import { namesakes } from '../../../helpers/Tournaments/tournament.helper';
-import useTournamentWrite from '../../../hooks/Tournaments/useTournamentWrite';
+import { useTournamentWrite } from '../../../hooks/Tournaments/useTournaments';
 import { Button, Notice } from '../../Common';
 
 /** For an entrant whose very name is also on the organiser's list, which may have been added after they joined. */

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { ROUTES } from '../../../constants/routes.constants';
 import { matchesTyped } from '../../../helpers/Common/textSearch.helper';
-import useRemovedEntries from '../../../hooks/Tournaments/useRemovedEntries';
+import { useRemovedEntries } from '../../../hooks/Tournaments/useTournaments';
 import { ListRow } from '../../Common';
 
 /** Ends the organiser's list of players. */
@@ -15,7 +16,7 @@ export default function RemovedEntrants({ tournamentId, searched }) {
         tint="neutral"
         title={name}
         subtitle="Removed"
-        onPress={() => navigation.navigate('Entrant', { tournamentId, entryId: id })}
+        onPress={() => navigation.navigate(ROUTES.ENTRANT, { tournamentId, entryId: id })}
       />
     ));
 }

@@ -1,10 +1,9 @@
 import { drawSchema } from '@golf-community/rules/schemas/tournament';
 import { useWatch } from 'react-hook-form';
-import useSchemaForm from '../../../hooks/Common/useSchemaForm';
-import useTournamentWrite from '../../../hooks/Tournaments/useTournamentWrite';
+import { useSchemaForm } from '../../../hooks/Common/useSchemaForm';
+import { useTournamentWrite } from '../../../hooks/Tournaments/useTournaments';
 import { Notice, Segments, Stepper } from '../../Common';
-import { Field, FormField, TimeField } from '../../Common/Form';
-import FormSheet from '../../Common/Form/FormSheet';
+import { Field, FormField, FormSheet, TimeField } from '../../Common/Form';
 import NoHandicapNotice from '../Entries/NoHandicapNotice';
 
 const STARTS = [

@@ -1,13 +1,14 @@
 import { formatHandicap } from '@golf-community/rules/common/format';
 import { ENTRY_STATUSES } from '@golf-community/rules/tournaments/tournament';
 import { useNavigation } from '@react-navigation/native';
+import { ROUTES } from '../../../constants/routes.constants';
 import { entriesOn, startText } from '../../../helpers/Tournaments/tournament.helper';
-import useScoreFlight from '../../../hooks/Tournaments/useScoreFlight';
+import { useScoreFlight } from '../../../hooks/Tournaments/useFlights';
 import styles from '../../../styles/Tournaments/leaderboard.styles';
 import { Button, IconButton, ListRow, Row, RowGroup, Text } from '../../Common';
 
 /** `onEdit` is given for the organiser, who can also score the flight from here. */
-export default function FlightCard({ event, flight, ownId, onEdit }) {
+export default function FlightPanel({ event, flight, ownId, onEdit }) {
   const navigation = useNavigation();
   const scoreFlight = useScoreFlight();
   const start = startText(flight);
@@ -36,7 +37,7 @@ export default function FlightCard({ event, flight, ownId, onEdit }) {
           title={entry.name}
           value={ENTRY_STATUSES[entry.status].short ?? formatHandicap(entry.index)}
           style={entry.userId === ownId && styles.ownRow}
-          onPress={() => navigation.navigate('Entrant', { tournamentId: event.id, entryId: entry.id })}
+          onPress={() => navigation.navigate(ROUTES.ENTRANT, { tournamentId: event.id, entryId: entry.id })}
         />
       ))}
     </RowGroup>

@@ -1,6 +1,6 @@
 import { flightStartSchema } from '@golf-community/rules/schemas/tournament';
-import useSchemaForm from '../../../hooks/Common/useSchemaForm';
-import FormSheet from '../../Common/Form/FormSheet';
+import { useSchemaForm } from '../../../hooks/Common/useSchemaForm';
+import { FormSheet } from '../../Common/Form';
 import StartFields from './StartFields';
 
 export default function FlightStartSheet({ event, start: { time, startHole }, ...sheet }) {

@@ -3,11 +3,11 @@ import { flightStartSchema } from '@golf-community/rules/schemas/tournament';
 import { useState } from 'react';
 import { matchesTyped } from '../../../helpers/Common/textSearch.helper';
 import { flightSetup, handicapText, nextStart, withoutFlight } from '../../../helpers/Tournaments/tournament.helper';
-import useSchemaForm from '../../../hooks/Common/useSchemaForm';
-import useStartRound from '../../../hooks/Scoring/useStartRound';
-import useTournamentWrite from '../../../hooks/Tournaments/useTournamentWrite';
+import { useSchemaForm } from '../../../hooks/Common/useSchemaForm';
+import { useStartRound } from '../../../hooks/Scoring/useKeptRounds';
+import { useTournamentWrite } from '../../../hooks/Tournaments/useTournaments';
 import { RowGroup, SearchBox, Text } from '../../Common';
-import FormSheet from '../../Common/Form/FormSheet';
+import { FormSheet } from '../../Common/Form';
 import TickRow from '../Entries/TickRow';
 import StartFields from './StartFields';
 

@@ -1,4 +1,0 @@
-export const ACCOUNT_KEYS = {
-  me: ['me'],
-  signInMethods: ['sign-in-methods'],
-};

@@ -1,4 +1,0 @@
-export const FRIEND_KEYS = {
-  all: ['friendships'],
-  search: (name) => ['golfers', name],
-};

@@ -1,5 +1,0 @@
-export const INBOX_KEYS = {
-  latest: ['inbox', 'latest'],
-  pages: ['inbox', 'pages'],
-  settings: ['notification-settings'],
-};
