@@ -14,6 +14,7 @@ export default {
     },
     app: {
       entry: [
+        'src/screens/*/*Screen.jsx',
         'src/**/*.{web,ios,android}.{js,jsx}',
         'tests/support/{device/*,compiler.js,loadWholeApp.js}',
         'scripts/*.mjs',

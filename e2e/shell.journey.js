@@ -104,7 +104,7 @@ test('with no provider or mail set up, sign-in offers neither, and the operatorâ
 
 test('a screen whose code failed to download loads by itself, though the API never went away', async () => {
   const page = await openPhone();
-  await page.route(/laterCode/, (request) => request.abort());
+  await page.route(/laterScreens/, (request) => request.abort());
   await page.goto(`${server.origin}/app/sign-in`);
   await see(page, 'No connection');
   await page.unrouteAll();

@@ -4,7 +4,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import QuestionDialog from '../components/Common/Shell/QuestionDialog';
 import { ROUTES } from '../constants/routes.constants';
 import { navigatorTheme } from '../theme/libraries';
-import AfterFirstPaint from './AfterFirstPaint';
+import BackgroundWork from './BackgroundWork';
 import HomeTabs from './HomeTabs';
 import linking from './linking';
 import { STACK_ROUTES } from './routes';
@@ -31,7 +31,7 @@ export default function AppNavigator() {
           </Stack.Screen>
         ))}
       </Stack.Navigator>
-      <AfterFirstPaint />
+      <BackgroundWork />
       <QuestionDialog />
     </NavigationContainer>
   );

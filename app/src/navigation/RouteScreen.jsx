@@ -1,15 +1,16 @@
+import { createElement } from 'react';
 import { Failure, Page, Skeleton, TabPage } from '../components/Common';
 import SignInPrompt from '../components/Common/Shell/SignInPrompt';
 import useSession from '../hooks/Account/useSession';
-import useLaterComponent from './useLaterComponent';
+import useLaterScreens from './useLaterScreens';
 
 function Frame({ row, children }) {
   return row.icon ? <TabPage title={row.name}>{children}</TabPage> : <Page>{children}</Page>;
 }
 
 function LaterScreen({ row, ...screen }) {
-  const { Component, error } = useLaterComponent(row.name);
-  if (Component) return <Component {...screen} />;
+  const { componentOf, error } = useLaterScreens();
+  if (componentOf) return createElement(componentOf(row.screen), screen);
   return <Frame row={row}>{error ? <Failure /> : <Skeleton />}</Frame>;
 }
 

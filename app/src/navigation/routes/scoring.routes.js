@@ -5,14 +5,21 @@ const reason = 'to keep score';
 export default [
   {
     name: ROUTES.HOLE_ENTRY,
+    screen: 'Scoring/HoleEntryScreen',
     path: 'rounds/:roundId/play',
     parse: { number: Number, card: Number },
     // A swipe to the right turns back a hole, so it must not also leave the screen.
     options: { gestureEnabled: false },
     reason,
   },
-  { name: ROUTES.FULL_CARD, path: 'rounds/:roundId/card', reason },
-  { name: ROUTES.ROUND_PLAYERS, path: 'rounds/:roundId/players', parse: { card: Number }, reason },
-  { name: ROUTES.ROUND_TEE, path: 'rounds/:roundId/tees/:teeSetId', reason },
-  { name: ROUTES.UNSENT, path: 'unsent', reason },
+  { name: ROUTES.FULL_CARD, screen: 'Scoring/FullCardScreen', path: 'rounds/:roundId/card', reason },
+  {
+    name: ROUTES.ROUND_PLAYERS,
+    screen: 'Scoring/RoundPlayersScreen',
+    path: 'rounds/:roundId/players',
+    parse: { card: Number },
+    reason,
+  },
+  { name: ROUTES.ROUND_TEE, screen: 'Scoring/RoundTeeScreen', path: 'rounds/:roundId/tees/:teeSetId', reason },
+  { name: ROUTES.UNSENT, screen: 'Scoring/UnsentScreen', path: 'unsent', reason },
 ];

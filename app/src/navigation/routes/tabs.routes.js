@@ -1,7 +1,13 @@
 import { ROUTES } from '../../constants/routes.constants.js';
 
 export default [
-  { name: ROUTES.BOOK, path: 'book', icon: 'calendar-clock', reason: 'to book a tee time' },
+  {
+    name: ROUTES.BOOK,
+    screen: 'Booking/BookScreen',
+    path: 'book',
+    icon: 'calendar-clock',
+    reason: 'to book a tee time',
+  },
   {
     name: ROUTES.COURSES,
     path: 'courses',
@@ -16,6 +22,12 @@ export default [
     reason: 'to keep score',
     upFront: () => require('../../screens/Rounds/ScoreScreen'),
   },
-  { name: ROUTES.CIRCLE, path: 'circle', icon: 'account-group', reason: 'to join your friends' },
-  { name: ROUTES.NEWS, path: 'news', icon: 'newspaper-variant', guests: true },
+  {
+    name: ROUTES.CIRCLE,
+    screen: 'Circle/CircleScreen',
+    path: 'circle',
+    icon: 'account-group',
+    reason: 'to join your friends',
+  },
+  { name: ROUTES.NEWS, screen: 'News/NewsScreen', path: 'news', icon: 'newspaper-variant', guests: true },
 ];
