@@ -1,8 +1,8 @@
 import { conflict, notAllowed } from '../../http/refusals.js';
+import { mailConfirmationCode, requireMail } from './codeMail.js';
 import { limitCodes } from './guesses.js';
 import { oneTimeCodes } from './oneTimeCodes.js';
 import { checkOwnPassword } from './passwords.js';
-import { mailConfirmationCode, requireMail } from './resetMail.js';
 import { findUser } from './store.js';
 
 const UNIQUE_VIOLATION = '23505';

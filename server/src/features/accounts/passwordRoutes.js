@@ -1,9 +1,9 @@
 import { passwordChangeSchema, passwordResetSchema, resetRequestSchema } from '@golf-community/rules/schemas/account';
 import { done } from '../../http/shapes.js';
+import { requireMail } from './codeMail.js';
 import { limitCodes } from './guesses.js';
 import { changePassword } from './passwords.js';
 import { resetPassword, sendResetCode } from './resetCodes.js';
-import { requireMail } from './resetMail.js';
 import { signIn } from './sessions.js';
 import { signedIn } from './shapes.js';
 

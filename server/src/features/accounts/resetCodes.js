@@ -1,7 +1,7 @@
 import { hash } from '@node-rs/argon2';
+import { mailResetCode } from './codeMail.js';
 import { oneTimeCodes } from './oneTimeCodes.js';
 import { setPassword } from './passwords.js';
-import { mailResetCode } from './resetMail.js';
 
 const codes = oneTimeCodes('password_resets');
 
