@@ -102,8 +102,8 @@ const scoredHole = score.extend({
 
 export const cardPlayer = line.extend({
   tee: teeCopy.extend({ par: z.int(), holes: z.array(teeHole.extend({ rank: figure, received: figure })) }),
-  courseHandicap: figure,
-  playingHandicap: figure,
+  courseHandicap: z.int().nullable(),
+  playingHandicap: z.int().nullable(),
   parDifference: z.int().describe('Added to the playing handicap in net totals, on a tee of higher par'),
   thru: z.int(),
   gross: figure,
