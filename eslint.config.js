@@ -20,6 +20,10 @@ const BEYOND_HERMES = [
   ...['formatRange', 'formatToParts', 'fromAsync', 'groupBy', 'toSorted'].map((property) => ({ property })),
 ];
 
+// Each may import only those before it.
+const SERVER_LAYERS = ['courses', 'rounds', 'tournaments', 'series'];
+const WRITES_A_ROUND = '/(insert into|update|delete from) (rounds|round_players|score_writes)/';
+
 export default [
   { ignores: ['**/dist/', '**/.expo/', 'data/'] },
   ...expo,
@@ -70,4 +74,23 @@ export default [
     ['react', '**/hooks/**', '**/providers/**'],
     'Services know nothing of React.',
   ),
+  ...SERVER_LAYERS.slice(0, -1).map((feature, level) =>
+    forbidImports(
+      [`server/src/features/${feature}/**`],
+      SERVER_LAYERS.slice(level + 1).flatMap((higher) => [`../${higher}/*`, `../**/${higher}/*`]),
+      'Features depend one way. Have app.js hand this one the function that it needs.',
+    ),
+  ),
+  {
+    files: ['server/src/features/{tournaments,series}/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: `Literal[value=${WRITES_A_ROUND}], TemplateElement[value.raw=${WRITES_A_ROUND}]`,
+          message: 'Change a round with the rules, and store it with saveRound.',
+        },
+      ],
+    },
+  },
 ];

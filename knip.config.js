@@ -8,6 +8,7 @@ export default {
     server: {
       entry: [
         'src/features/*/routes.js',
+        'src/db/functions/**/*.js',
         'src/{commands,db/migrations,importers/kinds,samples/kinds}/*.js',
         'tests/**/*.{test,real,fault,check}.js',
       ],

@@ -1,6 +1,7 @@
 import { readdirSync } from 'node:fs';
 import Fastify from 'fastify';
 import { avatarsForGolfersOnly } from './features/media/audience.js';
+import { flightPlay } from './features/tournaments/flightPlay.js';
 import { withoutSecrets } from './http/logging.js';
 import { bodies } from './plugins/bodies.js';
 import { docs } from './plugins/docs.js';
@@ -31,6 +32,7 @@ export async function buildApp({ config, db }) {
   app.decorate('config', config);
   app.decorate('db', db);
   app.decorate('files', openFiles(config));
+  app.decorate('flightPlay', flightPlay);
 
   for (const plugin of [errors, bodies, headers, session, avatarsForGolfersOnly, limits, docs, webApp])
     await plugin(app);

@@ -8,6 +8,9 @@ export const MAX_INDEX = 54;
 // Each number of rounds here brings one more differential into the average.
 const ONE_MORE_COUNTS_FROM = [ROUNDS_FOR_AN_INDEX, 6, 9, 12, 15, 17, 19, ROUNDS_IN_RECORD];
 
+/** A line's own index, else the one declared for it, else null. */
+export const indexPlayedOff = ({ index, declaredIndex }) => index ?? declaredIndex;
+
 /** Net double bogey, never above par + 5. `handicap` is the rounded course handicap, or null with no index yet. */
 export function holeCap(handicap, par, rank) {
   return par + (handicap === null ? 5 : Math.min(5, 2 + strokesReceived(handicap, rank)));

@@ -34,6 +34,13 @@ export const ownCardNumber = (card, userId) => (lineOf(card, userId) ?? card.pla
 
 export const hasStopped = (player) => player.finished || player.retired;
 
+/** A round's status in one golfer's history: that of their own line, or of the whole card if they only marked it. */
+export function historyStatus(round, userId) {
+  const line = lineOf(round, userId);
+  if (line?.submitted) return 'submitted';
+  return (line ? line.finished : round.players.every(hasStopped)) ? 'completed' : 'in_progress';
+}
+
 export const joinsAfter = (order, player, number) => order.indexOf(number) < order.indexOf(player.joinHole);
 
 /** False before a late joiner's first hole, and once a player has left. */

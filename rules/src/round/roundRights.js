@@ -1,8 +1,12 @@
-export const lineOf = (round, userId) => round.players.find((player) => player.userId === userId);
+/** A guest's line, a casual round's organiser and a departed owner are all null, which must match no actor. */
+const isActor = (holderId, userId) => Boolean(userId) && holderId === userId;
 
-export const isOrganiser = (round, userId) => round.organiserId === userId;
+export const lineOf = (round, userId) => round.players.find((player) => isActor(player.userId, userId));
 
-const runsRound = (round, userId) => round.ownerId === userId || isOrganiser(round, userId);
+/** Of a flight, or of the event itself. */
+export const isOrganiser = ({ organiserId }, userId) => isActor(organiserId, userId);
+
+const runsRound = (round, userId) => isActor(round.ownerId, userId) || isOrganiser(round, userId);
 
 /** True for those who may change a round, as against friends who only watch it. */
 export const takesPart = (round, userId) => runsRound(round, userId) || lineOf(round, userId) !== undefined;
@@ -14,7 +18,7 @@ export const mayScoreFor = (round, player, userId) =>
 export const isBlockedFrom = (player, userId) => player.blockedIds?.includes(userId) ?? false;
 
 /** A day after play, a finished line changes only by its own player's hand. */
-export const isSealedFrom = (player, userId) => Boolean(player.sealed) && player.userId !== userId;
+export const isSealedFrom = (player, userId) => Boolean(player.sealed) && !isActor(player.userId, userId);
 
 /** After a tournament's finish, only its organiser can change a card. */
 export const isClosedTo = (round, userId) => round.eventFinished && !isOrganiser(round, userId);

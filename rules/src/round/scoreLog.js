@@ -1,11 +1,33 @@
 const STATS = ['putts', 'fairway', 'gir', 'penalties'];
 
-/** A write with no `replaces` list replaces its author's earlier ones. Writes naming only each other leave the last. */
-function unreplaced(writes) {
-  const named = new Set(writes.flatMap((write) => write.replaces ?? []));
-  const lastUnlisted = new Map(writes.flatMap((write, i) => (write.replaces ? [] : [[write.authorId, i]])));
-  const left = writes.filter((write, i) => !named.has(write.writeId) && i >= (lastUnlisted.get(write.authorId) ?? 0));
-  return left.length > 0 ? left : writes.slice(-1);
+/**
+ * Those of a hole's writes that stand, kept up as each arrives. A correction replaces all before it, and a write with no
+ * `replaces` list its author's earlier ones. Writes naming only each other leave the last.
+ */
+function standing(writes = []) {
+  const [left, scored, idsByAuthor, replaced] = [new Map(), new Map(), new Map(), new Set()];
+  let last;
+
+  function add(write) {
+    if (write.correction) for (const known of [left, scored, idsByAuthor, replaced]) known.clear();
+    const ownIds = idsByAuthor.get(write.authorId) ?? [];
+    for (const id of write.replaces ?? ownIds.splice(0)) {
+      replaced.add(id);
+      left.delete(id);
+      scored.delete(id);
+    }
+    ownIds.push(write.writeId);
+    idsByAuthor.set(write.authorId, ownIds);
+    last = write;
+    if (replaced.has(write.writeId)) return;
+    left.set(write.writeId, write);
+    if (!write.cleared) scored.set(write.writeId, write);
+  }
+
+  const all = () => (left.size === 0 && last ? [last] : [...left.values()]);
+  const firstScore = () => (left.size === 0 && !last?.cleared ? last : scored.values().next().value);
+  writes.forEach(add);
+  return { add, all, firstScore };
 }
 
 function mergedStats(agreeing, playerUserId) {
@@ -17,6 +39,16 @@ function mergedStats(agreeing, playerUserId) {
   return { ...stats, girFollows: (recording('gir') ?? recording('girFollows'))?.girFollows ?? null };
 }
 
+/** Each side of a clash in whole, so that choosing one keeps the stats that were entered with it. */
+function rivalsOf(values, playerUserId) {
+  const stats = new Map();
+  for (const strokes of new Set(values.map((write) => write.strokes))) {
+    const agreeing = values.filter((write) => write.strokes === strokes);
+    stats.set(strokes, mergedStats(agreeing, playerUserId));
+  }
+  return values.map(({ strokes, pickedUp, authorId }) => ({ strokes, pickedUp, authorId, ...stats.get(strokes) }));
+}
+
 /** A hole that the organiser has emptied starts afresh, unlocked, so that its real score can still be marked. */
 export const sinceEmptied = (writes) =>
   writes.slice(writes.findLastIndex((write) => write.correction && write.cleared) + 1);
@@ -26,20 +58,14 @@ export const sinceEmptied = (writes) =>
  * that met a lock and would change it. A score outlasts a clearing that did not know of it.
  */
 export function settleHole(writes, playerUserId) {
-  const lastCorrection = writes.findLastIndex((write) => write.correction);
-  const inForce = writes.slice(Math.max(0, lastCorrection));
-  const current = unreplaced(inForce.filter((write) => !write.held));
+  const counted = standing(writes.filter((write) => !write.held));
+  const [current, first] = [counted.all(), counted.firstScore()];
   const values = current.filter((write) => !write.cleared);
-  const [first] = values;
   const agrees = (write) => (first ? !write.cleared && write.strokes === first.strokes : write.cleared);
-  // Each side of a clash in whole, so that choosing one keeps the stats that were entered with it.
-  const withItsStats = ({ strokes, pickedUp, authorId }) => {
-    const agreeing = values.filter((write) => write.strokes === strokes);
-    return { strokes, pickedUp, authorId, ...mergedStats(agreeing, playerUserId) };
-  };
+  const isWaiting = (write) => write.held && !agrees(write);
 
   return {
-    held: unreplaced(inForce).filter((write) => write.held && !agrees(write)),
+    held: writes.some(isWaiting) ? standing(writes).all().filter(isWaiting) : [],
     score: first
       ? {
           number: first.number,
@@ -48,11 +74,30 @@ export function settleHole(writes, playerUserId) {
           ...mergedStats(values.filter(agrees), playerUserId),
           writeIds: current.map((write) => write.writeId),
           clash: values.every(agrees) ? null : values.map(({ strokes, authorId }) => ({ strokes, authorId })),
-          rivals: values.every(agrees) ? null : values.map(withItsStats),
+          rivals: values.every(agrees) ? null : rivalsOf(values, playerUserId),
           corrected: sinceEmptied(writes).some((write) => write.correction),
         }
       : null,
   };
+}
+
+/** For each of a hole's writes, the one whose strokes counted once it had arrived, or null. */
+export function countedAfterEach(writes) {
+  const counted = standing();
+  return writes.map((write) => {
+    if (!write.held) counted.add(write);
+    return counted.firstScore() ?? null;
+  });
+}
+
+/** Whether a line has a score, counted or held, that nobody has taken away. */
+export function hasScore(log, playerId) {
+  const own = log.filter((write) => write.playerId === playerId);
+  const writesOn = writesByHole(own);
+  return [...new Set(own.map((write) => write.number))].some((number) => {
+    const { score, held } = settleHole(writesOn(playerId, number));
+    return score !== null || held.length > 0;
+  });
 }
 
 /** Whether counting `write` would change or dispute the hole's score. Filling a blank, or a blank stat, does neither. */

@@ -4,17 +4,18 @@ import { scoreProblem } from './holeScore.js';
 import { isBarredFrom, isBlockedFrom, isOrganiser, isSealedFrom, lineOf, mayScoreFor } from './roundRights.js';
 import { altersScore, sinceEmptied } from './scoreLog.js';
 
-function checkedPlayer(round, number, score, authorId) {
-  const player = round.players.find((line) => line.id === score.playerId);
+function scoredPlayer(round, { playerId }) {
+  const player = round.players.find((line) => line.id === playerId);
   if (!player) throw new BrokenRule('invalid', 'That player is not on this card.');
-  if (!mayScoreFor(round, player, authorId)) throw new BrokenRule('not_allowed', 'You can score only your own card.');
+  return player;
+}
 
+function checkScore(round, player, number, score) {
   const hole = holesPlayed(player.tee, round.layout).find((played) => played.number === number);
   if (!hole) throw new BrokenRule('invalid', `Hole ${number} is not part of this round.`);
   // A par corrected since must not cost the strokes. The Card shows no fairway on a par 3, whatever the log holds.
   const problem = scoreProblem(score, score.par ?? hole.par);
   if (problem) throw new BrokenRule('invalid', problem.message);
-  return player;
 }
 
 /**
@@ -27,6 +28,35 @@ function overrules(round, score, earlier, organiserId) {
   return !score.replaces && earlier.some((write) => write.authorId !== organiserId);
 }
 
+function writeFor(round, player, number, score, authorId) {
+  checkScore(round, player, number, score);
+  const earlier = sinceEmptied(round.writes.filter((write) => write.playerId === player.id && write.number === number));
+  const entered = {
+    writeId: score.writeId,
+    playerId: player.id,
+    number,
+    strokes: score.strokes ?? null,
+    pickedUp: Boolean(score.pickedUp) && !score.cleared,
+    cleared: Boolean(score.cleared),
+    putts: score.putts ?? null,
+    fairway: score.fairway ?? null,
+    gir: score.girFollows ? null : (score.gir ?? null),
+    girFollows: score.girFollows ?? null,
+    penalties: score.penalties ?? null,
+    replaces: score.replaces ?? null,
+    authorId,
+  };
+  const needsAgreement =
+    isBlockedFrom(player, authorId) || (isSealedFrom(player, authorId) && altersScore(earlier, entered, player.userId));
+  const isLocked =
+    needsAgreement || player.submitted || round.eventFinished || earlier.some((write) => write.correction);
+  const correction = isOrganiser(round, authorId) && (isLocked || overrules(round, score, earlier, authorId));
+  if (correction && player.submitted && score.cleared) {
+    throw new BrokenRule('conflict', 'A submitted card needs every hole. Correct the score instead.', 'submitted');
+  }
+  return { ...entered, correction, held: (isLocked && !correction) || isBarredFrom(round, player, authorId) };
+}
+
 /**
  * Turns one hole's scores, each with a `writeId`, into entries for the log. A write that meets a lock is held. An
  * organiser's write over a lock, or that overrules a score, is a correction. One invalid score refuses them all.
@@ -36,36 +66,16 @@ export function writesFor(round, { number, scores }, authorId) {
     throw new BrokenRule('invalid', 'Give each player one score for the hole.');
   }
   return scores.map((score) => {
-    const player = checkedPlayer(round, number, score, authorId);
-    const earlier = sinceEmptied(
-      round.writes.filter((write) => write.playerId === player.id && write.number === number),
-    );
-    const entered = {
-      writeId: score.writeId,
-      playerId: player.id,
-      number,
-      strokes: score.strokes ?? null,
-      pickedUp: Boolean(score.pickedUp) && !score.cleared,
-      cleared: Boolean(score.cleared),
-      putts: score.putts ?? null,
-      fairway: score.fairway ?? null,
-      gir: score.girFollows ? null : (score.gir ?? null),
-      girFollows: score.girFollows ?? null,
-      penalties: score.penalties ?? null,
-      replaces: score.replaces ?? null,
-      authorId,
-    };
-    const needsAgreement =
-      isBlockedFrom(player, authorId) ||
-      (isSealedFrom(player, authorId) && altersScore(earlier, entered, player.userId));
-    const isLocked =
-      needsAgreement || player.submitted || round.eventFinished || earlier.some((write) => write.correction);
-    const correction = isOrganiser(round, authorId) && (isLocked || overrules(round, score, earlier, authorId));
-    if (correction && player.submitted && score.cleared) {
-      throw new BrokenRule('conflict', 'A submitted card needs every hole. Correct the score instead.', 'submitted');
-    }
-    return { ...entered, correction, held: (isLocked && !correction) || isBarredFrom(round, player, authorId) };
+    const player = scoredPlayer(round, score);
+    if (!mayScoreFor(round, player, authorId)) throw new BrokenRule('not_allowed', 'You can score only your own card.');
+    return writeFor(round, player, number, score, authorId);
   });
+}
+
+/** The same for a marker who shared the player's flight before the draw changed. It is held unless it still `counts`. */
+export function formerMarkersWrite(round, { number, score, counts }, authorId) {
+  const write = writeFor(round, scoredPlayer(round, score), number, score, authorId);
+  return { ...write, held: write.held || !counts };
 }
 
 export const loggedWrite = (round, { playerId, writeId }) =>

@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { scoreWarning, suggestedGir } from '../../src/round/holeScore.js';
 import { applyAction } from '../../src/round/roundActions.js';
+import { isOrganiser, lineOf, mayScoreFor, takesPart } from '../../src/round/roundRights.js';
+import { countedAfterEach, hasScore, settleHole } from '../../src/round/scoreLog.js';
 import { firstLine, OWNER, PARS, play, roundOf, scoreHole } from '../support/rounds.js';
 
 const MARKER = 'marker';
@@ -98,4 +100,47 @@ test('a line that cannot be submitted says why', () => {
   assert.throws(() => act(scoreHole(play(shared(), PARS), 7, [9], MARKER), 'submit'), /clash on hole 7/);
   assert.throws(() => act(play(shared(), PARS), 'submit'), /Finish the round/);
   assert.throws(() => act(roundOf([{}], { layout: 'front' }), 'submit'), /Only 18-hole rounds/);
+});
+
+test('nobody is not the organiser of a casual round, the owner of an ownerless one, or its guest', () => {
+  const round = { ...roundOf([{}, { userId: null }]), ownerId: null };
+  for (const nobody of [null, undefined]) {
+    assert.deepEqual(
+      [isOrganiser(round, nobody), takesPart(round, nobody), mayScoreFor(round, round.players[1], nobody)],
+      [false, false, false],
+    );
+    assert.equal(lineOf(round, nobody), undefined);
+    assert.throws(() => applyAction(round, { type: 'finish' }, nobody), /Only those playing/);
+  }
+});
+
+test('a line has a score while one counts or is held, and none once it is cleared', () => {
+  const scored = scoreHole(flight(), 1, [5]);
+  const cleared = scoreHole(scored, 1, [{ cleared: true }]);
+  const held = scoreHole({ ...cleared, eventFinished: true }, 2, [4]);
+  assert.deepEqual(
+    [flight(), scored, cleared, held].map(({ writes }) => hasScore(writes, 'p0')),
+    [false, true, false, true],
+  );
+});
+
+test('ten times the edits or clashes on a hole take about ten times the reading', () => {
+  function readsOf(length, replaces) {
+    let reads = 0;
+    const counting = { get: (write, field) => (reads++, write[field]) };
+    const write = (n) => ({
+      writeId: `w${n}`,
+      playerId: 'p0',
+      number: 1,
+      strokes: 3 + (n % 4),
+      authorId: OWNER,
+      replaces,
+    });
+    const writes = Array.from({ length }, (_, n) => new Proxy(write(n), counting));
+    settleHole(writes, OWNER);
+    countedAfterEach(writes);
+    hasScore(writes, 'p0');
+    return reads;
+  }
+  for (const replaces of [null, []]) assert.ok(readsOf(1000, replaces) < 11 * readsOf(100, replaces));
 });

@@ -12,7 +12,10 @@ export const listTables = (tx) =>
      group by relname order by relname`,
   );
 
-export const listDataTables = async (tx) => (await listTables(tx)).filter(({ name }) => name !== 'migrations');
+// These say how a database was built, so the one restored into keeps its own.
+const BUILD_RECORDS = ['migrations', 'installed_functions'];
+
+export const listDataTables = async (tx) => (await listTables(tx)).filter(({ name }) => !BUILD_RECORDS.includes(name));
 
 export const listSequences = (tx) =>
   tx.all(

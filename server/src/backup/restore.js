@@ -1,4 +1,4 @@
-import { migrate, readMigrations } from '../db/migrate.js';
+import { migrate, migrateTables, readMigrations } from '../db/migrate.js';
 import { checkArchive, FORMAT, readArchive } from './archive.js';
 import { listDataTables, listForeignKeys, listTables } from './catalog.js';
 
@@ -17,7 +17,7 @@ export function restore({ db, files }, path) {
     await checkArchive(path);
     const records = readArchive(path);
     const { value: header } = await records.next();
-    await migrate(tx, migrationsAt(header, path));
+    await migrateTables(tx, migrationsAt(header, path));
 
     const tables = await listDataTables(tx);
     const { erased, ...restored } = await withoutTriggers(tx, tables, () => load({ tx, files, tables }, records));

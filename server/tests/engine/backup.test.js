@@ -11,7 +11,7 @@ import { backUp } from '../../src/backup/backUp.js';
 import { listDataTables, listForeignKeys, listTables } from '../../src/backup/catalog.js';
 import { restore } from '../../src/backup/restore.js';
 import { openDatabase } from '../../src/db/database.js';
-import { appliedMigrations, migrate, readMigrations } from '../../src/db/migrate.js';
+import { appliedMigrations, migrateTables, readMigrations } from '../../src/db/migrate.js';
 import { addMedia } from '../../src/features/media/addMedia.js';
 import { fileKey, thumbnailKey } from '../../src/features/media/names.js';
 import { listInUse } from '../../src/features/media/store.js';
@@ -164,7 +164,7 @@ test('a backup that fails leaves no file', async () => {
 test("an earlier release's backup is migrated, and an editor's own table is named as left out", async () => {
   const path = newPath();
   const earlier = await emptied(second);
-  await second.transaction((tx) => migrate(tx, readMigrations().slice(0, 1)));
+  await second.transaction((tx) => migrateTables(tx, readMigrations().slice(0, 1)));
   await second.script(`insert into users (email) values ('ann@example.com'); create table jottings as select 1 as n`);
   await backUp(earlier, path);
 

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { migrate, readMigrations } from '../../src/db/migrate.js';
+import { migrate, migrateTables, readMigrations } from '../../src/db/migrate.js';
 import { openTestDatabase } from '../support/testDatabase.js';
 import { countsOf, importContent } from '../support/testImports.js';
 
@@ -59,7 +59,7 @@ test('a placeholder in a later release does not replace a good number', async ()
 test("an upgrade clears the bad numbers that were imported, and keeps the samples' and the editor's", async () => {
   await db.script('drop schema public cascade; create schema public');
   const released = readMigrations().filter(({ name }) => name < '028');
-  await db.transaction((tx) => migrate(tx, released));
+  await db.transaction((tx) => migrateTables(tx, released));
   await db.script(`
     insert into courses (name, country, lat, lng, phone, sample) values
       ('Nines', 'US', 40, -70, '9999999999', false), ('Short', 'US', 40, -75, '1323804656', false),

@@ -1,7 +1,6 @@
 import { plain } from '@golf-community/rules/common/names';
+import { OPTIONAL_IN_SEARCH } from '@golf-community/rules/courses/courseNames';
 import { placeOf } from './courseText.helper';
-
-const COMMON_WORDS = ['the', 'and', 'at', 'of', 'gc', 'cc', 'golf', 'club', 'course', 'country', 'links'];
 
 const wordsOf = (text) =>
   plain(text)
@@ -12,7 +11,7 @@ const wordsOf = (text) =>
 /** The directory's search, for courses on the phone: each telling word starts a word, or several run together. */
 export function matchingCourses(courses, { q = '', country }) {
   const typed = wordsOf(q);
-  const telling = typed.filter((word) => !COMMON_WORDS.some((common) => common.startsWith(word)));
+  const telling = typed.filter((word) => !OPTIONAL_IN_SEARCH.some((common) => common.startsWith(word)));
   const wanted = telling.length ? telling : typed;
   return courses.filter((course) => {
     const words = wordsOf([course.name, placeOf(course), course.postcode].join(' '));

@@ -1,18 +1,14 @@
+import { historyStatus } from '@golf-community/rules/round/cardProgress';
 import { lineOf } from '@golf-community/rules/round/roundRights';
 import dayjs from 'dayjs';
 
 const RESUME_HOURS = { before: 12, after: 72 };
 
-function statusFor(card, line) {
-  if (line?.submitted) return 'submitted';
-  return (line ? line.finished : card.status !== 'in_progress') ? 'completed' : 'in_progress';
-}
-
 /** A Card as a row of `GET /rounds`, which tells of the golfer's own line. */
 function asHistoryItem(card, userId) {
   const line = lineOf(card, userId);
   const { id, courseId, courseName, mode, game, startedAt } = card;
-  const [status, result] = [statusFor(card, line), line?.finished ? line : null];
+  const [status, result] = [historyStatus(card, userId), line?.finished ? line : null];
   return { id, courseId, courseName, mode, game, startedAt, status, result, playerCount: card.players.length, card };
 }
 

@@ -1,3 +1,4 @@
+import { historyStatus } from '@golf-community/rules/round/cardProgress';
 import { PAGE_SIZE, pageOf } from '../../http/paging.js';
 import { etagOf } from '../../http/versionedReplies.js';
 import { versionFor } from './audience.js';
@@ -12,11 +13,9 @@ export async function listHistory(db, userId, [beforeStart = 'infinity', beforeI
          and (started_at, id) < ($2::timestamptz, $3::uuid)
        order by started_at desc, id desc limit $4)
      select r.id, course_id, course_name, mode, game, started_at, tournament_id,
-       case when own.submitted then 'submitted'
-            when coalesce(own.finished, (select bool_and(finished or retired) from round_players where round_id = r.id))
-              then 'completed'
-            else 'in_progress' end as status,
-       (select count(*) from round_players where round_id = r.id) as player_count,
+       (select coalesce(json_agg(json_build_object(
+          'userId', user_id, 'retired', retired, 'finished', finished, 'submitted', submitted)), '[]')
+        from round_players where round_id = r.id) as players,
        (select to_jsonb(brief) from jsonb_to_record(own.result)
           as brief ("teeName" text, thru int, gross int, "toPar" int, net int, points int)
         where own.finished) as result,
@@ -25,5 +24,11 @@ export async function listHistory(db, userId, [beforeStart = 'infinity', beforeI
      order by started_at desc, r.id desc`,
     [userId, beforeStart, beforeId, PAGE_SIZE + 1],
   );
-  return pageOf(rows.map(({ version, audience, ...row }) => ({ ...row, etag: etagOf(versionFor(version, audience)) })));
+  const asItem = ({ players, version, audience, ...row }) => ({
+    ...row,
+    status: historyStatus({ players }, userId),
+    playerCount: players.length,
+    etag: etagOf(versionFor(version, audience)),
+  });
+  return pageOf(rows.map(asItem));
 }

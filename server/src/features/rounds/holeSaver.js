@@ -4,8 +4,6 @@ import { isOrganiser } from '@golf-community/rules/round/roundRights';
 import { loggedWrite, writesFor } from '@golf-community/rules/round/scoreWrites';
 import { LRUCache } from 'lru-cache';
 import { batched } from '../../db/batched.js';
-import { awaitsItsDay, refuseEarlyPlay } from '../tournaments/earlyPlay.js';
-import { scoreAcrossFlights } from '../tournaments/formerFlights.js';
 import { actOnRound } from './saveRound.js';
 import { appendScores, loadRound } from './store.js';
 
@@ -16,7 +14,7 @@ const CACHED_PLAYERS = 20000;
  * commit with other phones' saves; the database takes it only if that set-up still stands. Anything else, every
  * refusal included, is decided afresh under the round's lock.
  */
-export function holeSaver(db) {
+export function holeSaver(db, { awaitsItsDay, refuseEarlyPlay, scoreAcrossFlights }) {
   const append = batched((batch) => appendScores(db, batch));
   const setups = new LRUCache({
     maxSize: CACHED_PLAYERS,
@@ -58,7 +56,7 @@ function routineWrites(round, action, userId) {
   if (isOrganiser(round, userId) || action.scores.some(isFinished)) return null;
   try {
     const writes = writesFor(round, action, userId);
-    return writes.some((write) => write.held) ? null : writes;
+    return writes.some((write) => write.held || write.cleared) ? null : writes;
   } catch (error) {
     if (error instanceof BrokenRule) return null;
     throw error;

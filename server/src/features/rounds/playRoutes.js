@@ -5,8 +5,6 @@ import { z } from 'zod';
 import { found } from '../../http/refusals.js';
 import { idParams } from '../../http/shapes.js';
 import { readScoringRecord, storedIndex } from '../handicap/record.js';
-import { refuseEarlyPlay } from '../tournaments/earlyPlay.js';
-import { flightAfterMove } from '../tournaments/formerFlights.js';
 import { cardSeenBy } from './audience.js';
 import { holeSaver } from './holeSaver.js';
 import { actOnRound, saveRound } from './saveRound.js';
@@ -14,8 +12,8 @@ import { card, newIndex, submitted } from './shapes.js';
 import { lockVisibleRound } from './store.js';
 
 export default async function playRoutes(app) {
-  const { db } = app;
-  const saveHole = holeSaver(db);
+  const { db, flightPlay } = app;
+  const saveHole = holeSaver(db, flightPlay);
 
   const indexAfter = (type) => (request) =>
     db.transaction(async (tx) => {
@@ -48,9 +46,9 @@ export default async function playRoutes(app) {
     },
     ({ params, body, userId }) =>
       db.transaction(async (tx) => {
-        const moved = await flightAfterMove(tx, params.id, userId);
+        const moved = await flightPlay.flightAfterMove(tx, params.id, userId);
         const { roundId, playerIds } = moved && !moved.stillRun ? moved : { roundId: params.id };
-        await refuseEarlyPlay(tx, { roundId }, userId);
+        await flightPlay.refuseEarlyPlay(tx, { roundId }, userId);
         return cardSeenBy(tx, await actOnRound(tx, roundId, { type: 'finish', ...body, playerIds }, userId), userId);
       }),
   );
@@ -60,7 +58,7 @@ export default async function playRoutes(app) {
     { schema: { summary: "Submit the caller's line for handicap", params: idParams, response: { 200: submitted } } },
     ({ params, userId }) =>
       db.transaction(async (tx) => {
-        const moved = await flightAfterMove(tx, params.id, userId);
+        const moved = await flightPlay.flightAfterMove(tx, params.id, userId);
         const round = found(await lockVisibleRound(tx, moved?.roundId ?? params.id, userId), 'round');
         const records = await saveRound(tx, round, applyAction(round, { type: 'submit' }, userId), userId);
         const { index, rounds } = records.get(userId) ?? (await readScoringRecord(tx, userId));

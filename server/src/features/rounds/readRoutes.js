@@ -4,14 +4,13 @@ import { cursor } from '../../http/paging.js';
 import { found } from '../../http/refusals.js';
 import { idParams, listOf } from '../../http/shapes.js';
 import { versionedReplies } from '../../http/versionedReplies.js';
-import { flightAfterMove } from '../tournaments/formerFlights.js';
 import { cardFor, roundFor, versionFor } from './audience.js';
 import { listHistory } from './history.js';
 import { card, historyItem, round } from './shapes.js';
 import { loadRound, visibleVersions } from './store.js';
 
 export default async function readRoutes(app) {
-  const { db } = app;
+  const { db, flightPlay } = app;
   const visibleVersion = batched((views) => visibleVersions(db, views));
   const sendVersioned = versionedReplies();
 
@@ -55,6 +54,8 @@ export default async function readRoutes(app) {
         response: { 200: z.object({ roundId: z.string() }) },
       },
     },
-    async ({ params, userId }) => ({ roundId: found(await flightAfterMove(db, params.id, userId), 'flight').roundId }),
+    async ({ params, userId }) => ({
+      roundId: found(await flightPlay.flightAfterMove(db, params.id, userId), 'flight').roundId,
+    }),
   );
 }

@@ -2,11 +2,21 @@ import { isDeepStrictEqual } from 'node:util';
 import { lineResult } from '@golf-community/rules/handicap/submission';
 import { buildCard } from '@golf-community/rules/round/card';
 import { applyAction } from '@golf-community/rules/round/roundActions';
-import { altersScore, settleHole, writesByHole } from '@golf-community/rules/round/scoreLog';
+import { hasRepeats } from '@golf-community/rules/round/roundSetup';
+import { altersScore, hasScore, settleHole, writesByHole } from '@golf-community/rules/round/scoreLog';
 import { conflict, found } from '../../http/refusals.js';
 import { recalculateHandicap } from '../handicap/record.js';
 import { notify } from '../inbox/store.js';
-import { appendScores, deleteRound, dropTagsOf, lockVisibleRound, putLines, updateRound } from './store.js';
+import {
+  appendScores,
+  deleteRound,
+  dropTagsOf,
+  lockVisibleRound,
+  markEmptied,
+  placeLines,
+  putLines,
+  updateRound,
+} from './store.js';
 
 export const idTaken = () => conflict('id_taken', 'That id belongs to another round.');
 
@@ -29,7 +39,8 @@ export async function saveRound(tx, before, after, actorId) {
   const [linesBefore, linesAfter] = [linesOf(before), linesOf(after)];
 
   if (after) {
-    await storeChanges(tx, before, after, changedLines(linesBefore, linesAfter), actorId);
+    const setupVersion = await storeSetup(tx, after, changedLines(linesBefore, linesAfter), actorId);
+    await storeNewWrites(tx, before, after, setupVersion);
     await tellPlayers(tx, before, after, actorId);
   } else {
     await deleteRound(tx, before.id);
@@ -41,6 +52,20 @@ export async function saveRound(tx, before, after, actorId) {
     records.set(userId, await recalculateHandicap(tx, userId));
   }
   return records;
+}
+
+/** Stores locked rounds whose lines have changed places, each with its scores. One missing from `after` is deleted. */
+export async function saveRegrouped(tx, before, after) {
+  const roundIds = before.map(({ id }) => id);
+  const places = after.flatMap((round) => round.players.map(({ id }) => ({ id, roundId: round.id })));
+  if (hasRepeats(places.map(({ id }) => id))) throw idTaken();
+  await placeLines(tx, roundIds, places);
+
+  for (const was of before) {
+    const round = after.find(({ id }) => id === was.id);
+    if (round) await storeSetup(tx, round, changedLines(linesOf(was), linesOf(round)));
+    else await deleteRound(tx, was.id);
+  }
 }
 
 export function linesOf(round) {
@@ -58,13 +83,19 @@ const changedLines = (before, after) => after.filter((line) => !before.some((old
 const submittedResults = (lines) =>
   lines.filter((line) => line.submitted && line.userId).map(({ userId, result }) => ({ userId, result }));
 
-async function storeChanges(tx, before, after, lines, actorId) {
+async function storeSetup(tx, round, lines, actorId) {
   // A tournament's names are the event's, whoever saves its cards.
-  const typistId = after.tournamentId ? null : actorId;
-  if (lines.length > 0 && !(await putLines(tx, after.id, lines, typistId))) throw idTaken();
-  const setupVersion = await updateRound(tx, after);
+  const typistId = round.tournamentId ? null : actorId;
+  if (lines.length > 0 && !(await putLines(tx, round.id, lines, typistId))) throw idTaken();
+  return updateRound(tx, round);
+}
+
+async function storeNewWrites(tx, before, after, setupVersion) {
   const writes = after.writes.slice(before.writes.length);
   if (writes.length > 0) await appendScores(tx, [{ roundId: after.id, setupVersion, writes }]);
+  for (const playerId of new Set(writes.filter((write) => write.cleared).map((write) => write.playerId))) {
+    if (!hasScore(after.writes, playerId)) await markEmptied(tx, playerId);
+  }
 }
 
 async function tellPlayers(tx, before, after, actorId) {

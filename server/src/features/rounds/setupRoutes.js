@@ -17,7 +17,7 @@ import { completePlayers, startRound, teeCopy } from './startRound.js';
 import { lockVisibleRound } from './store.js';
 
 export default async function setupRoutes(app) {
-  const { db } = app;
+  const { db, flightPlay } = app;
   const answersCard = (schema) => ({ schema: { params: idParams, ...schema, response: { 200: card } } });
   const cardAfter = ({ params, userId }, action) =>
     db.transaction(async (tx) => cardSeenBy(tx, await actOnRound(tx, params.id, action, userId), userId));
@@ -25,7 +25,8 @@ export default async function setupRoutes(app) {
   app.post(
     '/rounds',
     { schema: { summary: 'Start a round', body: newRoundSchema, response: { 200: card } } },
-    ({ body, userId }) => db.transaction(async (tx) => cardSeenBy(tx, await startRound(tx, body, userId), userId)),
+    ({ body, userId }) =>
+      db.transaction(async (tx) => cardSeenBy(tx, await startRound(tx, body, userId, flightPlay), userId)),
   );
 
   app.patch('/rounds/:id', answersCard({ summary: 'Choose who sees it', body: z.object({ visibility }) }), (request) =>

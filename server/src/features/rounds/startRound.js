@@ -5,19 +5,18 @@ import { takesPart } from '@golf-community/rules/round/roundRights';
 import { newRound } from '@golf-community/rules/round/roundSetup';
 import { invalid, missing } from '../../http/refusals.js';
 import { findCourse } from '../courses/store.js';
-import { startFlight } from '../tournaments/startFlight.js';
 import { idTaken, saveRound } from './saveRound.js';
 import { insertRound, loadRound } from './store.js';
 
 /** Makes the round that a request describes, or answers the one that an earlier try of it made. */
-export async function startRound(tx, request, userId) {
+export async function startRound(tx, request, userId, flightPlay) {
   const id = request.id ?? randomUUID();
   const isFlight = request.mode === 'tournament';
   const earlier = (await loadRound(tx, id))?.round;
   if (earlier && takesPart(earlier, userId)) return earlier;
   // The sender of a flight may since have been moved off it.
   if (earlier && !(isFlight && earlier.tournamentId === request.tournamentId)) throw idTaken();
-  if (isFlight) return startFlight(tx, { ...request, id }, userId);
+  if (isFlight) return flightPlay.startFlight(tx, { ...request, id }, userId);
 
   const course = request.courseId && (await findCourse(tx, request.courseId, userId));
   // A phone that brings its own copies keeps its round even if the course has gone meanwhile.
@@ -39,7 +38,7 @@ export async function startRound(tx, request, userId) {
     },
     userId,
   );
-  if (!(await insertRound(tx, round))) return startRound(tx, { ...request, id }, userId);
+  if (!(await insertRound(tx, round))) return startRound(tx, { ...request, id }, userId, flightPlay);
   await saveRound(tx, { ...round, players: [] }, round, userId);
   return round;
 }

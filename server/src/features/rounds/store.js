@@ -31,7 +31,7 @@ export async function loadRounds(db, roundIds) {
   const rows = await db.all(
     `select r.id, r.owner_id, r.course_id, r.course_name, r.tee_set_id, r.mode, r.game, r.allowance, r.started_at,
        r.layout, r.start_hole, r.visibility, r.tournament_id, t.organiser_id,
-       t.finished_at is not null as event_finished, (${PLAYERS}) as players, log.writes,
+       t.finished_at is not null as event_finished, coalesce((${PLAYERS}), '[]') as players, log.writes,
        (select coalesce(json_object_agg(id, coalesce(display_name, 'Golfer')), '{}') from users
         where id = any(log.author_ids)) as authors,
        to_json(array(select p.id from round_players p join tournament_entries e on e.id = p.entry_id
@@ -49,6 +49,8 @@ export async function loadRounds(db, roundIds) {
 }
 
 export const loadRound = async (db, roundId) => (await loadRounds(db, [roundId]))[0];
+
+export const lockRound = (tx, roundId) => tx.run('select from rounds where id = $1 for no key update', [roundId]);
 
 /** Locks first and reads second: only a statement begun after the wait sees what the lock's last holder wrote. */
 export async function lockVisibleRound(tx, roundId, userId) {
@@ -95,10 +97,11 @@ export async function insertRound(tx, round) {
 }
 
 /** Also moves both of the round's versions, and answers the new `setupVersion`. */
-export async function updateRound(tx, { id, ownerId, visibility }) {
+export async function updateRound(tx, { id, ownerId, visibility, teeSetId, game, allowance, startedAt, startHole }) {
   const { setupVersion } = await tx.one(
-    'update rounds set owner_id = $2, visibility = $3 where id = $1 returning setup_version',
-    [id, ownerId, visibility],
+    `update rounds set owner_id = $2, visibility = $3, tee_set_id = $4, game = $5, allowance = $6, started_at = $7,
+       start_hole = $8 where id = $1 returning setup_version`,
+    [id, ownerId, visibility, teeSetId, game, allowance, startedAt, startHole],
   );
   return setupVersion;
 }
@@ -119,7 +122,7 @@ export async function putLines(tx, roundId, lines, typistId = null) {
        "entryId" uuid, tee jsonb, index numeric, "declaredIndex" numeric, side text, card int, "joinHole" int,
        retired boolean, finished boolean, submitted boolean, result jsonb, shown boolean)
      on conflict (id) do update set position = excluded.position, user_id = excluded.user_id,
-       guest_name = excluded.guest_name, tee = excluded.tee, index = excluded.index,
+       guest_name = excluded.guest_name, entry_id = excluded.entry_id, tee = excluded.tee, index = excluded.index,
        declared_index = excluded.declared_index, side = excluded.side, card = excluded.card, retired = excluded.retired,
        finished = excluded.finished, submitted = excluded.submitted, result = excluded.result, shown = excluded.shown,
        named_by = case when round_players.guest_name <> excluded.guest_name then $3 else round_players.named_by end,
@@ -130,6 +133,24 @@ export async function putLines(tx, roundId, lines, typistId = null) {
   );
   return written === lines.length;
 }
+
+/** Moves each line of these rounds to the round of its `{ id, roundId }` in `places`, or deletes it if it has none. */
+export async function placeLines(tx, roundIds, places) {
+  const lineIds = places.map(({ id }) => id);
+  await tx.run('delete from round_players where round_id = any($1) and id <> all($2)', [roundIds, lineIds]);
+  await tx.run(
+    `update round_players p set round_id = place.round_id from unnest($2::uuid[], $3::uuid[]) as place (id, round_id)
+     where p.id = place.id and p.round_id = any($1) and p.round_id <> place.round_id`,
+    [roundIds, lineIds, places.map(({ roundId }) => roundId)],
+  );
+}
+
+/** Records, for the database's `has_score`, that nothing in a line's log so far gives it a score. */
+export const markEmptied = (tx, lineId) =>
+  tx.run(
+    'update round_players set emptied_seq = (select max(seq) from score_writes where player_id = $1) where id = $1',
+    [lineId],
+  );
 
 /**
  * For each `{ roundId, setupVersion, writes }`, true once logged, or false if the set-up has moved on. One statement and

@@ -1,3 +1,4 @@
+import { isOrganiser } from '@golf-community/rules/round/roundRights';
 import { notAllowed } from '../../http/refusals.js';
 import { findEvent, findVisibleEvent } from './store.js';
 
@@ -20,7 +21,7 @@ export async function awaitsItsDay(db, { roundId = null, eventId = null }) {
 /** One score fixes the draw and the format for everyone, so ahead of the day that is the organiser's decision. */
 export async function refuseEarlyPlay(tx, flight, userId) {
   const event = await awaitsItsDay(tx, flight);
-  if (!event || event.organiserId === userId) return;
+  if (!event || isOrganiser(event, userId)) return;
   await findVisibleEvent(tx, event.id, userId);
   throw notAllowed('Only the organiser can start play before the day of the tournament.');
 }

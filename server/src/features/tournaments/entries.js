@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { lineFacts } from '@golf-community/rules/tournaments/flights';
 import {
   claimableEntries,
   ENTRY_STATUSES,
@@ -10,9 +11,10 @@ import { conflict, found, invalid, notAllowed, Refusal } from '../../http/refusa
 import { notHidden } from '../accounts/store.js';
 import { friendsAmong } from '../friends/store.js';
 import { notify } from '../inbox/store.js';
-import { placeOnFlight, refuseWhenFlightIsFull, takeOffFlights } from './flights.js';
+import { lockRound } from '../rounds/store.js';
+import { refuseWhenFlightIsFull, regroup } from './flights.js';
 import { logEntryCorrection } from './history.js';
-import { changeLines, lineFacts, recalculateSubmitted } from './lines.js';
+import { changeLines, recalculateSubmitted } from './lines.js';
 import { tell } from './notices.js';
 import { bringBack, findRemoved, listFormerEntries, listRemoved } from './removals.js';
 import { findEvent, listEntries, lockEvent, refuseWhenFinished } from './store.js';
@@ -95,10 +97,10 @@ export async function joinEvent(tx, eventId, typedIndex, userId) {
   if (typedIndex != null && entry.index === null && !entry.started) {
     await changeEntry(tx, await lockEvent(tx, eventId, userId), entry, { typedIndex });
   }
-  await tx.run('update round_players set user_id = $2, guest_name = null where entry_id = $1 and user_id is null', [
-    entry.id,
-    userId,
-  ]);
+  if (entry.roundId) {
+    await lockRound(tx, entry.roundId);
+    await changeLines(tx, event, [entry], () => ({ userId, guestName: null }));
+  }
   return { tournamentId: eventId, entryId: entry.id };
 }
 
@@ -145,10 +147,9 @@ async function keepOneLine(tx, event, listed, joined) {
   const isPartner = ({ id, roundId }) => roundId === joined.roundId && id !== joined.id;
   // Someone who is out on the course with other partners stays with them.
   const wentOffAlone = joined.started && !(await listEntries(tx, event.id)).some(isPartner);
-  if (wentOffAlone && listed.roundId && listed.status === 'playing') {
-    await placeOnFlight(tx, event, listed.roundId, [joined]);
-  }
-  await takeOffFlights(tx, event, [dropped]);
+  const takesListedPlace = wentOffAlone && listed.roundId && listed.status === 'playing';
+  const arrivals = takesListedPlace ? [{ entry: joined, roundId: listed.roundId }] : [];
+  await regroup(tx, event, [...arrivals, { entry: dropped }]);
   return kept;
 }
 
@@ -162,7 +163,8 @@ export async function linkEntry(tx, event, listed, joined, authorId = event.orga
     throw conflict('started', 'Both entries have scores. Empty one of the two cards first, or withdraw it.');
   }
   const before = await keepOneLine(tx, event, listed, joined);
-  for (const table of ['round_players', 'former_flights', 'stray_scores', 'entry_corrections']) {
+  await changeLines(tx, event, [await findEntry(tx, event, joined.id)], () => ({ entryId: listed.id }));
+  for (const table of ['former_flights', 'stray_scores', 'entry_corrections']) {
     await tx.run(`update ${table} set entry_id = $1 where entry_id = $2`, [listed.id, joined.id]);
   }
   await tx.run('delete from tournament_entries where id = $1', [joined.id]);

@@ -1,11 +1,13 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { withListedTee } from '@golf-community/rules/courses/ownTees';
 import { defaultAllowance } from '@golf-community/rules/games/games';
+import { isOrganiser } from '@golf-community/rules/round/roundRights';
+import { lineFacts, withEventTerms } from '@golf-community/rules/tournaments/flights';
 import { eventTee, JOIN_CODE_CHARACTERS, JOIN_CODE_LENGTH } from '@golf-community/rules/tournaments/tournament';
 import { conflict, found, notAllowed } from '../../http/refusals.js';
 import { findCourse } from '../courses/store.js';
 import { teeCopy } from '../rounds/startRound.js';
-import { changeLines, lineFacts, recalculateSubmitted } from './lines.js';
+import { changeFlights, changeLines, recalculateSubmitted } from './lines.js';
 import { tellField, tellNewDate } from './notices.js';
 import { findEvent, listEntries, refuseWhenFinished } from './store.js';
 import { listStrayScores } from './strayScores.js';
@@ -21,7 +23,7 @@ const knownTimeZone = async (tx, name) =>
 export async function createEvent(tx, request, userId) {
   const { id = randomUUID(), name, teeSetId, date, format, layout = 'all', divisionLimits = [] } = request;
   const earlier = await findEvent(tx, id);
-  if (earlier && earlier.organiserId !== userId) throw conflict('id_taken', 'That id belongs to another tournament.');
+  if (earlier && !isOrganiser(earlier, userId)) throw conflict('id_taken', 'That id belongs to another tournament.');
   if (earlier) return id;
 
   const course = found(await findCourse(tx, request.courseId, userId), 'course');
@@ -52,6 +54,18 @@ export async function createEvent(tx, request, userId) {
   return created ? id : createEvent(tx, { ...request, id }, userId);
 }
 
+/** Flights take the event's new terms, and keep their times on the course's clock when its date moves. */
+async function bringFlightsAlong(tx, before, event) {
+  const rows = await tx.all(
+    `select id, (started_at at time zone $2 + make_interval(days => $3::date - $4::date)) at time zone $2 as started_at
+     from rounds where tournament_id = $1`,
+    [event.id, event.timeZone, event.date, before.date],
+  );
+  const starts = new Map(rows.map(({ id, startedAt }) => [id, startedAt.toISOString()]));
+  const follow = (flight) => ({ ...withEventTerms(flight, event), startedAt: starts.get(flight.id) });
+  await changeFlights(tx, event, [...starts.keys()], follow);
+}
+
 /** Until play starts, every save takes the course's tees afresh. */
 export async function changeEvent(tx, before, changes) {
   const isOpen = before.status === 'open';
@@ -76,12 +90,7 @@ export async function changeEvent(tx, before, changes) {
       JSON.stringify(event.tees),
     ],
   );
-  await tx.run(
-    `update rounds set tee_set_id = $2, game = $3, allowance = $4,
-       started_at = (started_at at time zone $5 + make_interval(days => $6::date - $7::date)) at time zone $5
-     where tournament_id = $1`,
-    [event.id, event.teeSetId, event.format, event.allowance, event.timeZone, event.date, before.date],
-  );
+  if (changesStrokes || event.date !== before.date) await bringFlightsAlong(tx, before, event);
   if (event.date !== before.date) {
     await recalculateSubmitted(tx, event.id);
     await tellNewDate(tx, event);
@@ -129,7 +138,7 @@ export async function reopenEvent(tx, event) {
 
 /** An event whose organiser has deleted their account goes to the first entrant who offers to run it. */
 export async function takeOverEvent(tx, event, userId) {
-  if (event.organiserId === userId) return;
+  if (isOrganiser(event, userId)) return;
   if (event.organiserId) throw conflict('has_organiser', 'This tournament already has an organiser.');
   refuseWhenFinished(event);
   const own = (await listEntries(tx, event.id)).find((entry) => entry.userId === userId);

@@ -1,89 +1,42 @@
 import { randomUUID } from 'node:crypto';
-import { newLine, PLAYERS_ON_A_CARD } from '@golf-community/rules/round/roundSetup';
+import { PLAYERS_ON_A_CARD } from '@golf-community/rules/round/roundSetup';
 import { drawFlights } from '@golf-community/rules/tournaments/draw';
+import { lineFacts, newFlight, regrouped, withStart } from '@golf-community/rules/tournaments/flights';
 import { eventHoles } from '@golf-community/rules/tournaments/tournament';
-import { conflict, found, invalid } from '../../http/refusals.js';
-import { idTaken } from '../rounds/saveRound.js';
-import { insertRound, putLines } from '../rounds/store.js';
+import { conflict, found } from '../../http/refusals.js';
+import { idTaken, saveRegrouped } from '../rounds/saveRound.js';
+import { insertRound, loadRounds } from '../rounds/store.js';
 import { rememberFlights } from './formerFlights.js';
-import { changeLines, lineFacts, recalculateSubmitted } from './lines.js';
+import { changeFlights, changeLines, recalculateSubmitted } from './lines.js';
 import { tellStarts } from './notices.js';
 import { listEntries, listFlights, refuseWhenFinished } from './store.js';
 import { logStrayScores } from './strayScores.js';
 
 export const FLIGHT_IS_FULL = `A flight takes up to ${PLAYERS_ON_A_CARD} players.`;
-const AFTER_THE_OTHERS = 1000;
 
 async function teeTime(tx, event, time, minutesAfter = 0) {
   const { instant } = await tx.one(
     'select ($1::date + $2::time) at time zone $3 + make_interval(mins => $4) as instant',
     [event.date, time, event.timeZone, minutesAfter],
   );
-  return instant;
+  return instant.toISOString();
 }
 
-function checkedStartHole(event, startHole) {
-  const numbers = eventHoles(event).map((hole) => hole.number);
-  if (startHole && !numbers.includes(startHole)) throw invalid(`Hole ${startHole} is not part of this tournament.`);
-  return startHole ?? numbers[0];
-}
-
-export async function insertFlight(tx, event, { id = randomUUID(), ownerId = null, visibility = 'circle', ...start }) {
-  const { courseId, courseName, teeSetId, allowance, layout } = event;
-  const facts = { courseId, courseName, teeSetId, allowance, layout, mode: 'tournament', game: event.format };
-  const round = { ...facts, id, ownerId, visibility, tournamentId: event.id, startedAt: start.startedAt };
-  if (!(await insertRound(tx, { ...round, startHole: checkedStartHole(event, start.startHole) }))) throw idTaken();
+/** It has no players until `regroup` moves some there. */
+export async function insertFlight(tx, event, { id = randomUUID(), ...start }) {
+  if (!(await insertRound(tx, newFlight(event, { ...start, id })))) throw idTaken();
   return id;
 }
 
-/** An entry that has a line keeps it, and with it its scores. */
-export async function placeOnFlight(tx, event, roundId, entries) {
-  const entryIds = entries.map((entry) => entry.id);
+/** Makes all the moves `{ entry, roundId }` at once. Without a `roundId`, an entry with no scores leaves its flight. */
+export async function regroup(tx, event, moves) {
+  const entries = moves.map(({ entry }) => entry);
+  const entryIds = entries.map(({ id }) => id);
+  const roundIds = moves.flatMap(({ entry, roundId }) => [entry.roundId, roundId]);
+  const flights = (await loadRounds(tx, roundIds)).map(({ round }) => round);
   await rememberFlights(tx, event, entries);
-  await tx.run(
-    'update round_players set round_id = $1, position = $3 + array_position($2, entry_id) - 1 where entry_id = any($2)',
-    [roundId, entryIds, AFTER_THE_OTHERS],
-  );
-  const newLines = entries.flatMap((entry, position) => {
-    if (entry.roundId) return [];
-    const line = { id: entry.playerId ?? randomUUID(), entryId: entry.id, userId: entry.userId };
-    const guestName = entry.userId ? null : entry.name;
-    const retired = entry.status !== 'playing';
-    return {
-      ...newLine({ ...line, guestName, ...lineFacts(event, entry) }),
-      retired,
-      position: AFTER_THE_OTHERS + position,
-    };
-  });
-  if (!(await putLines(tx, roundId, newLines))) throw idTaken();
+  await saveRegrouped(tx, flights, regrouped(event, flights, moves, randomUUID));
   await logStrayScores(tx, event, entryIds);
-}
-
-/** Closes the gaps that moves leave: empty flights go, and an owner who was moved off a card stops owning it. */
-export async function tidyFlights(tx, event) {
-  await tx.run(
-    'delete from rounds r where tournament_id = $1 and not exists (select from round_players where round_id = r.id)',
-    [event.id],
-  );
-  await tx.run(
-    `update rounds r set owner_id = null where tournament_id = $1 and owner_id is not null and owner_id is distinct from $2
-       and not exists (select from round_players where round_id = r.id and user_id = r.owner_id)`,
-    [event.id, event.organiserId],
-  );
-  await tx.run(
-    `update round_players p set position = placed.position
-     from (select line.id, row_number() over (partition by round_id order by position) - 1 as position
-           from rounds r join round_players line on line.round_id = r.id where r.tournament_id = $1) placed
-     where p.id = placed.id and p.position <> placed.position`,
-    [event.id],
-  );
-}
-
-/** For entries with no scores. */
-export async function takeOffFlights(tx, event, entries) {
-  await rememberFlights(tx, event, entries);
-  await tx.run('delete from round_players where entry_id = any($1)', [entries.map((entry) => entry.id)]);
-  await tidyFlights(tx, event);
 }
 
 /** Replaces every flight. */
@@ -96,16 +49,13 @@ export async function makeDraw(tx, event, options) {
   // A false start may have finished a line, or held its handicap back.
   await changeLines(tx, event, playing, (_line, entry) => ({ finished: false, ...lineFacts(event, entry) }));
 
+  const moves = entries.filter((entry) => !playing.includes(entry)).map((entry) => ({ entry }));
   for (const flight of drawFlights(playing, eventHoles(event), options, Math.random)) {
     const startedAt = await teeTime(tx, event, options.time, flight.minutesAfter);
     const roundId = await insertFlight(tx, event, { startedAt, startHole: flight.startHole });
-    await placeOnFlight(tx, event, roundId, flight.entries);
+    moves.push(...flight.entries.map((entry) => ({ entry, roundId })));
   }
-  await takeOffFlights(
-    tx,
-    event,
-    entries.filter((entry) => !playing.includes(entry)),
-  );
+  await regroup(tx, event, moves);
   await tellStarts(
     tx,
     event,
@@ -123,8 +73,7 @@ export async function moveEntry(tx, event, entry, { flightId, time, startHole })
     if (entry.status === 'playing') refuseWhenFlightIsFull(mates);
   }
   const roundId = flightId ?? (await insertFlight(tx, event, { startedAt: await teeTime(tx, event, time), startHole }));
-  await placeOnFlight(tx, event, roundId, [entry]);
-  await tidyFlights(tx, event);
+  await regroup(tx, event, [{ entry, roundId }]);
   await recalculateSubmitted(tx, event.id, [entry.id]);
   await tellStarts(tx, event, [entry.id]);
 }
@@ -135,9 +84,10 @@ export async function swapEntries(tx, event, first, second) {
   if (![first, second].every((entry) => entry.roundId && entry.status === 'playing')) {
     throw conflict('not_in_a_flight', 'Both players must be playing in a flight to change places.');
   }
-  await placeOnFlight(tx, event, second.roundId, [first]);
-  await placeOnFlight(tx, event, first.roundId, [second]);
-  await tidyFlights(tx, event);
+  await regroup(tx, event, [
+    { entry: first, roundId: second.roundId },
+    { entry: second, roundId: first.roundId },
+  ]);
   await recalculateSubmitted(tx, event.id, [first.id, second.id]);
   await tellStarts(tx, event, [first.id, second.id]);
 }
@@ -152,11 +102,8 @@ export async function changeFlightStart(tx, event, flightId, { time, startHole }
     (await listFlights(tx, event.id)).find(({ id }) => id === flightId),
     'flight',
   );
-  await tx.run('update rounds set started_at = $2, start_hole = $3 where id = $1', [
-    flightId,
-    await teeTime(tx, event, time),
-    checkedStartHole(event, startHole),
-  ]);
+  const start = { startedAt: await teeTime(tx, event, time), startHole };
+  await changeFlights(tx, event, [flightId], (round) => withStart(round, event, start));
   await recalculateSubmitted(tx, event.id, flight.entryIds);
   await tellStarts(tx, event, flight.entryIds);
 }

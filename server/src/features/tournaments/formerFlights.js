@@ -1,6 +1,7 @@
-import { loggedWrite, writesFor } from '@golf-community/rules/round/scoreWrites';
+import { isOrganiser, lineOf } from '@golf-community/rules/round/roundRights';
+import { formerMarkersWrite, loggedWrite } from '@golf-community/rules/round/scoreWrites';
 import { saveRound } from '../rounds/saveRound.js';
-import { loadRound } from '../rounds/store.js';
+import { loadRound, lockRound } from '../rounds/store.js';
 import { holdStrayScore } from './strayScores.js';
 
 // A phone without signal goes on scoring a flight as it last saw it. These follow its players to where they are now.
@@ -55,10 +56,10 @@ const pastAndPresent = (db, roundId) =>
  */
 export async function flightAfterMove(db, roundId, userId) {
   const flight = await pastAndPresent(db, roundId);
-  const own = flight.find((player) => player.userId === userId);
+  const own = lineOf({ players: flight }, userId);
   if (!own?.roundId || own.roundId === roundId) return null;
   const lineIdsOn = (id) => flight.filter((player) => player.roundId === id).map(({ lineId }) => lineId);
-  const stillRun = own.organiserId === userId && lineIdsOn(roundId).length > 0;
+  const stillRun = isOrganiser(own, userId) && lineIdsOn(roundId).length > 0;
   return { roundId: own.roundId, playerIds: lineIdsOn(own.roundId), stillRun };
 }
 
@@ -85,18 +86,16 @@ const lockEventIfChanged = (tx, roundId) =>
     [roundId],
   );
 
-const lockRound = (tx, roundId) => tx.run('select from rounds where id = $1 for no key update', [roundId]);
-
 /** Logs each score on its player's line now, and answers the players whose score was held. Null if nobody has moved. */
 export async function scoreAcrossFlights(tx, roundId, { number, scores }, authorId) {
   await lockEventIfChanged(tx, roundId);
   await lockRound(tx, roundId);
   const flight = await pastAndPresent(tx, roundId);
   const players = scores.map((score) => flight.find(({ playerId }) => playerId === score.playerId));
-  const author = flight.find((player) => player.userId === authorId);
-  const isOrganiser = flight[0]?.organiserId === authorId;
+  const author = lineOf({ players: flight }, authorId);
+  const runsEvent = flight.some((player) => isOrganiser(player, authorId));
   const hasMoved = (player) => player && (player.roundId !== roundId || player.lineId !== player.playerId);
-  if (!(author || isOrganiser) || players.includes(undefined) || ![author, ...players].some(hasMoved)) return null;
+  if (!(author || runsEvent) || players.includes(undefined) || ![author, ...players].some(hasMoved)) return null;
 
   async function log(player, score) {
     await lockRound(tx, player.roundId);
@@ -106,9 +105,8 @@ export async function scoreAcrossFlights(tx, roundId, { number, scores }, author
     const leavers = [author, player].filter(hasMoved);
     const mayMark = async () =>
       author.roundId === player.roundId || fillsGap(tx, { lineId: player.lineId, number, authorId, leavers });
-    const counts = isOrganiser || player.userId === authorId || (author.status !== 'disqualified' && (await mayMark()));
-    const [checked] = writesFor({ ...round, ownerId: authorId }, { number, scores: [score] }, authorId);
-    const write = { ...checked, held: checked.held || !counts };
+    const counts = runsEvent || player === author || (author.status !== 'disqualified' && (await mayMark()));
+    const write = formerMarkersWrite(round, { number, score, counts }, authorId);
     await saveRound(tx, round, { ...round, writes: [...round.writes, write] }, authorId);
     return write;
   }

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { settleHole } from '@golf-community/rules/round/scoreLog';
+import { countedAfterEach } from '@golf-community/rules/round/scoreLog';
 import { eventTee } from '@golf-community/rules/tournaments/tournament';
 import { PAGE_SIZE, pageOf } from '../../http/paging.js';
 import { ENTRY_NAME } from './store.js';
@@ -22,29 +22,19 @@ const rewrittenHoles = (db, eventId, beforeSeq) =>
     [eventId, beforeSeq],
   );
 
-function valueAfter(writes) {
-  const { score } = settleHole(writes, null);
-  return { strokes: score?.strokes ?? null, cleared: !score };
-}
+const valueOf = (write) => ({ strokes: write?.strokes ?? null, cleared: !write });
 
 /**
  * The organiser's corrections, and anyone's write that changed what a hole counts once it had a score. A paper card's
  * first entry corrects nothing, unless it comes after the finish.
  */
-async function scoreChanges(db, eventId, beforeSeq) {
-  const newestFirst = (await rewrittenHoles(db, eventId, beforeSeq))
-    .flatMap((hole) => hole.writes.map((write, at) => ({ ...write, ...hole, at })))
-    .sort((a, b) => b.seq - a.seq);
-
-  const changes = [];
-  for (const { seq, name, number, author, createdAt, correction, isLate, writes, at } of newestFirst) {
-    if (changes.length > PAGE_SIZE) break;
-    const [from, to] = [at, at + 1].map((count) => valueAfter(writes.slice(0, count)));
-    if (at === 0 ? correction && isLate : correction || !isDeepStrictEqual(from, to)) {
-      changes.push({ seq, name, number, from, to, author, createdAt: new Date(createdAt) });
-    }
-  }
-  return changes;
+function holeChanges({ name, writes }) {
+  const counted = countedAfterEach(writes);
+  return writes.flatMap(({ seq, number, author, createdAt, correction, isLate }, at) => {
+    const [from, to] = [valueOf(counted[at - 1]), valueOf(counted[at])];
+    const isChange = at === 0 ? correction && isLate : correction || !isDeepStrictEqual(from, to);
+    return isChange ? { seq, name, number, from, to, author, createdAt: new Date(createdAt) } : [];
+  });
 }
 
 export function logEntryCorrection(tx, event, { before, after }, authorId) {
@@ -68,7 +58,8 @@ const entryChanges = (db, eventId, beforeSeq) =>
 
 /** Changes to scores, handicaps and tees, newest first. */
 export async function listCorrections(db, eventId, [beforeSeq = Number.MAX_SAFE_INTEGER]) {
-  const changes = [...(await scoreChanges(db, eventId, beforeSeq)), ...(await entryChanges(db, eventId, beforeSeq))];
+  const holes = await rewrittenHoles(db, eventId, beforeSeq);
+  const changes = [...holes.flatMap(holeChanges), ...(await entryChanges(db, eventId, beforeSeq))];
   const newest = changes.sort((a, b) => b.seq - a.seq).slice(0, PAGE_SIZE + 1);
   return pageOf(newest.map(({ seq, ...change }) => ({ id: String(seq), ...change, pageKey: [seq] })));
 }

@@ -1,27 +1,16 @@
-import { buildCard } from '@golf-community/rules/round/card';
-import { eventTee } from '@golf-community/rules/tournaments/tournament';
+import { withLinesChanged } from '@golf-community/rules/tournaments/flights';
 import { recalculateHandicap } from '../handicap/record.js';
 import { saveRound } from '../rounds/saveRound.js';
 import { loadRounds } from '../rounds/store.js';
 
-/** What an entry decides of its line. The organiser's handicap comes first, then the account's, then the player's word. */
-export const lineFacts = (event, entry) => ({
-  tee: eventTee(event, entry.teeSetId),
-  index: entry.declaredIndex === null ? entry.accountIndex : null,
-  declaredIndex: entry.declaredIndex ?? entry.typedIndex,
-});
+/** Stores what the rule `change(flight)` makes of each of these locked flights. */
+export async function changeFlights(tx, event, roundIds, change) {
+  for (const { round } of await loadRounds(tx, roundIds)) await saveRound(tx, round, change(round), event.organiserId);
+}
 
-/** Gives the line of each of these entries the fields that `changesFor(cardLine, entry)` answers. */
-export async function changeLines(tx, event, entries, changesFor) {
+export function changeLines(tx, event, entries, changesFor) {
   const roundIds = entries.map((entry) => entry.roundId);
-  for (const { round } of await loadRounds(tx, roundIds)) {
-    const card = buildCard(round);
-    const players = round.players.map((line, position) => {
-      const entry = entries.find(({ id }) => id === line.entryId);
-      return entry ? { ...line, ...changesFor(card.players[position], entry) } : line;
-    });
-    await saveRound(tx, round, { ...round, players }, event.organiserId);
-  }
+  return changeFlights(tx, event, roundIds, (flight) => withLinesChanged(flight, entries, changesFor));
 }
 
 /** A scoring record names its rounds and is in their starting order, so it follows a change of flight or time. */

@@ -1,5 +1,5 @@
 import { conflict, found } from '../../http/refusals.js';
-import { takeOffFlights } from './flights.js';
+import { regroup } from './flights.js';
 import { tell } from './notices.js';
 import { asOrganiser, ENTRY_NAME } from './store.js';
 
@@ -10,7 +10,7 @@ export async function removeEntry(tx, event, entry, userId) {
   if (entry.roundId && event.status !== 'open') {
     throw conflict('started', 'Play has started, so the organiser marks a player withdrawn instead.');
   }
-  await takeOffFlights(tx, event, [entry]);
+  await regroup(tx, event, [{ entry }]);
   await tx.run('update tournament_entries set gone = $2, former_user_id = user_id, user_id = null where id = $1', [
     entry.id,
     isOwn ? 'left' : 'removed',

@@ -1,9 +1,10 @@
+import { isOrganiser } from '@golf-community/rules/round/roundRights';
 import { hasRepeats, PLAYERS_ON_A_CARD } from '@golf-community/rules/round/roundSetup';
 import { conflict, invalid, notAllowed } from '../../http/refusals.js';
 import { notify } from '../inbox/store.js';
 import { loadRound } from '../rounds/store.js';
 import { refuseEarlyPlay } from './earlyPlay.js';
-import { FLIGHT_IS_FULL, insertFlight, placeOnFlight, tidyFlights } from './flights.js';
+import { FLIGHT_IS_FULL, insertFlight, regroup } from './flights.js';
 import { isKnownFlight, rememberPhonesCard } from './formerFlights.js';
 import { listEntries, lockEvent, refuseWhenFinished } from './store.js';
 
@@ -37,7 +38,7 @@ export async function startFlight(tx, request, userId) {
 
 async function startAsAsked(tx, event, { request, entries, userId }) {
   if (entries.length < request.players.length) throw invalid('Choose players who are entered in this tournament.');
-  if (event.organiserId !== userId && !entries.some((entry) => entry.userId === userId)) {
+  if (!isOrganiser(event, userId) && !entries.some((entry) => entry.userId === userId)) {
     throw notAllowed('Only the organiser or one of its players can start a flight.');
   }
   const placed = entries.find((entry) => entry.roundId);
@@ -78,8 +79,8 @@ const newFlight = (tx, event, { id, startHole, visibility, startedAt = new Date(
 
 async function seat(tx, event, roundId, entries, actorId) {
   await refuseEarlyPlay(tx, { eventId: event.id }, actorId);
-  await placeOnFlight(tx, event, roundId, entries);
-  await tidyFlights(tx, event);
+  const moves = entries.map((entry) => ({ entry, roundId }));
+  await regroup(tx, event, moves);
   const userIds = entries.map((entry) => entry.userId);
   await notify(tx, userIds, { kind: 'put_on_card', actorId, subjectId: roundId, detail: event.courseName });
 }

@@ -1,4 +1,6 @@
 import { ANONYMOUS_NAME } from '@golf-community/rules/round/roundActions';
+import { isOrganiser } from '@golf-community/rules/round/roundRights';
+import { entrantIndex } from '@golf-community/rules/tournaments/flights';
 import { PAGE_SIZE, pageOf } from '../../http/paging.js';
 import { conflict, found, notAllowed } from '../../http/refusals.js';
 
@@ -36,17 +38,17 @@ export async function listEvents(db, userId, [beforeDate = 'infinity', beforeId 
 }
 
 /** In the order entered. `index` is the handicap played off; `playerId` and `roundId` are null without a flight. */
-export const listEntries = (db, eventId) =>
-  db.all(
+export async function listEntries(db, eventId) {
+  const rows = await db.all(
     `select e.id, e.user_id, ${ENTRY_NAME} as name, e.status, e.tee_set_id, e.declared_index, e.typed_index,
-       u.handicap_index as account_index,
-       case when p.id is null then coalesce(e.declared_index, u.handicap_index, e.typed_index)
-            else coalesce(p.index, p.declared_index) end as index,
-       p.id as player_id, p.round_id, has_score(p.id) as started
+       u.handicap_index as account_index, p.id as player_id, p.round_id, has_score(p.id) as started,
+       json_build_object('index', p.index, 'declaredIndex', p.declared_index) as line
      from tournament_entries e left join users u on u.id = e.user_id left join round_players p on p.entry_id = e.id
      where e.tournament_id = $1 and e.gone is null order by e.seq`,
     [eventId],
   );
+  return rows.map(({ line, ...entry }) => ({ ...entry, index: entrantIndex(entry, entry.playerId && line) }));
+}
 
 /** In starting order, each with its tee time as the course's clock shows it. */
 export const listFlights = (db, eventId) =>
@@ -100,7 +102,7 @@ export async function lockEvent(tx, eventId, userId) {
 }
 
 export function asOrganiser(event, userId) {
-  if (event.organiserId !== userId) throw notAllowed('Only the organiser can do that.');
+  if (!isOrganiser(event, userId)) throw notAllowed('Only the organiser can do that.');
   return event;
 }
 

@@ -1,6 +1,6 @@
 import { newRound } from '@golf-community/rules/round/roundSetup';
 import { settleHole } from '@golf-community/rules/round/scoreLog';
-import { writesFor } from '@golf-community/rules/round/scoreWrites';
+import { formerMarkersWrite } from '@golf-community/rules/round/scoreWrites';
 import { eventTee } from '@golf-community/rules/tournaments/tournament';
 import { conflict } from '../../http/refusals.js';
 import { saveRound } from '../rounds/saveRound.js';
@@ -15,12 +15,12 @@ export async function holdStrayScore(tx, { tournamentId, entryId, teeSetId }, { 
   if (!entryId) throw conflict('not_entered', 'That player is no longer in this tournament.');
   const event = await findEvent(tx, tournamentId);
   const players = [{ id: score.playerId, tee: event.tees.find(({ id }) => id === teeSetId) ?? eventTee(event) }];
-  const card = newRound({ mode: 'tournament', tournamentId, layout: event.layout, players }, authorId);
-  const [write] = writesFor(card, { number, scores: [score] }, authorId);
+  const card = newRound({ mode: 'tournament', tournamentId, layout: event.layout, players }, null);
+  const write = formerMarkersWrite(card, { number, score, counts: false }, authorId);
   await tx.run(
     `insert into stray_scores (entry_id, write_id, round_id, player_id, author_id, score)
      values ($1, $2, $3, $4, $5, $6::jsonb - 'authorId') on conflict do nothing`,
-    [entryId, write.writeId, roundId, write.playerId, authorId, JSON.stringify({ ...write, held: true })],
+    [entryId, write.writeId, roundId, write.playerId, authorId, JSON.stringify(write)],
   );
   await tx.run('update tournaments set version = version where id = $1', [tournamentId]);
 }

@@ -1,8 +1,8 @@
+import { COMMON_WORDS } from '@golf-community/rules/courses/courseNames';
 import { metresBetween } from '@golf-community/rules/geometry/projection';
 
 // Sources pin one course at its clubhouse or its middle. A different wording may be a neighbour, so must be nearer.
 const REACH_METRES = { sameId: 5000, sameName: 2000, sameWords: 600 };
-const COMMON_WORDS = new Set('the and at of golf club golfclub course country gc cc'.split(' '));
 
 const wordsOf = (name) =>
   name
@@ -16,7 +16,7 @@ export const plainName = (name) => wordsOf(name).join(' ');
 /** The words that tell a course apart, in order: "Lakes/Oaks" and "Oaks/Lakes" are different rounds. */
 export const tellingWords = (name) =>
   wordsOf(name)
-    .filter((word) => !COMMON_WORDS.has(word))
+    .filter((word) => !COMMON_WORDS.includes(word))
     .join(' ') || plainName(name);
 
 /** Many files give "Wentworth Club" and "West" a column each, and "West" alone would name nothing. */

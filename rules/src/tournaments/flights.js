@@ -1,0 +1,77 @@
+// A flight is a Round whose set-up belongs to its event. These are the changes that an event makes to one.
+import { BrokenRule } from '../common/brokenRule.js';
+import { indexPlayedOff } from '../handicap/handicap.js';
+import { buildCard } from '../round/card.js';
+import { isOrganiser, lineOf } from '../round/roundRights.js';
+import { newLine } from '../round/roundSetup.js';
+import { eventHoles, eventTee } from './tournament.js';
+
+/** The organiser's handicap comes first, then the account's, then the player's word. */
+const entrantHandicap = ({ declaredIndex, accountIndex, typedIndex }) => ({
+  index: declaredIndex === null ? accountIndex : null,
+  declaredIndex: declaredIndex ?? typedIndex,
+});
+
+/** Once an entrant has a `line`, it holds what they play off. */
+export const entrantIndex = (entry, line) => indexPlayedOff(line ?? entrantHandicap(entry));
+
+/** What an entry decides of its line. */
+export const lineFacts = (event, entry) => ({ tee: eventTee(event, entry.teeSetId), ...entrantHandicap(entry) });
+
+function firstLine(event, entry, id) {
+  const { id: entryId, userId, name } = entry;
+  const line = newLine({ id, entryId, userId, name, guestName: name, ...lineFacts(event, entry) });
+  return { ...line, retired: entry.status !== 'playing' };
+}
+
+export const withEventTerms = (flight, { teeSetId, format, allowance }) => ({
+  ...flight,
+  teeSetId,
+  game: format,
+  allowance,
+});
+
+export function withStart(flight, event, { startedAt, startHole }) {
+  const numbers = eventHoles(event).map((hole) => hole.number);
+  if (startHole && !numbers.includes(startHole)) {
+    throw new BrokenRule('invalid', `Hole ${startHole} is not part of this tournament.`);
+  }
+  return { ...flight, startedAt, startHole: startHole ?? numbers[0] };
+}
+
+/** A flight's facts, before it has players. */
+export function newFlight(event, { id, ownerId = null, visibility = 'circle', ...start }) {
+  const { id: tournamentId, courseId, courseName, layout } = event;
+  const flight = { id, ownerId, visibility, mode: 'tournament', tournamentId, courseId, courseName, layout };
+  return withStart(withEventTerms(flight, event), event, start);
+}
+
+/** Gives the line of each of these entries the fields that `changesFor(cardLine, entry)` answers. */
+export function withLinesChanged(flight, entries, changesFor) {
+  const card = buildCard(flight);
+  const players = flight.players.map((line, position) => {
+    const entry = entries.find(({ id }) => id === line.entryId);
+    return entry ? { ...line, ...changesFor(card.players[position], entry) } : line;
+  });
+  return { ...flight, players };
+}
+
+/**
+ * The flights after each move `{ entry, roundId }`, where no `roundId` takes the entry off. A line takes its scores
+ * with it. Flights left empty go, and an owner who was moved off a card stops owning it.
+ */
+export function regrouped(event, flights, moves, newId) {
+  const lines = new Map(flights.flatMap(({ players }) => players.map((line) => [line.entryId, line])));
+  const log = flights.flatMap((flight) => flight.writes);
+  const stays = (line) => !moves.some(({ entry }) => entry.id === line.entryId);
+  const lineFor = ({ entry }) => lines.get(entry.id) ?? firstLine(event, entry, entry.playerId ?? newId());
+
+  return flights.flatMap((flight) => {
+    const arrivals = moves.filter(({ roundId }) => roundId === flight.id).map(lineFor);
+    const players = [...flight.players.filter(stays), ...arrivals];
+    if (players.length === 0) return [];
+    const writes = log.filter(({ playerId }) => players.some(({ id }) => id === playerId));
+    const keepsOwner = isOrganiser(event, flight.ownerId) || lineOf({ players }, flight.ownerId);
+    return { ...flight, players, writes, ownerId: keepsOwner ? flight.ownerId : null };
+  });
+}

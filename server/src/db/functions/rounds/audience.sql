@@ -1,0 +1,58 @@
+-- How much of a round a golfer may see, or null for none of it. Viewers with the same answer share one rendering.
+-- A block stops one golfer watching the other. On a card or an event that they share, it hides only the other's words.
+create or replace function round_audience(round uuid, viewer uuid) returns jsonb language plpgsql stable as $$
+declare
+  r record;
+  part text;
+  friend_ids uuid[];
+  is_tagged boolean;
+  blocked_ids uuid[];
+begin
+  select owner_id, tournament_id, visibility, lines.*,
+    array(select hidden_id from hidden_users where user_id = viewer) as hidden into r
+  from rounds, lateral (
+    select array_agg(user_id) || owner_id as accounts,
+      array_agg(coalesce(user_id, owner_id)) filter (where shown) as showing,
+      array_agg(user_id) filter (where shown is not true) as hiding
+    from round_players where round_id = round) lines
+  where id = round;
+
+  if viewer = any(r.accounts) then
+    part = 'player';
+  elsif r.tournament_id is not null and can_see_tournament(r.tournament_id, viewer) then
+    part = 'entrant';
+  elsif not found or r.hidden && r.accounts then
+    return null;
+  else
+    if r.tournament_id is not null then
+      r.accounts = r.accounts || (select organiser_id from tournaments where id = r.tournament_id);
+    end if;
+    select array_agg(friend_id order by friend_id), bool_or(tagger_id is not null) into friend_ids, is_tagged
+    from friends f left join round_tags t on t.round_id = round and t.user_id = viewer and tagger_id = friend_id
+    where f.user_id = viewer and friend_id = any(r.accounts)
+      and (tagger_id is not null
+           or friend_id = any(r.showing) and (friend_id = any(r.hiding)) is not true
+             and (select shows_rounds from users where id = friend_id));
+    return case when is_tagged or friend_ids is not null and r.visibility = 'circle' and r.tournament_id is null
+      then jsonb_build_object('role', 'watcher', 'friendIds', friend_ids) end;
+  end if;
+
+  if r.hidden <> '{}' then
+    blocked_ids = array(
+      select distinct writer from round_players p left join score_writes w on w.player_id = p.id,
+        unnest(array[user_id, named_by, tee_named_by, author_id]) writer
+      where p.round_id = round and writer = any(r.hidden) order by writer);
+  end if;
+  if coalesce(blocked_ids, '{}') = '{}' then
+    return jsonb_build_object('role', part);
+  end if;
+  return jsonb_build_object('role', part, 'blocks', jsonb_build_object(
+    'viewerId', viewer, 'userIds', blocked_ids,
+    'guestLineIds', array(select id from round_players where round_id = round and named_by = any(blocked_ids) order by id),
+    'teeLineIds', array(select id from round_players where round_id = round and tee_named_by = any(blocked_ids) order by id)));
+end $$;
+
+create or replace function can_see_round(round uuid, viewer uuid) returns boolean language plpgsql stable as $$
+begin
+  return round_audience(round, viewer) is not null;
+end $$;

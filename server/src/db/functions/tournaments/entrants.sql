@@ -1,0 +1,15 @@
+create or replace function can_see_tournament(event uuid, viewer uuid) returns boolean language plpgsql stable as $$
+begin
+  return exists (select from tournament_entries where tournament_id = event and user_id = viewer)
+    or exists (select from tournaments where id = event and organiser_id = viewer);
+end $$;
+
+-- A flight can be drawn days ahead, so an entrant's line follows their index until their first score.
+create or replace function follow_entrant_index() returns trigger language plpgsql as $$
+begin
+  update round_players p set index = new.handicap_index from tournament_entries e
+  where e.user_id = new.id and p.entry_id = e.id and e.declared_index is null and not p.finished and not has_score(p.id);
+  return null;
+end $$;
+create trigger follow_entrant_index after update of handicap_index on users
+  for each row when (old.handicap_index is distinct from new.handicap_index) execute function follow_entrant_index();

@@ -1,0 +1,24 @@
+-- These triggers move an event's version whoever makes the change, the editor's console included.
+create or replace function renew_tournament_version() returns trigger language plpgsql as $$
+begin
+  new.version = nextval('tournament_versions');
+  return new;
+end $$;
+create trigger renew_version before update on tournaments for each row execute function renew_tournament_version();
+
+create or replace function touch_tournaments() returns trigger language plpgsql as $$
+begin
+  if tg_table_name = 'users' then
+    update tournaments set version = version
+    where id = any(array(select tournament_id from tournament_entries where user_id = old.id))
+      and (finished_at is null or old.display_name is distinct from new.display_name);
+  else
+    update tournaments set version = version where id in (old.tournament_id, new.tournament_id);
+  end if;
+  return null;
+end $$;
+create trigger touch_tournaments after insert or update or delete on tournament_entries
+  for each row execute function touch_tournaments();
+create trigger touch_tournaments after update of display_name, handicap_index on users
+  for each row when ((old.display_name, old.handicap_index) is distinct from (new.display_name, new.handicap_index))
+  execute function touch_tournaments();
