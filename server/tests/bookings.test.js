@@ -161,10 +161,10 @@ test("the manual's SQL marks a no-show, cancels, counts a phone booking and read
   await ana.post('/bookings', { id: withReference('3b90d5f1'), slotId: late, players: 4 });
   await moveSlot(early, '2026-05-02T07:30+01');
   await moveSlot(late, '2026-05-02T07:40+01');
-  await runDocsSql(db, 'booking.md');
+  await runDocsSql(db, 'tee-times.md');
 
   assert.equal((await ana.get(`/bookings/${absent.id}`)).status, 'no_show');
-  const [{ rows }] = await runDocsSql(db, 'booking.md', "A day's tee sheet");
+  const [{ rows }] = await runDocsSql(db, 'tee-times.md', "A day's tee sheet");
   assert.deepEqual(
     rows.map((row) => [row.tee_time, row.free, row.by_phone, row.reference, row.display_name, row.email, row.total]),
     [
@@ -200,12 +200,12 @@ test('a golfer is told when the course moves, cancels or restores a booking, and
   const moved = await ben.post('/bookings', { id: `5e27a0c4${randomUUID().slice(8)}`, slotId: first, players: 2 });
   await ben.post('/bookings', { slotId: sunday, players: 3 });
 
-  await runDocsSql(db, 'booking.md', 'Moving a booking');
+  await runDocsSql(db, 'tee-times.md', 'Moving a booking');
   assert.deepEqual([await bookedOn(first), await bookedOn(second)], [0, 2]);
   await moveSlot(second, '2036-05-03T10:00+01');
   await ben.post(`/bookings/${moved.id}/cancel`);
   await db.run(`update bookings set status = 'confirmed' where id = $1`, [moved.id]);
-  await runDocsSql(db, 'booking.md', 'Closing for a day');
+  await runDocsSql(db, 'tee-times.md', 'Closing for a day');
   await assertRefused(ana.send('POST', '/bookings', { slotId: sunday, players: 1 }), 409);
 
   await ben.put('/me/notifications', { topic: 'bookings', enabled: false });
@@ -226,7 +226,7 @@ test('a golfer is told when the course moves, cancels or restores a booking, and
 test('places booked by phone and given back do not open a closed day', async () => {
   const courseId = await bookableCourse({ name: 'Example Park' });
   const slotId = await addSlot(db, courseId, { startAt: '2036-05-04T09:00+01', booked: 3 });
-  await runDocsSql(db, 'booking.md', 'Closing for a day');
+  await runDocsSql(db, 'tee-times.md', 'Closing for a day');
   for (const [given, left] of [
     [2, 1],
     [1, 0],

@@ -241,12 +241,12 @@ test("a day closed by the manual's SQL stays closed through an import, new times
   const rows = ['04,06:30', '05,06:30', '04,06:40'].map((time) => `2036-05-${time},3,65,50,GBP,,`);
   const placesOn = async (date) => (await slotsOn(course, date)).map(({ capacity }) => capacity);
   await load(course, rows.slice(0, 2));
-  await runDocsSql(db, 'booking.md', 'Closing for a day');
+  await runDocsSql(db, 'tee-times.md', 'Closing for a day');
 
   assert.match((await load(course, rows)).understood[1], /^2036-05-04 .*kept off sale\): 0 places/);
   assert.deepEqual([await placesOn('2036-05-04'), await placesOn('2036-05-05')], [[0, 0], [3]]);
 
-  await runDocsSql(db, 'booking.md', 'Reopening a day');
+  await runDocsSql(db, 'tee-times.md', 'Reopening a day');
   await load(course, rows);
   assert.deepEqual(await placesOn('2036-05-04'), [3, 3]);
 });
