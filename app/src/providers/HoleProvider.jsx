@@ -45,8 +45,9 @@ function useHolePlace(card) {
 }
 
 /** Carries a new hole or Card past hole entry's frame, to just the parts that show it. */
-export default function HoleProvider({ card, lastSave, children }) {
+export default function HoleProvider({ card, children }) {
   const place = useHolePlace(card);
   const lead = lineOf(place, useSession().user.id) ?? place.players[0];
+  const lastSave = useScoringStateField(card.id, 'lastSave');
   return <HoleContext value={{ card, place, lead, lastSave }}>{children}</HoleContext>;
 }

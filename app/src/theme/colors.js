@@ -5,7 +5,6 @@ export const colors = {
   hairline: '#E9ECEF',
   rule: '#D5DADF',
   edge: '#7D868F',
-  pressed: 'rgba(125, 134, 143, 0.3)',
   scrim: 'rgba(25, 30, 36, 0.5)',
   clear: 'transparent',
 

@@ -1,5 +1,4 @@
-import { DOUBLE_TAP_MS } from '../../constants/touch.constants';
-
+const DOUBLE_TAP_MS = 300;
 const WITHIN_POINTS = 24;
 
 let last = {};

@@ -1,7 +1,7 @@
 import { takesPart } from '@golf-community/rules/round/roundRights';
 import { useIsFocused } from '@react-navigation/native';
 import { replaceEqualDeep, useQuery } from '@tanstack/react-query';
-import { useCallback, useRef, useSyncExternalStore } from 'react';
+import { useRef, useSyncExternalStore } from 'react';
 import { showToast } from '../../helpers/Common/toast.helper';
 import useSession from '../Account/useSession';
 import useScorekeeper from './useScorekeeper';
@@ -29,19 +29,12 @@ export function useKeptRounds() {
   });
 }
 
-/** A round's Card as this phone has it, or null. `useRound` also keeps it fresh. */
-export function useKeptCard(roundId) {
-  const keeper = useScorekeeper();
-  return useStoreInView(keeper.subscribe, () => keeper.cardOf(roundId));
-}
-
 /** Reads like a query whose `data` is the Card, but never waits on the network for a round that is on the phone. */
 export function useRound(roundId) {
   const keeper = useScorekeeper();
   const isFocused = useIsFocused();
-  const card = useKeptCard(roundId);
+  const card = useStoreInView(keeper.subscribe, () => keeper.cardOf(roundId));
   const isLoaded = useSyncExternalStore(keeper.subscribe, keeper.isLoaded);
-  const act = useCallback((action) => keeper.act(roundId, action), [keeper, roundId]);
 
   const poll = useQuery({
     queryKey: KEPT_ROUND_KEYS.one(roundId),
@@ -60,7 +53,6 @@ export function useRound(roundId) {
     isError: error !== null,
     isPaused: !card && isLoaded && poll.isPaused,
     refetch: poll.refetch,
-    act,
   };
 }
 

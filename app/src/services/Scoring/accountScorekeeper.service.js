@@ -5,14 +5,10 @@ import { createScorekeeper } from './scorekeeper.service';
 import { scoringStateFor } from './scoringState.service';
 import { saveStrandedTaps } from './strandedTaps.service';
 
-// The screen shows a save before any work goes into sending it.
-const SEND_AFTER_MS = 100;
-const defer = (send) => setTimeout(send, SEND_AFTER_MS);
-
 function openScorekeeper(userId) {
   const beforeChange = (card, round) =>
     saveStrandedTaps({ keeper, scoringState: scoringStateFor(userId), userId }, card, round);
-  const keeper = createScorekeeper({ userId, storage: AsyncStorage, http, newId, defer, beforeChange });
+  const keeper = createScorekeeper({ userId, storage: AsyncStorage, http, newId, beforeChange });
   return keeper;
 }
 

@@ -15,9 +15,9 @@ const isRefusal = (error) => error.isFinal && error.code && error.status !== 401
 
 /**
  * A durable queue, sent in order while it is running. An entry is stored before it shows, and is removed only after
- * `deliver` has resolved, so at worst it is sent twice. `defer` says when a new entry starts to be sent.
+ * `deliver` has resolved, so at worst it is sent twice.
  */
-export function createOutbox({ recordStorage, deliver, newId, defer = (send) => send() }) {
+export function createOutbox({ recordStorage, deliver, newId }) {
   const entries = createStore([]);
   let isRunning = false;
   let sending = null;
@@ -96,7 +96,7 @@ export function createOutbox({ recordStorage, deliver, newId, defer = (send) => 
       const entry = { ...action, id: newId(), position: (entries.get().at(-1)?.position ?? 0) + 1 };
       await recordStorage.put(entry.id, entry);
       entries.set([...entries.get(), entry]);
-      defer(flush);
+      flush();
     },
     async retry(entry) {
       await update({ ...entry, refusal: null });

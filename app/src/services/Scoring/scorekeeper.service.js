@@ -1,5 +1,5 @@
 import { BrokenRule } from '@golf-community/rules/common/brokenRule';
-import { buildCard, withHoleRescored } from '@golf-community/rules/round/card';
+import { buildCard } from '@golf-community/rules/round/card';
 import { scoreOn } from '@golf-community/rules/round/cardProgress';
 import { applyAction } from '@golf-community/rules/round/roundActions';
 import { lineOf } from '@golf-community/rules/round/roundRights';
@@ -16,35 +16,18 @@ import { createOutbox } from './outbox.service';
 
 const sameItems = (a, b) => a.length === b.length && a.every((item, i) => item === b[i]);
 
-/** True straight after Save, which is when the golfer is waiting for the Card. */
-function isOneScoreOn(view, inputs) {
-  const { type, refusal } = inputs.at(-1) ?? {};
-  return type === 'score' && !refusal && Boolean(view?.round) && sameItems(view.inputs, inputs.slice(0, -1));
-}
-
 /**
  * One account's rounds on this phone: the last server state of each, with the outbox laid over it.
  * `beforeChange(card, round)` is awaited before a Card gives way to the server's newer round, or to null.
  */
-export function createScorekeeper({ userId, storage, http, newId, defer, beforeChange }) {
+export function createScorekeeper({ userId, storage, http, newId, beforeChange }) {
   const isLoaded = createStore(false);
   const delivered = createStore(null);
-  const outbox = createOutbox({ recordStorage: openRecordStorage(storage, 'outbox', userId), deliver, newId, defer });
+  const outbox = createOutbox({ recordStorage: openRecordStorage(storage, 'outbox', userId), deliver, newId });
   const entriesOf = (roundId) => outbox.entries.get().filter((entry) => entry.roundId === roundId);
   const hasUnsent = (roundId) => entriesOf(roundId).length > 0;
   const kept = createKeptRounds({ recordStorage: openRecordStorage(storage, 'round', userId), userId, hasUnsent });
   const loading = Promise.all([outbox.load(), kept.load()]).then(() => isLoaded.set(true));
-
-  function rescored(last, entry) {
-    const round = withEntry(last.round, entry, userId);
-    return { round, card: withHoleRescored(last.card, round, entry.number) };
-  }
-
-  function rebuilt(last, [served, ...entries]) {
-    const round = withOutbox(served, entries, userId);
-    // Unchanged parts keep their identity, so a sync that changes nothing redraws nothing.
-    return { round, card: round && replaceEqualDeep(last?.card, round.card ?? buildCard(round)) };
-  }
 
   const views = new Map();
   function viewOf(roundId) {
@@ -52,7 +35,10 @@ export function createScorekeeper({ userId, storage, http, newId, defer, beforeC
     const inputs = [record?.isGone ? undefined : record?.round, ...entriesOf(roundId)];
     const last = views.get(roundId);
     if (last && sameItems(last.inputs, inputs)) return last;
-    const view = { inputs, ...(isOneScoreOn(last, inputs) ? rescored(last, inputs.at(-1)) : rebuilt(last, inputs)) };
+    const [served, ...entries] = inputs;
+    const round = withOutbox(served, entries, userId);
+    // Unchanged parts keep their identity, so a sync that changes nothing redraws nothing.
+    const view = { inputs, round, card: round && replaceEqualDeep(last?.card, round.card ?? buildCard(round)) };
     views.set(roundId, view);
     return view;
   }

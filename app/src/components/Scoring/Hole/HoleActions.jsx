@@ -1,9 +1,7 @@
 import { hasReached, hasStopped, holeInPlay, isHolePlayed } from '@golf-community/rules/round/cardProgress';
 import { lineOf } from '@golf-community/rules/round/roundRights';
 import { useNavigation } from '@react-navigation/native';
-import { memo, useDeferredValue } from 'react';
 import { ROUTES } from '../../../constants/routes.constants';
-import { pressOnLift } from '../../../helpers/Device/lift.helper';
 import { isAt, isPending, playerOf } from '../../../helpers/Scoring/draft.helper';
 import useSession from '../../../hooks/Account/useSession';
 import useFinishCard from '../../../hooks/Scoring/useFinishCard';
@@ -37,8 +35,9 @@ function useNextStep(entry, hasDrafts) {
   return { label: card.mode === 'group' ? 'Finish this card' : 'Finish round', onPress: finish };
 }
 
-const Actions = memo(function Actions({ entry, hasDrafts }) {
-  const { place, lastSave } = useHole();
+export default function HoleActions({ entry }) {
+  const { card, place, lastSave } = useHole();
+  const hasDrafts = useDrafts((drafts) => drafts.some((draft) => isAt(draft, card, place) && isPending(draft, card)));
   const undoes = hasDrafts ? `changes to hole ${place.number}` : lastSave && `saving hole ${lastSave.number}`;
   const nextStep = useNextStep(entry, hasDrafts);
   return (
@@ -50,15 +49,7 @@ const Actions = memo(function Actions({ entry, hasDrafts }) {
         disabled={!undoes}
         onPress={entry.undo}
       />
-      <Button fill {...nextStep} {...pressOnLift(nextStep.onPress)} />
+      <Button fill {...nextStep} />
     </>
   );
-});
-
-export default function HoleActions({ entry }) {
-  const { card, place } = useHole();
-  const hasDrafts = useDrafts((drafts) => drafts.some((draft) => isAt(draft, card, place) && isPending(draft, card)));
-  // The eye is on the score just tapped, so its total is drawn first and Save lights up a frame later.
-  const hadDrafts = useDeferredValue(hasDrafts);
-  return <Actions entry={entry} hasDrafts={hasDrafts && hadDrafts} />;
 }

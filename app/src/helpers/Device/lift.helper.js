@@ -1,2 +1,0 @@
-/** A phone already presses a button the moment the finger lifts. */
-export const pressOnLift = () => ({});
