@@ -1,6 +1,5 @@
 // Finds unused files, exports and dependencies. An entry is loaded by a command, or by being in its folder.
 export default {
-  ignore: ['bench/skeleton/**'],
   ignoreBinaries: ['psql', 'weed', 'golf-community'],
   workspaces: {
     '.': { entry: ['bench/*.bench.js', 'e2e/**/*.{journey,real,check}.js', 'scripts/*.js', 'scripts/demo/serve.js'] },
