@@ -10,6 +10,8 @@ import { KEPT_ROUND_KEYS } from './useKeptRounds';
 import useScorekeeper from './useScorekeeper';
 import useStoreInView from './useStoreInView';
 
+const UPDATE_TO_SEND = 'A newer version of the app left unsent scores on this phone. Update it to send them.';
+
 /** What this phone has yet to send: `entries`, split into `waiting` and `parked`. */
 export function useOutbox() {
   const { outbox } = useScorekeeper();
@@ -41,6 +43,10 @@ export function useOutboxSync() {
   const queryClient = useQueryClient();
   const { patchUser } = useSession();
   const online = useOnline();
+
+  useEffect(() => {
+    keeper.loading.then(() => keeper.needsUpdate() && showToast(UPDATE_TO_SEND));
+  }, [keeper]);
 
   useEffect(() => {
     if (!online) return;

@@ -27,17 +27,24 @@ export async function readSession() {
 /** The rounds and photos that the server has too, which a phone may keep only while its session lasts. */
 export const eraseCopies = (userId) => Promise.all([scorekeeperFor(userId).forgetSent(), clearPhotoCache()]);
 
-/** Leaves only the outbox and the rounds that it stands on. Every row kept for an account is named `kind:account:…`. */
+/** Every row kept for an account is named `kind:account:…`. */
+async function eraseRows(userId, sparedKinds = []) {
+  const isErased = (key) => key.includes(`:${userId}:`) && !sparedKinds.includes(key.split(':')[0]);
+  await Promise.all((await AsyncStorage.getAllKeys()).filter(isErased).map((key) => AsyncStorage.removeItem(key)));
+}
+
+/** Leaves only the outbox and the rounds that it stands on. */
 export async function eraseAllButUnsent(userId) {
   const scoringState = scoringStateFor(userId);
   await Promise.all([eraseCopies(userId), scoringState.loading]);
   await scoringState.erase(Object.keys(scoringState.notes.get()));
   forgetPreferences(userId);
-  const isErased = (key) => key.includes(`:${userId}:`) && !/^(outbox|round):/.test(key);
-  await Promise.all((await AsyncStorage.getAllKeys()).filter(isErased).map((key) => AsyncStorage.removeItem(key)));
+  await eraseRows(userId, ['outbox', 'round']);
 }
 
 export async function eraseAccountData(userId) {
   await scorekeeperFor(userId).forgetAll();
   await eraseAllButUnsent(userId);
+  // What a newer release left in the outbox, which the scorekeeper does not touch.
+  await eraseRows(userId);
 }

@@ -1,16 +1,41 @@
-// Raise this, and upgrade older records in `readAll`, when a stored shape changes.
-const FORMAT = 1;
+/**
+ * By kind of record, the steps from each format to the next, starting at format 1. When a stored shape changes, add a
+ * function from the old record to the new one. Released steps never change.
+ */
+const UPGRADES = {
+  outbox: [],
+  pencil: [],
+  round: [],
+};
 
-/** One account's records of one kind, a storage row each, so that no write can damage or overwrite another record. */
-export function openRecordStorage(storage, kind, userId) {
+/**
+ * One account's records of one kind, a storage row each, so that no write can damage or overwrite another record.
+ * A row in a newer release's format is not read, changed or removed, and so is whole when that release is back. If the
+ * records are only `copies` of the server's, it is dropped instead.
+ */
+export function openRecordStorage(storage, kind, userId, { copies = false, upgrades = UPGRADES[kind] } = {}) {
   const prefix = `${kind}:${userId}:`;
+  const format = upgrades.length + 1;
+  const upgraded = (row) => upgrades.slice(row.format - 1).reduce((record, step) => step(record), row.record);
+  let leftAlone = [];
+
+  const remove = (ids) =>
+    Promise.all(ids.filter((id) => !leftAlone.includes(id)).map((id) => storage.removeItem(prefix + id)));
+
   return {
     async readAll() {
       const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
-      const rows = await storage.multiGet(keys);
-      return rows.map(([, text]) => JSON.parse(text).record);
+      const stored = await storage.multiGet(keys);
+      const rows = stored.map(([key, text]) => ({ id: key.slice(prefix.length), ...JSON.parse(text) }));
+      const newer = rows.filter((row) => row.format > format).map((row) => row.id);
+      if (copies) await remove(newer);
+      else leftAlone = newer;
+      return rows.filter((row) => row.format <= format).map(upgraded);
     },
-    put: (id, record) => storage.setItem(prefix + id, JSON.stringify({ format: FORMAT, record })),
-    remove: (ids) => Promise.all(ids.map((id) => storage.removeItem(prefix + id))),
+    async put(id, record) {
+      if (!leftAlone.includes(id)) await storage.setItem(prefix + id, JSON.stringify({ format, record }));
+    },
+    remove,
+    hasNewerRows: () => leftAlone.length > 0,
   };
 }

@@ -23,10 +23,12 @@ const sameItems = (a, b) => a.length === b.length && a.every((item, i) => item =
 export function createScorekeeper({ userId, storage, http, newId, beforeChange }) {
   const isLoaded = createStore(false);
   const delivered = createStore(null);
-  const outbox = createOutbox({ recordStorage: openRecordStorage(storage, 'outbox', userId), deliver, newId });
+  const outboxRows = openRecordStorage(storage, 'outbox', userId);
+  const roundRows = openRecordStorage(storage, 'round', userId, { copies: true });
+  const outbox = createOutbox({ recordStorage: outboxRows, deliver, newId });
   const entriesOf = (roundId) => outbox.entries.get().filter((entry) => entry.roundId === roundId);
   const hasUnsent = (roundId) => entriesOf(roundId).length > 0;
-  const kept = createKeptRounds({ recordStorage: openRecordStorage(storage, 'round', userId), userId, hasUnsent });
+  const kept = createKeptRounds({ recordStorage: roundRows, userId, hasUnsent });
   const loading = Promise.all([outbox.load(), kept.load()]).then(() => isLoaded.set(true));
 
   const views = new Map();
@@ -130,6 +132,7 @@ export function createScorekeeper({ userId, storage, http, newId, beforeChange }
     removeTee: inTurn((course, tee) => addForCourse(course, { type: 'removeTee', tee })),
     noteHole: inTurn((course, number, text) => addForCourse(course, { type: 'noteHole', number, text })),
     isLoaded: isLoaded.get,
+    needsUpdate: outboxRows.hasNewerRows,
     cardOf: (roundId) => viewOf(roundId).card,
     /** The round's whole copy of a tee, the golfer's own if they are on it, where a Card has just the holes being played. */
     teeOf,
