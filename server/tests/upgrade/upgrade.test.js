@@ -66,6 +66,10 @@ function stillOwed(path, answer, callerId) {
     : { id: answer.id };
 }
 
+test("no migration imports the project's own code, which a later release could change", () => {
+  for (const { name, js = '' } of readMigrations()) assert.doesNotMatch(js, /'(\.\.?|@golf-community)\//, name);
+});
+
 for (const release of RELEASES) {
   const { migrations, callers } = recordOf(release);
 

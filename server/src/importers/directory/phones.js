@@ -6,7 +6,7 @@ const US_TERRITORIES = ['PR', 'VI', 'GU', 'MP', 'AS'];
 const DEGREES_BETWEEN_PLACES = 1;
 const MOST_PLACES = 2;
 
-export const isPlaceholder = (phone) => PLACEHOLDER.test(phone.replace(/[^\d.]/g, ''));
+const isPlaceholder = (phone) => PLACEHOLDER.test(phone.replace(/[^\d.]/g, ''));
 
 /** The number in its international form, or undefined when it cannot be a course's in that country. */
 function dialled(phone, country) {
