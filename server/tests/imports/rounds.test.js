@@ -50,7 +50,16 @@ test('golfers are told apart under other headings, and one name typed in two way
   const asked = async (file) => (await upload(sam, file, { preview: true })).playerQuestion;
   const file = sample('several-golfers');
   const names = ['Sam Sample', 'Eve Example'];
-  for (const heading of ['Name', 'GOLFER', 'player_name']) {
+  for (const heading of [
+    'Name',
+    'GOLFER',
+    'player_name',
+    'Player’s name',
+    'Competitor',
+    'User name',
+    'Member No.',
+    'Email',
+  ]) {
     assert.deepEqual(await asked(file.replace('Player', heading)), { names });
   }
   assert.deepEqual(await asked(file.replace('Player', 'First name,Surname').replace(/(Sam|Eve) /g, '$1,')), { names });

@@ -2,8 +2,10 @@ import { MAX_IMPORTED_ROUNDS } from '@golf-community/rules/handicap/roundFiles';
 import { invalid, tooLarge } from '../../http/refusals.js';
 import { givesScores, MAX_NAME_LENGTH, nameIn, nameKey } from './readCard.js';
 
-const playerIn = ({ player, firstName, lastName }) =>
-  nameIn([firstName, player, lastName].filter(Boolean).join(' ')).slice(0, MAX_NAME_LENGTH).trim();
+function playerIn({ player, firstName, lastName, username = '' }) {
+  const name = [firstName, player, lastName].filter(Boolean).join(' ') || username;
+  return nameIn(name).slice(0, MAX_NAME_LENGTH).trim();
+}
 
 // A row of totals or averages has figures too, but no date.
 const isRound = (record) => givesScores(record) && /\d/.test(record.values.date ?? '');

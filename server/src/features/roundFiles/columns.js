@@ -31,11 +31,43 @@ const holeColumns = Object.entries(HOLE_HEADINGS).flatMap(([field, headings]) =>
 
 export const COLUMNS = { ...ROUND_HEADINGS, ...Object.fromEntries(holeColumns), ...LAST_HEADINGS };
 
+const MEMBER_NUMBERS = ['Player', 'Golfer', 'Member', 'Membership', 'User'].flatMap((who) =>
+  ['ID', 'no', 'number'].map((what) => `${who} ${what}`),
+);
+
 /** An import also reads a club that has a column beside its course, and whose round each row is. */
 export const IMPORTED_COLUMNS = {
   ...COLUMNS,
   club: ['Club name', 'Golf club', 'Facility'],
-  player: ['Player name', 'Players', 'Golfer', 'Golfer name', 'Member name', 'Full name', 'Name', 'Member', 'Who'],
+  player: [
+    'Player name',
+    'Players',
+    'Golfer',
+    'Golfer name',
+    'Member name',
+    'Full name',
+    "Player's name",
+    "Golfer's name",
+    'Competitor',
+    'Competitor name',
+    'Entrant',
+    'Played by',
+    'Name',
+    'Member',
+    'Who',
+  ],
   firstName: ['Forename', 'Given name'],
   lastName: ['Surname', 'Family name'],
+  // These tell golfers apart where no column names them.
+  username: [
+    'User',
+    'Email',
+    'Email address',
+    'Initials',
+    'GHIN',
+    'GHIN number',
+    'CDH',
+    'CDH number',
+    ...MEMBER_NUMBERS,
+  ],
 };
