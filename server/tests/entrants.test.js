@@ -227,3 +227,84 @@ test('a player is told their latest start after a move, a swap or a new time, an
   await organiser.delete(entryUrl(day, ann));
   assert.deepEqual(await inbox(ann), ['Sample Organiser removed you from Sample Cup']);
 });
+
+test('a player takes one listed name, and a second stays on the list with its own handicap', async () => {
+  const day = await startTestEvent(api, ['John Smith', { name: 'J. Smith', declaredIndex: 28 }]);
+  const john = await day.join('John Smith', 4);
+  await john.post(`${entryUrl(day, day.entries[0])}/claim`);
+  await assertRefused(john.send('POST', `${entryUrl(day, day.entries[1])}/claim`), 403, /organiser/);
+  assert.deepEqual(columns((await john.get(day.url)).entries, 'name', 'index'), [
+    ['John Smith', 4],
+    ['J. Smith', 28],
+  ]);
+});
+
+test("taking a listed name sheds neither the organiser's handicap nor a disqualification", async () => {
+  const day = await startTestEvent(api, [{ name: 'Ann', declaredIndex: 28 }, 'Bob']);
+  const [ann, bob] = [await day.join('Ann'), await day.join('Bob')];
+  await day.organiser.patch(entryUrl(day, ann), { declaredIndex: 9 });
+  await assertRefused(ann.send('POST', `${entryUrl(day, day.entries[0])}/claim`), 403, /organiser/);
+
+  await day.organiser.patch(entryUrl(day, day.entries[1]), { status: 'disqualified' });
+  await saveHole(bob, await bob.post('/rounds', day.flightOf([bob])), 1, 4);
+  assert.equal((await bob.post(`${entryUrl(day, day.entries[1])}/claim`)).status, 'disqualified');
+});
+
+test('a card begun with no signal keeps its holes though a partner was linked and then removed', async () => {
+  const day = await startTestEvent(api, ['Bob']);
+  const [ann, bob] = [await day.join('Ann'), await day.join('Bob')];
+  const onPhone = startedOnPhone(day, [ann, bob]);
+  onPhone.players[1].userId = bob.id;
+  await bob.post(`${entryUrl(day, day.entries[0])}/claim`);
+  await day.organiser.delete(entryUrl(day, day.entries[0]));
+  await ann.post('/rounds', onPhone);
+  assert.deepEqual(await saveHole(ann, onPhone, 1, 4, 5), { held: [onPhone.players[1].id] });
+  assert.deepEqual(columns(await day.board(), 'name', 'gross'), [['Ann', 4]]);
+});
+
+test('the organiser brings back neither a stranger who left nor a deleted account', async () => {
+  const day = await startTestEvent(api);
+  const [ann, bob] = [await day.join('Ann'), await day.join('Bob')];
+  await ann.delete(entryUrl(day, ann));
+  const players = [{ id: ann.entryId, name: 'Ann' }];
+  await assertRefused(day.organiser.send('POST', `${day.url}/entries`, { players }), 409);
+
+  await day.organiser.delete(entryUrl(day, bob));
+  await bob.delete('/me');
+  assert.deepEqual((await day.organiser.get(`${day.url}/removed`)).items, []);
+});
+
+test("an entrant who blocked the organiser still gets the news, without the organiser's name or words", async () => {
+  const day = await startTestEvent(api);
+  const ann = await day.join('Ann');
+  await ann.put(`/blocks/${day.organiser.id}`);
+  await day.organiser.patch(day.url, { date: '2099-06-06' });
+  assert.deepEqual(await inbox(ann), ['New date for your tournament: Sat 6 Jun 2099']);
+  await day.organiser.delete(day.url);
+  assert.deepEqual(await inbox(ann), ['The organiser cancelled your tournament']);
+});
+
+test("word of a removal or a cancellation outlives the event and the organiser's account", async () => {
+  const day = await startTestEvent(api);
+  const [ann, bob] = [await day.join('Ann'), await day.join('Bob')];
+  await day.organiser.delete(entryUrl(day, ann));
+  await day.organiser.delete(day.url);
+  await day.organiser.delete('/me');
+  assert.deepEqual(await inbox(ann), ['The organiser removed you from Sample Cup']);
+  assert.deepEqual(await inbox(bob), ['The organiser cancelled Sample Cup']);
+});
+
+test('an entrant can take over while the organiser is suspended, and only then', async () => {
+  const day = await startTestEvent(api);
+  const ann = await day.join('Ann');
+  async function organiserWhen(suspended) {
+    await api.db.run('update users set suspended = $2 where id = $1', [day.organiser.id, suspended]);
+    return (await ann.get(day.url)).organiserId;
+  }
+  assert.equal(await organiserWhen(true), null);
+  assert.equal(await organiserWhen(false), day.organiser.id);
+  await assertRefused(ann.send('POST', `${day.url}/take-over`), 409);
+  await organiserWhen(true);
+  await ann.post(`${day.url}/take-over`);
+  assert.equal(await organiserWhen(false), ann.id);
+});

@@ -63,3 +63,13 @@ test("the final check lists a player's lowering of their marker's score, until s
   await change(bob, 1, 4);
   assert.deepEqual((await review()).lowered, []);
 });
+
+test('deleting the round neither hides a lowered hole nor opens the entry to a blocked partner', async () => {
+  const { ann, bob, card, change, review } = await annsCard();
+  await saveHole(bob, card, 1, 6);
+  await change(ann, 1, 4);
+  await ann.put(`/blocks/${bob.id}`);
+  await ann.delete(`/rounds/${card.id}`);
+  assert.deepEqual(columns((await review()).lowered, 'name', 'strokes'), [['Ann', 4]]);
+  assert.deepEqual(await change(bob, 1, 12), { held: [card.players[0].id] });
+});

@@ -154,3 +154,12 @@ test('a deleted account’s other phones are told so, and a lapsed session is no
   assert.equal((await assertRefused(ana.send('GET', '/me'), 401)).code, 'account_deleted');
   assert.notEqual((await assertRefused(withToken('lapsed').send('GET', '/me'), 401)).code, 'account_deleted');
 });
+
+test('a guest added after the finish moves nobody’s strokes', async () => {
+  const { ana, ben, card, url, anasLine } = await sharedRound({ mode: 'fourball' });
+  await ana.patch(`${url}/players/${card.players[0].id}`, { declaredIndex: 10 });
+  await playOut(ben, card, PARS, PARS);
+  const { match } = await ana.get(`${url}/live`);
+  const after = await ben.post(`${url}/players`, { guestName: 'Ringer', declaredIndex: -5, side: 'B' });
+  assert.deepEqual([(await anasLine()).playingHandicap, after.match], [10, match]);
+});

@@ -152,3 +152,23 @@ test('a blocked golfer who is still a member is shown to the owner, and never in
     assert.deepEqual(roster, ['Ann', 'Ben', 'Cho']);
   }
 });
+
+const suspend = (member) => db.run('update users set suspended = true where id = $1', [member.id]);
+
+test('a suspended golfer neither keeps nor inherits a group that someone else can run', async () => {
+  for (const goes of [suspend, (owner, path) => owner.post(`${path}/leave`)]) {
+    const { path, ann, ben, cho } = await openGroupOfThree();
+    await suspend(ben);
+    await goes(ann, path);
+    assert.equal((await cho.get(path)).ownerId, cho.id);
+  }
+});
+
+test('a group whose members are all suspended takes no requests until one of them is back', async () => {
+  const { path, ann, ben, cho } = await annsGroup({ open: true });
+  await ben.post(`${path}/join`);
+  for (const member of [ben, ann]) await suspend(member);
+  await assertRefused(cho.send('POST', `${path}/join`), 404);
+  await db.run('update users set suspended = false where id = $1', [ben.id]);
+  assert.equal((await cho.post(`${path}/join`)).ownerId, ben.id);
+});

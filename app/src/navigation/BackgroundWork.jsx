@@ -1,5 +1,6 @@
 import { useNotificationToasts } from '../hooks/Account/useInbox';
 import useSession from '../hooks/Account/useSession';
+import { useFormerFriendsForgotten } from '../hooks/Rounds/useTypedHandicaps';
 import useBackToTheHole from '../hooks/Scoring/useBackToTheHole';
 import { useOutboxSync } from '../hooks/Scoring/useOutbox';
 import useReadyForNoSignal from '../hooks/Scoring/useReadyForNoSignal';
@@ -11,6 +12,7 @@ function SignedInWork() {
   useOutboxSync();
   useBackToTheHole();
   useReadyForNoSignal();
+  useFormerFriendsForgotten();
   return null;
 }
 

@@ -9,9 +9,12 @@ export const NOTIFICATION_TOPICS = {
   groups: { label: 'Groups', hint: 'Invitations, and requests to join' },
 };
 
+const ORGANISER = 'The organiser';
+
 /**
  * Every kind of notification: the settings toggle that mutes it, what its `subjectId` names, and its sentence. It shows
- * only while its reader can open that subject, unless it has `outlivesSubject`.
+ * only while its reader can open that subject, or always for a `lostTournament`. It goes with its sender's account,
+ * unless it has `outlivesSender`.
  */
 export const NOTIFICATION_KINDS = {
   booking_cancelled: {
@@ -44,12 +47,12 @@ export const NOTIFICATION_KINDS = {
   score_corrected: {
     topic: 'tournaments',
     subject: 'round',
-    says: (who, hole) => `${who ?? 'The organiser'} corrected your ${hole}`,
+    says: (who, hole) => `${who ?? ORGANISER} corrected your ${hole}`,
   },
   entered_in_tournament: {
     topic: 'tournaments',
     subject: 'tournament',
-    says: (who, event) => `${who} entered you in ${event}`,
+    says: (who, event) => `${who ?? ORGANISER} entered you in ${event}`,
   },
   paper_card_entered: {
     topic: 'tournaments',
@@ -59,7 +62,7 @@ export const NOTIFICATION_KINDS = {
   entry_corrected: {
     topic: 'tournaments',
     subject: 'tournament',
-    says: (who, event) => `${who} corrected your handicap or tee in ${event}`,
+    says: (who, event) => `${who ?? ORGANISER} corrected your handicap or tee in ${event}`,
   },
   entry_claimed: {
     topic: 'tournaments',
@@ -70,20 +73,36 @@ export const NOTIFICATION_KINDS = {
   entry_removed: {
     topic: 'tournaments',
     subject: 'lostTournament',
-    says: (who, event) => `${who} removed you from ${event}`,
+    outlivesSender: true,
+    says: (who, event) => `${who ?? ORGANISER} removed you from ${event}`,
   },
-  flight_start: { topic: 'tournaments', subject: 'tournament', says: (_who, start) => `Your start in ${start}` },
-  tournament_date: { topic: 'tournaments', subject: 'tournament', says: (_who, date) => `New date for ${date}` },
+  flight_start: {
+    topic: 'tournaments',
+    subject: 'tournament',
+    outlivesSender: true,
+    says: (_who, start) => `Your start in ${start}`,
+  },
+  tournament_date: {
+    topic: 'tournaments',
+    subject: 'tournament',
+    outlivesSender: true,
+    says: (_who, date) => `New date for ${date}`,
+  },
   tournament_deleted: {
     topic: 'tournaments',
     subject: 'lostTournament',
-    says: (who, event) => `${who} cancelled ${event}`,
+    outlivesSender: true,
+    says: (who, event) => `${who ?? ORGANISER} cancelled ${event}`,
   },
-  tournament_finished: { topic: 'tournaments', subject: 'tournament', says: (_who, event) => `${event} has finished` },
+  tournament_finished: {
+    topic: 'tournaments',
+    subject: 'tournament',
+    says: (_who, event) => `The results of ${event} are in`,
+  },
   tournament_taken_over: {
     topic: 'tournaments',
     subject: 'tournament',
-    says: (who, event) => `${who} now runs ${event}`,
+    says: (who, event) => `${who ?? 'Another entrant'} now runs ${event}`,
   },
   post_tag: { topic: 'tags', subject: 'post', says: (who) => `${who} tagged you in a post` },
   post_comment: { topic: 'comments', subject: 'post', says: (who) => `${who} commented on your post` },

@@ -75,10 +75,13 @@ const ACTIONS = {
     return { ...round, writes: [...round.writes, ...writesFor(round, { ...action, scores: unseen }, userId)] };
   },
 
-  addPlayer(round, { player }) {
+  /** Once a line is finished or out of the golfer's reach, a newcomer joins late, so that nobody's strokes move. */
+  addPlayer(round, { player }, userId) {
     refuseInTournament(round);
     if (round.players.some((line) => line.id === player.id)) return round;
-    const line = newLine({ ...player, side: round.mode === 'fourball' ? player.side : null });
+    const isTooLate = round.players.some((line) => line.finished || isOutOfReach(line, userId));
+    const joinHole = player.joinHole ?? (isTooLate ? round.startHole : null);
+    const line = newLine({ ...player, joinHole, side: round.mode === 'fourball' ? player.side : null });
     return checkedSetup({ ...round, players: [...round.players, line] });
   },
 

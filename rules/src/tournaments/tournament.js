@@ -36,12 +36,19 @@ export function eventTee({ tees, teeSetId, layout, format }, chosenId) {
 
 export const eventHoles = (event) => teeAsPlayed(eventTee(event), event.layout).holes;
 
-/** The names on the organiser's list that an entrant with an account may take as their own. */
+const haveRivalHandicaps = (...entries) => new Set(entries.flatMap((entry) => entry.declaredIndex ?? [])).size > 1;
+
+/**
+ * The names on the organiser's list that an entrant with an account may take as their own. Taking one ends the entry
+ * that they had, so a second name, or a choice between two of the organiser's handicaps, is the organiser's to link.
+ */
 export const claimableEntries = (entries, own) =>
   entries.filter(
     (listed) =>
       !listed.userId &&
+      !own.linked &&
       own.status === 'playing' &&
+      !haveRivalHandicaps(listed, own) &&
       !(listed.started && own.started) &&
       mayBeSamePlayer(listed.name, own.name),
   );

@@ -9,8 +9,9 @@ import { Button, Notice, Row } from '../Common';
 
 function verdictOn(write, card, player, userId) {
   const lock = lockOn(card, player, scoreOn(player, write.number), userId);
-  if (lock === 'blocked') return 'does not count.';
+  if (['blocked', 'disqualified'].includes(lock)) return 'does not count.';
   const awaitsPlayer = player.sealed && write.authorId !== player.userId && [null, 'submitted'].includes(lock);
+  if (!awaitsPlayer && !lock && !card.eventFinished) return 'is held, and does not count yet.';
   if (!awaitsPlayer || card.eventFinished) return 'came too late and does not count.';
   if (player.userId !== userId) return `counts once ${shortName(player, card)} agrees.`;
   return `counts only if you agree.${lock ? ' To use it, first withdraw the round from your handicap.' : ''}`;

@@ -10,7 +10,7 @@ export default function LateScoresNotice({ tournamentId }) {
   const count = useTournamentView('review', tournamentId).data?.disputes.length;
   if (!count) return null;
   return (
-    <Notice tint="warning" message={`${counted(count, 'hole')} to settle: a clash, or a score that came too late.`}>
+    <Notice tint="warning" message={`${counted(count, 'hole')} to settle: a clash, or a score that is held.`}>
       <Button
         compact
         kind="secondary"

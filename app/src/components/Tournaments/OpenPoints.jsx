@@ -6,8 +6,8 @@ import { Empty, ListRow, RowGroup, Section } from '../Common';
 
 function disputeText({ counted: current, held }) {
   if (current.length > 1) return `Clash: ${current.map(strokesEntered).join(' or ')}. The first counts for now.`;
-  const late = held.map((value) => `${strokesEntered(value)} from ${value.author ?? 'a marker'}`).join(', ');
-  return `${late} came too late to count. The card has: ${strokesEntered(current[0]).toLowerCase()}.`;
+  const offered = held.map((value) => `${strokesEntered(value)} from ${value.author ?? 'a marker'}`).join(', ');
+  return `Held, and not counted: ${offered}. The card has: ${strokesEntered(current[0]).toLowerCase()}.`;
 }
 
 /** A tournament's clashes, held and lowered scores and unfinished cards, each leading to the card where it is settled. */

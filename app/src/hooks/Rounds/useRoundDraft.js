@@ -13,7 +13,7 @@ import { useChosenTee, useCourse } from '../Courses/useCourse';
 import { useOwnScorecards } from '../Courses/useOwnCourses';
 import { useKeptRounds, useStartRound } from '../Scoring/useKeptRounds';
 import useScorekeeper from '../Scoring/useScorekeeper';
-import useTypedHandicaps from './useTypedHandicaps';
+import { useTypedHandicaps } from './useTypedHandicaps';
 
 const NO_COURSE = { id: null, teeSets: [] };
 

@@ -1,8 +1,13 @@
+import { useEffect } from 'react';
+import useSession from '../Account/useSession';
+import { useFriends } from '../Circle/useFriends';
 import usePreference from '../Common/usePreference';
 
+const useTypedByAccount = () => usePreference('typedHandicaps', {});
+
 /** The handicap last typed on this phone for each account that has no index, so that nobody falls back to scratch. */
-export default function useTypedHandicaps() {
-  const [typed, setTyped] = usePreference('typedHandicaps', {});
+export function useTypedHandicaps() {
+  const [typed, setTyped] = useTypedByAccount();
 
   function remember(players) {
     const latest = players.filter(({ userId }) => userId).map(({ userId, declaredIndex }) => [userId, declaredIndex]);
@@ -13,4 +18,16 @@ export default function useTypedHandicaps() {
   const recall = (player) => player.declaredIndex ?? (player.index == null ? typed[player.userId] : null) ?? null;
 
   return { remember, recall };
+}
+
+/** A friend's typed handicap goes with the friendship, or with their account. */
+export function useFormerFriendsForgotten() {
+  const { user } = useSession();
+  const { data: circle, friends } = useFriends();
+  const [typed, setTyped] = useTypedByAccount();
+
+  useEffect(() => {
+    const kept = Object.entries(typed).filter(([userId]) => [user, ...friends].some(({ id }) => id === userId));
+    if (circle && kept.length < Object.keys(typed).length) setTyped(Object.fromEntries(kept));
+  });
 }

@@ -6,7 +6,7 @@ import { useState } from 'react';
 import usePreference from '../Common/usePreference';
 import { useCourse } from '../Courses/useCourse';
 import { useOwnScorecards } from '../Courses/useOwnCourses';
-import useTypedHandicaps from '../Rounds/useTypedHandicaps';
+import { useTypedHandicaps } from '../Rounds/useTypedHandicaps';
 import { useRoundAction } from './useKeptRounds';
 import useScorekeeper from './useScorekeeper';
 

@@ -9,8 +9,10 @@ import { savedScore } from '../../helpers/Scoring/draft.helper';
 export async function keepLostFlight(keeper, roundId, userId) {
   const flight = keeper.roundAsScored(roundId);
   const { courseId, courseName, teeSetId, game, allowance, layout, startHole } = flight;
-  const players = flight.players.map(({ userId: accountId, name, tee, index, declaredIndex }) => ({
-    ...(accountId === userId ? { userId, name } : { guestName: name }),
+  // Someone who withdrew before play may have had their place taken, and a card holds only four.
+  const lines = buildCard(flight).players.filter((line) => !line.retired || line.thru > 0);
+  const players = lines.map(({ userId: accountId, name, tee, index, declaredIndex }) => ({
+    ...(accountId === userId ? { userId, name } : { guestName: name, formerUserId: accountId }),
     tee,
     index: null,
     declaredIndex: index ?? declaredIndex,
@@ -19,7 +21,6 @@ export async function keepLostFlight(keeper, roundId, userId) {
   const facts = { courseId, courseName, teeSetId, game, allowance, layout, startHole, startedAt };
   const own = await keeper.startRound({ ...facts, mode: 'individual', visibility: 'private', players });
 
-  const lines = buildCard(flight).players;
   for (const number of own.order) {
     const scores = lines.flatMap((line, at) =>
       scoreOn(line, number) ? { playerId: own.players[at].id, ...savedScore(line, number) } : [],

@@ -23,8 +23,11 @@ const waitUntilKept = ({ id }, golfer) =>
 
 test('a partner’s phone forgets a deleted golfer, and does not offer to play with them again', async () => {
   const { ana, ben, card } = await playedTogether();
+  const handicapsKey = `preference:${ana.id}:typedHandicaps`;
+  await AsyncStorage.setItem(handicapsKey, JSON.stringify({ [ana.id]: 9, [ben.id]: 18 }));
   await renderApp({ golfer: ana, path: 'score' });
   await screen.findByText(/with Ben/);
+  expect(await AsyncStorage.getItem(handicapsKey)).toContain(ben.id);
   await ben.delete('/me');
   await AsyncStorage.multiRemove(['browsing-cache', 'first-tee']);
 
@@ -32,6 +35,7 @@ test('a partner’s phone forgets a deleted golfer, and does not offer to play w
   await screen.findByText('Play again');
   await waitFor(async () => expect(await AsyncStorage.getItem(`round:${ana.id}:${card.id}`)).not.toContain('Ben'));
   expect(screen.queryByText(/with Ben/)).toBeNull();
+  await waitFor(async () => expect(JSON.parse(await AsyncStorage.getItem(handicapsKey))).toEqual({ [ana.id]: 9 }));
 });
 
 test('a deleted golfer’s other phone erases their rounds and says why', async () => {

@@ -102,26 +102,49 @@ test.each([
   await waitFor(async () => expect(await day.grossByName()).toEqual({ 'Ana Lind': 5, 'Bob Roy': 6 }));
 });
 
-test('holes scored with no signal in an event since deleted can be kept as a round of one’s own', async () => {
-  const day = await drawnDay();
+/** Answers a function that reads the lines of the round that Ana keeps. */
+async function keepHoleOfDeletedEvent(day, meanwhile) {
   await tapFirstHole(day);
   await setAirplaneMode(true);
   await press('Save hole 1');
   await screen.findByRole('button', { name: 'Save hole 2' });
   await day.organiser.delete(day.url);
+  await meanwhile?.();
   await setAirplaneMode(false);
   await waitFor(() => expect(screen.queryByRole('button', { name: 'Save hole 2' })).toBeNull());
 
   await press('See what is unsent');
   await press('Keep as my own round');
   await screen.findByRole('button', { name: 'Save hole 2' });
-  await waitFor(async () => {
+  return async () => {
     const [{ id }] = (await day.ana.get('/rounds')).items;
-    expect((await day.ana.get(`/rounds/${id}/live`)).players).toMatchObject([
+    return (await day.ana.get(`/rounds/${id}/live`)).players;
+  };
+}
+
+test('holes scored with no signal in an event since deleted can be kept as a round of one’s own', async () => {
+  const keptLines = await keepHoleOfDeletedEvent(await drawnDay());
+  await waitFor(async () => {
+    expect(await keptLines()).toMatchObject([
       { name: 'Bob Roy', gross: 6, declaredIndex: 21 },
       { name: 'Ana Lind', gross: 5 },
     ]);
   });
+});
+
+test('a kept flight leaves out a withdrawn fifth player, and the name of a partner who has deleted their account', async () => {
+  const day = await drawnDay();
+  const eve = await makeGolfer('Eve Gone');
+  const { entryId } = await eve.post('/tournaments/join', { joinCode: day.joinCode });
+  const { items } = await day.organiser.post(`${day.url}/entries`, { players: [{ name: 'Cat' }, { name: 'Dan' }] });
+  await day.organiser.patch(`${day.url}/entries/${items[0].id}`, { status: 'withdrawn' });
+  for (const { id } of [{ id: entryId }, ...items]) {
+    await day.organiser.post(`${day.url}/entries/${id}/move`, { flightId: day.roundId });
+  }
+  const keptLines = await keepHoleOfDeletedEvent(day, () => eve.delete('/me'));
+  await waitFor(async () =>
+    expect((await keptLines()).map(({ name }) => name)).toEqual(['Bob Roy', 'Ana Lind', 'Guest', 'Dan']),
+  );
 });
 
 test('the organiser is shown the scores of a removed player, and puts the player back', async () => {

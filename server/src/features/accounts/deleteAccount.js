@@ -1,3 +1,4 @@
+import { unsignNotices } from '../inbox/store.js';
 import { actOnRound } from '../rounds/saveRound.js';
 
 /** Leaves every round, so that other golfers' games stand, then lets the foreign keys take the rest. */
@@ -20,5 +21,6 @@ export async function deleteAccount(tx, userId) {
        and not exists (select from tournaments where course_id = c.id)`,
     [userId],
   );
+  await unsignNotices(tx, userId);
   await tx.run('delete from users where id = $1', [userId]);
 }

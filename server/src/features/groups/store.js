@@ -5,7 +5,8 @@ import { found, notAllowed } from '../../http/refusals.js';
 import { golferJson, notHidden } from '../accounts/store.js';
 
 const JOINED = 'exists (select from group_members where group_id = g.id and user_id = $1)';
-const KNOWN = `(${notHidden('g.owner_id')} or ${JOINED})`;
+// A suspended golfer owns a group only while it has no heir, and so nobody to let anyone in.
+const KNOWN = `(${notHidden('g.owner_id')} and (select suspended from users where id = g.owner_id) is not true or ${JOINED})`;
 // No block hides a member from the owner, who could not otherwise remove them.
 const LISTED = `group_members where group_id = g.id and (g.owner_id = $1 or ${notHidden('user_id')})`;
 

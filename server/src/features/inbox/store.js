@@ -11,7 +11,7 @@ const CAN_OPEN = {
 };
 
 const checksByKind = Object.entries(NOTIFICATION_KINDS)
-  .filter(([, { subject, outlivesSubject }]) => CAN_OPEN[subject] && !outlivesSubject)
+  .filter(([, { subject }]) => CAN_OPEN[subject])
   .map(([kind, { subject }]) => `when '${kind}' then ${CAN_OPEN[subject]}`);
 
 // Asked on reading, so that no way of losing a round, event, post or group leaves a notification that leads nowhere.
@@ -58,6 +58,13 @@ export const dropUnread = (db, userIds, { kind, subjectId }) =>
     userIds,
     kind,
     subjectId,
+  ]);
+
+/** Keeps the news that others still need from a golfer whose account is about to go. */
+export const unsignNotices = (tx, userId) =>
+  tx.run('update notifications set actor_id = null where actor_id = $1 and kind = any($2)', [
+    userId,
+    Object.keys(NOTIFICATION_KINDS).filter((kind) => NOTIFICATION_KINDS[kind].outlivesSender),
   ]);
 
 export const readMutedTopics = (db, userId) =>

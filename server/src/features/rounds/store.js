@@ -1,7 +1,7 @@
 import { ANONYMOUS_NAME } from '@golf-community/rules/round/roundActions';
 
 const BLOCKED_PARTNERS = `
-  select distinct hidden_id from hidden_users where user_id = p.user_id
+  select distinct hidden_id from hidden_users where user_id = u.id
     and (hidden_id = r.owner_id or hidden_id in (select user_id from round_players where round_id = r.id)
          or r.tournament_id is not null)`;
 
@@ -11,7 +11,7 @@ const PLAYERS = `
     'name', coalesce(u.display_name, e.name, p.guest_name, '${ANONYMOUS_NAME}'), 'tee', p.tee, 'index', p.index,
     'declaredIndex', p.declared_index, 'side', p.side, 'card', p.card, 'joinHole', p.join_hole, 'retired', p.retired,
     'finished', p.finished, 'submitted', p.submitted, 'shown', p.shown,
-    'sealed', p.finished and p.user_id is not null and least(r.started_at, p.finished_at) < now() - interval '1 day',
+    'sealed', p.finished and u.id is not null and least(r.started_at, p.finished_at) < now() - interval '1 day',
     'blockedIds', array(${BLOCKED_PARTNERS})) order by p.position)
   from round_players p left join tournament_entries e on e.id = p.entry_id
     left join users u on u.id = coalesce(p.user_id, e.user_id)

@@ -40,7 +40,7 @@ async function enter(tx, event, players) {
   const former = await listFormerEntries(tx, event.id);
   const newcomers = [];
   for (const player of fresh) {
-    const earlier = former.find((entry) => isSame(entry, player));
+    const earlier = former.find((entry) => isSame(entry, player) && entry.userId === (player.userId ?? null));
     if (earlier) await bringBack(tx, event, earlier.id, player);
     else newcomers.push(player);
   }
@@ -70,8 +70,8 @@ export async function addEntries(tx, event, players) {
 }
 
 export async function restoreEntry(tx, event, entryId) {
-  const { id } = await findRemoved(tx, event, entryId);
-  await tell(tx, event, await enter(tx, event, [{ id }]), 'entered_in_tournament');
+  const { id, userId } = await findRemoved(tx, event, entryId);
+  await tell(tx, event, await enter(tx, event, [{ id, userId }]), 'entered_in_tournament');
 }
 
 /** A block between a golfer and the organiser keeps them out, unless they are in already. */
@@ -162,6 +162,7 @@ export async function linkEntry(tx, event, listed, joined, authorId = event.orga
   if (listed.started && joined.started) {
     throw conflict('started', 'Both entries have scores. Empty one of the two cards first, or withdraw it.');
   }
+  const disqualified = [listed, joined].find(({ status }) => status === 'disqualified');
   const before = await keepOneLine(tx, event, listed, joined);
   await changeLines(tx, event, [await findEntry(tx, event, joined.id)], () => ({ entryId: listed.id }));
   for (const table of ['former_flights', 'stray_scores', 'entry_corrections']) {
@@ -170,11 +171,11 @@ export async function linkEntry(tx, event, listed, joined, authorId = event.orga
   await tx.run('delete from tournament_entries where id = $1', [joined.id]);
   await tx.run(
     `update tournament_entries set user_id = $2, name = null, status = $3, tee_set_id = coalesce(tee_set_id, $4),
-       declared_index = coalesce(declared_index, $5), typed_index = $6 where id = $1`,
+       declared_index = coalesce(declared_index, $5), typed_index = $6, linked = true where id = $1`,
     [
       listed.id,
       joined.userId,
-      (before.started ? before : listed).status,
+      (disqualified ?? (before.started ? before : listed)).status,
       joined.teeSetId,
       joined.declaredIndex,
       joined.typedIndex,

@@ -1,14 +1,21 @@
 import { dropUnread, notify } from '../inbox/store.js';
 import { listEntries, listFlights } from './store.js';
 
-/** Tells these entrants of the organiser's change. It takes the place of an unread one of its kind, which is out of date. */
+/**
+ * Tells these entrants of the organiser's change, in place of an unread notice of its kind. Across a block they get the
+ * news without the organiser's name or words.
+ */
 export async function tell(tx, event, entries, kind, news) {
   const userIds = entries.flatMap((entry) => entry.userId ?? []);
   if (userIds.length === 0) return;
-  const detail = news ? `${event.name}: ${news}` : event.name;
-  const note = { kind, actorId: event.organiserId, subjectId: event.id, detail };
-  await dropUnread(tx, userIds, note);
-  await notify(tx, userIds, note);
+  const note = (actorId, name) => ({ kind, actorId, subjectId: event.id, detail: news ? `${name}: ${news}` : name });
+  await dropUnread(tx, userIds, { kind, subjectId: event.id });
+  await notify(tx, userIds, note(event.organiserId, event.name));
+  const { blockedIds } = await tx.one(
+    'select array(select hidden_id from hidden_users where user_id = $1 and hidden_id = any($2)) as blocked_ids',
+    [event.organiserId, userIds],
+  );
+  if (blockedIds.length > 0) await notify(tx, blockedIds, note(null, 'your tournament'));
 }
 
 export const tellField = async (tx, event, kind, news) => tell(tx, event, await listEntries(tx, event.id), kind, news);

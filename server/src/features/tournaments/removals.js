@@ -18,12 +18,12 @@ export async function removeEntry(tx, event, entry, userId) {
   if (!isOwn) await tell(tx, event, [entry], 'entry_removed');
 }
 
-/** Entries that are `gone`, each of which `left` or was `removed`. */
+/** Entries that are `gone`, each of which `left` or was `removed`. A deleted account's cannot come back. */
 export const listFormerEntries = (db, eventId) =>
   db.all(
     `select e.id, e.former_user_id as user_id, ${ENTRY_NAME} as name, e.gone
      from tournament_entries e left join users u on u.id = e.former_user_id
-     where e.tournament_id = $1 and e.gone is not null order by e.seq`,
+     where e.tournament_id = $1 and e.gone is not null and (e.name is not null or u.id is not null) order by e.seq`,
     [eventId],
   );
 

@@ -1,4 +1,5 @@
 import { formatStrokes } from '@golf-community/rules/common/format';
+import { loweredHoles, writesByHole } from '@golf-community/rules/round/scoreLog';
 import { boardView } from '@golf-community/rules/tournaments/leaderboard';
 import { prizeLists, prizeReason } from '@golf-community/rules/tournaments/prizes';
 import { ENTRY_STATUSES, eventHoles } from '@golf-community/rules/tournaments/tournament';
@@ -43,9 +44,12 @@ export function reviewOf({ event, cards, rows }, strayScores) {
     .filter((row) => row.status === 'playing' && row.thru < holeCount)
     .map(({ entryId, name, thru }) => ({ entryId, name, thru }));
   const strays = strayScores.map((hole) => ({ ...hole, counted: [value(NO_SCORE)], held: hole.held.map(value) }));
-  const lowered = rows.flatMap(({ entryId, name, line }) =>
-    (line?.lowered ?? []).map((hole) => ({ entryId, name, ...hole, marked: value(hole.marked) })),
-  );
+  const rewritesOn = writesByHole(cards.flatMap((card) => card.rewrites));
+  // The entry still knows its player after they have deleted the round, when the line does not.
+  const lowered = rows.flatMap(({ entryId, userId, name, line }) => {
+    const holes = line ? loweredHoles({ ...line, userId }, rewritesOn) : [];
+    return holes.map((hole) => ({ entryId, name, ...hole, marked: value(hole.marked) }));
+  });
   return { unfinished, disputes: [...disputes, ...strays], lowered };
 }
 

@@ -36,6 +36,7 @@ export const entry = z.object({
   playerId: maybeText,
   roundId: maybeText,
   started: z.boolean(),
+  linked: z.boolean().describe('A listed name that an account has taken'),
 });
 
 export const tournament = summary.extend({

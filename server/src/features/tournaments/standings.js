@@ -1,7 +1,7 @@
 import { teeAsPlayed } from '@golf-community/rules/courses/tees';
 import { playingHandicap } from '@golf-community/rules/handicap/strokes';
 import { buildCard } from '@golf-community/rules/round/card';
-import { loweredHoles, writesByHole } from '@golf-community/rules/round/scoreLog';
+import { writesByHole } from '@golf-community/rules/round/scoreLog';
 import { boardScore, boardView } from '@golf-community/rules/tournaments/leaderboard';
 import { divisionOf, eventTee } from '@golf-community/rules/tournaments/tournament';
 import { LRUCache } from 'lru-cache';
@@ -17,10 +17,11 @@ function handicapBeforeStarting(event, entry) {
   return playingHandicap(entry.index, tee, event.allowance, tee.holes.length);
 }
 
-/** The Card, with each line's `lowered` holes, which only the log can tell. */
+/** The Card, with the log of each hole that was written more than once, for the final check. */
 function cardToCheck(round) {
-  const [card, writesOn] = [buildCard(round), writesByHole(round.writes)];
-  return { ...card, players: card.players.map((line) => ({ ...line, lowered: loweredHoles(line, writesOn) })) };
+  const writesOn = writesByHole(round.writes);
+  const rewrites = round.writes.filter(({ playerId, number }) => writesOn(playerId, number).length > 1);
+  return { ...buildCard(round), rewrites };
 }
 
 /**

@@ -6,6 +6,7 @@ import { loadRound } from '../rounds/store.js';
 import { refuseEarlyPlay } from './earlyPlay.js';
 import { FLIGHT_IS_FULL, insertFlight, regroup } from './flights.js';
 import { isKnownFlight, rememberPhonesCard } from './formerFlights.js';
+import { listFormerEntries } from './removals.js';
 import { listEntries, lockEvent, refuseWhenFinished } from './store.js';
 
 /** `POST /rounds` in tournament mode. Players who already share a flight get its card, so two phones end on one. */
@@ -18,11 +19,13 @@ export async function startFlight(tx, request, userId) {
   }
   const event = await lockEvent(tx, tournamentId, userId);
   const field = await listEntries(tx, event.id);
+  const known = [...field, ...(await listFormerEntries(tx, event.id))];
   // An account's entry has a new id once it is linked to a listed name, and the two may both be on this card.
   const entryOf = ({ entryId, userId: accountId }) =>
-    field.find(({ id }) => id === entryId) ?? field.find((entry) => accountId && entry.userId === accountId);
+    known.find(({ id }) => id === entryId) ?? known.find((entry) => accountId && entry.userId === accountId);
   const asked = players.map((player) => ({ ...player, entryId: entryOf(player)?.id ?? player.entryId }));
-  const entries = [...new Set(players.map(entryOf))].filter(Boolean).map((entry) => ({
+  const stillIn = [...new Set(players.map(entryOf))].filter((entry) => field.includes(entry));
+  const entries = stillIn.map((entry) => ({
     ...entry,
     playerId: entry.playerId ?? asked.find(({ entryId }) => entryId === entry.id).id,
   }));

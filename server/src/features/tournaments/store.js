@@ -4,7 +4,9 @@ import { entrantIndex } from '@golf-community/rules/tournaments/flights';
 import { PAGE_SIZE, pageOf } from '../../http/paging.js';
 import { conflict, found, notAllowed } from '../../http/refusals.js';
 
-const SUMMARY = `t.id, t.name, t.course_id, t.course_name, t.date, t.format, t.organiser_id,
+// While its organiser is suspended an event has none, so that an entrant can take it over.
+const SUMMARY = `t.id, t.name, t.course_id, t.course_name, t.date, t.format,
+  (select id from users where id = t.organiser_id and not suspended) as organiser_id,
   case when t.finished_at is not null then 'finished'
        when exists (select from rounds r, lateral (
          select from round_players p where p.round_id = r.id and has_score(p.id) limit 1) score
@@ -41,7 +43,7 @@ export async function listEvents(db, userId, [beforeDate = 'infinity', beforeId 
 export async function listEntries(db, eventId) {
   const rows = await db.all(
     `select e.id, e.user_id, ${ENTRY_NAME} as name, e.status, e.tee_set_id, e.declared_index, e.typed_index,
-       u.handicap_index as account_index, p.id as player_id, p.round_id, has_score(p.id) as started,
+       e.linked, u.handicap_index as account_index, p.id as player_id, p.round_id, has_score(p.id) as started,
        json_build_object('index', p.index, 'declaredIndex', p.declared_index) as line
      from tournament_entries e left join users u on u.id = e.user_id left join round_players p on p.entry_id = e.id
      where e.tournament_id = $1 and e.gone is null order by e.seq`,

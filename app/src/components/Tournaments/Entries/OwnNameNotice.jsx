@@ -1,3 +1,4 @@
+import { claimableEntries } from '@golf-community/rules/tournaments/tournament';
 import { confirmListedName } from '../../../helpers/Tournaments/listedName.helper';
 import { namesakes } from '../../../helpers/Tournaments/tournament.helper';
 import { useTournamentWrite } from '../../../hooks/Tournaments/useTournaments';
@@ -6,8 +7,9 @@ import { Button, Notice } from '../../Common';
 /** For an entrant whose very name is also on the organiser's list, which may have been added after they joined. */
 export default function OwnNameNotice({ event, entry }) {
   const claim = useTournamentWrite('claimEntry', event.id);
-  const listed = namesakes(event).find(({ joined }) => joined === entry)?.listed;
-  if (!listed || entry.status !== 'playing' || event.status === 'finished') return null;
+  const sameNames = namesakes(event).flatMap(({ listed, joined }) => (joined === entry ? listed : []));
+  const [listed] = claimableEntries(sameNames, entry);
+  if (!listed || event.status === 'finished') return null;
   const ask = async () => (await confirmListedName(event, listed)) && claim.mutate(listed.id);
   return (
     <Notice tint="warning" message={`${listed.name} is also on the organiser’s list, so you may be entered twice.`}>

@@ -48,9 +48,11 @@ declare
 begin
   update rounds set version = version where id = any(array(
     select id from rounds where id = any(array(
-      (select round_id from round_players where user_id = one union select id from rounds where owner_id = one)
-      intersect
-      (select round_id from round_players where user_id = other union select id from rounds where owner_id = other)))
+      select round_id from unnest(array[one, other]) golfer, lateral (
+        select round_id from round_players where user_id = golfer
+        union select id from rounds where owner_id = golfer
+        union select round_id from tournament_entries e join round_players on entry_id = e.id where e.user_id = golfer) own
+      group by round_id having count(*) = 2))
     order by id for no key update));
   return null;
 end $$;

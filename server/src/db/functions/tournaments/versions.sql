@@ -22,3 +22,12 @@ create trigger touch_tournaments after insert or update or delete on tournament_
 create trigger touch_tournaments after update of display_name, handicap_index on users
   for each row when ((old.display_name, old.handicap_index) is distinct from (new.display_name, new.handicap_index))
   execute function touch_tournaments();
+
+-- An event shows no organiser while they are suspended.
+create or replace function touch_organised_tournaments() returns trigger language plpgsql as $$
+begin
+  update tournaments set version = version where organiser_id = new.id;
+  return null;
+end $$;
+create trigger touch_organised_tournaments after update of suspended on users
+  for each row execute function touch_organised_tournaments();
