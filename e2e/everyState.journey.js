@@ -8,6 +8,8 @@ const NEED_NO_ANSWER = [
   'Profile',
   'EditProfile',
   'ChangePassword',
+  'EmailAddress',
+  'ProveAndDelete',
   'Compose',
   'NewGroup',
   'AddCourse',

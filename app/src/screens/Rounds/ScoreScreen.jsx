@@ -89,6 +89,7 @@ export default function ScoreScreen({ navigation }) {
         </Section>
       )}
       {history.isLoadingError && others.length === 0 && <Failure error={history.error} onRetry={history.refetch} />}
+      {history.isLoading && history.isFetched && others.length === 0 && <Skeleton count={1} />}
       {/* The history decides where these go, so they wait for it and do not move under a thumb. */}
       {history.isSettled ? (
         <Section title="Your game">

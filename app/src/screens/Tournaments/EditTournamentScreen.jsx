@@ -58,7 +58,7 @@ function EditTournamentPage({ event }) {
       <TournamentFields form={form} tees={tees} isUnderWay={event.status !== 'open'} refusal={save.refusal} />
       {event.status !== 'finished' && (
         <RowGroup>
-          <ListRow icon="link-variant" title="Change the join code" value={event.joinCode} onPress={askForNewCode} />
+          <ListRow icon="link-variant" title="Change the join code" subtitle={event.joinCode} onPress={askForNewCode} />
         </RowGroup>
       )}
       {event.entries.every((entry) => !entry.started) && (
