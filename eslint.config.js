@@ -1,6 +1,7 @@
 import { createRequire } from 'node:module';
 import expo from 'eslint-config-expo/flat.js';
 import globals from 'globals';
+import noFormatNames from './scripts/support/noFormatNames.js';
 
 // An `import` would warn that app/ is not a package of ES modules.
 const { ROUTES } = createRequire(import.meta.url)('./app/src/constants/routes.constants.js');
@@ -66,6 +67,12 @@ export default [
         },
       ],
     },
+  },
+  {
+    files: ['{app,rules,server}/src/**'],
+    ignores: ['rules/src/games/**'],
+    plugins: { golf: { rules: { 'no-format-names': noFormatNames } } },
+    rules: { 'golf/no-format-names': 'error' },
   },
   forbidImports(['rules/src/**'], ['node:*', 'react', 'pg'], 'Rules are pure functions.'),
   forbidImports(['app/src/screens/**', 'app/src/components/**'], ['**/services/**'], 'Reach services through a hook.'),

@@ -68,6 +68,22 @@ test('a held score and a side’s net total give nothing away either', async () 
   assert.deepEqual((await anasFriend.get(live)).sides, (await ana.get(live)).sides.slice(0, 1));
 });
 
+test('a watcher’s games hold no strokes, nets or points of a stranger, and no balances', async () => {
+  async function seenIn(setup) {
+    const { ana, anasFriend, card, live } = await match(setup);
+    await playOut(ana, card, PARS, PARS);
+    const [{ rows, strokes, balances }] = (await anasFriend.get(live)).games;
+    assert.deepEqual([Object.keys(strokes), balances], [[card.players[0].id], {}]);
+    return rows.map(({ position, score, netToPar, points }) => [position, score, netToPar, points]);
+  }
+  assert.deepEqual(await seenIn({ game: 'stroke', allowance: 100 }), [[null, -4, -4, null]]);
+  assert.deepEqual(await seenIn({ mode: 'group', game: 'stableford', allowance: 100 }), [[null, 40, -4, 40]]);
+  assert.deepEqual(await seenIn({ mode: 'group', game: 'stroke', allowance: 100 }), [
+    ['T1', 0, -4, null],
+    ['T1', 0, null, null],
+  ]);
+});
+
 test('a guest’s line follows the owner’s, and the line of someone who has left follows nobody’s', async () => {
   const { ana, ben, anasFriend, bensFriend, card } = await match({}, { guestName: 'Gus Guest' });
   assert.match(await allThatReaches(anasFriend, card), /Gus Guest/);

@@ -1,17 +1,10 @@
-import { SIDES } from '@golf-community/rules/games/games';
+import { SIDES } from '@golf-community/rules/games/sides';
 
 export const MODES = {
   individual: { label: 'Individual', icon: 'golf-tee', hint: 'Your own ball' },
   fourball: { label: 'Four-ball', icon: 'account-multiple', hint: 'Two sides' },
   group: { label: 'Group', icon: 'account-group', hint: 'Several cards' },
   tournament: { label: 'Tournament', icon: 'trophy-outline', hint: 'Join by code' },
-};
-
-export const GAMES = {
-  stroke: { label: 'Stroke play', hint: 'Fewest strokes wins.' },
-  stableford: { label: 'Stableford', hint: 'Two points for a net par, one more for each stroke better.' },
-  match: { label: 'Match', hint: 'The lower net ball wins each hole.' },
-  skins: { label: 'Skins', hint: 'Win a hole outright to take its skin. Ties carry over.' },
 };
 
 export const VISIBILITIES = [

@@ -1,5 +1,5 @@
-import { defaultAllowance, GAMES_BY_MODE, SIDES } from '@golf-community/rules/games/games';
-import { playersOn } from '@golf-community/rules/games/standings';
+import { defaultAllowance, GAMES_BY_MODE } from '@golf-community/rules/games/games';
+import { playersOn, SIDES } from '@golf-community/rules/games/sides';
 import { PLACES_IN, withSides } from '@golf-community/rules/round/roundSetup';
 import { newId } from '../helpers/Device/id.helper';
 import { playersToRepeat } from '../helpers/Rounds/roundPlan.helper';
@@ -13,7 +13,7 @@ export const freshDraft = (user, course, declaredIndex) => ({
   course,
   teeId: null,
   mode: 'individual',
-  game: 'stroke',
+  game: GAMES_BY_MODE.individual[0],
   allowance: null,
   layout: 'all',
   startHole: null,

@@ -1,5 +1,5 @@
+import { rankBoard } from '../games/ranking.js';
 import { isFullLengthRound } from '../handicap/progress.js';
-import { rankBoard } from '../tournaments/leaderboard.js';
 import { divideRounded, sum } from './arithmetic.js';
 
 export const BOARD_PERIODS = [30, 90, 365];

@@ -1,64 +1,49 @@
-export const GAMES_BY_MODE = {
-  individual: ['stroke', 'stableford'],
-  fourball: ['match', 'stroke', 'stableford'],
-  group: ['stroke', 'stableford', 'skins'],
-  tournament: ['stroke', 'stableford'],
+import match from './game/match.js';
+import skins from './game/skins.js';
+import stableford from './game/stableford.js';
+import stroke from './game/stroke.js';
+import betterBall from './play/betterBall.js';
+
+// The two registries, in the order offered. docs/developing/games.md says what an entry holds.
+
+/** How hole scores become a result. */
+export const GAMES = {
+  stroke,
+  stableford,
+  match,
+  skins,
 };
 
-export const SIDES = ['A', 'B'];
+/** How a side makes its score on a hole. */
+export const PLAYS = {
+  betterBall,
+};
 
-export const isOffLowest = (game) => game === 'match' || game === 'skins';
+const MODES = ['individual', 'fourball', 'group', 'tournament'];
 
-export function defaultAllowance(mode, game, playerCount) {
-  if (game === 'match') return playerCount > 2 ? 90 : 100;
-  if (game === 'skins') return 100;
-  return mode === 'fourball' ? 85 : 95;
+function gamesIn(mode) {
+  const isUsual = (game) => Number(GAMES[game].usualIn === mode);
+  return Object.keys(GAMES)
+    .filter((game) => GAMES[game].modes?.includes(mode) ?? true)
+    .sort((a, b) => isUsual(b) - isUsual(a));
 }
 
-/**
- * Plays out a match from the winner of each decided hole: `A`, `B` or null for a half. Holes after the match is won
- * change nothing.
- */
-export function matchFrom(holeWinners, holeCount) {
-  let lead = 0;
-  let thru = 0;
-  for (const winner of holeWinners) {
-    if (Math.abs(lead) > holeCount - thru) break;
-    lead += { A: 1, B: -1 }[winner] ?? 0;
-    thru += 1;
-  }
-  const up = Math.abs(lead);
-  return { leader: up === 0 ? null : SIDES[lead > 0 ? 0 : 1], up, thru, result: matchResult(up, holeCount - thru) };
-}
+/** The main games that each mode offers, its default first. */
+export const GAMES_BY_MODE = Object.fromEntries(MODES.map((mode) => [mode, gamesIn(mode)]));
 
-function matchResult(up, holesLeft) {
-  if (holesLeft > 0) return up > holesLeft ? `${up}&${holesLeft}` : null;
-  return up === 0 ? 'Halved' : `${up} up`;
-}
+/** What the form for a new tournament starts on. */
+export const SUGGESTED_FORMAT = 'stableford';
 
-/** A match that its players end early stands as it is. */
-export const endedMatch = (match) => ({
-  ...match,
-  result: match.result ?? (match.thru > 0 ? matchResult(match.up, 0) : null),
-});
+/** Null where each golfer plays alone. */
+export const usualPlay = (mode) => (mode === 'fourball' ? 'betterBall' : null);
 
-export const isDormie = ({ up, thru }, holeCount) => up > 0 && up === holeCount - thru;
+/** A golfer alone is a side of one, whose better ball is their own. */
+export const playOf = ({ play }) => PLAYS[play] ?? betterBall;
 
-export function matchStanding(match, holeCount) {
-  if (match.result) return match.result;
-  if (match.up === 0) return 'All square';
-  return isDormie(match, holeCount) ? `${match.up} up, dormie` : `${match.up} up`;
-}
+/** What a line's `points` count. A card has a column for Stableford points unless its game has points of its own. */
+export const pointsOnCard = (game) => GAMES[game].points ?? stableford.points;
 
-/** Counts skins from the sole winner of each hole in order, with null for a tie, which carries over. */
-export function skinsFrom(holeWinners) {
-  const won = {};
-  let nextHoleWorth = 1;
-  const worth = holeWinners.map((winner) => {
-    const atStake = nextHoleWorth;
-    if (winner !== null) won[winner] = (won[winner] ?? 0) + atStake;
-    nextHoleWorth = winner === null ? atStake + 1 : 1;
-    return atStake;
-  });
-  return { won, worth, nextHoleWorth };
+export function defaultAllowance(mode, game, playerCount, { play = usualPlay(mode), options = {} } = {}) {
+  const format = { play, playerCount, options, offLowest: GAMES[game].offLowest };
+  return PLAYS[play]?.allowance?.(format) ?? GAMES[game].allowance(format);
 }

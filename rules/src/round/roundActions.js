@@ -1,5 +1,5 @@
 import { BrokenRule } from '../common/brokenRule.js';
-import { playersOn } from '../games/standings.js';
+import { playersOn } from '../games/sides.js';
 import { submitProblem } from '../handicap/submission.js';
 import { buildCard } from './card.js';
 import { hasHolesLeft } from './cardProgress.js';

@@ -1,6 +1,8 @@
 import { BrokenRule } from '../common/brokenRule.js';
 import { holesPlayed, layoutsFor } from '../courses/tees.js';
-import { defaultAllowance, GAMES_BY_MODE, SIDES } from '../games/games.js';
+import { defaultAllowance, GAMES, GAMES_BY_MODE } from '../games/games.js';
+import { gameProblem, gamesOf } from '../games/setup.js';
+import { SIDES } from '../games/sides.js';
 import { buildCard } from './card.js';
 
 export const PLAYERS_ON_A_CARD = 4;
@@ -70,7 +72,7 @@ export function withSides(lines) {
 }
 
 export function checkedSetup(round) {
-  const problem = playersProblem(round) ?? holesProblem(round);
+  const problem = playersProblem(round) ?? gamesOf(round).map(gameProblem).find(Boolean) ?? holesProblem(round);
   if (problem) throw new BrokenRule('invalid', problem);
   if (needsStrokeIndexes(round)) {
     throw new BrokenRule('invalid', 'Add the stroke indexes to play a net game from this tee.', 'no_stroke_indexes');
@@ -79,14 +81,14 @@ export function checkedSetup(round) {
 }
 
 const needsStrokeIndexes = (round) =>
-  round.game !== 'stroke' &&
+  !GAMES[round.game].worksWithoutStrokeIndexes &&
   buildCard({ ...round, writes: [] }).players.some((player) => player.tee.holes[0].received === null);
 
 export const hasRepeats = (values) => new Set(values).size < values.length;
 
 function playersProblem({ mode, game, players }) {
   const playing = players.filter((player) => !player.retired);
-  const countBy = (field, value, among = playing) => among.filter((player) => player[field] === value).length;
+  const countBy = (field, value) => playing.filter((player) => player[field] === value).length;
 
   if (!GAMES_BY_MODE[mode].includes(game)) return `A ${mode} round is played as ${GAMES_BY_MODE[mode].join(' or ')}.`;
   if (players.length === 0) return 'Add at least one player.';
@@ -100,9 +102,7 @@ function playersProblem({ mode, game, players }) {
     return 'A card takes up to 4 players.';
   if (mode !== 'fourball') return null;
   if (players.some((player) => player.side === null)) return 'Put each player on side A or B.';
-  if (SIDES.some((side) => countBy('side', side) > PLACES_IN.side)) return 'A side takes up to 2 players.';
-  const hasEmptySide = SIDES.some((side) => countBy('side', side, players) === 0);
-  return game === 'match' && hasEmptySide ? 'A match needs a player on each side.' : null;
+  return SIDES.some((side) => countBy('side', side) > PLACES_IN.side) ? 'A side takes up to 2 players.' : null;
 }
 
 function holesProblem({ players, layout, startHole }) {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { GAMES_BY_MODE, SIDES } from '../games/games.js';
+import { GAMES, GAMES_BY_MODE, PLAYS } from '../games/games.js';
+import { SIDES } from '../games/sides.js';
 import { MAX_INDEX } from '../handicap/handicap.js';
 import { SCORE_RANGES, scoreProblem } from '../round/holeScore.js';
 import { MAX_CARDS, PLAYERS_ON_A_CARD } from '../round/roundSetup.js';
@@ -21,7 +22,8 @@ export const declaredIndex = z
 
 export const allowance = wholeNumber('The allowance', 0, 100);
 export const mode = z.enum(Object.keys(GAMES_BY_MODE));
-export const game = z.enum(['stroke', 'stableford', 'match', 'skins']);
+export const game = z.enum(Object.keys(GAMES));
+export const play = z.enum(Object.keys(PLAYS));
 export const layout = z.enum(['all', 'front', 'back', 'twice']);
 export const visibility = z.enum(['circle', 'private']);
 export const fairway = z.enum(['hit', 'miss', 'na']);

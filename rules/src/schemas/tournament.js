@@ -1,9 +1,9 @@
 import { z } from 'zod';
+import { GAMES, GAMES_BY_MODE } from '../games/games.js';
 import { PLAYERS_ON_A_CARD } from '../round/roundSetup.js';
 import {
   ENTRY_STATUSES,
   FIELD_IS_FULL,
-  FORMAT_NAMES,
   JOIN_CODE_LENGTH,
   MAX_DIVISIONS,
   MAX_ENTRIES,
@@ -19,7 +19,9 @@ export const MAX_LIST_FILE_BYTES = 500_000;
 const CODE_LENGTH = `A join code has ${JOIN_CODE_LENGTH} letters and numbers.`;
 const chosenId = (thing) => z.string(`Choose ${thing}.`).min(1, `Choose ${thing}.`).pipe(id);
 
-export const format = z.enum(Object.keys(FORMAT_NAMES), 'Choose stroke play or Stableford.');
+const FORMATS = GAMES_BY_MODE.tournament;
+
+export const format = z.enum(FORMATS, `Choose a format: ${FORMATS.map((game) => GAMES[game].name).join(', ')}.`);
 export const entryStatus = z.enum(Object.keys(ENTRY_STATUSES));
 
 const divisionLimits = z

@@ -1,20 +1,15 @@
-import { sum } from '../common/arithmetic.js';
+import { GAMES } from '../games/games.js';
 
 export const COUNTBACK_STEPS = { last9: 9, last6: 6, last3: 3, last1: 1 };
 const STEPS = Object.keys(COUNTBACK_STEPS);
 
 /**
- * A line's score at each step, over the holes with the highest numbers wherever it started; lower is better. Net play
- * takes off that share of the handicap, so the figure is multiplied by the number of holes to keep the fraction whole.
- * Null while a hole is missing.
+ * A line's score at each step, over the holes with the highest numbers wherever it started; lower is better. Null while
+ * a hole is missing.
  */
-export function countbackScores({ holes, tee, playingHandicap }, format, { net = false } = {}) {
-  if (holes.length < tee.holes.length) return null;
-  return Object.values(COUNTBACK_STEPS).map((count) => {
-    const last = holes.slice(-count);
-    if (format === 'stableford') return sum(last.map((hole) => 2 - hole.points));
-    return holes.length * sum(last.map((hole) => hole.strokes - hole.par)) - (net ? count * playingHandicap : 0);
-  });
+export function countbackScores(line, format, { net = false } = {}) {
+  if (line.holes.length < line.tee.holes.length) return null;
+  return Object.values(COUNTBACK_STEPS).map((count) => GAMES[format].field.countback(line, count, { net }));
 }
 
 function groupsByScore(rows, scoreOf) {

@@ -1,3 +1,4 @@
+import { GAMES } from '../games/games.js';
 import { COUNTBACK_STEPS } from './countback.js';
 import { boardView } from './leaderboard.js';
 import { divisionsOf } from './tournament.js';
@@ -11,7 +12,7 @@ export const prizeList = (rows, view) =>
 /** Every list that an event awards, the main one first: overall and by division, and in stroke play gross and net. */
 export function prizeLists(rows, { format, divisionLimits }) {
   const divisions = [null, ...divisionsOf(divisionLimits).map(({ letter }) => letter)];
-  return (format === 'stroke' ? [false, true] : [false]).flatMap((net) =>
+  return (GAMES[format].grossAndNet ? [false, true] : [false]).flatMap((net) =>
     divisions.map((division) => ({ net, division, prizes: prizeList(rows, { net, division }) })),
   );
 }

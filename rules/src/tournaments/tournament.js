@@ -2,6 +2,7 @@ import { BrokenRule } from '../common/brokenRule.js';
 import { formatHandicap } from '../common/format.js';
 import { mayBeSamePlayer } from '../common/names.js';
 import { hasStrokeIndexes, layoutsFor, teeAsPlayed } from '../courses/tees.js';
+import { GAMES } from '../games/games.js';
 
 export const MAX_ENTRIES = 288;
 export const MAX_DIVISIONS = 5;
@@ -10,8 +11,6 @@ export const FIELD_IS_FULL = `A tournament takes up to ${MAX_ENTRIES} players.`;
 export const JOIN_CODE_LENGTH = 6;
 /** Without 0 and O, or 1, I and L, which are taken for each other when read off a notice board. */
 export const JOIN_CODE_CHARACTERS = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
-
-export const FORMAT_NAMES = { stroke: 'Stroke play', stableford: 'Stableford' };
 
 export const ENTRY_STATUSES = {
   playing: { name: 'Playing', short: null },
@@ -27,8 +26,9 @@ export function eventTee({ tees, teeSetId, layout, format }, chosenId) {
   if (!layoutsFor(tee.holes.length).includes(layout)) {
     throw new BrokenRule('invalid', `That choice of holes does not fit a course of ${tee.holes.length}.`);
   }
-  if (format === 'stableford' && !hasStrokeIndexes(teeAsPlayed(tee, layout))) {
-    const message = `Stableford needs stroke indexes, and the ${tee.name} tee has none. Add them, or choose stroke play.`;
+  const { name, worksWithoutStrokeIndexes } = GAMES[format];
+  if (!worksWithoutStrokeIndexes && !hasStrokeIndexes(teeAsPlayed(tee, layout))) {
+    const message = `${name} needs stroke indexes, and the ${tee.name} tee has none. Add them, or choose stroke play.`;
     throw new BrokenRule('invalid', message, 'no_stroke_indexes');
   }
   return tee;

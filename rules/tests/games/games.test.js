@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { matchStanding } from '../../src/games/games.js';
+import { matchStanding } from '../../src/games/matchPlay.js';
+import { rankBoard } from '../../src/games/ranking.js';
 import { buildCard } from '../../src/round/card.js';
 import { applyAction } from '../../src/round/roundActions.js';
 import { holeStats } from '../../src/round/stats.js';
-import { boardToPar, rankBoard } from '../../src/tournaments/leaderboard.js';
+import { boardToPar } from '../../src/tournaments/leaderboard.js';
 import { handicapsIn, OWNER, PARS, play, roundOf, scoreHole, teeOf } from '../support/rounds.js';
 
 const fourball = (players, setup) => roundOf(players, { mode: 'fourball', allowance: undefined, ...setup });

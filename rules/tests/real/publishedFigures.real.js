@@ -1,7 +1,8 @@
 import { test } from 'node:test';
 import { divideRounded, sum, toTenths } from '../../src/common/arithmetic.js';
 import { rankStrokeIndexes } from '../../src/courses/tees.js';
-import { isDormie, matchFrom, skinsFrom } from '../../src/games/games.js';
+import { skinsFrom } from '../../src/games/game/skins.js';
+import { isDormie, matchFrom } from '../../src/games/matchPlay.js';
 import { adjustCard, countingPositions, holeCap, indexFrom, scoreDifferential } from '../../src/handicap/handicap.js';
 import * as strokes from '../../src/handicap/strokes.js';
 import { exceptionalReduction, limitedRise, whsAverage } from '../../src/handicap/whsEstimate.js';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { sum } from '../../src/common/arithmetic.js';
-import { rankBoard } from '../../src/tournaments/leaderboard.js';
+import { rankBoard } from '../../src/games/ranking.js';
 import { prizeList } from '../../src/tournaments/prizes.js';
 import { figuresOfKind } from '../support/publishedFigures.js';
 import { boardRow, teeOf } from '../support/rounds.js';

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { ROUTES } from '../../constants/routes.constants';
 import { formatDay } from '../../helpers/Common/calendar.helper';
 import { dotted, namesText } from '../../helpers/Common/wording.helper';
+import { pointsText } from '../../helpers/Scoring/cardText.helper';
 import { ListRow } from '../Common';
 import PlayerAvatar from './PlayerAvatar';
 import RowTotal from './RowTotal';
@@ -11,7 +12,7 @@ export default function FriendsRoundRow({ round, dated }) {
   const navigation = useNavigation();
   const [{ thru, toPar, points }] = round.players;
   const names = round.players.map((player) => player.name);
-  const figure = round.game === 'stableford' && points !== null ? `${points} pts` : formatToPar(toPar);
+  const figure = pointsText({ points }, round.game) ?? formatToPar(toPar);
   const unstarted = dated ? 'No score' : 'Teeing off';
   return (
     <ListRow

@@ -1,20 +1,15 @@
-import { FORMAT_NAMES } from '@golf-community/rules/tournaments/tournament';
+import { GAMES } from '@golf-community/rules/games/games';
 import { useWatch } from 'react-hook-form';
 import { ALLOWANCES } from '../../constants/rounds.constants';
 import { teeOption } from '../../helpers/Tournaments/tournament.helper';
-import { Notice, Segments } from '../Common';
+import { Notice } from '../Common';
 import { DateField, Field, FormField, PickerField } from '../Common/Form';
+import GameChoice from '../Games/GameChoice';
 import DivisionsField from './DivisionsField';
 
-const FORMATS = Object.entries(FORMAT_NAMES).map(([value, label]) => ({ value, label }));
-const FORMAT_HINTS = {
-  stroke: 'Ranked on gross, with a net board beside it',
-  stableford: 'Ranked on points, off handicap',
-};
-
 const FormatField = ({ value, onChange }) => (
-  <Field label="Format" hint={FORMAT_HINTS[value]}>
-    <Segments label="Format" options={FORMATS} value={value} onChange={onChange} />
+  <Field label="Format" hint={GAMES[value].field.ranking}>
+    <GameChoice label="Format" mode="tournament" value={value} onChange={onChange} />
   </Field>
 );
 

@@ -1,4 +1,5 @@
 import { hasStrokeIndexes, layoutsFor, teeAsPlayed } from '@golf-community/rules/courses/tees';
+import { GAMES } from '@golf-community/rules/games/games';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -22,7 +23,8 @@ export default function VenueFields({ form, course }) {
   }, [form, tee, firstTeeId, fitsLayout]);
 
   const lacksScorecard = course.data && !firstTeeId;
-  const lacksIndexes = tee && format === 'stableford' && !hasStrokeIndexes(teeAsPlayed(tee));
+  const { name, worksWithoutStrokeIndexes } = GAMES[format];
+  const lacksIndexes = tee && !worksWithoutStrokeIndexes && !hasStrokeIndexes(teeAsPlayed(tee));
   return (
     <>
       <FormField form={form} name="courseId" as={CourseField} label="Course" />
@@ -32,7 +34,7 @@ export default function VenueFields({ form, course }) {
       {lacksScorecard || lacksIndexes ? (
         <Notice
           tint="warning"
-          message={lacksScorecard ? 'This course has no scorecard yet.' : 'Stableford needs a tee with stroke indexes.'}
+          message={lacksScorecard ? 'This course has no scorecard yet.' : `${name} needs a tee with stroke indexes.`}
         >
           <Button
             compact

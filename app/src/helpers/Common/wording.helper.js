@@ -1,8 +1,8 @@
+export { counted } from '@golf-community/rules/common/format';
+
 export const dotted = (parts) => parts.filter(Boolean).join(' · ');
 
 export const grouped = (number) => number.toLocaleString('en');
-
-export const counted = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;
 
 /** "Ana", "Ana and Ben", "Ana, Ben and Cho", or "Ana, Ben and 5 others". */
 export function namesText(names, count = names.length) {

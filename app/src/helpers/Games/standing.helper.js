@@ -1,152 +1,157 @@
 import { formatToPar } from '@golf-community/rules/common/format';
-import { matchStanding, SIDES } from '@golf-community/rules/games/games';
-import { playersOn, rankInRound } from '@golf-community/rules/games/standings';
+import { GAMES, playOf } from '@golf-community/rules/games/games';
+import { matchStanding } from '@golf-community/rules/games/matchPlay';
+import { onNet } from '@golf-community/rules/games/ranking';
+import { rankRows } from '@golf-community/rules/games/results';
+import { SIDES, withIds } from '@golf-community/rules/games/sides';
 import { cardNumbersOf, scoreOn } from '@golf-community/rules/round/cardProgress';
-import { boardToPar, rankBoard } from '@golf-community/rules/tournaments/leaderboard';
 import { counted, dotted, namesText } from '../Common/wording.helper';
-import { holesText, shortName, sideName } from '../Scoring/cardText.helper';
+import { holesText, shortName } from '../Scoring/cardText.helper';
+
+// Wording for any of a Card's `games`. It goes by what a result holds, never by which game it is.
 
 const isOver = (card) => card.status !== 'in_progress';
 
-/** A line's or a side's totals as a row of a board. */
-function scoreRow(card, totals, net) {
-  const toPar = boardToPar(totals, card.game, { net });
-  const figure = card.game === 'stableford' ? counted(totals.points ?? 0, 'pt') : formatToPar(toPar);
-  return { thru: totals.thru, toPar, figure };
+export const isHeadToHead = ({ play, sides }) => play !== null && sides.length <= 2;
+
+export function sideName(card, playerIds) {
+  const players = withIds(playerIds, card.players);
+  const playing = players.filter((player) => !player.retired);
+  return (playing.length > 0 ? playing : players).map((player) => shortName(player, card)).join(' & ');
 }
 
-function skinsRow(card, { id, thru }) {
-  const won = card.skins.won[id] ?? 0;
-  return { thru, toPar: -won, figure: counted(won, 'skin') };
-}
-
-/** Points over different numbers of holes do not explain an order, so each gets its score against two a hole. */
+/** Points over different numbers of holes do not explain an order, so each gets the figure that it is ranked on. */
 function withPace(rows) {
-  const ranked = rows.filter((row) => row.position !== null);
-  if (new Set(ranked.map((row) => row.players[0].points + row.toPar)).size <= 1) return rows;
+  const ranked = rows.filter((row) => row.position !== null && row.points !== null);
+  if (new Set(ranked.map((row) => row.points + row.toPar)).size <= 1) return rows;
   return rows.map((row) => (row.position ? { ...row, figure: `${row.figure} (${formatToPar(row.toPar)})` } : row));
 }
 
-/** Everyone in the round, on every card, best first. `figure` is what they are ranked on. */
-export function boardRows(card, { net = false } = {}) {
-  const rows = card.players.map((player) => ({
-    id: player.id,
-    name: player.name,
-    players: [player],
-    ...(card.skins ? skinsRow(card, player) : scoreRow(card, player, net)),
-  }));
-  if (card.skins) return rankBoard(rows);
-  const ranked = rankInRound(card, rows);
-  return card.game === 'stableford' ? withPace(ranked) : ranked;
+/** A result's rows, best first, each with its `players`, a `name` and its score as a `figure`. */
+export function boardRows(card, { result = card.games[0], net = false } = {}) {
+  const rows = (net ? result.rows.map(onNet) : result.rows).map((row) => {
+    const players = withIds(row.playerIds, card.players);
+    const name = result.play ? sideName(card, row.playerIds) : players[0].name;
+    return { ...row, players, name, figure: GAMES[result.game].scoreText(row) };
+  });
+  const ranked = rankRows(result.game, rows);
+  return isHeadToHead(result) ? ranked : withPace(ranked);
 }
 
 /** One or two golfers by name, and more by their cards. */
-function awaitedText(card) {
-  const awaited = card.players.filter((player) => card.waitingFor.playerIds.includes(player.id));
+function awaitedText(card, { playerIds }) {
+  const awaited = withIds(playerIds, card.players);
   if (awaited.length <= 2) return namesText(awaited.map((player) => shortName(player, card)));
   if (cardNumbersOf(card.players).length === 1) return counted(awaited.length, 'player');
-  const cardNumbers = cardNumbersOf(awaited);
-  return cardNumbers.length === 1 ? `card ${cardNumbers[0]}` : counted(cardNumbers.length, 'card');
+  const cards = cardNumbersOf(awaited);
+  return cards.length === 1 ? `card ${cards[0]}` : counted(cards.length, 'card');
 }
 
-/** Why a match was not won or halved by holing out on every hole, or null. */
-function shortfallText(card) {
-  const gaps = SIDES.map((side) => {
-    const isBlank = (number) => !playersOn(side, card.players).some((player) => scoreOn(player, number));
-    const blanks = card.matchHoles.map((hole) => hole.number).filter(isBlank);
-    return blanks.length > 0 && `No score for ${sideName(card, side)} on ${holesText(blanks)}`;
+/** Why a bet was not won or halved by holing out on every hole, or null. */
+function shortfallText(card, result, { sides, numbers, up, thru }) {
+  const played = numbers.filter((number) => result.holes.some((hole) => hole.number === number));
+  const gaps = sides.map((ids) => {
+    const blanks = played.filter((number) => !withIds(ids, card.players).some((player) => scoreOn(player, number)));
+    return blanks.length > 0 && `No score for ${sideName(card, ids)} on ${holesText(blanks)}`;
   });
-  const { up, thru } = card.match;
-  const holesLeft = card.order.length - thru;
+  const holesLeft = numbers.length - thru;
   return dotted([...gaps, holesLeft > 0 && up <= holesLeft && `Ended after ${counted(thru, 'hole')}`]) || null;
 }
 
-function matchSummary(card) {
-  const { leader, result, thru } = card.match;
-  const sides = `${sideName(card, 'A')} v ${sideName(card, 'B')}`;
-  if (result) {
-    const headline = leader ? `${sideName(card, leader)} won ${result}` : 'Match halved';
-    return { headline, detail: shortfallText(card) ?? sides };
-  }
-  if (isOver(card)) return { headline: 'No result', detail: sides };
-  const standing = matchStanding(card.match, card.order.length);
-  const toPlay = card.order.length - thru - (card.openHoles?.length ?? 0);
-  return {
-    headline: leader ? `${sideName(card, leader)} ${standing}` : standing,
-    detail: card.waitingFor
-      ? `Hole ${card.waitingFor.number} waits for ${awaitedText(card)}`
-      : toPlay > 0 && `${toPlay} to play`,
-  };
+/** "Ana 2 up", "Ana won 3&2" or "Match halved". */
+export function betText(card, bet) {
+  const leader = bet.leader && sideName(card, bet.sides[SIDES.indexOf(bet.leader)]);
+  if (bet.result) return leader ? `${leader} won ${bet.result}` : `${bet.name} halved`;
+  if (isOver(card)) return 'No result';
+  const standing = matchStanding(bet, bet.numbers.length);
+  return leader ? `${leader} ${standing}` : standing;
 }
 
-function betterBallSummary(card) {
-  const game = card.game === 'stableford' ? 'Better ball' : 'Net better ball';
-  const rows = card.sides.map(({ side, ...totals }) => ({
-    name: sideName(card, side),
-    players: playersOn(side, card.players),
-    ...scoreRow(card, totals, true),
-  }));
+function betDetail(card, result, bet) {
+  const { waitingFor, openHoles } = result;
+  const sides = bet.sides.map((ids) => sideName(card, ids)).join(' v ');
+  if (bet.result) return shortfallText(card, result, bet) ?? sides;
+  if (isOver(card)) return sides;
+  if (waitingFor) return `Hole ${waitingFor.number} waits for ${awaitedText(card, waitingFor)}`;
+  const toPlay = bet.numbers.length - bet.thru - openHoles.filter((hole) => bet.numbers.includes(hole.number)).length;
+  return toPlay > 0 && `${toPlay} to play`;
+}
+
+function betSummary(card, result) {
+  const bet = result.bets.find((each) => !each.result) ?? result.bets.at(-1);
+  return { headline: betText(card, bet), detail: betDetail(card, result, bet) };
+}
+
+function headToHeadSummary(card, result) {
+  const ranked = boardRows(card, { result });
+  if (ranked.length === 0) return null;
+  const { name } = playOf(result);
+  const format = GAMES[result.game].grossAndNet ? `Net ${name.toLowerCase()}` : name;
+  const rows = result.sides.flatMap(([id]) => ranked.find((row) => row.playerIds.includes(id)) ?? []);
   const sideText = (row) => `${row.name} ${row.figure}`;
-  const [first, second] = isOver(card) ? rankInRound(card, rows) : [];
+  const [first, second] = isOver(card) ? ranked : [];
   if (!second || first.position === null) {
-    return {
-      headline: dotted(rows.map(sideText)),
-      detail: `${game}, thru ${Math.min(...rows.map((row) => row.thru))}`,
-    };
+    const thru = Math.min(...rows.map((row) => row.thru));
+    return { headline: dotted(rows.map(sideText)), detail: `${format}, thru ${thru}` };
   }
   if (first.position === second.position) {
-    return { headline: `Tied, ${first.figure}`, detail: dotted([game, `${rows[0].name} v ${rows[1].name}`]) };
+    return { headline: `Tied, ${first.figure}`, detail: dotted([format, `${rows[0].name} v ${rows[1].name}`]) };
   }
   const runnerUp = second.thru < first.thru ? `${sideText(second)} thru ${second.thru}` : sideText(second);
-  return { headline: `${first.name} won, ${first.figure}`, detail: dotted([game, runnerUp]) };
+  return { headline: `${first.name} won, ${first.figure}`, detail: dotted([format, runnerUp]) };
 }
 
 function leadersText(card, rows) {
   const leaders = rows.filter((row) => row.position === rows[0].position);
   if (leaders.length > 2) return `${leaders.length} ${isOver(card) ? 'tied' : 'share the lead'}`;
-  const names = leaders.map(({ players: [player] }) => shortName(player, card)).join(' & ');
+  const names = leaders.map((row) => sideName(card, row.playerIds)).join(' & ');
   const [alone, together] = isOver(card) ? ['won', 'tied'] : ['leads', 'lead'];
   return `${names} ${leaders.length === 1 ? alone : together}`;
 }
 
-function stakeText(card) {
-  const worth = `worth ${counted(card.skins.nextHoleWorth, 'skin')}`;
-  if (!card.waitingFor) return `Next hole is ${worth}`;
-  return `Hole ${card.waitingFor.number}, ${worth}, waits for ${awaitedText(card)}`;
+function carryText(card, { game, nextHoleWorth, waitingFor }) {
+  const worth = `worth ${GAMES[game].scoreText({ score: nextHoleWorth })}`;
+  if (!waitingFor) return `Next hole is ${worth}`;
+  return `Hole ${waitingFor.number}, ${worth}, waits for ${awaitedText(card, waitingFor)}`;
 }
 
-function boardSummary(card, net) {
-  const rows = boardRows(card, { net });
-  const hasLeader = card.skins ? Object.keys(card.skins.won).length > 0 : rows[0].position !== null;
+function boardSummary(card, result, net) {
+  // A watcher is not given the rows that would show a stranger's handicap, and so cannot be told who leads.
+  if (result.rows.length < result.sides.length) return null;
+  const rows = boardRows(card, { result, net });
+  const isUnderWay = GAMES[result.game].field || rows.some((row) => row.score !== 0);
+  const hasLeader = isUnderWay && rows[0].position !== null;
   const nobody = isOver(card) ? 'No winner' : 'No leader yet';
+  const carries = result.nextHoleWorth !== null && !isOver(card);
   return {
     headline: hasLeader ? `${leadersText(card, rows)}, ${rows[0].figure}${net ? ' net' : ''}` : nobody,
-    detail: card.skins && !isOver(card) ? stakeText(card) : counted(rows.length, 'player'),
+    detail: carries ? carryText(card, result) : counted(result.sides.flat().length, 'player'),
   };
 }
 
-function gameSummary(card, net) {
-  if (card.match) return matchSummary(card);
-  if (card.sides) return betterBallSummary(card);
-  return card.mode === 'group' ? boardSummary(card, net) : null;
+function gameSummary(card, result, net) {
+  if (result.bets.length > 0) return betSummary(card, result);
+  if (isHeadToHead(result)) return headToHeadSummary(card, result);
+  const isOwnBallOnly = result.id === card.id && card.mode !== 'group';
+  return isOwnBallOnly ? null : boardSummary(card, result, net);
 }
 
-/** Skins already say which hole they wait at. */
-function doubtsText({ openHoles, disputedHoles, skins }) {
-  const open = skins ? [] : openHoles.map((hole) => hole.number);
+/** A game that carries over already says which hole it waits at. */
+function doubtsText({ openHoles, disputedHoles, nextHoleWorth }) {
+  const open = nextHoleWorth === null ? openHoles.map((hole) => hole.number) : [];
   return dotted([
     open.length > 0 && (open.length === 1 ? `Hole ${open[0]} is open` : `${open.length} holes are open`),
     disputedHoles.length > 0 && `Scores differ on ${holesText(disputedHoles)}`,
   ]);
 }
 
-/** The game in a line, as `{ headline, detail }`, or null where each golfer plays only their own ball. */
-export function standingSummary(card, { net = false } = {}) {
-  const summary = gameSummary(card, net);
-  if (!summary || !card.provisional) return summary;
-  const isResult = isOver(card) || card.match?.result;
+/** A result in a line, as `{ headline, detail }`, or null where each golfer plays only their own ball. */
+export function standingSummary(card, { result = card.games[0], net = false } = {}) {
+  const summary = gameSummary(card, result, net);
+  if (!summary || !result.provisional) return summary;
+  const isDecided = isOver(card) || (result.bets.length > 0 && result.bets.every((bet) => bet.result));
   return {
-    headline: isResult ? `${summary.headline} (provisional)` : summary.headline,
-    detail: dotted([doubtsText(card), summary.detail]),
+    headline: isDecided ? `${summary.headline} (provisional)` : summary.headline,
+    detail: dotted([doubtsText(result), summary.detail]),
   };
 }

@@ -1,6 +1,7 @@
 import { formatHandicap, formatStrokes } from '@golf-community/rules/common/format';
 import { isRated, isRatedForStrokes } from '@golf-community/rules/courses/tees';
-import { isOffLowest } from '@golf-community/rules/games/games';
+import { strokesIn } from '@golf-community/rules/games/setup';
+import { indexPlayedOff } from '@golf-community/rules/handicap/handicap';
 import { STANDARD_SLOPE, unroundedCourseHandicap } from '@golf-community/rules/handicap/strokes';
 
 const exactly = (handicap) => formatHandicap(handicap, 2);
@@ -27,28 +28,29 @@ function whereStrokesFall({ tee, playingHandicap }) {
 /** The steps from a player's index to their strokes, each `{ title, subtitle, value }`. */
 export function strokesWorking(card, player) {
   const holeCount = card.order.length;
-  const indexOf = (line) => line.index ?? line.declaredIndex;
-  const handicapOf = (line) => unroundedCourseHandicap(indexOf(line), line.tee, holeCount);
-  const allowed = (line) => (handicapOf(line) * card.allowance) / 100;
-  const mark = (line) => allowed(line) + line.tee.par;
+  const index = indexPlayedOff(player);
+  const strokes = strokesIn(card.games[0], card.players);
+  const strokesOf = ({ id }) => strokes[card.players.findIndex((line) => line.id === id)];
+  const { allowed, lowest, unrounded } = strokesOf(player);
 
   const steps = [
-    { title: 'Handicap index', value: formatHandicap(indexOf(player)) },
+    { title: 'Handicap index', value: formatHandicap(index) },
     {
       title: 'Course handicap',
-      subtitle: courseHandicapSum(player, indexOf(player), holeCount),
-      value: exactly(handicapOf(player)),
+      subtitle: courseHandicapSum(player, index, holeCount),
+      value: exactly(unroundedCourseHandicap(index, player.tee, holeCount)),
     },
-    { title: `At ${card.allowance}% allowance`, value: exactly(allowed(player)) },
+    { title: `At ${card.allowance}% allowance`, value: exactly(allowed) },
   ];
-  if (isOffLowest(card.game)) {
-    const [lowest] = card.players.filter((line) => line.joinHole === null).sort((a, b) => mark(a) - mark(b));
+  if (lowest) {
     const pars = lowest.tee.par === player.tee.par ? '' : `, with par ${player.tee.par} against ${lowest.tee.par}`;
     steps.push({
       title: 'Off the lowest',
       subtitle:
-        lowest === player ? 'The others play off this player' : `${lowest.name}’s ${exactly(allowed(lowest))}${pars}`,
-      value: exactly(mark(player) - mark(lowest)),
+        lowest === player
+          ? 'The others play off this player'
+          : `${lowest.name}’s ${exactly(strokesOf(lowest).allowed)}${pars}`,
+      value: exactly(unrounded),
     });
   }
   return [

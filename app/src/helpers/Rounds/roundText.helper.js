@@ -1,9 +1,10 @@
+import { GAMES } from '@golf-community/rules/games/games';
 import { lineOf } from '@golf-community/rules/round/roundRights';
-import { GAMES, MODES } from '../../constants/rounds.constants';
+import { MODES } from '../../constants/rounds.constants';
 import { dotted } from '../Common/wording.helper';
 
 /** "Four-ball · Match". An individual round goes by its game alone. */
-export const formatOf = ({ mode, game }) => dotted([mode !== 'individual' && MODES[mode].label, GAMES[game].label]);
+export const formatOf = ({ mode, game }) => dotted([mode !== 'individual' && MODES[mode].label, GAMES[game].name]);
 
 /** A round that others still need is left, and any other is deleted. */
 export function leavingQuestion(card, userId) {

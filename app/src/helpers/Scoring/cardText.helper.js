@@ -1,4 +1,5 @@
 import { formatToPar, namedHoles } from '@golf-community/rules/common/format';
+import { GAMES } from '@golf-community/rules/games/games';
 import { lineOf } from '@golf-community/rules/round/roundRights';
 import { counted, dotted } from '../Common/wording.helper';
 import { formatLength } from '../Courses/courseText.helper';
@@ -12,12 +13,6 @@ export function shortName(player, card) {
   const firstName = ({ name }) => name.split(' ')[0];
   const isShared = card.players.some((other) => other.id !== player.id && firstName(other) === firstName(player));
   return isShared ? player.name : firstName(player);
-}
-
-export function sideName(card, side) {
-  const players = card.players.filter((player) => player.side === side);
-  const playing = players.filter((player) => !player.retired);
-  return (playing.length > 0 ? playing : players).map((player) => shortName(player, card)).join(' & ');
 }
 
 function scoreName(strokes, par) {
@@ -35,12 +30,20 @@ export function receivedText(received) {
   return `${received > 0 ? 'gets' : 'gives'} ${counted(Math.abs(received), 'stroke')}`;
 }
 
-/** "41 (+5)", with points in Stableford. A pick-up leaves no gross total. */
-export function totalText({ thru, gross, toPar, points }, game) {
+/** "41 (+5)". A pick-up leaves no gross total. */
+export function strokesText({ thru, gross, toPar }) {
   if (thru === 0) return 'No score';
-  const strokes = gross === null ? null : `${gross} (${formatToPar(toPar)})`;
-  if (game !== 'stableford' || points === null) return strokes ?? 'No total';
-  return [strokes, counted(points, 'pt')].filter(Boolean).join(' · ');
+  return gross === null ? 'No total' : `${gross} (${formatToPar(toPar)})`;
+}
+
+/** "36 pts", or in `long` "36 points". Null unless the game is played for points and the line has them. */
+export const pointsText = ({ points }, game, form = 'short') =>
+  points === null ? null : (GAMES[game].points?.[form](points) ?? null);
+
+/** The strokes, with the points in a game that is played for them. */
+export function totalText(line, game) {
+  const points = line.thru > 0 && pointsText(line, game);
+  return points ? dotted([line.gross !== null && strokesText(line), points]) : strokesText(line);
 }
 
 export const pickUpsText = (pickUps) => (pickUps > 0 ? counted(pickUps, 'pick-up') : null);

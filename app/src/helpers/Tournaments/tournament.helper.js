@@ -1,9 +1,10 @@
-import { formatHandicap, formatToPar } from '@golf-community/rules/common/format';
+import { formatHandicap } from '@golf-community/rules/common/format';
 import { nameKey } from '@golf-community/rules/common/names';
-import { ENTRY_STATUSES, eventHoles, eventTee, FORMAT_NAMES } from '@golf-community/rules/tournaments/tournament';
+import { GAMES } from '@golf-community/rules/games/games';
+import { eventHoles, eventTee } from '@golf-community/rules/tournaments/tournament';
 import { API_URL, WEB_BASE_PATH } from '../../config';
 import { dayKey, formatDay } from '../Common/calendar.helper';
-import { counted, dotted } from '../Common/wording.helper';
+import { dotted } from '../Common/wording.helper';
 import { ratingText, teeTitle } from '../Courses/courseText.helper';
 
 export const entryOf = (event, userId) => event.entries.find((entry) => entry.userId === userId);
@@ -36,31 +37,16 @@ export const namesOf = (entries) => entries.map((entry) => entry.name).join(', '
 
 export const startText = (flight) => (flight ? `${flight.time} · Hole ${flight.startHole}` : 'No flight yet');
 
-export const eventFacts = ({ date, format }) => dotted([formatDay(date), FORMAT_NAMES[format]]);
+export const eventFacts = ({ date, format }) => dotted([formatDay(date), GAMES[format].name]);
 
 export const handicapText = ({ index }) => (index === null ? 'No handicap' : `Handicap ${formatHandicap(index)}`);
 
 export const invitation = ({ name, courseName, date, joinCode }) =>
   `Join ${name} at ${courseName} on ${formatDay(date)}. The code is ${joinCode}: ${API_URL}/${WEB_BASE_PATH}/join/${joinCode}`;
 
-/** "Net · Division A". Stableford has only the one score, so it needs no word. */
+/** "Net · Division A". A game with only one score needs no word for it. */
 export const viewTitle = (format, { net, division }) =>
-  dotted([format === 'stroke' && (net ? 'Net' : 'Gross'), division ? `Division ${division}` : 'Overall']);
-
-/** A board row's cells as text. Someone out of the running shows why in place of a position. */
-export const boardCells = (row, holeCount) => ({
-  position: row.position ?? ENTRY_STATUSES[row.status].short ?? '–',
-  thru: row.thru === holeCount ? 'F' : String(row.thru || '–'),
-  toPar: row.toPar === null ? '–' : formatToPar(row.toPar),
-  points: row.thru === 0 ? '–' : String(row.points),
-});
-
-/** Each of a row's figures with its heading, for a screen reader. */
-export function spokenCells({ position, status, thru, points, toPar }) {
-  const standing = position ? position.replace('T', 'tied ') : status !== 'playing' && ENTRY_STATUSES[status].name;
-  const score = { thru: `thru ${thru}`, points: counted(points, 'point'), toPar: `${formatToPar(toPar)} to par` };
-  return { position: standing || undefined, ...(thru === 0 ? { thru: 'not started' } : score) };
-}
+  dotted([GAMES[format].grossAndNet && (net ? 'Net' : 'Gross'), division ? `Division ${division}` : 'Overall']);
 
 export const teeOption = (tee) => ({ value: tee.id, label: teeTitle(tee), hint: ratingText(tee) });
 

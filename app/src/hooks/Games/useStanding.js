@@ -1,13 +1,16 @@
-import { standingSummary } from '../../helpers/Games/standing.helper';
+import { GAMES } from '@golf-community/rules/games/games';
+import { isHeadToHead, standingSummary } from '../../helpers/Games/standing.helper';
 import usePreference from '../Common/usePreference';
 
-/** A game's `summary`. Gross or net is chosen once for a round, so that every screen names the leader of its board. */
-export default function useStanding(card) {
+/**
+ * A result's `summary`, and `setNet` where it has both boards. Gross or net is chosen once for a round, so that every
+ * screen names the leader of its board. A watcher who lacks someone's handicap has only the gross one.
+ */
+export default function useStanding(card, result = card.games[0]) {
   const [netRoundId, setNetRoundId] = usePreference('netRound', null);
-  if (card.mode === 'group' && card.players.some((player) => player.strokesOnly)) {
-    // A watcher who lacks someone's handicap cannot rank the field on nets or points.
-    return { summary: card.game === 'stableford' ? null : standingSummary(card), net: false };
-  }
-  const net = netRoundId === card.id;
-  return { summary: standingSummary(card, { net }), net, setNet: (isNet) => setNetRoundId(isNet ? card.id : null) };
+  const hasNetBoard =
+    GAMES[result.game].grossAndNet && !isHeadToHead(result) && !card.players.some((player) => player.strokesOnly);
+  const net = Boolean(hasNetBoard) && netRoundId === card.id;
+  const setNet = hasNetBoard ? (isNet) => setNetRoundId(isNet ? card.id : null) : undefined;
+  return { summary: standingSummary(card, { result, net }), net, setNet };
 }

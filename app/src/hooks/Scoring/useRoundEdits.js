@@ -1,5 +1,5 @@
 import { isSameTee } from '@golf-community/rules/courses/ownTees';
-import { SIDES } from '@golf-community/rules/games/games';
+import { SIDES } from '@golf-community/rules/games/sides';
 import { holeInPlay } from '@golf-community/rules/round/cardProgress';
 import { PLAYERS_ON_A_CARD } from '@golf-community/rules/round/roundSetup';
 import { useState } from 'react';

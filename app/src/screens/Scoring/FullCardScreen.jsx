@@ -3,7 +3,7 @@ import { mayScoreFor } from '@golf-community/rules/round/roundRights';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { QueryState, Text } from '../../components/Common';
-import GameStanding from '../../components/Games/GameStanding';
+import GameResults from '../../components/Games/GameResults';
 import CardRows from '../../components/Scoring/Card/CardRows';
 import CardNumberChoice from '../../components/Scoring/CardNumberChoice';
 import OpenQuestions from '../../components/Scoring/OpenQuestions';
@@ -31,7 +31,7 @@ function WholeCard({ card }) {
     <>
       <UnsentNotice roundId={card.id} />
       <OpenQuestions card={card} />
-      <GameStanding card={card} />
+      <GameResults card={card} />
       {cardNumbers.length > 1 && <CardNumberChoice cardNumbers={cardNumbers} value={cardNumber} onChange={setChosen} />}
       <Text variant="small" tone="third">
         {mayFix ? 'Tap a hole to change it.' : 'This card is scored by its own players.'}

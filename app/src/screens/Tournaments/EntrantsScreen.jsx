@@ -1,4 +1,4 @@
-import { byName } from '@golf-community/rules/tournaments/leaderboard';
+import { byName } from '@golf-community/rules/games/ranking';
 import { ENTRY_STATUSES } from '@golf-community/rules/tournaments/tournament';
 import { useState } from 'react';
 import { FlatList } from 'react-native';

@@ -1,10 +1,11 @@
+import { GAMES } from '@golf-community/rules/games/games';
 import { boardView } from '@golf-community/rules/tournaments/leaderboard';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { FlatList } from 'react-native';
 import { Empty, IconButton, Notice, Page, Text } from '../../components/Common';
+import BoardRow, { BoardHeadings, useRowHeight } from '../../components/Games/BoardRow';
 import Awaiting from '../../components/Tournaments/Awaiting';
-import BoardRow, { BoardHeadings, useRowHeight } from '../../components/Tournaments/Board/BoardRow';
 import ViewChoice from '../../components/Tournaments/Board/ViewChoice';
 import { ROUTES } from '../../constants/routes.constants';
 import { WHOLE_FIELD } from '../../constants/tournaments.constants';
@@ -30,7 +31,7 @@ function BoardPage({ tournamentId, board, staleSince }) {
   const showOwnRow = () => list.current.scrollToIndex({ index: rows.indexOf(ownRow), viewPosition: 0.5 });
   const openBigScreen = () =>
     navigation.navigate(ROUTES.BIG_SCREEN, { tournamentId, net: view.net, division: view.division ?? undefined });
-  const hasHeader = format === 'stroke' || divisionLimits.length > 0 || staleSince;
+  const hasHeader = GAMES[format].grossAndNet || divisionLimits.length > 0 || staleSince;
 
   return (
     <Page

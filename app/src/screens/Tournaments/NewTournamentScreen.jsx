@@ -1,4 +1,4 @@
-import { defaultAllowance } from '@golf-community/rules/games/games';
+import { defaultAllowance, SUGGESTED_FORMAT } from '@golf-community/rules/games/games';
 import { tournamentFormSchema } from '@golf-community/rules/schemas/tournament';
 import { useWatch } from 'react-hook-form';
 import { Button, Page } from '../../components/Common';
@@ -20,8 +20,8 @@ export default function NewTournamentScreen({ navigation }) {
     courseId: user.homeCourseId ?? '',
     teeSetId: '',
     layout: 'all',
-    format: 'stableford',
-    allowance: defaultAllowance('tournament', 'stableford'),
+    format: SUGGESTED_FORMAT,
+    allowance: defaultAllowance('tournament', SUGGESTED_FORMAT),
     divisionLimits: [],
   });
   const course = useCourse(useWatch({ control: form.control, name: 'courseId' }));

@@ -30,11 +30,4 @@ export default StyleSheet.create({
     borderRadius: radius.pill,
     backgroundColor: colors.warning,
   },
-
-  holeStrip: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.sm },
-  stripHole: { width: `${100 / 9}%`, alignItems: 'center', gap: 2 },
-  stripResult: { ...centred, width: 24, height: 24, borderRadius: radius.pill, backgroundColor: colors.layerMid },
-  stripA: { backgroundColor: colors.sky },
-  stripB: { backgroundColor: colors.onDark },
-  position: { width: 32 },
 });

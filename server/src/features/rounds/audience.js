@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { resultShown } from '@golf-community/rules/games/results';
 import { buildCard } from '@golf-community/rules/round/card';
 import { ANONYMOUS_NAME } from '@golf-community/rules/round/roundActions';
 
@@ -20,8 +21,10 @@ export function cardFor(round, audience) {
   const card = buildCard(round);
   const players = card.players.map((line, at) => cardLine(line, at, sight));
   const isShownSide = ({ side }) => card.players.some((line) => line.side === side && sight.shows(line));
+  const seen = { hiddenIds: hiddenIdsOf(card, sight), isPlaying: audience.role === 'player' };
   return {
     ...card,
+    games: card.games.map((result) => resultShown(result, seen)),
     ...people(card, sight),
     ...(card.sides && { sides: card.sides.filter(isShownSide) }),
     status: card.status === 'submitted' && !sight.idOf(card.ownerId) ? 'completed' : card.status,
@@ -32,7 +35,7 @@ export function cardFor(round, audience) {
 /** The Round and its log likewise. Where a handicap is withheld no result follows from the log, so the Card comes too. */
 export function roundFor(round, audience) {
   const sight = sightOf(round, audience);
-  const hiddenIds = round.players.filter((line) => !sight.shows(line)).map((line) => line.id);
+  const hiddenIds = hiddenIdsOf(round, sight);
   const writes = round.writes.flatMap((write) => {
     if (!hiddenIds.includes(write.playerId)) return signed(write, sight);
     return write.held ? [] : bareWrite(signed(write, sight));
@@ -61,6 +64,8 @@ function sightOf({ ownerId, tournamentId }, { role, friendIds, blocks }) {
     shows: (line) => (line.userId ? knows(line.userId) : showsGuest(line)),
   };
 }
+
+const hiddenIdsOf = ({ players }, { shows }) => players.filter((line) => !shows(line)).map((line) => line.id);
 
 function people({ ownerId, organiserId, authors }, { idOf, blocks }) {
   const named = Object.entries(authors).filter(([id]) => idOf(id) && !blocks?.userIds.includes(id));

@@ -1,10 +1,10 @@
 import { fairway, game, girFollows, layout, mode, visibility } from '@golf-community/rules/schemas/round';
 import { z } from 'zod';
 import { instant } from '../../http/shapes.js';
+import { gamesOnCard, side } from './gameShapes.js';
 
 const maybeId = z.string().nullable();
 const figure = z.number().nullable();
-const side = z.enum(['A', 'B']);
 const status = z.enum(['in_progress', 'completed', 'submitted']);
 
 const teeHole = z.object({ number: z.int(), par: z.int(), strokeIndex: figure, yards: figure, metres: figure });
@@ -115,26 +115,11 @@ export const cardPlayer = line.extend({
   held: z.array(write),
 });
 
-const awaitedScores = z.object({ number: z.int(), playerIds: z.array(z.string()) });
-
 export const card = facts.extend({
   status,
   order: z.array(z.int()).describe('Hole numbers in the order played'),
   players: z.array(cardPlayer),
-  match: z.object({ leader: side.nullable(), up: z.int(), thru: z.int(), result: z.string().nullable() }).optional(),
-  matchHoles: z.array(z.object({ number: z.int(), winner: side.nullable() })).optional(),
-  sides: z.array(z.object({ side, thru: z.int(), net: figure, netToPar: figure, points: z.int() })).optional(),
-  skins: z
-    .object({
-      won: z.record(z.string(), z.int()),
-      holes: z.array(z.object({ number: z.int(), winnerId: maybeId, worth: z.int() })),
-      nextHoleWorth: z.int(),
-    })
-    .optional(),
-  waitingFor: awaitedScores.nullish().describe("The scores that the next skin, or a match's result, waits for"),
-  openHoles: z.array(awaitedScores).optional().describe('Blanks that play has moved past, and that the game needs'),
-  disputedHoles: z.array(z.int()).optional().describe('Holes on which a clash could change the game'),
-  provisional: z.boolean().optional().describe('True while the game has an open or a disputed hole'),
+  ...gamesOnCard,
 });
 
 export const round = facts.extend({

@@ -1,4 +1,5 @@
 import { formatStrokes } from '@golf-community/rules/common/format';
+import { GAMES } from '@golf-community/rules/games/games';
 import { loweredHoles, writesByHole } from '@golf-community/rules/round/scoreLog';
 import { boardView } from '@golf-community/rules/tournaments/leaderboard';
 import { prizeLists, prizeReason } from '@golf-community/rules/tournaments/prizes';
@@ -64,7 +65,7 @@ export function resultsTable({ event, rows }) {
   // A card measures mixed tees against its own lowest par. The field's keeps net totals in step across flights.
   const lowestPar = Math.min(...rows.flatMap((row) => row.line?.tee.par ?? []));
   const netTotal = (row) => (row.line?.net == null ? null : lowestPar + row.netToPar);
-  const isStroke = event.format === 'stroke';
+  const { points, grossAndNet } = GAMES[event.format];
 
   const columns = [
     ['Place', (row) => row.prize?.place],
@@ -76,12 +77,12 @@ export function resultsTable({ event, rows }) {
     ['Holes', (row) => row.thru],
     ['Gross', (row) => row.gross],
     ['To par', (row) => row.toPar],
-    !isStroke && ['Points', (row) => row.points],
+    points && [points.name, (row) => row.points],
     ['Tie', (row) => prizeReason(row.prize ?? {})],
-    isStroke && ['Net', netTotal],
-    isStroke && ['Net to par', (row) => row.netToPar],
-    isStroke && ['Net place', (row) => netPrize(row)?.place],
-    isStroke && ['Net tie', (row) => prizeReason(netPrize(row) ?? {})],
+    grossAndNet && ['Net', netTotal],
+    grossAndNet && ['Net to par', (row) => row.netToPar],
+    grossAndNet && ['Net place', (row) => netPrize(row)?.place],
+    grossAndNet && ['Net tie', (row) => prizeReason(netPrize(row) ?? {})],
     ...eventHoles(event).map(({ number }) => [`Hole ${number}`, (row) => strokesOn(row, number)]),
   ].filter(Boolean);
 

@@ -1,5 +1,6 @@
 import { formatHandicap, formatStrokes } from '@golf-community/rules/common/format';
-import { SIDES } from '@golf-community/rules/games/games';
+import { SIDES } from '@golf-community/rules/games/sides';
+import { indexPlayedOff } from '@golf-community/rules/handicap/handicap';
 import { MAX_CARDS, PLAYERS_ON_A_CARD } from '@golf-community/rules/round/roundSetup';
 import { useState } from 'react';
 import { dotted } from '../../../helpers/Common/wording.helper';
@@ -23,7 +24,7 @@ function groupsOf(mode, players) {
 }
 
 function PlayerRow({ player, line, onPress }) {
-  const index = player.index ?? player.declaredIndex;
+  const index = indexPlayedOff(player);
   const strokes = line && formatStrokes(line.playingHandicap);
   return (
     <ListRow

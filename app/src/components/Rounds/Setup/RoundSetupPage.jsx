@@ -1,6 +1,7 @@
+import { GAMES } from '@golf-community/rules/games/games';
 import { useState } from 'react';
 import { useRoundDraft } from '../../../hooks/Rounds/useRoundDraft';
-import { Button, Page, Text } from '../../Common';
+import { Button, Page, Stack, Text } from '../../Common';
 import GameChoice from '../../Games/GameChoice';
 import JoinByCode from '../../Tournaments/Entries/JoinByCode';
 import CourseAndTee from './CourseAndTee';
@@ -8,6 +9,18 @@ import CourseChooser from './CourseChooser';
 import Lineup from './Lineup';
 import ModeChoice from './ModeChoice';
 import RoundOptions from './RoundOptions';
+
+function MainGame({ setup: { draft, set } }) {
+  const choose = (game) => set({ game, allowance: null });
+  return (
+    <Stack gap="xs">
+      <GameChoice label="Game" mode={draft.mode} value={draft.game} onChange={choose} />
+      <Text variant="small" tone="third">
+        {GAMES[draft.game].rule}
+      </Text>
+    </Stack>
+  );
+}
 
 function NextStep({ setup: { plan, isLoading, start }, onChooseCourse }) {
   if (!plan) return <Button label="Choose a course" busy={isLoading} onPress={onChooseCourse} />;
@@ -36,7 +49,7 @@ export default function RoundSetupPage({ makeDraft, courseId }) {
         <JoinByCode />
       ) : (
         <>
-          <GameChoice setup={setup} />
+          <MainGame setup={setup} />
           <CourseAndTee setup={setup} onChangeCourse={chooseCourse} />
           {setup.plan && <Lineup setup={setup} />}
           {setup.plan && <RoundOptions setup={setup} />}

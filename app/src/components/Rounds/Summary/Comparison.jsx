@@ -1,4 +1,6 @@
 import { formatToPar } from '@golf-community/rules/common/format';
+import { pointsOnCard } from '@golf-community/rules/games/games';
+import { indexPlayedOff } from '@golf-community/rules/handicap/handicap';
 import { scoreOn } from '@golf-community/rules/round/cardProgress';
 import { describeStats, SPREAD_LABELS } from '../../../helpers/Rounds/roundStats.helper';
 import useComparison from '../../../hooks/Rounds/useComparison';
@@ -7,21 +9,26 @@ import { Empty, Notice, QueryState, Row, RowGroup, Section, Skeleton } from '../
 import { PickerField } from '../../Common/Form';
 import VersusRow from './VersusRow';
 
-function totalsOf(player) {
+/** `points` is what both cards count them in, or null where they differ. */
+function totalsOf(player, points) {
   const played = (figure) => (player.thru > 0 ? figure : null);
   const againstPar = (label, toPar) => ({
     label,
     value: toPar === null ? null : formatToPar(toPar),
     merit: toPar && -toPar / player.thru,
   });
-  const hasHandicap = (player.index ?? player.declaredIndex) !== null && player.points !== null;
+  const hasHandicap = indexPlayedOff(player) !== null && player.points !== null;
   return [
     { label: 'Holes', value: player.thru },
     { label: 'Strokes', value: played(player.gross) },
     againstPar('To par', played(player.toPar)),
     againstPar('Net to par', hasHandicap ? played(player.netToPar) : null),
-    { label: 'Points', value: played(player.points), merit: played(player.points && player.points / player.thru) },
-  ];
+    points && {
+      label: points.name,
+      value: played(player.points) === null ? null : points.figure(player.points),
+      merit: played(player.points && player.points / player.thru),
+    },
+  ].filter(Boolean);
 }
 
 function statsOf(player) {
@@ -58,13 +65,14 @@ function Tables({ left, right }) {
   if (players.includes(undefined)) return <Empty icon="account-off-outline" title="That player has left the card" />;
   const [first, second] = [left.round.data, right.round.data];
   const isSameCourse = first.courseId === second.courseId && first.courseName === second.courseName;
+  const points = pointsOnCard(first.game) === pointsOnCard(second.game) ? pointsOnCard(first.game) : null;
   const numbers = [...new Set([...first.order, ...second.order])];
   return (
     <>
       {left.player.thru !== right.player.thru && (
         <Notice message="They have played different numbers of holes, so the figure in green is the better one per hole." />
       )}
-      <VersusTable title="Score" players={players} rowsOf={totalsOf} />
+      <VersusTable title="Score" players={players} rowsOf={(player) => totalsOf(player, points)} />
       <VersusTable title="Stats" players={players} rowsOf={statsOf} />
       {isSameCourse && <VersusTable title="Hole by hole" players={players} rowsOf={holesOf(numbers)} />}
     </>

@@ -1,3 +1,4 @@
+import { GAMES } from '@golf-community/rules/games/games';
 import { scoreOn } from '@golf-community/rules/round/cardProgress';
 import { View } from 'react-native';
 import { spokenScore } from '../../../helpers/Scoring/cardText.helper';
@@ -14,6 +15,12 @@ const MISSED = { mark: '✕', spoken: 'missed', tone: 'third' };
 const figure = (value) => (value == null ? null : { mark: value, spoken: value });
 const outcome = (wasHit) => (wasHit == null ? null : wasHit ? HIT : MISSED);
 
+const pointsColumn = (points) => ({
+  heading: points.heading,
+  name: points.name.toLowerCase(),
+  of: (_, score) => (score?.points == null ? null : figure(points.figure(score.points))),
+});
+
 /** Each column's `of(hole, score)` gives its cell. One that is blank all the way down is left out. */
 const columnsFor = (game, unit) => ({
   before: [
@@ -21,7 +28,7 @@ const columnsFor = (game, unit) => ({
     { heading: 'Par', name: 'par', of: (hole) => figure(hole.par) },
   ],
   after: [
-    { heading: 'Pts', name: 'points', of: (_, score) => figure(game === 'stableford' ? score?.points : null) },
+    ...(GAMES[game].points ? [pointsColumn(GAMES[game].points)] : []),
     { heading: 'Putt', name: 'putts', of: (_, score) => figure(score?.putts) },
     { heading: 'FW', name: 'fairway', of: (_, score) => ({ hit: HIT, miss: MISSED })[score?.fairway] },
     { heading: 'GIR', name: 'green', of: (_, score) => outcome(score?.gir) },

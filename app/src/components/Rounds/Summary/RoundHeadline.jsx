@@ -1,20 +1,19 @@
 import { formatStrokes, formatToPar } from '@golf-community/rules/common/format';
-import { isOffLowest } from '@golf-community/rules/games/games';
+import { GAMES } from '@golf-community/rules/games/games';
+import { indexPlayedOff } from '@golf-community/rules/handicap/handicap';
 import { formatDay } from '../../../helpers/Common/calendar.helper';
 import { dotted } from '../../../helpers/Common/wording.helper';
 import { formatOf } from '../../../helpers/Rounds/roundText.helper';
-import { receivedText } from '../../../helpers/Scoring/cardText.helper';
+import { pointsText, receivedText } from '../../../helpers/Scoring/cardText.helper';
 import styles from '../../../styles/Rounds/roundReport.styles';
 import { Row, Stack, Text } from '../../Common';
 
-const isOnPoints = (card, player) => card.game === 'stableford' && player.points !== null;
-
 /** Net figures would only repeat the gross for a player with no handicap. */
 function figuresOf(card, player) {
-  if (isOffLowest(card.game)) return [];
-  const hasHandicap = (player.index ?? player.declaredIndex) !== null;
+  if (GAMES[card.game].offLowest) return [];
+  const hasHandicap = indexPlayedOff(player) !== null;
   const hasScored = player.thru > 0;
-  const onPoints = isOnPoints(card, player);
+  const onPoints = pointsText(player, card.game);
   const net = player.net ?? (player.netToPar === null ? null : formatToPar(player.netToPar));
   const figures = {
     Gross: hasScored && onPoints ? player.gross : null,
@@ -26,8 +25,9 @@ function figuresOf(card, player) {
 }
 
 function Total({ card, player }) {
-  const { thru, gross, toPar, points } = player;
-  const onPoints = isOnPoints(card, player);
+  const { thru, gross, toPar } = player;
+  const onPoints = pointsText(player, card.game);
+  const [figure, unit] = onPoints?.split(' ') ?? [gross, formatToPar(toPar)];
   if (thru === 0 || (gross === null && !onPoints)) {
     return (
       <Text variant="subheading" tone="onDarkSecond">
@@ -38,10 +38,10 @@ function Total({ card, player }) {
   return (
     <Row wrap gap="md" style={styles.headline}>
       <Text variant="display" tone="onDark">
-        {onPoints ? points : gross}
+        {figure}
       </Text>
       <Text variant="title" tone="sky">
-        {onPoints ? 'pts' : formatToPar(toPar)}
+        {unit}
       </Text>
       {thru < card.order.length && <Text tone="onDarkSecond">{`thru ${thru}`}</Text>}
     </Row>
@@ -63,7 +63,7 @@ export default function RoundHeadline({ card, player }) {
       </Stack>
       <Stack gap="none">
         <Text variant="label" tone="onDark">
-          {dotted([player.name, isOffLowest(card.game) && receivedText(player.playingHandicap)])}
+          {dotted([player.name, GAMES[card.game].offLowest && receivedText(player.playingHandicap)])}
         </Text>
         <Total card={card} player={player} />
       </Stack>

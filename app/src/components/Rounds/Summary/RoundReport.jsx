@@ -6,7 +6,7 @@ import { shortName } from '../../../helpers/Scoring/cardText.helper';
 import useSession from '../../../hooks/Account/useSession';
 import styles from '../../../styles/Rounds/roundReport.styles';
 import { Button, ChipChoice, Panel, Segments } from '../../Common';
-import GameStanding from '../../Games/GameStanding';
+import GameResults from '../../Games/GameResults';
 import ClassicCard from '../../Scoring/Card/ClassicCard';
 import HoleByHole from './HoleByHole';
 import RoundHeadline from './RoundHeadline';
@@ -36,7 +36,7 @@ export default function RoundReport({ card, children }) {
         <RoundHeadline card={card} player={player} />
       </Panel>
       {children}
-      <GameStanding card={card} />
+      <GameResults card={card} />
       <Segments label="Show" options={VIEWS} value={view} onChange={setView} />
       {view === 'card' ? (
         <ClassicCard card={card} players={cardMatesOf(card, player)} />

@@ -1,4 +1,5 @@
 import { formatToPar } from '@golf-community/rules/common/format';
+import { GAMES } from '@golf-community/rules/games/games';
 import { ninesOf, scoreOn, strokesOver } from '@golf-community/rules/round/cardProgress';
 import { Fragment } from 'react';
 import { View } from 'react-native';
@@ -66,6 +67,8 @@ function HoleRow({ number, players, isInView, onPress }) {
 export default function CardRows({ card, players, holeInView, onPressHole }) {
   const nines = ninesOf(card);
   const sum = { players, variant: 'label', tone: 'onDark', style: styles.cardSum };
+  const { grossAndNet, points } = GAMES[card.game];
+  const pointsOf = (player) => (player.points === null ? null : points.figure(player.points));
   const once = (field) => (player) => (player.thru === 0 ? null : field(player));
 
   return (
@@ -96,10 +99,10 @@ export default function CardRows({ card, players, holeInView, onPressHole }) {
       )}
       <FigureRow title="Total" figureOf={once((player) => player.gross)} {...sum} />
       <FigureRow title="To par" figureOf={once((player) => formatToPar(player.toPar))} {...sum} />
-      {card.game === 'stroke' && (
+      {grossAndNet && (
         <FigureRow title="Net" figureOf={once((player) => player.net ?? formatToPar(player.netToPar))} {...sum} />
       )}
-      {card.game === 'stableford' && <FigureRow title="Points" figureOf={once((player) => player.points)} {...sum} />}
+      {points && <FigureRow title={points.name} figureOf={once(pointsOf)} {...sum} />}
     </Panel>
   );
 }

@@ -37,7 +37,7 @@ export default function PlayerScore({ player, error, unit, keepsStats, onKeepSta
   const draft = tapped && isPending(tapped, card) ? tapped : undefined;
   const hole = holeOf(player, number);
   const score = draft?.score ?? savedScore(player, number);
-  const line = draft ? withScore(player, card.game, hole, score) : player;
+  const line = draft ? withScore(player, card.games[0], hole, score) : player;
   const lock = lockOn(card, player, scoreOn(player, number), useSession().user.id);
   const note = error ?? scoreWarning(score) ?? LOCKS[lock];
   const chooseStrokes = useCallback((strokes) => onTap(id, { strokes, pickedUp: false }), [id, onTap]);

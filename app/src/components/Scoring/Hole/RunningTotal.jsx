@@ -1,21 +1,21 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { counted, dotted } from '../../../helpers/Common/wording.helper';
-import { pickUpsText, totalText } from '../../../helpers/Scoring/cardText.helper';
+import { dotted } from '../../../helpers/Common/wording.helper';
+import { pickUpsText, pointsText, strokesText, totalText } from '../../../helpers/Scoring/cardText.helper';
 import styles from '../../../styles/Scoring/holeEntry.styles';
 import { Text } from '../../Common';
 
-/** In Stableford the points lead, with the strokes beneath. Pick-ups, which the strokes leave out, take that line. */
+/** A game's points lead, with the strokes beneath. Pick-ups, which the strokes leave out, take that line. */
 export default memo(function RunningTotal({ name, game, pickUps, ...line }) {
-  const strokes = totalText(line, 'stroke');
-  const hasPoints = game === 'stableford' && line.thru > 0 && line.points !== null;
+  const strokes = strokesText(line);
+  const points = line.thru > 0 && pointsText(line, game);
   const leftOut = pickUpsText(pickUps);
-  const beneath = leftOut ?? (hasPoints && strokes);
+  const beneath = leftOut ?? (points && strokes);
   const spoken = `${name}’s total: ${dotted([totalText(line, game), leftOut])}`;
   return (
     <View accessible role="img" aria-label={spoken} style={styles.total}>
       <Text variant="strong" figures testID="running-total">
-        {hasPoints ? counted(line.points, 'pt') : strokes}
+        {points || strokes}
       </Text>
       {beneath && (
         <Text variant="caption" tone="second" figures>

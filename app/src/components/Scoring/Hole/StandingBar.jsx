@@ -1,4 +1,5 @@
 import { formatToPar } from '@golf-community/rules/common/format';
+import { GAMES } from '@golf-community/rules/games/games';
 import { dotted } from '../../../helpers/Common/wording.helper';
 import useStanding from '../../../hooks/Games/useStanding';
 import useHole from '../../../hooks/Scoring/useHole';
@@ -7,7 +8,7 @@ import styles from '../../../styles/Scoring/holeEntry.styles';
 import { Icon, Tappable, Text } from '../../Common';
 
 function ownSummary(card, { thru, playingHandicap, netToPar }) {
-  const showsNet = card.game === 'stroke' && thru > 0 && playingHandicap !== 0 && netToPar !== null;
+  const showsNet = GAMES[card.game].grossAndNet && thru > 0 && playingHandicap !== 0 && netToPar !== null;
   return {
     headline: dotted([`Thru ${thru}`, showsNet && `Net ${formatToPar(netToPar)}`]),
     detail: card.tournamentId ? 'Leaderboard' : `${card.order.length - thru} to play`,

@@ -3,7 +3,8 @@ import { useEffect, useMemo, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { formatClock } from '../../../helpers/Common/calendar.helper';
 import { dotted } from '../../../helpers/Common/wording.helper';
-import { boardCells, viewTitle } from '../../../helpers/Tournaments/tournament.helper';
+import { boardColumns } from '../../../helpers/Games/board.helper';
+import { viewTitle } from '../../../helpers/Tournaments/tournament.helper';
 import layout from '../../../styles/Common/layout.styles';
 import bigScreenStyles from '../../../styles/Tournaments/bigScreen.styles';
 import { Row, Text } from '../../Common';
@@ -12,13 +13,13 @@ const SECONDS_A_PAGE = 10;
 const ROWS_IN_A_COLUMN = 10;
 const COLUMN_UNITS = 84;
 
-const COLUMNS = [
-  { key: 'position', heading: 'Pos', style: 'position', tone: 'onDarkSecond' },
-  { key: 'name', heading: 'Player', style: 'name', tone: 'onDark' },
-  { key: 'thru', heading: 'Thru', style: 'figure', tone: 'onDarkSecond' },
-  { key: 'points', heading: 'Pts', style: 'figure', tone: 'onDark' },
-  { key: 'toPar', heading: 'To par', style: 'figure', tone: 'sky' },
-];
+const LOOKS = {
+  position: { style: 'position', tone: 'onDarkSecond' },
+  name: { style: 'name', tone: 'onDark' },
+  thru: { style: 'figure', tone: 'onDarkSecond' },
+  figure: { style: 'figure', tone: 'onDark' },
+  score: { style: 'figure', tone: 'sky' },
+};
 
 /** The page to show, from 0, turning by itself and starting again after the last. */
 function useTurningPage(pageCount) {
@@ -31,15 +32,14 @@ function useTurningPage(pageCount) {
 }
 
 function BoardColumn({ rows, board, styles }) {
-  const columns = COLUMNS.filter(({ key }) => key !== 'points' || board.format === 'stableford');
-  const cellsOf = (row) => ({ ...boardCells(row, board.holeCount), name: row.name });
+  const columns = boardColumns(board.format, board.holeCount).map((column) => ({ ...column, ...LOOKS[column.kind] }));
   if (rows.length === 0) return <View style={layout.fill} />;
   return (
     <View style={layout.fill}>
       <View style={styles.headings}>
-        {columns.map(({ key, heading, style }) => (
+        {columns.map(({ heading, style }) => (
           <Text
-            key={key}
+            key={heading}
             tone="onDarkThird"
             numberOfLines={1}
             allowFontScaling={false}
@@ -52,16 +52,16 @@ function BoardColumn({ rows, board, styles }) {
       {Array.from({ length: ROWS_IN_A_COLUMN }, (_, position) => (
         <View key={position} style={[styles.row, rows[position] && position % 2 === 0 && styles.stripe]}>
           {rows[position] &&
-            columns.map(({ key, style, tone }) => (
+            columns.map(({ kind, heading, text, style, tone }) => (
               <Text
-                key={key}
+                key={heading}
                 tone={tone}
-                figures={key !== 'name'}
+                figures={kind !== 'name'}
                 numberOfLines={1}
                 allowFontScaling={false}
                 style={[styles.cell, styles[style]]}
               >
-                {cellsOf(rows[position])[key]}
+                {text(rows[position])}
               </Text>
             ))}
         </View>

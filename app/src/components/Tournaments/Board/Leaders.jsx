@@ -4,7 +4,7 @@ import { ROUTES } from '../../../constants/routes.constants';
 import useSession from '../../../hooks/Account/useSession';
 import { useTournamentView } from '../../../hooks/Tournaments/useTournaments';
 import { Panel, QueryState, Section, Skeleton } from '../../Common';
-import BoardRow, { BoardHeadings } from './BoardRow';
+import BoardRow, { BoardHeadings } from '../../Games/BoardRow';
 
 const LEADERS = 3;
 

@@ -1,6 +1,5 @@
-import { formatToPar } from '@golf-community/rules/common/format';
+import { GAMES } from '@golf-community/rules/games/games';
 import { prizeReason } from '@golf-community/rules/tournaments/prizes';
-import { counted } from '../../../helpers/Common/wording.helper';
 import styles from '../../../styles/Tournaments/leaderboard.styles';
 import { Row, Stack, Text } from '../../Common';
 
@@ -24,7 +23,7 @@ export default function PrizeRow({ prize, format, dark, style }) {
         ) : null}
       </Stack>
       <Text variant={variant} tone={dark ? accent : main} figures>
-        {format === 'stableford' ? counted(prize.points, 'pt') : formatToPar(prize.toPar)}
+        {GAMES[format].scoreText(prize)}
       </Text>
     </Row>
   );

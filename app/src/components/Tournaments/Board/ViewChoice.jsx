@@ -1,10 +1,7 @@
+import { GAMES } from '@golf-community/rules/games/games';
 import { divisionsOf } from '@golf-community/rules/tournaments/tournament';
-import { ChipChoice, Segments, Stack } from '../../Common';
-
-const SCORES = [
-  { value: false, label: 'Gross' },
-  { value: true, label: 'Net' },
-];
+import { ChipChoice, Stack } from '../../Common';
+import GrossOrNet from '../../Games/GrossOrNet';
 
 /** Gross or net, and the division. Its value is `{ net, division }`. */
 export default function ViewChoice({ event: { format, divisionLimits }, value, onChange }) {
@@ -12,12 +9,11 @@ export default function ViewChoice({ event: { format, divisionLimits }, value, o
     value: letter,
     label: `${letter}: ${band}`,
   }));
-  if (format !== 'stroke' && divisions.length === 0) return null;
+  const { grossAndNet } = GAMES[format];
+  if (!grossAndNet && divisions.length === 0) return null;
   return (
     <Stack gap="xs">
-      {format === 'stroke' && (
-        <Segments label="Score" options={SCORES} value={value.net} onChange={(net) => onChange({ ...value, net })} />
-      )}
+      {grossAndNet && <GrossOrNet label="Score" net={value.net} onChange={(net) => onChange({ ...value, net })} />}
       {divisions.length > 0 && (
         <ChipChoice
           scroll

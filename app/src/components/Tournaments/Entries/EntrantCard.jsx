@@ -1,4 +1,5 @@
 import { formatStrokes, formatToPar } from '@golf-community/rules/common/format';
+import { GAMES } from '@golf-community/rules/games/games';
 import { mayScoreFor } from '@golf-community/rules/round/roundRights';
 import useSession from '../../../hooks/Account/useSession';
 import { useRound } from '../../../hooks/Scoring/useKeptRounds';
@@ -9,11 +10,11 @@ import PlayerQuestions from '../../Scoring/PlayerQuestions';
 import UnsentNotice from '../../Scoring/UnsentNotice';
 import WithOrganiserNotice from '../WithOrganiserNotice';
 
-const totalsOf = (player, game) => [
+const totalsOf = (player, { points }) => [
   { label: 'Plays off', value: formatStrokes(player.playingHandicap) },
   { label: 'Gross', value: player.gross || null, hint: player.gross ? formatToPar(player.toPar) : null },
-  game === 'stableford'
-    ? { label: 'Points', value: player.points, hint: `thru ${player.thru}` }
+  points
+    ? { label: points.name, value: points.figure(player.points), hint: `thru ${player.thru}` }
     : { label: 'Net to par', value: player.thru ? formatToPar(player.netToPar) : null, hint: `thru ${player.thru}` },
 ];
 
@@ -30,7 +31,7 @@ export default function EntrantCard({ event, entry: { roundId, playerId } }) {
         if (!player) return null;
         return (
           <>
-            <StatTiles stats={totalsOf(player, card.game)} />
+            <StatTiles stats={totalsOf(player, GAMES[card.game])} />
             <UnsentNotice roundId={roundId} />
             <WithOrganiserNotice card={card} players={[player]} />
             <PlayerQuestions card={card} player={player} />

@@ -1,0 +1,23 @@
+import { counted } from '../../common/format.js';
+import { stablefordPoints } from '../../handicap/strokes.js';
+import { pointsGame } from '../field.js';
+
+export default pointsGame({
+  name: 'Stableford',
+  rule: 'Two points for a net par, one more for each stroke better.',
+  allowance: ({ play }) => (play ? 85 : 95),
+  points: {
+    forBall: ({ net, par }) => stablefordPoints(net - par),
+    forPickUp: () => stablefordPoints(null),
+    level: 2,
+    name: 'Points',
+    heading: 'Pts',
+    figure: String,
+    short: (points) => counted(points, 'pt'),
+    long: (points) => counted(points, 'point'),
+  },
+  field: {
+    ranking: 'Ranked on points, off handicap',
+    whileInPlay: 'Ranked against two points a hole, so −1 is a point ahead of that.',
+  },
+});

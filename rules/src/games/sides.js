@@ -1,0 +1,88 @@
+import { sum } from '../common/arithmetic.js';
+import { totalOf } from '../courses/scorecard.js';
+import { hasReached, hasStopped, joinsAfter, scoreOn } from '../round/cardProgress.js';
+
+// What any game may ask of a side, which is a list of lines. A golfer alone is a side of one.
+
+export const SIDES = ['A', 'B'];
+
+export const playersOn = (side, players) => players.filter((player) => player.side === side);
+
+export const idsOf = (players) => players.map((player) => player.id);
+
+export const withIds = (ids, players) => players.filter((player) => ids.includes(player.id));
+
+const isExcused = (player, number, order) => hasStopped(player) || joinsAfter(order, player, number);
+
+export const owesScore = (player, number, order) => !scoreOn(player, number) && !isExcused(player, number, order);
+
+/** True once a partner has gone by a hole, so that the side's other balls stand for it. */
+export const isPast = (player, number, order) => isExcused(player, number, order) || hasReached(order, player, number);
+
+export const waitFor = (players, number) => (players.length > 0 ? { number, playerIds: idsOf(players) } : null);
+
+export const clashesAmong = (players, numbers) => {
+  const clashing = players.flatMap((player) => player.holes.filter((hole) => hole.clash));
+  return numbers.filter((number) => clashing.some((hole) => hole.number === number));
+};
+
+/** A side's scores that were holed out: too few when it picked up, and null while it has yet to finish the hole. */
+export function ballsIn({ order, ballsCounted }, side, number) {
+  const scores = side.map((player) => scoreOn(player, number)).filter(Boolean);
+  const holed = scores.filter((score) => !score.pickedUp);
+  if (holed.length >= ballsCounted(side)) return holed;
+  return scores.length > 0 && side.every((player) => isPast(player, number, order)) ? holed : null;
+}
+
+/** Adds the lowest of a side's figures, as many as its play counts. Infinity loses to any score and halves with itself. */
+export function countedOf({ ballsCounted }, side, figures, forMissingBall = Infinity) {
+  const lowest = [...figures].sort((a, b) => a - b).slice(0, ballsCounted(side));
+  const missing = ballsCounted(side) - lowest.length;
+  return sum(lowest) + (missing > 0 ? missing * forMissingBall : 0);
+}
+
+export function netOn(contest, side, number) {
+  const nets = side.map((player) => scoreOn(player, number)?.net ?? Infinity);
+  return countedOf(contest, side, nets);
+}
+
+/** Each figure chooses its own balls. Too few leave the side points, but no strokes. */
+function sideScore(contest, side, number) {
+  const balls = ballsIn(contest, side, number);
+  if (!balls) return null;
+  function best(field, parOf = () => 0) {
+    if (balls.length < contest.ballsCounted(side) || balls.some((ball) => ball[field] === null)) return null;
+    const figures = balls.map((ball) => ball[field] - parOf(ball));
+    return countedOf(contest, side, figures);
+  }
+  const forPickUp = contest.points.forPickUp(contest.options);
+  const pointsLost = balls.map((ball) => -(ball.points ?? forPickUp));
+  return {
+    number,
+    strokes: best('strokes'),
+    toPar: best('strokes', (ball) => ball.par),
+    net: best('net'),
+    netToPar: best('net', (ball) => ball.par),
+    points: 0 - countedOf(contest, side, pointsLost, -forPickUp),
+  };
+}
+
+/** A side's holes added up under the names of a line's totals, so that a board ranks either. */
+export function sideTotals(contest, side) {
+  const holes = side[0].tee.holes.flatMap(({ number }) => sideScore(contest, side, number) ?? []);
+  const [gross, toPar, net, netToPar, points] = ['strokes', 'toPar', 'net', 'netToPar', 'points'].map((field) =>
+    totalOf(holes, field),
+  );
+  return { thru: holes.length, gross, toPar, net, netToPar, points, holes, ballsCounted: contest.ballsCounted(side) };
+}
+
+/** Holes that a side has gone on from with no ball, each as `{ number, playerIds }` of those who owe a score. */
+export function openHolesOf(contest) {
+  const { sides, order } = contest;
+  const furthest = sides.map((side) => order.findLastIndex((number) => side.some((player) => scoreOn(player, number))));
+  return order.flatMap((number, position) => {
+    const blank = sides.filter((side, i) => position < furthest[i] && !ballsIn(contest, side, number)).flat();
+    const owing = blank.filter((player) => owesScore(player, number, order));
+    return waitFor(owing, number) ?? [];
+  });
+}
