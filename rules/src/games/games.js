@@ -1,4 +1,5 @@
 import match from './game/match.js';
+import parBogey from './game/parBogey.js';
 import skins from './game/skins.js';
 import stableford from './game/stableford.js';
 import stroke from './game/stroke.js';
@@ -12,6 +13,7 @@ export const GAMES = {
   stableford,
   match,
   skins,
+  parBogey,
 };
 
 /** How a side makes its score on a hole. */
