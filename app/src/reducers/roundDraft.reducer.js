@@ -1,6 +1,6 @@
-import { defaultAllowance, GAMES_BY_MODE } from '@golf-community/rules/games/games';
+import { GAMES_BY_MODE } from '@golf-community/rules/games/games';
 import { playersOn, SIDES } from '@golf-community/rules/games/sides';
-import { PLACES_IN, withSides } from '@golf-community/rules/round/roundSetup';
+import { chosenAllowance, PLACES_IN, withSides } from '@golf-community/rules/round/roundSetup';
 import { newId } from '../helpers/Device/id.helper';
 import { playersToRepeat } from '../helpers/Rounds/roundPlan.helper';
 
@@ -20,12 +20,6 @@ export const freshDraft = (user, course, declaredIndex) => ({
   visibility: 'circle',
   players: [draftPlayer({ userId: user.id, name: user.displayName, declaredIndex })],
 });
-
-/** Null where a round had the usual allowance for those who started it, as nobody chose that. */
-function chosenAllowance({ mode, game, allowance, players }) {
-  const starters = players.filter((player) => player.joinHole === null);
-  return allowance === defaultAllowance(mode, game, starters.length) ? null : allowance;
-}
 
 export function draftRepeating(card) {
   const { teeSetId, mode, game, layout, startHole, visibility } = card;

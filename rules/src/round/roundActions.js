@@ -12,7 +12,7 @@ import {
   mayScoreFor,
   takesPart,
 } from './roundRights.js';
-import { checkedSetup, newLine, PLACES_IN } from './roundSetup.js';
+import { checkedSetup, newLine, PLACES_IN, withAllowance } from './roundSetup.js';
 import { loggedWrite, writesFor } from './scoreWrites.js';
 
 export const ANONYMOUS_NAME = 'Guest';
@@ -155,5 +155,6 @@ const ACTIONS = {
  */
 export function applyAction(round, action, userId) {
   if (!takesPart(round, userId)) throw new BrokenRule('not_allowed', 'Only those playing can change this round.');
-  return ACTIONS[action.type](round, action, userId);
+  const after = ACTIONS[action.type](round, action, userId);
+  return after && withAllowance(after);
 }

@@ -45,7 +45,8 @@ export function newRound(request, ownerId) {
     teeSetId,
     mode,
     game,
-    allowance: request.allowance ?? defaultAllowance(mode, game, lines.length),
+    allowance: request.allowance,
+    allowanceFollows: request.allowance == null,
     startedAt,
     layout,
     startHole: request.startHole ?? (layout === 'back' ? 10 : 1),
@@ -58,7 +59,21 @@ export function newRound(request, ownerId) {
     players: mode === 'fourball' ? withSides(lines) : lines.map((line) => ({ ...line, side: null })),
     writes: [],
   };
-  return checkedSetup(round);
+  return checkedSetup(withAllowance(round));
+}
+
+export const chosenAllowance = (round) => (round.allowanceFollows ? null : round.allowance);
+
+/**
+ * An allowance that nobody chose is the usual one for those who start. A late joiner is not counted, since that would
+ * change holes already played, and nor is anyone who left without a score.
+ */
+export function withAllowance(round) {
+  if (!round.allowanceFollows) return round;
+  const hasPlayed = (line) => round.writes.some((write) => write.playerId === line.id);
+  const starters = round.players.filter((line) => line.joinHole === null && (!line.retired || hasPlayed(line)));
+  const allowance = defaultAllowance(round.mode, round.game, starters.length, round);
+  return allowance === round.allowance ? round : { ...round, allowance };
 }
 
 /** Gives a side to each line that has none, filling side A first. */

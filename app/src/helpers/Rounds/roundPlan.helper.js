@@ -66,7 +66,7 @@ export function planRound({ draft, course, tee, user, friends }) {
     courseId: course.id,
     courseName: course.name,
     teeSetId: tee.id,
-    allowance: draft.allowance ?? usualAllowance,
+    allowance: draft.allowance ?? undefined,
     startHole: holeNumbers.includes(draft.startHole) ? draft.startHole : holeNumbers[0],
     players: mode === 'fourball' ? withSides(players) : players,
   };

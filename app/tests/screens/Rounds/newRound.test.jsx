@@ -120,7 +120,7 @@ describe('setting up keeps only what the golfer chose', () => {
 
   test.each([
     [undefined, '100%'],
-    [75, '75%'],
+    [90, '90%'],
   ])('a four-ball with an allowance of %s is played again as singles at %s', async (allowance, shown) => {
     const ana = await makeGolfer('Ana');
     const round = await teeOff(ana, { mode: 'fourball', allowance, players: [ana, 'Ben', 'Cho', 'Dev'] });
@@ -137,7 +137,9 @@ describe('setting up keeps only what the golfer chose', () => {
     await press('Four-ball', 'radio');
     for (const name of ['Ben', 'Cho', 'Dev']) await addGuest('Add players', name);
     await takeOff('Ben');
-    expect((await startedCard(ana)).players.map(({ side }) => side)).toEqual(['A', 'B', 'B']);
+    const card = await startedCard(ana);
+    expect(card.players.map(({ side }) => side)).toEqual(['A', 'B', 'B']);
+    expect(card).toMatchObject({ allowance: 90, allowanceFollows: true });
   });
 
   test('a handicap of 124 keeps its sheet open, and closing it keeps the old one', async () => {

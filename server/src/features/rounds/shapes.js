@@ -76,6 +76,7 @@ const facts = z.object({
   mode,
   game,
   allowance: z.int(),
+  allowanceFollows: z.boolean().describe('Nobody chose the allowance, so it is the usual one for those who start'),
   startedAt: instant,
   layout,
   startHole: z.int(),

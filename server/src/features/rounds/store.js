@@ -1,4 +1,5 @@
 import { ANONYMOUS_NAME } from '@golf-community/rules/round/roundActions';
+import { chosenAllowance, withAllowance } from '@golf-community/rules/round/roundSetup';
 
 const BLOCKED_PARTNERS = `
   select distinct hidden_id from hidden_users where user_id = u.id
@@ -30,7 +31,7 @@ const LOG = `
 export async function loadRounds(db, roundIds) {
   const rows = await db.all(
     `select r.id, r.owner_id, r.course_id, r.course_name, r.tee_set_id, r.mode, r.game, r.allowance, r.started_at,
-       r.layout, r.start_hole, r.visibility, r.tournament_id, t.organiser_id,
+       r.allowance is null as allowance_follows, r.layout, r.start_hole, r.visibility, r.tournament_id, t.organiser_id,
        t.finished_at is not null as event_finished, coalesce((${PLAYERS}), '[]') as players, log.writes,
        (select coalesce(json_object_agg(id, coalesce(display_name, 'Golfer')), '{}') from users
         where id = any(log.author_ids)) as authors,
@@ -42,7 +43,7 @@ export async function loadRounds(db, roundIds) {
     [roundIds],
   );
   return rows.map(({ version, setupVersion, ...round }) => ({
-    round: { ...round, startedAt: round.startedAt.toISOString() },
+    round: withAllowance({ ...round, startedAt: round.startedAt.toISOString() }),
     version,
     setupVersion,
   }));
@@ -85,7 +86,7 @@ export async function insertRound(tx, round) {
       round.teeSetId,
       round.mode,
       round.game,
-      round.allowance,
+      chosenAllowance(round),
       round.layout,
       round.startHole,
       round.startedAt,
@@ -97,11 +98,12 @@ export async function insertRound(tx, round) {
 }
 
 /** Also moves both of the round's versions, and answers the new `setupVersion`. */
-export async function updateRound(tx, { id, ownerId, visibility, teeSetId, game, allowance, startedAt, startHole }) {
+export async function updateRound(tx, round) {
+  const { id, ownerId, visibility, teeSetId, game, startedAt, startHole } = round;
   const { setupVersion } = await tx.one(
     `update rounds set owner_id = $2, visibility = $3, tee_set_id = $4, game = $5, allowance = $6, started_at = $7,
        start_hole = $8 where id = $1 returning setup_version`,
-    [id, ownerId, visibility, teeSetId, game, allowance, startedAt, startHole],
+    [id, ownerId, visibility, teeSetId, game, chosenAllowance(round), startedAt, startHole],
   );
   return setupVersion;
 }

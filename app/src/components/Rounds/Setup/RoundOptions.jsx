@@ -5,6 +5,7 @@ import OptionPickerRow from '../OptionPickerRow';
 
 export default function RoundOptions({ setup: { tee, plan, set } }) {
   const { request, layouts, holeNumbers, usualAllowance } = plan;
+  const allowance = request.allowance ?? usualAllowance;
   const allowanceHint = (percent) =>
     ({ 0: 'Everyone plays off scratch', [usualAllowance]: 'Usual for this game' })[percent];
 
@@ -25,13 +26,13 @@ export default function RoundOptions({ setup: { tee, plan, set } }) {
         />
         <OptionPickerRow
           title="Allowance"
-          options={[...new Set([...ALLOWANCES, request.allowance])].map((value) => ({
+          options={[...new Set([...ALLOWANCES, allowance])].map((value) => ({
             value,
             label: `${value}%`,
             hint: allowanceHint(value),
           }))}
-          value={request.allowance}
-          onChange={(allowance) => set({ allowance })}
+          value={allowance}
+          onChange={(percent) => set({ allowance: percent === usualAllowance ? null : percent })}
         />
         <OptionPickerRow
           title="Seen by"
