@@ -1,7 +1,7 @@
 import { GAMES } from '@golf-community/rules/games/games';
 import { useState } from 'react';
 import { useRoundDraft } from '../../../hooks/Rounds/useRoundDraft';
-import { Button, Page, Stack, Text } from '../../Common';
+import { Button, Page, Section, Stack, Text } from '../../Common';
 import GameChoice from '../../Games/GameChoice';
 import JoinByCode from '../../Tournaments/Entries/JoinByCode';
 import CourseAndTee from './CourseAndTee';
@@ -41,20 +41,18 @@ export default function RoundSetupPage({ makeDraft, courseId }) {
   const [isChoosing, setChoosing] = useState(false);
   const chooseCourse = () => setChoosing(true);
   const isTournament = setup.draft.mode === 'tournament';
+  const isPlanned = !isTournament && Boolean(setup.plan);
 
   return (
     <Page title="New round" footer={!isTournament && <NextStep setup={setup} onChooseCourse={chooseCourse} />}>
-      <ModeChoice value={setup.draft.mode} onChange={setup.chooseMode} />
-      {isTournament ? (
-        <JoinByCode />
-      ) : (
-        <>
-          <MainGame setup={setup} />
-          <CourseAndTee setup={setup} onChangeCourse={chooseCourse} />
-          {setup.plan && <Lineup setup={setup} />}
-          {setup.plan && <RoundOptions setup={setup} />}
-        </>
-      )}
+      {!isTournament && <CourseAndTee setup={setup} onChangeCourse={chooseCourse} />}
+      {isPlanned && <Lineup setup={setup} />}
+      <Section title="Game">
+        <ModeChoice value={setup.draft.mode} onChange={setup.chooseMode} />
+        {isPlanned && <MainGame setup={setup} />}
+      </Section>
+      {isTournament && <JoinByCode />}
+      {isPlanned && <RoundOptions setup={setup} />}
       {isChoosing && <CourseChooser onPick={setup.chooseCourse} onClose={() => setChoosing(false)} />}
     </Page>
   );
