@@ -97,7 +97,7 @@ export const NOTIFICATION_KINDS = {
   tournament_finished: {
     topic: 'tournaments',
     subject: 'tournament',
-    says: (_who, event) => `The results of ${event} are in`,
+    says: (_who, event) => `${event} has finished`,
   },
   tournament_taken_over: {
     topic: 'tournaments',

@@ -15,7 +15,8 @@ export async function tell(tx, event, entries, kind, news) {
     'select array(select hidden_id from hidden_users where user_id = $1 and hidden_id = any($2)) as blocked_ids',
     [event.organiserId, userIds],
   );
-  if (blockedIds.length > 0) await notify(tx, blockedIds, note(null, 'your tournament'));
+  const unnamed = kind === 'tournament_finished' ? 'Your tournament' : 'your tournament';
+  if (blockedIds.length > 0) await notify(tx, blockedIds, note(null, unnamed));
 }
 
 export const tellField = async (tx, event, kind, news) => tell(tx, event, await listEntries(tx, event.id), kind, news);
