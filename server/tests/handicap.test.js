@@ -31,6 +31,7 @@ test('a new golfer has no index, trend, stats or achievements', async () => {
     otherRounds: [],
     trend: [],
     whsEstimate: null,
+    whs: { index: null, scores: [], trend: [] },
     history: [],
   };
   assert.deepEqual(await ana.get('/me/handicap'), nothing);

@@ -1,11 +1,14 @@
 import { sum } from '../common/arithmetic.js';
 import { inBothUnits } from './lengths.js';
 import { scorecardLines } from './scorecard.js';
+import { NINE_RATING_FIELDS } from './tees.js';
 
 const asText = (figure) => String(figure ?? '');
 
+const eachNineFigure = (valueOf) => Object.fromEntries(NINE_RATING_FIELDS.map((field) => [field, valueOf(field)]));
+
 /** Blank is null. Anything but digits with one point or comma is NaN, for the schema to refuse. */
-function figureIn(text) {
+export function figureIn(text) {
   const typed = text.trim().replace(',', '.');
   if (typed === '') return null;
   return /^\d+\.?\d*$/.test(typed) ? Number(typed) : NaN;
@@ -24,6 +27,7 @@ export function draftOfTee(tee, usualUnit) {
     gender: tee.gender ?? null,
     courseRating: tee.courseRating?.toFixed(1) ?? '',
     slope: asText(tee.slope),
+    ...eachNineFigure((field) => asText(tee[field])),
     holeCount: holes.length || tee.holeCount || 18,
     unit,
     holes: Array.from({ length: 18 }, (_, at) => ({
@@ -50,6 +54,7 @@ export const teeOfDraft = ({ courseRating, slope, holeCount, unit, holes, ...tee
   ...tee,
   courseRating: figureIn(courseRating),
   slope: figureIn(slope),
+  ...eachNineFigure((field) => (holeCount === 18 ? figureIn(tee[field]) : null)),
   holes: holes.slice(0, holeCount).map((hole, at) => ({
     number: at + 1,
     par: figureIn(hole.par),

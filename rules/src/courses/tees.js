@@ -29,7 +29,24 @@ const HOLES_PLAYED = {
 
 export const holesPlayed = (tee, layout) => HOLES_PLAYED[layout](tee.holes);
 
-/** The tee over just the holes of a layout, with their par, their share of the rating, and a `rank` on each hole. */
+export const NINES = ['front', 'back'];
+export const NINE_RATING_FIELDS = ['frontRating', 'frontSlope', 'backRating', 'backSlope'];
+
+/** Whichever of its nines' own ratings and slopes a tee has. */
+export const nineRatingsOf = (tee) =>
+  Object.fromEntries(NINE_RATING_FIELDS.filter((field) => tee[field] != null).map((field) => [field, tee[field]]));
+
+/** A nine's own rating where the tee has one, and otherwise the holes' share of the whole. */
+function ratingOver(tee, layout, holeCount) {
+  if (!isRated(tee)) return { courseRating: null, slope: null };
+  return {
+    courseRating: tee[`${layout}Rating`] ?? tee.courseRating * (holeCount / tee.holes.length),
+    slope: tee[`${layout}Slope`] ?? tee.slope,
+    ...(layout === 'all' && nineRatingsOf(tee)),
+  };
+}
+
+/** The tee over just the holes of a layout, with their par and rating, and a `rank` on each hole. */
 export function teeAsPlayed(tee, layout = 'all') {
   const holes = holesPlayed(tee, layout);
   const ranks = rankStrokeIndexes(holes.map((hole) => hole.strokeIndex ?? null));
@@ -37,8 +54,7 @@ export function teeAsPlayed(tee, layout = 'all') {
     id: tee.id,
     name: tee.name,
     gender: tee.gender ?? null,
-    courseRating: isRated(tee) ? tee.courseRating * (holes.length / tee.holes.length) : null,
-    slope: isRated(tee) ? tee.slope : null,
+    ...ratingOver(tee, layout, holes.length),
     ...(tee.ratingAdded && { ratingAdded: tee.ratingAdded }),
     par: sum(holes.map((hole) => hole.par)),
     holes: holes.map((hole, i) => ({

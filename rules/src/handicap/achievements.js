@@ -3,7 +3,7 @@ import { scoringRecord } from './handicap.js';
 import { isFullLengthRound, whereAndWhen } from './progress.js';
 
 const onAHole = (isEarned) => (line) => {
-  const at = line.strokes.findIndex((strokes, i) => strokes !== null && isEarned(strokes, line.pars[i]));
+  const at = line.strokes.findIndex((strokes, i) => strokes && line.pars[i] && isEarned(strokes, line.pars[i]));
   return at >= 0 && `A ${line.strokes[at]} on hole ${line.numbers[at]}, par ${line.pars[at]}`;
 };
 

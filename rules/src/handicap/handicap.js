@@ -12,8 +12,8 @@ const ONE_MORE_COUNTS_FROM = [ROUNDS_FOR_AN_INDEX, 6, 9, 12, 15, 17, 19, ROUNDS_
 export const indexPlayedOff = ({ index, declaredIndex }) => index ?? declaredIndex;
 
 /** Net double bogey, never above par + 5. `handicap` is the rounded course handicap, or null with no index yet. */
-export function holeCap(handicap, par, rank) {
-  return par + (handicap === null ? 5 : Math.min(5, 2 + strokesReceived(handicap, rank)));
+export function holeCap(handicap, par, rank, holeCount = 18) {
+  return par + (handicap === null ? 5 : Math.min(5, 2 + strokesReceived(handicap, rank, holeCount)));
 }
 
 export function scoreDifferential(adjustedGross, { courseRating, slope }) {
@@ -22,7 +22,7 @@ export function scoreDifferential(adjustedGross, { courseRating, slope }) {
 
 /** Caps a card `{ pars, ranks, strokes, courseRating, slope }`. Null strokes are a pick-up, which takes the cap. */
 export function adjustCard(card, handicap) {
-  const caps = card.pars.map((par, hole) => holeCap(handicap, par, card.ranks[hole]));
+  const caps = card.pars.map((par, hole) => holeCap(handicap, par, card.ranks[hole], card.pars.length));
   const adjustedGross = sum(caps.map((cap, hole) => Math.min(cap, card.strokes[hole] ?? cap)));
   return { caps, adjustedGross, differential: scoreDifferential(adjustedGross, card) };
 }
@@ -64,12 +64,12 @@ export function scoringRecord(cards) {
 }
 
 /** One of a record's rounds, hole by hole: what was scored, the most that could count, and what did. */
-export const holeWorking = ({ pars, ranks, strokes, caps, courseHandicap: handicap }) =>
+export const holeWorking = ({ pars, ranks, strokes, caps, courseHandicap: handicap, firstHole = 1 }) =>
   caps.map((cap, hole) => ({
-    number: hole + 1,
+    number: firstHole + hole,
     par: pars[hole],
     strokeIndex: ranks[hole],
-    received: handicap === null ? null : strokesReceived(handicap, ranks[hole]),
+    received: handicap === null ? null : strokesReceived(handicap, ranks[hole], pars.length),
     strokes: strokes[hole],
     cap,
     counted: Math.min(cap, strokes[hole] ?? cap),

@@ -2,6 +2,7 @@ import { sum } from '../common/arithmetic.js';
 import { holeStats, holesToAverage, SCORE_NAMES } from '../round/stats.js';
 
 // Everything here takes finished lines (`lineResult`s, each with `roundId`, `courseName` and `playedAt`), oldest first.
+// A past score is among them with a `scoreId`, no pars, and perhaps no holes.
 
 export const PERIODS = { last5: 5, last20: 20, all: Infinity };
 
@@ -19,25 +20,37 @@ export const holesOf = ({ numbers, pars, strokes, putts, fairways, girs, penalti
 /** Eighteen holes, each holed out. */
 const isFullRound = (line) => line.thru === 18 && line.gross !== null;
 
+const isFullNine = (line) => line.thru === 9 && line.gross !== null;
+
 const FULL_LENGTH_PAR = 66;
 
-/** A total means little on a par-3 course. */
-export const isFullLengthRound = (line) => isFullRound(line) && line.par >= FULL_LENGTH_PAR;
+/** A total means little on a par-3 course. Where the par is unknown, the rating stands in for it. */
+const isFullLength = (line) => (line.par ?? line.courseRating) >= (FULL_LENGTH_PAR * line.thru) / 18;
 
-export const whereAndWhen = ({ roundId, courseName, playedAt }) => ({ roundId, courseName, playedAt });
+export const isFullLengthRound = (line) => isFullRound(line) && isFullLength(line);
+
+export const whereAndWhen = ({ roundId, scoreId, courseName, playedAt }) => ({
+  roundId,
+  ...(scoreId && { scoreId }),
+  courseName,
+  playedAt,
+});
 
 const scaled = ({ total, holes }, scale) => ({ value: holes > 0 ? (scale * total) / holes : null, holes });
 
 /** Each figure is `{ value, holes }`, with the number of holes that it rests on. */
 function summary(lines) {
   const stats = holeStats(holesToAverage(lines.map(holesOf)));
-  const totals = lines.filter(isFullRound).map((line) => line.gross);
+  const complete = lines.filter((line) => isFullRound(line) || isFullNine(line));
   const holed = sum(Object.values(stats.spread));
   const share = (name) => scaled({ total: stats.spread[name], holes: holed }, 100);
   return {
     rounds: lines.length,
     figures: {
-      score: scaled({ total: sum(totals), holes: 18 * totals.length }, 18),
+      score: scaled(
+        { total: sum(complete.map((line) => line.gross)), holes: sum(complete.map((line) => line.thru)) },
+        18,
+      ),
       putts: scaled(stats.putts, 18),
       fairways: scaled(stats.fairways, 100),
       greens: scaled(stats.greens, 100),
@@ -59,10 +72,12 @@ export function periodProgress(lines, size) {
   return { now: summary(lines.slice(-size)), before: earlier.length > 0 ? summary(earlier) : null };
 }
 
-const wholeTotal = (values) => (values.includes(null) ? null : sum(values));
+const wholeTotal = (values) => (values.length === 0 || values.includes(null) ? null : sum(values));
 const countOf = (values, isWanted) => values.filter(isWanted).length || null;
 
-function bestNine({ strokes, pars }) {
+function bestNine(line) {
+  if (line.scoreId) return isFullNine(line) && isFullLength(line) ? line.gross : null;
+  const { strokes, pars } = line;
   const fullLength = [0, 9].filter((from) => sum(pars.slice(from, from + 9)) >= FULL_LENGTH_PAR / 2);
   const nines = fullLength.map((from) => wholeTotal(strokes.slice(from, from + 9)));
   const totals = nines.filter((total) => total !== null);
@@ -103,7 +118,7 @@ export function strokeLeaks(lines) {
   const leaks = {
     threePutts: ({ putts }) => (putts === null ? null : Math.max(0, putts - 2)),
     penalties: ({ penalties }) => penalties,
-    bigNumbers: ({ strokes, par }) => (strokes === null ? null : Math.max(0, strokes - par - 1)),
+    bigNumbers: ({ strokes, par }) => (strokes === null || par === null ? null : Math.max(0, strokes - par - 1)),
   };
   return Object.entries(leaks)
     .map(([kind, lostOn]) => {

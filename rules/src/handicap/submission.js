@@ -1,5 +1,6 @@
 import { namedHoles } from '../common/format.js';
 import { hasStrokeIndexes, isRated } from '../courses/tees.js';
+import { wholeNine } from './nines.js';
 
 /** Why a Card's player cannot submit for handicap, as `{ code, message, holes? }`, or null when they can. */
 export function submitProblem(player) {
@@ -23,7 +24,8 @@ export function submitProblem(player) {
  * A finished line in brief, so that handicaps, histories and progress need not replay logs. Each list runs by hole
  * number, with null where nothing was recorded; a pick-up has null strokes.
  */
-export function lineResult({ tee, holes, thru, gross, toPar, net, points }) {
+export function lineResult(player) {
+  const { tee, holes, thru, gross, toPar, net, points } = player;
   const scores = tee.holes.map(({ number }) => holes.find((hole) => hole.number === number));
   const column = (field) => scores.map((score) => score?.[field] ?? null);
   return {
@@ -36,6 +38,7 @@ export function lineResult({ tee, holes, thru, gross, toPar, net, points }) {
     toPar,
     net,
     points,
+    nine: wholeNine(player),
     numbers: tee.holes.map((hole) => hole.number),
     pars: tee.holes.map((hole) => hole.par),
     ranks: tee.holes.map((hole) => hole.rank),

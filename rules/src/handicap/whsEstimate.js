@@ -1,5 +1,17 @@
 import { divideRounded, toTenths } from '../common/arithmetic.js';
-import { indexFrom, ROUNDS_IN_RECORD } from './handicap.js';
+import {
+  adjustCard,
+  countingPositions,
+  indexFrom,
+  ROUNDS_IN_RECORD,
+  scoreDifferential,
+  scoringRecord,
+} from './handicap.js';
+import { differentialFromNine, nineAsCard, nineDifferential } from './nines.js';
+import { oldestFirst, pastScoreGap } from './pastScores.js';
+import { courseHandicap } from './strokes.js';
+
+export const HOLES_FOR_AN_ESTIMATE = 54;
 
 const SHORT_RECORD_ADJUSTMENT = { 3: -2, 4: -1, 6: -1 };
 const [SOFT_CAP_TENTHS, HARD_CAP_TENTHS] = [30, 50];
@@ -22,33 +34,79 @@ export function limitedRise(average, lowIndex) {
   return (toTenths(lowIndex) + Math.min(softened, HARD_CAP_TENTHS)) / 10;
 }
 
-/**
- * What the World Handicap System would make of rounds `{ playedAt, differential }`, oldest first: the `index`, and the
- * `reasons` that set it apart from a plain average. Null with too few rounds.
- */
-export function whsEstimate(rounds) {
-  let scores = [];
-  const held = [];
-  let estimate = null;
+/** A total counts as typed, and a nine's card is capped off the nine-hole course handicap. */
+function adjusted(score, index) {
+  if (!score.strokes) return { adjustedGross: score.gross };
+  const handicap = index === null ? null : courseHandicap(index, score, 9);
+  const { caps, adjustedGross } = adjustCard(score, handicap);
+  return { courseHandicap: handicap, caps, adjustedGross };
+}
 
-  for (const { playedAt, differential } of rounds) {
-    const reduction = estimate ? exceptionalReduction(estimate.index, differential) : 0;
-    scores = [...scores, { differential, reduction: 0 }].slice(-ROUNDS_IN_RECORD);
-    for (const score of scores) score.reduction += reduction;
-    const average = whsAverage(scores.map((score) => score.differential + score.reduction));
-    if (average === null) continue;
+/** A score with its differential, which a submitted card brings with it. A nine has none until there is an index. */
+function worked(score, index, startingIndex = null) {
+  if (score.differential !== undefined) return { ...score, holes: 18 };
+  const steps = { ...score, indexBefore: index, ...adjusted(score, index) };
+  if (score.holes === 18) return { ...steps, differential: scoreDifferential(score.gross, score) };
+  const expectedFrom = index ?? startingIndex;
+  return {
+    ...steps,
+    nineDifferential: nineDifferential(steps.adjustedGross, score),
+    expectedFrom,
+    differential: expectedFrom === null ? null : differentialFromNine(steps.adjustedGross, score, expectedFrom),
+  };
+}
+
+/** The position of the score that makes up 54 holes, and the index that those scores give with each nine doubled. */
+function opening(played) {
+  let holes = 0;
+  const position = played.findIndex((score) => (holes += score.holes ?? 18) >= HOLES_FOR_AN_ESTIMATE);
+  if (position < 0) return { position: Infinity, index: null };
+  const scores = played.slice(0, position + 1).map((score) => worked(score, null));
+  return { position, index: whsAverage(scores.map((score) => score.differential ?? 2 * score.nineDifferential)) };
+}
+
+const reduced = (score) => (toTenths(score.differential) + toTenths(score.reduction)) / 10;
+
+/**
+ * What the World Handicap System would make of scores given oldest first: the `index`, the `reasons` that set it apart
+ * from a plain average, and the `scores` with their working. The index is null under 54 holes.
+ */
+export function whsEstimate(played) {
+  const start = opening(played);
+  const [scores, held] = [[], []];
+  let [index, average] = [null, null];
+
+  for (const given of played) {
+    const score = Object.assign(worked(given, index, start.index), { reduction: 0, counts: false, indexAfter: null });
+    scores.push(score);
+    if (scores.length <= start.position) continue;
+
+    const recent = scores.slice(-ROUNDS_IN_RECORD);
+    const reduction = index === null ? 0 : exceptionalReduction(index, score.differential);
+    for (const each of recent) each.reduction += reduction;
+    average = whsAverage(recent.map(reduced));
 
     // The low index is the lowest held at any time in the year before this round, once the record is full.
-    while (held.length > 1 && playedAt - held[1].from >= YEAR_MS) held.shift();
-    const index = held.length > 0 ? limitedRise(average, Math.min(...held.map((past) => past.index))) : average;
-    if (scores.length === ROUNDS_IN_RECORD) held.push({ from: Number(playedAt), index });
-
-    const reasons = [
-      shortRecordAdjustment(scores.length) !== 0 && 'short_record',
-      scores.some((score) => score.reduction !== 0) && 'exceptional_score',
-      index !== average && 'limited_rise',
-    ];
-    estimate = { index, reasons: reasons.filter(Boolean) };
+    while (held.length > 1 && score.playedAt - held[1].from >= YEAR_MS) held.shift();
+    index = held.length > 0 ? limitedRise(average, Math.min(...held.map((past) => past.index))) : average;
+    if (recent.length === ROUNDS_IN_RECORD) held.push({ from: Number(score.playedAt), index });
+    score.indexAfter = index;
   }
-  return estimate;
+  if (index === null) return { index, reasons: [], scores };
+
+  const recent = scores.slice(-ROUNDS_IN_RECORD);
+  for (const position of countingPositions(recent.map(reduced))) recent[position].counts = true;
+  const reasons = [
+    shortRecordAdjustment(recent.length) !== 0 && 'short_record',
+    recent.some((score) => score.reduction !== 0) && 'exceptional_score',
+    index !== average && 'limited_rise',
+  ];
+  return { index, reasons: reasons.filter(Boolean), scores };
+}
+
+/** The estimate from a golfer's finished lines and past scores. A caller who has their `scoringRecord` passes it on. */
+export function whsRecordOf(lines, pastScores, record = scoringRecord(lines.filter((line) => line.submitted))) {
+  const nines = lines.filter((line) => line.nine).map(nineAsCard);
+  const totals = pastScores.filter((score) => !pastScoreGap(score)).map((score) => ({ ...score, scoreId: score.id }));
+  return whsEstimate(oldestFirst(record.rounds, nines, totals));
 }

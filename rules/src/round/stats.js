@@ -33,14 +33,16 @@ export function holesToAverage(rounds) {
  * `holes` counts only those on which it was recorded, so a skipped stat never drags an average down.
  */
 export function holeStats(holes) {
-  const holed = holes.filter((hole) => hole.strokes != null);
+  const holed = holes.filter((hole) => hole.strokes != null && hole.par != null);
   const names = holed.map((hole) => scoreName(hole.strokes - hole.par));
   return {
     putts: tally(holes, (hole) => hole.putts),
     fairways: tally(holes, (hole) => ({ hit: true, miss: false })[hole.fairway]),
     greens: tally(holes, (hole) => hole.gir),
     penalties: tally(holes, (hole) => hole.penalties),
-    scrambling: tally(holes, (hole) => (hole.gir === false ? hole.strokes != null && hole.strokes <= hole.par : null)),
+    scrambling: tally(holes, (hole) =>
+      hole.par && hole.gir === false ? hole.strokes != null && hole.strokes <= hole.par : null,
+    ),
     strokesByPar: Object.fromEntries(
       [3, 4, 5].map((par) => [par, tally(holed, (hole) => (hole.par === par ? hole.strokes : null))]),
     ),

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { settleStrokeIndexes } from '../courses/strokeIndexes.js';
+import { holesPlayed, NINES } from '../courses/tees.js';
 import { country, id, requiredText, wholeNumber } from './fields.js';
 
 export const MAX_REVIEW_LENGTH = 1000;
@@ -18,7 +19,7 @@ const courseRating = z
   .max(90, RATING_RANGE)
   .multipleOf(0.1, 'Give the course rating to one decimal, like 71.9.');
 
-const slope = wholeNumber('Slope', 55, 155);
+export const slope = wholeNumber('Slope', 55, 155);
 export const holeNumber = wholeNumber('The hole number', 1, 18);
 
 const holeSchema = z.object({
@@ -47,16 +48,29 @@ function checkHoles(holes, context) {
   });
 }
 
-function checkRating(tee, context) {
+const WHOLE_RATING = ['courseRating', 'slope'];
+
+export function checkRatingPair(rated, context, [ratingField, slopeField] = WHOLE_RATING) {
   const refuse = (field, message) => context.addIssue({ code: 'custom', path: [field], message });
-  if (tee.courseRating == null) {
-    if (tee.slope != null) refuse('courseRating', 'Enter the course rating as well as the slope.');
-    return;
-  }
-  if (tee.slope == null) refuse('slope', 'Enter the slope as well as the course rating.');
-  const par = tee.holes.reduce((sum, hole) => sum + hole.par, 0);
-  if (tee.courseRating < par * RATING_TO_PAR.min || tee.courseRating > par * RATING_TO_PAR.max) {
-    refuse('courseRating', `A rating of ${tee.courseRating} does not fit ${tee.holes.length} holes of par ${par}.`);
+  const [hasRating, hasSlope] = [rated[ratingField] != null, rated[slopeField] != null];
+  if (hasSlope && !hasRating) refuse(ratingField, 'Enter the course rating as well as the slope.');
+  if (hasRating && !hasSlope) refuse(slopeField, 'Enter the slope as well as the course rating.');
+}
+
+function checkRatings(tee, context) {
+  const refuse = (field, message) => context.addIssue({ code: 'custom', path: [field], message });
+  for (const layout of ['all', ...NINES]) {
+    const fields = layout === 'all' ? WHOLE_RATING : [`${layout}Rating`, `${layout}Slope`];
+    checkRatingPair(tee, context, fields);
+    const rating = tee[fields[0]];
+    if (rating == null) continue;
+    const holes = holesPlayed(tee, layout);
+    const par = holes.reduce((sum, hole) => sum + hole.par, 0);
+    if (layout !== 'all' && (tee.holes.length !== 18 || tee.courseRating == null)) {
+      refuse(fields[0], 'A nine has its own rating only on a rated tee of 18 holes.');
+    } else if (rating < par * RATING_TO_PAR.min || rating > par * RATING_TO_PAR.max) {
+      refuse(fields[0], `A rating of ${rating} does not fit ${holes.length} holes of par ${par}.`);
+    }
   }
 }
 
@@ -67,13 +81,17 @@ export const teeSetSchema = z
     gender: z.enum(['men', 'women'], 'A tee is rated for men or for women.').nullish(),
     courseRating: courseRating.nullish(),
     slope: slope.nullish(),
+    frontRating: courseRating.nullish().describe("The front nine's own rating; without it, half the tee's"),
+    frontSlope: slope.nullish(),
+    backRating: courseRating.nullish(),
+    backSlope: slope.nullish(),
     holes: z
       .array(holeSchema)
       .refine((holes) => holes.length === 9 || holes.length === 18, { error: 'A card has 9 or 18 holes.', abort: true })
       .overwrite(asScorecardMeans)
       .superRefine(checkHoles),
   })
-  .superRefine(checkRating);
+  .superRefine(checkRatings);
 
 function checkLengths({ holes }, context) {
   holes.forEach(({ par, yards }, at) => {

@@ -36,10 +36,10 @@ test('the last five rounds stand against the five before, and all rounds against
   assert.equal(periodProgress(lines, Infinity).before, null);
 });
 
-test('half a round and a pick-up stay out of the scoring average, and unrecorded putts out of the putting', () => {
+test('a nine is half a round in the scoring average, a pick-up stays out of it, and unrecorded putts out of the putting', () => {
   const twoPutts = PARS.slice(0, 9).map((strokes) => ({ strokes, putts: 2 }));
   const { figures } = periodProgress(linesOf([BOGEYS, twoPutts, [null, ...PARS.slice(1)]]), 5).now;
-  assert.deepEqual(figures.score, { value: 90, holes: 18 });
+  assert.deepEqual(figures.score, { value: 84, holes: 27 });
   assert.deepEqual(figures.putts, { value: 36, holes: 9 });
   assert.deepEqual(figures.fairways, { value: null, holes: 0 });
 });

@@ -7,11 +7,16 @@ const figures = readdirSync(FOLDER)
   .filter((file) => file.endsWith('.json'))
   .flatMap((file) => JSON.parse(readFileSync(new URL(file, FOLDER), 'utf8')));
 
-export function figuresOfKind(kind) {
-  const ofKind = figures.filter((figure) => figure.kind === kind);
+const gameFigures = JSON.parse(readFileSync(new URL('../game-figures.json', FOLDER), 'utf8')).cases;
+
+const ofKindAmong = (all) => (kind) => {
+  const ofKind = all.filter((figure) => figure.kind === kind);
   assert.ok(ofKind.length > 0, `There are no ${kind} figures`);
   return ofKind;
-}
+};
+
+export const figuresOfKind = ofKindAmong(figures);
+export const gameFiguresOfKind = ofKindAmong(gameFigures);
 
 /** Compares the keys that the source gives. It prints `unrounded` cut short, so that is held to its last digit. */
 export function assertAgrees(actual, { unrounded, ...exact }, id) {

@@ -40,6 +40,8 @@ const ANSWERER = { ...OWNER_ALONE, pending: 403 };
 const HIDDEN = { anyone: 404, owner: 200 };
 const REDIRECT = { anyone: 302 };
 
+const TOTAL = { date: '2026-05-02', courseName: 'Sample Dunes', holes: 18, gross: 88, courseRating: 71.2, slope: 125 };
+
 /** The web build's files, which hold no data and may not have been built. */
 export const STATIC_ROUTES = ['GET /app/*', 'GET /samples/*'];
 
@@ -148,6 +150,13 @@ const rowsFor = (w, at = (thing, body) => ({ id: thing.id, body })) => [
 
   ['GET /me/handicap', GOLFERS],
   ['GET /me/handicap/rounds/:id', OWNER_ALONE, at(w.submitted)],
+  ['GET /me/handicap/whs/:id', OWNER_ALONE, at(w.pastScore)],
+  ['GET /me/scores', GOLFERS],
+  ['POST /me/scores', ID_TAKEN, { body: { ...TOTAL, id: w.pastScore.id } }],
+  ['GET /me/scores/:id', OWNER_ALONE, at(w.pastScore)],
+  ['PUT /me/scores/:id', OWNER_ALONE, at(w.pastScore, TOTAL)],
+  ['POST /me/scores/:id/card', OWNER_ALONE, at(w.pastScore, { teeSetId: w.teeSetId })],
+  ['DELETE /me/scores/:id', OWNER_ALONE, at(w.pastScore)],
   ['GET /me/progress', GOLFERS],
   ['GET /me/achievements', GOLFERS],
   ['GET /me/rounds.csv', GOLFERS],

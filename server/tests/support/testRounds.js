@@ -1,3 +1,6 @@
+import { randomUUID } from 'node:crypto';
+import { sum } from '@golf-community/rules/common/arithmetic';
+import { addPastScores } from '../../src/features/handicap/pastScores.js';
 import { plainTee } from './testCourses.js';
 
 export const PARS = plainTee().holes.map((hole) => hole.par);
@@ -26,4 +29,13 @@ export const overPar = (strokes) => PARS.map((par, i) => par + Math.floor((strok
 export async function playOut(golfer, card, ...cards) {
   for (const i of cards[0].keys()) await saveHole(golfer, card, i + 1, ...cards.map((strokes) => strokes[i]));
   return golfer.post(`/rounds/${card.id}/finish`);
+}
+
+/** Stores strokes, with two putts a hole, as an import does when it knows no pars for them. */
+export async function keepStrokes(db, golfer, strokes, facts) {
+  const holeScores = strokes.map((onHole, at) => ({ number: at + 1, strokes: onHole, putts: 2 }));
+  const total = { id: randomUUID(), date: '2025-05-01', holes: strokes.length, gross: sum(strokes) };
+  const score = { ...total, courseName: 'Sample Meadow', holeScores, ...facts };
+  await addPastScores(db, golfer.id, [score]);
+  return score;
 }

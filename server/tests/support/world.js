@@ -12,7 +12,7 @@ import { startOpenIdProvider } from './openIdProvider.js';
 import { befriend, startApi } from './testApi.js';
 import { listCourse, plainTee } from './testCourses.js';
 import { blankImage, clip, upload } from './testMedia.js';
-import { overPar, playOut, saveHole, startTestRound } from './testRounds.js';
+import { keepStrokes, overPar, playOut, saveHole, startTestRound } from './testRounds.js';
 import { addSlot } from './testSlots.js';
 
 async function addGolfers({ golfer, guest }) {
@@ -81,7 +81,13 @@ async function addRounds({ db, owner, friend, blocked, course }) {
   await owner.post(`/rounds/${submitted.id}/submit`);
   await owner.post(`/rounds/${submitted.id}/share`, { taggedUserIds: [friend.id] });
   await db.run('update users set handicap_index = 31.7 where id = $1', [owner.id]);
-  return { round, privateRound, mutualRound, submitted };
+  const pastScore = await keepStrokes(db, owner, overPar(20), {
+    courseId: course.id,
+    courseName: 'Hidden score',
+    courseRating: 72,
+    slope: 113,
+  });
+  return { round, privateRound, mutualRound, submitted, pastScore };
 }
 
 async function addFormerPartner({ golfer, owner, course }) {

@@ -3,13 +3,11 @@ import { actOnRound } from '../rounds/saveRound.js';
 
 /** Leaves every round, so that other golfers' games stand, then lets the foreign keys take the rest. */
 export async function deleteAccount(tx, userId) {
-  // Unsubmitting first spares a recalculation of the handicap for each round left.
-  await tx.run('update round_players set submitted = false where user_id = $1 and submitted', [userId]);
   const rounds = await tx.all(
     'select round_id as id from round_players where user_id = $1 union select id from rounds where owner_id = $1 order by id',
     [userId],
   );
-  for (const { id } of rounds) await actOnRound(tx, id, { type: 'leave' }, userId);
+  for (const { id } of rounds) await actOnRound(tx, id, { type: 'leave' }, userId, { recalculates: false });
 
   await tx.run(
     `delete from tournaments t where organiser_id = $1

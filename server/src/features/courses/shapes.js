@@ -1,3 +1,4 @@
+import { NINE_RATING_FIELDS } from '@golf-community/rules/courses/tees';
 import { z } from 'zod';
 
 const text = z.string().nullable();
@@ -26,12 +27,15 @@ export const courseSummary = z.object({
   reviewCount: z.number(),
 });
 
+export const nineRatings = Object.fromEntries(NINE_RATING_FIELDS.map((field) => [field, figure.optional()]));
+
 const teeSet = z.object({
   id: z.string(),
   name: z.string(),
   gender: z.enum(['men', 'women']).nullable(),
   courseRating: figure,
   slope: figure,
+  ...nineRatings,
   par: z.number(),
   lengthUnit: z.enum(['yards', 'metres']).describe('The unit that the lengths were given in'),
   own: z.boolean(),

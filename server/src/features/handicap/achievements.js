@@ -1,5 +1,5 @@
 import { achievementsFrom } from '@golf-community/rules/handicap/achievements';
-import { readFinishedLines } from './record.js';
+import { readPlayedLines } from './record.js';
 
 /** Worked out afresh from the golfer's rounds, so whatever shows one later should keep a copy of it. */
-export const listAchievements = async (db, userId) => achievementsFrom(await readFinishedLines(db, userId));
+export const listAchievements = async (db, userId) => achievementsFrom(await readPlayedLines(db, userId));

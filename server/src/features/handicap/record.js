@@ -1,4 +1,7 @@
 import { byWhenPlayed, scoringRecord } from '@golf-community/rules/handicap/handicap';
+import { withPastScores } from '@golf-community/rules/handicap/pastScores';
+import { whsRecordOf } from '@golf-community/rules/handicap/whsEstimate';
+import { readPastScores } from './pastScores.js';
 
 /** Every line that the golfer has finished, oldest first, as the rules' `lineResult` with its round's facts. */
 export async function readFinishedLines(db, userId) {
@@ -11,24 +14,53 @@ export async function readFinishedLines(db, userId) {
   return lines.filter((line) => line.thru > 0).sort(byWhenPlayed);
 }
 
+/** Finished lines and past scores together, as Progress reads them. */
+export const readPlayedLines = async (db, userId) =>
+  withPastScores(await readFinishedLines(db, userId), await readPastScores(db, userId, { withHoles: true }));
+
 /** The rules' `scoringRecord` of every line that the golfer has submitted. */
 export const readScoringRecord = async (db, userId) =>
   scoringRecord((await readFinishedLines(db, userId)).filter((line) => line.submitted));
+
+/** The scoring record, with the `whs` estimate and the `lines` and `pastScores` that they come from. */
+export async function readWholeRecord(db, userId) {
+  const [lines, pastScores] = [await readFinishedLines(db, userId), await readPastScores(db, userId)];
+  const record = scoringRecord(lines.filter((line) => line.submitted));
+  return { ...record, whs: whsRecordOf(lines, pastScores, record), lines, pastScores };
+}
+
+/** The day of each round by its id: as its file gave it, or else at its course. */
+export async function datesPlayed(db, roundIds) {
+  const rows = await db.all(
+    `select r.id, coalesce(i.date, (r.started_at at time zone coalesce(c.time_zone, 'UTC'))::date) as date
+     from rounds r left join courses c on c.id = r.course_id left join imported_rounds i on i.round_id = r.id
+     where r.id = any($1)`,
+    [roundIds],
+  );
+  return new Map(rows.map(({ id, date }) => [id, date]));
+}
 
 export const lockRecord = (tx, userId) => tx.run('select from users where id = $1 for no key update', [userId]);
 
 /** The record is locked before its cards are read, so of two submits at once the later sees both. */
 export async function recalculateHandicap(tx, userId) {
   await lockRecord(tx, userId);
-  const { index, rounds } = await readScoringRecord(tx, userId);
+  const { index, rounds, whs } = await readWholeRecord(tx, userId);
   const countingIds = rounds.filter((round) => round.counts).map((round) => round.roundId);
-  await tx.run('update users set handicap_index = $2 where id = $1', [userId, index]);
+  await tx.run('update users set handicap_index = $2, whs_index = $3 where id = $1', [userId, index, whs.index]);
   await tx.run('insert into handicap_records (user_id, index, round_ids) values ($1, $2, $3)', [
     userId,
     index,
     countingIds,
   ]);
   return { index, rounds };
+}
+
+/** After a change to a total or a nine, which leaves the app's index as it is. */
+export async function refreshWhsEstimate(tx, userId) {
+  await lockRecord(tx, userId);
+  const { whs } = await readWholeRecord(tx, userId);
+  await tx.run('update users set whs_index = $2 where id = $1', [userId, whs.index]);
 }
 
 export const storedIndex = async (db, userId) =>

@@ -4,9 +4,16 @@ import { z } from 'zod';
 import { instant } from '../../http/shapes.js';
 
 const figure = z.number().nullable();
-const played = z.object({ roundId: z.string(), courseName: z.string(), playedAt: instant });
+const played = z.object({
+  roundId: z.string().nullable(),
+  scoreId: z.string().nullish().describe('In place of `roundId`, for a score with no full card'),
+  courseName: z.string(),
+  playedAt: instant,
+});
+const trend = z.array(z.object({ playedAt: instant, index: z.number() })).describe('By date played, oldest first');
 
-export const recordRound = played.extend({
+export const recordRound = played.omit({ scoreId: true }).extend({
+  roundId: z.string(),
   teeName: z.string(),
   courseRating: z.number(),
   slope: z.int(),
@@ -20,17 +27,48 @@ export const recordRound = played.extend({
   indexAfter: figure,
 });
 
+export const pastScore = z.object({
+  id: z.string(),
+  date: z.iso.date(),
+  courseId: z.string().nullable(),
+  courseName: z.string(),
+  teeName: z.string().nullable(),
+  holes: z.int(),
+  gross: figure.describe('Null where a hole was not holed out'),
+  par: figure,
+  courseRating: figure,
+  slope: figure,
+  forHandicap: z.boolean(),
+});
+
+export const wholePastScore = pastScore.extend({
+  holeScores: z.array(z.looseObject({ number: z.int(), strokes: figure, putts: figure.optional() })).nullable(),
+  alike: z.int().describe("The caller's other unrated scores at this course, over as many holes"),
+});
+
+export const whsScore = played.extend({
+  date: z.iso.date(),
+  holes: z.int(),
+  gross: figure,
+  adjustedGross: z.int(),
+  differential: figure.describe('Over 18 holes. Null for a nine until 54 holes are in'),
+  counts: z.boolean(),
+});
+
 export const handicap = z.object({
   index: figure,
   lowIndex: figure,
   rounds: z.array(recordRound),
   otherRounds: z
-    .array(recordRound.pick({ courseName: true, playedAt: true, gross: true }))
+    .array(
+      recordRound.pick({ courseName: true, playedAt: true, gross: true }).extend({ date: z.iso.date().optional() }),
+    )
     .describe('Finished rounds that are older or not submitted, so that a phone can spot a repeat with no signal'),
-  trend: z.array(z.object({ playedAt: instant, index: z.number() })).describe('By date played, oldest first'),
+  trend,
   whsEstimate: z
     .object({ index: z.number(), reasons: z.array(z.enum(['short_record', 'exceptional_score', 'limited_rise'])) })
     .nullable(),
+  whs: z.object({ index: figure, scores: z.array(whsScore), trend }).describe('The estimate, with totals and nines'),
   history: z.array(
     z.object({ id: z.string(), userId: z.string(), index: figure, computedAt: instant, roundIds: z.array(z.string()) }),
   ),
@@ -49,6 +87,15 @@ export const working = recordRound.extend({
       counted: z.int(),
     }),
   ),
+});
+
+export const whsWorking = whsScore.extend({
+  ...pastScore.pick({ teeName: true, par: true, courseRating: true, slope: true }).shape,
+  ...working.pick({ indexBefore: true, courseHandicap: true, inLast20: true }).shape,
+  nineDifferential: figure,
+  expectedFrom: figure.describe('The index that gave the expected nine'),
+  reduction: z.int().describe('Added to the differential after an exceptional score'),
+  cappedHoles: working.shape.holes.nullable(),
 });
 
 export const achievement = played.extend({ key: z.string(), title: z.string(), detail: z.string() });

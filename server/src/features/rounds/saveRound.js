@@ -5,7 +5,7 @@ import { applyAction } from '@golf-community/rules/round/roundActions';
 import { hasRepeats } from '@golf-community/rules/round/roundSetup';
 import { altersScore, hasScore, settleHole, writesByHole } from '@golf-community/rules/round/scoreLog';
 import { conflict, found } from '../../http/refusals.js';
-import { recalculateHandicap } from '../handicap/record.js';
+import { recalculateHandicap, refreshWhsEstimate } from '../handicap/record.js';
 import { notify } from '../inbox/store.js';
 import {
   appendScores,
@@ -21,10 +21,10 @@ import {
 export const idTaken = () => conflict('id_taken', 'That id belongs to another round.');
 
 /** Applies one golfer's action under the round's lock. Answers the Round afterwards, or null when it is gone. */
-export async function actOnRound(tx, roundId, action, userId) {
+export async function actOnRound(tx, roundId, action, userId, options) {
   const before = found(await lockVisibleRound(tx, roundId, userId), 'round');
   const after = applyAction(before, action, userId);
-  await saveRound(tx, before, after, userId);
+  await saveRound(tx, before, after, userId, options);
   if (action.type === 'leave') await dropTagsOf(tx, roundId, userId);
   return after;
 }
@@ -33,7 +33,7 @@ export async function actOnRound(tx, roundId, action, userId) {
  * Stores the change from one state of a locked round to the next, with all that follows from it. Null deletes it.
  * Answers the scoring records that it recalculated, by golfer.
  */
-export async function saveRound(tx, before, after, actorId) {
+export async function saveRound(tx, before, after, actorId, { recalculates = true } = {}) {
   const records = new Map();
   if (isDeepStrictEqual(before, after)) return records;
   const [linesBefore, linesAfter] = [linesOf(before), linesOf(after)];
@@ -45,11 +45,14 @@ export async function saveRound(tx, before, after, actorId) {
   } else {
     await deleteRound(tx, before.id);
   }
+  if (!recalculates) return records;
 
-  const [countedBefore, countedAfter] = [linesBefore, linesAfter].map(submittedResults);
-  const changed = [...changedLines(countedBefore, countedAfter), ...changedLines(countedAfter, countedBefore)];
-  for (const userId of [...new Set(changed.map((line) => line.userId))].sort()) {
-    records.set(userId, await recalculateHandicap(tx, userId));
+  const [submitters, ninePlayers] = [(line) => line.submitted, (line) => line.result?.nine].map((isCounted) =>
+    golfersWithChanged(linesBefore.filter(isCounted), linesAfter.filter(isCounted)),
+  );
+  for (const userId of [...new Set([...submitters, ...ninePlayers])].sort()) {
+    if (submitters.includes(userId)) records.set(userId, await recalculateHandicap(tx, userId));
+    else await refreshWhsEstimate(tx, userId);
   }
   return records;
 }
@@ -80,8 +83,10 @@ export function linesOf(round) {
 
 const changedLines = (before, after) => after.filter((line) => !before.some((old) => isDeepStrictEqual(old, line)));
 
-const submittedResults = (lines) =>
-  lines.filter((line) => line.submitted && line.userId).map(({ userId, result }) => ({ userId, result }));
+function golfersWithChanged(...states) {
+  const [before, after] = states.map((lines) => lines.map(({ userId, result }) => ({ userId, result })));
+  return [...changedLines(before, after), ...changedLines(after, before)].flatMap((line) => line.userId ?? []);
+}
 
 async function storeSetup(tx, round, lines, actorId) {
   // A tournament's names are the event's, whoever saves its cards.

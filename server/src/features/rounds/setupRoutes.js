@@ -1,6 +1,7 @@
 import { teeSetSchema } from '@golf-community/rules/schemas/course';
 import { id } from '@golf-community/rules/schemas/fields';
 import {
+  layout,
   newRoundSchema,
   playerChangesSchema,
   roundPlayerSchema,
@@ -11,6 +12,7 @@ import { found } from '../../http/refusals.js';
 import { idParams } from '../../http/shapes.js';
 import { findCourse } from '../courses/store.js';
 import { cardSeenBy } from './audience.js';
+import { cardFromScore } from './cardFromScore.js';
 import { actOnRound } from './saveRound.js';
 import { card } from './shapes.js';
 import { completePlayers, startRound, teeCopy } from './startRound.js';
@@ -27,6 +29,16 @@ export default async function setupRoutes(app) {
     { schema: { summary: 'Start a round', body: newRoundSchema, response: { 200: card } } },
     ({ body, userId }) =>
       db.transaction(async (tx) => cardSeenBy(tx, await startRound(tx, body, userId, flightPlay), userId)),
+  );
+
+  app.post(
+    '/me/scores/:id/card',
+    answersCard({
+      summary: "Make a past score's strokes a round of the same id, from a tee of its course",
+      body: z.object({ teeSetId: id, layout: layout.optional(), startedAt: newRoundSchema.shape.startedAt }),
+    }),
+    ({ params, body, userId }) =>
+      db.transaction(async (tx) => cardSeenBy(tx, await cardFromScore(tx, params.id, body, userId), userId)),
   );
 
   app.patch('/rounds/:id', answersCard({ summary: 'Choose who sees it', body: z.object({ visibility }) }), (request) =>

@@ -1,6 +1,7 @@
 import { fairway, game, girFollows, layout, mode, visibility } from '@golf-community/rules/schemas/round';
 import { z } from 'zod';
 import { instant } from '../../http/shapes.js';
+import { nineRatings } from '../courses/shapes.js';
 import { gamesOnCard, side } from './gameShapes.js';
 
 const maybeId = z.string().nullable();
@@ -15,6 +16,7 @@ export const teeCopy = z.object({
   gender: z.string().nullable(),
   courseRating: figure,
   slope: figure,
+  ...nineRatings,
   ratingAdded: z.enum(['before_play', 'in_play']).optional().describe("When a tournament's organiser gave the rating"),
   holes: z.array(teeHole),
 });

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { withListedTee } from '@golf-community/rules/courses/ownTees';
+import { nineRatingsOf } from '@golf-community/rules/courses/tees';
 import { ANONYMOUS_NAME } from '@golf-community/rules/round/roundActions';
 import { takesPart } from '@golf-community/rules/round/roundRights';
 import { newRound } from '@golf-community/rules/round/roundSetup';
@@ -90,12 +91,13 @@ export async function completePlayers(tx, players, { teeSets, teeSetId, mode, st
 }
 
 /** Just the facts that a round needs of a tee, in one shape wherever they came from. */
-export const teeCopy = ({ id, name, gender = null, courseRating = null, slope = null, holes }) => ({
+export const teeCopy = ({ id, name, gender = null, courseRating = null, slope = null, holes, ...tee }) => ({
   id,
   name,
   gender,
   courseRating,
   slope,
+  ...nineRatingsOf(tee),
   holes: holes.map(({ number, par, strokeIndex = null, yards = null, metres = null }) => ({
     number,
     par,
