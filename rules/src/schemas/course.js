@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { isSameTee } from '../courses/ownTees.js';
 import { settleStrokeIndexes } from '../courses/strokeIndexes.js';
 import { holesPlayed, NINES } from '../courses/tees.js';
 import { country, id, requiredText, wholeNumber } from './fields.js';
@@ -9,7 +10,7 @@ export const MAX_TEE_SETS = 24;
 
 const RATING_RANGE = 'The course rating must be from 20.0 to 90.0.';
 // Wide enough for any real tee, and narrow enough to catch a nine's rating typed for eighteen holes.
-const RATING_TO_PAR = { min: 0.7, max: 1.3 };
+export const RATING_TO_PAR = { min: 0.7, max: 1.3 };
 // From a junior's tee to the longest holes built.
 const YARDS_FOR_PAR = { 3: [20, 350], 4: [60, 650], 5: [100, 1200] };
 
@@ -114,19 +115,39 @@ export const ratedTeeSchema = teeSetSchema.refine((tee) => tee.courseRating != n
   error: 'Enter the course rating.',
 });
 
-export const courseDetailsSchema = z.object({
+export const sharing = { shared: z.boolean('Say whether to share it.').optional().describe('False unless given') };
+
+export const PLACE_NEEDED = 'Show where the course is, so that others can find it.';
+
+const degrees = (limit) => z.number('That place is not on the map.').min(-limit).max(limit).nullish();
+
+const courseDetails = z.object({
   name: requiredText("the course's name", 200),
   country,
   town: z.string().trim().max(100, 'Keep the town to 100 characters.').nullish(),
+  lat: degrees(85),
+  lng: degrees(180),
+  ...sharing,
 });
 
-export const ownCourseSchema = courseDetailsSchema.extend({
+const IN_PAIRS = [({ lat, lng }) => typeof lat === typeof lng, { path: ['lat'], error: 'Send lat and lng together.' }];
+
+export const courseChangesSchema = courseDetails.partial().refine(...IN_PAIRS);
+
+export const courseDetailsSchema = courseDetails
+  .refine(...IN_PAIRS)
+  .refine(({ shared, lat }) => !shared || lat != null, { path: ['lat'], error: PLACE_NEEDED });
+
+const hasNamesakes = (tees) => tees.some((tee, at) => tees.slice(0, at).some((other) => isSameTee(other, tee)));
+
+export const ownCourseSchema = courseDetailsSchema.safeExtend({
   id: id.optional(),
   teeSets: z
     .array(teeSetSchema)
     .min(1, 'Add at least one tee.')
-    .max(MAX_TEE_SETS, `A course holds up to ${MAX_TEE_SETS} tees.`)
-    .refine((tees) => new Set(tees.map((tee) => tee.id ?? tee)).size === tees.length, 'Give each tee its own id.'),
+    .max(MAX_TEE_SETS, { error: `A course holds up to ${MAX_TEE_SETS} tees.`, abort: true })
+    .refine((tees) => new Set(tees.map((tee) => tee.id ?? tee)).size === tees.length, 'Give each tee its own id.')
+    .refine((tees) => !hasNamesakes(tees), 'Give each tee its own name, unless one is for men and one for women.'),
 });
 
 export const reviewSchema = z.object({

@@ -13,7 +13,7 @@ function statementName(text) {
   return statementNames.get(text);
 }
 
-const camelCase = (column) => column.replace(/_(\w)/g, (_, letter) => letter.toUpperCase());
+export const camelCase = (column) => column.replace(/_(\w)/g, (_, letter) => letter.toUpperCase());
 
 /**
  * `all` answers rows and `one` the first row or undefined, both with camelCase keys; `run` answers the row count.

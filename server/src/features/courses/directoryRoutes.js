@@ -4,7 +4,8 @@ import { cursor, wholeList } from '../../http/paging.js';
 import { listOf, unlessBlank } from '../../http/shapes.js';
 import { listMarkers } from './markers.js';
 import { listCountries, searchCourses } from './search.js';
-import { courseSummary, marker } from './shapes.js';
+import { courseSummary, marker, suggestions } from './shapes.js';
+import { suggestCourses } from './suggestions.js';
 
 const degrees = (limit) => z.coerce.number().min(-limit).max(limit);
 
@@ -45,6 +46,19 @@ export default async function directoryRoutes(app) {
       },
     },
     ({ query }) => searchCourses(db, query),
+  );
+
+  app.get(
+    '/courses/suggestions',
+    {
+      config: { guest: true },
+      schema: {
+        summary: "Your courses, your friends', and some around you",
+        querystring: z.object({ timeZone: z.string().max(64).optional().describe("Gives a guest's country") }),
+        response: { 200: suggestions },
+      },
+    },
+    ({ userId, query }) => suggestCourses(db, userId, query.timeZone),
   );
 
   app.get(

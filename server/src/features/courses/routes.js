@@ -1,26 +1,17 @@
-import { courseDetailsSchema, ownCourseSchema, teeSetSchema } from '@golf-community/rules/schemas/course';
-import { id } from '@golf-community/rules/schemas/fields';
+import { courseChangesSchema, ownCourseSchema } from '@golf-community/rules/schemas/course';
 import { wholeList } from '../../http/paging.js';
 import { found } from '../../http/refusals.js';
 import { done, idParams, listOf } from '../../http/shapes.js';
 import directoryRoutes from './directoryRoutes.js';
 import guideRoutes from './guideRoutes.js';
-import {
-  changeOwnCourse,
-  createOwnCourse,
-  listOwnCourses,
-  removeOwnCourse,
-  removeOwnTee,
-  saveOwnTee,
-} from './ownCourses.js';
+import { changeOwnCourse, createOwnCourse, listOwnCourses, removeOwnCourse } from './ownCourses.js';
 import { course, courseSummary } from './shapes.js';
 import { findCourse } from './store.js';
-
-const teeParams = idParams.extend({ teeSetId: id });
+import teeRoutes from './teeRoutes.js';
 
 export default async function courseRoutes(app) {
   const { db } = app;
-  app.register(directoryRoutes).register(guideRoutes);
+  app.register(directoryRoutes).register(guideRoutes).register(teeRoutes);
 
   app.get(
     '/courses/:id',
@@ -33,7 +24,13 @@ export default async function courseRoutes(app) {
 
   app.post(
     '/courses',
-    { schema: { summary: 'Add a course of your own', body: ownCourseSchema, response: { 200: course } } },
+    {
+      schema: {
+        summary: 'Add a course, for yourself or for everyone',
+        body: ownCourseSchema,
+        response: { 200: course },
+      },
+    },
     ({ userId, body }) => db.transaction((tx) => createOwnCourse(tx, userId, body)),
   );
 
@@ -41,9 +38,9 @@ export default async function courseRoutes(app) {
     '/courses/:id',
     {
       schema: {
-        summary: 'Rename a course of your own, or change its place',
+        summary: 'Rename, move or share a course of your own',
         params: idParams,
-        body: courseDetailsSchema.partial(),
+        body: courseChangesSchema,
         response: { 200: course },
       },
     },
@@ -63,25 +60,5 @@ export default async function courseRoutes(app) {
     '/me/courses',
     { schema: { summary: 'The courses that you added', response: { 200: listOf(courseSummary) } } },
     async ({ userId }) => wholeList(await listOwnCourses(db, userId)),
-  );
-
-  app.put(
-    '/courses/:id/tees/:teeSetId',
-    {
-      schema: {
-        summary: 'Add or change a tee of your own',
-        params: teeParams,
-        body: teeSetSchema,
-        response: { 200: course },
-      },
-    },
-    ({ userId, params, body }) =>
-      db.transaction((tx) => saveOwnTee(tx, userId, params.id, { ...body, id: params.teeSetId })),
-  );
-
-  app.delete(
-    '/courses/:id/tees/:teeSetId',
-    { schema: { summary: 'Remove a tee of your own', params: teeParams, response: { 200: course } } },
-    ({ userId, params }) => db.transaction((tx) => removeOwnTee(tx, userId, params.id, params.teeSetId)),
   );
 }

@@ -23,11 +23,27 @@ export const courseSummary = z.object({
   bookable: z.boolean(),
   sample: z.boolean(),
   listed: z.boolean().describe("False for a golfer's own course, which takes no reviews"),
+  unconfirmed: z.boolean().describe('Shared by a golfer, and no other has confirmed its card yet'),
   avgRating: figure,
   reviewCount: z.number(),
 });
 
 export const nineRatings = Object.fromEntries(NINE_RATING_FIELDS.map((field) => [field, figure.optional()]));
+
+export const suggestions = z.object({
+  mine: z.array(courseSummary),
+  friends: z.array(courseSummary),
+  around: z.array(courseSummary),
+  aroundCourse: text.describe(
+    'The name of the course that `around` lie near. Null when they are from all of `country`',
+  ),
+  country: text,
+});
+
+const proposal = z.object({
+  id: z.string(),
+  differences: z.array(z.object({ figure: z.string(), number: figure, listed: figure, proposed: figure })),
+});
 
 const teeSet = z.object({
   id: z.string(),
@@ -38,7 +54,13 @@ const teeSet = z.object({
   ...nineRatings,
   par: z.number(),
   lengthUnit: z.enum(['yards', 'metres']).describe('The unit that the lengths were given in'),
-  own: z.boolean(),
+  source: z.enum(['directory', 'editor', 'golfer']).describe("`golfer` if any of its figures is a golfer's"),
+  confirmations: z.number().describe('How many accounts besides its author have checked it against the card'),
+  own: z.boolean().describe("The caller's to change or remove"),
+  private: z.boolean().optional(),
+  checked: z.boolean().optional().describe('The caller gave or confirmed all of it'),
+  proposals: z.array(proposal).optional().describe('Corrections that the caller is asked about'),
+  proposedFor: z.string().optional().describe("On the caller's own copy, the listed tee that it proposes to change"),
   holes: z.array(z.object({ number: z.number(), par: z.number(), strokeIndex: figure, yards: figure, metres: figure })),
 });
 

@@ -1,3 +1,4 @@
+import { found } from '../../http/refusals.js';
 import { listKnownHoles } from './knownHoles.js';
 import { listTeeSets } from './teeSets.js';
 
@@ -5,7 +6,7 @@ import { listTeeSets } from './teeSets.js';
 export const courseColumns = (c) =>
   `${c}.id, ${c}.name, ${c}.address, ${c}.town, ${c}.region, ${c}.postcode, ${c}.country, ${c}.lat, ${c}.lng,
    ${c}.time_zone, ${c}.phone, ${c}.email, ${c}.website, ${c}.bookable, ${c}.sample, ${c}.listed, ${c}.avg_rating,
-   ${c}.review_count,
+   ${c}.review_count, ${c}.from_golfer and is_unconfirmed(${c}.id, ${c}.shared_by) as unconfirmed,
    coalesce((select max(cardinality(pars)) from tee_sets where course_id = ${c}.id and owner_id is null), ${c}.hole_count)
      as holes,
    (select (select sum(par) from unnest(pars) par) from tee_sets where course_id = ${c}.id and owner_id is null
@@ -21,11 +22,17 @@ export const courseSeenBy = (c, viewer) =>
 export async function findCourse(db, courseId, viewerId) {
   const course = await db.one(
     `select ${courseColumns('c')}, access, architect, year_built, description, credits, star_counts,
-       coalesce(owner_id = $2, false) as own
+       coalesce(owner_id = $2 or shared_by = $2 and from_golfer and is_unconfirmed(id, $2), false) as own
      from courses c where id = $1 and ${courseSeenBy('c', '$2')}`,
     [courseId, viewerId],
   );
   if (!course) return undefined;
   const teeSets = await listTeeSets(db, course, viewerId);
   return { ...course, teeSets, knownHoles: teeSets.length ? [] : await listKnownHoles(db, course) };
+}
+
+/** The course as `findCourse` has it, or a 404. Golfers who change one course take turns. */
+export async function lockCourse(tx, courseId, userId) {
+  await tx.run('select from courses where id = $1 for no key update', [courseId]);
+  return found(await findCourse(tx, courseId, userId), 'course');
 }

@@ -1,4 +1,4 @@
-import { REPORT_KINDS, REPORT_REASONS } from '@golf-community/rules/common/reports';
+import { COURSE_REPORT_REASONS, REPORT_KINDS, REPORT_REASONS } from '@golf-community/rules/common/reports';
 import { id } from '@golf-community/rules/schemas/fields';
 import { z } from 'zod';
 import { cursor } from '../../http/paging.js';
@@ -10,7 +10,7 @@ import { fileReport } from './reports.js';
 const report = z.object({
   kind: z.enum(REPORT_KINDS, 'That cannot be reported.'),
   subjectId: id,
-  reason: z.enum(Object.keys(REPORT_REASONS), 'Choose a reason.'),
+  reason: z.enum(Object.keys({ ...REPORT_REASONS, ...COURSE_REPORT_REASONS }), 'Choose a reason.'),
 });
 
 export default async function moderationRoutes(app) {

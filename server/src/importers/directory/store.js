@@ -73,6 +73,7 @@ async function saveBatch(tx, changes) {
       id: directoryTeeId(id),
       courseId: id,
       name: UNNAMED_TEE,
+      source: 'directory',
       holes: scorecard,
     })),
   );

@@ -5,6 +5,9 @@ create or replace view reportable (kind, id, author_id, text, post_id) as
   union all select 'review', id, user_id, text, null from reviews
   union all select 'thread', id, author_id, title, null from forum_threads
   union all select 'reply', id, author_id, text, null from forum_replies
+  union all select 'course', id, null, concat_ws(', ', name, town, country), null from courses where listed
+  union all select 'tee', t.id, null, format('%s: %s tee', c.name, concat_ws(' ', t.name, t.gender)), null
+    from tee_sets t join courses c on c.id = t.course_id where c.listed and t.owner_id is null
   union all select 'profile', id, id, display_name, null from users;
 
 create or replace view open_reports as
@@ -15,7 +18,9 @@ create or replace view open_reports as
     string_agg(distinct r.reason, ', ') as reasons, min(r.created_at) as first_reported
   from reports r
     join reportable item on item.kind = r.kind and item.id = r.subject_id
-    join users author on author.id = r.author_id
+    left join users author on author.id = coalesce(r.author_id, (
+      select user_id from standing_changes where subject_id = r.subject_id and voice is not null and figures <> '{}'
+      order by id desc limit 1))
   where r.closed_at is null
   group by r.kind, r.subject_id, item.text, author.id;
 
@@ -38,6 +43,7 @@ begin
     when 'review' then delete from reviews where id = chosen.subject_id;
     when 'thread' then delete from forum_threads where id = chosen.subject_id;
     when 'reply' then delete from forum_replies where id = chosen.subject_id;
+    when 'course', 'tee' then perform undo_golfers_changes_to(chosen.subject_id);
     when 'profile' then
       update media set uploader_id = null where uploader_id = chosen.subject_id and audience = 'avatar';
       update users set display_name = null, avatar = null where id = chosen.subject_id;

@@ -1,0 +1,101 @@
+import { randomUUID } from 'node:crypto';
+import { isSameTee } from '@golf-community/rules/courses/ownTees';
+import { MAX_TEE_SETS } from '@golf-community/rules/schemas/course';
+import { conflict, notAllowed } from '../../http/refusals.js';
+import { offerFigures, recordNewTee, recordTeeChange } from './sharedTees.js';
+import { findCourse, lockCourse } from './store.js';
+import { readTees, saveTeeSets } from './teeSets.js';
+
+const deleteTee = (tx, { id }) => tx.run('delete from tee_sets where id = $1', [id]);
+
+async function store(tx, { courseId }, tee, ownerId) {
+  const { position } = await tx.one(
+    `select coalesce(max(position) filter (where id = $2), max(position) + 1, 0) as position
+     from tee_sets where course_id = $1 and (owner_id is null or owner_id = $3)`,
+    [courseId, tee.id, ownerId],
+  );
+  const saved = await saveTeeSets(tx, [{ ...tee, courseId, position, ownerId, source: 'golfer' }]);
+  if (!saved) throw notAllowed('That tee is not yours to change. Save it as a tee of your own.');
+}
+
+function refuseTakenName(tees, tee) {
+  const kept = tees.find(({ id }) => id === tee.id);
+  if (kept && !isSameTee(kept, tee) && tees.some((other) => isSameTee(other, tee))) {
+    throw conflict('tee_exists', `This course already has a ${tee.name} tee.`);
+  }
+}
+
+/** Removes the golfer's own tees, and withdraws what each proposed, unless that was for the tee with `exceptId`. */
+async function drop(tx, by, tees, exceptId) {
+  for (const tee of tees) {
+    await deleteTee(tx, tee);
+    if (tee.proposedFor && tee.proposedFor !== exceptId) await recordTeeChange(tx, by, tee.proposedFor, 'withdrew');
+  }
+}
+
+async function unlist(tx, by, tee) {
+  await deleteTee(tx, tee);
+  await recordTeeChange(tx, by, tee.id, 'removed');
+}
+
+/** A tee under a new id takes the place of the golfer's earlier one of that name. */
+function earlierVersions(tees, tee) {
+  const byId = tees.filter(({ id }) => id === tee.id);
+  return byId.length > 0 ? byId : tees.filter((other) => isSameTee(other, tee)).slice(0, 1);
+}
+
+async function share(tx, by, { listed, added }, tee) {
+  const addressed = listed.find(({ id }) => id === tee.id);
+  if (addressed?.own) refuseTakenName(listed, tee);
+  const twin = addressed?.own ? addressed : listed.find((other) => isSameTee(other, tee));
+  const earlier = earlierVersions(added, tee);
+  const apart = { ...tee, id: addressed ? (earlier[0]?.id ?? randomUUID()) : tee.id };
+  await drop(tx, by, earlier, twin?.id);
+
+  if (!twin) {
+    await store(tx, by, apart, null);
+    await recordNewTee(tx, by, apart);
+  } else if (!(await offerFigures(tx, by, twin, tee))) {
+    await store(tx, by, apart, by.userId);
+  }
+}
+
+async function keepPrivate(tx, by, ownTees, tee, ownerId) {
+  refuseTakenName(ownTees, tee);
+  const earlier = earlierVersions(ownTees, tee);
+  if (ownTees.length - earlier.length >= MAX_TEE_SETS) {
+    throw conflict('too_many_tees', `You can add up to ${MAX_TEE_SETS} tees to a course.`);
+  }
+  await drop(
+    tx,
+    by,
+    earlier.filter(({ id, proposedFor }) => id !== tee.id || proposedFor),
+  );
+  await store(tx, by, tee, ownerId);
+}
+
+/** Unless `shared`, the tee is the golfer's alone. On their own course it joins the card, which only they change. */
+export async function saveGolfersTee(tx, by, { shared, ...tee }) {
+  const course = await lockCourse(tx, by.courseId, by.userId);
+  const tees = await readTees(tx, course, by.userId);
+  if (course.own && !course.listed) {
+    await keepPrivate(tx, by, tees.listed, tee, null);
+  } else if (shared && course.listed) {
+    await share(tx, by, tees, tee);
+  } else {
+    if (tees.listed.some(({ id, own }) => own && id === tee.id)) await unlist(tx, by, tee);
+    await keepPrivate(tx, by, tees.added, tee, by.userId);
+  }
+  return findCourse(tx, by.courseId, by.userId);
+}
+
+/** Rounds keep their own copy of a tee, so none of them changes. */
+export async function removeOwnTee(tx, by, teeId) {
+  const course = await lockCourse(tx, by.courseId, by.userId);
+  const { listed, added } = await readTees(tx, course, by.userId);
+  const tee = [...listed, ...added].find(({ id }) => id === teeId);
+  if (!tee) return course;
+  if (!tee.own) throw notAllowed('That tee is not yours to remove.');
+  await (course.listed && listed.includes(tee) ? unlist(tx, by, tee) : drop(tx, by, [tee]));
+  return findCourse(tx, by.courseId, by.userId);
+}
