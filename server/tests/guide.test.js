@@ -14,6 +14,7 @@ test('the guide has a page for each hole, and invents nothing', async () => {
   assert.deepEqual([holes.length, holes[1].guideNotes], [18, 'Stay left.']);
   assert.deepEqual(holes[0], {
     number: 1,
+    name: null,
     guideImageUrl: null,
     guideNotes: null,
     shapes: null,

@@ -1,10 +1,12 @@
 import { isRated } from '@golf-community/rules/courses/tees';
-import { useQuery } from '@tanstack/react-query';
+import { useQueries, useQuery } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { unsentCourses, withUnsentNote, withUnsentTees } from '../../helpers/Courses/unsentCourses.helper';
 import { COURSE_KEYS, fetchCourse, fetchGuide } from '../../services/Courses/courses.api';
 import usePreference from '../Common/usePreference';
 import { useOutbox } from '../Scoring/useOutbox';
+
+const KEPT_FRESH_MS = 10 * 60 * 1000;
 
 /** A query for a course, with the golfer's unsent tees laid over it. A course that is itself unsent needs no server. */
 export function useCourse(courseId) {
@@ -20,6 +22,15 @@ export function useCourse(courseId) {
   const data = useMemo(() => course && withUnsentTees(course, entries), [course, entries]);
   return { ...query, data, error: unsent ? null : query.error };
 }
+
+export const keptCourseQuery = (courseId) => ({
+  queryKey: COURSE_KEYS.course(courseId),
+  queryFn: () => fetchCourse(courseId),
+  staleTime: KEPT_FRESH_MS,
+});
+
+/** Fetches these courses ahead of need, which keeps them on the phone for when there is no signal. */
+export const useCoursesKept = (courses) => useQueries({ queries: courses.map(({ id }) => keptCourseQuery(id)) });
 
 /** A query for a course's guide. `pageOf(number)` always gives a page, blank until the guide has come. */
 export function useGuide(courseId) {

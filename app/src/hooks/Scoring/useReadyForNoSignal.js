@@ -2,10 +2,10 @@ import { useQueries } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { nextEvents } from '../../helpers/Tournaments/tournament.helper';
 import { keepForFirstTee } from '../../services/Common/cache.service';
-import { COURSE_KEYS, fetchCourse } from '../../services/Courses/courses.api';
 import { fetchTournamentView } from '../../services/Tournaments/tournaments.api';
 import useSession from '../Account/useSession';
 import { FRIEND_KEYS, useFriends } from '../Circle/useFriends';
+import { keptCourseQuery } from '../Courses/useCourse';
 import { ROUND_KEYS, useRoundHistory } from '../Rounds/useRounds';
 import { TOURNAMENT_KEYS, useTournaments } from '../Tournaments/useTournaments';
 import useScorekeeper from './useScorekeeper';
@@ -14,8 +14,6 @@ const FRESH_MS = 10 * 60 * 1000;
 const LATEST_ROUNDS = 3;
 const NEXT_EVENTS = 2;
 const LIST_KEYS = [FRIEND_KEYS.all, ROUND_KEYS.history, TOURNAMENT_KEYS.mine];
-
-const courseQuery = (id) => ({ queryKey: COURSE_KEYS.course(id), queryFn: () => fetchCourse(id), staleTime: FRESH_MS });
 
 const eventQuery = ({ id }) => ({
   queryKey: TOURNAMENT_KEYS.view('event', id),
@@ -40,7 +38,7 @@ export default function useReadyForNoSignal() {
   useLatestRoundsKept(history);
 
   const courseIds = new Set([homeCourseId, ...history.courses.map(({ id }) => id)].filter(Boolean));
-  const queries = [...[...courseIds].map(courseQuery), ...nextEvents(events.items, NEXT_EVENTS).map(eventQuery)];
+  const queries = [...[...courseIds].map(keptCourseQuery), ...nextEvents(events.items, NEXT_EVENTS).map(eventQuery)];
   const answers = [friends, history, events, ...useQueries({ queries })];
 
   const keys = JSON.stringify([...LIST_KEYS, ...queries.map(({ queryKey }) => queryKey)]);

@@ -1,9 +1,12 @@
+import { courseToBook } from '@golf-community/rules/courses/nines';
 import { useNavigation } from '@react-navigation/native';
 import { Button, Page, QueryState, Row, Text } from '../../components/Common';
+import ClubCourses from '../../components/Courses/ClubCourses';
 import ContactButtons from '../../components/Courses/ContactButtons';
 import CourseDetails from '../../components/Courses/CourseDetails';
 import CourseHero from '../../components/Courses/CourseHero';
 import GuidePreview from '../../components/Courses/Guide/GuidePreview';
+import NinesChoice from '../../components/Courses/NinesChoice';
 import OwnCourseActions from '../../components/Courses/OwnCourseActions';
 import ReviewsPreview from '../../components/Courses/Reviews/ReviewsPreview';
 import TeeList from '../../components/Courses/Scorecard/TeeList';
@@ -13,18 +16,22 @@ import { useCourse } from '../../hooks/Courses/useCourse';
 
 function CourseActions({ course }) {
   const navigation = useNavigation();
-  const open = (route) => () => navigation.navigate(route, { courseId: course.id });
+  const open =
+    (route, { id }) =>
+    () =>
+      navigation.navigate(route, { courseId: id });
+  const bookable = courseToBook(course);
   const { call } = courseLinks(course);
   return (
     <Row>
-      {course.bookable && <Button fill kind="secondary" label="Book" onPress={open(ROUTES.SLOTS)} />}
-      {!course.bookable && call && <Button fill kind="secondary" label="Call to book" onPress={call} />}
-      <Button fill label="Start a round" onPress={open(ROUTES.NEW_ROUND)} />
+      {bookable && <Button fill kind="secondary" label="Book" onPress={open(ROUTES.SLOTS, bookable)} />}
+      {!bookable && call && <Button fill kind="secondary" label="Call to book" onPress={call} />}
+      <Button fill label="Start a round" onPress={open(ROUTES.NEW_ROUND, course)} />
     </Row>
   );
 }
 
-export default function CourseScreen({ route }) {
+export default function CourseScreen({ route, navigation }) {
   const query = useCourse(route.params.courseId);
   return (
     <Page title="Course" refresh={query} footer={query.data && <CourseActions course={query.data} />}>
@@ -32,10 +39,12 @@ export default function CourseScreen({ route }) {
         {(course) => (
           <>
             <CourseHero course={course} />
+            <NinesChoice course={course} onChange={({ id }) => navigation.setParams({ courseId: id })} />
             <ContactButtons course={course} />
             {course.description ? <Text tone="second">{course.description}</Text> : null}
             <GuidePreview course={course} />
             <TeeList course={course} />
+            <ClubCourses course={course} />
             {course.listed && <ReviewsPreview course={course} />}
             <CourseDetails course={course} />
             {course.own && <OwnCourseActions course={course} />}

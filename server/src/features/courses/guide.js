@@ -2,13 +2,22 @@ import { found, invalid } from '../../http/refusals.js';
 import { findCourse } from './store.js';
 
 // A nine played twice numbers its second loop 10 to 18. A hole that was picked up has no strokes to count.
-const RECORDS = `select case when layout = 'twice' then (number::int - 1) % 9 + 1 else number::int end as hole,
+const RECORDS = `select same.number as hole,
     jsonb_build_object('played', count(*), 'average', round(avg(strokes::int), 1), 'best', min(strokes::int)) as record
   from round_players line join rounds on rounds.id = line.round_id,
     rows from (jsonb_array_elements_text(result -> 'numbers'), jsonb_array_elements_text(result -> 'strokes'))
-      as played (number, strokes)
-  where line.user_id = $2 and line.finished and rounds.course_id = $1 and strokes is not null
+      as played (number, strokes),
+    same
+  where line.user_id = $2 and line.finished and strokes is not null
+    and rounds.course_id = any (array(select distinct course_id from same)) and same.course_id = rounds.course_id
+    and course_number = case when layout = 'twice' then (played.number::int - 1) % 9 + 1 else played.number::int end
   group by hole`;
+
+// What a course has of a hole itself comes before what it shares with the club's other pairings.
+const PAGE_COLUMNS = ['name', 'guide_image_url', 'guide_notes', 'shapes'].map(
+  (column) => `(select ${column} from pages where hole = n and ${column} is not null
+    order by course_id <> $1, course_id limit 1) as ${column}`,
+);
 
 const holeCountOf = (course) => Math.max(course.holes ?? 0, ...course.teeSets.map((tee) => tee.holes.length));
 
@@ -16,10 +25,16 @@ const holeCountOf = (course) => Math.max(course.holes ?? 0, ...course.teeSets.ma
 export async function findGuide(db, courseId, viewerId) {
   const course = found(await findCourse(db, courseId, viewerId), 'course');
   const holes = await db.all(
-    `select n as number, guide_image_url, guide_notes, shapes, note.text as note, record
-     from generate_series(1, greatest($3, (select max(number) from holes where course_id = $1))) n
-       left join holes on holes.course_id = $1 and holes.number = n
-       left join hole_notes note on note.user_id = $2 and note.course_id = $1 and note.number = n
+    `with same as materialized (select * from same_holes($1)),
+       pages as materialized (
+         select same.number as hole, holes.* from same
+           join holes on holes.course_id = same.course_id and holes.number = course_number
+         where holes.course_id = any (array(select distinct course_id from same))
+       )
+     select n as number, ${PAGE_COLUMNS}, record,
+       (select text from same join hole_notes note using (course_id)
+        where same.number = n and note.user_id = $2 and note.number = course_number limit 1) as note
+     from generate_series(1, greatest($3, (select max(hole) from pages))) n
        left join (${RECORDS}) records on records.hole = n
      order by n`,
     [courseId, viewerId, holeCountOf(course)],
@@ -32,8 +47,13 @@ export async function saveHoleNote(db, userId, courseId, number, text) {
   const { holes } = await findGuide(db, courseId, userId);
   if (number > holes.length) throw invalid(`This course has no hole ${number}.`);
   const key = [userId, courseId, number];
-  if (!text) return db.run('delete from hole_notes where user_id = $1 and course_id = $2 and number = $3', key);
-  return db.run(
+  await db.run(
+    `delete from hole_notes where user_id = $1
+       and (course_id, number) in (select course_id, course_number from same_holes($2) where number = $3)`,
+    key,
+  );
+  if (!text) return;
+  await db.run(
     `insert into hole_notes (user_id, course_id, number, text) values ($1, $2, $3, $4)
      on conflict (user_id, course_id, number) do update set text = $4`,
     [...key, text],

@@ -27,7 +27,7 @@ export default async function guideRoutes(app) {
       },
     },
     async ({ userId, params, body }) => {
-      await saveHoleNote(db, userId, params.id, params.number, body.text);
+      await db.transaction((tx) => saveHoleNote(tx, userId, params.id, params.number, body.text));
       return {};
     },
   );

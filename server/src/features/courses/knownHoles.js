@@ -17,9 +17,19 @@ function holesOf(facts, holeCount) {
 
 const parCount = (holes) => holes.filter(({ par }) => par).length;
 
-/** What the fullest directory source has of a course with no card. A single missing par is what the total leaves over. */
+/** What the fullest directory source, or the map, has of a course with no card. A single missing par is what the total leaves over. */
 export async function listKnownHoles(db, course) {
-  const sources = await db.all('select facts from course_sources where course_id = $1 order by key', [course.id]);
+  const sources = await db.all(
+    `(select facts from course_sources where course_id = $1 order by key)
+     union all
+     select jsonb_build_object('pars', array_agg(par order by n), 'strokeIndexes', array_agg(stroke_index order by n))
+     from (
+       select same.number as n, max(mapped_par) as par, max(mapped_stroke_index) as stroke_index
+       from same_holes($1) same left join holes on holes.course_id = same.course_id and holes.number = course_number
+       group by n
+     ) mapped`,
+    [course.id],
+  );
   const cards = sources.map(({ facts }) => holesOf(facts, course.holes ?? 18)).filter(parCount);
   return cards.sort((a, b) => parCount(b) - parCount(a))[0] ?? [];
 }

@@ -24,7 +24,7 @@ export function placeholders() {
 
 /** Each filter adds its own clause, since a plan shared with "or is null" would use no index. */
 export const directoryFilter = (c, { q, country }, bind) =>
-  [q ? matchesText(c, bind(q)) : `${c}.listed`, country && `${c}.country = ${bind(country)}`]
+  [q ? matchesText(c, bind(q)) : `${c}.listed`, `${c}.searchable`, country && `${c}.country = ${bind(country)}`]
     .filter(Boolean)
     .join(' and ');
 

@@ -62,9 +62,22 @@ const teeSet = z.object({
   proposals: z.array(proposal).optional().describe('Corrections that the caller is asked about'),
   proposedFor: z.string().optional().describe("On the caller's own copy, the listed tee that it proposes to change"),
   holes: z.array(z.object({ number: z.number(), par: z.number(), strokeIndex: figure, yards: figure, metres: figure })),
+  fromNines: z.boolean().optional().describe("Put together from the club's other cards"),
+});
+
+const club = z.object({
+  id: z.string(),
+  name: z.string(),
+  nines: z.array(z.object({ id: z.string(), name: z.string() })).describe('Three or more, or none. Each is a course'),
+  courses: z.array(
+    courseSummary.pick({ id: true, name: true, holes: true, par: true, bookable: true }).extend({
+      nineIds: z.array(z.string()).describe("The club's nines that it is played over, in order"),
+    }),
+  ),
 });
 
 export const course = courseSummary.extend({
+  club: club.nullable(),
   access: text,
   architect: text,
   yearBuilt: figure,
@@ -106,6 +119,7 @@ export const guide = z.object({
   holes: z.array(
     z.object({
       number: z.number(),
+      name: text,
       guideImageUrl: text,
       guideNotes: text,
       shapes: holeShapes.nullable(),

@@ -1,16 +1,13 @@
 import { found } from '../../http/refusals.js';
+import { findClub, listClubTees } from './clubs.js';
 import { listKnownHoles } from './knownHoles.js';
-import { listTeeSets } from './teeSets.js';
+import { cardColumns, listTeeSets } from './teeSets.js';
 
 /** What a list shows of the `courses` row with this alias: the `courseSummary` shape. */
 export const courseColumns = (c) =>
   `${c}.id, ${c}.name, ${c}.address, ${c}.town, ${c}.region, ${c}.postcode, ${c}.country, ${c}.lat, ${c}.lng,
    ${c}.time_zone, ${c}.phone, ${c}.email, ${c}.website, ${c}.bookable, ${c}.sample, ${c}.listed, ${c}.avg_rating,
-   ${c}.review_count, ${c}.from_golfer and is_unconfirmed(${c}.id, ${c}.shared_by) as unconfirmed,
-   coalesce((select max(cardinality(pars)) from tee_sets where course_id = ${c}.id and owner_id is null), ${c}.hole_count)
-     as holes,
-   (select (select sum(par) from unnest(pars) par) from tee_sets where course_id = ${c}.id and owner_id is null
-    order by cardinality(pars) desc, position limit 1) as par`;
+   ${c}.review_count, ${c}.from_golfer and is_unconfirmed(${c}.id, ${c}.shared_by) as unconfirmed, ${cardColumns(c)}`;
 
 /** The one rule for who sees a course, as SQL on the `courses` row with this alias. */
 export const courseSeenBy = (c, viewer) =>
@@ -20,15 +17,17 @@ export const courseSeenBy = (c, viewer) =>
 
 /** A course with its tees, or undefined when it is missing or not the viewer's to see. A guest's id is null. */
 export async function findCourse(db, courseId, viewerId) {
-  const course = await db.one(
-    `select ${courseColumns('c')}, access, architect, year_built, description, credits, star_counts,
+  const row = await db.one(
+    `select ${courseColumns('c')}, access, architect, year_built, description, credits, star_counts, club_id,
        coalesce(owner_id = $2 or shared_by = $2 and from_golfer and is_unconfirmed(id, $2), false) as own
      from courses c where id = $1 and ${courseSeenBy('c', '$2')}`,
     [courseId, viewerId],
   );
-  if (!course) return undefined;
-  const teeSets = await listTeeSets(db, course, viewerId);
-  return { ...course, teeSets, knownHoles: teeSets.length ? [] : await listKnownHoles(db, course) };
+  if (!row) return undefined;
+  const { clubId, ...course } = row;
+  const club = clubId && (await findClub(db, clubId));
+  const teeSets = await (club ? listClubTees(db, { ...course, club }, viewerId) : listTeeSets(db, course, viewerId));
+  return { ...course, club, teeSets, knownHoles: teeSets.length ? [] : await listKnownHoles(db, course) };
 }
 
 /** The course as `findCourse` has it, or a 404. Golfers who change one course take turns. */

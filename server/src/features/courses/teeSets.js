@@ -1,8 +1,22 @@
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import { inBothUnits, toMetres } from '@golf-community/rules/courses/lengths';
 import { isSameTee, withOwnTee } from '@golf-community/rules/courses/ownTees';
 import { teeDifferences } from '@golf-community/rules/courses/teeDifferences';
 import { camelCase } from '../../db/queries.js';
+
+/** The `holes` and `par` of the `courses` row with this alias. */
+export const cardColumns = (c) =>
+  `coalesce((select max(cardinality(pars)) from tee_sets where course_id = ${c}.id and owner_id is null), ${c}.hole_count)
+     as holes,
+   (select (select sum(par) from unnest(pars) par) from tee_sets where course_id = ${c}.id and owner_id is null
+    order by cardinality(pars) desc, position limit 1) as par`;
+
+/** An id that is always the same for the same text. */
+export const teeIdFrom = (text) =>
+  createHash('md5')
+    .update(text)
+    .digest('hex')
+    .replace(/(.{8})(.{4}).(.{3}).(.{3})(.{12})/, '$1-$2-3$3-8$4-$5');
 
 /** The one tee of a card that gives pars and no tees. */
 export const UNNAMED_TEE = 'Standard';

@@ -24,7 +24,13 @@ export default function GuidePage({ course, guide, tee, number }) {
 
   return (
     <Stack>
-      <HoleHeading number={number} tee={tee} unit={unit} mappedLength={plan && measuredIn(unit, plan.length)} />
+      <HoleHeading
+        number={number}
+        name={page.name}
+        tee={tee}
+        unit={unit}
+        mappedLength={plan && measuredIn(unit, plan.length)}
+      />
       <GreenDistances courseId={course.id} number={number} />
       {guide.data ? (
         <HolePicture key={number} page={page} plan={plan} tee={tee} unit={unit} />

@@ -6,7 +6,7 @@ import useSession from '../../../hooks/Account/useSession';
 import styles from '../../../styles/Courses/guide.styles';
 import { Row, Stack, Text } from '../../Common';
 
-export default function HoleHeading({ number, tee, unit, mappedLength }) {
+export default function HoleHeading({ number, name, tee, unit, mappedLength }) {
   const hole = tee?.holes[number - 1];
   const index = useSession().user?.handicapIndex;
   const strokes = hole && strokesFromTee(index, tee).byHole?.[number - 1];
@@ -19,6 +19,11 @@ export default function HoleHeading({ number, tee, unit, mappedLength }) {
         </Text>
       </View>
       <Stack gap="none" fill>
+        {name ? (
+          <Text variant="eyebrow" tone="third">
+            {name}
+          </Text>
+        ) : null}
         <Text variant="heading">{hole ? `Par ${hole.par}` : `Hole ${number}`}</Text>
         {hole?.strokeIndex ? (
           <Text variant="small" tone="third">

@@ -2,6 +2,7 @@ import { dotted } from '../../../helpers/Common/wording.helper';
 import { ratingText, teeTitle } from '../../../helpers/Courses/courseText.helper';
 import { ListRow, RowGroup, SampleBadge, Skeleton } from '../../Common';
 import CourseEmblem from '../../Courses/CourseEmblem';
+import NinesChoice from '../../Courses/NinesChoice';
 import TeeSwatch from '../../Courses/Scorecard/TeeSwatch';
 import OptionPickerRow from '../OptionPickerRow';
 import TeeNotice from './TeeNotice';
@@ -44,6 +45,7 @@ export default function CourseAndTee({ setup, onChangeCourse }) {
           />
         )}
       </RowGroup>
+      <NinesChoice course={course} onChange={setup.chooseCourse} />
       <TeeNotice setup={setup} />
     </>
   );

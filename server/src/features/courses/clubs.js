@@ -1,0 +1,48 @@
+import { nineIdsOf, teesFromNines } from '@golf-community/rules/courses/nines';
+import { isSameTee, withOwnTee } from '@golf-community/rules/courses/ownTees';
+import { cardColumns, listTeeSets, readTees, teeIdFrom, UNNAMED_TEE } from './teeSets.js';
+
+const LEAST_SURE_FIRST = ['golfer', 'directory', 'editor'];
+
+export async function findClub(db, clubId) {
+  const club = await db.one(
+    `select id, name, (
+       select coalesce(json_agg(json_build_object('id', id, 'name', nine_name) order by club_position), '[]')
+       from courses where club_id = $1 and listed and nine_name is not null
+     ) as nines from clubs where id = $1`,
+    [clubId],
+  );
+  const courses = await db.all(
+    `select id, name, bookable, ${cardColumns('c')},
+       array(select nine_id::text from course_nines where course_id = c.id order by holes_before) as nine_ids
+     from courses c where club_id = $1 and listed order by club_position, sort_name`,
+    [clubId],
+  );
+  return { ...club, courses };
+}
+
+/**
+ * A course's tees, then those that it lacks and the club's other cards have over its nines. Those are never stored, so
+ * they follow every change to the cards that they come from.
+ */
+export async function listClubTees(db, course, viewerId) {
+  const [nineIds, others] = [nineIdsOf(course), []];
+  for (const other of course.club.courses) {
+    if (other.id === course.id || !other.par || !other.nineIds.some((id) => nineIds.includes(id))) continue;
+    others.push({ ...other, teeSets: await listTeeSets(db, other, null) });
+  }
+
+  const { listed, added } = await readTees(db, course, viewerId);
+  const joined = (others.length > 0 ? teesFromNines(nineIds, others) : [])
+    .filter((tee) => !listed.some((other) => isSameTee(other, tee)))
+    .filter(({ name }, _, all) => name !== UNNAMED_TEE || listed.length + all.length === 1)
+    .map(({ madeFrom, ...tee }) => ({
+      ...tee,
+      id: teeIdFrom(`${course.id} ${tee.name.toLowerCase()} ${tee.gender}`),
+      source: LEAST_SURE_FIRST.find((source) => madeFrom.some((part) => part.source === source)),
+      confirmations: Math.min(...madeFrom.map(({ confirmations }) => confirmations)),
+      own: false,
+      fromNines: true,
+    }));
+  return added.reduce(withOwnTee, [...listed, ...joined]);
+}
