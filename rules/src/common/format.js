@@ -23,6 +23,8 @@ export function formatToPar(toPar, decimals = 0) {
   return `${toPar > 0 ? '+' : '−'}${Math.abs(toPar).toFixed(decimals)}`;
 }
 
+export const withMinus = (text) => String(text).replace('-', '−');
+
 export const counted = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;
 
 export const namedHoles = (holes) => `${holes.length === 1 ? 'hole' : 'holes'} ${holes.join(', ')}`;

@@ -1,7 +1,8 @@
 import { sum } from '../common/arithmetic.js';
 import { formatToPar } from '../common/format.js';
 import { hasStopped, joinsAfter, scoreOn } from '../round/cardProgress.js';
-import { clashesAmong, idsOf, openHolesOf, sideTotals } from './sides.js';
+import { clashesAmong, holeOn, idsOf, openHolesOf, sideTotals } from './sides.js';
+import { PAID_PLACES, POT_BY_PLACE } from './stakes.js';
 
 // What games that rank a field share: each side plays the course, whatever the others do.
 
@@ -13,13 +14,14 @@ export const TO_PAR_COLUMN = {
 
 const hasLeft = (side) => side.every((player) => player.retired);
 
-/** How many holes each side will never play, having joined late or stopped short of the others. */
+/** The holes that each side will never play, having joined late or stopped short of the others. */
 function holesMissed({ sides, order }, totals) {
   const mostHoles = Math.max(...totals.filter((_, i) => !hasLeft(sides[i])).map(({ thru }) => thru));
   const cameTooLateFor = (number) => (player) => joinsAfter(order, player, number) && !scoreOn(player, number);
   return sides.map((side, i) => {
-    if (side.every(hasStopped)) return hasLeft(side) ? 0 : mostHoles - totals[i].thru;
-    return order.filter((number) => side.every(cameTooLateFor(number))).length;
+    const notPlayed = () => order.filter((number) => !scoreOn(totals[i], number)).slice(0, mostHoles - totals[i].thru);
+    const numbers = side.every(hasStopped) ? notPlayed() : order.filter((number) => side.every(cameTooLateFor(number)));
+    return hasLeft(side) ? [] : numbers.map((number) => holeOn(side[0], number));
   });
 }
 
@@ -30,12 +32,13 @@ export function fieldResult(contest) {
   const missed = holesMissed(contest, totals);
 
   const rows = sides.map((side, i) => {
-    const returned = missed[i] === 0 ? totals[i] : game.field.withHolesMissed(totals[i], missed[i], options);
+    const returned = missed[i].length === 0 ? totals[i] : game.field.withHolesMissed(totals[i], missed[i], options);
     const ranked = returned ?? totals[i];
     const [toPar, netToPar] = [hasSides, true].map((net) => game.field.toPar(ranked, { net, options }));
     const points = game.points ? ranked.points : null;
     const status = hasLeft(side) ? 'withdrawn' : returned ? 'playing' : 'no_return';
-    return { playerIds: idsOf(side), status, thru: totals[i].thru, score: points ?? toPar, toPar, netToPar, points };
+    const score = game.field.score?.(toPar) ?? points ?? toPar;
+    return { playerIds: idsOf(side), status, thru: totals[i].thru, score, toPar, netToPar, points };
   });
   const asCardSide = ({ thru, net, netToPar, points }, i) => ({ side: sides[i][0].side, thru, net, netToPar, points });
   return {
@@ -49,7 +52,7 @@ export function fieldResult(contest) {
  * A game in which each ball earns `points`, and the most win. It is ranked against the points that are `level` for a
  * hole, which is fair mid-round and ends with the most points first.
  */
-export function pointsGame({ points, field, ...game }) {
+export function pointsGame({ points, field, options: ownOptions, ...game }) {
   const pointsColumn = {
     heading: points.heading,
     text: (row) => points.figure(row.points),
@@ -62,8 +65,8 @@ export function pointsGame({ points, field, ...game }) {
         won === null ? null : points.level * ballsCounted * thru - won,
       withHolesMissed: (totals, missed, options) => ({
         ...totals,
-        thru: totals.thru + missed,
-        points: totals.points + missed * (totals.ballsCounted ?? 1) * points.forPickUp(options),
+        thru: totals.thru + missed.length,
+        points: totals.points + missed.length * (totals.ballsCounted ?? 1) * points.forPickUp(options),
       }),
       countback: ({ holes }, count) => sum(holes.slice(-count).map((hole) => points.level - hole.points)),
       ...field,
@@ -71,6 +74,8 @@ export function pointsGame({ points, field, ...game }) {
     // Where level is nothing, a score to par would only repeat the points.
     columns: points.level === 0 ? [pointsColumn] : [pointsColumn, TO_PAR_COLUMN],
     scoreText: (row) => points.short(row.points ?? 0),
+    options: { ...ownOptions, paidPlaces: PAID_PLACES },
+    stakes: () => POT_BY_PLACE,
     result: fieldResult,
     ...game,
   };

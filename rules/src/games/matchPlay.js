@@ -48,9 +48,15 @@ export const matchStanding = (match, holeCount) =>
 
 const winnerOf = (a, b) => (a === b ? null : SIDES[a < b ? 0 : 1]);
 
+export const sideIndexOf = (sides, playerId) => sides.findIndex((ids) => ids.includes(playerId));
+
+const opponentsOf = ({ sides }, playerId) => SIDES[1 - sideIndexOf(sides.map(idsOf), playerId)];
+
 /** Null while a side has yet to play the hole. One that has stopped with no score there has given the hole up. */
 function matchHole(contest, number) {
   const { sides, order } = contest;
+  const [call] = contest.callsOn(number, 'concede');
+  if (call) return { number, winner: opponentsOf(contest, call.concede), conceded: true };
   const balls = sides.map((side) => ballsIn(contest, side, number));
   const isOut = (side, i) => balls[i] === null && side.some((player) => owesScore(player, number, order));
   if (!balls.some(Boolean) || sides.some(isOut)) return null;
@@ -58,7 +64,8 @@ function matchHole(contest, number) {
 }
 
 /** Those whose ball could still change a hole: their side is not winning it, and has not gone on without them. */
-function stillToPlay({ sides, order }, { number, winner }) {
+function stillToPlay({ sides, order }, { number, winner, conceded }) {
+  if (conceded) return [];
   const next = order[order.indexOf(number) + 1];
   return sides
     .filter((side, i) => SIDES[i] !== winner && !(next && side.some((player) => hasReached(order, player, next))))
@@ -80,26 +87,76 @@ function turnsOnClash(contest, number) {
   return winnerOf(a.best, b.worst) !== winnerOf(a.worst, b.best);
 }
 
+/** Who won each of these holes, and which are in doubt. Several bets over the same holes can share it. */
+export function decidedHoles(contest, numbers = contest.order) {
+  const holes = numbers.flatMap((number) => matchHole(contest, number) ?? []);
+  const shown = ({ winner, ...hole }) => ({ ...hole, winnerIds: idsOf(contest.sides[SIDES.indexOf(winner)] ?? []), worth: 1 });
+  const needsScores = (number) => !holes.some((hole) => hole.number === number && hole.conceded);
+  return {
+    holes: holes.map((hole) => ({ ...hole, shown: shown(hole) })),
+    openHoles: openHolesOf(contest).filter(({ number }) => needsScores(number)),
+    disputedHoles: clashesAmong(contest.players, numbers).filter((n) => needsScores(n) && turnsOnClash(contest, n)),
+  };
+}
+
+function concededMatch(match, winner) {
+  return { ...match, leader: winner, up: match.leader === winner ? match.up : 1, result: 'by concession' };
+}
+
 /**
  * One match between a contest's two sides over these holes, as a result's `bet`, `holes` and what it waits for. One ball
  * a side moves the standing, but the hole that ends the match waits for every ball that could change it.
  */
-export function playMatch(contest, name, numbers = contest.order) {
-  const players = contest.sides.flat();
-  const sides = contest.sides.map(idsOf);
-  const played = numbers.flatMap((number) => matchHole(contest, number) ?? []);
+export function playMatch(contest, terms, decided = decidedHoles(contest, terms.numbers)) {
+  const { name, numbers = contest.order, stake = contest.stake } = terms;
+  const givenUpOn = numbers.find((number) => contest.callsOn(number, 'concedeMatch').length > 0);
+  const contested = givenUpOn ? numbers.slice(0, numbers.indexOf(givenUpOn)) : numbers;
+  const played = decided.holes.filter(({ number }) => contested.includes(number));
   const winners = played.map((hole) => hole.winner);
   const { result, thru } = matchFrom(winners, numbers.length);
   const decider = result && played[thru - 1];
-  const waitingFor = decider && waitFor(stillToPlay(contest, decider), decider.number);
+  const waitingFor = decider && !givenUpOn ? waitFor(stillToPlay(contest, decider), decider.number) : null;
   const match = matchFrom(waitingFor ? winners.slice(0, thru - 1) : winners, numbers.length);
-  const inMatch = match.result ? numbers.slice(0, numbers.indexOf(decider.number) + 1) : numbers;
-  const asResult = ({ number, winner }) => ({ number, winnerIds: sides[SIDES.indexOf(winner)] ?? [], worth: 1 });
+  const inMatch = match.result ? numbers.slice(0, numbers.indexOf(decider.number) + 1) : contested;
+
+  const [givenUp] = match.result ? [] : contest.callsOn(givenUpOn, 'concedeMatch');
+  const standing = givenUp ? concededMatch(match, opponentsOf(contest, givenUp.concedeMatch)) : match;
+  const agreed = { name, sides: contest.sides.map(idsOf), numbers, stake, settled: standing.result !== null };
   return {
-    bet: { name, sides, numbers, ...(players.every(hasStopped) ? endedMatch(match) : match) },
-    holes: played.slice(0, match.thru).map(asResult),
+    bet: { ...agreed, ...(contest.players.every(hasStopped) ? endedMatch(standing) : standing) },
+    holes: played.slice(0, match.thru).map((hole) => hole.shown),
     waitingFor,
-    openHoles: openHolesOf(contest).filter((hole) => inMatch.includes(hole.number)),
-    disputedHoles: clashesAmong(players, inMatch).filter((number) => turnsOnClash(contest, number)),
+    openHoles: decided.openHoles.filter((hole) => inMatch.includes(hole.number)),
+    disputedHoles: decided.disputedHoles.filter((number) => inMatch.includes(number)),
   };
 }
+
+/** What could still change any of several matches. */
+export function doubtsOf(matches) {
+  const ofAll = (field) => [...new Set(matches.flatMap((match) => match[field] ?? []))];
+  return { waitingFor: ofAll('waitingFor')[0] ?? null, openHoles: ofAll('openHoles'), disputedHoles: ofAll('disputedHoles') };
+}
+
+export const sideText = (playerIds, { nameOf }) => playerIds.map((id) => nameOf(id)).join(' & ');
+
+/** A side's call is made in the name of whichever partner is being scored here, if one is. */
+export function sideChoice(kind, playerIds, hole) {
+  const caller = hole.here.find(({ id }) => playerIds.includes(id));
+  const chosen = hole.made.some((call) => playerIds.includes(call[kind]));
+  return caller ? { label: sideText(playerIds, hole), call: { [kind]: caller.id }, chosen } : [];
+}
+
+/** The call by which a player gives something up for their side. It binds its own game only. */
+export const concession = (kind, what) => ({
+  meaning: (call, { sides }) => sideIndexOf(sides, call[kind]),
+  text: (who) => `${who} conceded ${what}`,
+  offer(hole) {
+    const { result, number, made } = hole;
+    const isCounted = made.length > 0 || [...result.holes, ...result.openHoles].some((each) => each.number === number);
+    const bet = result.bets.find(({ numbers, settled }) => numbers.includes(number) && (isCounted || !settled));
+    const choices = bet?.sides.flatMap((playerIds) => sideChoice(kind, playerIds, hole)) ?? [];
+    return { prompt: `Who concedes ${what}?`, asked: false, choices };
+  },
+});
+
+export const CONCEDE = concession('concede', 'the hole');

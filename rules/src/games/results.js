@@ -1,8 +1,9 @@
 import { GAMES, playOf, pointsOnCard } from './games.js';
+import { stakeOf, withoutStake } from './options.js';
 import { rankBoard } from './ranking.js';
-import { withIds } from './sides.js';
+import { sizeOf, withIds } from './sides.js';
 
-const EMPTY_RESULT = { holes: [], bets: [], nextHoleWorth: null, waitingFor: null, openHoles: [], disputedHoles: [] };
+const EMPTY_RESULT = { holes: [], bets: [], nextHoleWorth: null, waitingFor: null, openHoles: [] };
 const EMPTY_ROW = { status: 'playing', toPar: null, netToPar: null, points: null };
 
 const byPlayer = (players, valueOf) => Object.fromEntries(players.map((player) => [player.id, valueOf(player)]));
@@ -10,48 +11,65 @@ const byPlayer = (players, valueOf) => Object.fromEntries(players.map((player) =
 /** A field goes by score to par, and any other game by the highest score. */
 export const rankRows = (game, rows) => (GAMES[game].field ? rankBoard(rows) : rankBoard(rows, (row) => -row.score));
 
-/**
- * Plays one game among `players`, whose lines have that game's strokes. Answers its `result`, in the shape that every
- * game shares, and the fields that a Card has `onCard` when this is its main game.
- */
-export function playGame(setup, players, order) {
+/** All that a game is told: its `players`, whose lines have that game's strokes, and its settled `calls`. */
+export function contestOf(setup, players, order, calls = []) {
   const game = GAMES[setup.game];
-  const { onCard, rows, ...told } = game.result({
+  const sides = setup.sides.map((ids) => withIds(ids, players));
+  const counted = playOf(setup).ballsCounted(Math.max(...sides.map(sizeOf)), setup.options);
+  return {
     game,
     options: setup.options,
+    stake: setup.stake,
     order,
     players,
-    sides: setup.sides.map((ids) => withIds(ids, players)),
+    sides,
     hasSides: setup.play !== null,
     points: pointsOnCard(setup.game),
-    ballsCounted: (side) => playOf(setup).ballsCounted(side.length, setup.options),
-  });
-  const result = { ...setup, ...EMPTY_RESULT, balances: byPlayer(players, () => 0), ...told };
-  const { waitingFor, openHoles, disputedHoles } = result;
-  const provisional = openHoles.length + disputedHoles.length > 0;
-  const wholeRows = rows.map((row) => ({ ...EMPTY_ROW, ...row }));
-  const strokes = byPlayer(players, (player) => player.playingHandicap);
-  return {
-    result: { ...result, strokes, rows: rankRows(setup.game, wholeRows), provisional },
-    onCard: { ...onCard, waitingFor, openHoles, disputedHoles, provisional },
+    ballsCounted: game.pairs ? () => 2 : game.everyBall ? sizeOf : () => counted,
+    callsOn: (number, kind) => calls.flatMap(({ call, number: on }) => (on === number && call?.[kind] ? call : [])),
   };
+}
+
+/**
+ * Plays one game. Answers its `result`, in the shape that every game shares, and the fields that a Card has `onCard`
+ * when this is its main game.
+ */
+export function playGame(setup, players, order, calls = []) {
+  const contest = contestOf(setup, players, order, calls);
+  const { onCard, rows, disputedHoles: scoresDisputed = [], ...told } = contest.game.result(contest);
+  const wholeRows = rows.map((row) => ({ ...EMPTY_ROW, ...row }));
+  const result = { ...setup, ...EMPTY_RESULT, ...told, rows: rankRows(setup.game, wholeRows), calls };
+
+  const callsDisputed = calls.filter(({ clash }) => clash).map(({ number }) => number);
+  const disputedHoles = order.filter((number) => scoresDisputed.includes(number) || callsDisputed.includes(number));
+  const { waitingFor, openHoles } = result;
+  const doubts = { waitingFor, openHoles, disputedHoles, provisional: openHoles.length + disputedHoles.length > 0 };
+
+  const balances = byPlayer(players, () => 0);
+  if (setup.stake) for (const [id, amount] of stakeOf(setup).winnings(contest, result)) balances[id] += amount;
+  const strokes = byPlayer(players, (player) => player.playingHandicap);
+  return { result: { ...result, ...doubts, strokes, balances }, onCard: { ...onCard, ...doubts } };
 }
 
 /** Who won a hole can be told, but a net total or points would give a handicap away, and so would a place on them. */
 function rowsShown({ game, play, rows }, isShown) {
   const isKnown = (row) => row.playerIds.some(isShown);
-  if (!GAMES[game].field || rows.every(isKnown)) return rows;
-  if (GAMES[game].grossAndNet && !play) return rows.map((row) => (isKnown(row) ? row : { ...row, netToPar: null }));
+  const { field, grossAndNet, cap } = GAMES[game];
+  if (!field || rows.every(isKnown)) return rows;
+  if (grossAndNet && !cap && !play) return rows.map((row) => (isKnown(row) ? row : { ...row, netToPar: null }));
   return rows.filter(isKnown).map((row) => ({ ...row, position: null }));
 }
 
-/** A result for someone who is not given the handicaps of `hiddenIds`. Only those playing see who owes what. */
+/** A result for someone who is not given the handicaps and stats of `hiddenIds`. Only those playing see its stakes. */
 export function resultShown(result, { hiddenIds, isPlaying }) {
   const isShown = (id) => !hiddenIds.includes(id);
-  return {
+  const showsStats = GAMES[result.game].readsStats && !result.sides.flat().every(isShown);
+  const shown = {
     ...result,
     strokes: Object.fromEntries(Object.entries(result.strokes).filter(([id]) => isShown(id))),
     rows: rowsShown(result, isShown),
-    balances: isPlaying ? result.balances : {},
+    ...(showsStats && { rows: [], holes: [], calls: [] }),
   };
+  if (isPlaying) return shown;
+  return { ...withoutStake(shown), bets: shown.bets.map((bet) => ({ ...bet, stake: null })), balances: {} };
 }

@@ -6,11 +6,43 @@ import { hasReached, hasStopped, joinsAfter, scoreOn } from '../round/cardProgre
 
 export const SIDES = ['A', 'B'];
 
+/** A group round can have more than two sides. */
+export const SIDE_LETTERS = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
+
+export const MOST_ON_A_SIDE = 4;
+
 export const playersOn = (side, players) => players.filter((player) => player.side === side);
+
+export const sidesAmong = (players) =>
+  SIDE_LETTERS.map((side) => playersOn(side, players)).filter((side) => side.length > 0);
+
+export const largestOf = (sides) => Math.max(0, ...sides.map((side) => side.length));
 
 export const idsOf = (players) => players.map((player) => player.id);
 
 export const withIds = (ids, players) => players.filter((player) => ids.includes(player.id));
+
+/** Those whom others may be measured from. A late joiner is not, since that would change holes already played. */
+export function startersAmong(lines) {
+  const starters = lines.filter((line) => line.joinHole === null);
+  return starters.length > 0 ? starters : lines;
+}
+
+/** A side without any partner who left before scoring. */
+export function teamOf(side) {
+  const team = side.filter((player) => !player.retired || player.thru > 0);
+  return team.length > 0 ? team : side;
+}
+
+/** Someone who takes a leaver's place does not make a side larger. */
+export const sizeOf = (side) => startersAmong(teamOf(side)).length;
+
+export const holeOn = (player, number) => player.tee.holes.find((hole) => hole.number === number);
+
+export const hasJoined = (side, number, order) =>
+  side.some((player) => !joinsAfter(order, player, number) || scoreOn(player, number));
+
+export const isBegun = ({ players }, number) => players.some((player) => scoreOn(player, number));
 
 const isExcused = (player, number, order) => hasStopped(player) || joinsAfter(order, player, number);
 
@@ -26,12 +58,24 @@ export const clashesAmong = (players, numbers) => {
   return numbers.filter((number) => clashing.some((hole) => hole.number === number));
 };
 
+const asCounted = (score) => (score.capped ? { ...score, ...score.capped, pickedUp: false } : score);
+
 /** A side's scores that were holed out: too few when it picked up, and null while it has yet to finish the hole. */
 export function ballsIn({ order, ballsCounted }, side, number) {
   const scores = side.map((player) => scoreOn(player, number)).filter(Boolean);
-  const holed = scores.filter((score) => !score.pickedUp);
+  if (scores.length === 0) return null;
+  const holed = scores.map(asCounted).filter((score) => !score.pickedUp);
   if (holed.length >= ballsCounted(side)) return holed;
-  return scores.length > 0 && side.every((player) => isPast(player, number, order)) ? holed : null;
+  const needsBlank = scores.length < ballsCounted(side) && side.some((player) => owesScore(player, number, order));
+  return !needsBlank && side.every((player) => isPast(player, number, order)) ? holed : null;
+}
+
+/** Those whose score a hole still needs. A partner who has gone on without one is not waited for, if the side has enough. */
+export function awaitedOn(contest, number) {
+  const isNeeded = (player, side) => !isPast(player, number, contest.order) || !ballsIn(contest, side, number);
+  return contest.sides.flatMap((side) =>
+    side.filter((player) => owesScore(player, number, contest.order) && isNeeded(player, side)),
+  );
 }
 
 /** Adds the lowest of a side's figures, as many as its play counts. Infinity loses to any score and halves with itself. */
@@ -47,7 +91,7 @@ export function netOn(contest, side, number) {
 }
 
 /** Each figure chooses its own balls. Too few leave the side points, but no strokes. */
-function sideScore(contest, side, number) {
+export function sideScore(contest, side, number) {
   const balls = ballsIn(contest, side, number);
   if (!balls) return null;
   function best(field, parOf = () => 0) {
@@ -73,7 +117,8 @@ export function sideTotals(contest, side) {
   const [gross, toPar, net, netToPar, points] = ['strokes', 'toPar', 'net', 'netToPar', 'points'].map((field) =>
     totalOf(holes, field),
   );
-  return { thru: holes.length, gross, toPar, net, netToPar, points, holes, ballsCounted: contest.ballsCounted(side) };
+  const ofSide = { ballsCounted: contest.ballsCounted(side), lines: startersAmong(teamOf(side)) };
+  return { thru: holes.length, gross, toPar, net, netToPar, points, holes, ...ofSide };
 }
 
 /** Holes that a side has gone on from with no ball, each as `{ number, playerIds }` of those who owe a score. */
@@ -85,4 +130,11 @@ export function openHolesOf(contest) {
     const owing = blank.filter((player) => owesScore(player, number, order));
     return waitFor(owing, number) ?? [];
   });
+}
+
+/** True once the last hole has been played and no score is still to come. A round that is ended early never is. */
+export function isPlayedOut(contest) {
+  const { players, order } = contest;
+  const isOver = isBegun(contest, order.at(-1)) && players.every((player) => isPast(player, order.at(-1), order));
+  return isOver && openHolesOf(contest).length === 0;
 }

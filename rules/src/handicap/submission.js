@@ -1,5 +1,6 @@
 import { namedHoles } from '../common/format.js';
 import { hasStrokeIndexes, isRated } from '../courses/tees.js';
+import { PLAYS } from '../games/games.js';
 import { wholeNine } from './nines.js';
 
 /** Why a Card's player cannot submit for handicap, as `{ code, message, holes? }`, or null when they can. */
@@ -8,6 +9,10 @@ export function submitProblem(player) {
   const missing = tee.holes.map((hole) => hole.number).filter((n) => !player.holes.some((hole) => hole.number === n));
   const clashing = player.holes.filter((hole) => hole.clash).map((hole) => hole.number);
 
+  if (player.sharedPlay) {
+    const message = `${PLAYS[player.sharedPlay].name} does not count for a handicap, as partners share shots.`;
+    return { code: 'shared_play', message };
+  }
   if (tee.holes.length !== 18) return { code: 'nine_holes', message: 'Only 18-hole rounds count for a handicap.' };
   if (missing.length > 0)
     return { code: 'missing_holes', message: `Score ${namedHoles(missing)} first.`, holes: missing };
@@ -22,13 +27,15 @@ export function submitProblem(player) {
 
 /**
  * A finished line in brief, so that handicaps, histories and progress need not replay logs. Each list runs by hole
- * number, with null where nothing was recorded; a pick-up has null strokes.
+ * number, with null where nothing was recorded; a pick-up has null strokes. Where partners shared shots, the totals
+ * are for the history alone, and no hole is the golfer's own.
  */
 export function lineResult(player) {
-  const { tee, holes, thru, gross, toPar, net, points } = player;
-  const scores = tee.holes.map(({ number }) => holes.find((hole) => hole.number === number));
+  const { tee, holes, thru, gross, toPar, net, points, sharedPlay } = player;
+  const scores = tee.holes.map(({ number }) => holes.find((hole) => hole.number === number && !sharedPlay));
   const column = (field) => scores.map((score) => score?.[field] ?? null);
   return {
+    ...(sharedPlay && { sharedPlay }),
     teeName: tee.name,
     courseRating: tee.courseRating,
     slope: tee.slope,

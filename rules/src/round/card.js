@@ -1,27 +1,42 @@
 import { sum } from '../common/arithmetic.js';
 import { playingOrder, teeAsPlayed } from '../courses/tees.js';
-import { GAMES, pointsOnCard } from '../games/games.js';
+import { settleCalls } from '../games/calls.js';
+import { GAMES, playOf, pointsOnCard } from '../games/games.js';
 import { playGame } from '../games/results.js';
-import { gamesOf, startersAmong, strokesIn } from '../games/setup.js';
-import { withIds } from '../games/sides.js';
+import { settleUp } from '../games/settlement.js';
+import { gamesOf, mainGame, strokesIn } from '../games/setup.js';
+import { idsOf, startersAmong, withIds } from '../games/sides.js';
 import { indexPlayedOff } from '../handicap/handicap.js';
 import { courseHandicap, strokesReceived } from '../handicap/strokes.js';
-import { hasStopped } from './cardProgress.js';
+import { hasStopped, scoreOn } from './cardProgress.js';
 import { girOf, isBlank } from './holeScore.js';
 import { settleHole, writesByHole } from './scoreLog.js';
 
-/** A Round holds facts and a log of score writes. Its Card is everything worked out from them. */
+/** A Round holds facts and logs of score writes and calls. Its Card is everything worked out from them. */
 export function buildCard(round) {
-  const { writes, ...facts } = round;
-  const writesOn = writesByHole(writes);
-  const lines = round.players.map((player) => settledLine(player, round.layout, writesOn));
-  const order = playingOrder(lines[0].tee.holes, round.startHole);
-  const games = gamesOf(round).map((setup) => {
-    const players = withStrokes(setup, withIds(setup.sides.flat(), lines));
-    return { players, ...playGame(setup, players, order) };
-  });
-  const [{ players, onCard }] = games;
-  return { ...facts, status: roundStatus(round), order, players, games: games.map((game) => game.result), ...onCard };
+  const { writes, calls, ...facts } = round;
+  const inPlay = linesByGame(round);
+  const [{ players }] = inPlay;
+  const order = playingOrder(players[0].tee.holes, round.startHole);
+  const played = inPlay.map(({ setup, players: lines }) => playGame(setup, lines, order, settleCalls(setup, calls)));
+  const games = played.map((game) => game.result);
+  const owed = settleUp(idsOf(players), games, round.payments);
+  return { ...facts, status: roundStatus(round), order, players, games, ...played[0].onCard, ...owed };
+}
+
+/** Each game's `setup`, with its `players` as lines that have its strokes. */
+export function linesByGame(round) {
+  const lines = settledLines(round);
+  return gamesOf(round).map((setup) => ({ setup, players: withStrokes(setup, withIds(setup.sides.flat(), lines)) }));
+}
+
+/** A Card's `players` alone, with no game worked out. */
+export const cardLines = (round) => withStrokes(mainGame(round), settledLines(round));
+
+/** A Card's players as they stand in one of its games. */
+export function linesInGame(card, setup) {
+  const withScores = (line) => ({ ...line, scores: line.tee.holes.map(({ number }) => scoreOn(line, number)) });
+  return withStrokes(setup, withIds(setup.sides.flat(), card.players).map(withScores));
 }
 
 export function roundStatus({ players, ownerId }) {
@@ -29,7 +44,21 @@ export function roundStatus({ players, ownerId }) {
   return players.some((player) => player.submitted && player.userId === ownerId) ? 'submitted' : 'completed';
 }
 
-/** A player's tee and gross scores, which every game reads. */
+/** Each player's tee and gross scores, which every game reads. */
+function settledLines(round) {
+  const { players, layout, writes } = round;
+  const { oneBall, sharesShots } = playOf(round);
+  const sides = new Map(players.map(({ id, side }) => [id, side]));
+  const writesOn = writesByHole(writes, oneBall && ((playerId) => sides.get(playerId)));
+  const lines = players.map((player) => settledLine(player, layout, writesOn));
+  if (!sharesShots) return lines;
+
+  // One ball is played from one tee, so the round's own gives everyone's pars and stroke indexes.
+  const { par, holes } = (lines.find(({ tee }) => tee.id === round.teeSetId) ?? lines[0]).tee;
+  const teeFor = ({ tee }) => (oneBall ? { ...tee, ownPar: tee.par, par, holes } : tee);
+  return lines.map((line) => ({ ...line, tee: teeFor(line), sharedPlay: round.play }));
+}
+
 function settledLine(player, layout, writesOn) {
   const tee = teeAsPlayed(player.tee, layout);
   const settled = tee.holes.map((hole) => settleHole(writesOn(player.id, hole.number), player.userId));
@@ -38,7 +67,7 @@ function settledLine(player, layout, writesOn) {
     tee,
     courseHandicap: courseHandicap(indexPlayedOff(player), tee, tee.holes.length),
     scores: settled.map((hole) => hole.score),
-    held: settled.flatMap((hole) => hole.held),
+    held: settled.flatMap((hole) => hole.held).filter((write) => write.playerId === player.id),
   };
 }
 
@@ -90,14 +119,24 @@ function lineTotals(player, { game }, holes) {
 
 /** Null until there are stroke indexes to give a net score. */
 function pointsFor(ball, { game, options }) {
-  const { forBall, forPickUp } = pointsOnCard(game);
+  const { forBall, forPickUp, isGross } = pointsOnCard(game);
   if (ball.pickedUp) return forPickUp(options);
-  return ball.net === null ? null : forBall(ball, options);
+  return ball.net === null && !isGross ? null : forBall(ball, options);
 }
 
-function scoredHole(score, { par, received }, setup) {
+/** The line keeps the real score, which a handicap needs, and a game with a limit counts this one. */
+function cappedBall(strokes, hole, { game, options }) {
+  const counted = Math.min(strokes ?? Infinity, GAMES[game].cap(hole, options));
+  return { strokes: counted, net: counted - hole.received };
+}
+
+function scoredHole(score, hole, setup) {
   const { strokes, pickedUp } = score;
+  const { par, received } = hole;
   const net = pickedUp || received === null ? null : strokes - received;
   const points = pointsFor({ strokes, pickedUp, net, par }, setup);
-  return { ...score, par, fairway: par === 3 ? 'na' : score.fairway, gir: girOf(score, par), net, points };
+  const scored = { ...score, par, fairway: par === 3 ? 'na' : score.fairway, gir: girOf(score, par), net, points };
+  if (GAMES[setup.game].cap) scored.capped = cappedBall(strokes, hole, setup);
+  else if (scored.capped) delete scored.capped;
+  return scored;
 }

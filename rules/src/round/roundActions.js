@@ -1,13 +1,15 @@
 import { BrokenRule } from '../common/brokenRule.js';
+import { playOf } from '../games/games.js';
 import { playersOn } from '../games/sides.js';
 import { submitProblem } from '../handicap/submission.js';
 import { buildCard } from './card.js';
 import { hasHolesLeft } from './cardProgress.js';
+import { GAME_ACTIONS } from './gameActions.js';
 import {
   isBlockedFrom,
   isOrganiser,
   isOutOfEvent,
-  isSealedFrom,
+  isOutOfReach,
   lineOf,
   mayScoreFor,
   takesPart,
@@ -45,8 +47,6 @@ function refuseInTournament(round) {
 const lockedLine = () =>
   new BrokenRule('conflict', 'That line is submitted. Its player must withdraw it first.', 'submitted');
 
-const isOutOfReach = (player, userId) => isBlockedFrom(player, userId) || isSealedFrom(player, userId);
-
 function checkOpen(player, userId) {
   if (player.submitted) throw lockedLine();
   if (isOutOfReach(player, userId))
@@ -61,6 +61,14 @@ function withPlaceOnSide(round, mover, side, userId) {
   return withLines(round, (player) => player === there.at(-1), { side: mover.side });
 }
 
+/** A side's one score is logged under any of its players, so it would go with one who changed sides. */
+function checkSidesMayChange(round, mover, side = mover.side) {
+  if (side === mover.side || !playOf(round).oneBall) return;
+  if (buildCard(round).players.some((line) => line.thru > 0 && [side, mover.side].includes(line.side))) {
+    throw new BrokenRule('invalid', 'Sides that play one ball cannot change once they have scores.');
+  }
+}
+
 /** Nobody waits for a golfer who has gone. In a tournament that is for the organiser to say. */
 function endOfPlay(round, userId) {
   if (round.tournamentId || !lineOf(round, userId)) return {};
@@ -70,6 +78,8 @@ function endOfPlay(round, userId) {
 }
 
 const ACTIONS = {
+  ...GAME_ACTIONS,
+
   score(round, action, userId) {
     const unseen = action.scores.filter((score) => !loggedWrite(round, score));
     return { ...round, writes: [...round.writes, ...writesFor(round, { ...action, scores: unseen }, userId)] };
@@ -81,7 +91,7 @@ const ACTIONS = {
     if (round.players.some((line) => line.id === player.id)) return round;
     const isTooLate = round.players.some((line) => line.finished || isOutOfReach(line, userId));
     const joinHole = player.joinHole ?? (isTooLate ? round.startHole : null);
-    const line = newLine({ ...player, joinHole, side: round.mode === 'fourball' ? player.side : null });
+    const line = newLine({ ...player, joinHole, side: round.play ? player.side : null });
     return checkedSetup({ ...round, players: [...round.players, line] });
   },
 
@@ -92,6 +102,7 @@ const ACTIONS = {
     if (!player) throw new BrokenRule('invalid', 'That player is not on this card.');
     if (!mayScoreFor(round, player, userId)) throw new BrokenRule('not_allowed', 'You can change only your own card.');
     checkOpen(player, userId);
+    checkSidesMayChange(round, player, changes.side);
     const guestName = player.userId ? null : (changes.guestName ?? player.guestName);
     const name = guestName ?? player.name;
     const withPlace = withPlaceOnSide(round, player, changes.side, userId);

@@ -20,6 +20,8 @@ export const isBlockedFrom = (player, userId) => player.blockedIds?.includes(use
 /** A day after play, a finished line changes only by its own player's hand. */
 export const isSealedFrom = (player, userId) => Boolean(player.sealed) && !isActor(player.userId, userId);
 
+export const isOutOfReach = (player, userId) => isBlockedFrom(player, userId) || isSealedFrom(player, userId);
+
 /** After a tournament's finish, only its organiser can change a card. */
 export const isClosedTo = (round, userId) => round.eventFinished && !isOrganiser(round, userId);
 

@@ -1,9 +1,10 @@
 import { BrokenRule } from '../common/brokenRule.js';
 import { holesPlayed, layoutsFor } from '../courses/tees.js';
-import { defaultAllowance, GAMES, GAMES_BY_MODE } from '../games/games.js';
-import { gameProblem, gamesOf } from '../games/setup.js';
-import { SIDES } from '../games/sides.js';
-import { buildCard } from './card.js';
+import { defaultAllowance, GAMES, GAMES_BY_MODE, PLAY_FOR_SIDES, usualPlay } from '../games/games.js';
+import { gameProblem, mainGame, sideCountProblem } from '../games/setup.js';
+import { largestOf, MOST_ON_A_SIDE, SIDE_LETTERS, SIDES, sidesAmong } from '../games/sides.js';
+import { agreedTerms, withSideGame } from '../games/terms.js';
+import { linesByGame } from './card.js';
 
 export const PLAYERS_ON_A_CARD = 4;
 export const PLACES_IN = { side: 2, card: PLAYERS_ON_A_CARD };
@@ -37,6 +38,7 @@ export function newRound(request, ownerId) {
   const { id, courseId, courseName, teeSetId, mode, startedAt, layout = 'all' } = request;
   const game = request.game ?? GAMES_BY_MODE[mode][0];
   const lines = request.players.map((player) => newLine({ ...player, joinHole: null }));
+  const play = playIn({ ...request, game }, lines);
   const round = {
     id,
     ownerId,
@@ -45,6 +47,7 @@ export function newRound(request, ownerId) {
     teeSetId,
     mode,
     game,
+    play,
     allowance: request.allowance,
     allowanceFollows: request.allowance == null,
     startedAt,
@@ -56,11 +59,41 @@ export function newRound(request, ownerId) {
     eventFinished: false,
     disqualifiedIds: [],
     authors: {},
-    players: mode === 'fourball' ? withSides(lines) : lines.map((line) => ({ ...line, side: null })),
+    players: onSides(lines, { mode, game, play }),
+    currency: request.currency ?? null,
+    sideGames: [],
+    payments: [],
     writes: [],
+    calls: [],
   };
-  return checkedSetup(withAllowance(round));
+  return checkedSetup(withGames(round, request));
 }
+
+/** A group whose players all have sides plays as sides, unless its `play` is null or its game is for golfers alone. */
+function playIn({ mode, game, play }, lines) {
+  const isInSides = play === undefined && mode === 'group' && !GAMES[game].alone && lines.every((line) => line.side);
+  return play ?? (isInSides ? PLAY_FOR_SIDES : usualPlay(mode, game));
+}
+
+/** Sides that are not given are two halves, or else the cards. Golfers alone keep theirs for side games. */
+function onSides(lines, { mode, game, play }) {
+  if (usualPlay(mode, game)) return withSides(lines);
+  if (play) return lines.map((line) => ({ ...line, side: line.side ?? SIDE_LETTERS[line.card - 1] }));
+  return lines.every((line) => line.side) ? lines : lines.map((line) => ({ ...line, side: null }));
+}
+
+function withGames(round, request) {
+  const { sideGames = [] } = request;
+  const ids = [round.id, ...sideGames.map(({ id }) => id)].filter(Boolean);
+  const main = { ...mainGame(round), options: request.options, stake: request.stake };
+  const problem = playersProblem(round) ?? gameProblem(main) ?? (hasRepeats(ids) && 'Give each game its own id.');
+  if (problem) throw new BrokenRule('invalid', problem);
+  const { options, stake } = agreedTerms(main);
+  const add = (agreed, terms, at) => withSideGame(agreed, { id: String(at), ...terms });
+  return sideGames.reduce(add, withAllowance({ ...round, options, stake }));
+}
+
+const mostOnSide = (mode) => (mode === 'fourball' ? PLACES_IN.side : MOST_ON_A_SIDE);
 
 export const chosenAllowance = (round) => (round.allowanceFollows ? null : round.allowance);
 
@@ -72,7 +105,8 @@ export function withAllowance(round) {
   if (!round.allowanceFollows) return round;
   const hasPlayed = (line) => round.writes.some((write) => write.playerId === line.id);
   const starters = round.players.filter((line) => line.joinHole === null && (!line.retired || hasPlayed(line)));
-  const allowance = defaultAllowance(round.mode, round.game, starters.length, round);
+  const sideSize = Math.min(largestOf(sidesAmong(starters)), mostOnSide(round.mode));
+  const allowance = defaultAllowance(round.mode, round.game, starters.length, { ...round, sideSize });
   return allowance === round.allowance ? round : { ...round, allowance };
 }
 
@@ -87,7 +121,7 @@ export function withSides(lines) {
 }
 
 export function checkedSetup(round) {
-  const problem = playersProblem(round) ?? gamesOf(round).map(gameProblem).find(Boolean) ?? holesProblem(round);
+  const problem = playersProblem(round) ?? sideCountProblem(mainGame(round)) ?? holesProblem(round);
   if (problem) throw new BrokenRule('invalid', problem);
   if (needsStrokeIndexes(round)) {
     throw new BrokenRule('invalid', 'Add the stroke indexes to play a net game from this tee.', 'no_stroke_indexes');
@@ -96,16 +130,20 @@ export function checkedSetup(round) {
 }
 
 const needsStrokeIndexes = (round) =>
-  !GAMES[round.game].worksWithoutStrokeIndexes &&
-  buildCard({ ...round, writes: [] }).players.some((player) => player.tee.holes[0].received === null);
+  linesByGame({ ...round, writes: [] }).some(
+    ({ setup, players }) =>
+      !GAMES[setup.game].worksWithoutStrokeIndexes && players.some((player) => player.tee.holes[0].received === null),
+  );
 
 export const hasRepeats = (values) => new Set(values).size < values.length;
 
-function playersProblem({ mode, game, players }) {
+function playersProblem({ mode, game, play, players }) {
   const playing = players.filter((player) => !player.retired);
   const countBy = (field, value) => playing.filter((player) => player[field] === value).length;
 
-  if (!GAMES_BY_MODE[mode].includes(game)) return `A ${mode} round is played as ${GAMES_BY_MODE[mode].join(' or ')}.`;
+  if (!GAMES_BY_MODE[mode].includes(game)) {
+    return `${GAMES[game].name} is the main game only in a ${GAMES[game].modes.join(' or ')} round.`;
+  }
   if (players.length === 0) return 'Add at least one player.';
   if (players.length > PLAYERS_ON_A_CARD * MAX_CARDS)
     return `A round takes up to ${PLAYERS_ON_A_CARD * MAX_CARDS} players.`;
@@ -115,9 +153,11 @@ function playersProblem({ mode, game, players }) {
   if (mode !== 'group' && players.some((player) => player.card !== 1)) return 'Only a group round has several cards.';
   if (playing.some((player) => countBy('card', player.card) > PLAYERS_ON_A_CARD))
     return 'A card takes up to 4 players.';
-  if (mode !== 'fourball') return null;
-  if (players.some((player) => player.side === null)) return 'Put each player on side A or B.';
-  return SIDES.some((side) => countBy('side', side) > PLACES_IN.side) ? 'A side takes up to 2 players.' : null;
+  if (!play) return null;
+  if (mode === 'individual') return 'Sides play in a four-ball or a group round.';
+  if (mode === 'fourball' && players.some(({ side }) => !SIDES.includes(side))) return 'Put each player on side A or B.';
+  if (players.some(({ side }) => side === null)) return 'Put each player on a side.';
+  return largestOf(sidesAmong(playing)) > mostOnSide(mode) ? `A side takes up to ${mostOnSide(mode)} players.` : null;
 }
 
 function holesProblem({ players, layout, startHole }) {

@@ -54,27 +54,39 @@ export const sinceEmptied = (writes) =>
   writes.slice(writes.findLastIndex((write) => write.correction && write.cleared) + 1);
 
 /**
- * Reads one player's writes for one hole, in order of arrival. `score` is what counts, or null; `held` are the writes
- * that met a lock and would change it. A score outlasts a clearing that did not know of it.
+ * Reads the writes for one score or one call, in order of arrival. The `first` of those that stand counts, and they are
+ * `rivals` if their values differ. Those `held` met a lock and would change it. A value outlasts a clearing that did not
+ * know of it.
  */
-export function settleHole(writes, playerUserId) {
+export function settleWrites(writes, valueOf) {
   const counted = standing(writes.filter((write) => !write.held));
   const [current, first] = [counted.all(), counted.firstScore()];
   const values = current.filter((write) => !write.cleared);
-  const agrees = (write) => (first ? !write.cleared && write.strokes === first.strokes : write.cleared);
+  const agrees = (write) => (first ? !write.cleared && valueOf(write) === valueOf(first) : write.cleared);
   const isWaiting = (write) => write.held && !agrees(write);
-
   return {
+    first,
+    agreeing: values.filter(agrees),
+    rivals: values.every(agrees) ? null : values,
+    writeIds: current.map((write) => write.writeId),
     held: writes.some(isWaiting) ? standing(writes).all().filter(isWaiting) : [],
+  };
+}
+
+/** One player's writes for one hole: the `score` that counts, or null, and those that are `held`. */
+export function settleHole(writes, playerUserId) {
+  const { first, agreeing, rivals, writeIds, held } = settleWrites(writes, (write) => write.strokes);
+  return {
+    held,
     score: first
       ? {
           number: first.number,
           strokes: first.strokes,
           pickedUp: first.pickedUp,
-          ...mergedStats(values.filter(agrees), playerUserId),
-          writeIds: current.map((write) => write.writeId),
-          clash: values.every(agrees) ? null : values.map(({ strokes, authorId }) => ({ strokes, authorId })),
-          rivals: values.every(agrees) ? null : rivalsOf(values, playerUserId),
+          ...mergedStats(agreeing, playerUserId),
+          writeIds,
+          clash: rivals && rivals.map(({ strokes, authorId }) => ({ strokes, authorId })),
+          rivals: rivals && rivalsOf(rivals, playerUserId),
           corrected: sinceEmptied(writes).some((write) => write.correction),
         }
       : null,
@@ -110,15 +122,15 @@ export function altersScore(writes, write, playerUserId) {
   return STATS.some(isChanged) || after.strokes !== before.strokes || Boolean(before.clash) !== Boolean(after.clash);
 }
 
-/** Indexes a round's log, answering `(playerId, holeNumber) => writes`. */
-export function writesByHole(log) {
+/** Indexes a round's log, answering `(playerId, holeNumber) => writes`. Those who play one ball share theirs. */
+export function writesByHole(log, ballOf = (playerId) => playerId) {
   const groups = new Map();
   for (const write of log) {
-    const key = `${write.playerId} ${write.number}`;
+    const key = `${ballOf(write.playerId)} ${write.number}`;
     if (!groups.has(key)) groups.set(key, []);
     groups.get(key).push(write);
   }
-  return (playerId, number) => groups.get(`${playerId} ${number}`) ?? [];
+  return (playerId, number) => groups.get(`${ballOf(playerId)} ${number}`) ?? [];
 }
 
 /** The holes of a Card's line on which its player replaced the write that someone else `marked` with a lower score. */

@@ -1,18 +1,24 @@
 import { BrokenRule } from '../common/brokenRule.js';
 import { holesPlayed } from '../courses/tees.js';
+import { onSameBall } from '../games/setup.js';
 import { scoreProblem } from './holeScore.js';
 import { isBarredFrom, isBlockedFrom, isOrganiser, isSealedFrom, lineOf, mayScoreFor } from './roundRights.js';
 import { altersScore, sinceEmptied } from './scoreLog.js';
 
-function scoredPlayer(round, { playerId }) {
+export function scoredPlayer(round, { playerId }) {
   const player = round.players.find((line) => line.id === playerId);
   if (!player) throw new BrokenRule('invalid', 'That player is not on this card.');
   return player;
 }
 
-function checkScore(round, player, number, score) {
+export function playedHole(round, player, number) {
   const hole = holesPlayed(player.tee, round.layout).find((played) => played.number === number);
   if (!hole) throw new BrokenRule('invalid', `Hole ${number} is not part of this round.`);
+  return hole;
+}
+
+function checkScore(round, player, number, score) {
+  const hole = playedHole(round, player, number);
   // A par corrected since must not cost the strokes. The Card shows no fairway on a par 3, whatever the log holds.
   const problem = scoreProblem(score, score.par ?? hole.par);
   if (problem) throw new BrokenRule('invalid', problem.message);
@@ -28,9 +34,20 @@ function overrules(round, score, earlier, organiserId) {
   return !score.replaces && earlier.some((write) => write.authorId !== organiserId);
 }
 
+/** Whether a write that bears on a player's ball is `held`, or is an organiser's `correction`. */
+export function underLocks(round, player, { earlier, given, alters }, authorId) {
+  const players = onSameBall(round, player);
+  const own = lineOf({ players }, authorId);
+  const locks = (line) => line.submitted || isBlockedFrom(line, authorId) || (isSealedFrom(line, authorId) && alters());
+  const isLocked = (own ? [own] : players).some(locks) || round.eventFinished || earlier.some((write) => write.correction);
+  const correction = isOrganiser(round, authorId) && (isLocked || overrules(round, given, earlier, authorId));
+  return { correction, held: (isLocked && !correction) || isBarredFrom(round, player, authorId) };
+}
+
 function writeFor(round, player, number, score, authorId) {
   checkScore(round, player, number, score);
-  const earlier = sinceEmptied(round.writes.filter((write) => write.playerId === player.id && write.number === number));
+  const ball = onSameBall(round, player).map(({ id }) => id);
+  const earlier = sinceEmptied(round.writes.filter((write) => write.number === number && ball.includes(write.playerId)));
   const entered = {
     writeId: score.writeId,
     playerId: player.id,
@@ -46,15 +63,12 @@ function writeFor(round, player, number, score, authorId) {
     replaces: score.replaces ?? null,
     authorId,
   };
-  const needsAgreement =
-    isBlockedFrom(player, authorId) || (isSealedFrom(player, authorId) && altersScore(earlier, entered, player.userId));
-  const isLocked =
-    needsAgreement || player.submitted || round.eventFinished || earlier.some((write) => write.correction);
-  const correction = isOrganiser(round, authorId) && (isLocked || overrules(round, score, earlier, authorId));
+  const alters = () => altersScore(earlier, entered, player.userId);
+  const { correction, held } = underLocks(round, player, { earlier, given: score, alters }, authorId);
   if (correction && player.submitted && score.cleared) {
     throw new BrokenRule('conflict', 'A submitted card needs every hole. Correct the score instead.', 'submitted');
   }
-  return { ...entered, correction, held: (isLocked && !correction) || isBarredFrom(round, player, authorId) };
+  return { ...entered, correction, held };
 }
 
 /**

@@ -1,11 +1,12 @@
 import { z } from 'zod';
-import { GAMES, GAMES_BY_MODE, PLAYS } from '../games/games.js';
-import { SIDES } from '../games/sides.js';
+import { GAMES_BY_MODE } from '../games/games.js';
+import { SIDE_LETTERS } from '../games/sides.js';
 import { MAX_INDEX } from '../handicap/handicap.js';
 import { SCORE_RANGES, scoreProblem } from '../round/holeScore.js';
 import { MAX_CARDS, PLAYERS_ON_A_CARD } from '../round/roundSetup.js';
 import { holeNumber, teeSetSchema } from './course.js';
 import { id, requiredText, wholeNumber } from './fields.js';
+import { allowance, game, gamesOfNewRound } from './game.js';
 
 const MAX_PLAYERS = MAX_CARDS * PLAYERS_ON_A_CARD;
 const HANDICAP_RANGE = 'A handicap runs from +10.0 to 54.0, to one decimal.';
@@ -20,10 +21,8 @@ export const declaredIndex = z
   .max(MAX_INDEX, HANDICAP_RANGE)
   .multipleOf(0.1, HANDICAP_RANGE);
 
-export const allowance = wholeNumber('The allowance', 0, 100);
 export const mode = z.enum(Object.keys(GAMES_BY_MODE));
-export const game = z.enum(Object.keys(GAMES));
-export const play = z.enum(Object.keys(PLAYS));
+export const side = z.enum(SIDE_LETTERS, 'A side is a capital letter.');
 export const layout = z.enum(['all', 'front', 'back', 'twice']);
 export const visibility = z.enum(['circle', 'private']);
 export const fairway = z.enum(['hit', 'miss', 'na']);
@@ -51,7 +50,7 @@ export const roundPlayerSchema = z
       .nullish()
       .describe("The phone's copy of the index; without it, today's"),
     declaredIndex: declaredIndex.nullish(),
-    side: z.enum(SIDES).nullish(),
+    side: side.nullish(),
     card: cardNumber.optional(),
     joinHole: holeNumber.nullish().describe('The first hole of a player who joins mid-round'),
   })
@@ -62,7 +61,7 @@ export const playerChangesSchema = z
     guestName: playerName,
     tee: teeSetSchema.safeExtend({ id }),
     declaredIndex: declaredIndex.nullable(),
-    side: z.enum(SIDES),
+    side,
     card: cardNumber,
     retired: z.boolean(),
   })
@@ -76,6 +75,7 @@ export const newRoundSchema = z.object({
   mode,
   game: game.optional(),
   allowance: allowance.optional(),
+  ...gamesOfNewRound,
   startedAt: z.iso
     .datetime({ offset: true, error: 'Give the start as an ISO 8601 instant.' })
     .refine((instant) => Date.parse(instant) >= FIRST_INSTANT, `A round cannot start before ${FIRST_DAY}.`)

@@ -10,8 +10,9 @@ import {
 } from '../tournaments/tournament.js';
 import { holeNumber } from './course.js';
 import { calendarDate, clockTime, id, requiredText, wholeNumber } from './fields.js';
+import { allowance } from './game.js';
 import { typedHandicap } from './guest.js';
-import { allowance, declaredIndex, layout, playerName } from './round.js';
+import { declaredIndex, layout, playerName } from './round.js';
 
 export const MAX_LIST_CHARACTERS = 60_000;
 export const MAX_LIST_FILE_BYTES = 500_000;

@@ -85,7 +85,7 @@ test('a card takes four, a side two, and a match needs both sides', () => {
   assert.throws(() => fourball(Array(5).fill({})), /up to 4 players/);
   assert.throws(() => fourball(Array(3).fill({ side: 'A' })), /up to 2 players/);
   assert.throws(() => fourball(Array(2).fill({ side: 'A' })), /each side/);
-  assert.throws(() => roundOf([{}], { game: 'match' }), /stroke or stableford/);
+  assert.throws(() => roundOf([{}], { game: 'match' }), /only in a fourball or group/);
 });
 
 test('a board goes by score, holes played, then name, with those not started and withdrawn last', () => {

@@ -22,6 +22,8 @@ const PLAYERS_ONLY = ['removed', 'disqualified', 'formerPartner'];
 const isAsked = (caller, method, path) =>
   method === 'GET' || /^\/(rounds|tournaments)/.test(path) || !PLAYERS_ONLY.includes(caller);
 
+const NEW_ID = '00000000-0000-4000-8000-0000000000aa';
+
 // 404 is for what is not theirs to know of; 403 for what they only see.
 const ANYONE = { anyone: 200 };
 const GOLFERS = { anyone: 401, golfer: 200 };
@@ -133,6 +135,11 @@ const rowsFor = (w, at = (thing, body) => ({ id: thing.id, body })) => [
   ['PATCH /rounds/:id/players/:playerId', OWNER_IN_CIRCLE, { ...at(w.round, { declaredIndex: 12 }), playerId: w.round.players[1].id }],
   ['PUT /rounds/:id/tees/:teeSetId', OWNER_IN_CIRCLE, { ...at(w.round, plainTee({ slope: 120 })), teeSetId: w.teeSetId }],
   ['PUT /rounds/:id/holes/:n', OWNER_IN_CIRCLE, { ...at(w.round, { scores: [{ playerId: w.round.players[0].id, strokes: 5, putts: 2 }] }), n: 2 }],
+  ['PUT /rounds/:id/games/:gameId', OWNER_IN_CIRCLE, { ...at(w.round, { game: 'nassau', stake: 500, currency: 'GBP', options: { autoPress: true }, sides: w.round.games[0].sides }), gameId: NEW_ID }],
+  ['DELETE /rounds/:id/games/:gameId', OWNER_IN_CIRCLE, { ...at(w.round), gameId: w.round.games[1].id }],
+  ['PUT /rounds/:id/games/:gameId/holes/:n', OWNER_IN_CIRCLE, { ...at(w.round, { call: { concede: w.round.players[1].id } }), gameId: w.round.id, n: 2 }],
+  ['PUT /rounds/:id/payments/:paymentId', OWNER_IN_CIRCLE, { ...at(w.round, { fromId: w.round.players[1].id, toId: w.round.players[0].id, amount: 100 }), paymentId: NEW_ID }],
+  ['DELETE /rounds/:id/payments/:paymentId', OWNER_IN_CIRCLE, { ...at(w.round), paymentId: NEW_ID }],
   ['POST /rounds/:id/finish', OWNER_IN_CIRCLE, at(w.round)],
   ['POST /rounds/:id/submit', OWNER_IN_CIRCLE, at(w.submitted)],
   ['POST /rounds/:id/withdraw', OWNER_IN_CIRCLE, at(w.submitted)],

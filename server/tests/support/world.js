@@ -70,7 +70,7 @@ async function addBookings({ db, owner, course }) {
 async function addRounds({ db, owner, friend, blocked, course }) {
   const withGuest = (guestName, setup) =>
     startTestRound(owner, course.id, { mode: 'fourball', players: [{ userId: owner.id }, { guestName }], ...setup });
-  const round = await withGuest('Partner in play');
+  const round = await withGuest('Partner in play', { sideGames: [{ game: 'skins', stake: 100 }] });
   await saveHole(owner, round, 1, 4, 5);
   await owner.post(`/rounds/${round.id}/share`, { taggedUserIds: [blocked.id] });
   const privateRound = await withGuest('Sam', { visibility: 'private' });

@@ -13,6 +13,7 @@ function dependsOn(entry, earlier) {
   if (!entry.roundId || entry.roundId !== earlier.roundId || entry.type === 'leave') return false;
   if (earlier.type === 'start') return true;
   if (entry.type === 'submit') return holdsUpSubmit(earlier, entry);
+  if (earlier.type === 'putGame') return Boolean(earlier.isNew) && entry.type === 'call' && entry.gameId === earlier.gameId;
   return earlier.type === 'addPlayer' && playerIdsIn(entry).every((id) => id === earlier.player.id);
 }
 
@@ -22,6 +23,7 @@ export function supersedes(entry, earlier) {
   if (entry.type === 'leave') return true;
   if (!earlier.refusal || earlier.type !== entry.type || earlier.position > entry.position) return false;
   if (entry.type === 'changeTee') return entry.tee.id === earlier.tee.id;
+  if (entry.type === 'putGame') return entry.gameId === earlier.gameId;
   if (entry.type !== 'score') return entry.type === 'submit';
   return entry.number === earlier.number && playerIdsIn(earlier).every((id) => playerIdsIn(entry).includes(id));
 }

@@ -1,3 +1,4 @@
+import { GAMES } from '@golf-community/rules/games/games';
 import { Empty, ListRow, RowGroup, Section } from '../../components/Common';
 import LostFlightNotice from '../../components/Scoring/LostFlightNotice';
 import RefusedEntry from '../../components/Scoring/RefusedEntry';
@@ -22,6 +23,11 @@ const WORDING = {
   addPlayer: ({ player }) => `${player.name} joining the round`,
   changePlayer: () => 'A change to a player',
   changeTee: ({ tee }) => `A correction to the ${tee.name} tee`,
+  putGame: ({ terms, isNew }) => `${isNew ? 'Adding' : 'A change to'} ${GAMES[terms.game].name}`,
+  dropGame: () => 'Dropping a side game',
+  call: ({ number }) => `A call on hole ${number}`,
+  pay: () => 'A payment marked as made',
+  unpay: () => 'A payment marked as not made',
   changeVisibility: () => 'Who sees the round',
   showLine: ({ shown }) => (shown ? 'Showing your scores to friends' : 'Hiding your scores from friends'),
   finish: () => 'Finishing the round',

@@ -1,11 +1,16 @@
+import { usualPlay } from '@golf-community/rules/games/games';
+
+const NO_GAMES = { options: {}, stake: null, currency: null, sideGames: [], payments: [], calls: [] };
+
 /**
  * By kind of record, the steps from each format to the next, starting at format 1. When a stored shape changes, add a
  * function from the old record to the new one. Released steps never change.
  */
 const UPGRADES = {
-  outbox: [],
+  // A group's players could be left with sides from a change of mode, which would now make teams of them.
+  outbox: [(entry) => (entry.type === 'start' ? { ...entry, request: { ...entry.request, play: null } } : entry)],
   pencil: [],
-  round: [],
+  round: [({ round, ...kept }) => ({ ...kept, round: { ...round, ...NO_GAMES, play: usualPlay(round.mode, round.game) } })],
 };
 
 /**

@@ -1,4 +1,5 @@
 import { BrokenRule } from '@golf-community/rules/common/brokenRule';
+import { callStanding } from '@golf-community/rules/games/calls';
 import { buildCard } from '@golf-community/rules/round/card';
 import { scoreOn } from '@golf-community/rules/round/cardProgress';
 import { applyAction } from '@golf-community/rules/round/roundActions';
@@ -101,7 +102,8 @@ export function createScorekeeper({ userId, storage, http, newId, beforeChange }
 
   async function startRound(setup) {
     const players = setup.players.map((player) => ({ id: newId(), ...player }));
-    const request = { id: newId(), startedAt: new Date().toISOString(), ...setup, players };
+    const sideGames = setup.sideGames?.map((terms) => ({ id: newId(), ...terms }));
+    const request = { id: newId(), startedAt: new Date().toISOString(), ...setup, players, sideGames };
     const { id, courseName } = newRound(request, userId);
     if (!viewOf(id).round) await outbox.add({ type: 'start', roundId: id, courseName, request });
     return viewOf(id).card;
@@ -160,6 +162,11 @@ export function createScorekeeper({ userId, storage, http, newId, beforeChange }
 function asSent(action, card, userId, newId) {
   if (action.type === 'addPlayer') return { ...action, player: { id: newId(), ...action.player } };
   if (action.type === 'submit') return { ...action, playerId: lineOf(card, userId)?.id };
+  if (action.type === 'putGame') return action.gameId ? action : { ...action, gameId: newId(), isNew: true };
+  if (action.type === 'call') return { ...action, writeId: newId(), replaces: action.replaces ?? callShowing(card, action) };
+  if (action.type === 'pay') {
+    return { ...action, payment: { ...action.payment, id: newId(), seen: card.payments.map(({ id }) => id) } };
+  }
   if (action.type !== 'score') return action;
   const scores = action.scores.map((score) => ({ ...score, writeId: newId(), ...showing(card, score, action.number) }));
   return { ...action, scores };
@@ -169,4 +176,9 @@ function asSent(action, card, userId, newId) {
 function showing(card, { playerId, replaces }, number) {
   const player = playerOf(card, playerId);
   return player && { par: holeOf(player, number)?.par, replaces: replaces ?? scoreOn(player, number)?.writeIds ?? [] };
+}
+
+function callShowing({ games }, { gameId, number, call }) {
+  const result = games.find(({ id }) => id === gameId);
+  return (result && callStanding(result, number, call)?.writeIds) ?? [];
 }

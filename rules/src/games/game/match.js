@@ -1,11 +1,12 @@
-import { holesUpText, playMatch } from '../matchPlay.js';
+import { CONCEDE, concession, holesUpText, playMatch } from '../matchPlay.js';
 import { SIDES } from '../sides.js';
+import { SIDE_BET } from '../stakes.js';
 
 const scoreText = (row) => holesUpText(row.score);
 
 function result(contest) {
-  const { bet, holes, ...waits } = playMatch(contest, 'Match');
-  const { name, sides, numbers, ...match } = bet;
+  const { bet, holes, ...waits } = playMatch(contest, { name: 'Match' });
+  const { name, sides, numbers, stake, settled, ...match } = bet;
   const holesUp = (side) => (side === match.leader ? match.up : 0 - match.up);
   const winnerOf = ({ winnerIds }) => SIDES.find((_, i) => sides[i].includes(winnerIds[0])) ?? null;
   return {
@@ -19,12 +20,17 @@ function result(contest) {
 
 export default {
   name: 'Match',
+  singlesName: 'Singles match',
   rule: 'The lower net ball wins each hole.',
-  modes: ['fourball'],
+  modes: ['fourball', 'group'],
   usualIn: 'fourball',
-  problem: ({ sides }) => (sides.length === 2 ? null : 'A match needs a player on each side.'),
+  twoSides: true,
+  players: [2],
+  isUsual: ({ playerCount, onTheSide }) => playerCount === 2 || (playerCount === 4 && !onTheSide),
   allowance: ({ playerCount }) => (playerCount > 2 ? 90 : 100),
   offLowest: true,
+  calls: { concede: CONCEDE, concedeMatch: concession('concedeMatch', 'the match') },
+  stakes: () => ({ ...SIDE_BET, label: 'Stake', rule: 'Each loser pays it, and each winner collects it.' }),
   columns: [{ heading: 'Match', text: scoreText, spoken: scoreText }],
   scoreText,
   result,

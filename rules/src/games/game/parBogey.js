@@ -6,6 +6,7 @@ export default pointsGame({
   name: 'Par/bogey',
   rule: 'A match against the course: a net birdie wins the hole, and a net par halves it.',
   allowance: ({ play }) => (play ? 90 : 95),
+  bestOfFour: [75, 80, 90, 100],
   points: {
     forBall: ({ net, par }) => Math.sign(par - net),
     forPickUp: () => -1,

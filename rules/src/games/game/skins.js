@@ -1,17 +1,17 @@
-import { counted } from '../../common/format.js';
-import { scoreOn } from '../../round/cardProgress.js';
-import { clashesAmong, idsOf, netOn, openHolesOf, owesScore, waitFor } from '../sides.js';
+import { holePointsGame } from '../holePoints.js';
+import { awaitedOn, clashesAmong, idsOf, isBegun, netOn, openHolesOf, waitFor } from '../sides.js';
+import { hasStake, PER_POINT, POT_BY_SCORE } from '../stakes.js';
 
-const scoreText = (row) => counted(row.score, 'skin');
+const PER_SKIN = { ...PER_POINT, label: 'Stake a skin', rule: 'Everyone else pays it for each skin.' };
 
-/** Counts skins from the sole winner of each hole in order, with null for a tie, which carries over. */
-export function skinsFrom(holeWinners) {
+/** Counts skins from the sole winner of each hole in order, with null for a tie, which may carry over. */
+export function skinsFrom(holeWinners, carries = true) {
   const won = {};
   let nextHoleWorth = 1;
   const worth = holeWinners.map((winner) => {
     const atStake = nextHoleWorth;
     if (winner !== null) won[winner] = (won[winner] ?? 0) + atStake;
-    nextHoleWorth = winner === null ? atStake + 1 : 1;
+    nextHoleWorth = winner === null && carries ? atStake + 1 : 1;
     return atStake;
   });
   return { won, worth, nextHoleWorth };
@@ -26,21 +26,23 @@ function soleLowest(contest, number) {
 
 /** Skins stop at the first hole that someone has still to score, as its carry-over decides what the next is worth. */
 function result(contest) {
-  const { sides, players, order } = contest;
-  const waitingAt = order.findIndex((number) => players.some((player) => owesScore(player, number, order)));
-  const isBegun = (number) => players.some((player) => scoreOn(player, number));
-  const played = (waitingAt < 0 ? order : order.slice(0, waitingAt)).filter(isBegun);
+  const { sides, players, order, options } = contest;
+  const waitingAt = order.findIndex((number) => awaitedOn(contest, number).length > 0);
+  const hasScores = (number) => isBegun(contest, number);
+  const played = (waitingAt < 0 ? order : order.slice(0, waitingAt)).filter(hasScores);
   const winners = played.map((number) => idsOf(soleLowest(contest, number)));
   const firstIds = winners.map(([id]) => id ?? null);
-  const { won, worth, nextHoleWorth } = skinsFrom(firstIds);
+  const { won, worth, nextHoleWorth } = skinsFrom(firstIds, options.carry);
   const next = order[waitingAt];
-  const isUnderWay = waitingAt >= 0 && order.slice(waitingAt).some(isBegun);
-  const behind = isUnderWay ? players.filter((player) => owesScore(player, next, order)) : [];
+  const isUnderWay = waitingAt >= 0 && order.slice(waitingAt).some(hasScores);
+  const behind = isUnderWay ? awaitedOn(contest, next) : [];
   const holesOnCard = played.map((number, i) => ({ number, winnerId: firstIds[i], worth: worth[i] }));
+  const thruOf = (side) => Math.max(...side.map((player) => player.thru));
+  const pointsOn = (i) => sides.map(([player]) => (player.id === firstIds[i] ? worth[i] : 0));
   return {
-    rows: sides.map((side) => ({ playerIds: idsOf(side), thru: side[0].thru, score: won[side[0].id] ?? 0 })),
-    holes: played.map((number, i) => ({ number, winnerIds: winners[i], worth: worth[i] })),
-    nextHoleWorth,
+    rows: sides.map((side) => ({ playerIds: idsOf(side), thru: thruOf(side), score: won[side[0].id] ?? 0 })),
+    holes: played.map((number, i) => ({ number, winnerIds: winners[i], worth: worth[i], points: pointsOn(i) })),
+    nextHoleWorth: options.carry ? nextHoleWorth : null,
     waitingFor: waitFor(behind, next),
     openHoles: openHolesOf(contest),
     disputedHoles: clashesAmong(players, played),
@@ -48,13 +50,19 @@ function result(contest) {
   };
 }
 
-export default {
+export default holePointsGame({
   name: 'Skins',
   rule: 'Win a hole outright to take its skin. Ties carry over.',
-  modes: ['group'],
-  allowance: () => 100,
-  offLowest: true,
-  columns: [{ heading: 'Skins', text: (row) => String(row.score), spoken: scoreText }],
-  scoreText,
+  unit: 'skin',
+  heading: 'Skins',
+  players: [2],
+  isUsual: () => true,
+  options: {
+    gross: { kind: 'switch', label: 'Use gross scores', usual: false },
+    carry: { kind: 'switch', label: 'A tied hole carries over', usual: true },
+    pot: { kind: 'switch', label: 'Share a pot by skins won', usual: false, when: hasStake },
+  },
+  isGross: ({ gross }) => gross,
+  stakes: ({ pot }) => (pot ? POT_BY_SCORE : PER_SKIN),
   result,
-};
+});

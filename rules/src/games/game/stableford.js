@@ -5,6 +5,7 @@ import { pointsGame } from '../field.js';
 export default pointsGame({
   name: 'Stableford',
   rule: 'Two points for a net par, one more for each stroke better.',
+  isUsual: ({ onTheSide }) => !onTheSide,
   allowance: ({ play }) => (play ? 85 : 95),
   points: {
     forBall: ({ net, par }) => stablefordPoints(net - par),

@@ -1,6 +1,7 @@
 import { sum } from '../../common/arithmetic.js';
 import { formatToPar } from '../../common/format.js';
 import { fieldResult, TO_PAR_COLUMN } from '../field.js';
+import { NET_POT, PAID_PLACES, POT_BY_PLACE } from '../stakes.js';
 
 /** Net play takes off that share of the handicap, so the figure is multiplied by the number of holes to keep it whole. */
 function countback({ holes, playingHandicap }, count, { net }) {
@@ -11,9 +12,12 @@ function countback({ holes, playingHandicap }, count, { net }) {
 export default {
   name: 'Stroke play',
   rule: 'Fewest strokes wins.',
+  isUsual: ({ onTheSide }) => !onTheSide,
   allowance: ({ play }) => (play ? 85 : 95),
   worksWithoutStrokeIndexes: true,
   grossAndNet: true,
+  options: { netPot: NET_POT, paidPlaces: PAID_PLACES },
+  stakes: () => POT_BY_PLACE,
   field: {
     ranking: 'Ranked on gross, with a net board beside it',
     toPar: (totals, { net }) => (net ? totals.netToPar : totals.toPar),

@@ -11,7 +11,7 @@ export async function readFinishedLines(db, userId) {
     [userId],
   );
   const lines = rows.map(({ result, ...round }) => Object.assign(result, round));
-  return lines.filter((line) => line.thru > 0).sort(byWhenPlayed);
+  return lines.filter((line) => line.thru > 0 && !line.sharedPlay).sort(byWhenPlayed);
 }
 
 /** Finished lines and past scores together, as Progress reads them. */

@@ -23,7 +23,8 @@ const readingOf = (chosen) =>
    from (${chosen}) p
      cross join lateral (select * from users where id = p.author_id limit 1) author
      left join lateral (
-       select round_id, jsonb_build_object('courseName', course_name, 'startedAt', started_at, 'game', game, 'result', brief) as round
+       select round_id, jsonb_build_object('courseName', course_name, 'startedAt', started_at, 'game', game, 'play', play,
+         'result', brief) as round
        from round_players join rounds on rounds.id = round_id,
          jsonb_to_record(result) as brief ("teeName" text, thru int, gross int, "toPar" int, points int)
        where round_id = p.round_id and user_id = p.author_id and finished limit 1) line on true

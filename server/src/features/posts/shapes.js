@@ -19,6 +19,7 @@ export const post = z.object({
       courseName: z.string(),
       startedAt: instant,
       game: z.string(),
+      play: z.string().nullable(),
       result: z.object({ teeName: z.string(), thru: z.int(), gross: figure, toPar: figure, points: figure }),
     })
     .nullable()

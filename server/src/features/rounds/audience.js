@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { withoutStake } from '@golf-community/rules/games/options';
 import { resultShown } from '@golf-community/rules/games/results';
 import { buildCard } from '@golf-community/rules/round/card';
 import { ANONYMOUS_NAME } from '@golf-community/rules/round/roundActions';
@@ -6,6 +7,7 @@ import { ANONYMOUS_NAME } from '@golf-community/rules/round/roundActions';
 // No Round or Card leaves the server but through here. An audience is what the database's `round_audience` answers:
 //   { role: 'player' | 'entrant', blocks? }  every line, less the words of anyone blocked
 //   { role: 'watcher', friendIds }           those friends' lines, and the strokes alone of the rest
+// Only a player is told of stakes.
 
 const STRANGER = { role: 'watcher', friendIds: [] };
 const NO_STATS = { putts: null, fairway: null, gir: null, girFollows: null, penalties: null };
@@ -21,10 +23,11 @@ export function cardFor(round, audience) {
   const card = buildCard(round);
   const players = card.players.map((line, at) => cardLine(line, at, sight));
   const isShownSide = ({ side }) => card.players.some((line) => line.side === side && sight.shows(line));
-  const seen = { hiddenIds: hiddenIdsOf(card, sight), isPlaying: audience.role === 'player' };
+  const seen = { hiddenIds: hiddenIdsOf(card, sight), isPlaying: sight.isPlaying };
   return {
     ...card,
-    games: card.games.map((result) => resultShown(result, seen)),
+    ...(!sight.isPlaying && { ...noStakes(card), balances: {}, settlement: [] }),
+    games: card.games.map((result) => resultShown({ ...result, calls: signedCalls(result, sight) }, seen)),
     ...people(card, sight),
     ...(card.sides && { sides: card.sides.filter(isShownSide) }),
     status: card.status === 'submitted' && !sight.idOf(card.ownerId) ? 'completed' : card.status,
@@ -40,12 +43,16 @@ export function roundFor(round, audience) {
     if (!hiddenIds.includes(write.playerId)) return signed(write, sight);
     return write.held ? [] : bareWrite(signed(write, sight));
   });
+  const card = hiddenIds.length > 0 && cardFor(round, audience);
+  const calls = card ? [] : round.calls.filter((write) => sight.isPlaying || !write.held);
   return {
     ...round,
+    ...(!sight.isPlaying && noStakes(round)),
     ...people(round, sight),
     players: round.players.map((line, at) => (sight.shows(line) ? wholeLine(line, at, sight) : bareLine(line, at))),
     writes,
-    ...(hiddenIds.length > 0 && { card: cardFor(round, audience) }),
+    calls: calls.map((write) => signed(write, sight)),
+    ...(card && { card }),
   };
 }
 
@@ -60,6 +67,7 @@ function sightOf({ ownerId, tournamentId }, { role, friendIds, blocks }) {
   const showsGuest = (line) => role !== 'watcher' || (line.shown && !tournamentId && knows(ownerId));
   return {
     blocks,
+    isPlaying: role === 'player',
     idOf: (userId) => (knows(userId) ? userId : null),
     shows: (line) => (line.userId ? knows(line.userId) : showsGuest(line)),
   };
@@ -73,6 +81,18 @@ function people({ ownerId, organiserId, authors }, { idOf, blocks }) {
 }
 
 const signed = (score, { idOf }) => ({ ...score, authorId: idOf(score.authorId) });
+
+const signedCalls = ({ calls }, sight) =>
+  calls.map(({ clash, held, ...call }) => ({
+    ...call,
+    clash: clash && clash.map((rival) => signed(rival, sight)),
+    held: sight.isPlaying ? held : [],
+  }));
+
+function noStakes(round) {
+  const { stake, options } = withoutStake(round);
+  return { stake, options, currency: null, sideGames: round.sideGames.map(withoutStake), payments: [] };
+}
 
 // An unbreakable space keeps the number where only first names show, and brackets keep it apart from a match's "5 up".
 const standInName = (at) => `Player\u00a0(${at + 1})`;

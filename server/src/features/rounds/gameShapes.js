@@ -1,15 +1,22 @@
 import { SIDES } from '@golf-community/rules/games/sides';
-import { game, play } from '@golf-community/rules/schemas/round';
+import { call, game, play } from '@golf-community/rules/schemas/game';
+import { side } from '@golf-community/rules/schemas/round';
 import { entryStatus } from '@golf-community/rules/schemas/tournament';
 import { z } from 'zod';
 
-export const side = z.enum(SIDES);
-
+const eitherSide = z.enum(SIDES).nullable();
 const figure = z.number().nullable();
 const playerIds = z.array(z.string());
 const byPlayer = z.record(z.string(), z.number());
-const awaitedScores = z.object({ number: z.int(), playerIds });
-const matchState = z.object({ leader: side.nullable(), up: z.int(), thru: z.int(), result: z.string().nullable() });
+const authorId = z.string().nullable();
+const stake = z.int().nullable().describe("In the currency's smallest coin, or in points. Null for a watcher");
+const payment = z.object({ fromId: z.string(), toId: z.string(), amount: z.int() });
+const awaitedScores = z.object({
+  number: z.int(),
+  playerIds,
+  call: z.string().optional().describe('What is missing, in words, where it is a call and not a score'),
+});
+const matchState = z.object({ leader: eitherSide, up: z.int(), thru: z.int(), result: z.string().nullable() });
 
 const doubts = {
   waitingFor: awaitedScores.nullable().describe("The scores that the next skin, or a match's result, waits for"),
@@ -33,29 +40,69 @@ const bet = matchState.extend({
   name: z.string(),
   sides: z.array(playerIds).describe('Side A, then side B'),
   numbers: z.array(z.int()).describe('The holes that it is played over'),
+  stake,
+  settled: z.boolean().describe('Its stake is due. A match that was ended early has a result, but is not settled'),
+  pressOf: z.string().nullish().describe('The name of the bet that it presses'),
 });
 
-const result = z.object({
+export const callWrite = z.object({
+  writeId: z.string(),
+  gameId: z.string(),
+  number: z.int(),
+  call,
+  cleared: z.boolean(),
+  replaces: z.array(z.string()).nullable(),
+  authorId,
+  correction: z.boolean(),
+  held: z.boolean(),
+});
+
+const settledCall = z.object({
+  number: z.int(),
+  topic: z.string().describe('Calls on one topic of a hole replace one another'),
+  call: call.nullable(),
+  writeIds: z.array(z.string()),
+  clash: z.array(z.object({ call, authorId })).nullable(),
+  held: z.array(callWrite.pick({ writeId: true, call: true, cleared: true, authorId: true })),
+});
+
+const setup = z.object({
   id: z.string().describe("The main game has the round's id"),
   game,
   play: play.nullable().describe('Null where each golfer plays alone'),
   allowance: z.int(),
   options: z.record(z.string(), z.unknown()),
+  stake,
   sides: z.array(playerIds),
+});
+
+const result = setup.extend({
   strokes: byPlayer.describe("Each player's playing handicap in this game"),
   rows: z.array(row).describe('Best first. A watcher gets none that would show a withheld handicap'),
-  holes: z.array(z.object({ number: z.int(), winnerIds: playerIds, worth: z.number() })),
+  holes: z.array(z.object({ number: z.int(), winnerIds: playerIds, worth: z.number(),
+    points: z.array(z.number()).optional().describe('What each of `sides` won on it'), conceded: z.literal(true).optional() })),
+  calls: z.array(settledCall),
   bets: z.array(bet),
   nextHoleWorth: figure.describe('Where a tied hole carries over'),
   ...doubts,
   balances: byPlayer.describe('What each player has won or lost so far. Empty for a watcher'),
 });
 
+/** What a Round and its Card say of the games agreed. */
+export const gameFacts = {
+  ...setup.pick({ play: true, options: true, stake: true }).shape,
+  currency: z.string().nullable().describe('Null where stakes are in points'),
+  sideGames: z.array(setup),
+  payments: z.array(payment.extend({ id: z.string() })).describe('Those marked as made. Empty for a watcher'),
+};
+
 /** A Card's `games`, and the fields in which it also tells of the main one. */
 export const gamesOnCard = {
   games: z.array(result).describe('The main game first'),
+  balances: byPlayer.describe('Over all the games, before any payment. Empty for a watcher'),
+  settlement: z.array(payment).describe('The fewest payments that clear what is still owed. Empty for a watcher'),
   match: matchState.optional(),
-  matchHoles: z.array(z.object({ number: z.int(), winner: side.nullable() })).optional(),
+  matchHoles: z.array(z.object({ number: z.int(), winner: eitherSide })).optional(),
   sides: z.array(z.object({ side, thru: z.int(), net: figure, netToPar: figure, points: z.int() })).optional(),
   // eslint-disable-next-line golf/no-format-names -- a field of the API
   skins: z

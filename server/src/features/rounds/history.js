@@ -12,7 +12,7 @@ export async function listHistory(db, userId, [beforeStart = 'infinity', beforeI
                             union select id from rounds where owner_id = $1 and tournament_id is null))
          and (started_at, id) < ($2::timestamptz, $3::uuid)
        order by started_at desc, id desc limit $4)
-     select r.id, course_id, course_name, mode, game, started_at, tournament_id,
+     select r.id, course_id, course_name, mode, game, play, started_at, tournament_id,
        (select coalesce(json_agg(json_build_object(
           'userId', user_id, 'retired', retired, 'finished', finished, 'submitted', submitted)), '[]')
         from round_players where round_id = r.id) as players,

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { BrokenRule } from '@golf-community/rules/common/brokenRule';
+import { onSameBall } from '@golf-community/rules/games/setup';
 import { isOrganiser } from '@golf-community/rules/round/roundRights';
 import { loggedWrite, writesFor } from '@golf-community/rules/round/scoreWrites';
 import { LRUCache } from 'lru-cache';
@@ -52,7 +53,8 @@ async function scoreOnCard(tx, roundId, action, userId) {
 
 /** The writes when they need nothing but the log, else null. A refusal is null too, as the set-up may be stale. */
 function routineWrites(round, action, userId) {
-  const isFinished = ({ playerId }) => round.players.some((player) => player.id === playerId && player.finished);
+  const finished = round.players.filter((player) => player.finished).flatMap((player) => onSameBall(round, player));
+  const isFinished = ({ playerId }) => finished.some((player) => player.id === playerId);
   if (isOrganiser(round, userId) || action.scores.some(isFinished)) return null;
   try {
     const writes = writesFor(round, action, userId);

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { lineResult } from '@golf-community/rules/handicap/submission';
-import { buildCard } from '@golf-community/rules/round/card';
+import { cardLines } from '@golf-community/rules/round/card';
 import { applyAction } from '@golf-community/rules/round/roundActions';
 import { hasRepeats } from '@golf-community/rules/round/roundSetup';
 import { altersScore, hasScore, settleHole, writesByHole } from '@golf-community/rules/round/scoreLog';
@@ -8,6 +8,7 @@ import { conflict, found } from '../../http/refusals.js';
 import { recalculateHandicap, refreshWhsEstimate } from '../handicap/record.js';
 import { notify } from '../inbox/store.js';
 import {
+  appendCalls,
   appendScores,
   deleteRound,
   dropTagsOf,
@@ -35,7 +36,9 @@ export async function actOnRound(tx, roundId, action, userId, options) {
  */
 export async function saveRound(tx, before, after, actorId, { recalculates = true } = {}) {
   const records = new Map();
-  if (isDeepStrictEqual(before, after)) return records;
+  const newCalls = after?.calls.slice(before.calls.length) ?? [];
+  if (newCalls.length > 0) await appendCalls(tx, after.id, newCalls);
+  if (isDeepStrictEqual(before, after && { ...after, calls: before.calls })) return records;
   const [linesBefore, linesAfter] = [linesOf(before), linesOf(after)];
 
   if (after) {
@@ -73,11 +76,11 @@ export async function saveRegrouped(tx, before, after) {
 
 export function linesOf(round) {
   if (!round?.players.length) return [];
-  const card = round.players.some((player) => player.finished) ? buildCard(round) : null;
+  const scored = round.players.some((player) => player.finished) ? cardLines(round) : null;
   return round.players.map((player, position) => ({
     ...player,
     position,
-    result: player.finished ? lineResult(card.players[position]) : null,
+    result: player.finished ? lineResult(scored[position]) : null,
   }));
 }
 

@@ -1,8 +1,9 @@
-import { fairway, game, girFollows, layout, mode, visibility } from '@golf-community/rules/schemas/round';
+import { game } from '@golf-community/rules/schemas/game';
+import { fairway, girFollows, layout, mode, side, visibility } from '@golf-community/rules/schemas/round';
 import { z } from 'zod';
 import { instant } from '../../http/shapes.js';
 import { nineRatings } from '../courses/shapes.js';
-import { gamesOnCard, side } from './gameShapes.js';
+import { callWrite, gameFacts, gamesOnCard } from './gameShapes.js';
 
 const maybeId = z.string().nullable();
 const figure = z.number().nullable();
@@ -79,6 +80,7 @@ const facts = z.object({
   game,
   allowance: z.int(),
   allowanceFollows: z.boolean().describe('Nobody chose the allowance, so it is the usual one for those who start'),
+  ...gameFacts,
   startedAt: instant,
   layout,
   startHole: z.int(),
@@ -87,7 +89,7 @@ const facts = z.object({
   organiserId: maybeId,
   eventFinished: z.boolean(),
   disqualifiedIds: z.array(z.string()).describe('The players on a tournament card who may no longer mark it'),
-  authors: z.record(z.string(), z.string()).describe('The name of each author of a score, by id'),
+  authors: z.record(z.string(), z.string()).describe('The name of each author of a score or a call, by id'),
 });
 
 const scoredHole = score.extend({
@@ -101,10 +103,16 @@ const scoredHole = score.extend({
     .nullable()
     .describe('Each side of a clash, with its stats'),
   corrected: z.boolean(),
+  capped: z.object({ strokes: z.int(), net: z.int() }).optional().describe('What counts, where the game limits a score'),
 });
 
 export const cardPlayer = line.extend({
-  tee: teeCopy.extend({ par: z.int(), holes: z.array(teeHole.extend({ rank: figure, received: figure })) }),
+  tee: teeCopy.extend({
+    par: z.int(),
+    ownPar: z.int().optional().describe("With one ball a side, where `par` and `holes` are those of the round's tee"),
+    holes: z.array(teeHole.extend({ rank: figure, received: figure })),
+  }),
+  sharedPlay: gameFacts.play.optional().describe('Set where partners share shots, so that the scores are not personal'),
   courseHandicap: z.int().nullable(),
   playingHandicap: z.int().nullable(),
   parDifference: z.int().describe('Added to the playing handicap in net totals, on a tee of higher par'),
@@ -128,11 +136,12 @@ export const card = facts.extend({
 export const round = facts.extend({
   players: z.array(line),
   writes: z.array(write),
+  calls: z.array(callWrite),
   card: card.optional().describe('Given when a line is strokes only, as the result cannot then be worked out'),
 });
 
 export const historyItem = facts
-  .pick({ id: true, courseId: true, courseName: true, mode: true, game: true, startedAt: true, tournamentId: true })
+  .pick({ id: true, courseId: true, courseName: true, mode: true, game: true, play: true, startedAt: true, tournamentId: true })
   .extend({
     status,
     playerCount: z.int(),

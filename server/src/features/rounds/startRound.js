@@ -6,7 +6,7 @@ import { takesPart } from '@golf-community/rules/round/roundRights';
 import { newRound } from '@golf-community/rules/round/roundSetup';
 import { invalid, missing } from '../../http/refusals.js';
 import { findCourse } from '../courses/store.js';
-import { idTaken, saveRound } from './saveRound.js';
+import { actOnRound, idTaken, saveRound } from './saveRound.js';
 import { insertRound, loadRound } from './store.js';
 
 /** Makes the round that a request describes, or answers the one that an earlier try of it made. */
@@ -17,7 +17,8 @@ export async function startRound(tx, request, userId, flightPlay) {
   if (earlier && takesPart(earlier, userId)) return earlier;
   // The sender of a flight may since have been moved off it.
   if (earlier && !(isFlight && earlier.tournamentId === request.tournamentId)) throw idTaken();
-  if (isFlight) return flightPlay.startFlight(tx, { ...request, id }, userId);
+  const sideGames = (request.sideGames ?? []).map((terms) => ({ id: randomUUID(), currency: request.currency, ...terms }));
+  if (isFlight) return addSideGames(tx, await flightPlay.startFlight(tx, { ...request, id }, userId), sideGames, userId);
 
   const course = request.courseId && (await findCourse(tx, request.courseId, userId));
   // A phone that brings its own copies keeps its round even if the course has gone meanwhile.
@@ -36,6 +37,7 @@ export async function startRound(tx, request, userId, flightPlay) {
       teeSetId: request.teeSetId ?? players[0].tee.id,
       startedAt,
       players,
+      sideGames,
     },
     userId,
   );
@@ -44,13 +46,21 @@ export async function startRound(tx, request, userId, flightPlay) {
   return round;
 }
 
+async function addSideGames(tx, flight, sideGames, userId) {
+  let round = flight;
+  for (const { id: gameId, ...terms } of sideGames) {
+    round = await actOnRound(tx, flight.id, { type: 'putGame', gameId, terms }, userId);
+  }
+  return round;
+}
+
 const accountIdOf = (player) => player.userId ?? player.formerUserId;
 
 /** Their handicap stays only where the others' game was played against it. */
-const deletedPlayer = (mode) => ({
+const deletedPlayer = ({ mode, sideGames = [] }) => ({
   guestName: ANONYMOUS_NAME,
   name: ANONYMOUS_NAME,
-  ...(mode === 'individual' && { index: null, declaredIndex: null }),
+  ...(mode === 'individual' && sideGames.length === 0 && { index: null, declaredIndex: null }),
 });
 
 /**
@@ -58,7 +68,7 @@ const deletedPlayer = (mode) => ({
  * the caller's circle becomes a guest, so a friendship that ended meanwhile never costs the card. That guest is
  * shown to no watcher, and has no name if the account has been deleted.
  */
-export async function completePlayers(tx, players, { teeSets, teeSetId, mode, startedAt }, userId) {
+export async function completePlayers(tx, players, { teeSets, teeSetId, startedAt, ...round }, userId) {
   const accounts = await tx.all(
     `select id, coalesce(display_name, 'Golfer') as name, handicap_index,
        id = $1 or id in (select friend_id from friends where user_id = $1) as in_circle,
@@ -85,7 +95,7 @@ export async function completePlayers(tx, players, { teeSets, teeSetId, mode, st
       index: player.index === undefined ? account?.handicapIndex : player.index,
       tee: teeCopy({ ...tee, id: tee.id ?? wantedTeeId ?? randomUUID() }),
       shown: account ? account.shown : !accountIdOf(player),
-      ...(accountIdOf(player) && !known && deletedPlayer(mode)),
+      ...(accountIdOf(player) && !known && deletedPlayer(round)),
     };
   });
 }

@@ -27,18 +27,27 @@ const LOG = `
     array_agg(distinct author_id) as author_ids
   from score_writes where player_id = any(array(select id from round_players where round_id = r.id))`;
 
+const CALLS = `
+  select coalesce(json_agg(json_build_object(
+      'writeId', write_id, 'gameId', game_id, 'number', number, 'call', call, 'cleared', cleared, 'replaces', replaces,
+      'authorId', author_id, 'correction', correction, 'held', held) order by seq), '[]') as calls,
+    array_agg(author_id) as author_ids
+  from call_writes where round_id = r.id`;
+
 /** Each as `{ round, version, setupVersion }`. One statement, so a round and its log are from one moment. */
 export async function loadRounds(db, roundIds) {
   const rows = await db.all(
     `select r.id, r.owner_id, r.course_id, r.course_name, r.tee_set_id, r.mode, r.game, r.allowance, r.started_at,
        r.allowance is null as allowance_follows, r.layout, r.start_hole, r.visibility, r.tournament_id, t.organiser_id,
        t.finished_at is not null as event_finished, coalesce((${PLAYERS}), '[]') as players, log.writes,
+       r.play, r.options, r.stake, r.currency, r.side_games, r.payments, called.calls,
        (select coalesce(json_object_agg(id, coalesce(display_name, 'Golfer')), '{}') from users
-        where id = any(log.author_ids)) as authors,
+        where id = any(log.author_ids || called.author_ids)) as authors,
        to_json(array(select p.id from round_players p join tournament_entries e on e.id = p.entry_id
          where t.id is not null and p.round_id = r.id and e.status = 'disqualified' order by p.position)) as disqualified_ids,
        r.version, r.setup_version
-     from rounds r left join tournaments t on t.id = r.tournament_id, lateral (${LOG}) log
+     from rounds r left join tournaments t on t.id = r.tournament_id, lateral (${LOG}) log,
+       lateral (${CALLS}) called
      where r.id = any($1)`,
     [roundIds],
   );
@@ -100,10 +109,13 @@ export async function insertRound(tx, round) {
 /** Also moves both of the round's versions, and answers the new `setupVersion`. */
 export async function updateRound(tx, round) {
   const { id, ownerId, visibility, teeSetId, game, startedAt, startHole } = round;
+  const lists = [round.options, round.sideGames, round.payments].map((list) => JSON.stringify(list));
+  const games = [round.play, round.stake, round.currency, ...lists];
   const { setupVersion } = await tx.one(
     `update rounds set owner_id = $2, visibility = $3, tee_set_id = $4, game = $5, allowance = $6, started_at = $7,
-       start_hole = $8 where id = $1 returning setup_version`,
-    [id, ownerId, visibility, teeSetId, game, chosenAllowance(round), startedAt, startHole],
+       start_hole = $8, play = $9, stake = $10, currency = $11, options = $12, side_games = $13, payments = $14
+     where id = $1 returning setup_version`,
+    [id, ownerId, visibility, teeSetId, game, chosenAllowance(round), startedAt, startHole, ...games],
   );
   return setupVersion;
 }
@@ -182,6 +194,17 @@ export async function appendScores(db, batch) {
   );
   return batch.map((request) => standing.includes(request.setupVersion));
 }
+
+/** Moves the round's version but not that of its set-up, so that the hole's scores are still a routine save. */
+export const appendCalls = (tx, roundId, calls) =>
+  tx.run(
+    `with logged as (
+       insert into call_writes (round_id, write_id, game_id, number, call, cleared, replaces, author_id, correction, held)
+       select $1, * from jsonb_to_recordset($2) as given ("writeId" uuid, "gameId" uuid, number int, call jsonb,
+         cleared boolean, replaces uuid[], "authorId" uuid, correction boolean, held boolean))
+     update rounds set version = nextval('round_versions') where id = $1`,
+    [roundId, JSON.stringify(calls)],
+  );
 
 export const dropTagsOf = (tx, roundId, userId) =>
   tx.run('delete from round_tags where round_id = $1 and $2 in (user_id, tagger_id)', [roundId, userId]);

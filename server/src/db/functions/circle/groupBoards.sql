@@ -1,9 +1,10 @@
--- What a golfer's groups may know of their rounds: the totals of each finished line that is not private.
+-- What a golfer's groups may know of their rounds: the totals of each finished line that is their own, and not private.
 create or replace view shared_totals as
   select line.id as player_id, line.user_id, r.started_at, totals.thru, totals.par, totals.gross, totals."toPar" as to_par
   from round_players line join rounds r on r.id = line.round_id join users u on u.id = line.user_id,
     jsonb_to_record(line.result) as totals (thru int, par int, gross int, "toPar" int)
-  where line.finished and r.visibility = 'circle' and line.shown is not false and u.shows_rounds;
+  where line.finished and r.visibility = 'circle' and line.shown is not false and u.shows_rounds
+    and not line.result ? 'sharedPlay';
 
 -- Keeps board_scores a copy of shared_totals, so that a board reads one period from an index.
 create or replace function copy_board_scores() returns trigger language plpgsql as $$

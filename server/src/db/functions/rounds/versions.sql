@@ -14,6 +14,7 @@ declare
 begin
   case tg_table_name
     when 'round_players' then touched = array[old.round_id, new.round_id];
+    when 'call_writes' then touched = array[old.round_id];
     when 'score_writes' then touched = array(select round_id from round_players where id = old.player_id);
     when 'tournament_entries' then touched = array(select round_id from round_players where entry_id = old.id);
     when 'tournaments' then touched = array(select id from rounds where tournament_id = old.id);
@@ -29,6 +30,8 @@ end $$;
 create trigger touch_rounds after insert or update or delete on round_players
   for each row execute function touch_rounds();
 create trigger touch_rounds after update or delete on score_writes
+  for each row execute function touch_rounds();
+create trigger touch_rounds after update or delete on call_writes
   for each row execute function touch_rounds();
 create trigger touch_rounds after update of name, user_id on tournament_entries
   for each row execute function touch_rounds();
