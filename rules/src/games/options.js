@@ -64,7 +64,7 @@ export function optionsProblem(setup) {
 /** How a game's stake is won: its `label`, its `rule` in a sentence, and the `winnings` that follow from a result. */
 export const stakeOf = (setup) => GAMES[setup.game].stakes(wholeOptions(setup));
 
-/** A set-up, or anything that holds one, with no amounts in it. */
+/** A set-up with no amounts in it. A Round is its main game's. */
 export function withoutStake(setup) {
   const isAmount = (name) => GAMES[setup.game].options?.[name]?.kind === 'stake';
   const options = Object.entries(setup.options).map(([name, value]) => [name, isAmount(name) ? null : value]);

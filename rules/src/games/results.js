@@ -1,5 +1,5 @@
 import { GAMES, playOf, pointsOnCard } from './games.js';
-import { stakeOf, withoutStake } from './options.js';
+import { stakeOf } from './options.js';
 import { rankBoard } from './ranking.js';
 import { sizeOf, withIds } from './sides.js';
 
@@ -60,16 +60,15 @@ function rowsShown({ game, play, rows }, isShown) {
   return rows.filter(isKnown).map((row) => ({ ...row, position: null }));
 }
 
-/** A result for someone who is not given the handicaps and stats of `hiddenIds`. Only those playing see its stakes. */
+/** A result for someone who is not given the handicaps and stats of `hiddenIds`. Only those playing see who owes what. */
 export function resultShown(result, { hiddenIds, isPlaying }) {
   const isShown = (id) => !hiddenIds.includes(id);
   const showsStats = GAMES[result.game].readsStats && !result.sides.flat().every(isShown);
-  const shown = {
+  return {
     ...result,
     strokes: Object.fromEntries(Object.entries(result.strokes).filter(([id]) => isShown(id))),
     rows: rowsShown(result, isShown),
     ...(showsStats && { rows: [], holes: [], calls: [] }),
+    balances: isPlaying ? result.balances : {},
   };
-  if (isPlaying) return shown;
-  return { ...withoutStake(shown), bets: shown.bets.map((bet) => ({ ...bet, stake: null })), balances: {} };
 }

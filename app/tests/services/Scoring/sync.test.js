@@ -39,6 +39,23 @@ test.each([[[0, 1]], [[1, 0]]])(
   },
 );
 
+test('a payment that both phones mark with no signal counts once', async () => {
+  const { phones, card } = await sharedRound(ann, ben);
+  const [{ keeper }] = phones;
+  const { games } = await keeper.act(card.id, { type: 'putGame', terms: { game: 'match', stake: 500 } });
+  await keeper.act(card.id, { type: 'call', gameId: games[1].id, number: 1, call: { concedeMatch: card.players[1].id } });
+  for (const phone of phones) {
+    await phone.reconnect(card.id);
+    phone.hasSignal = false;
+    await phone.keeper.act(card.id, { type: 'pay', payment: phone.keeper.cardOf(card.id).settlement[0] });
+  }
+  for (const phone of [...phones, ...phones]) await phone.reconnect(card.id);
+
+  for (const phone of phones) {
+    expect(phone.keeper.cardOf(card.id)).toMatchObject({ payments: [{ amount: 500 }], settlement: [] });
+  }
+});
+
 test("leaving a friend's round parks nothing when the reply is lost", async () => {
   const { phones, card } = await sharedRound(ann, ben);
   phones[1].faults = ['lost reply'];
@@ -237,7 +254,7 @@ test('a hole that the disk refuses is not shown as saved', async () => {
 describe('three phones through random edits, lost replies, duplicates and restarts', () => {
   const step = fc.record({
     phone: fc.nat(2),
-    event: fc.constantFrom('score', 'score', 'score', 'clear', 'signal', 'lost reply', 'duplicate', 'restart', 'poll'),
+    event: fc.constantFrom('score', 'score', 'score', 'clear', 'call', 'call', 'uncall', 'signal', 'lost reply', 'duplicate', 'restart', 'poll'),
     player: fc.nat(1),
     number: fc.integer({ min: 1, max: 2 }),
     strokes: fc.integer({ min: 3, max: 7 }),
@@ -246,15 +263,29 @@ describe('three phones through random edits, lost replies, duplicates and restar
   const holeOn = (card, { player, number }) => card.players[player].holes.find((hole) => hole.number === number);
   const strokesShown = (hole) => (hole ? (hole.clash ?? [hole]).map((value) => value.strokes) : []);
 
-  /** Answers each edit that a phone acknowledged, with the strokes that it was showing on that hole at the time. */
+  function partnersShown({ games: [, { calls }] }, { number }) {
+    const made = calls.find((settled) => settled.number === number && settled.call);
+    return made ? (made.clash ?? [made]).map(({ call }) => call.partner) : [];
+  }
+
+  async function pickPartner(phone, card, { number, strokes, cleared }) {
+    const [wolf, ...others] = card.players.map(({ id }) => id);
+    const call = { wolf, partner: others[strokes % 3] ?? null };
+    await phone.keeper.act(card.id, { type: 'call', gameId: card.games[1].id, number, call, cleared });
+    return { number, cleared, partner: call.partner, overwrote: partnersShown(card, { number }) };
+  }
+
+  /** Answers each edit and pick that a phone acknowledged, with what it was showing on that hole at the time. */
   async function live(steps, phones, { id }) {
-    const edits = [];
+    const [edits, picks] = [[], []];
     for (const { event, ...at } of steps) {
       const phone = phones[at.phone];
       if (event === 'signal') phone.hasSignal = !phone.hasSignal;
       else if (event === 'restart') await phone.restart();
       else if (event === 'poll') await Promise.allSettled([phone.keeper.refresh(id), phone.keeper.outbox.flush()]);
-      else if (event !== 'score' && event !== 'clear') phone.faults.push(event);
+      else if (event.endsWith('call')) {
+        picks.push(await pickPartner(phone, phone.keeper.cardOf(id), { ...at, cleared: event === 'uncall' }));
+      } else if (event !== 'score' && event !== 'clear') phone.faults.push(event);
       else {
         const card = phone.keeper.cardOf(id);
         const score = event === 'clear' ? { cleared: true } : { strokes: at.strokes };
@@ -263,24 +294,32 @@ describe('three phones through random edits, lost replies, duplicates and restar
         edits.push({ ...at, strokes: score.strokes, overwrote: strokesShown(holeOn(card, at)) });
       }
     }
-    return edits;
+    return { edits, picks };
   }
 
-  test('no acknowledged score vanishes unseen, and all end with the same card', async () => {
+  test('no acknowledged score or call vanishes unseen, and all end with the same card', async () => {
     const reconnections = fc.shuffledSubarray([0, 1, 2], { minLength: 3 });
     const property = fc.asyncProperty(
       fc.array(step, { minLength: 25, maxLength: 40 }),
       reconnections,
       async (steps, order) => {
         const { phones, card } = await sharedRound(ann, ben, cat);
-        const edits = await live(steps, phones, card);
+        await phones[1].keeper.act(card.id, { type: 'putGame', terms: { game: 'wolf', stake: 100 } });
+        for (const i of [1, 0, 2]) await phones[i].reconnect(card.id);
+        const { edits, picks } = await live(steps, phones, card);
         await Promise.allSettled(phones.flatMap((phone) => [...phone.requests]));
         for (const i of [...order, ...order]) await phones[i].reconnect(card.id);
 
         const final = await liveCard(ann, card);
         for (const phone of phones)
           expect([phone.keeper.cardOf(card.id), outboxOf(phone).waiting]).toEqual([final, []]);
-        expect((await ann.get(`/rounds/${card.id}`)).writes).toHaveLength(edits.length);
+        const { writes, calls } = await ann.get(`/rounds/${card.id}`);
+        expect([writes.length, calls.length]).toEqual([edits.length, picks.length]);
+
+        picks.forEach((pick, i) => {
+          const overwritten = picks.slice(i + 1).flatMap((later) => (later.number === pick.number ? later.overwrote : []));
+          if (!pick.cleared) expect([...partnersShown(final, pick), ...overwritten]).toContain(pick.partner);
+        });
 
         edits.forEach((edit, i) => {
           if (edit.strokes === undefined) return;

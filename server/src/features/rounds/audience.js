@@ -20,13 +20,13 @@ export const versionFor = (version, audience) =>
 /** The Card as an audience may see it. Results are worked out from the whole round first, so all audiences agree. */
 export function cardFor(round, audience) {
   const sight = sightOf(round, audience);
-  const card = buildCard(round);
+  const card = buildCard(withStakesSeen(round, sight));
   const players = card.players.map((line, at) => cardLine(line, at, sight));
   const isShownSide = ({ side }) => card.players.some((line) => line.side === side && sight.shows(line));
   const seen = { hiddenIds: hiddenIdsOf(card, sight), isPlaying: sight.isPlaying };
   return {
     ...card,
-    ...(!sight.isPlaying && { ...noStakes(card), balances: {}, settlement: [] }),
+    ...(!sight.isPlaying && { balances: {} }),
     games: card.games.map((result) => resultShown({ ...result, calls: signedCalls(result, sight) }, seen)),
     ...people(card, sight),
     ...(card.sides && { sides: card.sides.filter(isShownSide) }),
@@ -46,8 +46,7 @@ export function roundFor(round, audience) {
   const card = hiddenIds.length > 0 && cardFor(round, audience);
   const calls = card ? [] : round.calls.filter((write) => sight.isPlaying || !write.held);
   return {
-    ...round,
-    ...(!sight.isPlaying && noStakes(round)),
+    ...withStakesSeen(round, sight),
     ...people(round, sight),
     players: round.players.map((line, at) => (sight.shows(line) ? wholeLine(line, at, sight) : bareLine(line, at))),
     writes,
@@ -89,10 +88,8 @@ const signedCalls = ({ calls }, sight) =>
     held: sight.isPlaying ? held : [],
   }));
 
-function noStakes(round) {
-  const { stake, options } = withoutStake(round);
-  return { stake, options, currency: null, sideGames: round.sideGames.map(withoutStake), payments: [] };
-}
+const withStakesSeen = (round, { isPlaying }) =>
+  isPlaying ? round : { ...withoutStake(round), currency: null, sideGames: round.sideGames.map(withoutStake), payments: [] };
 
 // An unbreakable space keeps the number where only first names show, and brackets keep it apart from a match's "5 up".
 const standInName = (at) => `Player\u00a0(${at + 1})`;
