@@ -90,7 +90,11 @@ function turnsOnClash(contest, number) {
 /** Who won each of these holes, and which are in doubt. Several bets over the same holes can share it. */
 export function decidedHoles(contest, numbers = contest.order) {
   const holes = numbers.flatMap((number) => matchHole(contest, number) ?? []);
-  const shown = ({ winner, ...hole }) => ({ ...hole, winnerIds: idsOf(contest.sides[SIDES.indexOf(winner)] ?? []), worth: 1 });
+  const shown = ({ winner, ...hole }) => ({
+    ...hole,
+    winnerIds: idsOf(contest.sides[SIDES.indexOf(winner)] ?? []),
+    worth: 1,
+  });
   const needsScores = (number) => !holes.some((hole) => hole.number === number && hole.conceded);
   return {
     holes: holes.map((hole) => ({ ...hole, shown: shown(hole) })),
@@ -134,7 +138,11 @@ export function playMatch(contest, terms, decided = decidedHoles(contest, terms.
 /** What could still change any of several matches. */
 export function doubtsOf(matches) {
   const ofAll = (field) => [...new Set(matches.flatMap((match) => match[field] ?? []))];
-  return { waitingFor: ofAll('waitingFor')[0] ?? null, openHoles: ofAll('openHoles'), disputedHoles: ofAll('disputedHoles') };
+  return {
+    waitingFor: ofAll('waitingFor')[0] ?? null,
+    openHoles: ofAll('openHoles'),
+    disputedHoles: ofAll('disputedHoles'),
+  };
 }
 
 export const sideText = (playerIds, { nameOf }) => playerIds.map((id) => nameOf(id)).join(' & ');

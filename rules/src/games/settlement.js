@@ -61,7 +61,8 @@ export function fewestPayments(balances) {
 export function settleUp(playerIds, results, payments) {
   const won = (id) => sum(results.map((result) => result.balances[id] ?? 0));
   const made = payments.filter(({ fromId, toId }) => playerIds.includes(fromId) && playerIds.includes(toId));
-  const paid = (id) => sum(made.map(({ fromId, toId, amount }) => (fromId === id ? amount : toId === id ? -amount : 0)));
+  const paid = (id) =>
+    sum(made.map(({ fromId, toId, amount }) => (fromId === id ? amount : toId === id ? -amount : 0)));
   return {
     balances: Object.fromEntries(playerIds.map((id) => [id, won(id)])),
     settlement: fewestPayments(playerIds.map((id) => ({ id, amount: won(id) + paid(id) }))),

@@ -27,7 +27,11 @@ function withMainTerms(round, terms) {
   if (['game', 'play', 'allowance'].some((field) => (terms[field] ?? main[field]) !== main[field])) {
     throw new BrokenRule('invalid', 'Only the options and the stake of the main game can change.');
   }
-  const { options, stake } = agreedTerms({ ...main, options: { ...main.options, ...terms.options }, stake: terms.stake });
+  const { options, stake } = agreedTerms({
+    ...main,
+    options: { ...main.options, ...terms.options },
+    stake: terms.stake,
+  });
   return { ...round, options, stake };
 }
 
@@ -48,8 +52,19 @@ function callWrite(round, action, authorId) {
     write.gameId === gameId && write.number === number && topicOf(write.call) === topicOf(call);
   const earlier = sinceEmptied(round.calls.filter(isOnTopic));
   const player = lineNamedBy(settleCalls(setup, earlier)[0]?.call ?? call);
-  const entered = { writeId, gameId, number, call, cleared: Boolean(action.cleared), replaces: action.replaces ?? null };
-  return { ...entered, authorId, ...underLocks(round, player, { earlier, given: action, alters: () => true }, authorId) };
+  const entered = {
+    writeId,
+    gameId,
+    number,
+    call,
+    cleared: Boolean(action.cleared),
+    replaces: action.replaces ?? null,
+  };
+  return {
+    ...entered,
+    authorId,
+    ...underLocks(round, player, { earlier, given: action, alters: () => true }, authorId),
+  };
 }
 
 function checkMayMark(round, { fromId, toId }, userId) {

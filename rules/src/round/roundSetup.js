@@ -155,7 +155,8 @@ function playersProblem({ mode, game, play, players }) {
     return 'A card takes up to 4 players.';
   if (!play) return null;
   if (mode === 'individual') return 'Sides play in a four-ball or a group round.';
-  if (mode === 'fourball' && players.some(({ side }) => !SIDES.includes(side))) return 'Put each player on side A or B.';
+  if (mode === 'fourball' && players.some(({ side }) => !SIDES.includes(side)))
+    return 'Put each player on side A or B.';
   if (players.some(({ side }) => side === null)) return 'Put each player on a side.';
   return largestOf(sidesAmong(playing)) > mostOnSide(mode) ? `A side takes up to ${mostOnSide(mode)} players.` : null;
 }

@@ -39,7 +39,8 @@ export function underLocks(round, player, { earlier, given, alters }, authorId) 
   const players = onSameBall(round, player);
   const own = lineOf({ players }, authorId);
   const locks = (line) => line.submitted || isBlockedFrom(line, authorId) || (isSealedFrom(line, authorId) && alters());
-  const isLocked = (own ? [own] : players).some(locks) || round.eventFinished || earlier.some((write) => write.correction);
+  const isLocked =
+    (own ? [own] : players).some(locks) || round.eventFinished || earlier.some((write) => write.correction);
   const correction = isOrganiser(round, authorId) && (isLocked || overrules(round, given, earlier, authorId));
   return { correction, held: (isLocked && !correction) || isBarredFrom(round, player, authorId) };
 }
@@ -47,7 +48,9 @@ export function underLocks(round, player, { earlier, given, alters }, authorId) 
 function writeFor(round, player, number, score, authorId) {
   checkScore(round, player, number, score);
   const ball = onSameBall(round, player).map(({ id }) => id);
-  const earlier = sinceEmptied(round.writes.filter((write) => write.number === number && ball.includes(write.playerId)));
+  const earlier = sinceEmptied(
+    round.writes.filter((write) => write.number === number && ball.includes(write.playerId)),
+  );
   const entered = {
     writeId: score.writeId,
     playerId: player.id,

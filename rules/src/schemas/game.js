@@ -19,7 +19,13 @@ const currency = z
   .describe('Of every stake in the round. Null for points');
 
 const optionName = z.string().max(30);
-const optionValue = z.union([z.boolean(), z.int(), optionName, z.array(z.int()).max(18), z.record(optionName, z.int())]);
+const optionValue = z.union([
+  z.boolean(),
+  z.int(),
+  optionName,
+  z.array(z.int()).max(18),
+  z.record(optionName, z.int()),
+]);
 
 const terms = {
   play: play.nullish().describe('Null where each golfer plays alone'),

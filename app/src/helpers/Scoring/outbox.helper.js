@@ -13,7 +13,8 @@ function dependsOn(entry, earlier) {
   if (!entry.roundId || entry.roundId !== earlier.roundId || entry.type === 'leave') return false;
   if (earlier.type === 'start') return true;
   if (entry.type === 'submit') return holdsUpSubmit(earlier, entry);
-  if (earlier.type === 'putGame') return Boolean(earlier.isNew) && entry.type === 'call' && entry.gameId === earlier.gameId;
+  if (earlier.type === 'putGame')
+    return Boolean(earlier.isNew) && entry.type === 'call' && entry.gameId === earlier.gameId;
   return earlier.type === 'addPlayer' && playerIdsIn(entry).every((id) => id === earlier.player.id);
 }
 

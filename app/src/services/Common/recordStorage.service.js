@@ -10,7 +10,9 @@ const UPGRADES = {
   // A group's players could be left with sides from a change of mode, which would now make teams of them.
   outbox: [(entry) => (entry.type === 'start' ? { ...entry, request: { ...entry.request, play: null } } : entry)],
   pencil: [],
-  round: [({ round, ...kept }) => ({ ...kept, round: { ...round, ...NO_GAMES, play: usualPlay(round.mode, round.game) } })],
+  round: [
+    ({ round, ...kept }) => ({ ...kept, round: { ...round, ...NO_GAMES, play: usualPlay(round.mode, round.game) } }),
+  ],
 };
 
 /**

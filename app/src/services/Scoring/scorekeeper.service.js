@@ -163,7 +163,8 @@ function asSent(action, card, userId, newId) {
   if (action.type === 'addPlayer') return { ...action, player: { id: newId(), ...action.player } };
   if (action.type === 'submit') return { ...action, playerId: lineOf(card, userId)?.id };
   if (action.type === 'putGame') return action.gameId ? action : { ...action, gameId: newId(), isNew: true };
-  if (action.type === 'call') return { ...action, writeId: newId(), replaces: action.replaces ?? callShowing(card, action) };
+  if (action.type === 'call')
+    return { ...action, writeId: newId(), replaces: action.replaces ?? callShowing(card, action) };
   if (action.type === 'pay') {
     return { ...action, payment: { ...action.payment, id: newId(), seen: card.payments.map(({ id }) => id) } };
   }

@@ -43,7 +43,12 @@ test('a payment that both phones mark with no signal counts once', async () => {
   const { phones, card } = await sharedRound(ann, ben);
   const [{ keeper }] = phones;
   const { games } = await keeper.act(card.id, { type: 'putGame', terms: { game: 'match', stake: 500 } });
-  await keeper.act(card.id, { type: 'call', gameId: games[1].id, number: 1, call: { concedeMatch: card.players[1].id } });
+  await keeper.act(card.id, {
+    type: 'call',
+    gameId: games[1].id,
+    number: 1,
+    call: { concedeMatch: card.players[1].id },
+  });
   for (const phone of phones) {
     await phone.reconnect(card.id);
     phone.hasSignal = false;
@@ -254,7 +259,20 @@ test('a hole that the disk refuses is not shown as saved', async () => {
 describe('three phones through random edits, lost replies, duplicates and restarts', () => {
   const step = fc.record({
     phone: fc.nat(2),
-    event: fc.constantFrom('score', 'score', 'score', 'clear', 'call', 'call', 'uncall', 'signal', 'lost reply', 'duplicate', 'restart', 'poll'),
+    event: fc.constantFrom(
+      'score',
+      'score',
+      'score',
+      'clear',
+      'call',
+      'call',
+      'uncall',
+      'signal',
+      'lost reply',
+      'duplicate',
+      'restart',
+      'poll',
+    ),
     player: fc.nat(1),
     number: fc.integer({ min: 1, max: 2 }),
     strokes: fc.integer({ min: 3, max: 7 }),
@@ -317,7 +335,9 @@ describe('three phones through random edits, lost replies, duplicates and restar
         expect([writes.length, calls.length]).toEqual([edits.length, picks.length]);
 
         picks.forEach((pick, i) => {
-          const overwritten = picks.slice(i + 1).flatMap((later) => (later.number === pick.number ? later.overwrote : []));
+          const overwritten = picks
+            .slice(i + 1)
+            .flatMap((later) => (later.number === pick.number ? later.overwrote : []));
           if (!pick.cleared) expect([...partnersShown(final, pick), ...overwritten]).toContain(pick.partner);
         });
 

@@ -48,7 +48,9 @@ async function teeOff(format) {
     await phone.reconnect(roundId);
     phone.hasSignal = false;
     const card = roundId ? { id: roundId } : await phone.keeper.startRound(flightSetup(event, withoutFlight(event), 1));
-    phones.push(Object.assign(phone, { userId: golfer.user.id, roundId: card.id, toPlay: [...HOLES], saved: [] }));
+    phones.push(
+      Object.assign(phone, { golfer, userId: golfer.user.id, roundId: card.id, toPlay: [...HOLES], saved: [] }),
+    );
   }
   return { url, phones };
 }
@@ -168,7 +170,7 @@ async function expectViewsToAgree(day) {
     }
     for (const phone of day.phones.filter(({ userId }) => lineOf(card, userId))) {
       await phone.reconnect(card.id);
-      expect(phone.keeper.cardOf(card.id)).toEqual(card);
+      expect(phone.keeper.cardOf(card.id)).toEqual(await phone.golfer.get(`/rounds/${card.id}/live`));
     }
   }
 }

@@ -35,6 +35,7 @@ export default {
   rule: 'Three better-ball matches of six holes, with a new partner for each.',
   modes: ['group'],
   alone: true,
+  takesTurns: true,
   players: [4, 4],
   allowance: () => 90,
   offLowest: true,

@@ -22,9 +22,11 @@ function playHole(contest, number, { wolf, partner, blind }, carried) {
   const pack = playing.filter(({ id }) => id === wolf || id === partner);
   const hunters = playing.filter((player) => !pack.includes(player));
   const [packNet, huntersNet] = [pack, hunters].map((side) => netOn(contest, side, number));
-  const [winners, losers] = packNet === huntersNet ? [[], []] : packNet < huntersNet ? [pack, hunters] : [hunters, pack];
+  const [winners, losers] =
+    packNet === huntersNet ? [[], []] : packNet < huntersNet ? [pack, hunters] : [hunters, pack];
   const worth = carried + (partner ? 1 : blind ? 3 : 2);
-  const payers = (player) => (winners.includes(player) ? losers.length : losers.includes(player) ? 0 - winners.length : 0);
+  const payers = (player) =>
+    winners.includes(player) ? losers.length : losers.includes(player) ? 0 - winners.length : 0;
   return { number, winnerIds: idsOf(winners), worth, points: rotation.map((player) => worth * payers(player)) };
 }
 
@@ -79,6 +81,7 @@ export default holePointsGame({
   name: 'Wolf',
   rule: 'Each in turn is the Wolf, who picks a partner off the tee or takes on the rest for double.',
   alone: true,
+  takesTurns: true,
   players: [3, 5],
   isUsual: ({ playerCount }) => playerCount <= 4,
   options: { carry: { kind: 'switch', label: 'A tied hole carries over', usual: false } },

@@ -89,7 +89,9 @@ const signedCalls = ({ calls }, sight) =>
   }));
 
 const withStakesSeen = (round, { isPlaying }) =>
-  isPlaying ? round : { ...withoutStake(round), currency: null, sideGames: round.sideGames.map(withoutStake), payments: [] };
+  isPlaying
+    ? round
+    : { ...withoutStake(round), currency: null, sideGames: round.sideGames.map(withoutStake), payments: [] };
 
 // An unbreakable space keeps the number where only first names show, and brackets keep it apart from a match's "5 up".
 const standInName = (at) => `Player\u00a0(${at + 1})`;

@@ -79,8 +79,15 @@ const setup = z.object({
 const result = setup.extend({
   strokes: byPlayer.describe("Each player's playing handicap in this game"),
   rows: z.array(row).describe('Best first. A watcher gets none that would show a withheld handicap'),
-  holes: z.array(z.object({ number: z.int(), winnerIds: playerIds, worth: z.number(),
-    points: z.array(z.number()).optional().describe('What each of `sides` won on it'), conceded: z.literal(true).optional() })),
+  holes: z.array(
+    z.object({
+      number: z.int(),
+      winnerIds: playerIds,
+      worth: z.number(),
+      points: z.array(z.number()).optional().describe('What each of `sides` won on it'),
+      conceded: z.literal(true).optional(),
+    }),
+  ),
   calls: z.array(settledCall),
   bets: z.array(bet),
   nextHoleWorth: figure.describe('Where a tied hole carries over'),

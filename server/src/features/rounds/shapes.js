@@ -103,7 +103,10 @@ const scoredHole = score.extend({
     .nullable()
     .describe('Each side of a clash, with its stats'),
   corrected: z.boolean(),
-  capped: z.object({ strokes: z.int(), net: z.int() }).optional().describe('What counts, where the game limits a score'),
+  capped: z
+    .object({ strokes: z.int(), net: z.int() })
+    .optional()
+    .describe('What counts, where the game limits a score'),
 });
 
 export const cardPlayer = line.extend({
@@ -141,7 +144,16 @@ export const round = facts.extend({
 });
 
 export const historyItem = facts
-  .pick({ id: true, courseId: true, courseName: true, mode: true, game: true, play: true, startedAt: true, tournamentId: true })
+  .pick({
+    id: true,
+    courseId: true,
+    courseName: true,
+    mode: true,
+    game: true,
+    play: true,
+    startedAt: true,
+    tournamentId: true,
+  })
   .extend({
     status,
     playerCount: z.int(),

@@ -17,8 +17,13 @@ export async function startRound(tx, request, userId, flightPlay) {
   if (earlier && takesPart(earlier, userId)) return earlier;
   // The sender of a flight may since have been moved off it.
   if (earlier && !(isFlight && earlier.tournamentId === request.tournamentId)) throw idTaken();
-  const sideGames = (request.sideGames ?? []).map((terms) => ({ id: randomUUID(), currency: request.currency, ...terms }));
-  if (isFlight) return addSideGames(tx, await flightPlay.startFlight(tx, { ...request, id }, userId), sideGames, userId);
+  const sideGames = (request.sideGames ?? []).map((terms) => ({
+    id: randomUUID(),
+    currency: request.currency,
+    ...terms,
+  }));
+  if (isFlight)
+    return addSideGames(tx, await flightPlay.startFlight(tx, { ...request, id }, userId), sideGames, userId);
 
   const course = request.courseId && (await findCourse(tx, request.courseId, userId));
   // A phone that brings its own copies keeps its round even if the course has gone meanwhile.
