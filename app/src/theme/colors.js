@@ -25,6 +25,10 @@ export const colors = {
   bad: '#A81F1F',
   badTint: '#FFF0F0',
 
+  eagle: '#F5C542',
+  birdie: '#C62F2F',
+  bogey: '#D3EAF6',
+
   charcoal: '#191E24',
   onDark: '#FFFFFF',
   onDarkSecond: 'rgba(255, 255, 255, 0.7)',

@@ -39,7 +39,7 @@ export const whereAndWhen = ({ roundId, scoreId, courseName, playedAt }) => ({
 const scaled = ({ total, holes }, scale) => ({ value: holes > 0 ? (scale * total) / holes : null, holes });
 
 /** Each figure is `{ value, holes }`, with the number of holes that it rests on. */
-function summary(lines) {
+export function summary(lines) {
   const stats = holeStats(holesToAverage(lines.map(holesOf)));
   const complete = lines.filter((line) => isFullRound(line) || isFullNine(line));
   const holed = sum(Object.values(stats.spread));

@@ -1,13 +1,18 @@
-import { sum } from '../common/arithmetic.js';
-
 export const SCORE_NAMES = ['eagle', 'birdie', 'par', 'bogey', 'double'];
 
 /** Eagles take in anything better, and doubles anything worse. */
-const scoreName = (toPar) => SCORE_NAMES[Math.max(-2, Math.min(2, toPar)) + 2];
+export const scoreName = (toPar) => SCORE_NAMES[Math.max(-2, Math.min(2, toPar)) + 2];
 
+// Progress runs this over every hole that a golfer has played, so it makes no lists on the way.
 function tally(holes, figure) {
-  const figures = holes.map(figure).filter((value) => value != null);
-  return { total: figures.length > 0 ? sum(figures.map(Number)) : null, holes: figures.length };
+  let [total, recorded] = [0, 0];
+  for (const hole of holes) {
+    const value = figure(hole);
+    if (value == null) continue;
+    total += value;
+    recorded += 1;
+  }
+  return { total: recorded > 0 ? total : null, holes: recorded };
 }
 
 /**
@@ -24,7 +29,7 @@ function withCleanHoles(holes) {
 
 /** The holes of some rounds, for `holeStats`. Where no penalty is marked at all they may not be kept, so stay blank. */
 export function holesToAverage(rounds) {
-  const keepsPenalties = rounds.flat().some((hole) => hole.penalties != null);
+  const keepsPenalties = rounds.some((holes) => holes.some((hole) => hole.penalties != null));
   return keepsPenalties ? rounds.flatMap(withCleanHoles) : rounds.flat();
 }
 
@@ -34,10 +39,11 @@ export function holesToAverage(rounds) {
  */
 export function holeStats(holes) {
   const holed = holes.filter((hole) => hole.strokes != null && hole.par != null);
-  const names = holed.map((hole) => scoreName(hole.strokes - hole.par));
+  const spread = Object.fromEntries(SCORE_NAMES.map((name) => [name, 0]));
+  for (const { strokes, par } of holed) spread[scoreName(strokes - par)] += 1;
   return {
     putts: tally(holes, (hole) => hole.putts),
-    fairways: tally(holes, (hole) => ({ hit: true, miss: false })[hole.fairway]),
+    fairways: tally(holes, ({ fairway }) => (fairway === 'hit' || fairway === 'miss' ? fairway === 'hit' : null)),
     greens: tally(holes, (hole) => hole.gir),
     penalties: tally(holes, (hole) => hole.penalties),
     scrambling: tally(holes, (hole) =>
@@ -46,6 +52,6 @@ export function holeStats(holes) {
     strokesByPar: Object.fromEntries(
       [3, 4, 5].map((par) => [par, tally(holed, (hole) => (hole.par === par ? hole.strokes : null))]),
     ),
-    spread: Object.fromEntries(SCORE_NAMES.map((name) => [name, names.filter((scored) => scored === name).length])),
+    spread,
   };
 }

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { achievementsFrom } from '../../src/handicap/achievements.js';
 import { periodProgress, personalBests, strokeLeaks } from '../../src/handicap/progress.js';
 import { lineResult } from '../../src/handicap/submission.js';
+import { trendsOf } from '../../src/handicap/trends.js';
 import { firstLine, PARS, play, roundOf, teeOf } from '../support/rounds.js';
 
 const BOGEYS = PARS.map((par) => par + 1);
@@ -98,4 +99,24 @@ test('a 90 does not break 90, an ace on a par 3 is an eagle too, and a first ind
 test('a 72 round a par-3 course breaks nothing', () => {
   const parThrees = teeOf({ pars: Array(18).fill(3), courseRating: 54 });
   assert.deepEqual(achievementsFrom(linesOf([Array(18).fill(4)], parThrees)), []);
+});
+
+test('a trend has a point for each round with enough of the figure, and averages the last five', () => {
+  const putted = (holes) => PARS.map((strokes, at) => ({ strokes, putts: at < holes ? 2 : null }));
+  const { last20, all } = trendsOf(
+    linesOf([BOGEYS, PARS, [null, ...PARS.slice(1)], PARS, putted(2), putted(18), PARS]),
+  );
+  const averages = last20.figures.score.map(({ playedAt, average }) => `${playedAt}: ${average}`);
+  assert.deepEqual(averages, ['0: 90', '1: 81', '3: 78', '4: 76.5', '5: 75.6', '6: 72']);
+  assert.deepEqual(last20.figures.putts, [{ playedAt: 5, value: 36, holes: 18, average: 36 }]);
+  assert.deepEqual([last20.figures.fairways, all], [[], null]);
+});
+
+test('a long record is drawn in at most fifty points, ending on the latest round', () => {
+  const [poor, good] = linesOf([BOGEYS, PARS]);
+  const lines = Array.from({ length: 1001 }, (_, day) => ({ ...(day < 500 ? poor : good), playedAt: day }));
+  const { last20, all } = trendsOf(lines);
+  const { score } = all.figures;
+  assert.deepEqual([all.roundsInPoint, score.length, last20.figures.score.length], [21, 48, 20]);
+  assert.deepEqual([score[0].value, score.at(-1).value, score.at(-1).playedAt], [90, 72, 1000]);
 });

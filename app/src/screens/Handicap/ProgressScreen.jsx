@@ -2,6 +2,7 @@ import { Empty, Page, QueryState } from '../../components/Common';
 import Achievements from '../../components/Handicap/Progress/Achievements';
 import PeriodStats from '../../components/Handicap/Progress/PeriodStats';
 import PersonalBests from '../../components/Handicap/Progress/PersonalBests';
+import Trends from '../../components/Handicap/Progress/Trends';
 import WhatToPractise from '../../components/Handicap/Progress/WhatToPractise';
 import { ROUTES } from '../../constants/routes.constants';
 import { useProgress } from '../../hooks/Handicap/useHandicap';
@@ -11,7 +12,7 @@ export default function ProgressScreen({ navigation }) {
   return (
     <Page title="Progress" refresh={progress}>
       <QueryState query={progress}>
-        {({ periods, leaks, bests, achievements }) =>
+        {({ periods, trends, leaks, bests, achievements }) =>
           periods.all.now.rounds === 0 ? (
             <Empty
               icon="chart-line"
@@ -21,6 +22,7 @@ export default function ProgressScreen({ navigation }) {
             />
           ) : (
             <>
+              {trends ? <Trends trends={trends} /> : null}
               <PeriodStats periods={periods} />
               <WhatToPractise leaks={leaks} />
               <PersonalBests bests={bests} />

@@ -14,12 +14,18 @@ export const chartTheme = {
   typography: { fontFamily: fonts.regular, axisLabelSize: 12 },
 };
 
+export const trendSeries = [
+  { yKey: 'value', color: colors.sky, strokeOpacity: 0, dot: { radius: 3, fill: colors.sky, strokeWidth: 0 } },
+  { yKey: 'average', color: colors.accent, strokeWidth: 3, curve: 'monotone', dot: false },
+];
+
 export default StyleSheet.create({
   hero: { padding: space.xl },
   heroFacts: { marginTop: space.sm, paddingTop: space.md, borderTopWidth: 1, borderTopColor: colors.layerHigh },
   step: { flex: 1, height: 8, borderRadius: radius.pill, backgroundColor: colors.layerHigh },
   doneStep: { backgroundColor: colors.sky },
   chart: { height: CHART_HEIGHT, justifyContent: 'center' },
+  noTrend: { paddingVertical: space.lg },
   differential: {
     minWidth: 60,
     padding: space.sm,

@@ -3,6 +3,18 @@ import { colors, radius, space } from '../../theme';
 
 const centred = { alignItems: 'center', justifyContent: 'center' };
 
+const circle = (borderColor) => ({ borderRadius: radius.pill, borderColor });
+const square = (borderColor) => ({ borderRadius: 2, borderColor });
+
+/** By the rules' `scoreName`: warm under par and blue over it. */
+export const scoreMarks = {
+  eagle: { shape: circle(colors.warning), ground: { backgroundColor: colors.eagle }, tone: 'ink', isDoubled: true },
+  birdie: { shape: circle(colors.birdie), ground: { backgroundColor: colors.birdie }, tone: 'onDark' },
+  par: { tone: 'ink' },
+  bogey: { shape: square(colors.accent), ground: { backgroundColor: colors.bogey }, tone: 'ink' },
+  double: { shape: square(colors.accent), ground: { backgroundColor: colors.accent }, tone: 'onDark', isDoubled: true },
+};
+
 export default StyleSheet.create({
   line: { flexDirection: 'row', paddingLeft: 2 },
   cell: { ...centred, flex: 1, minHeight: 24 },
@@ -17,8 +29,6 @@ export default StyleSheet.create({
   score: { alignItems: 'center' },
   marks: { height: 9, justifyContent: 'flex-end' },
   ring: { ...centred, borderWidth: 1, borderColor: colors.clear },
-  under: { borderRadius: radius.pill, borderColor: colors.bad },
-  over: { borderRadius: 2, borderColor: colors.second },
   clash: { backgroundColor: colors.warningTint },
   clashMark: {
     ...centred,

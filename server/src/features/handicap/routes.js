@@ -1,6 +1,7 @@
 import { achievementsFrom } from '@golf-community/rules/handicap/achievements';
 import { holeWorking, indexTrend, ROUNDS_IN_RECORD } from '@golf-community/rules/handicap/handicap';
 import { periodProgress, PERIODS, personalBests, strokeLeaks } from '@golf-community/rules/handicap/progress';
+import { trendsOf } from '@golf-community/rules/handicap/trends';
 import { wholeList } from '../../http/paging.js';
 import { found } from '../../http/refusals.js';
 import { idParams, listOf } from '../../http/shapes.js';
@@ -93,6 +94,7 @@ export default async function handicapRoutes(app) {
       return {
         periods: Object.fromEntries(Object.entries(PERIODS).map(([name, size]) => [name, periodProgress(lines, size)])),
         leaks: strokeLeaks(lines.slice(-PERIODS.last20)),
+        trends: trendsOf(lines),
         bests: personalBests(lines),
         achievements: achievementsFrom(lines),
       };

@@ -1,4 +1,5 @@
 import { PERIODS } from '@golf-community/rules/handicap/progress';
+import { TREND_FIGURES } from '@golf-community/rules/handicap/trends';
 import { SCORE_NAMES } from '@golf-community/rules/round/stats';
 import { z } from 'zod';
 import { instant } from '../../http/shapes.js';
@@ -108,9 +109,15 @@ const summary = z.object({
   spread: z.record(z.enum(SCORE_NAMES), z.object({ count: z.int(), percent: figure })),
 });
 
+const trendLines = z.object({
+  roundsInPoint: z.int().describe('More than one in a long record'),
+  figures: z.record(z.enum(TREND_FIGURES), z.array(resting.extend({ playedAt: instant, average: z.number() }))),
+});
+
 export const progress = z.object({
   periods: z.record(z.enum(Object.keys(PERIODS)), z.object({ now: summary, before: summary.nullable() })),
   leaks: z.array(resting.extend({ kind: z.string() })).describe('Strokes lost a round, over the last 20'),
+  trends: z.object({ last20: trendLines, all: trendLines.nullable().describe('Null up to 20 rounds') }),
   bests: z.array(played.extend({ kind: z.string(), value: z.int() })),
   achievements: z.array(achievement),
 });

@@ -1,7 +1,8 @@
 import { useState } from 'react';
-import { counted } from '../../../helpers/Common/wording.helper';
+import { counted, dotted } from '../../../helpers/Common/wording.helper';
+import { changeIn, FIGURES, figureText } from '../../../helpers/Handicap/figures.helper';
 import styles from '../../../styles/Handicap/handicap.styles';
-import { ListRow, Notice, RowGroup, Segments, Stack, Text } from '../../Common';
+import { ListRow, Notice, RowGroup, Section, Segments, Stack, Text } from '../../Common';
 import ScoreSpread from './ScoreSpread';
 
 const PERIOD_OPTIONS = [
@@ -10,41 +11,22 @@ const PERIOD_OPTIONS = [
   { value: 'all', label: 'All rounds' },
 ];
 
-const strokes = (label, decimals = 1) => ({ label, decimals, unit: '', higherIsBetter: false });
-const share = (label) => ({ label, decimals: 0, unit: '%', higherIsBetter: true });
-
-const FIGURES = {
-  score: strokes('Scoring average'),
-  putts: strokes('Putts a round'),
-  fairways: share('Fairways hit'),
-  greens: share('Greens in regulation'),
-  scrambling: share('Scrambling'),
-  penalties: strokes('Penalties a round'),
-  par3: strokes('Par 3s', 2),
-  par4: strokes('Par 4s', 2),
-  par5: strokes('Par 5s', 2),
-};
-
 function FigureRow({ name, now, before }) {
-  const { label, decimals, unit, higherIsBetter } = FIGURES[name];
-  const shown = (value) => value.toFixed(decimals);
-  const change = before?.value == null ? null : shown(now.value) - shown(before.value);
-  const isBetter = change > 0 === higherIsBetter;
-  const earlier = change === null ? '' : ` · was ${shown(before.value)}${unit} over ${before.holes}`;
+  const hasEarlier = before?.value != null;
+  const change = hasEarlier && changeIn(name, now.value, before.value);
   return (
     <ListRow
       accessible
-      title={label}
-      subtitle={`${counted(now.holes, 'hole')}${earlier}`}
+      title={FIGURES[name].label}
+      subtitle={dotted([counted(now.holes, 'hole'), hasEarlier && `was ${figureText(name, before.value)}`])}
       trailing={
         <Stack gap="none" style={styles.rightAligned}>
           <Text variant="heading" figures>
-            {shown(now.value) + unit}
+            {figureText(name, now.value)}
           </Text>
           {change ? (
-            <Text variant="tag" tone={isBetter ? 'good' : 'bad'}>
-              {shown(Math.abs(change))}
-              {unit && ' pts'} {isBetter ? 'better' : 'worse'}
+            <Text variant="tag" tone={change.tone}>
+              {change.text}
             </Text>
           ) : null}
         </Stack>
@@ -61,23 +43,25 @@ export default function PeriodStats({ periods }) {
 
   return (
     <>
-      <Segments label="Period" options={PERIOD_OPTIONS} value={period} onChange={setPeriod} />
-      <Text variant="small" tone="third">
-        {before
-          ? `Your last ${now.rounds} rounds, against the ${before.rounds} before`
-          : `Your ${counted(now.rounds, 'round')} so far`}
-      </Text>
-      <RowGroup>
-        {recorded.map((name) => (
-          <FigureRow key={name} name={name} now={now.figures[name]} before={before?.figures[name]} />
-        ))}
-      </RowGroup>
-      {unrecorded.length > 0 && (
-        <Notice
-          tint="neutral"
-          message={`Not recorded in these rounds: ${unrecorded.map((name) => FIGURES[name].label.toLowerCase()).join(', ')}.`}
-        />
-      )}
+      <Section title="Averages">
+        <Segments label="Period" options={PERIOD_OPTIONS} value={period} onChange={setPeriod} />
+        <Text variant="small" tone="third">
+          {before
+            ? `Your last ${now.rounds} rounds, against the ${before.rounds} before`
+            : `Your ${counted(now.rounds, 'round')} so far`}
+        </Text>
+        <RowGroup>
+          {recorded.map((name) => (
+            <FigureRow key={name} name={name} now={now.figures[name]} before={before?.figures[name]} />
+          ))}
+        </RowGroup>
+        {unrecorded.length > 0 && (
+          <Notice
+            tint="neutral"
+            message={`Not recorded in these rounds: ${unrecorded.map((name) => FIGURES[name].label.toLowerCase()).join(', ')}.`}
+          />
+        )}
+      </Section>
       <ScoreSpread now={now.spread} before={before?.spread} />
     </>
   );

@@ -1,5 +1,6 @@
+import { scoreName } from '@golf-community/rules/round/stats';
 import { View } from 'react-native';
-import styles from '../../../styles/Scoring/scoreGrid.styles';
+import styles, { scoreMarks } from '../../../styles/Scoring/scoreGrid.styles';
 import { Text } from '../../Common';
 import StrokeDots from '../../Courses/Scorecard/StrokeDots';
 
@@ -8,14 +9,14 @@ const RING_GAP = 4;
 /** Circles under par and squares over it, doubled at two or more, with a dot beneath for each stroke received. */
 export default function ScoreMark({ score, received, size = 24 }) {
   const toPar = score?.strokes ? score.strokes - score.par : 0;
-  const shape = toPar < 0 ? styles.under : toPar > 0 && styles.over;
+  const { shape, ground, tone, isDoubled } = scoreMarks[scoreName(toPar)];
   const ring = (width) => [styles.ring, { width, height: width }];
 
   return (
     <View style={styles.score}>
-      <View style={[ring(size), shape, score?.clash && styles.clash]}>
-        <View style={[ring(size - RING_GAP), Math.abs(toPar) > 1 && shape]}>
-          <Text variant={size > 30 ? 'strong' : 'tag'} tone={toPar < 0 ? 'bad' : 'ink'} allowFontScaling={false}>
+      <View style={[ring(size), shape, score?.clash && styles.clash, !isDoubled && ground]}>
+        <View style={[ring(size - RING_GAP), isDoubled && [shape, ground]]}>
+          <Text variant={size > 30 ? 'strong' : 'tag'} tone={tone} allowFontScaling={false}>
             {score?.pickedUp ? '✕' : score?.strokes}
           </Text>
         </View>
