@@ -68,11 +68,23 @@ test('the map leads to a course and calls no map service', async () => {
   assert.deepEqual(elsewhere, []);
 });
 
-test('the map marks the golfer once they ask', async () => {
+test('the map goes to the golfer when they ask, whatever is searched, and again once it has been dragged', async () => {
   const page = await openPhone({ path: 'courses', geolocation: BANGKOK });
+  await page.getByRole('searchbox').fill('juniper');
+  await listedFirst(page, 'Juniper');
   await button(page, 'Show map').click();
+  await page.getByTitle(/^Juniper Bench/).waitFor();
+  const isCentred = async () => {
+    const { x, width } = await page.getByRole('img', { name: 'You are here' }).boundingBox();
+    return Math.abs(x + width / 2 - page.viewportSize().width / 2) < 5;
+  };
   await button(page, 'Show where I am').click();
-  await figure(page, 'You are here');
+  await eventually(async () => assert.ok(await isCentred()));
+
+  await page.getByRole('region', { name: 'Map of courses' }).press('ArrowLeft');
+  await eventually(async () => assert.ok(!(await isCentred())));
+  await button(page, 'Show where I am').click();
+  await eventually(async () => assert.ok(await isCentred()));
 });
 
 test('a golfer sees their strokes and record, and with no signal reads the guide and writes a note', async () => {
@@ -187,11 +199,12 @@ test('a guest signs in to review a course they played, then edits and deletes th
   await see(page, /^1 review$/);
 });
 
-test('a missing course is typed in with no signal, rated in two fields, found again, renamed and removed', async () => {
+test('a private course is typed in with no signal, rated in two fields, found again, renamed and removed', async () => {
   const golfer = await server.makeGolfer();
   const page = await openPhone({ golfer, path: 'courses' });
   await page.getByRole('searchbox').fill('Quarry Field');
   await button(page, 'Add a course').click();
+  await page.getByRole('switch', { name: 'Share with other golfers' }).click();
   await field(page, 'Tee name').fill('Blue');
   await page.route(
     (url) => !url.pathname.startsWith('/app'),
@@ -243,4 +256,48 @@ test('a missing course is typed in with no signal, rated in two fields, found ag
   await button(page, 'Remove').click();
   await see(page, 'No courses found');
   await page.waitForFunction(() => !Object.keys(localStorage).some((key) => key.startsWith('opened-courses:')));
+});
+
+test('a missing course is pinned in the country being searched, after its likely duplicates, and can be reported', async () => {
+  const page = await openPhone({ golfer: await server.makeGolfer(), path: 'courses' });
+  const isInView = async (text) => {
+    const { y } = await page.getByText(text).boundingBox();
+    assert.ok(y > 0 && y < page.viewportSize().height - 100);
+  };
+  await button(page, 'Country').click();
+  await radio(page, 'Thailand').click();
+  await button(page, 'Add a missing course').click();
+  await button(page, 'Country: Thailand').waitFor();
+  await field(page, 'Course name').fill('Lotus');
+  await see(page, 'Is it one of these?');
+  await snap(page, 'courses-add');
+  await field(page, 'Course name').fill('Teak Hollow');
+  await field(page, 'Tee name').fill('Blue');
+  await field(page, 'Hole 1 par').fill('4'.repeat(18));
+  await field(page, 'Hole 1 yards').fill('045');
+  await field(page, 'Hole 18 yards').fill('400');
+  await button(page, 'Save course').click();
+  await eventually(() => isInView('Show where the course is'));
+
+  await button(page, 'Pin it on the map').click();
+  const map = page.getByRole('region', { name: 'Map of courses' });
+  await map.click();
+  await see(page, 'Tap where the course is.');
+  await map.click({ position: { x: 100, y: 200 } });
+  await snap(page, 'courses-pin');
+  await button(page, 'Use this place').click();
+  await field(page, 'Hole 18 yards').fill('401');
+  await button(page, 'Save course').click();
+  await eventually(() => isInView('That is too short for a par 4.'));
+  await field(page, 'Hole 1 yards').fill('345');
+  await button(page, 'Save course').click();
+  await see(page, 'Shared by you');
+
+  const [added] = (await server.guest.get('/courses?q=teak+hollow')).items;
+  assert.deepEqual([added.country, added.timeZone], ['TH', 'Asia/Bangkok']);
+  const other = await openPhone({ golfer: await server.makeGolfer(), path: `courses/${added.id}` });
+  await button(other, 'Report this course').click();
+  await radio(other, 'It is listed twice').click();
+  await button(other, 'Send report').click();
+  await see(other, 'Reported.');
 });

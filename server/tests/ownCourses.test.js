@@ -51,6 +51,7 @@ test('a card that cannot be right is refused with the reason', async () => {
   await refused({ slope: 156 }, /55 to 155/);
   await refused({ slope: null }, /Enter the slope/);
   await refused({ courseRating: 35.5 }, /does not fit 18 holes of par 72/);
+  await refused({ holes: plainTee().holes.slice(0, 9) }, /twice round, enter half/);
 });
 
 test('a tee added to a listed course is offered again to that golfer and to nobody else', async () => {
@@ -92,6 +93,17 @@ test("a golfer's copy takes the place of the listed tee of its name and gender, 
   assert.equal(players[0].tee.slope, null);
   await ann.post('/tournaments', { ...asListed, name: 'Spring Cup', date: '2027-06-05', format: 'stroke' });
   assert.deepEqual((await ann.delete(`/courses/${courseId}/tees/${teeSets[0].id}`)).teeSets.slice(0, 2), listed);
+});
+
+test('a golfer has one tee of each name and gender', async () => {
+  const [ann, courseId, redId] = [await golfer(), await listCourse(db, { teeSets: [] }), randomUUID()];
+  const save = (id, tee) => ann.send('PUT', `/courses/${courseId}/tees/${id}`, plainTee(tee));
+  await save(randomUUID(), { slope: 120 });
+  await save(randomUUID(), { slope: 121 });
+  const { body } = await save(redId, { name: 'Red' });
+  assert.deepEqual(body.teeSets.map(({ name, slope }) => `${name} ${slope}`), ['White 121', 'Red 113']);
+  await assertRefused(save(redId, { name: 'WHITE' }), 409, /already has/);
+  await assertRefused(ann.send('POST', '/courses', { ...ownCourse(), teeSets: [plainTee(), plainTee()] }), 400, /own name/);
 });
 
 test('an own course is seen by whoever can see a round on it', async () => {

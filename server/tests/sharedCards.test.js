@@ -262,6 +262,7 @@ test('a shared course needs a place, is found at once, and is its author’s to 
   await ann.patch(`/courses/${id}`, { name: 'Kilmoor Sands' });
   const [found] = (await guest.get('/courses?q=kilmoor+sands')).items;
   assert.deepEqual([found.id, found.unconfirmed, found.timeZone], [id, true, 'Europe/Dublin']);
+  assert.ok(found.town);
   await assertRefused(ben.send('PATCH', `/courses/${id}`, { name: 'Mine' }), 403);
 
   await startTestRound(ben, id);

@@ -17,3 +17,20 @@ export function withOwnTee(teeSets, tee) {
 /** A listed tee that is asked for by its id can still be played. */
 export const withListedTee = (teeSets, teeId) =>
   teeSets.map((tee) => (tee.listedTee && tee.listedTee.id === teeId ? tee.listedTee : tee));
+
+/** The tee with this id, or the golfer's copy that stands in for it. */
+export const teeWithId = (teeSets, teeId) =>
+  teeSets.find(({ id, listedTee }) => id === teeId || (listedTee && listedTee.id === teeId));
+
+/** A new tee and a change to a listed one start out shared. What was private, or never on the course, does not. */
+export function startsShared(teeSets, tee) {
+  if (!tee.name) return true;
+  const kept = teeSets.find((other) => isSameTee(other, tee));
+  return Boolean(kept) && (!kept.own || kept.private === false);
+}
+
+/** A tee that is put together from a club's other cards is confirmed on those. */
+export const mayConfirm = (tee) => tee.checked === false && !tee.private && !tee.fromNines;
+
+export const awaitsCheck = (tee) =>
+  tee.proposals?.length > 0 || (mayConfirm(tee) && tee.source === 'golfer' && tee.confirmations === 0);

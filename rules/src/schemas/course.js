@@ -58,6 +58,8 @@ export function checkRatingPair(rated, context, [ratingField, slopeField] = WHOL
   if (hasRating && !hasSlope) refuse(slopeField, 'Enter the slope as well as the course rating.');
 }
 
+const fitsPar = (rating, par) => rating >= par * RATING_TO_PAR.min && rating <= par * RATING_TO_PAR.max;
+
 function checkRatings(tee, context) {
   const refuse = (field, message) => context.addIssue({ code: 'custom', path: [field], message });
   for (const layout of ['all', ...NINES]) {
@@ -69,8 +71,9 @@ function checkRatings(tee, context) {
     const par = holes.reduce((sum, hole) => sum + hole.par, 0);
     if (layout !== 'all' && (tee.holes.length !== 18 || tee.courseRating == null)) {
       refuse(fields[0], 'A nine has its own rating only on a rated tee of 18 holes.');
-    } else if (rating < par * RATING_TO_PAR.min || rating > par * RATING_TO_PAR.max) {
-      refuse(fields[0], `A rating of ${rating} does not fit ${holes.length} holes of par ${par}.`);
+    } else if (!fitsPar(rating, par)) {
+      const hint = holes.length === 9 && fitsPar(rating / 2, par) ? ' If it is for twice round, enter half of it.' : '';
+      refuse(fields[0], `A rating of ${rating} does not fit ${holes.length} holes of par ${par}.${hint}`);
     }
   }
 }
@@ -117,7 +120,7 @@ export const ratedTeeSchema = teeSetSchema.refine((tee) => tee.courseRating != n
 
 export const sharing = { shared: z.boolean('Say whether to share it.').optional().describe('False unless given') };
 
-export const PLACE_NEEDED = 'Show where the course is, so that others can find it.';
+export const PLACE_NEEDED = 'Show where the course is, or turn sharing off.';
 
 const degrees = (limit) => z.number('That place is not on the map.').min(-limit).max(limit).nullish();
 

@@ -48,6 +48,7 @@ export default function CourseHero({ course }) {
           <AverageRating dark course={course} />
           {course.sample && <SampleBadge />}
           {course.own && <Badge label="Added by you" tint="accent" />}
+          {course.unconfirmed && !course.own && <Badge label="From a golfer" tint="accent" />}
         </Row>
       </Stack>
       {longest && <HoleLengthBars holes={longest.holes} />}

@@ -1,6 +1,7 @@
 import { courseDetailsSchema } from '@golf-community/rules/schemas/course';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { ROUTES } from '../../constants/routes.constants';
 import { showToast } from '../../helpers/Common/toast.helper';
 import { confirm } from '../../helpers/Device/confirm.helper';
 import { useSchemaForm } from '../../hooks/Common/useSchemaForm';
@@ -9,18 +10,20 @@ import { ListRow, Notice, RowGroup } from '../Common';
 import { FormSheet } from '../Common/Form';
 import OwnCourseFields from './OwnCourseFields';
 
-function NameAndPlaceSheet({ course: { name, town, country }, ...sheet }) {
-  const form = useSchemaForm(courseDetailsSchema, { name, town: town ?? '', country });
+function NameAndPlaceSheet({ course: { name, town, country, lat, lng, listed }, shares, ...sheet }) {
+  const navigation = useNavigation();
+  const openDuplicate = (courseId) => navigation.push(ROUTES.COURSE, { courseId });
+  const form = useSchemaForm(courseDetailsSchema, { name, town: town ?? '', country, lat, lng, shared: listed || shares });
   return (
     <FormSheet form={form} title="Name and place" saveLabel="Save course" {...sheet}>
-      <OwnCourseFields form={form} />
+      <OwnCourseFields form={form} onDuplicate={listed ? null : openDuplicate} />
     </FormSheet>
   );
 }
 
 export default function OwnCourseActions({ course }) {
   const navigation = useNavigation();
-  const [isEditing, setEditing] = useState(false);
+  const [editing, setEditing] = useState(null);
   const { hasUnsent, change, remove } = useOwnCourseActions(course.id);
   if (hasUnsent) return <Notice message="You can rename or remove this course once your changes have been sent." />;
 
@@ -41,7 +44,10 @@ export default function OwnCourseActions({ course }) {
   return (
     <>
       <RowGroup>
-        <ListRow icon="pencil-outline" title="Change name or place" onPress={() => setEditing(true)} />
+        {!course.listed && (
+          <ListRow icon="earth" title="Share this course" subtitle="Others can then find it and use its card." onPress={() => setEditing({ shares: true })} />
+        )}
+        <ListRow icon="pencil-outline" title="Change name or place" onPress={() => setEditing({ shares: false })} />
         <ListRow
           icon="delete-outline"
           tint="bad"
@@ -51,7 +57,7 @@ export default function OwnCourseActions({ course }) {
           onPress={askToRemove}
         />
       </RowGroup>
-      {isEditing && <NameAndPlaceSheet course={course} onSave={change.mutateAsync} onClose={() => setEditing(false)} />}
+      {editing && <NameAndPlaceSheet course={course} {...editing} onSave={change.mutateAsync} onClose={() => setEditing(null)} />}
     </>
   );
 }

@@ -45,7 +45,7 @@ function Tees({ course, tee, chooseTee, played }) {
           <Button compact label={`Add ${lacking}`} onPress={() => setMending(true)} />
         </Notice>
       )}
-      {isMending && <MendSheet tee={tee} onSave={save} onClose={() => setMending(false)} />}
+      {isMending && <MendSheet course={course} tee={tee} onSave={save} onClose={() => setMending(false)} />}
     </>
   );
 }

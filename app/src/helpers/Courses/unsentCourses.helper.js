@@ -1,11 +1,11 @@
 import { withoutOwnTee, withOwnTee } from '@golf-community/rules/courses/ownTees';
 import { totalOf } from '@golf-community/rules/courses/scorecard';
 
-const ownTee = (tee) => ({ ...tee, par: totalOf(tee.holes, 'par'), own: true });
+const ownTee = ({ shared, ...tee }) => ({ ...tee, par: totalOf(tee.holes, 'par'), own: true, private: !shared, source: 'golfer', confirmations: 0 });
 
 /** A golfer's new course as the server will answer it. */
 function ownCourse(course) {
-  const teeSets = course.teeSets.map(ownTee);
+  const teeSets = course.teeSets.map((tee) => ownTee({ ...tee, shared: course.shared }));
   const [{ holes, par }] = teeSets;
   return { ...course, teeSets, holes: holes.length, par, own: true, listed: false, reviewCount: 0, credits: [] };
 }
@@ -13,14 +13,23 @@ function ownCourse(course) {
 export const unsentCourses = (entries) =>
   entries.filter(({ type }) => type === 'addCourse').map(({ course }) => ownCourse(course));
 
+const changing = (teeSets, { id }, change) => teeSets.map((tee) => (tee.id === id ? change(tee) : tee));
+
+const TEES_AFTER = {
+  addTee: (teeSets, { tee }) =>
+    teeSets.some(({ id, own }) => id === tee.id && !own)
+      ? changing(teeSets, tee, () => ({ ...ownTee(tee), own: false }))
+      : withOwnTee(teeSets, ownTee(tee)),
+  removeTee: (teeSets, { tee }) => withoutOwnTee(teeSets, tee.id),
+  confirmTee: (teeSets, { tee }) => changing(teeSets, tee, (shown) => ({ ...shown, checked: true, proposals: [] })),
+  answerProposal: (teeSets, { tee, proposalId }) =>
+    changing(teeSets, tee, (shown) => ({ ...shown, proposals: shown.proposals?.filter(({ id }) => id !== proposalId) })),
+};
+
 export const withUnsentTees = (course, entries) =>
   entries
-    .filter(({ courseId }) => courseId === course.id)
-    .reduce((shown, { type, tee }) => {
-      if (type === 'addTee') return { ...shown, teeSets: withOwnTee(shown.teeSets, ownTee(tee)) };
-      if (type === 'removeTee') return { ...shown, teeSets: withoutOwnTee(shown.teeSets, tee.id) };
-      return shown;
-    }, course);
+    .filter(({ type, courseId }) => courseId === course.id && type in TEES_AFTER)
+    .reduce((shown, entry) => ({ ...shown, teeSets: TEES_AFTER[entry.type](shown.teeSets, entry) }), course);
 
 /** A page of the guide with the last note written for it on this phone, if one is unsent. */
 export function withUnsentNote(page, courseId, entries) {

@@ -1,4 +1,5 @@
 import { BrokenRule } from '@golf-community/rules/common/brokenRule';
+import { teeWithId } from '@golf-community/rules/courses/ownTees';
 import { layoutsFor, teeAsPlayed } from '@golf-community/rules/courses/tees';
 import { defaultAllowance } from '@golf-community/rules/games/games';
 import { buildCard } from '@golf-community/rules/round/card';
@@ -54,7 +55,7 @@ export function planRound({ draft, course, tee, user, friends }) {
 
   const players = draft.players.map(({ teeId, ...player }) => ({
     ...asOfToday(player, user, friends),
-    tee: course.teeSets.find((other) => other.id === teeId) ?? tee,
+    tee: teeWithId(course.teeSets, teeId) ?? tee,
     card: mode === 'group' ? player.card : 1,
   }));
   const request = {

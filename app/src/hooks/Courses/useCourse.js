@@ -1,3 +1,4 @@
+import { teeWithId } from '@golf-community/rules/courses/ownTees';
 import { isRated } from '@golf-community/rules/courses/tees';
 import { useQueries, useQuery } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
@@ -55,12 +56,13 @@ export function useGuide(courseId) {
 export function useChosenTee(course, askedId) {
   const [lastId, remember] = usePreference(`tee:${course.id}`, null);
   const [chosenId, setChosenId] = useState(askedId);
-  const withId = (teeId) =>
-    course.teeSets.find(({ id, listedTee }) => id === teeId || (listedTee && listedTee.id === teeId));
+  const withId = (teeId) => teeWithId(course.teeSets, teeId);
 
   function chooseTee(teeId) {
-    setChosenId(teeId);
-    remember(teeId);
+    // A golfer's copy goes once others agree with it, and the listed tee stays.
+    const lastingId = withId(teeId)?.listedTee?.id ?? teeId;
+    setChosenId(lastingId);
+    remember(lastingId);
   }
 
   return [withId(chosenId) ?? withId(lastId) ?? course.teeSets.find(isRated) ?? course.teeSets[0], chooseTee];

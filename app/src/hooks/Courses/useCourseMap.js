@@ -31,7 +31,11 @@ export default function useCourseMap(filters, position) {
   const matches = everywhere.data?.items;
   const home = useMemo(() => (nearby ? boundsAround(nearby) : boundsOfMarkers(matches ?? [])), [nearby, matches]);
   // A press belongs to the search that it was made in.
-  const { frame = home, chosen = null } = pressed?.home === home ? pressed : {};
+  const { frame: pressedFrame, chosen = null, turn } = pressed?.home === home ? pressed : {};
+  const centred = useMemo(() => turn && position && { ...boundsAround(position), turn }, [turn, position]);
+  const frame = centred ?? pressedFrame ?? home;
+  // A new `turn` moves a map that has been dragged back to the same frame.
+  const centre = () => setPressed({ home, frame, turn: (frame.turn ?? 0) + 1 });
 
   function press(marker) {
     // Courses that stayed together when the map last closed in on them are listed instead.
@@ -39,5 +43,5 @@ export default function useCourseMap(filters, position) {
     setPressed(canPart ? { home, frame: marker.bounds } : { home, frame, chosen: marker });
   }
 
-  return { everywhere, inView, markers, frame, chosen, press, setView };
+  return { everywhere, inView, markers, frame, chosen, press, centre, setView };
 }

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { COUNTRY_OPTIONS } from '../../helpers/Common/countries.helper';
 import { matchingCourses } from '../../helpers/Courses/courseMatch.helper';
 import { readOpenedCourses } from '../../services/Common/cache.service';
-import { COURSE_KEYS, fetchCourseCountries, searchDirectory } from '../../services/Courses/courses.api';
+import { COURSE_KEYS, fetchCourseCountries, fetchSuggestions, searchDirectory } from '../../services/Courses/courses.api';
 import useDebounced from '../Common/useDebounced';
 import { useDeviceLocation } from '../Common/useDeviceLocation';
 import { pagedOptions, usePagedQuery } from '../Common/usePagedQuery';
@@ -12,6 +12,8 @@ import { ROUND_KEYS } from '../Rounds/useRounds';
 import { useOwnCourses } from './useOwnCourses';
 
 const NEAREST = 5;
+// A pin on a map with no roads can be a few kilometres out.
+const ALIKE = { withinKm: 8, most: 3 };
 
 export function useCourseSearch(filters) {
   const search = {
@@ -59,11 +61,11 @@ export function useCourseCountries() {
 export function useDirectory() {
   const [text, setText] = useState('');
   const [country, setCountry] = usePreference('directory-country', null);
-  const [order, setOrder] = usePreference('directory-order', 'name');
+  const [order, setOrder] = usePreference('directory-order', 'suggested');
   const location = useDeviceLocation(order === 'distance');
 
   const filters = { q: useDebounced(text.trim()) || undefined, country: country ?? undefined };
-  const byName = order === 'name' || (order === 'distance' && !location.position);
+  const byName = ['suggested', 'name'].includes(order) || (order === 'distance' && !location.position);
   const plainOrder = filters.q ? 'match' : 'name';
   const courses = useCourseSearch({ ...filters, ...location.position, sort: byName ? plainOrder : order });
 
@@ -81,4 +83,29 @@ export function useNearbyCourses() {
     meta: { persist: false },
   });
   return { courses: data?.items.slice(0, NEAREST) ?? [], status, isWanted, setWanted };
+}
+
+export const useSuggestions = () =>
+  useQuery({
+    queryKey: COURSE_KEYS.suggested,
+    queryFn: () => fetchSuggestions(new Intl.DateTimeFormat().resolvedOptions().timeZone),
+  });
+
+function useFirstFound(filters, enabled) {
+  const { data } = useQuery({
+    queryKey: COURSE_KEYS.alike(filters),
+    queryFn: () => searchDirectory(filters),
+    enabled,
+    meta: { persist: false },
+  });
+  return data?.items.slice(0, ALIKE.most) ?? [];
+}
+
+/** Listed courses that one being added may be: those by its place, then those of its name in its country. */
+export function useLikelyDuplicates({ name, country, place }) {
+  const q = useDebounced(name.trim());
+  const near = useFirstFound({ ...place }, Boolean(place));
+  const named = useFirstFound({ q, country }, q.length > 2);
+  const close = near.filter(({ distanceKm }) => distanceKm !== null && distanceKm <= ALIKE.withinKm);
+  return [...close, ...named.filter(({ id }) => !close.some((other) => other.id === id))];
 }

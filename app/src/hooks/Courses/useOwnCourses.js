@@ -1,4 +1,8 @@
+import { isSameTee } from '@golf-community/rules/courses/ownTees';
+import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
+import { ROUTES } from '../../constants/routes.constants';
+import { showToast } from '../../helpers/Common/toast.helper';
 import { unsentCourses } from '../../helpers/Courses/unsentCourses.helper';
 import { newId } from '../../helpers/Device/id.helper';
 import { ACCOUNT_KEYS } from '../../services/Account/account.api';
@@ -35,16 +39,33 @@ export function useOwnScorecards() {
       return course.id;
     },
 
-    /** Resolves to the tee as saved. A listed tee is everyone's, so a change to one is saved as the golfer's own copy. */
+    /** Resolves to the tee as saved. A change to a listed tee that is not `shared` becomes the golfer's own copy. */
     async saveTee(course, tee) {
       const isOwn = course.teeSets.some(({ id, own }) => own && id === tee.id);
-      const saved = { ...tee, id: isOwn ? tee.id : newId() };
+      const listed = course.teeSets.find((other) => tee.shared && isSameTee(other, tee));
+      const saved = { ...tee, id: isOwn ? tee.id : (listed?.id ?? newId()) };
       await keeper.addTee(course, saved);
       return saved;
     },
 
     removeTee: keeper.removeTee,
     noteHole: keeper.noteHole,
+  };
+}
+
+/** A golfer's word on figures that others gave, which also waits for signal. A guest is asked to sign in first. */
+export function useTeeChecks(course, tee) {
+  const keeper = useScorekeeper();
+  const { user } = useSession();
+  const navigation = useNavigation();
+  const thankFor = (storing) =>
+    storing.then(
+      () => showToast('Thank you. That helps the next golfer.'),
+      ({ message }) => showToast(message),
+    );
+  return {
+    confirm: () => (user ? thankFor(keeper.confirmTee(course, tee)) : navigation.navigate(ROUTES.SIGN_IN)),
+    answer: ({ id }, agrees) => thankFor(keeper.answerProposal(course, { tee, proposalId: id, agrees })),
   };
 }
 

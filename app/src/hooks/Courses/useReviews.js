@@ -5,11 +5,12 @@ import useAction from '../Common/useAction';
 import { usePagedQuery } from '../Common/usePagedQuery';
 
 /** `summary` holds the course's ratings, and the golfer's own review as `mine`. */
-export function useReviews(courseId, sort = 'newest') {
+export function useReviews(courseId, sort = 'newest', options = {}) {
   const reviews = usePagedQuery({
     queryKey: COURSE_KEYS.reviews(courseId, sort),
     fetchPage: (cursor) => fetchReviews(courseId, sort, cursor),
     placeholderData: keepPreviousData,
+    ...options,
   });
   return { ...reviews, summary: reviews.data?.pages[0] };
 }

@@ -60,7 +60,7 @@ export function useCardPlayers(card, cardNumber) {
   };
 }
 
-/** A round's own copy of a tee. `correct` rescores this round and, while `keeps`, saves the golfer's own for the next. */
+/** A round's own copy of a tee. `correct` rescores this round and, while `keeps`, saves it to the course for the next. */
 export function useRoundTee(card, teeSetId) {
   const keeper = useScorekeeper();
   const { saveTee } = useOwnScorecards();
@@ -68,13 +68,13 @@ export function useRoundTee(card, teeSetId) {
   const [, chooseNextTime] = usePreference(`tee:${card.courseId}`, null);
   const [keeps, setKeeps] = useState(Boolean(card.courseId));
 
-  async function correct(tee) {
+  async function correct({ shared, ...tee }) {
     await keeper.act(card.id, { type: 'changeTee', tee });
     if (!keeps) return;
     const earlierCopy = course.teeSets.find((other) => other.own && isSameTee(other, tee));
-    const saved = await saveTee(course, { ...tee, id: earlierCopy?.id ?? tee.id });
+    const saved = await saveTee(course, { ...tee, shared, id: earlierCopy?.id ?? tee.id });
     await chooseNextTime(saved.id);
   }
 
-  return { tee: keeper.teeOf(card.id, teeSetId), correct, keeps, setKeeps };
+  return { tee: keeper.teeOf(card.id, teeSetId), course, correct, keeps, setKeeps };
 }

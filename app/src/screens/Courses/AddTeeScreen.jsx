@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Button, Page, WaitingPage } from '../../components/Common';
 import TeeFields from '../../components/Courses/Scorecard/TeeFields';
 import { showToast } from '../../helpers/Common/toast.helper';
+import { savedText } from '../../helpers/Courses/teeSource.helper';
 import useDiscardWarning from '../../hooks/Common/useDiscardWarning';
 import { useFormSave } from '../../hooks/Common/useSchemaForm';
 import { useChosenTee, useCourse } from '../../hooks/Courses/useCourse';
@@ -18,7 +19,7 @@ function NewTeePage({ course, page }) {
   const saving = useFormSave(form, async (tee) => {
     chooseTee((await saveTee(course, tee)).id);
     allowLeaving();
-    showToast('Tee saved. Only you see it.');
+    showToast(savedText(tee));
     navigation.goBack();
   });
 

@@ -1,6 +1,6 @@
 import { courseToBook } from '@golf-community/rules/courses/nines';
 import { useNavigation } from '@react-navigation/native';
-import { Button, Page, QueryState, Row, Text } from '../../components/Common';
+import { Button, Page, QueryState, Row, RowGroup, Text } from '../../components/Common';
 import ClubCourses from '../../components/Courses/ClubCourses';
 import ContactButtons from '../../components/Courses/ContactButtons';
 import CourseDetails from '../../components/Courses/CourseDetails';
@@ -8,6 +8,7 @@ import CourseHero from '../../components/Courses/CourseHero';
 import GuidePreview from '../../components/Courses/Guide/GuidePreview';
 import NinesChoice from '../../components/Courses/NinesChoice';
 import OwnCourseActions from '../../components/Courses/OwnCourseActions';
+import ReportRow from '../../components/Courses/ReportRow';
 import ReviewsPreview from '../../components/Courses/Reviews/ReviewsPreview';
 import TeeList from '../../components/Courses/Scorecard/TeeList';
 import { ROUTES } from '../../constants/routes.constants';
@@ -48,6 +49,11 @@ export default function CourseScreen({ route, navigation }) {
             {course.listed && <ReviewsPreview course={course} />}
             <CourseDetails course={course} />
             {course.own && <OwnCourseActions course={course} />}
+            {course.listed && !course.own && (
+              <RowGroup>
+                <ReportRow kind="course" id={course.id} />
+              </RowGroup>
+            )}
           </>
         )}
       </QueryState>

@@ -1,24 +1,10 @@
 import { useState } from 'react';
-import { Failure, IconButton, Row, SearchBox, Skeleton, Stack, TabPage } from '../../components/Common';
+import { IconButton, Row, SearchBox, Stack, TabPage } from '../../components/Common';
 import DirectoryFilters from '../../components/Courses/Directory/DirectoryFilters';
 import DirectoryList from '../../components/Courses/Directory/DirectoryList';
-import useLazyImport from '../../hooks/Common/useLazyImport';
+import LazyMap from '../../components/Courses/Directory/LazyMap';
 import { useDirectory } from '../../hooks/Courses/useDirectory';
-import layout from '../../styles/Common/layout.styles';
 import styles from '../../styles/Courses/directory.styles';
-
-// The tiles are larger than the rest of the app, so they load only when the map is asked for.
-const loadMap = () => import('../../components/Courses/Directory/DirectoryMap');
-
-function LazyDirectoryMap({ directory }) {
-  const { code: DirectoryMap, error } = useLazyImport(loadMap);
-  if (DirectoryMap) return <DirectoryMap directory={directory} />;
-  return (
-    <Stack fill style={layout.gutter}>
-      {error ? <Failure /> : <Skeleton />}
-    </Stack>
-  );
-}
 
 export default function CoursesScreen() {
   const directory = useDirectory();
@@ -46,7 +32,7 @@ export default function CoursesScreen() {
 
   return (
     <TabPage title="Courses" scroll={false} pinned={controls}>
-      {onMap ? <LazyDirectoryMap directory={directory} /> : <DirectoryList directory={directory} />}
+      {onMap ? <LazyMap kind="directory" directory={directory} /> : <DirectoryList directory={directory} />}
     </TabPage>
   );
 }

@@ -1,5 +1,6 @@
 import { MAX_REVIEW_LENGTH, reviewSchema } from '@golf-community/rules/schemas/course';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Button, Icon, Notice, Page, Row, Tappable, WaitingPage } from '../../components/Common';
 import { Field, FormField } from '../../components/Common/Form';
@@ -86,9 +87,12 @@ function ReviewEditor({ courseId, mine, page }) {
 
 export default function WriteReviewScreen({ route }) {
   const { courseId } = route.params;
-  const reviews = useReviews(courseId);
+  const reviews = useReviews(courseId, 'newest', { refetchOnMount: 'always' });
+  // The form takes its text once, so it waits for the server's answer: the stored one may be of an older review.
+  const [isOpen, setOpen] = useState(false);
+  if (!isOpen && reviews.summary && !reviews.isFetching) setOpen(true);
   const page = { title: 'Your review', subtitle: useCourse(courseId).data?.name, closes: true };
 
-  if (reviews.summary) return <ReviewEditor courseId={courseId} mine={reviews.summary.mine} page={page} />;
-  return <WaitingPage {...page} query={reviews} />;
+  if (isOpen) return <ReviewEditor courseId={courseId} mine={reviews.summary?.mine} page={page} />;
+  return <WaitingPage {...page} query={{ ...reviews, data: undefined }} />;
 }

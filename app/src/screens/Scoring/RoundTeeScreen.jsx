@@ -12,7 +12,7 @@ import { useRound } from '../../hooks/Scoring/useKeptRounds';
 import { useRoundTee } from '../../hooks/Scoring/useRoundEdits';
 
 function TeeCorrections({ card, teeSetId }) {
-  const { tee, correct, keeps, setKeeps } = useRoundTee(card, teeSetId);
+  const { tee, course, correct, keeps, setKeeps } = useRoundTee(card, teeSetId);
   const [unit] = useLengthUnit();
   const [editing, setEditing] = useState(null);
   if (!tee) return <Empty title="Nobody in this round plays from that tee" />;
@@ -21,7 +21,7 @@ function TeeCorrections({ card, teeSetId }) {
     await correct(corrected);
     showToast('Saved. This round has been scored again.');
   }
-  const sheet = { tee, onSave: save, onClose: () => setEditing(null) };
+  const sheet = { course: keeps ? course : null, tee, onSave: save, onClose: () => setEditing(null) };
 
   return (
     <>
@@ -41,7 +41,7 @@ function TeeCorrections({ card, teeSetId }) {
         <Panel>
           <SwitchRow
             label="Keep for next time"
-            hint="Saved as your own tee at this course"
+            hint="Saved to this course as well"
             value={keeps}
             onChange={setKeeps}
           />

@@ -17,6 +17,8 @@ const WORDING = {
   addCourse: () => 'A course that you added',
   addTee: ({ tee }) => `Your ${tee.name} tee`,
   removeTee: ({ tee }) => `Removing your ${tee.name} tee`,
+  confirmTee: ({ tee }) => `Confirming the ${tee.name} tee`,
+  answerProposal: ({ tee }) => `Your answer about the ${tee.name} tee`,
   noteHole: ({ number, text }) => `Your note on hole ${number}: ${text}`,
   start: () => 'A new round',
   score: scoresText,

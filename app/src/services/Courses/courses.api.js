@@ -5,6 +5,8 @@ export const COURSE_KEYS = {
   search: (filters) => ['courses', 'search', filters],
   markers: (view) => ['courses', 'markers', view],
   countries: ['courses', 'countries'],
+  suggested: ['courses', 'suggested'],
+  alike: (filters) => ['courses', 'alike', filters],
   mine: ['courses', 'mine'],
   onPhone: ['courses', 'on-phone'],
   opened: ['courses', 'opened'],
@@ -15,6 +17,7 @@ export const COURSE_KEYS = {
 
 export const searchDirectory = (filters, cursor) => api.get('/courses', { ...filters, cursor });
 export const fetchCourseCountries = () => api.get('/courses/countries');
+export const fetchSuggestions = (timeZone) => api.get('/courses/suggestions', { timeZone });
 export const fetchMarkers = (view) => api.get('/courses/markers', view);
 export const fetchCourse = (courseId) => api.get(`/courses/${courseId}`);
 export const fetchGuide = (courseId) => api.get(`/courses/${courseId}/guide`);

@@ -5,7 +5,7 @@ import { COURSE_KEYS } from './courses.api';
 /** Caches what the outbox has delivered for a course, so that it still shows if the signal goes again at once. */
 export function cacheDelivered({ entry, answer }) {
   const { type, courseId } = entry;
-  if (['addCourse', 'addTee', 'removeTee'].includes(type))
+  if (['addCourse', 'addTee', 'removeTee', 'confirmTee', 'answerProposal'].includes(type))
     queryClient.setQueryData(COURSE_KEYS.course(answer.id), answer);
   if (type === 'addCourse') {
     const others = (mine) => mine?.items.filter(({ id }) => id !== answer.id) ?? [];

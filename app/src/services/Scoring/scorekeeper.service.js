@@ -132,6 +132,8 @@ export function createScorekeeper({ userId, storage, http, newId, beforeChange }
     addCourse: inTurn((course) => outbox.add({ type: 'addCourse', course, courseName: course.name })),
     addTee: inTurn((course, tee) => addForCourse(course, { type: 'addTee', tee })),
     removeTee: inTurn((course, tee) => addForCourse(course, { type: 'removeTee', tee })),
+    confirmTee: inTurn((course, tee) => addForCourse(course, { type: 'confirmTee', tee })),
+    answerProposal: inTurn((course, answer) => addForCourse(course, { type: 'answerProposal', ...answer })),
     noteHole: inTurn((course, number, text) => addForCourse(course, { type: 'noteHole', number, text })),
     isLoaded: isLoaded.get,
     needsUpdate: outboxRows.hasNewerRows,

@@ -6,6 +6,7 @@ const hill = { position: 'absolute', borderRadius: radius.pill };
 
 export default StyleSheet.create({
   list: { flexGrow: 1, padding: space.lg, paddingTop: 0, gap: space.sm },
+  heading: { marginTop: space.sm },
   viewToggle: {
     width: size.touch + 2,
     height: size.touch + 2,

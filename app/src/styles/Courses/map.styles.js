@@ -28,6 +28,7 @@ export default StyleSheet.create({
     borderColor: colors.rule,
     backgroundColor: colors.panel,
   },
+  pinBar: { paddingHorizontal: space.lg, paddingBottom: space.lg },
   pinTarget: { width: size.touch, height: size.touch, alignItems: 'center', justifyContent: 'center' },
   pin: {
     alignItems: 'center',

@@ -6,6 +6,7 @@ import { recordChange } from './history.js';
 import { recordNewTee } from './sharedTees.js';
 import { courseColumns, findCourse, lockCourse } from './store.js';
 import { saveTeeSets } from './teeSets.js';
+import { nearestTown, TOWNS_CREDIT } from './towns.js';
 
 const MAX_OWN_COURSES = 500;
 
@@ -19,7 +20,7 @@ const recordCourseChange = (tx, userId, courseId, action, figures) =>
 
 function nameAndPlace({ name, town, country, lat, lng }) {
   if (lat == null) throw invalid(PLACE_NEEDED);
-  return { name, town: town || null, country, lat, lng, time_zone: timeZoneAt(lat, lng) };
+  return { name, town: town || nearestTown({ lat, lng, country })?.name, country, lat, lng, time_zone: timeZoneAt(lat, lng), credits: town ? [] : [TOWNS_CREDIT] };
 }
 
 /** Puts a golfer's own course in the directory, with its tees. */

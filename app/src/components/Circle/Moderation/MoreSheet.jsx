@@ -1,7 +1,7 @@
-import { REPORT_REASONS } from '@golf-community/rules/common/reports';
 import { useState } from 'react';
-import { useBlock, useReport } from '../../../hooks/Circle/useModeration';
-import { Button, ListRow, OptionRow, RowGroup, Sheet, Text } from '../../Common';
+import { useBlock } from '../../../hooks/Circle/useModeration';
+import { Button, ListRow, RowGroup, Sheet, Text } from '../../Common';
+import ReportForm from './ReportForm';
 
 function Offer({ kind, author, onChoose }) {
   return (
@@ -9,22 +9,6 @@ function Offer({ kind, author, onChoose }) {
       <ListRow icon="flag-outline" title={`Report this ${kind}`} onPress={() => onChoose('report')} />
       <ListRow icon="cancel" tint="bad" title={`Block ${author.displayName}`} onPress={() => onChoose('block')} />
     </RowGroup>
-  );
-}
-
-function Report({ kind, id, author, onClose }) {
-  const [reason, setReason] = useState(null);
-  const report = useReport(kind, id, onClose);
-  return (
-    <>
-      <Text tone="second">The editor reads every report. {author.displayName} is not told who sent it.</Text>
-      <RowGroup>
-        {Object.entries(REPORT_REASONS).map(([value, label]) => (
-          <OptionRow key={value} title={label} chosen={value === reason} onPress={() => setReason(value)} />
-        ))}
-      </RowGroup>
-      <Button label="Send report" disabled={!reason} busy={report.isPending} onPress={() => report.mutate(reason)} />
-    </>
   );
 }
 
@@ -52,7 +36,7 @@ export default function MoreSheet(props) {
   const { kind, author, onClose } = props;
   const [Step, title] = {
     offer: [Offer, author.displayName],
-    report: [Report, `Report this ${kind}`],
+    report: [ReportForm, `Report this ${kind}`],
     block: [Block, `Block ${author.displayName}?`],
   }[step];
   return (

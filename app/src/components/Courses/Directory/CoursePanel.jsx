@@ -44,6 +44,7 @@ export default function CoursePanel({ course, onOpen }) {
           ) : null}
           {course.bookable && <Badge label="Tee times" tint="accent" />}
           {(course.own ?? course.listed === false) && <Badge label="Yours" />}
+          {course.unconfirmed && <Badge label="From a golfer" />}
           {course.sample && <SampleBadge />}
         </Row>
       </Stack>

@@ -13,10 +13,12 @@ export default function DirectoryFilters({ directory, ordered }) {
   const { country, setCountry, order, setOrder, filters } = directory;
   const [picking, setPicking] = useState(false);
   const orders = [
-    { value: 'name', label: filters.q ? 'Best match' : 'A–Z' },
+    { value: 'suggested', label: filters.q ? 'Best match' : 'For you' },
     { value: 'distance', label: 'Nearest' },
     { value: 'rating', label: 'Top rated' },
+    ...(filters.q ? [] : [{ value: 'name', label: 'A–Z' }]),
   ];
+  const chosen = filters.q && order === 'name' ? 'suggested' : order;
 
   return (
     <ChipRow scroll>
@@ -26,7 +28,7 @@ export default function DirectoryFilters({ directory, ordered }) {
         selected={Boolean(country)}
         onPress={() => setPicking(true)}
       />
-      {ordered && <ChipChoice label="Sort by" options={orders} value={order} onChange={setOrder} />}
+      {ordered && <ChipChoice label="Sort by" options={orders} value={chosen} onChange={setOrder} />}
       {picking && <CountrySheet value={country} onChange={setCountry} onClose={() => setPicking(false)} />}
     </ChipRow>
   );

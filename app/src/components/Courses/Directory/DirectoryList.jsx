@@ -2,9 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { ROUTES } from '../../../constants/routes.constants';
 import { countryName } from '../../../helpers/Common/countries.helper';
+import { useNearbyCourses, useSuggestions } from '../../../hooks/Courses/useDirectory';
 import { useOwnCourses } from '../../../hooks/Courses/useOwnCourses';
 import styles from '../../../styles/Courses/directory.styles';
-import { Button, Empty, ListRow, RowGroup, Sheet, Stack } from '../../Common';
+import { Button, Empty, ListRow, RowGroup, Sheet, Skeleton, Stack, Text } from '../../Common';
 import LocationNotice from '../LocationNotice';
 import CoursePanel from './CoursePanel';
 import FoundCourses from './FoundCourses';
@@ -18,7 +19,7 @@ function NothingFound({ directory: { country, setCountry, filters } }) {
       icon="magnify"
       title={country ? `No courses found in ${countryName(country)}` : 'No courses found'}
       message="Try the town, or fewer words. If the course is missing, add it and play today."
-      action={{ label: 'Add a course', onPress: () => navigation.navigate(ROUTES.ADD_COURSE, { name: filters.q }) }}
+      action={{ label: 'Add a course', onPress: () => navigation.navigate(ROUTES.ADD_COURSE, { name: filters.q, country: filters.country }) }}
     >
       {country && <Button kind="quiet" label="Search all countries" onPress={() => setCountry(null)} />}
     </Empty>
@@ -49,23 +50,30 @@ function OwnCoursesLink() {
   );
 }
 
-function MissingCourse({ name }) {
+function MissingCourse({ filters: { q: name, country } }) {
   const navigation = useNavigation();
   return (
     <Button
       kind="quiet"
       icon="plus"
       label="Add a missing course"
-      onPress={() => navigation.navigate(ROUTES.ADD_COURSE, { name })}
+      onPress={() => navigation.navigate(ROUTES.ADD_COURSE, { name, country })}
     />
   );
 }
 
-export default function DirectoryList({ directory }) {
+const Heading = ({ title }) => (
+  <Text role="heading" aria-level={2} variant="eyebrow" tone="third" style={styles.heading}>
+    {title}
+  </Text>
+);
+
+function Results({ directory, children, ...list }) {
   const { courses, location, filters, order } = directory;
   const header = (
     <Stack gap="sm">
       <LocationNotice status={location.status} outcome="courses are sorted by name" />
+      {children}
       {!filters.q && <OwnCoursesLink />}
     </Stack>
   );
@@ -77,11 +85,50 @@ export default function DirectoryList({ directory }) {
       filters={filters}
       header={header}
       initialNumToRender={ONE_SCREENFUL}
-      renderItem={(course) => <CoursePanel course={course} />}
+      renderItem={(row) => (row.heading ? <Heading title={row.heading} /> : <CoursePanel course={row} />)}
       whenEmpty={<NothingFound directory={directory} />}
-      footer={<MissingCourse name={filters.q} />}
+      footer={<MissingCourse filters={filters} />}
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.list}
+      {...list}
     />
   );
+}
+
+/** Rows for `[heading, courses]` pairs. A course is listed only under the first that has it. */
+const underHeadings = (sections) =>
+  sections.reduce((rows, [heading, courses = []]) => {
+    const fresh = courses.filter(({ id }) => !rows.some((row) => row.id === id));
+    return fresh.length > 0 ? [...rows, { id: heading, heading }, ...fresh] : rows;
+  }, []);
+
+function ForYou({ directory }) {
+  const { data, isLoading } = useSuggestions();
+  const nearby = useNearbyCourses();
+  const { mine, friends, around, aroundCourse, country } = data ?? {};
+  const area = aroundCourse ? `Near ${aroundCourse}` : country && countryName(country);
+  const sections = [
+    ['Your courses', mine],
+    ['Friends have played', friends],
+    nearby.courses.length > 0 ? ['Near you', nearby.courses] : [area, around],
+  ];
+  // The whole directory waits for the sections, so that no course moves from under a thumb.
+  const list = isLoading
+    ? { arrange: () => [], whenEmpty: <Skeleton />, footer: null }
+    : { arrange: (courses) => underHeadings([...sections, ['More courses', courses]]) };
+
+  return (
+    <Results directory={directory} {...list}>
+      {!nearby.isWanted && (
+        <Button compact kind="secondary" icon="near-me" label="Show courses near me" onPress={() => nearby.setWanted(true)} />
+      )}
+      <LocationNotice status={nearby.status} outcome="search by name instead" onDismiss={() => nearby.setWanted(false)} />
+    </Results>
+  );
+}
+
+export default function DirectoryList({ directory }) {
+  const { filters, order } = directory;
+  const List = order === 'suggested' && !filters.q && !filters.country ? ForYou : Results;
+  return <List directory={directory} />;
 }

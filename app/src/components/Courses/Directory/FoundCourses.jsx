@@ -1,8 +1,11 @@
 import { useFoundCourses } from '../../../hooks/Courses/useDirectory';
 import { PagedList, QueryState } from '../../Common';
 
-/** A search's results, with those on the phone. `footer` follows the last that can be had. Other props are a PagedList's. */
-export default function FoundCourses({ query, filters, footer, ...list }) {
+/**
+ * A search's results, with those on the phone, as `arrange(courses)` lists them. `footer` follows the last that can be had.
+ * Other props are a PagedList's.
+ */
+export default function FoundCourses({ query, filters, footer, arrange, ...list }) {
   const { items, isUnanswered } = useFoundCourses(query, filters);
   const end = (
     <>
@@ -10,5 +13,5 @@ export default function FoundCourses({ query, filters, footer, ...list }) {
       {isUnanswered && footer}
     </>
   );
-  return <PagedList query={query} items={items} {...(!query.hasNextPage && { ListFooterComponent: end })} {...list} />;
+  return <PagedList query={query} items={arrange?.(items) ?? items} {...(!query.hasNextPage && { ListFooterComponent: end })} {...list} />;
 }

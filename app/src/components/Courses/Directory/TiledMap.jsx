@@ -56,8 +56,8 @@ function golferAt(position) {
 export default function TiledMap({ markers, frame, position, chosenId, onView, onPress }) {
   const element = useRef(null);
   const map = useRef(null);
-  const { south, west, north, east } = frame;
-  const press = useEffectEvent((marker) => onPress(marker));
+  const { south, west, north, east, turn } = frame;
+  const press = useEffectEvent((marker, point) => onPress(marker, point));
   const report = useEffectEvent(() => {
     const seen = map.current.getBounds();
     onView({
@@ -70,7 +70,7 @@ export default function TiledMap({ markers, frame, position, chosenId, onView, o
   });
 
   useEffect(() => {
-    const opened = openMap(element.current).on({ moveend: () => report(), click: () => press(null) });
+    const opened = openMap(element.current).on({ moveend: () => report(), click: ({ latlng }) => press(null, { ...latlng.wrap() }) });
     // A screen beneath another has no size, which Leaflet must not take for the map's.
     const resizing = new ResizeObserver(([{ contentRect }]) => contentRect.width > 0 && opened.invalidateSize());
     resizing.observe(element.current);
@@ -83,7 +83,7 @@ export default function TiledMap({ markers, frame, position, chosenId, onView, o
 
   useEffect(() => {
     map.current.fitBounds(cornersOf({ south, west, north, east }), { padding: [24, 24], animate: false });
-  }, [south, west, north, east]);
+  }, [south, west, north, east, turn]);
 
   useEffect(() => {
     const pins = L.layerGroup(

@@ -7,10 +7,10 @@
   display: grid;
   place-items: center;
   box-sizing: border-box;
-  border: 2px solid var(--card);
+  border: 2px solid var(--panel);
   border-radius: 50%;
   background: var(--charcoal);
-  color: var(--card);
+  color: var(--panel);
   box-shadow: 0 1px 4px var(--scrim);
   font:
     600 12px system-ui,

@@ -55,9 +55,8 @@ export default function ScorecardGrid({ form }) {
   }
 
   function holeLine({ label, from: at }) {
-    const { par, strokeIndex, yards, metres } = errors.holes?.[at] ?? {};
-    const refusals = { par, strokeIndex, length: yards ?? metres };
-    const refusal = Object.values(refusals).find(Boolean);
+    const refusals = errors.holes?.[at] ?? {};
+    const refusal = FIGURES.map((figure) => refusals[figure]).find(Boolean);
     return (
       <View key={label}>
         <Row style={styles.hole}>

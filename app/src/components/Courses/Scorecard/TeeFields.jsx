@@ -5,11 +5,20 @@ import { GENDERS, LENGTH_UNITS } from '../../../constants/courses.constants';
 import { showToast } from '../../../helpers/Common/toast.helper';
 import { Section, Segments, Stack, Text } from '../../Common';
 import { FormField } from '../../Common/Form';
+import ShareSwitch from '../ShareSwitch';
 import RatingFields from './RatingFields';
 import ScorecardGrid from './ScorecardGrid';
 
 const RATED_FOR = [{ value: null, label: 'Everyone' }, ...GENDERS];
 const HOLE_COUNTS = [18, 9].map((value) => ({ value, label: `${value} holes` }));
+
+export const TeeNameField = (field) => (
+  <FormField name="name" label="Tee name" placeholder="White, Yellow, Red…" autoCapitalize="words" {...field} />
+);
+
+export const RatedForField = ({ form }) => (
+  <FormField form={form} name="gender" as={Segments} label="Rated for" options={RATED_FOR} />
+);
 
 /** Converts the lengths already there, with a way out for a golfer who typed them under the wrong heading. */
 function UnitField({ form }) {
@@ -40,13 +49,14 @@ function UnitField({ form }) {
 export default function TeeFields({ form, correcting }) {
   return (
     <>
-      <FormField form={form} name="name" label="Tee name" placeholder="White, Yellow, Red…" autoCapitalize="words" />
+      <TeeNameField form={form} />
+      <ShareSwitch form={form} />
       <Section title="Rating">
         <Text variant="small" tone="third">
           Printed beside the tee on the card. Without it you can score, but not submit for a handicap.
         </Text>
         <RatingFields form={form} />
-        <FormField form={form} name="gender" as={Segments} label="Rated for" options={RATED_FOR} />
+        <RatedForField form={form} />
       </Section>
       <Section title="Holes">
         <Text variant="small" tone="third">

@@ -4,7 +4,7 @@ import { ROUTES } from '../../../constants/routes.constants';
 import { formatJourney } from '../../../helpers/Courses/courseText.helper';
 import useSession from '../../../hooks/Account/useSession';
 import { useCourse } from '../../../hooks/Courses/useCourse';
-import { useNearbyCourses } from '../../../hooks/Courses/useDirectory';
+import { useNearbyCourses, useSuggestions } from '../../../hooks/Courses/useDirectory';
 import useLengthUnit from '../../../hooks/Courses/useLengthUnit';
 import { useOwnCourses } from '../../../hooks/Courses/useOwnCourses';
 import { useRoundHistory } from '../../../hooks/Rounds/useRounds';
@@ -20,9 +20,14 @@ function Suggestions({ onPick }) {
   const nearby = useNearbyCourses();
   const as = (icon, reason) => (course) => ({ course, icon, reason });
 
+  const own = useOwnCourses();
+  // A round keeps the name that its course had on the day.
+  const current = [...own, ...(useSuggestions().data?.mine ?? [])];
+  const asNamedNow = (course) => current.find(({ id }) => id === course.id) ?? course;
+
   const familiar = [
-    ...useRoundHistory().courses.map(as('history', 'Played recently')),
-    ...useOwnCourses().map(as('pencil-outline', 'Added by you')),
+    ...useRoundHistory().courses.map(asNamedNow).map(as('history', 'Played recently')),
+    ...own.map(as('pencil-outline', 'Added by you')),
   ];
   const suggestions = [...(home ? [as('home-outline', 'Home course')(home)] : []), ...familiar].filter(
     ({ course }, at, all) => all.findIndex((other) => other.course.id === course.id) === at,

@@ -5,6 +5,7 @@ import { ROUTES } from '../../../constants/routes.constants';
 import { Button, Notice } from '../../Common';
 import RatingSheet from '../../Courses/Scorecard/RatingSheet';
 import ScorecardSheet from '../../Courses/Scorecard/ScorecardSheet';
+import TeeCheck from '../../Courses/Scorecard/TeeCheck';
 
 function plainScorecardText({ knownHoles = [] }) {
   const known = knownHoles.filter(({ par }) => par).length;
@@ -28,8 +29,8 @@ const GAPS = [
   },
 ];
 
-/** What the course's card lacks, with the way to fill it in. */
-export default function TeeNotice({ setup: { course, plan, correctTee } }) {
+/** What the course's card lacks, with the way to fill it in, or else what needs checking. */
+export default function TeeNotice({ setup: { course, plan, correctTee, tee: chosen } }) {
   const navigation = useNavigation();
   const [editing, setEditing] = useState(null);
 
@@ -54,8 +55,10 @@ export default function TeeNotice({ setup: { course, plan, correctTee } }) {
         <Notice message={`The ${tee.name} tee ${gap.says}`}>
           <Button compact kind="secondary" label={gap.label} onPress={() => setEditing({ Form: gap.Form, tee })} />
         </Notice>
-      ) : null}
-      {editing && <editing.Form tee={editing.tee} onSave={correctTee} onClose={() => setEditing(null)} />}
+      ) : (
+        <TeeCheck course={course} tee={chosen} onCorrected={correctTee} />
+      )}
+      {editing && <editing.Form course={course} tee={editing.tee} onSave={correctTee} onClose={() => setEditing(null)} />}
     </>
   );
 }

@@ -11,8 +11,9 @@ declare
   listing course_changes := last_listing('course', new.subject_id);
 begin
   if exists (select from standing_changes where id = listing.id) then
-    update courses set (name, town, country, lat, lng, time_zone) = (
-      select name, town, country, lat, lng, time_zone from jsonb_populate_record(null::courses, (
+    update courses set (name, town, country, lat, lng, time_zone, credits) = (
+      select name, town, country, lat, lng, time_zone, array(select distinct unnest(courses.credits || credits) order by 1)
+      from jsonb_populate_record(null::courses, (
         select figures from standing_changes where subject = 'course' and subject_id = new.subject_id
         order by id desc limit 1)))
     where id = new.subject_id and from_golfer;
