@@ -80,13 +80,14 @@ test('a third account cannot spoil the card alone, and the editor undoes all tha
   await eventually(async () => assert.equal((await listedTees()).length, 2));
   assert.deepEqual((await listedTees())[0], card);
 
-  const next = await openPhone({ golfer: await inBritain('Dee Park'), path: `courses/${birkdale.id}` });
-  await button(next, 'Slope 155').scrollIntoViewIfNeeded();
-  await snap(next, 'shared-question');
+  const visit = { golfer: await inBritain('Dee Park', { clubIndex: 18 }), path: `courses/${birkdale.id}` };
+  const asked = await openPhone({ ...visit, viewport: { width: 320, height: 640 } });
+  await button(asked, 'Slope 155').scrollIntoViewIfNeeded();
+  await snap(asked, 'shared-question');
   await server.sql('select undo_course_changes_by($1)', [spoiler.id]);
   assert.deepEqual(await listedTees(), [card]);
 
-  await next.reload();
+  const next = await openPhone(visit);
   await button(next, 'It matches').click();
   await see(next, 'From a golfer, confirmed by 1');
   await button(next, 'Scorecard').click();

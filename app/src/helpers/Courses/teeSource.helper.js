@@ -1,6 +1,6 @@
 import { UNIT_MARKS } from './courseText.helper';
 
-const LISTED_SOURCES = { directory: 'From open data', editor: 'From the editor', golfer: 'From a golfer' };
+const LISTED_SOURCES = { directory: 'From open data', editor: 'Listed by the editor', golfer: 'From a golfer' };
 
 export function teeSourceText(tee) {
   if (tee.proposedFor) return `Your correction, ${tee.listedTee?.source === 'editor' ? 'sent to the editor' : 'until others agree'}`;

@@ -9,6 +9,7 @@ const TAKING_BACK = ['withdrew', 'removed'];
 
 /** A 409 and not a 429, at which the outbox would wait, and hold up the golfer's scores until tomorrow. */
 async function holdToLimits(tx, userId) {
+  await tx.run('select pg_advisory_xact_lock(hashtext($1))', [`course changes ${userId}`]);
   const made = await tx.one(
     `select count(*) as changes, count(distinct course_id) as courses,
        count(*) filter (where (subject, action) = ('course', 'listed')) as new_courses

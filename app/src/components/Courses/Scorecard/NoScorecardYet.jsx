@@ -8,7 +8,7 @@ export default function NoScorecardYet({ courseId }) {
     <Empty
       icon="table-large"
       title="No scorecard yet"
-      message="Copy the pars from the paper card, and it is yours from then on."
+      message="Copy the pars from the paper card, for yourself and the next golfer."
       action={{ label: 'Add the scorecard', onPress: () => navigation.navigate(ROUTES.ADD_TEE, { courseId }) }}
     />
   );
