@@ -101,9 +101,16 @@ test('a golfer has one tee of each name and gender', async () => {
   await save(randomUUID(), { slope: 120 });
   await save(randomUUID(), { slope: 121 });
   const { body } = await save(redId, { name: 'Red' });
-  assert.deepEqual(body.teeSets.map(({ name, slope }) => `${name} ${slope}`), ['White 121', 'Red 113']);
+  assert.deepEqual(
+    body.teeSets.map(({ name, slope }) => `${name} ${slope}`),
+    ['White 121', 'Red 113'],
+  );
   await assertRefused(save(redId, { name: 'WHITE' }), 409, /already has/);
-  await assertRefused(ann.send('POST', '/courses', { ...ownCourse(), teeSets: [plainTee(), plainTee()] }), 400, /own name/);
+  await assertRefused(
+    ann.send('POST', '/courses', { ...ownCourse(), teeSets: [plainTee(), plainTee()] }),
+    400,
+    /own name/,
+  );
 });
 
 test('an own course is seen by whoever can see a round on it', async () => {

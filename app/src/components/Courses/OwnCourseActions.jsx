@@ -13,7 +13,14 @@ import OwnCourseFields from './OwnCourseFields';
 function NameAndPlaceSheet({ course: { name, town, country, lat, lng, listed }, shares, ...sheet }) {
   const navigation = useNavigation();
   const openDuplicate = (courseId) => navigation.push(ROUTES.COURSE, { courseId });
-  const form = useSchemaForm(courseDetailsSchema, { name, town: town ?? '', country, lat, lng, shared: listed || shares });
+  const form = useSchemaForm(courseDetailsSchema, {
+    name,
+    town: town ?? '',
+    country,
+    lat,
+    lng,
+    shared: listed || shares,
+  });
   return (
     <FormSheet form={form} title="Name and place" saveLabel="Save course" {...sheet}>
       <OwnCourseFields form={form} onDuplicate={listed ? null : openDuplicate} />
@@ -45,7 +52,12 @@ export default function OwnCourseActions({ course }) {
     <>
       <RowGroup>
         {!course.listed && (
-          <ListRow icon="earth" title="Share this course" subtitle="Others can then find it and use its card." onPress={() => setEditing({ shares: true })} />
+          <ListRow
+            icon="earth"
+            title="Share this course"
+            subtitle="Others can then find it and use its card."
+            onPress={() => setEditing({ shares: true })}
+          />
         )}
         <ListRow icon="pencil-outline" title="Change name or place" onPress={() => setEditing({ shares: false })} />
         <ListRow
@@ -57,7 +69,9 @@ export default function OwnCourseActions({ course }) {
           onPress={askToRemove}
         />
       </RowGroup>
-      {editing && <NameAndPlaceSheet course={course} {...editing} onSave={change.mutateAsync} onClose={() => setEditing(null)} />}
+      {editing && (
+        <NameAndPlaceSheet course={course} {...editing} onSave={change.mutateAsync} onClose={() => setEditing(null)} />
+      )}
     </>
   );
 }

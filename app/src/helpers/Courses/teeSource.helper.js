@@ -3,7 +3,8 @@ import { UNIT_MARKS } from './courseText.helper';
 const LISTED_SOURCES = { directory: 'From open data', editor: 'Listed by the editor', golfer: 'From a golfer' };
 
 export function teeSourceText(tee) {
-  if (tee.proposedFor) return `Your correction, ${tee.listedTee?.source === 'editor' ? 'sent to the editor' : 'until others agree'}`;
+  if (tee.proposedFor)
+    return `Your correction, ${tee.listedTee?.source === 'editor' ? 'sent to the editor' : 'until others agree'}`;
   if (tee.own) return tee.private === false ? 'Shared by you, not yet confirmed' : 'Yours, not shared';
   const source = LISTED_SOURCES[tee.source];
   if (tee.confirmations > 0) return `${source}, confirmed by ${tee.confirmations}`;

@@ -1,7 +1,14 @@
 import { withoutOwnTee, withOwnTee } from '@golf-community/rules/courses/ownTees';
 import { totalOf } from '@golf-community/rules/courses/scorecard';
 
-const ownTee = ({ shared, ...tee }) => ({ ...tee, par: totalOf(tee.holes, 'par'), own: true, private: !shared, source: 'golfer', confirmations: 0 });
+const ownTee = ({ shared, ...tee }) => ({
+  ...tee,
+  par: totalOf(tee.holes, 'par'),
+  own: true,
+  private: !shared,
+  source: 'golfer',
+  confirmations: 0,
+});
 
 /** A golfer's new course as the server will answer it. */
 function ownCourse(course) {
@@ -23,7 +30,10 @@ const TEES_AFTER = {
   removeTee: (teeSets, { tee }) => withoutOwnTee(teeSets, tee.id),
   confirmTee: (teeSets, { tee }) => changing(teeSets, tee, (shown) => ({ ...shown, checked: true, proposals: [] })),
   answerProposal: (teeSets, { tee, proposalId }) =>
-    changing(teeSets, tee, (shown) => ({ ...shown, proposals: shown.proposals?.filter(({ id }) => id !== proposalId) })),
+    changing(teeSets, tee, (shown) => ({
+      ...shown,
+      proposals: shown.proposals?.filter(({ id }) => id !== proposalId),
+    })),
 };
 
 export const withUnsentTees = (course, entries) =>

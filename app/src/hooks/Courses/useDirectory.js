@@ -3,7 +3,12 @@ import { useState } from 'react';
 import { COUNTRY_OPTIONS } from '../../helpers/Common/countries.helper';
 import { matchingCourses } from '../../helpers/Courses/courseMatch.helper';
 import { readOpenedCourses } from '../../services/Common/cache.service';
-import { COURSE_KEYS, fetchCourseCountries, fetchSuggestions, searchDirectory } from '../../services/Courses/courses.api';
+import {
+  COURSE_KEYS,
+  fetchCourseCountries,
+  fetchSuggestions,
+  searchDirectory,
+} from '../../services/Courses/courses.api';
 import useDebounced from '../Common/useDebounced';
 import { useDeviceLocation } from '../Common/useDeviceLocation';
 import { pagedOptions, usePagedQuery } from '../Common/usePagedQuery';

@@ -39,12 +39,7 @@ function TeeCorrections({ card, teeSetId }) {
       </RowGroup>
       {card.courseId ? (
         <Panel>
-          <SwitchRow
-            label="Keep for next time"
-            hint="Saved to this course as well"
-            value={keeps}
-            onChange={setKeeps}
-          />
+          <SwitchRow label="Keep for next time" hint="Saved to this course as well" value={keeps} onChange={setKeeps} />
         </Panel>
       ) : null}
       <ScorecardTable tee={tee} tees={[tee]} unit={unit} />

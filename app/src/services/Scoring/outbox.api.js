@@ -3,7 +3,11 @@ const REQUESTS = {
   addTee: ({ courseId, tee }) => ['put', `/courses/${courseId}/tees/${tee.id}`, tee],
   removeTee: ({ courseId, tee }) => ['delete', `/courses/${courseId}/tees/${tee.id}`],
   confirmTee: ({ courseId, tee }) => ['post', `/courses/${courseId}/tees/${tee.id}/confirm`, { seen: tee }],
-  answerProposal: ({ courseId, tee, proposalId, agrees }) => ['put', `/courses/${courseId}/tees/${tee.id}/proposals/${proposalId}`, { agrees }],
+  answerProposal: ({ courseId, tee, proposalId, agrees }) => [
+    'put',
+    `/courses/${courseId}/tees/${tee.id}/proposals/${proposalId}`,
+    { agrees },
+  ],
   noteHole: ({ courseId, number, text }) => ['put', `/courses/${courseId}/holes/${number}/note`, { text }],
   start: ({ request }) => ['post', '/rounds', request],
   score: ({ roundId, number, scores }) => ['put', `/rounds/${roundId}/holes/${number}`, { scores }],

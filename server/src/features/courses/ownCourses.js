@@ -20,7 +20,15 @@ const recordCourseChange = (tx, userId, courseId, action, figures) =>
 
 function nameAndPlace({ name, town, country, lat, lng }) {
   if (lat == null) throw invalid(PLACE_NEEDED);
-  return { name, town: town || nearestTown({ lat, lng, country })?.name, country, lat, lng, time_zone: timeZoneAt(lat, lng), credits: town ? [] : [TOWNS_CREDIT] };
+  return {
+    name,
+    town: town || nearestTown({ lat, lng, country })?.name,
+    country,
+    lat,
+    lng,
+    time_zone: timeZoneAt(lat, lng),
+    credits: town ? [] : [TOWNS_CREDIT],
+  };
 }
 
 /** Puts a golfer's own course in the directory, with its tees. */

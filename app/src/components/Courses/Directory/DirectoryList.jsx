@@ -19,7 +19,10 @@ function NothingFound({ directory: { country, setCountry, filters } }) {
       icon="magnify"
       title={country ? `No courses found in ${countryName(country)}` : 'No courses found'}
       message="Try the town, or fewer words. If the course is missing, add it and play today."
-      action={{ label: 'Add a course', onPress: () => navigation.navigate(ROUTES.ADD_COURSE, { name: filters.q, country: filters.country }) }}
+      action={{
+        label: 'Add a course',
+        onPress: () => navigation.navigate(ROUTES.ADD_COURSE, { name: filters.q, country: filters.country }),
+      }}
     >
       {country && <Button kind="quiet" label="Search all countries" onPress={() => setCountry(null)} />}
     </Empty>
@@ -120,9 +123,19 @@ function ForYou({ directory }) {
   return (
     <Results directory={directory} {...list}>
       {!nearby.isWanted && (
-        <Button compact kind="secondary" icon="near-me" label="Show courses near me" onPress={() => nearby.setWanted(true)} />
+        <Button
+          compact
+          kind="secondary"
+          icon="near-me"
+          label="Show courses near me"
+          onPress={() => nearby.setWanted(true)}
+        />
       )}
-      <LocationNotice status={nearby.status} outcome="search by name instead" onDismiss={() => nearby.setWanted(false)} />
+      <LocationNotice
+        status={nearby.status}
+        outcome="search by name instead"
+        onDismiss={() => nearby.setWanted(false)}
+      />
     </Results>
   );
 }

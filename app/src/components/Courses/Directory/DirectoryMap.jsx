@@ -22,7 +22,10 @@ function CoursesAround({ marker: { lat, lng }, filters, onClose }) {
 
 export default function DirectoryMap({ directory }) {
   const { filters, location, setOrder } = directory;
-  const { everywhere, inView, markers, frame, chosen, press, centre, setView } = useCourseMap(filters, location.position);
+  const { everywhere, inView, markers, frame, chosen, press, centre, setView } = useCourseMap(
+    filters,
+    location.position,
+  );
   // A match may have no place on the map, as a golfer's own course has none.
   if (!frame) return <QueryState query={everywhere}>{() => <DirectoryList directory={directory} />}</QueryState>;
 
@@ -44,7 +47,11 @@ export default function DirectoryMap({ directory }) {
       />
       <IconButton icon="crosshairs-gps" label="Show where I am" onPress={locate} style={styles.locate} />
       <View style={styles.overlay}>
-        <LocationNotice status={location.status} outcome="you are not on the map" onDismiss={() => setOrder('suggested')} />
+        <LocationNotice
+          status={location.status}
+          outcome="you are not on the map"
+          onDismiss={() => setOrder('suggested')}
+        />
         {chosen?.course && <CoursePanel course={chosen.course} />}
         {inView.isError && (
           <Notice tint="warning" message="The courses here could not be loaded.">

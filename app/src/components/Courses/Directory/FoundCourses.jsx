@@ -13,5 +13,12 @@ export default function FoundCourses({ query, filters, footer, arrange, ...list 
       {isUnanswered && footer}
     </>
   );
-  return <PagedList query={query} items={arrange?.(items) ?? items} {...(!query.hasNextPage && { ListFooterComponent: end })} {...list} />;
+  return (
+    <PagedList
+      query={query}
+      items={arrange?.(items) ?? items}
+      {...(!query.hasNextPage && { ListFooterComponent: end })}
+      {...list}
+    />
+  );
 }

@@ -30,7 +30,9 @@ export default function TiledMap({ markers, frame, position, chosenId, onView, o
       pitchEnabled={false}
       onMapReady={() => report(firstRegion)}
       onRegionChangeComplete={report}
-      onPress={({ nativeEvent: { action, coordinate } }) => action !== 'marker-press' && onPress(null, { lat: coordinate.latitude, lng: coordinate.longitude })}
+      onPress={({ nativeEvent: { action, coordinate } }) =>
+        action !== 'marker-press' && onPress(null, { lat: coordinate.latitude, lng: coordinate.longitude })
+      }
     >
       <UrlTile urlTemplate={urlTemplate} maximumNativeZ={MAP_ZOOM.drawn} shouldReplaceMapContent />
       {position && (

@@ -70,7 +70,10 @@ export default function TiledMap({ markers, frame, position, chosenId, onView, o
   });
 
   useEffect(() => {
-    const opened = openMap(element.current).on({ moveend: () => report(), click: ({ latlng }) => press(null, { ...latlng.wrap() }) });
+    const opened = openMap(element.current).on({
+      moveend: () => report(),
+      click: ({ latlng }) => press(null, { ...latlng.wrap() }),
+    });
     // A screen beneath another has no size, which Leaflet must not take for the map's.
     const resizing = new ResizeObserver(([{ contentRect }]) => contentRect.width > 0 && opened.invalidateSize());
     resizing.observe(element.current);

@@ -50,11 +50,7 @@ export default function TeeActions({ course, tee, onSaved, children }) {
         {mayConfirm(tee) && !awaitsCheck(tee) && (
           <ListRow icon="check" title="It matches my card" trailing={null} onPress={checks.confirm} />
         )}
-        <ListRow
-          icon="pencil-outline"
-          title="Correct this card"
-          onPress={edit('scorecard')}
-        />
+        <ListRow icon="pencil-outline" title="Correct this card" onPress={edit('scorecard')} />
         {tee.own && (
           <ListRow
             icon="delete-outline"

@@ -64,7 +64,13 @@ export default function TeeList({ course }) {
     <Section title="Tees" action={hasScorecard && { label: 'Scorecard', onPress: () => openScorecard() }}>
       <RowGroup>
         {course.teeSets.map((tee) => (
-          <TeeRow key={tee.id} tee={tee} index={index} showsSource={course.listed && ['directory', 'golfer'].includes(tee.source)} onPress={() => openTee(tee)} />
+          <TeeRow
+            key={tee.id}
+            tee={tee}
+            index={index}
+            showsSource={course.listed && ['directory', 'golfer'].includes(tee.source)}
+            onPress={() => openTee(tee)}
+          />
         ))}
         <ListRow
           icon="plus"

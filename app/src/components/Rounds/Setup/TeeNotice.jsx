@@ -58,7 +58,9 @@ export default function TeeNotice({ setup: { course, plan, correctTee, tee: chos
       ) : (
         <TeeCheck course={course} tee={chosen} onCorrected={correctTee} />
       )}
-      {editing && <editing.Form course={course} tee={editing.tee} onSave={correctTee} onClose={() => setEditing(null)} />}
+      {editing && (
+        <editing.Form course={course} tee={editing.tee} onSave={correctTee} onClose={() => setEditing(null)} />
+      )}
     </>
   );
 }
