@@ -21,16 +21,20 @@ function PlaceField({ form, country, place }) {
   function moveTo({ lat, lng }) {
     form.setValue('lng', lng);
     form.setValue('lat', lat, { shouldDirty: true, shouldValidate: true });
-    setPinning(false);
   }
   const follow = useEffectEvent(moveTo);
   useEffect(() => {
     if (position) follow(position);
   }, [position]);
 
-  function pin() {
+  function openMap() {
     setThere(false);
     setPinning(true);
+  }
+
+  function takePin(point) {
+    moveTo(point);
+    setPinning(false);
   }
 
   const hint = place && `Placed at ${place.lat.toFixed(3)}, ${place.lng.toFixed(3)}.`;
@@ -38,11 +42,11 @@ function PlaceField({ form, country, place }) {
     <Field label="Where is it?" hint={hint} error={errors.lat?.message}>
       <RowGroup>
         <ListRow icon="crosshairs-gps" title="I am at the course" trailing={null} onPress={() => setThere(true)} />
-        <ListRow icon="map-marker-outline" title={place ? 'Move the pin' : 'Pin it on the map'} onPress={pin} />
+        <ListRow icon="map-marker-outline" title={place ? 'Move the pin' : 'Pin it on the map'} onPress={openMap} />
       </RowGroup>
       <LocationNotice status={status} outcome="pin it on the map" />
       <Sheet open={isPinning} title="Pin the course" scroll={false} onClose={() => setPinning(false)}>
-        <LazyMap kind="pin" country={country} place={place} onPlace={moveTo} />
+        <LazyMap kind="pin" country={country} place={place} onPlace={takePin} />
       </Sheet>
     </Field>
   );
