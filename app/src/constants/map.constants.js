@@ -6,3 +6,7 @@ export const WHOLE_WORLD = { south: -85, west: -180, north: 85, east: 180 };
 export const MAP_SEA = '#D3E9F4';
 
 export const GOLFER_MARK = { label: 'You are here', size: 56 };
+
+export const MAP_CREDIT = 'Natural Earth · GeoNames (CC BY)';
+
+export const PLACE_NAME_WIDTH = 104;

@@ -72,6 +72,12 @@ export const regionOfBounds = ({ south, west, north, east }) => ({
   longitudeDelta: Math.max(NEARBY_DEGREES / 2, 1.2 * (east - west)),
 });
 
+/** Those of the tiles' `places` that a view shows. */
+export const placesInView = (places, { south, west, north, east, zoom }) =>
+  places
+    .filter(([, lat, lng, fromZoom]) => fromZoom <= zoom && lat > south && lat < north && lng > west && lng < east)
+    .map(([name, lat, lng]) => ({ name, lat, lng }));
+
 /** How a marker looks and reads, on either map. */
 export function markerFace({ count, course, lat, lng }) {
   const key = course?.id ?? `${lat},${lng}`;

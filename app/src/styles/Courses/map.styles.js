@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { GOLFER_MARK } from '../../constants/map.constants';
+import { GOLFER_MARK, PLACE_NAME_WIDTH } from '../../constants/map.constants';
 import { colors, radius, shadow, size, space } from '../../theme';
 
 export default StyleSheet.create({
@@ -29,6 +29,8 @@ export default StyleSheet.create({
     backgroundColor: colors.panel,
   },
   pinBar: { paddingHorizontal: space.lg, paddingBottom: space.lg },
+  credit: { position: 'absolute', right: space.sm, bottom: 0 },
+  placeName: { width: PLACE_NAME_WIDTH, textAlign: 'center' },
   pinTarget: { width: size.touch, height: size.touch, alignItems: 'center', justifyContent: 'center' },
   pin: {
     alignItems: 'center',

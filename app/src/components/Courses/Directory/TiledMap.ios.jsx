@@ -1,12 +1,23 @@
 import { useEffect, useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import MapView, { Marker, UrlTile } from 'react-native-maps';
-import { GOLFER_MARK, MAP_ZOOM } from '../../../constants/map.constants';
-import { markerFace, regionOfBounds, viewOfRegion } from '../../../helpers/Courses/mapView.helper';
+import TILES from '../../../../assets/map-tiles.json';
+import { GOLFER_MARK, MAP_CREDIT, MAP_ZOOM } from '../../../constants/map.constants';
+import { markerFace, placesInView, regionOfBounds, viewOfRegion } from '../../../helpers/Courses/mapView.helper';
 import { unpackTiles } from '../../../helpers/Device/tileFiles.helper';
 import layout from '../../../styles/Common/layout.styles';
 import styles from '../../../styles/Courses/map.styles';
 import { Text } from '../../Common';
+
+function PlaceNames({ view }) {
+  return placesInView(TILES.places, view).map(({ name, lat, lng }) => (
+    <Marker key={`${lat},${lng}`} coordinate={{ latitude: lat, longitude: lng }} zIndex={-2}>
+      <Text aria-hidden variant="caption" tone="second" allowFontScaling={false} style={styles.placeName}>
+        {name}
+      </Text>
+    </Marker>
+  ));
+}
 
 /** Apple's map view, with the bundled tiles in place of Apple's own. */
 export default function TiledMap({ markers, frame, position, chosenId, onView, onPress }) {
@@ -14,13 +25,20 @@ export default function TiledMap({ markers, frame, position, chosenId, onView, o
   const { width } = useWindowDimensions();
   const [urlTemplate] = useState(unpackTiles);
   const [firstRegion] = useState(() => regionOfBounds(frame));
-  const report = (region) => onView(viewOfRegion(region, width));
+  const [view, setView] = useState(null);
+
+  function report(region) {
+    const seen = viewOfRegion(region, width);
+    setView(seen);
+    onView(seen);
+  }
 
   useEffect(() => {
     map.current.animateToRegion(regionOfBounds(frame));
   }, [frame]);
 
   return (
+    <>
     <MapView
       ref={map}
       style={layout.fill}
@@ -35,6 +53,7 @@ export default function TiledMap({ markers, frame, position, chosenId, onView, o
       }
     >
       <UrlTile urlTemplate={urlTemplate} maximumNativeZ={MAP_ZOOM.drawn} shouldReplaceMapContent />
+      {view && <PlaceNames view={view} />}
       {position && (
         <Marker coordinate={{ latitude: position.lat, longitude: position.lng }} zIndex={-1}>
           <View accessible role="img" aria-label={GOLFER_MARK.label} style={styles.golfer}>
@@ -68,5 +87,7 @@ export default function TiledMap({ markers, frame, position, chosenId, onView, o
         );
       })}
     </MapView>
+    <Text variant="caption" tone="second" allowFontScaling={false} style={styles.credit}>{MAP_CREDIT}</Text>
+    </>
   );
 }

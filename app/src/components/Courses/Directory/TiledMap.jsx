@@ -4,8 +4,8 @@ import L from 'leaflet';
 import 'leaflet/dist/leaflet.css';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import TILES from '../../../../assets/map-tiles.json';
-import { GOLFER_MARK, MAP_SEA, MAP_ZOOM, WHOLE_WORLD } from '../../../constants/map.constants';
-import { markerFace } from '../../../helpers/Courses/mapView.helper';
+import { GOLFER_MARK, MAP_CREDIT, MAP_SEA, MAP_ZOOM, PLACE_NAME_WIDTH, WHOLE_WORLD } from '../../../constants/map.constants';
+import { markerFace, placesInView } from '../../../helpers/Courses/mapView.helper';
 import { colors } from '../../../theme/colors';
 import { size } from '../../../theme/shape';
 import './tiledMap.css';
@@ -19,6 +19,26 @@ const BundledTiles = L.TileLayer.extend({
   getTileUrl: ({ x, y, z }) => `data:image/png;base64,${TILES.pictures[TILES.grids[z][y * 2 ** z + x]]}`,
 });
 
+function viewOf(map) {
+  const seen = map.getBounds();
+  return { south: seen.getSouth(), west: seen.getWest(), north: seen.getNorth(), east: seen.getEast(), zoom: map.getZoom() };
+}
+
+function nameFor(place) {
+  const html = Object.assign(document.createElement('span'), { textContent: place.name, ariaHidden: 'true' });
+  const icon = L.divIcon({ html, className: 'place-name', iconSize: [PLACE_NAME_WIDTH, size.touch] });
+  return L.marker(place, { icon, interactive: false, keyboard: false, pane: 'overlayPane' });
+}
+
+function addPlaceNames(map) {
+  const names = L.layerGroup().addTo(map);
+  map.on('moveend', () => {
+    names.clearLayers();
+    for (const place of placesInView(TILES.places, viewOf(map))) names.addLayer(nameFor(place));
+  });
+  L.control.attribution({ prefix: MAP_CREDIT }).addTo(map);
+}
+
 function openMap(element) {
   const bounds = cornersOf(WHOLE_WORLD);
   const map = L.map(element, {
@@ -29,6 +49,7 @@ function openMap(element) {
     // Leaflet's own tracking reports a move after the map is gone.
     trackResize: false,
   });
+  addPlaceNames(map);
   return map.addLayer(new BundledTiles('', { maxNativeZoom: MAP_ZOOM.drawn, noWrap: true, bounds }));
 }
 
@@ -58,16 +79,7 @@ export default function TiledMap({ markers, frame, position, chosenId, onView, o
   const map = useRef(null);
   const { south, west, north, east, turn } = frame;
   const press = useEffectEvent((marker, point) => onPress(marker, point));
-  const report = useEffectEvent(() => {
-    const seen = map.current.getBounds();
-    onView({
-      south: seen.getSouth(),
-      west: seen.getWest(),
-      north: seen.getNorth(),
-      east: seen.getEast(),
-      zoom: map.current.getZoom(),
-    });
-  });
+  const report = useEffectEvent(() => onView(viewOf(map.current)));
 
   useEffect(() => {
     const opened = openMap(element.current).on({

@@ -45,3 +45,14 @@
   height: 48px;
   line-height: 46px;
 }
+
+.tiled-map .place-name {
+  display: grid;
+  place-items: center;
+  color: var(--second);
+  text-align: center;
+  text-shadow: 0 0 3px var(--panel);
+  font:
+    500 12px/13px system-ui,
+    sans-serif;
+}
