@@ -13,7 +13,8 @@ import { takingTurns } from './takingTurns.js';
 // Set by `npm run test:several`: a PostgreSQL server and a bucket, as the settings that reach them.
 const SHARED_STORES = JSON.parse(process.env.TEST_SHARED_STORES ?? 'null');
 
-const launchOne = (env, command) => startServerProcess(env, { command, onLog: console.error });
+const onLog = (line) => line.includes('npm run courses') || console.error(line);
+const launchOne = (env, command) => startServerProcess(env, { command, onLog });
 
 /** Each has its own empty memory for a disk, so that whatever they share must go through the stores. */
 async function launchTwo(env) {

@@ -1,5 +1,6 @@
 import { buildApp } from './app.js';
 import { openDatabase } from './db/database.js';
+import { hasOnlySamples } from './features/courses/search.js';
 import { addSamplesOnFirstStart } from './samples/index.js';
 import { keepSampleTeeTimesAhead } from './samples/kinds/2-teeTimes.js';
 
@@ -40,5 +41,10 @@ export const listen = (app) =>
   });
 
 export async function serve(config) {
-  console.log(`Golf Community is at ${await listen(await openServer(config))}`);
+  const app = await openServer(config);
+  const needsCourses = await hasOnlySamples(app.db);
+  console.log(`Golf Community is at ${await listen(app)}`);
+  if (needsCourses) {
+    console.log('It has no real courses yet. To add 20,000, run "npm run courses" (golf-community import open-data).');
+  }
 }

@@ -14,12 +14,13 @@ export default function importCommand(program) {
         .map((file) => file.replace('.js', ''))
         .join(', '),
     )
-    .argument('<files...>')
+    .argument('[files...]', 'none for open-data, which downloads the open course directories')
     .option('--dry-run', 'print what was understood and write nothing')
     .option('--course <id-or-name>', 'the course that the file is about')
     .option('--credit <text>', "the data's credit, shown on each course page")
     .option('--country <code>', 'courses: the country of rows that give none')
     .option('--metres', 'scorecard: lengths are metres unless the file says otherwise')
+    .option('--from <folder-or-url>', 'open-data: take the files from here instead')
     .action(async (kind, files, options) => {
       const { openForCommand } = await import('../db/openForCommand.js');
       const { runImport } = await import('../importers/runImport.js');

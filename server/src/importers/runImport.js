@@ -9,6 +9,7 @@ export const MAX_IMPORT_BYTES = 256 * 1024 * 1024;
  * - `read(bytes, options)` understands one file, or refuses it by throwing.
  * - `plan(db, files, options)` takes `[{ path, content }]`, changes nothing, and answers `{ reports, write }`, with one
  *   report a file: `{ understood: [line], added, updated, unchanged, leftOut: [{ where, reason }] }`.
+ * A kind that is given no files also exports `getFiles(options)`, which answers `[{ path, bytes, credit }]`.
  * Every file is read and planned before anything is written, so a refusal or a dry run changes nothing.
  */
 export async function runImport(db, kindName, paths, options = {}) {
@@ -16,31 +17,48 @@ export async function runImport(db, kindName, paths, options = {}) {
   if (!existsSync(kindFile)) throw invalid(`There is no import called "${kindName}". See import --help.`);
   const kind = await import(kindFile);
 
+  if (kind.getFiles && paths.length) throw invalid(`"${kindName}" takes no files. Give their folder with --from.`);
+  if (!kind.getFiles && !paths.length) throw invalid('Name the file to import.');
+
   const files = [];
-  for (const path of paths) {
-    options.progress?.(`Reading ${path}`);
-    files.push({ path, content: await readOne(kind, path, options) });
+  for (const file of kind.getFiles ? await kind.getFiles(options) : paths.map((path) => ({ path }))) {
+    options.progress?.(`Reading ${file.path}`);
+    files.push({ ...file, content: await readOne(kind, file, options) });
   }
   const { reports, write } = await kind.plan(db, files, options);
   if (!options.dryRun) await write();
 
-  reports.forEach((report, at) => options.print?.(describe(paths[at], report)));
+  reports.forEach((report, at) => options.print?.(describe(files[at], report)));
   if (options.dryRun) options.print?.('Dry run: nothing was written.');
   return reports;
 }
 
-async function readOne(kind, path, options) {
+async function readOne(kind, { path, bytes }, options) {
   try {
-    return await kind.read(await readFile(path), options);
+    return await kind.read(bytes ?? (await readFile(path)), options);
   } catch (error) {
     if (!(error instanceof Refusal || error.syscall)) throw error;
     throw invalid(`${path} was refused, and nothing was changed.\n${error.message}`);
   }
 }
 
-const describe = (path, { understood, added, updated, unchanged, leftOut }) =>
+/** Nobody can mend the rows of a downloaded file, so each kind of fault takes one line. */
+function byReason(leftOut) {
+  const groups = new Map();
+  for (const row of leftOut) {
+    const [fault] = row.reason.split(':');
+    if (!groups.has(fault)) groups.set(fault, []);
+    groups.get(fault).push(row);
+  }
+  return [...groups.values()].map(([{ where, reason }, ...others]) => ({
+    where,
+    reason: others.length ? `${reason} ${others.length} more like it.` : reason,
+  }));
+}
+
+const describe = ({ path, bytes }, { understood, added, updated, unchanged, leftOut }) =>
   [
     `${path}: ${added} added, ${updated} updated, ${unchanged} unchanged, ${leftOut.length} left out`,
     ...understood,
-    ...leftOut.map(({ where, reason }) => `${where}: ${reason}`),
+    ...(bytes ? byReason(leftOut) : leftOut).map(({ where, reason }) => `${where}: ${reason}`),
   ].join('\n  ');

@@ -73,6 +73,7 @@ test('the map finds a course on the bundled tiles', async () => {
     expect(shouldReplaceMapContent).toBe(true);
     expect(mockTileFiles).toContain(urlTemplate.replace('{z}', 5).replace('{x}', 15).replace('{y}', 9));
     fireEvent(map(), 'regionChangeComplete', { latitude: 56, longitude: -3, latitudeDelta: 4, longitudeDelta: 4 });
+    expect(screen.getByText('Edinburgh', { includeHiddenElements: true })).toBeTruthy();
     await press('Gannet Point Links');
   } else {
     fireEvent(map(), 'view', { south: 54, north: 58, west: -5, east: -1, zoom: 7 });
@@ -85,6 +86,12 @@ test('the map finds a course on the bundled tiles', async () => {
   await press('Show where I am');
   if (Platform.OS === 'ios') await screen.findByLabelText('You are here');
   else await waitFor(() => expect(map().props.position).toEqual({ lat: 56, lng: -3 }));
+});
+
+test('a search that finds nothing among samples says how to get real courses', async () => {
+  await renderApp({ path: 'courses' });
+  await fillIn('Search courses', 'birkdale');
+  expect(await screen.findByText(/npm run courses/)).toBeOnTheScreen();
 });
 
 test('the guide swipes to the next hole, and measures to the green only until asked to stop', async () => {

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { cursor, wholeList } from '../../http/paging.js';
 import { listOf, unlessBlank } from '../../http/shapes.js';
 import { listMarkers } from './markers.js';
-import { listCountries, searchCourses } from './search.js';
+import { hasOnlySamples, listCountries, searchCourses } from './search.js';
 import { courseSummary, marker, suggestions } from './shapes.js';
 import { suggestCourses } from './suggestions.js';
 
@@ -42,10 +42,17 @@ export default async function directoryRoutes(app) {
         summary: 'Search the directory',
         description: 'Nearest first with lat and lng, else best match with q, else by name.',
         querystring: directoryQuery,
-        response: { 200: listOf(courseSummary.extend({ distanceKm: z.number().nullable() })) },
+        response: {
+          200: listOf(courseSummary.extend({ distanceKm: z.number().nullable() })).extend({
+            samplesOnly: z.boolean().optional().describe('With no items: no real course has been imported'),
+          }),
+        },
       },
     },
-    ({ query }) => searchCourses(db, query),
+    async ({ query }) => {
+      const page = await searchCourses(db, query);
+      return page.items.length ? page : { ...page, samplesOnly: await hasOnlySamples(db) };
+    },
   );
 
   app.get(

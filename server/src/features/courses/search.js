@@ -113,6 +113,8 @@ export async function searchCourses(db, asked, narrowing) {
   return pageOf([...rows, ...following]);
 }
 
+export const hasOnlySamples = async (db) => !(await db.run('select from courses where listed and not sample limit 1'));
+
 /** Steps from one country to the next on the index, so the number of courses does not matter. */
 export const listCountries = (db) =>
   db.all(

@@ -80,7 +80,9 @@ export async function plan(db, files, { credit, country, dryRun, progress }) {
   const courses = await loadCourses(db);
   const { isReachable, firstSeen } = vetPhones(courses, files, defaults);
   const directory = new Directory(courses, isReachable);
-  const reports = files.map(({ content }) => layOver(directory, content, firstSeen, { credit, defaults, dryRun }));
+  const reports = files.map((file) =>
+    layOver(directory, file.content, firstSeen, { credit: file.credit ?? credit, defaults, dryRun }),
+  );
   const changes = [...firstSeen]
     .map(([course, was]) => changesSince(was, course))
     .filter(

@@ -1,11 +1,14 @@
 import { useFoundCourses } from '../../../hooks/Courses/useDirectory';
-import { PagedList, QueryState } from '../../Common';
+import { Notice, PagedList, QueryState } from '../../Common';
+
+const SAMPLES_ONLY =
+  'This server has only sample courses. Whoever runs it can add 20,000 real ones with “npm run courses”.';
 
 /**
  * A search's results, with those on the phone, as `arrange(courses)` lists them. `footer` follows the last that can be had.
  * Other props are a PagedList's.
  */
-export default function FoundCourses({ query, filters, footer, arrange, ...list }) {
+export default function FoundCourses({ query, filters, footer, arrange, whenEmpty, ...list }) {
   const { items, isUnanswered } = useFoundCourses(query, filters);
   const end = (
     <>
@@ -13,10 +16,17 @@ export default function FoundCourses({ query, filters, footer, arrange, ...list 
       {isUnanswered && footer}
     </>
   );
+  const nothing = (
+    <>
+      {query.data?.pages[0].samplesOnly && <Notice message={SAMPLES_ONLY} />}
+      {whenEmpty}
+    </>
+  );
   return (
     <PagedList
       query={query}
       items={arrange?.(items) ?? items}
+      whenEmpty={nothing}
       {...(!query.hasNextPage && { ListFooterComponent: end })}
       {...list}
     />

@@ -4,7 +4,14 @@ import L from 'leaflet';
 import 'leaflet/dist/leaflet.css';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import TILES from '../../../../assets/map-tiles.json';
-import { GOLFER_MARK, MAP_CREDIT, MAP_SEA, MAP_ZOOM, PLACE_NAME_WIDTH, WHOLE_WORLD } from '../../../constants/map.constants';
+import {
+  GOLFER_MARK,
+  MAP_CREDIT,
+  MAP_SEA,
+  MAP_ZOOM,
+  PLACE_NAME_WIDTH,
+  WHOLE_WORLD,
+} from '../../../constants/map.constants';
 import { markerFace, placesInView } from '../../../helpers/Courses/mapView.helper';
 import { colors } from '../../../theme/colors';
 import { size } from '../../../theme/shape';
@@ -21,7 +28,13 @@ const BundledTiles = L.TileLayer.extend({
 
 function viewOf(map) {
   const seen = map.getBounds();
-  return { south: seen.getSouth(), west: seen.getWest(), north: seen.getNorth(), east: seen.getEast(), zoom: map.getZoom() };
+  return {
+    south: seen.getSouth(),
+    west: seen.getWest(),
+    north: seen.getNorth(),
+    east: seen.getEast(),
+    zoom: map.getZoom(),
+  };
 }
 
 function nameFor(place) {
