@@ -1,5 +1,6 @@
 import { readdirSync } from 'node:fs';
 import Fastify from 'fastify';
+import { followMergedCourses } from './features/courses/merging.js';
 import { avatarsForGolfersOnly } from './features/media/audience.js';
 import { flightPlay } from './features/tournaments/flightPlay.js';
 import { withoutSecrets } from './http/logging.js';
@@ -34,7 +35,17 @@ export async function buildApp({ config, db }) {
   app.decorate('files', openFiles(config));
   app.decorate('flightPlay', flightPlay);
 
-  for (const plugin of [errors, bodies, headers, session, avatarsForGolfersOnly, limits, docs, webApp])
+  for (const plugin of [
+    errors,
+    bodies,
+    headers,
+    session,
+    avatarsForGolfersOnly,
+    limits,
+    followMergedCourses,
+    docs,
+    webApp,
+  ])
     await plugin(app);
   for (const feature of readdirSync(FEATURES)) app.register(import(new URL(`${feature}/routes.js`, FEATURES)));
   return app;

@@ -58,6 +58,25 @@ test('short forms and words run together find the course, and "mount" is not all
   assert.deepEqual(await namesFor({ q: 'mount' }), ['Mount Tabor Pines', 'Ft. Sorrel']);
 });
 
+test('a common word that is misspelt, or is not in the name, does not hide the course', async () => {
+  for (const name of [
+    'Royal Dunmere Golf Club',
+    'Dunmere Park',
+    'Golf Valdorado',
+    'Golf Imperial',
+    'Legends Imperial',
+  ]) {
+    await listCourse(db, { name });
+  }
+  assert.deepEqual(await namesFor({ q: 'royal dunmere golf corse' }), ['Royal Dunmere Golf Club']);
+  for (const q of ['real club valdorado', 'real valdroado resrot', 'real valdorado england']) {
+    assert.deepEqual(await namesFor({ q }), ['Golf Valdorado'], q);
+  }
+  assert.equal((await namesFor({ q: 'le golf imperial' }))[0], 'Golf Imperial');
+  assert.deepEqual(await namesFor({ q: 'imperial le' }), ['Legends Imperial']);
+  for (const q of ['real golf club', 'zzyzx valdorado']) assert.deepEqual(await namesFor({ q }), [], q);
+});
+
 test('a country is a place too, and a word of a name as well', async () => {
   await listCourse(db, { name: 'Denmark Hill', town: 'Saltby' });
   assert.deepEqual(await namesFor({ q: 'Denmark' }), ['Denmark Hill', 'Sølvbæk Golfklub']);

@@ -11,11 +11,16 @@ const byId = (db, wanted) =>
     [id.safeParse(wanted).data, wanted],
   );
 
+/** A course also answers to the name that its directory file gives it. */
 async function byName(db, wanted) {
   const similar = await db.all(
-    `select ${COLUMNS}, sort_name = sort_words($1) as is_exact,
-       search @@ plainto_tsquery('simple', search_words($1)) as has_every_word
-     from courses c where ${matchesText('c', '$1')}
+    `select ${COLUMNS}, sort_name = sort_words($1) or search_words($1) = any (names_in_files) as is_exact,
+       search || to_tsvector('simple', array_to_string(names_in_files, ' '))
+         @@ plainto_tsquery('simple', search_words($1)) as has_every_word
+     from courses c, lateral (
+       select array(select search_words(facts ->> 'name') from course_sources where course_id = c.id) as names_in_files
+     ) sources
+     where ${matchesText('c', '$1')}
      order by is_exact desc, has_every_word desc, sort_name <-> search_words($1), id limit ${MAX_SUGGESTIONS}`,
     [wanted],
   );

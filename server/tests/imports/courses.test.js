@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
+import { TOWNS_CREDIT } from '../../src/features/courses/towns.js';
 import { startApi } from '../support/testApi.js';
 import { countsOf, importContent } from '../support/testImports.js';
 
@@ -31,7 +32,7 @@ test('a course gets its time zone and credit, and a dry run or a second import a
   const { country, timeZone, phone, credits, holes, teeSets } = await onlyCourse();
   assert.deepEqual(
     [country, timeZone, phone, credits, holes],
-    ['TH', 'Asia/Bangkok', '02 555 0101', ['From a sample list'], 9],
+    ['TH', 'Asia/Bangkok', '02 555 0101', ['From a sample list', TOWNS_CREDIT], 9],
   );
   assert.deepEqual(
     teeSets.map((tee) => [tee.par, tee.courseRating]),
@@ -86,7 +87,7 @@ test('a course is listed once across sources, by its map id or its name close by
   const { name, website, credits } = await onlyCourse();
   assert.deepEqual(
     [name, website, credits],
-    ['Fern Gully Golf Club', 'https://fern-gully.example', ['© OpenStreetMap contributors']],
+    ['Fern Gully Golf Club', 'https://fern-gully.example', ['© OpenStreetMap contributors', TOWNS_CREDIT]],
   );
 });
 
@@ -132,7 +133,7 @@ test('an Overpass answer is a directory, whose "multipolygon" is not a kind of c
   const { name, address, access, lat, credits } = await onlyCourse();
   assert.deepEqual(
     [name, address, access, lat, credits],
-    ['Fern Gully', '12 Mill Lane', null, 52, ['© OpenStreetMap contributors']],
+    ['Fern Gully', '12 Mill Lane', null, 52, ['© OpenStreetMap contributors', TOWNS_CREDIT]],
   );
 });
 

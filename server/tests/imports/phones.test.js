@@ -41,7 +41,7 @@ test('a placeholder, or a number that is not valid in its country, is not import
 });
 
 test("a number given to courses far apart is nobody's, while one club's courses share theirs", async () => {
-  const club = ['North', 'South', 'East'];
+  const club = ['Elm North', 'Elm South', 'Elm East'];
   await load(['Alder', -120, '6175550102'], ['Birch', -100, '617-555-0102']);
   const more = [['Cedar', -80, '+1 617 555 0102'], ...club.map((name, at) => [name, -71 - at / 100, '6175550103'])];
   await load(...more);

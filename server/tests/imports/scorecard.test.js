@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
+import { sum } from '@golf-community/rules/common/arithmetic';
 import { startApi } from '../support/testApi.js';
 import { listCourse } from '../support/testCourses.js';
 import { countsOf, importContent, workbookOf } from '../support/testImports.js';
@@ -242,10 +244,43 @@ test('a name that fits several courses, or nearly fits one, is listed and not gu
   await assert.rejects(load(CLEAN, 'Oter Bay North'), /No course is called.*Otter Bay North/s);
 });
 
-test("women's stroke indexes that no tee takes are reported", async () => {
-  const course = await listCourse(db, { teeSets: [] });
-  const { leftOut } = await load(csv([headed('Hole', HOLES), headed('Red', RED), ...PAR_AND_INDEXES]), course);
-  assert.deepEqual(leftOut, [{ where: `"Women's SI"`, reason: 'No tee is for women. Mark one, as "Red (W)".' }]);
+const fileNamed = (name) => readFileSync(new URL(`files/card-${name}.csv`, import.meta.url), 'utf8');
+const column = (tee, figure) => tee.holes.map((hole) => hole[figure]);
+
+test("women's pars and stroke indexes that no tee is marked for go with the shortest", async () => {
+  const tees = await teesFrom(fileNamed('womens-columns'));
+  assert.deepEqual(
+    tees.map(({ name, gender, par }) => `${name} ${gender} ${par}`),
+    ['Blue null 36', 'Yellow null 36', 'Yellow women 37'],
+  );
+  assert.deepEqual(column(tees[2], 'strokeIndex'), [2, 6, 8, 4, 7, 5, 9, 1, 3]);
+});
+
+test('stroke indexes may be headed HI, Handi or Hndcp', async () => {
+  const handi = fileNamed('handi-heading');
+  for (const card of [fileNamed('hi-heading'), handi, handi.replace('Handi', 'Hndcp')]) {
+    assert.deepEqual(column((await teesFrom(card))[0], 'strokeIndex').slice(0, 4), [7, 3, 15, 1]);
+  }
+});
+
+test('a card with no hole numbers starts at hole 1, with or without its sums', async () => {
+  const bare = fileNamed('no-hole-row');
+  for (const card of [bare, bare.replace('5,4\n', '5,4,36\n').replace(',35.2', ',3420,35.2')]) {
+    const [blue] = await teesFrom(card);
+    assert.deepEqual(
+      [blue.name, blue.par, sum(column(blue, 'yards')), blue.courseRating, blue.slope, blue.holes[0].strokeIndex],
+      ['Blue', 36, 3420, 35.2, 121, 3],
+    );
+  }
+});
+
+test('a list with a row for each tee and hole is a card, unless it repeats a hole', async () => {
+  const list = fileNamed('row-per-tee-and-hole');
+  const tees = (await teesFrom(list)).map((tee) =>
+    [tee.name, tee.par, sum(column(tee, 'metres')), tee.holes[0].strokeIndex].join(),
+  );
+  assert.deepEqual(tees, ['White,36,3240,3', 'Red,36,2520,3']);
+  await assert.rejects(teesFrom(list.replace('9,4,2,Red', '8,4,2,Red')), /Hole 8 is given twice for "Red"/);
 });
 
 test('a card that leaves out ratings, stroke indexes or lengths keeps those that the tee has', async () => {

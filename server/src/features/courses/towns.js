@@ -21,9 +21,9 @@ function loadGazetteer() {
 }
 
 /** The towns round a place, nearest first, as `{ name, country, region, population, km }`. Only the US has regions. */
-export function townsAround({ lat, lng }) {
+export function townsAround({ lat, lng }, most = TOWNS_COMPARED, withinKm = FARTHEST_KM) {
   const { towns, index } = (gazetteer ??= loadGazetteer());
-  return around(index, lng, lat, TOWNS_COMPARED, FARTHEST_KM).map((at) => {
+  return around(index, lng, lat, most, withinKm).map((at) => {
     const { name, country, adminCode, population, loc } = towns[at];
     const region = country === 'US' ? adminCode : undefined;
     return { name, country, region, population, km: distance(lng, lat, ...loc.coordinates) };

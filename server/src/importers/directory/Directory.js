@@ -1,9 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import timeZoneAt from '@photostructure/tz-lookup';
+import { TOWNS_CREDIT } from '../../features/courses/towns.js';
 import { OPENSTREETMAP_CREDIT } from '../credits.js';
 import { holeCountOf, listedScorecard } from './listedScorecard.js';
-import { areSiblings, isSameCourse, plainName, tellingWords } from './sameCourse.js';
+import { whyNotACourse } from './notACourse.js';
+import { areTwins, likenessKeys, parsDiffer, plainName } from './sameCourse.js';
+import { shownBy, TIDIED_FIELDS, tidyListing } from './tidyListing.js';
 
 export const DETAILS =
   'name country region town address postcode lat lng timeZone phone email website holeCount access architect yearBuilt description'.split(
@@ -11,6 +14,9 @@ export const DETAILS =
   );
 
 const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
+
+const DISPUTED_PARS =
+  'Another row gives this course other pars: the later card is kept. If they are two courses, name them apart.';
 
 /** A blank never erases a value, hole by hole as well. */
 function overlay(known, facts) {
@@ -25,8 +31,9 @@ function lacking({ name, lat, country }) {
 }
 
 /**
- * The listed courses in memory, while files are laid over them. A course is `{ id, details, credits, sources, card }`,
- * where `scorecard` is the holes of the directory's own tee, and `hasOwnScorecard` says that an editor's tees have replaced it.
+ * The listed courses in memory, while files are laid over them. A course is `{ id, details, credits, sources,
+ * scorecard }`, with the holes of the directory's own tee. It `hasOwnScorecard` once an editor or a golfer has a part in
+ * its tees.
  */
 export class Directory {
   #sources = new Map();
@@ -50,12 +57,25 @@ export class Directory {
     const key = this.#keyOf(given, keysInFile);
     const known = this.#sources.get(key);
     const facts = { ...defaults, ...overlay(known?.source.facts, given) };
-    const problem = lacking(facts);
+    const problem = lacking(facts) ?? whyNotACourse(facts);
     if (problem) return { problem };
     const refusesPhone = Boolean(given.phone) && !this.#isReachable(facts);
     if (refusesPhone) Object.assign(facts, { phone: known?.source.facts.phone, refusedPhone: given.phone });
-    const course = known?.course ?? this.#twinOf(facts) ?? { id: randomUUID(), details: {}, credits: [], sources: [] };
-    return { course, refusesPhone, apply: (credit) => this.#apply(course, known?.source ?? { key }, facts, credit) };
+    const stated = withWhatFollows(facts, known?.source.facts);
+    const course = known?.course ?? this.#twinOf(stated) ?? { id: randomUUID(), details: {}, credits: [], sources: [] };
+    return { course, refusesPhone, apply: (credit) => this.#apply(course, known?.source ?? { key }, stated, credit) };
+  }
+
+  /** Those that a file has listed. */
+  courses() {
+    return [...new Set([...this.#sources.values()].map(({ course }) => course))];
+  }
+
+  /** Among courses that share their telling words or their outline. A pair that shares both comes twice. */
+  pairsWhere(holds) {
+    return [...this.#candidates.values()].flatMap(([...alike]) =>
+      alike.flatMap((a, at) => alike.slice(at + 1).flatMap((b) => (holds(a, b) ? [[a, b]] : []))),
+    );
   }
 
   #keyOf({ id, osmId, name = '', lat, lng, par }, keysInFile) {
@@ -74,39 +94,31 @@ export class Directory {
   }
 
   #twinOf(facts) {
-    const candidates = [`osm:${facts.osmId}`, tellingWords(facts.name)].flatMap((key) => [
-      ...(this.#candidates.get(key) ?? []),
-    ]);
-    return candidates.find(({ sources, details }) => {
-      const listings = sources.map((source) => source.facts);
-      const isTwin = (listings.length ? listings : [details]).some((listing) => isSameCourse(facts, listing));
-      return isTwin && !listings.some((listing) => areSiblings(facts, listing));
-    });
+    const candidates = likenessKeys(facts).flatMap((key) => [...(this.#candidates.get(key) ?? [])]);
+    return candidates.find((course) => areTwins({ sources: [{ facts }] }, course));
   }
 
   #apply(course, source, facts, credit = facts.osmId && OPENSTREETMAP_CREDIT) {
-    const stated = dropUndefined({
-      ...facts,
-      timeZone: timeZoneAt(facts.lat, facts.lng),
-      holeCount: holeCountOf(facts),
-    });
-    // A course keeps the name that it was listed under, until that source renames it.
-    const mayName = !course.details.name || course.details.name === source.facts?.name;
     for (const field of DETAILS) {
-      if (stated[field] === undefined || (field === 'name' && !mayName) || isEdited(course, field)) continue;
-      course.details[field] = stated[field];
+      const value = shownBy(facts, field);
+      if (value === undefined || value === course.details[field] || isEdited(course, field)) continue;
+      // A course keeps the name that it was listed under until that source renames it, and a known town beats a near one.
+      const givesWay = field === 'name' || (field === 'town' && facts.tidied.hasNearestTown);
+      const isOwn = [undefined, source.facts && shownBy(source.facts, field)].includes(course.details[field]);
+      if (isOwn || !givesWay) course.details[field] = value;
     }
-    if (credit && !course.credits.includes(credit)) course.credits.push(credit);
 
     const { holes, problem } = listedScorecard(facts);
+    const rival = course.sources.find((other) => other !== source && parsDiffer(other.facts, facts));
     if (holes && mayReplaceScorecard(course, holes)) course.scorecard = holes;
 
-    if (!isDeepStrictEqual(source.facts, stated)) {
+    if (!isDeepStrictEqual(source.facts, facts)) {
       if (!source.facts) course.sources.push(source);
-      Object.assign(source, { facts: stated, isChanged: true });
+      Object.assign(source, { facts, isChanged: true });
       this.#remember(course, source);
     }
-    return problem;
+    giveCredit(course, credit);
+    return problem ?? (rival && DISPUTED_PARS);
   }
 
   #remember(course, source) {
@@ -114,14 +126,46 @@ export class Directory {
     this.#index(course, source.facts);
   }
 
-  #index(course, { name, osmId }) {
-    for (const key of [tellingWords(name), osmId && `osm:${osmId}`].filter(Boolean)) {
+  #index(course, listing) {
+    for (const key of likenessKeys(listing)) {
       this.#candidates.set(key, (this.#candidates.get(key) ?? new Set()).add(course));
     }
   }
 }
 
 const dropUndefined = (facts) => Object.fromEntries(Object.entries(facts).filter(([, value]) => value !== undefined));
+
+const NAME_AND_PLACE = [...TIDIED_FIELDS, 'operator', 'lat', 'lng'];
+
+/** Looking up a place is the slow part of an import, and a new release moves few. */
+function withWhatFollows(facts, before) {
+  const isAsBefore = NAME_AND_PLACE.every((field) => facts[field] === before?.[field]);
+  const placed = isAsBefore ? {} : { timeZone: timeZoneAt(facts.lat, facts.lng), tidied: tidyListing(facts) };
+  return dropUndefined({ ...facts, ...placed, holeCount: holeCountOf(facts) });
+}
+
+function giveCredit({ credits, details, sources }, credit) {
+  const isNearest = ({ facts: { tidied } }) => tidied.hasNearestTown && tidied.town === details.town;
+  const due = [credit, sources.some(isNearest) && TOWNS_CREDIT];
+  credits.push(...due.filter((text) => text && !credits.includes(text)));
+}
+
+/** Tidies a stored course by today's rules, with any further facts for all its sources. */
+export function retidy(course, further) {
+  const { details, sources } = course;
+  const shownFrom = TIDIED_FIELDS.filter((field) => !isEdited(course, field)).map((field) => [
+    field,
+    sources.find(({ facts }) => shownBy(facts, field) === details[field]),
+  ]);
+  for (const source of sources) {
+    const facts = { ...source.facts, ...further };
+    const tidied = tidyListing(facts);
+    if (!isDeepStrictEqual(tidied, facts.tidied))
+      Object.assign(source, { facts: { ...facts, tidied }, isChanged: true });
+  }
+  for (const [field, source] of shownFrom) if (source) details[field] = shownBy(source.facts, field);
+  giveCredit(course);
+}
 
 /** A number that came from an earlier import can be shown up as a filler by a later one. */
 export function withdrawPhone({ details, sources }, source) {
@@ -130,9 +174,10 @@ export function withdrawPhone({ details, sources }, source) {
   if (details.phone === phone) details.phone = sources.find((other) => other.facts.phone)?.facts.phone;
 }
 
-/** A value that no file gave, or a blank where a file gave one, is an editor's correction. */
-function isEdited({ details, sources }, field) {
-  const stated = sources.map(({ facts }) => facts[field]).filter((value) => value !== undefined);
+/** A value that no file gave, or a blank where a file gave one, is an editor's correction. All that a golfer gave stands too. */
+export function isEdited({ details, sources, fromGolfer }, field) {
+  if (fromGolfer && details[field] !== undefined) return true;
+  const stated = sources.map(({ facts }) => shownBy(facts, field)).filter((value) => value !== undefined);
   return details[field] === undefined ? stated.length > 0 : !stated.includes(details[field]);
 }
 

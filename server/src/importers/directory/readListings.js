@@ -6,8 +6,8 @@ import { isJson, readJson } from '../readJson.js';
 import { MAX_IMPORT_BYTES } from '../runImport.js';
 import { countryCode } from './countries.js';
 import { fullCourseName } from './sameCourse.js';
+import { MAX_NAME_LENGTH } from './tidyListing.js';
 
-const MAX_NAME_LENGTH = 200;
 const MAX_TEXT_LENGTH = 2000;
 const HOLES = Array.from({ length: 18 }, (_, at) => at + 1);
 const PAR_FIELDS = HOLES.map((hole) => `hole${hole}Par`);
@@ -22,6 +22,8 @@ const FIELDS = {
   osmId: [],
   name: ['course name', 'course', ...CLUB_HEADINGS],
   club: CLUB_HEADINGS,
+  operator: [],
+  latLng: ['lat lon', 'lat long', 'latitude longitude', 'coordinates', 'coords', 'gps'],
   lat: ['latitude', 'y'],
   lng: ['longitude', 'lon', 'long', 'x'],
   country: ['iso country', 'country code', 'addr:country', 'country name'],
@@ -107,6 +109,14 @@ function problemWith(values, { name, lat, lng, country }) {
     return `"${values.lat ?? ''}", "${values.lng ?? ''}" is not a latitude and longitude.`;
 }
 
+/** "42.2, -72.3" in one cell, as maps copy it. With decimal commas, a semicolon or a space parts the two. */
+function withPlaceParted({ latLng, ...values }) {
+  if (!latLng || values.lat || values.lng) return values;
+  const pair = latLng.replace(/[()[\]]/g, '').trim();
+  const [lat, ...rest] = pair.split(/[;\s]/.test(pair) ? /\s*;\s*|\s*,\s+|\s+,?/ : ',');
+  return { ...values, lat, lng: rest.join(' ') };
+}
+
 /** One row as facts, with no key for what it leaves blank. */
 function factsOf(values) {
   const { id, holes, region, town, address, postcode, architect, description } = values;
@@ -118,6 +128,7 @@ function factsOf(values) {
     id: /^(node|way|relation)\//.test(id) ? undefined : id,
     osmId,
     name: fullCourseName(values.club, values.name)?.replace(/\s+/g, ' '),
+    operator: values.operator,
     lat: decimalIn(values.lat),
     lng: decimalIn(values.lng),
     country,
@@ -144,13 +155,16 @@ function factsOf(values) {
   return { facts: { ...Object.fromEntries(given), pars: perHole(PAR_FIELDS), strokeIndexes: perHole(INDEX_FIELDS) } };
 }
 
+const listingsOf = (unit, records) =>
+  records.map(({ number, values, problem }) => ({
+    where: `${unit} ${number}`,
+    ...(problem ? { problem } : factsOf(withPlaceParted(values))),
+  }));
+
+export const listingsOfJson = (json) => listingsOf('Feature', recordsOfJson(json));
+
 /** A directory file as `[{ where, facts }]`, with a `problem` in place of the facts of a row that cannot be read. */
 export async function readListings(bytes) {
-  const [unit, records] = isJson(bytes)
-    ? ['Feature', recordsOfJson(readJson(bytes))]
-    : ['Row', readRecords(await readTable(bytes, { maxBytes: MAX_IMPORT_BYTES }), FIELDS, ['name'])];
-  return records.map(({ number, values, problem }) => ({
-    where: `${unit} ${number}`,
-    ...(problem ? { problem } : factsOf(values)),
-  }));
+  if (isJson(bytes)) return listingsOfJson(readJson(bytes));
+  return listingsOf('Row', readRecords(await readTable(bytes, { maxBytes: MAX_IMPORT_BYTES }), FIELDS, ['name']));
 }

@@ -16,13 +16,17 @@ export const directoryTeeId = (courseId) =>
     .digest('hex')
     .replace(/(.{8})(.{4}).(.{3}).(.{3})(.{12})/, '$1-$2-3$3-8$4-$5');
 
-function courseOf({ id, credits, sources, tees, ...details }) {
+function courseOf({ id, version, credits, sources, tees, fromGolfer, isHidden, isLookedAfter, ...details }) {
   const [tee] = tees;
   const isDirectoryTee = tees.length === 1 && tee.id === directoryTeeId(id) && !tee.isEdited;
   return {
     id,
+    version,
     credits,
     sources,
+    fromGolfer,
+    isHidden,
+    isLookedAfter,
     details: Object.fromEntries(Object.entries(details).filter(([, value]) => value !== null)),
     hasOwnScorecard: tees.length > 0 && !isDirectoryTee,
     scorecard: isDirectoryTee
@@ -31,18 +35,22 @@ function courseOf({ id, credits, sources, tees, ...details }) {
   };
 }
 
+/** Listed courses, and imported ones that the editor has hidden, which must not come back as new. */
 export async function loadCourses(db) {
   const courses = [];
   for (let full = true; full; await nextTurn()) {
     const rows = await db.all(
-      `select id, credits, ${COLUMNS},
+      `select id, xmin::text as version, credits, ${COLUMNS}, from_golfer, not listed as is_hidden,
+         bookable or from_golfer or club_id is not null or not listed as is_looked_after,
          (select coalesce(json_agg(json_build_object('key', key, 'facts', facts)), '[]')
           from course_sources where course_id = c.id) as sources,
          (select coalesce(json_agg(json_build_object('id', id, 'pars', pars, 'indexes', stroke_indexes,
-            'isEdited', (name, num_nonnulls(gender, course_rating, lengths)) <> ($2, 0))), '[]')
+            'isEdited', source <> 'directory' or confirmations > 0)), '[]')
           from tee_sets where course_id = c.id and owner_id is null) as tees
-       from courses c where listed and not sample and id > $1 order by id limit ${BATCH_SIZE}`,
-      [courses.at(-1)?.id ?? FIRST_ID, UNNAMED_TEE],
+       from courses c
+       where (listed or exists (select from course_sources where course_id = c.id)) and not sample and id > $1
+       order by id limit ${BATCH_SIZE}`,
+      [courses.at(-1)?.id ?? FIRST_ID],
     );
     courses.push(...rows.map(courseOf));
     full = rows.length === BATCH_SIZE;
@@ -59,7 +67,17 @@ const rowsOf = (courses) =>
     })),
   );
 
-async function saveBatch(tx, changes) {
+/** An import takes a while, and a course that someone has changed meanwhile waits for the next. */
+async function withoutOvertaken(tx, changes) {
+  const rows = await tx.all('select id, xmin::text as version from courses where id = any ($1) for no key update', [
+    changes.filter(({ course }) => course.version).map(({ course }) => course.id),
+  ]);
+  const versions = new Map(rows.map(({ id, version }) => [id, version]));
+  return changes.filter(({ course }) => versions.get(course.id) === course.version);
+}
+
+async function saveBatch(tx, planned) {
+  const changes = await withoutOvertaken(tx, planned);
   const changed = (part) => changes.filter((change) => change[part]).map(({ course }) => course);
   await tx.run(
     `insert into courses (id, credits, ${COLUMNS})

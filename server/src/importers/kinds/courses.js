@@ -1,13 +1,17 @@
+import { findUsedCourses, mergeCourses, removeUnusedCourses } from '../../features/courses/merging.js';
 import { invalid } from '../../http/refusals.js';
 import { countryCode } from '../directory/countries.js';
-import { DETAILS, Directory, withdrawPhone } from '../directory/Directory.js';
+import { DETAILS, Directory, retidy, withdrawPhone } from '../directory/Directory.js';
 import { phoneCheck } from '../directory/phones.js';
 import { readListings } from '../directory/readListings.js';
 import { loadCourses, saveCourses } from '../directory/store.js';
+import { findSuspects, sweep } from '../directory/sweep.js';
 
 const COURSES_SHOWN = 10;
 
 export const read = readListings;
+
+const idsOf = (courses) => courses.map(({ id }) => id);
 
 const snapshot = ({ details, credits, scorecard }) => ({
   details: JSON.stringify([DETAILS.map((field) => details[field]), credits]),
@@ -29,17 +33,19 @@ function describe({
     .join(' | ');
 }
 
-/** Lays one file over the directory. `firstSeen` gathers each course as it was before any file touched it. */
-function layOver(directory, listings, firstSeen, { credit, defaults, dryRun }) {
+/** Lays one file over the directory. `touch` hears of a course before it changes, and `places` gathers where rows went. */
+function layOver(directory, listings, { credit, defaults, dryRun, touch, places }) {
   const [before, keysInFile, leftOut] = [new Map(), new Set(), []];
   let [added, refusedPhones] = [0, 0];
-  for (const { where, facts, problem: unreadable } of listings) {
+  for (const listing of listings) {
+    const { where, facts, problem: unreadable } = listing;
     const { course, apply, problem, refusesPhone } = unreadable
       ? { problem: unreadable }
       : directory.place(facts, keysInFile, defaults);
+    places.set(listing, course ? { course, isNew: !course.details.name } : { problem });
     if (course && !before.has(course)) {
       before.set(course, course.details.name ? snapshot(course) : null);
-      if (!firstSeen.has(course)) firstSeen.set(course, snapshot(course));
+      touch(course);
       if (!course.details.name) added += 1;
     }
     if (refusesPhone) refusedPhones += 1;
@@ -64,29 +70,59 @@ function vetPhones(courses, files, defaults) {
     ...courses.flatMap(({ sources }) => sources.map(({ facts }) => facts)),
     ...files.flatMap(({ content }) => content.map(({ facts }) => ({ ...defaults, ...facts }))),
   ]);
-  const firstSeen = new Map();
   for (const course of courses) {
     const failing = course.sources.filter(({ facts }) => facts.phone && !isReachable(facts));
-    if (failing.length > 0) firstSeen.set(course, snapshot(course));
     for (const source of failing) withdrawPhone(course, source);
   }
-  return { isReachable, firstSeen };
+  return isReachable;
 }
 
-export async function plan(db, files, { credit, country, dryRun, progress }) {
+/** Adds and updates courses, and takes none away. `placeOf(listing)` is `{ course, isNew }` or `{ problem }`. */
+export async function planListings(db, files, { credit, country, dryRun, progress }) {
   const defaults = country ? { country: countryCode(country) } : {};
   if (country && !defaults.country) throw invalid(`"${country}" is not a country's code or English name.`);
 
+  progress?.('Comparing with the directory');
   const courses = await loadCourses(db);
-  const { isReachable, firstSeen } = vetPhones(courses, files, defaults);
-  const directory = new Directory(courses, isReachable);
+  const [firstSeen, places] = [new Map(), new Map()];
+  const touch = (course) => firstSeen.has(course) || firstSeen.set(course, snapshot(course));
+  for (const course of courses) {
+    touch(course);
+    retidy(course);
+  }
+  const directory = new Directory(courses, vetPhones(courses, files, defaults));
   const reports = files.map((file) =>
-    layOver(directory, file.content, firstSeen, { credit: file.credit ?? credit, defaults, dryRun }),
+    layOver(directory, file.content, { credit: file.credit ?? credit, defaults, dryRun, touch, places }),
   );
-  const changes = [...firstSeen]
-    .map(([course, was]) => changesSince(was, course))
-    .filter(
-      ({ course, details, scorecard }) => details || scorecard || course.sources.some(({ isChanged }) => isChanged),
-    );
-  return { reports, write: () => saveCourses(db, changes, progress) };
+  const changes = () =>
+    [...firstSeen]
+      .map(([course, was]) => changesSince(was, course))
+      .filter(
+        ({ course, details, scorecard }) => details || scorecard || course.sources.some(({ isChanged }) => isChanged),
+      );
+  const write = () => saveCourses(db, changes(), progress);
+  return { reports, write, placeOf: (listing) => places.get(listing), directory, touch };
+}
+
+export async function plan(db, files, options) {
+  const { reports, write: saveListings, directory, touch } = await planListings(db, files, options);
+  const suspects = findSuspects(directory);
+  const used = await findUsedCourses(db, idsOf([...suspects.strays, ...suspects.pairs.flat()]));
+  const { merges, removals } = sweep(suspects, used, touch);
+
+  const { understood } = reports.at(-1);
+  if (merges.length) understood.push(`Duplicates merged in the whole directory: ${merges.length}`);
+  if (removals.length) understood.push(`Earlier listings removed as not golf courses: ${removals.length}`);
+
+  async function write() {
+    await saveListings();
+    await removeUnusedCourses(db, idsOf(removals));
+    for (const { duplicate, kept } of merges) {
+      if (await mergeCourses(db, duplicate.id, kept.id)) continue;
+      understood.push(
+        `${kept.details.name} stays listed twice (${kept.id}, ${duplicate.id}): merging would lose a review, note or guide.`,
+      );
+    }
+  }
+  return { reports, write };
 }

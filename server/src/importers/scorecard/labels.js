@@ -12,7 +12,7 @@ const KINDS = {
   ratingAndSlope: /\b((course )?rating slope|cr (slope|sr))\b/,
   slope: /\b(slope( rating)?|sr)\b/,
   rating: /\b(course rating|rating|c ?r|sss)\b/,
-  strokeIndex: /\b(stroke ?index|handicap( index)?|strokes?|index|s ?i|hcp|hdcp|hcap|h cap|vorgabe)\b/,
+  strokeIndex: /\b(stroke ?index|handicap( index)?|strokes?|index|[sh] ?i|handi|hn?d?ca?p|h cap|vorgabe)\b/,
   par: /\bpars?\b/,
   out: /^(out|front( 9| nine))$/,
   in: /^(in|back( 9| nine))$/,

@@ -1,23 +1,27 @@
 import { invalid } from '../../http/refusals.js';
 import { isBlank, ratingAndSlopeIn } from '../../tables/cells.js';
 import { marksGenderByLetter, readLabel, readLineLabel, takeRatings } from './labels.js';
+import {
+  countsHoles,
+  FIRST_NINE,
+  fromRowPerTeeAndHole,
+  holeNumbersIn,
+  transposed,
+  withHoleNumbers,
+} from './printedLayout.js';
 
 const MAX_SIDE = 200;
-const FIRST_NINE = [1, 2, 3, 4, 5, 6, 7, 8, 9];
+const MAX_LIST_ROWS = 500;
 export const LENGTH_WITH_UNIT = /^(\d+)\s*(m|y|yds?)$/i;
-
-const transposed = (grid) =>
-  Array.from({ length: Math.max(...grid.map((row) => row.length)) }, (_, at) => grid.map((row) => row[at] ?? ''));
-
-const holeNumbersIn = (line) => line.map((cell) => readLabel(cell).number);
-const countsHoles = (line) => FIRST_NINE.every((hole) => holeNumbersIn(line).includes(hole));
 
 /** Turns the card so that holes run across, and finds the line of hole numbers and the place of each line's label. */
 function turned(rows) {
-  const cells = rows.map((row) => row.cells);
-  if (cells.length > MAX_SIDE || cells.some((row) => row.slice(MAX_SIDE).some(Boolean))) {
+  const saved = rows.map((row) => row.cells);
+  const printed = (saved.length <= MAX_LIST_ROWS && fromRowPerTeeAndHole(saved)) || saved;
+  if (printed.length > MAX_SIDE || printed.some((row) => row.slice(MAX_SIDE).some(Boolean))) {
     throw invalid(`That is too large for one scorecard, which has at most ${MAX_SIDE} rows and columns.`);
   }
+  const cells = withHoleNumbers(printed);
   const grid = [cells, transposed(cells)].find((candidate) => candidate.some(countsHoles));
   if (!grid) throw invalid('No row or column numbers the holes from 1 to 9 or 18.');
 

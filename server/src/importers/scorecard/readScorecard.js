@@ -1,3 +1,4 @@
+import { sum } from '@golf-community/rules/common/arithmetic';
 import { MAX_TEE_SETS, teeSetSchema } from '@golf-community/rules/schemas/course';
 import { UNNAMED_TEE } from '../../features/courses/teeSets.js';
 import { invalid } from '../../http/refusals.js';
@@ -84,6 +85,14 @@ function teeSetsOf(tees, lines, holeCount, unit) {
   });
 }
 
+/** A card that prints women's pars or stroke indexes, and marks no tee as theirs, means its shortest. */
+function withWomensTee(tees, lines, holeCount) {
+  const hasOne = tees.some((tee) => tee.gender === 'women' || ratingsOf(tee).women);
+  if (hasOne || !lines.some(({ kind, gender }) => kind !== 'tee' && gender === 'women')) return tees;
+  const [shortest] = tees.toSorted((a, b) => sum(figuresOn(a, holeCount)) - sum(figuresOn(b, holeCount)));
+  return [...tees, { ...shortest, gender: 'women', figures: [] }];
+}
+
 export const teeTitle = ({ name, gender }) => (gender ? `${name} (${gender})` : name);
 
 /** What is wrong with a tee, each problem naming its hole. */
@@ -108,13 +117,9 @@ function problemsWith(teeSet, { data, error }) {
 /** A printed sum that is off may be a typo in either place, so it is pointed out and the holes are believed. */
 const wrongSums = (line, holeCount) =>
   line.figures.flatMap(({ kind, label, cell }) => {
-    const sum =
-      SUMS[kind] &&
-      figuresOn(line, holeCount)
-        .slice(...SUMS[kind])
-        .reduce((total, figure) => total + figure, 0);
-    return sum && sum !== wholeNumberIn(cell)
-      ? [{ where: `${line.label}, ${label}`, reason: `${cell} is not the holes' sum, ${sum}.` }]
+    const total = SUMS[kind] && sum(figuresOn(line, holeCount).slice(...SUMS[kind]));
+    return total && total !== wholeNumberIn(cell)
+      ? [{ where: `${line.label}, ${label}`, reason: `${cell} is not the holes' sum, ${total}.` }]
       : [];
   });
 
@@ -147,7 +152,12 @@ export function readScorecard(rows, { metres }) {
   const unit = holeLabel.unit ?? (metres ? 'metres' : unitOfNotes(unitNotes));
   const isUnitMarked = holeLabel.unit || tees.every((tee) => tee.unit);
 
-  const given = teeSetsOf(tees.length ? tees : [parsOnlyTee(lines)], lines, holeCount, unit);
+  const given = teeSetsOf(
+    withWomensTee(tees.length ? tees : [parsOnlyTee(lines)], lines, holeCount),
+    lines,
+    holeCount,
+    unit,
+  );
   const checked = given.map((teeSet) => teeSetSchema.safeParse(teeSet));
   const titles = given.map(teeTitle);
   const problems = new Set([
@@ -157,7 +167,6 @@ export function readScorecard(rows, { metres }) {
   ]);
   if (problems.size) throw invalid([...problems].join('\n'));
 
-  const fitsNoTee = (line) => line.gender === 'women' && !given.some(({ gender }) => gender === 'women');
   const isUsed = (line) =>
     tees.includes(line) ||
     (['par', 'strokeIndex'].includes(line.kind) && (!line.tee || tees.some(({ tee }) => tee === line.tee)));
@@ -167,9 +176,6 @@ export function readScorecard(rows, { metres }) {
       ...lines
         .filter((line) => !isUsed(line))
         .map(({ label }) => ({ where: `"${label}"`, reason: 'It is not a further tee, par or stroke index.' })),
-      ...lines
-        .filter((line) => isUsed(line) && fitsNoTee(line))
-        .map(({ label }) => ({ where: `"${label}"`, reason: 'No tee is for women. Mark one, as "Red (W)".' })),
       ...lines
         .filter((line) => isUsed(line) && line.kind !== 'strokeIndex')
         .flatMap((line) => wrongSums(line, holeCount)),

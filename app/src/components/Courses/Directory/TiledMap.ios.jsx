@@ -39,55 +39,57 @@ export default function TiledMap({ markers, frame, position, chosenId, onView, o
 
   return (
     <>
-    <MapView
-      ref={map}
-      style={layout.fill}
-      initialRegion={firstRegion}
-      maxZoomLevel={MAP_ZOOM.closest + 1}
-      rotateEnabled={false}
-      pitchEnabled={false}
-      onMapReady={() => report(firstRegion)}
-      onRegionChangeComplete={report}
-      onPress={({ nativeEvent: { action, coordinate } }) =>
-        action !== 'marker-press' && onPress(null, { lat: coordinate.latitude, lng: coordinate.longitude })
-      }
-    >
-      <UrlTile urlTemplate={urlTemplate} maximumNativeZ={MAP_ZOOM.drawn} shouldReplaceMapContent />
-      {view && <PlaceNames view={view} />}
-      {position && (
-        <Marker coordinate={{ latitude: position.lat, longitude: position.lng }} zIndex={-1}>
-          <View accessible role="img" aria-label={GOLFER_MARK.label} style={styles.golfer}>
-            <View style={styles.golferDot} />
-          </View>
-        </Marker>
-      )}
-      {markers.map((marker) => {
-        const { key, label, text, size } = markerFace(marker);
-        const look = [
-          styles.pin,
-          { width: size, height: size },
-          marker.course && styles.coursePin,
-          key === chosenId && styles.chosenPin,
-        ];
-        return (
-          <Marker
-            key={key}
-            coordinate={{ latitude: marker.lat, longitude: marker.lng }}
-            stopPropagation
-            onPress={() => onPress(marker)}
-          >
-            <View accessible role="button" aria-label={label} style={styles.pinTarget}>
-              <View style={look}>
-                <Text variant="tag" tone="onDark" allowFontScaling={false}>
-                  {text}
-                </Text>
-              </View>
+      <MapView
+        ref={map}
+        style={layout.fill}
+        initialRegion={firstRegion}
+        maxZoomLevel={MAP_ZOOM.closest + 1}
+        rotateEnabled={false}
+        pitchEnabled={false}
+        onMapReady={() => report(firstRegion)}
+        onRegionChangeComplete={report}
+        onPress={({ nativeEvent: { action, coordinate } }) =>
+          action !== 'marker-press' && onPress(null, { lat: coordinate.latitude, lng: coordinate.longitude })
+        }
+      >
+        <UrlTile urlTemplate={urlTemplate} maximumNativeZ={MAP_ZOOM.drawn} shouldReplaceMapContent />
+        {view && <PlaceNames view={view} />}
+        {position && (
+          <Marker coordinate={{ latitude: position.lat, longitude: position.lng }} zIndex={-1}>
+            <View accessible role="img" aria-label={GOLFER_MARK.label} style={styles.golfer}>
+              <View style={styles.golferDot} />
             </View>
           </Marker>
-        );
-      })}
-    </MapView>
-    <Text variant="caption" tone="second" allowFontScaling={false} style={styles.credit}>{MAP_CREDIT}</Text>
+        )}
+        {markers.map((marker) => {
+          const { key, label, text, size } = markerFace(marker);
+          const look = [
+            styles.pin,
+            { width: size, height: size },
+            marker.course && styles.coursePin,
+            key === chosenId && styles.chosenPin,
+          ];
+          return (
+            <Marker
+              key={key}
+              coordinate={{ latitude: marker.lat, longitude: marker.lng }}
+              stopPropagation
+              onPress={() => onPress(marker)}
+            >
+              <View accessible role="button" aria-label={label} style={styles.pinTarget}>
+                <View style={look}>
+                  <Text variant="tag" tone="onDark" allowFontScaling={false}>
+                    {text}
+                  </Text>
+                </View>
+              </View>
+            </Marker>
+          );
+        })}
+      </MapView>
+      <Text variant="caption" tone="second" allowFontScaling={false} style={styles.credit}>
+        {MAP_CREDIT}
+      </Text>
     </>
   );
 }

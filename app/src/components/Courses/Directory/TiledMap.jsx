@@ -38,7 +38,7 @@ function viewOf(map) {
 }
 
 function nameFor(place) {
-  const html = Object.assign(document.createElement('span'), { textContent: place.name, ariaHidden: 'true' });
+  const html = Object.assign(L.DomUtil.create('span'), { textContent: place.name, ariaHidden: 'true' });
   const icon = L.divIcon({ html, className: 'place-name', iconSize: [PLACE_NAME_WIDTH, size.touch] });
   return L.marker(place, { icon, interactive: false, keyboard: false, pane: 'overlayPane' });
 }

@@ -10,15 +10,6 @@ create trigger learn_new_words after insert on courses
 create trigger learn_changed_words after update on courses
   referencing new table as changed for each statement execute function learn_course_words();
 
--- The other ways that names write a word, as a query, or null. "MT" is also the state of every course in Montana.
-create or replace function other_spellings(word text) returns text
-language sql immutable strict parallel safe
-return jsonb '{
-  "st": "saint", "saint": "st", "ste": "sainte", "sainte": "ste", "ft": "fort", "fort": "ft",
-  "mt": "mount | mountain", "mount": "mt:A | mt & !montana", "mtn": "mountain", "mountain": "mtn",
-  "pt": "point | port", "point": "pt", "port": "pt"
-}' ->> word;
-
 -- "pebblebeach" as a query for up to four of the directory's words in a row, the last perhaps unfinished, or null.
 create or replace function parted_words(joined text) returns text language plpgsql stable as $$
 begin
@@ -37,6 +28,12 @@ begin
   );
 end $$;
 
+-- A word may be unfinished, but "le" before another word is not the start of "Legends".
+create or replace function as_begun(word text, words text) returns text
+language sql stable parallel safe
+return quote_literal(word)
+  || case when length(word) <= 3 and word = any (loose_in_search()) and right(words, length(word)) <> word then '' else ':*' end;
+
 -- Every word must start a word of the name or place, in any order. Words that most names share are optional.
 create or replace function words_query(words text, forgives_typos boolean) returns tsquery language plpgsql stable as $$
 declare
@@ -46,10 +43,10 @@ declare
   ), '{}'), all_words);
 begin
   if not forgives_typos then
-    return (select string_agg(format('(%L:*%s)', word, ' | ' || other_spellings(word)), ' & ') from unnest(telling) word);
+    return (select string_agg(format('(%s%s)', as_begun(word, words), ' | ' || other_spellings(word)), ' & ') from unnest(telling) word);
   end if;
   return (
-    select string_agg(format('(%s)', concat_ws(' | ', format('%L:*', asked), other_spellings(asked), parted_words(asked), (
+    select string_agg(format('(%s)', concat_ws(' | ', as_begun(asked, words), other_spellings(asked), parted_words(asked), (
       select string_agg(quote_literal(word), ' | ') from course_words
       where length(asked) > 2 and less_one_letter(word) && less_one_letter(asked)
     ))), ' & ')
@@ -79,8 +76,23 @@ begin
   return count_indexed_matches(terms, most);
 end $$;
 
+-- The words less any misspelt "course" or "club", or failing that less loose ones such as "royal". Null when there are
+-- none to drop, or nothing that tells a course would be left.
+create or replace function fewer_words(words text) returns text language plpgsql stable as $$
+declare
+  telling text[] := array(select word from string_to_table(words, ' ') word where word <> all (optional_in_search()));
+  misspelt text[] := array(select unnest(less_one_letter(word)) from unnest(often_misspelt()) word);
+  kept text[] := array(select word from unnest(telling) word where not less_one_letter(word) && misspelt);
+begin
+  if kept = telling then
+    kept := array(select word from unnest(telling) word where word <> all (loose_in_search()));
+  end if;
+  return nullif(array_to_string(nullif(kept, telling), ' '), '');
+end $$;
+
 -- What a golfer typed, as a query on courses.search. A country's name may be a town's or a course's too ("Georgia",
--- "Holland Meadows"), so both readings match. Typos are forgiven only when nothing matches as typed.
+-- "Holland Meadows"), so both readings match. Typos are forgiven only when nothing matches as typed, and words
+-- are dropped only when that finds nothing either.
 create or replace function course_query(typed text) returns tsquery language plpgsql stable as $$
 declare
   words text := search_words(typed);
@@ -100,7 +112,10 @@ begin
     if in_country is not null then
       terms := terms || coalesce(in_country && words_query(other_words, forgives_typos::boolean), in_country);
     end if;
-    exit when length(typed) < 3 or count_course_matches(terms, 1) > 0;
+    if length(typed) < 3 or count_course_matches(terms, 1) > 0 then
+      return terms;
+    end if;
   end loop;
-  return terms;
+  words := fewer_words(words);
+  return case when words is null then terms else course_query(words) end;
 end $$;
