@@ -31,7 +31,13 @@ async function paramsOf(golfer) {
     guestName,
     declaredIndex: 9 * at + 4.2,
   }));
-  const inPlay = await teeOff(golfer, { mode: 'fourball', players: [golfer, ...partners] });
+  const inPlay = await teeOff(golfer, {
+    mode: 'fourball',
+    players: [golfer, ...partners],
+    currency: 'GBP',
+    stake: 500,
+    sideGames: [{ game: 'skins', stake: 100 }],
+  });
   await inPlay.score([1, 2, 3, 4, 5, 6], [0, 1, 1, 2]);
   const playing = { roundId: inPlay.id, teeSetId: inPlay.teeSetId };
 
@@ -51,6 +57,7 @@ async function paramsOf(golfer) {
   const byScreen = {
     [ROUTES.HOLE_ENTRY]: [playing],
     [ROUTES.FULL_CARD]: [playing],
+    [ROUTES.ROUND_GAMES]: [playing],
     [ROUTES.ROUND_PLAYERS]: [playing],
     [ROUTES.ROUND_TEE]: [playing],
     [ROUTES.LIVE_ROUND]: [playing],

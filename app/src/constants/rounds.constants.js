@@ -1,4 +1,4 @@
-import { SIDES } from '@golf-community/rules/games/sides';
+import { SIDE_LETTERS, SIDES } from '@golf-community/rules/games/sides';
 
 export const MODES = {
   individual: { label: 'Individual', icon: 'golf-tee', hint: 'Your own ball' },
@@ -14,4 +14,9 @@ export const VISIBILITIES = [
 
 export const ALLOWANCES = [100, 95, 90, 85, 80, 75, 50, 0];
 
-export const SIDE_OPTIONS = SIDES.map((side) => ({ value: side, label: `Side ${side}` }));
+/** The sides that these players are on, and always the first two. */
+export const sideOptions = (players) =>
+  SIDE_LETTERS.filter((side) => SIDES.includes(side) || players.some((player) => player.side === side)).map((side) => ({
+    value: side,
+    label: `Side ${side}`,
+  }));

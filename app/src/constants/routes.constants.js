@@ -59,6 +59,7 @@ export const ROUTES = {
 
   HOLE_ENTRY: 'HoleEntry',
   FULL_CARD: 'FullCard',
+  ROUND_GAMES: 'RoundGames',
   ROUND_PLAYERS: 'RoundPlayers',
   ROUND_TEE: 'RoundTee',
   UNSENT: 'Unsent',

@@ -1,53 +1,49 @@
-import { GAMES } from '@golf-community/rules/games/games';
-import { betText, isHeadToHead } from '../../helpers/Games/standing.helper';
+import { formatName } from '@golf-community/rules/games/offers';
+import { lineOf } from '@golf-community/rules/round/roundRights';
+import { useState } from 'react';
+import { balanceText } from '../../helpers/Games/stakes.helper';
+import { standingSummary } from '../../helpers/Games/standing.helper';
+import useSession from '../../hooks/Account/useSession';
 import useStanding from '../../hooks/Games/useStanding';
-import { Panel, Row, Stack, Text } from '../Common';
-import GrossOrNet from './GrossOrNet';
-import HoleStrip from './HoleStrip';
-import ResultBoard from './ResultBoard';
+import { ListRow, RowGroup } from '../Common';
+import GameResult from './GameResult';
+import GameSheet from './GameSheet';
 
-function Bets({ card, bets }) {
-  return bets.map((bet) => (
-    <Row key={bet.name} accessible spread wrap>
-      <Text variant="small" tone="onDarkSecond">
-        {bet.name}
-      </Text>
-      <Text variant="label" tone="onDark">
-        {betText(card, bet)}
-      </Text>
-    </Row>
-  ));
-}
-
-function GameResult({ card, result }) {
-  const { summary, net, setNet } = useStanding(card, result);
-  if (!summary) return null;
+function GameRow({ card, result, onPress }) {
+  const { summary } = useStanding(card, result);
+  const balance = result.balances[lineOf(card, useSession().user.id)?.id];
   return (
-    <Stack gap="md">
-      <Panel dark>
-        <Stack gap="none">
-          {card.games.length > 1 && (
-            <Text variant="eyebrow" tone="sky">
-              {GAMES[result.game].name}
-            </Text>
-          )}
-          <Text variant="subheading" tone="onDark">
-            {summary.headline}
-          </Text>
-          <Text variant="small" tone="onDarkSecond">
-            {summary.detail}
-          </Text>
-        </Stack>
-        {result.bets.length > 1 && <Bets card={card} bets={result.bets} />}
-        {isHeadToHead(result) && <HoleStrip card={card} result={result} />}
-      </Panel>
-      {setNet && <GrossOrNet label="Rank by" net={net} onChange={setNet} />}
-      {!isHeadToHead(result) && <ResultBoard card={card} result={result} net={net} />}
-    </Stack>
+    <ListRow
+      title={formatName(result)}
+      subtitle={result.id === card.id ? 'Strokes, and hole by hole' : summary?.headline}
+      value={balance ? balanceText(balance, card.currency) : null}
+      onPress={onPress}
+    />
   );
 }
 
-/** Every game on a Card. Draws nothing where each golfer plays only their own ball. */
-export default function GameResults({ card }) {
-  return card.games.map((result) => <GameResult key={result.id} card={card} result={result} />);
+/** The main game in full and a row for every game, with what the golfer has won in it. A plain round draws nothing. */
+export default function GameResults({ card, onChange }) {
+  const [openId, setOpenId] = useState(null);
+  const opened = card.games.find(({ id }) => id === openId);
+  if (!onChange && card.games.length === 1 && !standingSummary(card)) return null;
+
+  function change() {
+    setOpenId(null);
+    onChange(openId);
+  }
+
+  return (
+    <>
+      <GameResult card={card} result={card.games[0]} />
+      <RowGroup>
+        {card.games.map((result) => (
+          <GameRow key={result.id} card={card} result={result} onPress={() => setOpenId(result.id)} />
+        ))}
+      </RowGroup>
+      {opened && (
+        <GameSheet card={card} result={opened} onChange={onChange && change} onClose={() => setOpenId(null)} />
+      )}
+    </>
+  );
 }

@@ -1,7 +1,6 @@
 import { formatHandicap, formatStrokes } from '@golf-community/rules/common/format';
 import { guestSchema } from '@golf-community/rules/schemas/guest';
 import { useState } from 'react';
-import { SIDE_OPTIONS } from '../../constants/rounds.constants';
 import { counted, dotted } from '../../helpers/Common/wording.helper';
 import { teeTitle } from '../../helpers/Courses/courseText.helper';
 import { confirmDiscard } from '../../hooks/Common/useDiscardWarning';
@@ -30,7 +29,7 @@ function PlayerDetailsSheet({ player, onChange, onClose }) {
   );
 }
 
-export default function CardPlayer({ player, tees, onChange }) {
+export default function CardPlayer({ player, sides, tees, onChange }) {
   const { name, retired, submitted } = player;
   const [isEditing, setEditing] = useState(false);
   const hasTypedDetails = !player.userId || player.index === null;
@@ -52,7 +51,7 @@ export default function CardPlayer({ player, tees, onChange }) {
         </Text>
       </Stack>
       {!retired && !submitted && player.side && (
-        <ChipChoice label="Side" options={SIDE_OPTIONS} value={player.side} onChange={(side) => onChange({ side })} />
+        <ChipChoice label="Side" options={sides} value={player.side} onChange={(side) => onChange({ side })} />
       )}
       {!retired && !submitted && (
         <TeeChoice

@@ -1,14 +1,17 @@
+import { ballLines } from '../../helpers/Scoring/cardText.helper';
+import CallQuestions from '../Games/CallQuestions';
 import WithOrganiserNotice from '../Tournaments/WithOrganiserNotice';
 import PlayerQuestions from './PlayerQuestions';
 
-/** Every clash and held score on the cards that this golfer may score. Draws nothing when there are none. */
+/** Every clash and held score or call on the cards that this golfer may score. Draws nothing when there are none. */
 export default function OpenQuestions({ card }) {
   return (
     <>
       <WithOrganiserNotice card={card} players={card.players} />
-      {card.players.map((player) => (
+      {ballLines(card).map((player) => (
         <PlayerQuestions key={player.id} card={card} player={player} />
       ))}
+      <CallQuestions card={card} />
     </>
   );
 }

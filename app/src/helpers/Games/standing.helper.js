@@ -1,12 +1,13 @@
 import { formatToPar } from '@golf-community/rules/common/format';
-import { GAMES, playOf } from '@golf-community/rules/games/games';
+import { GAMES } from '@golf-community/rules/games/games';
 import { matchStanding } from '@golf-community/rules/games/matchPlay';
+import { playName } from '@golf-community/rules/games/offers';
 import { onNet } from '@golf-community/rules/games/ranking';
 import { rankRows } from '@golf-community/rules/games/results';
 import { SIDES, withIds } from '@golf-community/rules/games/sides';
 import { cardNumbersOf, scoreOn } from '@golf-community/rules/round/cardProgress';
 import { counted, dotted, namesText } from '../Common/wording.helper';
-import { holesText, shortName } from '../Scoring/cardText.helper';
+import { holesText, nameIn, shortName } from '../Scoring/cardText.helper';
 
 // Wording for any of a Card's `games`. It goes by what a result holds, never by which game it is.
 
@@ -35,11 +36,12 @@ export function boardRows(card, { result = card.games[0], net = false } = {}) {
     return { ...row, players, name, figure: GAMES[result.game].scoreText(row) };
   });
   const ranked = rankRows(result.game, rows);
-  return isHeadToHead(result) ? ranked : withPace(ranked);
+  return isHeadToHead(result) || GAMES[result.game].field?.score ? ranked : withPace(ranked);
 }
 
-/** One or two golfers by name, and more by their cards. */
-function awaitedText(card, { playerIds }) {
+/** A call, one or two golfers by name, or more by their cards. */
+function awaitedText(card, { playerIds, call }) {
+  if (call) return call;
   const awaited = withIds(playerIds, card.players);
   if (awaited.length <= 2) return namesText(awaited.map((player) => shortName(player, card)));
   if (cardNumbersOf(card.players).length === 1) return counted(awaited.length, 'player');
@@ -59,40 +61,49 @@ function shortfallText(card, result, { sides, numbers, up, thru }) {
 }
 
 /** "Ana 2 up", "Ana won 3&2" or "Match halved". */
-export function betText(card, bet) {
+export function betText(card, bet, { named = true } = {}) {
   const leader = bet.leader && sideName(card, bet.sides[SIDES.indexOf(bet.leader)]);
-  if (bet.result) return leader ? `${leader} won ${bet.result}` : `${bet.name} halved`;
+  const halved = named ? `${bet.name} halved` : 'Halved';
+  if (bet.result) return leader ? `${leader} won ${bet.result}` : halved;
   if (isOver(card)) return 'No result';
   const standing = matchStanding(bet, bet.numbers.length);
   return leader ? `${leader} ${standing}` : standing;
 }
 
+export const pairingText = (card, { sides }) => sides.map((ids) => sideName(card, ids)).join(' v ');
+
 function betDetail(card, result, bet) {
   const { waitingFor, openHoles } = result;
-  const sides = bet.sides.map((ids) => sideName(card, ids)).join(' v ');
+  const sides = pairingText(card, bet);
   if (bet.result) return shortfallText(card, result, bet) ?? sides;
   if (isOver(card)) return sides;
   if (waitingFor) return `Hole ${waitingFor.number} waits for ${awaitedText(card, waitingFor)}`;
+  if (!result.play) return sides;
   const toPlay = bet.numbers.length - bet.thru - openHoles.filter((hole) => bet.numbers.includes(hole.number)).length;
   return toPlay > 0 && `${toPlay} to play`;
 }
 
+/** Of several bets, the first that is under way. Null once they are all over, when the rows tell the result. */
 function betSummary(card, result) {
-  const bet = result.bets.find((each) => !each.result) ?? result.bets.at(-1);
-  return { headline: betText(card, bet), detail: betDetail(card, result, bet) };
+  const { bets } = result;
+  const open = isOver(card) ? [] : bets.filter((each) => !each.result);
+  const bet = bets.length === 1 ? bets[0] : (open.find(({ thru }) => thru > 0) ?? open[0]);
+  if (!bet) return null;
+  const headline = bets.length === 1 ? betText(card, bet) : `${bet.name}: ${betText(card, bet)}`;
+  return { headline, detail: betDetail(card, result, bet) };
 }
 
 function headToHeadSummary(card, result) {
   const ranked = boardRows(card, { result });
   if (ranked.length === 0) return null;
-  const { name } = playOf(result);
+  const name = playName(result) ?? GAMES[result.game].name;
   const format = GAMES[result.game].grossAndNet ? `Net ${name.toLowerCase()}` : name;
   const rows = result.sides.flatMap(([id]) => ranked.find((row) => row.playerIds.includes(id)) ?? []);
   const sideText = (row) => `${row.name} ${row.figure}`;
   const [first, second] = isOver(card) ? ranked : [];
   if (!second || first.position === null) {
     const thru = Math.min(...rows.map((row) => row.thru));
-    return { headline: dotted(rows.map(sideText)), detail: `${format}, thru ${thru}` };
+    return { headline: dotted(rows.map(sideText)), detail: nextText(card, result) ?? `${format}, thru ${thru}` };
   }
   if (first.position === second.position) {
     return { headline: `Tied, ${first.figure}`, detail: dotted([format, `${rows[0].name} v ${rows[1].name}`]) };
@@ -115,6 +126,15 @@ function carryText(card, { game, nextHoleWorth, waitingFor }) {
   return `Hole ${waitingFor.number}, ${worth}, waits for ${awaitedText(card, waitingFor)}`;
 }
 
+/** What the next hole is worth, or what a hole waits for, or null. */
+function nextText(card, result) {
+  const { nextHoleWorth, waitingFor, openHoles } = result;
+  if (isOver(card)) return null;
+  if (nextHoleWorth !== null) return carryText(card, result);
+  if (!waitingFor || openHoles.some(({ number, call }) => number === waitingFor.number && !call)) return null;
+  return `Hole ${waitingFor.number} waits for ${awaitedText(card, waitingFor)}`;
+}
+
 function boardSummary(card, result, net) {
   // A watcher is not given the rows that would show a stranger's handicap, and so cannot be told who leads.
   if (result.rows.length < result.sides.length) return null;
@@ -122,23 +142,25 @@ function boardSummary(card, result, net) {
   const isUnderWay = GAMES[result.game].field || rows.some((row) => row.score !== 0);
   const hasLeader = isUnderWay && rows[0].position !== null;
   const nobody = isOver(card) ? 'No winner' : 'No leader yet';
-  const carries = result.nextHoleWorth !== null && !isOver(card);
+  const leaders = hasLeader ? `${leadersText(card, rows)}, ${rows[0].figure}${net ? ' net' : ''}` : nobody;
   return {
-    headline: hasLeader ? `${leadersText(card, rows)}, ${rows[0].figure}${net ? ' net' : ''}` : nobody,
-    detail: carries ? carryText(card, result) : counted(result.sides.flat().length, 'player'),
+    headline: GAMES[result.game].headline?.(result, nameIn(card)) ?? leaders,
+    detail: nextText(card, result) ?? counted(result.sides.flat().length, 'player'),
   };
 }
 
 function gameSummary(card, result, net) {
-  if (result.bets.length > 0) return betSummary(card, result);
+  const ofBet = betSummary(card, result);
+  if (ofBet) return ofBet;
   if (isHeadToHead(result)) return headToHeadSummary(card, result);
-  const isOwnBallOnly = result.id === card.id && card.mode !== 'group';
+  const isOwnBallOnly = result.id === card.id && card.mode !== 'group' && GAMES[result.game].field && !result.stake;
   return isOwnBallOnly ? null : boardSummary(card, result, net);
 }
 
-/** A game that carries over already says which hole it waits at. */
-function doubtsText({ openHoles, disputedHoles, nextHoleWorth }) {
-  const open = nextHoleWorth === null ? openHoles.map((hole) => hole.number) : [];
+/** A game that carries over, or that waits for a call, already says which hole it waits at. */
+function doubtsText(card, { openHoles, disputedHoles, nextHoleWorth, waitingFor }) {
+  const isSaid = nextHoleWorth !== null || (waitingFor?.call && !isOver(card));
+  const open = isSaid ? [] : openHoles.map((hole) => hole.number);
   return dotted([
     open.length > 0 && (open.length === 1 ? `Hole ${open[0]} is open` : `${open.length} holes are open`),
     disputedHoles.length > 0 && `Scores differ on ${holesText(disputedHoles)}`,
@@ -152,6 +174,6 @@ export function standingSummary(card, { result = card.games[0], net = false } = 
   const isDecided = isOver(card) || (result.bets.length > 0 && result.bets.every((bet) => bet.result));
   return {
     headline: isDecided ? `${summary.headline} (provisional)` : summary.headline,
-    detail: dotted([doubtsText(result), summary.detail]),
+    detail: dotted([doubtsText(card, result), summary.detail]),
   };
 }

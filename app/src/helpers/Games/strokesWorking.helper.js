@@ -1,6 +1,7 @@
 import { formatHandicap, formatStrokes } from '@golf-community/rules/common/format';
 import { isRated, isRatedForStrokes } from '@golf-community/rules/courses/tees';
-import { strokesIn } from '@golf-community/rules/games/setup';
+import { playOf } from '@golf-community/rules/games/games';
+import { givesStrokes, strokesIn } from '@golf-community/rules/games/setup';
 import { indexPlayedOff } from '@golf-community/rules/handicap/handicap';
 import { STANDARD_SLOPE, unroundedCourseHandicap } from '@golf-community/rules/handicap/strokes';
 
@@ -25,6 +26,15 @@ function whereStrokesFall({ tee, playingHandicap }) {
   return `${playingHandicap < 0 ? 'Gives back' : 'Gets'} ${most} on ${holes}${elsewhere}`;
 }
 
+function allowanceStep(card) {
+  const { oneBall, handicapRule } = playOf(card);
+  if (!oneBall) return { title: `At ${card.allowance}% allowance` };
+  return {
+    title: 'The side’s handicap',
+    subtitle: handicapRule + (card.allowance < 100 ? `, at ${card.allowance}%` : ''),
+  };
+}
+
 /** The steps from a player's index to their strokes, each `{ title, subtitle, value }`. */
 export function strokesWorking(card, player) {
   const holeCount = card.order.length;
@@ -40,8 +50,10 @@ export function strokesWorking(card, player) {
       subtitle: courseHandicapSum(player, index, holeCount),
       value: exactly(unroundedCourseHandicap(index, player.tee, holeCount)),
     },
-    { title: `At ${card.allowance}% allowance`, value: exactly(allowed) },
   ];
+  if (!givesStrokes(card.games[0]))
+    return [...steps, { title: 'Strokes', subtitle: 'This game is played gross', value: '0' }];
+  steps.push({ ...allowanceStep(card), value: exactly(allowed) });
   if (lowest) {
     const pars = lowest.tee.par === player.tee.par ? '' : `, with par ${player.tee.par} against ${lowest.tee.par}`;
     steps.push({

@@ -1,4 +1,5 @@
 import { lineOf } from '@golf-community/rules/round/roundRights';
+import { ballLines } from '../Scoring/cardText.helper';
 
 /** The line that a golfer opens a round to see: their own, else its owner's, else the first that is shown to them. */
 export function featuredLine(card, userId) {
@@ -6,4 +7,7 @@ export function featuredLine(card, userId) {
   return lineOf(card, userId) ?? lineOf({ players }, card.ownerId) ?? players[0] ?? card.players[0];
 }
 
-export const cardMatesOf = (card, player) => card.players.filter((other) => other.card === player.card);
+/** A player's own line, or their side's where it played one ball. */
+export const ballOf = (card, player) => ballLines(card).find((line) => line.memberIds?.includes(player.id)) ?? player;
+
+export const cardMatesOf = (card, player) => ballLines(card).filter((other) => other.card === player.card);

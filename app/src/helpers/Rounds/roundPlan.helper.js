@@ -1,10 +1,11 @@
 import { BrokenRule } from '@golf-community/rules/common/brokenRule';
 import { teeWithId } from '@golf-community/rules/courses/ownTees';
 import { layoutsFor, teeAsPlayed } from '@golf-community/rules/courses/tees';
-import { defaultAllowance } from '@golf-community/rules/games/games';
+import { usualAllowance } from '@golf-community/rules/games/setup';
 import { buildCard } from '@golf-community/rules/round/card';
 import { ANONYMOUS_NAME } from '@golf-community/rules/round/roundActions';
-import { newRound, PLACES_IN, withSides } from '@golf-community/rules/round/roundSetup';
+import { newRound, PLACES_IN } from '@golf-community/rules/round/roundSetup';
+import { mainGameOf, modeOf, onSides, sideGamesOf } from '../Games/draftGames.helper';
 
 /** Stands in where a course has no card: what is known of it, and par 4 elsewhere. It is corrected in play. */
 export const plainTee = (id, { holes, knownHoles = [] }) => ({
@@ -47,21 +48,28 @@ function preview(request, userId) {
  * it. A choice that does not fit the tee, such as the back nine of a nine-hole course, gives way to the usual one.
  */
 export function planRound({ draft, course, tee, user, friends }) {
-  const { id, mode, game, visibility } = draft;
+  const { id, currency, visibility } = draft;
+  const main = mainGameOf(draft);
+  const sideGames = sideGamesOf(draft, main);
+  const { game, play, options, stake } = main;
   const layouts = layoutsFor(tee.holes.length);
   const layout = layouts.includes(draft.layout) ? draft.layout : layouts[0];
   const holeNumbers = teeAsPlayed(tee, layout).holes.map((hole) => hole.number);
-  const usualAllowance = defaultAllowance(mode, game, draft.players.length);
 
-  const players = draft.players.map(({ teeId, ...player }) => ({
+  const players = onSides(draft.players, main).map(({ teeId, ...player }) => ({
     ...asOfToday(player, user, friends),
     tee: teeWithId(course.teeSets, teeId) ?? tee,
-    card: mode === 'group' ? player.card : 1,
+    card: draft.mode === 'group' ? player.card : 1,
   }));
   const request = {
     id,
-    mode,
+    mode: modeOf(draft, main),
     game,
+    play,
+    options,
+    stake,
+    currency,
+    sideGames,
     visibility,
     layout,
     courseId: course.id,
@@ -69,7 +77,8 @@ export function planRound({ draft, course, tee, user, friends }) {
     teeSetId: tee.id,
     allowance: draft.allowance ?? undefined,
     startHole: holeNumbers.includes(draft.startHole) ? draft.startHole : holeNumbers[0],
-    players: mode === 'fourball' ? withSides(players) : players,
+    players,
   };
-  return { request, layouts, holeNumbers, usualAllowance, ...preview(request, user.id) };
+  const round = { main, sideGames, players, currency, holeNumbers };
+  return { request, round, layouts, holeNumbers, usualAllowance: usualAllowance(main), ...preview(request, user.id) };
 }

@@ -1,10 +1,22 @@
-import { GAMES } from '@golf-community/rules/games/games';
+import { GAMES, PLAYS, usualPlay } from '@golf-community/rules/games/games';
 import { lineOf } from '@golf-community/rules/round/roundRights';
-import { MODES } from '../../constants/rounds.constants';
+import { ALLOWANCES, MODES } from '../../constants/rounds.constants';
 import { dotted } from '../Common/wording.helper';
 
-/** "Four-ball · Match". An individual round goes by its game alone. */
-export const formatOf = ({ mode, game }) => dotted([mode !== 'individual' && MODES[mode].label, GAMES[game].name]);
+/** "Four-ball · Match". An individual round goes by its game alone, and a scramble or the like by that for its mode. */
+export function formatOf({ mode, game, play }) {
+  const kind = play && play !== usualPlay(mode) ? PLAYS[play].name : mode !== 'individual' && MODES[mode].label;
+  return dotted([kind, GAMES[game].name]);
+}
+
+export const allowanceOptions = (usual, chosen) =>
+  [...new Set([...ALLOWANCES, usual, chosen])]
+    .sort((a, b) => b - a)
+    .map((value) => ({
+      value,
+      label: `${value}%`,
+      hint: { 0: 'Everyone plays off scratch', [usual]: 'Usual for this game' }[value],
+    }));
 
 /** A round that others still need is left, and any other is deleted. */
 export function leavingQuestion(card, userId) {

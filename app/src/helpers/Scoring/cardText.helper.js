@@ -1,5 +1,7 @@
 import { formatToPar, namedHoles } from '@golf-community/rules/common/format';
 import { GAMES } from '@golf-community/rules/games/games';
+import { ballsOn } from '@golf-community/rules/games/setup';
+import { cardNumbersOf } from '@golf-community/rules/round/cardProgress';
 import { lineOf } from '@golf-community/rules/round/roundRights';
 import { counted, dotted } from '../Common/wording.helper';
 import { formatLength } from '../Courses/courseText.helper';
@@ -10,10 +12,25 @@ export const holeOf = (player, number) => player.tee.holes.find((hole) => hole.n
 
 /** First names, unless two players in the round share one. */
 export function shortName(player, card) {
+  if (player.memberIds) return player.name;
   const firstName = ({ name }) => name.split(' ')[0];
   const isShared = card.players.some((other) => other.id !== player.id && firstName(other) === firstName(player));
   return isShared ? player.name : firstName(player);
 }
+
+/** The `nameOf(playerId)` that the rules word games with. */
+export const nameIn = (card) => (playerId) => {
+  const player = card.players.find(({ id }) => id === playerId);
+  return player ? shortName(player, card) : 'Someone';
+};
+
+/** A line for each ball. A side that plays one is its first player's line under the side's name, with `memberIds`. */
+export const ballLines = (card, players = card.players) =>
+  ballsOn(card, players).map((side) => {
+    if (side.length === 1) return side[0];
+    const name = side.map((player) => shortName(player, card)).join(' & ');
+    return { ...(side.find((player) => !player.retired) ?? side[0]), name, memberIds: side.map(({ id }) => id) };
+  });
 
 function scoreName(strokes, par) {
   if (strokes === 1) return 'hole in one';
@@ -62,3 +79,5 @@ export function authorName(card, authorId, userId) {
 
 export const holeFacts = (hole, unit) =>
   dotted([`Par ${hole.par}`, formatLength(hole[unit], unit), hole.strokeIndex && `SI ${hole.strokeIndex}`]);
+
+export const finishLabel = (card) => (cardNumbersOf(card.players).length > 1 ? 'Finish this card' : 'Finish round');

@@ -57,12 +57,16 @@ export function useRoundDraft(makeDraft, courseId) {
   const hasNewGuest = draft.players.some(
     ({ id, guestName }) => guestName && !first.players.some((old) => old.id === id),
   );
-  const allowLeaving = useDiscardWarning(hasNewGuest && draft.mode !== 'tournament');
+  const hasNewTerms = draft.sideGames !== first.sideGames || draft.stake !== first.stake;
+  const allowLeaving = useDiscardWarning((hasNewGuest || hasNewTerms) && draft.mode !== 'tournament');
 
   const isOtherCourse = courseId && courseId !== draft.course?.id;
   const { course, isLoading } = useCourseToPlay(isOtherCourse ? { id: courseId } : draft.course);
   const [tee, chooseTee] = useChosenTee(course ?? NO_COURSE, draft.teeId);
-  const plan = course && planRound({ draft, course, tee, user, friends: circle.data ? circle.friends : null });
+  const isJoining = draft.mode === 'tournament';
+  const plan =
+    course && !isJoining && planRound({ draft, course, tee, user, friends: circle.data ? circle.friends : null });
+  const mode = plan ? plan.request.mode : draft.mode;
   const set = (changes) => dispatch({ type: 'set', changes });
 
   async function start() {
@@ -90,6 +94,7 @@ export function useRoundDraft(makeDraft, courseId) {
 
   return {
     draft,
+    mode,
     course,
     isLoading,
     tee,
@@ -99,7 +104,11 @@ export function useRoundDraft(makeDraft, courseId) {
     chooseCourse,
     chooseTee,
     correctTee,
-    chooseMode: (mode) => dispatch({ type: 'chooseMode', mode }),
+    chooseMode: (chosen) => chosen !== mode && dispatch({ type: 'chooseMode', mode: chosen }),
+    chooseGame: ({ game, play }) => dispatch({ type: 'chooseGame', game, play }),
+    agreeGame: ({ id = newId(), ...terms }, currency) =>
+      dispatch({ type: id === draft.id ? 'agreeMainGame' : 'agreeSideGame', terms: { ...terms, id }, currency }),
+    dropGame: (id) => dispatch({ type: 'dropGame', id }),
     addPlayers: (players, cardNumber) =>
       dispatch({
         type: 'addPlayers',

@@ -1,5 +1,5 @@
 import { isSameTee } from '@golf-community/rules/courses/ownTees';
-import { SIDES } from '@golf-community/rules/games/sides';
+import { playersOn, SIDES } from '@golf-community/rules/games/sides';
 import { holeInPlay } from '@golf-community/rules/round/cardProgress';
 import { PLAYERS_ON_A_CARD } from '@golf-community/rules/round/roundSetup';
 import { useState } from 'react';
@@ -28,14 +28,14 @@ export function useCardPlayers(card, cardNumber) {
 
   function smallerSide() {
     const playing = keeper.cardOf(card.id).players.filter((player) => !player.retired);
-    const [a, b] = SIDES.map((side) => playing.filter((player) => player.side === side).length);
-    return SIDES[a <= b ? 0 : 1];
+    const sides = card.mode === 'fourball' ? SIDES : players.map((player) => player.side);
+    return sides.reduce((a, b) => (playersOn(b, playing).length < playersOn(a, playing).length ? b : a));
   }
 
   async function add(newcomers) {
     const tee = keeper.teeOf(card.id, players[0].tee.id);
     for (const newcomer of newcomers) {
-      const side = card.mode === 'fourball' ? smallerSide() : null;
+      const side = card.play ? smallerSide() : null;
       const declaredIndex = handicaps.recall(newcomer);
       await attempt({
         type: 'addPlayer',

@@ -13,6 +13,7 @@ export default [
     reason,
   },
   { name: ROUTES.FULL_CARD, screen: 'Scoring/FullCardScreen', path: 'rounds/:roundId/card', reason },
+  { name: ROUTES.ROUND_GAMES, screen: 'Games/RoundGamesScreen', path: 'rounds/:roundId/games', reason },
   {
     name: ROUTES.ROUND_PLAYERS,
     screen: 'Scoring/RoundPlayersScreen',

@@ -1,5 +1,6 @@
 import { lineOf, takesPart } from '@golf-community/rules/round/roundRights';
 import { QueryState } from '../../components/Common';
+import Settlement from '../../components/Games/Settlement';
 import HandicapStatus from '../../components/Rounds/Summary/HandicapStatus';
 import RoundReport from '../../components/Rounds/Summary/RoundReport';
 import SummaryActions from '../../components/Rounds/Summary/SummaryActions';
@@ -15,7 +16,7 @@ function PlayersSummary({ card }) {
   const line = lineOf(card, useSession().user.id);
   return (
     <>
-      <RoundReport card={card}>
+      <RoundReport card={card} settlement={<Settlement card={card} />}>
         <UnsentNotice roundId={card.id} />
         <OpenQuestions card={card} />
         {line?.finished ? <HandicapStatus card={card} line={line} /> : null}

@@ -1,8 +1,10 @@
 import { lineOf } from '@golf-community/rules/round/roundRights';
-import { Button, Page, QueryState } from '../../components/Common';
+import { useState } from 'react';
+import { Button, Page, QueryState, SwitchRow } from '../../components/Common';
 import RoundPoster from '../../components/Rounds/Summary/RoundPoster';
 import TagFriendsRow from '../../components/Rounds/TagFriendsRow';
 import { ROUTES } from '../../constants/routes.constants';
+import { hasStakes } from '../../helpers/Games/stakes.helper';
 import { featuredLine } from '../../helpers/Rounds/featuredLine.helper';
 import useSession from '../../hooks/Account/useSession';
 import useShareRound from '../../hooks/Rounds/useShareRound';
@@ -12,6 +14,7 @@ export default function ShareRoundScreen({ route, navigation }) {
   const round = useRound(route.params.roundId);
   const { user } = useSession();
   const { posterRef, taggedIds, setTaggedIds, share, isBusy } = useShareRound(round.data);
+  const [showsPayments, setShowsPayments] = useState(false);
   const label = taggedIds.length > 0 ? `Share and tag ${taggedIds.length}` : 'Share image';
 
   return (
@@ -23,7 +26,15 @@ export default function ShareRoundScreen({ route, navigation }) {
         {(card) => (
           <>
             <TagFriendsRow value={taggedIds} onChange={setTaggedIds} />
-            <RoundPoster ref={posterRef} card={card} player={featuredLine(card, user.id)} />
+            {hasStakes(card) && (
+              <SwitchRow label="Show who pays whom" value={showsPayments} onChange={setShowsPayments} />
+            )}
+            <RoundPoster
+              ref={posterRef}
+              showsPayments={showsPayments}
+              card={card}
+              player={featuredLine(card, user.id)}
+            />
             {lineOf(card, user.id)?.finished && (
               <Button
                 kind="secondary"

@@ -3,13 +3,14 @@ import { mayScoreFor } from '@golf-community/rules/round/roundRights';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { QueryState, Text } from '../../components/Common';
-import GameResults from '../../components/Games/GameResults';
+import GameResult from '../../components/Games/GameResult';
 import CardRows from '../../components/Scoring/Card/CardRows';
 import CardNumberChoice from '../../components/Scoring/CardNumberChoice';
 import OpenQuestions from '../../components/Scoring/OpenQuestions';
 import RoundPage from '../../components/Scoring/RoundPage';
 import UnsentNotice from '../../components/Scoring/UnsentNotice';
 import { ROUTES } from '../../constants/routes.constants';
+import { ballLines } from '../../helpers/Scoring/cardText.helper';
 import useSession from '../../hooks/Account/useSession';
 import { useRound } from '../../hooks/Scoring/useKeptRounds';
 import { useScoringStateField } from '../../hooks/Scoring/useScoringState';
@@ -23,7 +24,7 @@ function WholeCard({ card }) {
 
   const cardNumbers = cardNumbersOf(card.players);
   const cardNumber = [chosen, cardNumberInPlay].find((n) => cardNumbers.includes(n)) ?? ownCardNumber(card, userId);
-  const players = card.players.filter((player) => player.card === cardNumber);
+  const players = ballLines(card).filter((player) => player.card === cardNumber);
   const mayFix = mayScoreFor(card, players[0], userId);
   const fix = (number) => navigation.popTo(ROUTES.HOLE_ENTRY, { roundId: card.id, number, card: cardNumber });
 
@@ -31,7 +32,7 @@ function WholeCard({ card }) {
     <>
       <UnsentNotice roundId={card.id} />
       <OpenQuestions card={card} />
-      <GameResults card={card} />
+      <GameResult card={card} result={card.games[0]} />
       {cardNumbers.length > 1 && <CardNumberChoice cardNumbers={cardNumbers} value={cardNumber} onChange={setChosen} />}
       <Text variant="small" tone="third">
         {mayFix ? 'Tap a hole to change it.' : 'This card is scored by its own players.'}

@@ -4,6 +4,7 @@ import { Button, QueryState, Text } from '../../components/Common';
 import AddPlayersSheet from '../../components/Rounds/AddPlayersSheet';
 import CardPlayer from '../../components/Scoring/CardPlayer';
 import RoundPage from '../../components/Scoring/RoundPage';
+import { sideOptions } from '../../constants/rounds.constants';
 import useSession from '../../hooks/Account/useSession';
 import { useRound } from '../../hooks/Scoring/useKeptRounds';
 import { useCardPlayers } from '../../hooks/Scoring/useRoundEdits';
@@ -16,7 +17,13 @@ function CardPlayers({ card, cardNumber }) {
   return (
     <>
       {players.map((player) => (
-        <CardPlayer key={player.id} player={player} tees={tees} onChange={(changes) => change(player, changes)} />
+        <CardPlayer
+          key={player.id}
+          player={player}
+          sides={sideOptions(card.players)}
+          tees={tees}
+          onChange={(changes) => change(player, changes)}
+        />
       ))}
       {freePlaces > 0 && <Button icon="account-plus-outline" label={joining} onPress={() => setAdding(true)} />}
       <Text variant="small" tone="third">

@@ -2,7 +2,7 @@ import { holeAfterSaving, isDueOn, scoreOn } from '@golf-community/rules/round/c
 import { scoreProblem } from '@golf-community/rules/round/holeScore';
 import { showToast } from '../../helpers/Common/toast.helper';
 import { haptics } from '../../helpers/Device/touch.helper';
-import { shortName } from '../../helpers/Scoring/cardText.helper';
+import { ballLines, shortName } from '../../helpers/Scoring/cardText.helper';
 import {
   parOf,
   pendingDrafts,
@@ -80,7 +80,7 @@ export function createHoleEntry({ roundId, userId, keeper, scoringState, form })
   /** On a small phone the last player's row can be out of view. Only those whom this phone saved last time are missed. */
   function mentionSkipped(card, players, { number, lastSave }) {
     const wasKeptHere = (player) => lastSave?.reversal.some(({ playerId }) => playerId === player.id);
-    const skipped = players.filter(
+    const skipped = ballLines(card, players).filter(
       (player) => wasKeptHere(player) && !player.finished && isDueOn(card, player, number) && !scoreOn(player, number),
     );
     if (skipped.length === 0) return;

@@ -2,7 +2,7 @@ import { formatHandicap } from '@golf-community/rules/common/format';
 import { MAX_CARDS } from '@golf-community/rules/round/roundSetup';
 import { typedHandicap } from '@golf-community/rules/schemas/guest';
 import { useState } from 'react';
-import { SIDE_OPTIONS } from '../../../constants/rounds.constants';
+import { sideOptions } from '../../../constants/rounds.constants';
 import { strokesWorking } from '../../../helpers/Games/strokesWorking.helper';
 import { Button, ChipChoice, ListRow, RowGroup, Sheet } from '../../Common';
 import { Field } from '../../Common/Form';
@@ -71,8 +71,8 @@ export default function DraftPlayerSheet({ setup, player, line, onClose }) {
           onChange={(teeId) => change({ teeId: teeId === setup.tee.id ? null : teeId })}
         />
       )}
-      {mode === 'fourball' && (
-        <Choice label="Side" options={SIDE_OPTIONS} value={player.side} onChange={moveTo('side')} />
+      {player.side && (
+        <Choice label="Side" options={sideOptions(players)} value={player.side} onChange={moveTo('side')} />
       )}
       {mode === 'group' && <Choice label="Card" options={cards} value={player.card} onChange={moveTo('card')} />}
       {line && <StrokesWorking card={setup.plan.card} player={line} />}

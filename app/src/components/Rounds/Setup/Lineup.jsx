@@ -1,6 +1,7 @@
 import { formatHandicap, formatStrokes } from '@golf-community/rules/common/format';
-import { SIDES } from '@golf-community/rules/games/sides';
+import { sidesAmong } from '@golf-community/rules/games/sides';
 import { indexPlayedOff } from '@golf-community/rules/handicap/handicap';
+import { cardNumbersOf } from '@golf-community/rules/round/cardProgress';
 import { MAX_CARDS, PLAYERS_ON_A_CARD } from '@golf-community/rules/round/roundSetup';
 import { useState } from 'react';
 import { dotted } from '../../../helpers/Common/wording.helper';
@@ -12,15 +13,16 @@ import PlayerAvatar from '../PlayerAvatar';
 import RowTotal from '../RowTotal';
 import DraftPlayerSheet from './DraftPlayerSheet';
 
-function groupsOf(mode, players) {
-  const among = (field, value) => players.filter((player) => player[field] === value);
-  if (mode === 'fourball') return SIDES.map((side) => ({ title: `Side ${side}`, members: among('side', side) }));
-  const numbers = [...new Set(players.map((player) => player.card))].sort((a, b) => a - b);
-  return numbers.map((cardNumber) => ({
-    title: mode === 'group' && `Card ${cardNumber}`,
-    cardNumber,
-    members: among('card', cardNumber),
-  }));
+/** By card where there are several, and otherwise by side. */
+function groupsOf(players, cardNumbers) {
+  if (cardNumbers.length > 1) {
+    const on = (cardNumber) => players.filter((player) => player.card === cardNumber);
+    return cardNumbers.map((cardNumber) => ({ title: `Card ${cardNumber}`, cardNumber, members: on(cardNumber) }));
+  }
+  const sides = sidesAmong(players);
+  return sides.length > 1
+    ? sides.map((members) => ({ title: `Side ${members[0].side}`, members }))
+    : [{ members: players }];
 }
 
 function PlayerRow({ player, line, onPress }) {
@@ -42,7 +44,8 @@ export default function Lineup({ setup }) {
   const [openId, setOpenId] = useState(null);
   const [addingTo, setAddingTo] = useState(null);
   const { mode, players } = setup.plan.request;
-  const groups = groupsOf(mode, players).filter(({ members }) => members.length > 0);
+  const cardNumbers = cardNumbersOf(players);
+  const groups = groupsOf(players, cardNumbers);
   const opened = players.find(({ id }) => id === openId);
 
   const lineOf = (player) => setup.plan.card?.players.find(({ id }) => id === player.id);
@@ -52,10 +55,7 @@ export default function Lineup({ setup }) {
     <Button compact kind="secondary" icon="plus" label={label} onPress={() => setAddingTo(cardNumber)} />
   );
   const isMarkerOnly = !players.some(({ userId }) => userId === user.id);
-  const freeCardNumber =
-    mode === 'group'
-      ? groups.find(({ cardNumber }) => freePlacesOn(cardNumber) > 0)?.cardNumber
-      : freePlacesOn(1) > 0 && 1;
+  const freeCardNumber = cardNumbers.find((cardNumber) => freePlacesOn(cardNumber) > 0);
   const addSelf = () => setup.addPlayers([{ userId: user.id, name: user.displayName }], freeCardNumber);
 
   return (
@@ -72,11 +72,11 @@ export default function Lineup({ setup }) {
               <PlayerRow key={player.id} player={player} line={lineOf(player)} onPress={() => setOpenId(player.id)} />
             ))}
           </RowGroup>
-          {mode === 'group' && freePlacesOn(cardNumber) > 0 && addButton(`Add to card ${cardNumber}`, cardNumber)}
+          {cardNumber && freePlacesOn(cardNumber) > 0 && addButton(`Add to card ${cardNumber}`, cardNumber)}
         </Stack>
       ))}
-      {mode !== 'group' && freePlacesOn(1) > 0 && addButton('Add players', 1)}
-      {mode === 'group' && groups.length < MAX_CARDS && addButton('Add another card', groups.length + 1)}
+      {cardNumbers.length === 1 && freePlacesOn(1) > 0 && addButton('Add players', 1)}
+      {mode === 'group' && cardNumbers.length < MAX_CARDS && addButton('Add another card', cardNumbers.length + 1)}
       {isMarkerOnly && freeCardNumber && <Button compact kind="quiet" label="Add yourself" onPress={addSelf} />}
       <Text variant="small" tone="third">
         Tap a player to change their tee, or see how their strokes are worked out.

@@ -1,13 +1,13 @@
-import { ALLOWANCES, VISIBILITIES } from '../../../constants/rounds.constants';
+import { givesStrokes } from '@golf-community/rules/games/setup';
+import { VISIBILITIES } from '../../../constants/rounds.constants';
 import { layoutOptions } from '../../../helpers/Courses/courseText.helper';
+import { allowanceOptions } from '../../../helpers/Rounds/roundText.helper';
 import { RowGroup, Section } from '../../Common';
 import OptionPickerRow from '../OptionPickerRow';
 
 export default function RoundOptions({ setup: { tee, plan, set } }) {
   const { request, layouts, holeNumbers, usualAllowance } = plan;
   const allowance = request.allowance ?? usualAllowance;
-  const allowanceHint = (percent) =>
-    ({ 0: 'Everyone plays off scratch', [usualAllowance]: 'Usual for this game' })[percent];
 
   return (
     <Section title="Details">
@@ -24,16 +24,14 @@ export default function RoundOptions({ setup: { tee, plan, set } }) {
           value={request.startHole}
           onChange={(startHole) => set({ startHole })}
         />
-        <OptionPickerRow
-          title="Allowance"
-          options={[...new Set([...ALLOWANCES, allowance])].map((value) => ({
-            value,
-            label: `${value}%`,
-            hint: allowanceHint(value),
-          }))}
-          value={allowance}
-          onChange={(percent) => set({ allowance: percent === usualAllowance ? null : percent })}
-        />
+        {givesStrokes(plan.round.main) && (
+          <OptionPickerRow
+            title="Allowance"
+            options={allowanceOptions(usualAllowance, allowance)}
+            value={allowance}
+            onChange={(percent) => set({ allowance: percent === usualAllowance ? null : percent })}
+          />
+        )}
         <OptionPickerRow
           title="Seen by"
           options={VISIBILITIES}

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { ROUTES } from '../../../constants/routes.constants';
-import { cardMatesOf, featuredLine } from '../../../helpers/Rounds/featuredLine.helper';
-import { shortName } from '../../../helpers/Scoring/cardText.helper';
+import { ballOf, cardMatesOf, featuredLine } from '../../../helpers/Rounds/featuredLine.helper';
+import { ballLines, shortName } from '../../../helpers/Scoring/cardText.helper';
 import useSession from '../../../hooks/Account/useSession';
 import styles from '../../../styles/Rounds/roundReport.styles';
 import { Button, ChipChoice, Panel, Segments } from '../../Common';
@@ -17,14 +17,14 @@ const VIEWS = [
   { value: 'holes', label: 'Hole by hole' },
 ];
 
-/** A round as anyone who may see it reads it, one player at a time. `children` go under the result. */
-export default function RoundReport({ card, children }) {
+/** A round as anyone who may see it reads it, one player at a time. `children` go under the result, and `settlement` under the games. */
+export default function RoundReport({ card, settlement, children }) {
   const navigation = useNavigation();
   const { user } = useSession();
   const [playerId, setPlayerId] = useState(null);
   const [view, setView] = useState('card');
-  const player = card.players.find(({ id }) => id === playerId) ?? featuredLine(card, user.id);
-  const everyone = card.players.map((line) => ({ value: line.id, label: shortName(line, card) }));
+  const player = ballOf(card, card.players.find(({ id }) => id === playerId) ?? featuredLine(card, user.id));
+  const everyone = ballLines(card).map((line) => ({ value: line.id, label: shortName(line, card) }));
   const compare = () => navigation.navigate(ROUTES.COMPARE, { roundId: card.id, playerId: player.id });
 
   return (
@@ -37,6 +37,7 @@ export default function RoundReport({ card, children }) {
       </Panel>
       {children}
       <GameResults card={card} />
+      {settlement}
       <Segments label="Show" options={VIEWS} value={view} onChange={setView} />
       {view === 'card' ? (
         <ClassicCard card={card} players={cardMatesOf(card, player)} />

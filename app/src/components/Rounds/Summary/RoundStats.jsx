@@ -29,7 +29,7 @@ function ScoreSpread({ spread }) {
 
 export default function RoundStats({ player, title }) {
   if (player.strokesOnly) return <Notice icon="eye-off-outline" tint="neutral" message={STROKES_ONLY} />;
-  if (player.thru === 0) return null;
+  if (player.thru === 0 || player.sharedPlay) return null;
   const { play, byPar, spread } = describeStats(player);
   return (
     <Section title={title}>

@@ -2,6 +2,7 @@ import { hasReached, hasStopped, holeInPlay, isHolePlayed } from '@golf-communit
 import { lineOf } from '@golf-community/rules/round/roundRights';
 import { useNavigation } from '@react-navigation/native';
 import { ROUTES } from '../../../constants/routes.constants';
+import { finishLabel } from '../../../helpers/Scoring/cardText.helper';
 import { isAt, isPending, playerOf } from '../../../helpers/Scoring/draft.helper';
 import useSession from '../../../hooks/Account/useSession';
 import useFinishCard from '../../../hooks/Scoring/useFinishCard';
@@ -29,10 +30,15 @@ function useNextStep(entry, hasDrafts) {
 
   if (hasDrafts) return { label, onPress: save };
   if (isFinished) return { label: 'Round summary', onPress: toSummary };
-  if (!isHolePlayed(card, players, number, userId)) return { label, disabled: true };
+  const goTo = (to) => ({ label: `Go to hole ${to}`, onPress: () => entry.moveTo({ number: to }) });
+  const finishing = { label: finishLabel(card), onPress: finish };
+  if (!isHolePlayed(card, players, number, userId)) {
+    const isConceded = card.games[0].holes.some((hole) => hole.number === number && hole.conceded);
+    if (!isConceded) return { label, disabled: true };
+    return place.next ? goTo(place.next) : finishing;
+  }
   const inPlay = holeInPlay(card, players, userId);
-  if (number !== inPlay) return { label: `Go to hole ${inPlay}`, onPress: () => entry.moveTo({ number: inPlay }) };
-  return { label: card.mode === 'group' ? 'Finish this card' : 'Finish round', onPress: finish };
+  return number === inPlay ? finishing : goTo(inPlay);
 }
 
 export default function HoleActions({ entry }) {

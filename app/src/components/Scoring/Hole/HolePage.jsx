@@ -13,6 +13,7 @@ import RoundPage from '../RoundPage';
 import UnsentNotice from '../UnsentNotice';
 import HoleActions from './HoleActions';
 import HoleBanner from './HoleBanner';
+import HoleCalls from './HoleCalls';
 import HolePlayers from './HolePlayers';
 import HoleReminders from './HoleReminders';
 import HoleSwiper from './HoleSwiper';
@@ -66,8 +67,6 @@ export default memo(function HolePage({ roundId, title }) {
 
   const saveAndOpen = async (...route) => (await entry.moveTo({})) && navigation.navigate(...route);
   const openCard = () => saveAndOpen(ROUTES.FULL_CARD, { roundId });
-  const openStanding = ({ tournamentId }) =>
-    tournamentId ? saveAndOpen(ROUTES.LEADERBOARD, { tournamentId }) : openCard();
 
   return (
     <RoundPage
@@ -88,11 +87,12 @@ export default memo(function HolePage({ roundId, title }) {
     >
       <View style={styles.banner}>
         <HoleBanner entry={entry} unit={unit} />
-        <StandingBar onOpen={openStanding} />
+        <StandingBar onOpen={saveAndOpen} />
       </View>
       <CardNumberSwitch entry={entry} />
       <HoleScroller entry={entry}>
         <HolePlayers entry={entry} unit={unit} statKeepers={statKeepers} />
+        <HoleCalls entry={entry} />
         <HoleReminders entry={entry} />
         <UnsentNotice roundId={roundId} style={styles.aside} />
       </HoleScroller>

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { ROUTES } from '../../../constants/routes.constants';
+import { finishLabel } from '../../../helpers/Scoring/cardText.helper';
 import useFinishCard from '../../../hooks/Scoring/useFinishCard';
 import useHole from '../../../hooks/Scoring/useHole';
 import { ListRow, RowGroup, Sheet } from '../../Common';
@@ -20,6 +21,14 @@ export default function RoundMenu({ entry, onClose }) {
   return (
     <Sheet title="This round" onClose={onClose}>
       <RowGroup>
+        {card.players.length > 1 && (
+          <ListRow
+            icon="cards-playing-outline"
+            title="Games and stakes"
+            subtitle="Add, change or drop a side game"
+            onPress={open(ROUTES.ROUND_GAMES)}
+          />
+        )}
         {isEditable && (
           <ListRow
             icon="account-multiple-outline"
@@ -38,7 +47,7 @@ export default function RoundMenu({ entry, onClose }) {
         )}
         <ListRow
           icon="flag-checkered"
-          title={card.mode === 'group' ? 'Finish this card' : 'Finish round'}
+          title={finishLabel(card)}
           subtitle="Then submit, share or delete it"
           onPress={closing(finish)}
         />

@@ -1,6 +1,7 @@
 import { formatToPar } from '@golf-community/rules/common/format';
 import { GAMES } from '@golf-community/rules/games/games';
-import { dotted } from '../../../helpers/Common/wording.helper';
+import { ROUTES } from '../../../constants/routes.constants';
+import { counted, dotted } from '../../../helpers/Common/wording.helper';
 import useStanding from '../../../hooks/Games/useStanding';
 import useHole from '../../../hooks/Scoring/useHole';
 import layout from '../../../styles/Common/layout.styles';
@@ -15,13 +16,25 @@ function ownSummary(card, { thru, playingHandicap, netToPar }) {
   };
 }
 
-/** How the game stands, or how the golfer does where there is none. It opens the full card, or an event's board. */
+function routeFrom({ id: roundId, tournamentId, games }, summary) {
+  if (tournamentId) return [ROUTES.LEADERBOARD, { tournamentId }];
+  return [summary || games.length > 1 ? ROUTES.ROUND_GAMES : ROUTES.FULL_CARD, { roundId }];
+}
+
+/** How the main game stands, or how the golfer does where there is none. It opens every game, or an event's board. */
 export default function StandingBar({ onOpen }) {
   const { card, lead } = useHole();
-  const { headline, detail } = useStanding(card).summary ?? ownSummary(card, lead);
+  const { summary } = useStanding(card);
+  const { headline, detail: ofMainGame } = summary ?? ownSummary(card, lead);
+  const sideGames = card.tournamentId ? 0 : card.games.length - 1;
+  const detail = dotted([ofMainGame, sideGames > 0 && `+${counted(sideGames, 'game')}`]);
   const text = { numberOfLines: 3, maxFontSizeMultiplier: 1.3 };
   return (
-    <Tappable label={`${headline}. ${detail}`} onPress={() => onOpen(card)} style={[layout.row, styles.standing]}>
+    <Tappable
+      label={`${headline}. ${detail}`}
+      onPress={() => onOpen(...routeFrom(card, summary))}
+      style={[layout.row, styles.standing]}
+    >
       <Text variant="label" tone="onDark" fill {...text}>
         {headline}
       </Text>

@@ -1,0 +1,70 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { teeOff } from '../../../../e2e/support/cards';
+import { fillIn, makeFriends, makeGolfer, press, renderApp, setAirplaneMode } from '../../support/app';
+
+test('a hole is conceded where it is played, or later from the reminder of a blank', async () => {
+  const ana = await makeGolfer('Ana');
+  const round = await teeOff(ana, { mode: 'fourball', players: [ana, 'Ben'] });
+  await round.score([1], [0, null]);
+  await round.score([2]);
+  await renderApp({ golfer: ana, path: round.path });
+  await press('Concede hole 1');
+  await screen.findByText('Ana 1 up');
+
+  await press('Concede, or make a call');
+  await press('Who concedes the hole? Ben', 'checkbox');
+  await screen.findByText('Ana 2 up');
+  await press('Go to hole 4');
+  await screen.findByRole('heading', { name: 'Hole 4' });
+});
+
+test('a Wolf’s pick that two phones made differently is shown with its authors, and a tap settles it', async () => {
+  const [ana, ben] = await Promise.all([makeGolfer('Ana'), makeGolfer('Ben')]);
+  await makeFriends(ana, ben);
+  const round = await teeOff(ana, { mode: 'group', game: 'wolf', players: [ana, ben, 'Cho'] });
+  await renderApp({ golfer: ana, path: round.path });
+  await screen.findByText('Ana is the Wolf');
+  await setAirplaneMode(true);
+  await press(/With Cho/, 'checkbox');
+  await ben.put(`/rounds/${round.id}/games/${round.id}/holes/1`, {
+    call: { wolf: round.players[0].id, partner: null },
+  });
+  await setAirplaneMode(false);
+
+  await screen.findByText('Ana took Cho, entered by you');
+  await press('Ana went alone, entered by Ben');
+  await waitFor(async () =>
+    expect((await round.live()).games[0].calls).toMatchObject([{ clash: null, call: { partner: null } }]),
+  );
+});
+
+test('nearest the pin is added in play for points on a chosen hole, and the shorter measurement holds it', async () => {
+  const ana = await makeGolfer('Ana');
+  const round = await teeOff(ana, { players: [ana, 'Ben'] });
+  await renderApp({ golfer: ana, path: round.path });
+  await press('Round menu');
+  await press('Games and stakes');
+  await press('Add a side game');
+  await press('Nearest the pin');
+  await fillIn('Stake a hole', '2.5');
+  await press('Paid in: USD');
+  await press('Points', 'radio');
+  await screen.findByText('Type a whole number.');
+  await fillIn('Stake a hole', '3');
+  await press('Options');
+  await press('Hole 1', 'checkbox');
+  await press('Add game');
+  await screen.findByText('Nobody owes anything');
+
+  await renderApp({ path: round.path });
+  for (const [name, feet] of Object.entries({ Ana: '6,5', Ben: '12' })) {
+    await press(`Nearest the pin ${name}`, 'checkbox');
+    await press('Add distance');
+    await fillIn('Distance in feet', feet);
+    await press('Save distance');
+    await screen.findByText('6.5 ft');
+  }
+  await round.score([1]);
+  await renderApp({ path: `rounds/${round.id}/games` });
+  await screen.findByText('Ben pays Ana 3 pts');
+});
