@@ -68,7 +68,8 @@ begin
     delete from tee_votes where tee_id = tee and voice = change.voice
       and figure in (select figure from tee_dissent where tee_id = tee and voice = change.voice);
   elsif change.action = 'confirmed' then
-    update tee_figures set mendable = false where tee_id = tee and value = change.agreed -> figure and author <> change.voice;
+    update tee_figures set mendable = false
+    where tee_id = tee and mendable and value = change.agreed -> figure and author <> change.voice;
   end if;
   perform cast_tee_vote(change, figure, value) from tee_figures where tee_id = tee and value = change.agreed -> figure;
 
