@@ -1,6 +1,6 @@
 import { nineIdsOf, teesFromNines } from '@golf-community/rules/courses/nines';
 import { isSameTee, withOwnTee } from '@golf-community/rules/courses/ownTees';
-import { cardColumns, listTeeSets, readTees, teeIdFrom, UNNAMED_TEE } from './teeSets.js';
+import { scorecardColumns, listTeeSets, readTees, teeIdFrom, UNNAMED_TEE } from './teeSets.js';
 
 const LEAST_SURE_FIRST = ['golfer', 'directory', 'editor'];
 
@@ -13,7 +13,7 @@ export async function findClub(db, clubId) {
     [clubId],
   );
   const courses = await db.all(
-    `select id, name, bookable, ${cardColumns('c')},
+    `select id, name, bookable, ${scorecardColumns('c')},
        array(select nine_id::text from course_nines where course_id = c.id order by holes_before) as nine_ids
      from courses c where club_id = $1 and listed order by club_position, sort_name`,
     [clubId],

@@ -1,13 +1,13 @@
 import { found } from '../../http/refusals.js';
 import { findClub, listClubTees } from './clubs.js';
 import { listKnownHoles } from './knownHoles.js';
-import { cardColumns, listTeeSets } from './teeSets.js';
+import { scorecardColumns, listTeeSets } from './teeSets.js';
 
 /** What a list shows of the `courses` row with this alias: the `courseSummary` shape. */
 export const courseColumns = (c) =>
   `${c}.id, ${c}.name, ${c}.address, ${c}.town, ${c}.region, ${c}.postcode, ${c}.country, ${c}.lat, ${c}.lng,
    ${c}.time_zone, ${c}.phone, ${c}.email, ${c}.website, ${c}.bookable, ${c}.sample, ${c}.listed, ${c}.avg_rating,
-   ${c}.review_count, ${c}.from_golfer and is_unconfirmed(${c}.id, ${c}.shared_by) as unconfirmed, ${cardColumns(c)}`;
+   ${c}.review_count, ${c}.from_golfer and is_unconfirmed(${c}.id, ${c}.shared_by) as unconfirmed, ${scorecardColumns(c)}`;
 
 /** The one rule for who sees a course, as SQL on the `courses` row with this alias. */
 export const courseSeenBy = (c, viewer) =>

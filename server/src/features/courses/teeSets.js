@@ -5,7 +5,7 @@ import { teeDifferences } from '@golf-community/rules/courses/teeDifferences';
 import { camelCase } from '../../db/queries.js';
 
 /** The `holes` and `par` of the `courses` row with this alias. */
-export const cardColumns = (c) =>
+export const scorecardColumns = (c) =>
   `coalesce((select max(cardinality(pars)) from tee_sets where course_id = ${c}.id and owner_id is null), ${c}.hole_count)
      as holes,
    (select (select sum(par) from unnest(pars) par) from tee_sets where course_id = ${c}.id and owner_id is null

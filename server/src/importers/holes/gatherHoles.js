@@ -1,5 +1,7 @@
 import { projectionAround } from '@golf-community/rules/geometry/projection';
-import { invalid } from '../../http/refusals.js';
+import { clipPolygon } from 'lineclip';
+import { boxOf, boxSearch, encloses, metresOutside } from './places.js';
+import { pathOfArea } from './readFeatures.js';
 
 const STEP_METRES = 5;
 const TEEING_SHARE = 0.4;
@@ -11,93 +13,96 @@ const METRES = {
   fairways: { reach: 30, shared: 0 },
   bunkers: { reach: 60, shared: 20 },
   water: { reach: 60, shared: 60 },
-  green: { reach: 25 },
 };
-
-const gap = (a, b) => Math.hypot(a.x - b.x, a.y - b.y);
+const GREEN_REACH_METRES = 25;
+const GREEN_RADIUS_METRES = 12;
+const SHORE_METRES = 250;
 
 /** Points every few metres along a path, so that distances between paths are distances between points. */
-const stepsAlong = (points) =>
-  points.flatMap((to, at) => {
+function stepsAlong(points) {
+  const steps = [];
+  points.forEach((to, at) => {
     const from = points[at - 1] ?? to;
-    const count = Math.min(200, Math.max(1, Math.ceil(gap(from, to) / STEP_METRES)));
-    const partWay = (share) => ({ x: from.x + (to.x - from.x) * share, y: from.y + (to.y - from.y) * share });
-    return Array.from({ length: count }, (_, step) => partWay((step + 1) / count));
+    const [across, up] = [to.x - from.x, to.y - from.y];
+    const count = Math.min(200, Math.max(1, Math.ceil(Math.hypot(across, up) / STEP_METRES)));
+    for (let step = 1; step <= count; step++) steps.push({ x: from.x + (across * step) / count, y: from.y + (up * step) / count });
   });
-
-function encloses(outline, { x, y }) {
-  const edgesCrossed = outline.filter((to, at) => {
-    const from = outline.at(at - 1);
-    return from.y > y !== to.y > y && x < from.x + ((y - from.y) / (to.y - from.y)) * (to.x - from.x);
-  });
-  return edgesCrossed.length % 2 === 1;
+  return steps;
 }
 
-const distance = (outline, points) =>
-  points.some((point) => encloses(outline, point))
-    ? 0
-    : outline.reduce(
-        (least, corner) => points.reduce((nearest, point) => Math.min(nearest, gap(corner, point)), least),
-        Infinity,
-      );
-
-function numberedLines(features, leftOut) {
-  const lines = new Map();
-  for (const { where, ref, path } of features.filter(({ kind }) => kind === 'hole')) {
-    const number = Number(/^(?:hole\s*)?(\d+)$/i.exec(String(ref).trim())?.[1]);
-    if (lines.has(number)) throw invalid(`Hole ${number} is drawn twice. Export one course's holes at a time.`);
-    if (number >= 1 && number <= 18) lines.set(number, path);
-    else leftOut.push({ where, reason: 'This hole has no "ref" from 1 to 18.' });
+function distance(outline, points) {
+  let least = Infinity;
+  for (const corner of outline) {
+    for (const { x, y } of points) least = Math.min(least, (corner.x - x) ** 2 + (corner.y - y) ** 2);
   }
-  if (!lines.size) throw invalid('The file has no line tagged golf=hole with its number in "ref".');
-  return [...lines].sort(([a], [b]) => a - b);
+  // A line that comes nowhere near the edge is wholly inside or wholly outside.
+  const telling = least > STEP_METRES ** 2 ? points.slice(0, 1) : points;
+  return telling.some((point) => encloses(outline, point)) ? 0 : Math.sqrt(least);
 }
 
-/** Sorts loose shapes into holes by where they lie, as `{ holes: [{ number, shapes }], leftOut }`. */
-export function gatherHoles(features) {
-  const leftOut = [];
-  const lines = numberedLines(features, leftOut);
-  const { toPoint } = projectionAround(lines[0][1][0]);
-  const areas = features
-    .filter(({ kind }) => kind !== 'hole')
-    .map((area) => ({ ...area, outline: stepsAlong(area.path.map(toPoint)) }));
+/** Of a lake that runs on for miles, only the shore by the course is kept. */
+function shoreWithin(box, path) {
+  const ring = path.map(({ lat, lng }) => [lng, lat]);
+  const shore = clipPolygon(ring, box).map(([lng, lat]) => ({ lat, lng }));
+  return shore.length >= 3 ? shore : [];
+}
 
+/** The areas round some hole lines, each with its `path`. `areasIn` is a `boxSearch` of the whole map's. */
+export function areasAround(lines, areasIn) {
+  const box = boxOf(
+    lines.flatMap(({ line }) => line),
+    SHORE_METRES,
+  );
+  return [...new Set(lines.flatMap((hole) => areasIn(hole.box)))]
+    .map((area) => ({ ...area, path: area.kind === 'water' ? shoreWithin(box, pathOfArea(area)) : pathOfArea(area) }))
+    .filter(({ path }) => path.length > 0);
+}
+
+/** Gives each line its `green`, and turns one that was drawn from the green. A green that is only a point ends the line. */
+export function aimAtGreens(lines, areas) {
+  const greensIn = boxSearch(areas.filter(({ kind }) => kind === 'green'));
   const greenAt = (place) =>
-    areas
-      .filter(({ kind }) => kind === 'green')
-      .map((green) => ({ green, metres: distance(green.outline, [toPoint(place)]) }))
+    greensIn(boxOf([place], GREEN_REACH_METRES))
+      .map((green) => ({ ...green, metres: metresOutside([green.path], place) }))
+      .filter(({ metres }) => metres <= GREEN_REACH_METRES)
       .sort((a, b) => a.metres - b.metres)[0];
-  const holes = lines.map(([number, drawn]) => {
-    const [atStart, atEnd] = [greenAt(drawn[0]), greenAt(drawn.at(-1))];
-    const isBackwards = atStart?.metres === 0 && atEnd.metres > 0;
-    const line = isBackwards ? drawn.toReversed() : drawn;
-    const { green, metres } = (isBackwards ? atStart : atEnd) ?? {};
-    const shapes = {
-      line,
-      green: metres <= METRES.green.reach ? green.path : null,
-      tees: [],
-      fairways: [],
-      bunkers: [],
-      water: [],
-    };
-    return { number, shapes, steps: stepsAlong(line.map(toPoint)) };
-  });
+  const isOn = (green) => green?.metres <= (green?.path.length === 1 ? GREEN_RADIUS_METRES : 0);
 
-  for (const { where, kind, path, outline } of areas) {
-    const owners =
-      kind === 'green' ? holes.filter(({ shapes }) => shapes.green === path) : holesBeside(outline, kind, holes);
-    if (!owners.length) leftOut.push({ where, reason: 'It is not part of any numbered hole.' });
-    if (kind !== 'green') for (const { shapes } of owners) shapes[kind].push(path);
-  }
-  return { holes: holes.map(({ number, shapes }) => ({ number, shapes })), leftOut };
+  return lines.map((hole) => {
+    const [atStart, atEnd] = [greenAt(hole.line[0]), greenAt(hole.line.at(-1))];
+    const [line, green] = isOn(atStart) && !isOn(atEnd) ? [hole.line.toReversed(), atStart] : [hole.line, atEnd];
+    return { ...hole, green, line: green?.path.length === 1 ? line.with(-1, green.path[0]) : line };
+  });
 }
 
-function holesBeside(outline, kind, holes) {
-  function inPlay(steps) {
+/** Sorts areas into holes by where they lie. Answers the shapes of each hole, and the ids of the areas `used`. */
+export function gatherHoles(holes, areas) {
+  const { toPoint } = projectionAround(holes[0].line[0]);
+  const used = new Set(holes.map(({ green }) => green?.where));
+  const drawn = holes.map(({ line, green, box }) => {
+    const steps = stepsAlong(line.map(toPoint));
     const teeingSteps = Math.ceil(steps.length * TEEING_SHARE);
-    return kind === 'tees' ? steps.slice(0, teeingSteps) : steps.slice(Math.min(teeingSteps, STEPS_PAST_THE_TEE));
+    return {
+      box,
+      teeing: steps.slice(0, teeingSteps),
+      inPlay: steps.slice(Math.min(teeingSteps, STEPS_PAST_THE_TEE)),
+      shapes: { line, green: green?.path.length > 1 ? green.path : null, tees: [], fairways: [], bunkers: [], water: [] },
+    };
+  });
+
+  const holesIn = boxSearch(drawn);
+  for (const { where, kind, box, path } of areas.filter((area) => area.kind !== 'green')) {
+    const [near, outline] = [holesIn(box), stepsAlong(path.map(toPoint))];
+    const distances = near.map((hole) => distance(outline, kind === 'tees' ? hole.teeing : hole.inPlay));
+    const { reach, shared } = METRES[kind];
+    const within = Math.max(shared, Math.min(reach, ...distances));
+    // Only a lake's outer shore is read, so a hole on an island would seem to lie under water.
+    const isOnIsland = ({ teeing, inPlay }) =>
+      kind === 'water' && [...teeing, ...inPlay].every((step) => encloses(outline, step));
+    for (const { shapes } of near.filter((hole, at) => distances[at] <= within && !isOnIsland(hole))) {
+      shapes[kind].push(path);
+      used.add(where);
+    }
   }
-  const distances = holes.map(({ steps }) => distance(outline, inPlay(steps)));
-  const { reach, shared } = METRES[kind];
-  return holes.filter((_, at) => distances[at] <= Math.max(shared, Math.min(reach, ...distances)));
+  return { shapesOf: new Map(holes.map((hole, at) => [hole, drawn[at].shapes])), used };
 }

@@ -1,44 +1,75 @@
-import { isDeepStrictEqual } from 'node:util';
-import { metresBetween } from '@golf-community/rules/geometry/projection';
-import { saveHoleShapes } from '../../features/courses/guide.js';
-import { invalid } from '../../http/refusals.js';
-import { addCredit, OPENSTREETMAP_CREDIT } from '../credits.js';
-import { gatherHoles } from '../holes/gatherHoles.js';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { sum } from '@golf-community/rules/common/arithmetic';
+import { OPENSTREETMAP_CREDIT } from '../credits.js';
+import { planOneCourse } from '../holes/oneCourse.js';
 import { readFeatures } from '../holes/readFeatures.js';
-import { namedCourse, onlyFile } from '../namedCourse.js';
-import { readJson } from '../readJson.js';
+import { planRegion } from '../holes/region.js';
+import { findSites } from '../holes/sites.js';
+import { saveSite } from '../holes/store.js';
+import { onlyFile } from '../namedCourse.js';
 
-const FARTHEST_METRES = 5000;
+const SITES_BETWEEN_REPORTS = 250;
 
-export function read(bytes) {
-  const { features, leftOut: shapeless } = readFeatures(readJson(bytes));
-  const { holes, leftOut } = gatherHoles(features);
-  return { holes, leftOut: [...shapeless, ...leftOut] };
+export async function readPath(path) {
+  const features = await readFeatures(path);
+  return { ...features, sites: findSites(features) };
 }
 
-function describe({ number, shapes: { line, green, ...groups } }) {
-  const metres = line.slice(1).reduce((sum, to, at) => sum + metresBetween(line[at], to), 0);
-  const counts = Object.entries(groups).map(([kind, outlines]) => `${kind} ${outlines.length}`);
-  return `Hole ${number}: ${Math.round(metres)} metres, ${green ? 'green' : 'no green'}, ${counts.join(', ')}`;
+const guidesOf = ({ club, courses }) =>
+  courses.flatMap(({ name, guide, nines }) =>
+    nines ? nines.map((nine) => ({ ...nine, title: `Nine: ${club.name} – ${nine.label}` })) : { ...guide, title: `Course: ${name}` },
+  );
+
+/** Counts holes. A file of one club is described hole by hole and shape by shape, and a region course by course. */
+function reportOn({ areas, leftOut }, outcomes) {
+  const plans = outcomes.flatMap(({ plan }) => plan ?? []);
+  const guides = plans.flatMap(guidesOf);
+  const isOneClub = plans.length === 1 && outcomes.length === 1;
+  const total = (count) => sum(guides.map(({ counts }) => counts[count]));
+  const strays = isOneClub ? areas.filter(({ where }) => !plans[0].used.has(where)) : [];
+  const newClubs = outcomes.filter(({ isNew }) => isNew).length;
+  return {
+    understood: [
+      ...(newClubs ? [`Clubs that are new to the directory: ${newClubs}`] : []),
+      ...guides.flatMap(({ title, summary, details }) => [`${title} (${summary})`, ...(isOneClub ? details : [])]),
+    ],
+    added: total('added'),
+    updated: total('updated'),
+    unchanged: total('unchanged'),
+    leftOut: [
+      ...outcomes.flatMap(({ site: { where, name }, problems }) =>
+        problems.map((reason) => ({ where: name ? `${where} (${name})` : where, reason })),
+      ),
+      ...guides.flatMap(({ title, problem }) => (problem ? { where: title, reason: problem } : [])),
+      ...leftOut,
+      ...strays.map(({ where }) => ({ where, reason: 'It is not part of any numbered hole.' })),
+    ],
+  };
 }
 
-export async function plan(db, files, { course: wanted, credit = OPENSTREETMAP_CREDIT }) {
-  const { holes, leftOut } = onlyFile(files);
-  const course = await namedCourse(db, wanted);
-  if (course.lat !== null && metresBetween(course, holes[0].shapes.line[0]) > FARTHEST_METRES) {
-    throw invalid(`These holes are more than ${FARTHEST_METRES / 1000} km from ${course.name}. Check --course.`);
+export async function plan(db, files, { credit = OPENSTREETMAP_CREDIT, ...options }) {
+  const { outcomes, addCourses } = options.course
+    ? { outcomes: [await planOneCourse(db, onlyFile(files).sites, options)] }
+    : await planRegion(
+        db,
+        files.flatMap(({ content }) => content.sites),
+        { ...options, credit },
+      );
+
+  /** A club is saved whole, and a running server answers its requests between one club and the next. */
+  async function write() {
+    await addCourses?.();
+    const plans = outcomes.flatMap((outcome) => outcome.plan ?? []);
+    for (const [saved, site] of plans.entries()) {
+      if (saved > 0 && saved % SITES_BETWEEN_REPORTS === 0) options.progress?.(`Saved ${saved} of ${plans.length} clubs`);
+      await db.transaction((tx) => saveSite(tx, site, credit));
+      await nextTurn();
+    }
   }
 
-  const kept = await db.all('select number, shapes from holes where course_id = $1 and shapes is not null', [
-    course.id,
-  ]);
-  const added = holes.filter(({ number }) => !kept.some((hole) => hole.number === number)).length;
-  const unchanged = holes.filter((hole) => kept.some((keptHole) => isDeepStrictEqual(keptHole, hole))).length;
-  const understood = [`Course: ${course.name}`, ...holes.map(describe)];
-  const write = () =>
-    db.transaction(async (tx) => {
-      await saveHoleShapes(tx, course.id, holes);
-      await addCredit(tx, course.id, credit);
-    });
-  return { reports: [{ understood, added, updated: holes.length - added - unchanged, unchanged, leftOut }], write };
+  const reports = files.map(({ content }) => {
+    const own = new Set(content.sites);
+    return reportOn(content, outcomes.filter(({ site }) => options.course || own.has(site)));
+  });
+  return { reports, write };
 }
