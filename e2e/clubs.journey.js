@@ -2,17 +2,14 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { eventually } from '../server/tests/support/eventually.js';
 import { button, see, snap, startJourneys } from './support/journey.js';
+import { listClubOfNines } from './support/nines.js';
 
 const { server, openPhone } = await startJourneys();
 
 const nine = (page, group, name) => page.getByRole('radiogroup', { name: group }).getByRole('radio', { name });
 
 test('at a club opened once, a golfer with no signal picks two nines and tees off on the first of them', async () => {
-  const [{ id }] = await server.sql(`insert into courses (name, country) values ('Sample Loops', 'GB') returning id`);
-  await server.sql(`select set_up_nines($1, '{Lakes, Oaks, Pines}'), add_club_course($1, 'Sample Loops – Academy')`, [id]);
-  await server.sql(`insert into tee_sets (course_id, name, course_rating, slope, pars, stroke_indexes)
-    select id, 'White', 34 + club_position, 120, (2 + club_position) || '{4, 3, 5, 4, 4, 3, 5, 4}'::int[], '{1, 2, 3, 4, 5, 6, 7, 8, 9}'
-    from courses where nine_name is not null`);
+  const id = await listClubOfNines(server);
   const golfer = await server.makeGolfer();
   const page = await openPhone({ golfer, path: `courses/${id}` });
   await see(page, 'Academy');

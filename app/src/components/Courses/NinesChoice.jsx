@@ -1,5 +1,5 @@
 import { courseOfNines, nineIdsOf, withFrontNine } from '@golf-community/rules/courses/nines';
-import { useCoursesKept } from '../../hooks/Courses/useCourse';
+import { useNinesKept } from '../../hooks/Courses/useNines';
 import { ChipChoice, Panel, Stack, Text } from '../Common';
 
 function NineChips({ label, ...choice }) {
@@ -14,19 +14,20 @@ function NineChips({ label, ...choice }) {
 }
 
 function Pairings({ club, nineIds, onChange }) {
-  useCoursesKept(club.courses.filter((course) => course.nineIds.length > 0));
+  const kept = useNinesKept(club);
+  const choose = (course) => onChange(kept.find(({ id }) => id === course.id) ?? { ...course, teeSets: [] });
   const [front, back = null] = nineIds;
   const asFront = (nineId) => courseOfNines(club, withFrontNine(nineIds, nineId)) ?? courseOfNines(club, [nineId]);
   const asBack = (nineId) => courseOfNines(club, [front, nineId].filter(Boolean));
   const options = club.nines.map(({ id, name }) => ({ value: id, label: name }));
   return (
     <Panel>
-      <NineChips label="First nine" options={options} value={front} onChange={(id) => onChange(asFront(id))} />
+      <NineChips label="First nine" options={options} value={front} onChange={(id) => choose(asFront(id))} />
       <NineChips
         label="Second nine"
         options={[...options.filter(({ value }) => asBack(value)), { value: null, label: 'None' }]}
         value={back}
-        onChange={(id) => onChange(asBack(id))}
+        onChange={(id) => choose(asBack(id))}
       />
     </Panel>
   );

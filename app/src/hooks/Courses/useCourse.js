@@ -1,13 +1,12 @@
 import { teeWithId } from '@golf-community/rules/courses/ownTees';
 import { isRated } from '@golf-community/rules/courses/tees';
-import { useQueries, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { unsentCourses, withUnsentNote, withUnsentTees } from '../../helpers/Courses/unsentCourses.helper';
 import { COURSE_KEYS, fetchCourse, fetchGuide } from '../../services/Courses/courses.api';
 import usePreference from '../Common/usePreference';
 import { useOutbox } from '../Scoring/useOutbox';
-
-const KEPT_FRESH_MS = 10 * 60 * 1000;
+import { useGuideFromNines } from './useNines';
 
 /** A query for a course, with the golfer's unsent tees laid over it. A course that is itself unsent needs no server. */
 export function useCourse(courseId) {
@@ -24,15 +23,6 @@ export function useCourse(courseId) {
   return { ...query, data, error: unsent ? null : query.error };
 }
 
-export const keptCourseQuery = (courseId) => ({
-  queryKey: COURSE_KEYS.course(courseId),
-  queryFn: () => fetchCourse(courseId),
-  staleTime: KEPT_FRESH_MS,
-});
-
-/** Fetches these courses ahead of need, which keeps them on the phone for when there is no signal. */
-export const useCoursesKept = (courses) => useQueries({ queries: courses.map(({ id }) => keptCourseQuery(id)) });
-
 /** A query for a course's guide. `pageOf(number)` always gives a page, blank until the guide has come. */
 export function useGuide(courseId) {
   const { entries } = useOutbox();
@@ -42,10 +32,12 @@ export function useGuide(courseId) {
     queryFn: () => fetchGuide(courseId),
     enabled: Boolean(courseId) && !isUnsent,
   });
-  const pages = query.data?.holes ?? [];
+  const fromNines = useGuideFromNines(courseId);
+  const guide = query.data ?? fromNines;
+  const pages = guide?.holes ?? [];
   return {
     ...query,
-    data: isUnsent ? { holes: [] } : query.data,
+    data: isUnsent ? { holes: [] } : guide,
     /** The guide can have pages for a course that has no card, and the card for one that has no guide. */
     holeCountWith: (tee) => Math.max(pages.length, tee?.holes.length ?? 0),
     pageOf: (number) => withUnsentNote(pages[number - 1] ?? { number }, courseId, entries),

@@ -5,7 +5,7 @@ import { keepForFirstTee } from '../../services/Common/cache.service';
 import { fetchTournamentView } from '../../services/Tournaments/tournaments.api';
 import useSession from '../Account/useSession';
 import { FRIEND_KEYS, useFriends } from '../Circle/useFriends';
-import { keptCourseQuery } from '../Courses/useCourse';
+import { keptCourseQuery } from '../Courses/useNines';
 import { ROUND_KEYS, useRoundHistory } from '../Rounds/useRounds';
 import { TOURNAMENT_KEYS, useTournaments } from '../Tournaments/useTournaments';
 import useScorekeeper from './useScorekeeper';

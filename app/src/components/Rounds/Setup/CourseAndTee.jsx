@@ -1,3 +1,4 @@
+import { isSameTee } from '@golf-community/rules/courses/ownTees';
 import { dotted } from '../../../helpers/Common/wording.helper';
 import { ratingText, teeTitle } from '../../../helpers/Courses/courseText.helper';
 import { ListRow, RowGroup, SampleBadge, Skeleton } from '../../Common';
@@ -13,6 +14,17 @@ export const teeOptions = (course) =>
     label: teeTitle(tee),
     hint: dotted([ratingText(tee), tee.own && 'Your own']),
   }));
+
+/** Everyone stays on the tee of the same name. */
+function changeNines({ course, tee, draft, chooseCourse, chooseTee, changePlayer }, pairing) {
+  function twinOf(teeId) {
+    const played = course.teeSets.find(({ id }) => id === teeId);
+    return played && pairing.teeSets.find((other) => isSameTee(other, played));
+  }
+  chooseCourse(pairing);
+  if (twinOf(tee.id)) chooseTee(twinOf(tee.id).id);
+  for (const { id, teeId } of draft.players) if (twinOf(teeId)) changePlayer(id, { teeId: twinOf(teeId).id });
+}
 
 export default function CourseAndTee({ setup, onChangeCourse }) {
   const { course, tee } = setup;
@@ -45,7 +57,7 @@ export default function CourseAndTee({ setup, onChangeCourse }) {
           />
         )}
       </RowGroup>
-      <NinesChoice course={course} onChange={setup.chooseCourse} />
+      <NinesChoice course={course} onChange={(pairing) => changeNines(setup, pairing)} />
       <TeeNotice setup={setup} />
     </>
   );
