@@ -6,7 +6,8 @@ export const MAX_IMPORT_BYTES = 256 * 1024 * 1024;
 
 /**
  * A kind of import exports two functions:
- * - `read(bytes, options)` understands one file, or refuses it by throwing.
+ * - `read(bytes, options)` understands one file, or refuses it by throwing. `readPath(path)` takes its place for
+ *   files too large to hold.
  * - `plan(db, files, options)` takes `[{ path, content }]`, changes nothing, and answers `{ reports, write }`, with one
  *   report a file: `{ understood: [line], added, updated, unchanged, leftOut: [{ where, reason }] }`.
  * A kind that is given no files also exports `getFiles(options)`, which answers `[{ path, bytes, credit }]`.
@@ -35,6 +36,7 @@ export async function runImport(db, kindName, paths, options = {}) {
 
 async function readOne(kind, { path, bytes }, options) {
   try {
+    if (kind.readPath) return await kind.readPath(path);
     return await kind.read(bytes ?? (await readFile(path)), options);
   } catch (error) {
     if (!(error instanceof Refusal || error.syscall)) throw error;

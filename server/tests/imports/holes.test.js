@@ -90,7 +90,9 @@ test("another course's holes, or two courses' together, are refused", async () =
   const course = await listCourse(db, { lat: 53, lng: 0.1 });
   await assert.rejects(importContent(db, 'holes', geoJson, { course }), /more than 5 km/);
   await assert.rejects(
-    importContent(db, 'holes', overpass([...SHAPES, [SHAPES[0][0], [at(300, 0), at(600, 0)]]]), { course: await listCourse(db, CLUBHOUSE) }),
+    importContent(db, 'holes', overpass([...SHAPES, [SHAPES[0][0], [at(300, 0), at(600, 0)]]]), {
+      course: await listCourse(db, CLUBHOUSE),
+    }),
     /Say which of the file's courses/,
   );
 });

@@ -25,7 +25,8 @@ function freshGround() {
   }
   return { place, courses, ...mapAround(place) };
 }
-const importMap = (elements, options) => importContent(db, 'holes', JSON.stringify({ elements: elements.flat() }), options);
+const importMap = (elements, options) =>
+  importContent(db, 'holes', JSON.stringify({ elements: elements.flat() }), options);
 
 test('a course that the directory lacks is added with its country, town, card and hole names, once', async () => {
   const { outline, holes, courses } = freshGround();
@@ -41,7 +42,10 @@ test('a course that the directory lacks is added with its country, town, card an
   assert.deepEqual([course.name, course.country, course.timeZone, others], ['Golf du Héron', 'FR', 'Europe/Paris', []]);
   assert.ok(course.town && course.credits.includes('© OpenStreetMap contributors'));
   assert.deepEqual([parsOf(course), course.teeSets[0].holes[17].strokeIndex], [PAR_70, 18]);
-  assert.deepEqual((await guideOf(course)).flatMap(({ name }) => name ?? []), ['Le Moulin']);
+  assert.deepEqual(
+    (await guideOf(course)).flatMap(({ name }) => name ?? []),
+    ['Le Moulin'],
+  );
 });
 
 test("the map corrects its own card, and never the editor's", async () => {
@@ -70,14 +74,18 @@ test('half an eighteen makes no nine-hole card, but its pars start a golfer off'
 test('two unnamed courses are followed from green to tee, and the listed one is known by its pars', async () => {
   const { place, outline, holes, courses } = freshGround();
   const id = await listCourse(db, { ...place, name: 'Les Étangs' });
-  const map = [outline('Golf Les Étangs'), holes(PAR_70, { from: [100, 0] }), holes([...LAKES, ...LAKES], { from: [-100, 0], step: -70 })];
+  const map = [
+    outline('Golf Les Étangs'),
+    holes(PAR_70, { from: [100, 0] }),
+    holes([...LAKES, ...LAKES], { from: [-100, 0], step: -70 }),
+  ];
   await importMap(map);
   const [short, long] = await courses();
   assert.deepEqual([short.name, long.name, long.id], ['Les Étangs – Par 70', 'Les Étangs – Par 72', id]);
   assert.deepEqual([short.club.name, short.club.courses.length], ['Les Étangs', 2]);
   assert.ok((await guideOf(long)).every(({ shapes }) => shapes.line[0].lng < place.lng));
 
-  await db.run(`update courses set name = 'Le Vallon' where id = $1`, [short.id]);
+  await db.run(`update courses set name = 'Le Vallon', listed = false where id = $1`, [short.id]);
   assert.deepEqual(countsOf(await importMap(map)), [0, 0, 36, 0]);
 });
 
@@ -90,18 +98,33 @@ test('courses that meet at the turn are reported, not guessed at', async () => {
     holes(PINES, { from: [0, 400], firstNumber: 10 }),
   ]);
   assert.match(leftOut[0].reason, /cannot be told apart at hole 10/);
-  assert.deepEqual((await courses()).map(({ teeSets }) => teeSets), [[]]);
+  assert.deepEqual(
+    (await courses()).map(({ teeSets }) => teeSets),
+    [[]],
+  );
 });
 
 test('holes that might be either of two listed courses wait for the editor to say', async () => {
   const { place, outline, holes, courses } = freshGround();
-  const [east] = await Promise.all(['Bois Est', 'Bois Ouest'].map((name) => listCourse(db, { ...place, name, teeSets: [] })));
-  const map = [outline('Bois'), holes(PAR_70, { from: [100, 0] }), holes([...LAKES, ...OAKS], { from: [-100, 0], step: -70 })];
+  const [east] = await Promise.all(
+    ['Bois Est', 'Bois Ouest'].map((name) => listCourse(db, { ...place, name, teeSets: [] })),
+  );
+  const map = [
+    outline('Bois'),
+    holes(PAR_70, { from: [100, 0] }),
+    holes([...LAKES, ...OAKS], { from: [-100, 0], step: -70 }),
+  ];
   const report = await importMap(map);
   assert.deepEqual(countsOf(report), [0, 0, 0, 2]);
   await assert.rejects(importMap(map, { course: east }), /--mapped-as and one of:\n {2}Par 7\d\n {2}Par 7\d$/);
   await importMap(map, { course: east, mappedAs: 'par 70' });
-  assert.deepEqual((await courses()).map(({ name, par }) => [name, par]), [['Bois Est', 70], ['Bois Ouest', null]]);
+  assert.deepEqual(
+    (await courses()).map(({ name, par }) => [name, par]),
+    [
+      ['Bois Est', 70],
+      ['Bois Ouest', null],
+    ],
+  );
 });
 
 test('three named nines make every pairing, and the listed card stays with its own two', async () => {
@@ -110,7 +133,9 @@ test('three named nines make every pairing, and the listed card stays with its o
   const id = await listCourse(db, { ...place, name: 'Trois Vallées', teeSets: [card] });
   const map = [
     outline('Trois Vallées'),
-    ...Object.entries({ Lakes: LAKES, Oaks: OAKS, Pines: PINES }).map(([name, pars], at) => holes(pars, { from: [0, 400 * at], tags: named(name) })),
+    ...Object.entries({ Lakes: LAKES, Oaks: OAKS, Pines: PINES }).map(([name, pars], at) =>
+      holes(pars, { from: [0, 400 * at], tags: named(name) }),
+    ),
   ];
   await importMap(map);
   assert.deepEqual(countsOf(await importMap(map)), [0, 0, 27, 0]);
@@ -136,7 +161,10 @@ test('a great lake is cut to its shore, and does not flood a course on its islan
   const lakes = [square({ natural: 'water' }, [-20_030, 0], 20_000), square({ natural: 'water' }, [0, 0], 9000)];
   await importMap([lakes, outline('Golf de la Rive'), holes(LAKES)]);
   const water = (await guideOf((await courses())[0])).map(({ shapes }) => shapes.water);
-  assert.deepEqual(water.map(({ length }) => length), [1, 0, 0, 0, 0, 0, 0, 0, 0]);
+  assert.deepEqual(
+    water.map(({ length }) => length),
+    [1, 0, 0, 0, 0, 0, 0, 0, 0],
+  );
   assert.ok(water[0][0].every((corner) => metresBetween(place, corner) < 1000));
 });
 
@@ -159,6 +187,9 @@ test('North and South are told apart, for one course or for the club', async () 
   const id = await listCourse(db, { name: 'Sample Heath', lat: 34.009, lng: -118.458, teeSets: [] });
   await importContent(db, 'holes', file);
   const { courses } = (await guest.get(`/courses/${id}`)).club;
-  assert.deepEqual(courses.map(({ name }) => name), ['Sample Heath – North', 'Sample Heath – South']);
+  assert.deepEqual(
+    courses.map(({ name }) => name),
+    ['Sample Heath – North', 'Sample Heath – South'],
+  );
   assert.deepEqual(await Promise.all(courses.map(firstTeeOf)), [34.008, 34.01]);
 });

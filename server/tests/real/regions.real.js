@@ -62,7 +62,12 @@ test('Vellinge has 18 holes and no pars', async () => {
 
 test('Bokskogen is Gamla Banan, par 70, and Kungsbanan, par 71', async () => {
   assert.deepEqual(
-    (await coursesAt('Bokskogen')).map(({ name, par, shapes, club }) => [name, par, shapes.length, club.courses.length]),
+    (await coursesAt('Bokskogen')).map(({ name, par, shapes, club }) => [
+      name,
+      par,
+      shapes.length,
+      club.courses.length,
+    ]),
     [
       ['Bokskogens Golfklubb – Gamla Banan', 70, 18, 2],
       ['Bokskogens Golfklubb – Kungsbanan', 71, 18, 2],
@@ -72,21 +77,37 @@ test('Bokskogen is Gamla Banan, par 70, and Kungsbanan, par 71', async () => {
 
 test('Malmö Burlöv is three nines', async () => {
   const pairings = await coursesAt('Malmö Burlöv');
-  assert.deepEqual(pairings[0].club.nines.map(({ name }) => name), ['1–9', '10–18', '19–27']);
+  assert.deepEqual(
+    pairings[0].club.nines.map(({ name }) => name),
+    ['1–9', '10–18', '19–27'],
+  );
   assert.deepEqual(
     pairings.map(({ name, shapes, teeSets }) => [name.split(' – ')[1], shapes.length, teeSets[0].par]),
-    [['1–9 / 10–18', 18, 71], ['10–18 / 19–27', 18, 72], ['19–27 / 1–9', 18, 71]],
+    [
+      ['1–9 / 10–18', 18, 71],
+      ['10–18 / 19–27', 18, 72],
+      ['19–27 / 1–9', 18, 71],
+    ],
   );
 });
 
 test("Båstad's two unnamed eighteens each walk from green to tee", async () => {
   const courses = await coursesAt('Båstad');
-  assert.deepEqual(courses.map(({ par, shapes }) => [par, shapes.length]), [[71, 18], [72, 18]]);
+  assert.deepEqual(
+    courses.map(({ par, shapes }) => [par, shapes.length]),
+    [
+      [71, 18],
+      [72, 18],
+    ],
+  );
   assert.ok(courses.every((course) => longestWalk(course) < 200 && course.teeSets[0].holes[0].strokeIndex));
 });
 
 test("Landeryd's 44 lines are 18 holes", async () => {
-  assert.deepEqual((await coursesAt('Landeryd')).map(({ par, shapes }) => [par, shapes.length]), [[72, 18]]);
+  assert.deepEqual(
+    (await coursesAt('Landeryd')).map(({ par, shapes }) => [par, shapes.length]),
+    [[72, 18]],
+  );
 });
 
 test("neither the region again nor Europe's directory adds a course to those clubs", async () => {

@@ -1,6 +1,5 @@
-import { createHash } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { saveTeeSets, UNNAMED_TEE } from '../../features/courses/teeSets.js';
+import { saveTeeSets, teeIdFrom, UNNAMED_TEE } from '../../features/courses/teeSets.js';
 import { DETAILS } from './Directory.js';
 
 const BATCH_SIZE = 250;
@@ -10,11 +9,7 @@ const columnOf = (field) => field.replace(/[A-Z]/g, (letter) => `_${letter.toLow
 const COLUMNS = DETAILS.map(columnOf);
 
 /** The unrated tee that a directory's pars make has an id that follows from its course, so it can be told from others. */
-export const directoryTeeId = (courseId) =>
-  createHash('md5')
-    .update(courseId)
-    .digest('hex')
-    .replace(/(.{8})(.{4}).(.{3}).(.{3})(.{12})/, '$1-$2-3$3-8$4-$5');
+export const directoryTeeId = (courseId) => teeIdFrom(courseId);
 
 function courseOf({ id, version, credits, sources, tees, fromGolfer, isHidden, isLookedAfter, ...details }) {
   const [tee] = tees;

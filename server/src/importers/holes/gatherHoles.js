@@ -25,7 +25,8 @@ function stepsAlong(points) {
     const from = points[at - 1] ?? to;
     const [across, up] = [to.x - from.x, to.y - from.y];
     const count = Math.min(200, Math.max(1, Math.ceil(Math.hypot(across, up) / STEP_METRES)));
-    for (let step = 1; step <= count; step++) steps.push({ x: from.x + (across * step) / count, y: from.y + (up * step) / count });
+    for (let step = 1; step <= count; step++)
+      steps.push({ x: from.x + (across * step) / count, y: from.y + (up * step) / count });
   });
   return steps;
 }
@@ -86,7 +87,14 @@ export function gatherHoles(holes, areas) {
       box,
       teeing: steps.slice(0, teeingSteps),
       inPlay: steps.slice(Math.min(teeingSteps, STEPS_PAST_THE_TEE)),
-      shapes: { line, green: green?.path.length > 1 ? green.path : null, tees: [], fairways: [], bunkers: [], water: [] },
+      shapes: {
+        line,
+        green: green?.path.length > 1 ? green.path : null,
+        tees: [],
+        fairways: [],
+        bunkers: [],
+        water: [],
+      },
     };
   });
 

@@ -31,7 +31,9 @@ function parsApart({ holes }, { tees }) {
 
 function isDrawnAs({ holes }, { drawn }) {
   const isKept = ({ number, line }) =>
-    drawn.some((kept) => kept.number === number && metresBetween(kept.shapes.line.at(-1), line.at(-1)) <= SAME_GREEN_METRES);
+    drawn.some(
+      (kept) => kept.number === number && metresBetween(kept.shapes.line.at(-1), line.at(-1)) <= SAME_GREEN_METRES,
+    );
   return holes.filter(isKept).length > Math.min(holes.length, drawn.length) / 2;
 }
 
@@ -39,6 +41,8 @@ const holeCountOf = ({ holes }) => (holes.at(-1).number > 9 ? 18 : 9);
 const hasSize = (routing, course) => (course.holeCount ?? holeCountOf(routing)) === holeCountOf(routing);
 const hasPars = (share) => (routing, course) => hasSize(routing, course) && parsApart(routing, course) <= share;
 const mayBe = (routing, course) => course.drawn.length === 0 && !(parsApart(routing, course) > 1 / 3);
+
+const mayBecomePairing = ({ holeCount, fromGolfer }) => holeCount !== 9 && !fromGolfer;
 
 const EVIDENCE = [
   isDrawnAs,
@@ -64,7 +68,8 @@ function pairUp(site, routings, courses, evidence) {
       .filter((routing) => !matches.has(routing))
       .flatMap((routing) => free.filter((course) => fits(routing, course, site)).map((course) => [routing, course]));
     for (const [routing, course] of pairs) {
-      if (pairs.filter((other) => other[0] === routing || other[1] === course).length === 1) matches.set(routing, course);
+      if (pairs.filter((other) => other[0] === routing || other[1] === course).length === 1)
+        matches.set(routing, course);
     }
   }
   return matches;
@@ -99,11 +104,15 @@ export function matchRoutings(site, listed) {
   const courses = listed.filter(({ isPairing }) => !isPairing || !site.routings.some(({ isNine }) => isNine));
   const routings = withNinesPaired(site.routings, courses);
   const isAlone = routings.length === 1;
-  const candidates = isAlone && routings[0].nines ? courses.filter(({ holeCount }) => holeCount !== 9) : courses;
+  const candidates = isAlone && routings[0].nines ? courses.filter(mayBecomePairing) : courses;
   const paired = pairUp(site, routings, candidates, isAlone ? [...EVIDENCE, ...EVIDENCE_WHEN_ALONE] : EVIDENCE);
 
   const [only] = listed.length === 1 ? listed : [];
-  const standsForClub = only && !only.clubId && (only.isNew || !site.name || hasOutlineOf(site, only) || hasWordsOf(site.name, only.name));
+  const standsForClub =
+    only &&
+    !only.clubId &&
+    !only.fromGolfer &&
+    (only.isNew || !site.name || hasOutlineOf(site, only) || hasWordsOf(site.name, only.name));
   if (standsForClub && paired.size === 0 && only.tees.length + only.drawn.length === 0) paired.set(routings[0], only);
 
   const leftOver = courses.filter((course) => ![...paired.values()].includes(course));

@@ -14,8 +14,10 @@ const FARTHEST_METRES = 5000;
 function sitesAround(course, sites) {
   const isNear = ({ line }) => course.lat === null || metresBetween(course, line[0]) <= FARTHEST_METRES;
   const near = sites.filter(({ holes }) => holes.some(isNear));
-  if (!sites.some(({ holes }) => holes.length)) throw invalid('The file has no line tagged golf=hole with its number in "ref".');
-  if (!near.length) throw invalid(`These holes are more than ${FARTHEST_METRES / 1000} km from ${course.name}. Check --course.`);
+  if (!sites.some(({ holes }) => holes.length))
+    throw invalid('The file has no line tagged golf=hole with its number in "ref".');
+  if (!near.length)
+    throw invalid(`These holes are more than ${FARTHEST_METRES / 1000} km from ${course.name}. Check --course.`);
 
   const holes = near.flatMap((site) => site.holes);
   if (areNumberedOnce(holes)) return [surveyed({ ...near[0], holes })];
@@ -31,7 +33,8 @@ export async function planOneCourse(db, allSites, { course: wanted, mappedAs }) 
   const sites = sitesAround({ ...named, ...course }, allSites);
 
   const choices = sites.flatMap((site) => site.routings.map((routing) => ({ site, routing })));
-  const titleOf = ({ site, routing }) => (sites.length > 1 ? `${site.name ?? site.where}: ${routing.label}` : routing.label);
+  const titleOf = ({ site, routing }) =>
+    sites.length > 1 ? `${site.name ?? site.where}: ${routing.label}` : routing.label;
   const chosen = mappedAs
     ? choices.filter((choice) => plainName(titleOf(choice)) === plainName(mappedAs))
     : choices.filter(({ site, routing }) => routing === routingOf(course, site) && !routing.isNine);

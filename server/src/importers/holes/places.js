@@ -39,7 +39,8 @@ export function boxSearch(things) {
 export function encloses(outline, { x, y }) {
   let [isInside, from] = [false, outline.at(-1)];
   for (const to of outline) {
-    if (from.y > y !== to.y > y && x < from.x + ((y - from.y) / (to.y - from.y)) * (to.x - from.x)) isInside = !isInside;
+    if (from.y > y !== to.y > y && x < from.x + ((y - from.y) / (to.y - from.y)) * (to.x - from.x))
+      isInside = !isInside;
     from = to;
   }
   return isInside;

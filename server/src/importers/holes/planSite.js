@@ -24,7 +24,10 @@ function mayReplace({ tees, drawn }, scorecard) {
   const [{ pars, strokeIndexes }] = tees;
   const kept = pars.map((par, at) => ({ number: at + 1, par, strokeIndex: strokeIndexes?.[at] ?? null }));
   if (isDeepStrictEqual(kept, scorecard) || (strokeIndexes && !scorecard[0].strokeIndex)) return false;
-  return isDeepStrictEqual(kept, scorecardOf(drawn).holes) || (!strokeIndexes && scorecard.every(({ par }, at) => par === pars[at]));
+  return (
+    isDeepStrictEqual(kept, scorecardOf(drawn).holes) ||
+    (!strokeIndexes && scorecard.every(({ par }, at) => par === pars[at]))
+  );
 }
 
 function describeHole({ number, shapes: { line, green, ...groups } }) {
@@ -38,13 +41,17 @@ function planGuide(routing, shapesOf, course = { tees: [], drawn: [] }) {
     return { number, name, par, strokeIndex, shapes: shapesOf.get(hole) };
   });
   const keptOf = (hole) => course.drawn.find(({ number }) => number === hole.number);
-  const changed = holes.filter((hole) => !isDeepStrictEqual(keptOf(hole), { ...hole, name: keptOf(hole)?.name ?? hole.name }));
+  const changed = holes.filter(
+    (hole) => !isDeepStrictEqual(keptOf(hole), { ...hole, name: keptOf(hole)?.name ?? hole.name }),
+  );
   const added = holes.filter((hole) => !keptOf(hole)).length;
 
   const { length } = holes;
   const isWhole = holes.at(-1).number === length && !routing.mayGoOn && length >= (course.holeCount ?? 0);
   const { holes: scorecard, problem } = isWhole ? scorecardOf(holes) : {};
-  const figures = scorecard ? `par ${sum(scorecard.map(({ par }) => par))}${scorecard[0].strokeIndex ? ', stroke indexes' : ''}` : 'no card';
+  const figures = scorecard
+    ? `par ${sum(scorecard.map(({ par }) => par))}${scorecard[0].strokeIndex ? ', stroke indexes' : ''}`
+    : 'no card';
   return {
     label: routing.label,
     // Held as text, which is a third of the size, until the whole region is planned.

@@ -62,7 +62,8 @@ function elementsOfXml(text) {
     if (name === 'tag') (current.tags ??= {})[attributes.k] = attributes.v;
     if (name === 'member') (current.members ??= []).push(attributes);
     if (name === 'center') current.center = placeIn(attributes);
-    if (name === 'nd' && attributes.lat) ((current.members?.at(-1) ?? current).geometry ??= []).push(placeIn(attributes));
+    if (name === 'nd' && attributes.lat)
+      ((current.members?.at(-1) ?? current).geometry ??= []).push(placeIn(attributes));
     else if (name === 'nd') (current.nodes ??= []).push(attributes.ref);
   };
   parser.onerror = ({ message }) => {

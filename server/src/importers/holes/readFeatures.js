@@ -35,7 +35,8 @@ const figureIn = (tag) => Number(/^\s*(\d{1,2})(?:\.0)?\s*(?:$|[;/])/.exec(tag ?
 
 /** "7", "Hole 7", "7/16" on a nine that is played twice, or with its course's name, "Red 7" or "7 (Red)". */
 function readLabel(tag) {
-  const [, before, number, after] = /^(\D*?)[ #-]*(\d{1,2})(?: ?[;/] ?\d+)?(?: \((\D+)\))?$/.exec(textIn(tag, 60)) ?? [];
+  const [, before, number, after] =
+    /^(\D*?)[ #-]*(\d{1,2})(?: ?[;/] ?\d+)?(?: \((\D+)\))?$/.exec(textIn(tag, 60)) ?? [];
   return number > 0 && { number: Number(number), courseName: textIn(after ?? before.replace(WORD_FOR_HOLE, ''), 40) };
 }
 
@@ -81,7 +82,9 @@ export async function readFeatures(path) {
     const kind = kindOf(tags);
     if (!kind || waterSeen.has(where)) continue;
     const placed = paths.filter((places) => places.length > 0 && places.every(isPlace));
-    const drawable = placed.filter(({ length }) => length >= (kind === 'hole' ? 2 : 3) || (kind === 'green' && length === 1));
+    const drawable = placed.filter(
+      ({ length }) => length >= (kind === 'hole' ? 2 : 3) || (kind === 'green' && length === 1),
+    );
 
     if (kind === 'outline') {
       const name = textIn(tags.name, 200);

@@ -1,7 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { iso1A2Code } from '@rapideditor/country-coder';
-import { readListings } from '../directory/readListings.js';
-import { plan as planDirectory } from '../kinds/courses.js';
+import { listingsOfJson } from '../directory/readListings.js';
+import { planListings } from '../kinds/courses.js';
 import { claimOn, matchRoutings } from './matchCourses.js';
 import { boxOf, middleOf } from './places.js';
 import { planSite, surveyed } from './planSite.js';
@@ -37,11 +37,11 @@ function asFeature({ outlines: [outline], holes, ground }) {
 }
 
 /** Sends sites through the directory's own import, which tidies them, finds their towns and knows their twins. */
-async function planListings(db, sites, options) {
+async function planUnlisted(db, sites, options) {
   if (sites.length === 0) return { placed: new Map(), write: () => {} };
-  const content = await readListings(Buffer.from(JSON.stringify({ features: sites.map(asFeature) })));
-  const { reports, write } = await planDirectory(db, [{ content }], options);
-  return { placed: new Map(sites.map((site, at) => [site, reports[0].placings[at]])), write };
+  const content = listingsOfJson({ features: sites.map(asFeature) });
+  const { placeOf, write } = await planListings(db, [{ content }], options);
+  return { placed: new Map(sites.map((site, at) => [site, placeOf(content[at])])), write };
 }
 
 const doubtAbout = ({ label }, leftOver) =>
@@ -64,18 +64,21 @@ export function planClub(site, listed) {
 export async function planRegion(db, sites, options) {
   const courseIds = await courseIdsBySite(db, sites);
   const unlisted = sites.filter((site) => courseIds.get(site).length === 0);
-  const { placed, write } = await planListings(db, unlisted, options);
+  const { placed, write } = await planUnlisted(db, unlisted, options);
   const taken = new Set(sites.filter(({ holes }) => holes.length).flatMap((site) => courseIds.get(site)));
 
   async function outcomeOf(site) {
     const { course, problem, isNew } = placed.get(site) ?? {};
-    if (problem) return { problems: [site.name ? problem : `No course is listed or outlined round these holes. ${problem}`] };
-    if (site.holes.length === 0) return { problems: [], isNew };
+    if (problem)
+      return { problems: [site.name ? problem : `No course is listed or outlined round these holes. ${problem}`] };
+    if (site.holes.length === 0 || course?.isHidden) return { problems: [], isNew };
     if (taken.has(course?.id)) return { problems: [`${course.details.name} is also mapped elsewhere.`] };
     if (course) taken.add(course.id);
 
     const stored = await loadMapped(db, course ? [course.id] : courseIds.get(site));
-    const listed = stored.length ? stored : [{ id: course.id, ...course.details, isNew, osmIds: [], tees: [], drawn: [] }];
+    const listed = stored.length
+      ? stored
+      : [{ id: course.id, ...course.details, isNew, osmIds: [], tees: [], drawn: [] }];
     return { ...planClub(surveyed(site), listed), isNew };
   }
 

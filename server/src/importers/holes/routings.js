@@ -88,7 +88,8 @@ function numberedThrough(holes) {
     const routings = named.map((group) => fromOne(group, group[0].courseName));
     if (routings.every((routing) => lastNumber(routing.holes) === routing.holes.length)) return { routings };
   }
-  if (last <= 36 && areShort(beyond) && !areShort(eighteen)) return { routings: [eighteen, beyond].map((part) => fromOne(part)) };
+  if (last <= 36 && areShort(beyond) && !areShort(eighteen))
+    return { routings: [eighteen, beyond].map((part) => fromOne(part)) };
   const nines = groupsOf(holes, ({ number }) => Math.ceil(number / 9));
   return { routings: nines.map((nine) => ({ ...fromOne(nine), isNine: true })) };
 }
@@ -127,7 +128,11 @@ function labelled(routings) {
  */
 export function findRoutings(lines) {
   const holes = onePerHole(lines);
-  const { routings: found, strays = [], problems = [] } = (areNumberedOnce(holes) ? numberedThrough : numberedApart)(holes);
+  const {
+    routings: found,
+    strays = [],
+    problems = [],
+  } = (areNumberedOnce(holes) ? numberedThrough : numberedApart)(holes);
 
   const hasCourse = found.some((routing) => routing.holes.length >= 9);
   const practice = found.filter((routing) => hasCourse && !routing.isNine && routing.holes.length < 9);
@@ -135,7 +140,8 @@ export function findRoutings(lines) {
   if (unplaced.length) problems.push(`No course takes the holes numbered ${unplaced.join(', ')}.`);
 
   const routings = found.filter((routing) => !practice.includes(routing));
-  const isFullNine = (routing) => routing.name && routing.holes.length === 9 && lastNumber(routing.holes) === 9 && !areShort(routing.holes);
+  const isFullNine = (routing) =>
+    routing.name && routing.holes.length === 9 && lastNumber(routing.holes) === 9 && !areShort(routing.holes);
   const nines = routings.filter((routing) => routing.isNine || (isFullNine(routing) && !routing.mayGoOn));
   const arePaired = nines.length >= 3 && nines.length <= MOST_NINES;
   const marked = routings.map((routing) => ({ ...routing, isNine: arePaired && nines.includes(routing) }));

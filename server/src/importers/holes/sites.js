@@ -5,7 +5,8 @@ const SAME_NAME_METRES = 1000;
 const BESIDE_METRES = 300;
 const SMALLEST_COURSE = 6;
 
-const liesIn = ({ rings }, { line }) => line.filter((place) => metresOutside(rings, place) === 0).length >= line.length / 2;
+const liesIn = ({ rings }, { line }) =>
+  line.filter((place) => metresOutside(rings, place) === 0).length >= line.length / 2;
 const sizeOf = ({ box: [west, south, east, north] }) => (east - west) * (north - south);
 
 /** Holes in groups, where each lies by another of its group. */
@@ -64,8 +65,11 @@ export function findSites(features) {
     const beside = holes.flatMap(({ line }) =>
       outlinesIn(boxOf(line, BESIDE_METRES)).filter(({ rings }) => metresOutside(rings, line[0]) <= BESIDE_METRES),
     );
-    const mayHold = (site) => holes.length < SMALLEST_COURSE || !site.holes.some((hole) => holes.some(({ number }) => number === hole.number));
-    const homes = [...new Set(beside.map((outline) => sites.get(outline)))].filter((site) => !nested.has(site) && mayHold(site));
+    const mayHold = (site) =>
+      holes.length < SMALLEST_COURSE || !site.holes.some((hole) => holes.some(({ number }) => number === hole.number));
+    const homes = [...new Set(beside.map((outline) => sites.get(outline)))].filter(
+      (site) => !nested.has(site) && mayHold(site),
+    );
     if (homes.length === 1) homes[0].holes.push(...holes);
     return homes.length !== 1;
   });

@@ -2,24 +2,25 @@ import { saveTeeSets, UNNAMED_TEE } from '../../features/courses/teeSets.js';
 import { addCredit } from '../credits.js';
 import { directoryTeeId } from '../directory/store.js';
 
-/** The pins of the listed courses in a box. */
+/** The pins of the listed courses in a box, and of a club's hidden ones, which must not come back as new. */
 export const listPins = (db, [west, south, east, north]) =>
   db.all(
     `select id, name, lat, lng, array(select facts ->> 'osmId' from course_sources where course_id = c.id) as osm_ids
-     from courses c where listed and not sample and lng between $1 and $3 and lat between $2 and $4`,
+     from courses c where (listed or club_id is not null) and not sample
+       and lng between $1 and $3 and lat between $2 and $4`,
     [west, south, east, north],
   );
 
 /** These courses and their clubs' nines, with what tells one from another: their `tees` and the holes `drawn` so far. */
 export const loadMapped = (db, courseIds) =>
   db.all(
-    `select id, name, club_id, nine_name is not null as is_nine, front_nine_id is not null as is_pairing,
+    `select id, name, club_id, from_golfer, nine_name is not null as is_nine, front_nine_id is not null as is_pairing,
        (select name from clubs where id = club_id) as club_name,
        array(select facts ->> 'osmId' from course_sources where course_id = c.id) as osm_ids,
        coalesce((select max(cardinality(pars)) from tee_sets where course_id = c.id and owner_id is null), hole_count)
          as hole_count,
        (select coalesce(json_agg(json_build_object('id', id, 'pars', pars, 'strokeIndexes', stroke_indexes,
-          'isEdited', source <> 'directory')), '[]')
+          'isEdited', source <> 'directory' or confirmations > 0)), '[]')
         from tee_sets where course_id = c.id and owner_id is null) as tees,
        (select coalesce(json_agg(json_build_object('number', number, 'name', name, 'par', mapped_par,
           'strokeIndex', mapped_stroke_index, 'shapes', shapes) order by number), '[]')
@@ -40,8 +41,12 @@ async function saveGuide(tx, courseId, { changedHoles, scorecard, holeCount }, c
        (coalesce(kept.name, excluded.name), excluded.mapped_par, excluded.mapped_stroke_index, excluded.shapes)`,
     [courseId, changedHoles],
   );
-  if (scorecard) await saveTeeSets(tx, [{ id: directoryTeeId(courseId), courseId, name: UNNAMED_TEE, source: 'directory', holes: scorecard }]);
-  if (holeCount) await tx.run('update courses set hole_count = $2 where id = $1 and hole_count is null', [courseId, holeCount]);
+  if (scorecard)
+    await saveTeeSets(tx, [
+      { id: directoryTeeId(courseId), courseId, name: UNNAMED_TEE, source: 'directory', holes: scorecard },
+    ]);
+  if (holeCount)
+    await tx.run('update courses set hole_count = $2 where id = $1 and hole_count is null', [courseId, holeCount]);
   await addCredit(tx, courseId, credit);
 }
 

@@ -17,7 +17,9 @@ export async function readPath(path) {
 
 const guidesOf = ({ club, courses }) =>
   courses.flatMap(({ name, guide, nines }) =>
-    nines ? nines.map((nine) => ({ ...nine, title: `Nine: ${club.name} – ${nine.label}` })) : { ...guide, title: `Course: ${name}` },
+    nines
+      ? nines.map((nine) => ({ ...nine, title: `Nine: ${club.name} – ${nine.label}` }))
+      : { ...guide, title: `Course: ${name}` },
   );
 
 /** Counts holes. A file of one club is described hole by hole and shape by shape, and a region course by course. */
@@ -61,7 +63,8 @@ export async function plan(db, files, { credit = OPENSTREETMAP_CREDIT, ...option
     await addCourses?.();
     const plans = outcomes.flatMap((outcome) => outcome.plan ?? []);
     for (const [saved, site] of plans.entries()) {
-      if (saved > 0 && saved % SITES_BETWEEN_REPORTS === 0) options.progress?.(`Saved ${saved} of ${plans.length} clubs`);
+      if (saved > 0 && saved % SITES_BETWEEN_REPORTS === 0)
+        options.progress?.(`Saved ${saved} of ${plans.length} clubs`);
       await db.transaction((tx) => saveSite(tx, site, credit));
       await nextTurn();
     }
@@ -69,7 +72,10 @@ export async function plan(db, files, { credit = OPENSTREETMAP_CREDIT, ...option
 
   const reports = files.map(({ content }) => {
     const own = new Set(content.sites);
-    return reportOn(content, outcomes.filter(({ site }) => options.course || own.has(site)));
+    return reportOn(
+      content,
+      outcomes.filter(({ site }) => options.course || own.has(site)),
+    );
   });
   return { reports, write };
 }
