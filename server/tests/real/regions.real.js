@@ -46,7 +46,7 @@ test("Penmar is OpenGolfAPI's own course, and reads the same from .osm.pbf as fr
 test('an .osm.pbf that is cut short is refused, and so is one with no osmium to read it', async (t) => {
   const bytes = readFileSync(realData('regions', 'penmar.osm.pbf'));
   await assert.rejects(importContent(db, 'holes', bytes.subarray(0, 50_000)), /osmium could not read/);
-  const { PATH } = process.env;
+  const PATH = process.env.PATH;
   t.after(() => Object.assign(process.env, { PATH }));
   process.env.PATH = '/nowhere';
   await assert.rejects(importContent(db, 'holes', bytes), /Install the osmium-tool package/);

@@ -68,6 +68,7 @@ export async function plan(db, files, { credit = OPENSTREETMAP_CREDIT, ...option
       await db.transaction((tx) => saveSite(tx, site, credit));
       await nextTurn();
     }
+    if (plans.length > SITES_BETWEEN_REPORTS) await db.script('analyze holes (course_id, number), tee_sets, clubs');
   }
 
   const reports = files.map(({ content }) => {
