@@ -27,7 +27,9 @@ export function buildCard(round) {
 /** Each game's `setup`, with its `players` as lines that have its strokes. */
 export function linesByGame(round) {
   const lines = settledLines(round);
-  return gamesOf(round).map((setup) => ({ setup, players: withStrokes(setup, withIds(setup.sides.flat(), lines)) }));
+  const [main, ...sideGames] = gamesOf(round);
+  const onTheSide = sideGames.map((setup) => ({ setup, players: briefLines(setup, lines) }));
+  return [{ setup: main, players: withStrokes(main, lines) }, ...onTheSide];
 }
 
 /** A Card's `players` alone, with no game worked out. */
@@ -36,7 +38,7 @@ export const cardLines = (round) => withStrokes(mainGame(round), settledLines(ro
 /** A Card's players as they stand in one of its games. */
 export function linesInGame(card, setup) {
   const withScores = (line) => ({ ...line, scores: line.tee.holes.map(({ number }) => scoreOn(line, number)) });
-  return withStrokes(setup, withIds(setup.sides.flat(), card.players).map(withScores));
+  return briefLines(setup, card.players.map(withScores));
 }
 
 export function roundStatus({ players, ownerId }) {
@@ -71,7 +73,7 @@ function settledLine(player, layout, writesOn) {
   };
 }
 
-/** The lines of one game's players, with its strokes and the nets and points that follow from them. */
+/** The lines with the main game's strokes and the nets and points that follow from them. */
 function withStrokes(setup, lines) {
   const strokes = strokesIn(setup, lines);
   const lowestPar = Math.min(...startersAmong(lines).map(({ tee }) => tee.par));
@@ -82,6 +84,18 @@ function withStrokes(setup, lines) {
     const player = { ...line, playingHandicap, parDifference: tee.par - lowestPar, tee: { ...tee, holes } };
     const scored = scores.flatMap((score, at) => (score ? scoredHole(score, holes[at], setup) : []));
     return { ...player, ...lineTotals(player, setup, scored) };
+  });
+}
+
+/** Only what a game reads of its players' lines, as copying whole lines for each side game would be most of a save. */
+function briefLines(setup, everyone) {
+  const lines = withIds(setup.sides.flat(), everyone);
+  return strokesIn(setup, lines).map(({ playingHandicap }, i) => {
+    const { id, side, card, joinHole, retired, finished, scores, tee } = lines[i];
+    const holes = tee.holes.map((hole) => ({ number: hole.number, par: hole.par, received: received(playingHandicap, hole, tee.holes.length) }));
+    const player = { id, side, card, joinHole, retired, finished, playingHandicap, parDifference: 0, tee: { holes } };
+    const scored = scores.flatMap((score, at) => (score ? ballInGame(score, holes[at], setup) : []));
+    return Object.assign(player, lineTotals(player, setup, scored));
   });
 }
 
@@ -130,13 +144,16 @@ function cappedBall(strokes, hole, { game, options }) {
   return { strokes: counted, net: counted - hole.received };
 }
 
+function ballInGame({ number, strokes, pickedUp, putts, clash }, hole, setup) {
+  const net = pickedUp || hole.received === null ? null : strokes - hole.received;
+  const ball = { number, par: hole.par, strokes, pickedUp, putts, clash, net };
+  ball.points = pointsFor(ball, setup);
+  if (GAMES[setup.game].cap) ball.capped = cappedBall(strokes, hole, setup);
+  return ball;
+}
+
 function scoredHole(score, hole, setup) {
-  const { strokes, pickedUp } = score;
-  const { par, received } = hole;
-  const net = pickedUp || received === null ? null : strokes - received;
-  const points = pointsFor({ strokes, pickedUp, net, par }, setup);
-  const scored = { ...score, par, fairway: par === 3 ? 'na' : score.fairway, gir: girOf(score, par), net, points };
-  if (GAMES[setup.game].cap) scored.capped = cappedBall(strokes, hole, setup);
-  else if (scored.capped) delete scored.capped;
-  return scored;
+  const stats = { fairway: hole.par === 3 ? 'na' : score.fairway, gir: girOf(score, hole.par) };
+  // Node takes many times as long to add fields after a spread.
+  return Object.assign({}, score, ballInGame(score, hole, setup), stats);
 }
