@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { GAMES, GAMES_BY_MODE } from '@golf-community/rules/games/games';
 import { befriend, startApi } from './support/testApi.js';
 import { listCourse } from './support/testCourses.js';
 import { PARS, playOut, saveHole, startTestRound } from './support/testRounds.js';
@@ -122,4 +123,34 @@ test('a score sent for a partner reaches the finished line that shares their bal
   await ana.post(`${url}/finish`, { justMe: true });
   await saveHole(ana, card, 1, undefined, 5);
   assert.equal((await ana.get('/rounds')).items[0].result.gross, 5);
+});
+
+test('a tournament ranks any game of a field, and a flight keeps its side game’s stake to itself', async () => {
+  const [organiser, entrant] = await Promise.all(['Ana', 'Ben'].map((name) => golfer(name)));
+  const [{ id: teeSetId }] = (await organiser.get(`/courses/${courseId}`)).teeSets;
+  for (const format of GAMES_BY_MODE.tournament.filter((game) => GAMES[game].field)) {
+    const event = await organiser.post('/tournaments', {
+      name: 'Sample Cup',
+      courseId,
+      teeSetId,
+      date: '2026-05-01',
+      format,
+    });
+    await entrant.post('/tournaments/join', { joinCode: event.joinCode });
+    const url = `/tournaments/${event.id}`;
+    const { items } = await organiser.post(`${url}/entries`, { players: [{ name: 'Gus' }, { name: 'Hal' }] });
+    const players = items.map(({ id }) => ({ entryId: id }));
+    const sideGames = [{ game: 'skins', stake: 5 }];
+    const flight = await organiser.post('/rounds', { mode: 'tournament', tournamentId: event.id, players, sideGames });
+    await saveHole(organiser, flight, 1, 5, 3);
+
+    const { rows } = await entrant.get(`${url}/leaderboard`);
+    assert.deepEqual(
+      rows.map(({ name, position }) => `${name} ${position}`),
+      ['Hal 1', 'Gus 2', 'Ben null'],
+      format,
+    );
+    const owed = async (viewer) => (await viewer.get(`/rounds/${flight.id}/live`)).settlement.length;
+    assert.deepEqual([await owed(organiser), await owed(entrant)], [1, 0]);
+  }
 });

@@ -1,5 +1,5 @@
 import { sum } from '../common/arithmetic.js';
-import { formatToPar } from '../common/format.js';
+import { counted, formatToPar, withMinus } from '../common/format.js';
 import { hasStopped, joinsAfter, scoreOn } from '../round/cardProgress.js';
 import { clashesAmong, holeOn, idsOf, openHolesOf, sideTotals } from './sides.js';
 import { PAID_PLACES, POT_BY_PLACE } from './stakes.js';
@@ -10,6 +10,14 @@ export const TO_PAR_COLUMN = {
   heading: 'To par',
   text: ({ toPar }) => (toPar === null ? null : formatToPar(toPar)),
   spoken: ({ toPar }) => `${formatToPar(toPar)} to par`,
+};
+
+export const POINTS_WORDING = {
+  name: 'Points',
+  heading: 'Pts',
+  figure: withMinus,
+  short: (points) => withMinus(counted(points, 'pt')),
+  long: (points) => counted(points, 'point'),
 };
 
 const hasLeft = (side) => side.every((player) => player.retired);

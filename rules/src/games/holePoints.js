@@ -17,7 +17,7 @@ export const holePointsGame = ({ unit = 'point', heading = 'Pts', ...game }) => 
 });
 
 /** A result's hole, from each side's `points`. Those with the most win it, unless all are level. */
-export function pointsHole({ sides }, number, points) {
+function pointsHole({ sides }, number, points) {
   const most = Math.max(...points);
   const winners = points.every((won) => won === most) ? [] : sides.filter((_, i) => points[i] === most);
   return { number, winnerIds: idsOf(winners.flat()), worth: most, points };

@@ -49,18 +49,18 @@ export const SIDE_BET = {
       }),
 };
 
-/** Settled hole by hole, so that nobody pays for a hole played before they joined. */
+/** Every two sides settle their difference, over the holes played since both had joined. */
 export const PER_POINT = {
   label: 'Stake a point',
   rule: 'Everyone pays it for each point that they finish behind an opponent.',
-  winnings: ({ sides, order, stake }, { holes }) =>
-    holes.flatMap(({ number, points }) =>
-      sides.flatMap((side, i) => {
-        if (points[i] === 0) return [];
-        const others = sides.filter((other) => other !== side && hasJoined(other, number, order));
-        return others.flatMap((other) => sideBet(side, other, stake * points[i]));
-      }),
-    ),
+  winnings({ sides, order, stake }, { holes }) {
+    const firstHoles = sides.map((side) => holes.filter(({ number }) => !hasJoined(side, number, order)).length);
+    function between(i, j) {
+      const lead = sum(holes.slice(Math.max(firstHoles[i], firstHoles[j])).map(({ points }) => points[i] - points[j]));
+      return lead > 0 ? sideBet(sides[i], sides[j], stake * lead) : [];
+    }
+    return sides.flatMap((_, i) => sides.flatMap((_other, j) => between(i, j)));
+  },
 };
 
 const POT_ENTRY = 'Entry to the pot';

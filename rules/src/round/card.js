@@ -92,7 +92,11 @@ function briefLines(setup, everyone) {
   const lines = withIds(setup.sides.flat(), everyone);
   return strokesIn(setup, lines).map(({ playingHandicap }, i) => {
     const { id, side, card, joinHole, retired, finished, scores, tee } = lines[i];
-    const holes = tee.holes.map((hole) => ({ number: hole.number, par: hole.par, received: received(playingHandicap, hole, tee.holes.length) }));
+    const holes = tee.holes.map((hole) => ({
+      number: hole.number,
+      par: hole.par,
+      received: received(playingHandicap, hole, tee.holes.length),
+    }));
     const player = { id, side, card, joinHole, retired, finished, playingHandicap, parDifference: 0, tee: { holes } };
     const scored = scores.flatMap((score, at) => (score ? ballInGame(score, holes[at], setup) : []));
     return Object.assign(player, lineTotals(player, setup, scored));

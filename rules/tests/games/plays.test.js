@@ -9,19 +9,27 @@ import { firstLine, handicapsIn, OWNER, PARS, play, scoreHole, teeOf } from '../
 const act = (round, type, action, userId = OWNER) => applyAction(round, { type, ...action }, userId);
 
 /** Each team is a list of indexes, and has a card of its own. */
-const teams = (...indexes) => indexes.flatMap((team, i) => team.map((index) => ({ index, side: 'ABC'[i], card: i + 1 })));
+const teams = (...indexes) =>
+  indexes.flatMap((team, i) => team.map((index) => ({ index, side: 'ABC'[i], card: i + 1 })));
 const PAIRS = teams([0, 0], [0, 0]);
 const places = (round) => resultOf(round).rows.map(({ playerIds, position }) => [playerIds[0], position]);
 
 test('each format starts on its own allowance', () => {
   const allowance = (game, size, setup) =>
     gameOf(game, teams(Array(size).fill(0), Array(size).fill(0)), { allowance: null, ...setup }).allowance;
-  const bestOf = (game, size) => [...Array(size).keys()].map((i) => allowance(game, size, { options: { count: i + 1 } }));
+  const bestOf = (game, size) =>
+    [...Array(size).keys()].map((i) => allowance(game, size, { options: { count: i + 1 } }));
   assert.deepEqual(bestOf('stableford', 4), [75, 85, 100, 100]);
   assert.deepEqual(bestOf('parBogey', 4), [75, 80, 90, 100]);
   assert.deepEqual(bestOf('match', 3), [70, 85, 100]);
-  assert.deepEqual(['stroke', 'nassau', 'highLow', 'quota'].map((game) => allowance(game, 2)), [85, 90, 100, 100]);
-  assert.deepEqual(['aggregate', 'shamble'].map((way) => allowance('stroke', 2, { play: way })), [100, 75]);
+  assert.deepEqual(
+    ['stroke', 'nassau', 'highLow', 'quota'].map((game) => allowance(game, 2)),
+    [85, 90, 100, 100],
+  );
+  assert.deepEqual(
+    ['aggregate', 'shamble'].map((way) => allowance('stroke', 2, { play: way })),
+    [100, 75],
+  );
 });
 
 test('best 2 of 4 adds the two lowest, and a hole with too few is a no-return', () => {
@@ -58,7 +66,11 @@ test('a score for either partner is the side’s, so a second one corrects it or
 test('a scramble team with no scores is last and unranked, and level after nine leads +3 after three', () => {
   const round = gameOf('stroke', teams([0, 0], [0, 0], [0, 0]), { play: 'scramble' });
   const played = play(round, Array(9), [], [5, 5, 4], [], PARS.slice(0, 9));
-  assert.deepEqual(places(played), [['p4', '1'], ['p2', '2'], ['p0', null]]);
+  assert.deepEqual(places(played), [
+    ['p4', '1'],
+    ['p2', '2'],
+    ['p0', null],
+  ]);
 });
 
 test('a scramble team keeps its holes and handicap when its marker’s account goes after nine', () => {
@@ -73,7 +85,17 @@ test('one ball shares a card only with games between the same sides, or that nee
   assert.equal(resultOf(withGame({ game: 'nassau' }), 1).play, 'scramble');
   assert.equal(resultOf(withGame({ game: 'nearestPin' }), 1).sides.length, 4);
   assert.throws(() => withGame({ game: 'wolf' }), /same sides/);
-  assert.throws(() => withGame({ game: 'match', sides: [['p0', 'p2'], ['p1', 'p3']] }), /same sides/);
+  assert.throws(
+    () =>
+      withGame({
+        game: 'match',
+        sides: [
+          ['p0', 'p2'],
+          ['p1', 'p3'],
+        ],
+      }),
+    /same sides/,
+  );
   assert.throws(() => withGame({ game: 'match', play: 'foursomes' }, 'betterBall'), /round’s own play/);
 });
 
@@ -96,5 +118,11 @@ test('a net four under par is 6 Stableford points, and modified Stableford can g
 
 test('quota is ranked mid-round on its share of the holes played', () => {
   const round = play(gameOf('quota', [{ index: 3 }, { index: 21 }]), PARS, [4, 5, 4]);
-  assert.deepEqual([scoresIn(round), places(round)[0]], [[0, 1], ['p1', '1']]);
+  assert.deepEqual(
+    [scoresIn(round), places(round)[0]],
+    [
+      [0, 1],
+      ['p1', '1'],
+    ],
+  );
 });

@@ -3,7 +3,16 @@ import { test } from 'node:test';
 import { gameWorking } from '../../src/games/working.js';
 import { buildCard } from '../../src/round/card.js';
 import { applyAction } from '../../src/round/roundActions.js';
-import { balancesIn, callOn, gameOf, offersOn, playHoleResults, resultOf, scoresIn, scratch } from '../support/games.js';
+import {
+  balancesIn,
+  callOn,
+  gameOf,
+  offersOn,
+  playHoleResults,
+  resultOf,
+  scoresIn,
+  scratch,
+} from '../support/games.js';
 import { OWNER, PARS, play, roundOf, scoreHole } from '../support/rounds.js';
 
 const act = (round, type, action, userId = OWNER) => applyAction(round, { type, ...action }, userId);
@@ -111,13 +120,25 @@ test('dots stack, and a sandy or a greenie needs its par', () => {
   let round = play(gameOf('dots', 2, { stake: 1 }), [2, 5, 2], [4, 4, 3]);
   round = callOn(callOn(round, 2, { sandy: 'p0' }), 2, { sandy: 'p1' });
   round = callOn(round, 3, { greenie: 'p0' });
-  assert.deepEqual([scoresIn(round), balancesIn(round)], [[4, 1], [3, -3]]);
+  assert.deepEqual(
+    [scoresIn(round), balancesIn(round)],
+    [
+      [4, 1],
+      [3, -3],
+    ],
+  );
 });
 
 test('the last to three-putt pays for the snake, once the round is played out', () => {
   const threePutts = { strokes: 5, putts: 3 };
   const early = play(gameOf('snake', 3, { stake: 2 }), [4, threePutts], [4, threePutts], [threePutts, 4]);
-  assert.deepEqual([scoresIn(early), balancesIn(early)], [[0, -1, 0], [0, 0, 0]]);
+  assert.deepEqual(
+    [scoresIn(early), balancesIn(early)],
+    [
+      [0, -1, 0],
+      [0, 0, 0],
+    ],
+  );
   const rest = [undefined, undefined, ...PARS.slice(2)];
   assert.deepEqual(balancesIn(play(callOn(early, 2, { holedLast: 'p0' }), rest, rest, rest)), [-4, 2, 2]);
 });
@@ -126,7 +147,11 @@ test('nearest the pin goes to the best measurement, or else the latest claim, on
   const players = [{}, {}, { card: 2 }];
   const claims = (game, number) => {
     const round = scoreHole(gameOf(game, players, { stake: 1 }), number, [3, 3]);
-    return callOn(callOn(round, number, { claim: 'p0', distance: 1.5, turn: 1 }), number, { claim: 'p1', distance: 4, turn: 2 });
+    return callOn(callOn(round, number, { claim: 'p0', distance: 1.5, turn: 1 }), number, {
+      claim: 'p1',
+      distance: 4,
+      turn: 2,
+    });
   };
   const through = (round, number) => scoreHole(round, number, [3, 3, 3]);
   assert.deepEqual(balancesIn(claims('nearestPin', 3)), [0, 0, 0]);

@@ -31,7 +31,10 @@ test('a pot goes back when the round ends early or nobody returns a score', () =
 
 test('a stroke-play pot can be paid on net, and a skins pot is shared by skins won', () => {
   const stroke = (netPot) => gameOf('stroke', [{}, { index: 5 }], { stake: 5, options: { netPot } });
-  assert.deepEqual([false, true].map((net) => balancesIn(play(stroke(net), BIRDIE, PARS))[0]), [5, -5]);
+  assert.deepEqual(
+    [false, true].map((net) => balancesIn(play(stroke(net), BIRDIE, PARS))[0]),
+    [5, -5],
+  );
   const skins = gameOf('skins', 3, { stake: 10, options: { pot: true, carry: false } });
   assert.deepEqual(balancesIn(play(skins, BIRDIE.with(1, 3), PARS.with(9, 3), PARS)), [10, 0, -10]);
 });

@@ -20,7 +20,11 @@ const workingOf = (round) => gameWorking(buildCard(round), resultOf(round));
 
 function playCards(game, { pars, strokeIndexes, sides }, setup) {
   const tee = teeOf({ pars, strokeIndexes, courseRating: sum(pars) });
-  const round = gameOf(game, onSides(sides, ({ handicap }) => ({ index: handicap, tee })), setup);
+  const round = gameOf(
+    game,
+    onSides(sides, ({ handicap }) => ({ index: handicap, tee })),
+    setup,
+  );
   return play(round, ...sides.flat().map(({ strokes }) => strokes));
 }
 
@@ -52,29 +56,44 @@ const ANSWERS = {
   },
 
   mixedTees({ format, allowancePct, courseHandicaps, pars }) {
-    const teeOfPar = (par) => teeOf({ id: `par ${par}`, courseRating: par, pars: par === 72 ? PARS : [5, 5, ...PARS.slice(2)] });
+    const teeOfPar = (par) =>
+      teeOf({ id: `par ${par}`, courseRating: par, pars: par === 72 ? PARS : [5, 5, ...PARS.slice(2)] });
     const players = onSides(courseHandicaps, (index, i, j) => ({ index, tee: teeOfPar(pars[i][j]) }));
     const setup = { play: format === 'singles' ? null : format, allowance: allowancePct };
     return { matchStrokes: strokesBySide(gameOf('match', players, setup)) };
   },
 
   nassau({ stake, autoPressAt, holeResults }) {
-    const round = playHoleResults(gameOf('nassau', 2, { stake, options: { autoPress: autoPressAt === 2 } }), holeResults);
+    const round = playHoleResults(
+      gameOf('nassau', 2, { stake, options: { autoPress: autoPressAt === 2 } }),
+      holeResults,
+    );
     const result = resultOf(round);
-    const bets = result.bets.map(({ numbers }) => ({ from: numbers[0], to: numbers.at(-1), lead: leadOver(result, numbers) }));
+    const bets = result.bets.map(({ numbers }) => ({
+      from: numbers[0],
+      to: numbers.at(-1),
+      lead: leadOver(result, numbers),
+    }));
     return { bets, balances: balancesIn(round) };
   },
 
   wolf({ stake, holes }) {
     const called = (round, { wolf, call, partner }, i) =>
-      callOn(round, i + 1, { wolf: `p${wolf}`, partner: call === 'partner' ? `p${partner}` : null, blind: call === 'blind' });
+      callOn(round, i + 1, {
+        wolf: `p${wolf}`,
+        partner: call === 'partner' ? `p${partner}` : null,
+        blind: call === 'blind',
+      });
     const round = holes.reduce(called, play(gameOf('wolf', 4, { stake }), ...byPlayer(holes.map(({ net }) => net))));
     return { points: scoresIn(round), balances: balancesIn(round) };
   },
 
   vegas({ flip, holes }) {
     const tee = teeOf({ pars: PARS.map((par, i) => holes[i]?.par ?? par) });
-    const round = play(gameOf('vegas', Array(4).fill({ tee }), { stake: 1, options: { flip } }), ...byPlayer(holes.map(({ a, b }) => [...a, ...b])));
+    const round = play(
+      gameOf('vegas', Array(4).fill({ tee }), { stake: 1, options: { flip } }),
+      ...byPlayer(holes.map(({ a, b }) => [...a, ...b])),
+    );
     return {
       numbers: workingOf(round).map(({ cells }) => cells.map(({ figure }) => Number(figure))),
       pointsToA: resultOf(round).holes.map(({ points: [a, b] }) => a - b),
@@ -86,7 +105,11 @@ const ANSWERS = {
 
   splitPoints({ table, stake, net }) {
     const round = play(gameOf(sum(table) === 9 ? 'ninePoint' : 'splitSixes', 3, { stake }), ...byPlayer(net));
-    return { holePoints: resultOf(round).holes.map(({ points }) => points), points: scoresIn(round), balances: balancesIn(round) };
+    return {
+      holePoints: resultOf(round).holes.map(({ points }) => points),
+      points: scoresIn(round),
+      balances: balancesIn(round),
+    };
   },
 
   quota({ base: given, holes = 18, players }) {
@@ -119,7 +142,8 @@ const ANSWERS = {
   },
 
   snake({ threePutts }) {
-    const putted = (round, { hole, player }) => scoreHole(round, hole, [{ playerId: `p${player}`, strokes: 5, putts: 3 }]);
+    const putted = (round, { hole, player }) =>
+      scoreHole(round, hole, [{ playerId: `p${player}`, strokes: 5, putts: 3 }]);
     return { holder: scoresIn(threePutts.reduce(putted, gameOf('snake', 4))).indexOf(-1) };
   },
 

@@ -1,5 +1,4 @@
-import { counted, withMinus } from '../../common/format.js';
-import { pointsGame } from '../field.js';
+import { POINTS_WORDING, pointsGame } from '../field.js';
 
 const ROWS = ['Albatross or better', 'Eagle', 'Birdie', 'Par', 'Bogey', 'Double bogey or worse'];
 
@@ -27,11 +26,7 @@ export default pointsGame({
     forBall: ({ net, par }, options) => pointsFor(net - par, options),
     forPickUp: ({ table }) => Math.min(...Object.values(table)),
     level: 0,
-    name: 'Points',
-    heading: 'Pts',
-    figure: withMinus,
-    short: (points) => withMinus(counted(points, 'pt')),
-    long: (points) => counted(points, 'point'),
+    ...POINTS_WORDING,
   },
   field: { ranking: 'Ranked on points, off handicap' },
 });

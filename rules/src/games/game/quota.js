@@ -1,6 +1,6 @@
 import { sum } from '../../common/arithmetic.js';
 import { counted, formatToPar } from '../../common/format.js';
-import { pointsGame } from '../field.js';
+import { POINTS_WORDING, pointsGame } from '../field.js';
 
 const POINTS_FROM_ALBATROSS = [16, 8, 4, 2, 1];
 
@@ -34,11 +34,7 @@ export default pointsGame({
     forBall: ({ strokes, par }) => POINTS_FROM_ALBATROSS[Math.max(0, strokes - par + 3)] ?? 0,
     forPickUp: () => 0,
     level: 0,
-    name: 'Points',
-    heading: 'Pts',
-    figure: String,
-    short: (points) => counted(points, 'pt'),
-    long: (points) => counted(points, 'point'),
+    ...POINTS_WORDING,
   },
   field: {
     ranking: 'Ranked on points over quota',

@@ -1,6 +1,5 @@
-import { counted } from '../../common/format.js';
 import { stablefordPoints } from '../../handicap/strokes.js';
-import { pointsGame } from '../field.js';
+import { POINTS_WORDING, pointsGame } from '../field.js';
 
 export default pointsGame({
   name: 'Stableford',
@@ -11,11 +10,7 @@ export default pointsGame({
     forBall: ({ net, par }) => stablefordPoints(net - par),
     forPickUp: () => stablefordPoints(null),
     level: 2,
-    name: 'Points',
-    heading: 'Pts',
-    figure: String,
-    short: (points) => counted(points, 'pt'),
-    long: (points) => counted(points, 'point'),
+    ...POINTS_WORDING,
   },
   field: {
     ranking: 'Ranked on points, off handicap',
