@@ -269,3 +269,13 @@ test('history pages through rounds that started at the same instant', async () =
   const second = await ann.get(`/rounds?cursor=${first.nextCursor}`);
   assert.equal(new Set([...first.items, ...second.items].map((round) => round.id)).size, 27);
 });
+
+test('a round cannot start in the future, but one begun on a phone with a wrong clock is kept', async () => {
+  const player = await golfer();
+  const [tee] = (await player.get(`/courses/${courseId}`)).teeSets;
+  const tomorrow = new Date(Date.now() + 24 * 60 * 60 * 1000).toISOString();
+  const round = { courseId, teeSetId: tee.id, mode: 'individual', startedAt: tomorrow };
+  await assertRefused(player.send('POST', '/rounds', { ...round, players: [{ userId: player.id }] }), 400, /future/);
+  const kept = await player.post('/rounds', { ...round, players: [{ id: randomUUID(), userId: player.id, tee }] });
+  assert.ok(Date.parse(kept.startedAt) <= Date.now());
+});

@@ -27,6 +27,7 @@ function asLine({ id, courseName, playedAt, holes, gross, par, courseRating, hol
     strokes: column('strokes'),
     putts: column('putts'),
     fairways: column('fairway'),
+    fairwaySides: column('fairwaySide'),
     girs: column('gir'),
     penalties: column('penalties'),
   };

@@ -6,13 +6,14 @@ import { holeStats, holesToAverage, SCORE_NAMES } from '../round/stats.js';
 
 export const PERIODS = { last5: 5, last20: 20, all: Infinity };
 
-export const holesOf = ({ numbers, pars, strokes, putts, fairways, girs, penalties }) =>
+export const holesOf = ({ numbers, pars, strokes, putts, fairways, fairwaySides, girs, penalties }) =>
   numbers.map((number, i) => ({
     number,
     par: pars[i],
     strokes: strokes[i],
     putts: putts[i],
     fairway: fairways[i],
+    fairwaySide: fairwaySides?.[i] ?? null,
     gir: girs[i],
     penalties: penalties[i],
   }));
@@ -60,6 +61,7 @@ export function summary(lines) {
       par4: scaled(stats.strokesByPar[4], 1),
       par5: scaled(stats.strokesByPar[5], 1),
     },
+    fairwaySides: stats.fairwaySides,
     spread: Object.fromEntries(
       SCORE_NAMES.map((name) => [name, { count: stats.spread[name], percent: share(name).value }]),
     ),

@@ -52,6 +52,7 @@ export function lineResult(player) {
     strokes: column('strokes'),
     putts: column('putts'),
     fairways: column('fairway'),
+    ...(scores.some((score) => score?.fairwaySide) && { fairwaySides: column('fairwaySide') }),
     girs: column('gir'),
     penalties: column('penalties'),
   };

@@ -156,8 +156,10 @@ function ballInGame({ number, strokes, pickedUp, putts, clash }, hole, setup) {
   return ball;
 }
 
+const NO_FAIRWAY = { fairway: 'na', fairwaySide: null };
+
 function scoredHole(score, hole, setup) {
-  const stats = { fairway: hole.par === 3 ? 'na' : score.fairway, gir: girOf(score, hole.par) };
+  const green = { gir: girOf(score, hole.par) };
   // Node takes many times as long to add fields after a spread.
-  return Object.assign({}, score, ballInGame(score, hole, setup), stats);
+  return Object.assign({}, score, ballInGame(score, hole, setup), green, hole.par === 3 && NO_FAIRWAY);
 }

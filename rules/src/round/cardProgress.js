@@ -70,11 +70,21 @@ export function holeInPlay(card, players, userId) {
   return card.order[furthest + 1] ?? card.order.at(-1);
 }
 
-/** Where saving a hole leads: back to the hole in play after a fix, and otherwise to the next that lacks a score. */
-export function holeAfterSaving(card, players, { number, wasFix, userId }) {
-  if (wasFix) return holeInPlay(card, players, userId);
-  const isLater = (other) => card.order.indexOf(other) > card.order.indexOf(number);
-  return unscoredHoles(card, players).find(isLater) ?? card.order.at(-1);
+/**
+ * Where saving a hole for the players `savedIds` leads. After a fix, or filling a gap among holes that are played, it is
+ * back to the hole in play. Otherwise it is the next that those players lack.
+ */
+export function holeAfterSaving(card, players, { number, savedIds, wasFix, userId }) {
+  const saved = players.filter(({ id }) => savedIds.includes(id));
+  const later = card.order.slice(card.order.indexOf(number) + 1);
+  const [next] = later;
+  const wasGap =
+    isHolePlayed(card, players, next, userId) && saved.every((player) => hasReached(card.order, player, next));
+  if (wasFix || wasGap) return holeInPlay(card, players, userId);
+  return unscoredHoles(card, saved).find((other) => later.includes(other)) ?? holeInPlay(card, players, userId);
 }
+
+/** A card that nobody finished must not look live for ever. */
+export const LONGEST_ROUND_HOURS = 12;
 
 export const cardNumbersOf = (players) => [...new Set(players.map((player) => player.card))].sort((a, b) => a - b);

@@ -1,9 +1,9 @@
 import { BrokenRule } from '../common/brokenRule.js';
 import { playOf } from '../games/games.js';
-import { playersOn } from '../games/sides.js';
+import { playersOn, withIds } from '../games/sides.js';
 import { submitProblem } from '../handicap/submission.js';
 import { buildCard } from './card.js';
-import { hasHolesLeft } from './cardProgress.js';
+import { hasHolesLeft, hasStopped } from './cardProgress.js';
 import { GAME_ACTIONS } from './gameActions.js';
 import {
   isBlockedFrom,
@@ -15,6 +15,7 @@ import {
   takesPart,
 } from './roundRights.js';
 import { checkedSetup, newLine, PLACES_IN, withAllowance } from './roundSetup.js';
+import { underCurrentIds, withLinesMerged } from './sameGuest.js';
 import { loggedWrite, writesFor } from './scoreWrites.js';
 
 export const ANONYMOUS_NAME = 'Guest';
@@ -69,12 +70,23 @@ function checkSidesMayChange(round, mover, side = mover.side) {
   }
 }
 
-/** Nobody waits for a golfer who has gone. In a tournament that is for the organiser to say. */
-function endOfPlay(round, userId) {
-  if (round.tournamentId || !lineOf(round, userId)) return {};
+/** A guest whom this golfer was marking, with no other account on their card to take over. */
+function goesWith(round, guest, userId) {
+  const hasMarker = round.players.some((line) => line.card === guest.card && line.userId && line.userId !== userId);
+  if (hasMarker || hasStopped(guest)) return false;
+  const latest = round.writes.findLast((write) => write.playerId === guest.id);
+  return latest ? latest.authorId === userId : lineOf(round, userId)?.card === guest.card;
+}
+
+/** Nobody waits for a golfer who has gone, or for their guests. In a tournament that is for the organiser to say. */
+function withPlayEnded(round, userId) {
+  if (round.tournamentId) return round;
   const card = buildCard(round);
-  const line = lineOf(card, userId);
-  return line.retired || hasHolesLeft(card, line) ? { retired: true } : { finished: true };
+  const ended = (line) => (line.retired || hasHolesLeft(card, line) ? { retired: true } : { finished: true });
+  const players = round.players.map((player, at) =>
+    player.userId === userId || goesWith(round, player, userId) ? { ...player, ...ended(card.players[at]) } : player,
+  );
+  return { ...round, players };
 }
 
 const ACTIONS = {
@@ -106,7 +118,26 @@ const ACTIONS = {
     const guestName = player.userId ? null : (changes.guestName ?? player.guestName);
     const name = guestName ?? player.name;
     const withPlace = withPlaceOnSide(round, player, changes.side, userId);
-    return checkedSetup(withLines(withPlace, (line) => line === player, { ...changes, guestName, name }));
+    const changed = checkedSetup(withLines(withPlace, (line) => line === player, { ...changes, guestName, name }));
+    // When the last player leaves, nobody is left to finish the round.
+    return changes.retired && changed.players.every(hasStopped) ? ACTIONS.finish(changed, {}, userId) : changed;
+  },
+
+  /** It rescores every game, so each line must still be open to the golfer. */
+  mergeGuests(round, { playerIds }, userId) {
+    refuseInTournament(round);
+    const pair = withIds(playerIds, round.players);
+    if (pair.length < new Set(playerIds).size) throw new BrokenRule('invalid', 'That player is not on this card.');
+    if (pair.length === 1) return round;
+    if (pair.some((player) => player.userId)) throw new BrokenRule('invalid', 'Only two guests can be merged.');
+    if (!pair.every((player) => mayScoreFor(round, player, userId))) {
+      throw new BrokenRule('not_allowed', 'You can change only your own card.');
+    }
+    if (round.players.some((player) => isOutOfReach(player, userId))) {
+      throw new BrokenRule('not_allowed', 'This round has a player whose result you can no longer change.');
+    }
+    checkSidesMayChange(round, pair[0], pair[1].side);
+    return checkedSetup(withLinesMerged(round, pair));
   },
 
   /** Edits this round's copy of a tee, for everyone on it whose line is still open to the golfer. */
@@ -153,7 +184,7 @@ const ACTIONS = {
 
   /** Answers null when nobody else needs the round. Otherwise the line stays, so that the others' game stands. */
   leave(round, _action, userId) {
-    const left = withLines(round, (player) => player.userId === userId, { ...NOBODYS, ...endOfPlay(round, userId) });
+    const left = withLines(withPlayEnded(round, userId), (player) => player.userId === userId, NOBODYS);
     if (round.ownerId !== userId) return left;
     const heirId = left.players.find((player) => player.userId)?.userId ?? null;
     return heirId || round.tournamentId ? { ...left, ownerId: heirId } : null;
@@ -166,6 +197,6 @@ const ACTIONS = {
  */
 export function applyAction(round, action, userId) {
   if (!takesPart(round, userId)) throw new BrokenRule('not_allowed', 'Only those playing can change this round.');
-  const after = ACTIONS[action.type](round, action, userId);
+  const after = ACTIONS[action.type](round, underCurrentIds(round, action), userId);
   return after && withAllowance(after);
 }

@@ -30,6 +30,7 @@ export function newLine(player) {
     shown: player.shown === undefined ? true : player.shown,
     sealed: false,
     blockedIds: [],
+    formerIds: [],
   };
 }
 

@@ -1,4 +1,6 @@
-const STATS = ['putts', 'fairway', 'gir', 'penalties'];
+import { sideMissed } from './holeScore.js';
+
+const STATS = ['putts', 'fairway', 'fairwaySide', 'gir', 'penalties'];
 
 /**
  * Those of a hole's writes that stand, kept up as each arrives. A correction replaces all before it, and a write with no
@@ -35,6 +37,7 @@ function mergedStats(agreeing, playerUserId) {
   const ownFirst = [...agreeing].sort((a, b) => isOwn(b) - isOwn(a));
   const recording = (stat) => ownFirst.find((write) => write[stat] != null);
   const stats = Object.fromEntries(STATS.map((stat) => [stat, recording(stat)?.[stat] ?? null]));
+  stats.fairwaySide = sideMissed(stats);
   // A green that anyone set comes before one that is left to follow the score.
   return { ...stats, girFollows: (recording('gir') ?? recording('girFollows'))?.girFollows ?? null };
 }

@@ -60,6 +60,7 @@ function writeFor(round, player, number, score, authorId) {
     cleared: Boolean(score.cleared),
     putts: score.putts ?? null,
     fairway: score.fairway ?? null,
+    fairwaySide: score.fairwaySide ?? null,
     gir: score.girFollows ? null : (score.gir ?? null),
     girFollows: score.girFollows ?? null,
     penalties: score.penalties ?? null,

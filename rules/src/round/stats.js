@@ -41,9 +41,11 @@ export function holeStats(holes) {
   const holed = holes.filter((hole) => hole.strokes != null && hole.par != null);
   const spread = Object.fromEntries(SCORE_NAMES.map((name) => [name, 0]));
   for (const { strokes, par } of holed) spread[scoreName(strokes - par)] += 1;
+  const missed = (side) => holes.filter((hole) => hole.fairwaySide === side).length;
   return {
     putts: tally(holes, (hole) => hole.putts),
     fairways: tally(holes, ({ fairway }) => (fairway === 'hit' || fairway === 'miss' ? fairway === 'hit' : null)),
+    fairwaySides: { left: missed('left'), right: missed('right') },
     greens: tally(holes, (hole) => hole.gir),
     penalties: tally(holes, (hole) => hole.penalties),
     scrambling: tally(holes, (hole) =>

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { GAMES_BY_MODE } from '../games/games.js';
 import { SIDE_LETTERS } from '../games/sides.js';
 import { MAX_INDEX } from '../handicap/handicap.js';
-import { SCORE_RANGES, scoreProblem } from '../round/holeScore.js';
+import { FAIRWAY_SIDES, SCORE_RANGES, scoreProblem } from '../round/holeScore.js';
 import { MAX_CARDS, PLAYERS_ON_A_CARD } from '../round/roundSetup.js';
 import { holeNumber, teeSetSchema } from './course.js';
 import { id, requiredText, wholeNumber } from './fields.js';
@@ -26,6 +26,10 @@ export const side = z.enum(SIDE_LETTERS, 'A side is a capital letter.');
 export const layout = z.enum(['all', 'front', 'back', 'twice']);
 export const visibility = z.enum(['circle', 'private']);
 export const fairway = z.enum(['hit', 'miss', 'na']);
+export const fairwaySide = z
+  .enum(FAIRWAY_SIDES, 'A fairway is missed left or right.')
+  .nullish()
+  .describe('Where `fairway` is a miss');
 export const girFollows = z
   .boolean()
   .nullish()
@@ -97,6 +101,7 @@ const holeScoreSchema = z.object({
   cleared: z.boolean().nullish(),
   putts: wholeNumber('Putts', ...SCORE_RANGES.putts).nullish(),
   fairway: fairway.nullish(),
+  fairwaySide,
   gir: z.boolean().nullish(),
   girFollows,
   penalties: wholeNumber('Penalties', ...SCORE_RANGES.penalties).nullish(),

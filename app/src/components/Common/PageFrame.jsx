@@ -47,7 +47,7 @@ export default function PageFrame(props) {
         {focused && !underSheet && <Toast />}
       </View>
       {/* Beneath the content, so that nothing moves under a thumb when the signal comes and goes. */}
-      {focused && <NoSignalStrip note={offlineNote} />}
+      {focused && <NoSignalStrip note={offlineNote} warning={props.warning} />}
       {footer ? (
         <View style={[styles.footer, inTab && styles.tabFooter, dark && styles.dark, { paddingBottom: homeBar }]}>
           <View style={[column, styles.footerContent]}>{footer}</View>

@@ -29,7 +29,7 @@ function PlayerDetailsSheet({ player, onChange, onClose }) {
   );
 }
 
-export default function CardPlayer({ player, sides, tees, onChange }) {
+export default function CardPlayer({ player, isAlone, sides, tees, onChange }) {
   const { name, retired, submitted } = player;
   const [isEditing, setEditing] = useState(false);
   const hasTypedDetails = !player.userId || player.index === null;
@@ -72,14 +72,16 @@ export default function CardPlayer({ player, sides, tees, onChange }) {
               onPress={() => setEditing(true)}
             />
           )}
-          <Button
-            compact
-            fill
-            kind="secondary"
-            label={retired ? 'Rejoins' : 'Leaves'}
-            aria-label={`${name} ${retired ? 'rejoins' : 'leaves'}`}
-            onPress={() => onChange({ retired: !retired })}
-          />
+          {(retired || !isAlone) && (
+            <Button
+              compact
+              fill
+              kind="secondary"
+              label={retired ? 'Rejoins' : 'Leaves'}
+              aria-label={`${name} ${retired ? 'rejoins' : 'leaves'}`}
+              onPress={() => onChange({ retired: !retired })}
+            />
+          )}
         </Row>
       )}
       {isEditing && <PlayerDetailsSheet player={player} onChange={onChange} onClose={() => setEditing(false)} />}

@@ -6,7 +6,7 @@ import { useRoundAction } from '../../hooks/Scoring/useKeptRounds';
 import { Button, Notice } from '../Common';
 
 /** Two phones gave one player different strokes. Each is shown with its author, and a tap keeps it. */
-export default function ClashChoice({ card, player, score, maySettle }) {
+export default function ClashChoice({ card, player, score, maySettle, disabled }) {
   const attempt = useRoundAction(card.id);
   const userId = useSession().user.id;
   const wording = (value) => `${strokesEntered(value)}, entered by ${authorName(card, value.authorId, userId)}`;
@@ -23,7 +23,14 @@ export default function ClashChoice({ card, player, score, maySettle }) {
   return (
     <Notice tint="warning" message={`Scores differ for ${subject}. Tap the right one.`}>
       {score.rivals.map((value, at) => (
-        <Button key={at} compact kind="secondary" label={wording(value)} onPress={() => keep(value)} />
+        <Button
+          key={at}
+          compact
+          kind="secondary"
+          label={wording(value)}
+          disabled={disabled}
+          onPress={() => keep(value)}
+        />
       ))}
     </Notice>
   );

@@ -18,7 +18,7 @@ function verdictOn(write, card, player, userId) {
 }
 
 /** A score that met a lock, or that waits for its player. While the line is open it can be taken or turned down. */
-export default function HeldScore({ card, player, write, maySettle }) {
+export default function HeldScore({ card, player, write, maySettle, disabled }) {
   const attempt = useRoundAction(card.id);
   const userId = useSession().user.id;
   const { number } = write;
@@ -39,12 +39,14 @@ export default function HeldScore({ card, player, write, maySettle }) {
         <Row wrap>
           <Button
             compact
+            disabled={disabled}
             label={`Use ${offered.toLowerCase()}`}
             onPress={() => keep(enteredScore(write, holeOf(player, number).par))}
           />
           <Button
             compact
             kind="secondary"
+            disabled={disabled}
             label={`Keep ${strokesEntered(counting ?? { cleared: true }).toLowerCase()}`}
             onPress={() => keep(savedScore(player, number))}
           />

@@ -6,7 +6,7 @@ import ClashChoice from './ClashChoice';
 import HeldScore from './HeldScore';
 
 /** One player's clashes and held scores, on hole `number` or on all. */
-export default function PlayerQuestions({ card, player, number, style }) {
+export default function PlayerQuestions({ card, player, number, disabled, style }) {
   const userId = useSession().user.id;
   const isAsked = (score) => number === undefined || score.number === number;
   const clashes = player.holes.filter((score) => score.clash && isAsked(score));
@@ -19,10 +19,24 @@ export default function PlayerQuestions({ card, player, number, style }) {
   return (
     <Stack gap="sm" style={style}>
       {clashes.map((score) => (
-        <ClashChoice key={score.number} card={card} player={player} score={score} maySettle={isOpen(score)} />
+        <ClashChoice
+          key={score.number}
+          card={card}
+          player={player}
+          score={score}
+          maySettle={isOpen(score)}
+          disabled={disabled}
+        />
       ))}
       {held.map((write) => (
-        <HeldScore key={write.writeId} card={card} player={player} write={write} maySettle={isOpen(write)} />
+        <HeldScore
+          key={write.writeId}
+          card={card}
+          player={player}
+          write={write}
+          maySettle={isOpen(write)}
+          disabled={disabled}
+        />
       ))}
     </Stack>
   );

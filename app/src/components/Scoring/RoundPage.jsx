@@ -1,7 +1,7 @@
-import { useOfflineNote } from '../../hooks/Scoring/useOutbox';
+import { useSendingNotes } from '../../hooks/Scoring/useOutbox';
 import { Page } from '../Common';
 
-/** A page whose offline banner counts the holes waiting. */
+/** A page that counts the holes waiting, with no signal or a failing server. */
 export default function RoundPage(props) {
-  return <Page offlineNote={useOfflineNote()} {...props} />;
+  return <Page {...useSendingNotes()} {...props} />;
 }

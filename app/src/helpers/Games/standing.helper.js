@@ -120,7 +120,12 @@ function leadersText(card, rows) {
   return `${names} ${leaders.length === 1 ? alone : together}`;
 }
 
-function carryText(card, { game, nextHoleWorth, waitingFor }) {
+function carryText(card, { game, holes, nextHoleWorth, waitingFor }) {
+  if (holes.at(-1)?.number === card.order.at(-1)) {
+    return nextHoleWorth > 1
+      ? `${GAMES[game].scoreText({ score: nextHoleWorth - 1 })} not won`
+      : 'Every hole is played';
+  }
   const worth = `worth ${GAMES[game].scoreText({ score: nextHoleWorth })}`;
   if (!waitingFor) return `Next hole is ${worth}`;
   return `Hole ${waitingFor.number}, ${worth}, waits for ${awaitedText(card, waitingFor)}`;

@@ -1,4 +1,4 @@
-import { historyStatus } from '@golf-community/rules/round/cardProgress';
+import { historyStatus, LONGEST_ROUND_HOURS, scoreOn } from '@golf-community/rules/round/cardProgress';
 import { lineOf } from '@golf-community/rules/round/roundRights';
 import dayjs from 'dayjs';
 
@@ -37,6 +37,16 @@ export const roundToResume = (items) =>
   items.find(({ status, startedAt }) => {
     const hoursAgo = dayjs().diff(startedAt, 'hour');
     return status === 'in_progress' && hoursAgo > -RESUME_HOURS.before && hoursAgo < RESUME_HOURS.after;
+  });
+
+export const isLongOver = ({ startedAt }) => dayjs().diff(startedAt, 'hour') >= LONGEST_ROUND_HOURS;
+
+/** Today's round in which the golfer's line was finished with holes left, as a partner's "Everyone" does. */
+export const roundCutShort = (items, userId) =>
+  items.find(({ card, status }) => {
+    const line = card && status === 'completed' && !isLongOver(card) && !card.eventFinished && lineOf(card, userId);
+    if (!line || line.retired || scoreOn(line, card.order.at(-1))) return false;
+    return card.ownerId !== userId || card.players.some((player) => player.userId && player !== line);
   });
 
 /** The different courses among history rows, as `{ id, name }`, latest first. */

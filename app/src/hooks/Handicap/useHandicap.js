@@ -1,10 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
-import { fetchHandicap, fetchProgress, fetchWorking } from '../../services/Handicap/handicap.api';
+import { fetchHandicap, fetchPeers, fetchProgress, fetchWorking } from '../../services/Handicap/handicap.api';
 
 const HANDICAP_KEYS = {
   record: ['handicap', 'record'],
   working: (roundId) => ['handicap', 'working', roundId],
   progress: ['handicap', 'progress'],
+  peers: ['handicap', 'peers'],
 };
 
 export function useHandicap() {
@@ -13,6 +14,10 @@ export function useHandicap() {
 
 export function useRoundWorking(roundId) {
   return useQuery({ queryKey: HANDICAP_KEYS.working(roundId), queryFn: () => fetchWorking(roundId) });
+}
+
+export function usePeers() {
+  return useQuery({ queryKey: HANDICAP_KEYS.peers, queryFn: fetchPeers });
 }
 
 export function useProgress() {

@@ -29,12 +29,17 @@ export function useOutbox() {
   }, [entries, outbox]);
 }
 
-/** What the offline banner adds on a scoring screen. With a signal it never changes, so a save redraws no frame. */
-export function useOfflineNote() {
-  const { entries } = useScorekeeper().outbox;
-  const online = useOnline();
-  const holes = useStoreInView(entries.subscribe, () => (online ? 0 : countHoles(sortOutbox(entries.get()).waiting)));
-  return holes === 0 ? 'Scores are kept on this phone' : `${counted(holes, 'hole')} waiting to send`;
+/** A scoring page's `offlineNote` and `warning`. While saves get through they never change, so a save redraws no frame. */
+export function useSendingNotes() {
+  const { entries, isStalled } = useScorekeeper().outbox;
+  const hasFailed = useStoreInView(isStalled.subscribe, isStalled.get);
+  const isFlowing = useOnline() && !hasFailed;
+  const holes = useStoreInView(entries.subscribe, () =>
+    isFlowing ? 0 : countHoles(sortOutbox(entries.get()).waiting),
+  );
+  if (holes === 0) return { offlineNote: 'Scores are kept on this phone' };
+  const waiting = `${counted(holes, 'hole')} waiting to send`;
+  return { offlineNote: waiting, warning: `Server trouble. ${waiting}` };
 }
 
 /** Sends the outbox while its golfer is signed in, and keeps the screens in step with what the server then has. */

@@ -1,14 +1,35 @@
 import { isSameTee } from '@golf-community/rules/courses/ownTees';
 import { playersOn, SIDES } from '@golf-community/rules/games/sides';
-import { holeInPlay } from '@golf-community/rules/round/cardProgress';
+import { hasStopped, holeInPlay } from '@golf-community/rules/round/cardProgress';
+import { lineOf } from '@golf-community/rules/round/roundRights';
 import { PLAYERS_ON_A_CARD } from '@golf-community/rules/round/roundSetup';
 import { useState } from 'react';
+import { namesText } from '../../helpers/Common/wording.helper';
+import { confirm } from '../../helpers/Device/confirm.helper';
+import useSession from '../Account/useSession';
 import usePreference from '../Common/usePreference';
 import { useCourse } from '../Courses/useCourse';
 import { useOwnScorecards } from '../Courses/useOwnCourses';
 import { useTypedHandicaps } from '../Rounds/useTypedHandicaps';
 import { useRoundAction } from './useKeptRounds';
 import useScorekeeper from './useScorekeeper';
+
+const teeIdsOf = (card) => [...new Set(card.players.map((player) => player.tee.id))];
+
+/** Those who would be left on a card with no account playing, while other cards wait for their scores. */
+function guestsLeftBy(card, leaver) {
+  const others = card.players.filter((player) => player.id !== leaver.id && !hasStopped(player));
+  const onCard = others.filter((player) => player.card === leaver.card);
+  return leaver.userId && onCard.length < others.length && !onCard.some((player) => player.userId) ? onCard : [];
+}
+
+const askIfLeavingToo = (guests) =>
+  confirm({
+    title: `${guests.length === 1 ? 'Is' : 'Are'} ${namesText(guests.map((guest) => guest.name))} leaving too?`,
+    message: 'Nobody else on this card has an account, and games will wait for their scores.',
+    confirmLabel: 'Leaving too',
+    cancelLabel: 'Playing on',
+  });
 
 /** Who is on one card, the `tees` open to them, and how someone joins or is changed mid-round. */
 export function useCardPlayers(card, cardNumber) {
@@ -19,7 +40,7 @@ export function useCardPlayers(card, cardNumber) {
   const players = card.players.filter((player) => player.card === cardNumber);
 
   // The round's own copies come first, since they hold its corrections.
-  const teeIds = [...new Set(card.players.map((player) => player.tee.id))];
+  const teeIds = teeIdsOf(card);
   const roundTees = teeIds.map((id) => keeper.teeOf(card.id, id));
   const fits = (tee) => !teeIds.includes(tee.id) && tee.holes.length === roundTees[0].holes.length;
 
@@ -47,6 +68,9 @@ export function useCardPlayers(card, cardNumber) {
   async function change(player, changes) {
     const isStored = await attempt({ type: 'changePlayer', playerId: player.id, changes });
     if (isStored && 'declaredIndex' in changes) handicaps.remember([{ ...player, ...changes }]);
+    const guests = isStored && changes.retired ? guestsLeftBy(card, player) : [];
+    if (guests.length > 0 && (await askIfLeavingToo(guests)))
+      await Promise.all(guests.map((guest) => change(guest, changes)));
     return isStored;
   }
 
@@ -66,6 +90,7 @@ export function useRoundTee(card, teeSetId) {
   const { saveTee } = useOwnScorecards();
   const course = useCourse(card.courseId).data ?? { id: card.courseId, name: card.courseName, teeSets: [] };
   const [, chooseNextTime] = usePreference(`tee:${card.courseId}`, null);
+  const own = lineOf(card, useSession().user.id);
   const [keeps, setKeeps] = useState(Boolean(card.courseId));
 
   async function correct({ shared, ...tee }) {
@@ -73,8 +98,9 @@ export function useRoundTee(card, teeSetId) {
     if (!keeps) return;
     const earlierCopy = course.teeSets.find((other) => other.own && isSameTee(other, tee));
     const saved = await saveTee(course, { ...tee, shared, id: earlierCopy?.id ?? tee.id });
-    await chooseNextTime(saved.id);
+    if (!own || own.tee.id === tee.id) await chooseNextTime(saved.id);
   }
 
-  return { tee: keeper.teeOf(card.id, teeSetId), course, correct, keeps, setKeeps };
+  const tees = teeIdsOf(card).map((id) => keeper.teeOf(card.id, id));
+  return { tee: keeper.teeOf(card.id, teeSetId), tees, course, correct, keeps, setKeeps };
 }

@@ -1,5 +1,6 @@
 import { Empty, Page, QueryState } from '../../components/Common';
 import Achievements from '../../components/Handicap/Progress/Achievements';
+import GolfersLikeMe from '../../components/Handicap/Progress/GolfersLikeMe';
 import PeriodStats from '../../components/Handicap/Progress/PeriodStats';
 import PersonalBests from '../../components/Handicap/Progress/PersonalBests';
 import Trends from '../../components/Handicap/Progress/Trends';
@@ -24,6 +25,7 @@ export default function ProgressScreen({ navigation }) {
             <>
               {trends ? <Trends trends={trends} /> : null}
               <PeriodStats periods={periods} />
+              <GolfersLikeMe mine={periods.last20.now} />
               <WhatToPractise leaks={leaks} />
               <PersonalBests bests={bests} />
               <Achievements earned={achievements} />

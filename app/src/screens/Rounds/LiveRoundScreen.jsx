@@ -1,6 +1,7 @@
 import { Badge, Notice, Page, QueryState } from '../../components/Common';
 import RoundReport from '../../components/Rounds/Summary/RoundReport';
 import { formatClock } from '../../helpers/Common/calendar.helper';
+import { isLongOver } from '../../helpers/Rounds/roundHistory.helper';
 import { useLiveCard } from '../../hooks/Rounds/useRounds';
 
 function LiveStatus({ card, staleSince }) {
@@ -8,6 +9,7 @@ function LiveStatus({ card, staleSince }) {
     return <Notice tint="warning" message={`Not updating. These are the scores as of ${formatClock(staleSince)}.`} />;
   }
   if (card.status !== 'in_progress') return <Badge label="Finished" icon="flag-checkered" />;
+  if (isLongOver(card)) return <Badge label="Not finished" />;
   return <Badge label="Live" tint="good" icon="access-point" />;
 }
 

@@ -9,7 +9,7 @@ import StartPanel from '../../components/Rounds/Home/StartPanel';
 import UnsentNotice from '../../components/Scoring/UnsentNotice';
 import { ROUTES } from '../../constants/routes.constants';
 import { dotted, namesText } from '../../helpers/Common/wording.helper';
-import { roundToResume } from '../../helpers/Rounds/roundHistory.helper';
+import { roundCutShort, roundToResume } from '../../helpers/Rounds/roundHistory.helper';
 import { playersToRepeat } from '../../helpers/Rounds/roundPlan.helper';
 import { formatOf } from '../../helpers/Rounds/roundText.helper';
 import { shortName } from '../../helpers/Scoring/cardText.helper';
@@ -17,7 +17,7 @@ import useSession from '../../hooks/Account/useSession';
 import useOnline from '../../hooks/Common/useOnline';
 import { useRefreshOnReturn } from '../../hooks/Common/useRefresh';
 import { usePlayingNow, useRoundHistory } from '../../hooks/Rounds/useRounds';
-import { useOfflineNote } from '../../hooks/Scoring/useOutbox';
+import { useSendingNotes } from '../../hooks/Scoring/useOutbox';
 
 const RECENT_ROUNDS = 3;
 
@@ -62,16 +62,26 @@ export default function ScoreScreen({ navigation }) {
   useRefreshOnReturn(history);
 
   const inPlay = roundToResume(history.items);
+  const cutShort = roundCutShort(history.items, useSession().user.id);
   const others = history.items.filter((round) => round !== inPlay);
   const lastPlayed = others.find((round) => round.mode !== 'tournament');
   const refetch = () => Promise.all([history.refetch(), playingNow.refetch()]).then(([outcome]) => outcome);
 
   return (
-    <TabPage title="Score" refresh={{ refetch }} offlineNote={useOfflineNote()}>
+    <TabPage title="Score" refresh={{ refetch }} {...useSendingNotes()}>
       <UnsentNotice />
       {inPlay ? <ResumePanel round={inPlay} /> : <StartPanel isFirst={history.isSuccess && others.length === 0} />}
-      {inPlay || lastPlayed ? (
+      {inPlay || cutShort || lastPlayed ? (
         <RowGroup>
+          {cutShort && (
+            <ListRow
+              icon="play"
+              tint="accent"
+              title="Resume round"
+              subtitle={`${cutShort.courseName} · Finished with holes left`}
+              onPress={() => navigation.navigate(ROUTES.HOLE_ENTRY, { roundId: cutShort.id })}
+            />
+          )}
           {inPlay && <ListRow icon="plus" title="New round" onPress={() => navigation.navigate(ROUTES.NEW_ROUND)} />}
           {lastPlayed && <PlayAgainRow round={lastPlayed} />}
         </RowGroup>

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { Button, QueryState, Text } from '../../components/Common';
 import AddPlayersSheet from '../../components/Rounds/AddPlayersSheet';
 import CardPlayer from '../../components/Scoring/CardPlayer';
+import DoubledGuest from '../../components/Scoring/DoubledGuest';
 import RoundPage from '../../components/Scoring/RoundPage';
 import { sideOptions } from '../../constants/rounds.constants';
 import useSession from '../../hooks/Account/useSession';
@@ -16,10 +17,12 @@ function CardPlayers({ card, cardNumber }) {
 
   return (
     <>
+      <DoubledGuest card={card} />
       {players.map((player) => (
         <CardPlayer
           key={player.id}
           player={player}
+          isAlone={card.players.length === 1}
           sides={sideOptions(card.players)}
           tees={tees}
           onChange={(changes) => change(player, changes)}
@@ -29,6 +32,8 @@ function CardPlayers({ card, cardNumber }) {
       <Text variant="small" tone="third">
         Someone who leaves keeps their scores. Any other change rescores the whole round.
         {card.mode === 'fourball' && ' Moving to a full side swaps with its last player.'}
+        {players.filter((player) => !player.userId).length > 1 &&
+          ' To merge a guest who was added twice, give both lines one name.'}
       </Text>
       {isAdding && (
         <AddPlayersSheet

@@ -4,6 +4,7 @@ import { Empty, ListRow, Panel, QueryState, RowGroup, SwitchRow, Text } from '..
 import RatingSheet from '../../components/Courses/Scorecard/RatingSheet';
 import ScorecardSheet from '../../components/Courses/Scorecard/ScorecardSheet';
 import ScorecardTable from '../../components/Courses/Scorecard/ScorecardTable';
+import TeeChoice from '../../components/Courses/Scorecard/TeeChoice';
 import RoundPage from '../../components/Scoring/RoundPage';
 import { showToast } from '../../helpers/Common/toast.helper';
 import { ratingText, teeTitle } from '../../helpers/Courses/courseText.helper';
@@ -11,8 +12,8 @@ import useLengthUnit from '../../hooks/Courses/useLengthUnit';
 import { useRound } from '../../hooks/Scoring/useKeptRounds';
 import { useRoundTee } from '../../hooks/Scoring/useRoundEdits';
 
-function TeeCorrections({ card, teeSetId }) {
-  const { tee, course, correct, keeps, setKeeps } = useRoundTee(card, teeSetId);
+function TeeCorrections({ card, teeSetId, onChooseTee }) {
+  const { tee, tees, course, correct, keeps, setKeeps } = useRoundTee(card, teeSetId);
   const [unit] = useLengthUnit();
   const [editing, setEditing] = useState(null);
   if (!tee) return <Empty title="Nobody in this round plays from that tee" />;
@@ -25,6 +26,7 @@ function TeeCorrections({ card, teeSetId }) {
 
   return (
     <>
+      <TeeChoice tees={tees} tee={tee} onChange={onChooseTee} />
       <Text tone="second">
         A change applies to everyone in this round who plays from this tee ({teeTitle(tee)}) and has not submitted.
         Earlier rounds stay as they are.
@@ -49,12 +51,20 @@ function TeeCorrections({ card, teeSetId }) {
   );
 }
 
-export default function RoundTeeScreen({ route }) {
+export default function RoundTeeScreen({ route, navigation }) {
   const { roundId, teeSetId } = route.params;
   const round = useRound(roundId);
   return (
     <RoundPage title="Correct the card" subtitle={round.data?.courseName}>
-      <QueryState query={round}>{(card) => <TeeCorrections card={card} teeSetId={teeSetId} />}</QueryState>
+      <QueryState query={round}>
+        {(card) => (
+          <TeeCorrections
+            card={card}
+            teeSetId={teeSetId}
+            onChooseTee={(id) => navigation.setParams({ teeSetId: id })}
+          />
+        )}
+      </QueryState>
     </RoundPage>
   );
 }

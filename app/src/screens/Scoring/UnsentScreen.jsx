@@ -24,6 +24,7 @@ const WORDING = {
   score: scoresText,
   addPlayer: ({ player }) => `${player.name} joining the round`,
   changePlayer: () => 'A change to a player',
+  mergeGuests: () => 'Merging a guest’s two lines',
   changeTee: ({ tee }) => `A correction to the ${tee.name} tee`,
   putGame: ({ terms, isNew }) => `${isNew ? 'Adding' : 'A change to'} ${GAMES[terms.game].name}`,
   dropGame: () => 'Dropping a side game',

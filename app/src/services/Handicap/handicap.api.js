@@ -11,6 +11,8 @@ export const fetchWorking = (roundId) => api.get(`/me/handicap/rounds/${roundId}
 
 export const fetchProgress = () => api.get('/me/progress');
 
+export const fetchPeers = () => api.get('/me/progress/peers');
+
 export const fetchRoundsCsv = () => api.get('/me/rounds.csv', { timeZone: phoneTimeZone() });
 
 const courseAnswers = (courses) =>

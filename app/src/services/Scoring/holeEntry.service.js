@@ -96,7 +96,8 @@ export function createHoleEntry({ roundId, userId, keeper, scoringState, form })
     const wasFix = here.every((draft) => scoreOn(playerOf(card, draft.playerId), number));
     const { saved, lastSave } = await saveDrafts(here, now);
     const players = saved.players.filter((player) => player.card === cardNumber);
-    const next = holeAfterSaving(saved, players, { number, wasFix, userId });
+    const savedIds = here.map((draft) => draft.playerId);
+    const next = holeAfterSaving(saved, players, { number, savedIds, wasFix, userId });
     scoringState.write(roundId, { drafts: elsewhere, lastSave, number: next });
     if (!wasFix) mentionSkipped(saved, players, now);
     return true;

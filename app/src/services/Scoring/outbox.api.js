@@ -13,6 +13,7 @@ const REQUESTS = {
   score: ({ roundId, number, scores }) => ['put', `/rounds/${roundId}/holes/${number}`, { scores }],
   addPlayer: ({ roundId, player }) => ['post', `/rounds/${roundId}/players`, player],
   changePlayer: ({ roundId, playerId, changes }) => ['patch', `/rounds/${roundId}/players/${playerId}`, changes],
+  mergeGuests: ({ roundId, playerIds }) => ['post', `/rounds/${roundId}/players/merge`, { playerIds }],
   changeTee: ({ roundId, tee }) => ['put', `/rounds/${roundId}/tees/${tee.id}`, tee],
   putGame: ({ roundId, gameId, terms }) => ['put', `/rounds/${roundId}/games/${gameId}`, terms],
   dropGame: ({ roundId, gameId }) => ['delete', `/rounds/${roundId}/games/${gameId}`],

@@ -19,6 +19,7 @@ const isRefusal = (error) => error.isFinal && error.code && error.status !== 401
  */
 export function createOutbox({ recordStorage, deliver, newId }) {
   const entries = createStore([]);
+  const isStalled = createStore(false);
   let isRunning = false;
   let sending = null;
   let retryTimer;
@@ -65,7 +66,9 @@ export function createOutbox({ recordStorage, deliver, newId }) {
     try {
       for (let entry = nextEntry(); entry; entry = nextEntry()) await sendEntry(entry);
       retryMs = FIRST_RETRY_MS;
+      isStalled.set(false);
     } catch {
+      isStalled.set(isRunning);
       if (isRunning) retryTimer = setTimeout(flush, retryMs);
       retryMs = Math.min(2 * retryMs, LONGEST_RETRY_MS);
     } finally {
@@ -87,6 +90,8 @@ export function createOutbox({ recordStorage, deliver, newId }) {
 
   return {
     entries,
+    /** True from a try that failed until one that gets through. */
+    isStalled,
     flush,
     discard,
     async load() {
@@ -120,6 +125,7 @@ export function createOutbox({ recordStorage, deliver, newId }) {
     },
     stop() {
       isRunning = false;
+      isStalled.set(false);
       clearTimeout(retryTimer);
     },
   };

@@ -19,7 +19,7 @@ const sameItems = (a, b) => a.length === b.length && a.every((item, i) => item =
 
 /**
  * One account's rounds on this phone: the last server state of each, with the outbox laid over it.
- * `beforeChange(card, round)` is awaited before a Card gives way to the server's newer round, or to null.
+ * `beforeChange(card, round)` is awaited before a Card gives way to a merged round, the server's newer one, or null.
  */
 export function createScorekeeper({ userId, storage, http, newId, beforeChange }) {
   const isLoaded = createStore(false);
@@ -119,6 +119,13 @@ export function createScorekeeper({ userId, storage, http, newId, beforeChange }
     return viewOf(roundId).card;
   }
 
+  async function mergeGuests(roundId, playerIds) {
+    const { round, card } = viewOf(roundId);
+    const action = { type: 'mergeGuests', playerIds };
+    await beforeChange?.(card, applyAction(round, action, userId));
+    return inTurn(act)(roundId, action);
+  }
+
   const addForCourse = ({ id, name }, action) => outbox.add({ ...action, courseId: id, courseName: name });
 
   return {
@@ -129,6 +136,7 @@ export function createScorekeeper({ userId, storage, http, newId, beforeChange }
     catchUp,
     startRound: inTurn(startRound),
     act: inTurn(act),
+    mergeGuests,
     addCourse: inTurn((course) => outbox.add({ type: 'addCourse', course, courseName: course.name })),
     addTee: inTurn((course, tee) => addForCourse(course, { type: 'addTee', tee })),
     removeTee: inTurn((course, tee) => addForCourse(course, { type: 'removeTee', tee })),

@@ -41,5 +41,6 @@ export default StyleSheet.create({
   track: { flex: 1, gap: 2 },
   bar: { height: 14, borderRadius: 4, backgroundColor: colors.charcoal },
   earlierBar: { height: 5, backgroundColor: colors.sky },
+  lesserBar: { backgroundColor: colors.sky },
   rightAligned: { alignItems: 'flex-end' },
 });

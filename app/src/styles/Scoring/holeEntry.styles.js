@@ -52,6 +52,8 @@ export default StyleSheet.create({
   keyWord: { ...type.label, color: colors.ink },
   chosenKeyText: { color: colors.onDark },
   statTitle: { paddingLeft: 3, paddingTop: space.sm },
+  missedSide: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  sideKeys: { width: '33.33%', minWidth: 120 },
   pad: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.xs, marginHorizontal: -3 },
   padKey: { width: '20%', height: 60 },
 

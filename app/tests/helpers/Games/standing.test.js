@@ -145,3 +145,9 @@ test('a Stableford board shows why 12 points are ahead of 16', () => {
   expect(boardRows(buildCard(round)).map((row) => row.figure)).toEqual(['12 pts (−2)', '16 pts (E)']);
   expect(said(round)[0]).toBe('Ben leads, 12 pts (−2)');
 });
+
+test('after the last hole of skins there is no next one', () => {
+  const halved = play(group('skins', {}, {}), PARS, over(1, 10).concat(PARS.slice(10)));
+  expect(said(halved)[1]).toBe('8 skins not won');
+  expect(said(scoreHole(halved, 18, [3]))[1]).toBe('Every hole is played');
+});

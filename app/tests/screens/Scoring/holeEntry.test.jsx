@@ -2,7 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { holesFrom, teeOff } from '../../../../e2e/support/cards';
+import { holesFrom, SAMPLE_COURSE_ID, teeOff } from '../../../../e2e/support/cards';
+import { http } from '../../../src/services/Common/http.service';
 import { scorekeeperFor } from '../../../src/services/Scoring/accountScorekeeper.service';
 import { answerDialog, fillIn, makeFriends, makeGolfer, press, renderApp, setAirplaneMode } from '../../support/app';
 
@@ -337,4 +338,87 @@ test('a group’s headline names the leader of the board in view', async () => {
   await choose('Net');
   expect(screen.getByText(/^Ben leads, −\d net$/)).toBeVisible();
   expect(screen.queryByText(/^Ana leads/, { includeHiddenElements: true })).toBeNull();
+});
+
+test('a miss can be given a side, which goes if the fairway was hit after all', async () => {
+  const { ana, round } = await alone();
+  await renderApp({ golfer: ana, path: round.path });
+  for (const key of ['strokes 5', 'fairway missed', 'missed left']) await choose(`Ana, ${key}`);
+  await press('Save hole 1');
+  await onHole(2);
+  for (const key of ['strokes 5', 'fairway missed', 'missed right', 'fairway hit']) await choose(`Ana, ${key}`);
+  await press('Save hole 2');
+  await serverHas(round, [[5, 5]]);
+  expect((await round.live()).players[0].holes.map((hole) => hole.fairwaySide)).toEqual(['left', null]);
+});
+
+test('a guest who is on the card twice is merged, with an unsaved tap, and the clash comes before the players', async () => {
+  const ana = await makeGolfer('Ana');
+  const round = await teeOff(ana, { players: [ana, 'Sam', 'sam'] });
+  await round.score([1], [null, 0, null]);
+  await renderApp({ golfer: ana, path: round.path });
+  await choose('sam, strokes 6');
+  await press('Merge the two lines');
+  await answerDialog('Merge');
+  await screen.findByText(/^Scores differ for Sam/);
+  expect(screen.getAllByText(/^(Ana$|Scores differ for)/)[0]).toHaveTextContent(/^Scores differ/);
+  await press('6, entered by you');
+  await serverHas(round, [[], [6]]);
+});
+
+test('while the server fails, hole entry and Score say what is waiting', async () => {
+  const { ana, round } = await alone();
+  const failing = http.interceptors.request.use((request) => {
+    if (request.method === 'put')
+      throw Object.assign(new Error('Failed'), { config: request, response: { status: 500 } });
+    return request;
+  });
+  const waiting = 'Server trouble. 1 hole waiting to send';
+  try {
+    await renderApp({ golfer: ana, path: round.path });
+    await choose('Ana, strokes 5');
+    await press('Save hole 1');
+    await screen.findByText(waiting);
+    await renderApp({ golfer: ana, path: 'score' });
+    await screen.findByText('Resume round');
+    await screen.findByText(waiting);
+  } finally {
+    http.interceptors.request.eject(failing);
+  }
+  await serverHas(round, [[5]]);
+  await waitFor(() => expect(screen.queryByText(waiting)).toBeNull());
+});
+
+test('a partner’s tee can be corrected too', async () => {
+  const ana = await makeGolfer('Ana');
+  const [, other] = (await ana.get(`/courses/${SAMPLE_COURSE_ID}`)).teeSets;
+  const round = await teeOff(ana, { players: [ana, { guestName: 'Sam', teeSetId: other.id }] });
+  await renderApp({ golfer: ana, path: `rounds/${round.id}/tees/${round.teeSetId}` });
+  await choose(new RegExp(other.name));
+  await screen.findByText(new RegExp(`plays from this tee .${other.name}`));
+});
+
+test('a golfer whose partner finished for everyone can resume from Score', async () => {
+  const { ana, ben, round } = await withBen();
+  await round.score([1, 2]);
+  await ana.post(`/rounds/${round.id}/finish`);
+  await renderApp({ golfer: ben, path: 'score' });
+  await press(/^Resume round/);
+  await onHole(3);
+});
+
+test('a watcher’s total runs on after a pick-up, and a round left for days is not live', async () => {
+  const { ana, ben } = await withBen();
+  const today = await teeOff(ana);
+  const left = await teeOff(ana, { startedAt: '2025-05-01T09:00:00Z' });
+  for (const round of [today, left]) {
+    await round.score([1, 3], [1]);
+    await ana.put(`/rounds/${round.id}/holes/2`, { scores: [{ playerId: round.players[0].id, pickedUp: true }] });
+  }
+  await renderApp({ golfer: ben, path: 'score' });
+  await screen.findByText('thru 3 1 pick-up');
+  await screen.findByText('+2');
+  await renderApp({ golfer: ben, path: `rounds/${left.id}/live` });
+  await screen.findByText('thru 3 · 1 pick-up');
+  await screen.findByText('Not finished');
 });

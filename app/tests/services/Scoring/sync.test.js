@@ -355,3 +355,39 @@ describe('three phones through random edits, lost replies, duplicates and restar
     await fc.assert(property, { seed: 18, numRuns: 20, endOnFailure: true });
   });
 });
+
+test('a guest whom two phones added is merged with every score and call, even those sent afterwards', async () => {
+  const { phones, card } = await sharedRound(ann, ben);
+  const [anns, bens] = phones;
+  const cardOn = (phone) => phone.keeper.cardOf(card.id);
+  const player = { guestName: 'Sam', name: 'Sam', tee: anns.keeper.teeOf(card.id, card.players[0].tee.id) };
+  for (const [phone, scores] of [
+    [anns, [5, 6]],
+    [bens, [5, 7, 3]],
+  ]) {
+    phone.hasSignal = false;
+    await phone.keeper.act(card.id, { type: 'addPlayer', player });
+    for (const [at, strokes] of scores.entries()) await phone.score(cardOn(phone), at + 1, strokes, 2);
+  }
+  const [sam, double] = phones.map((phone) => cardOn(phone).players[2].id);
+  const { games } = await bens.keeper.act(card.id, {
+    type: 'putGame',
+    terms: { game: 'match', sides: [[card.players[1].id], [double]] },
+  });
+  await bens.keeper.act(card.id, { type: 'call', gameId: games[1].id, number: 1, call: { concedeMatch: double } });
+  for (const phone of [anns, bens, anns]) await phone.reconnect(card.id);
+
+  bens.hasSignal = false;
+  await bens.score(cardOn(bens), 4, 8, 3);
+  const scores = [sam, double].map((playerId, at) => ({ playerId, strokes: 4 + at }));
+  await bens.keeper.act(card.id, { type: 'score', number: 5, scores });
+  await anns.keeper.mergeGuests(card.id, [double, sam]);
+  for (const phone of [anns, bens, anns]) await phone.reconnect(card.id);
+
+  for (const { players, games } of [await liveCard(ann, card), ...phones.map(cardOn)]) {
+    const entered = players[2].holes.map((hole) => (hole.clash ?? [hole]).map(({ strokes }) => strokes).join(' or '));
+    expect([players.length, entered]).toEqual([3, ['5', '6 or 7', '3', '8', '4 or 5']]);
+    expect(games[1].calls[0].call).toEqual({ concedeMatch: sam });
+  }
+  expect(outboxOf(bens)).toEqual({ parked: [], waiting: [] });
+});

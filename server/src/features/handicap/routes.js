@@ -6,9 +6,10 @@ import { wholeList } from '../../http/paging.js';
 import { found } from '../../http/refusals.js';
 import { idParams, listOf } from '../../http/shapes.js';
 import { listAchievements } from './achievements.js';
+import { readPeers } from './peers.js';
 import { datesPlayed, listHandicapRecords, readPlayedLines, readScoringRecord, readWholeRecord } from './record.js';
 import scoreRoutes from './scoreRoutes.js';
-import { achievement, handicap, progress, recordRound, whsScore, whsWorking, working } from './shapes.js';
+import { achievement, handicap, peers, progress, recordRound, whsScore, whsWorking, working } from './shapes.js';
 
 const RECORDS_SHOWN = 100;
 
@@ -99,6 +100,12 @@ export default async function handicapRoutes(app) {
         achievements: achievementsFrom(lines),
       };
     },
+  );
+
+  app.get(
+    '/me/progress/peers',
+    answers("The same figures for golfers near the caller's handicap", peers),
+    ({ userId }) => readPeers(db, userId),
   );
 
   app.get(

@@ -106,6 +106,7 @@ const resting = z.object({ value: figure, holes: z.int().describe('How many hole
 const summary = z.object({
   rounds: z.int(),
   figures: z.record(z.string(), resting),
+  fairwaySides: z.object({ left: z.int(), right: z.int() }).describe('Missed fairways that were given a side'),
   spread: z.record(z.enum(SCORE_NAMES), z.object({ count: z.int(), percent: figure })),
 });
 
@@ -120,4 +121,10 @@ export const progress = z.object({
   trends: z.object({ last20: trendLines, all: trendLines.nullable().describe('Null up to 20 rounds') }),
   bests: z.array(played.extend({ kind: z.string(), value: z.int() })),
   achievements: z.array(achievement),
+});
+
+export const peers = z.object({
+  range: z.object({ from: z.int(), to: z.int() }).nullable().describe('Their handicaps. Null until the caller has one'),
+  golfers: z.int().nullable().describe('Null, as are the figures, with fewer than ten'),
+  figures: z.record(z.string(), figure).nullable(),
 });

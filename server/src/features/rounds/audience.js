@@ -10,7 +10,7 @@ import { ANONYMOUS_NAME } from '@golf-community/rules/round/roundActions';
 // Only a player is told of stakes.
 
 const STRANGER = { role: 'watcher', friendIds: [] };
-const NO_STATS = { putts: null, fairway: null, gir: null, girFollows: null, penalties: null };
+const NO_STATS = { putts: null, fairway: null, fairwaySide: null, gir: null, girFollows: null, penalties: null };
 const NO_HANDICAP = { courseHandicap: null, playingHandicap: null, net: null, netToPar: null, points: null };
 
 /** Differs whenever what this audience is sent could differ, though the round itself may not have changed. */

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { BrokenRule } from '@golf-community/rules/common/brokenRule';
 import { onSameBall } from '@golf-community/rules/games/setup';
 import { isOrganiser } from '@golf-community/rules/round/roundRights';
+import { underCurrentIds } from '@golf-community/rules/round/sameGuest';
 import { loggedWrite, writesFor } from '@golf-community/rules/round/scoreWrites';
 import { LRUCache } from 'lru-cache';
 import { batched } from '../../db/batched.js';
@@ -48,7 +49,9 @@ export function holeSaver(db, { awaitsItsDay, refuseEarlyPlay, scoreAcrossFlight
 
 async function scoreOnCard(tx, roundId, action, userId) {
   const round = await actOnRound(tx, roundId, action, userId);
-  return action.scores.filter((score) => loggedWrite(round, score).held).map((score) => score.playerId);
+  return action.scores
+    .filter((score) => loggedWrite(round, underCurrentIds(round, score)).held)
+    .map((score) => score.playerId);
 }
 
 /** The writes when they need nothing but the log, else null. A refusal is null too, as the set-up may be stale. */

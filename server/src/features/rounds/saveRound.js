@@ -14,6 +14,7 @@ import {
   dropTagsOf,
   lockVisibleRound,
   markEmptied,
+  mergeLines,
   placeLines,
   putLines,
   updateRound,
@@ -42,6 +43,8 @@ export async function saveRound(tx, before, after, actorId, { recalculates = tru
   const [linesBefore, linesAfter] = [linesOf(before), linesOf(after)];
 
   if (after) {
+    const merged = after.players.find(({ formerIds }) => before.players.some(({ id }) => formerIds.includes(id)));
+    if (merged) await mergeLines(tx, after, merged);
     const setupVersion = await storeSetup(tx, after, changedLines(linesBefore, linesAfter), actorId);
     await storeNewWrites(tx, before, after, setupVersion);
     await tellPlayers(tx, before, after, actorId);

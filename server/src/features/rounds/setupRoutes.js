@@ -81,6 +81,15 @@ export default async function setupRoutes(app) {
     },
   );
 
+  app.post(
+    '/rounds/:id/players/merge',
+    answersCard({
+      summary: 'Make one line of two for the same guest, keeping the scores of both',
+      body: z.object({ playerIds: z.array(id).length(2, 'Give the two lines to merge.') }),
+    }),
+    (request) => cardAfter(request, { type: 'mergeGuests', ...request.body }),
+  );
+
   app.put(
     '/rounds/:id/tees/:teeSetId',
     answersCard({

@@ -1,5 +1,5 @@
 import { game } from '@golf-community/rules/schemas/game';
-import { fairway, girFollows, layout, mode, side, visibility } from '@golf-community/rules/schemas/round';
+import { fairway, fairwaySide, girFollows, layout, mode, side, visibility } from '@golf-community/rules/schemas/round';
 import { z } from 'zod';
 import { instant } from '../../http/shapes.js';
 import { nineRatings } from '../courses/shapes.js';
@@ -28,6 +28,7 @@ const score = z.object({
   pickedUp: z.boolean(),
   putts: figure,
   fairway: fairway.nullable(),
+  fairwaySide,
   gir: z.boolean().nullable(),
   girFollows,
   penalties: figure,
@@ -48,6 +49,7 @@ const line = z.object({
   userId: maybeId,
   guestName: z.string().nullable(),
   entryId: maybeId,
+  formerIds: z.array(z.string()).optional().describe('Lines merged into this one. Their ids still lead to it'),
   name: z.string(),
   tee: teeCopy,
   index: figure,

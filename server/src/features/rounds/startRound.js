@@ -9,6 +9,17 @@ import { findCourse } from '../courses/store.js';
 import { actOnRound, idTaken, saveRound } from './saveRound.js';
 import { insertRound, loadRound } from './store.js';
 
+// A day's round may be given any hour of that day, and the earliest time zone is this far ahead.
+const FURTHEST_AHEAD_MS = 14 * 60 * 60 * 1000;
+
+/** A round that was begun on a phone is not lost to that phone's wrong clock: it starts now. */
+function startOf({ startedAt = Date.now(), players }) {
+  const isAhead = new Date(startedAt) - Date.now() > FURTHEST_AHEAD_MS;
+  if (isAhead && !players.every((player) => player.id && player.tee))
+    throw invalid('A round cannot start in the future.');
+  return new Date(isAhead ? Date.now() : startedAt).toISOString();
+}
+
 /** Makes the round that a request describes, or answers the one that an earlier try of it made. */
 export async function startRound(tx, request, userId, flightPlay) {
   const id = request.id ?? randomUUID();
@@ -17,20 +28,20 @@ export async function startRound(tx, request, userId, flightPlay) {
   if (earlier && takesPart(earlier, userId)) return earlier;
   // The sender of a flight may since have been moved off it.
   if (earlier && !(isFlight && earlier.tournamentId === request.tournamentId)) throw idTaken();
+  const startedAt = startOf(request);
   const sideGames = (request.sideGames ?? []).map((terms) => ({
     id: randomUUID(),
     currency: request.currency,
     ...terms,
   }));
   if (isFlight)
-    return addSideGames(tx, await flightPlay.startFlight(tx, { ...request, id }, userId), sideGames, userId);
+    return addSideGames(tx, await flightPlay.startFlight(tx, { ...request, id, startedAt }, userId), sideGames, userId);
 
   const course = request.courseId && (await findCourse(tx, request.courseId, userId));
   // A phone that brings its own copies keeps its round even if the course has gone meanwhile.
   const bringsOwnFacts = request.courseName && request.players.every((player) => player.tee);
   if (!course && !bringsOwnFacts) throw missing('course');
 
-  const startedAt = new Date(request.startedAt ?? Date.now()).toISOString();
   const teeSets = course?.teeSets ?? [];
   const players = await completePlayers(tx, request.players, { ...request, startedAt, teeSets }, userId);
   const round = newRound(

@@ -13,7 +13,7 @@ const PLAYERS = `
     'declaredIndex', p.declared_index, 'side', p.side, 'card', p.card, 'joinHole', p.join_hole, 'retired', p.retired,
     'finished', p.finished, 'submitted', p.submitted, 'shown', p.shown,
     'sealed', p.finished and u.id is not null and least(r.started_at, p.finished_at) < now() - interval '1 day',
-    'blockedIds', array(${BLOCKED_PARTNERS})) order by p.position)
+    'formerIds', p.former_ids, 'blockedIds', array(${BLOCKED_PARTNERS})) order by p.position)
   from round_players p left join tournament_entries e on e.id = p.entry_id
     left join users u on u.id = coalesce(p.user_id, e.user_id)
   where p.round_id = r.id`;
@@ -22,7 +22,8 @@ const LOG = `
   select coalesce(json_agg(json_build_object(
       'writeId', write_id, 'playerId', player_id, 'number', number, 'strokes', strokes, 'pickedUp', picked_up,
       'cleared', cleared, 'putts', putts, 'fairway', fairway, 'gir', gir, 'penalties', penalties, 'replaces', replaces,
-      'girFollows', gir_follows, 'authorId', author_id, 'correction', correction, 'held', held)
+      'girFollows', gir_follows, 'fairwaySide', fairway_side,
+      'authorId', author_id, 'correction', correction, 'held', held)
       order by seq), '[]') as writes,
     array_agg(distinct author_id) as author_ids
   from score_writes where player_id = any(array(select id from round_players where round_id = r.id))`;
@@ -159,6 +160,24 @@ export async function placeLines(tx, roundIds, places) {
   );
 }
 
+/** Gives a merged line the scores and calls that it has in `round`, and deletes the lines that it took in. */
+export async function mergeLines(tx, round, { id, formerIds }) {
+  await tx.run(
+    `update score_writes set player_id = $1, replaces = given.replaces
+     from jsonb_to_recordset($3) as given ("writeId" uuid, replaces uuid[])
+     where player_id = any($2) and write_id = "writeId"
+       and (player_id, score_writes.replaces) is distinct from ($1, given.replaces)`,
+    [id, [id, ...formerIds], JSON.stringify(round.writes.filter((write) => write.playerId === id))],
+  );
+  await tx.run(
+    `update call_writes set call = given.call from jsonb_to_recordset($2) as given ("writeId" uuid, call jsonb)
+     where round_id = $1 and write_id = "writeId" and call_writes.call <> given.call`,
+    [round.id, JSON.stringify(round.calls)],
+  );
+  await tx.run('delete from round_players where round_id = $1 and id = any($2)', [round.id, formerIds]);
+  await tx.run('update round_players set former_ids = $2 where id = $1', [id, formerIds]);
+}
+
 /** Records, for the database's `has_score`, that nothing in a line's log so far gives it a score. */
 export const markEmptied = (tx, lineId) =>
   tx.run(
@@ -177,14 +196,14 @@ export async function appendScores(db, batch) {
      given as (
        select * from json_to_recordset($2) as given ("playerId" uuid, "writeId" uuid, number int, strokes int,
          "pickedUp" boolean, cleared boolean, putts int, fairway text, gir boolean, "girFollows" boolean,
-         penalties int, replaces uuid[],
+         "fairwaySide" text, penalties int, replaces uuid[],
          "authorId" uuid, correction boolean, held boolean, "roundId" uuid, "setupVersion" bigint)
        where "setupVersion" = any(array(table locked))),
      logged as (
        insert into score_writes (player_id, write_id, number, strokes, picked_up, cleared, putts, fairway, gir,
-         gir_follows, penalties, replaces, author_id, correction, held)
+         gir_follows, fairway_side, penalties, replaces, author_id, correction, held)
        select "playerId", "writeId", number, strokes, "pickedUp", cleared, putts, fairway, gir, "girFollows",
-         penalties, replaces, "authorId", correction, held from given
+         "fairwaySide", penalties, replaces, "authorId", correction, held from given
        on conflict do nothing returning player_id),
      moved as (
        update rounds set version = nextval('round_versions')

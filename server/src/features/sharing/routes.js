@@ -6,11 +6,21 @@ import { idParams, listOf } from '../../http/shapes.js';
 import { cardPlayer, historyItem } from '../rounds/shapes.js';
 import { listCircleRounds, listPlayingNow, tagFriends } from './store.js';
 
+const running = cardPlayer
+  .pick({ gross: true, toPar: true })
+  .extend({ pickUps: z.int() })
+  .optional()
+  .describe('After a pick-up, over the holes that were holed out');
+
 const friendsRound = historyItem
   .pick({ id: true, courseId: true, courseName: true, mode: true, game: true, startedAt: true, playerCount: true })
   .extend({
     players: z
-      .array(cardPlayer.pick({ id: true, userId: true, name: true, thru: true, toPar: true, points: true }))
+      .array(
+        cardPlayer
+          .pick({ id: true, userId: true, name: true, thru: true, toPar: true, points: true })
+          .extend({ running }),
+      )
       .describe("Up to four of those shown to the caller, the round's owner first"),
   });
 

@@ -1,3 +1,4 @@
+import { LONGEST_ROUND_HOURS, runningScore } from '@golf-community/rules/round/cardProgress';
 import { takesPart } from '@golf-community/rules/round/roundRights';
 import { PLAYERS_ON_A_CARD } from '@golf-community/rules/round/roundSetup';
 import { PAGE_SIZE, pageOf } from '../../http/paging.js';
@@ -6,9 +7,6 @@ import { friendsAmong } from '../friends/store.js';
 import { notify } from '../inbox/store.js';
 import { cardFor } from '../rounds/audience.js';
 import { loadRounds, lockVisibleRound } from '../rounds/store.js';
-
-// A card that nobody finished must not look live for ever.
-const LONGEST_ROUND = '12 hours';
 
 /** Lets the golfer's friends among `userIds` open the round, and tells them. Answers their ids. */
 export async function tagFriends(tx, roundId, userId, userIds) {
@@ -24,7 +22,7 @@ export async function tagFriends(tx, roundId, userId, userIds) {
   return taggedIds;
 }
 
-const IN_PLAY = `started_at > now() - interval '${LONGEST_ROUND}'
+const IN_PLAY = `started_at > now() - interval '${LONGEST_ROUND_HOURS} hours'
   and (select bool_or(not finished and not retired) and not bool_or(user_id is not distinct from $1)
        from round_players where round_id = rounds.id)
   and can_see_round(id, $1)`;
@@ -80,4 +78,7 @@ function inBrief({ id, courseId, courseName, mode, game, startedAt, ownerId, pla
   };
 }
 
-const scoreSoFar = ({ id, userId, name, thru, toPar, points }) => ({ id, userId, name, thru, toPar, points });
+function scoreSoFar(line) {
+  const { id, userId, name, thru, toPar, points } = line;
+  return { id, userId, name, thru, toPar, points, ...(toPar === null && { running: runningScore(line) }) };
+}

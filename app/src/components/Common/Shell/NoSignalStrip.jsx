@@ -5,13 +5,16 @@ import Icon from '../Icon';
 import Row from '../Row';
 import Text from '../Text';
 
-export default function NoSignalStrip({ note }) {
-  if (useOnline()) return null;
+/** With a signal it shows only a `warning`. */
+export default function NoSignalStrip({ note, warning }) {
+  const offline = note ? `You’re offline. ${note}` : 'You’re offline';
+  const message = useOnline() ? warning : offline;
+  if (!message) return null;
   return (
     <Row role="status" aria-live="polite" style={styles.noSignal}>
       <Icon name="cloud-off-outline" size={16} tone="warning" />
       <Text variant="tag" tone="warning" style={controls.shrinking}>
-        {note ? `You’re offline. ${note}` : 'You’re offline'}
+        {message}
       </Text>
     </Row>
   );

@@ -3,6 +3,7 @@ import { counted, dotted } from '../../../helpers/Common/wording.helper';
 import { changeIn, FIGURES, figureText } from '../../../helpers/Handicap/figures.helper';
 import styles from '../../../styles/Handicap/handicap.styles';
 import { ListRow, Notice, RowGroup, Section, Segments, Stack, Text } from '../../Common';
+import FairwayMisses from './FairwayMisses';
 import ScoreSpread from './ScoreSpread';
 
 const PERIOD_OPTIONS = [
@@ -62,6 +63,7 @@ export default function PeriodStats({ periods }) {
           />
         )}
       </Section>
+      <FairwayMisses {...now.fairwaySides} />
       <ScoreSpread now={now.spread} before={before?.spread} />
     </>
   );

@@ -12,6 +12,13 @@ const SCORE = { heading: 'Score' };
 const HIT = { mark: '✓', spoken: 'hit', tone: 'good' };
 const MISSED = { mark: '✕', spoken: 'missed', tone: 'third' };
 
+const FAIRWAY = {
+  hit: HIT,
+  miss: MISSED,
+  left: { ...MISSED, mark: '←', spoken: 'missed left' },
+  right: { ...MISSED, mark: '→', spoken: 'missed right' },
+};
+
 const figure = (value) => (value == null ? null : { mark: value, spoken: value });
 const outcome = (wasHit) => (wasHit == null ? null : wasHit ? HIT : MISSED);
 
@@ -30,7 +37,7 @@ const columnsFor = (game, unit) => ({
   after: [
     ...(GAMES[game].points ? [pointsColumn(GAMES[game].points)] : []),
     { heading: 'Putt', name: 'putts', of: (_, score) => figure(score?.putts) },
-    { heading: 'FW', name: 'fairway', of: (_, score) => ({ hit: HIT, miss: MISSED })[score?.fairway] },
+    { heading: 'FW', name: 'fairway', of: (_, score) => FAIRWAY[score?.fairwaySide ?? score?.fairway] },
     { heading: 'GIR', name: 'green', of: (_, score) => outcome(score?.gir) },
     { heading: 'Pen', name: 'penalties', of: (_, score) => figure(score?.penalties || null) },
   ],

@@ -1,10 +1,11 @@
 import { formatStrokes, formatToPar } from '@golf-community/rules/common/format';
 import { GAMES } from '@golf-community/rules/games/games';
 import { indexPlayedOff } from '@golf-community/rules/handicap/handicap';
+import { hasStopped, runningScore } from '@golf-community/rules/round/cardProgress';
 import { formatDay } from '../../../helpers/Common/calendar.helper';
 import { dotted } from '../../../helpers/Common/wording.helper';
 import { formatOf } from '../../../helpers/Rounds/roundText.helper';
-import { pointsText, receivedText } from '../../../helpers/Scoring/cardText.helper';
+import { pickUpsText, pointsText, receivedText } from '../../../helpers/Scoring/cardText.helper';
 import styles from '../../../styles/Rounds/roundReport.styles';
 import { Row, Stack, Text } from '../../Common';
 
@@ -25,9 +26,11 @@ function figuresOf(card, player) {
 }
 
 function Total({ card, player }) {
-  const { thru, gross, toPar } = player;
+  const { thru } = player;
+  const { gross, toPar, pickUps } = hasStopped(player) ? player : runningScore(player);
   const onPoints = pointsText(player, card.game);
   const [figure, unit] = onPoints?.split(' ') ?? [gross, formatToPar(toPar)];
+  const soFar = dotted([thru < card.order.length && `thru ${thru}`, !onPoints && pickUpsText(pickUps)]);
   if (thru === 0 || (gross === null && !onPoints)) {
     return (
       <Text variant="subheading" tone="onDarkSecond">
@@ -43,7 +46,7 @@ function Total({ card, player }) {
       <Text variant="title" tone="sky">
         {unit}
       </Text>
-      {thru < card.order.length && <Text tone="onDarkSecond">{`thru ${thru}`}</Text>}
+      {soFar ? <Text tone="onDarkSecond">{soFar}</Text> : null}
     </Row>
   );
 }

@@ -1,8 +1,8 @@
 import { totalOf } from '@golf-community/rules/courses/scorecard';
-import { scoreOn, strokesOver } from '@golf-community/rules/round/cardProgress';
+import { hasStopped, runningScore, scoreOn, strokesOver } from '@golf-community/rules/round/cardProgress';
 import { View } from 'react-native';
-import { counted } from '../../../helpers/Common/wording.helper';
-import { holeOf, spokenScore, totalText } from '../../../helpers/Scoring/cardText.helper';
+import { counted, dotted } from '../../../helpers/Common/wording.helper';
+import { holeOf, pickUpsText, pointsText, spokenScore, totalText } from '../../../helpers/Scoring/cardText.helper';
 import styles from '../../../styles/Scoring/scoreGrid.styles';
 import { Row, Tappable, Text } from '../../Common';
 import ScoreMark from './ScoreMark';
@@ -60,8 +60,13 @@ function ScoreLine({ player, numbers, label, onPressHole }) {
 }
 
 function totalLabel(player, game) {
-  const total = `Total ${totalText(player, game).replace('No total', '–')}`;
-  return player.thru < player.tee.holes.length ? `${total} for ${counted(player.thru, 'hole')}` : total;
+  const line = hasStopped(player) ? player : { ...player, ...runningScore(player) };
+  const holes = line.thru - (line.gross === null || pointsText(line, game) ? 0 : (line.pickUps ?? 0));
+  const total = `Total ${totalText(line, game).replace('No total', '–')}`;
+  return dotted([
+    holes < line.tee.holes.length ? `${total} for ${counted(holes, 'hole')}` : total,
+    pickUpsText(line.pickUps),
+  ]);
 }
 
 /** Nine holes across. Names sit above their scores, which leaves room for the marks on the narrowest phone. */

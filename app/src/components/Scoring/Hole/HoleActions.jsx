@@ -17,7 +17,7 @@ function useNextStep(entry, hasDrafts) {
   const finish = useFinishCard(entry);
   const userId = useSession().user.id;
   const { number, players } = place;
-  const isFinished = lineOf(place, userId)?.finished || players.every(hasStopped);
+  const isFinished = lineOf(place, userId)?.finished ?? players.every(hasStopped);
   const toSummary = () => navigation.popTo(ROUTES.ROUND_SUMMARY, { roundId: card.id });
   const label = `Save hole ${number}`;
 
@@ -32,6 +32,7 @@ function useNextStep(entry, hasDrafts) {
   if (isFinished) return { label: 'Round summary', onPress: toSummary };
   const goTo = (to) => ({ label: `Go to hole ${to}`, onPress: () => entry.moveTo({ number: to }) });
   const finishing = { label: finishLabel(card), onPress: finish };
+  if (players.every(hasStopped)) return finishing;
   if (!isHolePlayed(card, players, number, userId)) {
     const isConceded = card.games[0].holes.some((hole) => hole.number === number && hole.conceded);
     if (!isConceded) return { label, disabled: true };

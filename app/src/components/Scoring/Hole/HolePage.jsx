@@ -15,6 +15,7 @@ import HoleActions from './HoleActions';
 import HoleBanner from './HoleBanner';
 import HoleCalls from './HoleCalls';
 import HolePlayers from './HolePlayers';
+import HoleQuestions from './HoleQuestions';
 import HoleReminders from './HoleReminders';
 import HoleSwiper from './HoleSwiper';
 import RoundMenu from './RoundMenu';
@@ -91,6 +92,7 @@ export default memo(function HolePage({ roundId, title }) {
       </View>
       <CardNumberSwitch entry={entry} />
       <HoleScroller entry={entry}>
+        <HoleQuestions />
         <HolePlayers entry={entry} unit={unit} statKeepers={statKeepers} />
         <HoleCalls entry={entry} />
         <HoleReminders entry={entry} />

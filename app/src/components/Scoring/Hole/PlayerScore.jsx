@@ -12,7 +12,6 @@ import { useDrafts } from '../../../hooks/Scoring/useScoringState';
 import useSteadyHandler from '../../../hooks/Scoring/useSteadyHandler';
 import styles from '../../../styles/Scoring/holeEntry.styles';
 import { IconButton, Notice } from '../../Common';
-import PlayerQuestions from '../PlayerQuestions';
 import NumberRow from './NumberRow';
 import PlayerName from './PlayerName';
 import RunningTotal from './RunningTotal';
@@ -86,7 +85,6 @@ export default function PlayerScore({ player, error, unit, keepsStats, onKeepSta
           />
         </View>
       ) : null}
-      {!draft && <PlayerQuestions card={card} player={player} number={number} style={styles.note} />}
     </View>
   );
 }

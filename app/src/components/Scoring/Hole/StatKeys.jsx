@@ -10,6 +10,7 @@ const ANSWERS = {
   fairway: { title: 'fairway', hit: 'hit', miss: 'miss' },
   gir: { title: 'green in regulation', hit: true, miss: false },
 };
+const SIDES = { left: 'Left', right: 'Right' };
 const statKind = () => 'stat';
 
 function Stat({ title, style, children }) {
@@ -40,6 +41,28 @@ function NoFairway({ name }) {
           </Text>
         </View>
       </View>
+    </View>
+  );
+}
+
+function MissedSide({ name, side, ...key }) {
+  return (
+    <View style={styles.missedSide}>
+      <View role="radiogroup" aria-label={`Side of ${name}’s miss`} style={[styles.keys, styles.sideKeys]}>
+        {Object.entries(SIDES).map(([value, text]) => (
+          <ScoreKey
+            key={value}
+            {...key}
+            {...{ value, text }}
+            kind="stat"
+            label={`${name}, missed ${value}`}
+            chosen={side === value}
+          />
+        ))}
+      </View>
+      <Text aria-hidden variant="caption" tone="third" fill maxFontSizeMultiplier={1.3}>
+        Which side? Optional
+      </Text>
     </View>
   );
 }
@@ -84,6 +107,9 @@ export default function StatKeys({ name, par, score, disabled, onChange }) {
           {count('penalties')}
         </Stat>
       </View>
+      {par !== 3 && score.fairway === 'miss' && (
+        <MissedSide {...{ name, disabled }} side={score.fairwaySide} onPress={toggle('fairwaySide')} />
+      )}
     </>
   );
 }
