@@ -343,3 +343,19 @@ test('the keys and Save stay where they are when the signal goes', async () => {
   await see(page, 'You’re offline');
   assert.deepEqual(await places(), withSignal);
 });
+
+test('with four players on a small phone, a clash is found and settled without scrolling', async () => {
+  const [ana, ben] = [await server.makeGolfer('Ana'), await server.makeGolfer('Ben')];
+  await server.makeFriends(ana, ben);
+  const round = await teeOff(ana, { players: [ana, ben, 'Cho', 'Dee'], mode: 'fourball' });
+  await round.score([1]);
+  await round.score([1], [null, null, null, 2], ben);
+  const page = await openPhone({ golfer: ana, path: round.path, viewport: { width: 360, height: 640 } });
+  for (const name of ['Open hole 1', '6, entered by Ben']) {
+    const { x, y, width, height } = await button(page, name).boundingBox();
+    await snap(page, `scoring-clash-${name.split(/\W/)[0]}`);
+    await page.touchscreen.tap(x + width / 2, y + height / 2);
+  }
+  await button(page, '6, entered by Ben').waitFor({ state: 'hidden' });
+  await page.getByRole('radio', { name: 'Dee, strokes 6', checked: true }).waitFor();
+});

@@ -19,6 +19,7 @@ export default StyleSheet.create({
   standingDetail: { maxWidth: '40%', textAlign: 'right' },
   aside: { paddingHorizontal: space.lg, paddingVertical: space.sm },
   calls: { paddingHorizontal: space.lg, paddingTop: space.sm, gap: space.xs, backgroundColor: colors.accentTint },
+  pinnedReminder: { paddingHorizontal: space.lg, paddingVertical: space.xs, backgroundColor: colors.warningTint },
   cards: { paddingHorizontal: space.lg },
   player: {
     paddingHorizontal: 13,

@@ -422,3 +422,14 @@ test('a watcher’s total runs on after a pick-up, and a round left for days is 
   await screen.findByText('thru 3 · 1 pick-up');
   await screen.findByText('Not finished');
 });
+
+test('when the only account on a card leaves, its guests can go too, so that skins move on', async () => {
+  const { ana, ben } = await withBen();
+  const players = [ana, 'Cho', { userId: ben.id, card: 2 }, { guestName: 'Dee', card: 2 }];
+  const round = await teeOff(ana, { players, mode: 'group', game: 'skins' });
+  await round.score([1], [0, 1, null, null]);
+  await renderApp({ golfer: ben, path: `rounds/${round.id}/players` });
+  await press('Ben leaves');
+  await answerDialog('Leaving too');
+  await waitFor(async () => expect((await round.live()).games[0].holes).toHaveLength(1));
+});

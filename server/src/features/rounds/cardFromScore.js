@@ -35,7 +35,7 @@ export async function cardFromScore(tx, id, { teeSetId, layout = 'all', startedA
   const holes = holesPlayed(tee, layout);
   if (holes.length !== score.holes) throw invalid(`Choose the ${score.holes} holes that you played.`);
 
-  const startedAt = givenStart ?? `${score.date}T12:00:00Z`;
+  const startedAt = givenStart ?? Math.min(Date.parse(`${score.date}T12:00:00Z`), Date.now());
   const { rounds } = await readScoringRecord(tx, userId);
   const index = rounds.findLast((earlier) => earlier.playedAt < new Date(startedAt))?.indexAfter ?? null;
   const setup = {
@@ -52,7 +52,7 @@ export async function cardFromScore(tx, id, { teeSetId, layout = 'all', startedA
   const scoring = score.holeScores.map(({ number: given, ...entered }) => {
     const { number, par } = holes[(given - 1) % holes.length];
     const written = { ...entered, par, playerId: started.players[0].id, writeId: randomUUID() };
-    return { type: 'score', number, scores: [par === 3 ? { ...written, fairway: null } : written] };
+    return { type: 'score', number, scores: [par === 3 ? { ...written, fairway: null, fairwaySide: null } : written] };
   });
   const play = (round, action) => applyAction(round, action, userId);
   const finished = [...scoring, { type: 'finish' }].reduce(play, started);

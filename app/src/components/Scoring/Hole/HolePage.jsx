@@ -16,7 +16,7 @@ import HoleBanner from './HoleBanner';
 import HoleCalls from './HoleCalls';
 import HolePlayers from './HolePlayers';
 import HoleQuestions from './HoleQuestions';
-import HoleReminders from './HoleReminders';
+import HoleReminders, { ClashReminder } from './HoleReminders';
 import HoleSwiper from './HoleSwiper';
 import RoundMenu from './RoundMenu';
 import StandingBar from './StandingBar';
@@ -98,6 +98,7 @@ export default memo(function HolePage({ roundId, title }) {
         <HoleReminders entry={entry} />
         <UnsentNotice roundId={roundId} style={styles.aside} />
       </HoleScroller>
+      <ClashReminder entry={entry} />
       {isMenuOpen && <RoundMenu entry={entry} onClose={() => setMenuOpen(false)} />}
     </RoundPage>
   );

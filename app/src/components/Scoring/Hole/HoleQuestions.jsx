@@ -3,7 +3,6 @@ import { draftFor, isPending } from '../../../helpers/Scoring/draft.helper';
 import useHole from '../../../hooks/Scoring/useHole';
 import { useDrafts } from '../../../hooks/Scoring/useScoringState';
 import styles from '../../../styles/Scoring/holeEntry.styles';
-import DoubledGuest from '../DoubledGuest';
 import PlayerQuestions from '../PlayerQuestions';
 
 /** Tapping a score answers them too. They then stay, switched off, so that the row does not move from under the thumb. */
@@ -16,12 +15,7 @@ function Questions({ card, player, number }) {
 /** What is to be settled on this hole. It comes before the players, as four of them fill the screen. */
 export default function HoleQuestions() {
   const { card, place } = useHole();
-  return (
-    <>
-      <DoubledGuest card={card} style={styles.aside} />
-      {ballLines(card, place.players).map((player) => (
-        <Questions key={player.id} card={card} player={player} number={place.number} />
-      ))}
-    </>
-  );
+  return ballLines(card, place.players).map((player) => (
+    <Questions key={player.id} card={card} player={player} number={place.number} />
+  ));
 }

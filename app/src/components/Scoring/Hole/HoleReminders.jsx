@@ -6,9 +6,10 @@ import useCall from '../../../hooks/Games/useCall';
 import useHole from '../../../hooks/Scoring/useHole';
 import { useDrafts } from '../../../hooks/Scoring/useScoringState';
 import styles from '../../../styles/Scoring/holeEntry.styles';
-import { Button, Notice, Row } from '../../Common';
+import { Button, Notice, Row, Text } from '../../Common';
 import CallChoices from '../../Games/CallChoices';
 import CallQuestions from '../../Games/CallQuestions';
+import DoubledGuest from '../DoubledGuest';
 
 /** Gives the hole up in each match that these players have left it blank in. */
 function ConcedeButton({ number, owing }) {
@@ -73,33 +74,41 @@ function BlankHole({ entry, unsavedNumber }) {
   );
 }
 
+/** A clash on another hole. It is pinned above the footer, so that it shows however many players there are. */
+export function ClashReminder({ entry }) {
+  const { place } = useHole();
+  const { number } =
+    place.players.flatMap((player) => player.holes).find((hole) => hole.clash && hole.number !== place.number) ?? {};
+  if (!number) return null;
+  return (
+    <Row style={styles.pinnedReminder}>
+      <Text variant="small" tone="warning" fill maxFontSizeMultiplier={1.3}>
+        {`Two phones disagree on hole ${number}.`}
+      </Text>
+      <Button compact kind="secondary" label={`Open hole ${number}`} onPress={() => entry.moveTo({ number })} />
+    </Row>
+  );
+}
+
 /** What needs the scorer away from this hole. It sits below the players, so that it never moves a button. */
 export default function HoleReminders({ entry }) {
   const { card, place } = useHole();
   const unsaved = useDrafts((drafts) => drafts.find((draft) => !isAt(draft, card, place) && isPending(draft, card)));
-  const clash = place.players
-    .flatMap((player) => player.holes)
-    .find((hole) => hole.clash && hole.number !== place.number);
-
-  const reminder = (message, to) => (
-    <View style={styles.aside}>
-      <Notice tint="warning" message={message}>
-        <Button compact kind="secondary" label={`Open hole ${to.number}`} onPress={() => entry.moveTo(to)} />
-      </Notice>
-    </View>
-  );
+  const openUnsaved = () => entry.moveTo({ number: unsaved.number, cardNumber: playerOf(card, unsaved.playerId).card });
 
   return (
     <>
-      {unsaved &&
-        reminder(`Hole ${unsaved.number} has a score that is not saved yet.`, {
-          number: unsaved.number,
-          cardNumber: playerOf(card, unsaved.playerId).card,
-        })}
+      {unsaved && (
+        <View style={styles.aside}>
+          <Notice tint="warning" message={`Hole ${unsaved.number} has a score that is not saved yet.`}>
+            <Button compact kind="secondary" label={`Open hole ${unsaved.number}`} onPress={openUnsaved} />
+          </Notice>
+        </View>
+      )}
+      <DoubledGuest card={card} style={styles.aside} />
       <BlankHole entry={entry} unsavedNumber={unsaved?.number} />
       <MissingCall />
       <CallQuestions card={card} style={styles.aside} />
-      {clash && reminder(`Two phones disagree on hole ${clash.number}.`, { number: clash.number })}
     </>
   );
 }
