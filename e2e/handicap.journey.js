@@ -5,6 +5,7 @@ import { OWN_CARD, roundsCsv } from '../server/tests/support/roundFiles.js';
 import { plainTee } from '../server/tests/support/testCourses.js';
 import { overPar } from '../server/tests/support/testRounds.js';
 import { button, field, see, snap, startJourneys, tab } from './support/journey.js';
+import { visit } from './support/tour.js';
 
 const { server, openPhone } = await startJourneys();
 
@@ -131,4 +132,88 @@ test("a society's file asks which player and which course before anything is add
   await snap(page, 'handicap-import-answered');
   await button(page, 'Import 3 rounds').click();
   await page.getByLabel('Index 24.0', { exact: true }).waitFor();
+});
+
+test('totals and a nine give a WHS estimate, and a kept round is completed from the history', async () => {
+  const [course] = (await server.guest.get('/courses?q=Gannet')).items;
+  const golfer = await server.makeGolfer('Sample Ana', { homeCourseId: course.id });
+  const unrated = { courseName: 'Sample Dunes Golf and Country Club', holes: 18, courseRating: null, slope: null };
+  for (const [day, gross] of [88, 90].entries())
+    await golfer.post('/me/scores', { ...unrated, date: `2025-05-0${day + 1}`, gross });
+
+  const page = await openPhone({ golfer, path: 'rounds' });
+  await see(page, 'Needs a rating');
+  await snap(page, 'totals-history');
+  await row(page, /2 May 2025/).click();
+  await field(page, 'Course rating').fill('72');
+  await field(page, 'Slope').fill('113');
+  await see(page, 'Rate 1 more round the same');
+  await snap(page, 'totals-edit');
+  await button(page, 'Save').click();
+  await see(page, 'Yours');
+  await page.getByText('Needs a rating').first().waitFor({ state: 'detached' });
+
+  await button(page, 'Add a past round').click();
+  await page.getByRole('radio', { name: 'Back 9' }).click();
+  await page.getByLabel('Date played').fill('2025-05-20');
+  await page.getByRole('textbox', { name: /^Hole 10,/ }).click();
+  await page.keyboard.type('55465545' + '12');
+  await snap(page, 'totals-nine-card');
+  await button(page, 'Submit 51').click();
+  await see(page, '9 more holes for a WHS estimate');
+
+  await page.getByRole('radio', { name: 'Just the total' }).click();
+  await field(page, 'Total').fill('97');
+  await page.getByLabel('Date played').fill('2025-05-10');
+  await button(page, 'Save total').click();
+  await see(page, 'Your WHS estimate is 15.0');
+  await snap(page, 'totals-add');
+
+  await button(page, 'My handicap').click();
+  await page.getByRole('radio', { name: /WHS estimate: 15.0/, checked: true }).waitFor();
+  await snap(page, 'totals-handicap');
+  await row(page, /20 May 2025/).click();
+  await see(page, '0.52 × index 14.0 + 1.2');
+  await snap(page, 'totals-nine-working');
+  assert.equal((await golfer.get('/me')).handicapIndex, null);
+});
+
+test('a club index is played off, a figure typed over it lasts one round, and a guest is remembered', async () => {
+  const [course] = (await server.guest.get('/courses?q=Gannet')).items;
+  const page = await openPhone({
+    golfer: await server.makeGolfer('Sample Ana', { homeCourseId: course.id }),
+    path: 'handicap',
+  });
+  await row(page, /Club index/).click();
+  await field(page, 'Club index').fill('11,4');
+  await button(page, 'Save').click();
+  await page.getByLabel('Index 11.4', { exact: true }).waitFor();
+  await snap(page, 'club-index');
+
+  await visit(page, 'new-round');
+  await row(page, /Index 11.4/).click();
+  await field(page, 'Handicap for this round').fill('14');
+  await snap(page, 'club-typed-over');
+  await button(page, 'Done').click();
+  await button(page, 'Add players').click();
+  await field(page, 'Guest’s name').fill('Sample Ben');
+  await button(page, 'Add guest').click();
+  await see(page, 'Counts for your handicap once submitted');
+  await page.getByRole('radio', { name: 'Stableford', exact: true }).click();
+  await snap(page, 'club-wanted');
+  await button(page, 'Add handicap').click();
+  await field(page, 'Handicap index').fill('21.3');
+  await button(page, 'Done').click();
+  await button(page, 'Start round').click();
+  await page.waitForURL(/rounds\/[\da-f-]{36}/);
+  await visit(page, page.url().match(/rounds\/[\da-f-]{36}/)[0]);
+  await see(page, 'Sample Ana is off a typed 14.0 in this round, not their 11.4.');
+
+  await visit(page, 'new-round');
+  await row(page, /Index 11.4/).waitFor();
+  await button(page, 'Add players').click();
+  await page.getByRole('checkbox', { name: 'Sample Ben · 21.3' }).click();
+  await snap(page, 'club-partners');
+  await button(page, 'Add guest').click();
+  await row(page, /Index 21.3/).waitFor();
 });

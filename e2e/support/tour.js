@@ -7,6 +7,8 @@ import { SAMPLE_COURSE_ID, teeOff } from './cards.js';
 export const DEMO = [process.execPath, fileURLToPath(new URL('../../scripts/demo/serve.js', import.meta.url))];
 const ROUTE_TABLES = new URL('../../app/src/navigation/routes/', import.meta.url);
 
+const NINE = { date: '2026-06-06', courseId: SAMPLE_COURSE_ID, holes: 9, gross: 46, courseRating: 35.8, slope: 128 };
+
 async function everyRoute() {
   const files = readdirSync(ROUTE_TABLES).filter((file) => file.endsWith('.routes.js'));
   const tables = await Promise.all(files.map((file) => import(new URL(file, ROUTE_TABLES))));
@@ -45,6 +47,7 @@ async function paramsOf(golfer) {
     courseId: SAMPLE_COURSE_ID,
     number: 4,
     roundId: rounds[0].roundId,
+    scoreId: (await golfer.post('/me/scores', NINE)).id,
     slotId: (await list(`/courses/${SAMPLE_COURSE_ID}/slots?date=${days[5]}`)).at(-1).id,
     bookingId: await firstId('/bookings'),
     postId: await firstId('/feed'),

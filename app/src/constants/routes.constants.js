@@ -42,6 +42,8 @@ export const ROUTES = {
   HANDICAP: 'Handicap',
   ROUND_WORKING: 'RoundWorking',
   TARGET_SCORE: 'TargetScore',
+  WHS_WORKING: 'WhsWorking',
+  PAST_SCORE: 'PastScore',
   PAST_ROUND: 'PastRound',
   IMPORT_ROUNDS: 'ImportRounds',
   PROGRESS: 'Progress',

@@ -5,6 +5,7 @@ import { chosenAllowance, PLACES_IN } from '@golf-community/rules/round/roundSet
 import { newId } from '../helpers/Device/id.helper';
 import { asDrafted, mainGameOf, onSides } from '../helpers/Games/draftGames.helper';
 import { termsOn } from '../helpers/Games/terms.helper';
+import { carriedHandicap } from '../helpers/Handicap/playingIndex.helper';
 import { playersToRepeat } from '../helpers/Rounds/roundPlan.helper';
 
 /** A null `teeId` is the round's tee, and a null `side` is left to the rules. */
@@ -13,7 +14,7 @@ export const draftPlayer = (player) => ({ teeId: null, side: null, card: 1, ...p
 const onUsualTerms = (game) => ({ game, options: {}, stake: null, allowance: null });
 
 /** A round being set up. Null for `allowance` or `startHole` means the usual one, and so does having no `play`. */
-export const freshDraft = (user, course, declaredIndex) => ({
+export const freshDraft = (user, course, lastLine) => ({
   id: newId(),
   course,
   teeId: null,
@@ -24,7 +25,7 @@ export const freshDraft = (user, course, declaredIndex) => ({
   layout: 'all',
   startHole: null,
   visibility: 'circle',
-  players: [draftPlayer({ userId: user.id, name: user.displayName, declaredIndex })],
+  players: [draftPlayer({ userId: user.id, name: user.displayName, ...(lastLine && carriedHandicap(lastLine)) })],
 });
 
 /** The games of a Card for the `players` who take the places of its `lines`. One that has lost its players is dropped. */
@@ -43,9 +44,10 @@ function gamesRepeating(card, lines, players) {
 export function draftRepeating(card) {
   const { teeSetId, mode, layout, startHole, visibility } = card;
   const lines = playersToRepeat(card);
-  const players = lines.map(({ userId, guestName, name, index, declaredIndex, side, card: cardNumber, tee }) => {
+  const players = lines.map((line) => {
+    const { userId, guestName, name, side, card: cardNumber, tee } = line;
     const teeId = tee.id === teeSetId ? null : tee.id;
-    return draftPlayer({ userId, guestName, name, index, declaredIndex, side, card: cardNumber, teeId });
+    return draftPlayer({ userId, guestName, name, ...carriedHandicap(line), side, card: cardNumber, teeId });
   });
   const course = { id: card.courseId, name: card.courseName };
   const games = gamesRepeating(card, lines, players);

@@ -70,6 +70,10 @@ export const usualAllowance = (setup) =>
 
 export const givesStrokes = (setup) => !GAMES[setup.game].isGross?.(wholeOptions(setup));
 
+/** Plain stroke play is decided on gross, though it gives strokes for the net beside it. */
+export const isPlayedNet = (setup) =>
+  givesStrokes(setup) && setup.allowance > 0 && (Boolean(setup.play) || !GAMES[setup.game].worksWithoutStrokeIndexes);
+
 const ownPar = ({ tee }) => tee.ownPar ?? tee.par;
 
 const handicapOf = (line) =>

@@ -8,8 +8,8 @@ export const MAX_INDEX = 54;
 // Each number of rounds here brings one more differential into the average.
 const ONE_MORE_COUNTS_FROM = [ROUNDS_FOR_AN_INDEX, 6, 9, 12, 15, 17, 19, ROUNDS_IN_RECORD];
 
-/** A line's own index, else the one declared for it, else null. */
-export const indexPlayedOff = ({ index, declaredIndex }) => index ?? declaredIndex;
+/** The handicap typed for a line, else its account's, else null. */
+export const indexPlayedOff = ({ index, declaredIndex }) => declaredIndex ?? index;
 
 /** Net double bogey, never above par + 5. `handicap` is the rounded course handicap, or null with no index yet. */
 export function holeCap(handicap, par, rank, holeCount = 18) {

@@ -3,8 +3,8 @@ import { hasStrokeIndexes, isRated } from '../courses/tees.js';
 import { PLAYS } from '../games/games.js';
 import { wholeNine } from './nines.js';
 
-/** Why a Card's player cannot submit for handicap, as `{ code, message, holes? }`, or null when they can. */
-export function submitProblem(player) {
+/** What a Card's player's line lacks before it can count, as `{ code, message, holes? }`, or null. */
+export function lineProblem(player) {
   const { tee } = player;
   const missing = tee.holes.map((hole) => hole.number).filter((n) => !player.holes.some((hole) => hole.number === n));
   const clashing = player.holes.filter((hole) => hole.clash).map((hole) => hole.number);
@@ -13,7 +13,6 @@ export function submitProblem(player) {
     const message = `${PLAYS[player.sharedPlay].name} does not count for a handicap, as partners share shots.`;
     return { code: 'shared_play', message };
   }
-  if (tee.holes.length !== 18) return { code: 'nine_holes', message: 'Only 18-hole rounds count for a handicap.' };
   if (missing.length > 0)
     return { code: 'missing_holes', message: `Score ${namedHoles(missing)} first.`, holes: missing };
   if (clashing.length > 0) {
@@ -23,6 +22,22 @@ export function submitProblem(player) {
   if (!hasStrokeIndexes(tee))
     return { code: 'no_stroke_indexes', message: 'Add the stroke indexes for this tee first.' };
   return player.finished ? null : { code: 'not_finished', message: 'Finish the round first.' };
+}
+
+/** Why a Card's player cannot submit for handicap, or null when they can. */
+export function submitProblem(player) {
+  if (player.sharedPlay || player.tee.holes.length === 18) return lineProblem(player);
+  return {
+    code: 'nine_holes',
+    message: 'Only 18-hole rounds are submitted. A rated nine counts for the WHS estimate.',
+  };
+}
+
+/** What a Card's player's line will count towards if it is played out. */
+export function countsTowards({ tee, sharedPlay }) {
+  if (sharedPlay) return 'nothing';
+  if (!isRated(tee) || !hasStrokeIndexes(tee)) return 'tee_lacking';
+  return tee.holes.length === 18 ? 'index' : 'whs';
 }
 
 /**

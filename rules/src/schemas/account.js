@@ -1,5 +1,7 @@
 import { z } from 'zod';
 import { country, id, requiredText } from './fields.js';
+import { typedHandicap } from './guest.js';
+import { declaredIndex } from './round.js';
 
 export const MIN_PASSWORD_LENGTH = 8;
 export const CODE_LENGTH = 8;
@@ -44,4 +46,15 @@ export const profileSchema = z.object({
   homeCourseId: id.nullish(),
 });
 
-export const accountChangesSchema = profileSchema.extend({ showsRounds: z.boolean() }).partial();
+export const clubIndexFormSchema = z.object({ clubIndex: typedHandicap });
+export const profileFormSchema = profileSchema.extend(clubIndexFormSchema.shape);
+
+export const chosenIndex = z.enum(['club', 'app', 'whs'], 'Choose club, app or whs as the index to play off.');
+
+export const accountChangesSchema = profileSchema
+  .extend({
+    showsRounds: z.boolean(),
+    clubIndex: declaredIndex.nullable().describe('Setting it also chooses it'),
+    chosenIndex,
+  })
+  .partial();

@@ -53,7 +53,7 @@ export const roundPlayerSchema = z
       .max(MAX_INDEX)
       .nullish()
       .describe("The phone's copy of the index; without it, today's"),
-    declaredIndex: declaredIndex.nullish(),
+    declaredIndex: declaredIndex.nullish().describe('Played off in this round, in place of any index'),
     side: side.nullish(),
     card: cardNumber.optional(),
     joinHole: holeNumber.nullish().describe('The first hole of a player who joins mid-round'),

@@ -9,7 +9,7 @@ import { eventHoles, eventTee } from './tournament.js';
 /** The organiser's handicap comes first, then the account's, then the player's word. */
 const entrantHandicap = ({ declaredIndex, accountIndex, typedIndex }) => ({
   index: declaredIndex === null ? accountIndex : null,
-  declaredIndex: declaredIndex ?? typedIndex,
+  declaredIndex: declaredIndex ?? (accountIndex === null ? typedIndex : null),
 });
 
 /** Once an entrant has a `line`, it holds what they play off. */

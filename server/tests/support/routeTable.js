@@ -169,6 +169,7 @@ const rowsFor = (w, at = (thing, body) => ({ id: thing.id, body })) => [
   ['PUT /me/scores/:id', OWNER_ALONE, at(w.pastScore, TOTAL)],
   ['POST /me/scores/:id/card', OWNER_ALONE, at(w.pastScore, { teeSetId: w.teeSetId })],
   ['DELETE /me/scores/:id', OWNER_ALONE, at(w.pastScore)],
+  ['GET /me/partners', GOLFERS],
   ['GET /me/progress', GOLFERS],
   ['GET /me/progress/peers', GOLFERS],
   ['GET /me/achievements', GOLFERS],

@@ -1,7 +1,12 @@
 import { Notice, Stack } from '../Common';
 import { CountryField, CourseField, FormField } from '../Common/Form';
+import HandicapField from '../Handicap/HandicapField';
 
-export default function ProfileFields({ form, refusal }) {
+export default function ProfileFields({
+  form,
+  refusal,
+  clubIndexHint = 'Optional. Your official handicap, such as 11.4, to play games off.',
+}) {
   return (
     <Stack gap="lg">
       {refusal && <Notice tint="bad" message={refusal.message} />}
@@ -15,6 +20,7 @@ export default function ProfileFields({ form, refusal }) {
       />
       <FormField form={form} name="country" as={CountryField} label="Home country" />
       <FormField form={form} name="homeCourseId" as={CourseField} label="Home course" hint="Optional." optional />
+      <FormField form={form} name="clubIndex" as={HandicapField} label="Club index" hint={clubIndexHint} />
     </Stack>
   );
 }

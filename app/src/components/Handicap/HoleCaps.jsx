@@ -15,7 +15,7 @@ function Line({ cells, variant = 'small', tone, style, label }) {
   );
 }
 
-export default function HoleCaps({ round }) {
+export default function HoleCaps({ round, holes }) {
   return (
     <Section title="Hole by hole">
       <Text variant="small" tone="third">
@@ -25,7 +25,7 @@ export default function HoleCaps({ round }) {
       </Text>
       <Panel flush>
         <Line cells={HEADINGS} variant="tag" tone="second" style={styles.headLine} />
-        {round.holes.map(({ number, par, strokeIndex, cap, strokes, counted }) => (
+        {holes.map(({ number, par, strokeIndex, cap, strokes, counted }) => (
           <Line
             key={number}
             label={`Hole ${number}, par ${par}: ${strokes ?? 'picked up'}, cap ${cap}, counts ${counted}`}

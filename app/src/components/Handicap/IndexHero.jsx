@@ -1,28 +1,53 @@
 import { formatHandicap } from '@golf-community/rules/common/format';
 import { ROUNDS_FOR_AN_INDEX } from '@golf-community/rules/handicap/handicap';
 import { View } from 'react-native';
-import { indexMove, indexSource, roundsToGo } from '../../helpers/Handicap/handicapText.helper';
+import {
+  clubIndexAge,
+  INDEX_NAMES,
+  indexMove,
+  indexSource,
+  roundsToGo,
+} from '../../helpers/Handicap/handicapText.helper';
+import useSession from '../../hooks/Account/useSession';
 import styles from '../../styles/Handicap/handicap.styles';
 import { Panel, Row, Stack, Text } from '../Common';
 
-export default function IndexHero({ record }) {
+/** The one figure that the golfer's games use. */
+export default function IndexHero({ record, inUse = 'app' }) {
+  const { user } = useSession();
   return (
     <Panel dark style={styles.hero}>
       <Text variant="eyebrow" tone="sky">
-        Handicap index
+        {inUse === 'app' ? 'Handicap index' : INDEX_NAMES[inUse]}
       </Text>
-      {record.index === null ? <NoIndexYet submitted={record.rounds.length} /> : <CurrentIndex {...record} />}
+      {inUse === 'club' && <Headline index={user.clubIndex} source={clubIndexAge(user)} />}
+      {inUse === 'whs' && (
+        <Headline index={record.whs.index} source={`From your last ${record.whs.scores.length} scores`} />
+      )}
+      {inUse === 'app' &&
+        (record.index === null ? <NoIndexYet submitted={record.rounds.length} /> : <CurrentIndex {...record} />)}
     </Panel>
   );
 }
 
-function CurrentIndex({ index, lowIndex, rounds }) {
+function Headline({ index, source, children }) {
   return (
     <>
       <Row spread wrap>
         <Text variant="display" tone="onDark" figures aria-label={`Index ${formatHandicap(index)}`}>
           {formatHandicap(index)}
         </Text>
+        {children}
+      </Row>
+      <Text tone="onDarkSecond">{source}</Text>
+    </>
+  );
+}
+
+function CurrentIndex({ index, lowIndex, rounds }) {
+  return (
+    <>
+      <Headline index={index} source={indexSource(rounds)}>
         <Stack gap="none" accessible style={styles.rightAligned}>
           <Text variant="caption" tone="onDarkSecond">
             Lowest ever
@@ -31,8 +56,7 @@ function CurrentIndex({ index, lowIndex, rounds }) {
             {formatHandicap(lowIndex)}
           </Text>
         </Stack>
-      </Row>
-      <Text tone="onDarkSecond">{indexSource(rounds)}</Text>
+      </Headline>
       <Text variant="small" tone="onDarkSecond" style={styles.heroFacts}>
         Latest round: {rounds[0].courseName}. {indexMove(rounds[0])}
       </Text>

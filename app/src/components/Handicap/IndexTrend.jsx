@@ -31,7 +31,7 @@ function indexAxis(points) {
 
 const described = ({ index, playedAt }) => `${formatHandicap(index)} on ${formatDate(playedAt)}`;
 
-export default function IndexTrend({ trend }) {
+export default function IndexTrend({ name, trend }) {
   const [range, setRange] = useState('last20');
   const points = trendWithin(trend, range);
   const ends = [...new Set([points[0], points.at(-1)])].filter(Boolean);
@@ -39,6 +39,9 @@ export default function IndexTrend({ trend }) {
 
   return (
     <Panel>
+      <Text variant="eyebrow" tone="third">
+        {name}
+      </Text>
       <Segments label="Range" options={TREND_RANGES} value={range} onChange={setRange} />
       <TrendChart
         testID="index-trend"

@@ -1,5 +1,6 @@
 import { sum } from '@golf-community/rules/common/arithmetic';
-import { formatHandicap, formatStrokes } from '@golf-community/rules/common/format';
+import { formatStrokes } from '@golf-community/rules/common/format';
+import { EXPECTED_NINE, expectedNine } from '@golf-community/rules/handicap/nines';
 import { STANDARD_SLOPE } from '@golf-community/rules/handicap/strokes';
 import { counted } from '../../helpers/Common/wording.helper';
 import { formatDifferential } from '../../helpers/Handicap/handicapText.helper';
@@ -27,29 +28,56 @@ function adjustmentText(holes) {
   return changes.filter(Boolean).join(', ') || 'No hole went over its cap';
 }
 
-export default function WorkingSteps({ round }) {
-  const { indexBefore, slope, par, adjustedGross } = round;
-  const rating = round.courseRating.toFixed(1);
-  const index = indexBefore < 0 ? formatDifferential(indexBefore) : formatHandicap(indexBefore);
+/** Half an eighteen's rating can have a second decimal. */
+const ratingOf = ({ courseRating }) => courseRating.toFixed(2).replace(/0$/, '');
+
+function cardSteps(round, holes) {
+  const { indexBefore, slope, par, gross } = round;
+  const index = `${holes.length === 9 ? 'Half of index' : 'Index'} ${formatDifferential(indexBefore)}`;
+  return [
+    {
+      title: 'Course handicap',
+      subtitle:
+        indexBefore === null
+          ? 'You had no index yet'
+          : `${index} × ${slope} ÷ ${STANDARD_SLOPE} + (${ratingOf(round)} − ${par})`,
+      figure: formatStrokes(round.courseHandicap),
+    },
+    { title: 'Gross', subtitle: gross === null && 'No total after a pick-up', figure: gross ?? '—' },
+    { title: 'Adjusted gross', subtitle: adjustmentText(holes), figure: round.adjustedGross },
+  ];
+}
+
+function differentialSteps({ nineDifferential, expectedFrom, differential, ...round }) {
+  const formula = `(${STANDARD_SLOPE} ÷ ${round.slope}) × (${round.adjustedGross} − ${ratingOf(round)})`;
+  const last = { title: 'Differential', figure: formatDifferential(differential) };
+  if (nineDifferential == null) return [{ ...last, subtitle: formula }];
+
+  const played = { title: 'The nine played', subtitle: formula, figure: formatDifferential(nineDifferential) };
+  if (expectedFrom === null) return [played, { ...last, subtitle: 'The other nine waits for your first estimate' }];
+  const expected = {
+    title: 'The nine expected',
+    subtitle: `${EXPECTED_NINE.share} × index ${formatDifferential(expectedFrom)} + ${EXPECTED_NINE.plus}`,
+    figure: formatDifferential(expectedNine(expectedFrom)),
+  };
+  return [played, expected, { ...last, subtitle: 'The two together, rounded once' }];
+}
+
+/** From a score to its differential. A total has no `holes`. */
+export default function WorkingSteps({ round, holes }) {
+  const tee = [round.teeName, round.par && `par ${round.par}`].filter(Boolean).join(', ');
+  const steps = [
+    { title: 'Rating / slope', subtitle: tee, figure: `${ratingOf(round)} / ${round.slope}` },
+    ...(holes
+      ? cardSteps(round, holes)
+      : [{ title: 'Total', subtitle: 'As entered, with no hole cut', figure: round.gross }]),
+    ...differentialSteps(round),
+  ];
   return (
     <RowGroup>
-      <Step title="Rating / slope" subtitle={`${round.teeName}, par ${par}`} figure={`${rating} / ${slope}`} />
-      <Step
-        title="Course handicap"
-        subtitle={
-          indexBefore === null
-            ? 'You had no index yet'
-            : `Index ${index} × ${slope} ÷ ${STANDARD_SLOPE} + (${rating} − ${par})`
-        }
-        figure={formatStrokes(round.courseHandicap)}
-      />
-      <Step title="Gross" subtitle={round.gross === null && 'No total after a pick-up'} figure={round.gross ?? '—'} />
-      <Step title="Adjusted gross" subtitle={adjustmentText(round.holes)} figure={adjustedGross} />
-      <Step
-        title="Differential"
-        subtitle={`(${STANDARD_SLOPE} ÷ ${slope}) × (${adjustedGross} − ${rating})`}
-        figure={formatDifferential(round.differential)}
-      />
+      {steps.map((step) => (
+        <Step key={step.title} {...step} />
+      ))}
     </RowGroup>
   );
 }

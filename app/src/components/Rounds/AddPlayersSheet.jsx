@@ -1,12 +1,45 @@
 import { guestSchema } from '@golf-community/rules/schemas/guest';
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { dotted } from '../../helpers/Common/wording.helper';
+import { handicapAsTyped } from '../../helpers/Handicap/handicapText.helper';
+import { playingIndexOf } from '../../helpers/Handicap/playingIndex.helper';
 import { useFriends } from '../../hooks/Circle/useFriends';
 import { confirmDiscard } from '../../hooks/Common/useDiscardWarning';
 import { useSchemaForm } from '../../hooks/Common/useSchemaForm';
+import usePartners from '../../hooks/Rounds/usePartners';
 import FriendChecklist from '../Circle/Friends/FriendChecklist';
-import { Button, Segments, Sheet } from '../Common';
-import { FormField } from '../Common/Form';
+import { Button, Chip, ChipRow, Segments, Sheet } from '../Common';
+import { Field, FormField } from '../Common/Form';
 import HandicapField from '../Handicap/HandicapField';
+
+const PARTNERS_SHOWN = 8;
+
+/** Guests from earlier rounds, narrowed by the name being typed. Choosing one fills in the form. */
+function RegularPartners({ form, takenNames }) {
+  const typed = useWatch({ control: form.control, name: 'guestName' }).trim().toLowerCase();
+  const partners = usePartners().filter(({ guestName }) => !takenNames.includes(guestName));
+  const isTyped = ({ guestName }) => guestName.toLowerCase() === typed;
+  const offered = partners.filter(({ guestName }) => partners.some(isTyped) || guestName.toLowerCase().includes(typed));
+  if (offered.length === 0) return null;
+
+  const choose = ({ guestName, declaredIndex }) =>
+    form.reset({ guestName, declaredIndex: handicapAsTyped(declaredIndex) });
+  return (
+    <Field label="Played with before">
+      <ChipRow>
+        {offered.slice(0, PARTNERS_SHOWN).map((partner) => (
+          <Chip
+            key={partner.guestName}
+            label={dotted([partner.guestName, handicapAsTyped(partner.declaredIndex)])}
+            selected={isTyped(partner)}
+            onPress={() => choose(partner)}
+          />
+        ))}
+      </ChipRow>
+    </Field>
+  );
+}
 
 /**
  * Picks up to `freePlaces` friends who are not in `takenIds`, or fewer and a guest. `onAdd` is given players as a round takes
@@ -16,6 +49,7 @@ export default function AddPlayersSheet({
   title = 'Add players',
   addLabel = 'Add to the card',
   takenIds = [],
+  takenNames = [],
   freePlaces = Infinity,
   onAdd,
   onClose,
@@ -36,7 +70,7 @@ export default function AddPlayersSheet({
 
   const ticked = tickedIds
     .flatMap((id) => friends.find((friend) => friend.id === id) ?? [])
-    .map((friend) => ({ userId: friend.id, name: friend.displayName, index: friend.handicapIndex }));
+    .map((friend) => ({ userId: friend.id, name: friend.displayName, index: playingIndexOf(friend) }));
   const addGuest = form.handleSubmit((guest) => add([...ticked, { ...guest, name: guest.guestName }]));
   const kinds = [
     { value: 'friends', label: 'Friends' },
@@ -60,6 +94,7 @@ export default function AddPlayersSheet({
         <>
           <FormField form={form} name="guestName" label="Guest’s name" autoCapitalize="words" maxLength={60} />
           <FormField form={form} name="declaredIndex" as={HandicapField} onSubmitEditing={addGuest} />
+          <RegularPartners form={form} takenNames={takenNames} />
         </>
       ) : (
         <FriendChecklist value={tickedIds} onChange={setTickedIds} max={freePlaces} exceptIds={takenIds} />

@@ -1,8 +1,10 @@
-import { formatHandicap, formatStrokes } from '@golf-community/rules/common/format';
+import { formatStrokes } from '@golf-community/rules/common/format';
 import { guestSchema } from '@golf-community/rules/schemas/guest';
 import { useState } from 'react';
 import { counted, dotted } from '../../helpers/Common/wording.helper';
 import { teeTitle } from '../../helpers/Courses/courseText.helper';
+import { handicapAsTyped } from '../../helpers/Handicap/handicapText.helper';
+import { handicapOfPlayer, isTypedOver } from '../../helpers/Handicap/playingIndex.helper';
 import { confirmDiscard } from '../../hooks/Common/useDiscardWarning';
 import { useSchemaForm } from '../../hooks/Common/useSchemaForm';
 import { Button, ChipChoice, Panel, Row, Sheet, Stack, Text } from '../Common';
@@ -10,12 +12,12 @@ import { FormField } from '../Common/Form';
 import TeeChoice from '../Courses/Scorecard/TeeChoice';
 import HandicapField from '../Handicap/HandicapField';
 
-/** What was typed for a player: a guest's name, and the handicap of anyone with no index. */
+/** What was typed for a player: a guest's name, and anyone's handicap. */
 function PlayerDetailsSheet({ player, onChange, onClose }) {
   const { name, userId, index, declaredIndex } = player;
   const form = useSchemaForm(userId ? guestSchema.omit({ guestName: true }) : guestSchema, {
     guestName: name,
-    declaredIndex: declaredIndex === null ? '' : formatHandicap(declaredIndex),
+    declaredIndex: handicapAsTyped(declaredIndex),
   });
   const { isDirty } = form.formState;
   const save = form.handleSubmit(async (changes) => (await onChange(changes)) && onClose());
@@ -24,7 +26,7 @@ function PlayerDetailsSheet({ player, onChange, onClose }) {
   return (
     <Sheet title={name} onClose={close} footer={<Button label="Save" onPress={save} />}>
       {!userId && <FormField form={form} name="guestName" label="Guest’s name" autoCapitalize="words" maxLength={60} />}
-      {index === null && <FormField form={form} name="declaredIndex" as={HandicapField} onSubmitEditing={save} />}
+      <FormField form={form} name="declaredIndex" as={HandicapField} ownIndex={index} onSubmitEditing={save} />
     </Sheet>
   );
 }
@@ -32,10 +34,10 @@ function PlayerDetailsSheet({ player, onChange, onClose }) {
 export default function CardPlayer({ player, isAlone, sides, tees, onChange }) {
   const { name, retired, submitted } = player;
   const [isEditing, setEditing] = useState(false);
-  const hasTypedDetails = !player.userId || player.index === null;
   const about = dotted([
     player.side && `Side ${player.side}`,
     teeTitle(player.tee),
+    isTypedOver(player) && handicapOfPlayer(player),
     `Plays off ${formatStrokes(player.playingHandicap)}`,
     player.joinHole && `Joined on ${player.joinHole}`,
     retired && `Left after ${counted(player.thru, 'hole')}`,
@@ -62,16 +64,14 @@ export default function CardPlayer({ player, isAlone, sides, tees, onChange }) {
       )}
       {!submitted && (
         <Row>
-          {hasTypedDetails && (
-            <Button
-              compact
-              fill
-              kind="secondary"
-              label="Edit"
-              aria-label={`Edit ${name}`}
-              onPress={() => setEditing(true)}
-            />
-          )}
+          <Button
+            compact
+            fill
+            kind="secondary"
+            label="Edit"
+            aria-label={`Edit ${name}`}
+            onPress={() => setEditing(true)}
+          />
           {(retired || !isAlone) && (
             <Button
               compact

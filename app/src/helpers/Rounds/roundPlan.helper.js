@@ -6,6 +6,7 @@ import { buildCard } from '@golf-community/rules/round/card';
 import { ANONYMOUS_NAME } from '@golf-community/rules/round/roundActions';
 import { newRound, PLACES_IN } from '@golf-community/rules/round/roundSetup';
 import { mainGameOf, modeOf, onSides, sideGamesOf } from '../Games/draftGames.helper';
+import { playingIndexOf, withLastTyped } from '../Handicap/playingIndex.helper';
 
 /** Stands in where a course has no card: what is known of it, and par 4 elsewhere. It is corrected in play. */
 export const plainTee = (id, { holes, knownHoles = [] }) => ({
@@ -30,7 +31,7 @@ export function playersToRepeat(card) {
 function asOfToday(player, user, friends) {
   if (!player.userId) return player;
   const account = [user, ...(friends ?? [])].find(({ id }) => id === player.userId);
-  if (account) return { ...player, name: account.displayName, index: account.handicapIndex };
+  if (account) return { ...player, name: account.displayName, index: playingIndexOf(account) };
   return friends ? { ...player, userId: null, formerUserId: player.userId, guestName: player.name } : player;
 }
 
@@ -57,7 +58,7 @@ export function planRound({ draft, course, tee, user, friends }) {
   const holeNumbers = teeAsPlayed(tee, layout).holes.map((hole) => hole.number);
 
   const players = onSides(draft.players, main).map(({ teeId, ...player }) => ({
-    ...asOfToday(player, user, friends),
+    ...withLastTyped(asOfToday(player, user, friends)),
     tee: teeWithId(course.teeSets, teeId) ?? tee,
     card: draft.mode === 'group' ? player.card : 1,
   }));

@@ -18,9 +18,15 @@ export const FRIEND_KEYS = {
   search: (name) => ['golfers', name],
 };
 
-function golferOf({ id, golfer, handicapIndex, status, fromId }) {
+function golferOf({ id, golfer, handicapIndex, playingIndex, status, fromId }) {
   const request = fromId === golfer.id ? 'received' : 'sent';
-  return { ...golfer, handicapIndex, friendshipId: id, relation: status === 'accepted' ? 'friend' : request };
+  return {
+    ...golfer,
+    handicapIndex,
+    playingIndex,
+    friendshipId: id,
+    relation: status === 'accepted' ? 'friend' : request,
+  };
 }
 
 /** A query with `friends`, and the golfers whose requests were `received` or `sent`, each by name. */

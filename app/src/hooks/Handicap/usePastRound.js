@@ -2,11 +2,11 @@ import { lineOf } from '@golf-community/rules/round/roundRights';
 import { FIRST_DAY } from '@golf-community/rules/schemas/round';
 import dayjs from 'dayjs';
 import { useRef, useState } from 'react';
-import { dayKey, formatDate } from '../../helpers/Common/calendar.helper';
+import { dayKey } from '../../helpers/Common/calendar.helper';
 import { showFailure } from '../../helpers/Common/toast.helper';
-import { confirm } from '../../helpers/Device/confirm.helper';
 import { newId } from '../../helpers/Device/id.helper';
 import { haptics } from '../../helpers/Device/touch.helper';
+import { confirmIfRepeated } from '../../helpers/Handicap/pastRound.helper';
 import { boxScore, boxTotal, PICKED_UP } from '../../helpers/Scoring/paperCard.helper';
 import useSession from '../Account/useSession';
 import useScorekeeper from '../Scoring/useScorekeeper';
@@ -21,8 +21,12 @@ const isPastDay = (date) => date?.length === FIRST_DAY.length && date >= FIRST_D
 
 function boxesProblem(boxes) {
   if (boxes.includes(null)) return `Hole ${boxes.indexOf(null) + 1} needs a score, or 0 for a pick-up.`;
-  const lacksANine = [boxes.slice(0, 9), boxes.slice(9)].some((nine) => nine.every((box) => box === PICKED_UP));
-  return lacksANine ? 'A card for your handicap needs all 18 holes played. 0 is only for a pick-up.' : null;
+  const lacksANine = [boxes.slice(0, 9), boxes.slice(9)].some(
+    (nine) => nine.length > 0 && nine.every((box) => box === PICKED_UP),
+  );
+  return lacksANine
+    ? `A card for your handicap needs all ${boxes.length} holes played. 0 is only for a pick-up.`
+    : null;
 }
 
 const problemsWith = (date, boxes) => ({
@@ -30,40 +34,30 @@ const problemsWith = (date, boxes) => ({
   boxes: boxesProblem(boxes),
 });
 
-function confirmRepeat({ date, gross, courseName }, earlier) {
-  const place = earlier.courseName === courseName ? 'here' : `at ${earlier.courseName}`;
-  return confirm({
-    title: 'Add this round again?',
-    message: `You already have a round${gross ? ` of ${gross}` : ''} ${place} on ${formatDate(date)}. You would have both.`,
-    confirmLabel: 'Add it again',
-  });
-}
-
 /** One paper card after another, each played into the outbox and submitted, so that none needs a signal. */
-export default function usePastRound({ course, tee, layout }) {
+export default function usePastRound({ course, tee, layout }, part) {
   const { user } = useSession();
   const keeper = useScorekeeper();
   const { trend = [], rounds = [], otherRounds = [] } = useHandicap().data ?? {};
   const [date, setDate] = useState(dayKey);
-  const [boxes, setBoxes] = useState(EMPTY_CARD);
+  // All eighteen are kept, so that choosing a nine by mistake loses nothing.
+  const [typed, setTyped] = useState(EMPTY_CARD);
+  const isEighteen = part === 'all';
+  const boxes = isEighteen ? typed : typed.slice(0, 9);
+  const setBoxes = (next) => setTyped([...next, ...typed.slice(next.length)]);
   const [status, setStatus] = useState('typing');
   const [lastSaved, setLastSaved] = useState();
   // A second tap, or a retry after a failure, goes on with the same round.
   const roundId = useRef(null);
   const problems = problemsWith(date, boxes);
 
-  /** By day and total alone, since a course can be renamed, or spelt another way in an import. */
-  function findEarlier(card) {
-    // With no signal, the record does not have these yet.
-    const onPhone = keeper.cards().flatMap((kept) => {
+  /** With no signal, the record does not have these yet. */
+  const roundsOnPhone = () =>
+    keeper.cards().flatMap((kept) => {
       const line = lineOf(kept, user.id);
       const isEarlier = line?.finished && kept.id !== roundId.current;
       return isEarlier ? { courseName: kept.courseName, playedAt: kept.startedAt, gross: line.gross } : [];
     });
-    return [...onPhone, ...rounds, ...otherRounds].find(
-      ({ playedAt, gross }) => gross === card.gross && dayKey(playedAt) === card.date,
-    );
-  }
 
   async function playCard() {
     const startedAt = startOn(date);
@@ -78,11 +72,11 @@ export default function usePastRound({ course, tee, layout }) {
       startedAt: startedAt.toISOString(),
       players: [{ userId: user.id, name: user.displayName, tee, index }],
     });
-    for (const [at, box] of boxes.entries()) {
-      await keeper.act(id, { type: 'score', number: at + 1, scores: [{ playerId: players[0].id, ...boxScore(box) }] });
+    for (const [at, { number }] of players[0].tee.holes.entries()) {
+      await keeper.act(id, { type: 'score', number, scores: [{ playerId: players[0].id, ...boxScore(boxes[at]) }] });
     }
     await keeper.act(id, { type: 'finish' });
-    await keeper.act(id, { type: 'submit' });
+    if (isEighteen) await keeper.act(id, { type: 'submit' });
     return id;
   }
 
@@ -92,13 +86,12 @@ export default function usePastRound({ course, tee, layout }) {
       return setStatus('refused');
     }
     const card = { date, gross: boxTotal(boxes), courseName: course.name };
-    const earlier = findEarlier(card);
-    if (earlier && !(await confirmRepeat(card, earlier))) return;
+    if (!(await confirmIfRepeated(card, [...roundsOnPhone(), ...rounds, ...otherRounds]))) return;
     setStatus('saving');
     try {
-      setLastSaved({ ...card, roundId: await playCard() });
+      setLastSaved({ ...card, towards: isEighteen ? 'index' : 'whs', roundId: await playCard() });
       roundId.current = null;
-      setBoxes(EMPTY_CARD);
+      setTyped(EMPTY_CARD);
       haptics.succeed();
     } catch (error) {
       showFailure(error);

@@ -48,10 +48,9 @@ export function useRoundDraft(makeDraft, courseId) {
   const startRound = useStartRound();
   const { saveTee } = useOwnScorecards();
   const handicaps = useTypedHandicaps();
-  const withHandicap = (player) => ({ ...player, declaredIndex: handicaps.recall(player) });
   const [first] = useState(() => {
     const made = makeDraft();
-    return { ...made, players: made.players.map(withHandicap) };
+    return { ...made, players: made.players.map(handicaps.recall) };
   });
   const [draft, dispatch] = useReducer(reviseDraft, first);
   const hasNewGuest = draft.players.some(
@@ -112,7 +111,7 @@ export function useRoundDraft(makeDraft, courseId) {
     addPlayers: (players, cardNumber) =>
       dispatch({
         type: 'addPlayers',
-        players: players.map((player) => draftPlayer({ ...withHandicap(player), card: cardNumber })),
+        players: players.map((player) => draftPlayer({ ...handicaps.recall(player), card: cardNumber })),
       }),
     changePlayer: (id, changes) => dispatch({ type: 'changePlayer', id, changes }),
     movePlayer: (id, field, to) => dispatch({ type: 'movePlayer', id, field, to }),

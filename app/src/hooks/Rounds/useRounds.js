@@ -11,6 +11,7 @@ import { useOutbox } from '../Scoring/useOutbox';
 export const ROUND_KEYS = {
   history: ['rounds', 'history'],
   playingNow: ['rounds', 'playing-now'],
+  partners: ['rounds', 'partners'],
   circle: ['rounds', 'circle'],
   newFlight: (roundId) => ['rounds', 'new-flight', roundId],
   live: (roundId) => ['rounds', 'live', roundId],

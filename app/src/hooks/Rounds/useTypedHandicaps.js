@@ -10,12 +10,14 @@ export function useTypedHandicaps() {
   const [typed, setTyped] = useTypedByAccount();
 
   function remember(players) {
-    const latest = players.filter(({ userId }) => userId).map(({ userId, declaredIndex }) => [userId, declaredIndex]);
+    const latest = players
+      .filter(({ userId, index }) => userId && index == null)
+      .map(({ userId, declaredIndex }) => [userId, declaredIndex]);
     const known = Object.entries({ ...typed, ...Object.fromEntries(latest) }).filter(([, index]) => index != null);
     setTyped(Object.fromEntries(known));
   }
 
-  const recall = (player) => player.declaredIndex ?? (player.index == null ? typed[player.userId] : null) ?? null;
+  const recall = (player) => ({ ...player, lastTyped: player.lastTyped ?? typed[player.userId] });
 
   return { remember, recall };
 }

@@ -6,6 +6,7 @@ import { PLAYERS_ON_A_CARD } from '@golf-community/rules/round/roundSetup';
 import { useState } from 'react';
 import { namesText } from '../../helpers/Common/wording.helper';
 import { confirm } from '../../helpers/Device/confirm.helper';
+import { withLastTyped } from '../../helpers/Handicap/playingIndex.helper';
 import useSession from '../Account/useSession';
 import usePreference from '../Common/usePreference';
 import { useCourse } from '../Courses/useCourse';
@@ -57,10 +58,9 @@ export function useCardPlayers(card, cardNumber) {
     const tee = keeper.teeOf(card.id, players[0].tee.id);
     for (const newcomer of newcomers) {
       const side = card.play ? smallerSide() : null;
-      const declaredIndex = handicaps.recall(newcomer);
       await attempt({
         type: 'addPlayer',
-        player: { ...newcomer, declaredIndex, tee, side, joinHole, card: cardNumber },
+        player: { ...withLastTyped(handicaps.recall(newcomer)), tee, side, joinHole, card: cardNumber },
       });
     }
   }

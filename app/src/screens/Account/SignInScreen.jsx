@@ -1,4 +1,4 @@
-import { profileSchema } from '@golf-community/rules/schemas/account';
+import { profileFormSchema } from '@golf-community/rules/schemas/account';
 import { useEffect } from 'react';
 import CredentialsPage from '../../components/Account/CredentialsPage';
 import ProfileFields from '../../components/Account/ProfileFields';
@@ -10,7 +10,7 @@ import styles from '../../styles/Account/entrance.styles';
 
 function FirstProfilePage() {
   const { signOut } = useSession();
-  const form = useSchemaForm(profileSchema, { displayName: '', country: '', homeCourseId: null });
+  const form = useSchemaForm(profileFormSchema, { displayName: '', country: '', homeCourseId: null, clubIndex: '' });
   const save = useSaveProfile();
   const submit = form.handleSubmit((profile) => save.mutate(profile));
 

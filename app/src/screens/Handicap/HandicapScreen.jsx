@@ -1,5 +1,6 @@
-import { formatHandicap } from '@golf-community/rules/common/format';
-import { Button, ListRow, Notice, Page, QueryState, RowGroup, Text } from '../../components/Common';
+import { useNavigation } from '@react-navigation/native';
+import { Button, ListRow, Notice, Page, QueryState, RowGroup } from '../../components/Common';
+import IndexChoice from '../../components/Handicap/IndexChoice';
 import IndexHero from '../../components/Handicap/IndexHero';
 import IndexTrend from '../../components/Handicap/IndexTrend';
 import OldCards from '../../components/Handicap/OldCards';
@@ -7,14 +8,11 @@ import RecordRounds from '../../components/Handicap/RecordRounds';
 import UnsentNotice from '../../components/Scoring/UnsentNotice';
 import { ROUTES } from '../../constants/routes.constants';
 import { counted } from '../../helpers/Common/wording.helper';
+import { INDEX_NAMES } from '../../helpers/Handicap/handicapText.helper';
+import { playingIndexOf } from '../../helpers/Handicap/playingIndex.helper';
+import useSession from '../../hooks/Account/useSession';
 import { useHandicap } from '../../hooks/Handicap/useHandicap';
 import { useOutbox } from '../../hooks/Scoring/useOutbox';
-
-const WHS_REASONS = {
-  short_record: 'takes a stroke or two off a short record',
-  exceptional_score: 'cuts further after an exceptional score',
-  limited_rise: 'slows a rise above the year’s low',
-};
 
 function QueuedSubmits() {
   const queued = useOutbox().waiting.filter((entry) => entry.type === 'submit').length;
@@ -27,59 +25,52 @@ function QueuedSubmits() {
   );
 }
 
-function UnofficialNote({ record: { index, whsEstimate } }) {
-  const differs = whsEstimate && whsEstimate.index !== index;
+function Record({ record }) {
+  const navigation = useNavigation();
+  const { user } = useSession();
+  const figures = { club: user.clubIndex ?? null, app: record.index, whs: record.whs.index };
+  const inUse = [user.chosenIndex, ...Object.keys(figures)].find((source) => figures[source] != null);
+  const followsWhs = inUse === 'whs' || record.index === null;
+  const trend = followsWhs ? record.whs.trend : record.trend;
+
   return (
-    <Notice tint="neutral" message="This is not an official Handicap Index. A club or golf association issues those.">
-      {differs ? (
-        <Text variant="small" tone="second">
-          <Text variant="label">WHS estimate: {formatHandicap(whsEstimate.index)}.</Text> The World Handicap System{' '}
-          {whsEstimate.reasons.map((reason) => WHS_REASONS[reason]).join(', and ')}.
-        </Text>
-      ) : null}
-    </Notice>
+    <>
+      <IndexHero record={record} inUse={inUse} />
+      <IndexChoice record={record} figures={figures} inUse={playingIndexOf(user) === null ? null : inUse} />
+      {trend.length > 0 && <IndexTrend name={INDEX_NAMES[followsWhs ? 'whs' : 'app']} trend={trend} />}
+      <RowGroup>
+        {record.index !== null && (
+          <ListRow
+            icon="target"
+            title="What do I need today?"
+            subtitle="The score that lowers your app index"
+            onPress={() => navigation.navigate(ROUTES.TARGET_SCORE)}
+          />
+        )}
+        <ListRow
+          icon="chart-line"
+          title="Progress"
+          subtitle="Stats, bests and achievements"
+          onPress={() => navigation.navigate(ROUTES.PROGRESS)}
+        />
+      </RowGroup>
+      <RecordRounds record={record} inUse={inUse} />
+      <OldCards />
+    </>
   );
 }
 
 export default function HandicapScreen({ navigation }) {
   const handicap = useHandicap();
-  const open = (route) => () => navigation.navigate(route);
-
   return (
     <Page
       title="Handicap"
       refresh={handicap}
-      footer={<Button icon="plus" label="Add a past round" onPress={open(ROUTES.PAST_ROUND)} />}
+      footer={<Button icon="plus" label="Add a past round" onPress={() => navigation.navigate(ROUTES.PAST_ROUND)} />}
     >
       <UnsentNotice />
       <QueuedSubmits />
-      <QueryState query={handicap}>
-        {(record) => (
-          <>
-            <IndexHero record={record} />
-            {record.index !== null && <IndexTrend trend={record.trend} />}
-            <RowGroup>
-              {record.index !== null && (
-                <ListRow
-                  icon="target"
-                  title="What do I need today?"
-                  subtitle="The score that lowers your index"
-                  onPress={open(ROUTES.TARGET_SCORE)}
-                />
-              )}
-              <ListRow
-                icon="chart-line"
-                title="Progress"
-                subtitle="Stats, bests and achievements"
-                onPress={open(ROUTES.PROGRESS)}
-              />
-            </RowGroup>
-            <UnofficialNote record={record} />
-            {record.rounds.length > 0 && <RecordRounds rounds={record.rounds} />}
-            <OldCards />
-          </>
-        )}
-      </QueryState>
+      <QueryState query={handicap}>{(record) => <Record record={record} />}</QueryState>
     </Page>
   );
 }

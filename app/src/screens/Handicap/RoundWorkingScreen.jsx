@@ -23,8 +23,8 @@ export default function RoundWorkingScreen({ route, navigation }) {
               tint={round.counts ? 'good' : 'neutral'}
               message={[indexMove(round), standingOf(round, handicapIndex)].filter(Boolean).join(' ')}
             />
-            <WorkingSteps round={round} />
-            <HoleCaps round={round} />
+            <WorkingSteps round={round} holes={round.holes} />
+            <HoleCaps round={round} holes={round.holes} />
             <Button
               kind="secondary"
               label="Open the round"

@@ -3,7 +3,7 @@ import HandicapTeeFields from '../../components/Handicap/HandicapTeeFields';
 import Outlook from '../../components/Handicap/Outlook';
 import { roundsToGo } from '../../helpers/Handicap/handicapText.helper';
 import { useHandicap } from '../../hooks/Handicap/useHandicap';
-import useHandicapTee from '../../hooks/Handicap/useHandicapTee';
+import { useHandicapTee } from '../../hooks/Handicap/useHandicapTee';
 
 export default function TargetScoreScreen({ route }) {
   const handicap = useHandicap();

@@ -29,7 +29,7 @@ function FreshRound({ courseId }) {
   }
   const course = courses[0] ?? (user.homeCourseId && { id: user.homeCourseId });
   const lastLine = items[0]?.card && lineOf(items[0].card, user.id);
-  return <RoundSetupPage courseId={courseId} makeDraft={() => freshDraft(user, course, lastLine?.declaredIndex)} />;
+  return <RoundSetupPage courseId={courseId} makeDraft={() => freshDraft(user, course, lastLine)} />;
 }
 
 export default function NewRoundScreen({ route: { params = {} } }) {

@@ -5,6 +5,7 @@ import FriendsRoundRow from '../../components/Rounds/FriendsRoundRow';
 import HistoryPanel from '../../components/Rounds/HistoryPanel';
 import RoundPage from '../../components/Scoring/RoundPage';
 import { ROUTES } from '../../constants/routes.constants';
+import { useWithPastScores } from '../../hooks/Handicap/usePastScores';
 import { useCircleRounds, useRoundHistory } from '../../hooks/Rounds/useRounds';
 
 const WHOSE = [
@@ -16,7 +17,7 @@ function OwnRounds() {
   const navigation = useNavigation();
   return (
     <PagedList
-      query={useRoundHistory()}
+      query={useWithPastScores(useRoundHistory())}
       renderItem={(round) => <HistoryPanel round={round} />}
       whenEmpty={
         <Empty

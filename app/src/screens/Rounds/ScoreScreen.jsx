@@ -16,6 +16,7 @@ import { shortName } from '../../helpers/Scoring/cardText.helper';
 import useSession from '../../hooks/Account/useSession';
 import useOnline from '../../hooks/Common/useOnline';
 import { useRefreshOnReturn } from '../../hooks/Common/useRefresh';
+import { useWithPastScores } from '../../hooks/Handicap/usePastScores';
 import { usePlayingNow, useRoundHistory } from '../../hooks/Rounds/useRounds';
 import { useSendingNotes } from '../../hooks/Scoring/useOutbox';
 
@@ -58,14 +59,15 @@ function PlayingNow({ query }) {
 
 export default function ScoreScreen({ navigation }) {
   const history = useRoundHistory();
+  const everything = useWithPastScores(history);
   const playingNow = usePlayingNow();
   useRefreshOnReturn(history);
 
   const inPlay = roundToResume(history.items);
   const cutShort = roundCutShort(history.items, useSession().user.id);
-  const others = history.items.filter((round) => round !== inPlay);
-  const lastPlayed = others.find((round) => round.mode !== 'tournament');
-  const refetch = () => Promise.all([history.refetch(), playingNow.refetch()]).then(([outcome]) => outcome);
+  const others = everything.items.filter((round) => round !== inPlay);
+  const lastPlayed = others.find((round) => !round.pastScore && round.mode !== 'tournament');
+  const refetch = () => Promise.all([everything.refetch(), playingNow.refetch()]).then(([outcome]) => outcome);
 
   return (
     <TabPage title="Score" refresh={{ refetch }} {...useSendingNotes()}>

@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { QueryState, Text } from '../../components/Common';
 import GameResult from '../../components/Games/GameResult';
+import TypedHandicaps from '../../components/Handicap/TypedHandicaps';
 import CardRows from '../../components/Scoring/Card/CardRows';
 import CardNumberChoice from '../../components/Scoring/CardNumberChoice';
 import OpenQuestions from '../../components/Scoring/OpenQuestions';
@@ -32,6 +33,7 @@ function WholeCard({ card }) {
     <>
       <UnsentNotice roundId={card.id} />
       <OpenQuestions card={card} />
+      <TypedHandicaps card={card} />
       <GameResult card={card} result={card.games[0]} />
       {cardNumbers.length > 1 && <CardNumberChoice cardNumbers={cardNumbers} value={cardNumber} onChange={setChosen} />}
       <Text variant="small" tone="third">

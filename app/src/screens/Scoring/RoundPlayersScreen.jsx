@@ -39,6 +39,7 @@ function CardPlayers({ card, cardNumber }) {
         <AddPlayersSheet
           title={joining}
           takenIds={card.players.map((player) => player.userId)}
+          takenNames={card.players.map((player) => player.guestName)}
           freePlaces={freePlaces}
           onAdd={add}
           onClose={() => setAdding(false)}

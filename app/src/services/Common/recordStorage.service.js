@@ -2,16 +2,29 @@ import { usualPlay } from '@golf-community/rules/games/games';
 
 const NO_GAMES = { options: {}, stake: null, currency: null, sideGames: [], payments: [], calls: [] };
 
+/** In format 1 an index came before a typed handicap, so one typed beside it was never played off. */
+const offIndex = (player) => (player.index == null ? player : { ...player, declaredIndex: null });
+const allOffIndex = (round) => ({ ...round, players: round.players.map(offIndex) });
+
+function entryOffIndex(entry) {
+  if (entry.type === 'start') return { ...entry, request: allOffIndex(entry.request) };
+  return entry.type === 'addPlayer' ? { ...entry, player: offIndex(entry.player) } : entry;
+}
+
 /**
  * By kind of record, the steps from each format to the next, starting at format 1. When a stored shape changes, add a
  * function from the old record to the new one. Released steps never change.
  */
 const UPGRADES = {
-  // A group's players could be left with sides from a change of mode, which would now make teams of them.
-  outbox: [(entry) => (entry.type === 'start' ? { ...entry, request: { ...entry.request, play: null } } : entry)],
+  outbox: [
+    // A group's players could be left with sides from a change of mode, which would now make teams of them.
+    (entry) => (entry.type === 'start' ? { ...entry, request: { ...entry.request, play: null } } : entry),
+    entryOffIndex,
+  ],
   pencil: [],
   round: [
     ({ round, ...kept }) => ({ ...kept, round: { ...round, ...NO_GAMES, play: usualPlay(round.mode, round.game) } }),
+    ({ round, ...kept }) => ({ ...kept, round: allOffIndex(round) }),
   ],
 };
 

@@ -9,6 +9,15 @@ export const fetchHandicap = () => api.get('/me/handicap').then(({ history, ...r
 
 export const fetchWorking = (roundId) => api.get(`/me/handicap/rounds/${roundId}`);
 
+export const fetchWhsWorking = (id) => api.get(`/me/handicap/whs/${id}`);
+
+export const fetchPastScores = (cursor) => api.get('/me/scores', { cursor });
+export const fetchPastScore = (scoreId) => api.get(`/me/scores/${scoreId}`);
+export const addTotal = (total) => api.post('/me/scores', total);
+export const replacePastScore = (scoreId, score) => api.put(`/me/scores/${scoreId}`, score);
+export const makeCardOfScore = (scoreId, card) => api.post(`/me/scores/${scoreId}/card`, card);
+export const deletePastScore = (scoreId) => api.delete(`/me/scores/${scoreId}`);
+
 export const fetchProgress = () => api.get('/me/progress');
 
 export const fetchPeers = () => api.get('/me/progress/peers');

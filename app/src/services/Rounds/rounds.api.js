@@ -7,3 +7,4 @@ export const fetchCircleRounds = (cursor) => api.get('/circle-rounds', { cursor 
 export const fetchNewFlight = (roundId) => api.get(`/rounds/${roundId}/new-flight`);
 export const fetchLiveCard = (roundId, last) => fetchVersioned(`/rounds/${roundId}/live`, last);
 export const tagFriendsIn = (roundId, taggedUserIds) => api.post(`/rounds/${roundId}/share`, { taggedUserIds });
+export const fetchPartners = () => api.get('/me/partners');

@@ -1,3 +1,4 @@
+import { indexPlayedOff } from '@golf-community/rules/handicap/handicap';
 import { buildCard } from '@golf-community/rules/round/card';
 import { scoreOn } from '@golf-community/rules/round/cardProgress';
 import { savedScore } from '../../helpers/Scoring/draft.helper';
@@ -15,7 +16,7 @@ export async function keepLostFlight(keeper, roundId, userId) {
     ...(accountId === userId ? { userId, name } : { guestName: name, formerUserId: accountId }),
     tee,
     index: null,
-    declaredIndex: index ?? declaredIndex,
+    declaredIndex: indexPlayedOff({ index, declaredIndex }),
   }));
   const startedAt = new Date(Math.min(Date.parse(flight.startedAt), Date.now())).toISOString();
   const facts = { courseId, courseName, teeSetId, game, allowance, layout, startHole, startedAt };

@@ -43,13 +43,41 @@ test('a 1 waits for a second digit, 0 is a pick-up, backspace steps back, and a 
   fireEvent.changeText(box(1), '12');
   fireEvent.changeText(box(2), '0');
   fireEvent.changeText(box(3), '1');
-  fireEvent.changeText(box(3), '16');
+  fireEvent.changeText(box(4), '6');
   fireEvent.changeText(box(5), '4');
   fireEvent(box(6), 'keyPress', { nativeEvent: { key: 'Backspace' } });
   expect([1, 2, 3, 4, 5].map((number) => box(number).props.value)).toEqual(['12', 'X', '1', '6', '']);
 
   await press('Submit round');
   expect(await screen.findByText('Hole 5 needs a score, or 0 for a pick-up.')).toBeOnTheScreen();
+});
+
+test('a 16 is refused on any hole, and leaves no ace behind', async () => {
+  await openPastRound('Gannet');
+  for (const number of [3, 18]) {
+    fireEvent.changeText(box(number), '1');
+    fireEvent.changeText(box(number), '16');
+  }
+  expect(await screen.findByText(/A hole takes up to 15 strokes/)).toBeOnTheScreen();
+  fireEvent.changeText(box(1), '5');
+  expect([3, 4, 18].map((number) => box(number).props.value)).toEqual(['', '', '']);
+});
+
+test('a total takes the rating of the holes played, and is kept on the form until it can be sent', async () => {
+  const golfer = await openPastRound('Wattlebird');
+  await press('Just the total', 'radio');
+  await screen.findByDisplayValue('69.2');
+  await press('9 holes', 'radio');
+  await fillIn('Total', '47');
+  await setAirplaneMode(true);
+  await press('Save total');
+  await screen.findByText('Retry');
+  await setAirplaneMode(false);
+  await press('Retry');
+  await screen.findByText(/45 more holes for a WHS estimate/);
+  expect((await golfer.get('/me/scores')).items).toMatchObject([
+    { holes: 9, gross: 47, courseRating: 34.6, slope: 118 },
+  ]);
 });
 
 test('a card from a nine played twice, typed with no signal, is queued and counts on reconnecting', async () => {

@@ -42,3 +42,21 @@ test('a newer release’s copies of what the server has make way for fresh ones'
 
   expect(await releaseAt(2).readAll()).toEqual([{ number: 9 }]);
 });
+
+test('a player stored in format 1 with an index and a typed handicap is still off the index', async () => {
+  const players = [
+    { index: 15.9, declaredIndex: 20 },
+    { index: null, declaredIndex: 8 },
+  ];
+  const upgraded = [{ index: 15.9, declaredIndex: null }, players[1]];
+  async function reread(kind, record) {
+    await openRecordStorage(AsyncStorage, kind, 'ana', { upgrades: [] }).put('a', record);
+    return (await openRecordStorage(AsyncStorage, kind, 'ana').readAll())[0];
+  }
+
+  expect((await reread('round', { round: { mode: 'individual', game: 'stroke', players } })).round.players).toEqual(
+    upgraded,
+  );
+  expect((await reread('outbox', { type: 'start', request: { players } })).request.players).toEqual(upgraded);
+  expect((await reread('outbox', { type: 'addPlayer', player: players[0] })).player).toEqual(upgraded[0]);
+});

@@ -1,5 +1,6 @@
 import { accountChangesSchema, passwordProofSchema } from '@golf-community/rules/schemas/account';
 import { done } from '../../http/shapes.js';
+import { chooseIndex } from '../handicap/record.js';
 import { sweepMedia } from '../media/sweep.js';
 import { deleteAccount } from './deleteAccount.js';
 import emailRoutes from './emailRoutes.js';
@@ -25,7 +26,10 @@ export default async function accountRoutes(app) {
     '/me',
     { schema: { summary: 'Edit the profile', body: accountChangesSchema, response: { 200: user } } },
     async ({ userId, body }) => {
-      await updateProfile(db, userId, body);
+      await db.transaction(async (tx) => {
+        await updateProfile(tx, userId, body);
+        await chooseIndex(tx, userId, body);
+      });
       return findUser(db, userId);
     },
   );

@@ -1,3 +1,4 @@
+import { chosenIndex } from '@golf-community/rules/schemas/account';
 import { z } from 'zod';
 import { instant } from '../../http/shapes.js';
 
@@ -14,6 +15,13 @@ export const user = golfer.extend({
   emailConfirmed: z.boolean(),
   homeCourseId: z.string().nullable(),
   handicapIndex: z.number().nullable(),
+  clubIndex: z.number().nullable(),
+  clubIndexAt: instant.nullable().describe('When it was entered'),
+  chosenIndex,
+  playingIndex: z
+    .number()
+    .nullable()
+    .describe("What new rounds play off: the chosen index, else the club's, the app's or the WHS estimate"),
   createdAt: instant,
   showsRounds: z.boolean().describe("Whether the golfer's own lines are shown to their friends and groups"),
 });

@@ -13,7 +13,7 @@ export const noBlockBetween = (one, other) =>
 export const findUser = (db, userId) =>
   db.one(
     `select id, email, email_confirmed, display_name, country, home_course_id, media_link(avatar) as avatar_url,
-       handicap_index, created_at, shows_rounds
+       handicap_index, club_index, club_index_at, chosen_index, playing_index, created_at, shows_rounds
      from users where id = $1`,
     [userId],
   );

@@ -32,7 +32,11 @@ export default async function friendRoutes(app) {
     {
       schema: {
         summary: 'Friends and open requests',
-        response: { 200: listOf(friendship.extend({ golfer, handicapIndex: z.number().nullable() })) },
+        response: {
+          200: listOf(
+            friendship.extend({ golfer, handicapIndex: z.number().nullable(), playingIndex: z.number().nullable() }),
+          ),
+        },
       },
     },
     async ({ userId }) => wholeList(await listFriendships(db, userId)),

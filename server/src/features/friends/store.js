@@ -21,7 +21,8 @@ export async function friendsAmong(db, userId, userIds) {
 export const listFriendships = (db, userId) =>
   db.all(
     `select f.id, from_id, to_id, status, ${golferJson('other')} as golfer,
-       case when status = 'accepted' then other.handicap_index end as handicap_index
+       case when status = 'accepted' then other.handicap_index end as handicap_index,
+       case when status = 'accepted' then other.playing_index end as playing_index
      from friendships f join users other on other.id = case when from_id = $1 then to_id else from_id end
      where (from_id = $1 or to_id = $1) and status <> 'declined'
      order by folded(other.display_name), f.id limit $2`,

@@ -63,6 +63,20 @@ export async function refreshWhsEstimate(tx, userId) {
   await tx.run('update users set whs_index = $2 where id = $1', [userId, whs.index]);
 }
 
+/** Stores whichever is given. Entering a club index chooses it, unless another is chosen with it. */
+export async function chooseIndex(tx, userId, { clubIndex, chosenIndex = clubIndex == null ? undefined : 'club' }) {
+  if (clubIndex !== undefined) {
+    await tx.run('update users set club_index = $2, club_index_at = $3 where id = $1', [
+      userId,
+      clubIndex,
+      clubIndex === null ? null : new Date(),
+    ]);
+  }
+  // A record that has not changed since 0.1.0 has no estimate stored.
+  if (chosenIndex === 'whs') await refreshWhsEstimate(tx, userId);
+  if (chosenIndex) await tx.run('update users set chosen_index = $2 where id = $1', [userId, chosenIndex]);
+}
+
 export const storedIndex = async (db, userId) =>
   (await db.one('select handicap_index from users where id = $1', [userId])).handicapIndex;
 

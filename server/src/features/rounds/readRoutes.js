@@ -1,13 +1,16 @@
 import { z } from 'zod';
 import { batched } from '../../db/batched.js';
-import { cursor } from '../../http/paging.js';
+import { cursor, wholeList } from '../../http/paging.js';
 import { found } from '../../http/refusals.js';
-import { idParams, listOf } from '../../http/shapes.js';
+import { idParams, instant, listOf } from '../../http/shapes.js';
 import { versionedReplies } from '../../http/versionedReplies.js';
 import { cardFor, roundFor, versionFor } from './audience.js';
 import { listHistory } from './history.js';
+import { listPartners } from './partners.js';
 import { card, historyItem, round } from './shapes.js';
 import { loadRound, visibleVersions } from './store.js';
+
+const partner = z.object({ guestName: z.string(), declaredIndex: z.number().nullable(), lastPlayedAt: instant });
 
 export default async function readRoutes(app) {
   const { db, flightPlay } = app;
@@ -31,6 +34,12 @@ export default async function readRoutes(app) {
       },
     },
     ({ userId, query }) => listHistory(db, userId, query.cursor),
+  );
+
+  app.get(
+    '/me/partners',
+    { schema: { summary: "The guests in the caller's recent rounds", response: { 200: listOf(partner) } } },
+    async ({ userId }) => wholeList(await listPartners(db, userId)),
   );
 
   app.get(

@@ -86,7 +86,7 @@ const deletedPlayer = ({ mode, sideGames = [] }) => ({
  */
 export async function completePlayers(tx, players, { teeSets, teeSetId, startedAt, ...round }, userId) {
   const accounts = await tx.all(
-    `select id, coalesce(display_name, 'Golfer') as name, handicap_index,
+    `select id, coalesce(display_name, 'Golfer') as name, playing_index,
        id = $1 or id in (select friend_id from friends where user_id = $1) as in_circle,
        case when id = $1 or shown_since is null or shown_since <= $3 then true end as shown
      from users where id = any($2)`,
@@ -108,7 +108,7 @@ export async function completePlayers(tx, players, { teeSets, teeSetId, startedA
       userId: account?.id ?? null,
       guestName,
       name: account?.name ?? guestName,
-      index: player.index === undefined ? account?.handicapIndex : player.index,
+      index: player.index === undefined ? account?.playingIndex : player.index,
       tee: teeCopy({ ...tee, id: tee.id ?? wantedTeeId ?? randomUUID() }),
       shown: account ? account.shown : !accountIdOf(player),
       ...(accountIdOf(player) && !known && deletedPlayer(round)),

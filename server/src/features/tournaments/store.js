@@ -43,7 +43,7 @@ export async function listEvents(db, userId, [beforeDate = 'infinity', beforeId 
 export async function listEntries(db, eventId) {
   const rows = await db.all(
     `select e.id, e.user_id, ${ENTRY_NAME} as name, e.status, e.tee_set_id, e.declared_index, e.typed_index,
-       e.linked, u.handicap_index as account_index, p.id as player_id, p.round_id, has_score(p.id) as started,
+       e.linked, u.playing_index as account_index, p.id as player_id, p.round_id, has_score(p.id) as started,
        json_build_object('index', p.index, 'declaredIndex', p.declared_index) as line
      from tournament_entries e left join users u on u.id = e.user_id left join round_players p on p.entry_id = e.id
      where e.tournament_id = $1 and e.gone is null order by e.seq`,

@@ -2,13 +2,14 @@ import { strokesFromTee } from '@golf-community/rules/courses/scorecard';
 import { View } from 'react-native';
 import { dotted } from '../../../helpers/Common/wording.helper';
 import { strokesText } from '../../../helpers/Courses/courseText.helper';
+import { playingIndexOf } from '../../../helpers/Handicap/playingIndex.helper';
 import useSession from '../../../hooks/Account/useSession';
 import styles from '../../../styles/Courses/guide.styles';
 import { Row, Stack, Text } from '../../Common';
 
 export default function HoleHeading({ number, name, tee, unit, mappedLength }) {
   const hole = tee?.holes[number - 1];
-  const index = useSession().user?.handicapIndex;
+  const index = playingIndexOf(useSession().user);
   const strokes = hole && strokesFromTee(index, tee).byHole?.[number - 1];
   const length = hole?.[unit] ?? mappedLength;
   return (

@@ -2,6 +2,7 @@ import { formatHandicap, formatStrokes } from '@golf-community/rules/common/form
 import { strokesFromTee, teesFor } from '@golf-community/rules/courses/scorecard';
 import { isRated } from '@golf-community/rules/courses/tees';
 import { GENDERS } from '../../../constants/courses.constants';
+import { playingIndexOf } from '../../../helpers/Handicap/playingIndex.helper';
 import useSession from '../../../hooks/Account/useSession';
 import { useChosenTee } from '../../../hooks/Courses/useCourse';
 import useLengthUnit from '../../../hooks/Courses/useLengthUnit';
@@ -14,7 +15,7 @@ import TeeChoice from './TeeChoice';
 function strokesNote(user, { handicap, byHole }) {
   if (!user) return 'Sign in to see your course handicap, and the holes where you get strokes.';
   if (handicap === null) return 'Submit 3 rounds to see your course handicap, and the holes where you get strokes.';
-  const from = `Worked out from your index of ${formatHandicap(user.handicapIndex)}.`;
+  const from = `Worked out from your index of ${formatHandicap(playingIndexOf(user))}.`;
   if (!byHole) return `${from} Add the stroke indexes to see where your strokes fall.`;
   return `${from} ${handicap < 0 ? 'A hollow dot is a stroke that you give back.' : 'Each dot is a stroke that you get.'}`;
 }
@@ -24,7 +25,7 @@ export default function CourseScorecard({ course, teeSetId }) {
   const [unit] = useLengthUnit();
   const [tee, chooseTee] = useChosenTee(course, teeSetId);
   const tees = teesFor(course.teeSets, tee.gender);
-  const strokes = strokesFromTee(user?.handicapIndex, tee);
+  const strokes = strokesFromTee(playingIndexOf(user), tee);
   const ratedFor = (gender) => course.teeSets.filter((each) => each.gender === gender);
   const offersBoth = GENDERS.every(({ value }) => ratedFor(value).length > 0);
 

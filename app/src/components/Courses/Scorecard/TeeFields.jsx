@@ -6,6 +6,7 @@ import { showToast } from '../../../helpers/Common/toast.helper';
 import { Section, Segments, Stack, Text } from '../../Common';
 import { FormField } from '../../Common/Form';
 import ShareSwitch from '../ShareSwitch';
+import NineRatingFields from './NineRatingFields';
 import RatingFields from './RatingFields';
 import ScorecardGrid from './ScorecardGrid';
 
@@ -56,6 +57,7 @@ export default function TeeFields({ form, correcting }) {
           Printed beside the tee on the card. Without it you can score, but not submit for a handicap.
         </Text>
         <RatingFields form={form} />
+        <NineRatingFields form={form} />
         <RatedForField form={form} />
       </Section>
       <Section title="Holes">

@@ -8,6 +8,7 @@ import { showToast } from '../../../helpers/Common/toast.helper';
 import { dotted } from '../../../helpers/Common/wording.helper';
 import { formatLength, ratingText, teeTitle } from '../../../helpers/Courses/courseText.helper';
 import { savedText, teeSourceText } from '../../../helpers/Courses/teeSource.helper';
+import { playingIndexOf } from '../../../helpers/Handicap/playingIndex.helper';
 import useSession from '../../../hooks/Account/useSession';
 import { useChosenTee } from '../../../hooks/Courses/useCourse';
 import useLengthUnit from '../../../hooks/Courses/useLengthUnit';
@@ -44,7 +45,7 @@ function TeeRow({ tee, index, showsSource, onPress }) {
 
 export default function TeeList({ course }) {
   const navigation = useNavigation();
-  const index = useSession().user?.handicapIndex;
+  const index = playingIndexOf(useSession().user);
   const [chosen, chooseTee] = useChosenTee(course);
   const { saveTee } = useOwnScorecards();
   const hasScorecard = course.teeSets.length > 0;

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { ROUTES } from '../../../constants/routes.constants';
 import { formatDate } from '../../../helpers/Common/calendar.helper';
 import { dotted } from '../../../helpers/Common/wording.helper';
+import { whenPlayed } from '../../../helpers/Handicap/handicapText.helper';
 import { IconButton, ListRow, RowGroup, Section } from '../../Common';
 
 export default function Achievements({ earned }) {
@@ -11,13 +12,13 @@ export default function Achievements({ earned }) {
   return (
     <Section title="Achievements">
       <RowGroup>
-        {earned.map(({ key, title, detail, courseName, playedAt }) => (
+        {earned.map(({ key, title, detail, courseName, ...round }) => (
           <ListRow
             key={key}
             icon="trophy"
             tint="dark"
             title={title}
-            subtitle={`${detail}\n${dotted([formatDate(playedAt), courseName])}`}
+            subtitle={`${detail}\n${dotted([formatDate(whenPlayed(round)), courseName])}`}
             trailing={
               <IconButton
                 icon="share-variant-outline"

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { ROUTES } from '../../../constants/routes.constants';
 import { formatDate } from '../../../helpers/Common/calendar.helper';
 import { dotted } from '../../../helpers/Common/wording.helper';
+import { whenPlayed } from '../../../helpers/Handicap/handicapText.helper';
 import { ListRow, RowGroup, Section } from '../../Common';
 
 const BEST_LABELS = {
@@ -21,13 +22,17 @@ export default function PersonalBests({ bests }) {
   return (
     <Section title="Personal bests">
       <RowGroup>
-        {bests.map(({ kind, value, roundId, courseName, playedAt }) => (
+        {bests.map(({ kind, value, roundId, scoreId, courseName, playedAt }) => (
           <ListRow
             key={kind}
             title={BEST_LABELS[kind]}
-            subtitle={dotted([formatDate(playedAt), courseName])}
+            subtitle={dotted([formatDate(whenPlayed({ scoreId, playedAt })), courseName])}
             value={kind === 'toPar' ? formatToPar(value) : value}
-            onPress={() => navigation.navigate(ROUTES.ROUND_SUMMARY, { roundId })}
+            onPress={() =>
+              scoreId
+                ? navigation.navigate(ROUTES.PAST_SCORE, { scoreId })
+                : navigation.navigate(ROUTES.ROUND_SUMMARY, { roundId })
+            }
           />
         ))}
       </RowGroup>

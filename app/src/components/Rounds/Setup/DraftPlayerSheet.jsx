@@ -1,9 +1,9 @@
-import { formatHandicap } from '@golf-community/rules/common/format';
 import { MAX_CARDS } from '@golf-community/rules/round/roundSetup';
 import { typedHandicap } from '@golf-community/rules/schemas/guest';
 import { useState } from 'react';
 import { sideOptions } from '../../../constants/rounds.constants';
 import { strokesWorking } from '../../../helpers/Games/strokesWorking.helper';
+import { handicapAsTyped } from '../../../helpers/Handicap/handicapText.helper';
 import { Button, ChipChoice, ListRow, RowGroup, Sheet } from '../../Common';
 import { Field } from '../../Common/Form';
 import HandicapField from '../../Handicap/HandicapField';
@@ -22,7 +22,7 @@ function StrokesWorking({ card, player }) {
 /** The strokes follow the typing. Text that is no handicap leaves the one that the sheet opened with. */
 function useHandicapText(declaredIndex, onChange) {
   const [opening] = useState(declaredIndex ?? null);
-  const [text, setText] = useState(opening === null ? '' : formatHandicap(opening));
+  const [text, setText] = useState(handicapAsTyped(opening));
   const [isChecked, setChecked] = useState(false);
   const problem = typedHandicap.safeParse(text).error?.issues[0].message;
 
@@ -62,7 +62,7 @@ export default function DraftPlayerSheet({ setup, player, line, onClose }) {
       onClose={onClose}
       footer={<Button label="Done" onPress={() => handicap.check() && onClose()} />}
     >
-      {player.index == null && <HandicapField {...handicap.field} />}
+      <HandicapField ownIndex={player.index} {...handicap.field} />
       {setup.course.teeSets.length > 1 && (
         <Choice
           label="Tee"

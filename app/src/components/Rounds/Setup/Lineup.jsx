@@ -1,11 +1,11 @@
-import { formatHandicap, formatStrokes } from '@golf-community/rules/common/format';
+import { formatStrokes } from '@golf-community/rules/common/format';
 import { sidesAmong } from '@golf-community/rules/games/sides';
-import { indexPlayedOff } from '@golf-community/rules/handicap/handicap';
 import { cardNumbersOf } from '@golf-community/rules/round/cardProgress';
 import { MAX_CARDS, PLAYERS_ON_A_CARD } from '@golf-community/rules/round/roundSetup';
 import { useState } from 'react';
 import { dotted } from '../../../helpers/Common/wording.helper';
 import { teeTitle } from '../../../helpers/Courses/courseText.helper';
+import { handicapOfPlayer } from '../../../helpers/Handicap/playingIndex.helper';
 import useSession from '../../../hooks/Account/useSession';
 import { Button, ListRow, RowGroup, Section, Stack, Text } from '../../Common';
 import AddPlayersSheet from '../AddPlayersSheet';
@@ -26,13 +26,12 @@ function groupsOf(players, cardNumbers) {
 }
 
 function PlayerRow({ player, line, onPress }) {
-  const index = indexPlayedOff(player);
   const strokes = line && formatStrokes(line.playingHandicap);
   return (
     <ListRow
       leading={<PlayerAvatar player={player} />}
       title={player.name}
-      subtitle={dotted([index == null ? 'No handicap' : `Index ${formatHandicap(index)}`, teeTitle(player.tee)])}
+      subtitle={dotted([handicapOfPlayer(player), teeTitle(player.tee)])}
       trailing={line ? <RowTotal figure={strokes} note={strokes === '1' ? 'stroke' : 'strokes'} /> : undefined}
       onPress={onPress}
     />
@@ -79,7 +78,7 @@ export default function Lineup({ setup }) {
       {mode === 'group' && cardNumbers.length < MAX_CARDS && addButton('Add another card', cardNumbers.length + 1)}
       {isMarkerOnly && freeCardNumber && <Button compact kind="quiet" label="Add yourself" onPress={addSelf} />}
       <Text variant="small" tone="third">
-        Tap a player to change their tee, or see how their strokes are worked out.
+        Tap a player to change their handicap or tee, or see how their strokes are worked out.
       </Text>
 
       {opened && (
@@ -88,6 +87,7 @@ export default function Lineup({ setup }) {
       {addingTo && (
         <AddPlayersSheet
           takenIds={players.map(({ userId }) => userId)}
+          takenNames={players.map(({ guestName }) => guestName)}
           freePlaces={freePlacesOn(addingTo)}
           onAdd={(added) => setup.addPlayers(added, addingTo)}
           onClose={() => setAddingTo(null)}

@@ -4,12 +4,14 @@ import { Button, Page, Section, Text } from '../../Common';
 import JoinByCode from '../../Tournaments/Entries/JoinByCode';
 import CourseAndTee from './CourseAndTee';
 import CourseChooser from './CourseChooser';
+import HandicapNotes from './HandicapNotes';
 import Lineup from './Lineup';
 import ModeChoice from './ModeChoice';
 import RoundGames from './RoundGames';
 import RoundOptions from './RoundOptions';
 
-function NextStep({ setup: { plan, isLoading, start }, onChooseCourse }) {
+function NextStep({ setup, onChooseCourse }) {
+  const { plan, isLoading, start } = setup;
   if (!plan) return <Button label="Choose a course" busy={isLoading} onPress={onChooseCourse} />;
   return (
     <>
@@ -18,6 +20,7 @@ function NextStep({ setup: { plan, isLoading, start }, onChooseCourse }) {
           {plan.problem}
         </Text>
       )}
+      <HandicapNotes setup={setup} />
       <Button label="Start round" disabled={Boolean(plan.problem)} onPress={start} />
     </>
   );

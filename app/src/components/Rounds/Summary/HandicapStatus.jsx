@@ -1,6 +1,7 @@
 import { formatHandicap, namedHoles } from '@golf-community/rules/common/format';
 import { ROUNDS_FOR_AN_INDEX } from '@golf-community/rules/handicap/handicap';
-import { submitProblem } from '@golf-community/rules/handicap/submission';
+import { wholeNine } from '@golf-community/rules/handicap/nines';
+import { lineProblem } from '@golf-community/rules/handicap/submission';
 import { isClosedTo, isOrganiser } from '@golf-community/rules/round/roundRights';
 import { useNavigation } from '@react-navigation/native';
 import { ROUTES } from '../../../constants/routes.constants';
@@ -54,12 +55,39 @@ function Submitted({ roundId }) {
   );
 }
 
+function CountedNine({ roundId }) {
+  const navigation = useNavigation();
+  const counted = useHandicap().data?.whs.scores.find((score) => score.roundId === roundId);
+  const isUnsent = useOutbox().entries.some((entry) => entry.roundId === roundId);
+  const differential = counted?.differential != null && `Differential ${formatDifferential(counted.differential)}`;
+  return (
+    <RowGroup>
+      <ListRow
+        icon="check"
+        tint="good"
+        title="Nine holes count for your WHS estimate"
+        subtitle={isUnsent ? 'Once this round is sent' : differential}
+        onPress={isUnsent ? undefined : () => navigation.navigate(ROUTES.WHS_WORKING, { scoreId: roundId })}
+      />
+    </RowGroup>
+  );
+}
+
 /** Whether the golfer's finished line counts for their handicap, or why it cannot and how to put that right. */
 export default function HandicapStatus({ card, line }) {
+  if (line.submitted) return <Submitted roundId={card.id} />;
+  return (
+    <>
+      {line.finished && wholeNine(line) && <CountedNine roundId={card.id} />}
+      <WhatItLacks card={card} line={line} />
+    </>
+  );
+}
+
+function WhatItLacks({ card, line }) {
   const navigation = useNavigation();
   const userId = useSession().user.id;
-  if (line.submitted) return <Submitted roundId={card.id} />;
-  const problem = submitProblem(line);
+  const problem = lineProblem(line);
   if (!problem) return null;
 
   const [label, screen, params] = FIXES[problem.code]?.({ ...problem, teeSetId: line.tee.id }) ?? [];
@@ -77,7 +105,7 @@ export default function HandicapStatus({ card, line }) {
       ? navigation.navigate(ROUTES.TOURNAMENT, { tournamentId })
       : navigation.navigate(screen, { roundId, ...params });
   return (
-    <Notice tint="warning" message={`${NOT_YET} ${problem.message}`}>
+    <Notice tint="warning" message={`${wholeNine(line) ? 'All 18 cannot count yet.' : NOT_YET} ${problem.message}`}>
       <Button compact kind="secondary" label={label} onPress={fix} />
     </Notice>
   );

@@ -7,6 +7,7 @@ import useSession from '../../../hooks/Account/useSession';
 import styles from '../../../styles/Rounds/roundReport.styles';
 import { Button, ChipChoice, Panel, Segments } from '../../Common';
 import GameResults from '../../Games/GameResults';
+import TypedHandicaps from '../../Handicap/TypedHandicaps';
 import ClassicCard from '../../Scoring/Card/ClassicCard';
 import HoleByHole from './HoleByHole';
 import RoundHeadline from './RoundHeadline';
@@ -36,6 +37,7 @@ export default function RoundReport({ card, settlement, children }) {
         <RoundHeadline card={card} player={player} />
       </Panel>
       {children}
+      <TypedHandicaps card={card} />
       <GameResults card={card} />
       {settlement}
       <Segments label="Show" options={VIEWS} value={view} onChange={setView} />

@@ -1,12 +1,15 @@
 import { Fragment, useRef, useState } from 'react';
 import { View } from 'react-native';
-import { boxTotal, typeIntoBoxes } from '../../../helpers/Scoring/paperCard.helper';
+import { showToast } from '../../../helpers/Common/toast.helper';
+import { haptics } from '../../../helpers/Device/touch.helper';
+import { boxTotal, MOST_STROKES, typeIntoBoxes } from '../../../helpers/Scoring/paperCard.helper';
 import styles from '../../../styles/Scoring/paperCard.styles';
 import { Row, Stack, Text } from '../../Common';
 import { Field } from '../../Common/Form';
 import ScoreBox from './ScoreBox';
 
 const HINT = 'Just type: each score moves on. 0 is a pick-up. After an ace, tap the next hole.';
+const TOO_HIGH = `A hole takes up to ${MOST_STROKES} strokes. For more, type ${MOST_STROKES}, or 0 for a pick-up.`;
 
 /**
  * Copies a paper card. `holes` are nine or eighteen `{ number, par }`, and `value` has a box for each (see
@@ -23,8 +26,12 @@ export default function StrokesField({ holes, value, onChange, autoFocus, hint =
   }
 
   function type(position, text) {
-    const { boxes, next, waiting } = typeIntoBoxes(value, position, text);
+    const { boxes, next, waiting, tooHigh } = typeIntoBoxes(value, position, text);
     if (text === '') return erase(position);
+    if (tooHigh) {
+      haptics.refuse();
+      showToast(TOO_HIGH);
+    }
     onChange(boxes);
     moveTo(next, waiting ? '1' : '');
   }

@@ -1,6 +1,7 @@
 import { joinFormSchema } from '@golf-community/rules/schemas/tournament';
 import { useNavigation } from '@react-navigation/native';
 import { ROUTES } from '../../../constants/routes.constants';
+import { playingIndexOf } from '../../../helpers/Handicap/playingIndex.helper';
 import { awaitsItsDay } from '../../../helpers/Tournaments/earlyStart.helper';
 import useSession from '../../../hooks/Account/useSession';
 import { useSchemaForm } from '../../../hooks/Common/useSchemaForm';
@@ -42,7 +43,7 @@ export default function JoinByCode({ code = '' }) {
           returnKeyType="go"
           onSubmitEditing={submit}
         />
-        {user.handicapIndex == null && (
+        {playingIndexOf(user) === null && (
           <FormField
             form={form}
             name="declaredIndex"

@@ -7,9 +7,11 @@ end $$;
 -- A flight can be drawn days ahead, so an entrant's line follows their index until their first score.
 create or replace function follow_entrant_index() returns trigger language plpgsql as $$
 begin
-  update round_players p set index = new.handicap_index from tournament_entries e
+  update round_players p
+  set index = new.playing_index, declared_index = case when new.playing_index is null then e.typed_index end
+  from tournament_entries e
   where e.user_id = new.id and p.entry_id = e.id and e.declared_index is null and not p.finished and not has_score(p.id);
   return null;
 end $$;
-create trigger follow_entrant_index after update of handicap_index on users
-  for each row when (old.handicap_index is distinct from new.handicap_index) execute function follow_entrant_index();
+create trigger follow_entrant_index after update of playing_index on users
+  for each row when (old.playing_index is distinct from new.playing_index) execute function follow_entrant_index();

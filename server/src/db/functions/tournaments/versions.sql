@@ -19,8 +19,8 @@ begin
 end $$;
 create trigger touch_tournaments after insert or update or delete on tournament_entries
   for each row execute function touch_tournaments();
-create trigger touch_tournaments after update of display_name, handicap_index on users
-  for each row when ((old.display_name, old.handicap_index) is distinct from (new.display_name, new.handicap_index))
+create trigger touch_tournaments after update of display_name, playing_index on users
+  for each row when ((old.display_name, old.playing_index) is distinct from (new.display_name, new.playing_index))
   execute function touch_tournaments();
 
 -- An event shows no organiser while they are suspended.
