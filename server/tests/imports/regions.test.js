@@ -137,6 +137,7 @@ test('three named nines make every pairing, and the listed card stays with its o
       holes(pars, { from: [0, 400 * at], tags: named(name) }),
     ),
   ];
+  delete map[2][4].tags['golf:course:name'];
   await importMap(map);
   assert.deepEqual(countsOf(await importMap(map)), [0, 0, 27, 0]);
   assert.deepEqual(countsOf(await importMap(map, { course: id })), [0, 0, 27, 0]);

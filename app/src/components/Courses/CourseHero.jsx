@@ -41,7 +41,7 @@ export default function CourseHero({ course }) {
     <Panel dark style={styles.hero}>
       <Stack gap="xs">
         <Text role="heading" aria-level={2} variant="title" tone="onDark">
-          {course.name}
+          {course.club ? course.name.replace(' – ', ' –\n') : course.name}
         </Text>
         <Row wrap>
           <Text tone="onDarkSecond">{placeOf(course)}</Text>

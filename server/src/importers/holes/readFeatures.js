@@ -109,7 +109,8 @@ export async function readFeatures(path) {
     }
   }
   if (!holes.length && !outlines.length) {
-    throw invalid('The file has no line tagged golf=hole with its number in "ref", and no named leisure=golf_course.');
+    const problem = 'The file has no line tagged golf=hole with its number in "ref", and no named leisure=golf_course.';
+    throw invalid(leftOut.length ? `${problem}\n${leftOut[0].where}: ${leftOut[0].reason}` : problem);
   }
   return { holes, areas, outlines, leftOut };
 }

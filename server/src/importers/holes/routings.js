@@ -8,6 +8,7 @@ const LONGEST_WALK_METRES = 600;
 // One way of walking on is believed only if every other is this much longer.
 const CLEARLY_NEARER_METRES = 60;
 const MOST_UNNAMED_COURSES = 5;
+const MOST_UNTAGGED_HOLES = 4;
 const MOST_NINES = 6;
 const SHORT_HOLE_METRES = 200;
 
@@ -94,8 +95,20 @@ function numberedThrough(holes) {
   return { routings: nines.map((nine) => ({ ...fromOne(nine), isNine: true })) };
 }
 
+/** A mapper may leave the course's name off a hole or two. Each goes to the one named course that lacks its number. */
+function withNamesFilled(holes) {
+  const named = byCourseName(holes.filter(({ courseName }) => courseName));
+  if (holes.length - named.flat().length > MOST_UNTAGGED_HOLES) return holes;
+  const lacks = (course, { number }) =>
+    number <= 9 * Math.ceil(lastNumber(course) / 9) && !course.some((hole) => hole.number === number);
+  return holes.map((hole) => {
+    const homes = hole.courseName ? [] : named.filter((course) => lacks(course, hole));
+    return homes.length === 1 ? { ...hole, courseName: homes[0][0].courseName } : hole;
+  });
+}
+
 function numberedApart(holes) {
-  const parted = byCourseName(holes).map(walkThrough);
+  const parted = byCourseName(withNamesFilled(holes)).map(walkThrough);
   const [routings, strays] = [[], []];
   for (const { walks = [] } of parted) {
     const pieces = walks.length > 1 ? walks.filter(([first]) => first.number > 1).flat() : [];
