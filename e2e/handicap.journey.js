@@ -90,10 +90,11 @@ test('a spreadsheet is previewed and imported, and its export gives a new accoun
   await chooseFile(page, roundsCsv([...cards, cards[0], ['2/2/2025', 'Nowhere', 'Red', 70, 120, overPar(9)]]));
   await see(page, 'Which day is 10/1/2025?');
   await button(page, '10 Jan 2025').click();
+  await row(page, /Already there/).click();
   await see(page, 'It repeats row 2.');
-  await see(page, 'No one course matches "Nowhere"');
   await snap(page, 'handicap-import');
-  await button(page, 'Import 24 rounds').click();
+  await button(page, 'Close').click();
+  await button(page, 'Import 25 rounds').click();
 
   await page.getByLabel('Index 12.3', { exact: true }).waitFor();
   await see(page, 'Next to drop out');
@@ -110,7 +111,7 @@ test('a spreadsheet is previewed and imported, and its export gives a new accoun
 
   const other = await openPhone({ golfer: await server.makeGolfer(), path: 'import-rounds' });
   await chooseFile(other, exported);
-  await button(other, 'Import 24 rounds').click();
+  await button(other, 'Import 25 rounds').click();
   await other.getByLabel('Index 12.3', { exact: true }).waitFor();
 });
 

@@ -16,6 +16,7 @@ const SECRETS = [
   ["the owner's hole note", 'Hidden note', ['owner']],
   ["the owner's own tee", 'Hidden tee', ['owner'], 'GET /tournaments/:id'],
   ["the owner's own course", 'Hidden course', ['owner']],
+  ["the name of the owner's file", 'Hidden file', ['owner']],
   ['a booking', world.booking.id, ['owner']],
   ['a private round', world.privateRound.id, ['owner']],
   ["the owner's index", '":31.7', IN_FIELD],

@@ -14,7 +14,7 @@ export const RATING_TO_PAR = { min: 0.7, max: 1.3 };
 // From a junior's tee to the longest holes built.
 const YARDS_FOR_PAR = { 3: [20, 350], 4: [60, 650], 5: [100, 1200] };
 
-const courseRating = z
+export const courseRating = z
   .number(RATING_RANGE)
   .min(20, RATING_RANGE)
   .max(90, RATING_RANGE)

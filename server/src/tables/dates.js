@@ -1,6 +1,7 @@
 const MONTHS = 'january february march april may june july august september october november december'.split(' ');
-const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,?\s+/;
-const CLOCK = /(?:^|[\st,]+)(\d{1,2}):(\d\d)(?::\d\d(?:\.\d+)?)?\s*(?:([ap])\.?m\.?)?\s*(?:z|[-+]\d\d:?\d\d)?$/i;
+const WEEKDAY = /\(?\b(mon|tue|wed|thu|fri|sat|sun)[a-z]*\b\)?/;
+const CLOCK =
+  /(?:^|[\st,]+)(\d{1,2}):(\d\d)(?::\d\d(?:\.\d+)?)?\s*(?:([ap])\.?m\.?)?\s*(?:z|utc|gmt|[-+]\d\d:?\d\d)?$/i;
 const EXCEL_DAY_ZERO = Date.UTC(1899, 11, 30);
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -31,8 +32,9 @@ export function dateReadings(cell) {
   const parts = text
     .replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3')
     .replace(/(\d)(st|nd|rd|th)\b/, '$1')
-    .split(/[\s,./-]+/)
-    .filter(Boolean);
+    .replace(/^(\d\d?)([a-z]{3,})(\d+)$/, '$1 $2 $3')
+    .split(/[\s,./'’_–年月日-]+/)
+    .filter((part) => !['', 'of', 'at'].includes(part));
   if (parts.length !== 3) return only(null);
   if (/[a-z]/.test(parts.join(''))) return only(dayWithNamedMonth(parts));
   const [first, second, third] = parts;

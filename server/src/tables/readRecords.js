@@ -1,7 +1,7 @@
 import { invalid } from '../http/refusals.js';
 import { headingKey, isBlank } from './cells.js';
 
-const MAX_TITLE_ROWS = 20;
+export const MAX_TITLE_ROWS = 20;
 
 /** Which column holds each field. Where several could, the field's earliest listed heading wins. */
 export function columnsOf(headings, fields) {
@@ -17,28 +17,40 @@ export const valuesIn = (cells, columns, isEmpty = isBlank) =>
     columns.filter(({ column }) => !isEmpty(cells[column])).map(({ field, column }) => [field, cells[column]]),
   );
 
-/**
- * Turns `readTable`'s rows into `[{ number, values }]`, passing over titles above the headings. `fields` maps each
- * field's name to its other headings; a blank cell is left out of `values`. A row with more cells than there are
- * headings has slipped sideways, and gets a `problem` instead.
- */
-export function readRecords(rows, fields, required, isEmpty = isBlank) {
-  const candidates = rows.slice(0, MAX_TITLE_ROWS).map(({ cells }) => columnsOf(cells, fields));
-  const columns = candidates.reduce((best, candidate) => (candidate.length > best.length ? candidate : best));
-  const absent = required.filter((name) => !columns.some(({ field }) => field === name));
-  if (absent.length) throw invalid(`That file needs a heading row with: ${absent.join(', ')}.`);
+/** The heading row's position among any titles: of the rows that have the `required` fields, the one with the most. */
+export function findHeadings(rows, fields, required) {
+  const candidates = rows.slice(0, MAX_TITLE_ROWS).map(({ cells }, at) => {
+    const columns = columnsOf(cells, fields);
+    return { at, columns, absent: required.filter((name) => !columns.some(({ field }) => field === name)) };
+  });
+  const [best] = candidates.sort((a, b) => a.absent.length - b.absent.length || b.columns.length - a.columns.length);
+  if (best.absent.length) throw invalid(`That file needs a heading row with: ${best.absent.join(', ')}.`);
+  return best.at;
+}
 
-  const [{ cells: headings }, ...body] = rows.slice(candidates.indexOf(columns));
-  const repeated = columns.find(({ column }) =>
-    headings.some((other, at) => at !== column && headingKey(other) === headingKey(headings[column])),
-  );
+export function refuseRepeatedHeadings(headings, columns) {
+  const keys = headings.map(headingKey);
+  const repeated = columns.find(({ column }) => keys.lastIndexOf(keys[column]) !== column);
   if (repeated) throw invalid(`Two columns are headed "${headings[repeated.column]}". Remove or rename one.`);
+}
 
-  return body
+/** A row with more cells than there are headings has slipped sideways, and gets a `problem` in place of `values`. */
+export const recordsUnder = ([{ cells: headings }, ...body], columns, isEmpty) =>
+  body
     .filter(({ cells }) => !columns.every(({ column }) => cells[column] === headings[column]))
     .map(({ number, cells }) =>
       cells.slice(headings.length).some(Boolean)
         ? { number, problem: 'It has more cells than there are headings. Put quotes round a value with a comma.' }
         : { number, values: valuesIn(cells, columns, isEmpty) },
     );
+
+/**
+ * Turns `readTable`'s rows into `[{ number, values }]`, passing over titles above the headings. `fields` maps each
+ * field's name to its other headings; a blank cell is left out of `values`.
+ */
+export function readRecords(rows, fields, required, isEmpty = isBlank) {
+  const table = rows.slice(findHeadings(rows, fields, required));
+  const columns = columnsOf(table[0].cells, fields);
+  refuseRepeatedHeadings(table[0].cells, columns);
+  return recordsUnder(table, columns, isEmpty);
 }

@@ -78,20 +78,29 @@ function cellText(value) {
   return EXCEL_TIME_ONLY.test(minute) ? minute.slice(11) : minute.replace(' 00:00', '');
 }
 
+async function sheetsIn(bytes, { maxBytes = DEFAULT_MAX_BYTES, ...options } = {}) {
+  if (bytes.length > maxBytes) throw beyond(maxBytes);
+  const { ext } = (await fileTypeFromBuffer(bytes)) ?? {};
+  const grids = ['xlsx', 'xlsm', 'zip', 'cfb', 'ods'].includes(ext)
+    ? await readWorkbook(bytes, { maxBytes, ...options })
+    : [{ data: readCsv(ext === 'gz' ? gunzip(bytes, maxBytes) : bytes, maxBytes) }];
+  const rowsOf = (grid) =>
+    grid
+      .map((cells, at) => ({ number: at + 1, cells: cells.map(cellText) }))
+      .filter(({ cells }) => cells.some(Boolean));
+  const sheets = grids
+    .map(({ sheet, data }) => ({ name: sheet, rows: rowsOf(data) }))
+    .filter(({ rows }) => rows.length);
+  if (!sheets.length) throw invalid('That file is empty.');
+  return sheets;
+}
+
 /**
  * Reads CSV, gzipped CSV or a workbook's first sheet as `[{ number, cells }]`: the rows that hold anything, numbered as
  * a spreadsheet shows them, with each cell as trimmed text. An unreadable file is refused with a message fit to show.
  * A workbook's failed formula is empty, or with `keepErrors` reads as it would in CSV, such as "#N/A".
  */
-export async function readTable(bytes, { maxBytes = DEFAULT_MAX_BYTES, keepErrors = false } = {}) {
-  if (bytes.length > maxBytes) throw beyond(maxBytes);
-  const { ext } = (await fileTypeFromBuffer(bytes)) ?? {};
-  const grid = ['xlsx', 'zip', 'cfb', 'ods'].includes(ext)
-    ? await readWorkbook(bytes, maxBytes, keepErrors)
-    : readCsv(ext === 'gz' ? gunzip(bytes, maxBytes) : bytes, maxBytes);
-  const rows = grid
-    .map((cells, at) => ({ number: at + 1, cells: cells.map(cellText) }))
-    .filter(({ cells }) => cells.some(Boolean));
-  if (!rows.length) throw invalid('That file is empty.');
-  return rows;
-}
+export const readTable = async (bytes, options) => (await sheetsIn(bytes, options))[0].rows;
+
+/** The same for each sheet that holds anything, as `[{ name, rows }]`. A CSV file is one sheet with no name. */
+export const readSheets = (bytes) => sheetsIn(bytes, { everySheet: true });

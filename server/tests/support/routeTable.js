@@ -42,6 +42,7 @@ const ANSWERER = { ...OWNER_ALONE, pending: 403 };
 const HIDDEN = { anyone: 404, owner: 200 };
 const REDIRECT = { anyone: 302 };
 
+const ROUNDS_FILE = Buffer.from(roundsCsv([['2026-05-20', 'Sample Heath', 'White', 72, 113, PARS, OWN_CARD]]));
 const TOTAL = { date: '2026-05-02', courseName: 'Sample Dunes', holes: 18, gross: 88, courseRating: 71.2, slope: 125 };
 
 /** The web build's files, which hold no data and may not have been built. */
@@ -174,7 +175,10 @@ const rowsFor = (w, at = (thing, body) => ({ id: thing.id, body })) => [
   ['GET /me/progress/peers', GOLFERS],
   ['GET /me/achievements', GOLFERS],
   ['GET /me/rounds.csv', GOLFERS],
-  ['POST /me/rounds/import', GOLFERS, { body: Buffer.from(roundsCsv([['2026-05-20', 'Sample Heath', 'White', 72, 113, PARS, OWN_CARD]])) }],
+  ['POST /me/rounds/import', GOLFERS, { body: ROUNDS_FILE }],
+  ['GET /me/imports', GOLFERS],
+  ['PUT /me/imports/:id', ID_TAKEN, at(w.pastImport, { file: ROUNDS_FILE.toString('base64'), fileName: 'rounds.csv' })],
+  ['DELETE /me/imports/:id', OWNER_ALONE, at(w.pastImport)],
 
   ['GET /tournaments', GOLFERS],
   ['POST /tournaments', GOLFERS, { body: { name: 'Sample Bowl', courseId: w.course.id, teeSetId: w.teeSetId, date: '2027-07-01', format: 'stableford' } }],

@@ -16,8 +16,7 @@ export const countsOf = ({ added, updated, unchanged, leftOut }) => [added, upda
 
 const columnName = (at) => (at < 26 ? '' : columnName(Math.floor(at / 26) - 1)) + String.fromCharCode(65 + (at % 26));
 
-/** The smallest .xlsx that holds these rows of text, numbers and `{ error }`, in up to 26 columns. */
-export function workbookOf(rows) {
+function sheetOf(rows) {
   const cell = (value, column, row) => {
     const ref = `${columnName(column)}${row}`;
     if (value?.error) return `<c r="${ref}" t="e"><v>${value.error}</v></c>`;
@@ -28,15 +27,21 @@ export function workbookOf(rows) {
   const sheet = rows.map(
     (cells, at) => `<row r="${at + 1}">${cells.map((value, column) => cell(value, column, at + 1)).join('')}</row>`,
   );
-  return workbookWith(`<sheetData>${sheet.join('')}</sheetData>`);
+  return `<sheetData>${sheet.join('')}</sheetData>`;
 }
 
-export function workbookWith(sheetXml) {
+/** The smallest .xlsx that holds these sheets, each of them rows of text, numbers and `{ error }`. */
+export const workbookOf = (...sheets) => workbookWith(...sheets.map(sheetOf));
+
+export function workbookWith(...sheets) {
+  const each = (xmlOf) => sheets.map((_, at) => xmlOf(at + 1)).join('');
   const office = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
   const parts = {
-    'xl/workbook.xml': `<workbook xmlns:r="${office}"><sheets><sheet name="Sheet1" sheetId="1" r:id="rId1"/></sheets></workbook>`,
-    'xl/_rels/workbook.xml.rels': `<Relationships><Relationship Id="rId1" Type="${office}/worksheet" Target="worksheets/sheet1.xml"/></Relationships>`,
-    'xl/worksheets/sheet1.xml': `<worksheet>${sheetXml}</worksheet>`,
+    'xl/workbook.xml': `<workbook xmlns:r="${office}"><sheets>${each((n) => `<sheet name="Sheet${n}" sheetId="${n}" r:id="rId${n}"/>`)}</sheets></workbook>`,
+    'xl/_rels/workbook.xml.rels': `<Relationships>${each((n) => `<Relationship Id="rId${n}" Type="${office}/worksheet" Target="worksheets/sheet${n}.xml"/>`)}</Relationships>`,
+    ...Object.fromEntries(
+      sheets.map((xml, at) => [`xl/worksheets/sheet${at + 1}.xml`, `<worksheet>${xml}</worksheet>`]),
+    ),
   };
   return Buffer.from(zipSync(Object.fromEntries(Object.entries(parts).map(([path, xml]) => [path, strToU8(xml)]))));
 }

@@ -8,6 +8,7 @@ import { nameIn } from '../../src/features/media/names.js';
 import { checkpoint } from './checkpoint.js';
 import { runDocsSql } from './docsSql.js';
 import { startMailServer } from './mailServer.js';
+import { addEntries, openImport } from '../../src/features/roundFiles/store.js';
 import { startOpenIdProvider } from './openIdProvider.js';
 import { befriend, startApi } from './testApi.js';
 import { listCourse, plainTee } from './testCourses.js';
@@ -87,7 +88,10 @@ async function addRounds({ db, owner, friend, blocked, course }) {
     courseRating: 72,
     slope: 113,
   });
-  return { round, privateRound, mutualRound, submitted, pastScore };
+  const pastImport = { id: randomUUID() };
+  await openImport(db, { importId: pastImport.id, userId: owner.id, fileName: 'Hidden file' });
+  await addEntries(db, [{ ...pastScore, importId: pastImport.id }]);
+  return { round, privateRound, mutualRound, submitted, pastScore, pastImport };
 }
 
 async function addFormerPartner({ golfer, owner, course }) {

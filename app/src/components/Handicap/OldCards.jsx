@@ -12,7 +12,7 @@ export default function OldCards() {
         <ListRow
           icon="tray-arrow-down"
           title="Import rounds"
-          subtitle="From a CSV or Excel file"
+          subtitle="From a spreadsheet or another golf app"
           onPress={() => navigation.navigate(ROUTES.IMPORT_ROUNDS)}
         />
         <ListRow

@@ -1,76 +1,107 @@
-import { MAX_ROUND_FILE_BYTES, MAX_ROUND_FILE_MB } from '@golf-community/rules/handicap/roundFiles';
-import { useQueryClient } from '@tanstack/react-query';
+import { MAX_NAME_LENGTH, MAX_ROUND_FILE_BYTES, MAX_ROUND_FILE_MB } from '@golf-community/rules/handicap/roundFiles';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
+import { toBase64 } from '../../helpers/Common/bytes.helper';
 import { showFailure, showToast } from '../../helpers/Common/toast.helper';
 import { pickFile, shareTextFile } from '../../helpers/Device/files.helper';
-import { fetchRoundsCsv, sendRoundsFile } from '../../services/Handicap/handicap.api';
+import { newId } from '../../helpers/Device/id.helper';
+import { fetchImports, fetchRoundsCsv, sendRoundsFile, undoImport } from '../../services/Handicap/handicap.api';
 import useSession from '../Account/useSession';
 import useAction from '../Common/useAction';
+
+const IMPORTS_KEY = ['handicap', 'imports'];
 
 // Decoding the answer drops this mark, without which Excel garbles accents.
 const BYTE_ORDER_MARK = '\uFEFF';
 
-/** Choose a file, answer any questions about it, read the `report`, then `save`. Nothing is added before that. */
-export function useRoundsImport(onSaved) {
+/** A write that adds or deletes rounds in bulk, after which any screen may be out of date. */
+function useRecordChange(mutationFn, onChanged) {
   const queryClient = useQueryClient();
   const { patchUser } = useSession();
-  const preview = useAction({ mutationFn: (file) => sendRoundsFile({ ...file, preview: true }), inlineRefusal: true });
-  const saving = useAction({
-    mutationFn: sendRoundsFile,
-    onSuccess(report) {
-      patchUser({ handicapIndex: report.handicapIndex });
+  return useAction({
+    mutationFn,
+    invalidates: [IMPORTS_KEY],
+    onSuccess(answer) {
+      patchUser({ handicapIndex: answer.handicapIndex });
       queryClient.invalidateQueries();
-      onSaved(report);
+      onChanged(answer);
     },
   });
+}
 
-  // Each is `{ name, course }`. The file is sent again only once the last course is answered.
+/** Choose a file, answer any questions about it, read the `report`, then `save`. Nothing is added before that. */
+export function useRoundsImport(onSaved) {
+  const preview = useAction({ mutationFn: (file) => sendRoundsFile({ ...file, preview: true }), inlineRefusal: true });
+  const saving = useRecordChange(sendRoundsFile, onSaved);
+  const { data: report, variables: request } = preview;
+
+  // The file is sent again only once the last course is answered.
   const [courses, setCourses] = useState([]);
-  const courseQuestions = (preview.data?.courseQuestions ?? []).filter(
-    (question) => !courses.some(({ name }) => name === question.name),
-  );
+  const [isSkipping, setSkipping] = useState(false);
+  const [reopened, reopen] = useState(null);
+  const isUnanswered = (question) => !isSkipping && !courses.some(({ name }) => name === question.name);
+  const courseQuestions = reopened ? [reopened] : (report?.courseQuestions.filter(isUnanswered) ?? []);
 
-  function read(request) {
-    setCourses(request.courses);
-    preview.mutate(request);
+  const readWith = (answers) => preview.mutate({ ...request, courses, ...answers });
+
+  function startOver(file) {
+    setCourses([]);
+    setSkipping(false);
+    reopen(null);
+    preview.mutate({ ...file, courses: [] });
   }
-  const readWith = (answers) => read({ ...preview.variables, courses, ...answers });
 
   async function choose() {
     const file = await pickFile();
-    if (file?.size > MAX_ROUND_FILE_BYTES)
-      showToast(`That file is over ${MAX_ROUND_FILE_MB} MB. Split it, and import each part.`);
-    else if (file) read({ name: file.name, bytes: await file.readBytes(), courses: [] });
+    if (!file) return;
+    if (file.size > MAX_ROUND_FILE_BYTES) {
+      return showToast(`That file is over ${MAX_ROUND_FILE_MB} MB. Split it, and import each part.`);
+    }
+    startOver({
+      importId: newId(),
+      fileName: file.name.slice(0, MAX_NAME_LENGTH),
+      file: toBase64(await file.readBytes()),
+    });
   }
 
-  function chooseCourse(answer) {
-    const answered = [...courses, answer];
-    if (courseQuestions.length > 1) setCourses(answered);
-    else readWith({ courses: answered });
+  function answerCourse(answer) {
+    const answered = [...courses.filter(({ name }) => name !== answer.name), answer];
+    setCourses(answered);
+    reopen(null);
+    if (courseQuestions.length === 1) readWith({ courses: answered });
+  }
+
+  function skipQuestions() {
+    setSkipping(true);
+    reopen(null);
+    if (courses.length > request.courses.length) readWith();
   }
 
   return {
-    fileName: preview.variables?.name,
-    report: preview.data,
+    request,
+    report,
     courseQuestions,
-    answers: {
-      player: preview.variables?.player,
-      courses,
-      onChangePlayer: () => readWith({ player: undefined, courses: [] }),
-      onChangeCourse: (name) => readWith({ courses: courses.filter((answer) => answer.name !== name) }),
-    },
+    hasAnswers: courses.length > 0,
+    isChanging: Boolean(reopened),
     refusal: preview.refusal,
-    isUnread: preview.isError && !preview.error.isFinal,
+    isUnread: preview.isError && (!preview.error.isFinal || courses.length > 0),
     isReading: preview.isPending,
     isSaving: saving.isPending,
     chooseFile: () => choose().catch(showFailure),
     readAgain: () => readWith(),
-    choosePlayer: (player) => readWith({ player }),
+    choosePlayer: (player) => startOver({ ...request, player }),
+    chooseSheet: (sheet) => readWith({ sheet, player: undefined }),
     chooseDateOrder: (dateOrder) => readWith({ dateOrder }),
-    chooseCourse,
-    save: () => saving.mutate(preview.variables),
+    answerCourse,
+    changeCourse: reopen,
+    skipQuestions,
+    save: () => saving.mutate(request),
   };
 }
+
+export const usePastImports = () => useQuery({ queryKey: IMPORTS_KEY, queryFn: fetchImports });
+
+export const useImportUndo = () => useRecordChange(undoImport, () => showToast('Import undone'));
 
 export function useRoundsExport() {
   return useAction({

@@ -1,11 +1,10 @@
 import { MAX_LIST_FILE_BYTES } from '@golf-community/rules/schemas/tournament';
 import { useState } from 'react';
+import { toBase64 } from '../../helpers/Common/bytes.helper';
 import { showToast } from '../../helpers/Common/toast.helper';
 import { pickFile } from '../../helpers/Device/files.helper';
 import { newId } from '../../helpers/Device/id.helper';
 import { useTournamentWrite } from './useTournaments';
-
-const toBase64 = (bytes) => btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
 
 /** Reads a pasted list or a file into `rows` to tick. Each row has its own id, so that a retry adds nobody twice. */
 export default function usePlayerList(tournamentId) {

@@ -24,12 +24,10 @@ export const fetchPeers = () => api.get('/me/progress/peers');
 
 export const fetchRoundsCsv = () => api.get('/me/rounds.csv', { timeZone: phoneTimeZone() });
 
-const courseAnswers = (courses) =>
-  JSON.stringify(courses.map(({ name, course }) => ({ name, courseId: course?.id ?? null })));
+export const sendRoundsFile = ({ importId, ...file }) =>
+  api.put(`/me/imports/${importId}`, { ...file, timeZone: phoneTimeZone() }, { timeout: IMPORT_PATIENCE_MS });
 
-export const sendRoundsFile = ({ bytes, player, dateOrder, courses, preview }) =>
-  api.post('/me/rounds/import', bytes, {
-    params: { timeZone: phoneTimeZone(), player, dateOrder, courses: courseAnswers(courses), preview },
-    headers: { 'Content-Type': 'application/octet-stream' },
-    timeout: IMPORT_PATIENCE_MS,
-  });
+export const fetchImports = () => api.get('/me/imports');
+
+export const undoImport = (importId) =>
+  api.delete(`/me/imports/${importId}`, undefined, { timeout: IMPORT_PATIENCE_MS });

@@ -1,36 +1,60 @@
+import { oldestFirst } from '@golf-community/rules/handicap/pastScores';
 import { holesOf } from '@golf-community/rules/handicap/progress';
+import { readPastScores } from '../handicap/pastScores.js';
 import { readFinishedLines } from '../handicap/record.js';
 import { COLUMNS, holeField } from './columns.js';
 import { toLocalTimes } from './localTimes.js';
+import { mapPaced } from './pacing.js';
 
 const yesOrNo = (flag) => ({ true: 'yes', false: 'no' })[flag];
 
-function valuesOf(line, localTime) {
-  const [date, time] = localTime.split(' ');
-  const { courseName: course, teeName: tee, courseRating: rating, slope, roundId } = line;
-  const values = { date, time, course, tee, rating, slope, roundId, submitted: yesOrNo(line.submitted) };
-  const isFilled = line.thru === line.numbers.length;
-
-  holesOf(line).forEach(({ number, ...hole }, at) => {
-    const cells = {
-      ...hole,
-      strokes: hole.strokes ?? (isFilled ? 'X' : null),
-      strokeIndex: line.ranks[at],
-      fairway: hole.fairway === 'na' ? null : hole.fairway,
-      gir: yesOrNo(hole.gir),
-    };
-    for (const [field, cell] of Object.entries(cells)) values[holeField(field, number)] = cell;
-  });
-  return values;
+function holeValues({ number, pickedUp, fairway, fairwaySide, gir, ...hole }) {
+  const cells = {
+    ...hole,
+    strokes: pickedUp ? 'X' : hole.strokes,
+    fairway: fairway === 'na' ? null : (fairwaySide ?? fairway),
+    gir: yesOrNo(gir),
+  };
+  return Object.entries(cells).map(([field, cell]) => [holeField(field, number), cell]);
 }
 
-/** Every finished round in the order played, under a row of headings. Each row holds its whole card. */
+function rowOf({ courseName: course, teeName: tee, courseRating: rating, slope, gross, par }, facts, holes) {
+  const values = new Map([
+    ...Object.entries({ course, tee, rating, slope, grossScore: gross, coursePar: par, ...facts }),
+    ...holes.flatMap(holeValues),
+  ]);
+  return Object.keys(COLUMNS).map((field) => values.get(field));
+}
+
+function lineRow(line, localTime) {
+  const [date, time] = localTime.split(' ');
+  const isFilled = line.thru === line.numbers.length;
+  const holes = holesOf(line).map((hole, at) => ({
+    ...hole,
+    strokeIndex: line.ranks[at],
+    pickedUp: isFilled && hole.strokes === null,
+  }));
+  return rowOf(
+    line,
+    { date, time, roundId: line.roundId, submitted: yesOrNo(line.submitted), holesPlayed: line.thru },
+    holes,
+  );
+}
+
+function pastScoreRow(score) {
+  const { id: roundId, date, forHandicap, holes: holesPlayed, holeScores } = score;
+  return rowOf(score, { date, roundId, submitted: yesOrNo(forHandicap), holesPlayed }, holeScores ?? []);
+}
+
+/** Every finished round and past score in the order played, under a row of headings. Each row holds its whole card. */
 export async function exportedRows(db, userId, timeZone) {
-  const lines = await readFinishedLines(db, userId);
-  const localTimes = await toLocalTimes(db, lines, timeZone);
-  const rows = lines.map((line, at) => valuesOf(line, localTimes[at]));
-  return [
-    Object.values(COLUMNS).map(([heading]) => heading),
-    ...rows.map((values) => Object.keys(COLUMNS).map((field) => values[field])),
-  ];
+  const played = oldestFirst(
+    await readFinishedLines(db, userId),
+    await readPastScores(db, userId, { withHoles: true }),
+  );
+  const localTimes = await toLocalTimes(db, played, timeZone);
+  const rows = await mapPaced(played.entries(), ([at, each]) =>
+    each.roundId ? lineRow(each, localTimes[at]) : pastScoreRow(each),
+  );
+  return [Object.values(COLUMNS).map(([heading]) => heading), ...rows];
 }

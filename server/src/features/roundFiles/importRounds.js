@@ -1,81 +1,174 @@
-import { MAX_IMPORTED_ROUNDS } from '@golf-community/rules/handicap/roundFiles';
-import { invalid, tooLarge } from '../../http/refusals.js';
-import { settleDateOrder } from '../../tables/dates.js';
-import { readRecords } from '../../tables/readRecords.js';
-import { readTable } from '../../tables/readTable.js';
-import { lockRecord, recalculateHandicap } from '../handicap/record.js';
+import { found } from '../../http/refusals.js';
+import { addPastScores } from '../handicap/pastScores.js';
+import { lockRecord, recalculateHandicap, refreshWhsEstimate, storedIndex } from '../handicap/record.js';
 import { linesOf } from '../rounds/saveRound.js';
 import { appendScores, insertRound, putLines, updateRound } from '../rounds/store.js';
-import { choosePlayer } from './choosePlayer.js';
-import { IMPORTED_COLUMNS } from './columns.js';
-import { ALREADY_THERE, saveOrigins } from './duplicates.js';
+import { grossOf } from './cards.js';
+import { ALREADY_THERE } from './duplicates.js';
+import { inBatches, mapPaced } from './pacing.js';
 import { planImport } from './planImport.js';
-import { givesScores } from './readCard.js';
+import { readAside } from './reading/readAside.js';
+import { addEntries, deleteEntries, deleteImport, findImport, listEntryIds, openImport } from './store.js';
 
-const ROUNDS_A_BATCH = 25;
-const EMPTY_REPORT = { playerQuestion: null, dateQuestion: null, courseQuestions: [], rows: [], handicapIndex: null };
+const ADDED_A_BATCH = 3;
+const DELETED_A_BATCH = 5;
 
-async function readRoundRecords(bytes) {
-  const records = readRecords(await readTable(bytes), IMPORTED_COLUMNS, ['date', 'course']);
-  if (!records.some(givesScores)) {
-    throw invalid('That file has no hole scores. Give a row to each round, with columns headed Hole 1 to Hole 18.');
-  }
-  return records;
-}
+const EMPTY_REPORT = {
+  playerQuestion: null,
+  dateQuestion: null,
+  courseQuestions: [],
+  courses: [],
+  handicapIndex: null,
+  whsIndex: null,
+  importId: null,
+  added: 0,
+};
+
+const idOf = ({ round, score }) => (round ?? score).id;
 
 /** Those additions that another try at the same file has stored since they were planned. */
 async function storedMeanwhile(tx, userId, additions, knownIds) {
   const rows = await tx.all(
-    `select r.id, r.started_at, p.result -> 'strokes' as strokes
-     from rounds r join round_players p on p.round_id = r.id where r.owner_id = $1 and r.started_at = any($2)`,
-    [userId, additions.map(({ round }) => round.startedAt)],
+    `select r.id, r.started_at, null::date as date, p.result -> 'strokes' as scores
+     from rounds r join round_players p on p.round_id = r.id where r.owner_id = $1 and r.started_at = any($2)
+     union all
+     select id, null, date, jsonb_build_array(gross, course_name) from past_scores where user_id = $1 and date = any($3)`,
+    [
+      userId,
+      additions.flatMap(({ round }) => round?.startedAt ?? []),
+      additions.flatMap(({ score }) => score?.date ?? []),
+    ],
   );
-  const stored = rows.filter(({ id }) => !knownIds.has(id)).map((row) => `${+row.startedAt} ${row.strokes}`);
-  return additions.filter(({ line }) => stored.includes(`${+line.playedAt} ${line.strokes}`));
+  const stored = rows.filter(({ id }) => !knownIds.has(id)).map((row) => `${row.date ?? +row.startedAt} ${row.scores}`);
+  return additions.filter(({ line, score }) =>
+    stored.includes(line ? `${+line.playedAt} ${line.strokes}` : `${score.date} ${[score.gross, score.courseName]}`),
+  );
 }
 
-/** Answers the additions that were there already. */
-async function storeBatch(tx, userId, additions, knownIds) {
+/** Each round's net score comes from the index that the golfer had on the day. */
+function withIndexThen({ round, line }, record) {
+  const playedAt = line.playedAt.getTime();
+  const index = record.rounds.findLast((earlier) => earlier.playedAt.getTime() < playedAt)?.indexAfter ?? null;
+  return { ...round, players: [{ ...round.players[0], index }] };
+}
+
+/** Answers the additions that it stored. One that completes an earlier import's round stays part of that import. */
+async function storeBatch(tx, additions, { knownIds, record }, origin) {
+  const { userId, importId } = origin;
+  const replacedIds = additions.flatMap(({ completes }) => completes?.id ?? []);
+  // Rounds are locked before the record, as they are when a card is saved.
+  if (replacedIds.length > 0) await deleteEntries(tx, userId, replacedIds);
   await lockRecord(tx, userId);
   const duplicates = await storedMeanwhile(tx, userId, additions, knownIds);
   const fresh = additions.filter((addition) => !duplicates.includes(addition));
+  if (fresh.length === 0) return fresh;
+
+  await openImport(tx, origin);
   const logs = [];
-  for (const { round } of fresh) {
+  for (const round of fresh.filter((row) => row.round).map((row) => withIndexThen(row, record))) {
     await insertRound(tx, round);
     await putLines(tx, round.id, linesOf(round));
     logs.push({ roundId: round.id, setupVersion: await updateRound(tx, round), writes: round.writes });
   }
-  await appendScores(tx, logs);
-  await saveOrigins(tx, fresh);
-  if (fresh.some(({ line }) => line.submitted)) await recalculateHandicap(tx, userId);
-  return duplicates;
+  const scores = fresh.flatMap(({ score }) => score ?? []);
+  if (logs.length > 0) await appendScores(tx, logs);
+  if (scores.length > 0) await addPastScores(tx, userId, scores);
+  const entryOf = (row) => ({
+    id: idOf(row),
+    importId: row.completes?.origin.importId ?? importId,
+    date: row.card.date,
+    sourceId: row.card.sourceId,
+  });
+  await addEntries(tx, fresh.map(entryOf));
+  for (const row of fresh) knownIds.add(idOf(row));
+  return fresh;
 }
 
+/** Stores the plan's additions, and answers those that were new. The handicap is worked out once, with the last batch. */
+async function storeAdditions(db, plan, origin) {
+  const stored = [];
+  // With nothing to add, an interrupted try may still have left the handicap to be worked out.
+  const batches = plan.additions.length > 0 ? inBatches(plan.additions, ADDED_A_BATCH) : [[]];
+  await mapPaced(batches, (batch) =>
+    db.transaction(async (tx) => {
+      stored.push(...(await storeBatch(tx, batch, plan, origin)));
+      if (batch !== batches.at(-1)) return;
+      const movesIndex =
+        stored.some(({ line }) => line?.submitted) || (await storedIndex(tx, origin.userId)) !== plan.record.index;
+      await (movesIndex ? recalculateHandicap : refreshWhsEstimate)(tx, origin.userId);
+    }),
+  );
+  return stored;
+}
+
+const reported = ({
+  number,
+  sheet,
+  outcome,
+  inEstimate = false,
+  note = null,
+  card,
+  date,
+  courseName,
+  town = null,
+}) => ({
+  number,
+  sheet,
+  outcome,
+  inEstimate,
+  note,
+  date: card?.date ?? date,
+  courseName: courseName ?? card?.courseName ?? null,
+  town,
+  holes: card?.holeCount ?? null,
+  gross: outcome === 'left_out' ? null : grossOf(card),
+});
+
 /**
- * Adds a file's rounds a batch at a time, so that golfers on the course can save holes in between. The index is right
- * after each batch, and sending an interrupted file again adds the rest. With `preview`, only says what that would do.
+ * Adds a file's rounds a few at a time, so that golfers on the course can save holes in between. Sending an interrupted
+ * file again adds the rest. With `preview`, only says what that would do.
  */
-export async function importRounds(db, bytes, { preview, player, ...reading }) {
-  const everyones = await readRoundRecords(bytes);
-  const { records, question: playerQuestion } = choosePlayer(everyones, player);
-  if (playerQuestion) return { ...EMPTY_REPORT, playerQuestion };
-  if (records.length > MAX_IMPORTED_ROUNDS) {
-    throw tooLarge(
-      `A file holds up to ${MAX_IMPORTED_ROUNDS.toLocaleString('en')} rounds. Split it and import each part.`,
-    );
-  }
+export async function importRounds(db, bytes, { preview, player, sheet, dateOrder, timeZone, courses, ...origin }) {
+  const { userId, importId } = origin;
+  const { displayName: ownName, country } = await db.one('select display_name, country from users where id = $1', [
+    userId,
+  ]);
+  const file = await readAside(bytes, { players: [player ?? []].flat(), sheet, dateOrder, timeZone, ownName });
+  if (file.playerQuestion || file.dateQuestion) return { ...EMPTY_REPORT, ...file };
 
-  const { order, question: dateQuestion } = settleDateOrder(everyones.flatMap(({ values }) => values?.date ?? []));
-  const dateOrder = reading.dateOrder ?? order;
-  if (!dateOrder) return { ...EMPTY_REPORT, dateQuestion };
+  const plan = await planImport(db, file.rows, { userId, country, timeZone, courses });
+  const withoutFlag = ({ isOpen, ...course }) => course;
+  const report = {
+    ...EMPTY_REPORT,
+    sheets: file.sheets,
+    courses: plan.courses.map(withoutFlag),
+    courseQuestions: plan.courses.filter(({ isOpen }) => isOpen).map(withoutFlag),
+    handicapIndex: plan.record.index,
+    whsIndex: plan.whsIndex,
+  };
+  if (preview) return { ...report, rows: plan.rows.map(reported), added: plan.additions.length };
 
-  const { rows, additions, knownIds, ...plan } = await planImport(db, records, { ...reading, dateOrder });
-  const overtaken = new Set();
-  for (let from = 0; !preview && from < additions.length; from += ROUNDS_A_BATCH) {
-    const batch = additions.slice(from, from + ROUNDS_A_BATCH);
-    const duplicates = await db.transaction((tx) => storeBatch(tx, reading.userId, batch, knownIds));
-    for (const { number } of duplicates) overtaken.add(number);
-  }
-  const settled = rows.map((row) => (overtaken.has(row.number) ? { ...row, ...ALREADY_THERE } : row));
-  return { ...EMPTY_REPORT, ...plan, rows: settled };
+  const stored = new Set(await storeAdditions(db, plan, origin));
+  const overtaken = new Set(plan.additions.filter((row) => !stored.has(row)));
+  const completed = [...stored].filter(({ completes }) => completes && completes.origin.importId !== importId);
+  const held = await findImport(db, userId, importId);
+  return {
+    ...report,
+    rows: plan.rows.map((row) => reported(overtaken.has(row) ? { ...row, ...ALREADY_THERE } : row)),
+    importId: held?.id ?? null,
+    added: (held?.rounds ?? 0) + completed.length,
+  };
+}
+
+/** Deletes what an import added, a few rounds at a time, and answers the golfer's index afterwards. */
+export async function undoImport(db, userId, importId) {
+  found(await findImport(db, userId, importId), 'import');
+  const [last = [], ...others] = inBatches(await listEntryIds(db, importId), DELETED_A_BATCH);
+  await mapPaced(others, (ids) => db.transaction((tx) => deleteEntries(tx, userId, ids)));
+  return db.transaction(async (tx) => {
+    await deleteEntries(tx, userId, last);
+    const { index } = await recalculateHandicap(tx, userId);
+    await deleteImport(tx, importId);
+    return index;
+  });
 }

@@ -1,127 +1,95 @@
-import { randomUUID } from 'node:crypto';
-import { isRated, teeAsPlayed } from '@golf-community/rules/courses/tees';
-import { teeSetSchema } from '@golf-community/rules/schemas/course';
-import { found, invalid } from '../../http/refusals.js';
-import { headingKey } from '../../tables/cells.js';
+import { found } from '../../http/refusals.js';
+import { plainName, tellingWords } from '../../importers/directory/sameCourse.js';
+import { searchCourses } from '../courses/search.js';
 import { findCourse } from '../courses/store.js';
-import { teeCopy } from '../rounds/startRound.js';
-import { nameKey } from './readCard.js';
+import { groupedBy, nameKey } from './cards.js';
+import { mapPaced } from './pacing.js';
 
-const LEADING_THE = /^the /i;
-const MOST_CHOICES = 100;
-// No nine is rated this high, and no eighteen this low.
-const RATING_DIVIDE = 45;
+const MOST_NAMES_SEARCHED = 500;
+const MOST_WORDS_SEARCHED = 8;
 
-/** The courses whose names begin with these words, likeliest first. One is `known` if the golfer added or has played it. */
-async function coursesNamed(db, name, userId) {
-  const courses = await db.all(
-    `with named as (
-       select * from courses where listed and sort_name >= sort_words($1) and sort_name < sort_words($1) || '!'
-       union all
-       select * from courses where owner_id = $2 and starts_with(sort_name || ' ', sort_words($1) || ' '))
-     select id, name, town, region, country, sort_name = sort_words($1) as whole_name,
-       not listed or exists (
-         select from rounds r join round_players p on p.round_id = r.id where course_id = named.id and p.user_id = $2
-       ) as known
-     from named
-     order by known desc, country = (select country from users where id = $2) desc, sort_name, town, id
-     limit ${MOST_CHOICES}`,
-    [name, userId],
+export const asChoice = ({ id, name, town, region, country, known = false }) => ({
+  id,
+  name,
+  town,
+  region,
+  country,
+  known,
+});
+
+/** The golfer's home course, and those that they added or have played. */
+const knownCourses = (db, userId) =>
+  db.all(
+    `select id, name, town, region, country, true as known from courses
+     where (listed or owner_id = $1) and id in (
+       select id from courses where owner_id = $1
+       union select home_course_id from users where id = $1
+       union select course_id from past_scores where user_id = $1
+       union select course_id from rounds r join round_players p on p.round_id = r.id where p.user_id = $1)
+     order by sort_name, town, id`,
+    [userId],
   );
-  if (courses.length === 0 && LEADING_THE.test(name)) return coursesNamed(db, name.replace(LEADING_THE, ''), userId);
-  return courses;
-}
 
-/**
- * What a name means: `{ course }`, `{ choices }` when the golfer must say, or neither. "Pebble Beach" finds "Pebble
- * Beach Golf Links". Among several, only the whole name of a course that the golfer knows is sure.
- */
-async function matchCourse(db, name, userId, answer) {
-  const load = async (id) => ({ course: found(await findCourse(db, id, userId), 'course') });
-  if (answer) return answer.courseId ? load(answer.courseId) : {};
-  const choices = await coursesNamed(db, name, userId);
-  if (choices.length === 0) return {};
-  const sure = choices.length === 1 ? choices : choices.filter(({ wholeName, known }) => wholeName && known);
-  return sure.length === 1 ? load(sure[0].id) : { choices: choices.map(({ wholeName, ...choice }) => choice) };
-}
-
-/** Each course that the cards name as `{ name, rounds, course?, choices? }`, under its `nameKey`. */
-export async function matchCourses(db, cards, userId, answers) {
-  const matches = new Map();
-  for (const { courseName: name } of cards.filter((card) => card.courseName)) {
-    const key = nameKey(name);
-    if (!matches.has(key)) {
-      const answer = answers.find((given) => nameKey(given.name) === key);
-      matches.set(key, { name, rounds: 0, ...(await matchCourse(db, name, userId, answer)) });
-    }
-    matches.get(key).rounds += 1;
+/** What the directory's search finds. "Fern Gully – North" may be listed as just its club, so last words are dropped. */
+async function listedCourses(db, name) {
+  const words = tellingWords(name).split(' ').slice(0, MOST_WORDS_SEARCHED);
+  const shorter = [1, 2].map((dropped) => words.slice(0, -dropped)).filter((kept) => kept.length >= 2);
+  for (const q of [words, ...shorter].map((kept) => kept.join(' ')).filter(Boolean)) {
+    const { items } = await searchCourses(db, { q, cursor: [] });
+    if (items.length > 0) return items;
   }
-  return matches;
+  return [];
 }
 
-const teeKey = (name = '') => headingKey(name).replace(/tees?$/, '');
-const allSame = (items, describe) => new Set(items.map(describe)).size <= 1;
-const printedCard = (tee) => tee.holes.map(({ par, strokeIndex }) => [par, strokeIndex]).join();
+/** As "Mt" does "Mount", and "St" does "Saint". */
+const abbreviates = (short, word) =>
+  /^[b-df-hj-np-tv-z]{2,3}$/.test(short) && short[0] === word[0] && short.at(-1) === word.at(-1);
 
-const over18Holes = (tee) => teeAsPlayed(tee, tee.holes.length === 9 ? 'twice' : 'all');
-const narrowed = (tees, fits) => (tees.some(fits) ? tees.filter(fits) : tees);
-
-/** The course's tee that a card was played from, or undefined. It is never a guess between tees that differ. */
-function listedTee(card, course) {
-  if (!course?.teeSets.length || card.holes.length !== 18) return undefined;
-  const isNamed = (tee) => !card.teeName || teeKey(tee.name) === teeKey(card.teeName);
-  const isRatedAlike = (tee) => tee.courseRating === card.courseRating && tee.slope === card.slope;
-  const likely = narrowed(narrowed(course.teeSets.map(over18Holes), isNamed), isRatedAlike);
-  const [tee] = likely;
-
-  if (likely.length === 1 && isNamed(tee)) return tee;
-  const sharesOneCard = card.courseRating !== null && allSame(likely, printedCard);
-  const holes = tee.holes.map(({ par, strokeIndex }) => ({ par, strokeIndex }));
-  return sharesOneCard ? { holes } : undefined;
+function hasEveryWord(course, name) {
+  const words = tellingWords(course.name).split(' ');
+  const isThere = (typed) =>
+    words.some((word) => word === typed || abbreviates(typed, word) || abbreviates(word, typed));
+  return tellingWords(name).split(' ').every(isThere);
 }
 
 /**
- * The card with a rating for all of its holes. A nine can come with its own rating or the eighteen's, and eighteen
- * scores beside the rating of the course's nine are that nine played twice.
+ * The course that a name surely means. It is the golfer's own course of that whole name, or the only one with all the
+ * name's words, or has that whole name and no namesake. A lone word must start the name: "Home" is not "Sweet Home".
  */
-function ratedAsPlayed(card, course) {
-  const { courseRating, holes, layout } = card;
-  if (!courseRating) return card;
-  const isForNine = courseRating < RATING_DIVIDE;
-  // Half an eighteen's rating can have a second decimal.
-  const times = (factor) => ({ ...card, courseRating: Math.round(courseRating * factor * 10) / 10 });
-  if (holes.length === 9) return times(isForNine ? 1 : 0.5);
-  const isItsNine = (tee) => tee.holes.length === 9 && isRated(tee) && tee.courseRating === courseRating;
-  return (layout === 'all' ? course?.teeSets.some(isItsNine) : isForNine) ? times(2) : card;
+function sureCourse(choices, name) {
+  const only = (courses) => (courses.length === 1 ? courses[0] : undefined);
+  const typed = tellingWords(name);
+  const isWholeName = (course) => plainName(course.name) === plainName(name);
+  const holder = only(choices.filter((course) => hasEveryWord(course, name)));
+  const alike = only(choices.filter((course) => tellingWords(course.name) === typed));
+  return (
+    only(choices.filter((course) => course.known && isWholeName(course))) ??
+    (holder && (typed.includes(' ') || tellingWords(holder.name).startsWith(typed)) ? holder : undefined) ??
+    (alike && isWholeName(alike) && plainName(name).includes(' ') ? alike : undefined)
+  );
 }
 
-function whyNoPars({ courseName = '' }, course) {
-  if (!course) return `No one course matches "${courseName}". Use its name in the app, or add Par and SI columns.`;
-  if (course.teeSets.length === 0) return `${course.name} has no scorecard yet. Add one, or add Par and SI columns.`;
-  const names = [...new Set(course.teeSets.map((tee) => tee.name))].join(', ');
-  return `Which tee of ${course.name} was it? Give its name (${names}) with its rating and slope.`;
+async function matchCourse(db, name, answer, { userId, country, known }) {
+  const load = async (id) => (id ? found(await findCourse(db, id, userId), 'course') : null);
+  const own = known.filter((course) => !name || hasEveryWord(course, name));
+  const listed = (await listedCourses(db, name)).filter(({ id }) => !own.some((course) => course.id === id));
+  const isAbroad = (course) => Number(course.country !== country);
+  const choices = [...own, ...listed.sort((a, b) => isAbroad(a) - isAbroad(b))].map(asChoice);
+  const course = await load(answer ? answer.courseId : name && sureCourse(choices, name)?.id);
+  return { name, course, choices, answer };
 }
 
-export const lacksPars = (card) => card.holes.some((hole) => hole.par === null);
-
-/** The round's own copy of its tee: what the row says, with the course's card filling what it leaves out. */
-export function teeFor(row, course) {
-  const card = ratedAsPlayed(row, course);
-  const listed = listedTee(card, course);
-  if (!listed && lacksPars(card)) throw invalid(whyNoPars(card, course));
-  const givesRating = card.courseRating !== null || card.slope !== null;
-  const { courseRating, slope } = givesRating || !listed ? card : listed;
-  const { data, error } = teeSetSchema.safeParse({
-    id: listed?.id ?? randomUUID(),
-    name: card.teeName ?? listed?.name ?? 'Tee',
-    gender: listed?.gender,
-    courseRating,
-    slope,
-    holes: card.holes.map(({ number, par, strokeIndex }, at) => {
-      const hole = listed?.holes[at];
-      return { ...hole, number, par: par ?? hole.par, strokeIndex: strokeIndex ?? hole?.strokeIndex };
-    }),
-  });
-  if (error) throw invalid(error.issues[0].message);
-  return teeCopy(data);
+/** Each course that the cards name as `{ name, course, choices, answer }`, under its `nameKey`. No name is ''. */
+export async function matchCourses(db, cards, { userId, country, courses: answers }) {
+  const golfer = { userId, country, known: await knownCourses(db, userId) };
+  const answered = new Map(answers.map((answer) => [nameKey(answer.name), answer]));
+  const mostPlayedFirst = [...groupedBy(cards, (card) => nameKey(card.courseName))].sort(
+    ([, a], [, b]) => b.length - a.length,
+  );
+  return new Map(
+    await mapPaced(mostPlayedFirst.slice(0, MOST_NAMES_SEARCHED), async ([key, [{ courseName = '' }]]) => [
+      key,
+      await matchCourse(db, courseName, answered.get(key), golfer),
+    ]),
+  );
 }

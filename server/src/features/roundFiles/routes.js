@@ -1,13 +1,19 @@
+import { randomUUID } from 'node:crypto';
 import { MAX_ROUND_FILE_BYTES } from '@golf-community/rules/handicap/roundFiles';
-import { id } from '@golf-community/rules/schemas/fields';
+import { courseAnswersSchema, nameInFile } from '@golf-community/rules/schemas/roundFile';
 import { z } from 'zod';
 import { sendCsv } from '../../http/csv.js';
 import { invalid } from '../../http/refusals.js';
+import { idParams, listOf } from '../../http/shapes.js';
+import { wholeList } from '../../http/paging.js';
 import { exportedRows } from './exportRounds.js';
-import { importRounds } from './importRounds.js';
-import { MAX_NAME_LENGTH } from './readCard.js';
+import { importRounds, undoImport } from './importRounds.js';
+import { importReport, pastImport } from './shapes.js';
+import { listImports } from './store.js';
 
-const IMPORTS_A_MINUTE = 20;
+const LIMITED = { rateLimit: { max: 20 } };
+// Base64 is a third longer, and the answers come beside it.
+const MAX_BODY_BYTES = 1.4 * MAX_ROUND_FILE_BYTES;
 
 const timeZone = z
   .string()
@@ -15,8 +21,15 @@ const timeZone = z
   .default('UTC')
   .describe("The zone of the file's dates and times, such as Europe/London");
 
-const name = z.string().max(MAX_NAME_LENGTH);
-const text = z.string().nullable();
+const answers = z.object({
+  timeZone,
+  dateOrder: z.enum(['dayFirst', 'monthFirst']).optional(),
+  player: z
+    .union([nameInFile, z.array(nameInFile).max(20)])
+    .optional()
+    .describe('Whose rounds to take, under one name or several. Empty takes those with no name'),
+  sheet: nameInFile.optional().describe('Takes just this sheet of a workbook'),
+});
 
 function parsedJson(json, context) {
   try {
@@ -27,84 +40,84 @@ function parsedJson(json, context) {
   }
 }
 
-const courseAnswers = z
-  .string()
-  .default('[]')
-  .describe('Answers to courseQuestions, as JSON: [{ "name", "courseId" }]. A null courseId is none of the choices')
-  .transform(parsedJson)
-  .pipe(z.array(z.object({ name, courseId: id.nullable() })));
-
-const courseQuestion = z.object({
-  name: z.string(),
-  rounds: z.int(),
-  choices: z.array(
-    z.object({
-      id: z.string(),
-      name: z.string(),
-      town: text,
-      region: text,
-      country: z.string(),
-      known: z.boolean().describe('The golfer added it or has played it'),
-    }),
-  ),
-});
-
-const importReport = z.object({
-  playerQuestion: z
-    .object({ names: z.array(z.string()), hasUnnamed: z.boolean().optional() })
-    .nullable()
-    .describe('Set, with no rows, when the file holds several golfers. Send the file again with player'),
-  courseQuestions: z.array(courseQuestion).describe('Names that fit several courses. Send the file again with courses'),
-  dateQuestion: z
-    .object({ example: z.string(), dayFirst: z.string(), monthFirst: z.string() })
-    .nullable()
-    .describe('Set, with no rows, when the dates read either way. Send the file again with dateOrder'),
-  rows: z.array(
-    z.object({
-      number: z.int(),
-      outcome: z.enum(['submitted', 'kept', 'duplicate', 'needs_course', 'left_out']),
-      note: text,
-      date: text,
-      courseName: text,
-      town: text,
-      gross: z.number().nullable(),
-    }),
-  ),
-  handicapIndex: z.number().nullable().describe('With these rounds added'),
-});
-
-export default async function roundFileRoutes(app) {
+async function fileBodyRoutes(app) {
   // Within these routes a body is the file itself, whatever it is labelled.
   app.removeAllContentTypeParsers();
   app.addContentTypeParser('*', { parseAs: 'buffer' }, async (_request, bytes) => bytes);
-
-  app.get(
-    '/me/rounds.csv',
-    { schema: { summary: "Export the caller's finished rounds", querystring: z.object({ timeZone }) } },
-    async ({ userId, query }, reply) =>
-      sendCsv(reply, 'golf-rounds.csv', await exportedRows(app.db, userId, query.timeZone)),
-  );
 
   app.post(
     '/me/rounds/import',
     {
       bodyLimit: MAX_ROUND_FILE_BYTES,
-      config: { rateLimit: { max: IMPORTS_A_MINUTE } },
+      config: LIMITED,
       schema: {
-        summary: 'Import rounds from the CSV or XLSX file that is the body',
-        querystring: z.object({
-          timeZone,
+        summary: 'Import rounds from the CSV, XLSX, JSON or zip file that is the body',
+        querystring: answers.extend({
           preview: z.stringbool().default(false).describe('Write nothing'),
-          dateOrder: z.enum(['dayFirst', 'monthFirst']).optional(),
-          player: name.optional().describe('Whose rounds to take. Empty takes those with no name'),
-          courses: courseAnswers,
+          courses: z
+            .string()
+            .default('[]')
+            .describe('Answers to courseQuestions, as JSON: [{ "name", "courseId", "tees" }]')
+            .transform(parsedJson)
+            .pipe(courseAnswersSchema),
         }),
         response: { 200: importReport },
       },
     },
     ({ userId, query, body }) => {
       if (!body) throw invalid('That file is empty.');
-      return importRounds(app.db, body, { ...query, userId });
+      return importRounds(app.db, body, { ...query, userId, importId: randomUUID() });
     },
+  );
+}
+
+export default async function roundFileRoutes(app) {
+  const { db } = app;
+  await app.register(fileBodyRoutes);
+
+  app.get(
+    '/me/rounds.csv',
+    { schema: { summary: "Export the caller's finished rounds and past scores", querystring: z.object({ timeZone }) } },
+    async ({ userId, query }, reply) =>
+      sendCsv(reply, 'golf-rounds.csv', await exportedRows(db, userId, query.timeZone)),
+  );
+
+  app.put(
+    '/me/imports/:id',
+    {
+      bodyLimit: Math.round(MAX_BODY_BYTES),
+      config: LIMITED,
+      schema: {
+        summary: "Import rounds under the caller's own id, with more answers than an address can hold",
+        params: idParams,
+        body: answers.extend({
+          file: z.string().describe('In base64'),
+          fileName: nameInFile.optional(),
+          preview: z.boolean().default(false).describe('Write nothing'),
+          courses: courseAnswersSchema.default([]),
+        }),
+        response: { 200: importReport },
+      },
+    },
+    ({ userId, params, body: { file, ...given } }) =>
+      importRounds(db, Buffer.from(file, 'base64'), { ...given, userId, importId: params.id }),
+  );
+
+  app.get(
+    '/me/imports',
+    { schema: { summary: "The caller's last 20 imports", response: { 200: listOf(pastImport) } } },
+    async ({ userId }) => wholeList(await listImports(db, userId)),
+  );
+
+  app.delete(
+    '/me/imports/:id',
+    {
+      schema: {
+        summary: 'Undo an import, deleting the rounds that it added',
+        params: idParams,
+        response: { 200: z.object({ handicapIndex: z.number().nullable() }) },
+      },
+    },
+    async ({ userId, params }) => ({ handicapIndex: await undoImport(db, userId, params.id) }),
   );
 }
