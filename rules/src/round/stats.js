@@ -30,7 +30,10 @@ function withCleanHoles(holes) {
 /** The holes of some rounds, for `holeStats`. Where no penalty is marked at all they may not be kept, so stay blank. */
 export function holesToAverage(rounds) {
   const keepsPenalties = rounds.some((holes) => holes.some((hole) => hole.penalties != null));
-  return keepsPenalties ? rounds.flatMap(withCleanHoles) : rounds.flat();
+  // Node's `flat` takes several times as long over a long record.
+  const holes = [];
+  for (const round of rounds) holes.push(...(keepsPenalties ? withCleanHoles(round) : round));
+  return holes;
 }
 
 /**
