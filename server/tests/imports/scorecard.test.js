@@ -274,13 +274,14 @@ test('a card with no hole numbers starts at hole 1, with or without its sums', a
   }
 });
 
-test('a list with a row for each tee and hole is a card, unless it repeats a hole', async () => {
+test('a list with a row for each tee and hole is a card, unless it repeats or skips a hole', async () => {
   const list = fileNamed('row-per-tee-and-hole');
   const tees = (await teesFrom(list)).map((tee) =>
     [tee.name, tee.par, sum(column(tee, 'metres')), tee.holes[0].strokeIndex].join(),
   );
   assert.deepEqual(tees, ['White,36,3240,3', 'Red,36,2520,3']);
   await assert.rejects(teesFrom(list.replace('9,4,2,Red', '8,4,2,Red')), /Hole 8 is given twice for "Red"/);
+  await assert.rejects(teesFrom(list.replace('9,4,2,Red,280', '').replace('White', 'WHITE')), /"Red" has no row for hole 9/);
 });
 
 test('a card that leaves out ratings, stroke indexes or lengths keeps those that the tee has', async () => {

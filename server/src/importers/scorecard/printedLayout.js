@@ -1,5 +1,5 @@
 import { invalid } from '../../http/refusals.js';
-import { decimalIn, isBlank, ratingAndSlopeIn, wholeNumberIn } from '../../tables/cells.js';
+import { decimalIn, headingKey, isBlank, ratingAndSlopeIn, wholeNumberIn } from '../../tables/cells.js';
 import { readLabel } from './labels.js';
 
 const TEE_HEADING = /^(tees?|colou?r)([\s_-]?(name|set|box|colou?r))?$/i;
@@ -36,14 +36,18 @@ export function fromRowPerTeeAndHole(grid) {
   function teeOf(cells) {
     if (isBlank(cells[teeAt])) throw invalid(`A row for hole ${holeOf(cells)} names no tee.`);
     const { gender } = readLabel(cells[genderAt] ?? '', true);
-    return gender ? `${cells[teeAt]} (${gender})` : cells[teeAt];
+    const name = rows.find((first) => headingKey(first[teeAt] ?? '') === headingKey(cells[teeAt]))[teeAt];
+    return gender ? `${name} (${gender})` : name;
   }
 
+  const tees = rows.map(teeOf);
   const ratingColumns = columnsOfKind(headings, 'rating', 'slope', 'ratingAndSlope');
   function linesOf(tee) {
-    const own = rows.filter((cells) => teeOf(cells) === tee);
+    const own = rows.filter((_, at) => tees[at] === tee);
     const repeated = own.map(holeOf).find((number, at, all) => all.indexOf(number) < at);
     if (repeated) throw invalid(`Hole ${repeated} is given twice for "${tee}".`);
+    const absent = numbers.find((number) => !own.some((cells) => holeOf(cells) === number));
+    if (absent) throw invalid(`"${tee}" has no row for hole ${absent}.`);
     const byHole = (at) => numbers.map((number) => own.find((cells) => holeOf(cells) === number)?.[at] ?? '');
     const ratings = ratingColumns.map((at) => {
       const [figure = '', other] = new Set(byHole(at).filter((cell) => !isBlank(cell)));
@@ -61,7 +65,7 @@ export function fromRowPerTeeAndHole(grid) {
   const { unit } = readLabel(headings[lengthAt]);
   return [
     [unit ? `Hole (${unit})` : 'Hole', ...numbers.map(String), ...ratingColumns.map((at) => headings[at])],
-    ...[...new Set(rows.map(teeOf))].flatMap(linesOf),
+    ...[...new Set(tees)].flatMap(linesOf),
   ];
 }
 
@@ -69,6 +73,7 @@ export function fromRowPerTeeAndHole(grid) {
 function headingOver(cell) {
   if (ratingAndSlopeIn(cell)) return 'Rating/Slope';
   if (wholeNumberIn(cell) > 155) return 'Total';
+  if (!decimalIn(cell)) return '';
   return /^\d\d[.,]\d$/.test(cell) || decimalIn(cell) < 80 ? 'Rating' : 'Slope';
 }
 
