@@ -281,7 +281,10 @@ test('a list with a row for each tee and hole is a card, unless it repeats or sk
   );
   assert.deepEqual(tees, ['White,36,3240,3', 'Red,36,2520,3']);
   await assert.rejects(teesFrom(list.replace('9,4,2,Red', '8,4,2,Red')), /Hole 8 is given twice for "Red"/);
-  await assert.rejects(teesFrom(list.replace('9,4,2,Red,280', '').replace('White', 'WHITE')), /"Red" has no row for hole 9/);
+  await assert.rejects(
+    teesFrom(list.replace('9,4,2,Red,280', '').replace('White', 'WHITE')),
+    /"Red" has no row for hole 9/,
+  );
 });
 
 test('a card that leaves out ratings, stroke indexes or lengths keeps those that the tee has', async () => {

@@ -11,7 +11,7 @@ import { Text } from '../../Common';
 
 function PlaceNames({ view }) {
   return placesInView(TILES.places, view).map(({ name, lat, lng }) => (
-    <Marker key={`${lat},${lng}`} coordinate={{ latitude: lat, longitude: lng }} zIndex={-2}>
+    <Marker key={`${lat},${lng}`} coordinate={{ latitude: lat, longitude: lng }} zIndex={-2} pointerEvents="none">
       <Text aria-hidden variant="caption" tone="second" allowFontScaling={false} style={styles.placeName}>
         {name}
       </Text>
