@@ -30,7 +30,7 @@ function archive() {
   return Buffer.from(JSON.stringify({ myData: { activityData: { rounds }, clubData: { playedClubs } } }));
 }
 
-test('a new golfer brings 100 rounds from 18Birdies, answers once a course, sees their trend, and can undo it', async () => {
+test('a new golfer brings 100 rounds from 18Birdies, answers once a course, sees their trend, completes the rest and undoes it', async () => {
   const golfer = await server.makeGolfer();
   const page = await openPhone({ golfer, path: 'handicap' });
   await row(page, /Import rounds/).click();
@@ -68,9 +68,19 @@ test('a new golfer brings 100 rounds from 18Birdies, answers once a course, sees
   await row(page, /^Progress/).click();
   await page.getByTestId('progress-trend').waitFor();
   await snap(page, 'import-progress');
-  await page.goBack();
 
-  await row(page, /Import rounds/).click();
+  await page.goto(`${server.origin}/app/rounds`);
+  await row(page, /Sample Fells.*Past score/).click();
+  await field(page, 'Course rating').fill('69.8');
+  await field(page, 'Slope').fill('121');
+  await see(page, /Rate \d+ more rounds the same/);
+  await snap(page, 'import-complete');
+  const saved = page.waitForResponse((response) => response.request().method() === 'PUT');
+  await button(page, 'Save').click();
+  await saved;
+  assert.ok((await golfer.get('/me/handicap')).whs.scores.some(({ courseName }) => courseName === 'Sample Fells'));
+
+  await page.goto(`${server.origin}/app/import-rounds`);
   await see(page, '18Birdies_archive.json');
   await snap(page, 'import-undo');
   await button(page, 'Undo').click();

@@ -165,6 +165,7 @@ test('one rating completes every round kept under that name, and no other', asyn
   const { id } = await keepStrokes(db, ana, overPar(18));
   for (const player of [ana, ana, ben]) await keepStrokes(db, player, overPar(20));
   await keepStrokes(db, ana, overPar(20), { courseName: 'Sample Moor' });
+  await keepStrokes(db, ana, overPar(20), { teeName: 'Gold' });
   await keepStrokes(db, ana, PARS.slice(0, 9));
   assert.deepEqual([(await ana.get(`/me/scores/${id}`)).alike, await differentialsOf(ana)], [2, []]);
 

@@ -159,3 +159,9 @@ test('a scratched hole in Hole19 is a pick-up, and stats that were not kept are 
   assert.deepEqual([first.putts, first.gir, second.pickedUp, unscored.note], [null, null, true, 'It has no scores.']);
   await assert.rejects(read('{"data":[null,7]}'), /no rounds from 18Birdies or Hole19/);
 });
+
+test("a score made with shared shots is not the golfer's own", async () => {
+  const [team, own] = await roundsIn(lines('Date,Score,Format', '2026-05-16,64,Texas scramble', '2026-05-17,90,Medal'));
+  assert.match(team, /not your own/);
+  assert.equal(own, '2026-05-17 90/18');
+});

@@ -3,9 +3,10 @@ import { PAGE_SIZE, pageOf } from '../../http/paging.js';
 
 const COLUMNS = 'id, date, course_id, course_name, tee_name, holes, gross, par, course_rating, slope, for_handicap';
 
-/** The golfer's other unrated scores over as many holes, under the same course name. */
+/** The golfer's other unrated scores over as many holes, under the same course name and tee. */
 const IS_ALIKE = `other.user_id = s.user_id and other.id <> s.id and other.course_rating is null
-  and (other.course_name, other.holes) = (s.course_name, s.holes) and other.course_id is not distinct from s.course_id`;
+  and (other.course_name, other.holes) = (s.course_name, s.holes)
+  and (other.course_id, other.tee_name) is not distinct from (s.course_id, s.tee_name)`;
 
 /** Oldest first. A score has a day and no time, so among cards it takes its place at noon. */
 export const readPastScores = (db, userId, { withHoles = false } = {}) =>

@@ -168,6 +168,7 @@ export const ROUND_COLUMNS = {
   adjustedScore: ['Adjusted gross score', 'Adjusted gross', 'Adjusted', 'Adj gross', 'Adj score', 'AGS', 'ESC score'],
   out: ['Front 9', 'Front nine', 'Front', 'F9'],
   in: ['Back 9', 'Back nine', 'Back', 'B9'],
+  format: ['Scoring format', 'Game', 'Round type', 'Type'],
   roundNumber: ['Round', 'Round no'],
 };
 

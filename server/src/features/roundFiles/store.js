@@ -32,7 +32,8 @@ export const addEntries = (tx, entries) =>
 export async function readOrigins(db, userId) {
   const origins = await db.all(
     `select e.id, e.import_id, e.date, e.source_id,
-       e.round_version is not distinct from (select version from rounds where id = e.id) as untouched
+       e.round_version is not distinct from (select version from rounds where id = e.id)
+         and not exists (select from past_scores where id = e.id and date <> e.date) as untouched
      from round_imports i join import_entries e on e.import_id = i.id where i.user_id = $1`,
     [userId],
   );

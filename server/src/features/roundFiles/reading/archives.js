@@ -55,6 +55,7 @@ const fromHole19 = (rounds, localTime) =>
     date: localTime(Date.parse(round.started_at)),
     course: round.course?.name,
     tee: round.tee?.name,
+    format: round.scoring_mode,
     ...Object.fromEntries(hole19Holes(listIn(round.scores).slice(0, HOLE_NUMBERS.length))),
   }));
 

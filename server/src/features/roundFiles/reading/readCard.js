@@ -1,4 +1,5 @@
 import { sum } from '@golf-community/rules/common/arithmetic';
+import { PLAYS } from '@golf-community/rules/games/games';
 import { SCORE_RANGES } from '@golf-community/rules/round/holeScore';
 import { FIRST_DAY } from '@golf-community/rules/schemas/round';
 import { invalid } from '../../../http/refusals.js';
@@ -16,6 +17,8 @@ const MIDDAY = '12:00';
 const MAX_TEE_NAME_LENGTH = 60;
 const USUAL_PAR = 72;
 const FEWEST_OVER_18 = 50;
+
+const SHARED_PLAYS = Object.values(PLAYS).filter((play) => play.sharesShots);
 
 export const holeCells = (values) => HOLE_NUMBERS.flatMap((number) => values[holeField('strokes', number)] ?? []);
 
@@ -150,6 +153,9 @@ function totalOnly(values, facts, usualTotal, doubts) {
  * other cell that cannot be read is passed over, and named in `doubts`.
  */
 export function readCard(values, { dateOrder, usualTotal }) {
+  const shared = SHARED_PLAYS.find(({ name }) => values.format?.toLowerCase().includes(name.toLowerCase()));
+  if (shared) throw invalid(`It is marked ${shared.name}, where partners share shots, so the score is not your own.`);
+
   const doubts = [];
   function optional(cell, label, read) {
     const value = cell === undefined ? null : read(cell);
