@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { realData } from '../../scripts/support/realData.js';
 import { eventually } from '../../server/tests/support/eventually.js';
+import { holesFrom, teeOff } from '../support/cards.js';
 import { button, field, see, snap, startJourneys, tab } from '../support/journey.js';
 
 // The course is real. Its figures stand in for a paper card, and have not been checked against the club's.
@@ -13,7 +14,19 @@ const { server, openPhone } = await startJourneys();
 await server.run('import', 'courses', realData('directory', 'osm-europe.geojson'));
 const [birkdale] = (await server.guest.get('/courses?q=royal+birkdale')).items;
 const listedTees = async () => (await server.guest.get(`/courses/${birkdale.id}`)).teeSets;
-const inBritain = (name, profile) => server.makeGolfer(name, { country: 'GB', ...profile });
+const inBritain = (name) => server.makeGolfer(name, { country: 'GB' });
+
+/** Three rounds of 81 on a tee rated 72.1/131 give an index of 7.7. */
+async function withIndex(name) {
+  const golfer = await inBritain(name);
+  for (let played = 0; played < 3; played++) {
+    const round = await teeOff(golfer);
+    await round.score(holesFrom(1, 9), [1]);
+    await round.score(holesFrom(10, 18));
+    for (const step of ['finish', 'submit']) await golfer.post(`/rounds/${round.id}/${step}`);
+  }
+  return golfer;
+}
 
 test('one golfer types Royal Birkdale’s card', async () => {
   assert.deepEqual(await listedTees(), []);
@@ -36,7 +49,7 @@ test('one golfer types Royal Birkdale’s card', async () => {
 });
 
 test('a stranger reaches the first hole with the right strokes in six taps', async () => {
-  const stranger = await inBritain('Ben Okoro', { clubIndex: 7.5 });
+  const stranger = await withIndex('Ben Okoro');
   const page = await openPhone({ golfer: stranger });
   let taps = 0;
   const tap = (control) => control.click().then(() => taps++);
@@ -44,7 +57,7 @@ test('a stranger reaches the first hole with the right strokes in six taps', asy
 
   await tap(tab(page, 'Score'));
   await tap(button(page, 'New round'));
-  await tap(button(page, 'Choose a course'));
+  await tap(button(page, /Change course/));
   await tap(search);
   await page.keyboard.insertText('royal birkdale');
   await tap(page.getByRole('dialog').getByRole('button', { name: birkdale.name }));
@@ -55,7 +68,7 @@ test('a stranger reaches the first hole with the right strokes in six taps', asy
   await page.getByRole('heading', { name: /^Ben Okoro.*1 stroke/ }).waitFor();
   assert.equal(taps, 6);
 
-  // 95% of 7.5 × 144 ÷ 113 + 74.2 − 72 is 11.17.
+  // 95% of 7.7 × 144 ÷ 113 + 74.2 − 72 is 11.41.
   await eventually(async () => {
     const [{ id }] = (await stranger.get('/rounds')).items;
     const [{ playingHandicap, tee }] = (await stranger.get(`/rounds/${id}/live`)).players;
@@ -80,7 +93,7 @@ test('a third account cannot spoil the card alone, and the editor undoes all tha
   await eventually(async () => assert.equal((await listedTees()).length, 2));
   assert.deepEqual((await listedTees())[0], card);
 
-  const visit = { golfer: await inBritain('Dee Park', { clubIndex: 18 }), path: `courses/${birkdale.id}` };
+  const visit = { golfer: await withIndex('Dee Park'), path: `courses/${birkdale.id}` };
   const asked = await openPhone({ ...visit, viewport: { width: 320, height: 640 } });
   await button(asked, 'Slope 155').scrollIntoViewIfNeeded();
   await snap(asked, 'shared-question');
