@@ -180,6 +180,16 @@ test('search finds a course that the golfer added', async () => {
   expect(screen.queryByText(/Back Field|No courses found/)).toBeNull();
 });
 
+test('a renamed course is offered for the next round under its new name', async () => {
+  const golfer = await makeGolfer();
+  const { id, teeSets } = await golfer.post('/courses', BACK_FIELD);
+  await golfer.post('/rounds', { courseId: id, teeSetId: teeSets[0].id, mode: 'individual', players: [{ userId: golfer.id }] });
+  await golfer.patch(`/courses/${id}`, { name: 'Top Field' });
+  await renderApp({ golfer, path: 'new-round' });
+  await press(/Change course/);
+  expect(await screen.findByRole('button', { name: /Top Field.*Played recently/ })).toBeOnTheScreen();
+});
+
 test('changing a typed card’s unit converts its lengths, and changing back moves none', async () => {
   const ana = await makeGolfer('Ana');
   await renderApp({ golfer: ana, path: `courses/${(await ana.post('/courses', BACK_FIELD)).id}` });
