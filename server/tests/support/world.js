@@ -51,6 +51,7 @@ async function addCourses({ db, owner, blocked }) {
   const course = await owner.get(`/courses/${await listCourse(db, { bookable: true, lat: 56.3, lng: -2.8 })}`);
   const ownTeeId = randomUUID();
   await owner.put(`/courses/${course.id}/tees/${ownTeeId}`, plainTee({ name: 'Hidden tee' }));
+  await owner.post(`/courses/${course.id}/tees/${course.teeSets[0].id}/confirm`);
   await owner.put(`/courses/${course.id}/holes/1/note`, { text: 'Hidden note' });
   await blocked.put(`/courses/${course.id}/review`, { stars: 1 });
   return {

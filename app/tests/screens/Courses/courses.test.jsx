@@ -183,11 +183,16 @@ test('search finds a course that the golfer added', async () => {
 test('a renamed course is offered for the next round under its new name', async () => {
   const golfer = await makeGolfer();
   const { id, teeSets } = await golfer.post('/courses', BACK_FIELD);
-  await golfer.post('/rounds', { courseId: id, teeSetId: teeSets[0].id, mode: 'individual', players: [{ userId: golfer.id }] });
+  await golfer.post('/rounds', {
+    courseId: id,
+    teeSetId: teeSets[0].id,
+    mode: 'individual',
+    players: [{ userId: golfer.id }],
+  });
   await golfer.patch(`/courses/${id}`, { name: 'Top Field' });
   await renderApp({ golfer, path: 'new-round' });
   await press(/Change course/);
-  expect(await screen.findByRole('button', { name: /Top Field.*Played recently/ })).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByRole('button', { name: /Played recently/ })).toHaveTextContent(/Top Field/));
 });
 
 test('changing a typed card’s unit converts its lengths, and changing back moves none', async () => {
