@@ -27,17 +27,20 @@ export function adjustCard(card, handicap) {
   return { caps, adjustedGross, differential: scoreDifferential(adjustedGross, card) };
 }
 
+const howManyCount = (inRecord) => ONE_MORE_COUNTS_FROM.filter((rounds) => inRecord >= rounds).length;
+
 /** The positions that count among differentials given oldest first. Of equal ones, the newer counts. */
 export function countingPositions(differentials) {
   const start = Math.max(0, differentials.length - ROUNDS_IN_RECORD);
   const recent = differentials.slice(start).map((_, i) => start + i);
-  const howMany = ONE_MORE_COUNTS_FROM.filter((rounds) => recent.length >= rounds).length;
-  return recent.sort((a, b) => differentials[a] - differentials[b] || b - a).slice(0, howMany);
+  return recent.sort((a, b) => differentials[a] - differentials[b] || b - a).slice(0, howManyCount(recent.length));
 }
 
 /** The average of the differentials that count, moved by `adjustment` strokes before the maximum applies. */
 export function indexFrom(differentials, adjustment = 0) {
-  const counting = countingPositions(differentials).map((position) => toTenths(differentials[position]));
+  // This runs once for every round of a record, and a typed array sorts far faster than a comparator.
+  const recent = new Int32Array(differentials.slice(-ROUNDS_IN_RECORD).map(toTenths)).sort();
+  const counting = recent.slice(0, howManyCount(recent.length));
   if (counting.length === 0) return null;
   return Math.min(MAX_INDEX, (divideRounded(sum(counting), counting.length) + toTenths(adjustment)) / 10);
 }
@@ -57,7 +60,8 @@ export function scoringRecord(cards) {
     const adjusted = adjustCard(card, handicap);
     differentials.push(adjusted.differential);
     index = indexFrom(differentials);
-    return { ...card, ...adjusted, indexBefore, courseHandicap: handicap, indexAfter: index, counts: false };
+    // V8 is several times slower to add fields to an object that begins with a spread.
+    return { indexBefore, courseHandicap: handicap, indexAfter: index, counts: false, ...card, ...adjusted };
   });
   for (const position of countingPositions(differentials)) rounds[position].counts = true;
   return { index, rounds };

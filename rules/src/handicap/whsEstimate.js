@@ -44,15 +44,17 @@ function adjusted(score, index) {
 
 /** A score with its differential, which a submitted card brings with it. A nine has none until there is an index. */
 function worked(score, index, startingIndex = null) {
-  if (score.differential !== undefined) return { ...score, holes: 18 };
-  const steps = { ...score, indexBefore: index, ...adjusted(score, index) };
-  if (score.holes === 18) return { ...steps, differential: scoreDifferential(score.gross, score) };
+  const { roundId, courseName, playedAt, gross, adjustedGross, differential } = score;
+  if (differential !== undefined)
+    return { roundId, courseName, playedAt, holes: 18, gross, adjustedGross, differential };
+  const steps = { indexBefore: index, ...score, ...adjusted(score, index) };
+  if (score.holes === 18) return { differential: scoreDifferential(gross, score), ...steps };
   const expectedFrom = index ?? startingIndex;
   return {
-    ...steps,
     nineDifferential: nineDifferential(steps.adjustedGross, score),
     expectedFrom,
     differential: expectedFrom === null ? null : differentialFromNine(steps.adjustedGross, score, expectedFrom),
+    ...steps,
   };
 }
 
@@ -83,13 +85,15 @@ export function whsEstimate(played) {
 
     const recent = scores.slice(-ROUNDS_IN_RECORD);
     const reduction = index === null ? 0 : exceptionalReduction(index, score.differential);
-    for (const each of recent) each.reduction += reduction;
+    if (reduction !== 0) for (const each of recent) each.reduction += reduction;
     average = whsAverage(recent.map(reduced));
 
     // The low index is the lowest held at any time in the year before this round, once the record is full.
-    while (held.length > 1 && score.playedAt - held[1].from >= YEAR_MS) held.shift();
-    index = held.length > 0 ? limitedRise(average, Math.min(...held.map((past) => past.index))) : average;
-    if (recent.length === ROUNDS_IN_RECORD) held.push({ from: Number(score.playedAt), index });
+    const now = Number(score.playedAt);
+    while (held.length > 1 && now - held[1].from >= YEAR_MS) held.shift();
+    const lowIndex = held.reduce((lowest, past) => Math.min(lowest, past.index), Infinity);
+    index = held.length > 0 ? limitedRise(average, lowIndex) : average;
+    if (recent.length === ROUNDS_IN_RECORD) held.push({ from: now, index });
     score.indexAfter = index;
   }
   if (index === null) return { index, reasons: [], scores };
@@ -107,6 +111,6 @@ export function whsEstimate(played) {
 /** The estimate from a golfer's finished lines and past scores. A caller who has their `scoringRecord` passes it on. */
 export function whsRecordOf(lines, pastScores, record = scoringRecord(lines.filter((line) => line.submitted))) {
   const nines = lines.filter((line) => line.nine).map(nineAsCard);
-  const totals = pastScores.filter((score) => !pastScoreGap(score)).map((score) => ({ ...score, scoreId: score.id }));
+  const totals = pastScores.filter((score) => !pastScoreGap(score)).map((score) => ({ scoreId: score.id, ...score }));
   return whsEstimate(oldestFirst(record.rounds, nines, totals));
 }

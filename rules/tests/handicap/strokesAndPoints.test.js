@@ -98,10 +98,10 @@ test('index 8.4 on 66.1/113, par 72 is exactly 2.5 and plays off 3', () => {
   assert.equal(courseHandicap(8.4, { courseRating: 66.1, slope: 113, par: 72 }), 3);
 });
 
-test('an index outranks a typed handicap; an unrated tee takes it as it is; with neither there are no strokes', () => {
+test('a typed handicap outranks an index; an unrated tee takes it as it is; with neither there are no strokes', () => {
   const unrated = teeOf({ courseRating: null, slope: null });
   const players = [
-    { index: 9.5, declaredIndex: 20, tee: unrated },
+    { index: 20, declaredIndex: 9.5, tee: unrated },
     { declaredIndex: 20 },
     { tee: teeOf({ courseRating: 75 }) },
   ];

@@ -74,11 +74,11 @@ export default async function handicapRoutes(app) {
 
   app.get(
     '/me/handicap/whs/:id',
-    answers('How a round or a past score counts towards the WHS estimate', whsWorking, idParams),
+    answers('How a nine or a total counts towards the WHS estimate', whsWorking, idParams),
     async ({ userId, params }) => {
       const { scores } = (await readWholeRecord(db, userId)).whs;
       const score = found(
-        scores.find(({ roundId, scoreId }) => (roundId ?? scoreId) === params.id),
+        scores.find(({ roundId, scoreId, holes }) => scoreId === params.id || (roundId === params.id && holes === 9)),
         'score in your estimate',
       );
       const [withDate] = await dated(db, [score]);
