@@ -10,7 +10,7 @@ function Bets({ card, bets }) {
   return bets.map((bet) => (
     <Row key={bet.name} accessible spread wrap>
       <Text variant="small" tone="onDarkSecond">
-        {bet.name}
+        {bet.result && !bet.settled ? `${bet.name}, ended early` : bet.name}
       </Text>
       <Text variant="label" tone="onDark">
         {betText(card, bet, { named: false })}

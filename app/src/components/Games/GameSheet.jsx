@@ -1,7 +1,8 @@
 import { formatStrokes } from '@golf-community/rules/common/format';
-import { GAMES } from '@golf-community/rules/games/games';
+import { GAMES, playOf } from '@golf-community/rules/games/games';
 import { stakeOf } from '@golf-community/rules/games/options';
 import { givesStrokes } from '@golf-community/rules/games/setup';
+import { dotted } from '../../helpers/Common/wording.helper';
 import { amountText } from '../../helpers/Games/stakes.helper';
 import { ballLines } from '../../helpers/Scoring/cardText.helper';
 import { Button, Panel, Row, Section, Sheet, Text } from '../Common';
@@ -25,7 +26,7 @@ function Strokes({ card, result }) {
             </Text>
           </Row>
         ))}
-        <Note>{`At ${result.allowance}% allowance${GAMES[result.game].offLowest ? ', off the lowest' : ''}.`}</Note>
+        <Note>{dotted([playOf(result).handicapRule, `${result.allowance}% allowance`, GAMES[result.game].offLowest && 'Off the lowest'])}</Note>
       </Panel>
     </Section>
   );

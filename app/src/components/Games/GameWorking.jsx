@@ -1,8 +1,9 @@
+import { withMinus } from '@golf-community/rules/common/format';
 import { callText } from '@golf-community/rules/games/calls';
 import { gameWorking } from '@golf-community/rules/games/working';
 import { ScrollView, View } from 'react-native';
 import { asPicture } from '../../helpers/Common/spoken.helper';
-import { counted, dotted } from '../../helpers/Common/wording.helper';
+import { dotted } from '../../helpers/Common/wording.helper';
 import { sideName } from '../../helpers/Games/standing.helper';
 import { nameIn, receivedText } from '../../helpers/Scoring/cardText.helper';
 import styles, { HOLE_WIDTH, SIDE_WIDTH } from '../../styles/Games/working.styles';
@@ -13,16 +14,18 @@ const FIGURE = { figures: true, centred: true, maxFontSizeMultiplier: 1.15 };
 
 const ballText = ({ strokes, pickedUp }) => (pickedUp ? '✕' : (strokes ?? '–'));
 
+const pointsText = (points) => `${withMinus(String(points))} ${Math.abs(points) === 1 ? 'pt' : 'pts'}`;
+
 /** What counted, unless it only repeats a lone ball, and the points that it made. */
-function outcomeText({ balls, figure, points }) {
+function outcomeOf({ balls, figure, points }) {
   const isRepeat = balls.length === 1 && String(balls[0].strokes) === figure;
-  return dotted([!isRepeat && figure, points !== null && counted(points, 'pt')]);
+  return [!isRepeat && figure, points && pointsText(points)].filter(Boolean);
 }
 
 function SideCell({ name, cell }) {
-  const outcome = outcomeText(cell);
+  const outcome = outcomeOf(cell);
   const spokenBall = (ball) => dotted([ball.pickedUp ? 'picked up' : ball.strokes, receivedText(ball.received)]);
-  const spoken = dotted([name, ...cell.balls.map(spokenBall), outcome && `counts ${outcome}`, cell.won && 'won']);
+  const spoken = dotted([name, ...cell.balls.map(spokenBall), outcome.length > 0 && `counts ${dotted(outcome)}`, cell.won && 'won']);
   return (
     <View accessible {...asPicture(spoken)} style={[styles.side, cell.won && styles.won]}>
       <Row>
@@ -35,11 +38,7 @@ function SideCell({ name, cell }) {
           </Row>
         ))}
       </Row>
-      {outcome ? (
-        <Text variant="caption" tone="second" {...FIGURE}>
-          {outcome}
-        </Text>
-      ) : null}
+      {outcome.map((line) => (<Text key={line} variant="caption" tone="second" {...FIGURE}>{line}</Text>))}
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { scoreOn } from '@golf-community/rules/round/cardProgress';
 import { haptics } from '../../helpers/Device/touch.helper';
 import { hasStakes, paymentText } from '../../helpers/Games/stakes.helper';
 import { useRoundAction } from '../../hooks/Scoring/useKeptRounds';
@@ -29,11 +30,14 @@ export default function Settlement({ card }) {
   const attempt = useRoundAction(card.id);
   if (!hasStakes(card)) return null;
   const { settlement, payments } = card;
+  const isInPlay = card.status === 'in_progress';
+  const endedEarly = !isInPlay && !card.players.some((player) => scoreOn(player, card.order.at(-1)));
   const act = (action) => async () => (await attempt(action)) && haptics.save();
 
   return (
-    <Section title={card.status === 'in_progress' ? 'Settling up, so far' : 'Settling up'}>
-      <Balances card={card} balances={card.balances} />
+    <Section title={isInPlay ? 'Settling up, so far' : 'Settling up'}>
+      {Object.values(card.balances).some(Boolean) && <Balances card={card} balances={card.balances} />}
+      {endedEarly && <Notice tint="neutral" message="Play ended early, so bets and pots that were undecided pay nothing." />}
       {card.games.some((result) => result.stake && result.provisional) && (
         <Notice tint="warning" message="A missing or disputed score or call could still change this." />
       )}
@@ -55,7 +59,7 @@ export default function Settlement({ card }) {
             onPress={act({ type: 'unpay', paymentId: payment.id })}
           />
         ))}
-        {settlement.length === 0 && <ListRow icon="check" tint="good" title="Nobody owes anything" />}
+        {settlement.length === 0 && <ListRow icon="check" tint="good" title={isInPlay ? 'Nobody owes anything yet' : 'Nobody owes anything'} />}
       </RowGroup>
       <Text variant="small" tone="third">
         The app moves no money. Only those playing see stakes.

@@ -6,7 +6,7 @@ export const SIDE_WIDTH = 60;
 
 export default StyleSheet.create({
   stretching: { flexGrow: 1 },
-  row: { flexDirection: 'row', alignItems: 'center', paddingVertical: 2, paddingRight: space.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 2, paddingVertical: 2, paddingRight: space.xs },
   head: { paddingVertical: space.sm, backgroundColor: colors.well },
   ruled: { borderTopWidth: 1, borderTopColor: colors.hairline },
   hole: { width: HOLE_WIDTH },

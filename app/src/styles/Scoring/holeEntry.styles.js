@@ -18,7 +18,7 @@ export default StyleSheet.create({
 
   standingDetail: { maxWidth: '40%', textAlign: 'right' },
   aside: { paddingHorizontal: space.lg, paddingVertical: space.sm },
-  calls: { paddingHorizontal: space.lg, paddingTop: space.sm, gap: space.xs, backgroundColor: colors.accentTint },
+  calls: { paddingHorizontal: space.lg, paddingTop: 6, paddingBottom: 2, backgroundColor: colors.accentTint },
   pinnedReminder: { paddingHorizontal: space.lg, paddingVertical: space.xs, backgroundColor: colors.warningTint },
   cards: { paddingHorizontal: space.lg },
   player: {

@@ -54,7 +54,7 @@ test('nearest the pin is added in play for points on a chosen hole, and the shor
   await press('Options');
   await press('Hole 1', 'checkbox');
   await press('Add game');
-  await screen.findByText('Nobody owes anything');
+  await screen.findByText('Nobody owes anything yet');
 
   await renderApp({ path: round.path });
   for (const [name, feet] of Object.entries({ Ana: '6,5', Ben: '12' })) {

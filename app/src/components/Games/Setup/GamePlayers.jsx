@@ -38,6 +38,7 @@ function Sides({ round, sides, onChange }) {
   const players = round.players.filter(({ id }) => sides.flat().includes(id));
   const sideCount = Math.max(2, lettered.length, Math.min(sides.length + 1, Math.ceil(players.length / 2)));
   const letters = SIDE_LETTERS.slice(0, sideCount);
+  const Line = sideCount > 3 ? Stack : Row;
 
   function move(id, to) {
     const moved = letters.map((_, at) => [
@@ -52,16 +53,15 @@ function Sides({ round, sides, onChange }) {
     <Field label="Sides">
       <Stack gap="none">
         {players.map(({ id, name }) => (
-          <Row key={id} wrap spread gap="none">
-            <Text>{name}</Text>
+          <Line key={id}>
+            <Text fill={Line === Row}>{name}</Text>
             <ChipChoice
               label={`${name}’s side`}
               options={letters.map((label, value) => ({ value, label, 'aria-label': `${name}, side ${label}` }))}
               value={lettered.findIndex((side) => side.includes(id))}
               onChange={(to) => move(id, to)}
-              scroll={letters.length > 4}
             />
-          </Row>
+          </Line>
         ))}
       </Stack>
     </Field>
@@ -116,6 +116,7 @@ export default function GamePlayers({ form: { terms, change }, round, isMain }) 
       {plays.length > 1 && (
         <PickerField
           label="Played as"
+ hint={play && playOf(terms).rule}
           options={plays.map((offer) => ({ value: offer.play, label: offer.name, hint: offer.rule }))}
           value={play}
           onChange={(to) => to !== play && choosePlay(to)}
