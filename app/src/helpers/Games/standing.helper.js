@@ -70,11 +70,9 @@ export function betText(card, bet, { named = true } = {}) {
   return leader ? `${leader} ${standing}` : standing;
 }
 
-export const pairingText = (card, { sides }) => sides.map((ids) => sideName(card, ids)).join(' v ');
-
 function betDetail(card, result, bet) {
   const { waitingFor, openHoles } = result;
-  const sides = pairingText(card, bet);
+  const sides = bet.sides.map((ids) => sideName(card, ids)).join(' v ');
   if (bet.result) return shortfallText(card, result, bet) ?? sides;
   if (isOver(card)) return sides;
   if (waitingFor) return `Hole ${waitingFor.number} waits for ${awaitedText(card, waitingFor)}`;

@@ -40,7 +40,7 @@ function playersText({ play, sides }, round) {
   return sides.length > 0 && sides.flat().length < round.players.length && namesText(sides.flat().map(nameOf));
 }
 
-/** What was agreed beyond the game's name, or its rule where nothing was. */
+/** What was agreed beyond the game's name. The rule follows, unless it has been read on the way to agreeing that. */
 export function termsText(terms, round) {
   const switchedOn = optionsOf(terms).filter(({ kind, value, usual }) => kind === 'switch' && value && !usual);
   const agreed = dotted([
@@ -48,7 +48,8 @@ export function termsText(terms, round) {
     terms.stake && `${stakeOf(terms).label}: ${amountText(terms.stake, round.currency)}`,
     ...switchedOn.map(({ label }) => label),
   ]);
-  return agreed || GAMES[terms.game].rule;
+  const needsRule = !agreed || (terms === round.main && !terms.stake);
+  return [agreed, needsRule && GAMES[terms.game].rule].filter(Boolean).join('\n');
 }
 
 /** The terms of each game on a Card, the main one first. A usual allowance is left out, so that it follows the players. */

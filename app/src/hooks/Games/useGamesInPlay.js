@@ -21,7 +21,7 @@ export default function useGamesInPlay(card) {
 
   return {
     round: { main, sideGames, holeNumbers, players: card.players, currency: card.currency },
-    agree: ({ id, ...terms }, currency) => attempt({ type: 'putGame', gameId: id, terms: { ...terms, currency } }),
+    agree: ({ id, ...terms }, currency) => attempt({ type: 'putGame', gameId: id, terms: terms.stake ? { ...terms, currency } : terms }),
     drop,
   };
 }

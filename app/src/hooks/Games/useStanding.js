@@ -10,7 +10,8 @@ export default function useStanding(card, result = card.games[0]) {
   const [netRoundId, setNetRoundId] = usePreference('netRound', null);
   const hasNetBoard =
     GAMES[result.game].grossAndNet && !isHeadToHead(result) && !card.players.some((player) => player.strokesOnly);
-  const net = Boolean(hasNetBoard) && netRoundId === card.id;
-  const setNet = hasNetBoard ? (isNet) => setNetRoundId(isNet ? card.id : null) : undefined;
+  // The headline of a game for a stake must name whoever is paid.
+  const net = Boolean(hasNetBoard && (result.stake ? result.options.netPot : netRoundId === card.id));
+  const setNet = hasNetBoard && !result.stake ? (isNet) => setNetRoundId(isNet ? card.id : null) : undefined;
   return { summary: standingSummary(card, { result, net }), net, setNet };
 }

@@ -68,3 +68,23 @@ test('nearest the pin is added in play for points on a chosen hole, and the shor
   await renderApp({ path: `rounds/${round.id}/games` });
   await screen.findByText('Ben pays Ana 3 pts');
 });
+
+test('the snake opens the putts, and asks who holed out last before the hole is saved', async () => {
+  const ana = await makeGolfer('Ana');
+  const round = await teeOff(ana, { players: [ana, 'Ben'], sideGames: [{ game: 'snake' }] });
+  await renderApp({ golfer: ana, path: round.path });
+  for (const key of ['Ana, strokes 5', 'Ana, putts 3', 'Ben, strokes 6', 'Ben, putts 3']) await press(key, 'radio');
+  await press(/holed out last\? Ana/, 'checkbox');
+  await press('Save hole 1');
+  await press(/^Thru 1.*\+1 game$/);
+  await screen.findByText('Ana holds the snake');
+});
+
+test('a pot paid on net scores is led by the best net', async () => {
+  const ana = await makeGolfer('Ana');
+  const players = [ana, { guestName: 'Ben', declaredIndex: 40 }];
+  const round = await teeOff(ana, { players, stake: 5, options: { netPot: true } });
+  await round.score([1], [0, 1]);
+  await renderApp({ golfer: ana, path: round.path });
+  await screen.findByText(/^Ben leads, −\d net$/);
+});

@@ -38,7 +38,8 @@ export default function HolePlayers({ entry, unit, statKeepers }) {
         player={player}
         error={errors.scores?.[player.id]?.message}
         unit={player.tee.id === lead.tee.id ? undefined : unit}
-        keepsStats={statKeepers.choiceOf(player) ?? (players.length === 1 || playsForStats(card, player))}
+        keepsStats={statKeepers.choiceOf(player) ?? players.length === 1}
+ needsPutts={playsForStats(card, player)}
         onKeepStats={statKeepers.choose}
         onTap={entry.tap}
       />

@@ -28,7 +28,7 @@ const LOCKS = {
 };
 
 /** One player's hole. `unit` is given where their tee is not the one in the banner. */
-export default function PlayerScore({ player, error, unit, keepsStats, onKeepStats, onTap }) {
+export default function PlayerScore({ player, error, unit, keepsStats, needsPutts, onKeepStats, onTap }) {
   const { card, place } = useHole();
   const { number } = place;
   const { id, name } = player;
@@ -67,11 +67,12 @@ export default function PlayerScore({ player, error, unit, keepsStats, onKeepSta
         onPickUp={() => onTap(id, { strokes: null, pickedUp: true })}
         onClear={() => onTap(id, null)}
       />
-      {(keepsStats || error) && (
+      {(keepsStats || needsPutts || error) && (
         <StatKeys
           name={name}
           par={hole.par}
           score={score}
+          puttsOnly={!keepsStats && !error}
           disabled={lock !== null}
           onChange={(stat) => onTap(id, stat)}
         />

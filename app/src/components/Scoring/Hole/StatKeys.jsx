@@ -68,7 +68,7 @@ function MissedSide({ name, side, ...key }) {
 }
 
 /** Putts, fairway, green and penalties. Tapping a chosen one again leaves it unrecorded. */
-export default function StatKeys({ name, par, score, disabled, onChange }) {
+export default function StatKeys({ name, par, score, puttsOnly, disabled, onChange }) {
   const toggle = (field) => (value) => onChange({ [field]: value === score[field] ? null : value });
 
   const count = (field) => (
@@ -93,9 +93,11 @@ export default function StatKeys({ name, par, score, disabled, onChange }) {
     );
   }
 
+  const putts = <Stat title="Putts">{count('putts')}</Stat>;
+  if (puttsOnly) return putts;
   return (
     <>
-      <Stat title="Putts">{count('putts')}</Stat>
+      {putts}
       <View style={styles.keys}>
         <Stat title="Fairway" style={layout.fill}>
           {par === 3 ? <NoFairway name={name} /> : hitOrMiss('fairway')}
