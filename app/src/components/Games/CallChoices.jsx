@@ -1,9 +1,15 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { distanceText } from '../../helpers/Games/measures.helper';
 import useLengthUnit from '../../hooks/Courses/useLengthUnit';
 import useCall from '../../hooks/Games/useCall';
+import useSteadyHandler from '../../hooks/Scoring/useSteadyHandler';
 import { Chip, ChipRow, Row, Stack, Text } from '../Common';
 import MeasureSheet from './MeasureSheet';
+
+/** A call that every hole asks keeps its chips as they are from one hole to the next. */
+const Choice = memo(function Choice({ at, onChoose, ...chip }) {
+  return <Chip {...chip} onPress={() => onChoose(at)} />;
+});
 
 function Distance({ offer, call, onChange }) {
   const [unit] = useLengthUnit();
@@ -31,6 +37,7 @@ export default function CallChoices({ roundId, offer, onCalled }) {
   const makeCall = useCall(roundId);
   const { gameId, number, prompt, choices, measure } = offer;
   const send = async (call, cleared) => (await makeCall({ gameId, number, call, cleared })) && onCalled?.();
+  const choose = useSteadyHandler((at) => send(choices[at].call, choices[at].chosen));
   const measured = measure && choices.find(({ chosen }) => chosen);
   const isBrief = choices.length === 1 && !measure;
   const Frame = isBrief ? Row : Stack;
@@ -41,13 +48,14 @@ export default function CallChoices({ roundId, offer, onCalled }) {
         {prompt}
       </Text>
       <ChipRow>
-        {choices.map(({ label, call, chosen }, at) => (
-          <Chip
+        {choices.map(({ label, chosen }, at) => (
+          <Choice
             key={at}
             label={label}
             aria-label={`${prompt} ${label}`}
             selected={chosen}
-            onPress={() => send(call, chosen)}
+            at={at}
+            onChoose={choose}
           />
         ))}
         {measured && <Distance offer={offer} call={measured.call} onChange={send} />}

@@ -26,7 +26,13 @@ function Strokes({ card, result }) {
             </Text>
           </Row>
         ))}
-        <Note>{dotted([playOf(result).handicapRule, `${result.allowance}% allowance`, GAMES[result.game].offLowest && 'Off the lowest'])}</Note>
+        <Note>
+          {dotted([
+            playOf(result).handicapRule,
+            `${result.allowance}% allowance`,
+            GAMES[result.game].offLowest && 'Off the lowest',
+          ])}
+        </Note>
       </Panel>
     </Section>
   );

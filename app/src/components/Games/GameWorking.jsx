@@ -25,7 +25,12 @@ function outcomeOf({ balls, figure, points }) {
 function SideCell({ name, cell }) {
   const outcome = outcomeOf(cell);
   const spokenBall = (ball) => dotted([ball.pickedUp ? 'picked up' : ball.strokes, receivedText(ball.received)]);
-  const spoken = dotted([name, ...cell.balls.map(spokenBall), outcome.length > 0 && `counts ${dotted(outcome)}`, cell.won && 'won']);
+  const spoken = dotted([
+    name,
+    ...cell.balls.map(spokenBall),
+    outcome.length > 0 && `counts ${dotted(outcome)}`,
+    cell.won && 'won',
+  ]);
   return (
     <View accessible {...asPicture(spoken)} style={[styles.side, cell.won && styles.won]}>
       <Row>
@@ -38,7 +43,11 @@ function SideCell({ name, cell }) {
           </Row>
         ))}
       </Row>
-      {outcome.map((line) => (<Text key={line} variant="caption" tone="second" {...FIGURE}>{line}</Text>))}
+      {outcome.map((line) => (
+        <Text key={line} variant="caption" tone="second" {...FIGURE}>
+          {line}
+        </Text>
+      ))}
     </View>
   );
 }

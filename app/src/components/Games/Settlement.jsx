@@ -37,7 +37,9 @@ export default function Settlement({ card }) {
   return (
     <Section title={isInPlay ? 'Settling up, so far' : 'Settling up'}>
       {Object.values(card.balances).some(Boolean) && <Balances card={card} balances={card.balances} />}
-      {endedEarly && <Notice tint="neutral" message="Play ended early, so bets and pots that were undecided pay nothing." />}
+      {endedEarly && (
+        <Notice tint="neutral" message="Play ended early, so bets and pots that were undecided pay nothing." />
+      )}
       {card.games.some((result) => result.stake && result.provisional) && (
         <Notice tint="warning" message="A missing or disputed score or call could still change this." />
       )}
@@ -59,7 +61,9 @@ export default function Settlement({ card }) {
             onPress={act({ type: 'unpay', paymentId: payment.id })}
           />
         ))}
-        {settlement.length === 0 && <ListRow icon="check" tint="good" title={isInPlay ? 'Nobody owes anything yet' : 'Nobody owes anything'} />}
+        {settlement.length === 0 && (
+          <ListRow icon="check" tint="good" title={isInPlay ? 'Nobody owes anything yet' : 'Nobody owes anything'} />
+        )}
       </RowGroup>
       <Text variant="small" tone="third">
         The app moves no money. Only those playing see stakes.

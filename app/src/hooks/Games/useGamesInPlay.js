@@ -21,7 +21,8 @@ export default function useGamesInPlay(card) {
 
   return {
     round: { main, sideGames, holeNumbers, players: card.players, currency: card.currency },
-    agree: ({ id, ...terms }, currency) => attempt({ type: 'putGame', gameId: id, terms: terms.stake ? { ...terms, currency } : terms }),
+    agree: ({ id, ...terms }, currency) =>
+      attempt({ type: 'putGame', gameId: id, terms: terms.stake ? { ...terms, currency } : terms }),
     drop,
   };
 }

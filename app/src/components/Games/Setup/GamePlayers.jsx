@@ -116,7 +116,7 @@ export default function GamePlayers({ form: { terms, change }, round, isMain }) 
       {plays.length > 1 && (
         <PickerField
           label="Played as"
- hint={play && playOf(terms).rule}
+          hint={play && playOf(terms).rule}
           options={plays.map((offer) => ({ value: offer.play, label: offer.name, hint: offer.rule }))}
           value={play}
           onChange={(to) => to !== play && choosePlay(to)}

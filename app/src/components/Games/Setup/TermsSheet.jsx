@@ -63,12 +63,13 @@ export default function TermsSheet({ terms, round, hasFixedPlayers, saveLabel = 
         </>
       }
     >
-      <Stack gap="lg"><Text tone="second">{rule}</Text>
-      {!hasFixedPlayers && <GamePlayers form={form} round={round} isMain={isMain} />}
-      {form.terms.sides.length > 1 && <Stake form={form} />}
-      <GameOptions form={form} holeNumbers={round.holeNumbers} hasAllowance={!isMain} />
-      {onDrop && <Button compact kind="danger" label="Drop this game" onPress={onDrop} />}
-</Stack>
+      <Stack gap="lg">
+        <Text tone="second">{rule}</Text>
+        {!hasFixedPlayers && <GamePlayers form={form} round={round} isMain={isMain} />}
+        {form.terms.sides.length > 1 && <Stake form={form} />}
+        <GameOptions form={form} holeNumbers={round.holeNumbers} hasAllowance={!isMain} />
+        {onDrop && <Button compact kind="danger" label="Drop this game" onPress={onDrop} />}
+      </Stack>
     </Sheet>
   );
 }

@@ -39,7 +39,7 @@ export default function HolePlayers({ entry, unit, statKeepers }) {
         error={errors.scores?.[player.id]?.message}
         unit={player.tee.id === lead.tee.id ? undefined : unit}
         keepsStats={statKeepers.choiceOf(player) ?? players.length === 1}
- needsPutts={playsForStats(card, player)}
+        needsPutts={playsForStats(card, player)}
         onKeepStats={statKeepers.choose}
         onTap={entry.tap}
       />
