@@ -66,7 +66,7 @@ test("a spreadsheet's columns are found by their headings, pasted or as a file",
 });
 
 test('a name already entered, or given twice, is marked', async () => {
-  const players = await readPlayerList({ text: 'ann lee\nBob\nBob' }, ['Ann Lee']);
+  const players = await readPlayerList({ text: 'ann lee\nBob\nBob' }, [{ name: 'Ann Lee' }]);
   assert.deepEqual(
     players.map((player) => player.repeated),
     [true, false, true],
@@ -102,4 +102,29 @@ test('any one heading for an index is read, and other handicaps refuse the list 
     await assert.rejects(under(`Name,${heading}`), new RegExp(`"${heading}" already allows for the course`));
   }
   await assert.rejects(under('Name,Club Handicap,Society Handicap', '9,12'), /Either "Club Handicap" or "Society/);
+});
+
+test('teams are read from a row, a column, a line or a title each', async () => {
+  const event = { format: 'stroke', play: 'betterBall', teamSize: 2 };
+  async function teamsIn(text) {
+    const players = (await readPlayerList({ text }, [], event)).filter(({ problem }) => !problem);
+    return players.map(({ team, name, declaredIndex }) => [team, name, declaredIndex].join('|')).join('; ');
+  }
+  assert.equal(
+    await teamsIn('Team_Label,Player_1,Player_2\nOwls,Ann Lee,Bob Roy\nLarks,Cat Diaz,'),
+    'Owls|Ann Lee|; Owls|Bob Roy|; Larks|Cat Diaz|',
+  );
+  for (const text of [
+    'Player 1,Hcp 1,Player 2,Hcp 2\nAnn Lee,12.4,Bob Roy,+1',
+    'Player 1\tHcp\tPlayer 2\tHcp\nAnn Lee\t12,4\tBob Roy\t+1',
+    'Team,Player 1 First Name,Player 1 Surname,Player 1 Index,Player 2 First Name,Player 2 Surname,Player 2 Index\n1,Ann,Lee,12.4,Bob,Roy,+1',
+    'Name;Handicap;Team No\nAnn Lee;12,4;1\nBob Roy;+1;1',
+    '1. Ann Lee (12.4) & Bob Roy +1',
+    'Ann Lee/12,4 and Bob Roy, hcp +1',
+    'Team 1: Ann Lee 12.4, Bob Roy +1',
+    'Saturday:\nTeam 1\nAnn Lee: 12.4\nBob Roy +1',
+  ]) {
+    assert.equal(await teamsIn(text), 'Team 1|Ann Lee|12.4; Team 1|Bob Roy|-1', text);
+  }
+  assert.equal(await teamsIn('Saturday:\nLee, Ann 12\nBob\nCat'), '|Lee, Ann|12; |Bob|; |Cat|');
 });

@@ -1,6 +1,6 @@
 // Making a collator is slow enough to show in the app's start-up, so it waits for the first two names that differ.
 let collator;
-export const byName = (a, b) => (a === b ? 0 : (collator ??= new Intl.Collator('en')).compare(a, b));
+export const byName = (a, b) => (a === b ? 0 : (collator ??= new Intl.Collator('en', { numeric: true })).compare(a, b));
 
 const OUT_OF_THE_RUNNING = ['withdrawn', 'no_return', 'disqualified'];
 

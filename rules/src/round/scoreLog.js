@@ -105,10 +105,10 @@ export function countedAfterEach(writes) {
   });
 }
 
-/** Whether a line has a score, counted or held, that nobody has taken away. */
-export function hasScore(log, playerId) {
-  const own = log.filter((write) => write.playerId === playerId);
-  const writesOn = writesByHole(own);
+/** Whether a line, or the lines on one ball, have a score, counted or held, that nobody has taken away. */
+export function hasScore(log, playerId, ...partnerIds) {
+  const own = log.filter((write) => write.playerId === playerId || partnerIds.includes(write.playerId));
+  const writesOn = writesByHole(own, () => playerId);
   return [...new Set(own.map((write) => write.number))].some((number) => {
     const { score, held } = settleHole(writesOn(playerId, number));
     return score !== null || held.length > 0;

@@ -27,9 +27,11 @@ const optionValue = z.union([
   z.record(optionName, z.int()),
 ]);
 
+export const gameOptions = z.record(optionName, optionValue.nullable());
+
 const terms = {
   play: play.nullish().describe('Null where each golfer plays alone'),
-  options: z.record(optionName, optionValue.nullable()).optional(),
+  options: gameOptions.optional(),
   stake: wholeNumber('The stake', 0, MAX_STAKE).nullish().describe("In the currency's smallest coin, or in points"),
 };
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { GAMES, GAMES_BY_MODE } from '../games/games.js';
+import { MOST_ON_A_SIDE, SIDES } from '../games/sides.js';
 import { PLAYERS_ON_A_CARD } from '../round/roundSetup.js';
 import {
   ENTRY_STATUSES,
@@ -10,7 +11,7 @@ import {
 } from '../tournaments/tournament.js';
 import { holeNumber } from './course.js';
 import { calendarDate, clockTime, id, requiredText, wholeNumber } from './fields.js';
-import { allowance } from './game.js';
+import { allowance, gameOptions, play } from './game.js';
 import { typedHandicap } from './guest.js';
 import { declaredIndex, layout, playerName } from './round.js';
 
@@ -25,6 +26,9 @@ const FORMATS = GAMES_BY_MODE.tournament;
 export const format = z.enum(FORMATS, `Choose a format: ${FORMATS.map((game) => GAMES[game].name).join(', ')}.`);
 export const entryStatus = z.enum(Object.keys(ENTRY_STATUSES));
 
+export const teamLabel = requiredText("the team's name", 60);
+const teamSize = wholeNumber('The size of a team', 1, MOST_ON_A_SIDE);
+
 const divisionLimits = z
   .array(declaredIndex)
   .max(MAX_DIVISIONS - 1, `A tournament takes up to ${MAX_DIVISIONS} divisions.`)
@@ -38,7 +42,10 @@ const details = z.object({
   teeSetId: chosenId('a tee'),
   date: calendarDate,
   format,
-  allowance: allowance.optional(),
+  play: play.nullish().describe('Null where each golfer plays alone, or a match is singles'),
+  options: gameOptions.optional(),
+  teamSize: teamSize.nullish().describe('The players on a side. Without it, the size of the largest team'),
+  allowance: allowance.nullish().describe("Without it, the format's usual one"),
   divisionLimits: divisionLimits.optional(),
 });
 
@@ -69,6 +76,7 @@ export const newEntriesSchema = z.object({
           name: playerName.optional(),
           userId: id.nullish().describe('The organiser or one of their friends'),
           declaredIndex: declaredIndex.nullish(),
+          team: teamLabel.nullish(),
         })
         .refine((player) => player.name || player.userId, "Enter the player's name."),
     )
@@ -77,8 +85,21 @@ export const newEntriesSchema = z.object({
 });
 
 export const entryChangesSchema = z
-  .object({ name: playerName, status: entryStatus, teeSetId: id, declaredIndex: declaredIndex.nullable() })
+  .object({ name: playerName, status: entryStatus, teeSetId: id, declaredIndex: declaredIndex.nullable(), team: teamLabel.nullable() })
   .partial();
+
+export const teamSchema = z.object({
+  name: teamLabel,
+  was: teamLabel.nullish().describe('The name until now of the team to change'),
+  entryIds: z.array(id).max(MAX_ENTRIES).describe('All of its players. With none, it is broken up'),
+});
+
+export const teamDrawSchema = z.object({
+  everyone: z.boolean().default(false).describe('Otherwise only the players who have no team'),
+  size: teamSize.optional().describe("Without it, the tournament's. Match play draws two teams"),
+});
+
+export const walkoverSchema = z.object({ winner: z.enum(SIDES).nullable().describe('Null halves the match') });
 
 export const playerListSchema = z
   .object({

@@ -1,9 +1,13 @@
 // A flight is a Round whose set-up belongs to its event. These are the changes that an event makes to one.
 import { BrokenRule } from '../common/brokenRule.js';
+import { SIDES, sidesAmong } from '../games/sides.js';
 import { indexPlayedOff } from '../handicap/handicap.js';
 import { buildCard } from '../round/card.js';
 import { isOrganiser, lineOf } from '../round/roundRights.js';
 import { newLine } from '../round/roundSetup.js';
+import { hasScore } from '../round/scoreLog.js';
+import { eventSetup, hasTeams, isMatchPlay } from './eventFormat.js';
+import { sideLetters } from './teams.js';
 import { eventHoles, eventTee } from './tournament.js';
 
 /** The organiser's handicap comes first, then the account's, then the player's word. */
@@ -24,12 +28,12 @@ function firstLine(event, entry, id) {
   return { ...line, retired: entry.status !== 'playing' };
 }
 
-export const withEventTerms = (flight, { teeSetId, format, allowance }) => ({
-  ...flight,
-  teeSetId,
-  game: format,
-  allowance,
-});
+/** Unless the organiser chose an allowance, a match has the usual one for its own number of players. */
+export function withEventTerms(flight, event) {
+  const { game, play, options } = eventSetup(event);
+  const allowanceFollows = isMatchPlay(event) && event.allowanceFollows;
+  return { ...flight, teeSetId: event.teeSetId, game, play, options, allowance: event.allowance, allowanceFollows };
+}
 
 export function withStart(flight, event, { startedAt, startHole }) {
   const numbers = eventHoles(event).map((hole) => hole.number);
@@ -56,9 +60,17 @@ export function withLinesChanged(flight, entries, changesFor) {
   return { ...flight, players };
 }
 
+/** Lines with their teams' sides, partners together. */
+function onTeamSides(lines, field) {
+  const entryIds = lines.map((line) => line.entryId);
+  const letters = sideLetters(field, entryIds);
+  return sidesAmong(lines.map((line, i) => ({ ...line, side: letters[i] }))).flat();
+}
+
 /**
  * The flights after each move `{ entry, roundId }`, where no `roundId` takes the entry off. A line takes its scores
- * with it. Flights left empty go, and an owner who was moved off a card stops owning it.
+ * with it. Flights left empty go, and an owner who was moved off a card stops owning it. A match that is
+ * left without two sides is called off, unless it has begun. With teams, the event needs its `entries`.
  */
 export function regrouped(event, flights, moves, newId) {
   const lines = new Map(flights.flatMap(({ players }) => players.map((line) => [line.entryId, line])));
@@ -68,9 +80,15 @@ export function regrouped(event, flights, moves, newId) {
 
   return flights.flatMap((flight) => {
     const arrivals = moves.filter(({ roundId }) => roundId === flight.id).map(lineFor);
-    const players = [...flight.players.filter(stays), ...arrivals];
-    if (players.length === 0) return [];
+    const seated = [...flight.players.filter(stays), ...arrivals];
+    if (seated.length === 0) return [];
+    const players = hasTeams(event) ? onTeamSides(seated, event.entries) : seated;
     const writes = log.filter(({ playerId }) => players.some(({ id }) => id === playerId));
+    if (isMatchPlay(event) && sidesAmong(players).length !== SIDES.length) {
+      const hasBegun = flight.players.some(({ id }) => hasScore(flight.writes, id));
+      if (!hasBegun && arrivals.every((line) => flight.players.includes(line))) return [];
+      throw new BrokenRule('invalid', 'A match is between two sides. Choose players of two teams.');
+    }
     const keepsOwner = isOrganiser(event, flight.ownerId) || lineOf({ players }, flight.ownerId);
     return { ...flight, players, writes, ownerId: keepsOwner ? flight.ownerId : null };
   });

@@ -1,21 +1,22 @@
 import { GAMES } from '../games/games.js';
 import { onNet, positionText, rankBoard } from '../games/ranking.js';
 import { countbackScores, placeByCountback } from './countback.js';
+import { isMatchPlay } from './eventFormat.js';
 
 /** The figure that a line's or a side's totals are ranked on. */
 export const boardToPar = (totals, format, view = {}) => GAMES[format].field.toPar(totals, view);
 
-/** What the board shows of an entry's line on a Card, if it has one. A pick-up in stroke play is a no-return. */
-export function boardScore(status, line, format) {
+/** What the board shows of a line on a Card, or of a side's totals. A pick-up in stroke play is a no-return. */
+export function boardScore(status, line, format, options) {
   if (!line || line.thru === 0) return { status, thru: 0, toPar: null, netToPar: null, gross: null, points: 0 };
-  const toPar = boardToPar(line, format);
+  const toPar = boardToPar(line, format, { options });
   const isNoReturn = toPar === null;
   const countback = isNoReturn ? null : countbackScores(line, format);
   return {
     status: status === 'playing' && isNoReturn ? 'no_return' : status,
     thru: line.thru,
     toPar,
-    netToPar: boardToPar(line, format, { net: true }),
+    netToPar: boardToPar(line, format, { net: true, options }),
     gross: line.gross,
     points: line.points,
     ...(countback && { countback, netCountback: countbackScores(line, format, { net: true }) }),
@@ -31,11 +32,20 @@ function inPrizeOrder(ranked) {
   ];
 }
 
+/** Matches have no countback, so teams that are level on points share a place. */
+function onMatchPoints(rows, status) {
+  const ranked = rankBoard(rows, (row) => -row.points);
+  const prizeOf = ({ position }) =>
+    position && { place: Number(position.replace('T', '')), decidedBy: null, shared: position.startsWith('T') };
+  return status === 'finished' ? ranked.map((row) => ({ ...row, prize: prizeOf(row) })) : ranked;
+}
+
 /**
  * The one ranking behind every view of an event, on gross or net scores and for the field or one division. Once the
  * event is finished it is the prize order.
  */
-export function boardView({ rows, status }, { net = false, division = null } = {}) {
+export function boardView({ rows, status, format }, { net = false, division = null } = {}) {
+  if (isMatchPlay({ format })) return onMatchPoints(rows, status);
   const field = rows.filter((row) => division === null || row.division === division);
   const ranked = rankBoard(net ? field.map(onNet) : field);
   return status === 'finished' ? inPrizeOrder(ranked) : ranked;

@@ -4,16 +4,16 @@ import { boardView } from './leaderboard.js';
 import { divisionsOf } from './tournament.js';
 
 /** The placed rows of one view of the final board. */
-export const prizeList = (rows, view) =>
-  boardView({ rows, status: 'finished' }, view)
+export const prizeList = (rows, view, format) =>
+  boardView({ rows, status: 'finished', format }, view)
     .filter((row) => row.prize)
-    .map(({ entryId, name, prize, toPar, points }) => ({ entryId, name, ...prize, toPar, points }));
+    .map(({ entryId, name, members, prize, toPar, points }) => ({ entryId, name, ...(members && { members }), ...prize, toPar, points }));
 
 /** Every list that an event awards, the main one first: overall and by division, and in stroke play gross and net. */
 export function prizeLists(rows, { format, divisionLimits }) {
   const divisions = [null, ...divisionsOf(divisionLimits).map(({ letter }) => letter)];
   return (GAMES[format].grossAndNet ? [false, true] : [false]).flatMap((net) =>
-    divisions.map((division) => ({ net, division, prizes: prizeList(rows, { net, division }) })),
+    divisions.map((division) => ({ net, division, prizes: prizeList(rows, { net, division }, format) })),
   );
 }
 

@@ -7,6 +7,12 @@ export const parsBut = (over = {}) => PARS.map((par, i) => par + (over[i + 1] ??
 
 export const columns = (rows, ...fields) => rows.map((row) => fields.map((field) => row[field]));
 
+/** `{ Red: [4, 12] }` enters Red1 and Red2 for the team Red, off those handicaps. */
+export const teamsOf = (teams) =>
+  Object.entries(teams).flatMap(([team, indexes]) =>
+    indexes.map((declaredIndex, i) => ({ name: `${team}${i + 1}`, declaredIndex, team })),
+  );
+
 /**
  * An event at full allowance, run by a new golfer, with these players entered by name. A player is a name, or
  * `{ name, declaredIndex }`.

@@ -8,7 +8,7 @@ import GameChoice from '../Games/GameChoice';
 import DivisionsField from './DivisionsField';
 
 const FormatField = ({ value, onChange }) => (
-  <Field label="Format" hint={GAMES[value].field.ranking}>
+  <Field label="Format" hint={GAMES[value].field?.ranking}>
     <GameChoice label="Format" mode="tournament" value={value} onChange={onChange} />
   </Field>
 );

@@ -22,7 +22,7 @@ export default {
   name: 'Match',
   singlesName: 'Singles match',
   rule: 'The lower net ball wins each hole.',
-  modes: ['fourball', 'group'],
+  modes: ['fourball', 'group', 'tournament'],
   usualIn: 'fourball',
   twoSides: true,
   players: [2],

@@ -3,8 +3,12 @@ import { formatToPar } from '../../common/format.js';
 import { fieldResult, TO_PAR_COLUMN } from '../field.js';
 import { NET_POT, PAID_PLACES, POT_BY_PLACE } from '../stakes.js';
 
-/** Net play takes off that share of the handicap, so the figure is multiplied by the number of holes to keep it whole. */
-function countback({ holes, playingHandicap }, count, { net }) {
+/**
+ * Net play takes off that share of the handicap, so the figure is multiplied by the number of holes to keep it whole.
+ * A side that counts several balls has had its strokes on each hole already.
+ */
+function countback({ holes, playingHandicap, ballsCounted }, count, { net }) {
+  if (ballsCounted) return sum(holes.slice(-count).map((hole) => (net ? hole.netToPar : hole.toPar)));
   const toPar = sum(holes.slice(-count).map((hole) => hole.strokes - hole.par));
   return holes.length * toPar - (net ? count * playingHandicap : 0);
 }

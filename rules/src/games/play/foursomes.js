@@ -1,5 +1,3 @@
-import { sum } from '../../common/arithmetic.js';
-
 export default {
   name: 'Foursomes',
   rule: 'Partners play one ball, with alternate strokes and alternate tees.',
@@ -10,5 +8,5 @@ export default {
   ballsCounted: () => 1,
   allowance: () => 50,
   handicapRule: 'The partners’ course handicaps added together',
-  allowed: (courseHandicaps, { allowance }) => sum(courseHandicaps) * allowance,
+  allowed: ([lower, higher = lower], { allowance }) => (lower + higher) * allowance,
 };

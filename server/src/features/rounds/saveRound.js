@@ -1,4 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
+import { ballsOn } from '@golf-community/rules/games/setup';
+import { idsOf } from '@golf-community/rules/games/sides';
 import { lineResult } from '@golf-community/rules/handicap/submission';
 import { cardLines } from '@golf-community/rules/round/card';
 import { applyAction } from '@golf-community/rules/round/roundActions';
@@ -104,8 +106,9 @@ async function storeSetup(tx, round, lines, actorId) {
 async function storeNewWrites(tx, before, after, setupVersion) {
   const writes = after.writes.slice(before.writes.length);
   if (writes.length > 0) await appendScores(tx, [{ roundId: after.id, setupVersion, writes }]);
-  for (const playerId of new Set(writes.filter((write) => write.cleared).map((write) => write.playerId))) {
-    if (!hasScore(after.writes, playerId)) await markEmptied(tx, playerId);
+  for (const lineIds of ballsOn(after).map(idsOf)) {
+    const wasCleared = writes.some((write) => write.cleared && lineIds.includes(write.playerId));
+    if (wasCleared && !hasScore(after.writes, ...lineIds)) for (const id of lineIds) await markEmptied(tx, id);
   }
 }
 

@@ -86,8 +86,8 @@ export async function visibleVersions(db, views) {
 export async function insertRound(tx, round) {
   const inserted = await tx.run(
     `insert into rounds (id, owner_id, course_id, course_name, tee_set_id, mode, game, allowance, layout, start_hole,
-       started_at, visibility, tournament_id)
-     values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13) on conflict (id) do nothing`,
+       started_at, visibility, tournament_id, play, options)
+     values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15) on conflict (id) do nothing`,
     [
       round.id,
       round.ownerId,
@@ -102,6 +102,8 @@ export async function insertRound(tx, round) {
       round.startedAt,
       round.visibility,
       round.tournamentId,
+      round.play,
+      JSON.stringify(round.options),
     ],
   );
   return inserted === 1;

@@ -44,11 +44,16 @@ function doubtAbout(name, label = '') {
   return MORE_THAN_A_NAME.test(name) ? 'Give just a name and a handicap, or add a heading row.' : undefined;
 }
 
+const lineOf = (cells) => cells.filter((cell) => !isBlank(cell)).join('\t');
+
+/** What somebody typed, without the chat's own marks. */
+export const typedIn = (cells) =>
+  lineOf(cells).replace(PICTURES, '').trim().replace(CHAT_STAMP, '').trim().replace(BULLET, '');
+
 /** A line as it is typed in a chat: "3. Ann Lee (12.4)", "Ann Lee - 12", "Ann Lee, hcp +1.2", or just a name. */
 export function readChatLine({ number, cells }) {
-  const line = cells.filter((cell) => !isBlank(cell)).join('\t');
-  if (line.length > MAX_LINE_LENGTH) return { number, problem: 'This line is too long. Give one player a line.' };
-  const typed = line.replace(PICTURES, '').trim().replace(CHAT_STAMP, '').trim().replace(BULLET, '');
+  if (lineOf(cells).length > MAX_LINE_LENGTH) return { number, problem: 'This line is too long. Give one player a line.' };
+  const typed = typedIn(cells);
   if (isTitle(typed)) return { number, values: { name: typed } };
 
   const { groups: { before, figure, after } = {}, index } = HANDICAP_AT_END.exec(typed) ?? {};

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { hasTeams } from '@golf-community/rules/tournaments/eventFormat';
 import { lineFacts } from '@golf-community/rules/tournaments/flights';
+import { asSpeltIn } from '@golf-community/rules/tournaments/teams';
 import {
   claimableEntries,
   ENTRY_STATUSES,
@@ -12,13 +14,14 @@ import { notHidden } from '../accounts/store.js';
 import { friendsAmong } from '../friends/store.js';
 import { notify } from '../inbox/store.js';
 import { lockRound } from '../rounds/store.js';
-import { refuseWhenFlightIsFull, regroup } from './flights.js';
+import { refuseCrowding, regroup } from './flights.js';
 import { logEntryCorrection } from './history.js';
 import { changeLines, recalculateSubmitted } from './lines.js';
 import { tell } from './notices.js';
 import { bringBack, findRemoved, listFormerEntries, listRemoved } from './removals.js';
 import { findEvent, listEntries, lockEvent, refuseWhenFinished } from './store.js';
 import { logStrayScores } from './strayScores.js';
+import { changeTeams, followStatus, settleTeams } from './teams.js';
 
 export const findEntry = async (tx, event, entryId) =>
   found(
@@ -30,7 +33,7 @@ export const findEntry = async (tx, event, entryId) =>
 async function enter(tx, event, players) {
   const isSame = (a, b) => a.id === b.id || (a.userId && a.userId === b.userId);
   const field = await listEntries(tx, event.id);
-  const given = players.map((player) => ({ ...player, id: player.id ?? randomUUID() }));
+  const given = players.map((player) => ({ ...player, id: player.id ?? randomUUID(), team: asSpeltIn([...field, ...players], player.team) }));
   const fresh = given.filter((player, i) => ![...field, ...given.slice(0, i)].some((other) => isSame(other, player)));
 
   if (fresh.length > 0) refuseWhenFinished(event);
@@ -38,20 +41,27 @@ async function enter(tx, event, players) {
     throw conflict('tournament_full', `${FIELD_IS_FULL} This one has room for ${MAX_ENTRIES - field.length} more.`);
   }
   const former = await listFormerEntries(tx, event.id);
-  const newcomers = [];
+  const [newcomers, returnedIds] = [[], []];
   for (const player of fresh) {
     const earlier = former.find((entry) => isSame(entry, player) && entry.userId === (player.userId ?? null));
-    if (earlier) await bringBack(tx, event, earlier.id, player);
-    else newcomers.push(player);
+    if (earlier) {
+ await bringBack(tx, event, earlier.id, player);
+ returnedIds.push(earlier.id);
+} else {
+ newcomers.push(player);
+}
   }
   const inserted = await tx.run(
-    `insert into tournament_entries (tournament_id, id, user_id, name, declared_index, typed_index)
-     select $1, id, "userId", case when "userId" is null then name end, "declaredIndex", "typedIndex"
-     from jsonb_to_recordset($2) as given (id uuid, "userId" uuid, name text, "declaredIndex" numeric, "typedIndex" numeric)
+    `insert into tournament_entries (tournament_id, id, user_id, name, declared_index, typed_index, team)
+     select $1, id, "userId", case when "userId" is null then name end, "declaredIndex", "typedIndex", team
+     from jsonb_to_recordset($2) as given (id uuid, "userId" uuid, name text, "declaredIndex" numeric,
+       "typedIndex" numeric, team text)
      on conflict do nothing`,
     [event.id, JSON.stringify(newcomers)],
   );
   if (inserted < newcomers.length) throw conflict('id_taken', 'One of those ids belongs to another entry.');
+  const teamed = newcomers.filter((player) => player.team).map(({ id }) => id);
+  await settleTeams(tx, event, [...teamed, ...returnedIds]);
   const entries = await listEntries(tx, event.id);
   return given.map((player) => entries.find((entry) => isSame(entry, player)));
 }
@@ -124,11 +134,19 @@ async function updateLine(tx, event, { before, entry, isNewIndex }, authorId) {
   if (authorId !== entry.userId) await tell(tx, event, [entry], 'entry_corrected');
 }
 
-export async function changeEntry(tx, event, before, changes) {
+/** Answers the entry as it is afterwards, since a new team can mean a new flight. */
+async function withTeam(tx, event, entry, team) {
+  if (team === undefined) return entry;
+  await changeTeams(tx, event, [{ entry, team: asSpeltIn(await listEntries(tx, event.id), team) }]);
+  return findEntry(tx, event, entry.id);
+}
+
+export async function changeEntry(tx, event, asFound, { team, ...changes }) {
+  const before = await withTeam(tx, event, asFound, team);
   const entry = { ...before, ...changes };
   if (entry.userId && entry.name !== before.name) throw invalid('A player with an account goes by their own name.');
   if (entry.roundId && entry.status === 'playing' && before.status !== 'playing') {
-    refuseWhenFlightIsFull((await listEntries(tx, event.id)).filter(({ roundId }) => roundId === entry.roundId));
+    refuseCrowding(await listEntries(tx, event.id), [{ entry, roundId: entry.roundId }]);
   }
 
   await tx.run(
@@ -138,7 +156,9 @@ export async function changeEntry(tx, event, before, changes) {
   );
   const isNewIndex = entry.declaredIndex !== before.declaredIndex;
   await updateLine(tx, event, { before, entry, isNewIndex }, event.organiserId);
-  if (entry.status !== before.status) await tell(tx, event, [entry], 'entry_status', ENTRY_STATUSES[entry.status].name);
+  if (entry.status === before.status) return;
+  await followStatus(tx, event, entry);
+  await tell(tx, event, [entry], 'entry_status', ENTRY_STATUSES[entry.status].name);
 }
 
 /** Of two entries for one player, leaves the line that has scores, or else the drawn one, and answers whose it was. */
@@ -147,7 +167,7 @@ async function keepOneLine(tx, event, listed, joined) {
   const isPartner = ({ id, roundId }) => roundId === joined.roundId && id !== joined.id;
   // Someone who is out on the course with other partners stays with them.
   const wentOffAlone = joined.started && !(await listEntries(tx, event.id)).some(isPartner);
-  const takesListedPlace = wentOffAlone && listed.roundId && listed.status === 'playing';
+  const takesListedPlace = wentOffAlone && !hasTeams(event) && listed.roundId && listed.status === 'playing';
   const arrivals = takesListedPlace ? [{ entry: joined, roundId: listed.roundId }] : [];
   await regroup(tx, event, [...arrivals, { entry: dropped }]);
   return kept;
@@ -171,7 +191,7 @@ export async function linkEntry(tx, event, listed, joined, authorId = event.orga
   await tx.run('delete from tournament_entries where id = $1', [joined.id]);
   await tx.run(
     `update tournament_entries set user_id = $2, name = null, status = $3, tee_set_id = coalesce(tee_set_id, $4),
-       declared_index = coalesce(declared_index, $5), typed_index = $6, linked = true where id = $1`,
+       declared_index = coalesce(declared_index, $5), typed_index = $6, linked = true, team = $7 where id = $1`,
     [
       listed.id,
       joined.userId,
@@ -179,12 +199,14 @@ export async function linkEntry(tx, event, listed, joined, authorId = event.orga
       joined.teeSetId,
       joined.declaredIndex,
       joined.typedIndex,
+      before.roundId ? before.team : (listed.team ?? joined.team),
     ],
   );
 
   const entry = await findEntry(tx, event, listed.id);
   const isNewIndex = entry.declaredIndex !== null || before.index === null;
   await updateLine(tx, event, { before, entry, isNewIndex }, authorId);
+  await settleTeams(tx, event, entry.team ? [entry.id] : []);
   await logStrayScores(tx, event, [entry.id]);
   await recalculateSubmitted(tx, event.id, [entry.id]);
 }

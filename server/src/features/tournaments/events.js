@@ -1,12 +1,16 @@
 import { randomInt, randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 import { withListedTee } from '@golf-community/rules/courses/ownTees';
-import { defaultAllowance } from '@golf-community/rules/games/games';
+import { largestOf } from '@golf-community/rules/games/sides';
 import { isOrganiser } from '@golf-community/rules/round/roundRights';
+import { changesSides, eventSetup, mostOnTeam, withAgreedFormat, withChanges } from '@golf-community/rules/tournaments/eventFormat';
 import { lineFacts, withEventTerms } from '@golf-community/rules/tournaments/flights';
+import { isPlaying, namedTeams, teamName } from '@golf-community/rules/tournaments/teams';
 import { eventTee, JOIN_CODE_CHARACTERS, JOIN_CODE_LENGTH } from '@golf-community/rules/tournaments/tournament';
 import { conflict, found, notAllowed } from '../../http/refusals.js';
 import { findCourse } from '../courses/store.js';
 import { teeCopy } from '../rounds/startRound.js';
+import { regroup } from './flights.js';
 import { changeFlights, changeLines, recalculateSubmitted } from './lines.js';
 import { tellField, tellNewDate } from './notices.js';
 import { findEvent, listEntries, refuseWhenFinished } from './store.js';
@@ -19,9 +23,21 @@ const newJoinCode = () =>
 const knownTimeZone = async (tx, name) =>
   (await tx.one('select name from pg_timezone_names where name = $1', [name]))?.name ?? 'UTC';
 
+const USUAL_TERMS = { play: null, options: {}, teamSizeFollows: true, allowanceFollows: true, divisionLimits: [] };
+
+const agreed = (event, entries = []) => withAgreedFormat(event, largestOf(namedTeams(entries.filter(isPlaying))));
+
+const formatColumns = (event) => [
+  event.play,
+  JSON.stringify(event.options),
+  event.teamSize,
+  event.teamSizeFollows,
+  event.allowanceFollows,
+];
+
 /** Answers the event's id. Sending the same id again changes nothing. */
 export async function createEvent(tx, request, userId) {
-  const { id = randomUUID(), name, teeSetId, date, format, layout = 'all', divisionLimits = [] } = request;
+  const { id = randomUUID(), name, teeSetId, date, format, layout = 'all' } = request;
   const earlier = await findEvent(tx, id);
   if (earlier && !isOrganiser(earlier, userId)) throw conflict('id_taken', 'That id belongs to another tournament.');
   if (earlier) return id;
@@ -30,10 +46,13 @@ export async function createEvent(tx, request, userId) {
   const teeSets = withListedTee(course.teeSets, teeSetId);
   const usual = eventTee({ tees: teeSets, teeSetId, layout, format });
   const tees = teeSets.filter((tee) => tee.holes.length === usual.holes.length).map(teeCopy);
+  const terms = agreed(withChanges(USUAL_TERMS, request));
   const created = await tx.run(
     `insert into tournaments (id, name, course_id, course_name, time_zone, tees, tee_set_id, layout, date, format,
-       allowance, division_limits, join_code, organiser_id)
-     values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14) on conflict do nothing`,
+       allowance, division_limits, join_code, organiser_id, play, options, team_size, team_size_follows,
+       allowance_follows)
+     values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17, $18, $19)
+     on conflict do nothing`,
     [
       id,
       name,
@@ -45,10 +64,11 @@ export async function createEvent(tx, request, userId) {
       layout,
       date,
       format,
-      request.allowance ?? defaultAllowance('tournament', format),
-      JSON.stringify(divisionLimits),
+      terms.allowance,
+      JSON.stringify(terms.divisionLimits),
       newJoinCode(),
       userId,
+      ...formatColumns(terms),
     ],
   );
   return created ? id : createEvent(tx, { ...request, id }, userId);
@@ -66,19 +86,45 @@ async function bringFlightsAlong(tx, before, event) {
   await changeFlights(tx, event, [...starts.keys()], follow);
 }
 
+/** A new kind of side undoes the draw, and teams too large for it are broken up. Answers the entries afterwards. */
+async function refitField(tx, before, event) {
+  const entries = await listEntries(tx, event.id);
+  const tooLarge = namedTeams(entries.filter(isPlaying)).filter((team) => team.length > mostOnTeam(event));
+  if (tooLarge.length === 0 && !changesSides(before, event)) return entries;
+  const everyoneOff = entries.map((entry) => ({ entry }));
+  await regroup(tx, before, everyoneOff);
+  await tx.run('update tournament_entries set team = null where tournament_id = $1 and team = any($2)', [
+    event.id,
+    tooLarge.map(teamName),
+  ]);
+  return listEntries(tx, event.id);
+}
+
+const strokeTerms = (event) => [event.teeSetId, event.allowance, eventSetup(event)];
+
+/** In play, a size or an allowance that is left to follow stays as it is. */
+function changedInPlay(before, changed) {
+  const { teamSizeFollows, allowanceFollows } = before;
+  const [teamSize, allowance] = ['teamSize', 'allowance'].map((field) => changed[field] ?? before[field]);
+  return { ...changed, teamSize, allowance, teamSizeFollows, allowanceFollows };
+}
+
 /** Until play starts, every save takes the course's tees afresh. */
 export async function changeEvent(tx, before, changes) {
   const isOpen = before.status === 'open';
-  const entries = isOpen ? await listEntries(tx, before.id) : [];
-  const changed = { ...before, ...changes };
-  const event = isOpen ? { ...changed, tees: await currentTees(tx, changed, entries) } : changed;
-  const changesStrokes = ['teeSetId', 'format', 'allowance'].some((field) => event[field] !== before[field]);
+  const changed = withChanges(before, changes);
+  const entries = isOpen ? await refitField(tx, before, changed) : [];
+  const event = isOpen
+    ? { ...agreed(changed, entries), tees: await currentTees(tx, changed, entries) }
+    : changedInPlay(before, changed);
+  const changesStrokes = !isDeepStrictEqual(strokeTerms(event), strokeTerms(before));
   if (changesStrokes && !isOpen) {
     throw conflict('started', 'The tee, format and allowance are fixed once play has started.');
   }
   await tx.run(
     `update tournaments set name = $2, date = $3, tee_set_id = $4, format = $5, allowance = $6, division_limits = $7,
-       tees = $8 where id = $1`,
+       tees = $8, play = $9, options = $10, team_size = $11, team_size_follows = $12, allowance_follows = $13
+     where id = $1`,
     [
       event.id,
       event.name,
@@ -88,9 +134,11 @@ export async function changeEvent(tx, before, changes) {
       event.allowance,
       JSON.stringify(event.divisionLimits),
       JSON.stringify(event.tees),
+      ...formatColumns(event),
     ],
   );
-  if (changesStrokes || event.date !== before.date) await bringFlightsAlong(tx, before, event);
+  const movesFlights = ['date', 'allowanceFollows'].some((field) => event[field] !== before[field]);
+  if (changesStrokes || movesFlights) await bringFlightsAlong(tx, before, event);
   if (event.date !== before.date) {
     await recalculateSubmitted(tx, event.id);
     await tellNewDate(tx, event);
@@ -99,6 +147,11 @@ export async function changeEvent(tx, before, changes) {
 
   for (const teeSetId of new Set([null, ...entries.map((entry) => entry.teeSetId)])) eventTee(event, teeSetId);
   await changeLines(tx, event, entries, (_line, entry) => lineFacts(event, entry));
+}
+
+/** Until play starts, a size and an allowance that nobody chose follow the teams. */
+export async function followTeams(tx, event, entries) {
+  if (event.status === 'open' && agreed(event, entries).teamSize !== event.teamSize) await changeEvent(tx, event, {});
 }
 
 /** The old code, and links that hold it, let nobody else in. */

@@ -10,11 +10,11 @@ import { z } from 'zod';
 import { wholeList } from '../../http/paging.js';
 import { done, idParams, listOf } from '../../http/shapes.js';
 import { addEntries, changeEntry, claimEntry, findEntry, linkEntry, restoreEntry } from './entries.js';
-import { changeFlightStart, makeDraw, moveEntry, swapEntries } from './flights.js';
+import { breakUpFlight, changeFlightStart, makeDraw, moveEntry, swapEntries } from './flights.js';
 import { answersTournament, organiserChange } from './organiserChange.js';
 import { readPlayerList } from './playerList.js';
 import { listRemoved, removeEntry } from './removals.js';
-import { entry, listedPlayer } from './shapes.js';
+import { entry, flightParams, listedPlayer } from './shapes.js';
 import { asOrganiser, findVisibleEvent, listEntries, lockEvent, shownEntry } from './store.js';
 import { turnDownStrayScores } from './strayScores.js';
 
@@ -49,16 +49,15 @@ export default async function fieldRoutes(app) {
       response: { 200: listOf(listedPlayer) },
     }),
     async ({ params: { id: eventId }, body, userId }) => {
-      asOrganiser(await findVisibleEvent(db, eventId, userId), userId);
-      const names = (await listEntries(db, eventId)).map(({ name }) => name);
-      return wholeList(await readPlayerList(body, names));
+      const event = asOrganiser(await findVisibleEvent(db, eventId, userId), userId);
+      return wholeList(await readPlayerList(body, await listEntries(db, eventId), event));
     },
   );
 
   app.patch(
     '/tournaments/:id/entries/:entryId',
     answersTournament({
-      summary: "Set a player's status, tee, handicap or name",
+      summary: "Set a player's status, tee, handicap, name or team",
       params,
       body: entryChangesSchema,
       response: { 200: entry },
@@ -151,9 +150,15 @@ export default async function fieldRoutes(app) {
     '/tournaments/:id/flights/:flightId',
     answersTournament({
       summary: "Set a flight's time and hole",
-      params: idParams.extend({ flightId: id }),
+      params: flightParams,
       body: flightStartSchema,
     }),
     organiserChange(db, (tx, event, request) => changeFlightStart(tx, event, request.params.flightId, request.body)),
+  );
+
+  app.delete(
+    '/tournaments/:id/flights/:flightId',
+    answersTournament({ summary: 'Break up a flight that has no scores', params: flightParams }),
+    organiserChange(db, (tx, event, request) => breakUpFlight(tx, event, request.params.flightId)),
   );
 }

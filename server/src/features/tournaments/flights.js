@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { counted } from '@golf-community/rules/common/format';
 import { PLAYERS_ON_A_CARD } from '@golf-community/rules/round/roundSetup';
-import { drawFlights } from '@golf-community/rules/tournaments/draw';
+import { drawEvent } from '@golf-community/rules/tournaments/draw';
+import { hasTeams, isMatchPlay } from '@golf-community/rules/tournaments/eventFormat';
 import { lineFacts, newFlight, regrouped, withStart } from '@golf-community/rules/tournaments/flights';
-import { eventHoles } from '@golf-community/rules/tournaments/tournament';
+import { isPlaying, withTeammates } from '@golf-community/rules/tournaments/teams';
 import { conflict, found } from '../../http/refusals.js';
 import { idTaken, saveRegrouped } from '../rounds/saveRound.js';
 import { insertRound, loadRounds } from '../rounds/store.js';
@@ -30,13 +32,27 @@ export async function insertFlight(tx, event, { id = randomUUID(), ...start }) {
 
 /** Makes all the moves `{ entry, roundId }` at once. Without a `roundId`, an entry with no scores leaves its flight. */
 export async function regroup(tx, event, moves) {
-  const entries = moves.map(({ entry }) => entry);
-  const entryIds = entries.map(({ id }) => id);
+  const entryIds = moves.map(({ entry }) => entry.id);
   const roundIds = moves.flatMap(({ entry, roundId }) => [entry.roundId, roundId]);
-  const flights = (await loadRounds(tx, roundIds)).map(({ round }) => round);
-  await rememberFlights(tx, event, entries);
-  await saveRegrouped(tx, flights, regrouped(event, flights, moves, randomUUID));
+  const before = (await loadRounds(tx, roundIds)).map(({ round }) => round);
+  const entries = hasTeams(event) ? await listEntries(tx, event.id) : [];
+  const after = regrouped({ ...event, entries }, before, moves, randomUUID);
+
+  const places = new Map(after.flatMap(({ id, players }) => players.map((line) => [line.entryId, id])));
+  const leavers = before.flatMap(({ id, players }) => players.filter((line) => places.get(line.entryId) !== id));
+  await rememberFlights(tx, event, leavers);
+  await saveRegrouped(tx, before, after);
   await logStrayScores(tx, event, entryIds);
+}
+
+/** Refuses moves that would leave a flight with more players than a card takes. */
+export function refuseCrowding(field, moves) {
+  const staying = field.filter(({ id }) => !moves.some(({ entry }) => entry.id === id));
+  const places = [...staying.map((entry) => ({ entry, roundId: entry.roundId })), ...moves];
+  const playersIn = (id) => places.filter(({ entry, roundId }) => roundId === id && isPlaying(entry)).length;
+  if (moves.some(({ roundId }) => roundId && playersIn(roundId) > PLAYERS_ON_A_CARD)) {
+    throw conflict('flight_full', FLIGHT_IS_FULL);
+  }
 }
 
 /** Replaces every flight. */
@@ -44,13 +60,18 @@ export async function makeDraw(tx, event, options) {
   refuseWhenFinished(event);
   if (event.status === 'live') throw conflict('started', 'Play has started. Move players one at a time instead.');
   const entries = await listEntries(tx, event.id);
-  const playing = entries.filter((entry) => entry.status === 'playing');
+  const playing = entries.filter(isPlaying);
   if (playing.length === 0) throw conflict('no_players', 'Add some players first.');
+  const teamless = event.play ? playing.filter((entry) => !entry.team).length : 0;
+  if (teamless > 0) throw conflict('no_team', `Find a team for ${counted(teamless, 'more player')} first.`);
+  const flights = drawEvent(event, playing, options, Math.random);
+  if (flights.length === 0) throw conflict('no_team', 'A match needs a full side from each of two teams.');
+  const drawn = flights.flatMap((flight) => flight.entries);
   // A false start may have finished a line, or held its handicap back.
   await changeLines(tx, event, playing, (_line, entry) => ({ finished: false, ...lineFacts(event, entry) }));
 
-  const moves = entries.filter((entry) => !playing.includes(entry)).map((entry) => ({ entry }));
-  for (const flight of drawFlights(playing, eventHoles(event), options, Math.random)) {
+  const moves = entries.filter((entry) => !drawn.includes(entry)).map((entry) => ({ entry }));
+  for (const flight of flights) {
     const startedAt = await teeTime(tx, event, options.time, flight.minutesAfter);
     const roundId = await insertFlight(tx, event, { startedAt, startHole: flight.startHole });
     moves.push(...flight.entries.map((entry) => ({ entry, roundId })));
@@ -59,49 +80,65 @@ export async function makeDraw(tx, event, options) {
   await tellStarts(
     tx,
     event,
-    playing.map(({ id }) => id),
+    drawn.map(({ id }) => id),
   );
 }
+
+/** Makes the organiser's moves, in each of which a player takes their team along. */
+async function moveTeams(tx, event, asked) {
+  const field = await listEntries(tx, event.id);
+  const moves = asked.flatMap(({ entry: mover, roundId }) =>
+    withTeammates(event, field, [mover]).map((entry) => ({ entry, roundId })),
+  );
+  const bound = isMatchPlay(event) && moves.find(({ entry }) => entry.started);
+  if (bound) throw conflict('started', `${bound.entry.name} has scores in their match, and stays in it.`);
+  refuseCrowding(field, moves);
+  await regroup(tx, event, moves);
+  const entryIds = moves.map(({ entry }) => entry.id);
+  await recalculateSubmitted(tx, event.id, entryIds);
+  await tellStarts(tx, event, entryIds);
+}
+
+export const findFlight = async (tx, event, flightId) =>
+  found(
+    (await listFlights(tx, event.id)).find(({ id }) => id === flightId),
+    'flight',
+  );
 
 /** Moves an entry to the flight with `flightId`, or without one to a new flight starting at `time` on `startHole`. */
 export async function moveEntry(tx, event, entry, { flightId, time, startHole }) {
   refuseWhenFinished(event);
   if (flightId && flightId === entry.roundId) return;
-  if (flightId) {
-    const mates = (await listEntries(tx, event.id)).filter(({ roundId }) => roundId === flightId);
-    found(mates[0], 'flight');
-    if (entry.status === 'playing') refuseWhenFlightIsFull(mates);
-  }
+  if (flightId) await findFlight(tx, event, flightId);
   const roundId = flightId ?? (await insertFlight(tx, event, { startedAt: await teeTime(tx, event, time), startHole }));
-  await regroup(tx, event, [{ entry, roundId }]);
-  await recalculateSubmitted(tx, event.id, [entry.id]);
-  await tellStarts(tx, event, [entry.id]);
+  await moveTeams(tx, event, [{ entry, roundId }]);
 }
 
 /** Two players change places, which is the only way to rearrange flights that are full. */
 export async function swapEntries(tx, event, first, second) {
   refuseWhenFinished(event);
-  if (![first, second].every((entry) => entry.roundId && entry.status === 'playing')) {
+  if (![first, second].every((entry) => entry.roundId && isPlaying(entry))) {
     throw conflict('not_in_a_flight', 'Both players must be playing in a flight to change places.');
   }
-  await regroup(tx, event, [
+  if (first.roundId === second.roundId) return;
+  await moveTeams(tx, event, [
     { entry: first, roundId: second.roundId },
     { entry: second, roundId: first.roundId },
   ]);
-  await recalculateSubmitted(tx, event.id, [first.id, second.id]);
-  await tellStarts(tx, event, [first.id, second.id]);
 }
 
-export function refuseWhenFlightIsFull(mates) {
-  const playing = mates.filter((mate) => mate.status === 'playing');
-  if (playing.length >= PLAYERS_ON_A_CARD) throw conflict('flight_full', FLIGHT_IS_FULL);
+/** Leaves its players waiting for another. */
+export async function breakUpFlight(tx, event, flightId) {
+  refuseWhenFinished(event);
+  const { entryIds } = await findFlight(tx, event, flightId);
+  const entries = (await listEntries(tx, event.id)).filter(({ id }) => entryIds.includes(id));
+  if (entries.some((entry) => entry.started)) throw conflict('started', 'A flight with scores cannot be broken up.');
+  const everyoneOff = entries.map((entry) => ({ entry }));
+  await regroup(tx, event, everyoneOff);
 }
 
 export async function changeFlightStart(tx, event, flightId, { time, startHole }) {
-  const flight = found(
-    (await listFlights(tx, event.id)).find(({ id }) => id === flightId),
-    'flight',
-  );
+  const flight = await findFlight(tx, event, flightId);
   const start = { startedAt: await teeTime(tx, event, time), startHole };
   await changeFlights(tx, event, [flightId], (round) => withStart(round, event, start));
   await recalculateSubmitted(tx, event.id, flight.entryIds);

@@ -8,8 +8,8 @@ import { holdStrayScore } from './strayScores.js';
 
 const SAME_DAY = '12 hours';
 
-/** Notes where these entries are, before they are moved or taken off. */
-export const rememberFlights = (tx, event, entries) =>
+/** Notes where these lines are, before they are moved or taken off. */
+export const rememberFlights = (tx, event, lines) =>
   tx.run(
     `insert into former_flights (round_id, player_id, tournament_id, entry_id, left_in_play_at)
      select r.id, p.id, $1, p.entry_id,
@@ -18,7 +18,7 @@ export const rememberFlights = (tx, event, entries) =>
        then now() end
      from round_players p join rounds r on r.id = p.round_id where p.entry_id = any($2)
      on conflict (round_id, player_id) do update set left_in_play_at = excluded.left_in_play_at`,
-    [event.id, entries.map((entry) => entry.id)],
+    [event.id, lines.map((line) => line.entryId)],
   );
 
 /** Notes the ids that a phone gave to `players`, on a card that the server could not make as it was asked. */

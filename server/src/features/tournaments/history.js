@@ -4,20 +4,21 @@ import { eventTee } from '@golf-community/rules/tournaments/tournament';
 import { PAGE_SIZE, pageOf } from '../../http/paging.js';
 import { ENTRY_NAME } from './store.js';
 
-/** The log of each hole that was given more than one value or corrected, with its player's name. */
+/** The log of each hole that was given more than one value or corrected, with the name of whoever plays its ball. */
 const rewrittenHoles = (db, eventId, beforeSeq) =>
   db.all(
-    `select ${ENTRY_NAME} as name, hole.writes
+    `select case when cardinality(ball) > 1 then e.team || ' (' || ${ENTRY_NAME} || ')' else ${ENTRY_NAME} end as name,
+       hole.writes
      from tournaments t join tournament_entries e on e.tournament_id = t.id left join users u on u.id = e.user_id
-       join round_players p on p.entry_id = e.id,
-       lateral (select number from score_writes where player_id = p.id and seq < $2 group by number
+       join round_players p on p.entry_id = e.id join lines_on_ball(p.id) ball on ball[1] = p.id,
+       lateral (select number from score_writes where player_id = any(ball) and seq < $2 group by number
                 having bool_or(correction) and (count(*) > 1 or max(created_at) > t.finished_at)
                   or count(distinct (strokes, cleared, held)) > 1) rewritten,
        lateral (select json_agg(json_build_object('seq', seq, 'writeId', write_id, 'number', number, 'strokes', strokes,
                   'cleared', cleared, 'replaces', replaces, 'correction', correction, 'held', held,
                   'createdAt', w.created_at, 'isLate', w.created_at > t.finished_at, 'authorId', author_id,
                   'author', (select coalesce(display_name, 'Golfer') from users where id = w.author_id)) order by seq) as writes
-                from score_writes w where player_id = p.id and number = rewritten.number and seq < $2) hole
+                from score_writes w where player_id = any(ball) and number = rewritten.number and seq < $2) hole
      where t.id = $1`,
     [eventId, beforeSeq],
   );

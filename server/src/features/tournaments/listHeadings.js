@@ -1,5 +1,5 @@
 import { invalid } from '../../http/refusals.js';
-import { columnsOf } from '../../tables/readRecords.js';
+import { columnsOf, readRecords } from '../../tables/readRecords.js';
 
 const PEOPLE = ['player', 'golfer', 'member', 'competitor', 'entrant', 'participant'];
 const NAME_HEADINGS = {
@@ -7,6 +7,12 @@ const NAME_HEADINGS = {
   firstName: ['forename', 'given name', 'first'],
   lastName: ['surname', 'family name', 'last'],
 };
+
+const TEAM_HEADINGS = ['team', 'pair', 'side'].flatMap((word) =>
+  [' name', '', ' label', ' no', ' number'].map((ending) => `${word}${ending}`),
+);
+const PLACE_IN_TEAM = /(?<!\d)[1-4](?!\d)/;
+const PLAYER_BEFORE_DETAIL = new RegExp(`^(${PEOPLE.join('|')})[\\s_]*(?=first|last|sur|fore|given|family)`, 'i');
 
 const ABOUT_HANDICAP = /handicap|index|hcp|hcap|hdcp|\b(hc|hi|whs|exact|ph|ch)\b/;
 const NOT_THE_FIGURE = /\b(id|no|number|date|updated|status|category|allowance|low|lowest|previous|old|stroke)\b|#/;
@@ -24,7 +30,17 @@ export const notAnIndex = (label) =>
 
 export const namesColumn = (cells) => columnsOf(cells, NAME_HEADINGS).length > 0;
 
-export const isHeadingRow = (cells) => cells.filter(Boolean).length > 1 && namesColumn(cells);
+/** Where a row holds several players, as under "Player 1, Hcp 1, Player 2": each one's headings, the rest left blank. */
+function headingsByPlayer(cells) {
+  const unnumbered = (cell) => cell.replace(PLACE_IN_TEAM, '').replace(PLAYER_BEFORE_DETAIL, '').replace(/[\s_#]+$/, '');
+  const players = [...'1234']
+    .map((place) => cells.map((cell) => (PLACE_IN_TEAM.exec(cell)?.[0] === place ? unnumbered(cell) : '')))
+    .filter(namesColumn);
+  return players.length > 1 ? players : [];
+}
+
+export const isHeadingRow = (cells) =>
+  cells.filter(Boolean).length > 1 && (namesColumn(cells) || headingsByPlayer(cells).length > 0);
 
 function indexHeading(cells) {
   const says = (pattern) => (cell) => pattern.test(wordsOf(cell));
@@ -45,5 +61,36 @@ function indexHeading(cells) {
   return likeliest;
 }
 
-/** The fields for `readRecords` under this heading row. Handicaps that cannot be used refuse the list, not go unread. */
-export const fieldsUnder = (cells) => ({ ...NAME_HEADINGS, declaredIndex: indexHeading(cells) });
+/** Handicaps that cannot be used refuse the list, not go unread. */
+const fieldsUnder = (cells) => ({ ...NAME_HEADINGS, declaredIndex: indexHeading(cells), teamName: TEAM_HEADINGS });
+
+/** A column with no number, such as each "Hcp" in "Player 1, Hcp, Player 2, Hcp", is of the player before it. */
+function withUnnumbered(players, cells) {
+  const teamColumn = columnsOf(cells, { teamName: TEAM_HEADINGS })[0]?.column;
+  const owners = [];
+  for (const at of cells.keys()) owners.push(players.find((own) => own[at]) ?? owners.at(-1));
+  const whole = players.map((own) =>
+    cells.map((cell, at) => own[at] || (at === teamColumn || owners[at] === own ? cell : '')),
+  );
+  const indexes = whole.flatMap(indexHeading);
+  if (indexes.length > 0 && indexes.length < whole.length) {
+    throw invalid('Give each player a handicap column of their own, such as "Handicap 1" and "Handicap 2".');
+  }
+  return whole;
+}
+
+/** A record for each player in the rows under these `headings`, with their `team` and whether a partner `sharesLine`. */
+export function recordsUnder(headings, rows) {
+  const players = headingsByPlayer(headings.cells);
+  const sharesLine = players.length > 0;
+  function read(cells, place) {
+    const isHeadings = (row) => row.cells.join() === headings.cells.join();
+    const records = readRecords(rows.map((row) => (isHeadings(row) ? { ...row, cells } : row)), fieldsUnder(cells), []);
+    const isSomebody = ({ values: { teamName, ...own } = {} }) => Object.keys(own).length > 0;
+    return place === 0 ? records : records.filter(isSomebody);
+  }
+  return (sharesLine ? withUnnumbered(players, headings.cells) : [headings.cells])
+    .flatMap(read)
+    .map((record) => ({ ...record, team: record.values?.teamName, sharesLine }))
+    .sort((a, b) => a.number - b.number);
+}

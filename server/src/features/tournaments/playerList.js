@@ -1,11 +1,13 @@
 import { parseHandicap } from '@golf-community/rules/common/format';
 import { declaredIndex, playerName } from '@golf-community/rules/schemas/round';
+import { teamLabel } from '@golf-community/rules/schemas/tournament';
+import { hasTeams, mostOnTeam } from '@golf-community/rules/tournaments/eventFormat';
 import { MAX_ENTRIES } from '@golf-community/rules/tournaments/tournament';
 import { invalid } from '../../http/refusals.js';
-import { readRecords } from '../../tables/readRecords.js';
 import { readTable } from '../../tables/readTable.js';
 import { isTitle, MAX_LINE_LENGTH, readChatLine } from './chatLine.js';
-import { fieldsUnder, isHeadingRow, namesColumn } from './listHeadings.js';
+import { isHeadingRow, namesColumn, recordsUnder } from './listHeadings.js';
+import { readTeamLines, withTeamNames } from './teamLists.js';
 
 const MAX_ROWS = 2 * MAX_ENTRIES;
 
@@ -32,6 +34,12 @@ function playerFrom({ number, values = {}, problem }) {
   };
 }
 
+function teamPlayerFrom(record) {
+  const { problem, ...player } = playerFrom(record);
+  const { data: team = null, error } = teamLabel.optional().safeParse(record.team?.replace(/\s+/g, ' '));
+  return { ...player, team, problem: problem ?? error?.issues[0].message ?? null };
+}
+
 const wordCells = ({ cells }) => cells.filter((cell) => /\p{L}/u.test(cell)).length;
 const saysSomething = ({ cells }) => cells.some((cell) => /[\p{L}\p{N}]/u.test(cell));
 
@@ -44,20 +52,20 @@ async function readRows({ text, file }) {
 
 /**
  * Reads a pasted `text` or a `file` as `[{ line, name, declaredIndex, problem, repeated }]`, for the organiser to check.
- * A name is `repeated` when it is higher up the list or among `enteredNames`.
+ * A name is `repeated` when it is higher up the list or among `entries`. For an `event` with teams, each has a `team`.
  */
-export async function readPlayerList(list, enteredNames) {
+export async function readPlayerList(list, entries, event = {}) {
   const rows = (await readRows(list)).filter(saysSomething);
   if (rows.length > MAX_ROWS)
     throw invalid(`That list has ${rows.length} rows. A tournament takes up to ${MAX_ENTRIES} players.`);
   // A title such as "Players, 24" can pass for headings, but the real ones are wider.
   const [headings] = rows.filter(({ cells }) => isHeadingRow(cells)).sort((a, b) => wordCells(b) - wordCells(a));
-  const records = headings
-    ? readRecords(rows, fieldsUnder(headings.cells), [])
-    : rows.filter(({ cells }) => !namesColumn(cells)).map(readChatLine);
+  const readLines = (lines) => (hasTeams(event) ? readTeamLines(lines, mostOnTeam(event)) : lines.map(readChatLine));
+  const records = headings ? recordsUnder(headings, rows) : readLines(rows.filter(({ cells }) => !namesColumn(cells)));
+  const players = hasTeams(event) ? withTeamNames(records, entries).map(teamPlayerFrom) : records.map(playerFrom);
 
-  const seen = new Set(enteredNames.map((name) => name.toLowerCase()));
-  return records.map(playerFrom).map((player) => {
+  const seen = new Set(entries.map(({ name }) => name.toLowerCase()));
+  return players.map((player) => {
     const repeated = seen.has(player.name.toLowerCase());
     if (!player.problem) seen.add(player.name.toLowerCase());
     return { ...player, repeated };

@@ -36,12 +36,15 @@ export const findRemoved = async (tx, event, entryId) =>
     'player',
   );
 
-/** Their status and the organiser's figures come back with them, and their tee if the event still has it. */
-export const bringBack = (tx, event, entryId, { declaredIndex = null, typedIndex = null }) =>
+/**
+ * Their status and the organiser's figures come back with them, and their tee if the event still has it. Their place in
+ * a team may have been filled, so that does not.
+ */
+export const bringBack = (tx, event, entryId, { declaredIndex = null, typedIndex = null, team = null }) =>
   tx.run(
-    `update tournament_entries set gone = null, user_id = former_user_id, former_user_id = null,
+    `update tournament_entries set gone = null, user_id = former_user_id, former_user_id = null, team = $5,
        declared_index = coalesce($2, declared_index), typed_index = coalesce($3, typed_index),
        tee_set_id = case when tee_set_id = any($4) then tee_set_id end
      where id = $1 and gone is not null`,
-    [entryId, declaredIndex, typedIndex, event.tees.map(({ id }) => id)],
+    [entryId, declaredIndex, typedIndex, event.tees.map(({ id }) => id), team],
   );

@@ -1,16 +1,16 @@
-import { formatStrokes } from '@golf-community/rules/common/format';
-import { GAMES } from '@golf-community/rules/games/games';
-import { loweredHoles, writesByHole } from '@golf-community/rules/round/scoreLog';
-import { boardView } from '@golf-community/rules/tournaments/leaderboard';
-import { prizeLists, prizeReason } from '@golf-community/rules/tournaments/prizes';
-import { ENTRY_STATUSES, eventHoles } from '@golf-community/rules/tournaments/tournament';
+import { onSameBall } from '@golf-community/rules/games/setup';
+import { loweredHoles } from '@golf-community/rules/round/scoreLog';
+import { ranksTeams } from '@golf-community/rules/tournaments/eventFormat';
+import { prizeLists } from '@golf-community/rules/tournaments/prizes';
+import { eventHoles } from '@golf-community/rules/tournaments/tournament';
 
-export function leaderboardOf({ event, rows }) {
-  const { name, courseName, format, status, divisionLimits } = event;
+export function leaderboardOf({ event, rows, matches }) {
+  const { name, courseName, format, play, options, teamSize, status, divisionLimits } = event;
   const holeCount = eventHoles(event).length;
-  const shown = ({ line, prize, countback, netCountback, ...row }) =>
+  const shown = ({ entries, line, prize, countback, netCountback, ...row }) =>
     status === 'finished' ? { ...row, countback, netCountback } : row;
-  return { name, courseName, format, status, divisionLimits, holeCount, rows: rows.map(shown) };
+  const facts = { name, courseName, format, play, options, teamSize, status, divisionLimits, holeCount };
+  return { ...facts, rows: rows.map(shown), ...(matches && { matches }) };
 }
 
 /** Worked out from the cards as they stand, so the prizes follow a correction made after the finish. */
@@ -21,9 +21,32 @@ export function prizesOf({ event, rows }) {
 
 const NO_SCORE = { strokes: null, cleared: true };
 
-/** What the organiser should look at before the prize-giving. */
-export function reviewOf({ event, cards, rows }, strayScores) {
+/** One entry for each ball. A side that plays one goes by its own name, and has what is held for any of its players. */
+function ballsIn(event, entries) {
+  return entries.flatMap(({ id: entryId, team, card, line }) => {
+    const ball = line ? onSameBall(card, line) : [];
+    if (!line || ball[0] !== line) return [];
+    const name = ball.length > 1 && ranksTeams(event) ? team : ball.map((each) => each.name).join(' & ');
+    return { entryId, name, roundId: card.id, line: { ...line, held: ball.flatMap((each) => each.held) } };
+  });
+}
+
+function unfinishedIn({ event, rows, matches }) {
+  if (matches) {
+    return matches
+      .filter(({ status }) => status !== 'finished')
+      .map(({ sides: [a, b], thru }) => ({ entryId: a.entryIds[0], name: `${a.name} v ${b.name}`, thru }));
+  }
   const holeCount = eventHoles(event).length;
+  return rows
+    .filter((row) => row.status === 'playing' && row.thru < holeCount)
+    .map(({ entryId, name, thru }) => ({ entryId, name, thru }));
+}
+
+/** What the organiser should look at before the prize-giving. */
+export function reviewOf(standings, strayScores) {
+  const { event, cards, rows } = standings;
+  const entries = rows.flatMap((row) => row.entries);
   const authors = Object.assign({}, ...cards.map((card) => card.authors));
   const value = ({ strokes, cleared = false, authorId, author = authors[authorId] ?? null }) => ({
     strokes,
@@ -31,9 +54,9 @@ export function reviewOf({ event, cards, rows }, strayScores) {
     author,
   });
 
-  const disputes = rows.flatMap(({ entryId, name, roundId, line }) => {
-    const clashing = line?.holes.filter((hole) => hole.clash) ?? [];
-    const numbers = new Set([...clashing, ...(line?.held ?? [])].map((hole) => hole.number));
+  const disputes = ballsIn(event, entries).flatMap(({ entryId, name, roundId, line }) => {
+    const clashing = line.holes.filter((hole) => hole.clash);
+    const numbers = new Set([...clashing, ...line.held].map((hole) => hole.number));
     return [...numbers].map((number) => {
       const score = line.holes.find((hole) => hole.number === number);
       const counted = score?.clash ?? [score ?? NO_SCORE];
@@ -41,50 +64,11 @@ export function reviewOf({ event, cards, rows }, strayScores) {
       return { entryId, name, roundId, playerId: line.id, number, counted: counted.map(value), held: held.map(value) };
     });
   });
-  const unfinished = rows
-    .filter((row) => row.status === 'playing' && row.thru < holeCount)
-    .map(({ entryId, name, thru }) => ({ entryId, name, thru }));
   const strays = strayScores.map((hole) => ({ ...hole, counted: [value(NO_SCORE)], held: hole.held.map(value) }));
-  const rewritesOn = writesByHole(cards.flatMap((card) => card.rewrites));
   // The entry still knows its player after they have deleted the round, when the line does not.
-  const lowered = rows.flatMap(({ entryId, userId, name, line }) => {
-    const holes = line ? loweredHoles({ ...line, userId }, rewritesOn) : [];
+  const lowered = entries.flatMap(({ id: entryId, userId, name, line, card }) => {
+    const holes = line ? loweredHoles({ ...line, userId }, card.rewritesOn) : [];
     return holes.map((hole) => ({ entryId, name, ...hole, marked: value(hole.marked) }));
   });
-  return { unfinished, disputes: [...disputes, ...strays], lowered };
-}
-
-/** The results as a spreadsheet's rows, in the board's order. */
-export function resultsTable({ event, rows }) {
-  const netRows = boardView({ rows, status: event.status }, { net: true });
-  const netPrize = ({ entryId }) => netRows.find((row) => row.entryId === entryId).prize;
-  const strokesOn = (row, number) => {
-    const score = row.line?.holes.find((hole) => hole.number === number);
-    return score?.pickedUp ? 'X' : score?.strokes;
-  };
-  // A card measures mixed tees against its own lowest par. The field's keeps net totals in step across flights.
-  const lowestPar = Math.min(...rows.flatMap((row) => row.line?.tee.par ?? []));
-  const netTotal = (row) => (row.line?.net == null ? null : lowestPar + row.netToPar);
-  const { points, grossAndNet } = GAMES[event.format];
-
-  const columns = [
-    ['Place', (row) => row.prize?.place],
-    ['Position', (row) => row.position],
-    ['Name', (row) => row.name],
-    ['Status', (row) => ENTRY_STATUSES[row.status].name],
-    event.divisionLimits.length > 0 && ['Division', (row) => row.division],
-    ['Playing handicap', ({ playingHandicap: strokes }) => (strokes < 0 ? formatStrokes(strokes) : strokes)],
-    ['Holes', (row) => row.thru],
-    ['Gross', (row) => row.gross],
-    ['To par', (row) => row.toPar],
-    points && [points.name, (row) => row.points],
-    ['Tie', (row) => prizeReason(row.prize ?? {})],
-    grossAndNet && ['Net', netTotal],
-    grossAndNet && ['Net to par', (row) => row.netToPar],
-    grossAndNet && ['Net place', (row) => netPrize(row)?.place],
-    grossAndNet && ['Net tie', (row) => prizeReason(netPrize(row) ?? {})],
-    ...eventHoles(event).map(({ number }) => [`Hole ${number}`, (row) => strokesOn(row, number)]),
-  ].filter(Boolean);
-
-  return [columns.map(([heading]) => heading), ...rows.map((row) => columns.map(([, cell]) => cell(row)))];
+  return { unfinished: unfinishedIn(standings), disputes: [...disputes, ...strays], lowered };
 }

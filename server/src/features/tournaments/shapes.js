@@ -1,13 +1,19 @@
+import { SIDES } from '@golf-community/rules/games/sides';
+import { id } from '@golf-community/rules/schemas/fields';
+import { gameOptions, play } from '@golf-community/rules/schemas/game';
 import { layout } from '@golf-community/rules/schemas/round';
 import { entryStatus, format } from '@golf-community/rules/schemas/tournament';
 import { COUNTBACK_STEPS } from '@golf-community/rules/tournaments/countback';
 import { z } from 'zod';
-import { instant } from '../../http/shapes.js';
+import { idParams, instant } from '../../http/shapes.js';
 import { teeCopy } from '../rounds/shapes.js';
+
+export const flightParams = idParams.extend({ flightId: id });
 
 const maybeText = z.string().nullable();
 const figure = z.number().nullable();
 const named = z.object({ entryId: z.string(), name: z.string() });
+const members = z.array(named.extend({ userId: maybeText })).optional().describe("A team's players. Its `entryId` is the first one's");
 const holeValue = z.object({ strokes: figure.describe('Null when picked up or cleared'), cleared: z.boolean() });
 
 const countback = z.array(z.int()).optional().describe('Of a whole card once finished: each step, lower being better');
@@ -19,6 +25,9 @@ const summary = z.object({
   courseName: z.string(),
   date: z.iso.date(),
   format,
+  play: play.nullable(),
+  options: gameOptions.describe('Those that the organiser set'),
+  teamSize: z.int().describe('The players on a side'),
   organiserId: maybeText,
   status: z.enum(['open', 'live', 'finished']),
 });
@@ -29,6 +38,7 @@ export const entry = z.object({
   id: z.string(),
   userId: maybeText,
   name: z.string(),
+  team: maybeText,
   status: entryStatus,
   teeSetId: maybeText.describe("Null for the tournament's own"),
   declaredIndex: figure,
@@ -45,6 +55,8 @@ export const tournament = summary.extend({
   teeSetId: z.string(),
   layout,
   allowance: z.int(),
+  allowanceFollows: z.boolean().describe("Nobody chose it, so it is the format's usual one"),
+  teamSizeFollows: z.boolean(),
   divisionLimits: z.array(z.number()),
   joinCode: z.string(),
   entries: z.array(entry),
@@ -64,31 +76,56 @@ export const listedPlayer = z.object({
   line: z.int(),
   name: z.string(),
   declaredIndex: figure,
+  team: maybeText.optional().describe('Where the tournament has teams'),
   problem: maybeText,
   repeated: z.boolean(),
 });
 
+const match = z.object({
+  flightId: z.string(),
+  sides: z.array(
+    z.object({
+      team: maybeText,
+      name: z.string().describe('Its players'),
+      entryIds: z.array(z.string()),
+      points: z.number().describe('1, 0.5 or 0 once the match is over'),
+      projected: z.number().describe('Its points if the match ended as it stands'),
+    }),
+  ),
+  status: z.enum(['waiting', 'live', 'finished']),
+  leader: z.enum(SIDES).nullable(),
+  up: z.int(),
+  thru: z.int(),
+  result: maybeText,
+  walkover: z.boolean(),
+  awarded: z.boolean().describe('The organiser decided it'),
+  provisional: z.boolean(),
+});
+
 export const leaderboard = tournament
-  .pick({ name: true, courseName: true, format: true, status: true, divisionLimits: true })
+  .pick({ name: true, courseName: true, format: true, play: true, options: true, teamSize: true, status: true, divisionLimits: true })
   .extend({
     holeCount: z.int(),
     rows: z.array(
       named.extend({
         position: maybeText,
         userId: maybeText,
+        members,
         roundId: maybeText,
         division: maybeText,
-        playingHandicap: z.int(),
+        playingHandicap: z.int().nullable().describe('Null for a team, unless it has a flight and plays one ball'),
         status: entryStatus,
-        thru: z.int(),
+        thru: z.int().describe("Holes played, or in match play the team's matches begun"),
         toPar: figure,
         netToPar: figure,
         gross: figure,
         points: figure,
+        projected: z.number().optional(),
         countback,
         netCountback: countback,
       }),
     ),
+    matches: z.array(match).optional().describe('In match play, in starting order'),
   });
 
 const prizeList = z.array(
@@ -96,7 +133,8 @@ const prizeList = z.array(
     place: z.int(),
     decidedBy: z.enum(Object.keys(COUNTBACK_STEPS)).nullable(),
     shared: z.boolean(),
-    toPar: z.int(),
+    members,
+    toPar: z.int().nullable().describe('Null in match play'),
     points: figure,
   }),
 );

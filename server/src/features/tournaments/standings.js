@@ -1,9 +1,7 @@
-import { teeAsPlayed } from '@golf-community/rules/courses/tees';
-import { playingHandicap } from '@golf-community/rules/handicap/strokes';
+import { onSameBall } from '@golf-community/rules/games/setup';
 import { buildCard } from '@golf-community/rules/round/card';
 import { writesByHole } from '@golf-community/rules/round/scoreLog';
-import { boardScore, boardView } from '@golf-community/rules/tournaments/leaderboard';
-import { divisionOf, eventTee } from '@golf-community/rules/tournaments/tournament';
+import { standingsOf } from '@golf-community/rules/tournaments/standings';
 import { LRUCache } from 'lru-cache';
 import { found } from '../../http/refusals.js';
 import { loadRounds } from '../rounds/store.js';
@@ -12,21 +10,24 @@ import { findEvent, listEntries } from './store.js';
 const CACHED_CARDS = 2000;
 const CACHED_FIELDS = 200;
 
-function handicapBeforeStarting(event, entry) {
-  const tee = teeAsPlayed(eventTee(event, entry.teeSetId), event.layout);
-  return playingHandicap(entry.index, tee, event.allowance, tee.holes.length);
+/** Answers `ballOf(playerId)`, which is the same for partners who play one ball. */
+function ballFinder(round) {
+  const balls = new Map();
+  for (const line of round.players) balls.set(line.id, onSameBall(round, line)[0].id);
+  return (playerId) => balls.get(playerId);
 }
 
-/** The Card, with the log of each hole that was written more than once, for the final check. */
+/** The Card, with `rewritesOn(playerId, number)`: the log of a hole that was written more than once, for the final check. */
 function cardToCheck(round) {
-  const writesOn = writesByHole(round.writes);
+  const ballOf = ballFinder(round);
+  const writesOn = writesByHole(round.writes, ballOf);
   const rewrites = round.writes.filter(({ playerId, number }) => writesOn(playerId, number).length > 1);
-  return { ...buildCard(round), rewrites };
+  return { ...buildCard(round), rewritesOn: writesByHole(rewrites, ballOf) };
 }
 
 /**
- * Answers `readStandings(eventId)`, which gives `{ event, cards, rows }`: the ranked board, each row with its `line` on
- * a Card. A new score costs one card's rebuilding, as the rest are remembered by version.
+ * Answers `readStandings(eventId)`, which gives the `event` and its `cards`, with the rules' `standingsOf` them. A new
+ * score costs one card's rebuilding, as the rest are remembered by version.
  */
 export function standingsReader(db) {
   const keptCards = new LRUCache({ max: CACHED_CARDS });
@@ -62,21 +63,6 @@ export function standingsReader(db) {
     );
     const cards = await currentCards(found(versions, 'tournament').cards);
     const { event, entries } = await currentField(eventId, versions.event, cards);
-    const lines = new Map(cards.flatMap((card) => card.players.map((line) => [line.entryId, line])));
-
-    const rows = entries.map((entry) => {
-      const line = lines.get(entry.id);
-      return {
-        entryId: entry.id,
-        userId: entry.userId,
-        name: entry.name,
-        roundId: entry.roundId,
-        division: divisionOf(entry.index, event.divisionLimits),
-        playingHandicap: line?.playingHandicap ?? handicapBeforeStarting(event, entry),
-        ...boardScore(entry.status, line, event.format),
-        line,
-      };
-    });
-    return { event, cards, rows: boardView({ rows, status: event.status }) };
+    return { event, cards, ...standingsOf(event, entries, cards) };
   };
 }

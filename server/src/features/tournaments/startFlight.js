@@ -1,5 +1,7 @@
 import { isOrganiser } from '@golf-community/rules/round/roundRights';
 import { hasRepeats, PLAYERS_ON_A_CARD } from '@golf-community/rules/round/roundSetup';
+import { isMatchPlay } from '@golf-community/rules/tournaments/eventFormat';
+import { withTeammates } from '@golf-community/rules/tournaments/teams';
 import { conflict, invalid, notAllowed } from '../../http/refusals.js';
 import { notify } from '../inbox/store.js';
 import { loadRound } from '../rounds/store.js';
@@ -32,14 +34,14 @@ export async function startFlight(tx, request, userId) {
 
   const own = entries.find((entry) => entry.userId === userId);
   const wasStartedOnPhone = own && players.every((player) => player.id && player.tee);
-  const start = { request: { ...request, players: asked }, entries, userId };
+  const start = { request: { ...request, players: asked }, entries, field, userId };
   const roundId = wasStartedOnPhone
-    ? await fitIntoDraw(tx, event, { ...start, own, field })
+    ? await fitIntoDraw(tx, event, { ...start, own })
     : await startAsAsked(tx, event, start);
   return (await loadRound(tx, roundId)).round;
 }
 
-async function startAsAsked(tx, event, { request, entries, userId }) {
+async function startAsAsked(tx, event, { request, entries, field, userId }) {
   if (entries.length < request.players.length) throw invalid('Choose players who are entered in this tournament.');
   if (!isOrganiser(event, userId) && !entries.some((entry) => entry.userId === userId)) {
     throw notAllowed('Only the organiser or one of its players can start a flight.');
@@ -48,7 +50,9 @@ async function startAsAsked(tx, event, { request, entries, userId }) {
   if (placed && entries.every((entry) => entry.roundId === placed.roundId)) return placed.roundId;
   if (placed) throw conflict('in_another_flight', `${placed.name} is already in another flight.`);
   refuseWhenFinished(event);
-  await seat(tx, event, await newFlight(tx, event, request, userId), entries, userId);
+  const everyone = withTeammates(event, field, entries);
+  if (everyone.length > PLAYERS_ON_A_CARD) throw invalid(`A team plays together. ${FLIGHT_IS_FULL}`);
+  await seat(tx, event, await newFlight(tx, event, request, userId), everyone, userId);
   return request.id;
 }
 
@@ -61,7 +65,8 @@ async function fitIntoDraw(tx, event, { request, entries, userId, own, field }) 
     if (own.roundId) return own.roundId;
     throw conflict('in_another_flight', 'The organiser has taken you off this flight.');
   }
-  const waiting = entries.filter((entry) => !entry.roundId);
+  const hasOpponents = isMatchPlay(event) && own.roundId;
+  const waiting = hasOpponents ? [] : withTeammates(event, field, entries).filter((entry) => !entry.roundId);
   const mates = field.filter(({ roundId, status }) => roundId === own.roundId && status === 'playing');
   const joinsOwn = own.roundId && (waiting.length === 0 || mates.length + waiting.length <= PLAYERS_ON_A_CARD);
   const roundId = joinsOwn ? own.roundId : await newFlight(tx, event, request, userId);

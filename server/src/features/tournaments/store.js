@@ -1,3 +1,4 @@
+import { playOf } from '@golf-community/rules/games/games';
 import { ANONYMOUS_NAME } from '@golf-community/rules/round/roundActions';
 import { isOrganiser } from '@golf-community/rules/round/roundRights';
 import { entrantIndex } from '@golf-community/rules/tournaments/flights';
@@ -5,7 +6,7 @@ import { PAGE_SIZE, pageOf } from '../../http/paging.js';
 import { conflict, found, notAllowed } from '../../http/refusals.js';
 
 // While its organiser is suspended an event has none, so that an entrant can take it over.
-const SUMMARY = `t.id, t.name, t.course_id, t.course_name, t.date, t.format,
+const SUMMARY = `t.id, t.name, t.course_id, t.course_name, t.date, t.format, t.play, t.options, t.team_size,
   (select id from users where id = t.organiser_id and not suspended) as organiser_id,
   case when t.finished_at is not null then 'finished'
        when exists (select from rounds r, lateral (
@@ -18,7 +19,8 @@ export const ENTRY_NAME = `coalesce(u.display_name, e.name, '${ANONYMOUS_NAME}')
 
 export const findEvent = (db, eventId) =>
   db.one(
-    `select ${SUMMARY}, time_zone, tees, tee_set_id, layout, allowance, division_limits, join_code
+    `select ${SUMMARY}, time_zone, tees, tee_set_id, layout, allowance, division_limits, join_code,
+       team_size_follows, allowance_follows, walkovers
      from tournaments t where id = $1`,
     [eventId],
   );
@@ -39,17 +41,26 @@ export async function listEvents(db, userId, [beforeDate = 'infinity', beforeId 
   return pageOf(rows);
 }
 
-/** In the order entered. `index` is the handicap played off; `playerId` and `roundId` are null without a flight. */
+/**
+ * In the order entered. `index` is the handicap played off; `playerId` and `roundId` are null without a flight. Partners
+ * who play one ball have `started` together.
+ */
 export async function listEntries(db, eventId) {
   const rows = await db.all(
     `select e.id, e.user_id, ${ENTRY_NAME} as name, e.status, e.tee_set_id, e.declared_index, e.typed_index,
        e.linked, u.playing_index as account_index, p.id as player_id, p.round_id, has_score(p.id) as started,
+       e.team, p.side, (select play from tournaments where id = $1),
        json_build_object('index', p.index, 'declaredIndex', p.declared_index) as line
      from tournament_entries e left join users u on u.id = e.user_id left join round_players p on p.entry_id = e.id
      where e.tournament_id = $1 and e.gone is null order by e.seq`,
     [eventId],
   );
-  return rows.map(({ line, ...entry }) => ({ ...entry, index: entrantIndex(entry, entry.playerId && line) }));
+  const ballOf = (row) => (playOf(row).oneBall ? `${row.roundId} ${row.side}` : row.id);
+  const struck = new Set(rows.filter((row) => row.started).map(ballOf));
+  return rows.map((row) => {
+    const { line, side, play, ...entry } = row;
+    return { ...entry, started: struck.has(ballOf(row)), index: entrantIndex(entry, entry.playerId && line) };
+  });
 }
 
 /** In starting order, each with its tee time as the course's clock shows it. */
@@ -66,7 +77,7 @@ export const listFlights = (db, eventId) =>
 export const shownEntry = ({ accountIndex, typedIndex, ...entry }) => entry;
 
 export async function describeEvent(db, eventId) {
-  const event = found(await findEvent(db, eventId), 'tournament');
+  const { walkovers, ...event } = found(await findEvent(db, eventId), 'tournament');
   const entries = (await listEntries(db, eventId)).map(shownEntry);
   return { ...event, entries, flights: await listFlights(db, eventId) };
 }

@@ -10,7 +10,8 @@ begin
   update round_players p
   set index = new.playing_index, declared_index = case when new.playing_index is null then e.typed_index end
   from tournament_entries e
-  where e.user_id = new.id and p.entry_id = e.id and e.declared_index is null and not p.finished and not has_score(p.id);
+  where e.user_id = new.id and p.entry_id = e.id and e.declared_index is null and not p.finished
+    and not exists (select from unnest(lines_on_ball(p.id)) as line where has_score(line));
   return null;
 end $$;
 create trigger follow_entrant_index after update of playing_index on users

@@ -1,0 +1,71 @@
+import { sum } from '../common/arithmetic.js';
+import { matchStanding } from '../games/matchPlay.js';
+import { playersOn, SIDES } from '../games/sides.js';
+import { isPlaying, teamStatus } from './teams.js';
+
+/** "2½", "½" or "0". */
+export const halvesText = (points) => (points % 1 ? `${Math.floor(points) || ''}½` : String(points));
+
+/**
+ * A walkover as `{ leader }`, or null. The organiser's word comes first. Otherwise a side that is disqualified loses, and
+ * so does one that goes before the match is decided.
+ */
+function walkoverIn(event, card, sides) {
+  const awardedTo = event.walkovers[card.id];
+  if (awardedTo === null) return { leader: null, awarded: true };
+  const winner = SIDES.find((_, i) => sides[i].some(({ id }) => id === awardedTo));
+  if (winner) return { leader: winner, awarded: true };
+
+  const [{ settled }] = card.games[0].bets;
+  const stands = (status) => status === 'playing' || (settled && status !== 'disqualified');
+  const standing = SIDES.filter((_, i) => stands(teamStatus(event, sides[i])));
+  return standing.length === SIDES.length ? null : { leader: standing[0] ?? null, awarded: false };
+}
+
+/** How the match on a flight's Card stands. A side's `points` are won, and `projected` counts a match in play as it is. */
+export function matchOn(event, card, entryOf) {
+  const sides = SIDES.map((side) => playersOn(side, card.players).map((line) => entryOf(line)));
+  const walkover = walkoverIn(event, card, sides);
+  const { leader, up, thru, result } = walkover
+    ? { ...card.match, leader: walkover.leader, up: 0, result: walkover.leader ? 'Walkover' : 'Halved' }
+    : card.match;
+  const status = result ? 'finished' : thru > 0 ? 'live' : 'waiting';
+
+  function sideOf(entries, i) {
+    const share = leader ? Number(leader === SIDES[i]) : 0.5;
+    const named = entries.some(isPlaying) ? entries.filter((entry) => isPlaying(entry) || entry.started) : entries;
+    return {
+      team: entries[0].team,
+      name: named.map(({ name }) => name).join(' & '),
+      entryIds: entries.map(({ id }) => id),
+      points: status === 'finished' ? share : 0,
+      projected: status === 'waiting' ? 0 : share,
+    };
+  }
+  return {
+    flightId: card.id,
+    sides: sides.map(sideOf),
+    status,
+    leader,
+    up,
+    thru,
+    result,
+    walkover: Boolean(walkover),
+    awarded: walkover?.awarded ?? false,
+    provisional: !walkover && card.provisional,
+  };
+}
+
+/** What the board shows of a team in match play. `thru` counts its matches that have begun. */
+export function matchScore(entries, matches) {
+  const isOwn = (side) => entries.some(({ id }) => side.entryIds.includes(id));
+  const sides = matches.filter(({ status }) => status !== 'waiting').flatMap((match) => match.sides.filter(isOwn));
+  const [points, projected] = ['points', 'projected'].map((field) => sum(sides.map((side) => side[field])));
+  return { status: 'playing', thru: sides.length, toPar: null, netToPar: null, gross: null, points, projected };
+}
+
+/** "3&2", "2 up, dormie" or "Not started". */
+export function matchText(match, holeCount) {
+  if (match.status === 'waiting') return 'Not started';
+  return match.result === 'by concession' ? 'Conceded' : matchStanding(match, holeCount);
+}
