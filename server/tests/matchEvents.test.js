@@ -28,7 +28,10 @@ test('a greensomes match that is won is 1–0, and one in play counts only in th
   ]);
   const { unfinished } = await day.organiser.get(`${day.url}/review`);
   assert.deepEqual(columns(unfinished, 'name'), [['Red3 & Red4 v Blue3 & Blue4']]);
-  assert.match(String(await day.organiser.get(`${day.url}/results.csv`)), /1,Red,Red1 & Red2,1,Blue,Blue1 & Blue2,0,Red1 & Red2,10&8/);
+  assert.match(
+    String(await day.organiser.get(`${day.url}/results.csv`)),
+    /1,Red,Red1 & Red2,1,Blue,Blue1 & Blue2,0,Red1 & Red2,10&8/,
+  );
   const { prizes } = await day.organiser.post(`${day.url}/finish`);
   assert.deepEqual(columns(prizes, 'place', 'points', 'shared').flat(), [1, 1, true, 1, 1, true]);
 });
@@ -52,16 +55,30 @@ test('a withdrawal is a walkover, which the organiser can halve, give the other 
 });
 
 test('a flight is two teams’ sides, at the allowance for its number, and is called off if one goes before play', async () => {
-  const day = await startTestEvent(api, teamsOf({ Red: [0, 0, 0], Blue: [20, 20, 20] }), { format: 'match', allowance: undefined });
+  const day = await startTestEvent(api, teamsOf({ Red: [0, 0, 0], Blue: [20, 20, 20] }), {
+    format: 'match',
+    allowance: undefined,
+  });
   const [red1, red2, red3, blue1, blue2, blue3] = day.entries;
   await assertRefused(day.organiser.send('POST', '/rounds', day.flightOf([red1, red2])), 400, /two sides/);
   const singles = await day.startFlight([blue1, red1]);
   const fourBall = await day.startFlight([red2, blue2, red3, blue3]);
-  assert.deepEqual(columns(singles.players, 'name', 'side', 'playingHandicap').flat(), ['Red1', 'A', 0, 'Blue1', 'B', 20]);
+  assert.deepEqual(columns(singles.players, 'name', 'side', 'playingHandicap').flat(), [
+    'Red1',
+    'A',
+    0,
+    'Blue1',
+    'B',
+    20,
+  ]);
   assert.equal(columns(fourBall.players, 'side', 'playingHandicap').join(' '), 'A,0 A,0 B,18 B,18');
 
   await saveHole(day.organiser, fourBall, 1, 4, 4, 4, 4);
-  await assertRefused(day.organiser.send('POST', `${day.url}/entries/${red1.id}/swap`, { entryId: red2.id }), 409, /has scores/);
+  await assertRefused(
+    day.organiser.send('POST', `${day.url}/entries/${red1.id}/swap`, { entryId: red2.id }),
+    409,
+    /has scores/,
+  );
   await assertRefused(day.organiser.send('DELETE', `${day.url}/flights/${fourBall.id}`), 409, /with scores/);
   await day.organiser.patch(`${day.url}/entries/${red1.id}`, { team: 'Blue' });
   assert.deepEqual(columns((await day.organiser.get(day.url)).flights, 'id'), [[fourBall.id]]);
@@ -69,5 +86,8 @@ test('a flight is two teams’ sides, at the allowance for its number, and is ca
 
 test('players with no team are drawn into singles', async () => {
   const { matches } = await (await drawnMatches(['Ann', 'Bob', 'Cat', 'Dee', 'Eve'])).read();
-  assert.deepEqual(matches.map(({ sides }) => sides.map(({ name }) => name).join()), ['Ann,Bob', 'Cat,Dee']);
+  assert.deepEqual(
+    matches.map(({ sides }) => sides.map(({ name }) => name).join()),
+    ['Ann,Bob', 'Cat,Dee'],
+  );
 });

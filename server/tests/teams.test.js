@@ -31,7 +31,11 @@ test('a team level after nine leads one that is +3 after three, and one with no 
     [null, 'Absent', null, 0, null],
   ]);
   assert.deepEqual(columns(rows[0].members, 'name').flat(), ['B1', 'B2']);
-  assert.deepEqual(columns((await day.organiser.get(`${day.url}/review`)).unfinished, 'name').flat(), ['B', 'A', 'Absent']);
+  assert.deepEqual(columns((await day.organiser.get(`${day.url}/review`)).unfinished, 'name').flat(), [
+    'B',
+    'A',
+    'Absent',
+  ]);
 });
 
 test('a team keeps its holes and handicap when its marker deletes their account and a partner withdraws', async () => {
@@ -86,21 +90,34 @@ test('one ball has one clash and one correction, and is emptied, whichever partn
   assert.deepEqual(columns((await day.organiser.get(`${day.url}/review`)).disputes, 'name', 'number'), [['A', 1]]);
   await saveHole(day.organiser, card, 1, { strokes: 6, correction: true });
   const { items } = await day.organiser.get(`${day.url}/corrections`);
-  assert.deepEqual(items.map(({ from, to }) => [from.strokes, to.strokes]), [[4, 6]]);
+  assert.deepEqual(
+    items.map(({ from, to }) => [from.strokes, to.strokes]),
+    [[4, 6]],
+  );
   await saveHole(day.organiser, card, 1, { cleared: true, correction: true });
   assert.equal((await day.organiser.get(day.url)).status, 'open');
 });
 
 test('better-ball countback compares the counted holes, and the prizes and export are by team', async () => {
   const day = await startTestEvent(api, teamsOf({ A: [0, 0], B: [0, 18] }), { format: 'stroke', play: 'betterBall' });
-  await score(day, await day.startFlight(day.entries), parsBut({ 1: -1 }), parsBut({ 18: 2 }), parsBut({ 10: -1 }), PARS);
+  await score(
+    day,
+    await day.startFlight(day.entries),
+    parsBut({ 1: -1 }),
+    parsBut({ 18: 2 }),
+    parsBut({ 10: -1 }),
+    PARS,
+  );
   const { prizes, lists } = await day.organiser.post(`${day.url}/finish`);
   assert.deepEqual(columns(prizes, 'place', 'name', 'toPar', 'decidedBy'), [
     [1, 'B', -1, 'last9'],
     [2, 'A', -1, 'last9'],
   ]);
   assert.deepEqual(columns(lists[1].prizes, 'toPar').flat(), [-18, -1]);
-  assert.match(String(await day.organiser.get(`${day.url}/results.csv`)), /1,1,B,"B1, B2",Playing,,18,71,-1,[^,]+,54,-18,1,/);
+  assert.match(
+    String(await day.organiser.get(`${day.url}/results.csv`)),
+    /1,1,B,"B1, B2",Playing,,18,71,-1,[^,]+,54,-18,1,/,
+  );
 });
 
 test('a team a player short gains nothing where every ball counts', async () => {
@@ -133,7 +150,10 @@ test('a size and an allowance that nobody chose follow the teams, and options ar
     allowance: undefined,
   });
   const change = (changes) => day.organiser.send('PATCH', day.url, changes);
-  assert.deepEqual(columns([day.event, await day.organiser.get(day.url)], 'teamSize', 'allowance').flat(), [2, 85, 4, 75]);
+  assert.deepEqual(
+    columns([day.event, await day.organiser.get(day.url)], 'teamSize', 'allowance').flat(),
+    [2, 85, 4, 75],
+  );
   await assertRefused(change({ options: { ambrose: true } }), 400, /no option/);
   await assertRefused(change({ play: 'foursomes', teamSize: 3 }), 400, /not played 3 a side/);
   await assertRefused(change({ format: 'quota', play: 'scramble' }), 400, /a ball for each/);

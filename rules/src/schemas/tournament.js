@@ -85,7 +85,13 @@ export const newEntriesSchema = z.object({
 });
 
 export const entryChangesSchema = z
-  .object({ name: playerName, status: entryStatus, teeSetId: id, declaredIndex: declaredIndex.nullable(), team: teamLabel.nullable() })
+  .object({
+    name: playerName,
+    status: entryStatus,
+    teeSetId: id,
+    declaredIndex: declaredIndex.nullable(),
+    team: teamLabel.nullable(),
+  })
   .partial();
 
 export const teamSchema = z.object({

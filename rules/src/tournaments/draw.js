@@ -55,7 +55,10 @@ export function drawEvent(event, entries, options, random) {
   const draw = (units, changes) => drawFlights(units, eventHoles(event), { ...options, ...changes }, random);
   function drawWhole(groups, changes) {
     const units = groups.map((members) => ({ members, index: meanIndex(members) }));
-    return draw(units, changes).map((flight) => ({ ...flight, entries: flight.entries.flatMap((unit) => unit.members) }));
+    return draw(units, changes).map((flight) => ({
+      ...flight,
+      entries: flight.entries.flatMap((unit) => unit.members),
+    }));
   }
 
   if (isMatchPlay(event)) {

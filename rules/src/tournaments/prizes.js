@@ -7,7 +7,14 @@ import { divisionsOf } from './tournament.js';
 export const prizeList = (rows, view, format) =>
   boardView({ rows, status: 'finished', format }, view)
     .filter((row) => row.prize)
-    .map(({ entryId, name, members, prize, toPar, points }) => ({ entryId, name, ...(members && { members }), ...prize, toPar, points }));
+    .map(({ entryId, name, members, prize, toPar, points }) => ({
+      entryId,
+      name,
+      ...(members && { members }),
+      ...prize,
+      toPar,
+      points,
+    }));
 
 /** Every list that an event awards, the main one first: overall and by division, and in stroke play gross and net. */
 export function prizeLists(rows, { format, divisionLimits }) {

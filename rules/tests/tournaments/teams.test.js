@@ -8,14 +8,21 @@ test('drawn teams take everyone once, differ by at most a player, and have like 
     const entries = Array.from({ length: playerCount }, (_, id) => ({ id, index: ((id * 137) % 360) / 10 }));
     const teams = balancedTeams(entries, Math.ceil(playerCount / 4));
     const range = (figures) => Math.max(...figures) - Math.min(...figures);
-    assert.deepEqual(teams.flat().sort((a, b) => a.id - b.id), entries);
+    assert.deepEqual(
+      teams.flat().sort((a, b) => a.id - b.id),
+      entries,
+    );
     assert.ok(range(teams.map((team) => team.length)) <= 1);
     assert.ok(range(teams.map(meanIndex)) < 2.5, `${playerCount} players: ${teams.map(meanIndex)}`);
   }
 });
 
 test('a team outlasts a withdrawal, but not a disqualification or its one ball’s no-return', () => {
-  const statusOf = (play, ...statuses) => teamStatus({ play }, statuses.map((status) => ({ status })));
+  const statusOf = (play, ...statuses) =>
+    teamStatus(
+      { play },
+      statuses.map((status) => ({ status })),
+    );
   assert.equal(statusOf('scramble', 'withdrawn', 'playing'), 'playing');
   assert.equal(statusOf('scramble', 'withdrawn', 'withdrawn'), 'withdrawn');
   assert.equal(statusOf('scramble', 'no_return', 'playing'), 'no_return');

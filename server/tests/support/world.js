@@ -107,8 +107,8 @@ async function addFormerPartner({ golfer, owner, course }) {
 }
 
 async function addTournaments({ owner, friend, removed, disqualified, course, teeSetId }) {
-  async function drawn(title) {
-    const details = { name: title, courseId: course.id, teeSetId, date: '2026-06-05', format: 'stroke' };
+  async function drawn(title, format = 'stroke') {
+    const details = { name: title, courseId: course.id, teeSetId, date: '2026-06-05', format };
     const { id, joinCode } = await owner.post('/tournaments', details);
     for (const entrant of [friend, removed, disqualified]) await entrant.post('/tournaments/join', { joinCode });
     const players = [{ userId: owner.id }, ...['Entrant A', 'Entrant B', 'S. Friend'].map((name) => ({ name }))];
@@ -131,6 +131,7 @@ async function addTournaments({ owner, friend, removed, disqualified, course, te
   return {
     event,
     finishedEvent,
+    matchEvent: await drawn('Sample Matches', 'match'),
     flight: event.flights[0],
     formerFlight: { id: movedEntry.roundId },
     joinedEntryId: event.entries[0].id,

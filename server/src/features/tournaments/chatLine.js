@@ -52,7 +52,8 @@ export const typedIn = (cells) =>
 
 /** A line as it is typed in a chat: "3. Ann Lee (12.4)", "Ann Lee - 12", "Ann Lee, hcp +1.2", or just a name. */
 export function readChatLine({ number, cells }) {
-  if (lineOf(cells).length > MAX_LINE_LENGTH) return { number, problem: 'This line is too long. Give one player a line.' };
+  if (lineOf(cells).length > MAX_LINE_LENGTH)
+    return { number, problem: 'This line is too long. Give one player a line.' };
   const typed = typedIn(cells);
   if (isTitle(typed)) return { number, values: { name: typed } };
 

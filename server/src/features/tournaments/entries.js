@@ -33,7 +33,11 @@ export const findEntry = async (tx, event, entryId) =>
 async function enter(tx, event, players) {
   const isSame = (a, b) => a.id === b.id || (a.userId && a.userId === b.userId);
   const field = await listEntries(tx, event.id);
-  const given = players.map((player) => ({ ...player, id: player.id ?? randomUUID(), team: asSpeltIn([...field, ...players], player.team) }));
+  const given = players.map((player) => ({
+    ...player,
+    id: player.id ?? randomUUID(),
+    team: asSpeltIn([...field, ...players], player.team),
+  }));
   const fresh = given.filter((player, i) => ![...field, ...given.slice(0, i)].some((other) => isSame(other, player)));
 
   if (fresh.length > 0) refuseWhenFinished(event);
@@ -45,11 +49,11 @@ async function enter(tx, event, players) {
   for (const player of fresh) {
     const earlier = former.find((entry) => isSame(entry, player) && entry.userId === (player.userId ?? null));
     if (earlier) {
- await bringBack(tx, event, earlier.id, player);
- returnedIds.push(earlier.id);
-} else {
- newcomers.push(player);
-}
+      await bringBack(tx, event, earlier.id, player);
+      returnedIds.push(earlier.id);
+    } else {
+      newcomers.push(player);
+    }
   }
   const inserted = await tx.run(
     `insert into tournament_entries (tournament_id, id, user_id, name, declared_index, typed_index, team)

@@ -32,7 +32,11 @@ export const namesColumn = (cells) => columnsOf(cells, NAME_HEADINGS).length > 0
 
 /** Where a row holds several players, as under "Player 1, Hcp 1, Player 2": each one's headings, the rest left blank. */
 function headingsByPlayer(cells) {
-  const unnumbered = (cell) => cell.replace(PLACE_IN_TEAM, '').replace(PLAYER_BEFORE_DETAIL, '').replace(/[\s_#]+$/, '');
+  const unnumbered = (cell) =>
+    cell
+      .replace(PLACE_IN_TEAM, '')
+      .replace(PLAYER_BEFORE_DETAIL, '')
+      .replace(/[\s_#]+$/, '');
   const players = [...'1234']
     .map((place) => cells.map((cell) => (PLACE_IN_TEAM.exec(cell)?.[0] === place ? unnumbered(cell) : '')))
     .filter(namesColumn);
@@ -85,7 +89,11 @@ export function recordsUnder(headings, rows) {
   const sharesLine = players.length > 0;
   function read(cells, place) {
     const isHeadings = (row) => row.cells.join() === headings.cells.join();
-    const records = readRecords(rows.map((row) => (isHeadings(row) ? { ...row, cells } : row)), fieldsUnder(cells), []);
+    const records = readRecords(
+      rows.map((row) => (isHeadings(row) ? { ...row, cells } : row)),
+      fieldsUnder(cells),
+      [],
+    );
     const isSomebody = ({ values: { teamName, ...own } = {} }) => Object.keys(own).length > 0;
     return place === 0 ? records : records.filter(isSomebody);
   }

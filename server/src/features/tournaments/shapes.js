@@ -13,7 +13,10 @@ export const flightParams = idParams.extend({ flightId: id });
 const maybeText = z.string().nullable();
 const figure = z.number().nullable();
 const named = z.object({ entryId: z.string(), name: z.string() });
-const members = z.array(named.extend({ userId: maybeText })).optional().describe("A team's players. Its `entryId` is the first one's");
+const members = z
+  .array(named.extend({ userId: maybeText }))
+  .optional()
+  .describe("A team's players. Its `entryId` is the first one's");
 const holeValue = z.object({ strokes: figure.describe('Null when picked up or cleared'), cleared: z.boolean() });
 
 const countback = z.array(z.int()).optional().describe('Of a whole card once finished: each step, lower being better');
@@ -103,7 +106,16 @@ const match = z.object({
 });
 
 export const leaderboard = tournament
-  .pick({ name: true, courseName: true, format: true, play: true, options: true, teamSize: true, status: true, divisionLimits: true })
+  .pick({
+    name: true,
+    courseName: true,
+    format: true,
+    play: true,
+    options: true,
+    teamSize: true,
+    status: true,
+    divisionLimits: true,
+  })
   .extend({
     holeCount: z.int(),
     rows: z.array(

@@ -50,7 +50,9 @@ export function readTeamLines(rows, mostOnTeam) {
 
 /** Names each team that has only a number, or only a line to itself. */
 export function withTeamNames(records, entries) {
-  const named = records.map((record) => (/^\d+$/.test(record.team) ? { ...record, team: `Team ${record.team}` } : record));
+  const named = records.map((record) =>
+    /^\d+$/.test(record.team) ? { ...record, team: `Team ${record.team}` } : record,
+  );
   const lines = [...new Set(named.filter(({ team, sharesLine }) => sharesLine && !team).map(({ number }) => number))];
   const names = freeTeamNames([...entries, ...named], lines.length);
   return named.map((record) => ({ ...record, team: record.team ?? names[lines.indexOf(record.number)] }));
