@@ -25,10 +25,11 @@ function walkoverIn(event, card, sides) {
 /** How the match on a flight's Card stands. A side's `points` are won, and `projected` counts a match in play as it is. */
 export function matchOn(event, card, entryOf) {
   const sides = SIDES.map((side) => playersOn(side, card.players).map((line) => entryOf(line)));
+  const [asPlayed] = card.games[0].bets;
   const walkover = walkoverIn(event, card, sides);
   const { leader, up, thru, result } = walkover
-    ? { ...card.match, leader: walkover.leader, up: 0, result: walkover.leader ? 'Walkover' : 'Halved' }
-    : card.match;
+    ? { ...asPlayed, leader: walkover.leader, up: 0, result: walkover.leader ? 'Walkover' : 'Halved' }
+    : asPlayed;
   const status = result ? 'finished' : thru > 0 ? 'live' : 'waiting';
 
   function sideOf(entries, i) {

@@ -6,7 +6,7 @@ import { playingHandicap } from '../handicap/strokes.js';
 import { eventSetup, hasTeams, isMatchPlay } from './eventFormat.js';
 import { boardScore, boardView } from './leaderboard.js';
 import { matchOn, matchScore } from './matches.js';
-import { byTeam, isPlaying, meanIndex, teamName, teamStatus } from './teams.js';
+import { byTeam, meanIndex, teamName, teamStatus } from './teams.js';
 import { divisionOf, eventTee } from './tournament.js';
 
 function handicapBeforeStarting(event, entry) {
@@ -79,8 +79,10 @@ const byStart = (a, b) =>
 
 function matchesAmong(event, entries, cards) {
   const byId = new Map(entries.map((entry) => [entry.id, entry]));
-  // A card read a moment before the field may have a player who has gone since.
-  const current = cards.filter((card) => card.match && card.players.every((line) => byId.has(line.entryId)));
+  // A card read a moment before the field may be from before a change to it.
+  const current = cards.filter(
+    (card) => card.game === event.format && card.players.every((line) => byId.has(line.entryId)),
+  );
   return current.sort(byStart).map((card) => matchOn(event, card, (line) => byId.get(line.entryId)));
 }
 
