@@ -40,7 +40,7 @@ export const passwordProofSchema = z.object({ password });
 export const emailChangeSchema = z.object({ email, password });
 export const emailConfirmationSchema = z.object({ code: oneTimeCode });
 
-export const profileSchema = z.object({
+const profileSchema = z.object({
   displayName: requiredText('your name', 60),
   country,
   homeCourseId: id.nullish(),
