@@ -1,6 +1,6 @@
 // Finds unused files, exports and dependencies. An entry is loaded by a command, or by being in its folder.
 export default {
-  ignoreBinaries: ['psql', 'weed', 'golf-community'],
+  ignoreBinaries: ['psql', 'osmium', 'weed', 'golf-community'],
   workspaces: {
     '.': { entry: ['bench/*.bench.js', 'e2e/**/*.{journey,real,check}.js', 'scripts/*.js', 'scripts/demo/serve.js'] },
     rules: { entry: ['tests/**/*.{test,real}.js'], includeEntryExports: true },

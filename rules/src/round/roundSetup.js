@@ -112,7 +112,7 @@ export function withAllowance(round) {
 }
 
 /** Gives a side to each line that has none, filling side A first. */
-export function withSides(lines) {
+function withSides(lines) {
   const sided = [...lines];
   const sizeOfA = () => sided.filter((line) => line.side === 'A').length;
   lines.forEach((line, i) => {
