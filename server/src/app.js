@@ -34,6 +34,7 @@ export async function buildApp({ config, db }) {
   app.decorate('db', db);
   app.decorate('files', openFiles(config));
   app.decorate('flightPlay', flightPlay);
+  app.decorate('passSubjects', new Map());
 
   for (const plugin of [
     errors,

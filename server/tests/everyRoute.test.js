@@ -9,6 +9,8 @@ const table = routeTable(world);
 const allBut = (...left) => CALLERS.filter((caller) => !left.includes(caller));
 const IN_CIRCLE = ['friend', 'owner'];
 const IN_FIELD = ['disqualified', ...IN_CIRCLE];
+const WITH_A_PASS = ['watchingPass', 'scoringPass', 'otherFlightsPass'];
+const WITHOUT_ACCOUNTS = ['guest', 'endedPass', ...WITH_A_PASS];
 
 /** What is searched for in every answer, exactly who finds it, and any route whose purpose is to show it. */
 const SECRETS = [
@@ -19,17 +21,18 @@ const SECRETS = [
   ["the name of the owner's file", 'Hidden file', ['owner']],
   ['a booking', world.booking.id, ['owner']],
   ['a private round', world.privateRound.id, ['owner']],
-  ["the owner's index", '":31.7', IN_FIELD],
+  ["the owner's index", '":31.7', [...IN_FIELD, ...WITH_A_PASS]],
   ['a round in play', 'Partner in play', IN_CIRCLE],
   ['a post to friends', 'For friends', IN_CIRCLE],
   ["that post's photo", world.photo, IN_CIRCLE],
   ['a post to a group', 'For members', IN_CIRCLE],
   ["a tournament's code", world.event.joinCode, IN_FIELD],
-  ["a tournament's players", 'Entrant A', IN_FIELD],
-  ["the owner's avatar", world.avatar, allBut('guest', 'blocked', 'formerPartner')],
+  ["a tournament's players", 'Entrant A', [...IN_FIELD, ...WITH_A_PASS]],
+  ['who claims a name in it', 'Sample Claimer', ['owner'], 'GET /golfers'],
+  ["the owner's avatar", world.avatar, allBut(...WITHOUT_ACCOUNTS, 'blocked', 'formerPartner')],
   ["the owner's id", world.owner.id, allBut('blocked')],
   ["the owner's name", 'Sample Owner', allBut('blocked', 'formerPartner')],
-  ["a blocked partner's name", 'Sample Former Partner', allBut('guest', 'owner'), 'GET /blocks'],
+  ["a blocked partner's name", 'Sample Former Partner', allBut(...WITHOUT_ACCOUNTS, 'owner'), 'GET /blocks'],
   ['a guest whom a blocked partner added', 'Unwanted message', ['formerPartner', 'friend']],
   ["the blocked golfer's id", world.blocked.id, allBut('owner'), 'GET /blocks'],
   ["the blocked golfer's name", 'Sample Blocked', allBut('owner'), 'GET /blocks'],

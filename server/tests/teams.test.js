@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { GAMES, GAMES_BY_MODE } from '@golf-community/rules/games/games';
 import { teamPlaysFor } from '@golf-community/rules/tournaments/eventFormat';
 import { assertRefused, startApi } from './support/testApi.js';
+import { answerClaim } from './support/testPasses.js';
 import { PARS, saveHole } from './support/testRounds.js';
 import { columns, parsBut, startedOnPhone, startTestEvent, teamsOf } from './support/testTournaments.js';
 
@@ -193,6 +194,7 @@ test('a golfer who takes a listed name takes its place in the team', async () =>
   await score(day, await day.startFlight(day.entries), [4]);
   const ann = await day.join('Ann Lee');
   await ann.post(`${day.url}/entries/${day.entries[0].id}/claim`);
+  await answerClaim(day.organiser, day.url, 'approve');
   const [row, ...others] = await day.board();
   assert.deepEqual([row.name, row.thru, row.members[0].userId, others], ['A', 1, ann.id, []]);
 });

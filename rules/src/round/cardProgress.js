@@ -1,5 +1,5 @@
 import { totalOf } from '../courses/scorecard.js';
-import { lineOf } from './roundRights.js';
+import { lineOf, markerOf } from './roundRights.js';
 
 export const scoreOn = (player, number) => player.holes.find((hole) => hole.number === number);
 
@@ -30,7 +30,7 @@ export function runningScore({ gross, toPar, holes }) {
 }
 
 /** The card that a golfer keeps in a group round. Someone who runs the round without playing starts on the first. */
-export const ownCardNumber = (card, userId) => (lineOf(card, userId) ?? card.players[0]).card;
+export const ownCardNumber = (card, userId) => (lineOf(card, userId) ?? markerOf(card, userId) ?? card.players[0]).card;
 
 export const hasStopped = (player) => player.finished || player.retired;
 

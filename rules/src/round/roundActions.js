@@ -11,12 +11,14 @@ import {
   isOutOfEvent,
   isOutOfReach,
   lineOf,
+  markerOf,
   mayScoreFor,
+  onlyMarks,
   takesPart,
 } from './roundRights.js';
 import { checkedSetup, newLine, PLACES_IN, withAllowance } from './roundSetup.js';
 import { underCurrentIds, withLinesMerged } from './sameGuest.js';
-import { loggedWrite, writesFor } from './scoreWrites.js';
+import { loggedWrite, scoredPlayer, writesFor } from './scoreWrites.js';
 
 export const ANONYMOUS_NAME = 'Guest';
 
@@ -160,11 +162,23 @@ const ACTIONS = {
     return withLines(round, (player) => player === line, { shown });
   },
 
+  /** Once a marker has scored under a name they keep it, so that nobody can sign their changes as someone else's. */
+  nameMarker(round, action, userId) {
+    const player = scoredPlayer(round, action);
+    const marker = markerOf(round, userId);
+    if (!marker || !mayScoreFor(round, player, userId)) {
+      throw new BrokenRule('not_allowed', 'Choose a player on the card that your link is for.');
+    }
+    if (marker.playerId && [...round.writes, ...round.calls].some((write) => write.authorId === userId)) return round;
+    const markers = round.markers.map((held) => (held.id === userId ? { ...held, playerId: player.id } : held));
+    return { ...round, markers };
+  },
+
   /** With a `card`, `playerIds` or `justMe`, finishes only those lines, while the others play on. */
   finish(round, { card: cardNumber, playerIds, justMe }, userId) {
     const ids = justMe || isOutOfEvent(round, userId) ? [ownLine(round, userId).id] : playerIds;
     const isMeant = (player) =>
-      (cardNumber == null || player.card === cardNumber) && (ids?.includes(player.id) ?? true);
+      (cardNumber == null || player.card === cardNumber) && (ids?.includes(player.id) ?? true) && (!onlyMarks(round, userId) || mayScoreFor(round, player, userId));
     const mayFinish = (player) => !player.finished && (isOrganiser(round, userId) || !isBlockedFrom(player, userId));
     return withLines(round, (player) => mayFinish(player) && isMeant(player), { finished: true });
   },
@@ -191,12 +205,17 @@ const ACTIONS = {
   },
 };
 
+const MARKING = ['score', 'call', 'finish', 'nameMarker'];
+
 /**
  * The Round after one golfer's action `{ type, … }`, or a BrokenRule. The phone runs this to show a result with no
  * signal, and the server runs it to decide. An action that was already applied changes nothing, so a retry is safe.
  */
 export function applyAction(round, action, userId) {
   if (!takesPart(round, userId)) throw new BrokenRule('not_allowed', 'Only those playing can change this round.');
+  if (onlyMarks(round, userId) && !MARKING.includes(action.type)) {
+    throw new BrokenRule('not_allowed', 'A scoring link is only for keeping the score.');
+  }
   const after = ACTIONS[action.type](round, underCurrentIds(round, action), userId);
   return after && withAllowance(after);
 }

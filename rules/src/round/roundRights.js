@@ -8,11 +8,32 @@ export const isOrganiser = ({ organiserId }, userId) => isActor(organiserId, use
 
 const runsRound = (round, userId) => isActor(round.ownerId, userId) || isOrganiser(round, userId);
 
+/** True for those who play in a round or run it. */
+export const belongsTo = (round, userId) => runsRound(round, userId) || lineOf(round, userId) !== undefined;
+
+// A round that a phone stored before there were passes has no list.
+export const markerOf = (round, userId) => round.markers?.find(({ id }) => id === userId);
+
+const holdsPassFor = (round, player, userId) =>
+  round.markers?.some(({ id, card }) => id === userId && card === player.card) ?? false;
+
+/** Someone who has only a scoring pass keeps the score, and decides nothing else. */
+export const onlyMarks = (round, userId) => !belongsTo(round, userId) && markerOf(round, userId) !== undefined;
+
 /** True for those who may change a round, as against friends who only watch it. */
-export const takesPart = (round, userId) => runsRound(round, userId) || lineOf(round, userId) !== undefined;
+export const takesPart = (round, userId) => belongsTo(round, userId) || markerOf(round, userId) !== undefined;
+
+const sharesCard = (round, player, userId) => runsRound(round, userId) || lineOf(round, userId)?.card === player.card;
 
 export const mayScoreFor = (round, player, userId) =>
-  runsRound(round, userId) || lineOf(round, userId)?.card === player.card;
+  sharesCard(round, player, userId) || holdsPassFor(round, player, userId);
+
+/** A pass for a casual round stops counting once every card is finished. A flight's lasts until the event's finish. */
+export const hasPassRunOut = (round, player, userId) =>
+  holdsPassFor(round, player, userId) &&
+  !sharesCard(round, player, userId) &&
+  !round.tournamentId &&
+  round.players.every((line) => line.finished || line.retired);
 
 // A round that a phone stored before blocks reached cards has no list.
 export const isBlockedFrom = (player, userId) => player.blockedIds?.includes(userId) ?? false;
@@ -39,6 +60,7 @@ export function isBarredFrom(round, player, userId) {
 export function lockOn(card, player, score, userId) {
   if (isOrganiser(card, userId)) return null;
   if (card.eventFinished) return 'event_finished';
+  if (hasPassRunOut(card, player, userId)) return 'round_finished';
   if (isBarredFrom(card, player, userId)) return 'disqualified';
   if (score?.corrected) return 'corrected';
   if (isBlockedFrom(player, userId)) return 'blocked';

@@ -59,6 +59,7 @@ export function newRound(request, ownerId) {
     organiserId: request.organiserId ?? null,
     eventFinished: false,
     disqualifiedIds: [],
+    markers: [],
     authors: {},
     players: onSides(lines, { mode, game, play }),
     currency: request.currency ?? null,

@@ -60,6 +60,12 @@ export function withLinesChanged(flight, entries, changesFor) {
   return { ...flight, players };
 }
 
+/** Makes an entrant's line that of a listed name, and leaves their account no right over the card. */
+export function withoutAccount(flight, entry, guestName) {
+  const ownerId = flight.ownerId === entry.userId ? null : flight.ownerId;
+  return { ...withLinesChanged(flight, [entry], () => ({ userId: null, guestName, submitted: false })), ownerId };
+}
+
 /** Lines with their teams' sides, partners together. */
 function onTeamSides(lines, field) {
   const entryIds = lines.map((line) => line.entryId);

@@ -53,6 +53,9 @@ export const claimableEntries = (entries, own) =>
       mayBeSamePlayer(listed.name, own.name),
   );
 
+/** Anyone can change their name to a listed one, so a name with scores or a result is the organiser's to give. */
+export const needsApproval = (event, listed) => listed.started || listed.wasUnlinked || event.status === 'finished';
+
 const divisionLetter = (position) => String.fromCharCode('A'.charCodeAt(0) + position);
 
 /** `limits` are the highest handicap of each division but the last. No handicap is scratch, as it is for strokes. */

@@ -6,6 +6,10 @@ import { PARS } from './testRounds.js';
 /** Each caller in the world, and whose status they get in a row that does not name them: the first that it does name. */
 const TREATED_AS = {
   guest: [],
+  endedPass: [],
+  watchingPass: ['pass', 'visitor'],
+  otherFlightsPass: ['pass', 'visitor'],
+  scoringPass: ['pass', 'visitor'],
   stranger: ['golfer'],
   pending: ['golfer'],
   removed: ['golfer'],
@@ -19,14 +23,18 @@ export const CALLERS = Object.keys(TREATED_AS);
 
 // Away from play these are one more stranger or blocked golfer, and every write that succeeds has to be undone.
 const PLAYERS_ONLY = ['removed', 'disqualified', 'formerPartner'];
-const isAsked = (caller, method, path) =>
-  method === 'GET' || /^\/(rounds|tournaments)/.test(path) || !PLAYERS_ONLY.includes(caller);
+// Likewise, where anyone may write, a visitor is one more guest.
+const isVisitor = (caller) => caller.endsWith('Pass');
+const isAsked = (caller, method, path, named) =>
+  method === 'GET' ||
+  /^\/(rounds|tournaments)/.test(path) ||
+  (isVisitor(caller) ? named !== ANYONE : !PLAYERS_ONLY.includes(caller));
 
 const NEW_ID = '00000000-0000-4000-8000-0000000000aa';
 
 // 404 is for what is not theirs to know of; 403 for what they only see.
 const ANYONE = { anyone: 200 };
-const GOLFERS = { anyone: 401, golfer: 200 };
+const GOLFERS = { anyone: 401, visitor: 403, golfer: 200 };
 const UNBLOCKED = { ...GOLFERS, blocked: 404 };
 const ownerElse = (golfer) => ({ ...GOLFERS, golfer, owner: 200 });
 const OWNER_ALONE = ownerElse(404);
@@ -36,6 +44,11 @@ const OWNER_IN_PUBLIC = { ...ownerElse(403), blocked: 404 };
 const MEMBERS = { ...OWNER_IN_PUBLIC, friend: 200 };
 const PARTNERS = { ...OWNER_IN_CIRCLE, formerPartner: 200 };
 const FIELD = { ...OWNER_ALONE, entrant: 200 };
+const FOLLOWERS = { ...FIELD, pass: 200 };
+const MARKERS = { ...FIELD, scoringPass: 200 };
+// On a route that takes passes, for a round that they are not for.
+const UNWATCHED = { pass: 404 };
+const UNSCORED = { pass: 404, watchingPass: 403 };
 const ORGANISER = { ...OWNER_ALONE, entrant: 403 };
 const ID_TAKEN = ownerElse(409);
 const ANSWERER = { ...OWNER_ALONE, pending: 403 };
@@ -57,6 +70,8 @@ const rowsFor = (w, at = (thing, body) => ({ id: thing.id, body })) => [
   ['GET /openapi.json', ANYONE],
 
   ['POST /auth/email', ANYONE, { body: { email: 'newcomer@example.com', password: w.password, create: true } }],
+  ['POST /auth/pass', { anyone: 200 }, { body: { secret: w.sparePass.secret } }],
+  ['DELETE /passes/:id', ORGANISER, at(w.sparePass)],
   ['GET /auth/methods', ANYONE],
   ['POST /auth/social', ANYONE, { body: w.socialProof }],
   ['POST /auth/reset-code', ANYONE, { body: { email: 'newcomer@example.com' } }],
@@ -125,10 +140,10 @@ const rowsFor = (w, at = (thing, body) => ({ id: thing.id, body })) => [
   ['GET /playing-now', GOLFERS],
   ['POST /rounds', GOLFERS, { body: { courseId: w.course.id, teeSetId: w.teeSetId, mode: 'fourball', players: [{ userId: w.owner.id }, { guestName: 'Sam' }] } }],
   ['POST /rounds', ID_TAKEN, { body: { id: w.round.id, courseId: w.course.id, teeSetId: w.teeSetId, mode: 'individual', players: [{ userId: w.owner.id }] } }],
-  ['GET /rounds/:id', CIRCLE, at(w.round)],
-  ['GET /rounds/:id/live', CIRCLE, at(w.round)],
-  ['GET /rounds/:id/live', OWNER_ALONE, at(w.privateRound)],
-  ['GET /rounds/:id/live', CIRCLE, at(w.mutualRound)],
+  ['GET /rounds/:id', { ...CIRCLE, ...UNWATCHED }, at(w.round)],
+  ['GET /rounds/:id/live', { ...CIRCLE, ...UNWATCHED }, at(w.round)],
+  ['GET /rounds/:id/live', { ...OWNER_ALONE, ...UNWATCHED }, at(w.privateRound)],
+  ['GET /rounds/:id/live', { ...CIRCLE, ...UNWATCHED }, at(w.mutualRound)],
   ['PATCH /rounds/:id', OWNER_IN_CIRCLE, at(w.round, { visibility: 'private' })],
   ['PUT /rounds/:id/shown', OWNER_IN_CIRCLE, at(w.round, { shown: false })],
   ['DELETE /rounds/:id', OWNER_IN_CIRCLE, at(w.round)],
@@ -136,30 +151,38 @@ const rowsFor = (w, at = (thing, body) => ({ id: thing.id, body })) => [
   ['PATCH /rounds/:id/players/:playerId', OWNER_IN_CIRCLE, { ...at(w.round, { declaredIndex: 12 }), playerId: w.round.players[1].id }],
   ['POST /rounds/:id/players/merge', OWNER_IN_CIRCLE, at(w.round, { playerIds: [w.round.players[1].id, w.round.players[1].id] })],
   ['PUT /rounds/:id/tees/:teeSetId', OWNER_IN_CIRCLE, { ...at(w.round, plainTee({ slope: 120 })), teeSetId: w.teeSetId }],
-  ['PUT /rounds/:id/holes/:n', OWNER_IN_CIRCLE, { ...at(w.round, { scores: [{ playerId: w.round.players[0].id, strokes: 5, putts: 2 }] }), n: 2 }],
+  ['PUT /rounds/:id/holes/:n', { ...OWNER_IN_CIRCLE, ...UNSCORED }, { ...at(w.round, { scores: [{ playerId: w.round.players[0].id, strokes: 5, putts: 2 }] }), n: 2 }],
   ['PUT /rounds/:id/games/:gameId', OWNER_IN_CIRCLE, { ...at(w.round, { game: 'nassau', stake: 500, currency: 'GBP', options: { autoPress: true }, sides: w.round.games[0].sides }), gameId: NEW_ID }],
   ['DELETE /rounds/:id/games/:gameId', OWNER_IN_CIRCLE, { ...at(w.round), gameId: w.round.games[1].id }],
-  ['PUT /rounds/:id/games/:gameId/holes/:n', OWNER_IN_CIRCLE, { ...at(w.round, { call: { concede: w.round.players[1].id } }), gameId: w.round.id, n: 2 }],
+  ['PUT /rounds/:id/games/:gameId/holes/:n', { ...OWNER_IN_CIRCLE, ...UNSCORED }, { ...at(w.round, { call: { concede: w.round.players[1].id } }), gameId: w.round.id, n: 2 }],
   ['PUT /rounds/:id/payments/:paymentId', OWNER_IN_CIRCLE, { ...at(w.round, { fromId: w.round.players[1].id, toId: w.round.players[0].id, amount: 100 }), paymentId: NEW_ID }],
   ['DELETE /rounds/:id/payments/:paymentId', OWNER_IN_CIRCLE, { ...at(w.round), paymentId: NEW_ID }],
-  ['POST /rounds/:id/finish', OWNER_IN_CIRCLE, at(w.round)],
+  ['POST /rounds/:id/finish', { ...OWNER_IN_CIRCLE, ...UNSCORED }, at(w.round)],
   ['POST /rounds/:id/submit', OWNER_IN_CIRCLE, at(w.submitted)],
   ['POST /rounds/:id/withdraw', OWNER_IN_CIRCLE, at(w.submitted)],
   ['POST /rounds/:id/share', OWNER_IN_CIRCLE, at(w.round, { taggedUserIds: [w.friend.id] })],
 
-  ['GET /rounds/:id/live', { ...PARTNERS, friend: 200 }, at(w.partnerRound)],
-  ['PUT /rounds/:id/holes/:n', PARTNERS, { ...at(w.partnerRound, { scores: [{ playerId: w.partnerRound.players[0].id, strokes: 9 }] }), n: 1 }],
-  ['GET /rounds/:id', { ...PARTNERS, friend: 200 }, at(w.partnerRound)],
+  ['GET /rounds/:id/live', { ...PARTNERS, ...UNWATCHED, friend: 200 }, at(w.partnerRound)],
+  ['PUT /rounds/:id/holes/:n', { ...PARTNERS, ...UNSCORED }, { ...at(w.partnerRound, { scores: [{ playerId: w.partnerRound.players[0].id, strokes: 9 }] }), n: 1 }],
+  ['GET /rounds/:id', { ...PARTNERS, ...UNWATCHED, friend: 200 }, at(w.partnerRound)],
   ['PATCH /rounds/:id/players/:playerId', { ...PARTNERS, formerPartner: 403 }, { ...at(w.partnerRound, { retired: true }), playerId: w.partnerRound.players[0].id }],
   ['PUT /rounds/:id/tees/:teeSetId', PARTNERS, { ...at(w.partnerRound, plainTee({ slope: 120 })), teeSetId: w.partnerRound.teeSetId }],
   ['PUT /rounds/:id/shown', PARTNERS, at(w.partnerRound, { shown: false })],
-  ['POST /rounds/:id/finish', PARTNERS, at(w.partnerRound)],
+  ['POST /rounds/:id/finish', { ...PARTNERS, ...UNSCORED }, at(w.partnerRound)],
   ['DELETE /rounds/:id', PARTNERS, at(w.partnerRound)],
   ['POST /rounds/:id/players', PARTNERS, at(w.partnerRound, { guestName: 'Sam' })],
 
-  ['GET /rounds/:id/live', FIELD, at(w.flight)],
-  ['PUT /rounds/:id/holes/:n', FIELD, { ...at(w.flight, { scores: [{ playerId: w.event.entries[0].playerId, strokes: 5 }] }), n: 1 }],
-  ['POST /rounds/:id/finish', FIELD, at(w.flight)],
+  ['GET /rounds/:id/live', FOLLOWERS, at(w.flight)],
+  ['PUT /rounds/:id/holes/:n', MARKERS, { ...at(w.flight, { scores: [{ playerId: w.event.entries[0].playerId, strokes: 5 }] }), n: 1 }],
+  ['POST /rounds/:id/finish', MARKERS, at(w.flight)],
+  ['PUT /rounds/:id/marker', { ...ORGANISER, owner: 403, scoringPass: 200 }, at(w.flight, { playerId: w.event.entries[0].playerId })],
+
+  ['POST /rounds/:id/passes', OWNER_IN_CIRCLE, at(w.round, { role: 'score', card: 1 })],
+  ['DELETE /rounds/:id/passes', OWNER_IN_CIRCLE, { ...at(w.round), query: { role: 'score', card: 1 } }],
+  ['POST /rounds/:id/players/:playerId/claim', { ...CIRCLE, owner: 403 }, { ...at(w.round), playerId: w.roundClaim.playerId }],
+  ['GET /rounds/:id/claims', CIRCLE, at(w.round)],
+  ['POST /rounds/:id/claims/:claimId/approve', OWNER_IN_CIRCLE, { ...at(w.round), claimId: w.roundClaim.id }],
+  ['POST /rounds/:id/claims/:claimId/decline', OWNER_IN_CIRCLE, { ...at(w.round), claimId: w.roundClaim.id }],
 
   ['GET /me/handicap', GOLFERS],
   ['GET /me/handicap/rounds/:id', OWNER_ALONE, at(w.submitted)],
@@ -183,11 +206,12 @@ const rowsFor = (w, at = (thing, body) => ({ id: thing.id, body })) => [
   ['GET /tournaments', GOLFERS],
   ['POST /tournaments', GOLFERS, { body: { name: 'Sample Bowl', courseId: w.course.id, teeSetId: w.teeSetId, date: '2027-07-01', format: 'stableford' } }],
   ['POST /tournaments/join', { ...UNBLOCKED, removed: 403 }, { body: { joinCode: w.event.joinCode } }],
-  ['GET /tournaments/:id', FIELD, at(w.event)],
-  ['GET /tournaments/:id/leaderboard', FIELD, at(w.event)],
+  ['GET /tournaments/:id', FOLLOWERS, at(w.event)],
+  ['GET /tournaments/:id/leaderboard', FOLLOWERS, at(w.event)],
+  ['GET /tournaments/:id/prizes', FOLLOWERS, at(w.event)],
   ['GET /tournaments/:id/review', FIELD, at(w.event)],
   ['GET /tournaments/:id/corrections', FIELD, at(w.event)],
-  ['GET /tournaments/:id/prizes', FIELD, at(w.finishedEvent)],
+  ['GET /tournaments/:id/prizes', { ...FIELD, ...UNWATCHED }, at(w.finishedEvent)],
   ['GET /tournaments/:id/results.csv', FIELD, at(w.finishedEvent)],
   ['PATCH /tournaments/:id', ORGANISER, at(w.event, { name: 'Sample Vase' })],
   ['PUT /tournaments/:id/tees/:teeSetId', ORGANISER, { ...at(w.event, w.event.tees[0]), teeSetId: w.event.tees[0].id }],
@@ -200,6 +224,12 @@ const rowsFor = (w, at = (thing, body) => ({ id: thing.id, body })) => [
   ['POST /tournaments/:id/entries/:entryId/restore', ORGANISER, { ...at(w.event), entryId: w.event.removedEntry.id }],
   ['DELETE /tournaments/:id/entries/:entryId/held-scores', ORGANISER, { ...at(w.finishedEvent), entryId: w.finishedEvent.removedEntry.id }],
   ['POST /tournaments/:id/entries/:entryId/claim', { ...ORGANISER, owner: 403, friend: 200 }, { ...at(w.event), entryId: w.listedEntryId }],
+  ['POST /tournaments/:id/entries/:entryId/unlink', ORGANISER, { ...at(w.finishedEvent), entryId: w.linkedEntryId }],
+  ['GET /tournaments/:id/claims', FIELD, at(w.finishedEvent)],
+  ['POST /tournaments/:id/claims/:claimId/approve', ORGANISER, { ...at(w.finishedEvent), claimId: w.eventClaim.id }],
+  ['POST /tournaments/:id/claims/:claimId/decline', ORGANISER, { ...at(w.finishedEvent), claimId: w.eventClaim.id }],
+  ['POST /tournaments/:id/passes', ORGANISER, at(w.event, { role: 'score', flightId: w.flight.id })],
+  ['DELETE /tournaments/:id/passes', ORGANISER, { ...at(w.event), query: { flightId: w.flight.id } }],
   ['POST /tournaments/:id/draw', ORGANISER, at(w.event, { start: 'shotgun', time: '10:00' })],
   ['PATCH /tournaments/:id/flights/:flightId', ORGANISER, { ...at(w.event, { time: '11:00', startHole: 10 }), flightId: w.event.flights[0].id }],
   ['DELETE /tournaments/:id/flights/:flightId', ORGANISER, { ...at(w.event), flightId: w.event.flights[0].id }],
@@ -267,7 +297,7 @@ const statusFor = (caller, named) => named[[caller, ...TREATED_AS[caller], 'anyo
 export const routeTable = (world) =>
   rowsFor(world).map(([route, named, { query, body, ...params } = {}]) => {
     const [method, path] = route.split(' ');
-    const asked = CALLERS.filter((caller) => isAsked(caller, method, path));
+    const asked = CALLERS.filter((caller) => isAsked(caller, method, path, named));
     const statuses = Object.fromEntries(asked.map((caller) => [caller, statusFor(caller, named)]));
     return { route, method, path, params, query, body, statuses };
   });

@@ -13,6 +13,7 @@ import { startOpenIdProvider } from './openIdProvider.js';
 import { befriend, startApi } from './testApi.js';
 import { listCourse, plainTee } from './testCourses.js';
 import { blankImage, clip, upload } from './testMedia.js';
+import { claimsIn, openNewPass, visit } from './testPasses.js';
 import { keepStrokes, overPar, playOut, saveHole, startTestRound } from './testRounds.js';
 import { addSlot } from './testSlots.js';
 
@@ -139,6 +140,39 @@ async function addTournaments({ owner, friend, removed, disqualified, course, te
   };
 }
 
+async function addPasses(world) {
+  const { owner, event } = world;
+  const url = `/tournaments/${event.id}`;
+  const [scoring, othersScoring] = event.flights.map(({ id }) => ({ role: 'score', flightId: id }));
+  const endedPass = await visit(world, owner, url, scoring);
+  await owner.delete(`/passes/${endedPass.pass.id}`);
+  return {
+    endedPass,
+    watchingPass: await visit(world, owner, url),
+    scoringPass: await visit(world, owner, url, scoring),
+    otherFlightsPass: await visit(world, owner, url, othersScoring),
+    sparePass: await owner.post(`${url}/passes`, { role: 'watch' }),
+  };
+}
+
+async function addClaims({ golfer, owner, friend, course, round, finishedEvent }) {
+  async function claimGuest(claimer, host, { id, players }) {
+    await openNewPass(claimer, host, `/rounds/${id}`);
+    return claimer.post(`/rounds/${id}/players/${players.at(-1).id}/claim`);
+  }
+  const players = [{ userId: friend.id }, { guestName: 'Sam' }];
+  await claimGuest(owner, friend, await startTestRound(friend, course.id, { players, visibility: 'private' }));
+
+  const url = `/tournaments/${finishedEvent.id}`;
+  const [[joined], [claimed, linked]] = [finishedEvent.entries, finishedEvent.entries.slice(-2)];
+  await owner.post(`${url}/entries/${linked.id}/link`, { entryId: joined.id });
+  const claimer = await golfer('Sample Claimer');
+  await openNewPass(claimer, owner, url);
+  await claimer.post(`${url}/entries/${claimed.id}/claim`);
+  const [eventClaim] = await claimsIn(owner, url);
+  return { roundClaim: await claimGuest(friend, owner, round), eventClaim, linkedEntryId: linked.id };
+}
+
 async function addCircle({ owner, friend, pending, blocked, submitted }) {
   const group = await owner.post('/groups', { name: 'Sample Society' });
   for (const asker of [friend, blocked, pending]) await asker.post(`/groups/${group.id}/join`);
@@ -207,6 +241,8 @@ const STEPS = [
   addFormerPartner,
   addRounds,
   addTournaments,
+  addPasses,
+  addClaims,
   addCircle,
   addNews,
   addModeration,
@@ -216,6 +252,7 @@ const STEPS = [
  * An API in which `owner` has used every feature, watched by a `guest`, a `stranger`, a `pending` friend, a `friend`,
  * and `blocked`, who was a friend until the owner blocked them. `formerPartner` was blocked after finishing
  * `partnerRound` with the owner. `removed` and `disqualified` were drawn in the friend's `flight` of the owner's events.
+ * Visitors hold a `watchingPass` for that `event`, a `scoringPass` for that flight, an `otherFlightsPass` and an `endedPass`.
  * `routes` names every route that the server registered, and `reset()` undoes whatever was written since.
  */
 export async function startWorld(env) {

@@ -10,7 +10,7 @@ export default async function guideRoutes(app) {
   app.get(
     '/courses/:id/guide',
     {
-      config: { guest: true },
+      config: { guest: true, pass: 'watch' },
       schema: { summary: "A course's hole-by-hole guide", params: idParams, response: { 200: guide } },
     },
     ({ userId, params }) => findGuide(db, params.id, userId),

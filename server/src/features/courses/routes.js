@@ -16,7 +16,7 @@ export default async function courseRoutes(app) {
   app.get(
     '/courses/:id',
     {
-      config: { guest: true },
+      config: { guest: true, pass: 'watch' },
       schema: { summary: 'A course with its tees and card', params: idParams, response: { 200: course } },
     },
     async ({ userId, params }) => found(await findCourse(db, params.id, userId), 'course'),

@@ -13,7 +13,7 @@ export const courseColumns = (c) =>
 export const courseSeenBy = (c, viewer) =>
   `(${c}.listed or ${c}.owner_id = ${viewer}
     or exists (select from rounds where course_id = ${c}.id and can_see_round(rounds.id, ${viewer}))
-    or exists (select from tournaments where course_id = ${c}.id and can_see_tournament(tournaments.id, ${viewer})))`;
+    or exists (select from tournaments where course_id = ${c}.id and tournament_audience(tournaments.id, ${viewer}) is not null))`;
 
 /** A course with its tees, or undefined when it is missing or not the viewer's to see. A guest's id is null. */
 export async function findCourse(db, courseId, viewerId) {

@@ -4,7 +4,7 @@ import { golferJson } from '../accounts/store.js';
 
 const CAN_OPEN = {
   round: 'can_see_round(n.subject_id, $1)',
-  tournament: 'can_see_tournament(n.subject_id, $1)',
+  tournament: 'tournament_audience(n.subject_id, $1) is not null',
   post: 'can_see_post(n.subject_id, $1)',
   group: `exists (select from group_members where group_id = n.subject_id and user_id = $1
     union all select from group_admissions where group_id = n.subject_id and user_id = $1 and waiting = 'invited')`,
@@ -17,11 +17,14 @@ const checksByKind = Object.entries(NOTIFICATION_KINDS)
 // Asked on reading, so that no way of losing a round, event, post or group leaves a notification that leads nowhere.
 const LEADS_SOMEWHERE = `case n.kind ${checksByKind.join(' ')} else true end`;
 
-/** Tells each golfer once: never the actor, someone who muted the topic or blocked them, or has the same note unread. */
+/**
+ * Tells each golfer once: never the actor, someone who muted the topic or blocked them, or has the same note unread. A
+ * note from a visitor has no actor.
+ */
 export function notify(db, userIds, { kind, actorId, subjectId, detail = null }) {
   return db.run(
     `insert into notifications (user_id, kind, actor_id, subject_id, detail)
-     select id, $2, $3, $4, $5 from users
+     select id, $2, (select id from users where id = $3), $4, $5 from users
      where id = any($1) and id is distinct from $3 and not $6 = any(muted_notifications)
        and not exists (select from hidden_users where user_id = users.id and hidden_id = $3)
        and not exists (

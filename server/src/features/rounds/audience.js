@@ -7,7 +7,7 @@ import { ANONYMOUS_NAME } from '@golf-community/rules/round/roundActions';
 // No Round or Card leaves the server but through here. An audience is what the database's `round_audience` answers:
 //   { role: 'player' | 'entrant', blocks? }  every line, less the words of anyone blocked
 //   { role: 'watcher', friendIds }           those friends' lines, and the strokes alone of the rest
-// Only a player is told of stakes.
+// Only a player, which includes the holder of a scoring pass, is told of stakes.
 
 const STRANGER = { role: 'watcher', friendIds: [] };
 const NO_STATS = { putts: null, fairway: null, fairwaySide: null, gir: null, girFollows: null, penalties: null };
@@ -74,9 +74,9 @@ function sightOf({ ownerId, tournamentId }, { role, friendIds, blocks }) {
 
 const hiddenIdsOf = ({ players }, { shows }) => players.filter((line) => !shows(line)).map((line) => line.id);
 
-function people({ ownerId, organiserId, authors }, { idOf, blocks }) {
+function people({ ownerId, organiserId, authors, markers }, { idOf, blocks, isPlaying }) {
   const named = Object.entries(authors).filter(([id]) => idOf(id) && !blocks?.userIds.includes(id));
-  return { ownerId: idOf(ownerId), organiserId: idOf(organiserId), authors: Object.fromEntries(named) };
+  return { ownerId: idOf(ownerId), organiserId: idOf(organiserId), authors: Object.fromEntries(named), markers: isPlaying ? markers : [] };
 }
 
 const signed = (score, { idOf }) => ({ ...score, authorId: idOf(score.authorId) });

@@ -32,10 +32,10 @@ export default async function gameRoutes(app) {
 
   app.put(
     '/rounds/:id/games/:gameId/holes/:n',
-    answersCard('Make a call on a hole, such as a press or a concession, or take it back', {
+    { config: { pass: 'score' }, ...answersCard('Make a call on a hole, such as a press or a concession, or take it back', {
       params: gameParams.extend({ n: z.coerce.number('Give the hole as a number.').pipe(holeNumber) }),
       body: callWriteSchema,
-    }),
+    }) },
     (request) => {
       const { gameId, n: number } = request.params;
       return cardAfter(request, { type: 'call', gameId, number, writeId: randomUUID(), ...request.body });

@@ -24,6 +24,7 @@ export default async function playRoutes(app) {
   app.put(
     '/rounds/:id/holes/:n',
     {
+      config: { pass: 'score' },
       schema: {
         summary: "Save a hole's scores",
         params: idParams.extend({ n: z.coerce.number('Give the hole as a number.').pipe(holeNumber) }),
@@ -37,6 +38,7 @@ export default async function playRoutes(app) {
   app.post(
     '/rounds/:id/finish',
     {
+      config: { pass: 'score' },
       schema: {
         summary: "Finish the round, one card of a group round, or just the caller's line",
         params: idParams,

@@ -44,13 +44,13 @@ export default async function readRoutes(app) {
 
   app.get(
     '/rounds/:id',
-    { schema: { summary: 'The round with its score log, and an ETag', params: idParams, response: { 200: round } } },
+    { config: { pass: 'watch' }, schema: { summary: 'The round with its score log, and an ETag', params: idParams, response: { 200: round } } },
     polled('log', roundFor),
   );
 
   app.get(
     '/rounds/:id/live',
-    { schema: { summary: 'The card as it stands, with an ETag', params: idParams, response: { 200: card } } },
+    { config: { pass: 'watch' }, schema: { summary: 'The card as it stands, with an ETag', params: idParams, response: { 200: card } } },
     polled('card', cardFor),
   );
 

@@ -91,6 +91,9 @@ const facts = z.object({
   organiserId: maybeId,
   eventFinished: z.boolean(),
   disqualifiedIds: z.array(z.string()).describe('The players on a tournament card who may no longer mark it'),
+  markers: z
+    .array(z.object({ id: z.string(), card: z.int(), playerId: maybeId.describe('Who they say they are') }))
+    .describe('The visitors and accounts that hold a scoring pass, for each card'),
   authors: z.record(z.string(), z.string()).describe('The name of each author of a score or a call, by id'),
 });
 

@@ -4,7 +4,7 @@ import { chosenAllowance, withAllowance } from '@golf-community/rules/round/roun
 const BLOCKED_PARTNERS = `
   select distinct hidden_id from hidden_users where user_id = u.id
     and (hidden_id = r.owner_id or hidden_id in (select user_id from round_players where round_id = r.id)
-         or r.tournament_id is not null)`;
+         or r.tournament_id is not null or r.has_passes)`;
 
 const PLAYERS = `
   select json_agg(json_build_object(
@@ -32,8 +32,14 @@ const CALLS = `
   select coalesce(json_agg(json_build_object(
       'writeId', write_id, 'gameId', game_id, 'number', number, 'call', call, 'cleared', cleared, 'replaces', replaces,
       'authorId', author_id, 'correction', correction, 'held', held) order by seq), '[]') as calls,
-    array_agg(author_id) as author_ids
+    array_agg(distinct author_id) as author_ids
   from call_writes where round_id = r.id`;
+
+const AUTHORS = `
+  select coalesce(jsonb_object_agg(author_id, coalesce(
+      (select coalesce(display_name, 'Golfer') from users where id = author_id),
+      visitor_name(case when t.id is null then 'round' else 'tournament' end, coalesce(t.id, r.id), author_id))), '{}')
+  from unnest(log.author_ids || called.author_ids) author_id where author_id is not null`;
 
 /** Each as `{ round, version, setupVersion }`. One statement, so a round and its log are from one moment. */
 export async function loadRounds(db, roundIds) {
@@ -42,8 +48,8 @@ export async function loadRounds(db, roundIds) {
        r.allowance is null as allowance_follows, r.layout, r.start_hole, r.visibility, r.tournament_id, t.organiser_id,
        t.finished_at is not null as event_finished, coalesce((${PLAYERS}), '[]') as players, log.writes,
        r.play, r.options, r.stake, r.currency, r.side_games, r.payments, called.calls,
-       (select coalesce(json_object_agg(id, coalesce(display_name, 'Golfer')), '{}') from users
-        where id = any(log.author_ids || called.author_ids)) as authors,
+       (${AUTHORS}) as authors,
+       case when r.has_passes then round_markers(r.id, coalesce(t.id, r.id)) else '[]' end as markers,
        to_json(array(select p.id from round_players p join tournament_entries e on e.id = p.entry_id
          where t.id is not null and p.round_id = r.id and e.status = 'disqualified' order by p.position)) as disqualified_ids,
        r.version, r.setup_version

@@ -1,5 +1,5 @@
 import { LONGEST_ROUND_HOURS, runningScore } from '@golf-community/rules/round/cardProgress';
-import { takesPart } from '@golf-community/rules/round/roundRights';
+import { belongsTo } from '@golf-community/rules/round/roundRights';
 import { PLAYERS_ON_A_CARD } from '@golf-community/rules/round/roundSetup';
 import { PAGE_SIZE, pageOf } from '../../http/paging.js';
 import { found, notAllowed } from '../../http/refusals.js';
@@ -11,7 +11,7 @@ import { loadRounds, lockVisibleRound } from '../rounds/store.js';
 /** Lets the golfer's friends among `userIds` open the round, and tells them. Answers their ids. */
 export async function tagFriends(tx, roundId, userId, userIds) {
   const round = found(await lockVisibleRound(tx, roundId, userId), 'round');
-  if (!takesPart(round, userId)) throw notAllowed('Only those who played can tag friends in a round.');
+  if (!belongsTo(round, userId)) throw notAllowed('Only those who played can tag friends in a round.');
 
   const taggedIds = await friendsAmong(tx, userId, userIds);
   await tx.run(

@@ -22,6 +22,6 @@ export async function awaitsItsDay(db, { roundId = null, eventId = null }) {
 export async function refuseEarlyPlay(tx, flight, userId) {
   const event = await awaitsItsDay(tx, flight);
   if (!event || isOrganiser(event, userId)) return;
-  await findVisibleEvent(tx, event.id, userId);
+  await findVisibleEvent(tx, event.id, userId, { orByPass: true });
   throw notAllowed('Only the organiser can start play before the day of the tournament.');
 }

@@ -3,7 +3,6 @@ import { hasTeams } from '@golf-community/rules/tournaments/eventFormat';
 import { lineFacts } from '@golf-community/rules/tournaments/flights';
 import { asSpeltIn } from '@golf-community/rules/tournaments/teams';
 import {
-  claimableEntries,
   ENTRY_STATUSES,
   eventTee,
   FIELD_IS_FULL,
@@ -18,7 +17,7 @@ import { refuseCrowding, regroup } from './flights.js';
 import { logEntryCorrection } from './history.js';
 import { changeLines, recalculateSubmitted } from './lines.js';
 import { tell } from './notices.js';
-import { bringBack, findRemoved, listFormerEntries, listRemoved } from './removals.js';
+import { bringBack, findRemoved, listFormerEntries, refuseRemoved } from './removals.js';
 import { findEvent, listEntries, lockEvent, refuseWhenFinished } from './store.js';
 import { logStrayScores } from './strayScores.js';
 import { changeTeams, followStatus, settleTeams } from './teams.js';
@@ -103,9 +102,7 @@ export async function eventIdFor(db, joinCode, userId) {
 export async function joinEvent(tx, eventId, typedIndex, userId) {
   found(await tx.run('select from tournaments where id = $1 for no key update', [eventId]), 'tournament');
   const event = await findEvent(tx, eventId);
-  if ((await listRemoved(tx, eventId)).some((removed) => removed.userId === userId)) {
-    throw notAllowed('The organiser removed you from this tournament. Ask them to put you back in.');
-  }
+  await refuseRemoved(tx, eventId, userId);
   const [entry] = await enter(tx, event, [{ userId, typedIndex }]);
   // The organiser may have entered them first, without knowing their handicap.
   if (typedIndex != null && entry.index === null && !entry.started) {
@@ -122,7 +119,7 @@ export async function joinEvent(tx, eventId, typedIndex, userId) {
  * Brings an entry's line into step with it. A player who had started keeps the index that they began with, unless it
  * `isNewIndex`, and any change to their index or tee is a correction that the field can see.
  */
-async function updateLine(tx, event, { before, entry, isNewIndex }, authorId) {
+export async function updateLine(tx, event, { before, entry, isNewIndex }, authorId) {
   const { tee, ...handicap } = lineFacts(event, entry);
   await changeLines(tx, event, [entry], () => ({
     retired: entry.status !== 'playing',
@@ -179,9 +176,9 @@ async function keepOneLine(tx, event, listed, joined) {
 
 /**
  * Gives a name from the organiser's list to the account that joined later, whose own entry then goes. The organiser's
- * handicap and tee win, even over scores already made.
+ * handicap and tee win, even over scores already made. The account's fill any blanks, unless the name `keepsTerms`.
  */
-export async function linkEntry(tx, event, listed, joined, authorId = event.organiserId) {
+export async function linkEntry(tx, event, listed, joined, { authorId = event.organiserId, keepsTerms } = {}) {
   if (listed.userId || !joined.userId) throw invalid('Link a name from your list to a player who joined by code.');
   if (listed.started && joined.started) {
     throw conflict('started', 'Both entries have scores. Empty one of the two cards first, or withdraw it.');
@@ -194,36 +191,23 @@ export async function linkEntry(tx, event, listed, joined, authorId = event.orga
   }
   await tx.run('delete from tournament_entries where id = $1', [joined.id]);
   await tx.run(
-    `update tournament_entries set user_id = $2, name = null, status = $3, tee_set_id = coalesce(tee_set_id, $4),
-       declared_index = coalesce(declared_index, $5), typed_index = $6, linked = true, team = $7 where id = $1`,
+    `update tournament_entries set user_id = $2, listed_name = name, name = null, status = $3,
+       tee_set_id = coalesce(tee_set_id, $4), declared_index = coalesce(declared_index, $5), typed_index = $6,
+       linked = true, team = $7
+     where id = $1`,
     [
       listed.id,
       joined.userId,
       (disqualified ?? (before.started ? before : listed)).status,
-      joined.teeSetId,
-      joined.declaredIndex,
-      joined.typedIndex,
+      ...(keepsTerms ? [null, null, null] : [joined.teeSetId, joined.declaredIndex, joined.typedIndex]),
       before.roundId ? before.team : (listed.team ?? joined.team),
     ],
   );
 
   const entry = await findEntry(tx, event, listed.id);
-  const isNewIndex = entry.declaredIndex !== null || before.index === null;
+  const isNewIndex = !keepsTerms && (entry.declaredIndex !== null || before.index === null);
   await updateLine(tx, event, { before, entry, isNewIndex }, authorId);
   await settleTeams(tx, event, entry.team ? [entry.id] : []);
   await logStrayScores(tx, event, [entry.id]);
   await recalculateSubmitted(tx, event.id, [entry.id]);
-}
-
-/** An entrant links themself to a listed name like their own, and the organiser is told. */
-export async function claimEntry(tx, event, listed, userId) {
-  if (listed.userId === userId) return;
-  const field = await listEntries(tx, event.id);
-  const own = field.find((entry) => entry.userId === userId);
-  if (!own || claimableEntries([listed], own).length === 0)
-    throw notAllowed('Ask the organiser to link you to that name.');
-  refuseWhenFinished(event);
-  await linkEntry(tx, event, listed, own, userId);
-  const detail = `${listed.name} in ${event.name}`;
-  await notify(tx, [event.organiserId], { kind: 'entry_claimed', actorId: userId, subjectId: event.id, detail });
 }

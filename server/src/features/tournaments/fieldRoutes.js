@@ -9,7 +9,7 @@ import {
 import { z } from 'zod';
 import { wholeList } from '../../http/paging.js';
 import { done, idParams, listOf } from '../../http/shapes.js';
-import { addEntries, changeEntry, claimEntry, findEntry, linkEntry, restoreEntry } from './entries.js';
+import { addEntries, changeEntry, findEntry, linkEntry, restoreEntry } from './entries.js';
 import { breakUpFlight, changeFlightStart, makeDraw, moveEntry, swapEntries } from './flights.js';
 import { answersTournament, organiserChange } from './organiserChange.js';
 import { readPlayerList } from './playerList.js';
@@ -98,21 +98,6 @@ export default async function fieldRoutes(app) {
     '/tournaments/:id/entries/:entryId/held-scores',
     answersTournament({ summary: 'Turn down the scores held for a player who has no flight', params }),
     organiserChange(db, (tx, event, request) => turnDownStrayScores(tx, event, request.params.entryId)),
-  );
-
-  app.post(
-    '/tournaments/:id/entries/:entryId/claim',
-    answersTournament({
-      summary: "Take a listed name that is like the caller's own",
-      params,
-      response: { 200: entry },
-    }),
-    ({ params: { id: eventId, entryId }, userId }) =>
-      db.transaction(async (tx) => {
-        const event = await lockEvent(tx, eventId, userId);
-        await claimEntry(tx, event, await findEntry(tx, event, entryId), userId);
-        return shownEntry(await findEntry(tx, event, entryId));
-      }),
   );
 
   app.post(

@@ -1,4 +1,4 @@
-import { isOrganiser, lineOf } from '@golf-community/rules/round/roundRights';
+import { isOrganiser, lineOf, markerOf } from '@golf-community/rules/round/roundRights';
 import { formerMarkersWrite, loggedWrite } from '@golf-community/rules/round/scoreWrites';
 import { saveRound } from '../rounds/saveRound.js';
 import { loadRound, lockRound } from '../rounds/store.js';
@@ -86,13 +86,20 @@ const lockEventIfChanged = (tx, roundId) =>
     [roundId],
   );
 
+/** A scoring pass is for the flight, so its holder counts as one who stayed in it. */
+async function markerByPass(tx, roundId, [anyone], holderId) {
+  if (!anyone) return undefined;
+  const card = await tx.one('select round_markers($1, $2) as markers', [roundId, anyone.tournamentId]);
+  return markerOf(card, holderId) && { roundId };
+}
+
 /** Logs each score on its player's line now, and answers the players whose score was held. Null if nobody has moved. */
 export async function scoreAcrossFlights(tx, roundId, { number, scores }, authorId) {
   await lockEventIfChanged(tx, roundId);
   await lockRound(tx, roundId);
   const flight = await pastAndPresent(tx, roundId);
   const players = scores.map((score) => flight.find(({ playerId }) => playerId === score.playerId));
-  const author = lineOf({ players: flight }, authorId);
+  const author = lineOf({ players: flight }, authorId) ?? (await markerByPass(tx, roundId, flight, authorId));
   const runsEvent = flight.some((player) => isOrganiser(player, authorId));
   const hasMoved = (player) => player && (player.roundId !== roundId || player.lineId !== player.playerId);
   if (!(author || runsEvent) || players.includes(undefined) || ![author, ...players].some(hasMoved)) return null;

@@ -17,7 +17,8 @@ const rewrittenHoles = (db, eventId, beforeSeq) =>
        lateral (select json_agg(json_build_object('seq', seq, 'writeId', write_id, 'number', number, 'strokes', strokes,
                   'cleared', cleared, 'replaces', replaces, 'correction', correction, 'held', held,
                   'createdAt', w.created_at, 'isLate', w.created_at > t.finished_at, 'authorId', author_id,
-                  'author', (select coalesce(display_name, 'Golfer') from users where id = w.author_id)) order by seq) as writes
+                  'author', coalesce((select coalesce(display_name, 'Golfer') from users where id = w.author_id),
+                                     visitor_name('tournament', t.id, w.author_id))) order by seq) as writes
                 from score_writes w where player_id = any(ball) and number = rewritten.number and seq < $2) hole
      where t.id = $1`,
     [eventId, beforeSeq],

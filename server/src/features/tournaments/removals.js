@@ -1,4 +1,4 @@
-import { conflict, found } from '../../http/refusals.js';
+import { conflict, found, notAllowed } from '../../http/refusals.js';
 import { regroup } from './flights.js';
 import { tell } from './notices.js';
 import { asOrganiser, ENTRY_NAME } from './store.js';
@@ -29,6 +29,12 @@ export const listFormerEntries = (db, eventId) =>
 
 export const listRemoved = async (db, eventId) =>
   (await listFormerEntries(db, eventId)).filter(({ gone }) => gone === 'removed');
+
+export async function refuseRemoved(db, eventId, userId) {
+  if ((await listRemoved(db, eventId)).some((removed) => removed.userId === userId)) {
+    throw notAllowed('The organiser removed you from this tournament. Ask them to put you back in.');
+  }
+}
 
 export const findRemoved = async (tx, event, entryId) =>
   found(

@@ -22,22 +22,25 @@ export default async function resultRoutes(app) {
   const readStandings = standingsReader(db);
   const finish = organiserChange(db, finishEvent);
 
-  const polled = (url, summary, shape, render) =>
+  const polled = (url, summary, shape, render, { pass } = { pass: 'watch' }) =>
     app.get(
       url,
-      { schema: { summary: `${summary}, with an ETag`, params: idParams, response: { 200: shape } } },
+      { config: { pass }, schema: { summary: `${summary}, with an ETag`, params: idParams, response: { 200: shape } } },
       async (request, reply) => {
         const eventId = request.params.id;
-        const version = found(await visibleVersion({ eventId, userId: request.userId }), 'tournament');
-        return sendVersioned(request, reply, { key: `${url} ${eventId}`, version, render: () => render(eventId) });
+        const seen = await visibleVersion({ eventId, userId: request.userId });
+        found(seen && (pass || !seen.byPass), 'tournament');
+        const version = seen.byPass ? `${seen.version}.pass` : seen.version;
+        return sendVersioned(request, reply, { key: `${url} ${eventId}`, version, render: () => render(eventId, seen) });
       },
     );
   const fromStandings = (present) => async (eventId) => present(await readStandings(eventId));
+  const readEvent = async (eventId, { byPass }) => ({ ...(await describeEvent(db, eventId)), ...(byPass && { joinCode: null }) });
   const readReview = async (eventId) => reviewOf(await readStandings(eventId), await listStrayScores(db, eventId));
 
-  polled('/tournaments/:id', 'The tournament, its players and flights', tournament, (id) => describeEvent(db, id));
+  polled('/tournaments/:id', 'The tournament, its players and flights', tournament, readEvent);
   polled('/tournaments/:id/leaderboard', 'The leaderboard', leaderboard, fromStandings(leaderboardOf));
-  polled('/tournaments/:id/review', 'Unfinished cards, clashes, and held and lowered scores', review, readReview);
+  polled('/tournaments/:id/review', 'Unfinished cards, clashes, and held and lowered scores', review, readReview, { pass: null });
   polled('/tournaments/:id/prizes', 'The prizes of a finished tournament', prizes, fromStandings(prizesOf));
 
   app.post(

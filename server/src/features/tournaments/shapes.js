@@ -50,6 +50,7 @@ export const entry = z.object({
   roundId: maybeText,
   started: z.boolean(),
   linked: z.boolean().describe('A listed name that an account has taken'),
+  wasUnlinked: z.boolean().describe('The organiser once took it back from an account'),
 });
 
 export const tournament = summary.extend({
@@ -61,7 +62,7 @@ export const tournament = summary.extend({
   allowanceFollows: z.boolean().describe("Nobody chose it, so it is the format's usual one"),
   teamSizeFollows: z.boolean(),
   divisionLimits: z.array(z.number()),
-  joinCode: z.string(),
+  joinCode: maybeText.describe('Null for someone who sees the tournament only by a pass'),
   entries: z.array(entry),
   flights: z.array(
     z.object({

@@ -48,7 +48,8 @@ export async function listEvents(db, userId, [beforeDate = 'infinity', beforeId 
 export async function listEntries(db, eventId) {
   const rows = await db.all(
     `select e.id, e.user_id, ${ENTRY_NAME} as name, e.status, e.tee_set_id, e.declared_index, e.typed_index,
-       e.linked, u.playing_index as account_index, p.id as player_id, p.round_id, has_score(p.id) as started,
+       e.linked, e.was_unlinked,
+       u.playing_index as account_index, p.id as player_id, p.round_id, has_score(p.id) as started,
        e.team, p.side, (select play from tournaments where id = $1),
        json_build_object('index', p.index, 'declaredIndex', p.declared_index) as line
      from tournament_entries e left join users u on u.id = e.user_id left join round_players p on p.entry_id = e.id
@@ -83,31 +84,33 @@ export async function describeEvent(db, eventId) {
 }
 
 /**
- * For each `{ eventId, userId }`, a text that changes with the event or any of its cards, or null where the event is
- * missing or not theirs to see. Versions only rise, so their sum stands for them all.
+ * For each `{ eventId, userId }`, a `version` that changes with the event or any of its cards and whether they see it
+ * only `byPass`, or null where it is missing or not theirs to see. Versions only rise, so their sum stands for them all.
  */
 export async function visibleVersions(db, views) {
   const rows = await db.all(
     `with events as materialized (
        select id, version || '.' || (select coalesce(sum(version), 0) from rounds where tournament_id = t.id) as version
        from tournaments t where id = any($1))
-     select (select version from events where id = event_id and can_see_tournament(event_id, user_id))
+     select (select version from events where id = event_id), tournament_audience(event_id, user_id) as audience
      from unnest($1::uuid[], $2::uuid[]) with ordinality as asked (event_id, user_id, position) order by position`,
     [views.map((view) => view.eventId), views.map((view) => view.userId)],
   );
-  return rows.map((row) => row.version);
+  return rows.map(({ version, audience }) => audience && { version, byPass: audience === 'pass' });
 }
 
-export async function findVisibleEvent(db, eventId, userId) {
-  found((await visibleVersions(db, [{ eventId, userId }]))[0], 'tournament');
+export async function findVisibleEvent(db, eventId, userId, { orByPass = false } = {}) {
+  const [seen] = await visibleVersions(db, [{ eventId, userId }]);
+  found(seen && (orByPass || !seen.byPass), 'tournament');
   return found(await findEvent(db, eventId), 'tournament');
 }
 
 /** Locks the event and all its cards, so that no score lands between a check and the change that rests on it. */
-export async function lockEvent(tx, eventId, userId) {
-  const locked = await tx.run('update tournaments set version = version where id = $1 and can_see_tournament($1, $2)', [
+export async function lockEvent(tx, eventId, userId, { orByPass = false } = {}) {
+  const locked = await tx.run('update tournaments set version = version where id = $1 and tournament_audience($1, $2) = any($3)', [
     eventId,
     userId,
+    orByPass ? ['field', 'pass'] : ['field'],
   ]);
   found(locked, 'tournament');
   await tx.run('select from rounds where tournament_id = $1 order by id for no key update', [eventId]);

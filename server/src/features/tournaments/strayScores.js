@@ -29,7 +29,8 @@ export async function holdStrayScore(tx, { tournamentId, entryId, teeSetId }, { 
 export async function listStrayScores(db, eventId) {
   const holes = await db.all(
     `select s.entry_id, ${ENTRY_NAME} as name, s.round_id, s.player_id, s.score -> 'number' as number,
-       jsonb_agg(s.score || jsonb_build_object('authorId', s.author_id, 'author', author.display_name) order by s.seq) as writes
+       jsonb_agg(s.score || jsonb_build_object('authorId', s.author_id,
+         'author', coalesce(author.display_name, visitor_name('tournament', $1, s.author_id))) order by s.seq) as writes
      from tournament_entries e join stray_scores s on s.entry_id = e.id
        left join users u on u.id = coalesce(e.user_id, e.former_user_id) left join users author on author.id = s.author_id
      where e.tournament_id = $1 group by 1, 2, 3, 4, 5 order by 2, 1, 5`,

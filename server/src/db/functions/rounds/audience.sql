@@ -8,7 +8,7 @@ declare
   is_tagged boolean;
   blocked_ids uuid[];
 begin
-  select owner_id, tournament_id, visibility, lines.*,
+  select owner_id, tournament_id, visibility, has_passes, lines.*,
     array(select hidden_id from hidden_users where user_id = viewer) as hidden into r
   from rounds, lateral (
     select array_agg(user_id) || owner_id as accounts,
@@ -17,9 +17,10 @@ begin
     from round_players where round_id = round) lines
   where id = round;
 
-  if viewer = any(r.accounts) then
+  if viewer = any(r.accounts) or r.has_passes
+    and round_markers(round, coalesce(r.tournament_id, round)) @> jsonb_build_array(jsonb_build_object('id', viewer)) then
     part = 'player';
-  elsif r.tournament_id is not null and can_see_tournament(r.tournament_id, viewer) then
+  elsif r.tournament_id is not null and tournament_audience(r.tournament_id, viewer) is not null then
     part = 'entrant';
   elsif not found or r.hidden && r.accounts then
     return null;
@@ -33,6 +34,13 @@ begin
       and (tagger_id is not null
            or friend_id = any(r.showing) and (friend_id = any(r.hiding)) is not true
              and (select shows_rounds from users where id = friend_id));
+    -- The owner made the link, so it shows their line, and any other that its player shows to friends.
+    if r.has_passes and holds_pass('round', round, viewer) then
+      return jsonb_build_object('role', 'watcher', 'friendIds', array(
+        select id from users where id = any(r.accounts)
+          and (id = r.owner_id or id = any(friend_ids) or shows_rounds and (id = any(r.hiding)) is not true)
+        order by id));
+    end if;
     return case when is_tagged or friend_ids is not null and r.visibility = 'circle' and r.tournament_id is null
       then jsonb_build_object('role', 'watcher', 'friendIds', friend_ids) end;
   end if;

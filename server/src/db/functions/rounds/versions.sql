@@ -54,6 +54,7 @@ begin
       select round_id from unnest(array[one, other]) golfer, lateral (
         select round_id from round_players where user_id = golfer
         union select id from rounds where owner_id = golfer
+        union select round_id from pass_holders join passes on id = pass_id where holder_id = golfer
         union select round_id from tournament_entries e join round_players on entry_id = e.id where e.user_id = golfer) own
       group by round_id having count(*) = 2))
     order by id for no key update));

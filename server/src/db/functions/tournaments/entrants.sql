@@ -4,6 +4,20 @@ begin
     or exists (select from tournaments where id = event and organiser_id = viewer);
 end $$;
 
+-- 'field' for the organiser and entrants, 'pass' for those who can only watch, and otherwise null.
+create or replace function tournament_audience(event uuid, viewer uuid) returns text language plpgsql stable as $$
+begin
+  return case when can_see_tournament(event, viewer) then 'field' when holds_pass('tournament', event, viewer) then 'pass' end;
+end $$;
+
+create or replace function forget_listed_names() returns trigger language plpgsql as $$
+begin
+  update tournament_entries set listed_name = null
+  where listed_name is not null and (user_id = old.id or former_user_id = old.id);
+  return old;
+end $$;
+create trigger forget_listed_names before delete on users for each row execute function forget_listed_names();
+
 -- A flight can be drawn days ahead, so an entrant's line follows their index until their first score.
 create or replace function follow_entrant_index() returns trigger language plpgsql as $$
 begin
