@@ -100,7 +100,7 @@ test('the organiser unlinks a name: its scores stay, leave the handicap, and it 
   assert.equal((await bob.post(`${bobsUrl}/claim`)).userId, null);
 });
 
-test("a deleted account leaves no copy of the listed name that it took", async () => {
+test('a deleted account leaves no copy of the listed name that it took', async () => {
   const day = await startTestEvent(api, ['Una Vanish']);
   const una = await day.join('Una Vanish');
   await una.post(`${day.url}/entries/${day.entries[0].id}/claim`);
@@ -108,7 +108,7 @@ test("a deleted account leaves no copy of the listed name that it took", async (
   assert.equal(await api.db.run(`select from tournament_entries e where e::text like '%Vanish%'`), 0);
 });
 
-test("a guest claims their line in a casual round, which the owner approves, and the match stands", async () => {
+test('a guest claims their line in a casual round, which the owner approves, and the match stands', async () => {
   const [owner, sam] = [await golferOff('Olga', 4), await golferOff('Samuel', 2)];
   const players = [{ userId: owner.id }, { guestName: 'Sam', declaredIndex: 22 }];
   const card = await startTestRound(owner, await listCourse(api.db), { mode: 'fourball', players });

@@ -179,7 +179,10 @@ test("a round's watching pass sees no stakes and no hidden line, and ends when i
   const { owner, friend, url } = await groupRound();
   const watcher = await visit(api, owner, url);
   const whole = await watcher.get(`${url}/live`);
-  assert.deepEqual([columns(whole.players, 'name').flat(), whole.games[1].stake], [['Olga', 'Finn', 'Gus', 'Hal'], null]);
+  assert.deepEqual(
+    [columns(whole.players, 'name').flat(), whole.games[1].stake],
+    [['Olga', 'Finn', 'Gus', 'Hal'], null],
+  );
 
   await friend.put(`${url}/shown`, { shown: false });
   assert.doesNotMatch(JSON.stringify(await watcher.get(url)), new RegExp(`Finn|${friend.id}`));

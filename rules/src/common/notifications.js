@@ -36,17 +36,29 @@ export const NOTIFICATION_KINDS = {
   friend_request: { topic: 'friends', subject: 'friendship', says: (who) => `${who} wants to be friends` },
   friend_accepted: { topic: 'friends', subject: 'friendship', says: (who) => `${who} accepted your friend request` },
   put_on_card: { topic: 'rounds', subject: 'round', says: (who, course) => `${who} put you on a card at ${course}` },
-  card_finished: { topic: 'rounds', subject: 'round', says: (who, course) => `${who ?? VISITOR} finished your card at ${course}` },
+  card_finished: {
+    topic: 'rounds',
+    subject: 'round',
+    says: (who, course) => `${who ?? VISITOR} finished your card at ${course}`,
+  },
   card_changed: {
     topic: 'rounds',
     subject: 'round',
     says: (who, course) => `${who ?? VISITOR} changed your finished card at ${course}`,
   },
   score_changed: { topic: 'rounds', subject: 'round', says: (who, hole) => `${who ?? VISITOR} changed your ${hole}` },
-  score_proposed: { topic: 'rounds', subject: 'round', says: (who, hole) => `${who ?? VISITOR} asks to change your ${hole}` },
+  score_proposed: {
+    topic: 'rounds',
+    subject: 'round',
+    says: (who, hole) => `${who ?? VISITOR} asks to change your ${hole}`,
+  },
   line_asked: { topic: 'rounds', subject: 'round', says: (who, line) => `${who} asks for the scores of ${line}` },
   line_given: { topic: 'rounds', subject: 'round', says: (who, course) => `${who} gave you your card at ${course}` },
-  line_refused: { topic: 'rounds', subject: 'round', says: (who, course) => `${who} turned down your claim at ${course}` },
+  line_refused: {
+    topic: 'rounds',
+    subject: 'round',
+    says: (who, course) => `${who} turned down your claim at ${course}`,
+  },
   card_shared: { topic: 'tags', subject: 'round', says: (who, course) => `${who} tagged you in a round at ${course}` },
   score_corrected: {
     topic: 'tournaments',
@@ -73,9 +85,21 @@ export const NOTIFICATION_KINDS = {
     subject: 'tournament',
     says: (who, entry) => `${who} took the place of ${entry}`,
   },
-  entry_asked: { topic: 'tournaments', subject: 'tournament', says: (who, entry) => `${who} asks for the place of ${entry}` },
-  entry_given: { topic: 'tournaments', subject: 'tournament', says: (who, event) => `${who} gave you your place in ${event}` },
-  entry_refused: { topic: 'tournaments', subject: 'tournament', says: (who, event) => `${who} turned down your claim in ${event}` },
+  entry_asked: {
+    topic: 'tournaments',
+    subject: 'tournament',
+    says: (who, entry) => `${who} asks for the place of ${entry}`,
+  },
+  entry_given: {
+    topic: 'tournaments',
+    subject: 'tournament',
+    says: (who, event) => `${who} gave you your place in ${event}`,
+  },
+  entry_refused: {
+    topic: 'tournaments',
+    subject: 'tournament',
+    says: (who, event) => `${who} turned down your claim in ${event}`,
+  },
   entry_status: { topic: 'tournaments', subject: 'tournament', says: (_who, status) => `Your status in ${status}` },
   entry_removed: {
     topic: 'tournaments',

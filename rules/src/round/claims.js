@@ -9,5 +9,8 @@ export const claimableLines = (round, userId) =>
 export function withLineClaimed(round, playerId, userId) {
   const claimed = claimableLines(round, userId).find((line) => line.id === playerId);
   if (!claimed) throw new BrokenRule('conflict', 'That line is taken, or that golfer is already on the card.', 'taken');
-  return { ...round, players: round.players.map((line) => (line === claimed ? { ...line, userId, guestName: null } : line)) };
+  return {
+    ...round,
+    players: round.players.map((line) => (line === claimed ? { ...line, userId, guestName: null } : line)),
+  };
 }

@@ -178,7 +178,9 @@ const ACTIONS = {
   finish(round, { card: cardNumber, playerIds, justMe }, userId) {
     const ids = justMe || isOutOfEvent(round, userId) ? [ownLine(round, userId).id] : playerIds;
     const isMeant = (player) =>
-      (cardNumber == null || player.card === cardNumber) && (ids?.includes(player.id) ?? true) && (!onlyMarks(round, userId) || mayScoreFor(round, player, userId));
+      (cardNumber == null || player.card === cardNumber) &&
+      (ids?.includes(player.id) ?? true) &&
+      (!onlyMarks(round, userId) || mayScoreFor(round, player, userId));
     const mayFinish = (player) => !player.finished && (isOrganiser(round, userId) || !isBlockedFrom(player, userId));
     return withLines(round, (player) => mayFinish(player) && isMeant(player), { finished: true });
   },

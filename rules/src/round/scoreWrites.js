@@ -2,7 +2,15 @@ import { BrokenRule } from '../common/brokenRule.js';
 import { holesPlayed } from '../courses/tees.js';
 import { onSameBall } from '../games/setup.js';
 import { scoreProblem } from './holeScore.js';
-import { hasPassRunOut, isBarredFrom, isBlockedFrom, isOrganiser, isSealedFrom, lineOf, mayScoreFor } from './roundRights.js';
+import {
+  hasPassRunOut,
+  isBarredFrom,
+  isBlockedFrom,
+  isOrganiser,
+  isSealedFrom,
+  lineOf,
+  mayScoreFor,
+} from './roundRights.js';
 import { altersScore, sinceEmptied } from './scoreLog.js';
 
 export function scoredPlayer(round, { playerId }) {
@@ -40,7 +48,10 @@ export function underLocks(round, player, { earlier, given, alters }, authorId) 
   const own = lineOf({ players }, authorId);
   const locks = (line) => line.submitted || isBlockedFrom(line, authorId) || (isSealedFrom(line, authorId) && alters());
   const isLocked =
-    (own ? [own] : players).some(locks) || round.eventFinished || hasPassRunOut(round, player, authorId) || earlier.some((write) => write.correction);
+    (own ? [own] : players).some(locks) ||
+    round.eventFinished ||
+    hasPassRunOut(round, player, authorId) ||
+    earlier.some((write) => write.correction);
   const correction = isOrganiser(round, authorId) && (isLocked || overrules(round, given, earlier, authorId));
   return { correction, held: (isLocked && !correction) || isBarredFrom(round, player, authorId) };
 }

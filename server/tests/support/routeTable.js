@@ -136,7 +136,7 @@ const rowsFor = (w, at = (thing, body) => ({ id: thing.id, body })) => [
 
   ['GET /rounds', GOLFERS],
   ['GET /circle-rounds', GOLFERS],
-  ['GET /rounds/:id/new-flight', OWNER_ALONE, at(w.formerFlight)],
+  ['GET /rounds/:id/new-flight', CIRCLE, at(w.formerFlight)],
   ['GET /playing-now', GOLFERS],
   ['POST /rounds', GOLFERS, { body: { courseId: w.course.id, teeSetId: w.teeSetId, mode: 'fourball', players: [{ userId: w.owner.id }, { guestName: 'Sam' }] } }],
   ['POST /rounds', ID_TAKEN, { body: { id: w.round.id, courseId: w.course.id, teeSetId: w.teeSetId, mode: 'individual', players: [{ userId: w.owner.id }] } }],
@@ -247,7 +247,7 @@ const rowsFor = (w, at = (thing, body) => ({ id: thing.id, body })) => [
 
   ['POST /media', GOLFERS, { body: uploadForm(w.jpeg) }],
   ['GET /media/:name', { ...HIDDEN, friend: 200 }, { name: w.photo }],
-  ['GET /media/:name', { ...UNBLOCKED, anyone: 404 }, { name: w.avatar }],
+  ['GET /media/:name', { ...UNBLOCKED, anyone: 404, visitor: 404 }, { name: w.avatar }],
   ['PUT /me/avatar', ownerElse(400), { body: { url: w.waitingUpload } }],
 
   ['GET /feed', GOLFERS],

@@ -11,7 +11,10 @@ const newSecret = () => randomBytes(16).toString('hex');
  * `{ id, secret, url }` of each, on the address that `request` came to. Only a hash of the secret is kept.
  */
 export async function makePasses(tx, request, { subject, subjectId }, jobs) {
-  const { count } = await tx.one('select count(*) from passes where subject = $1 and subject_id = $2', [subject, subjectId]);
+  const { count } = await tx.one('select count(*) from passes where subject = $1 and subject_id = $2', [
+    subject,
+    subjectId,
+  ]);
   if (count + jobs.length > MAX_PASSES) {
     const limit = `A ${subject} takes up to ${MAX_PASSES.toLocaleString('en')} links.`;
     throw conflict('too_many_passes', `${limit} End the earlier ones to make more.`);
@@ -22,7 +25,11 @@ export async function makePasses(tx, request, { subject, subjectId }, jobs) {
      select $1, $2, * from jsonb_to_recordset($3) as given (id uuid, hash text, role text, "roundId" uuid, card int)`,
     [subject, subjectId, JSON.stringify(passes.map(({ secret, ...pass }) => ({ ...pass, hash: digest(secret) })))],
   );
-  return passes.map(({ id, secret }) => ({ id, secret, url: passLink(`${request.protocol}://${request.host}`, secret) }));
+  return passes.map(({ id, secret }) => ({
+    id,
+    secret,
+    url: passLink(`${request.protocol}://${request.host}`, secret),
+  }));
 }
 
 const PASS = 'id, role, subject, subject_id, round_id, card';

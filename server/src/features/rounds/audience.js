@@ -76,7 +76,12 @@ const hiddenIdsOf = ({ players }, { shows }) => players.filter((line) => !shows(
 
 function people({ ownerId, organiserId, authors, markers }, { idOf, blocks, isPlaying }) {
   const named = Object.entries(authors).filter(([id]) => idOf(id) && !blocks?.userIds.includes(id));
-  return { ownerId: idOf(ownerId), organiserId: idOf(organiserId), authors: Object.fromEntries(named), markers: isPlaying ? markers : [] };
+  return {
+    ownerId: idOf(ownerId),
+    organiserId: idOf(organiserId),
+    authors: Object.fromEntries(named),
+    markers: isPlaying ? markers : [],
+  };
 }
 
 const signed = (score, { idOf }) => ({ ...score, authorId: idOf(score.authorId) });

@@ -32,10 +32,13 @@ export default async function gameRoutes(app) {
 
   app.put(
     '/rounds/:id/games/:gameId/holes/:n',
-    { config: { pass: 'score' }, ...answersCard('Make a call on a hole, such as a press or a concession, or take it back', {
-      params: gameParams.extend({ n: z.coerce.number('Give the hole as a number.').pipe(holeNumber) }),
-      body: callWriteSchema,
-    }) },
+    {
+      config: { pass: 'score' },
+      ...answersCard('Make a call on a hole, such as a press or a concession, or take it back', {
+        params: gameParams.extend({ n: z.coerce.number('Give the hole as a number.').pipe(holeNumber) }),
+        body: callWriteSchema,
+      }),
+    },
     (request) => {
       const { gameId, n: number } = request.params;
       return cardAfter(request, { type: 'call', gameId, number, writeId: randomUUID(), ...request.body });

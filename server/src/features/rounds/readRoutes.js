@@ -44,13 +44,19 @@ export default async function readRoutes(app) {
 
   app.get(
     '/rounds/:id',
-    { config: { pass: 'watch' }, schema: { summary: 'The round with its score log, and an ETag', params: idParams, response: { 200: round } } },
+    {
+      config: { pass: 'watch' },
+      schema: { summary: 'The round with its score log, and an ETag', params: idParams, response: { 200: round } },
+    },
     polled('log', roundFor),
   );
 
   app.get(
     '/rounds/:id/live',
-    { config: { pass: 'watch' }, schema: { summary: 'The card as it stands, with an ETag', params: idParams, response: { 200: card } } },
+    {
+      config: { pass: 'watch' },
+      schema: { summary: 'The card as it stands, with an ETag', params: idParams, response: { 200: card } },
+    },
     polled('card', cardFor),
   );
 

@@ -2,12 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { hasTeams } from '@golf-community/rules/tournaments/eventFormat';
 import { lineFacts } from '@golf-community/rules/tournaments/flights';
 import { asSpeltIn } from '@golf-community/rules/tournaments/teams';
-import {
-  ENTRY_STATUSES,
-  eventTee,
-  FIELD_IS_FULL,
-  MAX_ENTRIES,
-} from '@golf-community/rules/tournaments/tournament';
+import { ENTRY_STATUSES, eventTee, FIELD_IS_FULL, MAX_ENTRIES } from '@golf-community/rules/tournaments/tournament';
 import { conflict, found, invalid, notAllowed, Refusal } from '../../http/refusals.js';
 import { notHidden } from '../accounts/store.js';
 import { friendsAmong } from '../friends/store.js';

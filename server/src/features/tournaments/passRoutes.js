@@ -31,7 +31,8 @@ async function cardToScore(tx, event, { flightId }) {
   return { roundId: (await findFlight(tx, event, flightId)).id, card: 1 };
 }
 
-const hostOf = async (db, eventId, userId) => (await findVisibleEvent(db, eventId, userId, { orByPass: true })).organiserId;
+const hostOf = async (db, eventId, userId) =>
+  (await findVisibleEvent(db, eventId, userId, { orByPass: true })).organiserId;
 
 export default async function passRoutes(app) {
   const { db } = app;

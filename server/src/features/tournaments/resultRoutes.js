@@ -31,16 +31,25 @@ export default async function resultRoutes(app) {
         const seen = await visibleVersion({ eventId, userId: request.userId });
         found(seen && (pass || !seen.byPass), 'tournament');
         const version = seen.byPass ? `${seen.version}.pass` : seen.version;
-        return sendVersioned(request, reply, { key: `${url} ${eventId}`, version, render: () => render(eventId, seen) });
+        return sendVersioned(request, reply, {
+          key: `${url} ${eventId}`,
+          version,
+          render: () => render(eventId, seen),
+        });
       },
     );
   const fromStandings = (present) => async (eventId) => present(await readStandings(eventId));
-  const readEvent = async (eventId, { byPass }) => ({ ...(await describeEvent(db, eventId)), ...(byPass && { joinCode: null }) });
+  const readEvent = async (eventId, { byPass }) => ({
+    ...(await describeEvent(db, eventId)),
+    ...(byPass && { joinCode: null }),
+  });
   const readReview = async (eventId) => reviewOf(await readStandings(eventId), await listStrayScores(db, eventId));
 
   polled('/tournaments/:id', 'The tournament, its players and flights', tournament, readEvent);
   polled('/tournaments/:id/leaderboard', 'The leaderboard', leaderboard, fromStandings(leaderboardOf));
-  polled('/tournaments/:id/review', 'Unfinished cards, clashes, and held and lowered scores', review, readReview, { pass: null });
+  polled('/tournaments/:id/review', 'Unfinished cards, clashes, and held and lowered scores', review, readReview, {
+    pass: null,
+  });
   polled('/tournaments/:id/prizes', 'The prizes of a finished tournament', prizes, fromStandings(prizesOf));
 
   app.post(

@@ -107,11 +107,10 @@ export async function findVisibleEvent(db, eventId, userId, { orByPass = false }
 
 /** Locks the event and all its cards, so that no score lands between a check and the change that rests on it. */
 export async function lockEvent(tx, eventId, userId, { orByPass = false } = {}) {
-  const locked = await tx.run('update tournaments set version = version where id = $1 and tournament_audience($1, $2) = any($3)', [
-    eventId,
-    userId,
-    orByPass ? ['field', 'pass'] : ['field'],
-  ]);
+  const locked = await tx.run(
+    'update tournaments set version = version where id = $1 and tournament_audience($1, $2) = any($3)',
+    [eventId, userId, orByPass ? ['field', 'pass'] : ['field']],
+  );
   found(locked, 'tournament');
   await tx.run('select from rounds where tournament_id = $1 order by id for no key update', [eventId]);
   return findEvent(tx, eventId);
