@@ -18,6 +18,11 @@ test('the guide has a page for each hole, and invents nothing', async () => {
     guideImageUrl: null,
     guideNotes: null,
     shapes: null,
+    teeCentre: null,
+    teeMarks: 0,
+    greenCentre: null,
+    greenMarks: 0,
+    ownMarks: [],
     note: null,
     record: null,
   });

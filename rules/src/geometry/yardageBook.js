@@ -1,3 +1,4 @@
+import { isSharp, mappedGreenCentre } from './marks.js';
 import {
   boundsOf,
   centreOf,
@@ -9,10 +10,14 @@ import {
   lineBeyond,
   nearestOn,
 } from './plane.js';
-import { projectionAround } from './projection.js';
+import { metresBetween, projectionAround } from './projection.js';
 
 const ORIGIN = { x: 0, y: 0 };
 const GREENSIDE_METRES = 20;
+const LONGEST_HOLE_METRES = 700;
+const WIDEST_MISS_METRES = 90;
+const FULL_SHOT_METRES = 200;
+const WEDGE_METRES = 75;
 
 /** Front, middle and back of an outline on the line through its centre. From on the green there is no front. */
 function acrossGreen(from, green) {
@@ -25,6 +30,18 @@ function acrossGreen(from, green) {
 
 /** Metres to the front, middle and back of a green from where a golfer stands. */
 export const greenDistances = (position, green) => acrossGreen(ORIGIN, green.map(projectionAround(position).toPoint));
+
+/**
+ * `greenDistances` for a guide page and a `fix` of `{ lat, lng, accuracy }`, with only the middle where the green has no
+ * outline. Null when the green is unknown, or the fix is poor or far off.
+ */
+export function distancesFrom(fix, { shapes, greenCentre }) {
+  const centre = shapes ? mappedGreenCentre(shapes) : greenCentre;
+  if (!fix || !centre || !isSharp(fix)) return null;
+  const middle = metresBetween(fix, centre);
+  if (middle > LONGEST_HOLE_METRES) return null;
+  return shapes?.green ? greenDistances(fix, shapes.green) : { middle };
+}
 
 /** Turns points so that the way from one to another is straight up (y), and right is right (x). */
 function facing(from, to) {
@@ -72,6 +89,15 @@ function wetStretch(line, outline) {
   return banks.length > 1 ? { reach: Math.min(...banks), carry: Math.max(...banks) } : null;
 }
 
+function hazardsAlong(line, { green, bunkers, water }) {
+  const ahead = facing(line[0], line.at(-1));
+  const measured = (kind) => (outline) =>
+    outline.some((corner) => ahead(corner).y > ahead(line[0]).y) ? [measureHazard(kind, outline, { line, green })] : [];
+  return [...bunkers.flatMap(measured('bunker')), ...water.flatMap(measured('water'))].sort(
+    (a, b) => a.reach - b.reach,
+  );
+}
+
 /**
  * A mapped hole as a page of a yardage book, in metres. The line of play starts `scorecardLength` from the green, where the
  * golfer's tee is shorter than the mapped line. Each hazard ahead has its `reach` and `carry` from there.
@@ -86,24 +112,41 @@ export function planHole(shapes, scorecardLength) {
   const line = lineBeyond(wholeLine, forward);
   const green = shapes.green?.map(toPlan) ?? null;
   const [bunkers, water] = [outlines('bunkers'), outlines('water')];
-  const measured = (kind) => (outline) =>
-    outline.some(({ y }) => y > line[0].y) ? [measureHazard(kind, outline, { line, green })] : [];
 
   return {
+    toPlan,
     line,
     length: lengthOf(line),
     isFromBackTee: forward === 0,
     green,
+    middle: green ? centreOf(green) : line.at(-1),
     greenSize: green && sizeSeenFrom(line.at(-2), green),
     tees: outlines('tees'),
     fairways: outlines('fairways'),
     bunkers,
     water,
-    hazards: [...bunkers.flatMap(measured('bunker')), ...water.flatMap(measured('water'))].sort(
-      (a, b) => a.reach - b.reach,
-    ),
+    hazards: hazardsAlong(line, { green, bunkers, water }),
   };
 }
 
 /** The point on the line of play that is this far from the green. */
 export const pointShortOfGreen = ({ line, length }, metres) => lineBeyond(line, length - metres)[0];
+
+/** A golfer's `point` on a plan and the `hazards` still ahead of them, or null when they are not on the hole. */
+export function golferOn(plan, fix) {
+  if (!fix || !isSharp(fix)) return null;
+  const point = plan.toPlan(fix);
+  const isBeside = (path) => distance(point, nearestOn(path, point)) <= WIDEST_MISS_METRES;
+  if (![plan.line, ...plan.tees].some(isBeside)) return null;
+  const isWellAhead = (corner) => distance(corner, plan.middle) < distance(point, plan.middle) - WEDGE_METRES;
+  const line = [point, ...plan.line.slice(1, -1).filter(isWellAhead), plan.middle];
+  return { point, hazards: hazardsAlong(line, plan) };
+}
+
+/** A first lay-up to try: a full shot along the line that leaves at least a wedge. Null when the green is in reach. */
+export function layUpFrom(plan, point) {
+  const toGreen = distance(point, plan.middle);
+  return toGreen > FULL_SHOT_METRES
+    ? pointShortOfGreen(plan, Math.max(WEDGE_METRES, toGreen - FULL_SHOT_METRES))
+    : null;
+}

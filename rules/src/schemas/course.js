@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { isSameTee } from '../courses/ownTees.js';
 import { settleStrokeIndexes } from '../courses/strokeIndexes.js';
 import { holesPlayed, NINES } from '../courses/tees.js';
+import { VAGUEST_FIX_METRES } from '../geometry/marks.js';
 import { country, id, requiredText, wholeNumber } from './fields.js';
 
 export const MAX_REVIEW_LENGTH = 1000;
@@ -122,18 +123,27 @@ export const sharing = { shared: z.boolean('Say whether to share it.').optional(
 
 export const PLACE_NEEDED = 'Show where the course is, or turn sharing off.';
 
-const degrees = (limit) => z.number('That place is not on the map.').min(-limit).max(limit).nullish();
+const degrees = (limit) => z.number('That place is not on the map.').min(-limit).max(limit);
 
 const courseDetails = z.object({
   name: requiredText("the course's name", 200),
   country,
   town: z.string().trim().max(100, 'Keep the town to 100 characters.').nullish(),
-  lat: degrees(85),
-  lng: degrees(180),
+  lat: degrees(85).nullish(),
+  lng: degrees(180).nullish(),
   ...sharing,
 });
 
 const IN_PAIRS = [({ lat, lng }) => typeof lat === typeof lng, { path: ['lat'], error: 'Send lat and lng together.' }];
+
+export const markSchema = z.object({
+  lat: degrees(85),
+  lng: degrees(180),
+  accuracy: z
+    .number('Give the accuracy of the position, in metres.')
+    .min(0, 'An accuracy cannot be below zero.')
+    .max(VAGUEST_FIX_METRES, `A mark needs a position that is good to ${VAGUEST_FIX_METRES} m.`),
+});
 
 export const courseChangesSchema = courseDetails.partial().refine(...IN_PAIRS);
 

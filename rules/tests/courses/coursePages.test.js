@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { scorecardLines, strokesFromTee, totalOf } from '../../src/courses/scorecard.js';
 import { boxesOf, dealFigures, draftOfTee, holesForNewTee, teeOfDraft } from '../../src/courses/teeDraft.js';
 import { projectionAround, metresBetween } from '../../src/geometry/projection.js';
-import { greenDistances, planHole } from '../../src/geometry/yardageBook.js';
+import { distancesFrom, golferOn, greenDistances, layUpFrom, planHole } from '../../src/geometry/yardageBook.js';
 import { ratedTeeSchema, teeSetSchema, typedTeeSchema } from '../../src/schemas/course.js';
 
 // The hole plays due east, so its left is north.
@@ -27,6 +27,29 @@ const hazardsOf = (plan) =>
 
 test('a hundredth of a degree of latitude at the equator is 1,106 m, as on the real earth', () => {
   assert.equal(Math.round(metresBetween({ lat: 0, lng: 0 }, { lat: 0.01, lng: 0 })), 1106);
+});
+
+const fixAt = (ahead, right, accuracy = 5) => ({ ...at(ahead, right), accuracy });
+
+test('a poor or distant fix gives no distance, and a green with no outline gives its middle', () => {
+  assert.deepEqual(rounded(distancesFrom(fixAt(250), { shapes: hole() })), [135, 150, 165]);
+  assert.equal(distancesFrom(fixAt(250, 0, 35), { shapes: hole() }), null);
+  assert.equal(distancesFrom(fixAt(-400), { shapes: hole() }), null);
+  assert.deepEqual(rounded(distancesFrom(fixAt(250), { shapes: hole({ green: null }) })), [150]);
+  assert.deepEqual(rounded(distancesFrom(fixAt(250), { greenCentre: at(380) })), [130]);
+  assert.equal(distancesFrom(fixAt(250), {}), null);
+});
+
+test('hazards are measured from the golfer, and those behind them drop out', () => {
+  const plan = planHole(hole({ bunkers: [box(220, 240, -12, -8)], water: [box(300, 310, -20, 400)] }));
+  assert.deepEqual(hazardsOf(golferOn(plan, fixAt(250))), [['water', 'across', 50, 60]]);
+  assert.equal(golferOn(plan, fixAt(250, -150)), null);
+  assert.equal(golferOn(plan, fixAt(250, 0, 35)), null);
+});
+
+test('a lay-up is a full shot that leaves at least a wedge, and there is none with the green in reach', () => {
+  const layUp = (ahead) => layUpFrom(planHole(hole()), { x: 0, y: ahead });
+  assert.deepEqual([Math.round(layUp(0).y), Math.round(layUp(170).y), layUp(250)], [200, 325, null]);
 });
 
 test('front, middle and back follow the golfer round the green, and on it there is no front', () => {

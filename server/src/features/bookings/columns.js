@@ -1,4 +1,5 @@
 import { CANCEL_NOTICE_HOURS } from '@golf-community/rules/booking/booking';
+import { routingOf } from '../courses/clubs.js';
 
 // Each of these takes the aliases of rows, and answers SQL.
 
@@ -18,4 +19,5 @@ export function teeTimeColumns(row, c) {
 
 export const venueColumn = (c) =>
   `jsonb_build_object('id', ${c}.id, 'name', ${c}.name, 'town', ${c}.town, 'region', ${c}.region,
-     'country', ${c}.country, 'lat', ${c}.lat, 'lng', ${c}.lng, 'phone', ${c}.phone, 'sample', ${c}.sample) as course`;
+     'country', ${c}.country, 'lat', ${c}.lat, 'lng', ${c}.lng, 'phone', ${c}.phone, 'sample', ${c}.sample,
+     'routing', ${routingOf(c)}) as course`;

@@ -28,6 +28,7 @@ const venue = courseSummary.pick({
   lng: true,
   phone: true,
   sample: true,
+  routing: true,
 });
 
 export const teeSlot = teeTime.extend({

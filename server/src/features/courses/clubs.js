@@ -4,6 +4,11 @@ import { scorecardColumns, listTeeSets, readTees, teeIdFrom, UNNAMED_TEE } from 
 
 const LEAST_SURE_FIRST = ['golfer', 'directory', 'editor'];
 
+/** As SQL: the mapped lines of play of the `courses` row with this alias. A pairing's belong to its nines. */
+export const routingOf = (c) =>
+  `(select jsonb_agg(line_of_play order by holes.course_id = ${c}.back_nine_id, holes.number) from holes
+    where holes.course_id = any (array[${c}.id, ${c}.front_nine_id, ${c}.back_nine_id]) and line_of_play is not null)`;
+
 export async function findClub(db, clubId) {
   const club = await db.one(
     `select id, name, (
@@ -13,7 +18,7 @@ export async function findClub(db, clubId) {
     [clubId],
   );
   const courses = await db.all(
-    `select id, name, bookable, ${scorecardColumns('c')},
+    `select id, name, bookable, ${scorecardColumns('c')}, ${routingOf('c')} as routing,
        array(select nine_id::text from course_nines where course_id = c.id order by holes_before) as nine_ids
      from courses c where club_id = $1 and listed order by club_position, sort_name`,
     [clubId],

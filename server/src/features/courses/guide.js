@@ -1,4 +1,7 @@
+import { placeHole } from '@golf-community/rules/geometry/marks';
 import { found, invalid } from '../../http/refusals.js';
+import { listMarks, saveMark } from './marks.js';
+import { holePlaces } from './shapes.js';
 import { findCourse } from './store.js';
 
 // A nine played twice numbers its second loop 10 to 18. A hole that was picked up has no strokes to count.
@@ -24,6 +27,7 @@ const holeCountOf = (course) => Math.max(course.holes ?? 0, ...course.teeSets.ma
 /** A page for every hole of the card, or of the guide where that has more. A guest has no notes and no record. */
 export async function findGuide(db, courseId, viewerId) {
   const course = found(await findCourse(db, courseId, viewerId), 'course');
+  const marks = await listMarks(db, courseId, viewerId);
   const holes = await db.all(
     `with same as materialized (select * from same_holes($1)),
        pages as materialized (
@@ -34,18 +38,35 @@ export async function findGuide(db, courseId, viewerId) {
      select n as number, ${PAGE_COLUMNS}, record,
        (select text from same join hole_notes note using (course_id)
         where same.number = n and note.user_id = $2 and note.number = course_number limit 1) as note
-     from generate_series(1, greatest($3, (select max(hole) from pages))) n
+     from generate_series(1, greatest($3, (select max(hole) from pages),
+       (select max(number) from hole_notes where user_id = $2 and course_id = $1))) n
        left join (${RECORDS}) records on records.hole = n
      order by n`,
-    [courseId, viewerId, holeCountOf(course)],
+    [courseId, viewerId, holeCountOf(course) || Math.max(0, ...marks.map(({ number }) => number))],
   );
-  return { holes };
+  const marksOn = (hole) => marks.filter(({ number }) => number === hole.number);
+  return { holes: holes.map((hole) => ({ ...hole, ...placeHole(hole.shapes, marksOn(hole)) })) };
+}
+
+/** The course, unless it is known to have no such hole. */
+export async function findCourseWithHole(db, courseId, viewerId, number) {
+  const course = found(await findCourse(db, courseId, viewerId), 'course');
+  const isPastCard = number > (holeCountOf(course) || number);
+  if (isPastCard && number > (await findGuide(db, courseId, viewerId)).holes.length)
+    throw invalid(`This course has no hole ${number}.`);
+  return course;
+}
+
+/** Answers where the hole's tee and green now are. */
+export async function markHole(tx, userId, courseId, change) {
+  await saveMark(tx, userId, await findCourseWithHole(tx, courseId, userId, change.number), change);
+  const page = (await findGuide(tx, courseId, userId)).holes[change.number - 1];
+  return holePlaces.parse(page ?? placeHole(null, []));
 }
 
 /** An empty note removes it. */
 export async function saveHoleNote(db, userId, courseId, number, text) {
-  const { holes } = await findGuide(db, courseId, userId);
-  if (number > holes.length) throw invalid(`This course has no hole ${number}.`);
+  await findCourseWithHole(db, courseId, userId, number);
   const key = [userId, courseId, number];
   await db.run(
     `delete from hole_notes where user_id = $1

@@ -1,8 +1,11 @@
-import { holeNoteSchema, holeNumber } from '@golf-community/rules/schemas/course';
+import { SPOTS } from '@golf-community/rules/geometry/marks';
+import { holeNoteSchema, holeNumber, markSchema } from '@golf-community/rules/schemas/course';
 import { z } from 'zod';
 import { done, idParams } from '../../http/shapes.js';
-import { findGuide, saveHoleNote } from './guide.js';
-import { guide } from './shapes.js';
+import { findGuide, markHole, saveHoleNote } from './guide.js';
+import { guide, holePlaces } from './shapes.js';
+
+const holeParams = idParams.extend({ number: z.coerce.number().pipe(holeNumber) });
 
 export default async function guideRoutes(app) {
   const { db } = app;
@@ -21,7 +24,7 @@ export default async function guideRoutes(app) {
     {
       schema: {
         summary: 'Keep a private note on a hole, or clear it with empty text',
-        params: idParams.extend({ number: z.coerce.number().pipe(holeNumber) }),
+        params: holeParams,
         body: holeNoteSchema,
         response: { 200: done },
       },
@@ -31,4 +34,20 @@ export default async function guideRoutes(app) {
       return {};
     },
   );
+
+  for (const spot of SPOTS) {
+    const url = `/courses/:id/holes/:number/${spot}`;
+    const schema = { params: holeParams, response: { 200: holePlaces } };
+    const save = ({ userId, params: { id, number } }, mark) =>
+      db.transaction((tx) => markHole(tx, userId, id, { number, spot, mark }));
+
+    app.put(
+      url,
+      { schema: { ...schema, summary: `Mark a hole's ${spot} for everyone, from where you stand`, body: markSchema } },
+      (request) => save(request, request.body),
+    );
+    app.delete(url, { schema: { ...schema, summary: `Take back your mark of a hole's ${spot}` } }, (request) =>
+      save(request, null),
+    );
+  }
 }

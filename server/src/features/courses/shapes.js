@@ -1,8 +1,11 @@
 import { NINE_RATING_FIELDS } from '@golf-community/rules/courses/tees';
+import { SPOTS } from '@golf-community/rules/geometry/marks';
 import { z } from 'zod';
 
 const text = z.string().nullable();
 const figure = z.number().nullable();
+const place = z.object({ lat: z.number(), lng: z.number() });
+const path = z.array(place);
 
 export const courseSummary = z.object({
   id: z.string(),
@@ -26,6 +29,7 @@ export const courseSummary = z.object({
   unconfirmed: z.boolean().describe('Shared by a golfer, and no other has confirmed its card yet'),
   avgRating: figure,
   reviewCount: z.number(),
+  routing: z.array(path).nullable().describe('The line of play of each mapped hole'),
 });
 
 export const nineRatings = Object.fromEntries(NINE_RATING_FIELDS.map((field) => [field, figure.optional()]));
@@ -70,7 +74,7 @@ const club = z.object({
   name: z.string(),
   nines: z.array(z.object({ id: z.string(), name: z.string() })).describe('Three or more, or none. Each is a course'),
   courses: z.array(
-    courseSummary.pick({ id: true, name: true, holes: true, par: true, bookable: true }).extend({
+    courseSummary.pick({ id: true, name: true, holes: true, par: true, bookable: true, routing: true }).extend({
       nineIds: z.array(z.string()).describe("The club's nines that it is played over, in order"),
     }),
   ),
@@ -104,8 +108,6 @@ export const marker = z.object({
     .describe('Set when the marker stands for one course'),
 });
 
-const path = z.array(z.object({ lat: z.number(), lng: z.number() }));
-
 const holeShapes = z.object({
   line: path.describe('The line of play, from the tee to the green'),
   green: path.nullable(),
@@ -113,6 +115,14 @@ const holeShapes = z.object({
   fairways: z.array(path),
   bunkers: z.array(path),
   water: z.array(path),
+});
+
+export const holePlaces = z.object({
+  teeCentre: place.nullable(),
+  teeMarks: z.number(),
+  greenCentre: place.nullable().describe("By the map, else by golfers' marks"),
+  greenMarks: z.number().describe('How many golfers agree on it. 0 on a mapped hole'),
+  ownMarks: z.array(z.enum(SPOTS)).describe('What the caller has marked'),
 });
 
 export const guide = z.object({
@@ -123,6 +133,7 @@ export const guide = z.object({
       guideImageUrl: text,
       guideNotes: text,
       shapes: holeShapes.nullable(),
+      ...holePlaces.shape,
       note: text.describe("The caller's private note"),
       record: z
         .object({ played: z.number(), average: z.number(), best: z.number() })

@@ -1,5 +1,5 @@
 import { found } from '../../http/refusals.js';
-import { findClub, listClubTees } from './clubs.js';
+import { findClub, listClubTees, routingOf } from './clubs.js';
 import { listKnownHoles } from './knownHoles.js';
 import { scorecardColumns, listTeeSets } from './teeSets.js';
 
@@ -7,7 +7,8 @@ import { scorecardColumns, listTeeSets } from './teeSets.js';
 export const courseColumns = (c) =>
   `${c}.id, ${c}.name, ${c}.address, ${c}.town, ${c}.region, ${c}.postcode, ${c}.country, ${c}.lat, ${c}.lng,
    ${c}.time_zone, ${c}.phone, ${c}.email, ${c}.website, ${c}.bookable, ${c}.sample, ${c}.listed, ${c}.avg_rating,
-   ${c}.review_count, ${c}.from_golfer and is_unconfirmed(${c}.id, ${c}.shared_by) as unconfirmed, ${scorecardColumns(c)}`;
+   ${c}.review_count, ${c}.from_golfer and is_unconfirmed(${c}.id, ${c}.shared_by) as unconfirmed, ${scorecardColumns(c)},
+   ${routingOf(c)} as routing`;
 
 /** The one rule for who sees a course, as SQL on the `courses` row with this alias. */
 export const courseSeenBy = (c, viewer) =>

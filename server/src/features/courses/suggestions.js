@@ -29,7 +29,8 @@ const OF_FRIENDS = `select r.course_id, -extract(epoch from r.started_at)
 // Those that golfers rate best or have given a card, then any in the phone's own time zone.
 const IN_COUNTRY = `(select id, -avg_rating from courses where listed and searchable and country = $1 and -coalesce(avg_rating, 0) < 0
     order by -coalesce(avg_rating, 0), -review_count limit 10)
-  union all (select c.id, 1 from (select course_id from course_changes order by id desc limit 200) recent
+  union all (select c.id, 1 from (select course_id from course_changes where subject in ('course', 'tee')
+                                  order by id desc limit 200) recent
                join courses c on c.id = recent.course_id where country = $1 group by c.id order by c.id limit 10)
   union all (select id, 2 + (website is null)::int from courses where listed and searchable and country = $1 and time_zone = $2
              order by id limit 30)
