@@ -2,7 +2,7 @@ import { sum } from '../common/arithmetic.js';
 import { plain } from '../common/names.js';
 import { playOf } from '../games/games.js';
 import { SIDE_LETTERS } from '../games/sides.js';
-import { ranksTeams } from './eventFormat.js';
+import { mostOnTeam, ranksTeams } from './eventFormat.js';
 
 // A team is the entries that share a `team` name. A player with none is a side of their own.
 
@@ -18,6 +18,9 @@ export function byTeam(entries) {
 }
 
 export const namedTeams = (entries) => byTeam(entries.filter((entry) => entry.team));
+
+export const teamsTooLarge = (event, entries) =>
+  namedTeams(entries.filter(isPlaying)).filter((team) => team.length > mostOnTeam(event));
 
 export const teamName = ([{ team, name }]) => team ?? name;
 

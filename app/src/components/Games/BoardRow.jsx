@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { boardColumns } from '../../helpers/Games/board.helper';
+import { boardColumns, membersText } from '../../helpers/Games/board.helper';
 import layout from '../../styles/Common/layout.styles';
 import styles, { ROW_HEIGHT } from '../../styles/Games/results.styles';
 import { Tappable, Text } from '../Common';
@@ -13,10 +13,10 @@ export const useRowHeight = () =>
 
 const Cell = (props) => <Text figures numberOfLines={1} maxFontSizeMultiplier={LARGEST_TEXT} {...props} />;
 
-export function BoardHeadings({ format }) {
+export function BoardHeadings({ format, play }) {
   return (
     <View aria-hidden style={[styles.row, styles.headings]}>
-      {boardColumns(format).map(({ kind, heading }) => (
+      {boardColumns(format, null, Boolean(play)).map(({ kind, heading }) => (
         <Cell key={heading} variant="tag" tone="third" style={kind === 'name' ? layout.fill : styles[kind]}>
           {heading}
         </Cell>
@@ -47,9 +47,14 @@ function BoardRow({ row, format, holeCount, note, isOwn, purpose, onPress, style
         {position.text(row)}
       </Cell>
       <View style={layout.fill}>
-        <Cell variant={isOwn ? 'strong' : 'body'} tone={tone} figures={false} numberOfLines={2} style={styles.name}>
+        <Cell variant={isOwn ? 'strong' : 'body'} tone={tone} figures={false} numberOfLines={row.members ? 1 : 2} style={styles.name}>
           {name.text(row)}
         </Cell>
+        {row.members ? (
+          <Cell variant="caption" tone="second" figures={false}>
+            {membersText(row)}
+          </Cell>
+        ) : null}
         {note ? (
           <Text variant="caption" tone="third" maxFontSizeMultiplier={LARGEST_TEXT}>
             {note}

@@ -1,6 +1,8 @@
+import { hasTeams } from '@golf-community/rules/tournaments/eventFormat';
 import { useNavigation } from '@react-navigation/native';
 import { ROUTES } from '../../constants/routes.constants';
 import { counted } from '../../helpers/Common/wording.helper';
+import { teamsIn, withoutTeam } from '../../helpers/Tournaments/teams.helper';
 import { withoutFlight } from '../../helpers/Tournaments/tournament.helper';
 import { ListRow, RowGroup } from '../Common';
 
@@ -14,16 +16,17 @@ export default function EventLinks({ event, isOrganiser }) {
       {...more}
     />
   );
-  const waiting = withoutFlight(event).length;
+  const lacking = ({ length }) => length > 0 && `${counted(length, 'player')} without one`;
   const isFinished = event.status === 'finished';
 
   return (
     <RowGroup>
       {isFinished && link(ROUTES.PRIZES, 'trophy-outline', 'Prizes', { tint: 'warning' })}
       {link(ROUTES.ENTRANTS, 'account-multiple-outline', 'Players', { value: event.entries.length })}
+      {hasTeams(event) && link(ROUTES.TEAMS, 'account-group-outline', 'Teams', { value: teamsIn(event).length, subtitle: lacking(withoutTeam(event)) })}
       {link(ROUTES.FLIGHTS, 'clock-outline', 'Flights', {
         value: event.flights.length,
-        subtitle: waiting > 0 && `${counted(waiting, 'player')} without one`,
+        subtitle: lacking(withoutFlight(event)),
       })}
       {link(ROUTES.BIG_SCREEN, 'television', 'Clubhouse screen', { subtitle: 'For a laptop on the TV' })}
       {event.status !== 'open' && link(ROUTES.CORRECTIONS, 'history', 'Corrections')}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { ROUTES } from '../../constants/routes.constants';
 import { awaitsItsDay, confirmIfEarly } from '../../helpers/Tournaments/earlyStart.helper';
+import { withoutTeam } from '../../helpers/Tournaments/teams.helper';
 import { useOwnFlight, useScoreFlight } from '../../hooks/Tournaments/useFlights';
 import { Button } from '../Common';
 import NewFlightSheet from './Flights/NewFlightSheet';
@@ -24,8 +25,11 @@ export default function NextStep({ event, isOrganiser }) {
       return roundId ? step('See the flights', ROUTES.FLIGHTS) : step('See who is playing', ROUTES.ENTRANTS);
     if (roundId) return <Button label="Score my flight" onPress={() => scoreFlight(event, roundId)} />;
     if (isOrganiser && event.status === 'open' && event.flights.length === 0) {
-      return event.entries.length < 2 ? step('Add players', ROUTES.ENTRANTS) : step('Make the flights', ROUTES.FLIGHTS);
+      if (event.entries.length < 2) return step('Add players', ROUTES.ENTRANTS);
+      const needsTeams = event.play && withoutTeam(event).length > 0;
+      return needsTeams ? step('Make the teams', ROUTES.TEAMS) : step('Make the flights', ROUTES.FLIGHTS);
     }
+    if (entry && event.play && !entry.team) return step('See the teams', ROUTES.TEAMS);
     if (entry?.status === 'playing')
       return <Button label="Start my flight" onPress={() => confirmIfEarly(event, entry.userId).then(setChoosing)} />;
     return step('Open the leaderboard', ROUTES.LEADERBOARD);

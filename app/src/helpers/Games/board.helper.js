@@ -10,15 +10,18 @@ const POSITION = {
     position?.replace('T', 'tied ') ?? (status === 'playing' ? undefined : ENTRY_STATUSES[status].name),
 };
 
-const NAME = { kind: 'name', heading: 'Player', text: ({ name }) => name };
+const NAME = { kind: 'name', text: ({ name }) => name };
+
+/** A team's players by their last names, to fit on one line under its own. */
+export const membersText = ({ members }) => members?.map(({ name }) => name.split(' ').at(-1)).join(', ');
 
 /**
  * The columns of a game's board, on a card, a tournament's page or the clubhouse screen. Each has a row's cell as `text`
  * and as `spoken` by a screen reader. The last is the `score` that the board is ranked on.
  */
-export const boardColumns = (game, holeCount) => [
+export const boardColumns = (game, holeCount, isByTeam) => [
   POSITION,
-  NAME,
+  { ...NAME, heading: isByTeam ? 'Team' : 'Player' },
   {
     kind: 'thru',
     heading: 'Thru',

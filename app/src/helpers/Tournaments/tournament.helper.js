@@ -1,6 +1,8 @@
 import { formatHandicap } from '@golf-community/rules/common/format';
 import { nameKey } from '@golf-community/rules/common/names';
 import { GAMES } from '@golf-community/rules/games/games';
+import { eventFormatName, eventSetup, hasTeams } from '@golf-community/rules/tournaments/eventFormat';
+import { sideLetters } from '@golf-community/rules/tournaments/teams';
 import { eventHoles, eventTee } from '@golf-community/rules/tournaments/tournament';
 import { API_URL, WEB_BASE_PATH } from '../../config';
 import { dayKey, formatDay } from '../Common/calendar.helper';
@@ -37,7 +39,7 @@ export const namesOf = (entries) => entries.map((entry) => entry.name).join(', '
 
 export const startText = (flight) => (flight ? `${flight.time} · Hole ${flight.startHole}` : 'No flight yet');
 
-export const eventFacts = ({ date, format }) => dotted([formatDay(date), GAMES[format].name]);
+export const eventFacts = (event) => dotted([formatDay(event.date), eventFormatName(event)]);
 
 export const handicapText = ({ index }) => (index === null ? 'No handicap' : `Handicap ${formatHandicap(index)}`);
 
@@ -57,22 +59,19 @@ export const nextStart = (event) => ({
 });
 
 /** The set-up of a flight that a player starts on their phone, with the event's copies of each tee and handicap. */
-export const flightSetup = (event, entries, startHole) => ({
-  mode: 'tournament',
-  tournamentId: event.id,
-  organiserId: event.organiserId,
-  courseId: event.courseId,
-  courseName: event.courseName,
-  teeSetId: event.teeSetId,
-  game: event.format,
-  allowance: event.allowance,
-  layout: event.layout,
-  startHole,
-  players: entries.map(({ id, userId, name, teeSetId, index }) => ({
-    entryId: id,
-    userId,
-    name,
-    index,
-    tee: eventTee(event, teeSetId),
-  })),
-});
+export function flightSetup(event, entries, startHole) {
+  const { id: tournamentId, organiserId, courseId, courseName, teeSetId, allowance, layout } = event;
+  const { game, play, options } = eventSetup(event);
+  const entryIds = entries.map(({ id }) => id);
+  const sides = hasTeams(event) ? sideLetters(event.entries, entryIds) : [];
+  const players = entries.map((entry, i) => ({
+    entryId: entry.id,
+    userId: entry.userId,
+    name: entry.name,
+    index: entry.index,
+    side: sides[i],
+    tee: eventTee(event, entry.teeSetId),
+  }));
+  const venue = { courseId, courseName, teeSetId, layout, startHole };
+  return { mode: 'tournament', tournamentId, organiserId, ...venue, game, play, options, allowance, players };
+}

@@ -24,7 +24,7 @@ export default function usePlayerList(tournamentId) {
 
   return {
     rows,
-    players: rows?.filter((row) => row.ticked).map(({ id, name, declaredIndex }) => ({ id, name, declaredIndex })),
+    players: rows?.filter((row) => row.ticked).map(({ id, name, declaredIndex, team }) => ({ id, name, declaredIndex, team })),
     isReading: preview.isPending,
     refusal: preview.refusal,
     readText: (text) => preview.mutate({ text }),

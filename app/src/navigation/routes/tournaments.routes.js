@@ -11,6 +11,9 @@ export default [
   { name: ROUTES.ENTRANTS, screen: 'Tournaments/EntrantsScreen', path: event('/players') },
   { name: ROUTES.ENTRANT, screen: 'Tournaments/EntrantScreen', path: event('/players/:entryId') },
   { name: ROUTES.PLAYER_LIST, screen: 'Tournaments/PlayerListScreen', path: event('/list') },
+  { name: ROUTES.TEAMS, screen: 'Tournaments/TeamsScreen', path: event('/teams') },
+  { name: ROUTES.TEAM, screen: 'Tournaments/TeamScreen', path: event('/teams/:entryId') },
+  { name: ROUTES.EVENT_MATCH, screen: 'Tournaments/EventMatchScreen', path: event('/matches/:entryId') },
   { name: ROUTES.FLIGHTS, screen: 'Tournaments/FlightsScreen', path: event('/flights') },
   {
     name: ROUTES.ENTRANT_PAPER_CARD,

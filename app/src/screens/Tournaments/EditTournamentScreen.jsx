@@ -1,12 +1,15 @@
 import { formatHandicap } from '@golf-community/rules/common/format';
 import { tournamentFormSchema } from '@golf-community/rules/schemas/tournament';
+import { changesSides } from '@golf-community/rules/tournaments/eventFormat';
 import { refreshedTees } from '@golf-community/rules/tournaments/eventTees';
+import { teamsTooLarge } from '@golf-community/rules/tournaments/teams';
 import { useNavigation } from '@react-navigation/native';
 import { Button, ListRow, Page, RowGroup } from '../../components/Common';
 import Awaiting from '../../components/Tournaments/Awaiting';
 import TournamentFields from '../../components/Tournaments/TournamentFields';
 import { ROUTES } from '../../constants/routes.constants';
 import { showToast } from '../../helpers/Common/toast.helper';
+import { counted } from '../../helpers/Common/wording.helper';
 import { confirm } from '../../helpers/Device/confirm.helper';
 import useDiscardWarning from '../../hooks/Common/useDiscardWarning';
 import { useSchemaForm } from '../../hooks/Common/useSchemaForm';
@@ -17,9 +20,10 @@ const SCHEMA = tournamentFormSchema.omit({ id: true, courseId: true, layout: tru
 
 function EditTournamentPage({ event }) {
   const navigation = useNavigation();
-  const { name, date, teeSetId, format, allowance } = event;
+  const { name, date, teeSetId, format, play, teamSize, options } = event;
+  const terms = { format, play, teamSize, options, allowance: event.allowanceFollows ? null : event.allowance };
   const divisionLimits = event.divisionLimits.map((limit) => formatHandicap(limit));
-  const form = useSchemaForm(SCHEMA, { name, date, teeSetId, format, allowance, divisionLimits });
+  const form = useSchemaForm(SCHEMA, { name, date, teeSetId, ...terms, divisionLimits });
   const course = useCourse(event.courseId).data;
   const tees = course ? refreshedTees(event, course.teeSets) : event.tees;
   const allowLeaving = useDiscardWarning(form.formState.isDirty);
@@ -37,6 +41,16 @@ function EditTournamentPage({ event }) {
     onSuccess: ({ joinCode }) => showToast(`The new code is ${joinCode}`),
   });
 
+  async function askToSave(changes) {
+    const broken = teamsTooLarge(changes, event.entries).length;
+    const undoesDraw = event.flights.length > 0 && (broken > 0 || changesSides(event, changes));
+    const message = [
+      broken > 0 && `${counted(broken, 'team')} would be too large, and will be broken up.`,
+      undoesDraw && 'The flights will need drawing again.',
+    ].filter(Boolean).join(' ');
+    if (!message || (await confirm({ title: 'Change the format?', message, confirmLabel: 'Change it' }))) save.mutate(changes);
+  }
+
   async function askForNewCode() {
     const message = `${event.joinCode} and its link will stop working. Everyone who has joined stays in.`;
     if (await confirm({ title: 'Change the join code?', message, confirmLabel: 'Change it' })) newCode.mutate();
@@ -52,7 +66,7 @@ function EditTournamentPage({ event }) {
     <Page
       title="Edit tournament"
       footer={
-        <Button label="Save" busy={save.isPending} onPress={form.handleSubmit((changes) => save.mutate(changes))} />
+        <Button label="Save" busy={save.isPending} onPress={form.handleSubmit(askToSave)} />
       }
     >
       <TournamentFields form={form} tees={tees} isUnderWay={event.status !== 'open'} refusal={save.refusal} />

@@ -8,6 +8,7 @@ import RoundPage from '../../components/Scoring/RoundPage';
 import Awaiting from '../../components/Tournaments/Awaiting';
 import { showToast } from '../../helpers/Common/toast.helper';
 import { counted } from '../../helpers/Common/wording.helper';
+import { ballOf } from '../../helpers/Rounds/featuredLine.helper';
 import { holeOf } from '../../helpers/Scoring/cardText.helper';
 import { savedScore } from '../../helpers/Scoring/draft.helper';
 import { boxScore, PICKED_UP } from '../../helpers/Scoring/paperCard.helper';
@@ -78,7 +79,7 @@ export default function EntrantPaperCardScreen({ route }) {
     <Awaiting title="Paper card" query={round}>
       {(card) =>
         player ? (
-          <PaperCardPage card={card} player={player} />
+          <PaperCardPage card={card} player={ballOf(card, player)} />
         ) : (
           <Page title="Paper card">
             <Empty

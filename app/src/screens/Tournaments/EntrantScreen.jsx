@@ -1,3 +1,4 @@
+import { hasTeams } from '@golf-community/rules/tournaments/eventFormat';
 import { ENTRY_STATUSES } from '@golf-community/rules/tournaments/tournament';
 import { useNavigation } from '@react-navigation/native';
 import { Button, Empty, Notice } from '../../components/Common';
@@ -39,10 +40,11 @@ function RemoveEntryButton({ event, entry, isOrganiser }) {
 
 function EntrantPage({ event, entry, isOrganiser }) {
   const { user } = useSession();
+  const outcome = hasTeams(event) ? 'Their side keeps the holes played.' : 'Scores are kept, but take no place.';
   return (
     <RoundPage title={entry.name} subtitle={startText(flightOf(event, entry))}>
       {entry.status !== 'playing' && (
-        <Notice tint="warning" message={`${ENTRY_STATUSES[entry.status].name}. Scores are kept, but take no place.`} />
+        <Notice tint="warning" message={`${ENTRY_STATUSES[entry.status].name}. ${outcome}`} />
       )}
       {entry.roundId ? (
         <EntrantCard key={entry.roundId} event={event} entry={entry} />

@@ -1,4 +1,5 @@
 import { byName } from '@golf-community/rules/games/ranking';
+import { hasTeams } from '@golf-community/rules/tournaments/eventFormat';
 import { ENTRY_STATUSES } from '@golf-community/rules/tournaments/tournament';
 import { useState } from 'react';
 import { FlatList } from 'react-native';
@@ -53,7 +54,7 @@ export default function EntrantsScreen({ route, navigation }) {
                 icon={entry.userId ? 'cellphone' : 'account-outline'}
                 tint={entry.userId ? 'accent' : 'neutral'}
                 title={entry.name}
-                subtitle={dotted([handicapText(entry), startText(flightOf(event, entry))])}
+                subtitle={dotted([hasTeams(event) && entry.team, handicapText(entry), startText(flightOf(event, entry))])}
                 value={ENTRY_STATUSES[entry.status].short}
                 onPress={() => navigation.navigate(ROUTES.ENTRANT, { tournamentId, entryId: entry.id })}
               />

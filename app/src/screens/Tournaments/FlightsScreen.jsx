@@ -7,7 +7,7 @@ import FlightPanel from '../../components/Tournaments/Flights/FlightPanel';
 import FlightStartSheet from '../../components/Tournaments/Flights/FlightStartSheet';
 import NewFlightSheet from '../../components/Tournaments/Flights/NewFlightSheet';
 import { counted } from '../../helpers/Common/wording.helper';
-import { withoutFlight } from '../../helpers/Tournaments/tournament.helper';
+import { entriesOn, withoutFlight } from '../../helpers/Tournaments/tournament.helper';
 import useSession from '../../hooks/Account/useSession';
 import { useTournament, useTournamentWrite } from '../../hooks/Tournaments/useTournaments';
 import styles from '../../styles/Common/states.styles';
@@ -17,6 +17,8 @@ function FlightsPage({ event, isOrganiser }) {
   const [sheet, setSheet] = useState(null);
   const [edited, setEdited] = useState(null);
   const changeStart = useTournamentWrite('changeFlight', event.id);
+  const breakUp = useTournamentWrite('breakUpFlight', event.id, { onSuccess: () => setEdited(null) });
+  const mayBreakUp = edited && event.status !== 'finished' && !entriesOn(event, edited).some((entry) => entry.started);
   const waiting = withoutFlight(event).length;
   const mayDraw = event.status === 'open' && event.entries.length > 0;
   const mayAdd = event.status !== 'finished' && waiting > 0;
@@ -62,7 +64,9 @@ function FlightsPage({ event, isOrganiser }) {
           start={edited}
           onSave={(start) => changeStart.mutateAsync({ flightId: edited.id, ...start })}
           onClose={() => setEdited(null)}
-        />
+        >
+          {mayBreakUp && <Button compact kind="danger" label="Break up this flight" busy={breakUp.isPending} onPress={() => breakUp.mutate(edited.id)} />}
+        </FlightStartSheet>
       ) : null}
     </Page>
   );

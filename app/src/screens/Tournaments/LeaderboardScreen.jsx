@@ -6,10 +6,12 @@ import { FlatList } from 'react-native';
 import { Empty, IconButton, Notice, Page, Text } from '../../components/Common';
 import BoardRow, { BoardHeadings, useRowHeight } from '../../components/Games/BoardRow';
 import Awaiting from '../../components/Tournaments/Awaiting';
+import MatchBoard from '../../components/Tournaments/Board/MatchBoard';
 import ViewChoice from '../../components/Tournaments/Board/ViewChoice';
 import { ROUTES } from '../../constants/routes.constants';
 import { WHOLE_FIELD } from '../../constants/tournaments.constants';
 import { formatClock } from '../../helpers/Common/calendar.helper';
+import { isOwnRow, pageOfRow } from '../../helpers/Tournaments/teams.helper';
 import useSession from '../../hooks/Account/useSession';
 import { useTournamentView } from '../../hooks/Tournaments/useTournaments';
 import styles from '../../styles/Tournaments/leaderboard.styles';
@@ -22,10 +24,10 @@ function BoardPage({ tournamentId, board, staleSince }) {
   const height = useRowHeight();
   const { format, holeCount, divisionLimits } = board;
   const rows = useMemo(() => boardView(board, view), [board, view]);
-  const ownRow = rows.find((row) => row.userId === userId);
+  const ownRow = board.matches ? null : rows.find((row) => isOwnRow(row, userId));
 
   const open = useCallback(
-    ({ entryId }) => navigation.navigate(ROUTES.ENTRANT, { tournamentId, entryId }),
+    (row) => navigation.navigate(...pageOfRow(tournamentId, row)),
     [navigation, tournamentId],
   );
   const showOwnRow = () => list.current.scrollToIndex({ index: rows.indexOf(ownRow), viewPosition: 0.5 });
@@ -33,11 +35,38 @@ function BoardPage({ tournamentId, board, staleSince }) {
     navigation.navigate(ROUTES.BIG_SCREEN, { tournamentId, net: view.net, division: view.division ?? undefined });
   const hasHeader = GAMES[format].grossAndNet || divisionLimits.length > 0 || staleSince;
 
+  const table = (
+<>
+      {rows.length > 0 && <BoardHeadings format={format} play={board.play} />}
+      <FlatList
+        ref={list}
+        data={rows}
+        style={styles.list}
+        initialNumToRender={16}
+        keyExtractor={(row) => row.entryId}
+        getItemLayout={(_, index) => ({ length: height, offset: height * index, index })}
+        renderItem={({ item }) => (
+          <BoardRow row={item} {...{ format, holeCount }} isOwn={item === ownRow} onPress={open} />
+        )}
+        ListFooterComponent={
+          board.status === 'finished' && rows.length > 0 ? (
+            <Text variant="small" tone="third" style={styles.footnote}>
+              Ties go to countback. A card with holes missing takes no place.
+            </Text>
+          ) : null
+        }
+        ListEmptyComponent={
+          <Empty icon="trophy-outline" title="Nobody here yet" message="Players appear as they are entered." />
+        }
+      />
+</>
+);
+
   return (
     <Page
       title={board.status === 'finished' ? 'Final leaderboard' : 'Leaderboard'}
       subtitle={board.name}
-      scroll={false}
+      scroll={Boolean(board.matches)}
       action={<IconButton icon="television" label="Clubhouse screen" onPress={openBigScreen} />}
       pinned={
         hasHeader && (
@@ -60,28 +89,7 @@ function BoardPage({ tournamentId, board, staleSince }) {
         )
       }
     >
-      {rows.length > 0 && <BoardHeadings format={format} />}
-      <FlatList
-        ref={list}
-        data={rows}
-        style={styles.list}
-        initialNumToRender={16}
-        keyExtractor={(row) => row.entryId}
-        getItemLayout={(_, index) => ({ length: height, offset: height * index, index })}
-        renderItem={({ item }) => (
-          <BoardRow row={item} {...{ format, holeCount }} isOwn={item === ownRow} onPress={open} />
-        )}
-        ListFooterComponent={
-          board.status === 'finished' && rows.length > 0 ? (
-            <Text variant="small" tone="third" style={styles.footnote}>
-              Ties go to countback. A card with holes missing takes no place.
-            </Text>
-          ) : null
-        }
-        ListEmptyComponent={
-          <Empty icon="trophy-outline" title="Nobody here yet" message="Players appear as they are entered." />
-        }
-      />
+      {board.matches ? <MatchBoard tournamentId={tournamentId} board={board} /> : table}
     </Page>
   );
 }

@@ -1,7 +1,8 @@
-import { defaultAllowance, SUGGESTED_FORMAT } from '@golf-community/rules/games/games';
+import { SUGGESTED_FORMAT } from '@golf-community/rules/games/games';
 import { tournamentFormSchema } from '@golf-community/rules/schemas/tournament';
 import { useWatch } from 'react-hook-form';
 import { Button, Page } from '../../components/Common';
+import { usualTerms } from '../../components/Tournaments/FormatFields';
 import TournamentFields from '../../components/Tournaments/TournamentFields';
 import VenueFields from '../../components/Tournaments/VenueFields';
 import { ROUTES } from '../../constants/routes.constants';
@@ -20,8 +21,7 @@ export default function NewTournamentScreen({ navigation }) {
     courseId: user.homeCourseId ?? '',
     teeSetId: '',
     layout: 'all',
-    format: SUGGESTED_FORMAT,
-    allowance: defaultAllowance('tournament', SUGGESTED_FORMAT),
+    ...usualTerms(SUGGESTED_FORMAT),
     divisionLimits: [],
   });
   const course = useCourse(useWatch({ control: form.control, name: 'courseId' }));

@@ -1,4 +1,5 @@
 import { MAX_LIST_CHARACTERS } from '@golf-community/rules/schemas/tournament';
+import { hasTeams } from '@golf-community/rules/tournaments/eventFormat';
 import { useState } from 'react';
 import { Button, Page } from '../../components/Common';
 import { TextField } from '../../components/Common/Form';
@@ -8,6 +9,15 @@ import { counted } from '../../helpers/Common/wording.helper';
 import useDiscardWarning from '../../hooks/Common/useDiscardWarning';
 import usePlayerList from '../../hooks/Tournaments/usePlayerList';
 import { useTournament, useTournamentWrite } from '../../hooks/Tournaments/useTournaments';
+
+const PLAYERS = {
+  hint: 'One player a line, pasted from a chat or a spreadsheet. They need no account.',
+  placeholder: 'Ann Lee 12.4\nBob Roy +1.2\nCat Diaz',
+};
+const TEAMS = {
+  hint: 'One team a line, or one player a line to make the teams later. They need no account.',
+  placeholder: 'Eagles: Ann Lee 12.4, Bob Roy +1.2\nCat Diaz 20 & Dee Fox 8',
+};
 
 export default function PlayerListScreen({ route, navigation }) {
   const { tournamentId } = route.params;
@@ -50,8 +60,7 @@ export default function PlayerListScreen({ route, navigation }) {
     >
       <TextField
         label="Names and handicaps"
-        hint="One player a line, pasted from a chat or a spreadsheet. They need no account."
-        placeholder={'Ann Lee 12.4\nBob Roy +1.2\nCat Diaz'}
+        {...(tournament.data && hasTeams(tournament.data) ? TEAMS : PLAYERS)}
         multiline
         numberOfLines={10}
         autoCorrect={false}

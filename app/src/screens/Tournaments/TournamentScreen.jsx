@@ -1,3 +1,4 @@
+import { hasTeams, isMatchPlay } from '@golf-community/rules/tournaments/eventFormat';
 import { ENTRY_STATUSES } from '@golf-community/rules/tournaments/tournament';
 import { useNavigation } from '@react-navigation/native';
 import { Button, IconButton, ListRow, Notice, Page, RowGroup } from '../../components/Common';
@@ -11,6 +12,7 @@ import LateScoresNotice from '../../components/Tournaments/LateScoresNotice';
 import NextStep from '../../components/Tournaments/NextStep';
 import TeeGaps from '../../components/Tournaments/TeeGaps';
 import { ROUTES } from '../../constants/routes.constants';
+import { dotted } from '../../helpers/Common/wording.helper';
 import { confirm } from '../../helpers/Device/confirm.helper';
 import {
   entriesOn,
@@ -50,7 +52,7 @@ function OwnFlight({ event, entry }) {
         icon="golf-tee"
         tint="accent"
         title={entry.status === 'playing' ? startText(flight) : ENTRY_STATUSES[entry.status].name}
-        subtitle={[handicapText(entry), partners.length > 0 && `You play with ${namesOf(partners)}`]
+        subtitle={[dotted([hasTeams(event) && entry.team, handicapText(entry)]), partners.length > 0 && `You play with ${namesOf(partners)}`]
           .filter(Boolean)
           .join('\n')}
         onPress={() => navigation.navigate(ROUTES.ENTRANT, { tournamentId: event.id, entryId: entry.id })}
@@ -89,7 +91,7 @@ export default function TournamentScreen({ route, navigation }) {
           {event.organiserId === null && event.status !== 'finished' && <NoOrganiserNotice event={event} />}
           {ownEntry ? <OwnFlight event={event} entry={ownEntry} /> : null}
           {isOrganiser && <TeeGaps event={event} />}
-          {event.status !== 'open' && <Leaders tournamentId={tournamentId} />}
+          {(event.status !== 'open' || (isMatchPlay(event) && event.flights.length > 0)) && <Leaders tournamentId={tournamentId} />}
           <EventLinks event={event} isOrganiser={isOrganiser} />
         </Page>
       )}

@@ -9,18 +9,19 @@ import { savedScore } from '../../helpers/Scoring/draft.helper';
  */
 export async function keepLostFlight(keeper, roundId, userId) {
   const flight = keeper.roundAsScored(roundId);
-  const { courseId, courseName, teeSetId, game, allowance, layout, startHole } = flight;
+  const { courseId, courseName, teeSetId, game, play, options, allowance, layout, startHole } = flight;
   // Someone who withdrew before play may have had their place taken, and a card holds only four.
   const lines = buildCard(flight).players.filter((line) => !line.retired || line.thru > 0);
-  const players = lines.map(({ userId: accountId, name, tee, index, declaredIndex }) => ({
+  const players = lines.map(({ userId: accountId, name, tee, index, declaredIndex, side }) => ({
     ...(accountId === userId ? { userId, name } : { guestName: name, formerUserId: accountId }),
     tee,
+    side,
     index: null,
     declaredIndex: indexPlayedOff({ index, declaredIndex }),
   }));
   const startedAt = new Date(Math.min(Date.parse(flight.startedAt), Date.now())).toISOString();
-  const facts = { courseId, courseName, teeSetId, game, allowance, layout, startHole, startedAt };
-  const own = await keeper.startRound({ ...facts, mode: 'individual', visibility: 'private', players });
+  const facts = { courseId, courseName, teeSetId, game, play, options, allowance, layout, startHole, startedAt };
+  const own = await keeper.startRound({ ...facts, mode: play ? 'group' : 'individual', visibility: 'private', players });
 
   for (const number of own.order) {
     const scores = lines.flatMap((line, at) =>

@@ -3,6 +3,7 @@ import { fetchVersioned } from '../Common/versioned.api';
 
 const eventUrl = (tournamentId) => `/tournaments/${tournamentId}`;
 const entryUrl = (tournamentId, entryId) => `${eventUrl(tournamentId)}/entries/${entryId}`;
+const flightUrl = (tournamentId, flightId) => `${eventUrl(tournamentId)}/flights/${flightId}`;
 
 export const fetchTournaments = (cursor) => api.get('/tournaments', { cursor });
 export const createTournament = (tournament) => api.post('/tournaments', tournament);
@@ -35,7 +36,12 @@ export const TOURNAMENT_WRITES = {
   swapEntries: (id, { entryId, otherId }) => api.post(`${entryUrl(id, entryId)}/swap`, { entryId: otherId }),
   moveEntry: (id, { entryId, ...to }) => api.post(`${entryUrl(id, entryId)}/move`, to),
   draw: (id, options) => api.post(`${eventUrl(id)}/draw`, options),
-  changeFlight: (id, { flightId, ...start }) => api.patch(`${eventUrl(id)}/flights/${flightId}`, start),
+  changeFlight: (id, { flightId, ...start }) => api.patch(flightUrl(id, flightId), start),
+  breakUpFlight: (id, flightId) => api.delete(flightUrl(id, flightId)),
+  putTeam: (id, team) => api.post(`${eventUrl(id)}/teams`, team),
+  drawTeams: (id, options) => api.post(`${eventUrl(id)}/teams/draw`, options),
+  awardMatch: (id, { flightId, winner }) => api.put(`${flightUrl(id, flightId)}/walkover`, { winner }),
+  takeAwardBack: (id, flightId) => api.delete(`${flightUrl(id, flightId)}/walkover`),
   startFlight: (tournamentId, { entryIds, startHole }) =>
     api.post('/rounds', {
       mode: 'tournament',

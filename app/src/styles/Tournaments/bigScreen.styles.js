@@ -25,8 +25,12 @@ export default function bigScreenStyles(unit) {
     },
     stripe: { backgroundColor: colors.layerLow },
     cell: face(fonts.semibold, 3.5),
+    cellNote: { ...face(fonts.regular, 1.9), marginTop: -0.4 * unit },
     position: { width: 9.5 * unit },
     name: { flex: 1 },
-    figure: { width: Math.max(40, 7.5 * unit), textAlign: 'right' },
+    figure: { width: Math.max(40, 7.5 * unit) },
+    standing: { width: 28 * unit },
+    right: { textAlign: 'right' },
+    centred: { textAlign: 'center' },
   });
 }

@@ -6,12 +6,11 @@ import { isOrganiser } from '@golf-community/rules/round/roundRights';
 import {
   changesSides,
   eventSetup,
-  mostOnTeam,
   withAgreedFormat,
   withChanges,
 } from '@golf-community/rules/tournaments/eventFormat';
 import { lineFacts, withEventTerms } from '@golf-community/rules/tournaments/flights';
-import { isPlaying, namedTeams, teamName } from '@golf-community/rules/tournaments/teams';
+import { isPlaying, namedTeams, teamName, teamsTooLarge } from '@golf-community/rules/tournaments/teams';
 import { eventTee, JOIN_CODE_CHARACTERS, JOIN_CODE_LENGTH } from '@golf-community/rules/tournaments/tournament';
 import { conflict, found, notAllowed } from '../../http/refusals.js';
 import { findCourse } from '../courses/store.js';
@@ -95,7 +94,7 @@ async function bringFlightsAlong(tx, before, event) {
 /** A new kind of side undoes the draw, and teams too large for it are broken up. Answers the entries afterwards. */
 async function refitField(tx, before, event) {
   const entries = await listEntries(tx, event.id);
-  const tooLarge = namedTeams(entries.filter(isPlaying)).filter((team) => team.length > mostOnTeam(event));
+  const tooLarge = teamsTooLarge(event, entries);
   if (tooLarge.length === 0 && !changesSides(before, event)) return entries;
   const everyoneOff = entries.map((entry) => ({ entry }));
   await regroup(tx, before, everyoneOff);

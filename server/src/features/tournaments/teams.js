@@ -9,6 +9,7 @@ import {
   isPlaying,
   namedTeams,
   teamName,
+  teamsTooLarge,
 } from '@golf-community/rules/tournaments/teams';
 import { conflict, found, invalid } from '../../http/refusals.js';
 import { followTeams } from './events.js';
@@ -36,7 +37,7 @@ function movesToTeams(field, isNewcomer) {
 export async function settleTeams(tx, event, entryIds) {
   if (!hasTeams(event) || entryIds.length === 0) return;
   const field = await listEntries(tx, event.id);
-  const crowded = namedTeams(field.filter(isPlaying)).find((team) => team.length > mostOnTeam(event));
+  const [crowded] = teamsTooLarge(event, field);
   if (crowded) {
     const message = `${teamName(crowded)} would have ${crowded.length} players. A team takes up to ${mostOnTeam(event)}.`;
     throw conflict('team_full', message);

@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { ROUTES } from '../../../constants/routes.constants';
+import { isOwnRow, pageOfRow } from '../../../helpers/Tournaments/teams.helper';
 import useSession from '../../../hooks/Account/useSession';
 import { useTournamentView } from '../../../hooks/Tournaments/useTournaments';
 import { Panel, QueryState, Section, Skeleton } from '../../Common';
 import BoardRow, { BoardHeadings } from '../../Games/BoardRow';
+import MatchBoard from './MatchBoard';
 
 const LEADERS = 3;
 
@@ -13,7 +15,7 @@ export default function Leaders({ tournamentId }) {
   const navigation = useNavigation();
   const userId = useSession().user.id;
   const board = useTournamentView('leaderboard', tournamentId);
-  const open = ({ entryId }) => navigation.navigate(ROUTES.ENTRANT, { tournamentId, entryId });
+  const open = (row) => navigation.navigate(...pageOfRow(tournamentId, row));
 
   return (
     <Section
@@ -21,17 +23,17 @@ export default function Leaders({ tournamentId }) {
       action={{ label: 'See all', onPress: () => navigation.navigate(ROUTES.LEADERBOARD, { tournamentId }) }}
     >
       <QueryState query={board} skeleton={<Skeleton count={1} />}>
-        {({ rows, format, holeCount }) => (
+        {({ rows, matches, format, play, holeCount }) => matches ? <MatchBoard tournamentId={tournamentId} board={board.data} matches={matches.slice(0, LEADERS)} /> : (
           <Panel flush>
             <View>
-              <BoardHeadings format={format} />
+              <BoardHeadings format={format} play={play} />
               {rows
-                .filter((row, position) => position < LEADERS || row.userId === userId)
+                .filter((row, position) => position < LEADERS || isOwnRow(row, userId))
                 .map((row) => (
                   <BoardRow
                     key={row.entryId}
                     {...{ row, format, holeCount }}
-                    isOwn={row.userId === userId}
+                    isOwn={isOwnRow(row, userId)}
                     onPress={open}
                   />
                 ))}

@@ -1,12 +1,16 @@
 import { GAMES } from '@golf-community/rules/games/games';
+import { isMatchPlay } from '@golf-community/rules/tournaments/eventFormat';
+import { halvesText } from '@golf-community/rules/tournaments/matches';
 import { prizeReason } from '@golf-community/rules/tournaments/prizes';
+import { namesOf } from '../../../helpers/Tournaments/tournament.helper';
 import styles from '../../../styles/Tournaments/leaderboard.styles';
 import { Row, Stack, Text } from '../../Common';
 
 export default function PrizeRow({ prize, format, dark, style }) {
   const [main, second, accent] = dark ? ['onDark', 'onDarkSecond', 'sky'] : ['ink', 'third', 'second'];
   const variant = prize.place === 1 ? 'heading' : 'strong';
-  const reason = prizeReason(prize);
+  const isOnMatches = isMatchPlay({ format });
+  const notes = [prize.members?.length > 1 && namesOf(prize.members), !isOnMatches && prizeReason(prize)].filter(Boolean);
   return (
     <Row accessible style={style}>
       <Text variant={variant} tone={accent} figures style={styles.place}>
@@ -16,14 +20,14 @@ export default function PrizeRow({ prize, format, dark, style }) {
         <Text variant={variant} tone={main}>
           {prize.name}
         </Text>
-        {reason ? (
-          <Text variant="caption" tone={second}>
-            {reason}
+        {notes.map((note) => (
+          <Text key={note} variant="caption" tone={second}>
+            {note}
           </Text>
-        ) : null}
+        ))}
       </Stack>
       <Text variant={variant} tone={dark ? accent : main} figures>
-        {GAMES[format].scoreText(prize)}
+        {isOnMatches ? halvesText(prize.points) : GAMES[format].scoreText(prize)}
       </Text>
     </Row>
   );

@@ -1,6 +1,7 @@
 import { formatStrokes, formatToPar } from '@golf-community/rules/common/format';
 import { GAMES } from '@golf-community/rules/games/games';
 import { mayScoreFor } from '@golf-community/rules/round/roundRights';
+import { ballOf } from '../../../helpers/Rounds/featuredLine.helper';
 import useSession from '../../../hooks/Account/useSession';
 import { useRound } from '../../../hooks/Scoring/useKeptRounds';
 import { useScoreFlight } from '../../../hooks/Tournaments/useFlights';
@@ -27,8 +28,9 @@ export default function EntrantCard({ event, entry: { roundId, playerId } }) {
   return (
     <QueryState query={round}>
       {(card) => {
-        const player = card.players.find(({ id }) => id === playerId);
-        if (!player) return null;
+        const line = card.players.find(({ id }) => id === playerId);
+        if (!line) return null;
+        const player = ballOf(card, line);
         return (
           <>
             <StatTiles stats={totalsOf(player, GAMES[card.game])} />

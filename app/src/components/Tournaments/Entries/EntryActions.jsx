@@ -1,4 +1,6 @@
 import { PLAYERS_ON_A_CARD } from '@golf-community/rules/round/roundSetup';
+import { hasTeams, isMatchPlay, ranksTeams } from '@golf-community/rules/tournaments/eventFormat';
+import { byTeam, isPlaying, teamName, withTeammates } from '@golf-community/rules/tournaments/teams';
 import { ENTRY_STATUSES, eventTee } from '@golf-community/rules/tournaments/tournament';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -6,6 +8,7 @@ import { ROUTES } from '../../../constants/routes.constants';
 import { dotted } from '../../../helpers/Common/wording.helper';
 import { teeTitle } from '../../../helpers/Courses/courseText.helper';
 import { confirm } from '../../../helpers/Device/confirm.helper';
+import { teamOptions } from '../../../helpers/Tournaments/teams.helper';
 import {
   entriesOn,
   flightOf,
@@ -24,12 +27,10 @@ import EntrySheet from './EntrySheet';
 const STATUSES = Object.entries(ENTRY_STATUSES).map(([value, { name }]) => ({ value, label: name }));
 const NEW_FLIGHT = { value: 'new', label: 'A new flight' };
 
-const isPlaying = (entry) => entry.status === 'playing';
-
-const flightsWithRoom = (event, entry) =>
+const flightsWithRoom = (event, entry, movers = withTeammates(event, event.entries, [entry])) =>
   event.flights
     .map((flight) => ({ flight, mates: entriesOn(event, flight) }))
-    .filter(({ flight, mates }) => flight.id !== entry.roundId && mates.filter(isPlaying).length < PLAYERS_ON_A_CARD)
+    .filter(({ flight, mates }) => flight.id !== entry.roundId && [...mates, ...movers].filter(isPlaying).length <= PLAYERS_ON_A_CARD)
     .map(({ flight, mates }) => ({
       value: flight.id,
       label: startText(flight),
@@ -51,8 +52,11 @@ export default function EntryActions({ event, entry }) {
   const isInPlay = event.status !== 'finished';
   const optionOf = (other) => ({ value: other.id, label: other.name, hint: startText(flightOf(event, other)) });
   const swappable = event.entries.filter(
-    (other) => isPlaying(other) && other.roundId && other.roundId !== entry.roundId,
+    (other) => isPlaying(other) && other.roundId && other.roundId !== entry.roundId && (!isMatchPlay(event) || other.team === entry.team),
   );
+  const teamOptionOf = (team) => ({ ...optionOf(team[0]), label: teamName(team) });
+  const mayMove = isInPlay && !(isMatchPlay(event) && entry.started);
+  const movesTeam = ranksTeams(event);
   const namesake = namesakes(event).find(({ listed }) => listed.id === entryId)?.joined;
   const linkable = event.entries.filter((other) => mayLink(entry, other));
   const linkOptions = [
@@ -68,8 +72,9 @@ export default function EntryActions({ event, entry }) {
 
   function openPaperCard() {
     const open = (roundId, playerId) => navigation.navigate(ROUTES.ENTRANT_PAPER_CARD, { roundId, playerId });
+    const onSuccess = (card) => open(card.id, card.players.find((line) => line.entryId === entryId).id);
     if (entry.roundId) open(entry.roundId, entry.playerId);
-    else startFlight.mutate({ entryIds: [entryId] }, { onSuccess: (card) => open(card.id, card.players[0].id) });
+    else startFlight.mutate({ entryIds: [entryId] }, { onSuccess });
   }
 
   async function askToLink(otherId) {
@@ -85,7 +90,7 @@ export default function EntryActions({ event, entry }) {
   return (
     <>
       <RowGroup>
-        {(entry.roundId || isInPlay) && (
+        {(entry.roundId || (isInPlay && !isMatchPlay(event))) && (
           <ListRow
             icon="table-edit"
             title="Enter a paper card"
@@ -100,18 +105,19 @@ export default function EntryActions({ event, entry }) {
           'Tee and handicap',
           dotted([teeTitle(eventTee(event, entry.teeSetId)), handicapText(entry)]),
         )}
-        {isInPlay &&
+        {isInPlay && hasTeams(event) && row('team', 'account-group-outline', 'Team', entry.team ?? 'None yet')}
+        {mayMove &&
           row(
             'move',
             'account-arrow-right-outline',
             entry.roundId ? 'Move to another flight' : 'Put in a flight',
-            entry.started && 'Their scores go with them',
+            movesTeam ? 'Their team goes with them' : entry.started && 'Their scores go with them',
           )}
-        {isInPlay &&
+        {mayMove &&
           entry.roundId &&
           isPlaying(entry) &&
           swappable.length > 0 &&
-          row('swap', 'swap-horizontal', 'Swap with another player')}
+          row('swap', 'swap-horizontal', movesTeam ? 'Swap flights with another team' : 'Swap with another player')}
         {linkable.length > 0 &&
           row(
             'link',
@@ -126,15 +132,17 @@ export default function EntryActions({ event, entry }) {
         value: entry.status,
         onChange: (status) => change.mutate({ entryId, status }),
       })}
+      {picker('team', {
+ title: 'Teams with room', options: teamOptions(event, entry), value: entry.team, onChange: (team) => change.mutate({ entryId, team }) })}
       {picker('move', {
         title: 'Flights with room',
-        options: [...flightsWithRoom(event, entry), NEW_FLIGHT],
+        options: [...flightsWithRoom(event, entry), ...(isMatchPlay(event) ? [] : [NEW_FLIGHT])],
         onChange: (flightId) =>
           flightId === NEW_FLIGHT.value ? setSheet('newFlight') : move.mutate({ entryId, flightId }),
       })}
       {picker('swap', {
         title: 'Swap with',
-        options: swappable.map(optionOf),
+        options: movesTeam ? byTeam(swappable).map(teamOptionOf) : swappable.map(optionOf),
         onChange: (otherId) => swap.mutate({ entryId, otherId }),
       })}
       {picker('link', { title: 'Who joined with the code', options: linkOptions, onChange: askToLink })}

@@ -9,7 +9,7 @@ import TickRow from './TickRow';
 /** What was read from a list. Lines that could not be read come first, so that they are not missed. */
 export default function ListPreview({ rows, onToggle }) {
   const unread = rows.filter((row) => row.problem);
-  const row = ({ item: { id, line, name, declaredIndex, problem, repeated, ticked } }) =>
+  const row = ({ item: { id, line, name, declaredIndex, team, problem, repeated, ticked } }) =>
     problem ? (
       <ListRow
         title={dotted([`Line ${line}`, name])}
@@ -19,7 +19,7 @@ export default function ListPreview({ rows, onToggle }) {
     ) : (
       <TickRow
         title={name}
-        subtitle={dotted([handicapText({ index: declaredIndex }), repeated && 'Same name as another player'])}
+        subtitle={dotted([team, handicapText({ index: declaredIndex }), repeated && 'Same name as another player'])}
         ticked={ticked}
         onPress={() => onToggle(id)}
       />

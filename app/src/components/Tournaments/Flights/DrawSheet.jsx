@@ -1,4 +1,5 @@
 import { drawSchema } from '@golf-community/rules/schemas/tournament';
+import { isMatchPlay } from '@golf-community/rules/tournaments/eventFormat';
 import { useWatch } from 'react-hook-form';
 import { useSchemaForm } from '../../../hooks/Common/useSchemaForm';
 import { useTournamentWrite } from '../../../hooks/Tournaments/useTournaments';
@@ -27,6 +28,7 @@ export default function DrawSheet({ event, onClose }) {
   const form = useSchemaForm(drawSchema, { start: 'interval', time, intervalMinutes: 10, size: 4, order: 'random' });
   const isShotgun = useWatch({ control: form.control, name: 'start' }) === 'shotgun';
   const draw = useTournamentWrite('draw', event.id);
+  const hasChoiceOfSize = !isMatchPlay(event) && event.teamSize <= 2;
   const offScratch = event.entries.filter(({ status, index }) => status === 'playing' && index === null);
 
   return (
@@ -50,7 +52,7 @@ export default function DrawSheet({ event, onClose }) {
         min={1}
         max={30}
       />
-      <FormField form={form} name="size" as={Stepper} label="Players in a flight" min={1} max={4} />
+      {hasChoiceOfSize && <FormField form={form} name="size" as={Stepper} label="Players in a flight" hint={event.play ? 'Teams stay together' : null} min={event.teamSize} max={4} />}
       <FormField form={form} name="order" as={Choice} label="Order" options={ORDERS} />
     </FormSheet>
   );

@@ -1,4 +1,5 @@
 import { formatHandicap } from '@golf-community/rules/common/format';
+import { hasTeams } from '@golf-community/rules/tournaments/eventFormat';
 import { ENTRY_STATUSES } from '@golf-community/rules/tournaments/tournament';
 import { useNavigation } from '@react-navigation/native';
 import { ROUTES } from '../../../constants/routes.constants';
@@ -35,6 +36,7 @@ export default function FlightPanel({ event, flight, ownId, onEdit }) {
         <ListRow
           key={entry.id}
           title={entry.name}
+          subtitle={hasTeams(event) && entry.team}
           value={ENTRY_STATUSES[entry.status].short ?? formatHandicap(entry.index)}
           style={entry.userId === ownId && styles.ownRow}
           onPress={() => navigation.navigate(ROUTES.ENTRANT, { tournamentId: event.id, entryId: entry.id })}

@@ -1,0 +1,48 @@
+import { SIDES } from '@golf-community/rules/games/sides';
+import { matchText } from '@golf-community/rules/tournaments/matches';
+import { View } from 'react-native';
+import { dotted } from '../../../helpers/Common/wording.helper';
+import { matchProgress } from '../../../helpers/Tournaments/teams.helper';
+import layout from '../../../styles/Common/layout.styles';
+import styles from '../../../styles/Tournaments/matches.styles';
+import { Icon, Tappable, Text } from '../../Common';
+
+/** One match of a leaderboard: a side at each edge, and between them how it stands, pointing at whoever is ahead. */
+export default function MatchRow({ pairing, holeCount, onPress }) {
+  const { sides, leader, status } = pairing;
+  const [standing, progress] = [matchText(pairing, holeCount), matchProgress(pairing)];
+  const tone = { waiting: 'third', live: 'accent', finished: 'onDark' }[status];
+  const ahead = leader && `${sides[SIDES.indexOf(leader)].name} ${status === 'live' ? 'ahead' : 'won'}`;
+  const Frame = onPress ? Tappable : View;
+
+  const side = (at, style) => (
+    <Text fill variant={leader === SIDES[at] ? 'label' : 'small'} tone={leader === SIDES[at] ? 'ink' : 'second'} style={style}>
+      {sides[at].name}
+    </Text>
+  );
+  return (
+    <Frame
+      accessible
+      {...(onPress ? { onPress } : { role: 'group' })}
+      aria-label={dotted([`${sides[0].name} v ${sides[1].name}`, ahead, standing, progress])}
+      style={[layout.row, styles.row]}
+    >
+      {side(0)}
+      <View style={[layout.row, styles.standing, styles[status]]}>
+        {leader === 'A' && <Icon name="chevron-left" tone={tone} size={16} />}
+        <View style={layout.fill}>
+          <Text variant="label" tone={tone} centred>
+            {standing}
+          </Text>
+          {progress ? (
+            <Text variant="caption" tone={tone} centred>
+              {progress}
+            </Text>
+          ) : null}
+        </View>
+        {leader === 'B' && <Icon name="chevron-right" tone={tone} size={16} />}
+      </View>
+      {side(1, styles.sideB)}
+    </Frame>
+  );
+}
