@@ -7,9 +7,9 @@ const RESUME_HOURS = { before: 12, after: 72 };
 /** A Card as a row of `GET /rounds`, which tells of the golfer's own line. */
 function asHistoryItem(card, userId) {
   const line = lineOf(card, userId);
-  const { id, courseId, courseName, mode, game, startedAt } = card;
+  const { id, courseId, courseName, mode, game, play, startedAt } = card;
   const [status, result] = [historyStatus(card, userId), line?.finished ? line : null];
-  return { id, courseId, courseName, mode, game, startedAt, status, result, playerCount: card.players.length, card };
+  return { id, courseId, courseName, mode, game, play, startedAt, status, result, playerCount: card.players.length, card };
 }
 
 /** A flight that the golfer only marked for a tournament is theirs until it is finished. */

@@ -5,7 +5,7 @@ import { dotted } from '../Common/wording.helper';
 
 /** "Four-ball · Match". An individual round goes by its game alone, and a scramble or the like by that for its mode. */
 export function formatOf({ mode, game, play }) {
-  const kind = play && play !== usualPlay(mode) ? PLAYS[play].name : mode !== 'individual' && MODES[mode].label;
+  const kind = play && play !== usualPlay(mode, game) ? PLAYS[play].name : mode !== 'individual' && MODES[mode].label;
   return dotted([kind, GAMES[game].name]);
 }
 
