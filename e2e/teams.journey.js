@@ -68,7 +68,10 @@ test('a 72-player scramble runs from a pasted list to the team prizes', async ()
   const url = `/tournaments/${(await organiser.get('/tournaments')).items[0].id}`;
   const { flights, entries, joinCode } = await organiser.get(url);
   const teamsOn = ({ id }) => [...new Set(entries.filter(({ roundId }) => roundId === id).map(({ team }) => team))];
-  assert.deepEqual(flights.map((flight) => [flight.entryIds.length, teamsOn(flight).length]), Array(18).fill([4, 1]));
+  assert.deepEqual(
+    flights.map((flight) => [flight.entryIds.length, teamsOn(flight).length]),
+    Array(18).fill([4, 1]),
+  );
   const cards = await Promise.all(flights.map(({ id }) => organiser.get(`/rounds/${id}/live`)));
   const cardOf = (team) => cards.find((card) => teamsOn(card).includes(team));
   const rowOf = async (team) => (await organiser.get(`${url}/leaderboard`)).rows.find(({ name }) => name === team);
@@ -94,7 +97,9 @@ test('a 72-player scramble runs from a pasted list to the team prizes', async ()
     for (const [at, card] of cards.filter((each) => each !== cardOf('Sample Larks')).entries()) {
       for (const number of card.order.slice(card === cardOf('Sample Owls') ? Math.max(2, from) : from, to)) {
         const strokes = pars[number - 1] - Number((number + at) % (3 + (at % 4)) === 0);
-        await organiser.put(`/rounds/${card.id}/holes/${number}`, { scores: [{ playerId: card.players[3].id, strokes }] });
+        await organiser.put(`/rounds/${card.id}/holes/${number}`, {
+          scores: [{ playerId: card.players[3].id, strokes }],
+        });
       }
     }
   }
@@ -131,7 +136,9 @@ test('a 72-player scramble runs from a pasted list to the team prizes', async ()
   await see(desk, /Countback on the last/);
   await snap(desk, 'teams-prizes');
   const [download] = await Promise.all([desk.waitForEvent('download'), button(desk, 'Export CSV').click()]);
-  const csv = String(await readFile(await download.path())).trim().split('\r\n');
+  const csv = String(await readFile(await download.path()))
+    .trim()
+    .split('\r\n');
   assert.equal(csv.length, 19);
   assert.match(csv[1], /^1,1,Sample Larks,"Émile Walsh, .*",Playing,\d+,18,\d+,-12,/);
 });
@@ -140,7 +147,12 @@ test('two teams play four-ball matches, paired by tapping names, and a walkover 
   const organiser = await server.makeGolfer('Olga Berg');
   const { teeSets } = await organiser.get(`/courses/${SAMPLE_COURSE_ID}`);
   const venue = { courseId: SAMPLE_COURSE_ID, teeSetId: teeSets[0].id, date: '2020-06-05' };
-  const event = await organiser.post('/tournaments', { ...venue, name: 'Sample Club Match', format: 'match', play: 'betterBall' });
+  const event = await organiser.post('/tournaments', {
+    ...venue,
+    name: 'Sample Club Match',
+    format: 'match',
+    play: 'betterBall',
+  });
   const url = `/tournaments/${event.id}`;
   const players = PLAYERS.slice(0, 16).map((player, at) => ({ ...player, team: at % 2 ? 'Visitors' : 'Home' }));
   const { items: entries } = await organiser.post(`${url}/entries`, { players });
@@ -148,7 +160,8 @@ test('two teams play four-ball matches, paired by tapping names, and a walkover 
     const flight = entries.slice(first, first + 4).map(({ id }) => ({ entryId: id }));
     const card = await organiser.post('/rounds', { mode: 'tournament', tournamentId: event.id, players: flight });
     const scores = card.players.map(({ id, side }) => ({ playerId: id, strokes: strokes[side] }));
-    for (const number of card.order.slice(0, holes)) await organiser.put(`/rounds/${card.id}/holes/${number}`, { scores });
+    for (const number of card.order.slice(0, holes))
+      await organiser.put(`/rounds/${card.id}/holes/${number}`, { scores });
   }
   await playMatch(0, 10, { A: 3, B: 7 });
   await playMatch(4, 2, { A: 7, B: 3 });

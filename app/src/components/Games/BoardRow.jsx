@@ -47,7 +47,13 @@ function BoardRow({ row, format, holeCount, note, isOwn, purpose, onPress, style
         {position.text(row)}
       </Cell>
       <View style={layout.fill}>
-        <Cell variant={isOwn ? 'strong' : 'body'} tone={tone} figures={false} numberOfLines={row.members ? 1 : 2} style={styles.name}>
+        <Cell
+          variant={isOwn ? 'strong' : 'body'}
+          tone={tone}
+          figures={false}
+          numberOfLines={row.members ? 1 : 2}
+          style={styles.name}
+        >
           {name.text(row)}
         </Cell>
         {row.members ? (

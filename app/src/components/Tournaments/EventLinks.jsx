@@ -23,7 +23,11 @@ export default function EventLinks({ event, isOrganiser }) {
     <RowGroup>
       {isFinished && link(ROUTES.PRIZES, 'trophy-outline', 'Prizes', { tint: 'warning' })}
       {link(ROUTES.ENTRANTS, 'account-multiple-outline', 'Players', { value: event.entries.length })}
-      {hasTeams(event) && link(ROUTES.TEAMS, 'account-group-outline', 'Teams', { value: teamsIn(event).length, subtitle: lacking(withoutTeam(event)) })}
+      {hasTeams(event) &&
+        link(ROUTES.TEAMS, 'account-group-outline', 'Teams', {
+          value: teamsIn(event).length,
+          subtitle: lacking(withoutTeam(event)),
+        })}
       {link(ROUTES.FLIGHTS, 'clock-outline', 'Flights', {
         value: event.flights.length,
         subtitle: lacking(withoutFlight(event)),

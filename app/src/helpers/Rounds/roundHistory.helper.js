@@ -9,7 +9,19 @@ function asHistoryItem(card, userId) {
   const line = lineOf(card, userId);
   const { id, courseId, courseName, mode, game, play, startedAt } = card;
   const [status, result] = [historyStatus(card, userId), line?.finished ? line : null];
-  return { id, courseId, courseName, mode, game, play, startedAt, status, result, playerCount: card.players.length, card };
+  return {
+    id,
+    courseId,
+    courseName,
+    mode,
+    game,
+    play,
+    startedAt,
+    status,
+    result,
+    playerCount: card.players.length,
+    card,
+  };
 }
 
 /** A flight that the golfer only marked for a tournament is theirs until it is finished. */

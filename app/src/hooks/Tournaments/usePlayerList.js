@@ -24,7 +24,9 @@ export default function usePlayerList(tournamentId) {
 
   return {
     rows,
-    players: rows?.filter((row) => row.ticked).map(({ id, name, declaredIndex, team }) => ({ id, name, declaredIndex, team })),
+    players: rows
+      ?.filter((row) => row.ticked)
+      .map(({ id, name, declaredIndex, team }) => ({ id, name, declaredIndex, team })),
     isReading: preview.isPending,
     refusal: preview.refusal,
     readText: (text) => preview.mutate({ text }),

@@ -47,8 +47,11 @@ function EditTournamentPage({ event }) {
     const message = [
       broken > 0 && `${counted(broken, 'team')} would be too large, and will be broken up.`,
       undoesDraw && 'The flights will need drawing again.',
-    ].filter(Boolean).join(' ');
-    if (!message || (await confirm({ title: 'Change the format?', message, confirmLabel: 'Change it' }))) save.mutate(changes);
+    ]
+      .filter(Boolean)
+      .join(' ');
+    if (!message || (await confirm({ title: 'Change the format?', message, confirmLabel: 'Change it' })))
+      save.mutate(changes);
   }
 
   async function askForNewCode() {
@@ -65,9 +68,7 @@ function EditTournamentPage({ event }) {
   return (
     <Page
       title="Edit tournament"
-      footer={
-        <Button label="Save" busy={save.isPending} onPress={form.handleSubmit(askToSave)} />
-      }
+      footer={<Button label="Save" busy={save.isPending} onPress={form.handleSubmit(askToSave)} />}
     >
       <TournamentFields form={form} tees={tees} isUnderWay={event.status !== 'open'} refusal={save.refusal} />
       {event.status !== 'finished' && (

@@ -54,7 +54,11 @@ export default function EntrantsScreen({ route, navigation }) {
                 icon={entry.userId ? 'cellphone' : 'account-outline'}
                 tint={entry.userId ? 'accent' : 'neutral'}
                 title={entry.name}
-                subtitle={dotted([hasTeams(event) && entry.team, handicapText(entry), startText(flightOf(event, entry))])}
+                subtitle={dotted([
+                  hasTeams(event) && entry.team,
+                  handicapText(entry),
+                  startText(flightOf(event, entry)),
+                ])}
                 value={ENTRY_STATUSES[entry.status].short}
                 onPress={() => navigation.navigate(ROUTES.ENTRANT, { tournamentId, entryId: entry.id })}
               />

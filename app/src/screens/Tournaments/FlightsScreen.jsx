@@ -65,7 +65,15 @@ function FlightsPage({ event, isOrganiser }) {
           onSave={(start) => changeStart.mutateAsync({ flightId: edited.id, ...start })}
           onClose={() => setEdited(null)}
         >
-          {mayBreakUp && <Button compact kind="danger" label="Break up this flight" busy={breakUp.isPending} onPress={() => breakUp.mutate(edited.id)} />}
+          {mayBreakUp && (
+            <Button
+              compact
+              kind="danger"
+              label="Break up this flight"
+              busy={breakUp.isPending}
+              onPress={() => breakUp.mutate(edited.id)}
+            />
+          )}
         </FlightStartSheet>
       ) : null}
     </Page>

@@ -26,17 +26,14 @@ function BoardPage({ tournamentId, board, staleSince }) {
   const rows = useMemo(() => boardView(board, view), [board, view]);
   const ownRow = board.matches ? null : rows.find((row) => isOwnRow(row, userId));
 
-  const open = useCallback(
-    (row) => navigation.navigate(...pageOfRow(tournamentId, row)),
-    [navigation, tournamentId],
-  );
+  const open = useCallback((row) => navigation.navigate(...pageOfRow(tournamentId, row)), [navigation, tournamentId]);
   const showOwnRow = () => list.current.scrollToIndex({ index: rows.indexOf(ownRow), viewPosition: 0.5 });
   const openBigScreen = () =>
     navigation.navigate(ROUTES.BIG_SCREEN, { tournamentId, net: view.net, division: view.division ?? undefined });
   const hasHeader = GAMES[format].grossAndNet || divisionLimits.length > 0 || staleSince;
 
   const table = (
-<>
+    <>
       {rows.length > 0 && <BoardHeadings format={format} play={board.play} />}
       <FlatList
         ref={list}
@@ -59,8 +56,8 @@ function BoardPage({ tournamentId, board, staleSince }) {
           <Empty icon="trophy-outline" title="Nobody here yet" message="Players appear as they are entered." />
         }
       />
-</>
-);
+    </>
+  );
 
   return (
     <Page

@@ -15,7 +15,11 @@ import { flightOf, startText } from '../../helpers/Tournaments/tournament.helper
 import { useTournament, useTournamentView } from '../../hooks/Tournaments/useTournaments';
 
 function totalsOf({ playingHandicap, thru, toPar, netToPar, points }, game) {
-  const score = (label, figure, text) => ({ label, value: thru > 0 && figure !== null ? text(figure) : null, hint: `thru ${thru}` });
+  const score = (label, figure, text) => ({
+    label,
+    value: thru > 0 && figure !== null ? text(figure) : null,
+    hint: `thru ${thru}`,
+  });
   return [
     ...(playingHandicap === null ? [] : [{ label: 'Plays off', value: formatStrokes(playingHandicap) }]),
     ...(game.points

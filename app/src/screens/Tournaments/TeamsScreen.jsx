@@ -41,7 +41,9 @@ function TeamsPage({ event, isOrganiser }) {
   const footer = mayChange && (
     <Row>
       <Button fill kind="secondary" label="By hand" onPress={() => setAdding(true)} />
-      {(!everyone || event.status === 'open') && <Button fill label={drawLabel} busy={draw.isPending} onPress={askToDraw} />}
+      {(!everyone || event.status === 'open') && (
+        <Button fill label={drawLabel} busy={draw.isPending} onPress={askToDraw} />
+      )}
     </Row>
   );
 
@@ -54,7 +56,9 @@ function TeamsPage({ event, isOrganiser }) {
         ListHeaderComponent={
           waiting > 0 && teams.length > 0 && <Notice message={`${counted(waiting, 'player')} without a team`} />
         }
-        ListEmptyComponent={<Empty icon="account-group-outline" title="No teams yet" message={whenEmpty(event, isOrganiser)} />}
+        ListEmptyComponent={
+          <Empty icon="account-group-outline" title="No teams yet" message={whenEmpty(event, isOrganiser)} />
+        }
         renderItem={({ item: team }) => (
           <RowGroup>
             <ListRow

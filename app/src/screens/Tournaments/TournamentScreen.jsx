@@ -52,7 +52,10 @@ function OwnFlight({ event, entry }) {
         icon="golf-tee"
         tint="accent"
         title={entry.status === 'playing' ? startText(flight) : ENTRY_STATUSES[entry.status].name}
-        subtitle={[dotted([hasTeams(event) && entry.team, handicapText(entry)]), partners.length > 0 && `You play with ${namesOf(partners)}`]
+        subtitle={[
+          dotted([hasTeams(event) && entry.team, handicapText(entry)]),
+          partners.length > 0 && `You play with ${namesOf(partners)}`,
+        ]
           .filter(Boolean)
           .join('\n')}
         onPress={() => navigation.navigate(ROUTES.ENTRANT, { tournamentId: event.id, entryId: entry.id })}
@@ -91,7 +94,9 @@ export default function TournamentScreen({ route, navigation }) {
           {event.organiserId === null && event.status !== 'finished' && <NoOrganiserNotice event={event} />}
           {ownEntry ? <OwnFlight event={event} entry={ownEntry} /> : null}
           {isOrganiser && <TeeGaps event={event} />}
-          {(event.status !== 'open' || (isMatchPlay(event) && event.flights.length > 0)) && <Leaders tournamentId={tournamentId} />}
+          {(event.status !== 'open' || (isMatchPlay(event) && event.flights.length > 0)) && (
+            <Leaders tournamentId={tournamentId} />
+          )}
           <EventLinks event={event} isOrganiser={isOrganiser} />
         </Page>
       )}

@@ -21,7 +21,12 @@ export async function keepLostFlight(keeper, roundId, userId) {
   }));
   const startedAt = new Date(Math.min(Date.parse(flight.startedAt), Date.now())).toISOString();
   const facts = { courseId, courseName, teeSetId, game, play, options, allowance, layout, startHole, startedAt };
-  const own = await keeper.startRound({ ...facts, mode: play ? 'group' : 'individual', visibility: 'private', players });
+  const own = await keeper.startRound({
+    ...facts,
+    mode: play ? 'group' : 'individual',
+    visibility: 'private',
+    players,
+  });
 
   for (const number of own.order) {
     const scores = lines.flatMap((line, at) =>

@@ -1,13 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { SAMPLE_COURSE_ID } from '../../../../e2e/support/cards';
-import { answerDialog, fillIn, makeGolfer, press, renderApp, setAirplaneMode } from '../../support/app';
+import { answerDialog, fillIn, makeFriends, makeGolfer, press, renderApp, setAirplaneMode } from '../../support/app';
 
-/** Ana runs a pairs event, and plays for the Owls with Bob. */
+/** A pairs event, in which Ana plays for the Owls with Bob. */
 async function pairsDay(format) {
-  const ana = await makeGolfer('Ana Lind');
+  const [organiser, ana] = [await makeGolfer('Olga Berg'), await makeGolfer('Ana Lind')];
+  await makeFriends(organiser, ana);
   const { teeSets } = await ana.get(`/courses/${SAMPLE_COURSE_ID}`);
   const venue = { courseId: SAMPLE_COURSE_ID, teeSetId: teeSets[0].id, date: '2020-06-05' };
-  const { id } = await ana.post('/tournaments', { ...venue, name: 'Sample Pairs', format, play: 'greensomes' });
+  const { id } = await organiser.post('/tournaments', { ...venue, name: 'Sample Pairs', format, play: 'greensomes' });
   const url = `/tournaments/${id}`;
   const players = [
     { userId: ana.id, team: 'Owls' },
@@ -15,12 +16,21 @@ async function pairsDay(format) {
     { name: 'Cat Diaz', team: 'Larks' },
     { name: 'Dee Fox', team: 'Larks' },
   ];
-  await ana.post(`${url}/entries`, { players });
-  return { ana, url };
+  await organiser.post(`${url}/entries`, { players });
+  return { organiser, ana, url };
 }
 
 test.each([
-  ['stableford', ['Larks'], { rows: [{ name: 'Larks', thru: 1 }, { name: 'Owls', thru: 1 }] }],
+  [
+    'stableford',
+    ['Larks'],
+    {
+      rows: [
+        { name: 'Larks', thru: 1 },
+        { name: 'Owls', thru: 1 },
+      ],
+    },
+  ],
   ['match', ['Bob Roy', 'Cat Diaz', 'Dee Fox'], { matches: [{ leader: 'B', thru: 1 }] }],
 ])('a %s flight of two pairs starts with no signal, and takes one score a side', async (format, ticked, board) => {
   const { ana, url } = await pairsDay(format);
@@ -38,21 +48,21 @@ test.each([
 });
 
 test('the organiser renames a team and changes a player, and is asked before a new format undoes the draw', async () => {
-  const { ana, url } = await pairsDay('stableford');
-  await ana.post(`${url}/draw`, { start: 'interval', time: '08:00' });
-  await renderApp({ golfer: ana, path: `${url}/teams` });
+  const { organiser, url } = await pairsDay('stableford');
+  await organiser.post(`${url}/draw`, { start: 'interval', time: '08:00' });
+  await renderApp({ golfer: organiser, path: `${url}/teams` });
   await press(/^Owls/);
   await press('Edit the team');
   await fillIn('Team name', 'Wrens');
   for (const name of ['Ana Lind', 'Dee Fox']) await press(name, 'checkbox');
   await press('Save the team');
   await screen.findByRole('button', { name: /^Dee Fox/ });
-  expect((await ana.get(url)).entries.map(({ team }) => team)).toEqual([null, 'Wrens', 'Larks', 'Wrens']);
+  expect((await organiser.get(url)).entries.map(({ team }) => team)).toEqual([null, 'Wrens', 'Larks', 'Wrens']);
 
-  await renderApp({ golfer: ana, path: `${url}/edit` });
+  await renderApp({ golfer: organiser, path: `${url}/edit` });
   await press(/^Played as/);
   await press(/^Individuals/, 'radio');
   await press('Save');
   await answerDialog('Change it');
-  await waitFor(async () => expect(await ana.get(url)).toMatchObject({ play: null, allowance: 95, flights: [] }));
+  await waitFor(async () => expect(await organiser.get(url)).toMatchObject({ play: null, allowance: 95, flights: [] }));
 });

@@ -3,12 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { withListedTee } from '@golf-community/rules/courses/ownTees';
 import { largestOf } from '@golf-community/rules/games/sides';
 import { isOrganiser } from '@golf-community/rules/round/roundRights';
-import {
-  changesSides,
-  eventSetup,
-  withAgreedFormat,
-  withChanges,
-} from '@golf-community/rules/tournaments/eventFormat';
+import { changesSides, eventSetup, withAgreedFormat, withChanges } from '@golf-community/rules/tournaments/eventFormat';
 import { lineFacts, withEventTerms } from '@golf-community/rules/tournaments/flights';
 import { isPlaying, namedTeams, teamName, teamsTooLarge } from '@golf-community/rules/tournaments/teams';
 import { eventTee, JOIN_CODE_CHARACTERS, JOIN_CODE_LENGTH } from '@golf-community/rules/tournaments/tournament';

@@ -12,7 +12,7 @@ function ownSummary(card, { thru, playingHandicap, netToPar }) {
   const showsNet = GAMES[card.game].grossAndNet && thru > 0 && playingHandicap !== 0 && netToPar !== null;
   return {
     headline: dotted([`Thru ${thru}`, showsNet && `Net ${formatToPar(netToPar)}`]),
-    detail: card.tournamentId ? 'Leaderboard' : `${card.order.length - thru} to play`,
+    detail: !card.tournamentId && `${card.order.length - thru} to play`,
   };
 }
 
@@ -27,7 +27,11 @@ export default function StandingBar({ onOpen }) {
   const { summary } = useStanding(card);
   const { headline, detail: ofMainGame } = summary ?? ownSummary(card, lead);
   const sideGames = card.tournamentId ? 0 : card.games.length - 1;
-  const detail = dotted([ofMainGame, sideGames > 0 && `+${counted(sideGames, 'game')}`]);
+  const detail = dotted([
+    ofMainGame,
+    sideGames > 0 && `+${counted(sideGames, 'game')}`,
+    card.tournamentId && 'Leaderboard',
+  ]);
   const text = { numberOfLines: 3, maxFontSizeMultiplier: 1.3 };
   return (
     <Tappable

@@ -131,13 +131,10 @@ export default function BigBoard({ board, view, updatedAt, isStale }) {
           {board.name}
         </Text>
         <Text tone="onDarkSecond" style={styles.note}>
-          {dotted([
-            board.courseName,
-            ...(board.matches ? matchNotes(board, rivals) : rankedNotes(board, view)),
-          ])}
+          {dotted([board.courseName, ...(board.matches ? matchNotes(board, rivals) : rankedNotes(board, view))])}
         </Text>
         {rivals ? (
-          <Text tone="sky" centred numberOfLines={1} allowFontScaling={false} style={styles.title}>
+          <Text tone="sky" centred numberOfLines={1} allowFontScaling={false} style={styles.teamScore}>
             {rivalsText(rivals, 'points')}
           </Text>
         ) : null}

@@ -23,23 +23,27 @@ export default function Leaders({ tournamentId }) {
       action={{ label: 'See all', onPress: () => navigation.navigate(ROUTES.LEADERBOARD, { tournamentId }) }}
     >
       <QueryState query={board} skeleton={<Skeleton count={1} />}>
-        {({ rows, matches, format, play, holeCount }) => matches ? <MatchBoard tournamentId={tournamentId} board={board.data} matches={matches.slice(0, LEADERS)} /> : (
-          <Panel flush>
-            <View>
-              <BoardHeadings format={format} play={play} />
-              {rows
-                .filter((row, position) => position < LEADERS || isOwnRow(row, userId))
-                .map((row) => (
-                  <BoardRow
-                    key={row.entryId}
-                    {...{ row, format, holeCount }}
-                    isOwn={isOwnRow(row, userId)}
-                    onPress={open}
-                  />
-                ))}
-            </View>
-          </Panel>
-        )}
+        {({ rows, matches, format, play, holeCount }) =>
+          matches ? (
+            <MatchBoard tournamentId={tournamentId} board={board.data} matches={matches.slice(0, LEADERS)} />
+          ) : (
+            <Panel flush>
+              <View>
+                <BoardHeadings format={format} play={play} />
+                {rows
+                  .filter((row, position) => position < LEADERS || isOwnRow(row, userId))
+                  .map((row) => (
+                    <BoardRow
+                      key={row.entryId}
+                      {...{ row, format, holeCount }}
+                      isOwn={isOwnRow(row, userId)}
+                      onPress={open}
+                    />
+                  ))}
+              </View>
+            </Panel>
+          )
+        }
       </QueryState>
     </Section>
   );

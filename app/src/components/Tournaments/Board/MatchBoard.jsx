@@ -24,7 +24,12 @@ export default function MatchBoard({ tournamentId, board, matches = board.matche
       {points ? <StatTiles stats={points} /> : null}
       <RowGroup>
         {matches.map((pairing) => (
-          <MatchRow key={pairing.flightId} pairing={pairing} holeCount={board.holeCount} onPress={() => open(pairing)} />
+          <MatchRow
+            key={pairing.flightId}
+            pairing={pairing}
+            holeCount={board.holeCount}
+            onPress={() => open(pairing)}
+          />
         ))}
       </RowGroup>
     </>

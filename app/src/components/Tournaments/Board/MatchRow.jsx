@@ -16,7 +16,12 @@ export default function MatchRow({ pairing, holeCount, onPress }) {
   const Frame = onPress ? Tappable : View;
 
   const side = (at, style) => (
-    <Text fill variant={leader === SIDES[at] ? 'label' : 'small'} tone={leader === SIDES[at] ? 'ink' : 'second'} style={style}>
+    <Text
+      fill
+      variant={leader === SIDES[at] ? 'label' : 'small'}
+      tone={leader === SIDES[at] ? 'ink' : 'second'}
+      style={style}
+    >
       {sides[at].name}
     </Text>
   );

@@ -10,7 +10,9 @@ export default function PrizeRow({ prize, format, dark, style }) {
   const [main, second, accent] = dark ? ['onDark', 'onDarkSecond', 'sky'] : ['ink', 'third', 'second'];
   const variant = prize.place === 1 ? 'heading' : 'strong';
   const isOnMatches = isMatchPlay({ format });
-  const notes = [prize.members?.length > 1 && namesOf(prize.members), !isOnMatches && prizeReason(prize)].filter(Boolean);
+  const notes = [prize.members?.length > 1 && namesOf(prize.members), !isOnMatches && prizeReason(prize)].filter(
+    Boolean,
+  );
   return (
     <Row accessible style={style}>
       <Text variant={variant} tone={accent} figures style={styles.place}>

@@ -30,7 +30,10 @@ const NEW_FLIGHT = { value: 'new', label: 'A new flight' };
 const flightsWithRoom = (event, entry, movers = withTeammates(event, event.entries, [entry])) =>
   event.flights
     .map((flight) => ({ flight, mates: entriesOn(event, flight) }))
-    .filter(({ flight, mates }) => flight.id !== entry.roundId && [...mates, ...movers].filter(isPlaying).length <= PLAYERS_ON_A_CARD)
+    .filter(
+      ({ flight, mates }) =>
+        flight.id !== entry.roundId && [...mates, ...movers].filter(isPlaying).length <= PLAYERS_ON_A_CARD,
+    )
     .map(({ flight, mates }) => ({
       value: flight.id,
       label: startText(flight),
@@ -52,7 +55,11 @@ export default function EntryActions({ event, entry }) {
   const isInPlay = event.status !== 'finished';
   const optionOf = (other) => ({ value: other.id, label: other.name, hint: startText(flightOf(event, other)) });
   const swappable = event.entries.filter(
-    (other) => isPlaying(other) && other.roundId && other.roundId !== entry.roundId && (!isMatchPlay(event) || other.team === entry.team),
+    (other) =>
+      isPlaying(other) &&
+      other.roundId &&
+      other.roundId !== entry.roundId &&
+      (!isMatchPlay(event) || other.team === entry.team),
   );
   const teamOptionOf = (team) => ({ ...optionOf(team[0]), label: teamName(team) });
   const mayMove = isInPlay && !(isMatchPlay(event) && entry.started);
@@ -133,7 +140,11 @@ export default function EntryActions({ event, entry }) {
         onChange: (status) => change.mutate({ entryId, status }),
       })}
       {picker('team', {
- title: 'Teams with room', options: teamOptions(event, entry), value: entry.team, onChange: (team) => change.mutate({ entryId, team }) })}
+        title: 'Teams with room',
+        options: teamOptions(event, entry),
+        value: entry.team,
+        onChange: (team) => change.mutate({ entryId, team }),
+      })}
       {picker('move', {
         title: 'Flights with room',
         options: [...flightsWithRoom(event, entry), ...(isMatchPlay(event) ? [] : [NEW_FLIGHT])],

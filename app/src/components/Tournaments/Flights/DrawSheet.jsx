@@ -52,7 +52,17 @@ export default function DrawSheet({ event, onClose }) {
         min={1}
         max={30}
       />
-      {hasChoiceOfSize && <FormField form={form} name="size" as={Stepper} label="Players in a flight" hint={event.play ? 'Teams stay together' : null} min={event.teamSize} max={4} />}
+      {hasChoiceOfSize && (
+        <FormField
+          form={form}
+          name="size"
+          as={Stepper}
+          label="Players in a flight"
+          hint={event.play ? 'Teams stay together' : null}
+          min={event.teamSize}
+          max={4}
+        />
+      )}
       <FormField form={form} name="order" as={Choice} label="Order" options={ORDERS} />
     </FormSheet>
   );

@@ -31,13 +31,22 @@ export default function FlightPlayers({ event, ownEntry, value, onChange }) {
     subtitle: dotted([isMatchPlay(event) && entry.team, handicapText(entry)]),
     fits: room > 0 && (!isMatchPlay(event) || (hasPlaceOnSide(entry) && byTeam([...ticked, entry]).length <= 2)),
   });
-  const teamOption = (team) => ({ id: team[0].id, title: teamName(team), subtitle: namesOf(team), fits: team.length <= room });
+  const teamOption = (team) => ({
+    id: team[0].id,
+    title: teamName(team),
+    subtitle: namesOf(team),
+    fits: team.length <= room,
+  });
   const isOwn = ({ id }) => id === ownEntry?.id;
   const optionsAmong = (entries) =>
     ranksTeams(event)
-      ? byTeam(entries).filter((team) => !team.some(isOwn)).map(teamOption)
+      ? byTeam(entries)
+          .filter((team) => !team.some(isOwn))
+          .map(teamOption)
       : entries.filter((entry) => !isOwn(entry)).map(playerOption);
-  const list = (entries, searchLabel) => <TickList options={optionsAmong(entries)} {...{ value, onChange, searchLabel }} />;
+  const list = (entries, searchLabel) => (
+    <TickList options={optionsAmong(entries)} {...{ value, onChange, searchLabel }} />
+  );
 
   const teams = byTeam(waiting);
   const isTwoTeams = isMatchPlay(event) && teams.length === 2 && waiting.every((entry) => entry.team);
