@@ -2,7 +2,9 @@ import { readdirSync } from 'node:fs';
 import Fastify from 'fastify';
 import { followMergedCourses } from './features/courses/merging.js';
 import { avatarsForGolfersOnly } from './features/media/audience.js';
+import { seriesPlay } from './features/series/seriesPlay.js';
 import { flightPlay } from './features/tournaments/flightPlay.js';
+import { standingsReader } from './features/tournaments/standings.js';
 import { withoutSecrets } from './http/logging.js';
 import { bodies } from './plugins/bodies.js';
 import { docs } from './plugins/docs.js';
@@ -35,6 +37,8 @@ export async function buildApp({ config, db }) {
   app.decorate('files', openFiles(config));
   app.decorate('flightPlay', flightPlay);
   app.decorate('passSubjects', new Map());
+  app.decorate('readStandings', standingsReader(db));
+  app.decorate('seriesPlay', seriesPlay(db, app.readStandings));
 
   for (const plugin of [
     errors,

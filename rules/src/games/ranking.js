@@ -6,6 +6,8 @@ const OUT_OF_THE_RUNNING = ['withdrawn', 'no_return', 'disqualified'];
 
 export const positionText = ({ place, shared }) => `${shared ? 'T' : ''}${place}`;
 
+export const placeOf = (position) => Number(position.replace('T', ''));
+
 /** A row as the net board has it. */
 export const onNet = (row) => ({ ...row, toPar: row.netToPar, countback: row.netCountback });
 

@@ -4,7 +4,8 @@ const isActor = (holderId, userId) => Boolean(userId) && holderId === userId;
 export const lineOf = (round, userId) => round.players.find((player) => isActor(player.userId, userId));
 
 /** Of a flight, or of the event itself. */
-export const isOrganiser = ({ organiserId }, userId) => isActor(organiserId, userId);
+export const isOrganiser = ({ organiserId, secondOrganiserId }, userId) =>
+  isActor(organiserId, userId) || isActor(secondOrganiserId, userId);
 
 const runsRound = (round, userId) => isActor(round.ownerId, userId) || isOrganiser(round, userId);
 

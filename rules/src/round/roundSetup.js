@@ -57,6 +57,7 @@ export function newRound(request, ownerId) {
     visibility: request.visibility ?? 'circle',
     tournamentId: mode === 'tournament' ? request.tournamentId : null,
     organiserId: request.organiserId ?? null,
+    secondOrganiserId: request.secondOrganiserId ?? null,
     eventFinished: false,
     disqualifiedIds: [],
     markers: [],

@@ -53,6 +53,12 @@ export const newTournamentSchema = details.extend({
   id: id.optional(),
   courseId: chosenId('a course'),
   layout: layout.optional(),
+  seriesId: id.optional().describe("Makes it that series' next round"),
+  memberIds: z
+    .array(id)
+    .max(MAX_ENTRIES, FIELD_IS_FULL)
+    .optional()
+    .describe('Without it, every member who is still in'),
   timeZone: z.string().max(64).optional().describe("The organiser's, for tee times at a course that has none"),
 });
 
@@ -123,7 +129,7 @@ export const drawSchema = z.object({
   time: clockTime.describe("The first tee time, in the course's time zone"),
   intervalMinutes: wholeNumber('The interval', 1, 30).default(10),
   size: wholeNumber('The size of a flight', 1, PLAYERS_ON_A_CARD).default(PLAYERS_ON_A_CARD),
-  order: z.enum(['listed', 'random', 'handicap']).default('listed'),
+  order: z.enum(['listed', 'random', 'handicap', 'standing']).default('listed'),
 });
 
 export const flightStartSchema = z.object({ time: clockTime, startHole: holeNumber });

@@ -18,15 +18,15 @@ function groupsByScore(rows, scoreOf) {
 }
 
 /** Splits tied rows into `{ rows, decidedBy }` groups, best first, each with the last step that set it apart. */
-function breakTie(rows, step = 0, decidedBy = null) {
-  if (rows.length === 1 || step === STEPS.length) return [{ rows, decidedBy }];
+function breakTie(rows, steps, step = 0, decidedBy = null) {
+  if (rows.length === 1 || step === steps.length) return [{ rows, decidedBy }];
   const groups = groupsByScore(rows, (row) => row.countback[step]);
-  return groups.flatMap((group) => breakTie(group, step + 1, groups.length > 1 ? STEPS[step] : decidedBy));
+  return groups.flatMap((group) => breakTie(group, steps, step + 1, groups.length > 1 ? steps[step] : decidedBy));
 }
 
 /** Orders rows `{ toPar, countback }` and gives each its `prize`. Those still level after countback share a place. */
-export function placeByCountback(rows) {
-  const groups = groupsByScore(rows, (row) => row.toPar).flatMap((tied) => breakTie(tied));
+export function placeByCountback(rows, steps = STEPS) {
+  const groups = groupsByScore(rows, (row) => row.toPar).flatMap((tied) => breakTie(tied, steps));
   let placed = 0;
   return groups.flatMap(({ rows: level, decidedBy }) => {
     const prize = { place: placed + 1, decidedBy, shared: level.length > 1 };

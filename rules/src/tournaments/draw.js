@@ -11,6 +11,8 @@ function flightSizes(playerCount, size) {
 
 const DRAW_KEYS = {
   listed: () => 0,
+  // A series gives its entries in the order of their standing.
+  standing: () => 0,
   handicap: (entry) => entry.index ?? Number.MAX_SAFE_INTEGER,
   random: (_entry, random) => random(),
 };

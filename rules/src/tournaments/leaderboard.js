@@ -1,5 +1,5 @@
 import { GAMES } from '../games/games.js';
-import { onNet, positionText, rankBoard } from '../games/ranking.js';
+import { onNet, placeOf, positionText, rankBoard } from '../games/ranking.js';
 import { countbackScores, placeByCountback } from './countback.js';
 import { isMatchPlay } from './eventFormat.js';
 
@@ -36,7 +36,7 @@ function inPrizeOrder(ranked) {
 function onMatchPoints(rows, status) {
   const ranked = rankBoard(rows, (row) => -row.points);
   const prizeOf = ({ position }) =>
-    position && { place: Number(position.replace('T', '')), decidedBy: null, shared: position.startsWith('T') };
+    position && { place: placeOf(position), decidedBy: null, shared: position.startsWith('T') };
   return status === 'finished' ? ranked.map((row) => ({ ...row, prize: prizeOf(row) })) : ranked;
 }
 

@@ -54,7 +54,8 @@ export const claimableEntries = (entries, own) =>
   );
 
 /** Anyone can change their name to a listed one, so a name with scores or a result is the organiser's to give. */
-export const needsApproval = (event, listed) => listed.started || listed.wasUnlinked || event.status === 'finished';
+export const needsApproval = (event, listed) =>
+  listed.started || listed.wasUnlinked || event.status === 'finished' || Boolean(listed.memberId);
 
 const divisionLetter = (position) => String.fromCharCode('A'.charCodeAt(0) + position);
 

@@ -173,6 +173,15 @@ async function addClaims({ golfer, owner, friend, course, round, finishedEvent }
   return { roundClaim: await claimGuest(friend, owner, round), eventClaim, linkedEntryId: linked.id };
 }
 
+async function addSeries({ owner, friend, course, teeSetId, group, watchingPass }) {
+  const series = await owner.post('/series', { name: 'Sample League', scoring: 'merit', groupId: group.id });
+  const players = [{ name: 'Member A' }, { userId: friend.id }, { userId: owner.id }];
+  const [member] = (await owner.post(`/series/${series.id}/members`, { players })).items;
+  await openNewPass(watchingPass, owner, `/series/${series.id}`);
+  const details = { name: 'Sample Opener', courseId: course.id, teeSetId, date: '2026-06-06', format: 'stroke' };
+  return { series, member, seriesRound: await owner.post('/tournaments', { ...details, seriesId: series.id }) };
+}
+
 async function addCircle({ owner, friend, pending, blocked, submitted }) {
   const group = await owner.post('/groups', { name: 'Sample Society' });
   for (const asker of [friend, blocked, pending]) await asker.post(`/groups/${group.id}/join`);
@@ -244,6 +253,7 @@ const STEPS = [
   addPasses,
   addClaims,
   addCircle,
+  addSeries,
   addNews,
   addModeration,
 ];

@@ -1,5 +1,6 @@
 import { unsignNotices } from '../inbox/store.js';
 import { actOnRound } from '../rounds/saveRound.js';
+import { leaveEverySeries } from '../series/series.js';
 
 /** Leaves every round, so that other golfers' games stand, then lets the foreign keys take the rest. */
 export async function deleteAccount(tx, userId) {
@@ -9,8 +10,9 @@ export async function deleteAccount(tx, userId) {
   );
   for (const { id } of rounds) await actOnRound(tx, id, { type: 'leave' }, userId, { recalculates: false });
 
+  await leaveEverySeries(tx, userId);
   await tx.run(
-    `delete from tournaments t where organiser_id = $1
+    `delete from tournaments t where organiser_id = $1 and series_id is null
        and not exists (select from tournament_entries where tournament_id = t.id and user_id <> $1)`,
     [userId],
   );

@@ -74,11 +74,12 @@ function sightOf({ ownerId, tournamentId }, { role, friendIds, blocks }) {
 
 const hiddenIdsOf = ({ players }, { shows }) => players.filter((line) => !shows(line)).map((line) => line.id);
 
-function people({ ownerId, organiserId, authors, markers }, { idOf, blocks, isPlaying }) {
+function people({ ownerId, organiserId, secondOrganiserId, authors, markers }, { idOf, blocks, isPlaying }) {
   const named = Object.entries(authors).filter(([id]) => idOf(id) && !blocks?.userIds.includes(id));
   return {
     ownerId: idOf(ownerId),
     organiserId: idOf(organiserId),
+    secondOrganiserId: idOf(secondOrganiserId),
     authors: Object.fromEntries(named),
     markers: isPlaying ? markers : [],
   };

@@ -89,6 +89,7 @@ const facts = z.object({
   visibility,
   tournamentId: maybeId,
   organiserId: maybeId,
+  secondOrganiserId: maybeId,
   eventFinished: z.boolean(),
   disqualifiedIds: z.array(z.string()).describe('The players on a tournament card who may no longer mark it'),
   markers: z

@@ -46,7 +46,8 @@ export async function loadRounds(db, roundIds) {
   const rows = await db.all(
     `select r.id, r.owner_id, r.course_id, r.course_name, r.tee_set_id, r.mode, r.game, r.allowance, r.started_at,
        r.allowance is null as allowance_follows, r.layout, r.start_hole, r.visibility, r.tournament_id, t.organiser_id,
-       t.finished_at is not null as event_finished, coalesce((${PLAYERS}), '[]') as players, log.writes,
+       t.second_organiser_id, t.finished_at is not null as event_finished,
+       coalesce((${PLAYERS}), '[]') as players, log.writes,
        r.play, r.options, r.stake, r.currency, r.side_games, r.payments, called.calls,
        (${AUTHORS}) as authors,
        case when r.has_passes then round_markers(r.id, coalesce(t.id, r.id)) else '[]' end as markers,

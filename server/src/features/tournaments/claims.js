@@ -33,7 +33,7 @@ export async function claimEntry(tx, event, listed, userId) {
 }
 
 /** For a golfer who has no entry of their own. One that they once left can no longer come back beside it. */
-async function giveEntry(tx, event, listed, userId) {
+export async function giveEntry(tx, event, listed, userId) {
   await tx.run(
     'update tournament_entries set former_user_id = null, listed_name = null where tournament_id = $1 and former_user_id = $2',
     [event.id, userId],

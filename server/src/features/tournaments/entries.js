@@ -24,7 +24,7 @@ export const findEntry = async (tx, event, entryId) =>
   );
 
 /** Enters those who are not in yet, and answers the entry of each player, in order. */
-async function enter(tx, event, players) {
+export async function enter(tx, event, players) {
   const isSame = (a, b) => a.id === b.id || (a.userId && a.userId === b.userId);
   const field = await listEntries(tx, event.id);
   const given = players.map((player) => ({
@@ -50,10 +50,10 @@ async function enter(tx, event, players) {
     }
   }
   const inserted = await tx.run(
-    `insert into tournament_entries (tournament_id, id, user_id, name, declared_index, typed_index, team)
-     select $1, id, "userId", case when "userId" is null then name end, "declaredIndex", "typedIndex", team
+    `insert into tournament_entries (tournament_id, id, user_id, name, declared_index, typed_index, team, member_id)
+     select $1, id, "userId", case when "userId" is null then name end, "declaredIndex", "typedIndex", team, "memberId"
      from jsonb_to_recordset($2) as given (id uuid, "userId" uuid, name text, "declaredIndex" numeric,
-       "typedIndex" numeric, team text)
+       "typedIndex" numeric, team text, "memberId" uuid)
      on conflict do nothing`,
     [event.id, JSON.stringify(newcomers)],
   );

@@ -33,7 +33,10 @@ export default async function eventRoutes(app) {
   app.post(
     '/tournaments',
     { schema: { summary: 'Create a tournament', body: newTournamentSchema, response: { 200: tournament } } },
-    ({ body, userId }) => db.transaction(async (tx) => describeEvent(tx, await createEvent(tx, body, userId))),
+    async ({ body, userId }) =>
+      body.seriesId
+        ? describeEvent(db, await app.seriesPlay.addRound(body, userId))
+        : db.transaction(async (tx) => describeEvent(tx, await createEvent(tx, body, userId))),
   );
 
   app.post(

@@ -192,10 +192,11 @@ export async function reopenEvent(tx, event) {
 /** An event whose organiser has deleted their account goes to the first entrant who offers to run it. */
 export async function takeOverEvent(tx, event, userId) {
   if (isOrganiser(event, userId)) return;
-  if (event.organiserId) throw conflict('has_organiser', 'This tournament already has an organiser.');
+  if (event.organiserId || event.secondOrganiserId)
+    throw conflict('has_organiser', 'This tournament already has an organiser.');
   refuseWhenFinished(event);
   const own = (await listEntries(tx, event.id)).find((entry) => entry.userId === userId);
-  if (own.status === 'disqualified') throw notAllowed('A disqualified player cannot run the tournament.');
+  if (own?.status === 'disqualified') throw notAllowed('A disqualified player cannot run the tournament.');
   await tx.run('update tournaments set organiser_id = $2 where id = $1', [event.id, userId]);
   await tellField(tx, { ...event, organiserId: userId }, 'tournament_taken_over');
 }

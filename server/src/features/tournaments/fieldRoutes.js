@@ -8,6 +8,7 @@ import {
 } from '@golf-community/rules/schemas/tournament';
 import { z } from 'zod';
 import { wholeList } from '../../http/paging.js';
+import { invalid } from '../../http/refusals.js';
 import { done, idParams, listOf } from '../../http/shapes.js';
 import { addEntries, changeEntry, findEntry, linkEntry, restoreEntry } from './entries.js';
 import { breakUpFlight, changeFlightStart, makeDraw, moveEntry, swapEntries } from './flights.js';
@@ -103,7 +104,10 @@ export default async function fieldRoutes(app) {
   app.post(
     '/tournaments/:id/entries/:entryId/link',
     answersTournament({ summary: 'Give a listed name to the account of another entry', params, body: otherEntry }),
-    pairChange(linkEntry),
+    pairChange(async (tx, event, listed, joined) => {
+      await linkEntry(tx, event, listed, joined);
+      await app.seriesPlay.followLink(tx, event, listed.id);
+    }),
   );
 
   app.post(
@@ -128,7 +132,13 @@ export default async function fieldRoutes(app) {
   app.post(
     '/tournaments/:id/draw',
     answersTournament({ summary: 'Put everyone into new flights', body: drawSchema }),
-    organiserChange(db, (tx, event, { body }) => makeDraw(tx, event, body)),
+    async (request) => {
+      const { body, userId } = request;
+      const round = await findVisibleEvent(db, request.params.id, userId);
+      if (body.order === 'standing' && !round.seriesId) throw invalid('Only a round of a series is drawn by standing.');
+      const arrange = round.seriesId ? await app.seriesPlay.drawArranger(round, body.order, userId) : undefined;
+      return organiserChange(db, (tx, event) => makeDraw(tx, event, body, arrange))(request);
+    },
   );
 
   app.patch(

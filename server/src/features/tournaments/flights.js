@@ -56,11 +56,11 @@ export function refuseCrowding(field, moves) {
 }
 
 /** Replaces every flight. */
-export async function makeDraw(tx, event, options) {
+export async function makeDraw(tx, event, options, arrange = (entries) => entries) {
   refuseWhenFinished(event);
   if (event.status === 'live') throw conflict('started', 'Play has started. Move players one at a time instead.');
   const entries = await listEntries(tx, event.id);
-  const playing = entries.filter(isPlaying);
+  const playing = arrange(entries.filter(isPlaying));
   if (playing.length === 0) throw conflict('no_players', 'Add some players first.');
   const teamless = event.play ? playing.filter((entry) => !entry.team).length : 0;
   if (teamless > 0) throw conflict('no_team', `Find a team for ${counted(teamless, 'more player')} first.`);

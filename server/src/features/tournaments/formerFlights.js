@@ -42,8 +42,8 @@ const pastAndPresent = (db, roundId) =>
        known as (select player_id, entry_id, tournament_id from former
                  union select p.id, p.entry_id, r.tournament_id from rounds r join round_players p on p.round_id = r.id
                  where r.id = $1 and r.tournament_id in (select tournament_id from former))
-     select known.*, e.user_id, e.status, e.tee_set_id, t.organiser_id, now.id as line_id, now.round_id,
-       former.left_in_play_at
+     select known.*, e.user_id, e.status, e.tee_set_id, t.organiser_id, t.second_organiser_id, now.id as line_id,
+       now.round_id, former.left_in_play_at
      from known join tournaments t on t.id = known.tournament_id left join tournament_entries e on e.id = known.entry_id
        left join round_players now on now.entry_id = known.entry_id
        left join former on former.player_id = known.player_id`,

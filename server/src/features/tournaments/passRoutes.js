@@ -1,3 +1,4 @@
+import { isOrganiser } from '@golf-community/rules/round/roundRights';
 import { id } from '@golf-community/rules/schemas/fields';
 import { invalid } from '../../http/refusals.js';
 import { idParams } from '../../http/shapes.js';
@@ -31,13 +32,19 @@ async function cardToScore(tx, event, { flightId }) {
   return { roundId: (await findFlight(tx, event, flightId)).id, card: 1 };
 }
 
-const hostOf = async (db, eventId, userId) =>
-  (await findVisibleEvent(db, eventId, userId, { orByPass: true })).organiserId;
+async function hostOf(db, eventId, userId) {
+  const event = await findVisibleEvent(db, eventId, userId, { orByPass: true });
+  return isOrganiser(event, userId) ? userId : event.organiserId;
+}
 
 export default async function passRoutes(app) {
   const { db } = app;
   offerPasses(app, { subject, url, lockAsHost, titleOf, cardToScore });
-  takeClaims(app, { subject, url, lockAsHost, hostOf, answer: answerClaim });
+  async function answer(tx, event, claim, isApproved) {
+    await answerClaim(tx, event, claim, isApproved);
+    if (isApproved) await app.seriesPlay.followLink(tx, event, claim.entryId);
+  }
+  takeClaims(app, { subject, url, lockAsHost, hostOf, answer });
 
   app.post(
     `${url}/entries/:entryId/claim`,
@@ -57,8 +64,9 @@ export default async function passRoutes(app) {
   app.post(
     `${url}/entries/:entryId/unlink`,
     answersTournament({ summary: 'Take a listed name, with its scores, back from the account that has it', params }),
-    organiserChange(db, async (tx, event, request) =>
-      unlinkEntry(tx, event, await findEntry(tx, event, request.params.entryId)),
-    ),
+    organiserChange(db, async (tx, event, request) => {
+      await unlinkEntry(tx, event, await findEntry(tx, event, request.params.entryId));
+      await app.seriesPlay.followLink(tx, event, request.params.entryId);
+    }),
   );
 }

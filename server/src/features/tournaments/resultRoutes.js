@@ -11,15 +11,13 @@ import { organiserChange } from './organiserChange.js';
 import { leaderboardOf, prizesOf, reviewOf } from './reports.js';
 import { resultsTable } from './resultsTable.js';
 import { correction, leaderboard, prizes, review, tournament } from './shapes.js';
-import { standingsReader } from './standings.js';
 import { describeEvent, findVisibleEvent, visibleVersions } from './store.js';
 import { listStrayScores } from './strayScores.js';
 
 export default async function resultRoutes(app) {
-  const { db } = app;
+  const { db, readStandings } = app;
   const visibleVersion = batched((views) => visibleVersions(db, views));
   const sendVersioned = versionedReplies();
-  const readStandings = standingsReader(db);
   const finish = organiserChange(db, finishEvent);
 
   const polled = (url, summary, shape, render, { pass } = { pass: 'watch' }) =>

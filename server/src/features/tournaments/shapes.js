@@ -32,6 +32,8 @@ const summary = z.object({
   options: gameOptions.describe('Those that the organiser set'),
   teamSize: z.int().describe('The players on a side'),
   organiserId: maybeText,
+  secondOrganiserId: maybeText,
+  seriesId: maybeText,
   status: z.enum(['open', 'live', 'finished']),
 });
 
@@ -42,6 +44,7 @@ export const entry = z.object({
   userId: maybeText,
   name: z.string(),
   team: maybeText,
+  memberId: maybeText.describe("In the tournament's series. Null for a guest"),
   status: entryStatus,
   teeSetId: maybeText.describe("Null for the tournament's own"),
   declaredIndex: figure,
@@ -85,7 +88,7 @@ export const listedPlayer = z.object({
   repeated: z.boolean(),
 });
 
-const match = z.object({
+export const match = z.object({
   flightId: z.string(),
   sides: z.array(
     z.object({

@@ -6,8 +6,8 @@ import { PAGE_SIZE, pageOf } from '../../http/paging.js';
 import { conflict, found, notAllowed } from '../../http/refusals.js';
 
 // While its organiser is suspended an event has none, so that an entrant can take it over.
-const SUMMARY = `t.id, t.name, t.course_id, t.course_name, t.date, t.format, t.play, t.options, t.team_size,
-  (select id from users where id = t.organiser_id and not suspended) as organiser_id,
+export const EVENT_SUMMARY = `t.id, t.name, t.course_id, t.course_name, t.date, t.format, t.play, t.options, t.team_size,
+  (select id from users where id = t.organiser_id and not suspended) as organiser_id, t.second_organiser_id, t.series_id,
   case when t.finished_at is not null then 'finished'
        when exists (select from rounds r, lateral (
          select from round_players p where p.round_id = r.id and has_score(p.id) limit 1) score
@@ -19,7 +19,7 @@ export const ENTRY_NAME = `coalesce(u.display_name, e.name, '${ANONYMOUS_NAME}')
 
 export const findEvent = (db, eventId) =>
   db.one(
-    `select ${SUMMARY}, time_zone, tees, tee_set_id, layout, allowance, division_limits, join_code,
+    `select ${EVENT_SUMMARY}, time_zone, tees, tee_set_id, layout, allowance, division_limits, join_code,
        team_size_follows, allowance_follows, walkovers
      from tournaments t where id = $1`,
     [eventId],
@@ -28,11 +28,11 @@ export const findEvent = (db, eventId) =>
 /** The events that a golfer runs or is entered in, latest date first. */
 export async function listEvents(db, userId, [beforeDate = 'infinity', beforeId = null]) {
   const rows = await db.all(
-    `select ${SUMMARY}, (select count(*) from tournament_entries where tournament_id = t.id and gone is null) as entry_count,
+    `select ${EVENT_SUMMARY}, (select count(*) from tournament_entries where tournament_id = t.id and gone is null) as entry_count,
        jsonb_build_array(t.date, t.id) as page_key
      from (select * from tournaments
            where id = any(array(select tournament_id from tournament_entries where user_id = $1
-                                union select id from tournaments where organiser_id = $1))
+                                union select id from tournaments where organiser_id = $1 or second_organiser_id = $1))
              and (date, id) < ($2::date, $3::uuid)
            order by date desc, id desc limit $4) t
      order by t.date desc, t.id desc`,
@@ -50,7 +50,7 @@ export async function listEntries(db, eventId) {
     `select e.id, e.user_id, ${ENTRY_NAME} as name, e.status, e.tee_set_id, e.declared_index, e.typed_index,
        e.linked, e.was_unlinked,
        u.playing_index as account_index, p.id as player_id, p.round_id, has_score(p.id) as started,
-       e.team, p.side, (select play from tournaments where id = $1),
+       e.team, e.member_id, p.side, (select play from tournaments where id = $1),
        json_build_object('index', p.index, 'declaredIndex', p.declared_index) as line
      from tournament_entries e left join users u on u.id = e.user_id left join round_players p on p.entry_id = e.id
      where e.tournament_id = $1 and e.gone is null order by e.seq`,
@@ -116,9 +116,10 @@ export async function lockEvent(tx, eventId, userId, { orByPass = false } = {}) 
   return findEvent(tx, eventId);
 }
 
+/** Where there are two, the one who is acting is given as the `organiserId`, so that what they do bears their name. */
 export function asOrganiser(event, userId) {
   if (!isOrganiser(event, userId)) throw notAllowed('Only the organiser can do that.');
-  return event;
+  return event.organiserId === userId ? event : { ...event, organiserId: userId, secondOrganiserId: event.organiserId };
 }
 
 export function refuseWhenFinished(event) {

@@ -35,7 +35,7 @@ create trigger touch_rounds after update or delete on call_writes
   for each row execute function touch_rounds();
 create trigger touch_rounds after update of name, user_id on tournament_entries
   for each row execute function touch_rounds();
-create trigger touch_rounds after update of organiser_id, finished_at on tournaments
+create trigger touch_rounds after update of organiser_id, second_organiser_id, finished_at on tournaments
   for each row execute function touch_rounds();
 create trigger touch_rounds after update of display_name on users
   for each row when (old.display_name is distinct from new.display_name) execute function touch_rounds();

@@ -1,13 +1,17 @@
 create or replace function can_see_tournament(event uuid, viewer uuid) returns boolean language plpgsql stable as $$
 begin
   return exists (select from tournament_entries where tournament_id = event and user_id = viewer)
-    or exists (select from tournaments where id = event and organiser_id = viewer);
+    or exists (select from tournaments t where id = event and (viewer in (organiser_id, second_organiser_id)
+      or exists (select from series_members where series_id = t.series_id and user_id = viewer)));
 end $$;
 
 -- 'field' for the organiser and entrants, 'pass' for those who can only watch, and otherwise null.
 create or replace function tournament_audience(event uuid, viewer uuid) returns text language plpgsql stable as $$
 begin
-  return case when can_see_tournament(event, viewer) then 'field' when holds_pass('tournament', event, viewer) then 'pass' end;
+  return case
+    when can_see_tournament(event, viewer) then 'field'
+    when holds_pass('tournament', event, viewer) then 'pass'
+    when holds_pass('series', (select series_id from tournaments where id = event), viewer) then 'pass' end;
 end $$;
 
 create or replace function forget_listed_names() returns trigger language plpgsql as $$

@@ -1,0 +1,93 @@
+import { GAMES } from '../games/games.js';
+import { eventSetup } from '../tournaments/eventFormat.js';
+import { boardToPar, boardView } from '../tournaments/leaderboard.js';
+import { eventHoles } from '../tournaments/tournament.js';
+
+/** A card as it counts once its round has closed. Holes not played end a stroke total, and are pick-ups in a points game. */
+function closedShort(event, line) {
+  const { field, points } = GAMES[event.format];
+  if (!points) return null;
+  const { options } = eventSetup(event);
+  const missed = line.tee.holes.filter(({ number }) => !line.holes.some((hole) => hole.number === number));
+  const totals = field.withHolesMissed(line, missed, options);
+  return { toPar: boardToPar(totals, event.format, { options }), points: totals.points };
+}
+
+/** The holes that a golfer finished with their own ball, as `{ number, score, toPar }`. */
+function ownHoles({ line, status }, net) {
+  if (!line || line.sharedPlay || status === 'disqualified') return [];
+  return line.holes
+    .filter(({ strokes }) => strokes !== null)
+    .map((hole) => {
+      const score = net ? hole.net : hole.strokes;
+      return { number: hole.number, score, toPar: score - hole.par };
+    });
+}
+
+/** Each of a team has the team's result. Only whole cards take a `position`, and level ones share it. */
+function resultsByMember({ event, rows }, { scoring, options: { net } }) {
+  const view = (some) => boardView({ rows: some, status: 'live', format: event.format }, { net });
+  const placed = view(rows.filter((row) => row.countback));
+  const short = view(rows.filter((row) => !row.countback));
+  const results = new Map();
+  for (const row of [...placed, ...short]) {
+    const { status, thru, toPar, points, countback, line } = row;
+    const position = countback ? row.position : null;
+    const level = position && placed.filter((other) => other.position === position).length;
+    const isClosedShort = !countback && thru > 0 && event.status === 'finished';
+    const score = isClosedShort ? closedShort(event, line) : { toPar, points };
+    for (const entry of row.entries) {
+      const playedForIt = !row.members || row.members.some(({ entryId }) => entryId === entry.id);
+      if (!entry.memberId || !playedForIt || results.get(entry.memberId)?.thru > 0) continue;
+      const holes = scoring === 'eclectic' ? ownHoles(entry, net) : undefined;
+      results.set(entry.memberId, { status, thru, score, position, level, countback, holes });
+    }
+  }
+  return results;
+}
+
+function withMemberIds({ matches, entries }) {
+  const memberIds = new Map(entries.map(({ id, memberId }) => [id, memberId]));
+  const sideOf = (side) => ({ ...side, memberIds: side.entryIds.flatMap((id) => memberIds.get(id) ?? []) });
+  return matches.map((match) => ({ ...match, sides: match.sides.map(sideOf) }));
+}
+
+/**
+ * All that a series needs of one event's standings: its `matches`, or its `results` by member with the score of someone
+ * who `missed` it.
+ */
+export function roundResults(standings, series) {
+  const { event, matches } = standings;
+  const { id, name, date, courseId, courseName, teeSetId, format, play, options, teamSize, status } = event;
+  const holes = eventHoles(event);
+  const round = {
+    summary: {
+      id,
+      name,
+      date,
+      courseId,
+      courseName,
+      teeSetId,
+      format,
+      play,
+      options,
+      teamSize,
+      status,
+      holeCount: holes.length,
+    },
+    numbers: holes.map(({ number }) => number),
+  };
+  if (matches) return { ...round, matches: withMemberIds(standings) };
+  const emptyCard = { thru: 0, points: 0, playingHandicap: 0, holes: [], tee: { holes } };
+  const { ballsCounted } = standings.rows.find((row) => row.line)?.line ?? {};
+  return {
+    ...round,
+    results: resultsByMember(standings, series),
+    missed: closedShort(event, { ...emptyCard, ballsCounted }),
+  };
+}
+
+export const isClosed = (round) => round.summary.status === 'finished';
+
+/** Sums of thirds and hundredths that are level on paper are level here too. */
+export const evened = (figure) => Math.round(figure * 1e6) / 1e6 + 0;

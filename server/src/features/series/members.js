@@ -1,0 +1,194 @@
+import { randomUUID } from 'node:crypto';
+import { MAX_MEMBERS, ROSTER_IS_FULL, teamCalled, withTeamsOf } from '@golf-community/rules/series/series';
+import { conflict, found, invalid, notAllowed } from '../../http/refusals.js';
+import { friendsAmong } from '../friends/store.js';
+import { giveEntry, unlinkEntry } from '../tournaments/claims.js';
+import { changeEntry, linkEntry } from '../tournaments/entries.js';
+import { removeEntry } from '../tournaments/removals.js';
+import { asOrganiser, listEntries, lockEvent } from '../tournaments/store.js';
+import { enterMembers, withoutBlocked } from './rounds.js';
+import { listMembers, listRounds, lockSeries } from './store.js';
+
+export const findMember = async (tx, series, memberId) =>
+  found(
+    (await listMembers(tx, series.id)).find(({ id }) => id === memberId),
+    'player',
+  );
+
+async function refuseStrangers(tx, players, organiserId) {
+  const userIds = players.map((player) => player.userId).filter((id) => id && id !== organiserId);
+  const friendIds = await friendsAmong(tx, organiserId, userIds);
+  if (userIds.some((id) => !friendIds.includes(id))) {
+    throw notAllowed('You can add only your friends. Type anyone else’s name, and they can claim it.');
+  }
+}
+
+/** Answers each player's team as the cup spells it. Other series have no teams. */
+async function settleTeams(tx, series, players) {
+  const teams = series.scoring === 'cup' ? withTeamsOf(series.options.teams, players) : [];
+  if (teams.length > series.options.teams.length) {
+    await tx.run('update series set options = $2 where id = $1', [
+      series.id,
+      JSON.stringify({ ...series.options, teams }),
+    ]);
+  }
+  return players.map(({ team }) => teamCalled(teams, team)?.name ?? null);
+}
+
+/** Newcomers get the results that they had as guests. Except in a season, they are entered in rounds yet to start. */
+async function bringIntoRounds(tx, series, newcomers, userId) {
+  await tx.run(
+    `update tournament_entries set member_id = member_entered_as(tournament_id, user_id, name)
+     where member_id is null and gone is null and tournament_id in (select id from tournaments where series_id = $1)`,
+    [series.id],
+  );
+  if (series.scoring === 'merit') return;
+  for (const { id, status } of await listRounds(tx, series.id)) {
+    if (status === 'open') await enterMembers(tx, series, await lockEvent(tx, id, userId), newcomers, userId);
+  }
+}
+
+/** Adds those who are not on the roster yet, and answers the member for each player, in order. */
+async function enrol(tx, series, players, userId) {
+  const isSame = (a, b) => a.id === b.id || (a.userId && a.userId === b.userId);
+  const before = await listMembers(tx, series.id);
+  const teams = await settleTeams(tx, series, players);
+  const given = players.map((player, at) => ({ ...player, id: player.id ?? randomUUID(), team: teams[at] }));
+  const fresh = given.filter(
+    (player, at) => ![...before, ...given.slice(0, at)].some((other) => isSame(other, player)),
+  );
+  if (before.length + fresh.length > MAX_MEMBERS) {
+    throw conflict('series_full', `${ROSTER_IS_FULL} This one has room for ${MAX_MEMBERS - before.length} more.`);
+  }
+  const inserted = await tx.run(
+    `insert into series_members (series_id, id, user_id, name, declared_index, team)
+     select $1, id, "userId", case when "userId" is null then name end, "declaredIndex", team
+     from jsonb_to_recordset($2) as given (id uuid, "userId" uuid, name text, "declaredIndex" numeric, team text)
+     on conflict do nothing`,
+    [series.id, JSON.stringify(fresh)],
+  );
+  if (inserted < fresh.length) throw conflict('id_taken', 'One of those ids belongs to another player.');
+  const members = await listMembers(tx, series.id);
+  await bringIntoRounds(tx, series, members.slice(before.length), userId);
+  return given.map((player) => members.find((member) => isSame(member, player)));
+}
+
+export async function addMembers(tx, series, players, userId) {
+  await refuseStrangers(tx, players, userId);
+  return (await enrol(tx, series, players, userId)).map(({ id, name }) => ({ id, name }));
+}
+
+/** From one cup to the next, the first team's players go to the first team. */
+export async function copyRoster(tx, fromId, series, userId) {
+  const from = asOrganiser(await lockSeries(tx, fromId, userId), userId);
+  const teamFor = (team) =>
+    series.options.teams[from.options.teams.findIndex(({ name }) => name === team)]?.name ?? team;
+  const members = await withoutBlocked(tx, await listMembers(tx, fromId), userId);
+  const players = members
+    .filter(({ hasLeft }) => !hasLeft)
+    .map(({ id, team, ...player }) => ({ ...player, team: teamFor(team) }));
+  await enrol(tx, series, players, userId);
+}
+
+/** Runs `change(event, entry, field)` in each round that a member is entered in, with the round locked. */
+async function inEachRound(tx, memberId, userId, change) {
+  const entered = await tx.all(
+    'select id, tournament_id from tournament_entries where member_id = $1 and gone is null order by tournament_id',
+    [memberId],
+  );
+  for (const { id, tournamentId } of entered) {
+    const event = await lockEvent(tx, tournamentId, userId);
+    const field = await listEntries(tx, event.id);
+    const entry = field.find((each) => each.id === id);
+    if (entry) await change(event, entry, field);
+  }
+}
+
+/** Gives a typed name to an account, with its card in every round. */
+async function giveMember(tx, { seriesId, memberId, userId }, organiserId) {
+  if (
+    await tx.run('select from series_members where series_id = $1 and user_id = $2 and id <> $3', [
+      seriesId,
+      userId,
+      memberId,
+    ])
+  ) {
+    throw conflict(
+      'on_roster',
+      'That golfer is in this series already. The organiser can remove one of the two names.',
+    );
+  }
+  const given = await tx.run(
+    'update series_members set user_id = $2, name = null where id = $1 and (name is not null or user_id = $2)',
+    [memberId, userId],
+  );
+  if (!given) throw conflict('claimed', 'That place in the series belongs to another account.');
+
+  await inEachRound(tx, memberId, organiserId, async (event, listed, field) => {
+    const own = field.find((entry) => entry.userId === userId);
+    if (listed.userId || (own?.started && listed.started)) return;
+    if (own) await linkEntry(tx, asOrganiser(event, organiserId), listed, own, { keepsTerms: listed.started });
+    else await giveEntry(tx, asOrganiser(event, organiserId), listed, userId);
+  });
+}
+
+/** Makes a member a typed name again, also in the rounds that they were entered in as an account. */
+async function takeMemberBack(tx, memberId, name, organiserId) {
+  await tx.run('update series_members set user_id = null, name = $2 where id = $1', [memberId, name]);
+  await tx.run(
+    'update tournament_entries set linked = true, listed_name = $2 where member_id = $1 and user_id is not null',
+    [memberId, name],
+  );
+  await inEachRound(
+    tx,
+    memberId,
+    organiserId,
+    (event, entry) => entry.userId && unlinkEntry(tx, asOrganiser(event, organiserId), entry),
+  );
+}
+
+/** A name that is given to an account in one round, or taken back, is so in the whole series. */
+export async function followLink(tx, { seriesId, organiserId }, entryId) {
+  const { memberId, userId, name } = await tx.one(
+    'select member_id, user_id, name from tournament_entries where id = $1',
+    [entryId],
+  );
+  if (!memberId) return;
+  if (userId) await giveMember(tx, { seriesId, memberId, userId }, organiserId);
+  else await takeMemberBack(tx, memberId, name, organiserId);
+}
+
+/** A name changes everywhere. A handicap or a team changes in the rounds that the member has yet to start. */
+export async function changeMember(tx, series, before, { userId: accountId, ...changes }, userId) {
+  const { name, declaredIndex } = { ...before, ...changes };
+  const [team] = await settleTeams(tx, series, [{ ...before, ...changes }]);
+  if (name !== before.name && (before.userId || before.hasLeft))
+    throw invalid('A player with an account goes by their own name.');
+  await tx.run(
+    'update series_members set name = case when name is not null then $2 end, declared_index = $3, team = $4 where id = $1',
+    [before.id, name, declaredIndex, team],
+  );
+  await inEachRound(tx, before.id, userId, async (event, entry) => {
+    const isToCome = event.status !== 'finished' && !entry.started;
+    const followed = {
+      ...(name !== before.name && !entry.userId && { name }),
+      ...(isToCome && declaredIndex !== before.declaredIndex && { declaredIndex }),
+      ...(isToCome && team !== before.team && { team }),
+    };
+    if (Object.keys(followed).length > 0) await changeEntry(tx, asOrganiser(event, userId), entry, followed);
+  });
+  if (!accountId || accountId === before.userId) return;
+  await refuseStrangers(tx, [{ userId: accountId }], userId);
+  await giveMember(tx, { seriesId: series.id, memberId: before.id, userId: accountId }, userId);
+}
+
+/** They come out of rounds yet to start, and stay as a guest in the others. */
+export async function removeMember(tx, member, userId) {
+  await inEachRound(
+    tx,
+    member.id,
+    userId,
+    (event, entry) => event.status === 'open' && removeEntry(tx, event, entry, userId),
+  );
+  await tx.run('delete from series_members where id = $1', [member.id]);
+}
