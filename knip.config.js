@@ -18,6 +18,7 @@ export default {
         'src/**/*.{web,ios,android}.{js,jsx}',
         'tests/support/{device/*,compiler.js,loadWholeApp.js}',
         'scripts/*.mjs',
+        'serviceWorker.js',
       ],
       // expo-font needs it without declaring it.
       ignoreDependencies: ['expo-asset'],

@@ -14,7 +14,18 @@ function findChromium() {
   return found;
 }
 
-export const launchBrowser = (args) => chromium.launch({ executablePath: findChromium(), args });
+const CLUB_HOST = 'club.test';
+const CLUB_NETWORK = [`--host-resolver-rules=MAP ${CLUB_HOST} 127.0.0.1`, '--no-proxy-server'];
+
+/** A loopback server's address by another name. A browser trusts loopback as it does HTTPS, and this as plain HTTP. */
+export const overPlainHttp = (origin) => `http://${CLUB_HOST}:${new URL(origin).port}`;
+
+export const launchBrowser = (args = []) =>
+  chromium.launch({ executablePath: findChromium(), args: [...CLUB_NETWORK, ...args] });
+
+/** A browser of its own, whose storage and caches outlast it in `folder`. */
+export const launchWithProfile = (folder, options) =>
+  chromium.launchPersistentContext(folder, { executablePath: findChromium(), ...options });
 
 /** Saves e2e/screenshots/NAME.png. */
 export async function snap(page, name) {
@@ -28,6 +39,16 @@ export const field = (page, name) => page.getByRole('textbox', { name, exact: tr
 
 /** Waits for text on the screen in front. Screens beneath it are still in the page, hidden. */
 export const see = (page, text) => page.getByText(text).filter({ visible: true }).first().waitFor();
+
+/** The kilobytes, headers and all, of every request that the page began by `until`, and of every font. */
+export const kilobytesFetched = (page, until = Infinity) =>
+  page.evaluate(
+    (latest) =>
+      [...performance.getEntriesByType('navigation'), ...performance.getEntriesByType('resource')]
+        .filter(({ name, startTime }) => startTime <= latest || name.endsWith('.woff2'))
+        .reduce((sum, { transferSize }) => sum + transferSize / 1000, 0),
+    until,
+  );
 
 export const PHONE = { width: 390, height: 844 };
 

@@ -14,8 +14,11 @@ function lastChangeUnder(folder) {
 }
 
 export function buildWebAppIfStale() {
-  const sources = [lastChangeUnder(join(ROOT, 'app')), lastChangeUnder(join(ROOT, 'rules'))];
-  if (changedAt(join(ROOT, 'app/dist/index.html')) > Math.max(...sources, changedAt(join(ROOT, 'package-lock.json'))))
+  const sources = ['app', 'rules', 'scripts'].map((folder) => lastChangeUnder(join(ROOT, folder)));
+  if (
+    changedAt(join(ROOT, 'app/dist/service-worker.js')) >
+    Math.max(...sources, changedAt(join(ROOT, 'package-lock.json')))
+  )
     return;
   console.log('Building the web app…');
   run('npm', ['run', 'build:web', '-w', 'app'], { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' });

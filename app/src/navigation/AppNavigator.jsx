@@ -7,6 +7,7 @@ import { navigatorTheme } from '../theme/libraries';
 import BackgroundWork from './BackgroundWork';
 import HomeTabs from './HomeTabs';
 import linking from './linking';
+import RestOfApp from './RestOfApp';
 import { STACK_ROUTES } from './routes';
 import RouteScreen from './RouteScreen';
 
@@ -32,6 +33,7 @@ export default function AppNavigator() {
         ))}
       </Stack.Navigator>
       <BackgroundWork />
+      <RestOfApp />
       <QuestionDialog />
     </NavigationContainer>
   );

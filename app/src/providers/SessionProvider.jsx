@@ -11,6 +11,7 @@ import {
   saveSession,
   saveUser,
 } from '../services/Account/session.service';
+import { watchToken } from '../services/Account/token.service';
 import { handCacheTo, queryClient, restoreCache } from '../services/Common/cache.service';
 import { watchConnection } from '../services/Common/connection.service';
 import { authorise } from '../services/Common/http.service';
@@ -53,6 +54,16 @@ export default function SessionProvider({ children }) {
     // Only now have the members' screens unmounted, so emptying the cache does not make them ask again.
     if (account === null) handCacheTo(null);
   }, [account]);
+
+  useEffect(
+    () =>
+      watchToken(() => {
+        authorise(null);
+        setAccount(null);
+        if (account) eraseCopies(account.id);
+      }),
+    [account],
+  );
 
   useQuery({
     queryKey: ACCOUNT_KEYS.me,

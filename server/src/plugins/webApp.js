@@ -1,9 +1,17 @@
+import { createHash } from 'node:crypto';
 import { fileURLToPath } from 'node:url';
 import serveFiles from '@fastify/static';
 
 const WEB_BUILD = fileURLToPath(new URL('../../../app/dist', import.meta.url));
 const SAMPLE_FILES = fileURLToPath(new URL('../samples/files', import.meta.url));
+const FIXED_NAMES = ['favicon.ico', 'manifest.webmanifest', 'service-worker.js'];
 const publicPage = { config: { guest: true, rateLimit: false }, schema: { hide: true } };
+
+/** A script that changes when the page's security headers do, which tells the service worker to fetch the page again. */
+function sendPagePolicy(reply) {
+  const policy = createHash('sha256').update(reply.getHeader('content-security-policy')).digest('hex');
+  return reply.type('text/javascript').send(`self.PAGE_POLICY = '${policy}';`);
+}
 
 /** Serves the app's web build. Its bundles and assets have hashed names; every other path is a screen. */
 export async function webApp(app) {
@@ -17,6 +25,8 @@ export async function webApp(app) {
   app.get('/app/*', publicPage, (request, reply) => {
     const path = request.params['*'];
     if (/^(_expo|assets)\//.test(path)) return reply.sendFile(path, { maxAge: '1y', immutable: true });
-    return reply.sendFile(path === 'favicon.ico' ? path : 'index.html');
+    if (path === 'page-policy.js') return sendPagePolicy(reply);
+    // Two releases' pages can have the same size and date, which is all that these validators go by.
+    return reply.sendFile(FIXED_NAMES.includes(path) ? path : 'index.html', { etag: false, lastModified: false });
   });
 }

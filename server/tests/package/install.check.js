@@ -42,7 +42,7 @@ async function installAndServe(t, source) {
   const [, script] = /<script src="([^"]+)"/.exec(page);
   assert.match((await fetch(server.url + script)).headers.get('content-type'), /javascript/);
   const assetsOf = (root) =>
-    readdirSync(join(root, 'app/dist/assets'), { recursive: true }).filter((file) => file.endsWith('.ttf'));
+    readdirSync(join(root, 'app/dist/assets'), { recursive: true }).filter((file) => file.endsWith('.woff2'));
   assert.equal(
     assetsOf(join(club, 'node_modules/golf-community')).length,
     assetsOf(ROOT).length,

@@ -5,14 +5,19 @@ const reason = 'to keep score';
 export default [
   {
     name: ROUTES.HOLE_ENTRY,
-    screen: 'Scoring/HoleEntryScreen',
+    upFront: () => require('../../screens/Scoring/HoleEntryScreen'),
     path: 'rounds/:roundId/play',
     parse: { number: Number, card: Number },
     // A swipe to the right turns back a hole, so it must not also leave the screen.
     options: { gestureEnabled: false },
     reason,
   },
-  { name: ROUTES.FULL_CARD, screen: 'Scoring/FullCardScreen', path: 'rounds/:roundId/card', reason },
+  {
+    name: ROUTES.FULL_CARD,
+    upFront: () => require('../../screens/Scoring/FullCardScreen'),
+    path: 'rounds/:roundId/card',
+    reason,
+  },
   { name: ROUTES.ROUND_GAMES, screen: 'Games/RoundGamesScreen', path: 'rounds/:roundId/games', reason },
   {
     name: ROUTES.ROUND_PLAYERS,
@@ -22,5 +27,5 @@ export default [
     reason,
   },
   { name: ROUTES.ROUND_TEE, screen: 'Scoring/RoundTeeScreen', path: 'rounds/:roundId/tees/:teeSetId', reason },
-  { name: ROUTES.UNSENT, screen: 'Scoring/UnsentScreen', path: 'unsent', reason },
+  { name: ROUTES.UNSENT, upFront: () => require('../../screens/Scoring/UnsentScreen'), path: 'unsent', reason },
 ];

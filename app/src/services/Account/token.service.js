@@ -5,3 +5,6 @@ const KEY = 'session-token';
 export const readToken = () => SecureStore.getItemAsync(KEY);
 export const writeToken = (token) => SecureStore.setItemAsync(KEY, token);
 export const eraseToken = () => SecureStore.deleteItemAsync(KEY);
+
+/** Nothing else on a phone can change the token. */
+export const watchToken = () => () => {};

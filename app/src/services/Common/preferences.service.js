@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createStore } from '../../helpers/Common/store.helper';
+import { watchOtherTabs } from '../../helpers/Device/tabs.helper';
 
 const PREFIX = 'preference:';
 
@@ -13,6 +14,8 @@ export async function restorePreferences() {
   const rows = await AsyncStorage.multiGet(keys);
   preferences.set(Object.fromEntries(rows.map(([key, json]) => [key, JSON.parse(json)])));
 }
+
+watchOtherTabs(PREFIX, restorePreferences);
 
 export function savePreference(key, value = null) {
   preferences.set({ ...preferences.get(), [key]: value });

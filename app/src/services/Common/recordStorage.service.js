@@ -1,4 +1,5 @@
 import { usualPlay } from '@golf-community/rules/games/games';
+import { watchOtherTabs } from '../../helpers/Device/tabs.helper';
 
 const NO_GAMES = { options: {}, stake: null, currency: null, sideGames: [], payments: [], calls: [] };
 
@@ -56,6 +57,8 @@ export function openRecordStorage(storage, kind, userId, { copies = false, upgra
       if (!leftAlone.includes(id)) await storage.setItem(prefix + id, JSON.stringify({ format, record }));
     },
     remove,
+    /** In a browser, other tabs change the same rows. */
+    watch: (onChange) => watchOtherTabs(prefix, onChange),
     hasNewerRows: () => leftAlone.length > 0,
   };
 }

@@ -1,5 +1,6 @@
 import { roundStatus } from '@golf-community/rules/round/card';
 import { lineOf, takesPart } from '@golf-community/rules/round/roundRights';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { createStore } from '../../helpers/Common/store.helper';
 
 const ROUNDS_STORED = 10;
@@ -45,7 +46,10 @@ export function createKeptRounds({ recordStorage, userId, hasUnsent }) {
     put,
     drop,
     async load() {
-      records.set(Object.fromEntries((await recordStorage.readAll()).map((record) => [record.round.id, record])));
+      const stored = await recordStorage.readAll();
+      const onlyViewed = idsNotWorthStoring().map((id) => records.get()[id]);
+      const byId = Object.fromEntries([...onlyViewed, ...stored].map((record) => [record.round.id, record]));
+      records.set(replaceEqualDeep(records.get(), byId));
     },
     /** Stores an old round that was only being looked at, once the golfer starts to change it. */
     async pin(roundId) {

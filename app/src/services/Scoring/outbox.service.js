@@ -1,4 +1,5 @@
 import { createStore } from '../../helpers/Common/store.helper';
+import { isTabInUse } from '../../helpers/Device/tabs.helper';
 import {
   hasSeveralScores,
   heldUpBy,
@@ -15,7 +16,7 @@ const isRefusal = (error) => error.isFinal && error.code && error.status !== 401
 
 /**
  * A durable queue, sent in order while it is running. An entry is stored before it shows, and is removed only after
- * `deliver` has resolved, so at worst it is sent twice.
+ * `deliver` has resolved, so at worst it is sent twice. A browser's tabs share it, and the one in use sends it.
  */
 export function createOutbox({ recordStorage, deliver, newId }) {
   const entries = createStore([]);
@@ -24,6 +25,13 @@ export function createOutbox({ recordStorage, deliver, newId }) {
   let sending = null;
   let retryTimer;
   let retryMs = FIRST_RETRY_MS;
+
+  async function load() {
+    const stored = (await recordStorage.readAll()).sort((a, b) => a.position - b.position);
+    // An entry on its way is known by its identity.
+    const known = new Map(entries.get().map((entry) => [JSON.stringify(entry), entry]));
+    entries.set(stored.map((entry) => known.get(JSON.stringify(entry)) ?? entry));
+  }
 
   async function update(entry) {
     await recordStorage.put(entry.id, entry);
@@ -46,7 +54,7 @@ export function createOutbox({ recordStorage, deliver, newId }) {
     entries.set(entries.get().flatMap((kept) => (kept.id === entry.id ? parts : kept)));
   }
 
-  const nextEntry = () => (isRunning ? sortOutbox(entries.get()).waiting[0] : undefined);
+  const nextEntry = () => (isRunning && isTabInUse() ? sortOutbox(entries.get()).waiting[0] : undefined);
 
   async function sendEntry(entry) {
     try {
@@ -94,9 +102,7 @@ export function createOutbox({ recordStorage, deliver, newId }) {
     isStalled,
     flush,
     discard,
-    async load() {
-      entries.set((await recordStorage.readAll()).sort((a, b) => a.position - b.position));
-    },
+    load,
     async add(action) {
       const entry = { ...action, id: newId(), position: (entries.get().at(-1)?.position ?? 0) + 1 };
       await recordStorage.put(entry.id, entry);

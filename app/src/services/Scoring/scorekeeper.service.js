@@ -30,7 +30,10 @@ export function createScorekeeper({ userId, storage, http, newId, beforeChange }
   const entriesOf = (roundId) => outbox.entries.get().filter((entry) => entry.roundId === roundId);
   const hasUnsent = (roundId) => entriesOf(roundId).length > 0;
   const kept = createKeptRounds({ recordStorage: roundRows, userId, hasUnsent });
-  const loading = Promise.all([outbox.load(), kept.load()]).then(() => isLoaded.set(true));
+  const load = () => Promise.all([outbox.load(), kept.load()]);
+  const loading = load().then(() => isLoaded.set(true));
+  outboxRows.watch(() => load().then(outbox.flush));
+  roundRows.watch(load);
 
   const views = new Map();
   function viewOf(roundId) {

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { createStore } from '../../helpers/Common/store.helper';
 import { openRecordStorage } from '../Common/recordStorage.service';
 
@@ -8,13 +9,19 @@ import { openRecordStorage } from '../Common/recordStorage.service';
  */
 function createScoringState(recordStorage) {
   const notes = createStore(null);
-  const loading = recordStorage
-    .readAll()
-    .then((all) => notes.set(Object.fromEntries(all.map((note) => [note.roundId, note]))));
+
+  async function load() {
+    const stored = await recordStorage.readAll();
+    // Hole entry may be open here on a note that another tab has erased, and needs its place.
+    const places = Object.values(notes.get() ?? {}).map((note) => ({ ...note, drafts: [], lastSave: null }));
+    const byRound = Object.fromEntries([...places, ...stored].map((note) => [note.roundId, note]));
+    notes.set(replaceEqualDeep(notes.get(), byRound));
+  }
+  recordStorage.watch(load);
 
   return {
     notes,
-    loading,
+    loading: load(),
     write(roundId, changes) {
       const note = { roundId, drafts: [], ...notes.get()[roundId], ...changes };
       notes.set({ ...notes.get(), [roundId]: note });

@@ -1,47 +1,36 @@
-import { memo, useEffect, useRef } from 'react';
+import { memo } from 'react';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { claimSwipes } from '../../../helpers/Device/swipe.helper';
+import { followedBy, SWIPE, turnOf } from '../../../helpers/Scoring/swipe.helper';
 import layout from '../../../styles/Common/layout.styles';
 import styles from '../../../styles/Scoring/holeEntry.styles';
 
-const SLOP = 20;
-const TURN_DISTANCE = 72;
-const FLICK_SECONDS = 0.1;
-const SLIDE_IN = 80;
-
 /** Its children follow a sideways drag, and `onTurn` gets 1 or −1 when it goes far or fast enough. */
 export default memo(function HoleSwiper({ hasPrevious, hasNext, onTurn, children }) {
-  const surface = useRef();
-  useEffect(() => claimSwipes(surface.current), []);
   const offset = useSharedValue(0);
   const following = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
   const swipe = Gesture.Pan()
     .withTestId('hole-swipe')
-    .activeOffsetX([-SLOP, SLOP])
-    .failOffsetY([-SLOP, SLOP])
+    .activeOffsetX([-SWIPE.slop, SWIPE.slop])
+    .failOffsetY([-SWIPE.slop, SWIPE.slop])
     .onUpdate(({ translationX }) => {
-      const leadsSomewhere = translationX < 0 ? hasNext : hasPrevious;
-      offset.set(leadsSomewhere ? translationX : translationX / 5);
+      offset.set(followedBy(translationX, { hasPrevious, hasNext }));
     })
     .onEnd(({ translationX, velocityX }, wasReleased) => {
-      const reach = translationX + velocityX * FLICK_SECONDS;
-      const step = reach < 0 ? 1 : -1;
-      if (wasReleased && Math.abs(reach) > TURN_DISTANCE && (step > 0 ? hasNext : hasPrevious)) {
+      const step = wasReleased ? turnOf(translationX, velocityX, { hasPrevious, hasNext }) : 0;
+      if (step) {
         scheduleOnRN(onTurn, step);
-        offset.set(step * SLIDE_IN);
+        offset.set(step * SWIPE.slideIn);
       }
-      offset.set(withTiming(0, { duration: 160 }));
+      offset.set(withTiming(0, { duration: SWIPE.slideMs }));
     });
 
   return (
     <GestureHandlerRootView style={styles.swiper}>
       <GestureDetector gesture={swipe} touchAction="pan-y">
-        <Animated.View ref={surface} style={[layout.fill, following]}>
-          {children}
-        </Animated.View>
+        <Animated.View style={[layout.fill, following]}>{children}</Animated.View>
       </GestureDetector>
     </GestureHandlerRootView>
   );

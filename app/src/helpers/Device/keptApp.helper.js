@@ -1,0 +1,4 @@
+// A phone's app is installed whole.
+export const canKeepApp = true;
+export const isAppKept = () => true;
+export function keepApp() {}

@@ -1,2 +1,0 @@
-/** On a phone, the gesture handler has a swipe to itself already. */
-export function claimSwipes() {}
