@@ -7,6 +7,7 @@ const GOLFERS = [
   { name: 'Ben', form: 8, rounds: 3 },
   { name: 'Cleo', form: 18, rounds: 3 },
   { name: 'Dev', form: 22, rounds: 3 },
+  { name: 'Mara', form: 15, rounds: 1 },
 ];
 const VISITORS = ['Elin', 'Farid', 'Grace', 'Hugo', 'Iris', 'Jun', 'Kofi', 'Lena'];
 
@@ -43,8 +44,22 @@ async function addCircle([ana, ben, cleo, dev]) {
   await ana.post(`/posts/${post.id}/comments`, { text: 'Rematch on Saturday.' });
 
   const review = `/courses/${ana.homeCourse.id}/review`;
-  await ben.put(review, { stars: 5, text: 'True greens all winter. Keep it low and stay out of the pot bunkers.' });
-  await cleo.put(review, { stars: 4, text: 'A fair test from the forward tees, and a warm welcome.' });
+  await ben.put(review, { stars: 5, condition: 5, pace: 4, value: 4, text: 'True greens all winter. Keep it low and stay out of the pot bunkers.' });
+  await cleo.put(review, { stars: 4, condition: 4, pace: 3, value: 5, text: 'A fair test from the forward tees, and a warm welcome.' });
+}
+
+async function addTips([ana, ben, cleo, dev, mara]) {
+  const tips = [
+    [ben, 1, 'Leave the driver in the bag. Anything on the short grass gives you a look at the green.', [cleo, dev, mara]],
+    [mara, 1, 'The first green is quicker than the practice green.', [dev]],
+    [cleo, 1, 'Land it short and let it run. Long is a hard up and down.', []],
+    [dev, 7, 'You cannot feel the wind from the tee, so watch the flag.', [ana]],
+    [ana, 18, 'One more club than you think, every time.', [ben, cleo]],
+  ];
+  for (const [author, number, text, voters] of tips) {
+    const { id } = await author.post(`/courses/${ana.homeCourse.id}/holes/${number}/tips`, { text });
+    for (const voter of voters) await voter.put(`/tips/${id}/helpful`, {});
+  }
 }
 
 async function addGames([ana, ben, cleo, dev]) {
@@ -104,6 +119,7 @@ export async function addSampleClub(address) {
   const golfers = [];
   for (const golfer of GOLFERS) golfers.push(await addGolfer(address, golfer, courseIds));
   await addCircle(golfers);
+  await addTips(golfers);
   await addGames(golfers);
   await addTournament(golfers[0]);
   await addBookings(golfers);

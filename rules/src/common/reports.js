@@ -1,4 +1,4 @@
-export const REPORT_KINDS = ['post', 'comment', 'review', 'thread', 'reply', 'profile', 'course', 'tee'];
+export const REPORT_KINDS = ['post', 'comment', 'review', 'tip', 'thread', 'reply', 'profile', 'course', 'tee'];
 
 /** Why something is reported: what the editor reads, and what the golfer chooses from. */
 export const REPORT_REASONS = {

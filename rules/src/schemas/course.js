@@ -1,11 +1,13 @@
 import { z } from 'zod';
+import { MAX_IMAGES } from '../common/mediaLimits.js';
 import { isSameTee } from '../courses/ownTees.js';
 import { settleStrokeIndexes } from '../courses/strokeIndexes.js';
 import { holesPlayed, NINES } from '../courses/tees.js';
 import { VAGUEST_FIX_METRES } from '../geometry/marks.js';
-import { country, id, requiredText, wholeNumber } from './fields.js';
+import { country, id, mediaUrl, requiredText, wholeNumber } from './fields.js';
 
 export const MAX_REVIEW_LENGTH = 1000;
+const MAX_TIP_LENGTH = 500;
 const MAX_HOLE_NOTE_LENGTH = 1000;
 export const MAX_TEE_SETS = 24;
 
@@ -163,10 +165,35 @@ export const ownCourseSchema = courseDetailsSchema.safeExtend({
     .refine((tees) => !hasNamesakes(tees), 'Give each tee its own name, unless one is for men and one for women.'),
 });
 
+const stars = z.int('Choose from 1 to 5 stars.').min(1, 'Choose from 1 to 5 stars.').max(5, 'Choose from 1 to 5 stars.');
+const photos = (photo) => z.array(photo).max(MAX_IMAGES, `Attach up to ${MAX_IMAGES} photos.`);
+// A form holds picked files, which have no URL until they are uploaded.
+const pickedPhotos = photos(z.any());
+
+export const REVIEW_ASPECTS = { condition: 'Condition', pace: 'Pace', value: 'Value' };
+
+/** An aspect or `mediaUrls` that is left out stays as it was. */
 export const reviewSchema = z.object({
-  stars: z.int('Choose from 1 to 5 stars.').min(1, 'Choose from 1 to 5 stars.').max(5, 'Choose from 1 to 5 stars.'),
+  stars,
   text: z.string().trim().max(MAX_REVIEW_LENGTH, 'Keep your review to 1,000 characters.').default(''),
+  condition: stars.nullish(),
+  pace: stars.nullish(),
+  value: stars.nullish(),
+  mediaUrls: photos(mediaUrl).optional(),
 });
+
+export const reviewDraftSchema = reviewSchema.extend({ photos: pickedPhotos });
+
+const tipText = z.string().trim().max(MAX_TIP_LENGTH, `Keep your tip to ${MAX_TIP_LENGTH} characters.`).default('');
+const EMPTY_TIP = { path: ['text'], error: 'Write a tip, or add a photo.' };
+
+export const tipSchema = z
+  .object({ id: id.optional(), text: tipText, mediaUrls: photos(mediaUrl).default([]) })
+  .refine((tip) => tip.text || tip.mediaUrls.length > 0, EMPTY_TIP);
+
+export const tipDraftSchema = z
+  .object({ text: tipText, photos: pickedPhotos })
+  .refine((tip) => tip.text || tip.photos.length > 0, EMPTY_TIP);
 
 export const holeNoteSchema = z.object({
   text: z.string().trim().max(MAX_HOLE_NOTE_LENGTH, 'Keep your note to 1,000 characters.'),

@@ -48,15 +48,19 @@ async function addSignInMethods({ db, provider, owner, pending, email }) {
   };
 }
 
-async function addCourses({ db, owner, blocked }) {
+async function addCourses({ db, owner, friend, blocked }) {
   const course = await owner.get(`/courses/${await listCourse(db, { bookable: true, lat: 56.3, lng: -2.8 })}`);
   const ownTeeId = randomUUID();
   await owner.put(`/courses/${course.id}/tees/${ownTeeId}`, plainTee({ name: 'Hidden tee' }));
   await owner.post(`/courses/${course.id}/tees/${course.teeSets[0].id}/confirm`);
   await owner.put(`/courses/${course.id}/holes/1/note`, { text: 'Hidden note' });
   await blocked.put(`/courses/${course.id}/review`, { stars: 1 });
+  const tip = await owner.post(`/courses/${course.id}/holes/1/tips`, { text: 'Take one more club.' });
+  await blocked.post(`/courses/${course.id}/holes/1/tips`, { text: 'Stay below the hole.' });
+  await friend.put(`/tips/${tip.id}/helpful`);
   return {
     course,
+    tip,
     teeSetId: course.teeSets[0].id,
     ownTeeId,
     ownCourse: await owner.post('/courses', { name: 'Hidden course', country: 'GB', teeSets: [plainTee()] }),

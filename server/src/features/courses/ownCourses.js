@@ -94,6 +94,7 @@ export async function removeOwnCourse(tx, userId, courseId) {
       `select from (
          select user_id from standing_changes where course_id = $1
          union all select user_id from reviews where course_id = $1
+         union all select author_id from hole_tips where course_id = $1
          union all select user_id from hole_notes where course_id = $1
          union all select owner_id from rounds where course_id = $1
          union all select organiser_id from tournaments where course_id = $1

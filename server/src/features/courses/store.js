@@ -16,6 +16,16 @@ export const courseSeenBy = (c, viewer) =>
     or exists (select from rounds where course_id = ${c}.id and can_see_round(rounds.id, ${viewer}))
     or exists (select from tournaments where course_id = ${c}.id and tournament_audience(tournaments.id, ${viewer}) is not null))`;
 
+/** Whether a course is listed, and its ratings. Refuses one that is not the viewer's to see. */
+export const findSeenCourse = async (db, courseId, viewerId) =>
+  found(
+    await db.one(
+      `select listed, avg_rating, review_count, star_counts from courses c where id = $1 and ${courseSeenBy('c', '$2')}`,
+      [courseId, viewerId],
+    ),
+    'course',
+  );
+
 /** A course with its tees, or undefined when it is missing or not the viewer's to see. A guest's id is null. */
 export async function findCourse(db, courseId, viewerId) {
   const row = await db.one(

@@ -1,4 +1,4 @@
-import { conflict, Refusal } from '../../http/refusals.js';
+import { conflict, invalid, Refusal } from '../../http/refusals.js';
 import { nameIn } from './names.js';
 
 const MAX_WAITING_UPLOADS = 50;
@@ -33,6 +33,23 @@ export async function attachMedia(tx, userId, postId, urls) {
   return attached.map(({ kind }) => kind);
 }
 
+/** Makes these the photos of a tip or review, named by its `column` in `media`. Any it had besides are left for the sweep. */
+export async function setCoursePhotos(tx, userId, column, holderId, urls) {
+  const names = urls.map(nameIn);
+  await tx.run(`update media set uploader_id = null where ${column} = $1 and name <> all($2)`, [holderId, names]);
+  const attached = await tx.all(
+    `update media set audience = 'course', ${column} = $2, position = array_position($3, name)
+     where name = any($3::text[]) and uploader_id = $1 and (${WAITING} or ${column} = $2) returning kind`,
+    [userId, holderId, names],
+  );
+  if (attached.length < urls.length) throw uploadGone();
+  if (attached.some(({ kind }) => kind !== 'image')) throw invalid('Attach photos, not a video.');
+}
+
+/** As SQL. Anyone may fetch these, so their URLs are not signed. */
+export const coursePhotoUrls = (column, holderId) =>
+  `array(select '/media/' || name from media where ${column} = ${holderId} and uploader_id is not null order by position)`;
+
 /** Makes a waiting image the golfer's avatar, or takes it away with null. The old one is left for the sweep. */
 export async function setAvatar(tx, userId, url) {
   const name = url && nameIn(url);
@@ -42,7 +59,8 @@ export async function setAvatar(tx, userId, url) {
     [userId, name],
   );
   const claimed = await tx.run(
-    `update media set audience = 'avatar' where name = $2 and uploader_id = $1 and kind = 'image' and post_id is null`,
+    `update media set audience = 'avatar'
+     where name = $2 and uploader_id = $1 and kind = 'image' and (audience = 'avatar' or ${WAITING})`,
     [userId, name],
   );
   if (name && !claimed) throw uploadGone();

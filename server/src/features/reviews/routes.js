@@ -4,7 +4,10 @@ import { cursor } from '../../http/paging.js';
 import { done, idParams, instant, listOf } from '../../http/shapes.js';
 import { golfer } from '../accounts/shapes.js';
 import { course } from '../courses/shapes.js';
+import { sweepMedia } from '../media/sweep.js';
 import { deleteReview, listReviews, REVIEW_ORDERS, saveReview } from './store.js';
+
+const aspects = z.object({ condition: z.number().nullable(), pace: z.number().nullable(), value: z.number().nullable() });
 
 const review = z.object({
   id: z.string(),
@@ -13,6 +16,8 @@ const review = z.object({
   author: golfer,
   stars: z.number(),
   text: z.string(),
+  ...aspects.shape,
+  mediaUrls: z.array(z.string()),
   playedHere: z.boolean(),
   createdAt: instant,
   editedAt: instant.nullable(),
@@ -20,10 +25,16 @@ const review = z.object({
 
 const reviewPage = listOf(review)
   .extend(course.pick({ avgRating: true, reviewCount: true, starCounts: true }).shape)
-  .extend({ mine: review.nullable() });
+  .extend({ aspects, takesReviews: z.boolean(), mine: review.nullable() });
 
 export default async function reviewRoutes(app) {
   const { db } = app;
+
+  async function save({ userId, params, body }) {
+    const saved = await db.transaction((tx) => saveReview(tx, userId, params.id, body));
+    if (body.mediaUrls) await sweepMedia(app);
+    return saved;
+  }
 
   app.get(
     '/courses/:id/reviews',
@@ -44,7 +55,20 @@ export default async function reviewRoutes(app) {
     {
       schema: { summary: 'Write or edit your review', params: idParams, body: reviewSchema, response: { 200: review } },
     },
-    ({ userId, params, body }) => saveReview(db, userId, params.id, body),
+    save,
+  );
+
+  app.patch(
+    '/courses/:id/review',
+    {
+      schema: {
+        summary: 'Give a course stars, keeping the rest of any review of yours',
+        params: idParams,
+        body: reviewSchema.pick({ stars: true }),
+        response: { 200: review },
+      },
+    },
+    save,
   );
 
   app.delete(
@@ -52,6 +76,7 @@ export default async function reviewRoutes(app) {
     { schema: { summary: 'Delete your review', params: idParams, response: { 200: done } } },
     async ({ userId, params }) => {
       await deleteReview(db, userId, params.id);
+      await sweepMedia(app);
       return {};
     },
   );

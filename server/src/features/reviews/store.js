@@ -1,10 +1,15 @@
+import { REVIEW_ASPECTS } from '@golf-community/rules/schemas/course';
 import { pageOf, PAGE_SIZE } from '../../http/paging.js';
 import { found, notAllowed } from '../../http/refusals.js';
 import { golferJson } from '../accounts/store.js';
-import { courseSeenBy } from '../courses/store.js';
+import { findSeenCourse } from '../courses/store.js';
+import { coursePhotoUrls, setCoursePhotos } from '../media/store.js';
+
+const ASPECTS = Object.keys(REVIEW_ASPECTS);
 
 // "Offset 0" keeps the check to this page's reviewers, where the planner would gather every round.
-const COLUMNS = `r.id, r.course_id, r.user_id, r.stars, r.text, r.created_at, r.edited_at,
+const COLUMNS = `r.id, r.course_id, r.user_id, r.stars, r.text, r.created_at, r.edited_at, ${ASPECTS},
+  ${coursePhotoUrls('review_id', 'r.id')} as media_urls,
   (select ${golferJson('u')} from users u where u.id = r.user_id) as author,
   exists (
     select from round_players line join rounds on rounds.id = line.round_id
@@ -23,18 +28,16 @@ const SORT_KEYS = {
 
 export const REVIEW_ORDERS = Object.keys(SORT_KEYS);
 
-const findRatings = async (db, courseId, viewerId) =>
-  found(
-    await db.one(
-      `select listed, avg_rating, review_count, star_counts from courses c where id = $1 and ${courseSeenBy('c', '$2')}`,
-      [courseId, viewerId],
-    ),
-    'course',
+const findAspects = (db, courseId) =>
+  db.one(
+    `select ${ASPECTS.map((aspect) => `round(avg(${aspect}), 1) as ${aspect}`)} from reviews
+     where course_id = $1 and coalesce(${ASPECTS}) is not null`,
+    [courseId],
   );
 
 /** The figures count every review, while the list leaves out golfers who are hidden from the viewer. */
 export async function listReviews(db, courseId, viewerId, { sort, cursor }) {
-  const { listed, ...ratings } = await findRatings(db, courseId, viewerId);
+  const { listed, ...ratings } = await findSeenCourse(db, courseId, viewerId);
   const key = SORT_KEYS[sort];
   const before = cursor.length ? `and (${key}) < (${key.map((_, at) => `$${at + 3}`)})` : '';
   const rows = await db.all(
@@ -47,22 +50,31 @@ export async function listReviews(db, courseId, viewerId, { sort, cursor }) {
     courseId,
     viewerId,
   ]);
-  return { ...pageOf(rows), ...ratings, mine: mine ?? null };
+  const aspects = await findAspects(db, courseId);
+  return { ...pageOf(rows), ...ratings, aspects, takesReviews: listed, mine: mine ?? null };
 }
 
-export async function saveReview(db, userId, courseId, { stars, text }) {
-  const { listed } = await findRatings(db, courseId, userId);
+/** Whatever `review` leaves out stays as it was. */
+export async function saveReview(tx, userId, courseId, { mediaUrls, ...review }) {
+  const { listed } = await findSeenCourse(tx, courseId, userId);
   if (!listed) throw notAllowed('Only courses in the directory take reviews.');
-  return db.one(
-    `insert into reviews as r (course_id, user_id, stars, text) values ($1, $2, $3, $4)
-     on conflict (user_id, course_id) do update set stars = $3, text = $4,
-       edited_at = case when (r.stars, r.text) = ($3, $4) then r.edited_at else now() end
-     returning ${COLUMNS}`,
-    [courseId, userId, stars, text],
+  const given = ['stars', 'text', ...ASPECTS].filter((column) => review[column] !== undefined);
+  const rowOf = (table) => `row(${given.map((column) => `${table}.${column}`)})`;
+  const { id } = await tx.one(
+    `insert into reviews as r (course_id, user_id, ${given}) values ($1, $2, ${given.map((_, at) => `$${at + 3}`)})
+     on conflict (user_id, course_id) do update set (${given}) = ${rowOf('excluded')},
+       edited_at = case when ${rowOf('r')} is distinct from ${rowOf('excluded')} then now() else r.edited_at end
+     returning id`,
+    [courseId, userId, ...given.map((column) => review[column])],
   );
+  if (mediaUrls) {
+    await setCoursePhotos(tx, userId, 'review_id', id, mediaUrls);
+    await tx.run('update reviews set has_photos = $2 where id = $1', [id, mediaUrls.length > 0]);
+  }
+  return tx.one(`select ${COLUMNS} from reviews r where id = $1`, [id]);
 }
 
 export async function deleteReview(db, userId, courseId) {
-  await findRatings(db, courseId, userId);
+  await findSeenCourse(db, courseId, userId);
   await db.run('delete from reviews where course_id = $1 and user_id = $2', [courseId, userId]);
 }

@@ -3,6 +3,7 @@ create or replace view reportable (kind, id, author_id, text, post_id) as
   select 'post', id, author_id, text, id from posts
   union all select 'comment', id, author_id, text, post_id from comments
   union all select 'review', id, user_id, text, null from reviews
+  union all select 'tip', id, author_id, text, null from hole_tips
   union all select 'thread', id, author_id, title, null from forum_threads
   union all select 'reply', id, author_id, text, null from forum_replies
   union all select 'course', id, null, concat_ws(', ', name, town, country), null from courses where listed
@@ -13,6 +14,8 @@ create or replace view reportable (kind, id, author_id, text, post_id) as
 create or replace view open_reports as
   select min(r.id) as report, r.kind, item.text,
     array(select media_link(name) from media where r.kind = 'post' and post_id = r.subject_id
+          union all select media_link(name) from media where r.kind = 'review' and review_id = r.subject_id
+          union all select media_link(name) from media where r.kind = 'tip' and tip_id = r.subject_id
           union all select media_link(author.avatar) where r.kind = 'profile' and author.avatar is not null) as media,
     author.display_name as author, author.id as author_id, count(*) as reporters,
     string_agg(distinct r.reason, ', ') as reasons, min(r.created_at) as first_reported
@@ -41,6 +44,7 @@ begin
     when 'post' then delete from posts where id = chosen.subject_id;
     when 'comment' then delete from comments where id = chosen.subject_id;
     when 'review' then delete from reviews where id = chosen.subject_id;
+    when 'tip' then delete from hole_tips where id = chosen.subject_id;
     when 'thread' then delete from forum_threads where id = chosen.subject_id;
     when 'reply' then delete from forum_replies where id = chosen.subject_id;
     when 'course', 'tee' then perform undo_golfers_changes_to(chosen.subject_id);
