@@ -1,6 +1,7 @@
 import { showToast } from '../../helpers/Common/toast.helper';
 import { confirm } from '../../helpers/Device/confirm.helper';
 import { removeComment, removePost } from '../../services/Circle/posts.api';
+import { ACTIVITY_KEYS, removeTip } from '../../services/Courses/activity.api';
 import { removeReply, removeThread } from '../../services/News/forum.api';
 import useAction from '../Common/useAction';
 import { FORUM_KEYS } from '../News/useForum';
@@ -11,6 +12,7 @@ const KINDS = {
   comment: { remove: removeComment, keys: POST_KEYS },
   thread: { remove: removeThread, keys: FORUM_KEYS, message: 'Its replies go with it.' },
   reply: { remove: removeReply, keys: FORUM_KEYS },
+  tip: { remove: removeTip, keys: ACTIVITY_KEYS },
 };
 
 /** Answers a function that asks, and then deletes what the golfer wrote, or else what `author` did. */

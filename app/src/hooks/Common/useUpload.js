@@ -33,3 +33,25 @@ export default function useUpload() {
 
   return { upload, progress, forget: (files) => files.forEach((file) => sent.delete(file)) };
 }
+
+/**
+ * `sendWithPhotos(send)` uploads a form's `photos` and calls `send(mediaUrls)`. One that the server already has is
+ * `{ uri, isStored: true }`.
+ */
+export function useFormPhotos(form) {
+  const { upload, progress, forget } = useUpload();
+
+  async function sendWithPhotos(send) {
+    const photos = form.getValues('photos');
+    const storedUrls = photos.filter(({ isStored }) => isStored).map(({ uri }) => uri);
+    const picked = photos.filter(({ isStored }) => !isStored);
+    try {
+      return await send([...storedUrls, ...(await upload(picked))]);
+    } catch (error) {
+      if (error.code === 'upload_gone') forget(picked);
+      throw error;
+    }
+  }
+
+  return { sendWithPhotos, progress };
+}

@@ -21,7 +21,7 @@ export default function ReviewsScreen({ route }) {
 
   const ratings = summary?.reviewCount ? (
     <Stack gap="sm">
-      <RatingHistogram ratings={summary} />
+      <RatingHistogram ratings={summary} aspects={summary.aspects} />
       <ChipChoice label="Sort by" options={REVIEW_SORTS} value={sort} onChange={setSort} />
     </Stack>
   ) : null;

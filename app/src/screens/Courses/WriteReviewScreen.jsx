@@ -1,19 +1,20 @@
-import { MAX_REVIEW_LENGTH, reviewSchema } from '@golf-community/rules/schemas/course';
+import { MAX_REVIEW_LENGTH, REVIEW_ASPECTS, reviewDraftSchema } from '@golf-community/rules/schemas/course';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Button, Icon, Notice, Page, Row, Tappable, WaitingPage } from '../../components/Common';
+import MediaField from '../../components/Circle/Posts/MediaField';
+import { Button, Notice, Page, Row, Text, WaitingPage } from '../../components/Common';
 import { Field, FormField } from '../../components/Common/Form';
+import UploadProgress from '../../components/Common/Media/UploadProgress';
+import StarChoice from '../../components/Courses/Reviews/StarChoice';
 import { STAR_WORDS } from '../../constants/courses.constants';
 import { showToast } from '../../helpers/Common/toast.helper';
 import { grouped } from '../../helpers/Common/wording.helper';
 import { confirm } from '../../helpers/Device/confirm.helper';
-import { haptics } from '../../helpers/Device/touch.helper';
 import useDiscardWarning from '../../hooks/Common/useDiscardWarning';
 import { useSchemaForm } from '../../hooks/Common/useSchemaForm';
 import { useCourse } from '../../hooks/Courses/useCourse';
 import { useReviewActions, useReviews } from '../../hooks/Courses/useReviews';
-import styles from '../../styles/Courses/reviews.styles';
 
 const DELETE_QUESTION = {
   title: 'Delete your review?',
@@ -22,37 +23,37 @@ const DELETE_QUESTION = {
   destructive: true,
 };
 
-function StarsField({ label, value, onChange, error }) {
-  function choose(stars) {
-    haptics.choose();
-    onChange(stars);
-  }
-
+function StarsField({ error, ...choice }) {
   return (
-    <Field label={label} hint={STAR_WORDS[value - 1] ?? 'Tap a star.'} error={error}>
-      <Row gap="xs" role="radiogroup" aria-label={label}>
-        {STAR_WORDS.map((word, place) => (
-          <Tappable
-            key={word}
-            role="radio"
-            label={`${place + 1} ${place ? 'stars' : 'star'}`}
-            aria-checked={value === place + 1}
-            onPress={() => choose(place + 1)}
-            style={styles.starTarget}
-          >
-            <Icon name={place < value ? 'star' : 'star-outline'} size={44} tone={place < value ? 'star' : 'edge'} />
-          </Tappable>
-        ))}
-      </Row>
+    <Field label={choice.label} hint={STAR_WORDS[choice.value - 1] ?? 'Tap a star.'} error={error}>
+      <StarChoice {...choice} />
     </Field>
   );
 }
 
+function AspectField({ label, value, onChange }) {
+  return (
+    <Row wrap spread gap="none">
+      <Text tone="second">{label}</Text>
+      <StarChoice optional label={label} value={value} onChange={onChange} size={28} />
+    </Row>
+  );
+}
+
+const draftOf = ({ stars = 0, text = '', condition = null, pace = null, value = null, mediaUrls = [] }) => ({
+  stars,
+  text,
+  condition,
+  pace,
+  value,
+  photos: mediaUrls.map((uri) => ({ uri, isStored: true })),
+});
+
 function ReviewEditor({ courseId, mine, page }) {
   const navigation = useNavigation();
-  const form = useSchemaForm(reviewSchema, { stars: mine?.stars ?? 0, text: mine?.text ?? '' });
+  const form = useSchemaForm(reviewDraftSchema, draftOf(mine ?? {}));
   const { length } = useWatch({ control: form.control, name: 'text' });
-  const { save, remove } = useReviewActions(courseId);
+  const { save, remove, progress } = useReviewActions(courseId, form);
   const allowLeaving = useDiscardWarning(form.formState.isDirty);
 
   const thenLeave = (message) => ({
@@ -80,6 +81,13 @@ function ReviewEditor({ courseId, mine, page }) {
         hint={`Optional, and seen by everyone. ${grouped(length)} of ${grouped(MAX_REVIEW_LENGTH)} characters.`}
         multiline
       />
+      <Field label="In detail, if you like">
+        {Object.entries(REVIEW_ASPECTS).map(([aspect, label]) => (
+          <FormField key={aspect} form={form} name={aspect} as={AspectField} label={label} />
+        ))}
+      </Field>
+      <FormField form={form} name="photos" as={MediaField} photosOnly />
+      <UploadProgress progress={progress} />
       {mine && <Button kind="danger" label="Delete review" busy={remove.isPending} onPress={askToDelete} />}
     </Page>
   );

@@ -6,7 +6,7 @@ import styles from '../../../styles/Circle/circle.styles';
 import { IconButton } from '../../Common';
 import MoreSheet from './MoreSheet';
 
-/** Report and Block, for someone else's `post`, `comment`, `review`, `thread`, `reply` or `profile`. */
+/** Report and Block, for someone else's `post`, `comment`, `review`, `tip`, `thread`, `reply` or `profile`. */
 export default function MoreMenu({ kind, author, id = author.id, onBlocked }) {
   const navigation = useNavigation();
   const { user } = useSession();

@@ -20,7 +20,7 @@ function Block({ author, onBlocked, onClose }) {
   return (
     <>
       <Text tone="second">
-        You will stop seeing each other&apos;s posts, comments, reviews and rounds, and any friendship ends. Cards and
+        You will stop seeing each other&apos;s posts, comments, reviews, tips and rounds, and any friendship ends. Cards and
         tournaments that you share stay as they are.
       </Text>
       <Text tone="second">They leave any group that you own, and you leave any that they own.</Text>

@@ -21,15 +21,15 @@ function Previews({ photos, onRemove }) {
   );
 }
 
-/** `value` is files from `pickMedia`: up to four photos, or one video. */
-export default function MediaField({ value: files, onChange }) {
+/** `value` is files from `pickMedia`: up to four photos, or one video unless `photosOnly`. */
+export default function MediaField({ value: files, onChange, photosOnly }) {
   const hasVideo = files[0]?.kind === 'video';
   const imagesLeft = hasVideo ? 0 : MAX_IMAGES - files.length;
   const add = async (kind, limit) => onChange([...files, ...(await pickMedia(kind, limit))]);
   const remove = (file) => onChange(files.filter((other) => other !== file));
 
   return (
-    <Field label={`Up to ${MAX_IMAGES} photos, or a video`} hint={MEDIA_LIMITS}>
+    <Field label={`Up to ${MAX_IMAGES} photos${photosOnly ? '' : ', or a video'}`} hint={!photosOnly && MEDIA_LIMITS}>
       {hasVideo && (
         <RowGroup>
           <ListRow
@@ -51,7 +51,7 @@ export default function MediaField({ value: files, onChange }) {
             onPress={() => add('image', imagesLeft)}
           />
         )}
-        {files.length === 0 && (
+        {files.length === 0 && !photosOnly && (
           <Button
             fill
             compact

@@ -18,7 +18,7 @@ function DeleteButton({ kind, id, author, onDeleted }) {
   );
 }
 
-/** A `post`, `comment`, `thread` or `reply`. `onGone` runs when the reader deletes it or blocks its author. */
+/** A `post`, `comment`, `tip`, `thread` or `reply`. `onGone` runs when the reader deletes it or blocks its author. */
 export default function WritingPanel({ kind, entry, onGone, children = <Text tone="second">{entry.text}</Text> }) {
   const isMine = useSession().user?.id === entry.authorId;
   return (

@@ -3,9 +3,10 @@ import { grouped } from '../../../helpers/Common/wording.helper';
 import { reviewCountText } from '../../../helpers/Courses/courseText.helper';
 import styles from '../../../styles/Courses/reviews.styles';
 import { Panel, Row, Stack, Text } from '../../Common';
+import AspectRatings from './AspectRatings';
 import Stars from './Stars';
 
-export default function RatingHistogram({ ratings: { avgRating, reviewCount, starCounts } }) {
+export default function RatingHistogram({ ratings: { avgRating, reviewCount, starCounts }, aspects }) {
   const bars = starCounts.map((count, place) => ({ stars: place + 1, count })).reverse();
   return (
     <Panel>
@@ -33,6 +34,7 @@ export default function RatingHistogram({ ratings: { avgRating, reviewCount, sta
           ))}
         </Stack>
       </Row>
+      <AspectRatings ratings={aspects} decimals={1} />
     </Panel>
   );
 }

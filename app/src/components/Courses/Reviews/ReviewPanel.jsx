@@ -3,9 +3,11 @@ import { dotted } from '../../../helpers/Common/wording.helper';
 import useSession from '../../../hooks/Account/useSession';
 import MoreMenu from '../../Circle/Moderation/MoreMenu';
 import { Avatar, Badge, Panel, Row, Stack, Text } from '../../Common';
+import PhotoGrid from '../../Common/Media/PhotoGrid';
+import AspectRatings from './AspectRatings';
 import Stars from './Stars';
 
-export default function ReviewPanel({ review, numberOfLines }) {
+export default function ReviewPanel({ review, brief }) {
   const { author, stars, text, playedHere, createdAt, editedAt } = review;
   const mine = useSession().user?.id === author.id;
   return (
@@ -25,10 +27,12 @@ export default function ReviewPanel({ review, numberOfLines }) {
         {playedHere && <Badge label="Played here" tint="good" icon="check" />}
       </Row>
       {text ? (
-        <Text tone="second" numberOfLines={numberOfLines}>
+        <Text tone="second" numberOfLines={brief ? 4 : undefined}>
           {text}
         </Text>
       ) : null}
+      <AspectRatings ratings={review} />
+      {!brief && review.mediaUrls?.length > 0 && <PhotoGrid urls={review.mediaUrls} />}
     </Panel>
   );
 }
