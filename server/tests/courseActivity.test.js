@@ -143,4 +143,6 @@ test('a review rates condition, pace and value and carries photos, and keeps wha
   assert.deepEqual([edited.condition, edited.pace], [5, null]);
   assert.deepEqual(await storedFiles(app, mediaUrls[0]), []);
   assert.deepEqual((await activity(guest, id)).photos.map((photo) => photo.url), mediaUrls.slice(1));
+  await db.run('truncate reviews');
+  assert.equal(await statusOf(mediaUrls[1]), 404);
 });

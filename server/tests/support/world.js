@@ -57,7 +57,8 @@ async function addCourses({ db, owner, friend, blocked }) {
   await blocked.put(`/courses/${course.id}/review`, { stars: 1 });
   const tip = await owner.post(`/courses/${course.id}/holes/1/tips`, { text: 'Take one more club.' });
   await blocked.post(`/courses/${course.id}/holes/1/tips`, { text: 'Stay below the hole.' });
-  await friend.put(`/tips/${tip.id}/helpful`);
+  const friendsTip = await friend.post(`/courses/${course.id}/holes/2/tips`, { text: 'Lay up.' });
+  await owner.put(`/tips/${friendsTip.id}/helpful`);
   return {
     course,
     tip,

@@ -1,6 +1,8 @@
 import { courseToBook } from '@golf-community/rules/courses/nines';
 import { useNavigation } from '@react-navigation/native';
 import { Button, Page, QueryState, Row, RowGroup, Text } from '../../components/Common';
+import CoursePhotos from '../../components/Courses/Activity/CoursePhotos';
+import PlayedHere from '../../components/Courses/Activity/PlayedHere';
 import ClubCourses from '../../components/Courses/ClubCourses';
 import ContactButtons from '../../components/Courses/ContactButtons';
 import CourseDetails from '../../components/Courses/CourseDetails';
@@ -13,6 +15,8 @@ import ReviewsPreview from '../../components/Courses/Reviews/ReviewsPreview';
 import TeeList from '../../components/Courses/Scorecard/TeeList';
 import { ROUTES } from '../../constants/routes.constants';
 import { courseLinks } from '../../helpers/Courses/courseLinks.helper';
+import { useRefreshOnReturn } from '../../hooks/Common/useRefresh';
+import { useActivity } from '../../hooks/Courses/useActivity';
 import { useCourse } from '../../hooks/Courses/useCourse';
 
 function CourseActions({ course }) {
@@ -34,8 +38,16 @@ function CourseActions({ course }) {
 
 export default function CourseScreen({ route, navigation }) {
   const query = useCourse(route.params.courseId);
+  const activity = useActivity(route.params.courseId);
+  useRefreshOnReturn(activity);
+
+  function refetch() {
+    activity.refetch();
+    return query.refetch();
+  }
+
   return (
-    <Page title="Course" refresh={query} footer={query.data && <CourseActions course={query.data} />}>
+    <Page title="Course" refresh={{ refetch }} footer={query.data && <CourseActions course={query.data} />}>
       <QueryState query={query}>
         {(course) => (
           <>
@@ -45,8 +57,10 @@ export default function CourseScreen({ route, navigation }) {
             {course.description ? <Text tone="second">{course.description}</Text> : null}
             <GuidePreview course={course} />
             <TeeList course={course} />
-            <ClubCourses course={course} />
+            {activity.data && <PlayedHere courseId={course.id} activity={activity.data} />}
+            {activity.data && <CoursePhotos courseId={course.id} photos={activity.data.photos} />}
             {course.listed && <ReviewsPreview course={course} />}
+            <ClubCourses course={course} />
             <CourseDetails course={course} />
             {course.own && <OwnCourseActions course={course} />}
             {course.listed && !course.own && (

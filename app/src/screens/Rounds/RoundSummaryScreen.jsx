@@ -1,5 +1,6 @@
 import { lineOf, takesPart } from '@golf-community/rules/round/roundRights';
 import { QueryState } from '../../components/Common';
+import AskForStars from '../../components/Courses/Reviews/AskForStars';
 import Settlement from '../../components/Games/Settlement';
 import HandicapStatus from '../../components/Rounds/Summary/HandicapStatus';
 import RoundReport from '../../components/Rounds/Summary/RoundReport';
@@ -21,6 +22,7 @@ function PlayersSummary({ card }) {
         <OpenQuestions card={card} />
         {line?.finished ? <HandicapStatus card={card} line={line} /> : null}
       </RoundReport>
+      {line?.finished && line.thru > 0 && card.courseId ? <AskForStars card={card} /> : null}
       <SummaryActions card={card} />
     </>
   );

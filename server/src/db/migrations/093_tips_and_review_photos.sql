@@ -29,7 +29,8 @@ create index on reviews (course_id, created_at) where has_photos;
 alter table media
   drop constraint media_audience_check,
   add check (audience in ('public', 'course', 'avatar', 'private')),
-  add tip_id uuid references hole_tips on delete set null,
-  add review_id uuid references reviews on delete set null;
+  -- Kept by triggers. With foreign keys, truncating reviews would cascade through avatars to every account.
+  add tip_id uuid,
+  add review_id uuid;
 create index on media (tip_id) where tip_id is not null;
 create index on media (review_id) where review_id is not null;

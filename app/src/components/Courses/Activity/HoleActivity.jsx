@@ -27,9 +27,15 @@ function HoleFigures({ hole, holes }) {
         </Text>
         {holes.at(-1).rank > 1 && <Badge label={rankText(hole, holes)} tint="neutral" />}
       </Row>
-      <Text variant="small" tone="third">
-        <Text variant="title">{average.toFixed(1)}</Text> average of {played} scores, {formatToPar(toPar, 2)} to par
-      </Text>
+      <Row gap="md" accessible>
+        <Text variant="title">{average.toFixed(2)}</Text>
+        <Stack gap="none" fill>
+          <Text variant="label">{formatToPar(toPar, 2)} to par</Text>
+          <Text variant="caption" tone="third">
+            Everyone’s average, from {played} scores
+          </Text>
+        </Stack>
+      </Row>
       <Row aria-hidden style={styles.spread}>
         {shares.map(
           ({ label, count, backgroundColor }) =>

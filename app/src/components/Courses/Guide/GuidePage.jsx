@@ -3,6 +3,7 @@ import { planHole } from '@golf-community/rules/geometry/yardageBook';
 import { useMemo } from 'react';
 import useLengthUnit from '../../../hooks/Courses/useLengthUnit';
 import { Failure, Panel, Skeleton, Stack, Text } from '../../Common';
+import HoleActivity from '../Activity/HoleActivity';
 import GreenCloseUp from './GreenCloseUp';
 import GreenDistances from './GreenDistances';
 import HazardTable from './HazardTable';
@@ -49,6 +50,7 @@ export default function GuidePage({ course, guide, tee, number }) {
       {plan?.green && <GreenCloseUp plan={plan} unit={unit} />}
       <TeeLengths teeSets={course.teeSets} tee={tee} number={number} unit={unit} />
       {guide.data && <OwnHoleNotes course={course} page={page} />}
+      <HoleActivity course={course} number={number} />
     </Stack>
   );
 }
