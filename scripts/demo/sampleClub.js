@@ -7,8 +7,9 @@ const GOLFERS = [
   { name: 'Ben', form: 8, rounds: 3 },
   { name: 'Cleo', form: 18, rounds: 3 },
   { name: 'Dev', form: 22, rounds: 3 },
-  { name: 'Mara', form: 15, rounds: 1 },
 ];
+// The fifth golfer that a hole needs before it shows how it plays.
+const NEWCOMER = { name: 'Mara', form: 15, rounds: 1 };
 const VISITORS = ['Elin', 'Farid', 'Grace', 'Hugo', 'Iris', 'Jun', 'Kofi', 'Lena'];
 
 /** Signs a golfer up and submits a round a week, in which they slowly improve. */
@@ -119,9 +120,9 @@ export async function addSampleClub(address) {
   const golfers = [];
   for (const golfer of GOLFERS) golfers.push(await addGolfer(address, golfer, courseIds));
   await addCircle(golfers);
-  await addTips(golfers);
   await addGames(golfers);
   await addTournament(golfers[0]);
   await addBookings(golfers);
+  await addTips([...golfers, await addGolfer(address, NEWCOMER, courseIds)]);
   return golfers[0];
 }
