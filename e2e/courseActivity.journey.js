@@ -46,11 +46,16 @@ test('a golfer reads how a hole plays, votes on a tip, and shares and deletes on
   await button(page, 'Delete').click();
   await page.getByText('Aim at the steeple.').waitFor({ state: 'detached' });
   const { items } = await ana.get(`/${COURSE}/holes/1/tips`);
-  assert.deepEqual(items.map((tip) => tip.helpfulCount), [4, 1, 0]);
+  assert.deepEqual(
+    items.map((tip) => tip.helpfulCount),
+    [4, 1, 0],
+  );
 });
 
 test('a round’s summary takes stars in one tap, and the review then takes its pace and a photo', async () => {
-  const round = (await ana.get('/rounds')).items.find((each) => each.status === 'submitted' && each.courseId === SAMPLE_COURSE_ID);
+  const round = (await ana.get('/rounds')).items.find(
+    (each) => each.status === 'submitted' && each.courseId === SAMPLE_COURSE_ID,
+  );
   const page = await openPhone({ golfer: ana, path: `rounds/${round.id}` });
   await snapFrom(page, /^How was/, 'activity-stars');
   await radio(page, '4 stars').click();

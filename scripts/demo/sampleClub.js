@@ -45,13 +45,30 @@ async function addCircle([ana, ben, cleo, dev]) {
   await ana.post(`/posts/${post.id}/comments`, { text: 'Rematch on Saturday.' });
 
   const review = `/courses/${ana.homeCourse.id}/review`;
-  await ben.put(review, { stars: 5, condition: 5, pace: 4, value: 4, text: 'True greens all winter. Keep it low and stay out of the pot bunkers.' });
-  await cleo.put(review, { stars: 4, condition: 4, pace: 3, value: 5, text: 'A fair test from the forward tees, and a warm welcome.' });
+  await ben.put(review, {
+    stars: 5,
+    condition: 5,
+    pace: 4,
+    value: 4,
+    text: 'True greens all winter. Keep it low and stay out of the pot bunkers.',
+  });
+  await cleo.put(review, {
+    stars: 4,
+    condition: 4,
+    pace: 3,
+    value: 5,
+    text: 'A fair test from the forward tees, and a warm welcome.',
+  });
 }
 
 async function addTips([ana, ben, cleo, dev, mara]) {
   const tips = [
-    [ben, 1, 'Leave the driver in the bag. Anything on the short grass gives you a look at the green.', [cleo, dev, mara]],
+    [
+      ben,
+      1,
+      'Leave the driver in the bag. Anything on the short grass gives you a look at the green.',
+      [cleo, dev, mara],
+    ],
     [mara, 1, 'The first green is quicker than the practice green.', [dev]],
     [cleo, 1, 'Land it short and let it run. Long is a hard up and down.', []],
     [dev, 7, 'You cannot feel the wind from the tee, so watch the flag.', [ana]],

@@ -33,9 +33,13 @@ test('a hole has figures once five golfers show a score on it, in every pairing 
   await ann.post(tipsUrl(id, 2), { text: 'Lay up.' });
   const { nines } = await db.one(`select set_up_nines($1, array['Lakes', 'Oaks', 'Pines'])::text[] as nines`, [id]);
   const pairing = async (front, back) =>
-    (await db.one('select id from courses where (front_nine_id, back_nine_id) = ($1, $2)', [nines[front], nines[back]])).id;
+    (await db.one('select id from courses where (front_nine_id, back_nine_id) = ($1, $2)', [nines[front], nines[back]]))
+      .id;
   const lakesLast = await activity(guest, await pairing(2, 0));
-  assert.deepEqual(lakesLast.holes, figures.map((hole) => ({ ...hole, number: hole.number + 9 })));
+  assert.deepEqual(
+    lakesLast.holes,
+    figures.map((hole) => ({ ...hole, number: hole.number + 9 })),
+  );
   assert.equal(lakesLast.tips[0].number, 11);
   const noLakes = await activity(guest, await pairing(1, 2));
   assert.deepEqual([noLakes.holes, noLakes.tips], [[], []]);
@@ -142,7 +146,10 @@ test('a review rates condition, pace and value and carries photos, and keeps wha
   const edited = await ann.put(url, { stars: 5, pace: null, mediaUrls: mediaUrls.slice(1) });
   assert.deepEqual([edited.condition, edited.pace], [5, null]);
   assert.deepEqual(await storedFiles(app, mediaUrls[0]), []);
-  assert.deepEqual((await activity(guest, id)).photos.map((photo) => photo.url), mediaUrls.slice(1));
+  assert.deepEqual(
+    (await activity(guest, id)).photos.map((photo) => photo.url),
+    mediaUrls.slice(1),
+  );
   await db.run('truncate reviews');
   assert.equal(await statusOf(mediaUrls[1]), 404);
 });

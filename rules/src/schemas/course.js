@@ -165,7 +165,10 @@ export const ownCourseSchema = courseDetailsSchema.safeExtend({
     .refine((tees) => !hasNamesakes(tees), 'Give each tee its own name, unless one is for men and one for women.'),
 });
 
-const stars = z.int('Choose from 1 to 5 stars.').min(1, 'Choose from 1 to 5 stars.').max(5, 'Choose from 1 to 5 stars.');
+const stars = z
+  .int('Choose from 1 to 5 stars.')
+  .min(1, 'Choose from 1 to 5 stars.')
+  .max(5, 'Choose from 1 to 5 stars.');
 const photos = (photo) => z.array(photo).max(MAX_IMAGES, `Attach up to ${MAX_IMAGES} photos.`);
 // A form holds picked files, which have no URL until they are uploaded.
 const pickedPhotos = photos(z.any());

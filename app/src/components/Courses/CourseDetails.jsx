@@ -7,6 +7,7 @@ const capitalised = (text) => text && text[0].toUpperCase() + text.slice(1);
 /** Some sources give the street alone, and others the whole address. */
 function fullAddress({ address, town, region, postcode }) {
   if (!address) return null;
+  if (address.includes(`${town}, ${region}`)) return address;
   return [address, ...[town, region, postcode].filter((part) => part && !address.includes(part))].join(', ');
 }
 

@@ -1,7 +1,6 @@
 import { courseToBook } from '@golf-community/rules/courses/nines';
 import { useNavigation } from '@react-navigation/native';
 import { Button, Page, QueryState, Row, RowGroup, Text } from '../../components/Common';
-import CoursePhotos from '../../components/Courses/Activity/CoursePhotos';
 import PlayedHere from '../../components/Courses/Activity/PlayedHere';
 import ClubCourses from '../../components/Courses/ClubCourses';
 import ContactButtons from '../../components/Courses/ContactButtons';
@@ -11,7 +10,6 @@ import GuidePreview from '../../components/Courses/Guide/GuidePreview';
 import NinesChoice from '../../components/Courses/NinesChoice';
 import OwnCourseActions from '../../components/Courses/OwnCourseActions';
 import ReportRow from '../../components/Courses/ReportRow';
-import ReviewsPreview from '../../components/Courses/Reviews/ReviewsPreview';
 import TeeList from '../../components/Courses/Scorecard/TeeList';
 import { ROUTES } from '../../constants/routes.constants';
 import { courseLinks } from '../../helpers/Courses/courseLinks.helper';
@@ -57,9 +55,7 @@ export default function CourseScreen({ route, navigation }) {
             {course.description ? <Text tone="second">{course.description}</Text> : null}
             <GuidePreview course={course} />
             <TeeList course={course} />
-            {activity.data && <PlayedHere courseId={course.id} activity={activity.data} />}
-            {activity.data && <CoursePhotos courseId={course.id} photos={activity.data.photos} />}
-            {course.listed && <ReviewsPreview course={course} />}
+            <PlayedHere course={course} activity={activity.data} />
             <ClubCourses course={course} />
             <CourseDetails course={course} />
             {course.own && <OwnCourseActions course={course} />}

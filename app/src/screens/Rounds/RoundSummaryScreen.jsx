@@ -15,14 +15,19 @@ import { useFollowFlight } from '../../hooks/Tournaments/useFlights';
 
 function PlayersSummary({ card }) {
   const line = lineOf(card, useSession().user.id);
+  const afterGames = (
+    <>
+      <Settlement card={card} />
+      {line?.finished && line.thru > 0 && card.courseId ? <AskForStars card={card} /> : null}
+    </>
+  );
   return (
     <>
-      <RoundReport card={card} settlement={<Settlement card={card} />}>
+      <RoundReport card={card} afterGames={afterGames}>
         <UnsentNotice roundId={card.id} />
         <OpenQuestions card={card} />
         {line?.finished ? <HandicapStatus card={card} line={line} /> : null}
       </RoundReport>
-      {line?.finished && line.thru > 0 && card.courseId ? <AskForStars card={card} /> : null}
       <SummaryActions card={card} />
     </>
   );

@@ -60,6 +60,28 @@ test('a round is submitted and withdrawn, and one deleted with no signal stays o
   await waitFor(async () => expect(await statuses(ana)).toEqual([]));
 });
 
+test('a course’s stars are asked for after one round there, and given in one tap', async () => {
+  const ana = await makeGolfer('Ana Lind');
+  const [first, second] = [await finishedRound(ana, { holes: 1 }), await finishedRound(ana, { holes: 2 })];
+  await renderApp({ golfer: ana, path: 'rounds' });
+  const open = async (place) => {
+    fireEvent.press((await screen.findAllByRole('button', { name: /Gannet Point/ }))[place]);
+    await screen.findByText('Your stats');
+  };
+  await open(1);
+  await screen.findByText(`How was ${first.courseName}?`);
+  await press('Back');
+  await open(0);
+  expect(screen.queryByText(`How was ${second.courseName}?`)).toBeNull();
+
+  await press('Back');
+  await open(1);
+  await press('4 stars', 'radio');
+  await screen.findByRole('button', { name: 'Add words or photos' });
+  expect((await ana.get(`/courses/${first.courseId}/reviews`)).mine.stars).toBe(4);
+  await ana.delete(`/courses/${first.courseId}/review`);
+});
+
 test('two friends’ separate rounds are compared, and a round’s putts are read back hole by hole', async () => {
   const [ana, ben, cho] = await Promise.all(['Ana Lind', 'Ben Okafor', 'Cho Park'].map((name) => makeGolfer(name)));
   await makeFriends(ana, ben, cho);

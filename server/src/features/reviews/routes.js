@@ -7,7 +7,11 @@ import { course } from '../courses/shapes.js';
 import { sweepMedia } from '../media/sweep.js';
 import { deleteReview, listReviews, REVIEW_ORDERS, saveReview } from './store.js';
 
-const aspects = z.object({ condition: z.number().nullable(), pace: z.number().nullable(), value: z.number().nullable() });
+const aspects = z.object({
+  condition: z.number().nullable(),
+  pace: z.number().nullable(),
+  value: z.number().nullable(),
+});
 
 const review = z.object({
   id: z.string(),

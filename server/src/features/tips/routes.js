@@ -31,7 +31,12 @@ export default async function tipRoutes(app) {
     '/courses/:id/holes/:number/tips',
     {
       config: { rateLimit: { max: TIPS_A_MINUTE } },
-      schema: { summary: 'Share a tip or photos of a hole', params: holeParams, body: tipSchema, response: { 200: tip } },
+      schema: {
+        summary: 'Share a tip or photos of a hole',
+        params: holeParams,
+        body: tipSchema,
+        response: { 200: tip },
+      },
     },
     ({ userId, params, body }) => db.transaction((tx) => saveTip(tx, userId, params.id, params.number, body)),
   );

@@ -20,8 +20,8 @@ function Block({ author, onBlocked, onClose }) {
   return (
     <>
       <Text tone="second">
-        You will stop seeing each other&apos;s posts, comments, reviews, tips and rounds, and any friendship ends. Cards and
-        tournaments that you share stay as they are.
+        You will stop seeing each other&apos;s posts, comments, reviews, tips and rounds, and any friendship ends. Cards
+        and tournaments that you share stay as they are.
       </Text>
       <Text tone="second">They leave any group that you own, and you leave any that they own.</Text>
       <Text tone="second">They are not told. You can unblock them from your profile.</Text>

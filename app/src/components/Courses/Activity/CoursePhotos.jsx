@@ -12,9 +12,10 @@ import PhotoViewer from '../../Common/Media/PhotoViewer';
 export default function CoursePhotos({ courseId, photos }) {
   const navigation = useNavigation();
   const [opened, setOpened] = useState(null);
-  if (photos.length === 0) return null;
   const openSource = (number) =>
-    number ? navigation.navigate(ROUTES.HOLE_GUIDE, { courseId, number }) : navigation.navigate(ROUTES.REVIEWS, { courseId });
+    number
+      ? navigation.navigate(ROUTES.HOLE_GUIDE, { courseId, number })
+      : navigation.navigate(ROUTES.REVIEWS, { courseId });
 
   return (
     <Section title="Golfers’ photos">

@@ -88,7 +88,7 @@ function TipList({ courseId, number, topTips }) {
 }
 
 function invitation({ data, isFetching }) {
-  if (data) return 'Be the first to help the next golfer here';
+  if (data) return 'Be the first on this hole';
   return isFetching ? 'Looking for golfers’ tips…' : 'Golfers’ tips could not be loaded';
 }
 
@@ -105,7 +105,12 @@ export default function HoleTips({ courseId, number, activity }) {
         </Section>
       ) : (
         <RowGroup>
-          <ListRow icon="lightbulb-outline" title="Share a tip or photo" subtitle={invitation(activity)} onPress={write} />
+          <ListRow
+            icon="lightbulb-outline"
+            title="Share a tip or photo"
+            subtitle={invitation(activity)}
+            onPress={write}
+          />
         </RowGroup>
       )}
       {isWriting && <TipSheet courseId={courseId} number={number} onClose={() => setWriting(false)} />}

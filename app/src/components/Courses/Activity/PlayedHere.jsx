@@ -4,6 +4,8 @@ import { useState } from 'react';
 import { ROUTES } from '../../../constants/routes.constants';
 import { counted, dotted } from '../../../helpers/Common/wording.helper';
 import { Avatar, ListRow, Panel, RowGroup, Section, Stack, StatTiles, Text, Tiles } from '../../Common';
+import ReviewsPreview from '../Reviews/ReviewsPreview';
+import CoursePhotos from './CoursePhotos';
 
 const FRIENDS_SHOWN = 3;
 
@@ -33,7 +35,11 @@ function Friends({ friends }) {
             key={golfer.id}
             leading={<Avatar name={golfer.displayName} uri={golfer.avatarUrl} />}
             title={golfer.displayName}
-            subtitle={dotted([counted(rounds, 'round'), average && `average ${average.toFixed(1)}`, holes === 9 && '9 holes'])}
+            subtitle={dotted([
+              counted(rounds, 'round'),
+              average && `average ${average.toFixed(1)}`,
+              holes === 9 && '9 holes',
+            ])}
             value={best && `Best ${best}`}
           />
         ))}
@@ -65,25 +71,48 @@ function HardestAndEasiest({ courseId, holes }) {
   );
 }
 
-/** What has been scored on a course: by the golfer, by their friends and by everyone. */
-export default function PlayedHere({ courseId, activity: { mine, friends, holes } }) {
+/** A line in place of each section that has nothing in it yet. */
+function Invitations({ course, hasNoScore }) {
   const navigation = useNavigation();
+  const open = (route) => () => navigation.navigate(route, { courseId: course.id });
+  const hasNoReview = course.listed && !course.reviewCount;
+  if (!hasNoScore && !hasNoReview) return null;
   return (
-    <>
-      {mine ? (
-        <OwnRecord record={mine} />
-      ) : (
-        <RowGroup>
+    <Section title="Leave your mark">
+      <RowGroup>
+        {hasNoScore && (
           <ListRow
             icon="trophy-outline"
             title="Set your first score here"
-            subtitle="Then see your best and average on every hole"
-            onPress={() => navigation.navigate(ROUTES.NEW_ROUND, { courseId })}
+            subtitle="Then try to beat it, hole by hole"
+            onPress={open(ROUTES.NEW_ROUND)}
           />
-        </RowGroup>
-      )}
+        )}
+        {hasNoReview && (
+          <ListRow
+            icon="star-outline"
+            title="Be the first to review it"
+            subtitle="Stars, a few words or a photo"
+            onPress={open(ROUTES.WRITE_REVIEW)}
+          />
+        )}
+      </RowGroup>
+    </Section>
+  );
+}
+
+const NOT_LOADED = { friends: [], holes: [], photos: [] };
+
+/** What the golfer, their friends and everyone else have done on a course. */
+export default function PlayedHere({ course, activity: { mine, friends, holes, photos } = NOT_LOADED }) {
+  return (
+    <>
+      {mine && <OwnRecord record={mine} />}
       {friends.length > 0 && <Friends friends={friends} />}
-      {holes.at(-1)?.rank > 1 && <HardestAndEasiest courseId={courseId} holes={holes} />}
+      {holes.at(-1)?.rank > 1 && <HardestAndEasiest courseId={course.id} holes={holes} />}
+      {photos.length > 0 && <CoursePhotos courseId={course.id} photos={photos} />}
+      {course.reviewCount > 0 && <ReviewsPreview course={course} />}
+      <Invitations course={course} hasNoScore={mine === null} />
     </>
   );
 }

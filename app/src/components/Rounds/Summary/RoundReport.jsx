@@ -18,8 +18,8 @@ const VIEWS = [
   { value: 'holes', label: 'Hole by hole' },
 ];
 
-/** A round as anyone who may see it reads it, one player at a time. `children` go under the result, and `settlement` under the games. */
-export default function RoundReport({ card, settlement, children }) {
+/** A round as anyone who may see it reads it, one player at a time. `children` go under the result, and `afterGames` under the games. */
+export default function RoundReport({ card, afterGames, children }) {
   const navigation = useNavigation();
   const { user } = useSession();
   const [playerId, setPlayerId] = useState(null);
@@ -39,7 +39,7 @@ export default function RoundReport({ card, settlement, children }) {
       {children}
       <TypedHandicaps card={card} />
       <GameResults card={card} />
-      {settlement}
+      {afterGames}
       <Segments label="Show" options={VIEWS} value={view} onChange={setView} />
       {view === 'card' ? (
         <ClassicCard card={card} players={cardMatesOf(card, player)} />
