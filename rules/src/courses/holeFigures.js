@@ -2,7 +2,7 @@ import { divideRounded } from '../common/arithmetic.js';
 import { SCORE_NAMES, scoreName } from '../round/stats.js';
 
 /** With fewer, an average would tell what one golfer scored. */
-export const GOLFERS_FOR_FIGURES = 5;
+const GOLFERS_FOR_FIGURES = 5;
 
 const emptyTally = () => ({
   golfers: new Set(),

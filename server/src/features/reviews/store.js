@@ -1,6 +1,6 @@
 import { REVIEW_ASPECTS } from '@golf-community/rules/schemas/course';
 import { pageOf, PAGE_SIZE } from '../../http/paging.js';
-import { found, notAllowed } from '../../http/refusals.js';
+import { notAllowed } from '../../http/refusals.js';
 import { golferJson } from '../accounts/store.js';
 import { findSeenCourse } from '../courses/store.js';
 import { coursePhotoUrls, setCoursePhotos } from '../media/store.js';
