@@ -5,6 +5,7 @@ import { DEMO, demoGolfer, tourOf, visit } from './support/tour.js';
 
 // These open on what the phone already has. Every other screen must say why it has nothing to show.
 const NEED_NO_ANSWER = [
+  'Pass',
   'Profile',
   'EditProfile',
   'ChangePassword',

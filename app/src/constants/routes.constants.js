@@ -10,6 +10,7 @@ export const ROUTES = {
   NEWS: 'News',
 
   SIGN_IN: 'SignIn',
+  PASS: 'Pass',
   PROFILE: 'Profile',
   EDIT_PROFILE: 'EditProfile',
   CHANGE_PASSWORD: 'ChangePassword',
@@ -56,6 +57,7 @@ export const ROUTES = {
   ROUND_HISTORY: 'RoundHistory',
   ROUND_SUMMARY: 'RoundSummary',
   SHARE_ROUND: 'ShareRound',
+  ROUND_LINK: 'RoundLink',
   LIVE_ROUND: 'LiveRound',
   COMPARE: 'Compare',
 
@@ -79,6 +81,7 @@ export const ROUTES = {
   TEAM: 'Team',
   EVENT_MATCH: 'EventMatch',
   ENTRANT_PAPER_CARD: 'EntrantPaperCard',
+  TOURNAMENT_LINK: 'TournamentLink',
   LEADERBOARD: 'Leaderboard',
   BIG_SCREEN: 'BigScreen',
   CORRECTIONS: 'Corrections',

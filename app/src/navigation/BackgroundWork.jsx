@@ -1,9 +1,11 @@
 import { useNotificationToasts } from '../hooks/Account/useInbox';
+import { useInheritedPassesOpened } from '../hooks/Account/usePasses';
 import useSession from '../hooks/Account/useSession';
 import { useFormerFriendsForgotten } from '../hooks/Rounds/useTypedHandicaps';
 import useBackToTheHole from '../hooks/Scoring/useBackToTheHole';
 import { useOutboxSync } from '../hooks/Scoring/useOutbox';
 import useReadyForNoSignal from '../hooks/Scoring/useReadyForNoSignal';
+import VisitorProvider from '../providers/VisitorProvider';
 
 /** What runs while a golfer is signed in, whatever screen they are on. */
 function SignedInWork() {
@@ -12,10 +14,22 @@ function SignedInWork() {
   useBackToTheHole();
   useReadyForNoSignal();
   useFormerFriendsForgotten();
+  useInheritedPassesOpened();
+  return null;
+}
+
+function VisitorsWork() {
+  useOutboxSync();
+  useBackToTheHole();
   return null;
 }
 
 export default function BackgroundWork() {
   const { user } = useSession();
-  return user && <SignedInWork key={user.id} />;
+  if (user) return <SignedInWork key={user.id} />;
+  return (
+    <VisitorProvider>
+      <VisitorsWork />
+    </VisitorProvider>
+  );
 }

@@ -9,8 +9,8 @@ import RouteScreen from './RouteScreen';
 const Tabs = createBottomTabNavigator();
 
 export default function HomeTabs() {
-  const { user } = useSession();
-  const [firstTab] = useState(user ? ROUTES.SCORE : ROUTES.COURSES);
+  const { user, visitor } = useSession();
+  const [firstTab] = useState(user || visitor ? ROUTES.SCORE : ROUTES.COURSES);
 
   return (
     <Tabs.Navigator

@@ -1,5 +1,5 @@
 import { cardNumbersOf, holeInPlay, ownCardNumber } from '@golf-community/rules/round/cardProgress';
-import { lineOf, mayScoreFor } from '@golf-community/rules/round/roundRights';
+import { lineOf, markersLine, mayScoreFor } from '@golf-community/rules/round/roundRights';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect } from 'react';
 import HoleContext from '../context/Hole.context';
@@ -47,7 +47,8 @@ function useHolePlace(card) {
 /** Carries a new hole or Card past hole entry's frame, to just the parts that show it. */
 export default function HoleProvider({ card, children }) {
   const place = useHolePlace(card);
-  const lead = lineOf(place, useSession().user.id) ?? place.players[0];
+  const userId = useSession().user.id;
+  const lead = lineOf(place, userId) ?? markersLine({ ...card, players: place.players }, userId) ?? place.players[0];
   const lastSave = useScoringStateField(card.id, 'lastSave');
   return <HoleContext value={{ card, place, lead, lastSave }}>{children}</HoleContext>;
 }

@@ -3,6 +3,7 @@ import { useCallback, useEffect, useMemo, useState } from 'react';
 import SessionContext from '../context/Session.context';
 import { showToast } from '../helpers/Common/toast.helper';
 import { ACCOUNT_KEYS, fetchMe, revokeSession } from '../services/Account/account.api';
+import { handOnVisit, openInheritedPasses } from '../services/Account/passes.service';
 import {
   eraseAccountData,
   eraseCopies,
@@ -35,7 +36,12 @@ export default function SessionProvider({ children }) {
         await endSession();
         await (isDeleted ? eraseAccountData(user.id) : eraseCopies(user.id));
       };
-      authorise({ token, onRefused });
+      // A visitor stays who they are, to keep their unsent holes. Their wrong password is a 401 too.
+      const onVisitorRefused = ({ code }) => {
+        if (code === 'pass_ended')
+          setAccount((shown) => (shown?.id !== user.id || shown.hasEnded ? shown : { ...shown, hasEnded: true }));
+      };
+      authorise({ token, onRefused: user.isVisitor ? onVisitorRefused : onRefused });
     },
     [endSession],
   );
@@ -52,7 +58,7 @@ export default function SessionProvider({ children }) {
   useEffect(() => {
     if (account) saveUser(account);
     // Only now have the members' screens unmounted, so emptying the cache does not make them ask again.
-    if (account === null) handCacheTo(null);
+    if (account === null || account?.hasEnded) handCacheTo(null);
   }, [account]);
 
   useEffect(
@@ -72,7 +78,7 @@ export default function SessionProvider({ children }) {
       if (!signal.aborted) setAccount((shown) => (shown?.id === fresh.id ? fresh : shown));
       return fresh;
     },
-    enabled: Boolean(account),
+    enabled: Boolean(account) && !account.isVisitor,
     meta: { persist: false },
   });
 
@@ -80,10 +86,14 @@ export default function SessionProvider({ children }) {
     () => ({
       endSession,
       async beginSession(session) {
+        const earlier = (await readSession())?.user;
+        if (earlier?.isVisitor) await handOnVisit(earlier.id, session.user.id);
         await saveSession(session);
         adopt(session);
+        await openInheritedPasses(session.user.id);
         handCacheTo(session.user.id);
         setAccount(session.user);
+        if (earlier?.isVisitor) await eraseAccountData(earlier.id);
       },
       signOut() {
         // With no signal the token is still forgotten here, and lapses on the server.
@@ -101,7 +111,8 @@ export default function SessionProvider({ children }) {
 
   const session = useMemo(() => {
     const user = account?.displayName ? account : null;
-    return { ...actions, user, needsProfile: Boolean(account) && !user };
+    const visitor = account?.isVisitor ? account : null;
+    return { ...actions, user, visitor, actorId: account?.id, needsProfile: Boolean(account) && !user && !visitor };
   }, [account, actions]);
 
   return account === undefined ? null : <SessionContext value={session}>{children}</SessionContext>;

@@ -15,6 +15,9 @@ export const belongsTo = (round, userId) => runsRound(round, userId) || lineOf(r
 // A round that a phone stored before there were passes has no list.
 export const markerOf = (round, userId) => round.markers?.find(({ id }) => id === userId);
 
+/** The line that a pass's holder says is theirs. It gives them no right over it. */
+export const markersLine = (round, userId) => round.players.find(({ id }) => id === markerOf(round, userId)?.playerId);
+
 const holdsPassFor = (round, player, userId) =>
   round.markers?.some(({ id, card }) => id === userId && card === player.card) ?? false;
 

@@ -1,6 +1,8 @@
 import { scoreOn } from '@golf-community/rules/round/cardProgress';
+import { belongsTo } from '@golf-community/rules/round/roundRights';
 import { haptics } from '../../helpers/Device/touch.helper';
 import { hasStakes, paymentText } from '../../helpers/Games/stakes.helper';
+import useSession from '../../hooks/Account/useSession';
 import { useRoundAction } from '../../hooks/Scoring/useKeptRounds';
 import { Button, ListRow, Notice, RowGroup, Section, Text } from '../Common';
 import Balances from './Balances';
@@ -8,18 +10,21 @@ import Balances from './Balances';
 function PaymentRow({ card, payment, isMade, onPress }) {
   const title = paymentText(card, payment, isMade ? 'paid' : 'pays');
   const label = isMade ? 'Undo' : 'Mark paid';
+  const mayMark = belongsTo(card, useSession().user.id);
   return (
     <ListRow
       title={title}
       tone={isMade ? 'good' : 'ink'}
       trailing={
-        <Button
-          compact
-          kind={isMade ? 'quiet' : 'secondary'}
-          label={label}
-          aria-label={`${label}: ${title}`}
-          onPress={onPress}
-        />
+        mayMark && (
+          <Button
+            compact
+            kind={isMade ? 'quiet' : 'secondary'}
+            label={label}
+            aria-label={`${label}: ${title}`}
+            onPress={onPress}
+          />
+        )
       }
     />
   );

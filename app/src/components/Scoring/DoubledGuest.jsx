@@ -1,6 +1,6 @@
 import { idsOf } from '@golf-community/rules/games/sides';
 import { ANONYMOUS_NAME } from '@golf-community/rules/round/roundActions';
-import { isOutOfReach, mayScoreFor } from '@golf-community/rules/round/roundRights';
+import { isOutOfReach, mayScoreFor, onlyMarks } from '@golf-community/rules/round/roundRights';
 import { View } from 'react-native';
 import { showToast } from '../../helpers/Common/toast.helper';
 import { confirm } from '../../helpers/Device/confirm.helper';
@@ -10,7 +10,8 @@ import { Button, Notice } from '../Common';
 
 /** Two guests of one name whom this golfer could merge. */
 function namesakesOn(card, userId) {
-  if (card.tournamentId || card.players.some((line) => isOutOfReach(line, userId))) return undefined;
+  if (card.tournamentId || onlyMarks(card, userId) || card.players.some((line) => isOutOfReach(line, userId)))
+    return undefined;
   const isNamed = ({ guestName }) => guestName && guestName !== ANONYMOUS_NAME;
   const guests = card.players.filter((line) => isNamed(line) && mayScoreFor(card, line, userId));
   const namedAs = ({ name }) => guests.filter((guest) => guest.name.toLowerCase() === name.toLowerCase());

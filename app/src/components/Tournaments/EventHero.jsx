@@ -17,7 +17,7 @@ export default function EventHero({ event }) {
       <Text variant="small" tone="onDarkSecond">
         {`${dotted([event.courseName, teeTitle(eventTee(event))])}\n${dotted([eventFacts(event), `${event.allowance}% allowance`])}`}
       </Text>
-      {event.status !== 'finished' && (
+      {event.status !== 'finished' && event.joinCode !== null && (
         <Row wrap spread>
           <Stack gap="none">
             <Text variant="eyebrow" tone="onDarkSecond">

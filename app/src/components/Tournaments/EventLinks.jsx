@@ -32,6 +32,10 @@ export default function EventLinks({ event, isOrganiser }) {
         value: event.flights.length,
         subtitle: lacking(withoutFlight(event)),
       })}
+      {isOrganiser &&
+        link(ROUTES.TOURNAMENT_LINK, 'qrcode', 'Share by link', {
+          subtitle: 'For the group chat or a TV, with no account',
+        })}
       {link(ROUTES.BIG_SCREEN, 'television', 'Clubhouse screen', { subtitle: 'For a laptop on the TV' })}
       {event.status !== 'open' && link(ROUTES.CORRECTIONS, 'history', 'Corrections')}
       {isOrganiser &&

@@ -1,10 +1,16 @@
-import { lineOf } from '@golf-community/rules/round/roundRights';
+import { lineOf, markersLine } from '@golf-community/rules/round/roundRights';
 import { ballLines } from '../Scoring/cardText.helper';
 
 /** The line that a golfer opens a round to see: their own, else its owner's, else the first that is shown to them. */
 export function featuredLine(card, userId) {
   const players = card.players.filter((player) => !player.strokesOnly);
-  return lineOf(card, userId) ?? lineOf({ players }, card.ownerId) ?? players[0] ?? card.players[0];
+  return (
+    lineOf(card, userId) ??
+    markersLine(card, userId) ??
+    lineOf({ players }, card.ownerId) ??
+    players[0] ??
+    card.players[0]
+  );
 }
 
 /** A player's own line, or their side's where it played one ball. */

@@ -1,10 +1,13 @@
 import { claimableEntries } from '@golf-community/rules/tournaments/tournament';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
+import { WHOLE_FIELD } from '../../constants/tournaments.constants';
+import { sharedEvent } from '../../helpers/Account/pass.helper';
 import { shareTextFile } from '../../helpers/Device/files.helper';
 import { newId } from '../../helpers/Device/id.helper';
 import { confirmListedName } from '../../helpers/Tournaments/listedName.helper';
 import { entryOf } from '../../helpers/Tournaments/tournament.helper';
+import { claimLine } from '../../services/Account/passes.api';
 import {
   createTournament,
   fetchCorrections,
@@ -56,6 +59,14 @@ export function useTournament(tournamentId) {
   return { ...query, isOrganiser: query.data?.organiserId === userId };
 }
 
+/** The `prizes` of the chosen `view`: gross or net, overall or in a division. */
+export function usePrizeList(tournamentId) {
+  const query = useTournamentView('prizes', tournamentId);
+  const [view, setView] = useState(WHOLE_FIELD);
+  const list = query.data?.lists.find(({ net, division }) => net === view.net && division === view.division);
+  return { query, view, setView, prizes: list?.prizes ?? [] };
+}
+
 export function useCorrections(tournamentId) {
   return usePagedQuery({
     queryKey: TOURNAMENT_KEYS.view('corrections', tournamentId),
@@ -103,7 +114,7 @@ export function useJoinTournament() {
   async function withOwnNameTaken(event) {
     for (const listed of event.status === 'finished' ? [] : claimableEntries(event.entries, entryOf(event, userId))) {
       if (!(await confirmListedName(event, listed))) continue;
-      await TOURNAMENT_WRITES.claimEntry(event.id, listed.id);
+      await claimLine(sharedEvent(event.id), listed.id);
       return fetchEvent(event.id);
     }
     return event;

@@ -9,6 +9,7 @@ export default [
     guests: true,
     options: { animation: 'slide_from_bottom', gestureEnabled: false },
   },
+  { name: ROUTES.PASS, upFront: () => require('../../screens/Account/PassScreen'), path: 'pass', guests: true },
   { name: ROUTES.PROFILE, screen: 'Account/ProfileScreen', path: 'profile' },
   { name: ROUTES.EDIT_PROFILE, screen: 'Account/EditProfileScreen', path: 'profile/edit' },
   { name: ROUTES.CHANGE_PASSWORD, screen: 'Account/ChangePasswordScreen', path: 'profile/password' },

@@ -7,6 +7,7 @@ export default [
     name: ROUTES.ROUND_SUMMARY,
     screen: 'Rounds/RoundSummaryScreen',
     path: 'rounds/:roundId',
+    visitors: true,
     reason: 'to see this round',
   },
   {
@@ -16,9 +17,16 @@ export default [
     reason: 'to share this round',
   },
   {
+    name: ROUTES.ROUND_LINK,
+    screen: 'Rounds/RoundLinkScreen',
+    path: 'rounds/:roundId/link',
+    reason: 'to share this round',
+  },
+  {
     name: ROUTES.LIVE_ROUND,
     screen: 'Rounds/LiveRoundScreen',
     path: 'rounds/:roundId/live',
+    visitors: true,
     reason: 'to follow this round',
   },
   {

@@ -1,4 +1,4 @@
-import { takesPart } from '@golf-community/rules/round/roundRights';
+import { belongsTo } from '@golf-community/rules/round/roundRights';
 import { useState } from 'react';
 import { QueryState } from '../../components/Common';
 import CallQuestions from '../../components/Games/CallQuestions';
@@ -45,7 +45,16 @@ export default function RoundGamesScreen({ route }) {
   return (
     <RoundPage title="Games" subtitle={round.data?.courseName}>
       <QueryState query={round}>
-        {(card) => (takesPart(card, userId) ? <OwnGames card={card} /> : <GameResults card={card} />)}
+        {(card) =>
+          belongsTo(card, userId) ? (
+            <OwnGames card={card} />
+          ) : (
+            <>
+              <GameResults card={card} />
+              <Settlement card={card} />
+            </>
+          )
+        }
       </QueryState>
     </RoundPage>
   );

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ConfirmAddressNotice from '../../components/Account/ConfirmAddressNotice';
+import RecentLinks from '../../components/Account/Passes/RecentLinks';
 import { Button, Failure, ListRow, RowGroup, Section, Skeleton, TabPage } from '../../components/Common';
 import FriendsRoundRow from '../../components/Rounds/FriendsRoundRow';
 import HistoryPanel from '../../components/Rounds/HistoryPanel';
@@ -89,6 +90,7 @@ export default function ScoreScreen({ navigation }) {
         </RowGroup>
       ) : null}
       <ConfirmAddressNotice />
+      <RecentLinks />
       <PlayingNow query={playingNow} />
       {others.length > 0 && (
         <Section

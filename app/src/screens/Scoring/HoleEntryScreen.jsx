@@ -1,8 +1,10 @@
 import { takesPart } from '@golf-community/rules/round/roundRights';
+import EndedPass from '../../components/Account/Passes/EndedPass';
 import { Empty, Page, QueryState, Skeleton } from '../../components/Common';
 import HolePage from '../../components/Scoring/Hole/HolePage';
 import UnsentNotice from '../../components/Scoring/UnsentNotice';
 import { ROUTES } from '../../constants/routes.constants';
+import { useHeldPasses } from '../../hooks/Account/usePasses';
 import useSession from '../../hooks/Account/useSession';
 import { useRound } from '../../hooks/Scoring/useKeptRounds';
 import { useIsScoringStateLoaded } from '../../hooks/Scoring/useScoringState';
@@ -16,6 +18,7 @@ export default function HoleEntryScreen({ route, navigation }) {
   const isLoaded = useIsScoringStateLoaded();
   const { user } = useSession();
   const isPlaying = round.data && takesPart(round.data, user.id);
+  const hadPass = useHeldPasses().some((pass) => pass.roundId === roundId);
   const watch = { label: 'Watch it live', onPress: () => navigation.replace(ROUTES.LIVE_ROUND, { roundId }) };
 
   if (isPlaying && isLoaded) {
@@ -23,6 +26,13 @@ export default function HoleEntryScreen({ route, navigation }) {
       <HoleProvider key={roundId} card={round.data}>
         <HolePage roundId={roundId} title={round.data.courseName} />
       </HoleProvider>
+    );
+  }
+  if (hadPass && !isPlaying && (round.data || round.error?.status === 404)) {
+    return (
+      <Page title="Score">
+        <EndedPass />
+      </Page>
     );
   }
   return (

@@ -1,9 +1,11 @@
 import { GAMES } from '@golf-community/rules/games/games';
+import { onlyMarks } from '@golf-community/rules/round/roundRights';
 import { Empty, ListRow, RowGroup, Section } from '../../components/Common';
 import LostFlightNotice from '../../components/Scoring/LostFlightNotice';
 import RefusedEntry from '../../components/Scoring/RefusedEntry';
 import RoundPage from '../../components/Scoring/RoundPage';
 import { strokesEntered } from '../../helpers/Scoring/cardText.helper';
+import useSession from '../../hooks/Account/useSession';
 import { useOutbox } from '../../hooks/Scoring/useOutbox';
 import useScorekeeper from '../../hooks/Scoring/useScorekeeper';
 
@@ -31,6 +33,7 @@ const WORDING = {
   call: ({ number }) => `A call on hole ${number}`,
   pay: () => 'A payment marked as made',
   unpay: () => 'A payment marked as not made',
+  nameMarker: () => 'Which player you are',
   changeVisibility: () => 'Who sees the round',
   showLine: ({ shown }) => (shown ? 'Showing your scores to friends' : 'Hiding your scores from friends'),
   finish: () => 'Finishing the round',
@@ -45,6 +48,7 @@ const entryText = (entry, players) => WORDING[entry.type](entry, players);
 export default function UnsentScreen() {
   const { entries, waiting, parked, retry, discard } = useOutbox();
   const keeper = useScorekeeper();
+  const userId = useSession().user.id;
   const rounds = [...new Set(entries.map((entry) => entry.roundId))].flatMap(
     (id) => (id && keeper.roundAsScored(id)) || [],
   );
@@ -52,8 +56,10 @@ export default function UnsentScreen() {
   const titleOf = (entry) => entryText(entry, players);
   const refused = parked.filter((entry) => entry.refusal);
   const heldUp = parked.filter((entry) => !entry.refusal);
-  const isLostFlight = ({ id, tournamentId }) =>
-    tournamentId && refused.some((entry) => entry.roundId === id && entry.refusalCode === 'missing');
+  const isLostFlight = (round) =>
+    round.tournamentId &&
+    !onlyMarks(round, userId) &&
+    refused.some((entry) => entry.roundId === round.id && entry.refusalCode === 'missing');
 
   const listed = (title, some) =>
     some.length > 0 && (

@@ -1,6 +1,7 @@
 import { hasTeams, isMatchPlay } from '@golf-community/rules/tournaments/eventFormat';
 import { ENTRY_STATUSES } from '@golf-community/rules/tournaments/tournament';
 import { useNavigation } from '@react-navigation/native';
+import ClaimRequests from '../../components/Account/Passes/ClaimRequests';
 import { Button, IconButton, ListRow, Notice, Page, RowGroup } from '../../components/Common';
 import Awaiting from '../../components/Tournaments/Awaiting';
 import Leaders from '../../components/Tournaments/Board/Leaders';
@@ -8,11 +9,13 @@ import NamesakeNotice from '../../components/Tournaments/Entries/NamesakeNotice'
 import OwnNameNotice from '../../components/Tournaments/Entries/OwnNameNotice';
 import EventHero from '../../components/Tournaments/EventHero';
 import EventLinks from '../../components/Tournaments/EventLinks';
+import FollowersPage from '../../components/Tournaments/FollowersPage';
 import LateScoresNotice from '../../components/Tournaments/LateScoresNotice';
 import NextStep from '../../components/Tournaments/NextStep';
 import TeeGaps from '../../components/Tournaments/TeeGaps';
 import { ROUTES } from '../../constants/routes.constants';
 import { dotted } from '../../helpers/Common/wording.helper';
+import { sharedEvent } from '../../helpers/Account/pass.helper';
 import { confirm } from '../../helpers/Device/confirm.helper';
 import {
   entriesOn,
@@ -80,26 +83,31 @@ export default function TournamentScreen({ route, navigation }) {
 
   return (
     <Awaiting title="Tournament" query={tournament}>
-      {(event) => (
-        <Page
-          title="Tournament"
-          refresh={tournament}
-          action={isOrganiser && edit}
-          footer={<NextStep event={event} isOrganiser={isOrganiser} />}
-        >
-          <EventHero event={event} />
-          {isOrganiser && <LateScoresNotice tournamentId={tournamentId} />}
-          {isOrganiser && <NamesakeNotice event={event} />}
-          {ownEntry && !isOrganiser ? <OwnNameNotice event={event} entry={ownEntry} /> : null}
-          {event.organiserId === null && event.status !== 'finished' && <NoOrganiserNotice event={event} />}
-          {ownEntry ? <OwnFlight event={event} entry={ownEntry} /> : null}
-          {isOrganiser && <TeeGaps event={event} />}
-          {(event.status !== 'open' || (isMatchPlay(event) && event.flights.length > 0)) && (
-            <Leaders tournamentId={tournamentId} />
-          )}
-          <EventLinks event={event} isOrganiser={isOrganiser} />
-        </Page>
-      )}
+      {(event) =>
+        event.joinCode === null ? (
+          <FollowersPage event={event} refresh={tournament} />
+        ) : (
+          <Page
+            title="Tournament"
+            refresh={tournament}
+            action={isOrganiser && edit}
+            footer={<NextStep event={event} isOrganiser={isOrganiser} />}
+          >
+            <EventHero event={event} />
+            {isOrganiser && <LateScoresNotice tournamentId={tournamentId} />}
+            {isOrganiser && <ClaimRequests shared={sharedEvent(tournamentId)} lines={event.entries} />}
+            {isOrganiser && <NamesakeNotice event={event} />}
+            {ownEntry && !isOrganiser ? <OwnNameNotice event={event} entry={ownEntry} /> : null}
+            {event.organiserId === null && event.status !== 'finished' && <NoOrganiserNotice event={event} />}
+            {ownEntry ? <OwnFlight event={event} entry={ownEntry} /> : null}
+            {isOrganiser && <TeeGaps event={event} />}
+            {(event.status !== 'open' || (isMatchPlay(event) && event.flights.length > 0)) && (
+              <Leaders tournamentId={tournamentId} />
+            )}
+            <EventLinks event={event} isOrganiser={isOrganiser} />
+          </Page>
+        )
+      }
     </Awaiting>
   );
 }

@@ -24,6 +24,7 @@ const REQUESTS = {
   ],
   pay: ({ roundId, payment }) => ['put', `/rounds/${roundId}/payments/${payment.id}`, payment],
   unpay: ({ roundId, paymentId }) => ['delete', `/rounds/${roundId}/payments/${paymentId}`],
+  nameMarker: ({ roundId, playerId }) => ['put', `/rounds/${roundId}/marker`, { playerId }],
   changeVisibility: ({ roundId, visibility }) => ['patch', `/rounds/${roundId}`, { visibility }],
   showLine: ({ roundId, shown }) => ['put', `/rounds/${roundId}/shown`, { shown }],
   finish: ({ roundId, card, justMe }) => ['post', `/rounds/${roundId}/finish`, { card, justMe }],

@@ -12,7 +12,10 @@ const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 30_000;
 
 /** Only the API's own refusal parks an entry. No signal, a busy server and a lapsed session all just wait. */
-const isRefusal = (error) => error.isFinal && error.code && error.status !== 401;
+const isRefusal = (error) => error.isFinal && error.code && (error.status !== 401 || error.code === 'pass_ended');
+
+// These are about the whole card, so no player's score would fare better alone.
+const FOR_EVERYONE = ['missing', 'pass_ended', 'watching_only'];
 
 /**
  * A durable queue, sent in order while it is running. An entry is stored before it shows, and is removed only after
@@ -63,7 +66,7 @@ export function createOutbox({ recordStorage, deliver, newId }) {
       if (!isRefusal(error)) throw error;
       // One that the golfer changed on its way has not been judged yet.
       if (!entries.get().includes(entry)) return;
-      const maySaveSome = hasSeveralScores(entry) && error.code !== 'missing';
+      const maySaveSome = hasSeveralScores(entry) && !FOR_EVERYONE.includes(error.code);
       return maySaveSome ? split(entry) : update({ ...entry, refusal: error.message, refusalCode: error.code });
     }
     return removeWhere((kept) => kept.id === entry.id || supersedes(entry, kept));

@@ -129,6 +129,13 @@ export function createScorekeeper({ userId, storage, http, newId, beforeChange }
     return inTurn(act)(roundId, action);
   }
 
+  /** Takes on another scorekeeper's `unsent()` entries, to be judged afresh, and the rounds that they stand on. */
+  async function takeOver({ entries, records }) {
+    // Who a marker said they were is not the next one's to send.
+    for (const entry of entries) if (entry.type !== 'nameMarker') await outbox.add({ ...entry, refusal: null });
+    for (const { round } of records) if (!kept.records.get()[round.id]) await kept.put({ round, etag: null });
+  }
+
   const addForCourse = ({ id, name }, action) => outbox.add({ ...action, courseId: id, courseName: name });
 
   return {
@@ -140,6 +147,11 @@ export function createScorekeeper({ userId, storage, http, newId, beforeChange }
     startRound: inTurn(startRound),
     act: inTurn(act),
     mergeGuests,
+    takeOver: inTurn(takeOver),
+    unsent: () => ({
+      entries: outbox.entries.get(),
+      records: Object.values(kept.records.get()).filter(({ round }) => hasUnsent(round.id)),
+    }),
     addCourse: inTurn((course) => outbox.add({ type: 'addCourse', course, courseName: course.name })),
     addTee: inTurn((course, tee) => addForCourse(course, { type: 'addTee', tee })),
     removeTee: inTurn((course, tee) => addForCourse(course, { type: 'removeTee', tee })),

@@ -10,6 +10,7 @@ import GameResults from '../../Games/GameResults';
 import TypedHandicaps from '../../Handicap/TypedHandicaps';
 import ClassicCard from '../../Scoring/Card/ClassicCard';
 import HoleByHole from './HoleByHole';
+import RoundClaims from './RoundClaims';
 import RoundHeadline from './RoundHeadline';
 import RoundStats from './RoundStats';
 
@@ -37,6 +38,7 @@ export default function RoundReport({ card, afterGames, children }) {
         <RoundHeadline card={card} player={player} />
       </Panel>
       {children}
+      <RoundClaims card={card} />
       <TypedHandicaps card={card} />
       <GameResults card={card} />
       {afterGames}
@@ -50,7 +52,7 @@ export default function RoundReport({ card, afterGames, children }) {
         player={player}
         title={player.userId === user.id ? 'Your stats' : `${shortName(player, card)}’s stats`}
       />
-      <Button kind="secondary" icon="compare-horizontal" label="Compare" onPress={compare} />
+      {!user.isVisitor && <Button kind="secondary" icon="compare-horizontal" label="Compare" onPress={compare} />}
     </>
   );
 }

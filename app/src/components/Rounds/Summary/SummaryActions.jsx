@@ -1,4 +1,4 @@
-import { lineOf } from '@golf-community/rules/round/roundRights';
+import { belongsTo, lineOf } from '@golf-community/rules/round/roundRights';
 import { useNavigation } from '@react-navigation/native';
 import { VISIBILITIES } from '../../../constants/rounds.constants';
 import { ROUTES } from '../../../constants/routes.constants';
@@ -25,7 +25,9 @@ export default function SummaryActions({ card }) {
         {tournamentId ? (
           <ListRow icon="trophy-outline" title="Leaderboard" onPress={open(ROUTES.TOURNAMENT, { tournamentId })} />
         ) : (
-          <ListRow icon="replay" title="Play again" onPress={open(ROUTES.NEW_ROUND, { repeatId: roundId })} />
+          belongsTo(card, userId) && (
+            <ListRow icon="replay" title="Play again" onPress={open(ROUTES.NEW_ROUND, { repeatId: roundId })} />
+          )
         )}
         {isOwner && (
           <OptionPickerRow
@@ -36,6 +38,7 @@ export default function SummaryActions({ card }) {
             onChange={showTo}
           />
         )}
+        {isOwner && <ListRow icon="qrcode" title="Share by link" onPress={open(ROUTES.ROUND_LINK, { roundId })} />}
         {line?.submitted && <ListRow icon="undo" title="Withdraw from handicap" trailing={null} onPress={withdraw} />}
         {(line || isOwner) && (
           <ListRow

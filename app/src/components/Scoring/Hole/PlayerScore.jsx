@@ -24,6 +24,7 @@ const LOCKS = {
   corrected: 'The organiser set this score, so only they can change it.',
   disqualified: 'You are disqualified, so someone else marks this card.',
   blocked: 'You can no longer score for this player.',
+  round_finished: 'The round is finished, so a link can no longer change a score.',
   event_finished: 'The tournament is finished, so only its organiser can change a score.',
 };
 

@@ -1,6 +1,8 @@
+import { belongsTo } from '@golf-community/rules/round/roundRights';
 import { useNavigation } from '@react-navigation/native';
 import { ROUTES } from '../../../constants/routes.constants';
 import { finishLabel } from '../../../helpers/Scoring/cardText.helper';
+import useSession from '../../../hooks/Account/useSession';
 import useFinishCard from '../../../hooks/Scoring/useFinishCard';
 import useHole from '../../../hooks/Scoring/useHole';
 import { ListRow, RowGroup, Sheet } from '../../Common';
@@ -10,7 +12,9 @@ export default function RoundMenu({ entry, onClose }) {
   const { card, place, lead } = useHole();
   const navigation = useNavigation();
   const finish = useFinishCard(entry);
-  const isEditable = !card.tournamentId;
+  const userId = useSession().user.id;
+  const isOwnRound = belongsTo(card, userId);
+  const isEditable = isOwnRound && !card.tournamentId;
 
   const closing = (then) => () => {
     onClose();
@@ -25,7 +29,7 @@ export default function RoundMenu({ entry, onClose }) {
           <ListRow
             icon="cards-playing-outline"
             title="Games and stakes"
-            subtitle="Add, change or drop a side game"
+            subtitle={isOwnRound && 'Add, change or drop a side game'}
             onPress={open(ROUTES.ROUND_GAMES)}
           />
         )}
@@ -45,10 +49,18 @@ export default function RoundMenu({ entry, onClose }) {
             onPress={open(ROUTES.ROUND_TEE, { teeSetId: lead.tee.id })}
           />
         )}
+        {isEditable && card.ownerId === userId && (
+          <ListRow
+            icon="qrcode"
+            title="Share by link"
+            subtitle="To watch or score with no account"
+            onPress={open(ROUTES.ROUND_LINK)}
+          />
+        )}
         <ListRow
           icon="flag-checkered"
           title={finishLabel(card)}
-          subtitle="Then submit, share or delete it"
+          subtitle={isOwnRound && 'Then submit, share or delete it'}
           onPress={closing(finish)}
         />
       </RowGroup>

@@ -11,7 +11,7 @@ import MatchBoard from './MatchBoard';
 const LEADERS = 3;
 
 /** The top of the board, and the golfer's own row wherever it is. */
-export default function Leaders({ tournamentId }) {
+export default function Leaders({ tournamentId, count = LEADERS }) {
   const navigation = useNavigation();
   const userId = useSession().user.id;
   const board = useTournamentView('leaderboard', tournamentId);
@@ -25,13 +25,13 @@ export default function Leaders({ tournamentId }) {
       <QueryState query={board} skeleton={<Skeleton count={1} />}>
         {({ rows, matches, format, play, holeCount }) =>
           matches ? (
-            <MatchBoard tournamentId={tournamentId} board={board.data} matches={matches.slice(0, LEADERS)} />
+            <MatchBoard tournamentId={tournamentId} board={board.data} matches={matches.slice(0, count)} />
           ) : (
             <Panel flush>
               <View>
                 <BoardHeadings format={format} play={play} />
                 {rows
-                  .filter((row, position) => position < LEADERS || isOwnRow(row, userId))
+                  .filter((row, position) => position < count || isOwnRow(row, userId))
                   .map((row) => (
                     <BoardRow
                       key={row.entryId}

@@ -49,6 +49,7 @@ export default function EntryActions({ event, entry }) {
   const move = useTournamentWrite('moveEntry', event.id);
   const swap = useTournamentWrite('swapEntries', event.id);
   const link = useTournamentWrite('linkEntry', event.id);
+  const unlink = useTournamentWrite('unlinkEntry', event.id);
   const startFlight = useTournamentWrite('startFlight', event.id);
 
   const entryId = entry.id;
@@ -89,9 +90,15 @@ export default function EntryActions({ event, entry }) {
     const outcome = started
       ? 'keeps their scores, which then count off the handicap and tee on your list'
       : 'takes over this entry, with its flight and scores';
-    const message = `${name} ${outcome}. This cannot be undone.`;
+    const message = `${name} ${outcome}. Their own entry goes for good.`;
     if (await confirm({ title: 'Are they the same player?', message, confirmLabel: 'Link them' }))
       link.mutate({ entryId, otherId });
+  }
+
+  async function askToUnlink() {
+    const message = `The entry goes back to the name on your list, with its flight and scores. ${entry.name}’s account is no longer in the tournament.`;
+    if (await confirm({ title: 'Is this the wrong account?', message, confirmLabel: 'Unlink', destructive: true }))
+      unlink.mutate(entryId);
   }
 
   return (
@@ -132,6 +139,14 @@ export default function EntryActions({ event, entry }) {
             'Link to an account',
             namesake ? `${namesake.name} has joined` : 'If they have joined with the code',
           )}
+        {entry.linked && entry.userId ? (
+          <ListRow
+            icon="link-variant-off"
+            title="Unlink from this account"
+            subtitle="If someone else took this name"
+            onPress={askToUnlink}
+          />
+        ) : null}
       </RowGroup>
       {picker('status', {
         title: 'Status',

@@ -8,7 +8,7 @@ import { useScoreFlight } from '../../../hooks/Tournaments/useFlights';
 import styles from '../../../styles/Tournaments/leaderboard.styles';
 import { Button, IconButton, ListRow, Row, RowGroup, Text } from '../../Common';
 
-/** `onEdit` is given for the organiser, who can also score the flight from here. */
+/** `onEdit` is given for the organiser, who can also score the flight from here, or share its scoring link. */
 export default function FlightPanel({ event, flight, ownId, onEdit }) {
   const navigation = useNavigation();
   const scoreFlight = useScoreFlight();
@@ -22,6 +22,13 @@ export default function FlightPanel({ event, flight, ownId, onEdit }) {
         {onEdit ? (
           <>
             <IconButton icon="clock-edit-outline" label={`Change the start of ${start}`} onPress={onEdit} />
+            <IconButton
+              icon="qrcode"
+              label={`Scoring link for ${start}`}
+              onPress={() =>
+                navigation.navigate(ROUTES.TOURNAMENT_LINK, { tournamentId: event.id, flightId: flight.id })
+              }
+            />
             <Button
               compact
               kind="quiet"
