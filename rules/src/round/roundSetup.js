@@ -17,6 +17,7 @@ export function newLine(player) {
     userId: player.userId ?? null,
     guestName: player.userId ? null : (player.guestName ?? null),
     entryId: player.entryId ?? null,
+    team: player.team ?? null,
     name: player.name ?? player.guestName,
     tee: player.tee,
     index: player.index ?? null,

@@ -15,8 +15,10 @@ const isOver = (card) => card.status !== 'in_progress';
 
 export const isHeadToHead = ({ play, sides }) => play !== null && sides.length <= 2;
 
+/** A team of more than two goes by its own name. */
 export function sideName(card, playerIds) {
   const players = withIds(playerIds, card.players);
+  if (players.length > 2 && players[0].team) return players[0].team;
   const playing = players.filter((player) => !player.retired);
   return (playing.length > 0 ? playing : players).map((player) => shortName(player, card)).join(' & ');
 }

@@ -69,7 +69,7 @@ export function flightSetup(event, entries, startHole) {
     userId: entry.userId,
     name: entry.name,
     index: entry.index,
-    side: sides[i],
+    ...(sides[i] && { side: sides[i], team: entry.team }),
     tee: eventTee(event, entry.teeSetId),
   }));
   const venue = { courseId, courseName, teeSetId, layout, startHole };

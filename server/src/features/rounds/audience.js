@@ -113,7 +113,7 @@ function wholeLine(line, at, { blocks }) {
 
 /** Lists what is kept, not what goes, so that a field added to a line later is withheld until it is named here. */
 function bareLine({ id, tee, side, card, joinHole, retired, finished, sealed }, at) {
-  const nobody = { name: standInName(at), userId: null, guestName: null, entryId: null, blockedIds: [] };
+  const nobody = { name: standInName(at), userId: null, guestName: null, entryId: null, team: null, blockedIds: [] };
   const withheld = { strokesOnly: true, shown: false, index: null, declaredIndex: null, submitted: false };
   return { id, tee, side, card, joinHole, retired, finished, sealed, ...nobody, ...withheld };
 }

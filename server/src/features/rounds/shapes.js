@@ -49,6 +49,7 @@ const line = z.object({
   userId: maybeId,
   guestName: z.string().nullable(),
   entryId: maybeId,
+  team: z.string().nullable().describe("Its entry's, in a tournament that has teams"),
   formerIds: z.array(z.string()).optional().describe('Lines merged into this one. Their ids still lead to it'),
   name: z.string(),
   tee: teeCopy,

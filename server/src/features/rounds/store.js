@@ -9,6 +9,7 @@ const BLOCKED_PARTNERS = `
 const PLAYERS = `
   select json_agg(json_build_object(
     'id', p.id, 'userId', p.user_id, 'guestName', p.guest_name, 'entryId', p.entry_id,
+    'team', case when p.side is not null then e.team end,
     'name', coalesce(u.display_name, e.name, p.guest_name, '${ANONYMOUS_NAME}'), 'tee', p.tee, 'index', p.index,
     'declaredIndex', p.declared_index, 'side', p.side, 'card', p.card, 'joinHole', p.join_hole, 'retired', p.retired,
     'finished', p.finished, 'submitted', p.submitted, 'shown', p.shown,

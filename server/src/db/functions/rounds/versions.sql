@@ -33,7 +33,7 @@ create trigger touch_rounds after update or delete on score_writes
   for each row execute function touch_rounds();
 create trigger touch_rounds after update or delete on call_writes
   for each row execute function touch_rounds();
-create trigger touch_rounds after update of name, user_id on tournament_entries
+create trigger touch_rounds after update of name, user_id, team on tournament_entries
   for each row execute function touch_rounds();
 create trigger touch_rounds after update of organiser_id, second_organiser_id, finished_at on tournaments
   for each row execute function touch_rounds();
