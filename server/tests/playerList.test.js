@@ -126,5 +126,6 @@ test('teams are read from a row, a column, a line or a title each', async () => 
   ]) {
     assert.equal(await teamsIn(text), 'Team 1|Ann Lee|12.4; Team 1|Bob Roy|-1', text);
   }
-  assert.equal(await teamsIn('Saturday:\nLee, Ann 12\nBob\nCat'), '|Lee, Ann|12; |Bob|; |Cat|');
+  assert.equal(await teamsIn('Saturday:\nLee, Ann 12\nBob\tRoy\t8\nCat'), '|Lee, Ann|12; |Bob Roy|8; |Cat|');
+  assert.equal(await teamsIn('Team,Player 1\nOwls,Ann Lee'), 'Owls|Ann Lee|');
 });

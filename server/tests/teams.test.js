@@ -72,6 +72,17 @@ test('a scramble team that is a player short at the start has the handicap of it
   assert.deepEqual([await flightNames(day), await handicap()], [['A1,A2,A3,Reserve'], 8]);
 });
 
+test('holes marked with no signal for a partner who never came count for the team', async () => {
+  const day = await startTestEvent(api, teamsOf({ A: [0, 20] }), SCRAMBLE);
+  const marker = await day.join('Sample Marker', 20);
+  await day.organiser.patch(`${day.url}/entries/${marker.entryId}`, { team: 'A' });
+  const card = await day.startFlight(day.entries);
+  assert.equal(card.players[0].team, 'A');
+  await day.organiser.patch(`${day.url}/entries/${day.entries[0].id}`, { status: 'withdrawn' });
+  await saveHole(marker, card, 1, PARS[0] - 1);
+  assert.deepEqual(columns(await day.board(), 'thru', 'toPar', 'playingHandicap'), [[1, -1, 10]]);
+});
+
 test('a partner’s new index does not move a team that has started', async () => {
   const day = await startTestEvent(api, teamsOf({ A: [20] }), SCRAMBLE);
   const partner = await day.join('Sample Partner', 20);

@@ -1,3 +1,4 @@
+import { playOf } from '@golf-community/rules/games/games';
 import { isOrganiser, lineOf, markerOf } from '@golf-community/rules/round/roundRights';
 import { formerMarkersWrite, loggedWrite } from '@golf-community/rules/round/scoreWrites';
 import { saveRound } from '../rounds/saveRound.js';
@@ -42,7 +43,8 @@ const pastAndPresent = (db, roundId) =>
        known as (select player_id, entry_id, tournament_id from former
                  union select p.id, p.entry_id, r.tournament_id from rounds r join round_players p on p.round_id = r.id
                  where r.id = $1 and r.tournament_id in (select tournament_id from former))
-     select known.*, e.user_id, e.status, e.tee_set_id, t.organiser_id, t.second_organiser_id, now.id as line_id,
+     select known.*, e.user_id, e.status, e.tee_set_id, e.team, t.play,
+       t.organiser_id, t.second_organiser_id, now.id as line_id,
        now.round_id, former.left_in_play_at
      from known join tournaments t on t.id = known.tournament_id left join tournament_entries e on e.id = known.entry_id
        left join round_players now on now.entry_id = known.entry_id
@@ -93,12 +95,21 @@ async function markerByPass(tx, roundId, [anyone], holderId) {
   return markerOf(card, holderId) && { roundId };
 }
 
+/** A score sent for a partner who withdrew from a one-ball side before it began is the side's all the same. */
+function onTeamsBall(flight, player) {
+  if (player?.status !== 'withdrawn' || player.lineId || !playOf(player).oneBall) return player;
+  const partner = flight.find(({ team, lineId }) => lineId && team && team === player.team);
+  return partner ? { ...player, lineId: partner.lineId, roundId: partner.roundId } : player;
+}
+
 /** Logs each score on its player's line now, and answers the players whose score was held. Null if nobody has moved. */
 export async function scoreAcrossFlights(tx, roundId, { number, scores }, authorId) {
   await lockEventIfChanged(tx, roundId);
   await lockRound(tx, roundId);
   const flight = await pastAndPresent(tx, roundId);
-  const players = scores.map((score) => flight.find(({ playerId }) => playerId === score.playerId));
+  const players = scores
+    .map((score) => flight.find(({ playerId }) => playerId === score.playerId))
+    .map((player) => onTeamsBall(flight, player));
   const author = lineOf({ players: flight }, authorId) ?? (await markerByPass(tx, roundId, flight, authorId));
   const runsEvent = flight.some((player) => isOrganiser(player, authorId));
   const hasMoved = (player) => player && (player.roundId !== roundId || player.lineId !== player.playerId);

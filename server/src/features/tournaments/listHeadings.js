@@ -30,6 +30,8 @@ export const notAnIndex = (label) =>
 
 export const namesColumn = (cells) => columnsOf(cells, NAME_HEADINGS).length > 0;
 
+const teamColumnIn = (cells) => columnsOf(cells, { teamName: TEAM_HEADINGS })[0]?.column;
+
 /** Where a row holds several players, as under "Player 1, Hcp 1, Player 2": each one's headings, the rest left blank. */
 function headingsByPlayer(cells) {
   const unnumbered = (cell) =>
@@ -40,7 +42,7 @@ function headingsByPlayer(cells) {
   const players = [...'1234']
     .map((place) => cells.map((cell) => (PLACE_IN_TEAM.exec(cell)?.[0] === place ? unnumbered(cell) : '')))
     .filter(namesColumn);
-  return players.length > 1 ? players : [];
+  return players.length > 1 || teamColumnIn(cells) !== undefined ? players : [];
 }
 
 export const isHeadingRow = (cells) =>
@@ -70,7 +72,7 @@ const fieldsUnder = (cells) => ({ ...NAME_HEADINGS, declaredIndex: indexHeading(
 
 /** A column with no number, such as each "Hcp" in "Player 1, Hcp, Player 2, Hcp", is of the player before it. */
 function withUnnumbered(players, cells) {
-  const teamColumn = columnsOf(cells, { teamName: TEAM_HEADINGS })[0]?.column;
+  const teamColumn = teamColumnIn(cells);
   const owners = [];
   for (const at of cells.keys()) owners.push(players.find((own) => own[at]) ?? owners.at(-1));
   const whole = players.map((own) =>

@@ -6,7 +6,8 @@ import { isTitle, MAX_LINE_LENGTH, readChatLine, typedIn } from './chatLine.js';
 const LONGEST_TEAM_LINE = 8 * MAX_LINE_LENGTH;
 const LABELLED = /^([^:]+):\s*(\p{L}.*)$/u;
 const BETWEEN_PLAYERS = /[&/;\t]|,(?!\d)| (?:and|\+) (?=\p{L})/iu;
-const SURNAME_FIRST = /^[^\s,\d]+,[^,&/;]+(,\s*[+\d].*)?$/;
+// "Lee, Ann 12", or a first name and a surname in two cells.
+const ONE_NAME_IN_TWO_PARTS = /^[^\s,\d]+[,\t][^,&/;\t]+([,\t]\s*[+\d].*)?$/;
 const NOT_A_TEAM = /^(reserves?|waiting list|total)\b/i;
 
 const isHandicap = (text) => readChatLine({ cells: [`Name ${text}`] }).values?.name === 'Name';
@@ -15,7 +16,7 @@ const isHandicap = (text) => readChatLine({ cells: [`Name ${text}`] }).values?.n
 function partsOf(typed) {
   const [, before, after] = LABELLED.exec(typed) ?? [];
   const label = before && !isHandicap(after) ? before.trim() : null;
-  if (!label && SURNAME_FIRST.test(typed)) return { players: [typed] };
+  if (!label && ONE_NAME_IN_TWO_PARTS.test(typed)) return { players: [typed] };
   const players = [];
   for (const part of (label ? after : typed).split(BETWEEN_PLAYERS).map((text) => text.trim())) {
     if (players.length > 0 && isHandicap(part)) players.push(`${players.pop()} ${part}`);
