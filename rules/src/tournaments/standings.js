@@ -48,13 +48,23 @@ function teamRow(team) {
   };
 }
 
+// By a side's first line. A Card never changes, so a new score costs only its own flight's sides.
+const keptTotals = new WeakMap();
+
 /** Answers `totalsOf(lines, card)`. The field's largest side says how many balls count, so that a short one gains nothing. */
 function sideScorer(setup, cards) {
   const sides = cards.flatMap((card) => sidesAmong(card.players));
   const largest = sides.reduce((most, side) => (sizeOf(side) > sizeOf(most) ? side : most), []);
   const contest = contestOf({ ...setup, sides: [idsOf(largest)] }, largest, []);
-  return (lines, { order }) =>
-    playOf(setup).oneBall ? lines[0] : { tee: lines[0].tee, ...sideTotals({ ...contest, order }, lines) };
+  return function totalsOf(lines, { order }) {
+    const [first] = lines;
+    if (playOf(setup).oneBall) return first;
+    const terms = JSON.stringify([setup, idsOf(lines), contest.ballsCounted(lines)]);
+    if (keptTotals.get(first)?.terms !== terms) {
+      keptTotals.set(first, { terms, totals: { tee: first.tee, ...sideTotals({ ...contest, order }, lines) } });
+    }
+    return keptTotals.get(first).totals;
+  };
 }
 
 function teamRows(event, entries, setup, cards) {
