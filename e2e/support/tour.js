@@ -37,8 +37,8 @@ async function paramsOf(golfer) {
     mode: 'fourball',
     players: [golfer, ...partners],
     currency: 'GBP',
-    stake: 500,
-    sideGames: [{ game: 'skins', stake: 100 }],
+    stake: 5,
+    sideGames: [{ game: 'skins', stake: 1 }],
   });
   await inPlay.score([1, 2, 3, 4, 5, 6], [0, 1, 1, 2]);
   const playing = { roundId: inPlay.id, teeSetId: inPlay.teeSetId };

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { GAMES, GAMES_BY_MODE } from '@golf-community/rules/games/games';
-import { befriend, startApi } from './support/testApi.js';
+import { assertRefused, befriend, startApi } from './support/testApi.js';
 import { listCourse } from './support/testCourses.js';
 import { PARS, playOut, saveHole, startTestRound } from './support/testRounds.js';
 
@@ -24,20 +24,20 @@ const inOrder = (balances, ids) => ids.map((id) => balances[id]);
 
 test('a Nassau with presses, skins and nearest the pin come to the fewest payments, which can be marked', async () => {
   const sideGames = [
-    { game: 'skins', stake: 100 },
-    { game: 'nearestPin', stake: 50, options: { holes: [3] } },
+    { game: 'skins', stake: 1 },
+    { game: 'nearestPin', stake: 0.5, options: { holes: [3] } },
   ];
-  const terms = { game: 'nassau', options: { autoPress: true }, stake: 500, currency: 'GBP', sideGames };
+  const terms = { game: 'nassau', options: { autoPress: true }, stake: 5, currency: 'GBP', sideGames };
   const { ana, ben, card, url, call, ids } = await fourball(terms);
   await call(ben, 3, { call: { claim: ids[2], distance: 2.5 } }, card.games[2].id);
   const fourBirdies = PARS.map((par, i) => (i < 4 ? par - 1 : par));
   const { games, balances, settlement } = await playOut(ana, card, fourBirdies, PARS, PARS, PARS);
 
-  assert.deepEqual(inOrder(games[0].balances, ids), [1500, 1500, -1500, -1500]);
-  assert.deepEqual(inOrder(games[1].balances, ids), [1200, -400, -400, -400]);
-  assert.deepEqual(inOrder(games[2].balances, ids), [-50, -50, 150, -50]);
-  assert.deepEqual(inOrder(balances, ids), [2650, 1050, -1750, -1950]);
-  assert.deepEqual([settlement.length, settlement[0]], [3, { fromId: ids[3], toId: ids[0], amount: 1950 }]);
+  assert.deepEqual(inOrder(games[0].balances, ids), [15, 15, -15, -15]);
+  assert.deepEqual(inOrder(games[1].balances, ids), [12, -4, -4, -4]);
+  assert.deepEqual(inOrder(games[2].balances, ids), [-0.5, -0.5, 1.5, -0.5]);
+  assert.deepEqual(inOrder(balances, ids), [26.5, 10.5, -17.5, -19.5]);
+  assert.deepEqual([settlement.length, settlement[0]], [3, { fromId: ids[3], toId: ids[0], amount: 19.5 }]);
 
   const mark = (marker) => marker.put(`${url}/payments/${randomUUID()}`, { ...settlement[0], seen: [] });
   await mark(ana);
@@ -56,6 +56,16 @@ test('a side game is added, changed and dropped mid-round, and reads the holes a
   const changed = await ben.get(`${url}/live`);
   assert.deepEqual([inOrder(changed.balances, ids), changed.currency], [[0, 5, -5, 0], 'EUR']);
   for (const dropper of [ana, ben]) assert.equal((await dropper.delete(gameUrl)).games.length, 1);
+});
+
+test('a stake is stored exactly, and is in coins that exist of the currency that the first one set', async () => {
+  const { ana, ben, card, url, ids } = await fourball({ game: 'vegas', stake: 0.1, currency: 'GBP' });
+  await saveHole(ana, card, 1, 4, 4, 4, 7);
+  const add = (terms) => ben.send('PUT', `${url}/games/${randomUUID()}`, { game: 'nassau', ...terms });
+  await assertRefused(add({ stake: 500, currency: 'JPY' }), 409, /stakes are in GBP/);
+  await assertRefused(add({ stake: 2, currency: null }), 409, /stakes are in GBP/);
+  await assertRefused(add({ stake: 1, options: { backStake: 0.125 } }), 400, /cannot be paid in GBP/);
+  assert.deepEqual(inOrder((await ben.get(`${url}/live`)).balances, ids), [0.3, 0.3, -0.3, -0.3]);
 });
 
 test('two phones’ calls clash until one is chosen, and a call that meets a submitted line is held', async () => {

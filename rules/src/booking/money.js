@@ -2,8 +2,9 @@
 const NO_DECIMALS = 'BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX VND VUV XAF XOF XPF'.split(' ');
 const THREE_DECIMALS = 'BHD IQD JOD KWD LYD OMR TND'.split(' ');
 
+/** A stake in points has no currency, and is whole. */
 export function currencyDecimals(currency) {
-  if (NO_DECIMALS.includes(currency)) return 0;
+  if (currency === null || NO_DECIMALS.includes(currency)) return 0;
   return THREE_DECIMALS.includes(currency) ? 3 : 2;
 }
 

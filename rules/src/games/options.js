@@ -22,7 +22,7 @@ const KINDS = {
     takes: (value, { min, max }) => isWhole(value, min, max),
     words: ({ min, max }) => `a whole number from ${min} to ${max}`,
   },
-  stake: { takes: (value) => value === null || isWhole(value, 0, MAX_STAKE), words: () => 'a whole amount' },
+  stake: { takes: (value) => value === null || (Number.isFinite(value) && value >= 0 && value <= MAX_STAKE), words: () => 'an amount' },
   holes: {
     takes: (value) => value === null || (isFilledList(value) && value.every((number) => isWhole(number, 1, 18))),
     words: () => 'a list of hole numbers',
@@ -64,9 +64,15 @@ export function optionsProblem(setup) {
 /** How a game's stake is won: its `label`, its `rule` in a sentence, and the `winnings` that follow from a result. */
 export const stakeOf = (setup) => GAMES[setup.game].stakes(wholeOptions(setup));
 
+const isAmount = ({ game }, name) => GAMES[game].options?.[name]?.kind === 'stake';
+
+export const amountsIn = (setup) => [
+  setup.stake,
+  ...Object.entries(setup.options).flatMap(([name, value]) => (isAmount(setup, name) ? [value] : [])),
+];
+
 /** A set-up with no amounts in it. A Round is its main game's. */
 export function withoutStake(setup) {
-  const isAmount = (name) => GAMES[setup.game].options?.[name]?.kind === 'stake';
-  const options = Object.entries(setup.options).map(([name, value]) => [name, isAmount(name) ? null : value]);
+  const options = Object.entries(setup.options).map(([name, value]) => [name, isAmount(setup, name) ? null : value]);
   return { ...setup, stake: null, options: Object.fromEntries(options) };
 }

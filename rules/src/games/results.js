@@ -1,3 +1,4 @@
+import { fromCoins, toCoins } from '../booking/money.js';
 import { GAMES, playOf, pointsOnCard } from './games.js';
 import { stakeOf } from './options.js';
 import { rankBoard } from './ranking.js';
@@ -30,11 +31,20 @@ export function contestOf(setup, players, order, calls = []) {
   };
 }
 
+function balancesOf(contest, result, currency) {
+  const coins = byPlayer(contest.players, () => 0);
+  if (!result.stake) return coins;
+  const inCoins = (staked) => ({ ...staked, stake: toCoins(staked.stake, currency) });
+  const winnings = stakeOf(result).winnings(inCoins(contest), { ...result, bets: result.bets.map(inCoins) });
+  for (const [id, amount] of winnings) coins[id] += amount;
+  return byPlayer(contest.players, ({ id }) => fromCoins(coins[id], currency));
+}
+
 /**
  * Plays one game. Answers its `result`, in the shape that every game shares, and the fields that a Card has `onCard`
  * when this is its main game.
  */
-export function playGame(setup, players, order, calls = []) {
+export function playGame(setup, players, order, calls, currency) {
   const contest = contestOf(setup, players, order, calls);
   const { onCard, rows, disputedHoles: scoresDisputed = [], ...told } = contest.game.result(contest);
   const wholeRows = rows.map((row) => ({ ...EMPTY_ROW, ...row }));
@@ -45,8 +55,7 @@ export function playGame(setup, players, order, calls = []) {
   const { waitingFor, openHoles } = result;
   const doubts = { waitingFor, openHoles, disputedHoles, provisional: openHoles.length + disputedHoles.length > 0 };
 
-  const balances = byPlayer(players, () => 0);
-  if (setup.stake) for (const [id, amount] of stakeOf(setup).winnings(contest, result)) balances[id] += amount;
+  const balances = balancesOf(contest, result, currency);
   const strokes = byPlayer(players, (player) => player.playingHandicap);
   return { result: { ...result, ...doubts, strokes, balances }, onCard: { ...onCard, ...doubts } };
 }

@@ -1,3 +1,4 @@
+import { fromCoins, toCoins } from '../booking/money.js';
 import { sum } from '../common/arithmetic.js';
 
 // Trying every subset doubles in cost with each player.
@@ -58,13 +59,15 @@ export function fewestPayments(balances) {
 }
 
 /** Each player's `balances` over all of a Card's games, and the `settlement` of what is left after the payments made. */
-export function settleUp(playerIds, results, payments) {
-  const won = (id) => sum(results.map((result) => result.balances[id] ?? 0));
+export function settleUp(playerIds, results, { payments, currency }) {
+  const inCoins = (amounts) => sum(amounts.map((amount) => toCoins(amount, currency)));
+  const won = (id) => inCoins(results.map((result) => result.balances[id] ?? 0));
   const made = payments.filter(({ fromId, toId }) => playerIds.includes(fromId) && playerIds.includes(toId));
   const paid = (id) =>
-    sum(made.map(({ fromId, toId, amount }) => (fromId === id ? amount : toId === id ? -amount : 0)));
+    inCoins(made.map(({ fromId, toId, amount }) => (fromId === id ? amount : toId === id ? -amount : 0)));
+  const due = fewestPayments(playerIds.map((id) => ({ id, amount: won(id) + paid(id) })));
   return {
-    balances: Object.fromEntries(playerIds.map((id) => [id, won(id)])),
-    settlement: fewestPayments(playerIds.map((id) => ({ id, amount: won(id) + paid(id) }))),
+    balances: Object.fromEntries(playerIds.map((id) => [id, fromCoins(won(id), currency)])),
+    settlement: due.map((payment) => ({ ...payment, amount: fromCoins(payment.amount, currency) })),
   };
 }

@@ -71,8 +71,11 @@ export const usualAllowance = (setup) =>
 export const givesStrokes = (setup) => !GAMES[setup.game].isGross?.(wholeOptions(setup));
 
 /** Plain stroke play is decided on gross, though it gives strokes for the net beside it. */
-export const isPlayedNet = (setup) =>
-  givesStrokes(setup) && setup.allowance > 0 && (Boolean(setup.play) || !GAMES[setup.game].worksWithoutStrokeIndexes);
+export function isPlayedNet(setup) {
+  const { grossAndNet, cap } = GAMES[setup.game];
+  const isOnGross = grossAndNet && !cap && !setup.play && !setup.options?.netPot;
+  return givesStrokes(setup) && setup.allowance !== 0 && !isOnGross;
+}
 
 const ownPar = ({ tee }) => tee.ownPar ?? tee.par;
 

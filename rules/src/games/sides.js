@@ -28,9 +28,12 @@ export function startersAmong(lines) {
   return starters.length > 0 ? starters : lines;
 }
 
+/** A line is never removed, so this is how someone who never came, or was added by mistake, stands on a card. */
+export const isAbsent = (player) => player.retired && !player.thru;
+
 /** A side without any partner who left before scoring. */
 export function teamOf(side) {
-  const team = side.filter((player) => !player.retired || player.thru > 0);
+  const team = side.filter((player) => !isAbsent(player));
   return team.length > 0 ? team : side;
 }
 

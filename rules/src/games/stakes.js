@@ -1,10 +1,18 @@
+import { fromCoins, toCoins } from '../booking/money.js';
 import { sum } from '../common/arithmetic.js';
-import { hasJoined, isPlayedOut, sizeOf, teamOf, withIds } from './sides.js';
+import { hasJoined, isAbsent, isPlayedOut, sizeOf, teamOf, withIds } from './sides.js';
 
 // The ways in which a stake is won. Each lists a result's `winnings` as `[playerId, amount]`, adding to exactly 0.
+// They are given stakes, and answer amounts, in the currency's smallest coin.
 
-/** In a currency's smallest coin, of which some take tens of thousands to the pound. */
+/** Some currencies take tens of thousands to the pound. */
 export const MAX_STAKE = 100_000_000;
+
+/** Why an amount cannot be paid in a currency, or in points where that is null. Null if it can. */
+export function amountProblem(amount, currency) {
+  if (!amount || fromCoins(toCoins(amount, currency), currency) === amount) return null;
+  return currency ? `${amount} cannot be paid in ${currency}.` : 'Points are whole. For money, give the currency.';
+}
 
 /** Whole shares by weight. Spare units go to the largest remainders, and then to the earliest. */
 export function shareOut(amount, weights) {
@@ -27,7 +35,7 @@ function sideBet(winners, losers, stake) {
 
 /** Everyone puts the stake in, and each row's players share its weight. With no winner the entries go back. */
 function pot(contest, rows, weightOf) {
-  const entrants = contest.players.filter((player) => contest.sides.some((side) => teamOf(side).includes(player)));
+  const entrants = withIds(rows.flatMap((row) => row.playerIds), contest.players).filter((player) => !isAbsent(player));
   const weights = entrants.map(({ id }) => {
     const row = rows.find(({ playerIds }) => playerIds.includes(id));
     return weightOf(row) / withIds(row.playerIds, entrants).length;
@@ -57,7 +65,8 @@ export const PER_POINT = {
     const firstHoles = sides.map((side) => holes.filter(({ number }) => !hasJoined(side, number, order)).length);
     function between(i, j) {
       const lead = sum(holes.slice(Math.max(firstHoles[i], firstHoles[j])).map(({ points }) => points[i] - points[j]));
-      return lead > 0 ? sideBet(sides[i], sides[j], stake * lead) : [];
+      const isOn = [i, j].every((at) => !sides[at].every(isAbsent));
+      return lead > 0 && isOn ? sideBet(sides[i], sides[j], stake * lead) : [];
     }
     return sides.flatMap((_, i) => sides.flatMap((_other, j) => between(i, j)));
   },
@@ -76,8 +85,10 @@ const PLACE_SHARES = [[100], [70, 30], [50, 30, 20]];
 export const POT_BY_PLACE = {
   label: POT_ENTRY,
   rule: 'Everyone puts it in, and it is paid out once the last hole is played.',
-  winnings(contest, { rows }) {
+  winnings(contest, result) {
     if (!isPlayedOut(contest)) return [];
+    const { players, order } = contest;
+    const rows = result.rows.filter(({ playerIds }) => hasJoined(withIds(playerIds, players), order[0], order));
     const { paidPlaces, netPot } = contest.options;
     const figureOf = (row) => (row.position === null ? null : netPot ? row.netToPar : row.toPar);
     const figures = rows.map(figureOf).filter((figure) => figure !== null);

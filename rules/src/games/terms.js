@@ -1,9 +1,10 @@
 import { BrokenRule } from '../common/brokenRule.js';
 import { GAMES, PLAY_FOR_SIDES, playOf } from './games.js';
 import { fitsRound } from './offers.js';
-import { optionsProblem, wholeOptions } from './options.js';
+import { amountsIn, optionsProblem, wholeOptions } from './options.js';
 import { gameProblem, usualAllowance } from './setup.js';
 import { idsOf, largestOf, MOST_ON_A_SIDE, sidesAmong, withIds } from './sides.js';
+import { amountProblem } from './stakes.js';
 
 // What players agree to. Everything left unsaid is filled in and stored then, so that a bet stays as it was made.
 
@@ -14,9 +15,10 @@ function refuse(problem) {
 }
 
 /** A set-up with all its options, or a BrokenRule. */
-export function agreedTerms(setup) {
+export function agreedTerms(setup, currency = null) {
   const agreed = { ...setup, options: wholeOptions(setup), stake: setup.stake || null };
   refuse(optionsProblem(agreed));
+  for (const amount of amountsIn(agreed)) refuse(amountProblem(amount, currency));
   return agreed;
 }
 
@@ -47,7 +49,8 @@ function playersProblem(round, setup) {
 export function withSideGame(round, terms) {
   const { id, game, options, stake } = terms;
   const sides = terms.sides ?? sidesFor(round, terms);
-  const agreed = agreedTerms({ id, game, play: terms.play ?? playFor(round, game, sides), options, stake, sides });
+  const play = terms.play ?? playFor(round, game, sides);
+  const agreed = agreedTerms({ id, game, play, options, stake, sides }, round.currency);
   refuse(playersProblem(round, agreed) ?? gameProblem(agreed));
 
   const setup = { ...agreed, allowance: terms.allowance ?? usualAllowance(agreed) };

@@ -2,6 +2,7 @@ import { BrokenRule } from '../common/brokenRule.js';
 import { callerOf, callProblem, settleCalls, topicOf, wholeCall } from '../games/calls.js';
 import { gamesOf, mainGame } from '../games/setup.js';
 import { withIds } from '../games/sides.js';
+import { amountProblem } from '../games/stakes.js';
 import { agreedTerms, withSideGame } from '../games/terms.js';
 import { isOutOfReach, mayScoreFor } from './roundRights.js';
 import { checkedSetup } from './roundSetup.js';
@@ -21,6 +22,15 @@ function checkMayChange(round, { sides }, userId) {
   }
 }
 
+/** One game's currency is every game's, so it cannot change under a stake that was agreed for another. */
+function withCurrency(round, gameId, currency) {
+  if (currency !== round.currency && gamesOf(round).some(({ id, stake }) => stake && id !== gameId)) {
+    const fixed = round.currency ?? 'points';
+    throw new BrokenRule('conflict', `This round’s stakes are in ${fixed}. Set this one in ${fixed} too.`, 'other_currency');
+  }
+  return { ...round, currency };
+}
+
 function withMainTerms(round, terms) {
   if (round.tournamentId) throw new BrokenRule('not_allowed', "The organiser sets a tournament's game.");
   const main = mainGame(round);
@@ -31,7 +41,7 @@ function withMainTerms(round, terms) {
     ...main,
     options: { ...main.options, ...terms.options },
     stake: terms.stake,
-  });
+  }, round.currency);
   return { ...round, options, stake };
 }
 
@@ -78,11 +88,11 @@ function checkMayMark(round, { fromId, toId }, userId) {
 export const GAME_ACTIONS = {
   /** Adds a side game or replaces it. Under the round's own id it changes the main game's options and stake. */
   putGame(round, { gameId, terms: { currency = round.currency, ...terms } }, userId) {
-    const changed = gameId === round.id ? withMainTerms(round, terms) : withSideGame(round, { ...terms, id: gameId });
-    const isTouched = ({ id, stake }) => id === gameId || (stake && currency !== round.currency);
-    const touched = [...gamesOf(round), ...gamesOf(changed)].filter(isTouched);
+    const priced = withCurrency(round, gameId, currency);
+    const changed = gameId === round.id ? withMainTerms(priced, terms) : withSideGame(priced, { ...terms, id: gameId });
+    const touched = [...gamesOf(round), ...gamesOf(changed)].filter(({ id }) => id === gameId);
     for (const setup of touched) checkMayChange(round, setup, userId);
-    return checkedSetup({ ...changed, currency });
+    return checkedSetup(changed);
   },
 
   /** Its calls stay in the log, so that nothing is lost if it is put back. */
@@ -105,6 +115,8 @@ export const GAME_ACTIONS = {
       seen && !seen.includes(made.id) && made.fromId === fromId && made.toId === toId && made.amount === amount;
     if (round.payments.some((made) => made.id === id || isUnseenTwin(made))) return round;
     checkMayMark(round, { fromId, toId }, userId);
+    const problem = amountProblem(amount, round.currency);
+    if (problem) throw new BrokenRule('invalid', problem);
     if (round.payments.length >= MAX_PAYMENTS) {
       throw new BrokenRule('invalid', `A round takes up to ${MAX_PAYMENTS} payments.`);
     }

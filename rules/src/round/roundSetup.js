@@ -92,7 +92,7 @@ function withGames(round, request) {
   const main = { ...mainGame(round), options: request.options, stake: request.stake };
   const problem = playersProblem(round) ?? gameProblem(main) ?? (hasRepeats(ids) && 'Give each game its own id.');
   if (problem) throw new BrokenRule('invalid', problem);
-  const { options, stake } = agreedTerms(main);
+  const { options, stake } = agreedTerms(main, round.currency);
   const add = (agreed, terms, at) => withSideGame(agreed, { id: String(at), ...terms });
   return sideGames.reduce(add, withAllowance({ ...round, options, stake }));
 }

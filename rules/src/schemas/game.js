@@ -18,10 +18,15 @@ const currency = z
   .nullish()
   .describe('Of every stake in the round. Null for points');
 
+function amount(what, most) {
+  const message = `${what} is a number from 0 to ${most}.`;
+  return z.number(message).min(0, message).max(most, message);
+}
+
 const optionName = z.string().max(30);
 const optionValue = z.union([
   z.boolean(),
-  z.int(),
+  z.number(),
   optionName,
   z.array(z.int()).max(18),
   z.record(optionName, z.int()),
@@ -32,7 +37,7 @@ export const gameOptions = z.record(optionName, optionValue.nullable());
 const terms = {
   play: play.nullish().describe('Null where each golfer plays alone'),
   options: gameOptions.optional(),
-  stake: wholeNumber('The stake', 0, MAX_STAKE).nullish().describe("In the currency's smallest coin, or in points"),
+  stake: amount('The stake', MAX_STAKE).nullish().describe('In the currency, such as 2.5, or in whole points'),
 };
 
 const sideGame = z.object({
@@ -77,6 +82,6 @@ export const callWriteSchema = z.object({
 export const paymentSchema = z.object({
   fromId: id,
   toId: id,
-  amount: wholeNumber('The amount', 1, 10_000 * MAX_STAKE),
+  amount: amount('The amount', 10_000 * MAX_STAKE).positive('A payment is of more than 0.'),
   seen: z.array(id).max(200).optional().describe('The payments that the phone showed. One like any other is that one'),
 });

@@ -66,9 +66,9 @@ test('a side game for everyone takes in a new player and a private match does no
 });
 
 test.each([
-  ['5', 'GBP', 500],
-  [' 2,5 ', 'EUR', 250],
-  ['.29', 'USD', 29],
+  ['5', 'GBP', 5],
+  [' 2,5 ', 'EUR', 2.5],
+  ['.29', 'USD', 0.29],
   ['500', 'JPY', 500],
   ['3', null, 3],
   ['', 'GBP', null],

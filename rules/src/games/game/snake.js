@@ -1,6 +1,6 @@
 import { scoreOn } from '../../round/cardProgress.js';
 import { playerChoices } from '../holePoints.js';
-import { isPlayedOut } from '../sides.js';
+import { isAbsent, isPlayedOut } from '../sides.js';
 
 const threePutting = (players, number) => players.filter((player) => scoreOn(player, number)?.putts >= 3);
 
@@ -23,7 +23,8 @@ function result(contest) {
 }
 
 function winnings(contest, played) {
-  const { players, stake } = contest;
+  const { stake } = contest;
+  const players = contest.players.filter((player) => !isAbsent(player));
   const holderId = holderIn(played);
   if (!holderId || !isPlayedOut(contest)) return [];
   return players.map(({ id }) => [id, id === holderId ? stake * (1 - players.length) : stake]);

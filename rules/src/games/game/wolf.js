@@ -1,24 +1,29 @@
 import { sum } from '../../common/arithmetic.js';
-import { hasReached, hasStopped, isDueOn } from '../../round/cardProgress.js';
+import { hasReached, hasStopped, isDueOn, scoreOn } from '../../round/cardProgress.js';
 import { holePointsGame, pointsRows } from '../holePoints.js';
-import { awaitedOn, clashesAmong, hasJoined, idsOf, isBegun, netOn, openHolesOf, waitFor } from '../sides.js';
+import { awaitedOn, clashesAmong, hasJoined, idsOf, isBegun, netOn, openHolesOf, teamOf, waitFor } from '../sides.js';
 
-/** Whose turn it is. After the last full rotation it falls to whoever is last over the `holes` before this one. */
+/**
+ * Whose turn it is, passing over anyone who is not on the hole. After the last full rotation it falls to whoever is last
+ * over the `holes` before this one.
+ */
 function wolfOn(number, rotation, order, holes) {
   const at = order.indexOf(number);
+  const firstOn = (hole, inLine) =>
+    inLine.find((player) => scoreOn(player, hole) || isDueOn({ order }, player, hole)) ?? inLine[0];
+  if (at < order.length - (order.length % teamOf(rotation).length)) {
+    const after = (wolf) => rotation.map((_, i) => rotation[(rotation.indexOf(wolf) + 1 + i) % rotation.length]);
+    return order.slice(0, at + 1).reduce((wolf, hole) => firstOn(hole, after(wolf)), rotation.at(-1));
+  }
   const earlier = holes.filter((hole) => order.indexOf(hole.number) < at);
   const pointsOf = (player) => sum(earlier.map((hole) => hole.points[rotation.indexOf(player)]));
-  const isInRotation = at < order.length - (order.length % rotation.length);
-  const inLine = isInRotation
-    ? rotation.map((_, i) => rotation[(at + i) % rotation.length])
-    : [...rotation].sort((a, b) => pointsOf(a) - pointsOf(b));
-  return inLine.find((player) => isDueOn({ order }, player, number)) ?? inLine[0];
+  return firstOn(number, [...rotation].sort((a, b) => pointsOf(a) - pointsOf(b)));
 }
 
 /** Every loser pays every winner what the hole is worth. */
 function playHole(contest, number, { wolf, partner, blind }, carried) {
   const rotation = contest.sides.flat();
-  const playing = rotation.filter((player) => hasJoined([player], number, contest.order));
+  const playing = teamOf(rotation).filter((player) => hasJoined([player], number, contest.order));
   const pack = playing.filter(({ id }) => id === wolf || id === partner);
   const hunters = playing.filter((player) => !pack.includes(player));
   const [packNet, huntersNet] = [pack, hunters].map((side) => netOn(contest, side, number));

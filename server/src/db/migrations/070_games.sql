@@ -1,8 +1,8 @@
--- Stakes and payments are whole numbers: of the currency's smallest coin, or of points where it is null.
+-- Stakes and payments are in the currency, or in whole points where it is null.
 alter table rounds
   add play text,
   add options jsonb not null default '{}',
-  add stake int check (stake > 0),
+  add stake numeric(12, 3) check (stake > 0),
   add currency text check (currency ~ '^[A-Z]{3}$'),
   add side_games jsonb not null default '[]',
   add payments jsonb not null default '[]';

@@ -9,8 +9,8 @@ const figure = z.number().nullable();
 const playerIds = z.array(z.string());
 const byPlayer = z.record(z.string(), z.number());
 const authorId = z.string().nullable();
-const stake = z.int().nullable().describe("In the currency's smallest coin, or in points. Null for a watcher");
-const payment = z.object({ fromId: z.string(), toId: z.string(), amount: z.int() });
+const stake = z.number().nullable().describe('In the currency, or in points. Null for a watcher');
+const payment = z.object({ fromId: z.string(), toId: z.string(), amount: z.number() });
 const awaitedScores = z.object({
   number: z.int(),
   playerIds,
