@@ -1,6 +1,7 @@
 import { buildApp } from './app.js';
 import { openDatabase } from './db/database.js';
 import { hasOnlySamples } from './features/courses/search.js';
+import { settleInterruptedImports } from './features/roundFiles/importRounds.js';
 import { addSamplesOnFirstStart } from './samples/index.js';
 import { keepSampleTeeTimesAhead } from './samples/kinds/2-teeTimes.js';
 
@@ -10,6 +11,7 @@ const FINISH_REQUESTS_MS = 3000;
 export async function openServer(config) {
   const db = await openDatabase(config, { serving: true });
   await addSamplesOnFirstStart(db, config);
+  await settleInterruptedImports(db);
   const app = await buildApp({ config, db });
   app.addHook('onClose', db.close);
   await keepSampleTeeTimesAhead(app);

@@ -1,11 +1,14 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { importRounds, settleInterruptedImports } from '../src/features/roundFiles/importRounds.js';
 import { clockIn, dateReadings } from '../src/tables/dates.js';
 import { OWN_CARD, roundsCsv } from './support/roundFiles.js';
 import { assertRefused, startApi } from './support/testApi.js';
 import { listCourse, plainTee } from './support/testCourses.js';
 import { workbookOf } from './support/testImports.js';
 import { overPar, PARS, playOut, saveHole, startTestRound } from './support/testRounds.js';
+import { GOLFER, untidyHistories } from './support/untidyHistories.js';
 
 const { db, golfer } = await startApi();
 const red = (gender, courseRating) => plainTee({ name: 'Red', gender, courseRating, slope: 120 });
@@ -40,6 +43,27 @@ test('a preview writes nothing, an import recalculates once, and a second import
   assert.deepEqual(tries.map((report) => outcomes(report)[0]).sort(), ['duplicate', 'submitted']);
   const { index, rounds, history } = await ana.get('/me/handicap');
   assert.deepEqual([index, rounds.length, history.length], [18, 3, 1]);
+});
+
+test('an import that a crash cuts short has its handicap worked out at the next start, once', async () => {
+  const ana = await golfer();
+  const file = Buffer.from(roundsCsv([...THREE_CARDS, atDunes('2025-05-04', 10)]));
+  let batches = 0;
+  const transaction = (work) => (batches++ ? Promise.reject(new Error('Stopped')) : db.transaction(work));
+  const origin = { userId: ana.id, importId: randomUUID(), timeZone: 'UTC', courses: [] };
+  await assert.rejects(importRounds({ ...db, transaction }, file, origin), /Stopped/);
+
+  await settleInterruptedImports(db);
+  await settleInterruptedImports(db);
+  assert.deepEqual([(await ana.get('/me')).handicapIndex, (await ana.get('/me/handicap')).history.length], [18, 1]);
+});
+
+test('a long history goes in whole, and adds nothing when it comes again in any other shape', async () => {
+  const ana = await golfer();
+  for (const [at, { shape, rounds, bytes }] of untidyHistories(7).entries()) {
+    const { added } = await upload(ana, bytes, new URLSearchParams({ player: GOLFER }));
+    assert.equal(added, at === 0 ? rounds.length : 0, shape);
+  }
 });
 
 test('others are served while a long file goes in, and two tries at once add each round once', async () => {

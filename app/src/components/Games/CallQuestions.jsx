@@ -1,9 +1,23 @@
-import { callText } from '@golf-community/rules/games/calls';
+import { callerOf, callText } from '@golf-community/rules/games/calls';
 import { GAMES } from '@golf-community/rules/games/games';
+import { onSameBall } from '@golf-community/rules/games/setup';
+import { isOrganiser, isSealedFrom, lineOf, lockOn, mayScoreFor } from '@golf-community/rules/round/roundRights';
 import { authorName, nameIn } from '../../helpers/Scoring/cardText.helper';
 import useSession from '../../hooks/Account/useSession';
 import useCall from '../../hooks/Games/useCall';
 import { Button, Notice, Row, Stack } from '../Common';
+
+/** Why this golfer's counting a call on a player's ball would only be held again, in words, or null. */
+function whyNotCounted(card, player, userId) {
+  const ball = onSameBall(card, player);
+  const own = lineOf({ players: ball }, userId);
+  if (own && lockOn(card, own, null, userId) === 'submitted') {
+    return 'To count it, first withdraw the round from your handicap.';
+  }
+  const locked = (own ? [own] : ball).find((line) => lockOn(card, line, null, userId) || isSealedFrom(line, userId));
+  if (!locked || isOrganiser(card, userId)) return null;
+  return card.eventFinished ? 'It came too late.' : `It counts once ${nameIn(card)(locked.id)} agrees.`;
+}
 
 function CallQuestion({ card, result, made: { number, call, clash, held, writeIds } }) {
   const makeCall = useCall(card.id);
@@ -18,16 +32,18 @@ function CallQuestion({ card, result, made: { number, call, clash, held, writeId
     const replaces = [...writeIds, write.writeId];
     const accept = () => send({ call: write.call, cleared: write.cleared, replaces });
     const turnDown = () => send({ call: call ?? write.call, cleared: !call, replaces });
+    const player = card.players.find(({ id }) => id === callerOf(call ?? write.call));
+    const whyNot = whyNotCounted(card, player, userId);
     return (
       <Notice
         key={write.writeId}
         tint="warning"
-        message={`${where}: ${wording(write)}. It is held, and does not count.`}
+        message={`${where}: ${wording(write)}. ${whyNot ?? 'It is held, and does not count yet.'}`}
       >
-        <Row wrap>
+        {!whyNot && mayScoreFor(card, player, userId) && <Row wrap>
           <Button compact kind="secondary" label="Count it" onPress={accept} />
           <Button compact kind="secondary" label="Turn it down" onPress={turnDown} />
-        </Row>
+        </Row>}
       </Notice>
     );
   };

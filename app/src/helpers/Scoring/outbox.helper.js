@@ -1,4 +1,5 @@
 import { BrokenRule } from '@golf-community/rules/common/brokenRule';
+import { withoutStake } from '@golf-community/rules/games/options';
 import { applyAction } from '@golf-community/rules/round/roundActions';
 import { newRound } from '@golf-community/rules/round/roundSetup';
 
@@ -43,10 +44,22 @@ export function sortOutbox(entries) {
 export const heldUpBy = (refused, entries) =>
   entries.filter((later) => later.position > refused.position && dependsOn(later, refused));
 
-export const hasSeveralScores = (entry) => entry.scores?.length > 1;
+const hasSeveralScores = (entry) => entry.scores?.length > 1;
 
 /** One bad score refuses a whole hole, so a refused hole is tried again a player at a time. */
-export const playerByPlayer = (entry) => entry.scores.map((score) => ({ ...entry, scores: [score] }));
+const playerByPlayer = (entry) => entry.scores.map((score) => ({ ...entry, scores: [score] }));
+
+/** A game outlasts a stake in the wrong currency, so that the calls made in it still count. */
+function gameThenStake(entry) {
+  const terms = withoutStake({ options: {}, ...entry.terms, currency: undefined });
+  return [{ ...entry, terms }, { ...entry, isNew: false, position: entry.position + 0.5 }];
+}
+
+/** A refused entry as parts, where some of them may yet be taken, or else null. */
+export function partsToRetry(entry, { code }) {
+  if (entry.isNew && code === 'other_currency') return gameThenStake(entry);
+  return hasSeveralScores(entry) ? playerByPlayer(entry) : null;
+}
 
 export const countHoles = (entries) =>
   new Set(entries.filter((entry) => entry.type === 'score').map((entry) => `${entry.roundId} ${entry.number}`)).size;

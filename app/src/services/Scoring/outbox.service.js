@@ -1,9 +1,8 @@
 import { createStore } from '../../helpers/Common/store.helper';
 import { isTabInUse } from '../../helpers/Device/tabs.helper';
 import {
-  hasSeveralScores,
   heldUpBy,
-  playerByPlayer,
+  partsToRetry,
   sortOutbox,
   supersedes,
 } from '../../helpers/Scoring/outbox.helper';
@@ -50,8 +49,8 @@ export function createOutbox({ recordStorage, deliver, newId }) {
     entries.set(entries.get().filter((entry) => !ids.includes(entry.id)));
   }
 
-  async function split(entry) {
-    const parts = playerByPlayer(entry).map((part) => ({ ...part, id: newId() }));
+  async function split(entry, pieces) {
+    const parts = pieces.map((part) => ({ ...part, id: newId() }));
     await Promise.all(parts.map((part) => recordStorage.put(part.id, part)));
     await recordStorage.remove([entry.id]);
     entries.set(entries.get().flatMap((kept) => (kept.id === entry.id ? parts : kept)));
@@ -66,8 +65,8 @@ export function createOutbox({ recordStorage, deliver, newId }) {
       if (!isRefusal(error)) throw error;
       // One that the golfer changed on its way has not been judged yet.
       if (!entries.get().includes(entry)) return;
-      const maySaveSome = hasSeveralScores(entry) && !FOR_EVERYONE.includes(error.code);
-      return maySaveSome ? split(entry) : update({ ...entry, refusal: error.message, refusalCode: error.code });
+      const parts = !FOR_EVERYONE.includes(error.code) && partsToRetry(entry, error);
+      return parts ? split(entry, parts) : update({ ...entry, refusal: error.message, refusalCode: error.code });
     }
     return removeWhere((kept) => kept.id === entry.id || supersedes(entry, kept));
   }

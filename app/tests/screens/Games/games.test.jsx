@@ -1,5 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
-import { teeOff } from '../../../../e2e/support/cards';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { holesFrom, teeOff } from '../../../../e2e/support/cards';
 import { fillIn, makeFriends, makeGolfer, press, renderApp, setAirplaneMode } from '../../support/app';
 
 test('a hole is conceded where it is played, or later from the reminder of a blank', async () => {
@@ -87,4 +87,39 @@ test('a pot paid on net scores is led by the best net', async () => {
   await round.score([1], [0, 1]);
   await renderApp({ golfer: ana, path: round.path });
   await screen.findByText(/^Ben leads, −\d net$/);
+});
+
+test('a concession held by a submitted card is counted or turned down once the card is withdrawn', async () => {
+  const [ana, ben] = await Promise.all([makeGolfer('Ana'), makeGolfer('Ben')]);
+  await makeFriends(ana, ben);
+  const round = await teeOff(ana, { mode: 'fourball', players: [ana, ben] });
+  const url = `/rounds/${round.id}`;
+  await round.score(holesFrom(1, 18));
+  await ana.post(`${url}/finish`);
+  await ana.post(`${url}/submit`);
+  const call = { concede: round.players[0].id };
+  for (const number of [1, 2]) await ben.put(`${url}/games/${round.id}/holes/${number}`, { call });
+  await renderApp({ golfer: ana, path: `rounds/${round.id}/games` });
+  await screen.findByText(/To count it, first withdraw/);
+  expect(screen.queryByText('Count it')).toBeNull();
+
+  await ana.post(`${url}/withdraw`);
+  await renderApp({ path: `rounds/${round.id}/games` });
+  await fireEvent.press((await screen.findAllByText('Turn it down'))[0]);
+  await waitFor(() => expect(screen.getAllByText('Count it')).toHaveLength(1));
+  await press('Count it');
+  const settled = [{ call: null, held: [] }, { call, held: [] }];
+  await waitFor(async () => expect((await round.live()).games[0].calls).toMatchObject(settled));
+});
+
+test('a payment is owed back once no game has a stake, and a net game added in play names who has no handicap', async () => {
+  const ana = await makeGolfer('Ana');
+  const round = await teeOff(ana, { players: [ana, { guestName: 'Ben', declaredIndex: 9 }] });
+  const [toId, fromId] = round.players.map(({ id }) => id);
+  await ana.put(`/rounds/${round.id}/payments/${toId}`, { fromId, toId, amount: 3 });
+  await renderApp({ golfer: ana, path: `rounds/${round.id}/games` });
+  await screen.findByText('Ana pays Ben 3 pts');
+  await press('Add a side game');
+  await press('Skins');
+  await screen.findByText(/there is no handicap for Ana\./);
 });

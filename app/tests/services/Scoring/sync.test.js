@@ -39,6 +39,23 @@ test.each([[[0, 1]], [[1, 0]]])(
   },
 );
 
+test('of two first stakes in different currencies, the second is handed back, and its game and calls stand', async () => {
+  const { phones, card } = await sharedRound(ann, ben);
+  const add = (phone, terms) => phone.keeper.act(card.id, { type: 'putGame', terms });
+  phones.forEach((phone) => (phone.hasSignal = false));
+  await add(phones[0], { game: 'skins', stake: 2.5, currency: 'GBP' });
+  const { games } = await add(phones[1], { game: 'match', stake: 500, currency: 'JPY' });
+  const call = { concede: card.players[1].id };
+  await phones[1].keeper.act(card.id, { type: 'call', gameId: games[1].id, number: 1, call });
+  for (const phone of phones) await phone.reconnect(card.id);
+
+  expect(await liveCard(ann, card)).toMatchObject({
+    currency: 'GBP',
+    games: [{}, { stake: 2.5 }, { stake: null, calls: [{ call }] }],
+  });
+  expect(outboxOf(phones[1]).parked).toMatchObject([{ refusal: expect.stringContaining('stakes are in GBP') }]);
+});
+
 test('a payment that both phones mark with no signal counts once', async () => {
   const { phones, card } = await sharedRound(ann, ben);
   const [{ keeper }] = phones;

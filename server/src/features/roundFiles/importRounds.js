@@ -8,7 +8,7 @@ import { ALREADY_THERE } from './duplicates.js';
 import { inBatches, mapPaced } from './pacing.js';
 import { planImport } from './planImport.js';
 import { readAside } from './reading/readAside.js';
-import { addEntries, deleteEntries, deleteImport, findImport, listEntryIds, openImport } from './store.js';
+import { addEntries, deleteEntries, deleteImport, findImport, listEntryIds, listUnfinished, markUnfinished, openImport } from './store.js';
 
 const ADDED_A_BATCH = 3;
 const DELETED_A_BATCH = 5;
@@ -96,6 +96,7 @@ async function storeAdditions(db, plan, origin) {
       const movesIndex =
         stored.some(({ line }) => line?.submitted) || (await storedIndex(tx, origin.userId)) !== plan.record.index;
       await (movesIndex ? recalculateHandicap : refreshWhsEstimate)(tx, origin.userId);
+      await markUnfinished(tx, origin, false);
     }),
   );
   return stored;
@@ -164,6 +165,7 @@ export async function importRounds(db, bytes, { preview, player, sheet, dateOrde
 export async function undoImport(db, userId, importId) {
   found(await findImport(db, userId, importId), 'import');
   const [last = [], ...others] = inBatches(await listEntryIds(db, importId), DELETED_A_BATCH);
+  await markUnfinished(db, { importId, userId }, true);
   await mapPaced(others, (ids) => db.transaction((tx) => deleteEntries(tx, userId, ids)));
   return db.transaction(async (tx) => {
     await deleteEntries(tx, userId, last);
@@ -171,4 +173,14 @@ export async function undoImport(db, userId, importId) {
     await deleteImport(tx, importId);
     return index;
   });
+}
+
+/** Brings up to date the handicaps of those whose import, or its undoing, was cut short when the server last stopped. */
+export async function settleInterruptedImports(db) {
+  for (const origin of await listUnfinished(db)) {
+    await db.transaction(async (tx) => {
+      await recalculateHandicap(tx, origin.userId);
+      await markUnfinished(tx, origin, false);
+    });
+  }
 }

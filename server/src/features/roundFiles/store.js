@@ -10,12 +10,17 @@ const ROUNDS_HELD = `(select count(*) from import_entries e where e.import_id = 
 
 export async function openImport(tx, { importId, userId, fileName }) {
   const isTheirs = await tx.run(
-    `insert into round_imports (id, user_id, file_name) values ($1, $2, $3)
-     on conflict (id) do update set file_name = excluded.file_name where round_imports.user_id = $2`,
+    `insert into round_imports (id, user_id, file_name, unfinished) values ($1, $2, $3, true)
+     on conflict (id) do update set file_name = excluded.file_name, unfinished = true where round_imports.user_id = $2`,
     [importId, userId, fileName],
   );
   if (!isTheirs) throw conflict('id_taken', 'That id belongs to another import.');
 }
+
+export const markUnfinished = (db, { importId, userId }, unfinished) =>
+  db.run('update round_imports set unfinished = $3 where id = $1 and user_id = $2', [importId, userId, unfinished]);
+
+export const listUnfinished = (db) => db.all('select id as import_id, user_id from round_imports where unfinished');
 
 /** Each entry is `{ id, importId, date, sourceId }`, for a round or a past score that has just been stored. */
 export const addEntries = (tx, entries) =>

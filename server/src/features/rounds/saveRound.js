@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
-import { ballsOn } from '@golf-community/rules/games/setup';
-import { idsOf } from '@golf-community/rules/games/sides';
+import { GAMES } from '@golf-community/rules/games/games';
+import { ballsOn, gamesOf } from '@golf-community/rules/games/setup';
+import { idsOf, withIds } from '@golf-community/rules/games/sides';
 import { lineResult } from '@golf-community/rules/handicap/submission';
 import { cardLines } from '@golf-community/rules/round/card';
 import { applyAction } from '@golf-community/rules/round/roundActions';
@@ -41,6 +42,7 @@ export async function saveRound(tx, before, after, actorId, { recalculates = tru
   const records = new Map();
   const newCalls = after?.calls.slice(before.calls.length) ?? [];
   if (newCalls.length > 0) await appendCalls(tx, after.id, newCalls);
+  for (const call of newCalls.filter(({ held }) => held && !after.eventFinished)) await tellOfHeldCall(tx, after, call);
   if (isDeepStrictEqual(before, after && { ...after, calls: before.calls })) return records;
   const [linesBefore, linesAfter] = [linesOf(before), linesOf(after)];
 
@@ -110,6 +112,14 @@ async function storeNewWrites(tx, before, after, setupVersion) {
     const wasCleared = writes.some((write) => write.cleared && lineIds.includes(write.playerId));
     if (wasCleared && !hasScore(after.writes, ...lineIds)) for (const id of lineIds) await markEmptied(tx, id);
   }
+}
+
+function tellOfHeldCall(tx, round, { gameId, number, authorId }) {
+  const { game, sides } = gamesOf(round).find(({ id }) => id === gameId);
+  const locked = withIds(sides.flat(), round.players).filter((line) => line.submitted || line.sealed);
+  const detail = `${GAMES[game].name} on hole ${number} at ${round.courseName}`;
+  const userIds = locked.flatMap((line) => line.userId ?? []);
+  return notify(tx, userIds, { kind: 'score_proposed', actorId: authorId, subjectId: round.id, detail });
 }
 
 async function tellPlayers(tx, before, after, actorId) {

@@ -1,7 +1,12 @@
 import { GAMES } from '@golf-community/rules/games/games';
 import { stakeOf } from '@golf-community/rules/games/options';
+import { isPlayedNet } from '@golf-community/rules/games/setup';
+import { withIds } from '@golf-community/rules/games/sides';
+import { indexPlayedOff } from '@golf-community/rules/handicap/handicap';
 import { useMemo } from 'react';
+import { namesText } from '../../../helpers/Common/wording.helper';
 import { currencyOptions } from '../../../helpers/Games/currencies.helper';
+import { nameIn } from '../../../helpers/Scoring/cardText.helper';
 import useSession from '../../../hooks/Account/useSession';
 import { confirmDiscard } from '../../../hooks/Common/useDiscardWarning';
 import useTermsForm from '../../../hooks/Games/useTermsForm';
@@ -36,6 +41,17 @@ function Stake({ form: { terms, currency, setCurrency, amountField } }) {
   );
 }
 
+function WithoutHandicap({ terms, round }) {
+  const lacking = withIds(terms.sides.flat(), round.players).filter((player) => indexPlayedOff(player) == null);
+  if (lacking.length === 0 || !isPlayedNet(terms)) return null;
+  const names = namesText(lacking.map(({ id }) => nameIn(round)(id)));
+  return (
+    <Text variant="small" tone="warning">
+      This game gives strokes, and there is no handicap for {names}.
+    </Text>
+  );
+}
+
 /** Agrees one game: who plays, the stake and the options. `onSave(terms, currency)` answers false to keep it open. */
 export default function TermsSheet({ terms, round, hasFixedPlayers, saveLabel = 'Done', onSave, onDrop, onClose }) {
   const form = useTermsForm(terms, round);
@@ -66,6 +82,7 @@ export default function TermsSheet({ terms, round, hasFixedPlayers, saveLabel = 
       <Stack gap="lg">
         <Text tone="second">{rule}</Text>
         {!hasFixedPlayers && <GamePlayers form={form} round={round} isMain={isMain} />}
+        <WithoutHandicap terms={form.terms} round={round} />
         {form.terms.sides.length > 1 && <Stake form={form} />}
         <GameOptions form={form} holeNumbers={round.holeNumbers} hasAllowance={!isMain} />
         {onDrop && <Button compact kind="danger" label="Drop this game" onPress={onDrop} />}
