@@ -88,7 +88,10 @@ test('two phones’ calls clash until one is chosen, and a call that meets a sub
   const locked = await call(ana, 2, { call: { concede: ids[2] } });
   assert.deepEqual([locked.match.result, locked.games[0].calls[1].held.length], ['1 up', 1]);
   assert.equal((await ana.get(url)).calls.length, 4);
-  const told = await db.all(`select user_id, detail from notifications where kind = 'score_proposed' and subject_id = $1`, [card.id]);
+  const told = await db.all(
+    `select user_id, detail from notifications where kind = 'score_proposed' and subject_id = $1`,
+    [card.id],
+  );
   assert.deepEqual(told, [{ userId: ben.id, detail: `Match on hole 2 at ${card.courseName}` }]);
 });
 

@@ -22,7 +22,10 @@ const KINDS = {
     takes: (value, { min, max }) => isWhole(value, min, max),
     words: ({ min, max }) => `a whole number from ${min} to ${max}`,
   },
-  stake: { takes: (value) => value === null || (Number.isFinite(value) && value >= 0 && value <= MAX_STAKE), words: () => 'an amount' },
+  stake: {
+    takes: (value) => value === null || (Number.isFinite(value) && value >= 0 && value <= MAX_STAKE),
+    words: () => 'an amount',
+  },
   holes: {
     takes: (value) => value === null || (isFilledList(value) && value.every((number) => isWhole(number, 1, 18))),
     words: () => 'a list of hole numbers',

@@ -35,7 +35,10 @@ function sideBet(winners, losers, stake) {
 
 /** Everyone puts the stake in, and each row's players share its weight. With no winner the entries go back. */
 function pot(contest, rows, weightOf) {
-  const entrants = withIds(rows.flatMap((row) => row.playerIds), contest.players).filter((player) => !isAbsent(player));
+  const entrants = withIds(
+    rows.flatMap((row) => row.playerIds),
+    contest.players,
+  ).filter((player) => !isAbsent(player));
   const weights = entrants.map(({ id }) => {
     const row = rows.find(({ playerIds }) => playerIds.includes(id));
     return weightOf(row) / withIds(row.playerIds, entrants).length;

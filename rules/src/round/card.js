@@ -18,7 +18,9 @@ export function buildCard(round) {
   const inPlay = linesByGame(round);
   const [{ players }] = inPlay;
   const order = playingOrder(players[0].tee.holes, round.startHole);
-  const played = inPlay.map(({ setup, players: lines }) => playGame(setup, lines, order, settleCalls(setup, calls), round.currency));
+  const played = inPlay.map(({ setup, players: lines }) =>
+    playGame(setup, lines, order, settleCalls(setup, calls), round.currency),
+  );
   const games = played.map((game) => game.result);
   const owed = settleUp(idsOf(players), games, round);
   return { ...facts, status: roundStatus(round), order, players, games, ...played[0].onCard, ...owed };

@@ -26,7 +26,11 @@ function checkMayChange(round, { sides }, userId) {
 function withCurrency(round, gameId, currency) {
   if (currency !== round.currency && gamesOf(round).some(({ id, stake }) => stake && id !== gameId)) {
     const fixed = round.currency ?? 'points';
-    throw new BrokenRule('conflict', `This round’s stakes are in ${fixed}. Set this one in ${fixed} too.`, 'other_currency');
+    throw new BrokenRule(
+      'conflict',
+      `This round’s stakes are in ${fixed}. Set this one in ${fixed} too.`,
+      'other_currency',
+    );
   }
   return { ...round, currency };
 }
@@ -37,11 +41,14 @@ function withMainTerms(round, terms) {
   if (['game', 'play', 'allowance'].some((field) => (terms[field] ?? main[field]) !== main[field])) {
     throw new BrokenRule('invalid', 'Only the options and the stake of the main game can change.');
   }
-  const { options, stake } = agreedTerms({
-    ...main,
-    options: { ...main.options, ...terms.options },
-    stake: terms.stake,
-  }, round.currency);
+  const { options, stake } = agreedTerms(
+    {
+      ...main,
+      options: { ...main.options, ...terms.options },
+      stake: terms.stake,
+    },
+    round.currency,
+  );
   return { ...round, options, stake };
 }
 

@@ -44,7 +44,15 @@ const SHAPES = {
       ['Date', 'Course', 'Tees', ...withNines(NUMBERS, 'Out', 'In'), 'Total', 'Net', 'Notes'],
       ['', 'Par', '', ...withSubtotals(PARS), 72],
       ...rounds.flatMap((round) => [
-        [american(round), ` ${round.course} `, 'White', ...withSubtotals(round.strokes), round.gross, round.gross - 9, 'Windy,\n"cold"'],
+        [
+          american(round),
+          ` ${round.course} `,
+          'White',
+          ...withSubtotals(round.strokes),
+          round.gross,
+          round.gross - 9,
+          'Windy,\n"cold"',
+        ],
         ...(round.at % 13 ? [] : [['', '', '']]),
       ]),
       ['Average', '', '', ...withSubtotals(PARS.map((par) => par + 1.5)), 99],
@@ -60,19 +68,37 @@ const SHAPES = {
   'a row a round, with putts beside each hole': (rounds) =>
     table([
       ['round_id', 'round_date', 'course_name', ...NUMBERS.flatMap((n) => [`hole_${n}_score`, `hole_${n}_putts`])],
-      ...rounds.map((round) => [round.at, `${round.date} 00:00:00`, round.course, ...round.strokes.flatMap((n, hole) => [n ?? 'NA', round.putts[hole] ?? 'NA'])]),
+      ...rounds.map((round) => [
+        round.at,
+        `${round.date} 00:00:00`,
+        round.course,
+        ...round.strokes.flatMap((n, hole) => [n ?? 'NA', round.putts[hole] ?? 'NA']),
+      ]),
     ]),
   'no course column, as a data frame saves it': (rounds) =>
     table([
       ['', 'Date', ...NUMBERS.map((n) => `H${n}`), 'Gross_Score'],
-      ...rounds.map((round) => [round.at, round.date, ...round.strokes.map((n) => n?.toFixed(1)), round.gross.toFixed(1)]),
+      ...rounds.map((round) => [
+        round.at,
+        round.date,
+        ...round.strokes.map((n) => n?.toFixed(1)),
+        round.gross.toFixed(1),
+      ]),
     ]),
   'several golfers, with names typed unevenly': (rounds) =>
     table([
       ['Week', 'Date', 'Course', 'Name', 'Hcp', ...NUMBERS.map((n) => `h${n}`), 'total'],
       ...rounds.flatMap((round) => [
         [round.at, american(round), round.course, 'Eve Example', 2, ...PARS, 72],
-        [round.at, american(round), round.course, round.at % 7 ? GOLFER : 'sam  sample ', 20, ...round.strokes.map((n) => n ?? 0), round.gross],
+        [
+          round.at,
+          american(round),
+          round.course,
+          round.at % 7 ? GOLFER : 'sam  sample ',
+          20,
+          ...round.strokes.map((n) => n ?? 0),
+          round.gross,
+        ],
       ]),
     ]),
   'several golfers, with the date and course only on the first of each group': (rounds) =>
@@ -87,22 +113,56 @@ const SHAPES = {
     table([
       ['Score history'],
       ['Played', 'Course Name', 'Holes', 'Adjusted Gross Score', 'C.R./Slope', 'PCC', 'Diff.'],
-      ...rounds.map((round) => [`${MONTHS[round.month - 1]} ${round.day}, ${round.year}`, round.course, round.holes, `${round.gross}${'HA'[round.at % 2]}`, round.holes === 9 ? '35.6/125' : '71.2/125', '-', 20.1]),
+      ...rounds.map((round) => [
+        `${MONTHS[round.month - 1]} ${round.day}, ${round.year}`,
+        round.course,
+        round.holes,
+        `${round.gross}${'HA'[round.at % 2]}`,
+        round.holes === 9 ? '35.6/125' : '71.2/125',
+        '-',
+        20.1,
+      ]),
     ]),
   'totals with each nine, decimal commas and no count of holes': (rounds) =>
     table(
       [
         ['Date', 'Club', 'Par', 'CR', 'Slope', 'Front 9', 'Back 9', 'Total', 'Putts', 'Points'],
-        ...rounds.map((round) => [`${round.day}-${MONTHS[round.month - 1]}-25`, round.course, 72, '71,2', 125, sum(round.strokes.slice(0, 9)) || '', sum(round.strokes.slice(9)) || '', round.gross, sum(round.putts), 30]),
+        ...rounds.map((round) => [
+          `${round.day}-${MONTHS[round.month - 1]}-25`,
+          round.course,
+          72,
+          '71,2',
+          125,
+          sum(round.strokes.slice(0, 9)) || '',
+          sum(round.strokes.slice(9)) || '',
+          round.gross,
+          sum(round.putts),
+          30,
+        ]),
       ],
       ';',
     ),
   'Golf Pad, with a partner': (rounds) =>
     table([
-      'player name,date,course name,tee name,hole number,hole par,total strokes,putts,penalties,sand shots,fairway,GIR'.split(','),
+      'player name,date,course name,tee name,hole number,hole par,total strokes,putts,penalties,sand shots,fairway,GIR'.split(
+        ',',
+      ),
       ...rounds.flatMap((round) =>
         [GOLFER, 'Eve Example'].flatMap((name) =>
-          PARS.map((par, hole) => [name, american(round), round.course, 'White', hole + 1, par, name === GOLFER ? (round.strokes[hole] ?? 0) : par, round.putts[hole] ?? 0, 0, 0, par === 3 ? '' : ['left', 'yes', 'right'][hole % 3], hole % 2 ? 'yes' : '']),
+          PARS.map((par, hole) => [
+            name,
+            american(round),
+            round.course,
+            'White',
+            hole + 1,
+            par,
+            name === GOLFER ? (round.strokes[hole] ?? 0) : par,
+            round.putts[hole] ?? 0,
+            0,
+            0,
+            par === 3 ? '' : ['left', 'yes', 'right'][hole % 3],
+            hole % 2 ? 'yes' : '',
+          ]),
         ),
       ),
     ]),
@@ -111,7 +171,14 @@ const SHAPES = {
       [
         ['Date', 'Course', 'Hole', 'Par', 'Score', 'Putts'],
         ...rounds.flatMap((round) => [
-          ...played(round).map((n, row) => [row ? '' : round.date, row ? '' : round.course, n, PARS[n - 1], round.strokes[n - 1], round.putts[n - 1]]),
+          ...played(round).map((n, row) => [
+            row ? '' : round.date,
+            row ? '' : round.course,
+            n,
+            PARS[n - 1],
+            round.strokes[n - 1],
+            round.putts[n - 1],
+          ]),
           ['', '', 'Total', '', round.gross, sum(round.putts)],
         ]),
       ],
@@ -123,14 +190,23 @@ const SHAPES = {
         accountData: { userName: GOLFER },
         activityData: {
           rounds: [
-            { id: 'empty', timestamp: 1735700000000, clubId: { id: 'c0' }, score: 0, strokes: 0, holeStrokes: PARS.map(() => 0) },
+            {
+              id: 'empty',
+              timestamp: 1735700000000,
+              clubId: { id: 'c0' },
+              score: 0,
+              strokes: 0,
+              holeStrokes: PARS.map(() => 0),
+            },
             ...rounds.map((round) => ({
               id: `r${round.at}`,
               timestamp: round.time.getTime(),
               clubId: { id: `c${COURSES.indexOf(round.course)}` },
               score: round.gross - round.holes * 4,
               strokes: round.gross,
-              holeStrokes: round.strokes.slice(0, round.at % 20 === 4 ? 9 : 18).map((n) => (round.at % 6 ? (n ?? 0) : 0)),
+              holeStrokes: round.strokes
+                .slice(0, round.at % 20 === 4 ? 9 : 18)
+                .map((n) => (round.at % 6 ? (n ?? 0) : 0)),
             })),
           ],
         },

@@ -40,10 +40,12 @@ function CallQuestion({ card, result, made: { number, call, clash, held, writeId
         tint="warning"
         message={`${where}: ${wording(write)}. ${whyNot ?? 'It is held, and does not count yet.'}`}
       >
-        {!whyNot && mayScoreFor(card, player, userId) && <Row wrap>
-          <Button compact kind="secondary" label="Count it" onPress={accept} />
-          <Button compact kind="secondary" label="Turn it down" onPress={turnDown} />
-        </Row>}
+        {!whyNot && mayScoreFor(card, player, userId) && (
+          <Row wrap>
+            <Button compact kind="secondary" label="Count it" onPress={accept} />
+            <Button compact kind="secondary" label="Turn it down" onPress={turnDown} />
+          </Row>
+        )}
       </Notice>
     );
   };

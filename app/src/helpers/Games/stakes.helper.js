@@ -8,8 +8,7 @@ import { nameIn } from '../Scoring/cardText.helper';
 /** A payment outlasts its game's stake, and is then owed back. */
 export const hasStakes = (card) => card.games.some((result) => result.stake) || card.payments.length > 0;
 
-export const amountText = (amount, currency) =>
-  currency ? formatMoney(amount, currency) : counted(amount, 'pt');
+export const amountText = (amount, currency) => (currency ? formatMoney(amount, currency) : counted(amount, 'pt'));
 
 /** "+£5.00", "−2 pts" or "Level". */
 export const balanceText = (amount, currency) =>

@@ -52,7 +52,10 @@ const playerByPlayer = (entry) => entry.scores.map((score) => ({ ...entry, score
 /** A game outlasts a stake in the wrong currency, so that the calls made in it still count. */
 function gameThenStake(entry) {
   const terms = withoutStake({ options: {}, ...entry.terms, currency: undefined });
-  return [{ ...entry, terms }, { ...entry, isNew: false, position: entry.position + 0.5 }];
+  return [
+    { ...entry, terms },
+    { ...entry, isNew: false, position: entry.position + 0.5 },
+  ];
 }
 
 /** A refused entry as parts, where some of them may yet be taken, or else null. */

@@ -1,11 +1,6 @@
 import { createStore } from '../../helpers/Common/store.helper';
 import { isTabInUse } from '../../helpers/Device/tabs.helper';
-import {
-  heldUpBy,
-  partsToRetry,
-  sortOutbox,
-  supersedes,
-} from '../../helpers/Scoring/outbox.helper';
+import { heldUpBy, partsToRetry, sortOutbox, supersedes } from '../../helpers/Scoring/outbox.helper';
 
 const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 30_000;

@@ -100,7 +100,7 @@ test('a concession held by a submitted card is counted or turned down once the c
   const call = { concede: round.players[0].id };
   for (const number of [1, 2]) await ben.put(`${url}/games/${round.id}/holes/${number}`, { call });
   await renderApp({ golfer: ana, path: `rounds/${round.id}/games` });
-  await screen.findByText(/To count it, first withdraw/);
+  await screen.findAllByText(/To count it, first withdraw/);
   expect(screen.queryByText('Count it')).toBeNull();
 
   await ana.post(`${url}/withdraw`);
@@ -108,7 +108,10 @@ test('a concession held by a submitted card is counted or turned down once the c
   await fireEvent.press((await screen.findAllByText('Turn it down'))[0]);
   await waitFor(() => expect(screen.getAllByText('Count it')).toHaveLength(1));
   await press('Count it');
-  const settled = [{ call: null, held: [] }, { call, held: [] }];
+  const settled = [
+    { call: null, held: [] },
+    { call, held: [] },
+  ];
   await waitFor(async () => expect((await round.live()).games[0].calls).toMatchObject(settled));
 });
 
@@ -121,5 +124,5 @@ test('a payment is owed back once no game has a stake, and a net game added in p
   await screen.findByText('Ana pays Ben 3 pts');
   await press('Add a side game');
   await press('Skins');
-  await screen.findByText(/there is no handicap for Ana\./);
+  await screen.findByText(/there is none for Ana\./);
 });

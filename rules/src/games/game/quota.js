@@ -16,7 +16,7 @@ function shortOfQuota(totals, { options }) {
 
 const BASE = {
   kind: 'choice',
-  label: 'The quota is',
+  label: 'Points to make',
   usual: 39,
   choices: [39, 36].map((value) => ({ value, label: `${value} less your handicap` })),
 };

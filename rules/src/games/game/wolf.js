@@ -17,7 +17,10 @@ function wolfOn(number, rotation, order, holes) {
   }
   const earlier = holes.filter((hole) => order.indexOf(hole.number) < at);
   const pointsOf = (player) => sum(earlier.map((hole) => hole.points[rotation.indexOf(player)]));
-  return firstOn(number, [...rotation].sort((a, b) => pointsOf(a) - pointsOf(b)));
+  return firstOn(
+    number,
+    [...rotation].sort((a, b) => pointsOf(a) - pointsOf(b)),
+  );
 }
 
 /** Every loser pays every winner what the hole is worth. */

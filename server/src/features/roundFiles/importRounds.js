@@ -8,7 +8,16 @@ import { ALREADY_THERE } from './duplicates.js';
 import { inBatches, mapPaced } from './pacing.js';
 import { planImport } from './planImport.js';
 import { readAside } from './reading/readAside.js';
-import { addEntries, deleteEntries, deleteImport, findImport, listEntryIds, listUnfinished, markUnfinished, openImport } from './store.js';
+import {
+  addEntries,
+  deleteEntries,
+  deleteImport,
+  findImport,
+  listEntryIds,
+  listUnfinished,
+  markUnfinished,
+  openImport,
+} from './store.js';
 
 const ADDED_A_BATCH = 3;
 const DELETED_A_BATCH = 5;

@@ -47,7 +47,7 @@ function WithoutHandicap({ terms, round }) {
   const names = namesText(lacking.map(({ id }) => nameIn(round)(id)));
   return (
     <Text variant="small" tone="warning">
-      This game gives strokes, and there is no handicap for {names}.
+      This game uses handicaps, and there is none for {names}.
     </Text>
   );
 }
