@@ -8,8 +8,8 @@ import { Text } from '../../Common';
 import StrokeDots from '../../Courses/Scorecard/StrokeDots';
 
 /** `facts` describe the hole from a player's own tee. */
-export default memo(function PlayerName({ name, side, received, facts }) {
-  const about = dotted([side && `Side ${side}`, facts ?? receivedText(received)]);
+export default memo(function PlayerName({ name, side, team, received, facts }) {
+  const about = dotted([team ?? (side && `Side ${side}`), facts ?? receivedText(received)]);
   return (
     <View style={layout.fill}>
       <View

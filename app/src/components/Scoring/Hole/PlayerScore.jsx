@@ -46,7 +46,13 @@ export default function PlayerScore({ player, error, unit, keepsStats, needsPutt
   return (
     <View style={styles.player}>
       <View style={styles.playerHead}>
-        <PlayerName name={name} side={player.side} received={hole.received} facts={unit && holeFacts(hole, unit)} />
+        <PlayerName
+          name={name}
+          side={player.side}
+          team={player.team}
+          received={hole.received}
+          facts={unit && holeFacts(hole, unit)}
+        />
         <RunningTotal name={name} game={card.game} thru={line.thru} points={line.points} {...runningScore(line)} />
         <IconButton
           icon={keepsStats ? 'chevron-up' : 'chart-box-plus-outline'}
