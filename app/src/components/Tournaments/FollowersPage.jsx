@@ -53,6 +53,7 @@ export default function FollowersPage({ event, refresh }) {
   const [chosen, setChosen] = useState({});
   const { id: tournamentId, status } = event;
   const view = chosen[status] ?? status;
+  const showsPoster = view === 'finished' && status === 'finished';
   const isInDraw = ({ roundId }) => event.flights.some(({ id }) => id === roundId);
   const scoringPass = useHeldPasses().find(isInDraw);
   const openBigScreen = () => navigation.navigate(ROUTES.BIG_SCREEN, { tournamentId });
@@ -61,6 +62,9 @@ export default function FollowersPage({ event, refresh }) {
     <Page
       title="Tournament"
       refresh={refresh}
+      pinned={
+        <Segments label="Show" options={VIEWS} value={view} onChange={(value) => setChosen({ [status]: value })} />
+      }
       action={<IconButton icon="television" label="Clubhouse screen" onPress={openBigScreen} />}
       footer={
         scoringPass &&
@@ -69,8 +73,7 @@ export default function FollowersPage({ event, refresh }) {
         )
       }
     >
-      <EventHero event={event} />
-      <Segments label="Show" options={VIEWS} value={view} onChange={(value) => setChosen({ [status]: value })} />
+      {!showsPoster && <EventHero event={event} />}
       {view === 'open' && <TeeSheet event={event} />}
       {view === 'live' && <Leaders tournamentId={tournamentId} count={ROWS_SHOWN} />}
       {view === 'finished' && <Results event={event} />}

@@ -181,3 +181,22 @@ test('an entrant is told that the event is deleted, and it is no longer upcoming
   await screen.findByText('Olga Berg cancelled Sample Cup');
   await waitFor(() => expect(screen.queryByText('Upcoming')).toBeNull());
 });
+
+test('a listed name with scores waits for the organiser, who approves it and can unlink it', async () => {
+  const [day, bob] = [await drawnDay(), await makeGolfer('Bob Roy')];
+  const accountOfBob = async () => (await day.organiser.get(day.url)).entries[0].userId;
+  await day.score(1, 6, 5);
+  await bob.post('/tournaments/join', { joinCode: day.joinCode });
+  await renderApp({ golfer: bob, path: day.url });
+  await press('Check that entry');
+  await answerDialog('That’s me');
+  await screen.findByText('You take the place of Bob Roy once the organiser approves.');
+
+  await renderApp({ golfer: day.organiser, path: day.url });
+  await press('Approve: Bob Roy as Bob Roy');
+  await waitFor(async () => expect(await accountOfBob()).toBe(bob.id));
+  await renderApp({ golfer: day.organiser, path: day.bobUrl.replace('entries', 'players') });
+  await press(/^Unlink from this account/);
+  await answerDialog('Unlink');
+  await waitFor(async () => expect(await accountOfBob()).toBeNull());
+});

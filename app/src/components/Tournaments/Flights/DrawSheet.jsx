@@ -39,7 +39,12 @@ export default function DrawSheet({ event, onClose }) {
       onSave={draw.mutateAsync}
       onClose={onClose}
     >
-      {event.flights.length > 0 && <Notice tint="warning" message="This replaces the flights that you have now." />}
+      {event.flights.length > 0 && (
+        <Notice
+          tint="warning"
+          message="This replaces the flights that you have now, and ends their scoring links and printed codes."
+        />
+      )}
       <NoHandicapNotice count={offScratch.length} />
       <FormField form={form} name="start" as={Choice} label="Start" options={STARTS} />
       <FormField form={form} name="time" as={TimeField} label={isShotgun ? 'Start time' : 'First tee time'} />
