@@ -3,11 +3,11 @@ import { test } from 'node:test';
 import { httpCaller } from '../scripts/support/httpCaller.js';
 import { eventually } from '../server/tests/support/eventually.js';
 import { holesFrom, SAMPLE_COURSE_ID } from './support/cards.js';
-import { button, field, see, snap, startJourneys } from './support/journey.js';
+import { button, field, hasKeptApp, see, snap, startJourneys } from './support/journey.js';
 import { scan } from './support/qr.js';
 import { tapHole } from './support/scoring.js';
 
-const { server, openPhone } = await startJourneys({ DATA_DIR: 'memory' });
+const { server, openPhone, openLastingPhone } = await startJourneys({ DATA_DIR: 'memory' });
 
 const NAMES = ['Roux', 'Okafor', 'Featherstonehaugh', 'Tanaka'].flatMap((last) =>
   ['Émile', 'Grace', 'Hugo', 'Ingrid', 'Jun', 'Kofi'].map((first) => `${first} ${last}`),
@@ -27,7 +27,8 @@ function strokesOn(line, number) {
 const tapIn = (page, card, number) =>
   tapHole(page, number, Object.fromEntries(card.players.map((line) => [line.name, strokesOn(line, number)])));
 
-const follow = (link, options) => openPhone({ path: link.slice(`${server.origin}/app/`.length), ...options });
+const pathOf = (link) => link.slice(`${server.origin}/app/`.length);
+const follow = (link, options) => openPhone({ path: pathOf(link), ...options });
 const back = (page) => button(page, 'Back').click();
 const codeOnScreen = async (page) => scan(await page.getByRole('img', { name: 'QR code of the link' }).screenshot());
 
@@ -80,7 +81,6 @@ async function markByLink(link, card, numbers) {
   }
 }
 
-/** Answers the page on which the marker goes on, with signal again. */
 async function markWithNoSignal(page, card, numbers, whileCutOff) {
   await page.context().setOffline(true);
   for (const number of numbers) await tapIn(page, card, number);
@@ -88,7 +88,23 @@ async function markWithNoSignal(page, card, numbers, whileCutOff) {
   await snap(page, 'society-no-signal');
   await whileCutOff();
   await page.context().setOffline(false);
-  return page;
+}
+
+/** Loses the signal on the 17th, quits the browser, and scans the card again to finish. */
+async function finishWithNoSignal({ page, reopen }, card, link) {
+  await hasKeptApp(page);
+  await page.reload();
+  await button(page, 'Go to hole 17').click();
+  await page.context().setOffline(true);
+  await tapIn(page, card, 17);
+  await see(page, '1 hole waiting to send');
+
+  const reopened = await reopen({ offline: true, address: link });
+  await tapIn(reopened, card, 18);
+  await see(reopened, '2 holes waiting to send');
+  await button(reopened, 'Finish round').click();
+  await reopened.waitForURL(`**/rounds/${card.id}`);
+  await snap(reopened, 'society-finished-no-signal');
 }
 
 async function signUp(page, name) {
@@ -113,14 +129,15 @@ test('a day for 24 runs from the tee sheet to the prizes, and only its organiser
   assert.doesNotMatch(watcher.url(), /#/);
   await snap(watcher, 'society-tee-sheet');
 
-  let hugo = await follow(links[0]);
+  const hugosPhone = await openLastingPhone({ path: pathOf(links[0]) });
+  let hugo = hugosPhone.page;
   await see(hugo, 'Which player are you?');
   await snap(hugo, 'society-who');
   await button(hugo, 'I’m Hugo Roux').click();
   await tapIn(hugo, cards[0], 1);
   await eventually(async () => assert.deepEqual(await thruOf(cards[0]), [1, 1, 1, 1]));
 
-  hugo = await markWithNoSignal(hugo, cards[0], [2, 3], async () => {
+  await markWithNoSignal(hugo, cards[0], [2, 3], async () => {
     const caddie = await follow(links[1]);
     await button(caddie, 'I’m not playing, only marking').click();
     await tapIn(caddie, cards[1], 1);
@@ -132,17 +149,16 @@ test('a day for 24 runs from the tee sheet to the prizes, and only its organiser
 
   const television = await follow(forTelevision, { viewport: TELEVISION });
   await see(television, 'Hugo Roux');
-  const holesLeft = [holesFrom(4, 17), holesFrom(2, 18)];
+  const holesLeft = [holesFrom(4, 16), holesFrom(2, 18)];
   for (const [at, card] of cards.entries()) await markByLink(links[at], card, holesLeft[at] ?? holesFrom(1, 18));
   await watcher.getByRole('button', { name: /^tied 1 Kofi Tanaka/ }).waitFor();
   await snap(watcher, 'society-live');
   await see(television, 'Kofi Tanaka');
   await snap(television, 'society-television');
 
-  await hugo.reload();
-  await button(hugo, 'Go to hole 18').click();
-  await tapIn(hugo, cards[0], 18);
-  await button(hugo, 'Finish round').click();
+  await finishWithNoSignal(hugosPhone, cards[0], links[0]);
+  assert.deepEqual(await thruOf(cards[0]), [16, 16, 16, 16]);
+  hugo = await hugosPhone.reopen();
   await see(hugo, 'Playing in this?');
   await snap(hugo, 'society-summary');
   await eventually(async () => assert.deepEqual(await thruOf(cards[0]), [18, 18, 18, 18]));

@@ -4,10 +4,12 @@ import { once } from 'node:events';
 import { createServer, request as forward } from 'node:http';
 import { test } from 'node:test';
 import { eventually } from '../server/tests/support/eventually.js';
+import { startOpenIdProvider } from '../server/tests/support/openIdProvider.js';
 import { kilobytesFetched, overPlainHttp } from './support/browser.js';
 import { teeOff } from './support/cards.js';
 import { button, hasKeptApp, see, snap, startJourneys } from './support/journey.js';
 import { tapHole } from './support/scoring.js';
+import { startServer } from './support/server.js';
 
 const { server, openPhone, openLastingPhone, openTab } = await startJourneys({ DATA_DIR: 'memory' });
 
@@ -34,6 +36,7 @@ async function playing(...guests) {
 /** The server behind an address of its own, where `release` puts out another page and the worker that goes with it. */
 async function upgradableServer(t) {
   const changed = new Map();
+  let behind = server;
   const front = createServer((request, reply) => {
     const { url, method, headers } = request;
     if (changed.has(url)) {
@@ -42,7 +45,7 @@ async function upgradableServer(t) {
         .end(changed.get(url));
     }
     const pass = (answer) => answer.pipe(reply.writeHead(answer.statusCode, answer.headers));
-    request.pipe(forward(server.origin + url, { method, headers }, pass).on('error', () => reply.destroy()));
+    request.pipe(forward(behind.origin + url, { method, headers }, pass).on('error', () => reply.destroy()));
   });
   await once(front.listen(0, '127.0.0.1'), 'listening');
   t.after(() => front.close().closeAllConnections());
@@ -55,7 +58,18 @@ async function upgradableServer(t) {
     changed.set('/app/index.html', newPage);
     changed.set('/app/service-worker.js', worker.replace(hashOf(page), hashOf(newPage)));
   }
-  return { origin: `http://127.0.0.1:${front.address().port}`, release };
+
+  async function restartWith(settings) {
+    behind = await startServer({ DATA_DIR: 'memory', ...settings });
+    t.after(behind.close);
+  }
+  return { origin: `http://127.0.0.1:${front.address().port}`, release, restartWith };
+}
+
+async function reconnectAndUpdate(page) {
+  await page.evaluate(() => (navigator.serviceWorker.oncontrollerchange = () => (window.hasUpdated = true)));
+  await page.context().setOffline(false);
+  await page.waitForFunction(() => window.hasUpdated);
 }
 
 test('a first visit scores a hole within 900 kB, even gzipped and with names in several scripts', async () => {
@@ -121,10 +135,8 @@ test('a new release leaves an open page alone, and shows at the next start with 
   await see(page, 'You’re offline. 1 hole');
   await key(page, 6).tap();
 
-  await page.evaluate(() => (navigator.serviceWorker.oncontrollerchange = () => (window.hasNewRelease = true)));
   await release('next');
-  await page.context().setOffline(false);
-  await page.waitForFunction(() => window.hasNewRelease);
+  await reconnectAndUpdate(page);
   assert.equal(await page.getAttribute('body', 'data-release'), null);
 
   await page.reload();
@@ -133,6 +145,20 @@ test('a new release leaves an open page alone, and shows at the next start with 
   await page.unrouteAll();
   await button(page, 'Save hole 2').tap();
   await serverHas(round, [5, 6]);
+});
+
+test('a kept page may call a sign-in provider that the club sets up later', async (t) => {
+  const [{ origin, restartWith }, provider] = await Promise.all([upgradableServer(t), startOpenIdProvider('Club')]);
+  t.after(() => provider.stop());
+  const page = await openPhone({ origin, serviceWorkers: 'allow' });
+  await hasKeptApp(page);
+  await page.context().setOffline(true);
+  await restartWith({ OPENID_PROVIDERS: JSON.stringify([provider.setting]) });
+  await reconnectAndUpdate(page);
+
+  const answer = await page.reload();
+  assert.ok(answer.fromServiceWorker());
+  assert.match(answer.headers()['content-security-policy'], /connect-src[^;]*https:/);
 });
 
 test('two tabs share their taps and one outbox, even on plain HTTP, which says that it cannot reopen', async () => {

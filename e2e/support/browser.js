@@ -40,15 +40,17 @@ export const field = (page, name) => page.getByRole('textbox', { name, exact: tr
 /** Waits for text on the screen in front. Screens beneath it are still in the page, hidden. */
 export const see = (page, text) => page.getByText(text).filter({ visible: true }).first().waitFor();
 
-/** The kilobytes, headers and all, of every request that the page began by `until`, and of every font. */
+export const hasWholeApp = (page) =>
+  page.waitForFunction(() => performance.getEntriesByType('resource').some(({ name }) => /laterScreens/.test(name)));
+
+/** The kilobytes of every font, and of every request that the page began by `until` and that has ended. */
 export const kilobytesFetched = (page, until = Infinity) =>
-  page.evaluate(
-    (latest) =>
-      [...performance.getEntriesByType('navigation'), ...performance.getEntriesByType('resource')]
-        .filter(({ name, startTime }) => startTime <= latest || name.endsWith('.woff2'))
-        .reduce((sum, { transferSize }) => sum + transferSize / 1000, 0),
-    until,
-  );
+  page.evaluate(async (latest) => {
+    await document.fonts.ready;
+    return [...performance.getEntriesByType('navigation'), ...performance.getEntriesByType('resource')]
+      .filter(({ name, startTime }) => startTime <= latest || name.endsWith('.woff2'))
+      .reduce((sum, { transferSize }) => sum + transferSize / 1000, 0);
+  }, until);
 
 export const PHONE = { width: 390, height: 844 };
 

@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, afterEach } from 'node:test';
 import '../../server/tests/support/quickEngine.js';
-import { launchBrowser, launchWithProfile, PHONE, storedSession } from './browser.js';
+import { hasWholeApp, launchBrowser, launchWithProfile, PHONE, storedSession } from './browser.js';
 import { startServer } from './server.js';
 
 export { button, field, see, snap, tab } from './browser.js';
@@ -25,9 +25,6 @@ const BROWSER_FLAGS = [`--disable-features=${[ADDRESS_BAR_PAGES, ...OFF_IN_PLAYW
 // Playwright's `offline` does not reach all that a browser asks for by itself.
 const NO_NETWORK = '--host-resolver-rules=MAP * ~NOTFOUND';
 const AS_A_PHONE = { viewport: PHONE, hasTouch: true, reducedMotion: 'reduce' };
-
-const hasWholeApp = (page) =>
-  page.waitForFunction(() => performance.getEntriesByType('resource').some(({ name }) => /laterScreens/.test(name)));
 
 /** Waits until the browser has kept the app, and so could open it with no signal. */
 export const hasKeptApp = (page) =>

@@ -1,5 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { useIsFetching } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
+import { ROUTES } from '../constants/routes.constants';
 import { isAppKept, keepApp } from '../helpers/Device/keptApp.helper';
 import useOnline from '../hooks/Common/useOnline';
 import useLaterScreens from './useLaterScreens';
@@ -7,7 +9,11 @@ import useLaterScreens from './useLaterScreens';
 const QUIET_MS = 300;
 
 function WhenQuiet({ onQuiet }) {
-  const isBusy = useIsFetching() > 0;
+  const navigation = useNavigation();
+  const watchRoute = useCallback((onChange) => navigation.addListener('state', onChange), [navigation]);
+  // A pass is only the way to the first screen.
+  const isOpeningPass = useSyncExternalStore(watchRoute, () => navigation.getCurrentRoute()?.name === ROUTES.PASS);
+  const isBusy = useIsFetching() > 0 || isOpeningPass;
   useEffect(() => {
     if (isBusy) return;
     const timer = setTimeout(onQuiet, QUIET_MS);

@@ -5,7 +5,7 @@ export default [
   { name: ROUTES.ROUND_HISTORY, screen: 'Rounds/RoundHistoryScreen', path: 'rounds', reason: 'to see your rounds' },
   {
     name: ROUTES.ROUND_SUMMARY,
-    screen: 'Rounds/RoundSummaryScreen',
+    upFront: () => require('../../screens/Rounds/RoundSummaryScreen'),
     path: 'rounds/:roundId',
     visitors: true,
     reason: 'to see this round',
@@ -24,7 +24,7 @@ export default [
   },
   {
     name: ROUTES.LIVE_ROUND,
-    screen: 'Rounds/LiveRoundScreen',
+    upFront: () => require('../../screens/Rounds/LiveRoundScreen'),
     path: 'rounds/:roundId/live',
     visitors: true,
     reason: 'to follow this round',

@@ -20,7 +20,13 @@ export default [
     visitors: true,
     reason,
   },
-  { name: ROUTES.ROUND_GAMES, screen: 'Games/RoundGamesScreen', path: 'rounds/:roundId/games', visitors: true, reason },
+  {
+    name: ROUTES.ROUND_GAMES,
+    upFront: () => require('../../screens/Games/RoundGamesScreen'),
+    path: 'rounds/:roundId/games',
+    visitors: true,
+    reason,
+  },
   {
     name: ROUTES.ROUND_PLAYERS,
     screen: 'Scoring/RoundPlayersScreen',
