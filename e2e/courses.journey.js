@@ -110,7 +110,6 @@ test('a golfer sees their strokes and record, and with no signal reads the guide
   await figure(page, 'Map of hole 3');
 
   await page.context().setOffline(true);
-  await button(page, 'Measure to the green').click();
   await figure(page, 'Middle 148 yards');
   await snap(page, 'courses-guide');
   await see(page, /^4\.3$/);

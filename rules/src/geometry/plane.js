@@ -56,3 +56,10 @@ export function boundsOf(points) {
   const [xs, ys] = [points.map(({ x }) => x), points.map(({ y }) => y)];
   return { left: Math.min(...xs), right: Math.max(...xs), bottom: Math.min(...ys), top: Math.max(...ys) };
 }
+
+/** Turns points so that the way from one to another is straight up (y), and right is right (x). */
+export function facing(from, to) {
+  const angle = Math.atan2(to.x - from.x, to.y - from.y);
+  const [sin, cos] = [Math.sin(angle), Math.cos(angle)];
+  return ({ x, y }) => ({ x: x * cos - y * sin, y: x * sin + y * cos });
+}

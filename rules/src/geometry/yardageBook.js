@@ -6,6 +6,7 @@ import {
   crossings,
   distance,
   distanceToEdge,
+  facing,
   lengthOf,
   lineBeyond,
   nearestOn,
@@ -41,13 +42,6 @@ export function distancesFrom(fix, { shapes, greenCentre }) {
   const middle = metresBetween(fix, centre);
   if (middle > LONGEST_HOLE_METRES) return null;
   return shapes?.green ? greenDistances(fix, shapes.green) : { middle };
-}
-
-/** Turns points so that the way from one to another is straight up (y), and right is right (x). */
-function facing(from, to) {
-  const angle = Math.atan2(to.x - from.x, to.y - from.y);
-  const [sin, cos] = [Math.sin(angle), Math.cos(angle)];
-  return ({ x, y }) => ({ x: x * cos - y * sin, y: x * sin + y * cos });
 }
 
 /** A green's depth and width, as they lie for the shot that comes into it. */

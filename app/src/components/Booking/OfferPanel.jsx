@@ -17,7 +17,7 @@ export default function OfferPanel({ course, onPress }) {
   return (
     <Panel onPress={onPress} style={styles.offer}>
       <Row gap="md">
-        <CourseEmblem courseId={course.id} />
+        <CourseEmblem course={course} />
         <Stack gap="none" fill>
           <Text variant="strong" numberOfLines={2}>
             {course.name}

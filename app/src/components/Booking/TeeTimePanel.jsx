@@ -10,7 +10,7 @@ export default function TeeTimePanel({ teeTime, status, onPress }) {
   return (
     <Panel onPress={onPress}>
       <Row gap="md">
-        <CourseEmblem courseId={course.id} />
+        <CourseEmblem course={course} />
         <Stack gap="none" fill>
           <Text variant="subheading" figures>
             {whenText(teeTime)}

@@ -10,14 +10,14 @@ function rowsFor({ id, club }) {
   const rows = club.courses
     .filter((course) => course.id !== id && course.nineIds.length === 0)
     .map((course) => ({
-      courseId: course.id,
+      course,
       title: course.name.replace(`${club.name} – `, ''),
       subtitle: dotted([course.holes && `${course.holes} holes`, course.par && `Par ${course.par}`]),
     }));
   const pairing = club.courses.find(({ nineIds }) => nineIds.length === 2);
   if (!pairing || nineIdsOf({ id, club }).length > 0) return rows;
   const title = club.nines.map(({ name }) => name).join(', ');
-  return [...rows, { courseId: pairing.id, title, subtitle: `Any two of ${club.nines.length} nines` }];
+  return [...rows, { course: pairing, title, subtitle: `Any two of ${club.nines.length} nines` }];
 }
 
 export default function ClubCourses({ course }) {
@@ -27,12 +27,12 @@ export default function ClubCourses({ course }) {
   return (
     <Section title="Also at this club">
       <RowGroup>
-        {rows.map(({ courseId, ...row }) => (
+        {rows.map(({ course: other, ...row }) => (
           <ListRow
-            key={courseId}
+            key={other.id}
             {...row}
-            leading={<CourseEmblem courseId={courseId} />}
-            onPress={() => navigation.push(ROUTES.COURSE, { courseId })}
+            leading={<CourseEmblem course={other} />}
+            onPress={() => navigation.push(ROUTES.COURSE, { courseId: other.id })}
           />
         ))}
       </RowGroup>

@@ -48,3 +48,20 @@ export function withUnsentNote(page, courseId, entries) {
   );
   return unsent ? { ...page, note: unsent.text || null } : page;
 }
+
+/** Only the server can weigh a mark against other golfers', so until then it moves only a spot that nobody else gave. */
+function withMark(page, { spot, mark }) {
+  const { ownMarks = [], [`${spot}Marks`]: count = 0 } = page;
+  const isAlone = !page.shapes && count <= Number(ownMarks.includes(spot));
+  return {
+    ...page,
+    ...(isAlone && { [`${spot}Centre`]: mark, [`${spot}Marks`]: mark ? 1 : 0 }),
+    ownMarks: [...ownMarks.filter((other) => other !== spot), ...(mark ? [spot] : [])],
+  };
+}
+
+export const withUnsentMarks = (page, courseId, entries) =>
+  entries
+    .filter((entry) => entry.type === 'markHole' && entry.courseId === courseId && entry.number === page.number)
+    .filter(({ refusal }) => !refusal)
+    .reduce(withMark, page);

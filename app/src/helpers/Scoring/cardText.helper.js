@@ -80,4 +80,7 @@ export function authorName(card, authorId, userId) {
 export const holeFacts = (hole, unit) =>
   dotted([`Par ${hole.par}`, formatLength(hole[unit], unit), hole.strokeIndex && `SI ${hole.strokeIndex}`]);
 
+/** A nine that is played twice has one page for both loops. */
+export const guideNumberOf = ({ layout }, number) => (layout === 'twice' && number > 9 ? number - 9 : number);
+
 export const finishLabel = (card) => (cardNumbersOf(card.players).length > 1 ? 'Finish this card' : 'Finish round');

@@ -2,14 +2,14 @@ import { teeWithId } from '@golf-community/rules/courses/ownTees';
 import { isRated } from '@golf-community/rules/courses/tees';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
-import { unsentCourses, withUnsentNote, withUnsentTees } from '../../helpers/Courses/unsentCourses.helper';
+import { unsentCourses, withUnsentMarks, withUnsentNote, withUnsentTees } from '../../helpers/Courses/unsentCourses.helper';
 import { COURSE_KEYS, fetchCourse, fetchGuide } from '../../services/Courses/courses.api';
 import usePreference from '../Common/usePreference';
 import { useOutbox } from '../Scoring/useOutbox';
 import { useGuideFromNines } from './useNines';
 
 /** A query for a course, with the golfer's unsent tees laid over it. A course that is itself unsent needs no server. */
-export function useCourse(courseId) {
+export function useCourse(courseId, options) {
   const { entries } = useOutbox();
   const unsent = useMemo(() => unsentCourses(entries).find(({ id }) => id === courseId), [entries, courseId]);
   const query = useQuery({
@@ -17,6 +17,7 @@ export function useCourse(courseId) {
     queryFn: () => fetchCourse(courseId),
     enabled: Boolean(courseId) && !unsent,
     meta: { outlastsSignIn: true },
+    ...options,
   });
   const course = unsent ?? query.data;
   const data = useMemo(() => course && withUnsentTees(course, entries), [course, entries]);
@@ -24,13 +25,14 @@ export function useCourse(courseId) {
 }
 
 /** A query for a course's guide. `pageOf(number)` always gives a page, blank until the guide has come. */
-export function useGuide(courseId) {
+export function useGuide(courseId, options) {
   const { entries } = useOutbox();
   const isUnsent = unsentCourses(entries).some(({ id }) => id === courseId);
   const query = useQuery({
     queryKey: COURSE_KEYS.guide(courseId),
     queryFn: () => fetchGuide(courseId),
     enabled: Boolean(courseId) && !isUnsent,
+    ...options,
   });
   const fromNines = useGuideFromNines(courseId);
   const guide = query.data ?? fromNines;
@@ -38,9 +40,9 @@ export function useGuide(courseId) {
   return {
     ...query,
     data: isUnsent ? { holes: [] } : guide,
-    /** The guide can have pages for a course that has no card, and the card for one that has no guide. */
-    holeCountWith: (tee) => Math.max(pages.length, tee?.holes.length ?? 0),
-    pageOf: (number) => withUnsentNote(pages[number - 1] ?? { number }, courseId, entries),
+    /** A course of which nothing is known is taken to have eighteen. */
+    holeCountWith: (course, tee) => Math.max(pages.length, tee?.holes.length ?? course.holes ?? 18),
+    pageOf: (number) => withUnsentMarks(withUnsentNote(pages[number - 1] ?? { number }, courseId, entries), courseId, entries),
   };
 }
 

@@ -11,7 +11,7 @@ export const keptCourseQuery = (id) => ({
   meta: { outlastsSignIn: true },
 });
 
-const keptGuideQuery = (id) => ({ ...KEPT, queryKey: COURSE_KEYS.guide(id), queryFn: () => fetchGuide(id) });
+export const keptGuideQuery = (id) => ({ ...KEPT, queryKey: COURSE_KEYS.guide(id), queryFn: () => fetchGuide(id) });
 
 /** Fetches each nine's guide and every pairing, which keeps them for when there is no signal. Answers those courses. */
 export function useNinesKept({ nines, courses }) {

@@ -77,10 +77,11 @@ export function useOutboxSync() {
       if (answer.handicapIndex !== undefined) patchUser({ handicapIndex: answer.handicapIndex });
       // Its player may have left this card, which then has nowhere to show it.
       if (answer.held?.length > 0) showToast(`A score on hole ${entry.number} is held, and does not count yet.`);
-      changedMoreThanScores ||= entry.type !== 'score' || keeper.cardOf(entry.roundId)?.status !== 'in_progress';
+      const isScoreInPlay = entry.type === 'score' && keeper.cardOf(entry.roundId)?.status === 'in_progress';
+      changedMoreThanScores ||= !isScoreInPlay && entry.type !== 'markHole';
 
       const isLastWaiting = sortOutbox(keeper.outbox.entries.get()).waiting.length === 1;
-      if (!isLastWaiting && entry.type === 'score') return;
+      if (!isLastWaiting && ['score', 'markHole'].includes(entry.type)) return;
       queryClient.invalidateQueries(changedMoreThanScores ? undefined : { queryKey: KEPT_ROUND_KEYS.all });
       changedMoreThanScores = false;
     });

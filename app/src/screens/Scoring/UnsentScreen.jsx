@@ -22,6 +22,7 @@ const WORDING = {
   confirmTee: ({ tee }) => `Confirming the ${tee.name} tee`,
   answerProposal: ({ tee }) => `Your answer about the ${tee.name} tee`,
   noteHole: ({ number, text }) => `Your note on hole ${number}: ${text}`,
+  markHole: ({ number, spot, mark }) => `${mark ? 'Marking' : 'Unmarking'} the ${spot} of hole ${number}`,
   start: () => 'A new round',
   score: scoresText,
   addPlayer: ({ player }) => `${player.name} joining the round`,

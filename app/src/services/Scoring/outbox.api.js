@@ -9,6 +9,11 @@ const REQUESTS = {
     { agrees },
   ],
   noteHole: ({ courseId, number, text }) => ['put', `/courses/${courseId}/holes/${number}/note`, { text }],
+  markHole: ({ courseId, number, spot, mark }) => [
+    mark ? 'put' : 'delete',
+    `/courses/${courseId}/holes/${number}/${spot}`,
+    mark ?? undefined,
+  ],
   start: ({ request }) => ['post', '/rounds', request],
   score: ({ roundId, number, scores }) => ['put', `/rounds/${roundId}/holes/${number}`, { scores }],
   addPlayer: ({ roundId, player }) => ['post', `/rounds/${roundId}/players`, player],

@@ -157,6 +157,7 @@ export function createScorekeeper({ userId, storage, http, newId, beforeChange }
     removeTee: inTurn((course, tee) => addForCourse(course, { type: 'removeTee', tee })),
     confirmTee: inTurn((course, tee) => addForCourse(course, { type: 'confirmTee', tee })),
     answerProposal: inTurn((course, answer) => addForCourse(course, { type: 'answerProposal', ...answer })),
+    markHole: inTurn((course, change) => addForCourse(course, { type: 'markHole', ...change })),
     noteHole: inTurn((course, number, text) => addForCourse(course, { type: 'noteHole', number, text })),
     isLoaded: isLoaded.get,
     needsUpdate: outboxRows.hasNewerRows,

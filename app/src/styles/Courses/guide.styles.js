@@ -20,6 +20,8 @@ export default StyleSheet.create({
     borderRadius: radius.pill,
     backgroundColor: colors.panel,
   },
+  overlay: { position: 'absolute', top: 0, left: 0, pointerEvents: 'none' },
+  targetGrip: { position: 'absolute', width: size.touch, height: size.touch, margin: -size.touch / 2 },
   lengthName: { width: '32%' },
   lengthTrack: { flex: 1 },
   lengthBar: { height: 12, borderRadius: radius.pill, borderWidth: 1, borderColor: colors.edge },

@@ -7,7 +7,9 @@ export default StyleSheet.create({
   swiper: { flex: 1, overflow: 'hidden' },
   banner: { backgroundColor: colors.charcoal },
   hole: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.xs, paddingVertical: 6 },
-  holeFacts: { flex: 1, alignItems: 'center' },
+  holeFacts: { flex: 1, minWidth: 0 },
+  bannerAction: { ...centred, minHeight: size.touch, minWidth: size.touch },
+  markGreen: { paddingHorizontal: space.sm, borderRadius: radius.control, backgroundColor: colors.layerHigh },
   standing: {
     minHeight: size.touch,
     paddingLeft: space.lg,

@@ -20,7 +20,7 @@ export default function CoursePanel({ course, onOpen }) {
 
   return (
     <Panel onPress={open} style={styles.course}>
-      <CourseEmblem courseId={course.id} />
+      <CourseEmblem course={course} />
       <Stack gap="none" fill>
         <Text variant="strong" numberOfLines={2}>
           {course.name}

@@ -1,9 +1,10 @@
 import { useRef, useState } from 'react';
+import { ScrollView } from 'react-native';
 import { ratingText, teeTitle } from '../../../helpers/Courses/courseText.helper';
 import { useChosenTee, useGuide } from '../../../hooks/Courses/useCourse';
-import { IconButton, OptionRow, Page, QueryState, RowGroup, Sheet } from '../../Common';
+import pageStyles from '../../../styles/Common/page.styles';
+import { IconButton, OptionRow, Page, RowGroup, Sheet } from '../../Common';
 import HoleSwiper from '../../Scoring/Hole/HoleSwiper';
-import NoScorecardYet from '../Scorecard/NoScorecardYet';
 import TeeSwatch from '../Scorecard/TeeSwatch';
 import UnitSwitch from '../UnitSwitch';
 import GuidePage from './GuidePage';
@@ -14,8 +15,7 @@ export default function Booklet({ course, asked, teeSetId, onTurn }) {
   const [tee, chooseTee] = useChosenTee(course, teeSetId);
   const [choosing, setChoosing] = useState(false);
   const scrollRef = useRef(null);
-  const page = { title: 'Hole guide', subtitle: course.name, scrollRef };
-  const count = guide.holeCountWith(tee);
+  const count = guide.holeCountWith(course, tee);
   // Wraps round, which also finds the hole for a nine that is played twice.
   const wrapped = (hole) => ((((hole - 1) % count) + count) % count) + 1;
   const number = wrapped(asked);
@@ -25,22 +25,19 @@ export default function Booklet({ course, asked, teeSetId, onTurn }) {
     scrollRef.current.scrollTo({ y: 0, animated: false });
   }
 
-  if (count === 0) {
-    return (
-      <Page {...page}>
-        <QueryState query={guide}>{() => <NoScorecardYet courseId={course.id} />}</QueryState>
-      </Page>
-    );
-  }
-
   return (
     <Page
-      {...page}
+      title="Hole guide"
+      subtitle={course.name}
+      scroll={false}
       action={<IconButton icon="tune-variant" label="Tee and units" onPress={() => setChoosing(true)} />}
       footer={<HoleNumbers count={count} number={number} onChange={turnTo} />}
     >
       <HoleSwiper hasPrevious hasNext onTurn={(step) => turnTo(number + step)}>
-        <GuidePage course={course} guide={guide} tee={tee} number={number} />
+        {/* Inside the swiper, or on Android it would take a drag of the target for a scroll. */}
+        <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" contentContainerStyle={pageStyles.content}>
+          <GuidePage course={course} guide={guide} tee={tee} number={number} />
+        </ScrollView>
       </HoleSwiper>
       <Sheet open={choosing} title="Tee and units" onClose={() => setChoosing(false)}>
         <UnitSwitch />

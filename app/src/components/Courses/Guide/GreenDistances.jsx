@@ -1,87 +1,45 @@
 import { measuredIn } from '@golf-community/rules/courses/lengths';
-import { greenDistances } from '@golf-community/rules/geometry/yardageBook';
-import { dotted } from '../../../helpers/Common/wording.helper';
+import { isSharp } from '@golf-community/rules/geometry/marks';
+import { distancesFrom } from '@golf-community/rules/geometry/yardageBook';
 import { formatLength } from '../../../helpers/Courses/courseText.helper';
-import { useLivePosition } from '../../../hooks/Common/useDeviceLocation';
-import usePreference from '../../../hooks/Common/usePreference';
-import { useGuide } from '../../../hooks/Courses/useCourse';
-import useLengthUnit from '../../../hooks/Courses/useLengthUnit';
+import { useDistancesSwitch, useLivePosition } from '../../../hooks/Courses/useLivePosition';
 import styles from '../../../styles/Courses/guide.styles';
-import { Button, IconButton, Panel, Row, Stack, Text } from '../../Common';
-import LocationNotice from '../LocationNotice';
+import { Button, IconButton, Panel, Row, Text } from '../../Common';
+import GreenFigures from './GreenFigures';
 
-const ON_THE_HOLE_METRES = 900;
-const WEAK_FIX_METRES = 15;
-const PARTS = { front: 'Front', middle: 'Middle', back: 'Back' };
+function whyNone({ status, fix }) {
+  if (status === 'unavailable') return 'Your location could not be found.';
+  if (!fix) return 'Finding where you are…';
+  return isSharp(fix) ? 'Distances show once you are on the hole.' : 'Waiting for a precise location…';
+}
 
-function Readout({ distances, accuracy, onStop }) {
-  const [unit] = useLengthUnit();
-  const isNear = distances.middle <= ON_THE_HOLE_METRES;
-  const note = dotted([
-    `To the green, in ${unit}`,
-    accuracy != null && `GPS ±${formatLength(Math.max(1, measuredIn(unit, accuracy)), unit)}`,
-    accuracy > WEAK_FIX_METRES && 'weak',
-  ]);
+/** Front, middle and back from where the golfer stands. Draws nothing for a green that is neither mapped nor marked. */
+export default function GreenDistances({ page, unit }) {
+  const [, setOn] = useDistancesSwitch();
+  const { status, fix } = useLivePosition();
+  if (!page.shapes && !page.greenCentre) return null;
+  if (status === 'off')
+    return (
+      <Button compact kind="secondary" icon="crosshairs-gps" label="Measure to the green" onPress={() => setOn(true)} />
+    );
+
+  const distances = distancesFrom(fix, page);
+  const accuracy = distances && formatLength(Math.max(1, measuredIn(unit, fix.accuracy)), unit);
   return (
     <Panel dark style={styles.readout}>
-      {isNear && (
-        <Row style={styles.greenFigures}>
-          {Object.entries(PARTS).map(([part, label]) => {
-            const figure = distances[part] === null ? '—' : measuredIn(unit, distances[part]);
-            return (
-              <Stack key={part} gap="none" fill accessible role="img" aria-label={`${label} ${figure} ${unit}`}>
-                <Text
-                  variant={part === 'middle' ? 'display' : 'title'}
-                  tone={part === 'middle' ? 'sky' : 'onDark'}
-                  centred
-                  figures
-                  maxFontSizeMultiplier={1.3}
-                >
-                  {figure}
-                </Text>
-                <Text variant="eyebrow" tone="onDarkSecond" centred>
-                  {label}
-                </Text>
-              </Stack>
-            );
-          })}
-        </Row>
-      )}
+      {distances && <GreenFigures large distances={distances} markedBy={page.greenMarks} unit={unit} />}
       <Row>
         <Text variant="small" tone="onDarkSecond" fill>
-          {isNear ? note : 'Distances to the green will show once you are on the hole.'}
+          {distances ? `To the green, in ${unit} · GPS ±${accuracy}` : whyNone({ status, fix })}
         </Text>
         <IconButton
           icon="close"
           tone="onDarkSecond"
           label="Stop measuring"
-          onPress={onStop}
+          onPress={() => setOn(false)}
           style={styles.stopMeasuring}
         />
       </Row>
     </Panel>
   );
-}
-
-/** Front, middle and back from where the golfer stands, once they ask for it. Draws nothing for an unmapped green. */
-export default function GreenDistances({ courseId, number }) {
-  const green = useGuide(courseId).pageOf(number).shapes?.green;
-  const [measuring, setMeasuring] = usePreference('measure-to-green', false);
-  const { status, position, accuracy } = useLivePosition(measuring && Boolean(green));
-  const stop = () => setMeasuring(false);
-
-  if (!green) return null;
-  if (!measuring)
-    return (
-      <Button
-        compact
-        kind="secondary"
-        icon="crosshairs-gps"
-        label="Measure to the green"
-        onPress={() => setMeasuring(true)}
-      />
-    );
-  if (!position)
-    return <LocationNotice status={status} outcome="there are no distances from where you stand" onDismiss={stop} />;
-  return <Readout distances={greenDistances(position, green)} accuracy={accuracy} onStop={stop} />;
 }

@@ -1,13 +1,16 @@
 import { measuredIn } from '@golf-community/rules/courses/lengths';
+import { metresBetween } from '@golf-community/rules/geometry/projection';
 import { planHole } from '@golf-community/rules/geometry/yardageBook';
 import { useMemo } from 'react';
 import useLengthUnit from '../../../hooks/Courses/useLengthUnit';
 import { Failure, Panel, Skeleton, Stack, Text } from '../../Common';
 import HoleActivity from '../Activity/HoleActivity';
+import { AddScorecardRow } from '../Scorecard/NoScorecardYet';
 import GreenCloseUp from './GreenCloseUp';
 import GreenDistances from './GreenDistances';
 import HazardTable from './HazardTable';
 import HoleHeading from './HoleHeading';
+import HoleMarks from './HoleMarks';
 import HolePicture from './HolePicture';
 import OwnHoleNotes from './OwnHoleNotes';
 import TeeLengths from './TeeLengths';
@@ -22,6 +25,8 @@ export default function GuidePage({ course, guide, tee, number }) {
   const { shapes, guideNotes } = page;
   const scorecardLength = tee?.holes[number - 1]?.metres;
   const plan = useMemo(() => shapes && planHole(shapes, scorecardLength), [shapes, scorecardLength]);
+  const { teeCentre, greenCentre } = page;
+  const measured = plan?.length ?? (teeCentre && greenCentre && metresBetween(teeCentre, greenCentre));
 
   return (
     <Stack>
@@ -30,14 +35,18 @@ export default function GuidePage({ course, guide, tee, number }) {
         name={page.name}
         tee={tee}
         unit={unit}
-        mappedLength={plan && measuredIn(unit, plan.length)}
+        mappedLength={measured && measuredIn(unit, measured)}
+        isMapped={Boolean(plan)}
       />
-      <GreenDistances courseId={course.id} number={number} />
-      {guide.data ? (
-        <HolePicture key={number} page={page} plan={plan} tee={tee} unit={unit} />
-      ) : (
-        <AwaitedGuide guide={guide} />
+      <GreenDistances page={page} unit={unit} />
+      {!guide.data && <AwaitedGuide guide={guide} />}
+      {(guide.data || !guide.isLoading) && (
+        <>
+          <HolePicture key={number} page={page} plan={plan} measured={measured} tee={tee} unit={unit} />
+          {!plan && <HoleMarks course={course} page={page} />}
+        </>
       )}
+      {!tee && <AddScorecardRow courseId={course.id} />}
       {guideNotes ? (
         <Panel>
           <Text variant="eyebrow" tone="third">
@@ -46,7 +55,7 @@ export default function GuidePage({ course, guide, tee, number }) {
           <Text>{guideNotes}</Text>
         </Panel>
       ) : null}
-      {plan && <HazardTable hazards={plan.hazards} unit={unit} />}
+      {plan && <HazardTable plan={plan} unit={unit} />}
       {plan?.green && <GreenCloseUp plan={plan} unit={unit} />}
       <TeeLengths teeSets={course.teeSets} tee={tee} number={number} unit={unit} />
       {guide.data && <OwnHoleNotes course={course} page={page} />}

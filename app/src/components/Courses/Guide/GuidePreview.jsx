@@ -1,3 +1,4 @@
+import { lineOfPlay } from '@golf-community/rules/geometry/marks';
 import { planHole } from '@golf-community/rules/geometry/yardageBook';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
@@ -10,10 +11,12 @@ import { frameHole } from '../../../helpers/Courses/holeFrame.helper';
 import { useChosenTee, useGuide } from '../../../hooks/Courses/useCourse';
 import useLengthUnit from '../../../hooks/Courses/useLengthUnit';
 import styles from '../../../styles/Courses/coursePage.styles';
-import { Panel, Section, Text } from '../../Common';
+import { ListRow, Panel, RowGroup, Section, Text } from '../../Common';
+import CourseRouting from './CourseRouting';
 import GuideImage from './GuideImage';
 import HoleGround from './HoleGround';
 
+const FEWEST_FOR_A_ROUTING = 3;
 const BOX = { width: 92, height: styles.holeThumbnail.height, marginX: 8, marginY: 10 };
 
 function HoleThumbnail({ page: { shapes, guideImageUrl } }) {
@@ -30,20 +33,37 @@ function HoleThumbnail({ page: { shapes, guideImageUrl } }) {
   );
 }
 
-/** A tile for each hole. Showing it fetches the guide, which is then on the phone for the round. */
+function MappingRow({ pages, onPress }) {
+  const known = pages.filter((page) => page.shapes || page.greenCentre).length;
+  if (known === pages.length) return null;
+  return (
+    <RowGroup>
+      <ListRow
+        icon="crosshairs-gps"
+        tint="accent"
+        title={known ? `${known} of ${pages.length} greens have distances` : 'One round maps this course'}
+        subtitle={`Mark ${known ? 'the rest' : 'each green'} as you play, and everyone gets distances.`}
+        onPress={onPress}
+      />
+    </RowGroup>
+  );
+}
+
+/** The routing, and a tile for each hole. Showing it fetches the guide, which is then on the phone for the round. */
 export default function GuidePreview({ course }) {
   const navigation = useNavigation();
   const guide = useGuide(course.id);
   const [tee] = useChosenTee(course);
   const [unit] = useLengthUnit();
-  const pages = Array.from({ length: guide.holeCountWith(tee) }, (_, at) => guide.pageOf(at + 1));
+  const pages = Array.from({ length: guide.holeCountWith(course, tee) }, (_, at) => guide.pageOf(at + 1));
   const isIllustrated = pages.some((page) => page.shapes || page.guideImageUrl);
   const open = (number) => navigation.navigate(ROUTES.HOLE_GUIDE, { courseId: course.id, number });
-  if (!tee && !isIllustrated && !pages.some((page) => page.guideNotes || page.note)) return null;
+  const routed = pages.map((page) => ({ ...page, line: lineOfPlay(page) })).filter(({ line }) => line);
 
   return (
     <Section title="Hole by hole" action={{ label: 'Open guide', onPress: () => open(1) }}>
-      <ScrollView
+      {routed.length >= FEWEST_FOR_A_ROUTING && <CourseRouting holes={routed} onPress={() => open(1)} />}
+      {(tee || isIllustrated) && <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
         style={styles.holeStrip}
@@ -65,7 +85,8 @@ export default function GuidePreview({ course }) {
             </Panel>
           );
         })}
-      </ScrollView>
+      </ScrollView>}
+      {guide.data && <MappingRow pages={pages} onPress={() => open(1)} />}
     </Section>
   );
 }

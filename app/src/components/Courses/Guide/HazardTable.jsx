@@ -1,5 +1,6 @@
 import { measuredIn } from '@golf-community/rules/courses/lengths';
 import { View } from 'react-native';
+import { useGolferOn } from '../../../hooks/Courses/useLivePosition';
 import styles from '../../../styles/Courses/guide.styles';
 import { terrain } from '../../../theme';
 import { Panel, Row, Text } from '../../Common';
@@ -15,12 +16,14 @@ function nameOf({ kind, side, isGreenside }) {
   return `${kind === 'water' ? 'Water' : bunker} ${SIDES[side]}`;
 }
 
-export default function HazardTable({ hazards, unit }) {
+export default function HazardTable({ plan, unit }) {
+  const golfer = useGolferOn(plan);
+  const { hazards } = golfer ?? plan;
   if (hazards.length === 0) return null;
   return (
     <Panel>
       <Row aria-hidden>
-        {['From the tee', 'Reach', 'Carry'].map((heading, column) => (
+        {[golfer ? 'From you' : 'From the tee', 'Reach', 'Carry'].map((heading, column) => (
           <Text
             key={heading}
             variant="eyebrow"

@@ -1,34 +1,23 @@
 import { measuredIn, metresIn } from '@golf-community/rules/courses/lengths';
 import { pointShortOfGreen } from '@golf-community/rules/geometry/yardageBook';
-import Svg, { Circle, G, Line, Path, Text } from 'react-native-svg';
-import { frameHole, spreadLabels } from '../../../helpers/Courses/holeFrame.helper';
-import { colors, fonts, teePaints, terrain } from '../../../theme';
+import { memo } from 'react';
+import Svg, { Circle, G, Line } from 'react-native-svg';
+import { spreadLabels } from '../../../helpers/Courses/holeFrame.helper';
+import { colors, fonts, terrain } from '../../../theme';
+import { discsOn, Figure, Flag, GolferDot, TeeMarker } from './DrawingMarks';
 import HoleGround from './HoleGround';
 
 const LABEL = { width: 58, inset: 10, gap: 20 };
-const MARGINS = { marginX: LABEL.width + LABEL.inset + 8, marginY: 34 };
+export const DRAWING_MARGINS = { marginX: LABEL.width + LABEL.inset + 8, marginY: 34 };
 const ARC_STEP = 50;
-// The colours of the discs that courses set in their fairways.
-const DISCS = [
-  { toGreen: 100, paint: teePaints.red },
-  { toGreen: 150, paint: teePaints.white },
-  { toGreen: 200, paint: teePaints.blue },
-];
-const CLEAR_OF_TEE_METRES = 125;
 
-export const discsOn = (plan, unit) =>
-  DISCS.filter(({ toGreen }) => toGreen * metresIn(unit) < plan.length - CLEAR_OF_TEE_METRES);
-
-const Figure = (props) => <Text fontFamily={fonts.semibold} fontSize={12} fill={colors.ink} {...props} />;
-
-function TeeArcs({ plan, frame, unit }) {
-  const tee = frame.place(plan.line[0]);
+function Arcs({ plan, frame, unit, centre }) {
   const count = Math.floor(plan.length / metresIn(unit) / ARC_STEP);
   return Array.from({ length: count }, (_, at) => (
     <Circle
       key={at}
-      cx={tee.x}
-      cy={tee.y}
+      cx={centre.x}
+      cy={centre.y}
       r={(at + 1) * ARC_STEP * metresIn(unit) * frame.scale}
       fill="none"
       stroke={terrain.roughLine}
@@ -85,24 +74,22 @@ function HazardLabels({ hazards, frame, unit, onLeft }) {
   ));
 }
 
-/** A page of a yardage book, with the tee at the bottom. */
-export default function HoleDrawing({ plan, unit, teeColour, width, height }) {
-  const frame = frameHole(plan, { width, height, ...MARGINS });
+/** A page of a yardage book, with the tee at the bottom. Arcs and hazards are measured from the `golfer`, if any. */
+export default memo(function HoleDrawing({ plan, frame, golfer, unit, teeColour }) {
   const drawing = { plan, frame, unit };
-  const [tee, pin] = [plan.line[0], plan.line.at(-1)].map(frame.place);
-  const onSide = (onLeft) => plan.hazards.filter(({ side }) => (side === 'left') === onLeft);
+  const onSide = (onLeft) => (golfer ?? plan).hazards.filter(({ side }) => (side === 'left') === onLeft);
   return (
-    <Svg width={width} height={height}>
-      <TeeArcs {...drawing} />
+    <Svg width={frame.width} height={frame.height}>
+      <Arcs {...drawing} centre={frame.place(golfer?.point ?? plan.line[0])} />
       <HoleGround plan={plan} frame={frame} />
       {discsOn(plan, unit).map((disc) => (
         <Disc key={disc.toGreen} {...drawing} {...disc} />
       ))}
       <HazardLabels {...drawing} hazards={onSide(true)} onLeft />
       <HazardLabels {...drawing} hazards={onSide(false)} />
-      <Circle cx={tee.x} cy={tee.y} r={5} fill={teeColour} stroke={colors.ink} strokeWidth={1.5} />
-      <Path d={`M${pin.x} ${pin.y - 24}l13 5-13 5Z`} fill={terrain.flag} />
-      <Path d={`M${pin.x} ${pin.y}v-24`} stroke={colors.ink} strokeWidth={1.5} strokeLinecap="round" />
+      <TeeMarker {...frame.place(plan.line[0])} colour={teeColour} />
+      <Flag {...frame.place(plan.middle)} />
+      {golfer && <GolferDot {...frame.place(golfer.point)} />}
     </Svg>
   );
-}
+});

@@ -1,8 +1,9 @@
+import { memo } from 'react';
 import { G, Path } from 'react-native-svg';
 import { terrain } from '../../../theme';
 
 /** The mapped shapes of a hole, and its line of play. */
-export default function HoleGround({ plan, frame }) {
+export default memo(function HoleGround({ plan, frame }) {
   const areas = (outlines, fill, stroke) =>
     outlines.map((outline, at) => <Path key={at} d={`${frame.pathOf(outline)}Z`} fill={fill} stroke={stroke} />);
   return (
@@ -21,4 +22,4 @@ export default function HoleGround({ plan, frame }) {
       />
     </G>
   );
-}
+});

@@ -7,7 +7,7 @@ import useSession from '../../../hooks/Account/useSession';
 import styles from '../../../styles/Courses/guide.styles';
 import { Row, Stack, Text } from '../../Common';
 
-export default function HoleHeading({ number, name, tee, unit, mappedLength }) {
+export default function HoleHeading({ number, name, tee, unit, mappedLength, isMapped }) {
   const hole = tee?.holes[number - 1];
   const index = playingIndexOf(useSession().user);
   const strokes = hole && strokesFromTee(index, tee).byHole?.[number - 1];
@@ -38,7 +38,7 @@ export default function HoleHeading({ number, name, tee, unit, mappedLength }) {
             {length}
           </Text>
           <Text variant="small" tone="third">
-            {hole?.[unit] ? unit : `${unit}, mapped`}
+            {hole?.[unit] ? unit : `${unit}, ${isMapped ? 'mapped' : 'direct'}`}
           </Text>
         </View>
       ) : null}

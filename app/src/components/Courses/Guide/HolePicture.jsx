@@ -1,52 +1,53 @@
+import { metresIn } from '@golf-community/rules/courses/lengths';
 import { useState } from 'react';
-import { useWindowDimensions } from 'react-native';
-import { teePaint, UNIT_MARKS } from '../../../helpers/Courses/courseText.helper';
-import { size, space } from '../../../theme';
-import { Notice, Text } from '../../Common';
+import { useWindowDimensions, View } from 'react-native';
+import { teePaint } from '../../../helpers/Courses/courseText.helper';
+import { pictureWidth } from '../../../helpers/Courses/holeFrame.helper';
+import { Notice } from '../../Common';
 import GuideImage from './GuideImage';
-import HoleDrawing, { discsOn } from './HoleDrawing';
+import HoleDiagram from './HoleDiagram';
+import HoleMap from './HoleMap';
 import Zoomable from './Zoomable';
 
-const SHARE_OF_SCREEN = 0.58;
+const SHARE_OF_SCREEN = 0.56;
 const SHORTEST = 380;
 
-/** The editor's image, else the mapped shapes. A hole with neither is never given an invented picture. */
-export default function HolePicture({ page, plan, tee, unit }) {
+/** The editor's image, else the mapped shapes, else a plain diagram. `measured` is its length by golfers' marks. */
+export default function HolePicture({ page, plan, measured, tee, unit }) {
   const screen = useWindowDimensions();
   const [imageFailed, setImageFailed] = useState(false);
-  const box = {
-    width: Math.min(screen.width, size.column) - 2 * space.lg,
-    height: Math.max(SHORTEST, Math.round(screen.height * SHARE_OF_SCREEN)),
-  };
+  const box = { width: pictureWidth(screen), height: Math.max(SHORTEST, Math.round(screen.height * SHARE_OF_SCREEN)) };
+  const teeColour = teePaint(!tee || plan?.isFromBackTee ? '' : tee.name).ground;
+  const hole = tee?.holes[page.number - 1];
 
   if (page.guideImageUrl && !imageFailed) {
     return (
-      <Zoomable label={`Picture of hole ${page.number}`} {...box}>
-        <GuideImage
-          url={page.guideImageUrl}
-          contentFit="contain"
-          allowDownscaling={false}
-          onError={() => setImageFailed(true)}
-        />
+      <Zoomable {...box}>
+        {() => (
+          <View accessible role="img" aria-label={`Picture of hole ${page.number}`} style={box}>
+            <GuideImage
+              url={page.guideImageUrl}
+              contentFit="contain"
+              allowDownscaling={false}
+              onError={() => setImageFailed(true)}
+            />
+          </View>
+        )}
       </Zoomable>
     );
   }
-  if (!plan) {
-    const message = imageFailed
-      ? 'The picture of this hole could not be loaded.'
-      : 'This hole has not been mapped yet, so there are only its figures.';
-    return <Notice tint="neutral" icon="map-outline" message={message} />;
-  }
+  if (plan) return <HoleMap number={page.number} plan={plan} unit={unit} teeColour={teeColour} {...box} />;
   return (
     <>
-      <Zoomable label={`Map of hole ${page.number}`} {...box}>
-        <HoleDrawing plan={plan} unit={unit} teeColour={teePaint(plan.isFromBackTee ? '' : tee.name).ground} {...box} />
-      </Zoomable>
-      <Text variant="caption" tone="third">
-        Reach–carry from the marked tee, with an arc every 50 {UNIT_MARKS[unit]}.
-        {discsOn(plan, unit).length > 0 && ' Each disc gives the distance to the green.'}
-        {plan.fairways.length === 0 && ' No fairway is mapped.'}
-      </Text>
+      {imageFailed && <Notice tint="neutral" icon="map-outline" message="The picture of this hole could not be loaded." />}
+      <HoleDiagram
+        page={page}
+        par={hole?.par}
+        length={hole?.[unit] ? hole[unit] * metresIn(unit) : measured}
+        unit={unit}
+        teeColour={teeColour}
+        width={box.width}
+      />
     </>
   );
 }

@@ -1,6 +1,7 @@
 import { isSameTee } from '@golf-community/rules/courses/ownTees';
 import { dotted } from '../../../helpers/Common/wording.helper';
 import { ratingText, teeTitle } from '../../../helpers/Courses/courseText.helper';
+import { useGuide } from '../../../hooks/Courses/useCourse';
 import { ListRow, RowGroup, SampleBadge, Skeleton } from '../../Common';
 import CourseEmblem from '../../Courses/CourseEmblem';
 import NinesChoice from '../../Courses/NinesChoice';
@@ -28,6 +29,8 @@ function changeNines({ course, tee, draft, chooseCourse, chooseTee, changePlayer
 
 export default function CourseAndTee({ setup, onChangeCourse }) {
   const { course, tee } = setup;
+  // Fetched now, so that the round has distances if the signal goes before the first tee.
+  useGuide(course?.id);
   if (setup.isLoading) return <Skeleton count={1} />;
   if (!course) {
     return (
@@ -40,7 +43,7 @@ export default function CourseAndTee({ setup, onChangeCourse }) {
     <>
       <RowGroup>
         <ListRow
-          leading={course.id && <CourseEmblem courseId={course.id} />}
+          leading={course.id && <CourseEmblem course={course} />}
           title={course.name}
           subtitle="Change course"
           trailing={course.sample ? <SampleBadge /> : undefined}

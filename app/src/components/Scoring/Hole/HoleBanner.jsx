@@ -3,10 +3,12 @@ import { holeFacts, holeOf } from '../../../helpers/Scoring/cardText.helper';
 import useHole from '../../../hooks/Scoring/useHole';
 import styles from '../../../styles/Scoring/holeEntry.styles';
 import { IconButton, Text } from '../../Common';
+import { HoleDistances, useGround } from './HoleDistances';
 
 export default function HoleBanner({ entry, unit }) {
   const { place, lead } = useHole();
   const hole = holeOf(lead, place.number);
+  const ground = useGround();
   return (
     <View style={styles.hole}>
       <IconButton
@@ -20,10 +22,11 @@ export default function HoleBanner({ entry, unit }) {
         <Text role="heading" aria-level={2} variant="title" tone="onDark" maxFontSizeMultiplier={1.3}>
           {`Hole ${hole.number}`}
         </Text>
-        <Text variant="strong" tone="sky" centred maxFontSizeMultiplier={1.3}>
-          {holeFacts(hole, unit)}
+        <Text variant="label" tone="sky" maxFontSizeMultiplier={1.3}>
+          {holeFacts(hole, ground.distances ? undefined : unit)}
         </Text>
       </View>
+      <HoleDistances ground={ground} unit={unit} />
       <IconButton icon="chevron-right" tone="onDark" label="Next hole" disabled={!place.next} onPress={entry.toNext} />
     </View>
   );

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, useEffect, useMemo, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { ROUTES } from '../../../constants/routes.constants';
+import { guideNumberOf } from '../../../helpers/Scoring/cardText.helper';
 import useLengthUnit from '../../../hooks/Courses/useLengthUnit';
 import useHole from '../../../hooks/Scoring/useHole';
 import { useHoleEntry, useStatKeepers } from '../../../hooks/Scoring/useHoleEntry';
@@ -14,6 +15,7 @@ import UnsentNotice from '../UnsentNotice';
 import HoleActions from './HoleActions';
 import HoleBanner from './HoleBanner';
 import HoleCalls from './HoleCalls';
+import { HoleMarking } from './HoleDistances';
 import HolePlayers from './HolePlayers';
 import HoleQuestions from './HoleQuestions';
 import HoleReminders, { ClashReminder } from './HoleReminders';
@@ -35,7 +37,7 @@ function CardNumberSwitch({ entry }) {
 function GuideButton() {
   const navigation = useNavigation();
   const { card, place, lead } = useHole();
-  const number = card.layout === 'twice' && place.number > 9 ? place.number - 9 : place.number;
+  const number = guideNumberOf(card, place.number);
   const open = useSteadyHandler(() =>
     navigation.navigate(ROUTES.HOLE_GUIDE, { courseId: card.courseId, number, teeSetId: lead.tee.id }),
   );
@@ -97,6 +99,7 @@ export default memo(function HolePage({ roundId, title }) {
         <HoleCalls entry={entry} />
         <HoleReminders entry={entry} />
         <UnsentNotice roundId={roundId} style={styles.aside} />
+        <HoleMarking />
       </HoleScroller>
       <ClashReminder entry={entry} />
       {isMenuOpen && <RoundMenu entry={entry} onClose={() => setMenuOpen(false)} />}

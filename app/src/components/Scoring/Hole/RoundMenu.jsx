@@ -3,10 +3,23 @@ import { useNavigation } from '@react-navigation/native';
 import { ROUTES } from '../../../constants/routes.constants';
 import { finishLabel } from '../../../helpers/Scoring/cardText.helper';
 import useSession from '../../../hooks/Account/useSession';
+import { useDistancesSwitch, useLivePosition } from '../../../hooks/Courses/useLivePosition';
 import useFinishCard from '../../../hooks/Scoring/useFinishCard';
 import useHole from '../../../hooks/Scoring/useHole';
-import { ListRow, RowGroup, Sheet } from '../../Common';
+import { ListRow, RowGroup, Sheet, SwitchRow } from '../../Common';
 import ShowLineSwitch from '../../Rounds/ShowLineSwitch';
+
+function DistancesSwitch() {
+  const [, setOn] = useDistancesSwitch();
+  return (
+    <SwitchRow
+      label="Distances to the green"
+      hint="Measured on this phone, which sends your position nowhere."
+      value={useLivePosition().status !== 'off'}
+      onChange={setOn}
+    />
+  );
+}
 
 export default function RoundMenu({ entry, onClose }) {
   const { card, place, lead } = useHole();
@@ -65,6 +78,7 @@ export default function RoundMenu({ entry, onClose }) {
         />
       </RowGroup>
       <ShowLineSwitch card={card} />
+      {card.courseId && <DistancesSwitch />}
     </Sheet>
   );
 }

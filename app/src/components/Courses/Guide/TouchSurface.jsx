@@ -1,0 +1,41 @@
+import { useRef } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+/**
+ * A view that reads fingers. `onTap(point)` and `onPinch(growth, point)` are in its own points, and `onDrag(step)` is
+ * in the screen's. Without `onDrag`, a drag is left to the page.
+ */
+export default function TouchSurface({ name, onTap, onDrag, onPinch, ...props }) {
+  const last = useRef(null);
+
+  function dragTo({ absoluteX: x, absoluteY: y }) {
+    if (last.current) onDrag({ x: x - last.current.x, y: y - last.current.y });
+    last.current = { x, y };
+  }
+
+  const drag = Gesture.Pan()
+    .withTestId(`${name}-drag`)
+    .runOnJS(true)
+    .enabled(Boolean(onDrag))
+    .maxPointers(1)
+    .minDistance(onTap ? 8 : 1)
+    .onBegin(dragTo)
+    .onUpdate(dragTo)
+    .onFinalize(() => (last.current = null));
+  const pinch = Gesture.Pinch()
+    .runOnJS(true)
+    .enabled(Boolean(onPinch))
+    .onChange(({ scaleChange, focalX, focalY }) => onPinch(scaleChange, { x: focalX, y: focalY }));
+  const tap = Gesture.Tap()
+    .runOnJS(true)
+    .enabled(Boolean(onTap))
+    .maxDistance(8)
+    .onStart(({ x, y }) => onTap({ x, y }));
+
+  return (
+    <GestureDetector gesture={Gesture.Race(Gesture.Simultaneous(pinch, drag), tap)}>
+      <View collapsable={false} {...props} />
+    </GestureDetector>
+  );
+}
