@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { eventually } from '../server/tests/support/eventually.js';
 import { holesFrom, teeOff } from './support/cards.js';
+import { fingerOn } from './support/finger.js';
 import { button, field, see, snap, startJourneys } from './support/journey.js';
 
 const { server, openPhone } = await startJourneys();
@@ -126,6 +127,14 @@ test('a golfer sees their strokes and record, and with no signal reads the guide
     const { note } = (await golfer.get(`/${GANNET_POINT}/guide`)).holes[2];
     assert.equal(note, 'Eight iron, never long.');
   });
+});
+
+test('the lay-up follows a finger, and the page stays on its hole', async () => {
+  const page = await openPhone({ path: `${GANNET_POINT}/guide/1` });
+  const { x, y } = await page.getByRole('img', { name: 'Target: 219 yards, leaving 153' }).boundingBox();
+  await (await fingerOn(page)).swipe({ x: x + 24, y: y + 24 }, { right: -90, down: 60 });
+  await page.getByRole('img', { name: /^Target: 1\d\d yards, leaving 2\d\d$/ }).waitFor();
+  await figure(page, 'Map of hole 1');
 });
 
 test('a course once opened is found, with its card and guide, after a restart with no signal', async () => {

@@ -35,7 +35,12 @@ async function teeOffAtPenmar(name, guests = []) {
   const golfer = await server.makeGolfer(name);
   const [{ id: teeSetId }] = (await golfer.get(`/courses/${courseId}`)).teeSets;
   const players = [{ userId: golfer.id }, ...guests.map((guestName) => ({ guestName }))];
-  const { id } = await golfer.post('/rounds', { courseId, teeSetId, players, mode: guests.length ? 'group' : 'individual' });
+  const { id } = await golfer.post('/rounds', {
+    courseId,
+    teeSetId,
+    players,
+    mode: guests.length ? 'group' : 'individual',
+  });
   return openPhone({ golfer, path: `rounds/${id}/play`, geolocation: fixAt(truth[0].teeCentre) });
 }
 
@@ -46,7 +51,9 @@ test('a golfer with no signal marks every green of Penmar, with one tap each', a
   for (const { number, greenCentre } of truth) {
     const fix = fixAt(greenCentre, number);
     await page.context().setGeolocation(fix);
-    await page.evaluate(() => new Promise((found) => navigator.geolocation.getCurrentPosition(found, found, { maximumAge: Infinity })));
+    await page.evaluate(
+      () => new Promise((found) => navigator.geolocation.getCurrentPosition(found, found, { maximumAge: Infinity })),
+    );
     await button(page, /^On the green/).click();
     await see(page, 'Marked by 1 golfer');
     await tapHole(page, number, { Ana: 4 });

@@ -2,7 +2,12 @@ import { teeWithId } from '@golf-community/rules/courses/ownTees';
 import { isRated } from '@golf-community/rules/courses/tees';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
-import { unsentCourses, withUnsentMarks, withUnsentNote, withUnsentTees } from '../../helpers/Courses/unsentCourses.helper';
+import {
+  unsentCourses,
+  withUnsentMarks,
+  withUnsentNote,
+  withUnsentTees,
+} from '../../helpers/Courses/unsentCourses.helper';
 import { COURSE_KEYS, fetchCourse, fetchGuide } from '../../services/Courses/courses.api';
 import usePreference from '../Common/usePreference';
 import { useOutbox } from '../Scoring/useOutbox';
@@ -42,7 +47,8 @@ export function useGuide(courseId, options) {
     data: isUnsent ? { holes: [] } : guide,
     /** A course of which nothing is known is taken to have eighteen. */
     holeCountWith: (course, tee) => Math.max(pages.length, tee?.holes.length ?? course.holes ?? 18),
-    pageOf: (number) => withUnsentMarks(withUnsentNote(pages[number - 1] ?? { number }, courseId, entries), courseId, entries),
+    pageOf: (number) =>
+      withUnsentMarks(withUnsentNote(pages[number - 1] ?? { number }, courseId, entries), courseId, entries),
   };
 }
 

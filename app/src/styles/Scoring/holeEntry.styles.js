@@ -6,7 +6,7 @@ const centred = { alignItems: 'center', justifyContent: 'center' };
 export default StyleSheet.create({
   swiper: { flex: 1, overflow: 'hidden' },
   banner: { backgroundColor: colors.charcoal },
-  hole: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.xs, paddingVertical: 6 },
+  hole: { flexDirection: 'row', alignItems: 'center', paddingBottom: space.xs },
   holeFacts: { flex: 1, minWidth: 0 },
   bannerAction: { ...centred, minHeight: size.touch, minWidth: size.touch },
   markGreen: { paddingHorizontal: space.sm, borderRadius: radius.control, backgroundColor: colors.layerHigh },
@@ -31,6 +31,7 @@ export default StyleSheet.create({
     borderBottomWidth: 1,
     borderColor: colors.rule,
   },
+  closePlayer: { paddingTop: 0, paddingBottom: 0, borderBottomWidth: 0 },
   playerName: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   playerHead: { flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: size.touch, paddingLeft: 3 },
   total: { alignItems: 'flex-end' },

@@ -35,7 +35,11 @@ test('distances show above the scores once allowed, give way to the card, and st
 test('a green marked with no signal gives its distance at once, and a slip can be taken back', async () => {
   const golfer = await makeGolfer();
   const tee = { name: 'White', holes: holesFrom(1, 9).map((number) => ({ number, par: 4 })) };
-  const { id: courseId, teeSets } = await golfer.post('/courses', { name: 'Home Field', country: 'GB', teeSets: [tee] });
+  const { id: courseId, teeSets } = await golfer.post('/courses', {
+    name: 'Home Field',
+    country: 'GB',
+    teeSets: [tee],
+  });
   standAt(north(0));
   await renderApp({ golfer, path: (await teeOff(golfer, { courseId, teeSetId: teeSets[0].id })).path });
   await press('Show distances');

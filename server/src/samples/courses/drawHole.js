@@ -2,7 +2,7 @@ import { projectionAround } from '@golf-community/rules/geometry/projection';
 
 const DRIVE_METRES = 225;
 const OUTLINE_POINTS = 20;
-const CORRIDOR_METRES = 130;
+const WALK_METRES = 70;
 
 const around = (count, pointAt) => Array.from({ length: count }, (_, step) => pointAt(step / count));
 
@@ -62,12 +62,11 @@ function sketch({ metres, par, bend, sand, water, teeSetbacks, seed }) {
   };
 }
 
-/** Invents a sample hole's shapes from its description. The holes run out and back, side by side. */
-export function drawHole(clubhouse, number, description) {
-  const { toPlace } = projectionAround(clubhouse);
-  const outward = number % 2 ? 1 : -1;
-  const place = ({ x, y }) =>
-    toPlace({ x: (number - 1) * CORRIDOR_METRES + outward * x, y: outward > 0 ? y : description.metres - y });
+/** Invents a sample hole's shapes from its description. It plays on a compass `bearing`, a short walk on from `start`. */
+export function drawHole(start, number, { bearing, ...description }) {
+  const { toPlace } = projectionAround(start);
+  const [sin, cos] = [Math.sin, Math.cos].map((of) => of((bearing * Math.PI) / 180));
+  const place = ({ x, y }) => toPlace({ x: x * cos + (y + WALK_METRES) * sin, y: (y + WALK_METRES) * cos - x * sin });
   const { line, green, ...groups } = sketch({ ...description, seed: number });
   return {
     line: line.map(place),

@@ -22,6 +22,7 @@ export default {
     { name: 'Yellow', share: 0.93, gender: 'women', courseRating: 75.6, slope: 136 },
     { name: 'Red', share: 0.82, gender: 'women', courseRating: 71.4, slope: 124 },
   ],
+  bearings: [330, 220, 350, 60, 290, 200, 210, 140, 70, 80, 130, 30, 320, 260, 150, 20, 140, 270],
   // Par, stroke index, length from the back, degrees of dogleg to the right, sand, water, note.
   holes: [
     [4, 11, 372, 0, 'drive-right', 'carry', 'A wide opener. Take one more club to be sure of the burn.'],

@@ -21,6 +21,7 @@ export default {
     { name: 'Blue', share: 0.94, courseRating: 70.8, slope: 128 },
     { name: 'White', share: 0.87, courseRating: 68.4, slope: 121 },
   ],
+  bearings: [270, 30, 40, 280, 270, 180, 180, 80, 110, 60, 20, 320, 50, 110, 220, 120, 160, 260],
   // Par, stroke index, length from the back, degrees of dogleg to the right, sand, water, note.
   holes: [
     [5, 9, 486, 14, 'drive-left right', 'right', 'A gentle start if you keep all three shots left of the lake.'],

@@ -19,6 +19,7 @@ export default {
     { name: 'Blue', share: 1, gender: 'men', courseRating: 34.6, slope: 118 },
     { name: 'Red', share: 0.86, gender: 'women', courseRating: 35.1, slope: 116 },
   ],
+  bearings: [350, 270, 160, 260, 10, 340, 220, 150, 80],
   // Par, stroke index, length from the back, degrees of dogleg to the right, sand, water, note.
   holes: [
     [4, 5, 331, 12, 'right', null, 'An easy swing down the hill. Everything kicks to the right.'],

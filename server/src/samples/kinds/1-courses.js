@@ -23,15 +23,17 @@ const teeSetsOf = ({ id, unit, tees, holes }) =>
     })),
   }));
 
-const shapesOf = (course) =>
-  course.holes.map(([par, , length, bend, sand, water], at) => {
+function shapesOf(course) {
+  let start = course;
+  return course.holes.map(([par, , length, bend, sand, water], at) => {
     const { metres } = inBothUnits(length, course.unit);
     const teeSetbacks = [...new Set(course.tees.map(({ share }) => metres * (1 - share)))];
-    return {
-      number: at + 1,
-      shapes: drawHole(course, at + 1, { metres, par, bend, sand: sand.split(' '), water, teeSetbacks }),
-    };
+    const hole = { bearing: course.bearings[at], metres, par, bend, sand: sand.split(' '), water, teeSetbacks };
+    const shapes = drawHole(start, at + 1, hole);
+    start = shapes.line.at(-1);
+    return { number: at + 1, shapes };
   });
+}
 
 async function addCourse(tx, course) {
   const { id, name, address, town, region, country, lat, lng, timeZone, phone, email, website } = course;

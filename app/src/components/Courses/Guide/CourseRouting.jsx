@@ -47,7 +47,14 @@ export default function CourseRouting({ holes, onPress }) {
         {frame.lines.map((line, at) => {
           const { x, y } = frame.place(line.at(-1));
           return (
-            <Circle key={at} cx={x} cy={y} r={GREEN_METRES * frame.scale} fill={terrain.green} stroke={terrain.greenEdge} />
+            <Circle
+              key={at}
+              cx={x}
+              cy={y}
+              r={GREEN_METRES * frame.scale}
+              fill={terrain.green}
+              stroke={terrain.greenEdge}
+            />
           );
         })}
         {numbers.map(({ x, y }, at) => (

@@ -63,29 +63,31 @@ export default function GuidePreview({ course }) {
   return (
     <Section title="Hole by hole" action={{ label: 'Open guide', onPress: () => open(1) }}>
       {routed.length >= FEWEST_FOR_A_ROUTING && <CourseRouting holes={routed} onPress={() => open(1)} />}
-      {(tee || isIllustrated) && <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.holeStrip}
-        contentContainerStyle={styles.holeStripContent}
-      >
-        {pages.map((page) => {
-          const hole = tee?.holes[page.number - 1];
-          return (
-            <Panel key={page.number} flush onPress={() => open(page.number)} style={styles.holeTile}>
-              {isIllustrated && <HoleThumbnail page={page} />}
-              <View style={styles.holeTileText}>
-                <Text variant="strong">Hole {page.number}</Text>
-                {hole && (
-                  <Text variant="caption" tone="third">
-                    {dotted([`Par ${hole.par}`, formatLength(hole[unit], unit)])}
-                  </Text>
-                )}
-              </View>
-            </Panel>
-          );
-        })}
-      </ScrollView>}
+      {(tee || isIllustrated) && (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          style={styles.holeStrip}
+          contentContainerStyle={styles.holeStripContent}
+        >
+          {pages.map((page) => {
+            const hole = tee?.holes[page.number - 1];
+            return (
+              <Panel key={page.number} flush onPress={() => open(page.number)} style={styles.holeTile}>
+                {isIllustrated && <HoleThumbnail page={page} />}
+                <View style={styles.holeTileText}>
+                  <Text variant="strong">Hole {page.number}</Text>
+                  {hole && (
+                    <Text variant="caption" tone="third">
+                      {dotted([`Par ${hole.par}`, formatLength(hole[unit], unit)])}
+                    </Text>
+                  )}
+                </View>
+              </Panel>
+            );
+          })}
+        </ScrollView>
+      )}
       {guide.data && <MappingRow pages={pages} onPress={() => open(1)} />}
     </Section>
   );

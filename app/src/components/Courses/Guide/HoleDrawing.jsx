@@ -3,7 +3,7 @@ import { pointShortOfGreen } from '@golf-community/rules/geometry/yardageBook';
 import { memo } from 'react';
 import Svg, { Circle, G, Line } from 'react-native-svg';
 import { spreadLabels } from '../../../helpers/Courses/holeFrame.helper';
-import { colors, fonts, terrain } from '../../../theme';
+import { colors, terrain } from '../../../theme';
 import { discsOn, Figure, Flag, GolferDot, TeeMarker } from './DrawingMarks';
 import HoleGround from './HoleGround';
 
@@ -25,22 +25,9 @@ function Arcs({ plan, frame, unit, centre }) {
   ));
 }
 
-/** A disc's figure goes on whichever side has no hazard to cover. */
 function Disc({ plan, frame, unit, toGreen, paint }) {
   const { x, y } = frame.place(pointShortOfGreen(plan, toGreen * metresIn(unit)));
-  const covers = (way) => (corner) => Math.abs(corner.y - y) < 7 && Math.abs(corner.x - x - way * 19) < 13;
-  const corners = [...plan.bunkers, ...plan.water].flat().map(frame.place);
-  const way = [1, -1].find((each) => !corners.some(covers(each)));
-  return (
-    <G>
-      <Circle cx={x} cy={y} r={3.5} fill={paint.ground} stroke={colors.ink} />
-      {way && (
-        <Figure x={x + way * 19} y={y + 4} textAnchor="middle" fontFamily={fonts.regular} fill={colors.second}>
-          {toGreen}
-        </Figure>
-      )}
-    </G>
-  );
+  return <Circle cx={x} cy={y} r={3.5} fill={paint.ground} stroke={colors.ink} />;
 }
 
 /** Reach and carry down one margin, each with a line to its hazard. */

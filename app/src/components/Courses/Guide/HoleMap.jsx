@@ -2,6 +2,7 @@ import { distance } from '@golf-community/rules/geometry/plane';
 import { layUpFrom } from '@golf-community/rules/geometry/yardageBook';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
+import { namesText } from '../../../helpers/Common/wording.helper';
 import { UNIT_MARKS } from '../../../helpers/Courses/courseText.helper';
 import { frameHole } from '../../../helpers/Courses/holeFrame.helper';
 import { useGolferOn } from '../../../hooks/Courses/useLivePosition';
@@ -36,6 +37,7 @@ export default function HoleMap({ number, plan, unit, teeColour, width, height }
   const frame = useMemo(() => frameHole(plan, { width, height, ...DRAWING_MARGINS }), [plan, width, height]);
   const from = golfer?.point ?? plan.line[0];
   const { target, putAt, moveBy } = useTarget(plan, frame, from);
+  const discs = discsOn(plan, unit).map(({ toGreen }) => toGreen);
   return (
     <>
       <Zoomable width={width} height={height} onTap={putAt}>
@@ -60,7 +62,7 @@ export default function HoleMap({ number, plan, unit, teeColour, width, height }
       <Text variant="caption" tone="third">
         {target ? 'Drag the ring' : 'Tap the hole'} to plan a shot. Reach–carry is from{' '}
         {golfer ? 'where you stand' : 'the marked tee'}, with an arc every 50 {UNIT_MARKS[unit]}.
-        {discsOn(plan, unit).length > 0 && ' Each disc gives the distance to the green.'}
+        {discs.length > 0 && ` Discs mark ${namesText(discs)} to the green.`}
         {plan.fairways.length === 0 && ' No fairway is mapped.'}
       </Text>
     </>

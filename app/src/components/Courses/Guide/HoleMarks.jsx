@@ -8,6 +8,11 @@ import { Button, Panel, Text, Tiles } from '../../Common';
 
 const ICONS = { tee: 'golf-tee', green: 'flag-variant' };
 
+function howToMark({ isOffered, canMark }) {
+  if (canMark) return 'Stand in its middle. The spot is shared, but not your name.';
+  return isOffered ? 'Waiting for a precise location…' : 'These work once your phone finds you at the course.';
+}
+
 export function MarkButtons({ marks }) {
   return (
     <>
@@ -20,9 +25,7 @@ export function MarkButtons({ marks }) {
         })}
       </Tiles>
       <Text variant="caption" tone="third">
-        {marks.isOffered && !marks.canMark
-          ? 'Waiting for a precise location…'
-          : 'Tap while you stand in the middle of it. That spot is shared with other golfers, without your name.'}
+        {howToMark(marks)}
       </Text>
     </>
   );
@@ -33,9 +36,13 @@ function WayToMark({ marks }) {
   const [, setOn] = useDistancesSwitch();
   const { status } = useLivePosition();
   if (!marks.hasAccount)
-    return <Button compact kind="secondary" label="Sign in to mark it" onPress={() => navigation.navigate(ROUTES.SIGN_IN)} />;
+    return (
+      <Button compact kind="secondary" label="Sign in to mark it" onPress={() => navigation.navigate(ROUTES.SIGN_IN)} />
+    );
   if (status === 'off')
-    return <Button compact kind="secondary" icon="crosshairs-gps" label="Use my location" onPress={() => setOn(true)} />;
+    return (
+      <Button compact kind="secondary" icon="crosshairs-gps" label="Use my location" onPress={() => setOn(true)} />
+    );
   return <MarkButtons marks={marks} />;
 }
 

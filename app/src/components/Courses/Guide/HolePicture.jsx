@@ -39,7 +39,9 @@ export default function HolePicture({ page, plan, measured, tee, unit }) {
   if (plan) return <HoleMap number={page.number} plan={plan} unit={unit} teeColour={teeColour} {...box} />;
   return (
     <>
-      {imageFailed && <Notice tint="neutral" icon="map-outline" message="The picture of this hole could not be loaded." />}
+      {imageFailed && (
+        <Notice tint="neutral" icon="map-outline" message="The picture of this hole could not be loaded." />
+      )}
       <HoleDiagram
         page={page}
         par={hole?.par}

@@ -1,14 +1,17 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { holeFacts, holeOf } from '../../../helpers/Scoring/cardText.helper';
 import useHole from '../../../hooks/Scoring/useHole';
 import styles from '../../../styles/Scoring/holeEntry.styles';
 import { IconButton, Text } from '../../Common';
 import { HoleDistances, useGround } from './HoleDistances';
 
+const NARROW_SCREEN = 360;
+
 export default function HoleBanner({ entry, unit }) {
   const { place, lead } = useHole();
   const hole = holeOf(lead, place.number);
   const ground = useGround();
+  const variant = useWindowDimensions().width < NARROW_SCREEN ? 'heading' : 'title';
   return (
     <View style={styles.hole}>
       <IconButton
@@ -19,7 +22,7 @@ export default function HoleBanner({ entry, unit }) {
         onPress={entry.toPrevious}
       />
       <View aria-live="polite" style={styles.holeFacts}>
-        <Text role="heading" aria-level={2} variant="title" tone="onDark" maxFontSizeMultiplier={1.3}>
+        <Text role="heading" aria-level={2} variant={variant} tone="onDark" maxFontSizeMultiplier={1.3}>
           {`Hole ${hole.number}`}
         </Text>
         <Text variant="label" tone="sky" maxFontSizeMultiplier={1.3}>

@@ -3,7 +3,7 @@ import { runningScore, scoreOn } from '@golf-community/rules/round/cardProgress'
 import { scoreWarning } from '@golf-community/rules/round/holeScore';
 import { lockOn } from '@golf-community/rules/round/roundRights';
 import { useCallback } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { holeFacts, holeOf } from '../../../helpers/Scoring/cardText.helper';
 import { draftFor, isPending, savedScore } from '../../../helpers/Scoring/draft.helper';
 import useSession from '../../../hooks/Account/useSession';
@@ -16,6 +16,8 @@ import NumberRow from './NumberRow';
 import PlayerName from './PlayerName';
 import RunningTotal from './RunningTotal';
 import StatKeys from './StatKeys';
+
+const ROOM_FOR_A_FOURBALL = 760;
 
 const AROUND_PAR = [-1, 0, 1, 2, 3];
 
@@ -43,8 +45,9 @@ export default function PlayerScore({ player, error, unit, keepsStats, needsPutt
   const chooseStrokes = useCallback((strokes) => onTap(id, { strokes, pickedUp: false }), [id, onTap]);
   const toggleStats = useSteadyHandler(() => onKeepStats(player, !keepsStats));
 
+  const isShort = useWindowDimensions().height < ROOM_FOR_A_FOURBALL;
   return (
-    <View style={styles.player}>
+    <View style={[styles.player, isShort && styles.closePlayer]}>
       <View style={styles.playerHead}>
         <PlayerName
           name={name}
