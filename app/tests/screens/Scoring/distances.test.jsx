@@ -63,7 +63,7 @@ test('dragging the target up the hole lengthens the lay-up and shortens what is 
   await renderApp({ path: `courses/${SAMPLE_COURSE_ID}/guide/1` });
   const figures = async () => (await screen.findByLabelText(/^Target/)).props['aria-label'].match(/\d+/g).map(Number);
   const [shot, left] = await figures();
-  const path = [300, 300, 270].map((absoluteY) => ({ absoluteX: 100, absoluteY }));
+  const path = [0, -10, -30].map((translationY) => ({ translationX: 0, translationY }));
   await act(async () => fireGestureHandler(getByGestureTestId('target-drag'), path));
   const [longer, shorter] = await figures();
   expect(longer).toBeGreaterThan(shot + 5);

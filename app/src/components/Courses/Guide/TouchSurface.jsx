@@ -1,4 +1,3 @@
-import { useRef } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
@@ -7,22 +6,13 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
  * in the screen's. Without `onDrag`, a drag is left to the page.
  */
 export default function TouchSurface({ name, onTap, onDrag, onPinch, ...props }) {
-  const last = useRef(null);
-
-  function dragTo({ absoluteX: x, absoluteY: y }) {
-    if (last.current) onDrag({ x: x - last.current.x, y: y - last.current.y });
-    last.current = { x, y };
-  }
-
   const drag = Gesture.Pan()
     .withTestId(`${name}-drag`)
     .runOnJS(true)
     .enabled(Boolean(onDrag))
     .maxPointers(1)
     .minDistance(onTap ? 8 : 1)
-    .onBegin(dragTo)
-    .onUpdate(dragTo)
-    .onFinalize(() => (last.current = null));
+    .onChange(({ changeX, changeY }) => onDrag({ x: changeX, y: changeY }));
   const pinch = Gesture.Pinch()
     .runOnJS(true)
     .enabled(Boolean(onPinch))
