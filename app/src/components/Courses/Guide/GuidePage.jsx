@@ -22,11 +22,11 @@ function AwaitedGuide({ guide }) {
 export default function GuidePage({ course, guide, tee, number }) {
   const [unit] = useLengthUnit();
   const page = guide.pageOf(number);
-  const { shapes, guideNotes } = page;
+  const { shapes, guideNotes, teeCentre, greenCentre } = page;
+  const betweenMarks = teeCentre && greenCentre && metresBetween(teeCentre, greenCentre);
   const scorecardLength = tee?.holes[number - 1]?.metres;
   const plan = useMemo(() => shapes && planHole(shapes, scorecardLength), [shapes, scorecardLength]);
-  const { teeCentre, greenCentre } = page;
-  const measured = plan?.length ?? (teeCentre && greenCentre && metresBetween(teeCentre, greenCentre));
+  const measured = plan?.length ?? betweenMarks;
 
   return (
     <Stack>
