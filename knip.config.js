@@ -1,6 +1,8 @@
 // Finds unused files, exports and dependencies. An entry is loaded by a command, or by being in its folder.
 export default {
-  ignoreBinaries: ['psql', 'osmium', 'weed', 'golf-community'],
+  ignoreBinaries: ['pdftoppm', 'pdftotext', 'psql', 'osmium', 'weed', 'golf-community'],
+  // pdf/fonts.js finds these by name.
+  ignoreDependencies: [/^@fontsource-variable\//],
   workspaces: {
     '.': { entry: ['bench/*.bench.js', 'e2e/**/*.{journey,real,check}.js', 'scripts/*.js', 'scripts/demo/serve.js'] },
     rules: { entry: ['tests/**/*.{test,real}.js'], includeEntryExports: true },

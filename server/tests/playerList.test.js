@@ -129,3 +129,29 @@ test('teams are read from a row, a column, a line or a title each', async () => 
   assert.equal(await teamsIn('Saturday:\nLee, Ann 12\nBob\tRoy\t8\nCat'), '|Lee, Ann|12; |Bob Roy|8; |Cat|');
   assert.equal(await teamsIn('Team,Player 1\nOwls,Ann Lee'), 'Owls|Ann Lee|');
 });
+
+test('under headings, a handicap typed beside the name is still a handicap', async () => {
+  assert.deepEqual(await read({ text: 'Name,Hcp\nAnn Roy,4\nSample Lee 12\nPlayer 2,' }), [
+    ['Ann Roy', 4],
+    ['Sample Lee', 12],
+    ['Player 2', null],
+  ]);
+});
+
+test('several names on one line are not taken for one player', async () => {
+  for (const text of ['Ann Lee, Bob Roy, Cat Diaz', 'ann, bob, cat', 'Ann Lee; Bob Roy', 'Ann Lee Bob Roy Cat Diaz']) {
+    assert.match((await read({ text }))[0], /several players/, text);
+  }
+  for (const text of ['Lee, Ann Marie', 'Lee, Bob, Jr.', 'van der Berg, Jan Willem', 'María del Carmen García López']) {
+    assert.deepEqual(await read({ text }), [[text, null]]);
+  }
+});
+
+test('a list pasted again corrects a handicap, unless it gives none or the name could be two players', async () => {
+  const entered = ['Ann', 'Bob', 'Cat', 'Dee', 'Dee'].map((name, id) => ({ id, name, index: 10 }));
+  const rows = await readPlayerList({ text: 'ann 12\nBob 10\nCat\nDee 3' }, entered, { id: 'event' });
+  assert.deepEqual(
+    rows.map(({ corrects }) => corrects),
+    [{ id: 0, index: 10 }, undefined, undefined, undefined],
+  );
+});

@@ -28,3 +28,5 @@ export const withMinus = (text) => String(text).replace('-', '−');
 export const counted = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;
 
 export const namedHoles = (holes) => `${holes.length === 1 ? 'hole' : 'holes'} ${holes.join(', ')}`;
+
+export const dotted = (parts) => parts.filter(Boolean).join(' · ');

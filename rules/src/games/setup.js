@@ -6,6 +6,7 @@ import { wholeOptions } from './options.js';
 import { idsOf, largestOf, playersOn, sidesAmong, startersAmong, withIds } from './sides.js';
 
 // A game's set-up is `{ id, game, play, allowance, options, stake, sides }`, where each side is a list of player ids.
+// One that is `acrossField` is a tournament's: it takes everyone in the flight, and is decided with the other flights.
 
 export function mainGame(round) {
   const { id, mode, game, allowance, stake, players } = round;
@@ -16,7 +17,8 @@ export function mainGame(round) {
 }
 
 /** A side with one ball is whoever plays that ball now, and a tournament's draw can take a player off the card. */
-function sidesOnCard({ play, sides }, players) {
+function sidesOnCard({ play, sides, acrossField }, players) {
+  if (acrossField) return players.map(({ id }) => [id]);
   const isInGame = (id) => sides.flat().includes(id);
   const onCard = playOf({ play }).oneBall
     ? sidesAmong(players).map((side) => (idsOf(side).some(isInGame) ? idsOf(side) : []))
@@ -31,7 +33,7 @@ export function gamesOf(round) {
     options: wholeOptions(setup),
     sides: sidesOnCard(setup, round.players),
   }));
-  return [mainGame(round), ...sideGames.filter((setup) => !sideCountProblem(setup))];
+  return [mainGame(round), ...sideGames.filter((setup) => setup.acrossField || !sideCountProblem(setup))];
 }
 
 /** The rows to score, each a list of lines: one, unless a side plays one ball. */

@@ -141,3 +141,10 @@ export function isPlayedOut(contest) {
   const isOver = isBegun(contest, order.at(-1)) && players.every((player) => isPast(player, order.at(-1), order));
   return isOver && openHolesOf(contest).length === 0;
 }
+
+/** A hole of a line or of a side's totals against its own par, or null where it has no strokes. */
+export function againstPar(score, { net }) {
+  if (score.par === undefined) return net ? score.netToPar : score.toPar;
+  const strokes = net ? score.net : score.strokes;
+  return strokes === null ? null : strokes - score.par;
+}

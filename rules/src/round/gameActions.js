@@ -12,7 +12,8 @@ import { playedHole, scoredPlayer, underLocks } from './scoreWrites.js';
 const MAX_PAYMENTS = 200;
 
 /** A game is changed by someone who marks for one of its players, and never behind the back of another. */
-function checkMayChange(round, { sides }, userId) {
+function checkMayChange(round, { sides, acrossField }, userId) {
+  if (acrossField) throw new BrokenRule('not_allowed', "The organiser sets a tournament's side games.");
   const players = withIds(sides.flat(), round.players);
   if (players.length > 0 && !players.some((player) => mayScoreFor(round, player, userId))) {
     throw new BrokenRule('not_allowed', 'You can change only the games of your own card.');

@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import { GAMES, GAMES_BY_MODE } from '../games/games.js';
 import { MOST_ON_A_SIDE, SIDES } from '../games/sides.js';
-import { PLAYERS_ON_A_CARD } from '../round/roundSetup.js';
+import { hasRepeats, PLAYERS_ON_A_CARD } from '../round/roundSetup.js';
+import { PAPER_SIZES, PAPERS } from '../tournaments/papers.js';
+import { GAMES_ACROSS_FIELD } from '../tournaments/sideGames.js';
 import {
   ENTRY_STATUSES,
   FIELD_IS_FULL,
@@ -37,6 +39,12 @@ const divisionLimits = z
     'Each division must end at a higher handicap than the one before.',
   );
 
+const sideGames = z
+  .array(z.object({ game: z.enum(GAMES_ACROSS_FIELD), options: gameOptions.optional() }))
+  .max(GAMES_ACROSS_FIELD.length)
+  .refine((games) => !hasRepeats(games.map(({ game }) => game)), 'Give each side game once.')
+  .describe('Played across the whole field');
+
 const details = z.object({
   name: requiredText("the tournament's name", 80),
   teeSetId: chosenId('a tee'),
@@ -47,12 +55,14 @@ const details = z.object({
   teamSize: teamSize.nullish().describe('The players on a side. Without it, the size of the largest team'),
   allowance: allowance.nullish().describe("Without it, the format's usual one"),
   divisionLimits: divisionLimits.optional(),
+  sideGames: sideGames.optional(),
 });
 
 export const newTournamentSchema = details.extend({
   id: id.optional(),
   courseId: chosenId('a course'),
   layout: layout.optional(),
+  playersFrom: id.nullish().describe('A tournament that the caller ran, whose players are entered in this one'),
   seriesId: id.optional().describe("Makes it that series' next round"),
   memberIds: z
     .array(id)
@@ -80,7 +90,7 @@ export const newEntriesSchema = z.object({
         .object({
           id: id.optional(),
           name: playerName.optional(),
-          userId: id.nullish().describe('The organiser or one of their friends'),
+          userId: id.nullish().describe('The organiser, a friend of theirs, or a member of a group that they own'),
           declaredIndex: declaredIndex.nullish(),
           team: teamLabel.nullish(),
         })
@@ -112,6 +122,18 @@ export const teamDrawSchema = z.object({
 });
 
 export const walkoverSchema = z.object({ winner: z.enum(SIDES).nullable().describe('Null halves the match') });
+
+export const awardSchema = z.object({
+  entryId: id.nullable().describe('Null where nobody won it'),
+  distance: z.number().min(0).max(1000).nullish().describe('In metres'),
+});
+
+export const paperSchema = z.object({
+  kind: z.enum(Object.keys(PAPERS)),
+  size: z.enum(PAPER_SIZES).default(PAPER_SIZES[0]),
+  unit: z.enum(['yards', 'metres']).default('yards'),
+  codes: z.boolean().default(true).describe('Gives each scorecard the QR code of a new scoring pass'),
+});
 
 export const playerListSchema = z
   .object({

@@ -7,6 +7,7 @@ import { isOrganiser, lineOf } from '../round/roundRights.js';
 import { newLine } from '../round/roundSetup.js';
 import { hasScore } from '../round/scoreLog.js';
 import { eventSetup, hasTeams, isMatchPlay } from './eventFormat.js';
+import { flightSideGames } from './sideGames.js';
 import { sideLetters } from './teams.js';
 import { eventHoles, eventTee } from './tournament.js';
 
@@ -32,7 +33,8 @@ function firstLine(event, entry, id) {
 export function withEventTerms(flight, event) {
   const { game, play, options } = eventSetup(event);
   const allowanceFollows = isMatchPlay(event) && event.allowanceFollows;
-  return { ...flight, teeSetId: event.teeSetId, game, play, options, allowance: event.allowance, allowanceFollows };
+  const games = { game, play, options, sideGames: flightSideGames(flight, event) };
+  return { ...flight, teeSetId: event.teeSetId, ...games, allowance: event.allowance, allowanceFollows };
 }
 
 export function withStart(flight, event, { startedAt, startHole }) {

@@ -1,7 +1,13 @@
+import { sum } from '../common/arithmetic.js';
+import { dotted } from '../common/format.js';
 import { GAMES } from '../games/games.js';
 import { onNet, placeOf, positionText, rankBoard } from '../games/ranking.js';
+import { againstPar } from '../games/sides.js';
+import { scoreOn } from '../round/cardProgress.js';
 import { countbackScores, placeByCountback } from './countback.js';
 import { isMatchPlay } from './eventFormat.js';
+
+const RECENT_HOLES = 3;
 
 /** The figure that a line's or a side's totals are ranked on. */
 export const boardToPar = (totals, format, view = {}) => GAMES[format].field.toPar(totals, view);
@@ -21,6 +27,33 @@ export function boardScore(status, line, format, options) {
     points: line.points,
     ...(countback && { countback, netCountback: countbackScores(line, format, { net: true }) }),
   };
+}
+
+/** The `{ toPar, netToPar }` that a line or a side had before its latest holes, or null until it has played more. */
+export function earlierScore(line, order, format, options) {
+  if (!(line?.thru > RECENT_HOLES)) return null;
+  const holes = order.flatMap((number) => scoreOn(line, number) ?? []).slice(0, -RECENT_HOLES);
+  const total = (figures) => (figures.includes(null) ? null : sum(figures));
+  const [toPar, netToPar] = [false, true].map((net) => total(holes.map((hole) => againstPar(hole, { net }))));
+  const { tee, playingHandicap, ballsCounted, lines } = line;
+  const points = total(holes.map((hole) => hole.points));
+  const totals = { tee, playingHandicap, ballsCounted, lines, holes, thru: holes.length, toPar, netToPar, points };
+  return {
+    toPar: boardToPar(totals, format, { options }),
+    netToPar: boardToPar(totals, format, { net: true, options }),
+  };
+}
+
+/** Gives each row the places that it has `moved` up since everyone's `earlier` score. */
+function withMoves(ranked, net) {
+  const figureThen = (row) => row.earlier?.[net ? 'netToPar' : 'toPar'] ?? row.toPar;
+  const placed = ranked.filter((row) => row.position);
+  const [then, now] = [figureThen, (row) => row.toPar].map((figureOf) => placed.map(figureOf).sort((a, b) => a - b));
+  return ranked.map((row) =>
+    Object.assign({}, row, {
+      moved: row.position && row.earlier ? then.indexOf(figureThen(row)) - now.indexOf(row.toPar) : 0,
+    }),
+  );
 }
 
 /** Whole cards are placed, each with its `prize`, and the rest follow unplaced. */
@@ -48,5 +81,9 @@ export function boardView({ rows, status, format }, { net = false, division = nu
   if (isMatchPlay({ format })) return onMatchPoints(rows, status);
   const field = rows.filter((row) => division === null || row.division === division);
   const ranked = rankBoard(net ? field.map(onNet) : field);
-  return status === 'finished' ? inPrizeOrder(ranked) : ranked;
+  return status === 'finished' ? inPrizeOrder(ranked) : withMoves(ranked, net);
 }
+
+/** "Net · Division A". A game with only one score needs no word for it. */
+export const viewTitle = (format, { net, division }) =>
+  dotted([GAMES[format].grossAndNet && (net ? 'Net' : 'Gross'), division ? `Division ${division}` : 'Overall']);

@@ -17,12 +17,15 @@ export const prizeList = (rows, view, format) =>
     }));
 
 /** Every list that an event awards, the main one first: overall and by division, and in stroke play gross and net. */
-export function prizeLists(rows, { format, divisionLimits }) {
+export function prizeViews({ format, divisionLimits }) {
   const divisions = [null, ...divisionsOf(divisionLimits).map(({ letter }) => letter)];
   return (GAMES[format].grossAndNet ? [false, true] : [false]).flatMap((net) =>
-    divisions.map((division) => ({ net, division, prizes: prizeList(rows, { net, division }, format) })),
+    divisions.map((division) => ({ net, division })),
   );
 }
+
+export const prizeLists = (rows, event) =>
+  prizeViews(event).map((view) => ({ ...view, prizes: prizeList(rows, view, event.format) }));
 
 export function prizeReason({ decidedBy, shared }) {
   if (shared) return 'Shared: level after countback';

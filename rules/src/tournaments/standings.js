@@ -4,7 +4,7 @@ import { contestOf } from '../games/results.js';
 import { idsOf, sidesAmong, sideTotals, sizeOf } from '../games/sides.js';
 import { playingHandicap } from '../handicap/strokes.js';
 import { eventSetup, hasTeams, isMatchPlay } from './eventFormat.js';
-import { boardScore, boardView } from './leaderboard.js';
+import { boardScore, boardView, earlierScore } from './leaderboard.js';
 import { matchOn, matchScore } from './matches.js';
 import { byTeam, meanIndex, teamName, teamStatus } from './teams.js';
 import { divisionOf, eventTee } from './tournament.js';
@@ -23,6 +23,7 @@ function playerRows(event, entries, { options }) {
     division: divisionOf(entry.index, event.divisionLimits),
     playingHandicap: entry.line?.playingHandicap ?? handicapBeforeStarting(event, entry),
     ...boardScore(entry.status, entry.line, event.format, options),
+    earlier: earlierScore(entry.line, entry.card?.order, event.format, options),
     entries: [entry],
     line: entry.line,
   }));
@@ -79,6 +80,7 @@ function teamRows(event, entries, setup, cards) {
       division: divisionOf(meanIndex(membersOf(team)), event.divisionLimits),
       playingHandicap: line?.playingHandicap ?? null,
       ...boardScore(teamStatus(event, team), line, event.format, setup.options),
+      earlier: earlierScore(line, card?.order, event.format, setup.options),
       line,
     };
   });

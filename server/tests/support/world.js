@@ -114,7 +114,14 @@ async function addFormerPartner({ golfer, owner, course }) {
 
 async function addTournaments({ owner, friend, removed, disqualified, course, teeSetId }) {
   async function drawn(title, format = 'stroke') {
-    const details = { name: title, courseId: course.id, teeSetId, date: '2026-06-05', format };
+    const details = {
+      name: title,
+      courseId: course.id,
+      teeSetId,
+      date: '2026-06-05',
+      format,
+      sideGames: [{ game: 'nearestPin' }],
+    };
     const { id, joinCode } = await owner.post('/tournaments', details);
     for (const entrant of [friend, removed, disqualified]) await entrant.post('/tournaments/join', { joinCode });
     const players = [{ userId: owner.id }, ...['Entrant A', 'Entrant B', 'S. Friend'].map((name) => ({ name }))];

@@ -1,5 +1,5 @@
+import { distanceText } from '@golf-community/rules/games/measures';
 import { memo, useState } from 'react';
-import { distanceText } from '../../helpers/Games/measures.helper';
 import useLengthUnit from '../../hooks/Courses/useLengthUnit';
 import useCall from '../../hooks/Games/useCall';
 import useSteadyHandler from '../../hooks/Scoring/useSteadyHandler';

@@ -1,5 +1,5 @@
+import { distanceIn, measuringUnit } from '@golf-community/rules/games/measures';
 import { measureSchema } from '@golf-community/rules/schemas/measure';
-import { distanceIn, measuringUnit } from '../../helpers/Games/measures.helper';
 import { useSchemaForm } from '../../hooks/Common/useSchemaForm';
 import { FormField, FormSheet } from '../Common/Form';
 

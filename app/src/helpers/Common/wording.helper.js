@@ -1,6 +1,4 @@
-export { counted } from '@golf-community/rules/common/format';
-
-export const dotted = (parts) => parts.filter(Boolean).join(' · ');
+export { counted, dotted } from '@golf-community/rules/common/format';
 
 export const grouped = (number) => number.toLocaleString('en');
 

@@ -1,6 +1,5 @@
 import { formatHandicap } from '@golf-community/rules/common/format';
 import { nameKey } from '@golf-community/rules/common/names';
-import { GAMES } from '@golf-community/rules/games/games';
 import { eventFormatName, eventSetup, hasTeams } from '@golf-community/rules/tournaments/eventFormat';
 import { sideLetters } from '@golf-community/rules/tournaments/teams';
 import { eventHoles, eventTee } from '@golf-community/rules/tournaments/tournament';
@@ -46,9 +45,7 @@ export const handicapText = ({ index }) => (index === null ? 'No handicap' : `Ha
 export const invitation = ({ name, courseName, date, joinCode }) =>
   `Join ${name} at ${courseName} on ${formatDay(date)}. The code is ${joinCode}: ${API_URL}/${WEB_BASE_PATH}/join/${joinCode}`;
 
-/** "Net · Division A". A game with only one score needs no word for it. */
-export const viewTitle = (format, { net, division }) =>
-  dotted([GAMES[format].grossAndNet && (net ? 'Net' : 'Gross'), division ? `Division ${division}` : 'Overall']);
+export { viewTitle } from '@golf-community/rules/tournaments/leaderboard';
 
 export const teeOption = (tee) => ({ value: tee.id, label: teeTitle(tee), hint: ratingText(tee) });
 

@@ -1,5 +1,7 @@
+import { counted, dotted } from '../../common/format.js';
+import { scoreOn } from '../../round/cardProgress.js';
 import { holePointsGame } from '../holePoints.js';
-import { awaitedOn, clashesAmong, idsOf, isBegun, netOn, openHolesOf, waitFor } from '../sides.js';
+import { againstPar, awaitedOn, clashesAmong, idsOf, isBegun, netOn, openHolesOf, waitFor } from '../sides.js';
 import { hasStake, PER_POINT, POT_BY_SCORE } from '../stakes.js';
 
 const PER_SKIN = { ...PER_POINT, label: 'Stake a skin', rule: 'Everyone else pays it for each skin.' };
@@ -50,6 +52,26 @@ function result(contest) {
   };
 }
 
+/** Each hole goes to its lowest score so far, against the par of its own tee, since a field has no one playing order. */
+function wonInField({ holes, rows, options: { gross, carry } }) {
+  const toParOf = ({ score }) => againstPar(score, { net: !gross }) ?? Infinity;
+  const begun = holes.flatMap(({ number }) => {
+    const played = rows.map((row) => ({ row, score: scoreOn(row.line, number) })).filter(({ score }) => score);
+    const lowest = Math.min(...played.map(toParOf));
+    const best = played.filter((each) => lowest < Infinity && toParOf(each) === lowest);
+    return played.length === 0 ? [] : { number, ...(best.length === 1 && best[0]) };
+  });
+  const { worth } = skinsFrom(
+    begun.map(({ row }) => row?.entryId ?? null),
+    carry,
+  );
+  return begun.flatMap(({ number, row, score }, at) =>
+    row
+      ? { number, entryId: row.entryId, name: row.name, strokes: gross ? score.strokes : score.net, worth: worth[at] }
+      : [],
+  );
+}
+
 export default holePointsGame({
   name: 'Skins',
   rule: 'Win a hole outright to take its skin. Ties carry over.',
@@ -65,4 +87,12 @@ export default holePointsGame({
   isGross: ({ gross }) => gross,
   stakes: ({ pot }) => (pot ? POT_BY_SCORE : PER_SKIN),
   result,
+  acrossField: {
+    usual: { carry: false },
+    name: ({ gross }) => (gross ? 'Gross skins' : 'Net skins'),
+    rule: 'A hole’s lowest score in the field takes a skin, unless it is tied.',
+    winners: wonInField,
+    text: ({ strokes, worth }, { options }) =>
+      dotted([`${options.gross ? 'Gross' : 'Net'} ${strokes}`, worth > 1 && counted(worth, 'skin')]),
+  },
 });

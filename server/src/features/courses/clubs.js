@@ -1,6 +1,7 @@
 import { nineIdsOf, teesFromNines } from '@golf-community/rules/courses/nines';
 import { isSameTee, withOwnTee } from '@golf-community/rules/courses/ownTees';
-import { scorecardColumns, listTeeSets, readTees, teeIdFrom, UNNAMED_TEE } from './teeSets.js';
+import { idFrom } from '../../db/idFrom.js';
+import { scorecardColumns, listTeeSets, readTees, UNNAMED_TEE } from './teeSets.js';
 
 const LEAST_SURE_FIRST = ['golfer', 'directory', 'editor'];
 
@@ -43,7 +44,7 @@ export async function listClubTees(db, course, viewerId) {
     .filter(({ name }, _, all) => name !== UNNAMED_TEE || listed.length + all.length === 1)
     .map(({ madeFrom, ...tee }) => ({
       ...tee,
-      id: teeIdFrom(`${course.id} ${tee.name.toLowerCase()} ${tee.gender}`),
+      id: idFrom(`${course.id} ${tee.name.toLowerCase()} ${tee.gender}`),
       source: LEAST_SURE_FIRST.find((source) => madeFrom.some((part) => part.source === source)),
       confirmations: Math.min(...madeFrom.map(({ confirmations }) => confirmations)),
       own: false,

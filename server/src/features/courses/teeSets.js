@@ -1,4 +1,4 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { inBothUnits, toMetres } from '@golf-community/rules/courses/lengths';
 import { isSameTee, withOwnTee } from '@golf-community/rules/courses/ownTees';
 import { teeDifferences } from '@golf-community/rules/courses/teeDifferences';
@@ -10,13 +10,6 @@ export const scorecardColumns = (c) =>
      as holes,
    (select (select sum(par) from unnest(pars) par) from tee_sets where course_id = ${c}.id and owner_id is null
     order by cardinality(pars) desc, position limit 1) as par`;
-
-/** An id that is always the same for the same text. */
-export const teeIdFrom = (text) =>
-  createHash('md5')
-    .update(text)
-    .digest('hex')
-    .replace(/(.{8})(.{4}).(.{3}).(.{3})(.{12})/, '$1-$2-3$3-8$4-$5');
 
 /** The one tee of a card that gives pars and no tees. */
 export const UNNAMED_TEE = 'Standard';

@@ -74,6 +74,7 @@ const setup = z.object({
   options: z.record(z.string(), z.unknown()),
   stake,
   sides: z.array(playerIds),
+  acrossField: z.literal(true).optional().describe("A tournament's, whose leaderboard has its result"),
 });
 
 const result = setup.extend({

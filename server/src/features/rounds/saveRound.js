@@ -9,7 +9,7 @@ import { hasRepeats } from '@golf-community/rules/round/roundSetup';
 import { altersScore, hasScore, settleHole, writesByHole } from '@golf-community/rules/round/scoreLog';
 import { conflict, found } from '../../http/refusals.js';
 import { recalculateHandicap, refreshWhsEstimate } from '../handicap/record.js';
-import { notify } from '../inbox/store.js';
+import { dropUnread, notify } from '../inbox/store.js';
 import {
   appendCalls,
   appendScores,
@@ -129,6 +129,11 @@ async function tellPlayers(tx, before, after, actorId) {
     const isUnsigned = kind === 'score_corrected' && player.blockedIds.includes(actorId);
     await notify(tx, [player.userId], { kind, actorId: isUnsigned ? null : actorId, subjectId: after.id, detail });
   };
+  // A card typed over arrives a hole at a time, and is one piece of news.
+  const tellCorrected = async (player, number) => {
+    const hasOthers = await dropUnread(tx, [player.userId], { kind: 'score_corrected', subjectId: after.id });
+    await tell(player, 'score_corrected', hasOthers ? `card at ${after.courseName}` : `hole ${number}`);
+  };
   const corrections = after.writes.slice(before.writes.length).filter((write) => write.correction);
 
   for (const player of after.players) {
@@ -140,7 +145,7 @@ async function tellPlayers(tx, before, after, actorId) {
     }
     for (const { number } of corrections.filter(({ playerId }) => playerId === player.id)) {
       const hadScore = before.writes.some((write) => write.playerId === player.id && write.number === number);
-      if (hadScore) await tell(player, 'score_corrected', `hole ${number}`);
+      if (hadScore) await tellCorrected(player, number);
       else await tell(player, 'paper_card_entered', after.courseName);
     }
   }

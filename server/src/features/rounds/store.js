@@ -94,8 +94,8 @@ export async function visibleVersions(db, views) {
 export async function insertRound(tx, round) {
   const inserted = await tx.run(
     `insert into rounds (id, owner_id, course_id, course_name, tee_set_id, mode, game, allowance, layout, start_hole,
-       started_at, visibility, tournament_id, play, options)
-     values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15) on conflict (id) do nothing`,
+       started_at, visibility, tournament_id, play, options, side_games)
+     values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16) on conflict (id) do nothing`,
     [
       round.id,
       round.ownerId,
@@ -112,6 +112,7 @@ export async function insertRound(tx, round) {
       round.tournamentId,
       round.play,
       JSON.stringify(round.options),
+      JSON.stringify(round.sideGames),
     ],
   );
   return inserted === 1;

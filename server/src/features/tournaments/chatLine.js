@@ -38,10 +38,24 @@ const TITLE = new RegExp(
 /** "Saturday:", "Group 1" or "1st tee": what a list is divided by. */
 export const isTitle = (text) => TITLE.test(text);
 
+const WORDS_IN_THREE_NAMES = 6;
+
+/** "Lee, Ann" and "Lee, Ann, Jr" are one player. "Ann Lee, Bob Roy" and "Ann, Bob, Cat" are not. */
+function isSeveralNames(text) {
+  const wordsIn = (part) => part.match(/(?<![\p{L}'’-])\p{Lu}\p{L}/gu)?.length ?? 0;
+  const parts = text
+    .replace(/,\s*([js]n?r|i{2,3}|iv)\.?$/i, '')
+    .split(/[,;|+\t、，]/)
+    .filter((part) => /\p{L}/u.test(part));
+  const wholeNames = parts.filter((part) => wordsIn(part) > 1);
+  return parts.length > 2 || wholeNames.length > 1 || wordsIn(text) >= WORDS_IN_THREE_NAMES;
+}
+
 function doubtAbout(name, label = '') {
   if (ONLY_COURSE_LABEL.test(label)) return notAnIndex(label);
   if (label === 'Hi') return '"Hi" could be part of the name. Write "hcp" before the figure.';
-  return MORE_THAN_A_NAME.test(name) ? 'Give just a name and a handicap, or add a heading row.' : undefined;
+  if (MORE_THAN_A_NAME.test(name)) return 'Give just a name and a handicap, or add a heading row.';
+  return isSeveralNames(name) ? 'This looks like several players. Give one a line, or add a heading row.' : undefined;
 }
 
 const lineOf = (cells) => cells.filter((cell) => !isBlank(cell)).join('\t');

@@ -64,17 +64,33 @@ export async function enter(tx, event, players) {
   return given.map((player) => entries.find((entry) => isSame(entry, player)));
 }
 
-export async function addEntries(tx, event, players) {
-  const { organiserId } = event;
-  const userIds = players.map((player) => player.userId).filter((id) => id && id !== organiserId);
-  const friendIds = await friendsAmong(tx, organiserId, userIds);
-  if (userIds.some((id) => !friendIds.includes(id))) {
-    throw notAllowed('You can enter only your friends. Others join with the code.');
-  }
+const accountsOf = (players) => players.flatMap((player) => player.userId ?? []);
+
+/** The accounts among these that an organiser may enter: their own, their friends', and their groups' members'. */
+export async function enterableAmong(db, organiserId, userIds) {
+  const { memberIds } = await db.one(
+    `select array(select user_id from groups g join group_members on group_id = g.id
+       where g.owner_id = $1 and user_id = any($2) and ${notHidden('user_id')}) as member_ids`,
+    [organiserId, userIds],
+  );
+  return [organiserId, ...memberIds, ...(await friendsAmong(db, organiserId, userIds))];
+}
+
+export async function enterAndTell(tx, event, players, organiserId) {
   const entries = await enter(tx, event, players);
   const note = { kind: 'entered_in_tournament', actorId: organiserId, subjectId: event.id, detail: event.name };
-  await notify(tx, friendIds, note);
-  return entries.map(({ id, name }) => ({ id, name }));
+  await notify(tx, accountsOf(players), note);
+  return entries;
+}
+
+export async function addEntries(tx, event, players, organiserId) {
+  const allowed = await enterableAmong(tx, organiserId, accountsOf(players));
+  if (accountsOf(players).some((id) => !allowed.includes(id))) {
+    throw notAllowed(
+      'You can enter only your friends, and the members of a group that you own. Others join with the code.',
+    );
+  }
+  return (await enterAndTell(tx, event, players, organiserId)).map(({ id, name }) => ({ id, name }));
 }
 
 export async function restoreEntry(tx, event, entryId) {
@@ -181,7 +197,7 @@ export async function linkEntry(tx, event, listed, joined, { authorId = event.or
   const disqualified = [listed, joined].find(({ status }) => status === 'disqualified');
   const before = await keepOneLine(tx, event, listed, joined);
   await changeLines(tx, event, [await findEntry(tx, event, joined.id)], () => ({ entryId: listed.id }));
-  for (const table of ['former_flights', 'stray_scores', 'entry_corrections']) {
+  for (const table of ['former_flights', 'stray_scores', 'entry_corrections', 'side_game_awards']) {
     await tx.run(`update ${table} set entry_id = $1 where entry_id = $2`, [listed.id, joined.id]);
   }
   await tx.run('delete from tournament_entries where id = $1', [joined.id]);

@@ -7,13 +7,22 @@ import { done, idParams, listOf } from '../../http/shapes.js';
 import { eventIdFor, joinEvent } from './entries.js';
 import { changeEvent, createEvent, deleteEvent, renewJoinCode, reopenEvent, takeOverEvent } from './events.js';
 import { answersTournament, organiserChange } from './organiserChange.js';
+import { copyPlayers } from './regulars.js';
 import { joined, listedTournament, tournament } from './shapes.js';
-import { describeEvent, listEvents, lockEvent } from './store.js';
+import { describeEvent, findEvent, listEvents, lockEvent } from './store.js';
 import { completeTee } from './tees.js';
 
 const WRONG_CODES_PER_GOLFER = 10;
 // A whole field shares the clubhouse's one address.
 const WRONG_CODES_PER_ADDRESS = 600;
+
+async function createWithPlayers(tx, request, userId) {
+  const isRepeat = request.id && (await findEvent(tx, request.id));
+  const eventId = await createEvent(tx, request, userId);
+  if (request.playersFrom && !isRepeat)
+    await copyPlayers(tx, await findEvent(tx, eventId), request.playersFrom, userId);
+  return eventId;
+}
 
 export default async function eventRoutes(app) {
   const { db } = app;
@@ -36,7 +45,7 @@ export default async function eventRoutes(app) {
     async ({ body, userId }) =>
       body.seriesId
         ? describeEvent(db, await app.seriesPlay.addRound(body, userId))
-        : db.transaction(async (tx) => describeEvent(tx, await createEvent(tx, body, userId))),
+        : db.transaction(async (tx) => describeEvent(tx, await createWithPlayers(tx, body, userId))),
   );
 
   app.post(

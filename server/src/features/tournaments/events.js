@@ -5,8 +5,10 @@ import { largestOf } from '@golf-community/rules/games/sides';
 import { isOrganiser } from '@golf-community/rules/round/roundRights';
 import { changesSides, eventSetup, withAgreedFormat, withChanges } from '@golf-community/rules/tournaments/eventFormat';
 import { lineFacts, withEventTerms } from '@golf-community/rules/tournaments/flights';
+import { agreedSideGame } from '@golf-community/rules/tournaments/sideGames';
 import { isPlaying, namedTeams, teamName, teamsTooLarge } from '@golf-community/rules/tournaments/teams';
 import { eventTee, JOIN_CODE_CHARACTERS, JOIN_CODE_LENGTH } from '@golf-community/rules/tournaments/tournament';
+import { idFrom } from '../../db/idFrom.js';
 import { conflict, found, notAllowed } from '../../http/refusals.js';
 import { findCourse } from '../courses/store.js';
 import { teeCopy } from '../rounds/startRound.js';
@@ -35,6 +37,16 @@ const formatColumns = (event) => [
   event.allowanceFollows,
 ];
 
+/** A game has the same id whenever it is switched on, so its claims outlast its being dropped. One left alone stays. */
+const sideGamesFor = (event, asked, current = []) =>
+  asked.map(
+    ({ game, options }) =>
+      current.find((terms) => terms.game === game && isDeepStrictEqual(terms.options, options)) ?? {
+        id: idFrom(`${event.id} ${game}`),
+        ...agreedSideGame(event, { game, options }),
+      },
+  );
+
 /** Answers the event's id. Sending the same id again changes nothing. */
 export async function createEvent(tx, request, userId) {
   const { id = randomUUID(), name, teeSetId, date, format, layout = 'all' } = request;
@@ -47,11 +59,12 @@ export async function createEvent(tx, request, userId) {
   const usual = eventTee({ tees: teeSets, teeSetId, layout, format });
   const tees = teeSets.filter((tee) => tee.holes.length === usual.holes.length).map(teeCopy);
   const terms = agreed(withChanges(USUAL_TERMS, request));
+  const sideGames = sideGamesFor({ id, tees, teeSetId, layout, format, entries: [] }, request.sideGames ?? []);
   const created = await tx.run(
     `insert into tournaments (id, name, course_id, course_name, time_zone, tees, tee_set_id, layout, date, format,
        allowance, division_limits, join_code, organiser_id, play, options, team_size, team_size_follows,
-       allowance_follows)
-     values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17, $18, $19)
+       allowance_follows, side_games)
+     values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17, $18, $19, $20)
      on conflict do nothing`,
     [
       id,
@@ -69,6 +82,7 @@ export async function createEvent(tx, request, userId) {
       newJoinCode(),
       userId,
       ...formatColumns(terms),
+      JSON.stringify(sideGames),
     ],
   );
   return created ? id : createEvent(tx, { ...request, id }, userId);
@@ -117,13 +131,15 @@ export async function changeEvent(tx, before, changes) {
   const event = isOpen
     ? { ...agreed(changed, entries), tees: await currentTees(tx, changed, entries) }
     : changedInPlay(before, changed);
+  event.sideGames = sideGamesFor({ ...event, entries }, event.sideGames, before.sideGames);
   const changesStrokes = !isDeepStrictEqual(strokeTerms(event), strokeTerms(before));
   if (changesStrokes && !isOpen) {
     throw conflict('started', 'The tee, format and allowance are fixed once play has started.');
   }
   await tx.run(
     `update tournaments set name = $2, date = $3, tee_set_id = $4, format = $5, allowance = $6, division_limits = $7,
-       tees = $8, play = $9, options = $10, team_size = $11, team_size_follows = $12, allowance_follows = $13
+       tees = $8, play = $9, options = $10, team_size = $11, team_size_follows = $12, allowance_follows = $13,
+       side_games = $14
      where id = $1`,
     [
       event.id,
@@ -135,9 +151,12 @@ export async function changeEvent(tx, before, changes) {
       JSON.stringify(event.divisionLimits),
       JSON.stringify(event.tees),
       ...formatColumns(event),
+      JSON.stringify(event.sideGames),
     ],
   );
-  const movesFlights = ['date', 'allowanceFollows'].some((field) => event[field] !== before[field]);
+  const movesFlights = ['date', 'allowanceFollows', 'sideGames'].some(
+    (field) => !isDeepStrictEqual(event[field], before[field]),
+  );
   if (changesStrokes || movesFlights) await bringFlightsAlong(tx, before, event);
   if (event.date !== before.date) {
     await recalculateSubmitted(tx, event.id);

@@ -14,6 +14,7 @@ import { addEntries, changeEntry, findEntry, linkEntry, restoreEntry } from './e
 import { breakUpFlight, changeFlightStart, makeDraw, moveEntry, swapEntries } from './flights.js';
 import { answersTournament, organiserChange } from './organiserChange.js';
 import { readPlayerList } from './playerList.js';
+import { listGroupPlayers } from './regulars.js';
 import { listRemoved, removeEntry } from './removals.js';
 import { entry, flightParams, listedPlayer } from './shapes.js';
 import { asOrganiser, findVisibleEvent, listEntries, lockEvent, shownEntry } from './store.js';
@@ -39,7 +40,9 @@ export default async function fieldRoutes(app) {
       body: newEntriesSchema,
       response: { 200: names },
     }),
-    organiserChange(db, async (tx, event, { body }) => wholeList(await addEntries(tx, event, body.players))),
+    organiserChange(db, async (tx, event, { body, userId }) =>
+      wholeList(await addEntries(tx, event, body.players, userId)),
+    ),
   );
 
   app.post(
@@ -52,6 +55,19 @@ export default async function fieldRoutes(app) {
     async ({ params: { id: eventId }, body, userId }) => {
       const event = asOrganiser(await findVisibleEvent(db, eventId, userId), userId);
       return wholeList(await readPlayerList(body, await listEntries(db, eventId), event));
+    },
+  );
+
+  app.get(
+    '/tournaments/:id/groups/:groupId/players',
+    answersTournament({
+      summary: "A group's members who are not entered, as a list of players",
+      params: idParams.extend({ groupId: id }),
+      response: { 200: listOf(listedPlayer) },
+    }),
+    async ({ params: { id: eventId, groupId }, userId }) => {
+      const event = asOrganiser(await findVisibleEvent(db, eventId, userId), userId);
+      return wholeList(await listGroupPlayers(db, event, groupId, userId));
     },
   );
 

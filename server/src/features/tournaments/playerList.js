@@ -50,6 +50,22 @@ async function readRows({ text, file }) {
   return lines.map((line, at) => ({ number: at + 1, cells: line.split('\t').map((cell) => cell.trim()) }));
 }
 
+/** Under headings, a line may still be typed as in a chat, with its handicap beside the name. */
+function withTypedHandicap(record) {
+  const { name, declaredIndex: given, firstName, lastName } = record.values ?? {};
+  if (!name || given || firstName || lastName) return record;
+  const { values, problem } = readChatLine({ cells: [name] });
+  return values?.declaredIndex ? { ...record, values, problem } : record;
+}
+
+/** The one player of this name, if the list has it once and gives it another handicap. */
+function correctedBy(player, listed, entries) {
+  const isNamesake = ({ name }) => name.toLowerCase() === player.name.toLowerCase();
+  const [entry, twin] = entries.filter(isNamesake);
+  const isSure = entry && !twin && !player.problem && listed.filter(isNamesake).length === 1;
+  return isSure && ![null, entry.index].includes(player.declaredIndex) ? { id: entry.id, index: entry.index } : null;
+}
+
 /**
  * Reads a pasted `text` or a `file` as `[{ line, name, declaredIndex, problem, repeated }]`, for the organiser to check.
  * A name is `repeated` when it is higher up the list or among `entries`. For an `event` with teams, each has a `team`.
@@ -61,13 +77,17 @@ export async function readPlayerList(list, entries, event = {}) {
   // A title such as "Players, 24" can pass for headings, but the real ones are wider.
   const [headings] = rows.filter(({ cells }) => isHeadingRow(cells)).sort((a, b) => wordCells(b) - wordCells(a));
   const readLines = (lines) => (hasTeams(event) ? readTeamLines(lines, mostOnTeam(event)) : lines.map(readChatLine));
-  const records = headings ? recordsUnder(headings, rows) : readLines(rows.filter(({ cells }) => !namesColumn(cells)));
+  const isOneCell = ({ number }) => rows.find((row) => row.number === number).cells.length === 1;
+  const underHeadings = () =>
+    recordsUnder(headings, rows).map((record) => (isOneCell(record) ? withTypedHandicap(record) : record));
+  const records = headings ? underHeadings() : readLines(rows.filter(({ cells }) => !namesColumn(cells)));
   const players = hasTeams(event) ? withTeamNames(records, entries).map(teamPlayerFrom) : records.map(playerFrom);
 
   const seen = new Set(entries.map(({ name }) => name.toLowerCase()));
   return players.map((player) => {
     const repeated = seen.has(player.name.toLowerCase());
     if (!player.problem) seen.add(player.name.toLowerCase());
-    return { ...player, repeated };
+    const corrects = event.id && repeated && correctedBy(player, players, entries);
+    return { ...player, repeated, ...(corrects && { corrects }) };
   });
 }

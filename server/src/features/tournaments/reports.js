@@ -2,21 +2,26 @@ import { onSameBall } from '@golf-community/rules/games/setup';
 import { loweredHoles } from '@golf-community/rules/round/scoreLog';
 import { ranksTeams } from '@golf-community/rules/tournaments/eventFormat';
 import { prizeLists } from '@golf-community/rules/tournaments/prizes';
+import { sideGameResults } from '@golf-community/rules/tournaments/sideGames';
 import { eventHoles } from '@golf-community/rules/tournaments/tournament';
 
-export function leaderboardOf({ event, rows, matches }) {
+const sideGamesOf = (standings) => standings.event.sideGames.length > 0 && { sideGames: sideGameResults(standings) };
+
+export function leaderboardOf(standings) {
+  const { event, rows, matches } = standings;
   const { name, courseName, format, play, options, teamSize, status, divisionLimits } = event;
   const holeCount = eventHoles(event).length;
   const shown = ({ entries, line, prize, countback, netCountback, ...row }) =>
     status === 'finished' ? { ...row, countback, netCountback } : row;
   const facts = { name, courseName, format, play, options, teamSize, status, divisionLimits, holeCount };
-  return { ...facts, rows: rows.map(shown), ...(matches && { matches }) };
+  return { ...facts, rows: rows.map(shown), ...(matches && { matches }), ...sideGamesOf(standings) };
 }
 
 /** Worked out from the cards as they stand, so the prizes follow a correction made after the finish. */
-export function prizesOf({ event, rows }) {
+export function prizesOf(standings) {
+  const { event, rows } = standings;
   const lists = event.status === 'finished' ? prizeLists(rows, event) : [];
-  return { prizes: lists[0]?.prizes ?? [], lists };
+  return { prizes: lists[0]?.prizes ?? [], lists, ...sideGamesOf(standings) };
 }
 
 const NO_SCORE = { strokes: null, cleared: true };

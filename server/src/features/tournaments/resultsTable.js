@@ -19,6 +19,13 @@ const matchColumns = (event) => [
   ['Holes', (match) => match.thru],
 ];
 
+/** A card measures mixed tees against its own lowest par. The field's keeps net totals in step across flights. */
+export function netTotalsAmong(rows) {
+  const lowestPar = Math.min(...rows.flatMap((row) => row.line?.tee.par ?? []));
+  return ({ line, thru, netToPar }) =>
+    line?.net == null || thru < line.tee.holes.length ? null : lowestPar * (line.ballsCounted ?? 1) + netToPar;
+}
+
 function boardColumns(event, rows) {
   const netRows = boardView({ rows, status: event.status }, { net: true });
   const netPrize = ({ entryId }) => netRows.find((row) => row.entryId === entryId).prize;
@@ -26,10 +33,6 @@ function boardColumns(event, rows) {
     const score = row.line?.holes.find((hole) => hole.number === number);
     return score && (score.strokes ?? 'X');
   };
-  // A card measures mixed tees against its own lowest par. The field's keeps net totals in step across flights.
-  const lowestPar = Math.min(...rows.flatMap((row) => row.line?.tee.par ?? []));
-  const netTotal = ({ line, thru, netToPar }) =>
-    line?.net == null || thru < line.tee.holes.length ? null : lowestPar * (line.ballsCounted ?? 1) + netToPar;
   const { points, grossAndNet } = GAMES[event.format];
 
   return [
@@ -45,7 +48,7 @@ function boardColumns(event, rows) {
     ['To par', (row) => row.toPar],
     points && [points.name, (row) => row.points],
     ['Tie', (row) => prizeReason(row.prize ?? {})],
-    grossAndNet && ['Net', netTotal],
+    grossAndNet && ['Net', netTotalsAmong(rows)],
     grossAndNet && ['Net to par', (row) => row.netToPar],
     grossAndNet && ['Net place', (row) => netPrize(row)?.place],
     grossAndNet && ['Net tie', (row) => prizeReason(netPrize(row) ?? {})],

@@ -1,6 +1,6 @@
 import { SIDES } from '@golf-community/rules/games/sides';
 import { id } from '@golf-community/rules/schemas/fields';
-import { gameOptions, play } from '@golf-community/rules/schemas/game';
+import { game, gameOptions, play } from '@golf-community/rules/schemas/game';
 import { layout } from '@golf-community/rules/schemas/round';
 import { entryStatus, format } from '@golf-community/rules/schemas/tournament';
 import { COUNTBACK_STEPS } from '@golf-community/rules/tournaments/countback';
@@ -20,6 +20,23 @@ const members = z
 const holeValue = z.object({ strokes: figure.describe('Null when picked up or cleared'), cleared: z.boolean() });
 
 const countback = z.array(z.int()).optional().describe('Of a whole card once finished: each step, lower being better');
+
+const sideGame = z.object({ id: z.string().describe("Also its id on each flight's card"), game, options: gameOptions });
+
+const wonHole = z.object({
+  number: z.int(),
+  entryId: maybeText.describe('Null while nobody holds it'),
+  name: maybeText,
+  awarded: z.boolean().describe('The organiser decided it'),
+  distance: figure.optional().describe('In metres'),
+  strokes: z.int().optional(),
+  worth: z.int().optional(),
+});
+
+const sideGames = z
+  .array(sideGame.extend({ holes: z.array(wonHole), problem: maybeText.describe('Why it has no result') }))
+  .optional()
+  .describe('Where the tournament has any, as they stand');
 
 const summary = z.object({
   id: z.string(),
@@ -65,6 +82,7 @@ export const tournament = summary.extend({
   allowanceFollows: z.boolean().describe("Nobody chose it, so it is the format's usual one"),
   teamSizeFollows: z.boolean(),
   divisionLimits: z.array(z.number()),
+  sideGames: z.array(sideGame),
   joinCode: maybeText.describe('Null for someone who sees the tournament only by a pass'),
   entries: z.array(entry),
   flights: z.array(
@@ -86,6 +104,11 @@ export const listedPlayer = z.object({
   team: maybeText.optional().describe('Where the tournament has teams'),
   problem: maybeText,
   repeated: z.boolean(),
+  userId: maybeText.optional().describe("Of a group's member, where the caller may enter their account"),
+  corrects: z
+    .object({ id: z.string(), index: figure })
+    .optional()
+    .describe('The player of that name, who has another handicap'),
 });
 
 export const match = z.object({
@@ -137,11 +160,14 @@ export const leaderboard = tournament
         gross: figure,
         points: figure,
         projected: z.number().optional(),
+        earlier: z.object({ toPar: figure, netToPar: figure }).nullish().describe('Before its latest three holes'),
+        moved: z.int().optional().describe('In play, the places gained over those holes'),
         countback,
         netCountback: countback,
       }),
     ),
     matches: z.array(match).optional().describe('In match play, in starting order'),
+    sideGames,
   });
 
 const prizeList = z.array(
@@ -158,6 +184,7 @@ const prizeList = z.array(
 export const prizes = z.object({
   prizes: prizeList,
   lists: z.array(z.object({ net: z.boolean(), division: maybeText, prizes: prizeList })),
+  sideGames,
 });
 
 const authoredValue = holeValue.extend({ author: maybeText });

@@ -17,12 +17,15 @@ function ballFinder(round) {
   return (playerId) => balls.get(playerId);
 }
 
-/** The Card, with `rewritesOn(playerId, number)`: the log of a hole that was written more than once, for the final check. */
+/**
+ * The Card with its log of `calls`, for the field's side games, and with `rewritesOn(playerId, number)`: the log of a
+ * hole that was written more than once, for the final check.
+ */
 function cardToCheck(round) {
   const ballOf = ballFinder(round);
   const writesOn = writesByHole(round.writes, ballOf);
   const rewrites = round.writes.filter(({ playerId, number }) => writesOn(playerId, number).length > 1);
-  return { ...buildCard(round), rewritesOn: writesByHole(rewrites, ballOf) };
+  return { ...buildCard(round), calls: round.calls, rewritesOn: writesByHole(rewrites, ballOf) };
 }
 
 /**

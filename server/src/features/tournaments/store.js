@@ -20,7 +20,9 @@ export const ENTRY_NAME = `coalesce(u.display_name, e.name, '${ANONYMOUS_NAME}')
 export const findEvent = (db, eventId) =>
   db.one(
     `select ${EVENT_SUMMARY}, time_zone, tees, tee_set_id, layout, allowance, division_limits, join_code,
-       team_size_follows, allowance_follows, walkovers
+       team_size_follows, allowance_follows, walkovers, side_games,
+       to_json(array(select json_build_object('gameId', game_id, 'number', number, 'entryId', entry_id, 'distance', distance)
+         from side_game_awards where tournament_id = t.id)) as awards
      from tournaments t where id = $1`,
     [eventId],
   );
@@ -78,7 +80,7 @@ export const listFlights = (db, eventId) =>
 export const shownEntry = ({ accountIndex, typedIndex, ...entry }) => entry;
 
 export async function describeEvent(db, eventId) {
-  const { walkovers, ...event } = found(await findEvent(db, eventId), 'tournament');
+  const { walkovers, awards, ...event } = found(await findEvent(db, eventId), 'tournament');
   const entries = (await listEntries(db, eventId)).map(shownEntry);
   return { ...event, entries, flights: await listFlights(db, eventId) };
 }

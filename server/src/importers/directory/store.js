@@ -1,5 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { saveTeeSets, teeIdFrom, UNNAMED_TEE } from '../../features/courses/teeSets.js';
+import { idFrom } from '../../db/idFrom.js';
+import { saveTeeSets, UNNAMED_TEE } from '../../features/courses/teeSets.js';
 import { DETAILS } from './Directory.js';
 
 const BATCH_SIZE = 250;
@@ -9,7 +10,7 @@ const columnOf = (field) => field.replace(/[A-Z]/g, (letter) => `_${letter.toLow
 const COLUMNS = DETAILS.map(columnOf);
 
 /** The unrated tee that a directory's pars make has an id that follows from its course, so it can be told from others. */
-export const directoryTeeId = (courseId) => teeIdFrom(courseId);
+export const directoryTeeId = (courseId) => idFrom(courseId);
 
 function courseOf({ id, version, credits, sources, tees, fromGolfer, isHidden, isLookedAfter, ...details }) {
   const [tee] = tees;

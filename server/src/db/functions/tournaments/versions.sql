@@ -19,6 +19,8 @@ begin
 end $$;
 create trigger touch_tournaments after insert or update or delete on tournament_entries
   for each row execute function touch_tournaments();
+create trigger touch_tournaments after insert or update or delete on side_game_awards
+  for each row execute function touch_tournaments();
 create trigger touch_tournaments after update of display_name, playing_index on users
   for each row when ((old.display_name, old.playing_index) is distinct from (new.display_name, new.playing_index))
   execute function touch_tournaments();

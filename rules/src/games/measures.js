@@ -1,4 +1,4 @@
-import { metresIn } from '@golf-community/rules/courses/lengths';
+import { metresIn } from '../courses/lengths.js';
 
 const METRES = { name: 'metres', short: 'm', metres: 1 };
 

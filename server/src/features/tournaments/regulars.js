@@ -1,0 +1,67 @@
+// Players whom the organiser need not type again: an earlier event's, and a group's.
+import { nameKey } from '@golf-community/rules/common/names';
+import { GAMES } from '@golf-community/rules/games/games';
+import { hasTeams } from '@golf-community/rules/tournaments/eventFormat';
+import { lacksStrokeIndexes } from '@golf-community/rules/tournaments/eventTees';
+import { teamName, teamsTooLarge } from '@golf-community/rules/tournaments/teams';
+import { notHidden } from '../accounts/store.js';
+import { requireMember } from '../groups/store.js';
+import { enterableAmong, enterAndTell } from './entries.js';
+import { asOrganiser, findVisibleEvent, listEntries } from './store.js';
+
+const playableTees = ({ tees, format }) =>
+  tees.filter((tee) => GAMES[format].worksWithoutStrokeIndexes || !lacksStrokeIndexes(tee));
+
+/**
+ * Enters the players of an event that the organiser ran, with the handicaps typed for them, and their tees and teams
+ * where those fit. Deleted and suspended accounts are left out, and so is anyone across a block.
+ */
+export async function copyPlayers(tx, event, earlierId, organiserId) {
+  asOrganiser(await findVisibleEvent(tx, earlierId, organiserId), organiserId);
+  const regulars = await tx.all(
+    `select e.user_id, e.name, e.declared_index, e.typed_index, e.tee_set_id, e.team, 'playing' as status
+     from tournament_entries e left join users u on u.id = e.user_id
+     where e.tournament_id = $2 and e.gone is null and (e.name is not null or not u.suspended and ${notHidden('u.id')})
+     order by e.seq`,
+    [organiserId, earlierId],
+  );
+  const broken = teamsTooLarge(event, regulars).map(teamName);
+  const teamOf = ({ team }) => (hasTeams(event) && !broken.includes(team) ? team : null);
+  const entries = await enterAndTell(
+    tx,
+    event,
+    regulars.map((player) => ({ ...player, team: teamOf(player) })),
+    organiserId,
+  );
+  await tx.run(
+    `update tournament_entries e set tee_set_id = given.tee from unnest($1::uuid[], $2::uuid[]) as given (id, tee)
+     where e.id = given.id and given.tee = any($3)`,
+    [entries.map(({ id }) => id), regulars.map(({ teeSetId }) => teeSetId), playableTees(event).map(({ id }) => id)],
+  );
+}
+
+/** A group's members who have never been entered, as a list to check. One whom the organiser may not enter has only a name. */
+export async function listGroupPlayers(db, event, groupId, organiserId) {
+  await requireMember(db, organiserId, groupId);
+  const members = await db.all(
+    `select u.id, coalesce(display_name, 'Golfer') as name from group_members join users u on u.id = user_id
+     where group_id = $2 and not suspended and ${notHidden('u.id')} and not exists (
+       select from tournament_entries e where tournament_id = $3 and u.id in (e.user_id, e.former_user_id))
+     order by folded(display_name), u.id`,
+    [organiserId, groupId, event.id],
+  );
+  const enterable = await enterableAmong(
+    db,
+    organiserId,
+    members.map(({ id }) => id),
+  );
+  const entered = new Set((await listEntries(db, event.id)).map(({ name }) => nameKey(name)));
+  return members.map(({ id, name }, at) => ({
+    line: at + 1,
+    name,
+    userId: enterable.includes(id) ? id : null,
+    declaredIndex: null,
+    problem: null,
+    repeated: entered.has(nameKey(name)),
+  }));
+}
