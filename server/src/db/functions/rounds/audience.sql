@@ -17,7 +17,9 @@ begin
     from round_players where round_id = round) lines
   where id = round;
 
-  if viewer = any(r.accounts) or r.has_passes
+  if viewer = any(r.accounts) then
+    part = 'player';
+  elsif r.has_passes
     and round_markers(round, coalesce(r.tournament_id, round)) @> jsonb_build_array(jsonb_build_object('id', viewer)) then
     part = 'player';
   elsif r.tournament_id is not null and tournament_audience(r.tournament_id, viewer) is not null then
