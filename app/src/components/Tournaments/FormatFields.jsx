@@ -24,7 +24,7 @@ export function usualTerms(format, wantedPlay = null) {
 }
 
 /** A form's `format`, `play`, `teamSize`, `options` and `allowance`, which is null while it is the usual one. */
-export default function FormatFields({ form }) {
+export default function FormatFields({ form, formats }) {
   const [format, play = null, teamSize, options, allowance] = useWatch({ control: form.control, name: FIELDS });
   const setup = eventSetup({ format, play, teamSize, options });
   const sizes = teamSizesFor({ format, play });
@@ -41,9 +41,9 @@ export default function FormatFields({ form }) {
 
   return (
     <>
-      <Field label="Format" hint={GAMES[format].field?.ranking ?? 'Each flight is one match, worth a point'}>
-        <GameChoice label="Format" mode="tournament" value={format} onChange={changeFormat} />
-      </Field>
+      {formats?.length !== 1 && (<Field label="Format" hint={GAMES[format].field?.ranking ?? 'Each flight is one match, worth a point'}>
+        <GameChoice label="Format" mode="tournament" games={formats} value={format} onChange={changeFormat} />
+      </Field>)}
       <PickerField
         label="Played as"
         hint={PLAYS[play]?.rule}

@@ -7,7 +7,7 @@ import DivisionsField from './DivisionsField';
 import FormatFields from './FormatFields';
 
 /** `children` come after the date. Once `isUnderWay`, nothing that changes anyone's strokes is offered. */
-export default function TournamentFields({ form, tees, isUnderWay, refusal, children }) {
+export default function TournamentFields({ form, tees, formats, isUnderWay, refusal, children }) {
   const format = useWatch({ control: form.control, name: 'format' });
   return (
     <>
@@ -21,7 +21,7 @@ export default function TournamentFields({ form, tees, isUnderWay, refusal, chil
           {tees.length > 0 && (
             <FormField form={form} name="teeSetId" as={PickerField} label="Tee" options={tees.map(teeOption)} />
           )}
-          <FormatFields form={form} />
+          <FormatFields form={form} formats={formats} />
         </>
       )}
       {!isMatchPlay({ format }) && <DivisionsField form={form} />}

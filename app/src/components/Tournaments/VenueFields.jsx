@@ -17,10 +17,13 @@ export default function VenueFields({ form, course }) {
   const layouts = tee ? layoutsFor(tee.holes.length) : [];
   const fitsLayout = layouts.includes(layout);
 
+  const isLoaded = Boolean(course.data);
+
   useEffect(() => {
+    if (!isLoaded) return;
     if (!tee) form.setValue('teeSetId', firstTeeId);
     if (!fitsLayout) form.setValue('layout', 'all');
-  }, [form, tee, firstTeeId, fitsLayout]);
+  }, [form, isLoaded, tee, firstTeeId, fitsLayout]);
 
   const lacksScorecard = course.data && !firstTeeId;
   const { name, worksWithoutStrokeIndexes } = GAMES[format];

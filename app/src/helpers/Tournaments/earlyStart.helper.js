@@ -1,3 +1,4 @@
+import { isOrganiser } from '@golf-community/rules/round/roundRights';
 import { dayKey, formatDay } from '../Common/calendar.helper';
 import { showToast } from '../Common/toast.helper';
 import { confirm } from '../Device/confirm.helper';
@@ -9,7 +10,7 @@ export const awaitsItsDay = (event) => event.status === 'open' && event.date > d
 export async function confirmIfEarly(event, userId) {
   if (!awaitsItsDay(event)) return true;
   const when = `${event.name} is on ${formatDay(event.date)}.`;
-  if (event.organiserId !== userId) {
+  if (!isOrganiser(event, userId)) {
     showToast(`${when} Only the organiser can start play before then.`);
     return false;
   }

@@ -57,7 +57,7 @@ export const nextStart = (event) => ({
 
 /** The set-up of a flight that a player starts on their phone, with the event's copies of each tee and handicap. */
 export function flightSetup(event, entries, startHole) {
-  const { id: tournamentId, organiserId, courseId, courseName, teeSetId, allowance, layout } = event;
+  const { id: tournamentId, organiserId, secondOrganiserId, courseId, courseName, teeSetId, allowance, layout } = event;
   const { game, play, options } = eventSetup(event);
   const entryIds = entries.map(({ id }) => id);
   const sides = hasTeams(event) ? sideLetters(event.entries, entryIds) : [];
@@ -70,5 +70,5 @@ export function flightSetup(event, entries, startHole) {
     tee: eventTee(event, entry.teeSetId),
   }));
   const venue = { courseId, courseName, teeSetId, layout, startHole };
-  return { mode: 'tournament', tournamentId, organiserId, ...venue, game, play, options, allowance, players };
+  return { mode: 'tournament', tournamentId, organiserId, secondOrganiserId, ...venue, game, play, options, allowance, players };
 }

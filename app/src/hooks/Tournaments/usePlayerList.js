@@ -4,22 +4,17 @@ import { toBase64 } from '../../helpers/Common/bytes.helper';
 import { showToast } from '../../helpers/Common/toast.helper';
 import { pickFile } from '../../helpers/Device/files.helper';
 import { newId } from '../../helpers/Device/id.helper';
-import { useTournamentWrite } from './useTournaments';
 
 /** Reads a pasted list or a file into `rows` to tick. Each row has its own id, so that a retry adds nobody twice. */
-export default function usePlayerList(tournamentId) {
+export default function usePlayerList(preview) {
   const [rows, setRows] = useState(null);
-  const preview = useTournamentWrite('previewList', tournamentId, {
-    invalidates: [],
-    inlineRefusal: true,
-    onSuccess: ({ items }) =>
-      setRows(items.map((row) => ({ ...row, id: newId(), ticked: !row.problem && !row.repeated }))),
-  });
+  const onSuccess = ({ items }) => setRows(items.map((row) => ({ ...row, id: newId(), ticked: !row.problem && !row.repeated })));
+  const read = (list) => preview.mutate(list, { onSuccess });
 
   async function readFile() {
     const file = await pickFile();
     if (file?.size > MAX_LIST_FILE_BYTES) showToast(`Keep the file to ${MAX_LIST_FILE_BYTES / 1000} kB.`);
-    else if (file) preview.mutate({ file: toBase64(await file.readBytes()) });
+    else if (file) read({ file: toBase64(await file.readBytes()) });
   }
 
   return {
@@ -29,7 +24,7 @@ export default function usePlayerList(tournamentId) {
       .map(({ id, name, declaredIndex, team }) => ({ id, name, declaredIndex, team })),
     isReading: preview.isPending,
     refusal: preview.refusal,
-    readText: (text) => preview.mutate({ text }),
+    readText: (text) => read({ text }),
     readFile,
     toggle: (id) => setRows(rows.map((row) => (row.id === id ? { ...row, ticked: !row.ticked } : row))),
     startAgain: () => setRows(null),

@@ -1,3 +1,4 @@
+import { isOrganiser } from '@golf-community/rules/round/roundRights';
 import { claimableEntries } from '@golf-community/rules/tournaments/tournament';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
@@ -56,7 +57,7 @@ export function useTournament(tournamentId) {
     if (ownFlightId) keeper.refresh(ownFlightId).catch(() => {});
   }, [keeper, ownFlightId, query.dataUpdatedAt]);
 
-  return { ...query, isOrganiser: query.data?.organiserId === userId };
+  return { ...query, isOrganiser: isOrganiser(query.data ?? {}, userId) };
 }
 
 /** The `prizes` of the chosen `view`: gross or net, overall or in a division. */
@@ -147,10 +148,10 @@ export function useTournamentWrite(write, tournamentId, options) {
   });
 }
 
-export function useResultsExport({ id, name }) {
+export function useResultsExport({ id, name }, fetchCsv = fetchResultsCsv) {
   return useAction({
     // Decoding the answer drops the byte order mark that Excel needs.
     mutationFn: async () =>
-      shareTextFile({ name: `${name}.csv`, text: `\uFEFF${await fetchResultsCsv(id)}`, mimeType: 'text/csv' }),
+      shareTextFile({ name: `${name}.csv`, text: `\uFEFF${await fetchCsv(id)}`, mimeType: 'text/csv' }),
   });
 }

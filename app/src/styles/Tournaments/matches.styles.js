@@ -6,5 +6,6 @@ export default StyleSheet.create({
   sideB: { textAlign: 'right' },
   standing: { width: '32%', padding: space.xs, borderRadius: radius.panel },
   live: { backgroundColor: colors.accentTint },
+  outlined: { borderWidth: 3, backgroundColor: colors.panel },
   finished: { backgroundColor: colors.charcoal },
 });

@@ -8,11 +8,12 @@ import styles from '../../../styles/Tournaments/matches.styles';
 import { Icon, Tappable, Text } from '../../Common';
 
 /** One match of a leaderboard: a side at each edge, and between them how it stands, pointing at whoever is ahead. */
-export default function MatchRow({ pairing, holeCount, onPress }) {
+export default function MatchRow({ pairing, holeCount, leaderColour, onPress }) {
   const { sides, leader, status } = pairing;
   const [standing, progress] = [matchText(pairing, holeCount), matchProgress(pairing)];
-  const tone = { waiting: 'third', live: 'accent', finished: 'onDark' }[status];
+  const tone = { waiting: 'third', live: leaderColour ? 'ink' : 'accent', finished: 'onDark' }[status];
   const ahead = leader && `${sides[SIDES.indexOf(leader)].name} ${status === 'live' ? 'ahead' : 'won'}`;
+  const colouring = leaderColour && (status === 'live' ? [styles.outlined, { borderColor: leaderColour }] : { backgroundColor: leaderColour });
   const Frame = onPress ? Tappable : View;
 
   const side = (at, style) => (
@@ -33,7 +34,7 @@ export default function MatchRow({ pairing, holeCount, onPress }) {
       style={[layout.row, styles.row]}
     >
       {side(0)}
-      <View style={[layout.row, styles.standing, styles[status]]}>
+      <View style={[layout.row, styles.standing, styles[status], colouring]}>
         {leader === 'A' && <Icon name="chevron-left" tone={tone} size={16} />}
         <View style={layout.fill}>
           <Text variant="label" tone={tone} centred>

@@ -4,12 +4,14 @@ import { useState } from 'react';
 import { ROUTES } from '../../../constants/routes.constants';
 import { newId } from '../../../helpers/Device/id.helper';
 import { entryOf } from '../../../helpers/Tournaments/tournament.helper';
+import useSession from '../../../hooks/Account/useSession';
 import { useTournamentWrite } from '../../../hooks/Tournaments/useTournaments';
 import { Button, Row } from '../../Common';
 import AddPlayersSheet from '../../Rounds/AddPlayersSheet';
 
 export default function AddEntrants({ event }) {
   const navigation = useNavigation();
+  const { user } = useSession();
   const [isOpen, setOpen] = useState(false);
   const add = useTournamentWrite('addEntries', event.id);
   const enter = (players) =>
@@ -17,8 +19,8 @@ export default function AddEntrants({ event }) {
 
   return (
     <>
-      {!entryOf(event, event.organiserId) && (
-        <Button kind="quiet" label="I’m playing too" onPress={() => enter([{ userId: event.organiserId }])} />
+      {!entryOf(event, user.id) && (
+        <Button kind="quiet" label="I’m playing too" onPress={() => enter([{ userId: user.id }])} />
       )}
       <Row>
         <Button fill kind="secondary" label="Add players" busy={add.isPending} onPress={() => setOpen(true)} />

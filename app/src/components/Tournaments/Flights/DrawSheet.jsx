@@ -16,6 +16,7 @@ const ORDERS = [
   { value: 'handicap', label: 'Handicap' },
   { value: 'listed', label: 'As listed' },
 ];
+const SERIES_ORDERS = [{ value: 'standing', label: 'Leaders last' }, ...ORDERS.slice(0, -1)];
 
 const Choice = ({ error, ...choice }) => (
   <Field label={choice.label}>
@@ -68,7 +69,7 @@ export default function DrawSheet({ event, onClose }) {
           max={4}
         />
       )}
-      <FormField form={form} name="order" as={Choice} label="Order" options={ORDERS} />
+      <FormField form={form} name="order" as={Choice} label="Order" options={event.seriesId && !isMatchPlay(event) ? SERIES_ORDERS : ORDERS} />
     </FormSheet>
   );
 }

@@ -12,14 +12,8 @@ import StartFields from './StartFields';
 export default function NewFlightSheet({ event, ownEntry, onStarted, onClose }) {
   const form = useSchemaForm(flightStartSchema, nextStart(event));
   const startRound = useStartRound();
-  const start = useTournamentWrite('startFlight', event.id);
-  const changeStart = useTournamentWrite('changeFlight', event.id);
+  const plan = useTournamentWrite('planFlight', event.id);
   const [entryIds, setEntryIds] = useState(ownEntry ? [ownEntry.id] : []);
-
-  async function plan({ time, startHole }) {
-    const { id } = await start.mutateAsync({ entryIds, startHole });
-    await changeStart.mutateAsync({ flightId: id, time, startHole });
-  }
 
   async function teeOff({ startHole }) {
     const card = await startRound(flightSetup(event, tickedEntries(event, entryIds), startHole));
@@ -31,7 +25,7 @@ export default function NewFlightSheet({ event, ownEntry, onStarted, onClose }) 
       title={ownEntry ? 'Your flight' : 'New flight'}
       form={form}
       saveLabel={ownEntry ? 'Start scoring' : 'Make the flight'}
-      onSave={ownEntry ? teeOff : plan}
+      onSave={ownEntry ? teeOff : (start) => plan.mutateAsync({ entryIds, ...start })}
       onClose={onClose}
     >
       <StartFields form={form} event={event} withTime={!ownEntry} />

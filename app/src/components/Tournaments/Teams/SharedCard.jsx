@@ -1,3 +1,4 @@
+import { isOrganiser } from '@golf-community/rules/round/roundRights';
 import { mayScoreFor } from '@golf-community/rules/round/roundRights';
 import { ENTRY_STATUSES } from '@golf-community/rules/tournaments/tournament';
 import { useNavigation } from '@react-navigation/native';
@@ -35,7 +36,7 @@ function Scores({ event, entries, roundId }) {
       <>
         <UnsentNotice roundId={roundId} />
         <ClassicCard card={card} players={players} onPressHole={mayScore ? openHole : undefined} />
-        {event.organiserId === userId && <RowGroup>{players.map(paperCard)}</RowGroup>}
+        {isOrganiser(event, userId) && <RowGroup>{players.map(paperCard)}</RowGroup>}
       </>
     );
   }
