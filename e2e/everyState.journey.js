@@ -20,6 +20,8 @@ const NEED_NO_ANSWER = [
   'JoinTournament',
   'NewTournament',
   'PlayerList',
+  'NewSeries',
+  'RosterList',
 ];
 
 const { server, openPhone } = await startJourneys({}, DEMO);

@@ -27,6 +27,8 @@ async function paramsOf(golfer) {
   const firstId = async (path) => (await list(path))[0].id;
   const tournament = await golfer.get(`/tournaments/${await firstId('/tournaments')}`);
   const flight = await golfer.get(`/rounds/${tournament.flights[0].id}/live`);
+  const cup = await golfer.get(`/series/${await firstId('/series')}`);
+  const everySeries = (await list('/series')).map(({ id, scoring }) => ({ seriesId: id, variant: scoring }));
   const { days } = await golfer.get(`/courses/${SAMPLE_COURSE_ID}/open-days`);
   const { rounds } = await golfer.get('/me/handicap');
   const partners = ['Sample Featherstonehaugh', 'Sample Li', 'Sample Okafor'].map((guestName, at) => ({
@@ -54,6 +56,7 @@ async function paramsOf(golfer) {
     groupId: await firstId('/me/groups'),
     threadId: (await golfer.post('/forum/threads', { title: 'Winter rules until March?' })).id,
     tournamentId: tournament.id,
+    seriesId: cup.id,
     entryId: tournament.entries[0].id,
     code: tournament.joinCode,
   };
@@ -65,6 +68,9 @@ async function paramsOf(golfer) {
     [ROUTES.ROUND_TEE]: [playing],
     [ROUTES.LIVE_ROUND]: [playing],
     [ROUTES.ENTRANT_PAPER_CARD]: [{ roundId: flight.id, playerId: flight.players[0].id }],
+    [ROUTES.SERIES]: everySeries,
+    [ROUTES.STANDINGS]: everySeries,
+    [ROUTES.PAIRINGS]: [{ tournamentId: cup.rounds.at(-1).id }],
     [ROUTES.NEWS_ITEM]: (await list('/news')).map(({ id, type }) => ({ itemId: id, variant: type })),
   };
   return { usual, byScreen };

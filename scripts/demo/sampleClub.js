@@ -1,6 +1,7 @@
 import { SAMPLE_COURSES } from '../../server/src/samples/kinds/1-courses.js';
 import { signUp } from '../support/httpCaller.js';
 import { play, playAndSubmit } from './sampleRounds.js';
+import { addSampleSeries } from './sampleSeries.js';
 
 const GOLFERS = [
   { name: 'Ana', form: 13, rounds: 12 },
@@ -139,6 +140,7 @@ export async function addSampleClub(address) {
   await addCircle(golfers);
   await addGames(golfers);
   await addTournament(golfers[0]);
+  await addSampleSeries(golfers[0], VISITORS.slice(0, 4).map((name, at) => ({ name: `${name} Sample`, declaredIndex: 6 + 4 * at })));
   await addBookings(golfers);
   await addTips([...golfers, await addGolfer(address, NEWCOMER, courseIds)]);
   return golfers[0];

@@ -48,3 +48,13 @@ export const tints = {
   bad: { ground: colors.badTint, text: 'bad' },
   dark: { ground: colors.charcoal, text: 'onDark' },
 };
+
+/** A cup team's ground, under white text. */
+export const teamColours = {
+  blue: '#1F62C4',
+  red: '#C02C2C',
+  green: '#1B7A3D',
+  gold: '#8F6A00',
+  purple: '#7A42B8',
+  orange: '#B84D0A',
+};

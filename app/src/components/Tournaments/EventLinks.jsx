@@ -1,4 +1,4 @@
-import { hasTeams } from '@golf-community/rules/tournaments/eventFormat';
+import { hasTeams, isMatchPlay } from '@golf-community/rules/tournaments/eventFormat';
 import { useNavigation } from '@react-navigation/native';
 import { ROUTES } from '../../constants/routes.constants';
 import { counted } from '../../helpers/Common/wording.helper';
@@ -21,6 +21,10 @@ export default function EventLinks({ event, isOrganiser }) {
 
   return (
     <RowGroup>
+      {event.seriesId ? (
+        <ListRow icon="calendar-star" tint="accent" title="Overall standings" subtitle="This round is part of a series" onPress={() => navigation.navigate(ROUTES.SERIES, { seriesId: event.seriesId }, { pop: true })} />
+      ) : null}
+      {isOrganiser && event.seriesId && isMatchPlay(event) && !isFinished ? link(ROUTES.PAIRINGS, 'flag-variant-outline', 'Pairings') : null}
       {isFinished && link(ROUTES.PRIZES, 'trophy-outline', 'Prizes', { tint: 'warning' })}
       {link(ROUTES.ENTRANTS, 'account-multiple-outline', 'Players', { value: event.entries.length })}
       {hasTeams(event) &&

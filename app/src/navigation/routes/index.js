@@ -6,6 +6,7 @@ import handicap from './handicap.routes';
 import news from './news.routes';
 import rounds from './rounds.routes';
 import scoring from './scoring.routes';
+import series from './series.routes';
 import tournaments from './tournaments.routes';
 
 // A row has a `name`, a link's `path`, and its `screen`, a file under screens/. One that a browser must have in its first
@@ -13,4 +14,4 @@ import tournaments from './tournaments.routes';
 // takes `guests`, or `visitors` while they have a pass, and afterwards too if it `outlastsPass`.
 export { default as TAB_ROUTES } from './tabs.routes';
 
-export const STACK_ROUTES = [account, booking, circle, courses, handicap, news, rounds, scoring, tournaments].flat();
+export const STACK_ROUTES = [account, booking, circle, courses, handicap, news, rounds, scoring, series, tournaments].flat();

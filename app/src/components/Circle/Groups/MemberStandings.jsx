@@ -6,6 +6,7 @@ import useSession from '../../../hooks/Account/useSession';
 import { useGroupBoard } from '../../../hooks/Circle/useGroups';
 import styles from '../../../styles/Circle/circle.styles';
 import { ChipChoice, ListRow, PagedList, Panel, Stack, Text } from '../../Common';
+import { GroupSeries } from '../../Tournaments/Series/SeriesList';
 
 const PERIODS = BOARD_PERIODS.map((days) => ({ value: days, label: `${days} days` }));
 
@@ -42,6 +43,7 @@ export default function MemberStandings({ group }) {
   const isFarDown = top?.mine && !top.items.some(({ id }) => id === top.mine.id);
   const header = (
     <Stack gap="sm">
+      <GroupSeries groupId={group.id} />
       <ChipChoice label="Over the last" options={PERIODS} value={days} onChange={setDays} />
       <Text variant="small" tone="third">
         Average gross score to par, over 18 holes with none picked up. Private rounds and short courses are left out.
