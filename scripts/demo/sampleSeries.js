@@ -33,6 +33,6 @@ export async function addSampleSeries(organiser, players) {
   await addRound(organiser, season, { name: 'Sample Opener', format: 'stableford', daysAgo: 20, flights: everyone });
 
   const cup = await start({ name: 'Sample Links Cup', scoring: 'cup', options: { teams: TEAMS, plannedPoints: 3 } });
-  await addRound(organiser, cup, { name: 'Sample Four-balls', format: 'match', play: 'bestBall', daysAgo: 2, flights: everyone });
+  await addRound(organiser, cup, { name: 'Sample Four-balls', format: 'match', play: 'betterBall', daysAgo: 2, flights: everyone });
   await addRound(organiser, cup, { name: 'Sample Singles', format: 'match', daysAgo: 1, holes: 9, flights: [[0, 1]] });
 }

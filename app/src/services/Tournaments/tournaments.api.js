@@ -42,9 +42,15 @@ export const TOURNAMENT_WRITES = {
   drawTeams: (id, options) => api.post(`${eventUrl(id)}/teams/draw`, options),
   awardMatch: (id, { flightId, winner }) => api.put(`${flightUrl(id, flightId)}/walkover`, { winner }),
   takeAwardBack: (id, flightId) => api.delete(`${flightUrl(id, flightId)}/walkover`),
+  startFlight: (tournamentId, { entryIds, startHole }) =>
+    api.post('/rounds', {
+      mode: 'tournament',
+      tournamentId,
+      startHole,
+      players: entryIds.map((entryId) => ({ entryId })),
+    }),
   async planFlight(tournamentId, { entryIds, time, startHole }) {
-    const players = entryIds.map((entryId) => ({ entryId }));
-    const { id } = await api.post('/rounds', { mode: 'tournament', tournamentId, startHole, players });
+    const { id } = await TOURNAMENT_WRITES.startFlight(tournamentId, { entryIds, startHole });
     return TOURNAMENT_WRITES.changeFlight(tournamentId, { flightId: id, time, startHole });
   },
 };

@@ -4,6 +4,7 @@ import { ROUTES } from '../../../constants/routes.constants';
 import { SERIES_KINDS } from '../../../constants/series.constants';
 import { counted, dotted } from '../../../helpers/Common/wording.helper';
 import { roundWord } from '../../../helpers/Tournaments/series.helper';
+import { useRefreshOnReturn } from '../../../hooks/Common/useRefresh';
 import { useSeriesList } from '../../../hooks/Tournaments/useSeries';
 import { Button, Empty, ListRow, PagedList, Panel } from '../../Common';
 
@@ -32,7 +33,9 @@ function SeriesRow({ series }) {
 }
 
 export function GroupSeries({ groupId }) {
-  const { items, hasNextPage, fetchNextPage } = useSeriesList(groupId);
+  const query = useSeriesList(groupId);
+  const { items, hasNextPage, fetchNextPage } = query;
+  useRefreshOnReturn(query);
   return (
     <>
       {items.map((series) => (

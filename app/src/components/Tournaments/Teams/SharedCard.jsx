@@ -1,4 +1,3 @@
-import { isOrganiser } from '@golf-community/rules/round/roundRights';
 import { mayScoreFor } from '@golf-community/rules/round/roundRights';
 import { ENTRY_STATUSES } from '@golf-community/rules/tournaments/tournament';
 import { useNavigation } from '@react-navigation/native';
