@@ -81,7 +81,12 @@ test('twelve play a cup over three sessions, with one match scored out of signal
   await see(page, 'What are you running?');
   await snap(page, 'series-question');
   await row(page, 'A cup').click();
-  const details = { Name: 'Sample Links Cup', 'First team': 'Europe', 'Second team': 'World', 'Points to play for': '12' };
+  const details = {
+    Name: 'Sample Links Cup',
+    'First team': 'Europe',
+    'Second team': 'World',
+    'Points to play for': '12',
+  };
   for (const [label, text] of Object.entries(details)) await field(page, label).fill(text);
   await snap(page, 'series-new-cup');
   await button(page, 'Create cup').click();
@@ -95,8 +100,12 @@ test('twelve play a cup over three sessions, with one match scored out of signal
   await button(page, 'Create session').click();
   await pairUp(page, 2);
   const first = await latestRound(organiser);
-  assert.deepEqual(first.flights.map(({ time }) => time), ['09:00', '09:10', '09:20']);
-  for (const [at, flight] of first.flights.entries()) await playFlight(organiser, flight, 18, wonBy(at === 1 ? WORLD : EUROPE, at));
+  assert.deepEqual(
+    first.flights.map(({ time }) => time),
+    ['09:00', '09:10', '09:20'],
+  );
+  for (const [at, flight] of first.flights.entries())
+    await playFlight(organiser, flight, 18, wonBy(at === 1 ? WORLD : EUROPE, at));
 
   const secondDay = [
     button(page, 'Add session'),
@@ -137,9 +146,12 @@ test('twelve play a cup over three sessions, with one match scored out of signal
   await phone.context().setOffline(false);
   await see(page, 'Won by World');
 
-  await row(page, 'Share').click();
+  await row(page, 'Image and CSV').click();
   assert.equal((await download(page, 'Share image')).toString('latin1', 1, 4), 'PNG');
-  assert.match(String(await download(page, 'Export CSV')), /Leila Haddad,Sam Whitlock,World,10&8,0,1\r\nTotal,+1.5,6.5$/);
+  assert.match(
+    String(await download(page, 'Export CSV')),
+    /Leila Haddad,Sam Whitlock,World,10&8,0,1\r\nTotal,+1.5,6.5$/,
+  );
   await snap(page, 'series-cup-share');
 });
 
@@ -154,7 +166,11 @@ test("a group's season counts the best three of four events, in which members mi
   await field(page, 'Events that count').fill('3');
   await snap(page, 'series-new-season');
   await button(page, 'Create season').click();
-  await pasteRoster(page, EUROPE.map((name) => `${name} 0`), 6);
+  await pasteRoster(
+    page,
+    EUROPE.map((name) => `${name} 0`),
+    6,
+  );
 
   for (const absent of EUROPE.slice(1, 5)) {
     await button(page, 'Add event').click();
@@ -168,15 +184,28 @@ test("a group's season counts the best three of four events, in which members mi
     await organiser.post(`${url}/finish`, {});
     await row(page, 'Overall standings').click();
   }
-  await see(page, 'E4');
+  await see(page, /^36$/);
   await lookAtBoards(page, 'season', /^51$/);
   const season = await latestSeries(organiser);
   const { rows } = await organiser.get(`/series/${season.id}/standings`);
-  assert.deepEqual(rows.map(({ position, total }) => `${position} ${total}`), ['1 75', 'T2 51', 'T2 51', '4 42', '5 36', 'null null']);
+  assert.deepEqual(
+    rows.map(({ position, total }) => `${position} ${total}`),
+    ['1 75', 'T2 51', 'T2 51', '4 42', '5 36', 'null null'],
+  );
   await page.getByRole('button', { name: /Émile Roux/ }).click();
   await see(page, 'Not counted');
   await snap(page, 'series-season-member');
   await page.keyboard.press('Escape');
+
+  await row(page, 'Share by link').click();
+  const link = await page.getByText(/\/app\/pass/).innerText();
+  const follower = await openPhone({ path: link.split('/app/')[1] });
+  await see(follower, /^75$/);
+  await snap(follower, 'series-by-link');
+  await row(follower, 'Event 2').click();
+  await radio(follower, 'Tee sheet').waitFor();
+  await button(page, 'Back').click();
+  await button(page, 'Add event').waitFor();
   await button(page, 'Back').click();
   await see(page, '6 players · 4 events');
   await snap(page, 'series-group');
@@ -200,7 +229,10 @@ test('a championship shows its cut and the round in play, and an eclectic its be
     return openPhone({ golfer: organiser, path: `series/${seriesId}` });
   }
 
-  const open = await played({ name: 'Sample Open', scoring: 'total', options: { cut: { afterRound: 2, top: 4 } } }, [18, 18, 18, 5]);
+  const open = await played(
+    { name: 'Sample Open', scoring: 'total', options: { cut: { afterRound: 2, top: 4 } } },
+    [18, 18, 18, 5],
+  );
   await see(open, 'Thru 5');
   await snap(open, 'series-championship');
   await lookAtBoards(open, 'championship', 'CUT');

@@ -43,4 +43,8 @@ export const DETOURS = [
   ['Entrant', 'Move to another flight'],
   ['Flights', 'Change the start'],
   ['CheckCards', 'Finish the tournament'],
+  ['Tournaments', 'Trips and seasons'],
+  ['NewSeries', 'A season'],
+  ['Standings-merit', 'Elin Sample'],
+  ['Roster', 'Elin Sample'],
 ];

@@ -140,7 +140,10 @@ export async function addSampleClub(address) {
   await addCircle(golfers);
   await addGames(golfers);
   await addTournament(golfers[0]);
-  await addSampleSeries(golfers[0], VISITORS.slice(0, 4).map((name, at) => ({ name: `${name} Sample`, declaredIndex: 6 + 4 * at })));
+  await addSampleSeries(
+    golfers[0],
+    VISITORS.slice(0, 4).map((name, at) => ({ name: `${name} Sample`, declaredIndex: 6 + 4 * at })),
+  );
   await addBookings(golfers);
   await addTips([...golfers, await addGolfer(address, NEWCOMER, courseIds)]);
   return golfers[0];

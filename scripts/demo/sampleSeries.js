@@ -24,7 +24,9 @@ async function addRound(organiser, seriesId, { daysAgo, flights, holes = 18, ...
 export async function addSampleSeries(organiser, players) {
   async function start(details) {
     const { id } = await organiser.post('/series', details);
-    await organiser.post(`/series/${id}/members`, { players: players.map((player, at) => ({ ...player, team: TEAMS[at % 2].name })) });
+    await organiser.post(`/series/${id}/members`, {
+      players: players.map((player, at) => ({ ...player, team: TEAMS[at % 2].name })),
+    });
     return id;
   }
   const everyone = [[0, 2, 1, 3]];
@@ -33,6 +35,12 @@ export async function addSampleSeries(organiser, players) {
   await addRound(organiser, season, { name: 'Sample Opener', format: 'stableford', daysAgo: 20, flights: everyone });
 
   const cup = await start({ name: 'Sample Links Cup', scoring: 'cup', options: { teams: TEAMS, plannedPoints: 3 } });
-  await addRound(organiser, cup, { name: 'Sample Four-balls', format: 'match', play: 'betterBall', daysAgo: 2, flights: everyone });
+  await addRound(organiser, cup, {
+    name: 'Sample Four-balls',
+    format: 'match',
+    play: 'betterBall',
+    daysAgo: 2,
+    flights: everyone,
+  });
   await addRound(organiser, cup, { name: 'Sample Singles', format: 'match', daysAgo: 1, holes: 9, flights: [[0, 1]] });
 }

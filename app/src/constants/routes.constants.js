@@ -96,5 +96,6 @@ export const ROUTES = {
   PAIRINGS: 'Pairings',
   STANDINGS: 'Standings',
   SERIES_BIG_SCREEN: 'SeriesBigScreen',
+  SERIES_LINK: 'SeriesLink',
   SHARE_SERIES: 'ShareSeries',
 };

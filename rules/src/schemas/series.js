@@ -106,7 +106,10 @@ const typedTable = z
     if (error) context.addIssue(error.issues[0].message);
   });
 
-export const seriesFormSchema = newSeriesSchema.extend({ options: seriesOptions.extend({ table: typedTable }) });
+export const seriesFormSchema = newSeriesSchema.extend({
+  secondOrganiserId: seriesChangesSchema.shape.secondOrganiserId,
+  options: seriesOptions.extend({ table: typedTable }),
+});
 export const memberFormSchema = z.object({
   name: playerName,
   declaredIndex: typedHandicap,

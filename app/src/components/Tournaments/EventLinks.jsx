@@ -22,9 +22,17 @@ export default function EventLinks({ event, isOrganiser }) {
   return (
     <RowGroup>
       {event.seriesId ? (
-        <ListRow icon="calendar-star" tint="accent" title="Overall standings" subtitle="This round is part of a series" onPress={() => navigation.navigate(ROUTES.SERIES, { seriesId: event.seriesId }, { pop: true })} />
+        <ListRow
+          icon="calendar-star"
+          tint="accent"
+          title="Overall standings"
+          subtitle="This round is part of a series"
+          onPress={() => navigation.navigate(ROUTES.SERIES, { seriesId: event.seriesId }, { pop: true })}
+        />
       ) : null}
-      {isOrganiser && event.seriesId && isMatchPlay(event) && !isFinished ? link(ROUTES.PAIRINGS, 'flag-variant-outline', 'Pairings') : null}
+      {isOrganiser && event.seriesId && isMatchPlay(event) && !isFinished
+        ? link(ROUTES.PAIRINGS, 'flag-variant-outline', 'Pairings')
+        : null}
       {isFinished && link(ROUTES.PRIZES, 'trophy-outline', 'Prizes', { tint: 'warning' })}
       {link(ROUTES.ENTRANTS, 'account-multiple-outline', 'Players', { value: event.entries.length })}
       {hasTeams(event) &&

@@ -41,9 +41,11 @@ export default function FormatFields({ form, formats }) {
 
   return (
     <>
-      {formats?.length !== 1 && (<Field label="Format" hint={GAMES[format].field?.ranking ?? 'Each flight is one match, worth a point'}>
-        <GameChoice label="Format" mode="tournament" games={formats} value={format} onChange={changeFormat} />
-      </Field>)}
+      {formats?.length !== 1 && (
+        <Field label="Format" hint={GAMES[format].field?.ranking ?? 'Each flight is one match, worth a point'}>
+          <GameChoice label="Format" mode="tournament" games={formats} value={format} onChange={changeFormat} />
+        </Field>
+      )}
       <PickerField
         label="Played as"
         hint={PLAYS[play]?.rule}

@@ -3,11 +3,21 @@ import { ROUTES } from '../../constants/routes.constants';
 const LANDINGS = {
   round: (roundId) => [ROUTES.LIVE_ROUND, { roundId }],
   tournament: (tournamentId, tv) => [tv ? ROUTES.BIG_SCREEN : ROUTES.TOURNAMENT, { tournamentId }],
+  series: (seriesId, tv) => [tv ? ROUTES.SERIES_BIG_SCREEN : ROUTES.SERIES, { seriesId }],
 };
 
 /** The screen that a pass opens, and its params. */
 export const landingOf = ({ subject, subjectId, roundId, card }, tv) =>
   roundId ? [ROUTES.HOLE_ENTRY, { roundId, card }] : LANDINGS[subject](subjectId, tv);
+
+export const televisionLink = ({ name }) => ({
+  label: 'Clubhouse TV',
+  job: { role: 'watch' },
+  tv: true,
+  heading: 'Open this in the TV’s browser',
+  about: 'It goes straight to the clubhouse screen, which turns its own pages. Nobody has to sign in.',
+  invitation: `The clubhouse screen for ${name}:`,
+});
 
 export const sharedEvent = (subjectId) => ({ subject: 'tournament', subjectId });
 

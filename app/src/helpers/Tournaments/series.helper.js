@@ -18,7 +18,8 @@ export function figureText({ scoring, unit }, figure) {
   return unit === 'toPar' ? formatToPar(figure, figure % 1 ? 1 : 0) : withMinus(Math.round(figure * 100) / 100);
 }
 
-export const cellText = (board, cell) => (cell?.status ? ENTRY_STATUSES[cell.status].short : figureText(board, cell?.figure));
+export const cellText = (board, cell) =>
+  cell?.status ? ENTRY_STATUSES[cell.status].short : figureText(board, cell?.figure);
 
 /** A score that is not among the player's best. */
 export const isDropped = (cell) => cell?.figure != null && !cell.counted;
@@ -61,10 +62,12 @@ export const totalColumn = (board) => ({
   text: (row) => figureText(board, row.total),
 });
 
-export const longestIn = (rows, { heading, text }) => Math.max(0.8 * heading.length, ...rows.map((row) => text(row).length));
+export const longestIn = (rows, { heading, text }) =>
+  Math.max(0.8 * heading.length, ...rows.map((row) => text(row).length));
 
 /** How the board is added up, in a line. */
-export function boardRule({ scoring, options: { net, best, award, cut }, rounds }) {
+export function boardRule({ scoring, options: { net, best, award, cut }, rounds, plannedPoints }) {
+  if (plannedPoints) return `Played for ${counted(plannedPoints, 'point')}`;
   const isOnStrokes = scoring === 'eclectic' || rounds.some(({ format }) => GAMES[format].grossAndNet);
   return dotted([
     SCORINGS[scoring].name,
@@ -73,6 +76,16 @@ export function boardRule({ scoring, options: { net, best, award, cut }, rounds 
     best && `Best ${counted(best, roundWord({ scoring }))}`,
     cut && `Top ${cut.top} and ties after round ${cut.afterRound}`,
   ]);
+}
+
+/** A cup's sessions in play, or else the next one that has its pairings, or else the last that was played. */
+export function currentSessions({ rounds, matches }) {
+  const paired = rounds.filter(({ id }) => matches.some(({ roundId }) => roundId === id));
+  const isUnderWay = ({ id, status }) =>
+    status === 'live' && matches.some((match) => match.roundId === id && match.status !== 'finished');
+  if (paired.some(isUnderWay)) return paired.filter(isUnderWay);
+  const next = paired.find(({ status }) => status === 'open');
+  return next ? [next] : paired.slice(-1);
 }
 
 /** Who has won, or null until that is known. */

@@ -70,5 +70,16 @@ export function flightSetup(event, entries, startHole) {
     tee: eventTee(event, entry.teeSetId),
   }));
   const venue = { courseId, courseName, teeSetId, layout, startHole };
-  return { mode: 'tournament', tournamentId, organiserId, secondOrganiserId, ...venue, game, play, options, allowance, players };
+  return {
+    mode: 'tournament',
+    tournamentId,
+    organiserId,
+    secondOrganiserId,
+    ...venue,
+    game,
+    play,
+    options,
+    allowance,
+    players,
+  };
 }

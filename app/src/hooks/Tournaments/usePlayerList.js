@@ -8,7 +8,8 @@ import { newId } from '../../helpers/Device/id.helper';
 /** Reads a pasted list or a file into `rows` to tick. Each row has its own id, so that a retry adds nobody twice. */
 export default function usePlayerList(preview) {
   const [rows, setRows] = useState(null);
-  const onSuccess = ({ items }) => setRows(items.map((row) => ({ ...row, id: newId(), ticked: !row.problem && !row.repeated })));
+  const onSuccess = ({ items }) =>
+    setRows(items.map((row) => ({ ...row, id: newId(), ticked: !row.problem && !row.repeated })));
   const read = (list) => preview.mutate(list, { onSuccess });
 
   async function readFile() {

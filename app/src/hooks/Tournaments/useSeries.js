@@ -2,7 +2,14 @@ import { isOrganiser } from '@golf-community/rules/round/roundRights';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { newId } from '../../helpers/Device/id.helper';
-import { createSeries, fetchSeries, fetchSeriesList, fetchStandings, fetchStandingsCsv, SERIES_WRITES } from '../../services/Tournaments/series.api';
+import {
+  createSeries,
+  fetchSeries,
+  fetchSeriesList,
+  fetchStandings,
+  fetchStandingsCsv,
+  SERIES_WRITES,
+} from '../../services/Tournaments/series.api';
 import useSession from '../Account/useSession';
 import useAction from '../Common/useAction';
 import useLiveQuery from '../Common/useLiveQuery';

@@ -14,4 +14,15 @@ import tournaments from './tournaments.routes';
 // takes `guests`, or `visitors` while they have a pass, and afterwards too if it `outlastsPass`.
 export { default as TAB_ROUTES } from './tabs.routes';
 
-export const STACK_ROUTES = [account, booking, circle, courses, handicap, news, rounds, scoring, series, tournaments].flat();
+export const STACK_ROUTES = [
+  account,
+  booking,
+  circle,
+  courses,
+  handicap,
+  news,
+  rounds,
+  scoring,
+  series,
+  tournaments,
+].flat();

@@ -4,5 +4,7 @@ import { useTournamentView } from '../../hooks/Tournaments/useTournaments';
 
 export default function ClubhouseScreen({ route }) {
   const { tournamentId, net = false, division = null } = route.params;
-  return <ClubhousePage query={useTournamentView('leaderboard', tournamentId)} as={BigBoard} view={{ net, division }} />;
+  return (
+    <ClubhousePage query={useTournamentView('leaderboard', tournamentId)} as={BigBoard} view={{ net, division }} />
+  );
 }

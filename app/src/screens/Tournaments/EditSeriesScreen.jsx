@@ -36,22 +36,39 @@ function EditPage({ series }) {
   const navigation = useNavigation();
   const { user } = useSession();
   const { name, scoring, options, groupId, secondOrganiserId } = series;
-  const form = useSchemaForm(seriesFormSchema, { name, scoring, groupId, secondOrganiserId, options: typedOptions(scoring, options) });
+  const form = useSchemaForm(seriesFormSchema, {
+    name,
+    scoring,
+    groupId,
+    secondOrganiserId,
+    options: typedOptions(scoring, options),
+  });
   const allowLeaving = useDiscardWarning(form.formState.isDirty);
   const leavingBy = (leave) => () => {
     allowLeaving();
     leave();
   };
-  const change = useSeriesWrite('change', series.id, { inlineRefusal: true, onSuccess: leavingBy(() => navigation.goBack()) });
-  const remove = useSeriesWrite('delete', series.id, { onSuccess: leavingBy(() => navigation.popTo(ROUTES.TABS, { screen: ROUTES.SCORE })) });
+  const change = useSeriesWrite('change', series.id, {
+    inlineRefusal: true,
+    onSuccess: leavingBy(() => navigation.goBack()),
+  });
+  const remove = useSeriesWrite('delete', series.id, {
+    onSuccess: leavingBy(() => navigation.popTo(ROUTES.TABS, { screen: ROUTES.SCORE })),
+  });
 
   async function askToDelete() {
     const message = 'Its standings and list of players go. Each round stays, as a tournament of its own.';
-    if (await confirm({ title: `Delete ${name}?`, message, confirmLabel: 'Delete', destructive: true })) remove.mutate();
+    if (await confirm({ title: `Delete ${name}?`, message, confirmLabel: 'Delete', destructive: true }))
+      remove.mutate();
   }
 
   return (
-    <Page title="Edit series" footer={<Button label="Save" busy={change.isPending} onPress={form.handleSubmit((details) => change.mutate(details))} />}>
+    <Page
+      title="Edit series"
+      footer={
+        <Button label="Save" busy={change.isPending} onPress={form.handleSubmit((details) => change.mutate(details))} />
+      }
+    >
       <SeriesFields form={form} scoring={scoring} />
       {series.organiserId === user.id && <SecondOrganiserField form={form} series={series} />}
       {change.refusal ? <Notice tint="bad" message={change.refusal.message} /> : null}

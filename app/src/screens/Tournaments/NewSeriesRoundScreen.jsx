@@ -23,7 +23,11 @@ import { useCreateTournament } from '../../hooks/Tournaments/useTournaments';
 /** Like the last round, a day later or in a season a week, and never in the past. */
 function nextRound(series, homeCourseId) {
   const last = series.rounds.filter(({ counts }) => counts).at(-1);
-  const own = { seriesId: series.id, name: `${capitalised(roundWord(series))} ${series.rounds.length + 1}`, divisionLimits: [] };
+  const own = {
+    seriesId: series.id,
+    name: `${capitalised(roundWord(series))} ${series.rounds.length + 1}`,
+    divisionLimits: [],
+  };
   if (!last) {
     const terms = usualTerms(series.scoring === 'merit' ? SUGGESTED_FORMAT : formatsFor(series.scoring)[0]);
     return { ...own, date: dayKey(), courseId: homeCourseId ?? '', teeSetId: '', layout: 'all', ...terms };
@@ -36,7 +40,8 @@ function nextRound(series, homeCourseId) {
 /** `memberIds` is null for everyone. */
 function WhoPlays({ series, memberIds, onChange }) {
   const members = series.members.filter(({ hasLeft }) => !hasLeft);
-  const toggle = (id) => onChange(memberIds.includes(id) ? memberIds.filter((other) => other !== id) : [...memberIds, id]);
+  const toggle = (id) =>
+    onChange(memberIds.includes(id) ? memberIds.filter((other) => other !== id) : [...memberIds, id]);
   return (
     <>
       <SwitchRow
@@ -70,10 +75,16 @@ function NewRoundPage({ series }) {
     allowLeaving();
     navigation.replace(series.scoring === 'cup' ? ROUTES.PAIRINGS : ROUTES.TOURNAMENT, { tournamentId: id });
   }
-  const submit = form.handleSubmit((details) => create.mutate({ ...details, memberIds: memberIds ?? undefined }, { onSuccess }));
+  const submit = form.handleSubmit((details) =>
+    create.mutate({ ...details, memberIds: memberIds ?? undefined }, { onSuccess }),
+  );
 
   return (
-    <Page title={`New ${word}`} subtitle={series.name} footer={<Button label={`Create ${word}`} busy={create.isPending} onPress={submit} />}>
+    <Page
+      title={`New ${word}`}
+      subtitle={series.name}
+      footer={<Button label={`Create ${word}`} busy={create.isPending} onPress={submit} />}
+    >
       <TournamentFields
         form={form}
         tees={fixedVenue ? [] : (course.data?.teeSets ?? [])}

@@ -38,7 +38,13 @@ function DetailsPage({ scoring, groupId, onBack }) {
     >
       <SeriesFields form={form} scoring={scoring} />
       {rosters.length > 0 && (
-        <FormField form={form} name="rosterFrom" as={PickerField} label="Players" options={[{ value: null, label: 'A new list' }, ...rosters]} />
+        <FormField
+          form={form}
+          name="rosterFrom"
+          as={PickerField}
+          label="Players"
+          options={[{ value: null, label: 'A new list' }, ...rosters]}
+        />
       )}
       {create.refusal ? <Notice tint="bad" message={create.refusal.message} /> : null}
     </Page>
@@ -47,7 +53,8 @@ function DetailsPage({ scoring, groupId, onBack }) {
 
 export default function NewSeriesScreen({ route }) {
   const [scoring, setScoring] = useState(null);
-  if (scoring) return <DetailsPage scoring={scoring} groupId={route.params?.groupId ?? null} onBack={() => setScoring(null)} />;
+  if (scoring)
+    return <DetailsPage scoring={scoring} groupId={route.params?.groupId ?? null} onBack={() => setScoring(null)} />;
   return (
     <Page title="New series">
       <Text role="heading" aria-level={2} variant="heading">
@@ -55,7 +62,14 @@ export default function NewSeriesScreen({ route }) {
       </Text>
       <RowGroup>
         {Object.entries(SERIES_KINDS).map(([kind, { icon, title, pitch }]) => (
-          <ListRow key={kind} icon={icon} tint="accent" title={title} subtitle={pitch} onPress={() => setScoring(kind)} />
+          <ListRow
+            key={kind}
+            icon={icon}
+            tint="accent"
+            title={title}
+            subtitle={pitch}
+            onPress={() => setScoring(kind)}
+          />
         ))}
       </RowGroup>
       <Text variant="small" tone="third">

@@ -2,11 +2,28 @@ import { useNavigation } from '@react-navigation/native';
 import dayjs from 'dayjs';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Button, Empty, IconButton, ListRow, Page, RowGroup, Section, Stack, Tappable, Text } from '../../components/Common';
+import {
+  Button,
+  Empty,
+  IconButton,
+  ListRow,
+  Page,
+  RowGroup,
+  Section,
+  Stack,
+  Tappable,
+  Text,
+} from '../../components/Common';
 import { TimeField } from '../../components/Common/Form';
 import Awaiting from '../../components/Tournaments/Awaiting';
 import { haptics } from '../../helpers/Device/touch.helper';
-import { entriesOn, eventFacts, handicapText, nextStart, withoutFlight } from '../../helpers/Tournaments/tournament.helper';
+import {
+  entriesOn,
+  eventFacts,
+  handicapText,
+  nextStart,
+  withoutFlight,
+} from '../../helpers/Tournaments/tournament.helper';
 import { useSeries } from '../../hooks/Tournaments/useSeries';
 import { useTournament, useTournamentWrite } from '../../hooks/Tournaments/useTournaments';
 import styles from '../../styles/Tournaments/series.styles';
@@ -43,9 +60,30 @@ function Matches({ event, teams }) {
   const breakUp = useTournamentWrite('breakUpFlight', event.id);
   function row(flight) {
     const entries = entriesOn(event, flight);
-    const title = teams.map((team) => entries.filter((entry) => entry.team === team.name).map(({ name }) => name).join(' & ')).join('\nv ');
-    const undo = <IconButton icon="close" tone="third" label={`Undo the ${flight.time} match`} onPress={() => breakUp.mutate(flight.id)} />;
-    return <ListRow key={flight.id} title={title} subtitle={flight.time} trailing={entries.some(({ started }) => started) ? null : undo} />;
+    const title = teams
+      .map((team) =>
+        entries
+          .filter((entry) => entry.team === team.name)
+          .map(({ name }) => name)
+          .join(' & '),
+      )
+      .join('\nv ');
+    const undo = (
+      <IconButton
+        icon="close"
+        tone="third"
+        label={`Undo the ${flight.time} match`}
+        onPress={() => breakUp.mutate(flight.id)}
+      />
+    );
+    return (
+      <ListRow
+        key={flight.id}
+        title={title}
+        subtitle={flight.time}
+        trailing={entries.some(({ started }) => started) ? null : undo}
+      />
+    );
   }
   return (
     <Section title="Matches">
@@ -67,7 +105,10 @@ function PairingsPage({ event, teams, refetch }) {
     },
   });
   const start = { ...usualStart(event), ...(chosenTime && { time: chosenTime }) };
-  const sides = teams.map((team) => ({ ...team, waiting: withoutFlight(event).filter((entry) => entry.team === team.name) }));
+  const sides = teams.map((team) => ({
+    ...team,
+    waiting: withoutFlight(event).filter((entry) => entry.team === team.name),
+  }));
   const isFull = ({ waiting }, ids) => waiting.filter(({ id }) => ids.includes(id)).length === event.teamSize;
   const canPair = sides.every(({ waiting }) => waiting.length >= event.teamSize);
 
@@ -94,10 +135,16 @@ function PairingsPage({ event, teams, refetch }) {
       ))}
     </Stack>
   );
-  const sittingOut = withoutFlight(event).map(({ name }) => name).join(', ');
+  const sittingOut = withoutFlight(event)
+    .map(({ name }) => name)
+    .join(', ');
 
   return (
-    <Page title="Pairings" subtitle={eventFacts(event)} footer={<Button kind={canPair ? 'secondary' : 'primary'} label="Done" onPress={() => navigation.goBack()} />}>
+    <Page
+      title="Pairings"
+      subtitle={eventFacts(event)}
+      footer={<Button kind={canPair ? 'secondary' : 'primary'} label="Done" onPress={() => navigation.goBack()} />}
+    >
       {canPair ? (
         <>
           <Text tone="second">{`Tap ${event.teamSize === 1 ? 'a name' : 'two names'} from each team to make a match.`}</Text>
@@ -114,14 +161,20 @@ function PairingsPage({ event, teams, refetch }) {
 
 const NotForPairing = () => (
   <Page title="Pairings">
-    <Empty icon="flag-variant-outline" title="Nothing to pair" message="A cup’s organisers make the pairings for its sessions." />
+    <Empty
+      icon="flag-variant-outline"
+      title="Nothing to pair"
+      message="A cup’s organisers make the pairings for its sessions."
+    />
   </Page>
 );
 
 function CupPairings({ event, refetch }) {
   return (
     <Awaiting title="Pairings" query={useSeries(event.seriesId)}>
-      {({ options: { teams } }) => (teams.length === 2 ? <PairingsPage {...{ event, teams, refetch }} /> : <NotForPairing />)}
+      {({ options: { teams } }) =>
+        teams.length === 2 ? <PairingsPage {...{ event, teams, refetch }} /> : <NotForPairing />
+      }
     </Awaiting>
   );
 }
@@ -130,7 +183,13 @@ export default function PairingsScreen({ route }) {
   const tournament = useTournament(route.params.tournamentId);
   return (
     <Awaiting title="Pairings" query={tournament}>
-      {(event) => (event.seriesId && tournament.isOrganiser ? <CupPairings event={event} refetch={tournament.refetch} /> : <NotForPairing />)}
+      {(event) =>
+        event.seriesId && tournament.isOrganiser ? (
+          <CupPairings event={event} refetch={tournament.refetch} />
+        ) : (
+          <NotForPairing />
+        )
+      }
     </Awaiting>
   );
 }

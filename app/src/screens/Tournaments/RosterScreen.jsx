@@ -28,7 +28,11 @@ function AddMembers({ series, isPlaying }) {
       {!isPlaying && <Button kind="quiet" label="I’m playing too" onPress={() => enrol([{ userId: user.id }])} />}
       <Row>
         <Button fill kind="secondary" label="Add players" busy={add.isPending} onPress={() => setOpen(true)} />
-        <Button fill label="Add a list" onPress={() => navigation.navigate(ROUTES.ROSTER_LIST, { seriesId: series.id })} />
+        <Button
+          fill
+          label="Add a list"
+          onPress={() => navigation.navigate(ROUTES.ROSTER_LIST, { seriesId: series.id })}
+        />
       </Row>
       {isOpen && (
         <AddPlayersSheet
@@ -46,10 +50,19 @@ function AddMembers({ series, isPlaying }) {
 
 function LeaveButton({ series, memberId }) {
   const navigation = useNavigation();
-  const leave = useSeriesWrite('removeMember', series.id, { onSuccess: () => navigation.popTo(ROUTES.TABS, { screen: ROUTES.SCORE }) });
+  const leave = useSeriesWrite('removeMember', series.id, {
+    onSuccess: () => navigation.popTo(ROUTES.TABS, { screen: ROUTES.SCORE }),
+  });
   const message = 'You come off the standings, and keep the cards that you have played.';
   const question = { title: `Leave ${series.name}?`, message, confirmLabel: 'Leave', destructive: true };
-  return <Button kind="quietDanger" label="Leave the series" busy={leave.isPending} onPress={async () => (await confirm(question)) && leave.mutate(memberId)} />;
+  return (
+    <Button
+      kind="quietDanger"
+      label="Leave the series"
+      busy={leave.isPending}
+      onPress={async () => (await confirm(question)) && leave.mutate(memberId)}
+    />
+  );
 }
 
 /** A cup's player who has no team is offered both, a tap each. */
@@ -57,7 +70,8 @@ function MemberRow({ series, member, onEdit }) {
   const change = useSeriesWrite('changeMember', series.id);
   const { teams } = series.options;
   const team = teamCalled(teams, member.team);
-  const handicap = member.userId && member.declaredIndex === null ? 'Their own index' : handicapText({ index: member.declaredIndex });
+  const handicap =
+    member.userId && member.declaredIndex === null ? 'Their own index' : handicapText({ index: member.declaredIndex });
   return (
     <Stack gap="none">
       <ListRow
@@ -70,7 +84,12 @@ function MemberRow({ series, member, onEdit }) {
         <View style={styles.teamChoice}>
           <ChipRow>
             {teams.map(({ name }) => (
-              <Chip key={name} icon="plus" label={name} onPress={() => change.mutate({ memberId: member.id, team: name })} />
+              <Chip
+                key={name}
+                icon="plus"
+                label={name}
+                onPress={() => change.mutate({ memberId: member.id, team: name })}
+              />
             ))}
           </ChipRow>
         </View>
@@ -83,7 +102,11 @@ function RosterPage({ series, isOrganiser, ownMember }) {
   const [edited, setEdited] = useState(null);
   const { members, options } = series;
   const sizes = options.teams.map(({ name }) => `${name} ${members.filter(({ team }) => team === name).length}`);
-  const footer = isOrganiser ? <AddMembers series={series} isPlaying={Boolean(ownMember)} /> : ownMember && <LeaveButton series={series} memberId={ownMember.id} />;
+  const footer = isOrganiser ? (
+    <AddMembers series={series} isPlaying={Boolean(ownMember)} />
+  ) : (
+    ownMember && <LeaveButton series={series} memberId={ownMember.id} />
+  );
   return (
     <Page title="Players" subtitle={dotted(sizes) || series.name} scroll={false} footer={footer}>
       <FlatList
@@ -91,8 +114,16 @@ function RosterPage({ series, isOrganiser, ownMember }) {
         style={boardStyles.list}
         keyExtractor={({ id }) => id}
         initialNumToRender={14}
-        renderItem={({ item }) => <MemberRow series={series} member={item} onEdit={isOrganiser ? () => setEdited(item) : undefined} />}
-        ListEmptyComponent={<Empty icon="account-multiple-outline" title="No players yet" message="They are added once, for every round, and need no accounts." />}
+        renderItem={({ item }) => (
+          <MemberRow series={series} member={item} onEdit={isOrganiser ? () => setEdited(item) : undefined} />
+        )}
+        ListEmptyComponent={
+          <Empty
+            icon="account-multiple-outline"
+            title="No players yet"
+            message="They are added once, for every round, and need no accounts."
+          />
+        }
         ListFooterComponent={
           isOrganiser && members.length > 0 ? (
             <Text variant="small" tone="third" style={boardStyles.footnote}>

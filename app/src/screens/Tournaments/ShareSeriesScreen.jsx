@@ -17,7 +17,12 @@ const PLAYERS_ON_THE_POSTER = 10;
 function posterLines(board) {
   if (!board.teams) {
     const leaders = board.rows.filter((row) => row.position).slice(0, PLAYERS_ON_THE_POSTER);
-    return leaders.map(({ memberId, position, name, total }) => ({ id: memberId, position, name, score: figureText(board, total) }));
+    return leaders.map(({ memberId, position, name, total }) => ({
+      id: memberId,
+      position,
+      name,
+      score: figureText(board, total),
+    }));
   }
   return board.rounds
     .filter(({ status }) => status !== 'open')

@@ -8,10 +8,18 @@ export default function StandingsScreen({ route, navigation }) {
   const { seriesId } = route.params;
   const standings = useStandings(seriesId);
   const { ownMember } = useSeries(seriesId);
-  const television = <IconButton icon="television" label="Clubhouse screen" onPress={() => navigation.navigate(ROUTES.SERIES_BIG_SCREEN, { seriesId })} />;
+  const television = (
+    <IconButton
+      icon="television"
+      label="Clubhouse screen"
+      onPress={() => navigation.navigate(ROUTES.SERIES_BIG_SCREEN, { seriesId })}
+    />
+  );
   return (
     <Awaiting title="Standings" query={standings}>
-      {(board) => <StandingsPage board={board} staleSince={standings.staleSince} ownId={ownMember?.id} action={television} />}
+      {(board) => (
+        <StandingsPage board={board} staleSince={standings.staleSince} ownId={ownMember?.id} action={television} />
+      )}
     </Awaiting>
   );
 }

@@ -1,6 +1,6 @@
 import LinkPage from '../../components/Account/Passes/LinkPage';
 import Awaiting from '../../components/Tournaments/Awaiting';
-import { sharedEvent } from '../../helpers/Account/pass.helper';
+import { sharedEvent, televisionLink } from '../../helpers/Account/pass.helper';
 import { entriesOn, namesOf, startText } from '../../helpers/Tournaments/tournament.helper';
 import { useTournament } from '../../hooks/Tournaments/useTournaments';
 
@@ -15,14 +15,7 @@ const watchingLinks = ({ name }) => [
       'It shows the tee sheet, then the live leaderboard, then the results. Anyone who has it sees names, handicaps and cards, with no account.',
     invitation: `${name}: tee times, live scores and results.`,
   },
-  {
-    label: 'Clubhouse TV',
-    job: WATCH,
-    tv: true,
-    heading: 'Open this in the TV’s browser',
-    about: 'It goes straight to the clubhouse screen, which turns its own pages. Nobody has to sign in.',
-    invitation: `The clubhouse screen for ${name}:`,
-  },
+  televisionLink({ name }),
 ];
 
 const scoringLink = (event, flight) => ({

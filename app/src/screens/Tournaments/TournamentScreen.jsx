@@ -98,7 +98,9 @@ export default function TournamentScreen({ route, navigation }) {
             {isOrganiser && <ClaimRequests shared={sharedEvent(tournamentId)} lines={event.entries} />}
             {isOrganiser && <NamesakeNotice event={event} />}
             {ownEntry && !isOrganiser ? <OwnNameNotice event={event} entry={ownEntry} /> : null}
-            {!event.organiserId && !event.secondOrganiserId && event.status !== 'finished' && <NoOrganiserNotice event={event} />}
+            {!event.organiserId && !event.secondOrganiserId && event.status !== 'finished' && (
+              <NoOrganiserNotice event={event} />
+            )}
             {ownEntry ? <OwnFlight event={event} entry={ownEntry} /> : null}
             {isOrganiser && <TeeGaps event={event} />}
             {(event.status !== 'open' || (isMatchPlay(event) && event.flights.length > 0)) && (

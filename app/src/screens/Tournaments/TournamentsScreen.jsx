@@ -20,18 +20,27 @@ export default function TournamentsScreen({ navigation }) {
     </Row>
   );
   return (
-    <Page title="Tournaments" scroll={false} pinned={<Segments label="Show" options={VIEWS} value={showsSeries} onChange={setShowsSeries} />} footer={showsSeries ? <StartSeriesButton /> : footer}>
-      {showsSeries ? <SeriesList /> : <PagedList
-        query={tournaments}
-        renderItem={(event) => <EventRow event={event} />}
-        whenEmpty={
-          <Empty
-            icon="trophy-outline"
-            title="No tournaments yet"
-            message="Join one with its code, or run your own day, from the list of names to the prizes."
-          />
-        }
-      />}
+    <Page
+      title="Tournaments"
+      scroll={false}
+      pinned={<Segments label="Show" options={VIEWS} value={showsSeries} onChange={setShowsSeries} />}
+      footer={showsSeries ? <StartSeriesButton /> : footer}
+    >
+      {showsSeries ? (
+        <SeriesList />
+      ) : (
+        <PagedList
+          query={tournaments}
+          renderItem={(event) => <EventRow event={event} />}
+          whenEmpty={
+            <Empty
+              icon="trophy-outline"
+              title="No tournaments yet"
+              message="Join one with its code, or run your own day, from the list of names to the prizes."
+            />
+          }
+        />
+      )}
     </Page>
   );
 }

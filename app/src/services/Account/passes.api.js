@@ -1,6 +1,6 @@
 import { api } from '../Common/http.service';
 
-const URLS = { round: '/rounds', tournament: '/tournaments' };
+const URLS = { round: '/rounds', tournament: '/tournaments', series: '/series' };
 
 /** Each `shared` is `{ subject, subjectId }`. */
 const urlOf = ({ subject, subjectId }) => `${URLS[subject]}/${subjectId}`;

@@ -12,6 +12,7 @@ export default function bigScreenStyles(unit) {
     board: { flex: 1, paddingHorizontal: 4 * unit, paddingBottom: 3 * unit, gap: 1.5 * unit },
     title: face(fonts.bold, 5.6),
     teamScore: { ...face(fonts.bold, 4.8), marginTop: unit },
+    cupScore: { marginTop: 1.5 * unit },
     cupPoints: face(fonts.bold, 9),
     note: face(fonts.regular, 2.6),
     columns: { flex: 1, flexDirection: 'row', gap: 4 * unit },

@@ -9,9 +9,23 @@ export default StyleSheet.create({
 
   teams: { flexDirection: 'row', gap: space.sm },
   team: { flex: 1, minWidth: 0, justifyContent: 'center', padding: space.sm, borderRadius: radius.panel },
-  bar: { flexDirection: 'row', height: 12, borderRadius: radius.pill, overflow: 'hidden', backgroundColor: colors.layerHigh },
+  bar: {
+    flexDirection: 'row',
+    height: 12,
+    borderRadius: radius.pill,
+    overflow: 'hidden',
+    backgroundColor: colors.layerHigh,
+  },
   projected: { opacity: 0.5 },
-  halfway: { position: 'absolute', left: '50%', top: 0, bottom: 0, width: 2, marginLeft: -1, backgroundColor: colors.onDark },
+  halfway: {
+    position: 'absolute',
+    left: '50%',
+    top: 0,
+    bottom: 0,
+    width: 2,
+    marginLeft: -1,
+    backgroundColor: colors.onDark,
+  },
   swatch: { width: 12, height: 12, borderRadius: radius.pill },
   teamChoice: { paddingHorizontal: space.lg, paddingBottom: space.sm },
 

@@ -26,7 +26,12 @@ export const series = summary.extend({
     )
     .describe("Only an organiser is given others' accounts and handicaps"),
   rounds: z.array(
-    round.extend({ layout, allowance: figure.describe("Null for the format's usual one"), counts: z.boolean() }),
+    round.extend({
+      layout,
+      allowance: figure.describe("Null for the format's usual one"),
+      counts: z.boolean(),
+      opens: z.boolean().describe('The caller can see this tournament'),
+    }),
   ),
 });
 

@@ -57,11 +57,15 @@ export async function describeSeries(db, seriesId, userId) {
   const isKnown = (member) => isOrganiser(series, userId) || (userId && member.userId === userId);
   const members = await listMembers(db, seriesId);
   const rounds = await listRounds(db, seriesId);
+  const { openIds } = await db.one(
+    'select array(select id from tournaments where series_id = $1 and tournament_audience(id, $2) is not null) as open_ids',
+    [seriesId, userId],
+  );
   const counting = countingRounds(series.scoring, rounds);
   return {
     ...series,
     members: members.map((member) => (isKnown(member) ? member : { ...member, userId: null, declaredIndex: null })),
-    rounds: rounds.map((round) => ({ ...round, counts: counting.includes(round) })),
+    rounds: rounds.map((round) => ({ ...round, counts: counting.includes(round), opens: openIds.includes(round.id) })),
   };
 }
 

@@ -93,18 +93,28 @@ function BoardColumn({ rows, columns, length, styles }) {
  * Rows that fill a television, a page at a time. `columnsFor(width)` and a column's own `units` are in the units of its
  * styles, which `banner(styles)` is given too. With `sideBySide`, a wide screen shows two pages at once.
  */
-export default function BigTable({ title, note, banner, rows, columnsFor, sideBySide, rowsInAColumn = ROWS_IN_A_COLUMN, updatedAt, isStale }) {
+export default function BigTable({
+  title,
+  note,
+  banner,
+  rows,
+  columnsFor,
+  sideBySide,
+  rowsInAColumn = ROWS_IN_A_COLUMN,
+  updatedAt,
+  isStale,
+}) {
   const { width, height } = useWindowDimensions();
   const unit = Math.min(height / 100, width / COLUMN_UNITS);
   const styles = useMemo(() => bigScreenStyles(unit), [unit]);
   const columnCount = sideBySide && width >= 2 * COLUMN_UNITS * unit && rows.length > rowsInAColumn ? 2 : 1;
-  const columns = columnsFor(width / unit).map((column) => ({ ...column, box: column.units ? { width: column.units * unit } : styles[column.style] }));
+  const columns = columnsFor(width / unit).map((column) => ({
+    ...column,
+    box: column.units ? { width: column.units * unit } : styles[column.style],
+  }));
   const pageCount = Math.max(1, Math.ceil(rows.length / (columnCount * rowsInAColumn)));
   const page = useTurningPage(pageCount);
-  const firstRows = Array.from(
-    { length: columnCount },
-    (_, column) => (page * columnCount + column) * rowsInAColumn,
-  );
+  const firstRows = Array.from({ length: columnCount }, (_, column) => (page * columnCount + column) * rowsInAColumn);
 
   return (
     <View style={styles.board}>
@@ -119,7 +129,13 @@ export default function BigTable({ title, note, banner, rows, columnsFor, sideBy
       </View>
       <View style={styles.columns}>
         {firstRows.map((first, column) => (
-          <BoardColumn key={column} rows={rows.slice(first, first + rowsInAColumn)} length={rowsInAColumn} columns={columns} styles={styles} />
+          <BoardColumn
+            key={column}
+            rows={rows.slice(first, first + rowsInAColumn)}
+            length={rowsInAColumn}
+            columns={columns}
+            styles={styles}
+          />
         ))}
       </View>
       <Row spread>

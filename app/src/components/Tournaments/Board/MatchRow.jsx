@@ -13,7 +13,9 @@ export default function MatchRow({ pairing, holeCount, leaderColour, onPress }) 
   const [standing, progress] = [matchText(pairing, holeCount), matchProgress(pairing)];
   const tone = { waiting: 'third', live: leaderColour ? 'ink' : 'accent', finished: 'onDark' }[status];
   const ahead = leader && `${sides[SIDES.indexOf(leader)].name} ${status === 'live' ? 'ahead' : 'won'}`;
-  const colouring = leaderColour && (status === 'live' ? [styles.outlined, { borderColor: leaderColour }] : { backgroundColor: leaderColour });
+  const colouring =
+    leaderColour &&
+    (status === 'live' ? [styles.outlined, { borderColor: leaderColour }] : { backgroundColor: leaderColour });
   const Frame = onPress ? Tappable : View;
 
   const side = (at, style) => (

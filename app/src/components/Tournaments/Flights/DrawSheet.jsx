@@ -69,7 +69,13 @@ export default function DrawSheet({ event, onClose }) {
           max={4}
         />
       )}
-      <FormField form={form} name="order" as={Choice} label="Order" options={event.seriesId && !isMatchPlay(event) ? SERIES_ORDERS : ORDERS} />
+      <FormField
+        form={form}
+        name="order"
+        as={Choice}
+        label="Order"
+        options={event.seriesId && !isMatchPlay(event) ? SERIES_ORDERS : ORDERS}
+      />
     </FormSheet>
   );
 }

@@ -12,7 +12,11 @@ export default function CupMatches({ board, sessions }) {
     return (
       <Section key={session.id} title={session.name}>
         <Text variant="small" tone="third">
-          {dotted([eventFacts(session), session.weight > 1 && `${session.weight} points a match`, matches.length === 0 && 'No pairings yet'])}
+          {dotted([
+            eventFacts(session),
+            session.weight > 1 && `${session.weight} points a match`,
+            matches.length === 0 && 'No pairings yet',
+          ])}
         </Text>
         {matches.length > 0 && (
           <RowGroup>

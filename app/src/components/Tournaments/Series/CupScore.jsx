@@ -27,7 +27,8 @@ export default function CupScore({ board, faces = {} }) {
   if (teams.length < 2) return null;
   const isOpen = !finished && winners.length === 0 && plannedPoints > 0;
   const outlook = dotted([
-    matches.some(({ status }) => status === 'live') && `Projected ${teams.map((team) => halvesText(team.projected)).join(' – ')}`,
+    matches.some(({ status }) => status === 'live') &&
+      `Projected ${teams.map((team) => halvesText(team.projected)).join(' – ')}`,
     leftToPlay > 0 && `${counted(leftToPlay, 'point')} yet to tee off`,
   ]);
   const showsNeeds = isOpen && teams.every(({ needs }) => needs > 0);

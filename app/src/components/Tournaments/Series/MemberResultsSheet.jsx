@@ -25,7 +25,7 @@ function resultNotes({ scoring }, round, cell) {
   if (!cell) return [round.status === 'finished' ? 'Did not play' : 'To come'];
   return [
     scoring === 'eclectic' && `${counted(cell.figure, 'hole')} bettered`,
-    scoring === 'merit' && (cell.position ? `Finished ${cell.position}` : 'No place'),
+    scoring === 'merit' && (cell.position ? `Place ${cell.position}` : 'No place'),
     cell.thru && `Thru ${cell.thru}`,
     isDropped(cell) && 'Not counted',
   ];

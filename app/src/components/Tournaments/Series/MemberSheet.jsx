@@ -26,7 +26,8 @@ export default function MemberSheet({ series, member, onClose }) {
 
   async function askToRemove() {
     const message = 'They come off the standings. Cards that they have played stay in those rounds.';
-    if (await confirm({ title: `Remove ${name}?`, message, confirmLabel: 'Remove', destructive: true })) remove.mutate(memberId);
+    if (await confirm({ title: `Remove ${name}?`, message, confirmLabel: 'Remove', destructive: true }))
+      remove.mutate(memberId);
   }
   const save = (values) => change.mutateAsync({ ...values, memberId, userId: accountId ?? undefined });
 

@@ -1,17 +1,33 @@
+import { View } from 'react-native';
 import { dotted } from '../../../helpers/Common/wording.helper';
-import { boardRule, longestIn, middleColumns, outcomeText, placeText, rowNote, totalColumn } from '../../../helpers/Tournaments/series.helper';
+import {
+  boardRule,
+  currentSessions,
+  longestIn,
+  middleColumns,
+  outcomeText,
+  placeText,
+  rowNote,
+  totalColumn,
+} from '../../../helpers/Tournaments/series.helper';
 import { eventFacts } from '../../../helpers/Tournaments/tournament.helper';
 import BigTable, { LOOKS, matchColumns } from '../Board/BigTable';
 import CupScore from './CupScore';
 
 const UNITS_WITHOUT_ROUNDS = 68;
-const ROUND_UNITS = 10;
+const ROUND_UNITS = 13;
 const DIGIT_UNITS = 2.3;
+const NARROWEST_UNITS = 4;
 const MATCHES_A_PAGE = 6;
 
 function playerColumns(board, unitsWide) {
-  const figure = (column, look) => ({ ...look, ...column, units: DIGIT_UNITS * longestIn(board.rows, column) + (column.isUnderPar ? 0.6 : 2) });
-  const toneIn = (column) => (row) => (column.isDropped?.(row) ? 'onDarkThird' : column.isUnderPar?.(row) ? 'onDarkBad' : 'onDark');
+  const figure = (column, look) => ({
+    ...look,
+    ...column,
+    units: Math.max(NARROWEST_UNITS, DIGIT_UNITS * longestIn(board.rows, column) + (column.isUnderPar ? 0.3 : 3)),
+  });
+  const toneIn = (column) => (row) =>
+    column.isDropped?.(row) ? 'onDarkThird' : column.isUnderPar?.(row) ? 'onDarkBad' : 'onDark';
   const middle = middleColumns(board, Math.floor((unitsWide - UNITS_WITHOUT_ROUNDS) / ROUND_UNITS));
   return [
     { ...LOOKS.position, heading: 'Pos', text: placeText },
@@ -19,15 +35,6 @@ function playerColumns(board, unitsWide) {
     ...middle.map((column) => figure(column, { ...LOOKS.figure, toneOf: toneIn(column) })),
     figure(totalColumn(board), LOOKS.score),
   ];
-}
-
-/** Those in play, or else the next one that has its pairings, or else the last that was played. */
-function currentSessions({ rounds, matches }) {
-  const paired = rounds.filter(({ id }) => matches.some(({ roundId }) => roundId === id));
-  const isUnderWay = ({ id, status }) => status === 'live' && matches.some((match) => match.roundId === id && match.status !== 'finished');
-  if (paired.some(isUnderWay)) return paired.filter(isUnderWay);
-  const next = paired.find(({ status }) => status === 'open');
-  return next ? [next] : paired.slice(-1);
 }
 
 export default function SeriesBigBoard({ board, ...freshness }) {
@@ -43,8 +50,16 @@ export default function SeriesBigBoard({ board, ...freshness }) {
   return (
     <BigTable
       {...table}
-      note={dotted([outcomeText(board), ...sessions.flatMap((session) => [session.name, eventFacts(session)]), matches.length === 0 && 'No matches yet'])}
-      banner={(styles) => <CupScore board={board} faces={styles} />}
+      note={dotted([
+        outcomeText(board),
+        ...sessions.flatMap((session) => [session.name, eventFacts(session)]),
+        matches.length === 0 && 'No matches yet',
+      ])}
+      banner={(styles) => (
+        <View style={styles.cupScore}>
+          <CupScore board={board} faces={styles} />
+        </View>
+      )}
       rows={matches}
       rowsInAColumn={MATCHES_A_PAGE}
       columnsFor={() => matchColumns({})}

@@ -41,12 +41,19 @@ const Net = ({ form, hint = 'Stroke play counts after handicap. Stableford alway
 );
 
 const Best = ({ form, label }) => (
-  <Option form={form} name="best" as={CountField} label={label} hint="Each player’s best. Leave it blank to count them all." />
+  <Option
+    form={form}
+    name="best"
+    as={CountField}
+    label={label}
+    hint="Each player’s best. Leave it blank to count them all."
+  />
 );
 
 function TotalFields({ form }) {
   const cut = useWatch({ control: form.control, name: 'options.cut' });
-  const setCut = (next) => form.setValue('options.cut', next, { shouldDirty: true, shouldValidate: form.formState.isSubmitted });
+  const setCut = (next) =>
+    form.setValue('options.cut', next, { shouldDirty: true, shouldValidate: form.formState.isSubmitted });
   const cutField = (name, label, hint) => (
     <CountField
       {...{ label, hint }}
@@ -58,7 +65,13 @@ function TotalFields({ form }) {
   return (
     <>
       <Net form={form} />
-      <Option form={form} name="fixedIndexes" as={SwitchRow} label="Fix handicaps" hint="An index that moves between rounds does not count" />
+      <Option
+        form={form}
+        name="fixedIndexes"
+        as={SwitchRow}
+        label="Fix handicaps"
+        hint="An index that moves between rounds does not count"
+      />
       <SwitchRow label="Make a cut" value={Boolean(cut)} onChange={(on) => setCut(on ? USUAL_CUT : null)} />
       {cut ? (
         <Panel>
@@ -80,7 +93,13 @@ function CupFields({ form }) {
       {['First team', 'Second team'].map((label, at) => (
         <Panel key={label}>
           <Option form={form} name={`teams.${at}.name`} label={label} autoCapitalize="words" maxLength={60} />
-          <Option form={form} name={`teams.${at}.colour`} as={PickerField} label={`${label}’s colour`} options={COLOURS} />
+          <Option
+            form={form}
+            name={`teams.${at}.colour`}
+            as={PickerField}
+            label={`${label}’s colour`}
+            options={COLOURS}
+          />
         </Panel>
       ))}
       <Option
@@ -90,7 +109,14 @@ function CupFields({ form }) {
         label="Points to play for"
         hint="Optional. With it, the cup is won as soon as a team cannot be caught."
       />
-      <Option form={form} name="holder" as={PickerField} label="Holder" hint="Keeps the cup on a tie" options={holders} />
+      <Option
+        form={form}
+        name="holder"
+        as={PickerField}
+        label="Holder"
+        hint="Keeps the cup on a tie"
+        options={holders}
+      />
     </>
   );
 }
@@ -121,7 +147,14 @@ export default function SeriesFields({ form, scoring }) {
   const OptionFields = OPTION_FIELDS[scoring];
   return (
     <>
-      <FormField form={form} name="name" label="Name" placeholder={SERIES_KINDS[scoring].example} autoCapitalize="words" maxLength={80} />
+      <FormField
+        form={form}
+        name="name"
+        label="Name"
+        placeholder={SERIES_KINDS[scoring].example}
+        autoCapitalize="words"
+        maxLength={80}
+      />
       <OptionFields form={form} />
       {groups.length > 0 && (
         <FormField

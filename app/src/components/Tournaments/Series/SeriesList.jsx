@@ -10,7 +10,13 @@ import { Button, Empty, ListRow, PagedList, Panel } from '../../Common';
 
 export function StartSeriesButton({ groupId, ...button }) {
   const navigation = useNavigation();
-  return <Button {...button} label="Start a series" onPress={() => navigation.navigate(ROUTES.NEW_SERIES, groupId && { groupId })} />;
+  return (
+    <Button
+      {...button}
+      label="Start a series"
+      onPress={() => navigation.navigate(ROUTES.NEW_SERIES, groupId && { groupId })}
+    />
+  );
 }
 
 function SeriesRow({ series }) {

@@ -17,8 +17,7 @@ function weightText(scoring, weight) {
   return weight === 1 ? 'Counts as usual' : `Points × ${weight}`;
 }
 
-/** Only those who take part can open a round. */
-export default function SeriesRounds({ series, isOrganiser, takesPart }) {
+export default function SeriesRounds({ series, isOrganiser }) {
   const navigation = useNavigation();
   const [weighed, setWeighed] = useState(null);
   const weigh = useSeriesWrite('weighRound', series.id);
@@ -35,9 +34,18 @@ export default function SeriesRounds({ series, isOrganiser, takesPart }) {
               style={layout.fill}
               title={round.name}
               subtitle={`${eventFacts(round)}\n${dotted([round.courseName, factsOf(round)])}`}
-              onPress={takesPart ? () => navigation.navigate(ROUTES.TOURNAMENT, { tournamentId: round.id }) : undefined}
+              onPress={
+                round.opens ? () => navigation.navigate(ROUTES.TOURNAMENT, { tournamentId: round.id }) : undefined
+              }
             />
-            {isOrganiser && <IconButton icon="scale-balance" tone="third" label={`How ${round.name} counts`} onPress={() => setWeighed(round)} />}
+            {isOrganiser && (
+              <IconButton
+                icon="scale-balance"
+                tone="third"
+                label={`How ${round.name} counts`}
+                onPress={() => setWeighed(round)}
+              />
+            )}
           </Row>
         ))}
       </RowGroup>

@@ -9,7 +9,8 @@ import { Tappable, Text } from '../../Common';
 
 const LARGEST_TEXT = 1.3;
 const DIGIT_WIDTH = 9;
-const ROUND_WIDTH = 36;
+// Shared places give a season's points decimals.
+const roundWidth = ({ scoring }) => (scoring === 'merit' ? 46 : 36);
 const WIDTH_WITHOUT_ROUNDS = 244;
 
 const Cell = (props) => <Text figures maxFontSizeMultiplier={LARGEST_TEXT} {...props} />;
@@ -19,8 +20,14 @@ export function useStandingColumns(board) {
   const { width, fontScale } = useWindowDimensions();
   return useMemo(() => {
     const scale = Math.min(Math.max(1, fontScale), LARGEST_TEXT);
-    const most = Math.max(0, Math.floor((Math.min(width, size.column) / scale - WIDTH_WITHOUT_ROUNDS) / ROUND_WIDTH));
-    const sized = (column, extra) => ({ ...column, width: scale * (extra + DIGIT_WIDTH * Math.max(2, longestIn(board.rows, column))) });
+    const most = Math.max(
+      0,
+      Math.floor((Math.min(width, size.column) / scale - WIDTH_WITHOUT_ROUNDS) / roundWidth(board)),
+    );
+    const sized = (column, extra) => ({
+      ...column,
+      width: scale * (extra + DIGIT_WIDTH * Math.max(2, longestIn(board.rows, column))),
+    });
     return [...middleColumns(board, most).map((column) => sized(column, 4)), sized(totalColumn(board), 10)];
   }, [board, width, fontScale]);
 }
@@ -65,7 +72,9 @@ function StandingRow({ board, row, columns, isOwn, onPress }) {
       {columns.map(({ heading, width, text, isDropped }, at) => (
         <Cell
           key={heading}
-          {...(at === columns.length - 1 ? { variant: 'strong', tone: totalTone } : { variant: 'small', tone: 'third' })}
+          {...(at === columns.length - 1
+            ? { variant: 'strong', tone: totalTone }
+            : { variant: 'small', tone: 'third' })}
           aria-label={`${heading} ${text(row)}${isDropped?.(row) ? ', not counted' : ''}`}
           style={[styles.figure, { minWidth: width }, isDropped?.(row) && styles.dropped]}
         >

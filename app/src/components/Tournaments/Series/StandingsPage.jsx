@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { FlatList } from 'react-native';
 import { formatClock } from '../../../helpers/Common/calendar.helper';
 import { counted, dotted } from '../../../helpers/Common/wording.helper';
-import { boardRule, figureText, outcomeText } from '../../../helpers/Tournaments/series.helper';
+import { boardRule, currentSessions, figureText, outcomeText } from '../../../helpers/Tournaments/series.helper';
 import boardStyles from '../../../styles/Tournaments/leaderboard.styles';
 import styles from '../../../styles/Tournaments/series.styles';
 import { Empty, Notice, Page, Panel, Segments, Text } from '../../Common';
@@ -51,10 +51,9 @@ function PlayerTable({ board, ownId }) {
   );
 }
 
-/** A series' whole board. A cup opens on its matches, with any session in play first. */
+/** A series' whole board. A cup opens on its matches, with the current session first. */
 export default function StandingsPage({ board, staleSince, ownId, ...page }) {
   const [view, setView] = useState(board.teams ? 'Matches' : 'Players');
-  const isLive = ({ status }) => status === 'live';
   const pinned = (board.teams || staleSince) && (
     <>
       {staleSince ? <Notice tint="warning" message={`Standings as of ${formatClock(staleSince)}`} /> : null}
@@ -62,13 +61,22 @@ export default function StandingsPage({ board, staleSince, ownId, ...page }) {
     </>
   );
   return (
-    <Page title={board.finished ? 'Final standings' : 'Standings'} subtitle={board.name} scroll={view === 'Matches'} pinned={pinned} {...page}>
+    <Page
+      title={board.finished ? 'Final standings' : 'Standings'}
+      subtitle={board.name}
+      scroll={view === 'Matches'}
+      pinned={pinned}
+      {...page}
+    >
       {view === 'Matches' ? (
         <>
           <Panel dark>
             <SeriesHeading board={board} />
           </Panel>
-          <CupMatches board={board} sessions={[...board.rounds.filter(isLive), ...board.rounds.filter((round) => !isLive(round))]} />
+          <CupMatches
+            board={board}
+            sessions={[...new Set([...(board.finished ? [] : currentSessions(board)), ...board.rounds])]}
+          />
         </>
       ) : (
         <PlayerTable board={board} ownId={ownId} />
