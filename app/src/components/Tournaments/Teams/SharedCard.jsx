@@ -1,4 +1,4 @@
-import { mayScoreFor } from '@golf-community/rules/round/roundRights';
+import { isOrganiser, mayScoreFor } from '@golf-community/rules/round/roundRights';
 import { ENTRY_STATUSES } from '@golf-community/rules/tournaments/tournament';
 import { useNavigation } from '@react-navigation/native';
 import { ROUTES } from '../../../constants/routes.constants';
