@@ -18,6 +18,7 @@ export const DETOURS = [
   ['Courses', 'Show map'],
   ['HoleGuide', 'Tee and units'],
   ['HoleGuide', 'Add a private note'],
+  ['HoleGuide', /a tip/],
   ['NewsItem-album', 'Open photo 1'],
   ['NewRound', 'Four-ball'],
   ['NewRound', 'Group'],

@@ -11,7 +11,7 @@ export const courseColumns = (c) =>
    ${routingOf(c)} as routing`;
 
 /** The one rule for who sees a course, as SQL on the `courses` row with this alias. */
-export const courseSeenBy = (c, viewer) =>
+const courseSeenBy = (c, viewer) =>
   `(${c}.listed or ${c}.owner_id = ${viewer}
     or exists (select from rounds where course_id = ${c}.id and can_see_round(rounds.id, ${viewer}))
     or exists (select from tournaments where course_id = ${c}.id and tournament_audience(tournaments.id, ${viewer}) is not null))`;

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { PAGE_SIZE, pageOf } from '../../http/paging.js';
-import { conflict, found, invalid, notAllowed } from '../../http/refusals.js';
+import { conflict, found, notAllowed } from '../../http/refusals.js';
 import { golferJson, notHidden } from '../accounts/store.js';
-import { findGuide } from '../courses/guide.js';
+import { findCourseWithHole } from '../courses/guide.js';
 import { findSeenCourse } from '../courses/store.js';
 import { coursePhotoUrls, setCoursePhotos } from '../media/store.js';
 
@@ -46,10 +46,8 @@ export const listTopTips = (db, viewerId, courseId) =>
 
 /** Sent again under the same id, it replaces what arrived the first time. */
 export async function saveTip(tx, userId, courseId, number, { id = randomUUID(), text, mediaUrls }) {
-  const { listed } = await findSeenCourse(tx, courseId, userId);
+  const { listed } = await findCourseWithHole(tx, courseId, userId, number);
   if (!listed) throw notAllowed('Only courses in the directory take tips.');
-  const { holes } = await findGuide(tx, courseId, userId);
-  if (holes.length > 0 && number > holes.length) throw invalid(`This course has no hole ${number}.`);
 
   // The lock keeps racing tips within the limit.
   await tx.run('select from users where id = $1 for no key update', [userId]);
