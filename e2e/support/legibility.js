@@ -66,7 +66,7 @@ export function illegibleWords() {
       const shortened = around.find(({ style }) => ellipsised(style));
       if (shortened && AXES.some(([, start, end]) => outside(box, shortened.frame, start, end))) continue;
       const scroller = around.find(({ style }) => scrolls(style.overflowX) || scrolls(style.overflowY))?.element;
-      const isAddress = /@|\.\p{L}/u.test(node.data);
+      const isAddress = /@|:\/\/|\.\p{L}/u.test(node.data);
       const broken = !isAddress && others.some(({ top }) => top > first.top + SLACK);
       words.push({ text, box, around, scroller, broken });
     }
