@@ -7,7 +7,6 @@ import layout from '../../../styles/Common/layout.styles';
 import styles from '../../../styles/Scoring/holeEntry.styles';
 
 const SCROLLS_ONLY_DOWN = { touchAction: 'pan-y', userSelect: 'none' };
-const TAKES_DRAGS = 'input, textarea, [style*="touch-action: none"]';
 const FLICK_MS = 100;
 
 const pointOf = ({ clientX, clientY, timeStamp }) => ({ x: clientX, y: clientY, at: timeStamp });
@@ -49,8 +48,8 @@ export default memo(function HoleSwiper({ onTurn, children, ...ways }) {
   function press(event) {
     settle();
     const { target, isPrimary, button } = event;
-    // A pinch, a sheet that a child has opened and a zoomed picture each keep their drags.
-    const isOurs = isPrimary && button === 0 && surface.current.contains(target) && !target.closest(TAKES_DRAGS);
+    // A pinch, a sheet that a child has opened and a text field each keep their drags.
+    const isOurs = isPrimary && button === 0 && surface.current.contains(target) && !target.closest('input, textarea');
     drag.current = isOurs ? { start: pointOf(event), trail: [] } : null;
   }
 
