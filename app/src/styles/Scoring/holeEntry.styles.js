@@ -6,7 +6,7 @@ const centred = { alignItems: 'center', justifyContent: 'center' };
 export default StyleSheet.create({
   swiper: { flex: 1, overflow: 'hidden' },
   banner: { backgroundColor: colors.charcoal },
-  hole: { flexDirection: 'row', alignItems: 'center', paddingBottom: space.xs },
+  hole: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.xs },
   holeFacts: { flex: 1, minWidth: 0 },
   bannerAction: { ...centred, minHeight: size.touch, minWidth: size.touch },
   markGreen: { paddingHorizontal: space.sm, borderRadius: radius.control, backgroundColor: colors.layerHigh },

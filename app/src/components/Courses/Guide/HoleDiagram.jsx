@@ -11,6 +11,7 @@ import { discsOn, Figure, Flag, GolferDot, TeeMarker } from './DrawingMarks';
 
 const HEIGHT = 172;
 const GROUND = 122;
+const FIGURE_WIDTH = 26;
 const MARGINS = { tee: 30, green: 44 };
 // Each full shot of a par, and how far along the hole it ends.
 const SHOTS = {
@@ -49,6 +50,8 @@ export default function HoleDiagram({ page, par, length, unit, teeColour, width 
   const shortOfGreen = (metres) => ({ x: xAt(Math.max(0, 1 - metres / length)), y: GROUND });
   const lengthText = length ? formatLength(measuredIn(unit, length), unit) : null;
   const label = [`Diagram of hole ${page.number}`, par && `par ${par}`, lengthText].filter(Boolean).join(', ');
+  const discs = discsOn({ length }, unit).map((disc) => ({ ...disc, ...shortOfGreen(disc.toGreen * metresIn(unit)) }));
+  const isCrowded = discs[0]?.x - discs[1]?.x < FIGURE_WIDTH;
   const below = { y: GROUND + 33, textAnchor: 'middle' };
 
   return (
@@ -62,17 +65,14 @@ export default function HoleDiagram({ page, par, length, unit, teeColour, width 
           )}
           <Ellipse cx={xAt(1)} cy={GROUND} rx={28} ry={10} fill={terrain.green} stroke={terrain.greenEdge} />
           <Shots par={par} xAt={xAt} />
-          {discsOn({ length }, unit).map(({ toGreen: figure, paint }) => {
-            const { x } = shortOfGreen(figure * metresIn(unit));
-            return (
+          {discs.filter((_, at) => !isCrowded || at !== 1).map(({ toGreen: figure, paint, x }) => (
               <G key={figure}>
                 <Circle cx={x} cy={GROUND} r={3.5} fill={paint.ground} stroke={colors.ink} />
                 <Figure x={x} {...below} fontFamily={fonts.regular} fill={colors.second}>
                   {figure}
                 </Figure>
               </G>
-            );
-          })}
+))}
           <Figure x={xAt(0) - 16} {...below} textAnchor="start">
             {lengthText ?? 'Tee'}
           </Figure>
