@@ -1,10 +1,9 @@
 import { lengthOf, lineBeyond } from '@golf-community/rules/geometry/plane';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { frameRouting, pictureWidth, spreadNumbers } from '../../../helpers/Courses/holeFrame.helper';
 import styles from '../../../styles/Courses/guide.styles';
 import { colors, terrain } from '../../../theme';
-import { Tappable } from '../../Common';
 import { Figure } from './DrawingMarks';
 
 const FAIRWAY_METRES = 32;
@@ -14,7 +13,7 @@ const NUMBER_RADIUS = 10;
 const NUMBER_SPOTS = [0.5, 0.35, 0.65, 0.2, 0.8, 0];
 
 /** Every hole that has a `line`, where it lies on the ground. Each has its `number`, and may have `shapes`. */
-export default function CourseRouting({ holes, onPress }) {
+export default function CourseRouting({ holes }) {
   const width = pictureWidth(useWindowDimensions());
   const frame = frameRouting(
     holes.map(({ line }) => line),
@@ -31,8 +30,8 @@ export default function CourseRouting({ holes, onPress }) {
   );
 
   return (
-    <Tappable label="Map of the course" onPress={onPress} style={styles.picture}>
-      <Svg aria-hidden width={frame.width} height={frame.height}>
+    <View accessible role="img" aria-label="Map of the course" style={styles.picture}>
+      <Svg width={frame.width} height={frame.height}>
         <Path d={areas('water')} fill={terrain.water} />
         <Path
           d={frame.lines.map(frame.pathOf).join('')}
@@ -43,7 +42,6 @@ export default function CourseRouting({ holes, onPress }) {
           strokeLinejoin="round"
         />
         <Path d={areas('fairways')} fill={terrain.fairway} />
-        <Path d={areas('bunkers')} fill={terrain.sand} />
         {frame.lines.map((line, at) => {
           const { x, y } = frame.place(line.at(-1));
           return (
@@ -66,6 +64,6 @@ export default function CourseRouting({ holes, onPress }) {
           </G>
         ))}
       </Svg>
-    </Tappable>
+    </View>
   );
 }

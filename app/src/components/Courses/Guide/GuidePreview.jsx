@@ -2,7 +2,7 @@ import { lineOfPlay } from '@golf-community/rules/geometry/marks';
 import { planHole } from '@golf-community/rules/geometry/yardageBook';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { ScrollView, View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import Svg from 'react-native-svg';
 import { ROUTES } from '../../../constants/routes.constants';
 import { dotted } from '../../../helpers/Common/wording.helper';
@@ -64,16 +64,19 @@ export default function GuidePreview({ course }) {
     <Section title="Hole by hole" action={{ label: 'Open guide', onPress: () => open(1) }}>
       {routed.length >= FEWEST_FOR_A_ROUTING && <CourseRouting holes={routed} onPress={() => open(1)} />}
       {(tee || isIllustrated) && (
-        <ScrollView
+        <FlatList
           horizontal
           showsHorizontalScrollIndicator={false}
           style={styles.holeStrip}
           contentContainerStyle={styles.holeStripContent}
-        >
-          {pages.map((page) => {
+          data={pages}
+          keyExtractor={({ number }) => String(number)}
+          initialNumToRender={4}
+          windowSize={3}
+          renderItem={({ item: page }) => {
             const hole = tee?.holes[page.number - 1];
             return (
-              <Panel key={page.number} flush onPress={() => open(page.number)} style={styles.holeTile}>
+              <Panel flush onPress={() => open(page.number)} style={styles.holeTile}>
                 {isIllustrated && <HoleThumbnail page={page} />}
                 <View style={styles.holeTileText}>
                   <Text variant="strong">Hole {page.number}</Text>
@@ -85,8 +88,8 @@ export default function GuidePreview({ course }) {
                 </View>
               </Panel>
             );
-          })}
-        </ScrollView>
+          }}
+        />
       )}
       {guide.data && <MappingRow pages={pages} onPress={() => open(1)} />}
     </Section>

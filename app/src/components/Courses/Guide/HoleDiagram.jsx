@@ -65,14 +65,16 @@ export default function HoleDiagram({ page, par, length, unit, teeColour, width 
           )}
           <Ellipse cx={xAt(1)} cy={GROUND} rx={28} ry={10} fill={terrain.green} stroke={terrain.greenEdge} />
           <Shots par={par} xAt={xAt} />
-          {discs.filter((_, at) => !isCrowded || at !== 1).map(({ toGreen: figure, paint, x }) => (
+          {discs
+            .filter((_, at) => !isCrowded || at !== 1)
+            .map(({ toGreen: figure, paint, x }) => (
               <G key={figure}>
                 <Circle cx={x} cy={GROUND} r={3.5} fill={paint.ground} stroke={colors.ink} />
                 <Figure x={x} {...below} fontFamily={fonts.regular} fill={colors.second}>
                   {figure}
                 </Figure>
               </G>
-))}
+            ))}
           <Figure x={xAt(0) - 16} {...below} textAnchor="start">
             {lengthText ?? 'Tee'}
           </Figure>
