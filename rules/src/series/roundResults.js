@@ -1,6 +1,7 @@
 import { GAMES } from '../games/games.js';
+import { onNet, rankBoard } from '../games/ranking.js';
 import { eventSetup } from '../tournaments/eventFormat.js';
-import { boardToPar, boardView } from '../tournaments/leaderboard.js';
+import { boardToPar } from '../tournaments/leaderboard.js';
 import { eventHoles } from '../tournaments/tournament.js';
 
 /** A card as it counts once its round has closed. Holes not played end a stroke total, and are pick-ups in a points game. */
@@ -26,14 +27,17 @@ function ownHoles({ line, status }, net) {
 
 /** Each of a team has the team's result. Only whole cards take a `position`, and level ones share it. */
 function resultsByMember({ event, rows }, { scoring, options: { net } }) {
-  const view = (some) => boardView({ rows: some, status: 'live', format: event.format }, { net });
-  const placed = view(rows.filter((row) => row.countback));
-  const short = view(rows.filter((row) => !row.countback));
+  const scored = rows.map((row) => {
+    const { status, thru, toPar, points, countback, line, entries, members } = net ? onNet(row) : row;
+    return { status, thru, toPar, points, countback, line, entries, members, position: null };
+  });
+  const ranked = rankBoard(scored, (row) => (row.countback ? row.toPar : null));
+  const levelOn = new Map();
+  for (const { position } of ranked) levelOn.set(position, (levelOn.get(position) ?? 0) + 1);
   const results = new Map();
-  for (const row of [...placed, ...short]) {
-    const { status, thru, toPar, points, countback, line } = row;
-    const position = countback ? row.position : null;
-    const level = position && placed.filter((other) => other.position === position).length;
+  for (const row of ranked) {
+    const { status, thru, toPar, points, countback, line, position } = row;
+    const level = levelOn.get(position);
     const isClosedShort = !countback && thru > 0 && event.status === 'finished';
     const score = isClosedShort ? closedShort(event, line) : { toPar, points };
     for (const entry of row.entries) {
