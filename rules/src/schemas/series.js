@@ -6,7 +6,7 @@ import { typedHandicap } from './guest.js';
 import { declaredIndex, playerName } from './round.js';
 import { newEntriesSchema, teamLabel } from './tournament.js';
 
-export const MOST_CUP_POINTS = 999;
+const MOST_CUP_POINTS = 999;
 const TABLE_FIGURES = 'Give the points for each place as numbers from 0 to 10,000, such as 25, 18, 15.';
 
 export const scoring = z.enum(Object.keys(SCORINGS), 'Choose a championship, a cup, a season or an eclectic.');

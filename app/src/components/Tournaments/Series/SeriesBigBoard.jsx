@@ -15,20 +15,22 @@ import BigTable, { LOOKS, matchColumns } from '../Board/BigTable';
 import CupScore from './CupScore';
 
 const UNITS_WITHOUT_ROUNDS = 68;
-const ROUND_UNITS = 13;
+const roundUnits = ({ scoring }) => (scoring === 'merit' ? 13 : 10);
 const DIGIT_UNITS = 2.3;
-const NARROWEST_UNITS = 4;
+const HOLE_UNITS = 3.4;
 const MATCHES_A_PAGE = 6;
 
 function playerColumns(board, unitsWide) {
   const figure = (column, look) => ({
     ...look,
     ...column,
-    units: Math.max(NARROWEST_UNITS, DIGIT_UNITS * longestIn(board.rows, column) + (column.isUnderPar ? 0.3 : 3)),
+    units: column.isUnderPar
+      ? Math.max(HOLE_UNITS, DIGIT_UNITS * longestIn(board.rows, { ...column, heading: '' }))
+      : DIGIT_UNITS * longestIn(board.rows, column) + 3,
   });
   const toneIn = (column) => (row) =>
     column.isDropped?.(row) ? 'onDarkThird' : column.isUnderPar?.(row) ? 'onDarkBad' : 'onDark';
-  const middle = middleColumns(board, Math.floor((unitsWide - UNITS_WITHOUT_ROUNDS) / ROUND_UNITS));
+  const middle = middleColumns(board, Math.floor((unitsWide - UNITS_WITHOUT_ROUNDS) / roundUnits(board)));
   return [
     { ...LOOKS.position, heading: 'Pos', text: placeText },
     { ...LOOKS.name, kind: 'name', heading: 'Player', text: ({ name }) => name, note: (row) => rowNote(board, row) },
