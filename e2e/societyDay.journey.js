@@ -4,6 +4,7 @@ import { httpCaller } from '../scripts/support/httpCaller.js';
 import { eventually } from '../server/tests/support/eventually.js';
 import { holesFrom, SAMPLE_COURSE_ID } from './support/cards.js';
 import { button, field, hasKeptApp, see, snap, startJourneys } from './support/journey.js';
+import { codeOnCard, printed } from './support/paper.js';
 import { scan } from './support/qr.js';
 import { tapHole } from './support/scoring.js';
 
@@ -56,20 +57,26 @@ async function watchingLinks(desk) {
   return { forChat, forTelevision };
 }
 
-/** Each flight's link, in starting order. */
+/** Each flight's link, in starting order, from a picture of its printed card. */
 async function scoringLinks(desk, count) {
-  const links = [];
+  await button(desk, /^Print/).click();
+  const pdf = await printed(desk, 'Scorecards');
+  await snap(desk, 'society-print');
+  await back(desk);
+  return Promise.all(Array.from({ length: count }, (_, position) => codeOnCard(pdf, position)));
+}
+
+/** For a flight that has lost its card. */
+async function scoringLinkOnScreen(desk, position) {
   await button(desk, /^Flights/).click();
-  while (links.length < count) {
-    await button(desk, /^Scoring link for/)
-      .nth(links.length)
-      .click();
-    links.push(await codeOnScreen(desk));
-    await back(desk);
-  }
+  await button(desk, /^Scoring link for/)
+    .nth(position)
+    .click();
+  const link = await codeOnScreen(desk);
+  await back(desk);
   await snap(desk, 'society-flights');
   await back(desk);
-  return links;
+  return link;
 }
 
 /** Another visitor's phone, played through the API. */
@@ -123,6 +130,7 @@ test('a day for 24 runs from the tee sheet to the prizes, and only its organiser
   const { organiser, url, cards, thruOf, desk } = await drawTheDay();
   const { forChat, forTelevision } = await watchingLinks(desk);
   const links = await scoringLinks(desk, cards.length);
+  await markByLink(await scoringLinkOnScreen(desk, 2), cards[2], [1]);
 
   const watcher = await follow(forChat);
   await see(watcher, '09:00 · Hole 1');
@@ -149,7 +157,7 @@ test('a day for 24 runs from the tee sheet to the prizes, and only its organiser
 
   const television = await follow(forTelevision, { viewport: TELEVISION });
   await see(television, 'Hugo Roux');
-  const holesLeft = [holesFrom(4, 16), holesFrom(2, 18)];
+  const holesLeft = [holesFrom(4, 16), holesFrom(2, 18), holesFrom(2, 18)];
   for (const [at, card] of cards.entries()) await markByLink(links[at], card, holesLeft[at] ?? holesFrom(1, 18));
   await watcher.getByRole('button', { name: /^tied 1 Kofi Tanaka/ }).waitFor();
   await snap(watcher, 'society-live');

@@ -80,6 +80,8 @@ export const ROUTES = {
   TEAMS: 'Teams',
   TEAM: 'Team',
   EVENT_MATCH: 'EventMatch',
+  SIDE_GAMES: 'SideGames',
+  PRINT: 'Print',
   ENTRANT_PAPER_CARD: 'EntrantPaperCard',
   TOURNAMENT_LINK: 'TournamentLink',
   LEADERBOARD: 'Leaderboard',

@@ -36,6 +36,9 @@ export function gamesOf(round) {
   return [mainGame(round), ...sideGames.filter((setup) => setup.acrossField || !sideCountProblem(setup))];
 }
 
+/** A Card's games, less those that are decided across a tournament's field. */
+export const ownGames = ({ games }) => games.filter(({ acrossField }) => !acrossField);
+
 /** The rows to score, each a list of lines: one, unless a side plays one ball. */
 export const ballsOn = (round, players = round.players) =>
   playOf(round).oneBall ? sidesAmong(players) : players.map((player) => [player]);

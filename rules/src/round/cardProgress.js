@@ -64,9 +64,17 @@ export function isHolePlayed(card, players, number, userId) {
   return (own ? [own] : players).some((player) => scoreOn(player, number));
 }
 
+/** Someone moved into a flight that is under way brings holes from another start, which say nothing of where it is. */
+function pacesetters(card, players) {
+  const beganHere = (player) => !player.retired && scoreOn(player, card.order[0]);
+  if (!card.tournamentId || !players.some(beganHere)) return players;
+  return players.filter((player) => beganHere(player) || player.thru === 0);
+}
+
 /** The hole after the furthest that is played, or the last. */
 export function holeInPlay(card, players, userId) {
-  const furthest = card.order.findLastIndex((number) => isHolePlayed(card, players, number, userId));
+  const counted = pacesetters(card, players);
+  const furthest = card.order.findLastIndex((number) => isHolePlayed(card, counted, number, userId));
   return card.order[furthest + 1] ?? card.order.at(-1);
 }
 

@@ -77,15 +77,15 @@ function callReader(terms, entries, cards) {
   };
 }
 
-const mayWin = ({ status }) => status !== 'disqualified';
+export const mayWinSideGame = ({ status }) => status !== 'disqualified';
 
 function holesWon(terms, { event, entries: field, rows, cards }) {
-  const entries = field.filter(mayWin);
+  const entries = field.filter(mayWinSideGame);
   const won = GAMES[terms.game].acrossField.winners({
     options: terms.options,
     holes: eventHoles(event),
     entries,
-    rows: rows.filter((row) => row.line && mayWin(row)),
+    rows: rows.filter((row) => row.line && mayWinSideGame(row)),
     callsOn: callReader(terms, entries, cards),
   });
   return won.map((hole) => {

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { mayBeSamePlayer } from '../../src/common/names.js';
+import { holeInPlay } from '../../src/round/cardProgress.js';
 import { drawFlights } from '../../src/tournaments/draw.js';
 import { prizeList } from '../../src/tournaments/prizes.js';
 import { divisionOf, divisionsOf } from '../../src/tournaments/tournament.js';
@@ -91,4 +92,16 @@ test('a listed name may be a player’s if it is theirs shortened, in any order,
     [...alike, ...others].filter((listed) => mayBeSamePlayer(listed, 'Robert Lea')),
     alike,
   );
+});
+
+test('a player moved to a flight that started elsewhere opens on the hole that it is playing, as does its marker', () => {
+  const line = (userId, ...numbers) => ({
+    userId,
+    joinHole: null,
+    thru: numbers.length,
+    holes: numbers.map((number) => ({ number })),
+  });
+  const card = { tournamentId: 'event', order: [5, 6, 7, 8, 9, 1, 2, 3, 4] };
+  const players = [line('ann', 5, 6), line('moved', 1, 2)];
+  for (const userId of ['ann', 'moved', 'marker']) assert.equal(holeInPlay(card, players, userId), 7);
 });

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { boardColumns, membersText } from '../../helpers/Games/board.helper';
+import { boardColumns, isLeading, moveText, rowNote } from '../../helpers/Games/board.helper';
 import layout from '../../styles/Common/layout.styles';
 import styles, { ROW_HEIGHT } from '../../styles/Games/results.styles';
 import { Tappable, Text } from '../Common';
@@ -25,6 +25,32 @@ export function BoardHeadings({ format, play }) {
   );
 }
 
+const spokenNote = (row) =>
+  row.moved ? `${rowNote(row)}, ${row.moved > 0 ? 'up' : 'down'} ${Math.abs(row.moved)}` : undefined;
+
+/** A tournament's leader is on gold, and under any position are the places gained or lost over the latest holes. */
+function Position({ row, column, purpose }) {
+  const { moved, entryId } = row;
+  const isLeader = Boolean(entryId) && isLeading(row);
+  return (
+    <View style={styles.position}>
+      <Cell
+        variant="label"
+        tone={isLeader ? 'ink' : 'second'}
+        aria-label={purpose ? `${purpose}. ${column.spoken(row) ?? ''}` : column.spoken(row)}
+        style={isLeader && styles.leader}
+      >
+        {column.text(row)}
+      </Cell>
+      {moved ? (
+        <Cell variant="tag" tone={moved > 0 ? 'good' : 'third'} aria-hidden>
+          {moveText(row)}
+        </Cell>
+      ) : null}
+    </View>
+  );
+}
+
 /** A row with a `note` under its name grows to hold it. */
 function BoardRow({ row, format, holeCount, note, isOwn, purpose, onPress, style }) {
   const [position, name, ...figures] = boardColumns(format, holeCount);
@@ -38,27 +64,14 @@ function BoardRow({ row, format, holeCount, note, isOwn, purpose, onPress, style
       onPress={onPress && (() => onPress(row))}
       style={[styles.row, note ? styles.notedRow : { height }, isOwn && styles.ownRow, style]}
     >
-      <Cell
-        variant="label"
-        tone="second"
-        aria-label={purpose ? `${purpose}. ${position.spoken(row) ?? ''}` : position.spoken(row)}
-        style={styles.position}
-      >
-        {position.text(row)}
-      </Cell>
+      <Position {...{ row, purpose }} column={position} />
       <View style={layout.fill}>
-        <Cell
-          variant={isOwn ? 'strong' : 'body'}
-          tone={tone}
-          figures={false}
-          numberOfLines={row.members ? 1 : 2}
-          style={styles.name}
-        >
+        <Cell variant={isOwn ? 'strong' : 'body'} tone={tone} figures={false} numberOfLines={2} style={styles.name}>
           {name.text(row)}
         </Cell>
-        {row.members ? (
-          <Cell variant="caption" tone="second" figures={false}>
-            {membersText(row)}
+        {rowNote(row) ? (
+          <Cell variant="caption" tone="second" figures={false} aria-label={spokenNote(row)}>
+            {rowNote(row)}
           </Cell>
         ) : null}
         {note ? (

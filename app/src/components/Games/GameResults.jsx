@@ -1,4 +1,5 @@
 import { formatName } from '@golf-community/rules/games/offers';
+import { ownGames } from '@golf-community/rules/games/setup';
 import { lineOf } from '@golf-community/rules/round/roundRights';
 import { useState } from 'react';
 import { balanceText } from '../../helpers/Games/stakes.helper';
@@ -26,7 +27,7 @@ function GameRow({ card, result, onPress }) {
 export default function GameResults({ card, onChange }) {
   const [openId, setOpenId] = useState(null);
   const opened = card.games.find(({ id }) => id === openId);
-  if (!onChange && card.games.length === 1 && !standingSummary(card)) return null;
+  if (!onChange && ownGames(card).length === 1 && !standingSummary(card)) return null;
 
   function change() {
     setOpenId(null);
@@ -37,7 +38,7 @@ export default function GameResults({ card, onChange }) {
     <>
       <GameResult card={card} result={card.games[0]} />
       <RowGroup>
-        {card.games.map((result) => (
+        {ownGames(card).map((result) => (
           <GameRow key={result.id} card={card} result={result} onPress={() => setOpenId(result.id)} />
         ))}
       </RowGroup>

@@ -1,7 +1,8 @@
 import { hasTeams, isMatchPlay } from '@golf-community/rules/tournaments/eventFormat';
+import { sideGameName } from '@golf-community/rules/tournaments/sideGames';
 import { useNavigation } from '@react-navigation/native';
 import { ROUTES } from '../../constants/routes.constants';
-import { counted } from '../../helpers/Common/wording.helper';
+import { counted, dotted } from '../../helpers/Common/wording.helper';
 import { teamsIn, withoutTeam } from '../../helpers/Tournaments/teams.helper';
 import { withoutFlight } from '../../helpers/Tournaments/tournament.helper';
 import { ListRow, RowGroup } from '../Common';
@@ -17,6 +18,7 @@ export default function EventLinks({ event, isOrganiser }) {
     />
   );
   const lacking = ({ length }) => length > 0 && `${counted(length, 'player')} without one`;
+  const sideGames = event.sideGames?.length > 0 && dotted(event.sideGames.map(sideGameName));
   const isFinished = event.status === 'finished';
 
   return (
@@ -44,6 +46,9 @@ export default function EventLinks({ event, isOrganiser }) {
         value: event.flights.length,
         subtitle: lacking(withoutFlight(event)),
       })}
+      {(isOrganiser || sideGames) && link(ROUTES.SIDE_GAMES, 'bullseye-arrow', 'Side games', { subtitle: sideGames })}
+      {isOrganiser &&
+        link(ROUTES.PRINT, 'printer-outline', 'Print', { subtitle: 'Scorecards, tee sheets, cart signs and results' })}
       {isOrganiser &&
         link(ROUTES.TOURNAMENT_LINK, 'qrcode', 'Share by link', {
           subtitle: 'For the group chat or a TV, with no account',
@@ -57,6 +62,13 @@ export default function EventLinks({ event, isOrganiser }) {
           'clipboard-check-outline',
           isFinished ? 'Late scores and reopening' : 'Check cards and finish',
         )}
+      {isOrganiser && isFinished && !event.seriesId && (
+        <ListRow
+          icon="content-copy"
+          title="Copy for next time"
+          onPress={() => navigation.navigate(ROUTES.NEW_TOURNAMENT, { copyId: event.id })}
+        />
+      )}
     </RowGroup>
   );
 }

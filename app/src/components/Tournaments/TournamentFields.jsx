@@ -7,7 +7,7 @@ import DivisionsField from './DivisionsField';
 import FormatFields from './FormatFields';
 
 /** `children` come after the date. Once `isUnderWay`, nothing that changes anyone's strokes is offered. */
-export default function TournamentFields({ form, tees, formats, isUnderWay, refusal, children }) {
+export default function TournamentFields({ form, tees, formats, isUnderWay, children }) {
   const format = useWatch({ control: form.control, name: 'format' });
   return (
     <>
@@ -25,7 +25,6 @@ export default function TournamentFields({ form, tees, formats, isUnderWay, refu
         </>
       )}
       {!isMatchPlay({ format }) && <DivisionsField form={form} />}
-      {refusal ? <Notice tint="bad" message={refusal.message} /> : null}
     </>
   );
 }

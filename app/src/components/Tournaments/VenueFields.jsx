@@ -7,6 +7,7 @@ import { ROUTES } from '../../constants/routes.constants';
 import { layoutOptions } from '../../helpers/Courses/courseText.helper';
 import { Button, Failure, Notice } from '../Common';
 import { CourseField, FormField, PickerField } from '../Common/Form';
+import { FamiliarCoursesSheet } from '../Rounds/Setup/CourseChooser';
 
 /** The course and its holes. Choosing a course chooses its first tee. `course` is the query for the chosen one. */
 export default function VenueFields({ form, course }) {
@@ -30,7 +31,7 @@ export default function VenueFields({ form, course }) {
   const lacksIndexes = tee && !worksWithoutStrokeIndexes && !hasStrokeIndexes(teeAsPlayed(tee));
   return (
     <>
-      <FormField form={form} name="courseId" as={CourseField} label="Course" />
+      <FormField form={form} name="courseId" as={CourseField} picker={FamiliarCoursesSheet} label="Course" />
       {!course.data && (course.isError || course.isPaused) ? (
         <Failure error={course.error} onRetry={course.refetch} />
       ) : null}

@@ -10,10 +10,10 @@ export async function pickFile() {
   return { name, size, readBytes: () => new File(uri).bytes() };
 }
 
-/** Opens the share sheet, from which the file can be sent or saved. */
-export async function shareTextFile({ name, text, mimeType }) {
+/** Opens the share sheet, from which the file can be sent, saved or printed. Its `content` is text or bytes. */
+export async function shareFile({ name, content, mimeType }) {
   const file = new File(Paths.cache, name.replace(/[\\/]/g, '-'));
   file.create({ overwrite: true });
-  file.write(text);
+  file.write(content);
   await shareAsync(file.uri, { mimeType, dialogTitle: name });
 }

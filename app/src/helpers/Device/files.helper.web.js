@@ -8,6 +8,6 @@ export async function pickFile() {
   return { name, size, readBytes: async () => new Uint8Array(await file.arrayBuffer()) };
 }
 
-export async function shareTextFile({ name, text, mimeType }) {
-  download(URL.createObjectURL(new Blob([text], { type: mimeType })), name);
+export async function shareFile({ name, content, mimeType }) {
+  download(URL.createObjectURL(new Blob([content], { type: mimeType })), name);
 }

@@ -1,3 +1,4 @@
+import { dotted, formatStrokes } from '@golf-community/rules/common/format';
 import { GAMES } from '@golf-community/rules/games/games';
 import { ENTRY_STATUSES } from '@golf-community/rules/tournaments/tournament';
 
@@ -14,6 +15,14 @@ const NAME = { kind: 'name', text: ({ name }) => name };
 
 /** A team's players by their last names, to fit on one line under its own. */
 export const membersText = ({ members }) => members?.map(({ name }) => name.split(' ').at(-1)).join(', ');
+
+/** What stands under a name on a tournament's board. */
+export const rowNote = (row) =>
+  dotted([row.entryId && row.playingHandicap != null && `Hcp ${formatStrokes(row.playingHandicap)}`, membersText(row)]);
+
+export const isLeading = ({ position }) => ['1', 'T1'].includes(position);
+
+export const moveText = ({ moved }) => (moved ? `${moved > 0 ? '▲' : '▼'}${Math.abs(moved)}` : null);
 
 /**
  * The columns of a game's board, on a card, a tournament's page or the clubhouse screen. Each has a row's cell as `text`

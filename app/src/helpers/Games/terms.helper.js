@@ -1,7 +1,7 @@
 import { GAMES, playOf } from '@golf-community/rules/games/games';
 import { gamesFor, playsFor, usualSides } from '@golf-community/rules/games/offers';
 import { optionsOf, stakeOf } from '@golf-community/rules/games/options';
-import { gameProblem, usualAllowance } from '@golf-community/rules/games/setup';
+import { gameProblem, ownGames, usualAllowance } from '@golf-community/rules/games/setup';
 import { dotted, namesText } from '../Common/wording.helper';
 import { nameIn } from '../Scoring/cardText.helper';
 import { amountText } from './stakes.helper';
@@ -54,7 +54,7 @@ export function termsText(terms, round) {
 
 /** The terms of each game on a Card, the main one first. A usual allowance is left out, so that it follows the players. */
 export const termsOn = (card) =>
-  card.games.map((result) => {
+  ownGames(card).map((result) => {
     const { id, game, play, sides, options, stake, allowance } = result;
     return { id, game, play, sides, options, stake, ...(allowance !== usualAllowance(result) && { allowance }) };
   });

@@ -47,6 +47,13 @@ export const invitation = ({ name, courseName, date, joinCode }) =>
 
 export { viewTitle } from '@golf-community/rules/tournaments/leaderboard';
 
+/** An event's details as its form holds them. */
+export function detailsAsTyped(event) {
+  const { name, date, teeSetId, format, play, teamSize, options } = event;
+  const terms = { format, play, teamSize, options, allowance: event.allowanceFollows ? null : event.allowance };
+  return { name, date, teeSetId, ...terms, divisionLimits: event.divisionLimits.map((limit) => formatHandicap(limit)) };
+}
+
 export const teeOption = (tee) => ({ value: tee.id, label: teeTitle(tee), hint: ratingText(tee) });
 
 /** A first guess at a new flight's start. */

@@ -3,7 +3,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { toBase64 } from '../../helpers/Common/bytes.helper';
 import { showFailure, showToast } from '../../helpers/Common/toast.helper';
-import { pickFile, shareTextFile } from '../../helpers/Device/files.helper';
+import { pickFile, shareFile } from '../../helpers/Device/files.helper';
 import { newId } from '../../helpers/Device/id.helper';
 import { fetchImports, fetchRoundsCsv, sendRoundsFile, undoImport } from '../../services/Handicap/handicap.api';
 import useSession from '../Account/useSession';
@@ -106,9 +106,9 @@ export const useImportUndo = () => useRecordChange(undoImport, () => showToast('
 export function useRoundsExport() {
   return useAction({
     mutationFn: async () =>
-      shareTextFile({
+      shareFile({
         name: 'golf-rounds.csv',
-        text: BYTE_ORDER_MARK + (await fetchRoundsCsv()),
+        content: BYTE_ORDER_MARK + (await fetchRoundsCsv()),
         mimeType: 'text/csv',
       }),
   });

@@ -9,7 +9,9 @@ import { newId } from '../../helpers/Device/id.helper';
 export default function usePlayerList(preview) {
   const [rows, setRows] = useState(null);
   const onSuccess = ({ items }) =>
-    setRows(items.map((row) => ({ ...row, id: newId(), ticked: !row.problem && !row.repeated })));
+    setRows(
+      items.map((row) => ({ ...row, id: newId(), ticked: !row.problem && (!row.repeated || Boolean(row.corrects)) })),
+    );
   const read = (list) => preview.mutate(list, { onSuccess });
 
   async function readFile() {
@@ -22,11 +24,19 @@ export default function usePlayerList(preview) {
     rows,
     players: rows
       ?.filter((row) => row.ticked)
-      .map(({ id, name, declaredIndex, team }) => ({ id, name, declaredIndex, team })),
+      .map(({ id, userId, name, declaredIndex, team, corrects }) => ({
+        id,
+        userId,
+        name,
+        declaredIndex,
+        team,
+        corrects,
+      })),
     isReading: preview.isPending,
     refusal: preview.refusal,
     readText: (text) => read({ text }),
     readFile,
+    show: onSuccess,
     toggle: (id) => setRows(rows.map((row) => (row.id === id ? { ...row, ticked: !row.ticked } : row))),
     startAgain: () => setRows(null),
   };

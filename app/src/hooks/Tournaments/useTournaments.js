@@ -4,21 +4,12 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { WHOLE_FIELD } from '../../constants/tournaments.constants';
 import { sharedEvent } from '../../helpers/Account/pass.helper';
-import { shareTextFile } from '../../helpers/Device/files.helper';
+import { shareFile } from '../../helpers/Device/files.helper';
 import { newId } from '../../helpers/Device/id.helper';
 import { confirmListedName } from '../../helpers/Tournaments/listedName.helper';
 import { entryOf } from '../../helpers/Tournaments/tournament.helper';
 import { claimLine } from '../../services/Account/passes.api';
-import {
-  createTournament,
-  fetchCorrections,
-  fetchRemoved,
-  fetchResultsCsv,
-  fetchTournaments,
-  fetchTournamentView,
-  joinTournament,
-  TOURNAMENT_WRITES,
-} from '../../services/Tournaments/tournaments.api';
+import { createTournament, fetchCorrections, fetchGroupPlayers, fetchRemoved, fetchResultsCsv, fetchTournaments, fetchTournamentView, joinTournament, TOURNAMENT_WRITES } from '../../services/Tournaments/tournaments.api';
 import useSession from '../Account/useSession';
 import useAction from '../Common/useAction';
 import useLiveQuery from '../Common/useLiveQuery';
@@ -81,6 +72,8 @@ export function useRemovedEntries(tournamentId) {
   const queryKey = TOURNAMENT_KEYS.view('removed', tournamentId);
   return useQuery({ queryKey, queryFn: () => fetchRemoved(tournamentId), staleTime: 0 }).data?.items ?? [];
 }
+
+export const useGroupPlayers = (tournamentId, onSuccess) => useAction({ mutationFn: (groupId) => fetchGroupPlayers(tournamentId, groupId), onSuccess });
 
 /** A course or tee just added is sent first. The id is made once, so that a retry makes one tournament. */
 export function useCreateTournament() {
@@ -152,6 +145,6 @@ export function useResultsExport({ id, name }, fetchCsv = fetchResultsCsv) {
   return useAction({
     // Decoding the answer drops the byte order mark that Excel needs.
     mutationFn: async () =>
-      shareTextFile({ name: `${name}.csv`, text: `\uFEFF${await fetchCsv(id)}`, mimeType: 'text/csv' }),
+      shareFile({ name: `${name}.csv`, content: `\uFEFF${await fetchCsv(id)}`, mimeType: 'text/csv' }),
   });
 }

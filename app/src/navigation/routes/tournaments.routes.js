@@ -44,6 +44,8 @@ export default [
     parse: { net: (text) => text === 'true' },
   },
   { name: ROUTES.TOURNAMENT_LINK, screen: 'Tournaments/TournamentLinkScreen', path: event('/link') },
+  { name: ROUTES.SIDE_GAMES, screen: 'Tournaments/SideGamesScreen', path: event('/side-games') },
+  { name: ROUTES.PRINT, screen: 'Tournaments/PrintScreen', path: event('/print') },
   { name: ROUTES.CORRECTIONS, screen: 'Tournaments/CorrectionsScreen', path: event('/corrections') },
   { name: ROUTES.CHECK_CARDS, screen: 'Tournaments/CheckCardsScreen', path: event('/check') },
   { name: ROUTES.PRIZES, screen: 'Tournaments/PrizesScreen', path: event('/prizes') },

@@ -3,6 +3,7 @@ import OpenPoints from '../../components/Tournaments/OpenPoints';
 import { ROUTES } from '../../constants/routes.constants';
 import { counted } from '../../helpers/Common/wording.helper';
 import { confirm } from '../../helpers/Device/confirm.helper';
+import useCardsToEnter from '../../hooks/Tournaments/useCardsToEnter';
 import { useTournament, useTournamentView, useTournamentWrite } from '../../hooks/Tournaments/useTournaments';
 
 const finishWarning = ({ unfinished, disputes }) =>
@@ -25,6 +26,10 @@ export default function CheckCardsScreen({ route, navigation }) {
     onSuccess: () => navigation.popTo(ROUTES.TOURNAMENT, { tournamentId }),
   });
 
+  const missing = useCardsToEnter(tournamentId).find(({ isIn }) => !isIn);
+  const enterCards = () =>
+    navigation.navigate(ROUTES.ENTRANT_PAPER_CARD, { roundId: missing.roundId, playerId: missing.playerId });
+
   async function askToFinish() {
     if (await confirm({ title: 'Finish the tournament?', message: finishWarning(review.data), confirmLabel: 'Finish' }))
       finish.mutate();
@@ -39,6 +44,9 @@ export default function CheckCardsScreen({ route, navigation }) {
 
   return (
     <Page title="Check the cards" refresh={review} footer={tournament.isOrganiser && footer}>
+      {tournament.isOrganiser && missing ? (
+        <Button kind="secondary" icon="table-edit" label="Enter paper cards" onPress={enterCards} />
+      ) : null}
       <QueryState query={review}>{(points) => <OpenPoints tournamentId={tournamentId} review={points} />}</QueryState>
     </Page>
   );

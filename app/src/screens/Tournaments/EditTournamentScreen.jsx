@@ -1,4 +1,3 @@
-import { formatHandicap } from '@golf-community/rules/common/format';
 import { tournamentFormSchema } from '@golf-community/rules/schemas/tournament';
 import { changesSides } from '@golf-community/rules/tournaments/eventFormat';
 import { refreshedTees } from '@golf-community/rules/tournaments/eventTees';
@@ -6,11 +5,13 @@ import { teamsTooLarge } from '@golf-community/rules/tournaments/teams';
 import { useNavigation } from '@react-navigation/native';
 import { Button, ListRow, Page, RowGroup } from '../../components/Common';
 import Awaiting from '../../components/Tournaments/Awaiting';
+import SaveFooter from '../../components/Tournaments/SaveFooter';
 import TournamentFields from '../../components/Tournaments/TournamentFields';
 import { ROUTES } from '../../constants/routes.constants';
 import { showToast } from '../../helpers/Common/toast.helper';
 import { counted } from '../../helpers/Common/wording.helper';
 import { confirm } from '../../helpers/Device/confirm.helper';
+import { detailsAsTyped } from '../../helpers/Tournaments/tournament.helper';
 import useDiscardWarning from '../../hooks/Common/useDiscardWarning';
 import { useSchemaForm } from '../../hooks/Common/useSchemaForm';
 import { useCourse } from '../../hooks/Courses/useCourse';
@@ -20,10 +21,7 @@ const SCHEMA = tournamentFormSchema.omit({ id: true, courseId: true, layout: tru
 
 function EditTournamentPage({ event }) {
   const navigation = useNavigation();
-  const { name, date, teeSetId, format, play, teamSize, options } = event;
-  const terms = { format, play, teamSize, options, allowance: event.allowanceFollows ? null : event.allowance };
-  const divisionLimits = event.divisionLimits.map((limit) => formatHandicap(limit));
-  const form = useSchemaForm(SCHEMA, { name, date, teeSetId, ...terms, divisionLimits });
+  const form = useSchemaForm(SCHEMA, detailsAsTyped(event));
   const course = useCourse(event.courseId).data;
   const tees = course ? refreshedTees(event, course.teeSets) : event.tees;
   const allowLeaving = useDiscardWarning(form.formState.isDirty);
@@ -61,16 +59,16 @@ function EditTournamentPage({ event }) {
 
   async function askToDelete() {
     const message = 'Its flights go with it, and its players are told. This cannot be undone.';
-    if (await confirm({ title: `Delete ${name}?`, message, confirmLabel: 'Delete', destructive: true }))
+    if (await confirm({ title: `Delete ${event.name}?`, message, confirmLabel: 'Delete', destructive: true }))
       remove.mutate();
   }
 
   return (
     <Page
       title="Edit tournament"
-      footer={<Button label="Save" busy={save.isPending} onPress={form.handleSubmit(askToSave)} />}
+      footer={<SaveFooter label="Save" action={save} onPress={form.handleSubmit(askToSave)} />}
     >
-      <TournamentFields form={form} tees={tees} isUnderWay={event.status !== 'open'} refusal={save.refusal} />
+      <TournamentFields form={form} tees={tees} isUnderWay={event.status !== 'open'} />
       {event.status !== 'finished' && (
         <RowGroup>
           <ListRow icon="link-variant" title="Change the join code" subtitle={event.joinCode} onPress={askForNewCode} />

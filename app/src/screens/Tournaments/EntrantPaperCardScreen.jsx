@@ -2,18 +2,19 @@ import { scoreOn } from '@golf-community/rules/round/cardProgress';
 import { editedScore } from '@golf-community/rules/round/holeScore';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { Button, Empty, Page, Text } from '../../components/Common';
+import { Button, Empty, IconButton, Page, PickerSheet, Row, Text } from '../../components/Common';
 import StrokesField from '../../components/Scoring/Card/StrokesField';
 import RoundPage from '../../components/Scoring/RoundPage';
 import Awaiting from '../../components/Tournaments/Awaiting';
 import { showToast } from '../../helpers/Common/toast.helper';
-import { counted } from '../../helpers/Common/wording.helper';
+import { counted, dotted } from '../../helpers/Common/wording.helper';
 import { ballOf } from '../../helpers/Rounds/featuredLine.helper';
 import { holeOf } from '../../helpers/Scoring/cardText.helper';
 import { savedScore } from '../../helpers/Scoring/draft.helper';
 import { boxScore, PICKED_UP } from '../../helpers/Scoring/paperCard.helper';
-import useDiscardWarning from '../../hooks/Common/useDiscardWarning';
+import useDiscardWarning, { confirmDiscard } from '../../hooks/Common/useDiscardWarning';
 import { useRound, useRoundAction } from '../../hooks/Scoring/useKeptRounds';
+import useCardsToEnter from '../../hooks/Tournaments/useCardsToEnter';
 
 const boxesOf = (player) =>
   player.tee.holes
@@ -29,8 +30,31 @@ function correctedScore(player, number, box) {
   return editedScore(saved, { strokes, pickedUp, putts }, holeOf(player, number).par);
 }
 
+/** Cards come in in any order, so any player's is a search away. */
+function CardChooser({ cards, current, hasTyped, onChoose }) {
+  const [isOpen, setOpen] = useState(false);
+  const open = async () => setOpen(!hasTyped || (await confirmDiscard()));
+  return (
+    <>
+      <IconButton icon="account-search-outline" label="Another player’s card" onPress={open} />
+      <PickerSheet
+        open={isOpen}
+        title="Whose card?"
+        options={cards.map(({ playerId, name, start, isIn }) => ({
+          value: playerId,
+          label: name,
+          hint: dotted([start, isIn && 'Card in']),
+        }))}
+        value={current?.playerId}
+        onChange={(chosenId) => onChoose(cards.find(({ playerId }) => playerId === chosenId))}
+        onClose={() => setOpen(false)}
+      />
+    </>
+  );
+}
+
 /** Only the boxes that the organiser changes are written, so a marker's scores arriving meanwhile are left alone. */
-function PaperCardPage({ card, player }) {
+function PaperCardPage({ card, player, enteredIds, onEntered }) {
   const navigation = useNavigation();
   const attempt = useRoundAction(card.id);
   const [atFirst] = useState(() => boxesOf(player));
@@ -41,22 +65,53 @@ function PaperCardPage({ card, player }) {
     .filter(({ box }, i) => box !== atFirst[i]);
   const allowLeaving = useDiscardWarning(changed.length > 0);
 
-  async function save() {
-    setSaving(true);
-    for (const { number, box } of changed) {
-      const score = { playerId: player.id, correction: true, ...correctedScore(player, number, box) };
-      if (!(await attempt({ type: 'score', number, scores: [score] }))) return setSaving(false);
-    }
+  const cards = useCardsToEnter(card.tournamentId).map((each) => ({
+    ...each,
+    isIn: each.isIn || each.playerIds.some((id) => enteredIds.includes(id)),
+  }));
+  const at = cards.findIndex(({ playerIds }) => playerIds.includes(player.id));
+  const next = [...cards.slice(at + 1), ...cards.slice(0, Math.max(0, at))].find(({ isIn }) => !isIn);
+  const turnTo = ({ roundId, playerId }) => navigation.setParams({ roundId, playerId });
+
+  function leave() {
     allowLeaving();
     showToast(`Saved ${counted(changed.length, 'hole')}`);
     navigation.goBack();
   }
 
+  function goOn() {
+    showToast(`Saved ${player.name}`);
+    onEntered(player.id);
+    turnTo(next);
+  }
+
+  async function save(then) {
+    setSaving(true);
+    for (const { number, box } of changed) {
+      const score = { playerId: player.id, correction: true, ...correctedScore(player, number, box) };
+      if (!(await attempt({ type: 'score', number, scores: [score] }))) return setSaving(false);
+    }
+    then();
+  }
+
+  const saving = { fill: true, disabled: changed.length === 0 || isSaving };
+  const footer = (
+    <Row>
+      <Button {...saving} kind={next && 'secondary'} label="Save card" onPress={() => save(leave)} />
+      {next ? <Button {...saving} label="Save and next" onPress={() => save(goOn)} /> : null}
+    </Row>
+  );
+
   return (
     <RoundPage
       title="Paper card"
       subtitle={player.name}
-      footer={<Button label="Save card" busy={isSaving} disabled={changed.length === 0} onPress={save} />}
+      action={
+        cards.length > 1 && (
+          <CardChooser cards={cards} current={cards[at]} hasTyped={changed.length > 0} onChoose={turnTo} />
+        )
+      }
+      footer={footer}
     >
       <StrokesField
         label="Strokes"
@@ -73,13 +128,21 @@ function PaperCardPage({ card, player }) {
 }
 
 export default function EntrantPaperCardScreen({ route }) {
+  // The board learns of a card a few seconds after it is saved.
+  const [enteredIds, setEnteredIds] = useState([]);
   const round = useRound(route.params.roundId);
   const player = round.data?.players.find(({ id }) => id === route.params.playerId);
   return (
     <Awaiting title="Paper card" query={round}>
       {(card) =>
         player ? (
-          <PaperCardPage card={card} player={ballOf(card, player)} />
+          <PaperCardPage
+            key={player.id}
+            enteredIds={enteredIds}
+            onEntered={(id) => setEnteredIds([...enteredIds, id])}
+            card={card}
+            player={ballOf(card, player)}
+          />
         ) : (
           <Page title="Paper card">
             <Empty

@@ -24,7 +24,7 @@ export default function EntrantsScreen({ route, navigation }) {
     : {
         icon: 'account-multiple-outline',
         title: 'No players yet',
-        message: 'Paste your list from a chat or a spreadsheet, or share the join code.',
+        message: 'Add a list from a chat, a spreadsheet or one of your groups, or share the join code.',
       };
 
   return (

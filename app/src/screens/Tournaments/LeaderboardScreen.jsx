@@ -3,11 +3,12 @@ import { boardView } from '@golf-community/rules/tournaments/leaderboard';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { FlatList } from 'react-native';
-import { Empty, IconButton, Notice, Page, Text } from '../../components/Common';
+import { Empty, IconButton, Notice, Page, Stack, Text } from '../../components/Common';
 import BoardRow, { BoardHeadings, useRowHeight } from '../../components/Games/BoardRow';
 import Awaiting from '../../components/Tournaments/Awaiting';
 import MatchBoard from '../../components/Tournaments/Board/MatchBoard';
 import ViewChoice from '../../components/Tournaments/Board/ViewChoice';
+import SideGameResults from '../../components/Tournaments/SideGames/SideGameResults';
 import { ROUTES } from '../../constants/routes.constants';
 import { WHOLE_FIELD } from '../../constants/tournaments.constants';
 import { formatClock } from '../../helpers/Common/calendar.helper';
@@ -32,6 +33,7 @@ function BoardPage({ tournamentId, board, staleSince }) {
     navigation.navigate(ROUTES.BIG_SCREEN, { tournamentId, net: view.net, division: view.division ?? undefined });
   const hasHeader = GAMES[format].grossAndNet || divisionLimits.length > 0 || staleSince;
 
+  const sideGames = <SideGameResults results={board.sideGames} isFinal={board.status === 'finished'} />;
   const table = (
     <>
       {rows.length > 0 && <BoardHeadings format={format} play={board.play} />}
@@ -46,11 +48,14 @@ function BoardPage({ tournamentId, board, staleSince }) {
           <BoardRow row={item} {...{ format, holeCount }} isOwn={item === ownRow} onPress={open} />
         )}
         ListFooterComponent={
-          board.status === 'finished' && rows.length > 0 ? (
-            <Text variant="small" tone="third" style={styles.footnote}>
-              Ties go to countback. A card with holes missing takes no place.
-            </Text>
-          ) : null
+          <>
+            {board.status === 'finished' && rows.length > 0 ? (
+              <Text variant="small" tone="third" style={styles.footnote}>
+                Ties go to countback. A card with holes missing takes no place.
+              </Text>
+            ) : null}
+            {board.sideGames ? <Stack style={styles.footnote}>{sideGames}</Stack> : null}
+          </>
         }
         ListEmptyComponent={
           <Empty icon="trophy-outline" title="Nobody here yet" message="Players appear as they are entered." />
@@ -87,6 +92,7 @@ function BoardPage({ tournamentId, board, staleSince }) {
       }
     >
       {board.matches ? <MatchBoard tournamentId={tournamentId} board={board} /> : table}
+      {board.matches ? sideGames : null}
     </Page>
   );
 }

@@ -4,10 +4,11 @@ import { formatsFor } from '@golf-community/rules/series/series';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Button, Page, RowGroup, SwitchRow, Text } from '../../components/Common';
+import { Page, RowGroup, SwitchRow, Text } from '../../components/Common';
 import Awaiting from '../../components/Tournaments/Awaiting';
 import TickRow from '../../components/Tournaments/Entries/TickRow';
 import { usualTerms } from '../../components/Tournaments/FormatFields';
+import SaveFooter from '../../components/Tournaments/SaveFooter';
 import TournamentFields from '../../components/Tournaments/TournamentFields';
 import VenueFields from '../../components/Tournaments/VenueFields';
 import { ROUTES } from '../../constants/routes.constants';
@@ -83,13 +84,12 @@ function NewRoundPage({ series }) {
     <Page
       title={`New ${word}`}
       subtitle={series.name}
-      footer={<Button label={`Create ${word}`} busy={create.isPending} onPress={submit} />}
+      footer={<SaveFooter label={`Create ${word}`} action={create} onPress={submit} />}
     >
       <TournamentFields
         form={form}
         tees={fixedVenue ? [] : (course.data?.teeSets ?? [])}
         formats={formatsFor(series.scoring)}
-        refusal={create.refusal}
       >
         {fixedVenue ? (
           <Text tone="second">{`At ${fixedVenue.courseName}, from the same tee as before.`}</Text>

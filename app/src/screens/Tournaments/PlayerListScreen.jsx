@@ -1,4 +1,5 @@
 import { hasTeams } from '@golf-community/rules/tournaments/eventFormat';
+import GroupChooser from '../../components/Tournaments/Entries/GroupChooser';
 import PlayerListPage, { AS_A_PREVIEW } from '../../components/Tournaments/Entries/PlayerListPage';
 import { useTournament, useTournamentWrite } from '../../hooks/Tournaments/useTournaments';
 
@@ -11,6 +12,12 @@ export default function PlayerListScreen({ route }) {
   const { tournamentId } = route.params;
   const { data: event, refetch } = useTournament(tournamentId);
   const preview = useTournamentWrite('previewList', tournamentId, AS_A_PREVIEW);
-  const add = useTournamentWrite('addEntries', tournamentId);
-  return <PlayerListPage {...{ preview, add, refetch }} wording={event && hasTeams(event) ? TEAMS : undefined} />;
+  const add = useTournamentWrite('enterList', tournamentId);
+  return (
+    <PlayerListPage
+      otherSource={(show) => <GroupChooser tournamentId={tournamentId} onRead={show} />}
+      {...{ preview, add, refetch }}
+      wording={event && hasTeams(event) ? TEAMS : undefined}
+    />
+  );
 }

@@ -4,6 +4,7 @@ import { fetchVersioned } from '../Common/versioned.api';
 const eventUrl = (tournamentId) => `/tournaments/${tournamentId}`;
 const entryUrl = (tournamentId, entryId) => `${eventUrl(tournamentId)}/entries/${entryId}`;
 const flightUrl = (tournamentId, flightId) => `${eventUrl(tournamentId)}/flights/${flightId}`;
+const awardUrl = (tournamentId, gameId, number) => `${eventUrl(tournamentId)}/games/${gameId}/holes/${number}`;
 
 export const fetchTournaments = (cursor) => api.get('/tournaments', { cursor });
 export const createTournament = (tournament) => api.post('/tournaments', tournament);
@@ -15,6 +16,16 @@ export const fetchTournamentView = (view, id, last) =>
 export const fetchCorrections = (id, cursor) => api.get(`${eventUrl(id)}/corrections`, { cursor });
 export const fetchRemoved = (id) => api.get(`${eventUrl(id)}/removed`);
 export const fetchResultsCsv = (id) => api.get(`${eventUrl(id)}/results.csv`);
+export const fetchGroupPlayers = (id, groupId) => api.get(`${eventUrl(id)}/groups/${groupId}/players`);
+
+/** Resolves to a PDF's bytes. A refusal arrives as bytes too, and is read here so that its message can be shown. */
+export const fetchPaper = (id, paper) =>
+  api.post(`${eventUrl(id)}/papers`, paper, {
+    responseType: 'arraybuffer',
+    timeout: 60_000,
+    transformResponse: (bytes, headers) =>
+      headers['content-type']?.includes('json') ? JSON.parse(new TextDecoder().decode(bytes)) : new Uint8Array(bytes),
+  });
 
 /** Each takes the tournament's id and then its own input. */
 export const TOURNAMENT_WRITES = {
@@ -27,6 +38,13 @@ export const TOURNAMENT_WRITES = {
   newCode: (id) => api.post(`${eventUrl(id)}/new-code`),
   previewList: (id, list) => api.post(`${eventUrl(id)}/entries/preview`, list),
   addEntries: (id, players) => api.post(`${eventUrl(id)}/entries`, { players }),
+  async enterList(id, players) {
+    const fresh = players.filter(({ corrects }) => !corrects);
+    for (const { corrects, declaredIndex } of players) {
+      if (corrects) await api.patch(entryUrl(id, corrects.id), { declaredIndex });
+    }
+    if (fresh.length > 0) await TOURNAMENT_WRITES.addEntries(id, fresh);
+  },
   changeEntry: (id, { entryId, ...changes }) => api.patch(entryUrl(id, entryId), changes),
   removeEntry: (id, entryId) => api.delete(entryUrl(id, entryId)),
   restoreEntry: (id, entryId) => api.post(`${entryUrl(id, entryId)}/restore`),
@@ -38,6 +56,8 @@ export const TOURNAMENT_WRITES = {
   draw: (id, options) => api.post(`${eventUrl(id)}/draw`, options),
   changeFlight: (id, { flightId, ...start }) => api.patch(flightUrl(id, flightId), start),
   breakUpFlight: (id, flightId) => api.delete(flightUrl(id, flightId)),
+  awardHole: (id, { gameId, number, ...winner }) => api.put(awardUrl(id, gameId, number), winner),
+  goByClaims: (id, { gameId, number }) => api.delete(awardUrl(id, gameId, number)),
   putTeam: (id, team) => api.post(`${eventUrl(id)}/teams`, team),
   drawTeams: (id, options) => api.post(`${eventUrl(id)}/teams/draw`, options),
   awardMatch: (id, { flightId, winner }) => api.put(`${flightUrl(id, flightId)}/walkover`, { winner }),

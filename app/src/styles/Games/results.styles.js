@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { colors, radius, space } from '../../theme';
 
-export const ROW_HEIGHT = 52;
+export const ROW_HEIGHT = 60;
 
 const figure = { minWidth: 40, textAlign: 'right' };
 
@@ -18,6 +18,14 @@ export default StyleSheet.create({
   notedRow: { paddingVertical: space.sm },
   ownRow: { backgroundColor: colors.accentTint },
   position: { minWidth: 40 },
+  leader: {
+    alignSelf: 'flex-start',
+    marginLeft: -space.sm,
+    paddingHorizontal: space.sm,
+    borderRadius: radius.pill,
+    overflow: 'hidden',
+    backgroundColor: colors.eagle,
+  },
   name: { lineHeight: 20 },
   thru: figure,
   figure,

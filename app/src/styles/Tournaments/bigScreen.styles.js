@@ -14,6 +14,8 @@ export default function bigScreenStyles(unit) {
     teamScore: { ...face(fonts.bold, 4.8), marginTop: unit },
     cupScore: { marginTop: 1.5 * unit },
     cupPoints: face(fonts.bold, 9),
+    leader: { ...face(fonts.semibold, 3.2), marginTop: 0.5 * unit },
+    holders: face(fonts.regular, 2.2),
     note: face(fonts.regular, 2.6),
     columns: { flex: 1, flexDirection: 'row', gap: 4 * unit },
     headings: { flexDirection: 'row', gap: unit, paddingHorizontal: 2 * unit, paddingBottom: unit },

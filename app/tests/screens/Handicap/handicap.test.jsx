@@ -7,19 +7,6 @@ import { answerDialog, fillIn, guest, makeGolfer, press, renderApp, setAirplaneM
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn(async () => ({ canceled: true })) }));
 
-jest.mock('expo-file-system', () => {
-  const contents = new Map();
-  class StoredFile {
-    constructor(...path) {
-      this.uri = path.join('/');
-    }
-    create = () => contents.set(this.uri, '');
-    write = (text) => contents.set(this.uri, text);
-    bytes = async () => new Uint8Array(require('node:buffer').Buffer.from(contents.get(this.uri)));
-  }
-  return { File: StoredFile, Paths: { cache: 'file:///cache' } };
-});
-
 /** The next file that the golfer picks: the one at `uri`, which is first written if there is `text`. */
 function offerFile(uri, text) {
   if (text) new File(uri).write(text);

@@ -5,7 +5,7 @@ import ChoiceField from './ChoiceField';
 import CoursePickerSheet from './CoursePickerSheet';
 
 /** Its value is a course's id. An `optional` one can be set back to null. */
-export default function CourseField({ value, onChange, optional, ...field }) {
+export default function CourseField({ value, onChange, optional, picker: Picker = CoursePickerSheet, ...field }) {
   const [picked, setPicked] = useState(null);
   const { data, isLoading } = useCourse(value);
   const fetchedName = data?.name ?? (isLoading ? '…' : 'Name not loaded');
@@ -24,7 +24,7 @@ export default function CourseField({ value, onChange, optional, ...field }) {
   return (
     <ChoiceField shown={value ? name : undefined} placeholder="Choose a course" icon="magnify" {...field}>
       {(close) => (
-        <CoursePickerSheet
+        <Picker
           title={field.label}
           onPick={pick}
           onClose={close}

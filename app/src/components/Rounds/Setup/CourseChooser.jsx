@@ -57,14 +57,18 @@ function Suggestions({ onPick }) {
   );
 }
 
+/** The course picker, headed by the golfer's home, recent, own and nearby courses. */
+export function FamiliarCoursesSheet(sheet) {
+  function pickSuggested(course) {
+    sheet.onClose();
+    sheet.onPick(course);
+  }
+  return <CoursePickerSheet header={<Suggestions onPick={pickSuggested} />} {...sheet} />;
+}
+
 export default function CourseChooser({ onPick, onClose }) {
   const navigation = useNavigation();
   const returnTo = useRoute().name;
-
-  function pickSuggested(course) {
-    onClose();
-    onPick(course);
-  }
 
   function addCourse() {
     onClose();
@@ -72,8 +76,7 @@ export default function CourseChooser({ onPick, onClose }) {
   }
 
   return (
-    <CoursePickerSheet
-      header={<Suggestions onPick={pickSuggested} />}
+    <FamiliarCoursesSheet
       footer={<Button kind="secondary" icon="plus" label="Add a course" onPress={addCourse} />}
       onPick={onPick}
       onClose={onClose}

@@ -1,4 +1,5 @@
 import { GAMES } from '@golf-community/rules/games/games';
+import { ownGames } from '@golf-community/rules/games/setup';
 import { View } from 'react-native';
 import { dotted } from '../../../helpers/Common/wording.helper';
 import { paymentText } from '../../../helpers/Games/stakes.helper';
@@ -46,11 +47,13 @@ export default function RoundPoster({ ref, card, player, showsPayments }) {
             {standing}
           </Text>
         ) : null}
-        {card.games.length > 1 && (
+        {ownGames(card).length > 1 && (
           <Stack gap="none">
-            {card.games.slice(1).map((result) => (
-              <SideGameLine key={result.id} card={card} result={result} />
-            ))}
+            {ownGames(card)
+              .slice(1)
+              .map((result) => (
+                <SideGameLine key={result.id} card={card} result={result} />
+              ))}
           </Stack>
         )}
         {showsPayments && <Payments card={card} />}

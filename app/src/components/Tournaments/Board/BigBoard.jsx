@@ -1,14 +1,39 @@
+import { GAMES } from '@golf-community/rules/games/games';
 import { eventFormatName } from '@golf-community/rules/tournaments/eventFormat';
 import { boardView } from '@golf-community/rules/tournaments/leaderboard';
-import { dotted } from '../../../helpers/Common/wording.helper';
-import { boardColumns } from '../../../helpers/Games/board.helper';
+import { sideGameName } from '@golf-community/rules/tournaments/sideGames';
+import { dotted, namesText } from '../../../helpers/Common/wording.helper';
+import { boardColumns, isLeading, moveText, rowNote } from '../../../helpers/Games/board.helper';
 import { rivalRows, rivalsText } from '../../../helpers/Tournaments/teams.helper';
 import { viewTitle } from '../../../helpers/Tournaments/tournament.helper';
 import { Text } from '../../Common';
 import BigTable, { LOOKS, matchColumns } from './BigTable';
 
+const RANKED_ROWS = 8;
+
+const IN_AN_EVENT = {
+  position: { note: moveText, toneOf: (row) => (isLeading(row) ? 'eagle' : null) },
+  name: { note: rowNote },
+};
+
 const rankedColumns = ({ format, holeCount, play }) =>
-  boardColumns(format, holeCount, Boolean(play)).map((column) => ({ ...column, ...LOOKS[column.kind] }));
+  boardColumns(format, holeCount, Boolean(play)).map((column) => ({
+    ...column,
+    ...LOOKS[column.kind],
+    ...IN_AN_EVENT[column.kind],
+  }));
+
+function leaderText(board, rows) {
+  const leaders = rows.filter(isLeading);
+  if (leaders.length === 0) return null;
+  const title = `${board.status === 'finished' ? 'Winner' : 'Leader'}${leaders.length > 1 ? 's' : ''}`;
+  return `${title}: ${namesText(leaders.map(({ name }) => name))}, ${GAMES[board.format].scoreText(leaders[0])}`;
+}
+
+function holdersText(result) {
+  const held = result.holes.filter(({ name }) => name).map(({ name, number }) => `${name} (${number})`);
+  return held.length > 0 && `${sideGameName(result)}: ${held.join(', ')}`;
+}
 
 const rankedNotes = (board, view) => [
   board.play && eventFormatName(board),
@@ -31,13 +56,31 @@ export default function BigBoard({ board, view, ...freshness }) {
       {rivalsText(rivals, 'points')}
     </Text>
   );
+  const rows = matches ?? boardView(board, view);
+  // It stays up whichever page the table has turned to.
+  const headlines = (styles) => (
+    <>
+      {rivals ? teamScore(styles) : null}
+      {!matches && leaderText(board, rows) ? (
+        <Text tone="eagle" numberOfLines={2} allowFontScaling={false} style={styles.leader}>
+          {leaderText(board, rows)}
+        </Text>
+      ) : null}
+      {board.sideGames ? (
+        <Text tone="onDarkSecond" numberOfLines={2} allowFontScaling={false} style={styles.holders}>
+          {dotted(board.sideGames.map(holdersText))}
+        </Text>
+      ) : null}
+    </>
+  );
   return (
     <BigTable
       {...freshness}
       title={board.name}
       note={dotted([board.courseName, ...(matches ? matchNotes(board, rivals) : rankedNotes(board, view))])}
-      banner={rivals ? teamScore : null}
-      rows={matches ?? boardView(board, view)}
+      banner={headlines}
+      rowsInAColumn={matches ? undefined : RANKED_ROWS}
+      rows={rows}
       columnsFor={() => (matches ? matchColumns({ rivals, holeCount }) : rankedColumns(board))}
       sideBySide={!matches}
     />

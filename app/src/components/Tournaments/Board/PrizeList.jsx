@@ -4,7 +4,8 @@ import { dotted } from '../../../helpers/Common/wording.helper';
 import { viewTitle } from '../../../helpers/Tournaments/tournament.helper';
 import layout from '../../../styles/Common/layout.styles';
 import styles from '../../../styles/Tournaments/leaderboard.styles';
-import { Empty, QueryState, RowGroup, Stack, Text } from '../../Common';
+import { Empty, QueryState, RowGroup, Section, Stack, Text } from '../../Common';
+import SideGameResults from '../SideGames/SideGameResults';
 import PrizeRow from './PrizeRow';
 import ViewChoice from './ViewChoice';
 
@@ -48,12 +49,15 @@ export default function PrizeList({ event, list: { query, view, setView, prizes 
           )
         }
       </QueryState>
+      <SideGameResults results={query.data?.sideGames} isFinal={event.status === 'finished'} />
       {rest.length > 0 && (
-        <RowGroup>
-          {rest.map((prize) => (
-            <PrizeRow key={prize.entryId} prize={prize} format={event.format} style={layout.gutter} />
-          ))}
-        </RowGroup>
+        <Section title="The rest of the field">
+          <RowGroup>
+            {rest.map((prize) => (
+              <PrizeRow key={prize.entryId} prize={prize} format={event.format} style={layout.gutter} />
+            ))}
+          </RowGroup>
+        </Section>
       )}
     </>
   );

@@ -16,17 +16,29 @@ const PLAYERS = {
 
 export const AS_A_PREVIEW = { invalidates: [], inlineRefusal: true };
 
-/** Reads a list with the write `preview`, enters it with `add`, and goes back once `refetch` has the new players. */
-export default function PlayerListPage({ preview, add, refetch, wording = PLAYERS }) {
+/** "Add 2 players and update 1 handicap", or with `isDone` what has happened. */
+function changesText(players, isDone) {
+  const corrected = players.filter(({ corrects }) => corrects).length;
+  const added = `${isDone ? 'Added' : 'Add'} ${counted(players.length - corrected, 'player')}`;
+  const updated = `${isDone ? 'Updated' : 'Update'} ${counted(corrected, 'handicap')}`;
+  if (corrected === 0) return added;
+  return corrected === players.length ? updated : `${added} and ${updated.toLowerCase()}`;
+}
+
+/**
+ * Reads a list with the write `preview`, enters it with `add`, and goes back once `refetch` has the new players.
+ * `otherSource(show)` draws one more way of getting a list.
+ */
+export default function PlayerListPage({ preview, add, refetch, wording = PLAYERS, otherSource }) {
   const navigation = useNavigation();
   const [text, setText] = useState('');
   const list = usePlayerList(preview);
   const allowLeaving = useDiscardWarning(text.trim() !== '');
 
-  async function onSuccess({ items }) {
+  async function onSuccess(_answer, players) {
     allowLeaving();
     await refetch();
-    showToast(`Added ${counted(items.length, 'player')}`);
+    showToast(changesText(players, true));
     if (navigation.isFocused()) navigation.goBack();
   }
 
@@ -34,7 +46,7 @@ export default function PlayerListPage({ preview, add, refetch, wording = PLAYER
     const { players } = list;
     const footer = (
       <Button
-        label={`Add ${counted(players.length, 'player')}`}
+        label={changesText(players)}
         busy={add.isPending || add.isSuccess}
         disabled={players.length === 0}
         onPress={() => add.mutate(players, { onSuccess })}
@@ -66,6 +78,7 @@ export default function PlayerListPage({ preview, add, refetch, wording = PLAYER
         onChange={setText}
       />
       <Button kind="secondary" icon="file-table-outline" label="Choose a CSV or Excel file" onPress={list.readFile} />
+      {otherSource?.(list.show)}
     </Page>
   );
 }
