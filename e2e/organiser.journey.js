@@ -123,5 +123,5 @@ test('an organiser copies last time’s day, adds a group and side games, types 
   await button(desk, /^Print/).click();
   const results = textOf(await printed(desk, 'Results'));
   assert.match(results, /1 +Maximiliana.* 84 .*2 +Bob Roy.* 87 .*3 +見本 ?さくら.* 90 /s);
-  assert.match(results, /Net skins.*1 +Bob Roy.*Nearest the pin.*Ana Lind.*Longest drive.*Bob Roy +281 yd/s);
+  assert.match(results, /Nearest the pin.*Ana Lind.*Longest drive.*Bob Roy +281 yd.*Net skins.*1 +Bob Roy/s);
 });

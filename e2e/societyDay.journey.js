@@ -60,6 +60,7 @@ async function watchingLinks(desk) {
 /** Each flight's link, in starting order, from a picture of its printed card. */
 async function scoringLinks(desk, count) {
   await button(desk, /^Print/).click();
+  await desk.getByRole('radio', { name: 'A4' }).click();
   const pdf = await printed(desk, 'Scorecards');
   await snap(desk, 'society-print');
   await back(desk);

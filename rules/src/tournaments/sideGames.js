@@ -10,10 +10,12 @@ import { eventHoles } from './tournament.js';
 
 const MS_A_HOLE = 15 * 60_000;
 
-export const GAMES_ACROSS_FIELD = Object.keys(GAMES).filter((game) => GAMES[game].acrossField);
-
 /** Claimed on a flight's card, or given by the organiser. The others are read from the scores. */
 export const isClaimed = ({ game }) => Boolean(GAMES[game].readsNoScores);
+
+export const GAMES_ACROSS_FIELD = Object.keys(GAMES)
+  .filter((game) => GAMES[game].acrossField)
+  .sort((a, b) => isClaimed({ game: b }) - isClaimed({ game: a }));
 
 export const sideGameName = ({ game, options }) => GAMES[game].acrossField.name?.(options) ?? GAMES[game].name;
 

@@ -9,7 +9,17 @@ import { newId } from '../../helpers/Device/id.helper';
 import { confirmListedName } from '../../helpers/Tournaments/listedName.helper';
 import { entryOf } from '../../helpers/Tournaments/tournament.helper';
 import { claimLine } from '../../services/Account/passes.api';
-import { createTournament, fetchCorrections, fetchGroupPlayers, fetchRemoved, fetchResultsCsv, fetchTournaments, fetchTournamentView, joinTournament, TOURNAMENT_WRITES } from '../../services/Tournaments/tournaments.api';
+import {
+  createTournament,
+  fetchCorrections,
+  fetchGroupPlayers,
+  fetchRemoved,
+  fetchResultsCsv,
+  fetchTournaments,
+  fetchTournamentView,
+  joinTournament,
+  TOURNAMENT_WRITES,
+} from '../../services/Tournaments/tournaments.api';
 import useSession from '../Account/useSession';
 import useAction from '../Common/useAction';
 import useLiveQuery from '../Common/useLiveQuery';
@@ -73,7 +83,8 @@ export function useRemovedEntries(tournamentId) {
   return useQuery({ queryKey, queryFn: () => fetchRemoved(tournamentId), staleTime: 0 }).data?.items ?? [];
 }
 
-export const useGroupPlayers = (tournamentId, onSuccess) => useAction({ mutationFn: (groupId) => fetchGroupPlayers(tournamentId, groupId), onSuccess });
+export const useGroupPlayers = (tournamentId, onSuccess) =>
+  useAction({ mutationFn: (groupId) => fetchGroupPlayers(tournamentId, groupId), onSuccess });
 
 /** A course or tee just added is sent first. The id is made once, so that a retry makes one tournament. */
 export function useCreateTournament() {

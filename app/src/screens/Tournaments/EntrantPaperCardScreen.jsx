@@ -104,8 +104,8 @@ function PaperCardPage({ card, player, enteredIds, onEntered }) {
 
   return (
     <RoundPage
-      title="Paper card"
-      subtitle={player.name}
+      title={player.name}
+      subtitle="Paper card"
       action={
         cards.length > 1 && (
           <CardChooser cards={cards} current={cards[at]} hasTyped={changed.length > 0} onChoose={turnTo} />

@@ -95,7 +95,7 @@ function NewTournamentPage({ earlier }) {
       {hasPlayers && (
         <SwitchRow
           label={`Enter its ${counted(earlier.entries.length, 'player')}`}
-          hint="With the handicaps and tees that you gave them"
+          hint="With their handicaps and tees"
           value={keepsPlayers}
           onChange={setKeepsPlayers}
         />

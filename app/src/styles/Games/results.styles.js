@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { colors, radius, space } from '../../theme';
 
-export const ROW_HEIGHT = 60;
+export const ROW_HEIGHT = 64;
 
 const figure = { minWidth: 40, textAlign: 'right' };
 

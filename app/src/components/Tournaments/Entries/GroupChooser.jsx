@@ -8,7 +8,9 @@ import { Button, PickerSheet } from '../../Common';
 /** Gives `onRead` a group's members as a list of players. It draws nothing for a golfer who is in no group. */
 export default function GroupChooser({ tournamentId, onRead }) {
   const [isOpen, setOpen] = useState(false);
-  const read = useGroupPlayers(tournamentId, (list) => (list.items.length > 0 ? onRead(list) : showToast('That group has nobody left to add.')));
+  const read = useGroupPlayers(tournamentId, (list) =>
+    list.items.length > 0 ? onRead(list) : showToast('That group has nobody left to add.'),
+  );
   const options = useGroups(false, '')
     .items.filter(({ joined }) => joined)
     .map(({ id, name, memberCount }) => ({ value: id, label: name, hint: counted(memberCount, 'member') }));

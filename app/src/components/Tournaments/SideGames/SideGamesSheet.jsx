@@ -4,7 +4,7 @@ import { GAMES_ACROSS_FIELD, sideGameProblem, withUsualOptions } from '@golf-com
 import { eventHoles } from '@golf-community/rules/tournaments/tournament';
 import { useState } from 'react';
 import { useTournamentWrite } from '../../../hooks/Tournaments/useTournaments';
-import { Button, Notice, Sheet, Stack, SwitchRow } from '../../Common';
+import { Button, Notice, Panel, Sheet, SwitchRow } from '../../Common';
 import GameOptions from '../../Games/Setup/GameOptions';
 
 /** `terms` are undefined while the game is off. */
@@ -13,7 +13,7 @@ function SideGameChoice({ event, game, terms, onChange }) {
   const problem = terms && sideGameProblem(event, terms);
   const setOption = (option, value) => onChange({ game, options: { ...terms.options, [option]: value } });
   return (
-    <Stack gap="sm">
+    <Panel>
       <SwitchRow
         label={name}
         hint={acrossField.rule}
@@ -27,7 +27,7 @@ function SideGameChoice({ event, game, terms, onChange }) {
         />
       ) : null}
       {problem ? <Notice tint="warning" message={problem} /> : null}
-    </Stack>
+    </Panel>
   );
 }
 
