@@ -272,6 +272,19 @@ test('a shared course needs a place, is found at once, and is its author’s to 
   assert.equal((await ann.get('/me/courses')).items[0].name, 'Kilmoor Sands');
 });
 
+test('a shared course stays for a partner on its author’s card, and for the editor’s card on it', async () => {
+  const [ann, ben] = await golfers(2);
+  await befriend(ann, ben);
+  const { id } = await ann.post('/courses', newCourse('Ardmoor'));
+  await startTestRound(ann, id, { players: [{ userId: ann.id }, { userId: ben.id }] });
+  await assertRefused(ann.send('DELETE', `/courses/${id}`), 409, /Others use/);
+
+  await saveTeeSets(db, [plainTee({ name: 'Blue', courseId: id })]);
+  await db.run('select undo_course_changes_by($1)', [ann.id]);
+  const { teeSets } = await guest.get(`/courses/${id}`);
+  assert.deepEqual([teeSets.length, teeSets[0].name], [1, 'Blue']);
+});
+
 test('a reported tee or course reaches the editor, who takes out what golfers gave', async () => {
   const [[ann, ben], course] = [await golfers(2), await courseWith({ teeSets: [plainTee()] })];
   const rude = (await course.share(ann, { name: 'Rude' })).teeSets[1];

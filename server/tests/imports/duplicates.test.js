@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { beforeEach, test } from 'node:test';
 import { plan, read } from '../../src/importers/kinds/courses.js';
-import { startApi } from '../support/testApi.js';
+import { assertRefused, startApi } from '../support/testApi.js';
 import { listCourse, plainTee } from '../support/testCourses.js';
 import { countsOf, importContent } from '../support/testImports.js';
 import { startTestRound } from '../support/testRounds.js';
@@ -142,4 +142,17 @@ test('a course that a golfer or the editor listed first only has its blanks fill
     const { lng, par, phone } = await guest.get(`/courses/${id}`);
     assert.deepEqual([lng, par, phone], [0, 72, '020 7946 0101']);
   }
+});
+
+test("a golfer's course that a directory then lists is no longer theirs to change, and outlasts an undo", async () => {
+  const ann = await golfer();
+  const shared = { name: 'Fern Gully GC', country: 'GB', lat: 52, lng: 0, shared: true, teeSets: [plainTee()] };
+  const url = `/courses/${(await ann.post('/courses', shared)).id}`;
+  await load('a,Fern Gully Golf Club,52,0.001,GB');
+  await assertRefused(ann.send('PATCH', url, { name: 'Mine' }), 403);
+  await assertRefused(ann.send('DELETE', url), 403);
+
+  await db.run('select undo_course_changes_by($1)', [ann.id]);
+  const { name, lng, unconfirmed, teeSets } = await guest.get(url);
+  assert.deepEqual([name, lng, unconfirmed, teeSets], ['Fern Gully Golf Club', 0.001, false, []]);
 });

@@ -1,12 +1,13 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { sum } from '@golf-community/rules/common/arithmetic';
 import { startApi } from '../support/testApi.js';
-import { listCourse } from '../support/testCourses.js';
+import { listCourse, plainTee } from '../support/testCourses.js';
 import { countsOf, importContent, workbookOf } from '../support/testImports.js';
 
-const { db, guest } = await startApi();
+const { db, golfer, guest } = await startApi();
 
 const CARD = [
   ['Hole', 1, 2, 3, 4, 5, 6, 7, 8, 9, 'Out', 'Rating', 'Slope', "Women's rating", "Women's slope"],
@@ -302,4 +303,38 @@ test('a card that leaves out ratings, stroke indexes or lengths keeps those that
   const measured = await teesOf(parsOnly);
   await load(csv([holes, pars]), parsOnly);
   assert.deepEqual(await teesOf(parsOnly), measured);
+});
+
+const rowOfWhite = (label, field) => [label, ...plainTee().holes.map((hole) => hole[field])];
+const UNRATED_WHITE = csv([rowOfWhite('Hole', 'number'), rowOfWhite('White', 'yards'), rowOfWhite('Par', 'par')]);
+const shareTee = async (course, changes) =>
+  (await golfer()).put(`/courses/${course}/tees/${randomUUID()}`, plainTee({ shared: true, ...changes }));
+
+test("what a card prints becomes the editor's, and a golfer's ratings beside it stay theirs to correct", async () => {
+  const course = await listCourse(db, { teeSets: [] });
+  const standing = async () => {
+    const [{ source, slope, frontRating, holes }] = await teesOf(course);
+    return [source, slope, frontRating, holes[0].yards, holes[0].par];
+  };
+  const withFirstHole = (changes) => plainTee().holes.with(0, { ...plainTee().holes[0], ...changes });
+  await shareTee(course, { frontRating: 35.8, frontSlope: 110, holes: withFirstHole({ yards: 300 }) });
+  await load(UNRATED_WHITE, course);
+  assert.deepEqual(countsOf(await load(UNRATED_WHITE, course)), [0, 0, 1, 0]);
+  assert.deepEqual(await standing(), ['golfer', 113, 35.8, 360, 4]);
+
+  for (let n = 0; n < 2; n++) await shareTee(course, { slope: 131, holes: withFirstHole({ yards: 480, par: 5 }) });
+  assert.deepEqual(await standing(), ['golfer', 131, 35.8, 360, 4]);
+  await db.run('select undo_golfers_changes_to($1)', [course]);
+  assert.deepEqual(await standing(), ['editor', null, null, 360, 4]);
+});
+
+test("a card with no ratings does not replace the directory's tee that a golfer has rated", async () => {
+  const [, ...pars] = rowOfWhite('Par', 'par');
+  const headings = pars.map((_, at) => `par ${at + 1}`);
+  await importContent(db, 'courses', `name,lat,lng,country,${headings}\nOsprey Heath,53,0,GB,${pars}`);
+  const [{ id }] = (await guest.get('/courses?q=osprey')).items;
+  await shareTee(id, { name: 'Standard' });
+  await load(UNRATED_WHITE, id);
+  const slopes = (await teesOf(id)).map(({ name, slope }) => `${name} ${slope}`);
+  assert.deepEqual(slopes, ['Standard 113', 'White null']);
 });

@@ -13,6 +13,7 @@ test('a raw name becomes the one that its club would print, and stays so', () =>
     'The Links At Oak Bay Resort': 'The Links at Oak Bay Resort',
     'Tpc Mcallen Ii Inc': 'TPC McAllen II',
     'Country Club Of The Hawk S Eye': "Country Club of the Hawk's Eye",
+    'Oak Golf Golf Club': 'Oak Golf Club',
     'FERN GULLY GC': 'Fern Gully GC',
     'Golfclub Musterhöhe e.V.': 'Golfclub Musterhöhe',
   };
@@ -57,4 +58,11 @@ test('a state is corrected only when both the town and the coordinates are again
     town: 'Oshkosh',
     hasNearestTown: true,
   });
+});
+
+test('a postcode is no part of a town', () => {
+  const inBedford = { name: 'Fern Gully', country: 'GB', lat: 52.135, lng: -0.466 };
+  for (const town of ['31764', 'Bedford MK43 8SR', 'Bedford;Kempston']) {
+    assert.equal(tidyListing({ ...inBedford, town }).town, 'Bedford', town);
+  }
 });

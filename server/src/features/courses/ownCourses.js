@@ -97,11 +97,13 @@ export async function removeOwnCourse(tx, userId, courseId) {
          union all select author_id from hole_tips where course_id = $1
          union all select user_id from hole_notes where course_id = $1
          union all select owner_id from rounds where course_id = $1
+         union all select user_id from round_players join rounds on rounds.id = round_id
+           where course_id = $1 and user_id is not null
+         union all select user_id from past_scores where course_id = $1
          union all select organiser_id from tournaments where course_id = $1
          union all select id from users where home_course_id = $1
-         union all select owner_id from tee_sets where course_id = $1 and (owner_id is not null or source <> 'golfer')
+         union all select owner_id from tee_sets where course_id = $1 and owner_id is not null
          union all select null from tee_slots where course_id = $1
-         union all select null from holes where course_id = $1
        ) uses where user_id is distinct from $2 limit 1`,
       [courseId, userId],
     );

@@ -5,7 +5,8 @@ import { inMixedCase, tidyName } from './tidyName.js';
 export const MAX_NAME_LENGTH = 200;
 export const TIDIED_FIELDS = ['name', 'town', 'region', 'country'];
 
-const STATE_AND_ZIP = /^[A-Z]{2} \d{5}/;
+// An American or British postcode, or the map's second value.
+const NOT_THE_TOWN = /^[A-Z]{2} \d{5}.*|^[\d -]+$| [A-Z]{1,2}\d\w? \d[A-Z]{2}$|;.*/;
 // A course is never this much farther from its own state's towns than from another's.
 const ACROSS_A_BORDER_KM = 25;
 
@@ -29,7 +30,7 @@ function stateAndCountry({ country, region, lat, lng }, town) {
  * later file still matches it, and a change that the import made is never taken for the editor's.
  */
 export function tidyListing(facts) {
-  const givenTown = facts.town && !STATE_AND_ZIP.test(facts.town) ? inMixedCase(facts.town) : undefined;
+  const givenTown = inMixedCase(facts.town?.replace(NOT_THE_TOWN, '') ?? '') || undefined;
   const place = stateAndCountry(facts, givenTown);
   const nearest = givenTown ? undefined : nearestTown({ ...facts, ...place })?.name;
   const town = givenTown ?? nearest;

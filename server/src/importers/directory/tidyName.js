@@ -27,6 +27,7 @@ const MENDS = [
   [/(?<=\p{L}{3})tm\b|[™®©]/gu, ''],
   [/(?<=\p{Ll}) S(?= |$)/gu, "'s"],
   [/\bGolf (?=(Country|Tennis|Racquet|Athletic|Beach|Yacht|Swim) Club\b)/g, 'Golf & '],
+  [/\bGolf Golf\b/g, 'Golf'],
   [/\bPitch Putt\b/g, 'Pitch & Putt'],
   [/\b(Course|Par 3) Driving Range\b/g, '$1 & Driving Range'],
   [INITIALS, (word) => word.toUpperCase()],

@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
-import { listTeeSets, saveTeeSets } from '../../features/courses/teeSets.js';
+import { NINE_RATING_FIELDS } from '@golf-community/rules/courses/tees';
+import { listTeeSets, rowOf, saveTeeSets, UNNAMED_TEE } from '../../features/courses/teeSets.js';
 import { readTable } from '../../tables/readTable.js';
 import { addCredit } from '../credits.js';
 import { directoryTeeId } from '../directory/store.js';
@@ -38,7 +39,7 @@ function keptTwinOf(tee, kept, card) {
   );
 }
 
-/** What a card leaves out stays as it was, unless the tee now has another number of holes. */
+/** What a card leaves out stays as it was, unless the tee now has another number of holes. A new rating outdates the nines'. */
 function filledFrom(twin, tee) {
   if (twin?.holes.length !== tee.holes.length) return tee;
   const { gender, courseRating, slope, lengthUnit } = twin;
@@ -48,8 +49,24 @@ function filledFrom(twin, tee) {
     strokeIndex: hole.strokeIndex ?? twin.holes[at].strokeIndex,
     [unit]: source.holes[at][unit],
   }));
-  return { ...tee, ...(!tee.courseRating && { gender: tee.gender ?? gender, courseRating, slope }), holes };
+  const filled = { ...tee, ...(!tee.courseRating && { gender: tee.gender ?? gender, courseRating, slope }), holes };
+  if (filled.courseRating !== courseRating || filled.slope !== slope) return filled;
+  return { ...filled, ...Object.fromEntries(NINE_RATING_FIELDS.map((field) => [field, twin[field]])) };
 }
+
+/** The directory's tee gives way to a card, unless that would lose a name or a rating that it has been given since. */
+const givesWayTo = (card, tee) =>
+  tee.name === UNNAMED_TEE && (!tee.courseRating || card.some(({ courseRating }) => courseRating));
+
+/** Of a tee that golfers had a part in, the editor vouches only for the figures that the card prints. */
+const takeOverPrinted = (tx, courseId, teeId, printed) =>
+  tx.run(
+    `insert into course_changes (course_id, subject, subject_id, source, action, figures)
+     select $1, 'tee', $2, 'editor', 'gave', jsonb_object_agg(figure, value) from tee_figures
+     where tee_id = $2 and source <> 'editor' and figures_of(jsonb_populate_record(null::tee_sets, $3)) ? figure
+     having count(*) > 0`,
+    [courseId, teeId, JSON.stringify(rowOf(printed))],
+  );
 
 export async function plan(db, files, { course: wanted, credit }) {
   const { teeSets: printed, leftOut } = onlyFile(files);
@@ -61,7 +78,8 @@ export async function plan(db, files, { course: wanted, credit }) {
     twins[at] && isDeepStrictEqual(figuresOf(tee, unitOf(tee)), figuresOf(twins[at], unitOf(tee)));
   const [added, unchanged] = [twins.filter((twin) => !twin).length, teeSets.filter(isSame).length];
   const others = kept.filter((tee) => !twins.includes(tee));
-  const parsOnly = others.find((tee) => tee.id === directoryTeeId(course.id));
+  const parsOnly = others.find((tee) => tee.id === directoryTeeId(course.id) && givesWayTo(teeSets, tee));
+  const sources = twins.map((twin) => (twin?.source === 'golfer' ? 'golfer' : 'editor'));
 
   const understood = [
     `Course: ${course.name}`,
@@ -75,8 +93,11 @@ export async function plan(db, files, { course: wanted, credit }) {
       await tx.run('delete from tee_sets where id = $1', [parsOnly?.id]);
       await saveTeeSets(
         tx,
-        teeSets.map((tee, position) => ({ ...tee, id: twins[position]?.id, courseId: course.id, position })),
+        teeSets.map((tee, at) => ({ ...tee, id: twins[at]?.id, courseId: course.id, position: at, source: sources[at] })),
       );
+      for (const [at, tee] of printed.entries()) {
+        if (sources[at] === 'golfer') await takeOverPrinted(tx, course.id, twins[at].id, tee);
+      }
       await addCredit(tx, course.id, credit);
     });
   return { reports: [{ understood, added, updated: teeSets.length - added - unchanged, unchanged, leftOut }], write };

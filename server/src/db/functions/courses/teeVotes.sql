@@ -115,14 +115,17 @@ create or replace function settle_tee(tee uuid) returns void language sql as $$
     and figures_of(t) || (figures_of(own) - 'name') = figures_of(t);
 $$;
 
--- A tee whose sharing is undone goes back to the golfer who typed it.
+-- A tee whose sharing is undone goes back to the golfer who typed it, unless the editor's figures make a tee without it.
 create or replace function replay_tee(tee uuid) returns void language plpgsql as $$
 declare
   listing course_changes := last_listing('tee', tee);
   change course_changes;
 begin
-  if not exists (select from standing_changes where id = listing.id) then
-    delete from tee_figures where tee_id = tee;
+  delete from tee_figures where tee_id = tee;
+  delete from tee_votes where tee_id = tee;
+  if not exists (select from standing_changes where id = listing.id) and not array(
+    select jsonb_object_keys(figures) from standing_changes
+    where subject = 'tee' and subject_id = tee and id > listing.id and source = 'editor') @> '{name, pars}' then
     delete from tee_sets where id = tee and listing.user_id is null;
     update tee_sets set owner_id = listing.user_id, source = 'golfer', confirmations = 0 where id = tee;
     return;
