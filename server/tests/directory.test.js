@@ -155,3 +155,12 @@ test('a map across the date line shows both sides', async () => {
     assert.equal((await markersIn({ south: -20, north: -10, west: 179, east, zoom: 8 })).length, 2);
   }
 });
+
+test("among names that match, those in the golfer's own country come first", async () => {
+  await listCourse(db, { name: 'Tarrant Club', country: 'US' });
+  await listCourse(db, { name: 'Tarrant Links – Old Course' });
+  await listCourse(db, { name: 'Abbey Park', town: 'Tarrant' });
+  assert.deepEqual(await namesFor({ q: 'tarrant' }), ['Tarrant Club', 'Tarrant Links – Old Course', 'Abbey Park']);
+  const inBritain = await namesFor({ q: 'tarrant' }, await golfer());
+  assert.deepEqual(inBritain, ['Tarrant Links – Old Course', 'Tarrant Club', 'Abbey Park']);
+});

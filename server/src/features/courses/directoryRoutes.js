@@ -49,8 +49,8 @@ export default async function directoryRoutes(app) {
         },
       },
     },
-    async ({ query }) => {
-      const page = await searchCourses(db, query);
+    async ({ userId, query }) => {
+      const page = await searchCourses(db, { ...query, viewerId: userId });
       return page.items.length ? page : { ...page, samplesOnly: await hasOnlySamples(db) };
     },
   );

@@ -57,13 +57,15 @@ const ORDERS = {
   distance: ({ lat, lng, typed }, bind) => [
     { key: [`${nearness('c', bind(lat), bind(lng))}${typed && !isBroad(typed) ? ' + 0' : ''}`] },
   ],
-  match({ q, typed }, bind) {
+  match({ q, typed, viewerId }, bind) {
     const words = `${bind(typed.words)}::text`;
     const startsAlike = `c.sort_name >= ${words} and c.sort_name < ${words} || ${LAST_CHARACTER}`;
     if (isBroad(typed)) return [startsAlike, `not (${startsAlike})`].map((where) => ({ where, key: ['c.sort_name'] }));
 
-    const closeness = `case when c.sort_name = ${words} then 0 when ${startsAlike} then 1
-      when c.search @@ (select plainto_tsquery('simple', search_words(${bind(q)}))) then 2 else 3 end`;
+    // A golfer in Britain who types "St Andrews" does not mean the club in Florida.
+    const isAbroad = `(c.country <> (select country from users where id = ${bind(viewerId)})) is true`;
+    const closeness = `2 * (${isAbroad})::int + case when c.sort_name = ${words} then 0 when ${startsAlike} then 1
+      when c.search @@ (select plainto_tsquery('simple', search_words(${bind(q)}))) then 4 else 7 end`;
     // Among many matches, only a text as long as a whole name can single one out.
     const isWorthComparing = q.length >= (typed.matches <= FEW_MATCHES ? 7 : 15);
     const likeness = isWorthComparing ? `c.sort_name <-> ${words}` : `(${startsAlike})::int * length(c.sort_name)`;
