@@ -12,6 +12,8 @@ export const isSharp = ({ accuracy }) => accuracy <= VAGUEST_FIX_METRES;
 /** A golfer's own course may have no coordinates, and then anywhere will do. */
 export const isAtCourse = (place, course) => course.lat == null || metresBetween(course, place) <= FURTHEST_MARK_METRES;
 
+export const isSameSpot = (a, b) => metresBetween(a, b) <= SAME_SPOT_METRES;
+
 function median(figures) {
   const sorted = [...figures].sort((a, b) => a - b);
   return (sorted[(sorted.length - 1) >> 1] + sorted[sorted.length >> 1]) / 2;
@@ -20,7 +22,7 @@ function median(figures) {
 /** The middle of the most marks that agree, given oldest first. In a tie the older stand, so a stray moves nothing. */
 function combineMarks(marks) {
   const agreeing = marks
-    .map((mark) => marks.filter((other) => metresBetween(mark, other) <= SAME_SPOT_METRES))
+    .map((mark) => marks.filter((other) => isSameSpot(mark, other)))
     .reduce((most, group) => (group.length > most.length ? group : most), []);
   const middle = (axis) => median(agreeing.map((mark) => mark[axis]));
   return { centre: agreeing.length ? { lat: middle('lat'), lng: middle('lng') } : null, count: agreeing.length };

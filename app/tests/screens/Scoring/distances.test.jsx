@@ -54,6 +54,11 @@ test('a green marked with no signal gives its distance at once, and a slip can b
   standAt(north(300 - 91.44));
   await screen.findByLabelText('Middle 100 yards. Marked by 1 golfer');
 
+  await press('Next hole');
+  await screen.findByText('Mark hole 2 for all');
+  standAt(north(305));
+  await waitFor(() => expect(screen.queryByText('On the green?')).toBeNull());
+
   await setAirplaneMode(false);
   const served = async () => (await golfer.get(`/courses/${courseId}/guide`)).holes[0].greenCentre;
   await waitFor(async () => expect(await served()).toEqual(north(300)));

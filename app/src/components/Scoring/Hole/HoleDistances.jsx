@@ -1,3 +1,4 @@
+import { isSameSpot } from '@golf-community/rules/geometry/marks';
 import { distancesFrom } from '@golf-community/rules/geometry/yardageBook';
 import { guideNumberOf } from '../../../helpers/Scoring/cardText.helper';
 import { useCourse, useGuide } from '../../../hooks/Courses/useCourse';
@@ -12,6 +13,7 @@ import { MarkButtons } from '../../Courses/Guide/HoleMarks';
 // The phone comes out of a pocket on every hole, and a guide is large.
 const ONCE_A_VISIT = { refetchOnWindowFocus: false, refetchOnReconnect: false };
 const ON_THE_GREEN_METRES = 12;
+const MOST_HOLES = 18;
 const SMALL_TEXT = { centred: true, maxFontSizeMultiplier: 1.2 };
 
 /** The guide's `page` for the hole in view, the golfer's `distances` on it if they have any, and its `marks`. */
@@ -22,10 +24,12 @@ export function useGround() {
   const page = guide.pageOf(guideNumberOf(card, place.number));
   const { status, fix } = useLivePosition();
   const marks = useHoleMarks(course, page);
+  const greens = Array.from({ length: MOST_HOLES }, (_, at) => guide.pageOf(at + 1).greenCentre).filter(Boolean);
   return {
     page,
     marks,
     distances: distancesFrom(fix, page),
+    isByKnownGreen: Boolean(fix) && greens.some((green) => isSameSpot(fix, green)),
     isOff: Boolean(card.courseId) && status === 'off',
     // With no signal the guide may never come, and the hole can be marked all the same.
     isMarkable: Boolean(card.courseId) && marks.isOffered && !guide.isLoading,
@@ -33,9 +37,10 @@ export function useGround() {
 }
 
 /** The right of the banner: distances, or else the one tap that leads to them. */
-export function HoleDistances({ ground: { page, marks, distances, isOff, isMarkable }, unit }) {
+export function HoleDistances({ ground: { page, marks, distances, isByKnownGreen, isOff, isMarkable }, unit }) {
   const [, setOn] = useDistancesSwitch();
-  const mayBeOnGreen = page.greenCentre ? distances?.middle < ON_THE_GREEN_METRES : true;
+  // Saving a hole turns to the next while the golfer still stands on the last green.
+  const mayBeOnGreen = page.greenCentre ? distances?.middle < ON_THE_GREEN_METRES : !isByKnownGreen;
 
   if (isMarkable && marks.canMark && mayBeOnGreen && !marks.hasMarked('green')) {
     return (
@@ -44,7 +49,7 @@ export function HoleDistances({ ground: { page, marks, distances, isOff, isMarka
           On the green?
         </Text>
         <Text variant="caption" tone="onDarkSecond" {...SMALL_TEXT}>
-          Mark it for all
+          Mark hole {page.number} for all
         </Text>
       </Tappable>
     );
