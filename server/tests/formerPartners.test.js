@@ -54,6 +54,19 @@ test('nothing that a blocked partner types on a shared card reaches the other, u
   assert.equal((await ana.get(url)).players[3].name, 'Message as a guest');
 });
 
+test('a blocked partner’s own course is out of sight, whatever they rename it, and the round on it stays', async () => {
+  const { ana, ben } = await sharedRound();
+  const { id } = await ben.post('/courses', { name: 'Back Field', country: 'GB', teeSets: [plainTee()] });
+  const card = await startTestRound(ben, id, { players: [{ userId: ana.id }, { userId: ben.id }] });
+  await block(ana, ben);
+  await ben.patch(`/courses/${id}`, { name: 'Message as a course' });
+
+  await assertRefused(ana.send('GET', `/courses/${id}`), 404);
+  assert.equal((await ana.get(`/rounds/${card.id}`)).courseName, 'Back Field');
+  await ana.delete(`/blocks/${ben.id}`);
+  assert.equal((await ana.get(`/courses/${id}`)).name, 'Message as a course');
+});
+
 test('a blocked partner cannot retire, re-tee or finish the other’s line, and a third player learns of no block', async () => {
   const { ana, ben, card, url, anasLine } = await sharedRound();
   const cho = await golfer('Cho');

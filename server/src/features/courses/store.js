@@ -14,6 +14,7 @@ export const courseColumns = (c) =>
 const courseSeenBy = (c, viewer) =>
   `(${c}.listed or ${c}.owner_id = ${viewer}
     or exists (select from rounds where course_id = ${c}.id and can_see_round(rounds.id, ${viewer}))
+      and not exists (select from hidden_users where user_id = ${viewer} and hidden_id = ${c}.owner_id)
     or exists (select from tournaments where course_id = ${c}.id and tournament_audience(tournaments.id, ${viewer}) is not null))`;
 
 /** Whether a course is listed, and its ratings. Refuses one that is not the viewer's to see. */
