@@ -100,6 +100,15 @@ test('the editor undoes an account’s marks, and others outlive their authors u
   assert.deepEqual(await shown(id), [302, 2]);
 });
 
+test('a mark taken back stays so when its course has joined a club and its author has gone', async () => {
+  const [id, leaver] = [await newCourse(), await golfer()];
+  await mark(leaver, greenOf(id), at(300));
+  await db.run('select club_of($1)', [id]);
+  await leaver.delete(greenOf(id));
+  await db.run('delete from users where id = $1', [leaver.id]);
+  assert.deepEqual(await shown(id), [null, 0]);
+});
+
 test('marks count towards an account’s changes for the day', async () => {
   const [id, busy] = [await newCourse(), await golfer()];
   await db.run(

@@ -14,13 +14,13 @@ export const listMarks = (db, courseId, viewerId) =>
     `with same as materialized (select * from same_holes($1)),
        latest as (
          select distinct on (same.number, subject, coalesce(user_id, voice))
-           h.id, same.number, split_part(subject, ' ', 1) as spot, action, figures, user_id = $2 as own
+           h.id, same.number, split_part(subject, ' ', 1) as spot, subject_id, action, figures, user_id = $2 as own
          from standing_changes h
            join same on same.course_id = h.course_id and to_jsonb(course_number) = figures -> 'number'
          where h.course_id = any (array(select distinct course_id from same)) and subject in ('tee mark', 'green mark')
          order by same.number, subject, coalesce(user_id, voice), h.id desc
        )
-     select number, spot, own, figures -> 'lat' as lat, figures -> 'lng' as lng
+     select number, spot, subject_id, own, figures -> 'lat' as lat, figures -> 'lng' as lng
      from (select *, rank() over (partition by number, spot order by id desc) from latest where action = 'gave') given
      where rank <= ${LATEST_MARKS} order by id`,
     [courseId, viewerId],
@@ -32,7 +32,6 @@ export async function saveMark(tx, userId, course, { number, spot, mark }) {
     throw invalid(
       `That is over ${FURTHEST_MARK_METRES / 1000} km from the course. Mark a ${spot} while you stand on it.`,
     );
-  const [subject, subjectId, figures] = [`${spot} mark`, course.club?.id ?? course.id, { number, ...mark }];
   const own = (await listMarks(tx, course.id, userId)).find(
     (each) => each.own && each.number === number && each.spot === spot,
   );
@@ -40,9 +39,10 @@ export async function saveMark(tx, userId, course, { number, spot, mark }) {
   await recordChange(tx, {
     userId,
     courseId: course.id,
-    subject,
-    subjectId,
+    subject: `${spot} mark`,
+    // A mark keeps its voice when its course joins a club or is merged.
+    subjectId: own?.subjectId ?? course.club?.id ?? course.id,
     action: mark ? 'gave' : 'withdrew',
-    figures,
+    figures: { number, ...mark },
   });
 }
