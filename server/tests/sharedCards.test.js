@@ -116,6 +116,14 @@ test('one account cannot change a card, however often it tries, and the next gol
   assert.deepEqual([(await course.tee(dev)).proposals, (await course.tee()).slope], [[], 113]);
 });
 
+test('a longer tee changes a course’s holes and par only once it is confirmed', async () => {
+  const nine = plainTee({ ...UNRATED, holes: plainTee().holes.slice(0, 9) });
+  const [[ann, ben], course, teeId] = [await golfers(2), await courseWith({ teeSets: [nine] }), randomUUID()];
+  const shared = await course.share(ann, { name: 'Blue' }, teeId);
+  const confirmed = await ben.post(`${course.url(teeId)}/confirm`);
+  assert.deepEqual([shared.holes, shared.par, confirmed.holes, confirmed.par], [9, 36, 18, 72]);
+});
+
 test('a change takes as many accounts as stand behind the figure, and moves no round', async () => {
   const [[ann, ben, cho, dev, eve, fay], course] = [await golfers(6), await courseWith()];
   await course.share(ann);

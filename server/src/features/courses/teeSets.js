@@ -4,12 +4,16 @@ import { isSameTee, withOwnTee } from '@golf-community/rules/courses/ownTees';
 import { teeDifferences } from '@golf-community/rules/courses/teeDifferences';
 import { camelCase } from '../../db/queries.js';
 
+/** Of the course's longest card. One golfer's later tee does not turn a nine into eighteen until it is confirmed. */
+const ofMainTee = (c, figure) =>
+  `(select ${figure} from tee_sets where course_id = ${c}.id and owner_id is null
+    order by source = 'golfer' and confirmations = 0 and position > 0 and ${c}.listed, cardinality(pars) desc, position
+    limit 1)`;
+
 /** The `holes` and `par` of the `courses` row with this alias. */
 export const scorecardColumns = (c) =>
-  `coalesce((select max(cardinality(pars)) from tee_sets where course_id = ${c}.id and owner_id is null), ${c}.hole_count)
-     as holes,
-   (select (select sum(par) from unnest(pars) par) from tee_sets where course_id = ${c}.id and owner_id is null
-    order by cardinality(pars) desc, position limit 1) as par`;
+  `coalesce(${ofMainTee(c, 'cardinality(pars)')}, ${c}.hole_count) as holes,
+   ${ofMainTee(c, '(select sum(par) from unnest(pars) par)')} as par`;
 
 /** The one tee of a card that gives pars and no tees. */
 export const UNNAMED_TEE = 'Standard';

@@ -93,7 +93,13 @@ export async function plan(db, files, { course: wanted, credit }) {
       await tx.run('delete from tee_sets where id = $1', [parsOnly?.id]);
       await saveTeeSets(
         tx,
-        teeSets.map((tee, at) => ({ ...tee, id: twins[at]?.id, courseId: course.id, position: at, source: sources[at] })),
+        teeSets.map((tee, at) => ({
+          ...tee,
+          id: twins[at]?.id,
+          courseId: course.id,
+          position: at,
+          source: sources[at],
+        })),
       );
       for (const [at, tee] of printed.entries()) {
         if (sources[at] === 'golfer') await takeOverPrinted(tx, course.id, twins[at].id, tee);
