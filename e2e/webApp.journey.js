@@ -188,7 +188,7 @@ test('two tabs share their taps and one outbox, even on plain HTTP, which says t
   await phone.setOffline(true);
   await tapHole(two, 4, { Ana: 6 });
   await button(two, 'Save hole 5').waitFor();
-  await two.close({ runBeforeUnload: true });
+  await Promise.all([two.waitForEvent('close'), two.close({ runBeforeUnload: true })]);
   await phone.setOffline(false);
   await serverHas(round, [5, 4, 3, 6]);
 });
