@@ -1,7 +1,7 @@
 import { showToast } from '../../helpers/Common/toast.helper';
 import { confirm } from '../../helpers/Device/confirm.helper';
 import { removeComment, removePost } from '../../services/Circle/posts.api';
-import { ACTIVITY_KEYS, removeTip } from '../../services/Courses/activity.api';
+import { ACTIVITY_KEYS, removeTip } from '../../services/Courses/courseLife.api';
 import { removeReply, removeThread } from '../../services/News/forum.api';
 import useAction from '../Common/useAction';
 import { FORUM_KEYS } from '../News/useForum';

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { newId } from '../../helpers/Device/id.helper';
-import { ACTIVITY_KEYS, fetchActivity, fetchTips, sendTip, voteOnTip } from '../../services/Courses/activity.api';
+import { ACTIVITY_KEYS, fetchActivity, fetchTips, sendTip, voteOnTip } from '../../services/Courses/courseLife.api';
 import useAction from '../Common/useAction';
 import { usePagedQuery } from '../Common/usePagedQuery';
 import { useFormPhotos } from '../Common/useUpload';
