@@ -41,7 +41,7 @@ function MappingRow({ pages, onPress }) {
       <ListRow
         icon="crosshairs-gps"
         tint="accent"
-        title={known ? `${known} of ${pages.length} greens have distances` : 'One round maps this course'}
+        title={known ? `Distances on ${known} of ${pages.length} holes` : 'One round maps this course'}
         subtitle={`Mark ${known ? 'the rest' : 'each green'} as you play, and everyone gets distances.`}
         onPress={onPress}
       />
