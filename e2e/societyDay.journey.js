@@ -131,12 +131,12 @@ test('a day for 24 runs from the tee sheet to the prizes, and only its organiser
   const { organiser, url, cards, thruOf, desk } = await drawTheDay();
   const { forChat, forTelevision } = await watchingLinks(desk);
   const links = await scoringLinks(desk, cards.length);
-  await markByLink(await scoringLinkOnScreen(desk, 2), cards[2], [1]);
 
   const watcher = await follow(forChat);
   await see(watcher, '09:00 · Hole 1');
   assert.doesNotMatch(watcher.url(), /#/);
   await snap(watcher, 'society-tee-sheet');
+  await markByLink(await scoringLinkOnScreen(desk, 2), cards[2], [1]);
 
   const hugosPhone = await openLastingPhone({ path: pathOf(links[0]) });
   let hugo = hugosPhone.page;

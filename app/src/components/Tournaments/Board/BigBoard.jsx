@@ -1,3 +1,4 @@
+import { namedHoles } from '@golf-community/rules/common/format';
 import { GAMES } from '@golf-community/rules/games/games';
 import { eventFormatName } from '@golf-community/rules/tournaments/eventFormat';
 import { boardView } from '@golf-community/rules/tournaments/leaderboard';
@@ -31,7 +32,9 @@ function leaderText(board, rows) {
 }
 
 function holdersText(result) {
-  const held = result.holes.filter(({ name }) => name).map(({ name, number }) => `${name} (${number})`);
+  const names = new Map(result.holes.filter(({ entryId }) => entryId).map(({ entryId, name }) => [entryId, name]));
+  const holesOf = (id) => result.holes.filter(({ entryId }) => entryId === id).map(({ number }) => number);
+  const held = [...names].map(([id, name]) => `${name} (${namedHoles(holesOf(id))})`);
   return held.length > 0 && `${sideGameName(result)}: ${held.join(', ')}`;
 }
 
