@@ -56,8 +56,8 @@ test('mixed tees each have their lengths, and share a row of pars or indexes onl
     'Red · metres',
     'Par · White, Yellow',
     'Par · Red',
-    'Index · White, Yellow',
-    'Index · Red',
+    'Stroke index · White, Yellow',
+    'Stroke index · Red',
   ]);
 });
 
