@@ -19,6 +19,7 @@ export default function importCommand(program) {
     .option('--course <id-or-name>', 'the course that the file is about')
     .option('--credit <text>', "the data's credit, shown on each course page")
     .option('--country <code>', 'courses: the country of rows that give none')
+    .option('--currency <code>', 'tee-times: the currency of rows that give none')
     .option('--mapped-as <name>', "holes: which of the file's courses --course is")
     .option('--metres', 'scorecard: lengths are metres unless the file says otherwise')
     .option('--from <folder-or-url>', 'open-data: take the files from here instead')

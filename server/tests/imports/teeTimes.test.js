@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { readPrice } from '../../src/importers/teeTimes/readPrice.js';
 import { runDocsSql } from '../support/docsSql.js';
@@ -249,4 +250,46 @@ test("a day closed by the manual's SQL stays closed through an import, new times
   await runDocsSql(db, 'tee-times.md', 'Reopening a day');
   await load(course, rows);
   assert.deepEqual(await placesOn('2036-05-04'), [3, 3]);
+});
+
+const sheetIn = (name) => readFileSync(new URL(`files/${name}`, import.meta.url), 'utf8').replaceAll('2027', '2098');
+
+test('a plain sheet needs only a currency, and leaves carts on sale where there were some', async () => {
+  const course = await listCourse(db);
+  const sheet = sheetIn('times-plain-sheet.csv');
+  await assert.rejects(importContent(db, 'tee-times', sheet, { course }), /--currency/);
+
+  await load(course, ['2098-05-01,07:30,4,65,50,GBP,20,15']);
+  assert.deepEqual(countsOf(await importContent(db, 'tee-times', sheet, { course, currency: 'gbp' })), [1, 1, 0, 0]);
+  assert.deepEqual(
+    (await slotsOn(course, '2098-05-01')).map((s) => [s.time, s.capacity, s.discountPrice, s.currency, s.offersCarts]),
+    [
+      ['07:30', 4, 45, 'GBP', true],
+      ['07:40', 2, 45, 'GBP', false],
+    ],
+  );
+});
+
+test('two starting tees at one time are two slots, and a booking says which', async () => {
+  const course = await listCourse(db);
+  const loadBoth = () => importContent(db, 'tee-times', sheetIn('times-two-starting-tees.csv'), { course });
+  assert.deepEqual(countsOf(await loadBoth()), [4, 0, 0, 0]);
+  assert.deepEqual(countsOf(await loadBoth()), [0, 0, 4, 0]);
+  const slots = await slotsOn(course, '2098-05-01');
+  assert.deepEqual(
+    slots.map(({ time, startHole, capacity }) => `${time} ${startHole} ${capacity}`),
+    ['10:30 1 4', '10:30 10 3', '10:40 1 4', '10:40 10 4'],
+  );
+  assert.equal((await ana.post('/bookings', { slotId: slots[1].id, players: 1 })).startHole, 10);
+});
+
+test('naming the starting hole of a slot that had none does not sell its places twice', async () => {
+  const course = await listCourse(db);
+  await load(course, ['2098-05-01,07:30,4,65,,GBP,,', '2098-05-01,07:40,4,65,,GBP,,']);
+  const before = await slotsOn(course, '2098-05-01');
+  const rows = ['07:30,10th tee', '07:40,Back 9.', '07:40,1', '07:50,Lakes'].map((start) => `2098-05-01,${start},4,65`);
+  const sheet = ['date,time,side,places,price', ...rows].join('\n');
+  assert.deepEqual(countsOf(await importContent(db, 'tee-times', sheet, { course, currency: 'GBP' })), [1, 2, 0, 1]);
+  const [first, second] = await slotsOn(course, '2098-05-01');
+  assert.deepEqual([first.id, first.startHole, second.id, second.startHole], [before[0].id, 10, before[1].id, 1]);
 });

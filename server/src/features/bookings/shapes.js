@@ -10,6 +10,7 @@ const teeTime = z.object({
   startAt: instant,
   date: onCourseClock,
   time: onCourseClock,
+  startHole: z.int().nullable().describe('Null where the tee sheet does not say'),
   cancelByDate: onCourseClock,
   cancelByTime: onCourseClock,
   discountPrice: z.number(),

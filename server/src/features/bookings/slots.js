@@ -4,7 +4,7 @@ import { placeholders, searchCourses } from '../courses/search.js';
 import { teeTimeColumns, timeAt, venueColumn } from './columns.js';
 
 const MAX_OPEN_DAYS = 60;
-const SLOT_COLUMNS = `${teeTimeColumns('s', 'c')}, s.capacity, s.booked, s.list_price,
+const SLOT_COLUMNS = `${teeTimeColumns('s', 'c')}, s.start_hole, s.capacity, s.booked, s.list_price,
   s.caddie_fee is not null as offers_caddie, s.cart_fee is not null as offers_carts`;
 
 /** Slots of the course `c` between two times of its day. */
@@ -27,7 +27,7 @@ export async function listSlots(db, courseId, date) {
   const today = await todayAt(db, courseId);
   const slots = await db.all(
     `select ${SLOT_COLUMNS} from courses c join tee_slots s on ${onDay('c', '$2')}
-     where c.id = $1 and c.bookable order by s.start_at`,
+     where c.id = $1 and c.bookable order by s.start_at, s.start_hole nulls first`,
     [courseId, date ?? today],
   );
   return wholeList(slots);

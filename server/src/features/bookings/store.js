@@ -7,7 +7,7 @@ import { teeTimeColumns, venueColumn } from './columns.js';
 import { findSlot } from './slots.js';
 
 const BOOKING_COLUMNS = `${teeTimeColumns('b', 'c')}, ${venueColumn('c')}, b.user_id, b.slot_id, b.players, b.caddie,
-  b.carts, b.total, b.created_at, upper(left(b.id::text, 8)) as reference,
+  s.start_hole, b.carts, b.total, b.created_at, upper(left(b.id::text, 8)) as reference,
   case when b.status = 'confirmed' and b.start_at <= now() then 'completed' else b.status end as status`;
 const BOOKINGS = 'bookings b join tee_slots s on s.id = b.slot_id join courses c on c.id = s.course_id';
 

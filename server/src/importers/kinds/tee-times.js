@@ -3,18 +3,27 @@ import { formatMoney } from '@golf-community/rules/booking/money';
 import { invalid } from '../../http/refusals.js';
 import { readTable } from '../../tables/readTable.js';
 import { namedCourse, onlyFile } from '../namedCourse.js';
-import { readTeeSheet } from '../teeTimes/readTeeSheet.js';
+import { readTeeSheet, startOf } from '../teeTimes/readTeeSheet.js';
 
 // The embedded database answers nobody else during a statement.
 const BATCH_SIZE = 2000;
 const PRICE_FIELDS = ['listPrice', 'discountPrice', 'currency', 'caddieFee', 'cartFee'];
 
-export const read = async (bytes) => readTeeSheet(await readTable(bytes, { keepErrors: true }));
+export const read = async (bytes, options) => readTeeSheet(await readTable(bytes, { keepErrors: true }), options);
 
 const inBatches = (slots) =>
   Array.from({ length: Math.ceil(slots.length / BATCH_SIZE) }, (_, at) =>
     slots.slice(at * BATCH_SIZE, (at + 1) * BATCH_SIZE),
   );
+
+/** A stored slot with no starting hole belongs to the row that `leads` its time: hole 1's, or else the first. */
+function markLeaders(slots) {
+  const starts = new Set(slots.map(startOf));
+  const firsts = new Map(slots.toReversed().map((slot) => [slot.local, slot]));
+  const leads = (slot) =>
+    starts.has(startOf({ local: slot.local })) ? (slot.startHole ?? 1) === 1 : firsts.get(slot.local) === slot;
+  return slots.map((slot) => ({ ...slot, leads: leads(slot) }));
+}
 
 /**
  * Gives each slot its instant, whether the course's clocks skip that time, and the slot already `kept` there. On a
@@ -24,11 +33,20 @@ async function placeInTime(db, course, slots) {
   const rows = await db.all(
     `select instant, instant at time zone $3 <> local as is_skipped, s.*,
        exists (select from closed_days where course_id = $1 and date = local::date) as is_closed
-     from unnest($2::timestamp[]) with ordinality as given (local, position)
+     from unnest($2::timestamp[], $4::int[], $5::boolean[]) with ordinality as given (local, hole, leads, position)
        cross join lateral (select local at time zone $3 as instant) placed
-       left join lateral (select * from tee_slots where course_id = $1 and start_at = instant limit 1) s on true
+       left join lateral (
+         select * from tee_slots where course_id = $1 and start_at = instant
+           and (start_hole = hole or hole is null and start_hole = 1 or start_hole is null and leads)
+         order by start_hole limit 1) s on true
      order by position`,
-    [course.id, slots.map((slot) => slot.local), course.timeZone],
+    [
+      course.id,
+      slots.map((slot) => slot.local),
+      course.timeZone,
+      slots.map((slot) => slot.startHole),
+      slots.map((slot) => slot.leads),
+    ],
   );
   return rows.map(({ instant, isSkipped, isClosed, ...kept }, at) => ({
     ...slots[at],
@@ -39,22 +57,40 @@ async function placeInTime(db, course, slots) {
   }));
 }
 
-const saveSlots = (db, courseId, slots) =>
-  db.run(
-    `insert into tee_slots (course_id, start_at, capacity, list_price, discount_price, currency, caddie_fee, cart_fee)
+/** A sheet that is silent on a fee or the starting hole leaves it as it was. */
+function withWhatWasKept(slot, absent) {
+  const { kept } = slot;
+  const fees = kept?.currency === slot.currency ? absent.filter((field) => field !== 'discountPrice') : [];
+  const startHole = slot.startHole ?? kept?.startHole ?? null;
+  return { ...slot, ...Object.fromEntries(fees.map((fee) => [fee, kept[fee]])), startHole };
+}
+
+async function saveSlots(db, courseId, slots) {
+  const named = slots.filter(({ kept, startHole }) => kept && kept.startHole !== startHole);
+  await db.run(
+    'update tee_slots set start_hole = hole from unnest($1::uuid[], $2::int[]) as given (slot_id, hole) where id = slot_id',
+    [named.map(({ kept }) => kept.id), named.map(({ startHole }) => startHole)],
+  );
+  await db.run(
+    `insert into tee_slots
+       (course_id, start_at, start_hole, capacity, list_price, discount_price, currency, caddie_fee, cart_fee)
      select $1, * from unnest(
-       $2::timestamptz[], $3::int[], $4::numeric[], $5::numeric[], $6::text[], $7::numeric[], $8::numeric[])
-     on conflict (course_id, start_at) do update set
+       $2::timestamptz[], $3::int[], $4::int[], $5::numeric[], $6::numeric[], $7::text[], $8::numeric[], $9::numeric[])
+     on conflict (course_id, start_at, coalesce(start_hole, 1)) do update set
        capacity = greatest(excluded.capacity, tee_slots.booked),
        wanted_capacity = case when excluded.capacity < tee_slots.booked then excluded.capacity end,
        list_price = excluded.list_price, discount_price = excluded.discount_price, currency = excluded.currency,
        caddie_fee = excluded.caddie_fee, cart_fee = excluded.cart_fee`,
-    [courseId, ...['startAt', 'capacity', ...PRICE_FIELDS].map((field) => slots.map((slot) => slot[field]))],
+    [
+      courseId,
+      ...['startAt', 'startHole', 'capacity', ...PRICE_FIELDS].map((field) => slots.map((slot) => slot[field])),
+    ],
   );
+}
 
 const isUnchanged = ({ kept, ...slot }) =>
   (kept?.wantedCapacity ?? kept?.capacity) === slot.capacity &&
-  PRICE_FIELDS.every((field) => kept[field] === slot[field]);
+  ['startHole', ...PRICE_FIELDS].every((field) => kept[field] === slot[field]);
 
 function describeDays(slots) {
   const days = new Map();
@@ -84,8 +120,8 @@ export async function plan(db, files, { course: wanted }) {
   if (!course.timeZone) throw invalid(`${course.name} has no time zone. Set its time_zone in the console first.`);
 
   const placed = [];
-  for (const batch of inBatches(sheet.slots)) placed.push(...(await placeInTime(db, course, batch)));
-  const slots = placed.filter((slot) => !slot.isSkipped);
+  for (const batch of inBatches(markLeaders(sheet.slots))) placed.push(...(await placeInTime(db, course, batch)));
+  const slots = placed.filter((slot) => !slot.isSkipped).map((slot) => withWhatWasKept(slot, sheet.absent));
   const changed = slots.filter((slot) => !isUnchanged(slot));
   const added = slots.filter((slot) => !slot.kept).length;
 

@@ -1,21 +1,26 @@
 import { MAX_PARTY } from '@golf-community/rules/booking/booking';
 import { invalid, Refusal } from '../../http/refusals.js';
-import { isBlank, wholeNumberIn } from '../../tables/cells.js';
+import { headingKey, isBlank, wholeNumberIn } from '../../tables/cells.js';
 import { dateReadings, settleDateOrder } from '../../tables/dates.js';
-import { readRecords } from '../../tables/readRecords.js';
+import { columnsOf, findHeadings, readRecords } from '../../tables/readRecords.js';
 import { decimalMarkOf, readPrice } from './readPrice.js';
 import { readTime, refuseUnmarkedAfternoons } from './readTime.js';
 
 const FIELDS = {
   date: ['day'],
   time: ['tee time', 'start time'],
-  capacity: ['places'],
-  listPrice: ['green fee'],
+  startHole: ['side', 'starting hole', 'starting tee', 'start tee'],
+  capacity: ['places', 'places available', 'spots', 'spots available', 'available spots', 'spaces'],
+  listPrice: ['green fee', 'price', 'rate'],
   discountPrice: ['discounted price'],
   currency: [],
   caddieFee: ['caddy fee'],
   cartFee: ['buggy fee'],
 };
+const REQUIRED = ['date', 'time', 'capacity', 'listPrice'];
+const OPTIONAL_PRICES = ['discountPrice', 'caddieFee', 'cartFee'];
+const SIDES = { front: 1, out: 1, first: 1, back: 10, in: 10, tenth: 10 };
+const LAST_HOLE = 36;
 const CURRENCIES = new Set(Intl.supportedValuesOf('currency'));
 const CURRENCY_SIGNS = { '£': 'GBP', '€': 'EUR' };
 const INCLUDED = /^(free|incl\.?|included)$/i;
@@ -37,11 +42,38 @@ function readDate(cell, order) {
   return cell.includes(date.slice(0, 4)) ? date : date.replace(/^19/, '20');
 }
 
+/** Reads "Back", "Front 9", "10", "10th tee" or "Hole 10". */
+function readStartHole(cell) {
+  const text = headingKey(cell.normalize('NFKC'));
+  const side = text.replace(/(9|nine|tee)$/, '');
+  const hole = SIDES[side] ?? wholeNumberIn(text.replace(/tee|hole|(?<=\d)(st|nd|rd|th)/g, '').trim());
+  if (hole >= 1 && hole <= LAST_HOLE) return hole;
+  throw invalid(`"${cell}" is not a starting hole. Write Front, Back or the hole's number.`);
+}
+
+/** The optional prices with no column. Figures under an unknown heading may be one misspelt, so they refuse the file. */
+function absentPrices(rows) {
+  const [{ cells: headings }, ...body] = rows.slice(findHeadings(rows, FIELDS, REQUIRED));
+  const columns = columnsOf(headings, FIELDS);
+  const absent = OPTIONAL_PRICES.filter((name) => !columns.some(({ field }) => field === name));
+  const hasFigures = (at) => body.some(({ cells }) => /^\D{0,4}\d[\d.,\s]*\D{0,3}$/.test(cells[at]));
+  const unknown = headings.find(
+    (heading, at) => heading && !columns.some(({ column }) => column === at) && hasFigures(at),
+  );
+  if (absent.length && unknown) {
+    throw invalid(
+      `The figures under "${unknown}" may be prices. Remove that column, or give a heading row with: ${absent.join(', ')}.`,
+    );
+  }
+  return absent;
+}
+
 function readSlot(values, { dateOrder, decimalMark }) {
   const failed = Object.keys(values).find((field) => FORMULA_ERROR.test(values[field]));
   if (failed) throw invalid(`Its ${failed} is "${values[failed]}", a spreadsheet's error.`);
-  const blank = ['date', 'time', 'capacity', 'listPrice', 'currency'].find((field) => !values[field]);
+  const blank = REQUIRED.find((field) => !values[field]);
   if (blank) throw invalid(`It has no ${blank}.`);
+  if (!values.currency) throw invalid('It has no currency. Give one in a column, or with --currency.');
 
   const capacity = wholeNumberIn(values.capacity);
   if (!(capacity >= 0 && capacity <= MAX_PARTY)) {
@@ -60,6 +92,7 @@ function readSlot(values, { dateOrder, decimalMark }) {
   }
   return {
     local: `${readDate(values.date, dateOrder)} ${readTime(values.time)}`,
+    startHole: values.startHole ? readStartHole(values.startHole) : null,
     capacity,
     listPrice,
     discountPrice,
@@ -69,10 +102,15 @@ function readSlot(values, { dateOrder, decimalMark }) {
   };
 }
 
-/** Answers `slots`, each with its `row` and its `local` time ("2027-05-01 07:30"), and the rows `leftOut`. */
-export function readTeeSheet(rows) {
-  // Every heading is required, since a misspelt one would silently take carts off sale.
-  const records = readRecords(rows, FIELDS, Object.keys(FIELDS), isLeftBlank);
+export const startOf = ({ local, startHole }) => `${local} from hole ${startHole ?? 1}`;
+
+/**
+ * Answers `slots`, each with its `row` and its `local` time ("2027-05-01 07:30"), the rows `leftOut`, and the prices
+ * that are `absent` from the whole sheet.
+ */
+export function readTeeSheet(rows, { currency }) {
+  const absent = absentPrices(rows);
+  const records = readRecords(rows, FIELDS, REQUIRED, isLeftBlank);
   const cellsOf = (...fields) => [
     ...new Set(records.flatMap(({ values }) => fields.flatMap((field) => values?.[field] ?? []))),
   ];
@@ -87,9 +125,12 @@ export function readTeeSheet(rows) {
   for (const { number, values, problem } of records) {
     try {
       if (problem) throw invalid(problem);
-      const slot = readSlot(values, spelling);
-      if (slots.has(slot.local)) throw invalid(`Row ${slots.get(slot.local).row} already gives ${slot.local}.`);
-      slots.set(slot.local, { ...slot, row: number });
+      const slot = readSlot({ currency, ...values }, spelling);
+      const start = startOf(slot);
+      if (slots.has(start)) {
+        throw invalid(`Row ${slots.get(start).row} already gives ${start}. Another starting hole goes under "side".`);
+      }
+      slots.set(start, { ...slot, row: number });
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       leftOut.push({ where: `Row ${number}`, reason: error.message });
@@ -99,5 +140,5 @@ export function readTeeSheet(rows) {
     const first = leftOut.length ? ` ${leftOut[0].where}: ${leftOut[0].reason}` : '';
     throw invalid(`That file has no tee time that can be read.${first}`);
   }
-  return { slots: [...slots.values()], leftOut };
+  return { slots: [...slots.values()], leftOut, absent };
 }

@@ -5,6 +5,7 @@ begin
     case when new.status = 'cancelled' then 'booking_cancelled'
          when old.status = 'cancelled' then 'booking_restored' else 'booking_moved' end,
     new.id, c.name || to_char(new.start_at at time zone c.time_zone, ' "on" Dy FMDD Mon "at" HH24:MI')
+      || coalesce(' from hole ' || s.start_hole, '')
   from tee_slots s join courses c on c.id = s.course_id, users u
   where s.id = new.slot_id and u.id = new.user_id and not 'bookings' = any(u.muted_notifications);
   return null;
