@@ -53,7 +53,7 @@ test('a golfer posts photos and a round; the tagged friend likes and comments; b
   await button(anas, 'Done').click();
   await snap(anas, 'circle-compose');
   await button(anas, 'Post').click();
-  await see(anas, 'With Ben Okafor');
+  await anas.getByRole('link', { name: 'Ben Okafor', exact: true }).waitFor();
 
   const bens = await openPhone({ golfer: ben, path: 'inbox', viewport: NARROW });
   await bens.getByText('Ana Lind tagged you in a post').first().click();
@@ -65,8 +65,15 @@ test('a golfer posts photos and a round; the tagged friend likes and comments; b
   await button(bens, 'Close').click();
   await bens.getByRole('checkbox', { name: 'Like, 0 likes' }).click();
   await field(bens, 'Add a comment').fill('Steady as ever.');
+  const oneLine = await field(bens, 'Add a comment').boundingBox();
+  await field(bens, 'Add a comment').pressSequentially('\nAgain?');
+  assert.ok((await field(bens, 'Add a comment').boundingBox()).height > oneLine.height);
   await button(bens, 'Send').click();
-  await button(bens, 'Delete comment').scrollIntoViewIfNeeded();
+  await bens.waitForFunction(() => {
+    const bin = document.querySelector('[aria-label="Delete comment"]');
+    const { x, y } = bin?.getBoundingClientRect() ?? {};
+    return bin?.contains(document.elementFromPoint(x + 24, y + 24));
+  });
   assert.equal(await button(bens, 'Delete post').count(), 0);
   await snap(bens, 'circle-post');
 
@@ -101,6 +108,14 @@ test('a video over a minute is turned away before uploading, and a short one pla
   await snap(bens, 'circle-video');
   await button(bens, 'Play video').click();
   await bens.waitForFunction(() => document.querySelector('video')?.currentTime > 0);
+
+  const [post] = (await ben.get('/feed')).items;
+  for (let n = 0; n < 10; n++) await ana.post(`/posts/${post.id}/comments`, { text: 'Watch the left heel.' });
+  const page = await openPhone({ golfer: ben, path: `posts/${post.id}` });
+  await button(page, 'Play video').click();
+  await page.locator('video').evaluate((playing) => Object.assign(playing, { loop: true }).play());
+  await page.getByText('Watch the left heel.').nth(9).scrollIntoViewIfNeeded();
+  await page.waitForFunction(() => document.querySelector('video').paused);
 });
 
 test('when the answer to a post is lost, the text is kept and Retry posts it once', async () => {

@@ -53,5 +53,8 @@ test('a browser has no contacts, so Invite explains that and copies the invitati
   await snap(page, 'friends-invite');
   await button(page, 'Copy invitation').click();
   await see(page, 'Copied');
-  assert.match(await page.evaluate(() => navigator.clipboard.readText()), /Sample Ann: http.*\/app\/$/);
+  assert.match(
+    await page.evaluate(() => navigator.clipboard.readText()),
+    /Sample Ann as a friend: http.*\/app\/golfers\/[\w-]{36}$/,
+  );
 });

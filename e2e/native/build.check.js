@@ -34,6 +34,7 @@ async function prebuild(address) {
   return {
     infoPlist: read(app, 'ios/GolfCommunity/Info.plist'),
     appDelegate: read(app, 'ios/GolfCommunity/AppDelegate.swift'),
+    entitlements: read(app, 'ios/GolfCommunity/GolfCommunity.entitlements'),
     manifest: read(app, 'android/app/src/main/AndroidManifest.xml'),
   };
 }
@@ -60,6 +61,21 @@ for (const address of ['https://golf.example', 'http://golf.example:4000']) {
       for (const name of ['CAMERA', 'RECORD_AUDIO']) {
         assert.match(built.manifest, new RegExp(`"android.permission.${name}" tools:node="remove"`));
       }
+    });
+
+    test('claim invitation, pass and course links, if the server has HTTPS', () => {
+      const isSecure = address.startsWith('https:');
+      const domain = /associated-domains<\/key>\s*<array>\s*<string>applinks:golf\.example</;
+      assert.equal(domain.test(built.entitlements), isSecure);
+
+      const [filter = ''] = /<intent-filter android:autoVerify="true".*?<\/intent-filter>/s.exec(built.manifest) ?? [];
+      const claimed = filter.matchAll(/scheme="https" android:host="golf\.example" android:pathPrefix="(.+?)"/g);
+      assert.deepEqual(
+        [...claimed].map(([, prefix]) => prefix),
+        isSecure ? ['/app/join/', '/app/golfers/', '/app/pass', '/app/courses/'] : [],
+      );
+      assert.equal(/action\.VIEW.*category\.BROWSABLE.*category\.DEFAULT/s.test(filter), isSecure);
+      assert.match(built.manifest, /android:scheme="golfcommunity"/);
     });
 
     test('allow plain HTTP only if the server needs it', () => {

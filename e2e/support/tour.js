@@ -52,6 +52,7 @@ async function paramsOf(golfer) {
     scoreId: (await golfer.post('/me/scores', NINE)).id,
     slotId: (await list(`/courses/${SAMPLE_COURSE_ID}/slots?date=${days[5]}`)).at(-1).id,
     bookingId: await firstId('/bookings'),
+    golferId: (await list('/friendships'))[0].golfer.id,
     postId: await firstId('/feed'),
     groupId: await firstId('/me/groups'),
     threadId: (await golfer.post('/forum/threads', { title: 'Winter rules until March?' })).id,

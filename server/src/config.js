@@ -30,6 +30,13 @@ const isProxyList = (text) => text.split(',').every((entry) => proxy.safeParse(e
 
 const isDatabaseUrl = (text) => /^postgres(ql)?:\/\/[^#]*$/.test(text) && URL.canParse(text);
 
+const fingerprints = z
+  .string()
+  .transform((text) => text.toUpperCase().split(/\s*,\s*/))
+  .pipe(
+    z.array(z.string().regex(/^([\dA-F]{2}:){31}[\dA-F]{2}$/, 'Give 32 pairs such as 14:6D:E9, with colons between')),
+  );
+
 const environment = z.object({
   PORT: port.default(4000),
   HOST: z
@@ -55,6 +62,18 @@ const environment = z.object({
   OPENID_PROVIDERS: z.string().transform(parseJson).pipe(z.array(openIdProvider)).default([]),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'Write it as smtps://user:password@host' }).optional(),
   MAIL_FROM: z.string().includes('@', { error: 'Give an email address' }).optional(),
+  OPERATOR_NAME: z.string().default('the club or person who gave you its address'),
+  SUPPORT_EMAIL: z.email('Give an email address alone').optional(),
+  PAGES_DIR: z.string().optional(),
+  IOS_APP_ID: z
+    .string()
+    .regex(/^[A-Z\d]{10}\.[\w.-]+$/, 'Write it as ABCDE12345.org.golfcommunity.app')
+    .optional(),
+  ANDROID_PACKAGE: z
+    .string()
+    .regex(/^\w+(\.\w+)+$/, 'Write it as org.golfcommunity.app')
+    .default('org.golfcommunity.app'),
+  ANDROID_CERT_SHA256: fingerprints.optional(),
   RATE_LIMITS: z.enum(['on', 'off']).default('on'),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('warn'),
 });

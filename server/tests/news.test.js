@@ -72,3 +72,22 @@ test('a block hides threads and replies both ways', async () => {
   assert.deepEqual((await ben.get('/forum/threads')).items, []);
   await assertRefused(ben.send('POST', `${path}/replies`, { text: 'Again.' }), 404);
 });
+
+test('a thread counts the replies that its reader can see, and its author is told of those that stand', async () => {
+  const [ann, ben, cho] = [await golfer(), await golfer('Sample Ben'), await golfer('Sample Cho')];
+  const path = `/forum/threads/${(await ann.post('/forum/threads', { title: 'Gimmes' })).id}/replies`;
+  const told = async () => (await ann.get('/notifications')).items.map(({ text }) => text);
+  const countFor = async (reader) => (await reader.get('/forum/threads')).items[0].replyCount;
+  const bens = await ben.post(path, { text: 'Inside the leather.' });
+  await cho.post(path, { text: 'Never.' });
+  await ann.post(path, { text: 'Thanks.' });
+  assert.deepEqual(await told(), ['Sample Cho replied to “Gimmes”', 'Sample Ben replied to “Gimmes”']);
+  assert.equal(await countFor(guest), 3);
+
+  await db.run('insert into blocks (blocker_id, blocked_id) values ($1, $2)', [ben.id, cho.id]);
+  assert.deepEqual([await countFor(ben), await countFor(guest)], [2, 3]);
+  await ben.delete(`/forum/replies/${bens.id}`);
+  assert.deepEqual(await told(), ['Sample Cho replied to “Gimmes”']);
+  await db.run('insert into blocks (blocker_id, blocked_id) values ($1, $2)', [ann.id, cho.id]);
+  assert.equal(await countFor(guest), 1);
+});

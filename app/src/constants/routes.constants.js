@@ -30,6 +30,7 @@ export const ROUTES = {
   NEW_GROUP: 'NewGroup',
   GROUP: 'Group',
   FRIENDS: 'Friends',
+  GOLFER: 'Golfer',
   BLOCKED: 'Blocked',
 
   COURSE: 'Course',

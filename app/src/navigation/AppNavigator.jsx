@@ -27,7 +27,7 @@ export default function AppNavigator() {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name={ROUTES.TABS} component={HomeTabs} />
         {STACK_ROUTES.map((row) => (
-          <Stack.Screen key={row.name} name={row.name} options={row.options}>
+          <Stack.Screen key={row.name} name={row.name} getId={row.getId} options={row.options}>
             {(screen) => <RouteScreen row={row} {...screen} />}
           </Stack.Screen>
         ))}

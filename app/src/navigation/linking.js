@@ -1,7 +1,7 @@
 import { getStateFromPath } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
 import { Platform } from 'react-native';
-import { WEB_BASE_PATH } from '../config';
+import { API_URL, WEB_BASE_PATH } from '../config';
 import { ROUTES } from '../constants/routes.constants';
 import { withoutFragment } from '../helpers/Device/linkFragment.helper';
 import { STACK_ROUTES, TAB_ROUTES } from './routes';
@@ -9,7 +9,7 @@ import { STACK_ROUTES, TAB_ROUTES } from './routes';
 const pathsOf = (routes) => Object.fromEntries(routes.map(({ name, path, parse }) => [name, { path, parse }]));
 
 export default {
-  prefixes: [createURL('/')],
+  prefixes: [createURL('/'), `${API_URL}/${WEB_BASE_PATH}`],
   getStateFromPath: (path, config) => getStateFromPath(withoutFragment(path), config),
   config: {
     path: Platform.OS === 'web' ? WEB_BASE_PATH : undefined,

@@ -25,7 +25,7 @@ export function formatToPar(toPar, decimals = 0) {
 
 export const withMinus = (text) => String(text).replace('-', '−');
 
-export const counted = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;
+export const counted = (count, noun, plural = `${noun}s`) => `${count} ${count === 1 ? noun : plural}`;
 
 export const namedHoles = (holes) => `${holes.length === 1 ? 'hole' : 'holes'} ${holes.join(', ')}`;
 

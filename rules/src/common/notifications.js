@@ -5,7 +5,7 @@ export const NOTIFICATION_TOPICS = {
   rounds: { label: 'Rounds', hint: 'A card of yours is started, finished or changed' },
   tournaments: { label: 'Tournaments', hint: 'Entries, tee times, corrections and results' },
   tags: { label: 'Tags', hint: 'A friend tags you in a round or a post' },
-  comments: { label: 'Comments', hint: 'Someone comments on your post' },
+  comments: { label: 'Comments', hint: 'Someone comments on your post, or replies to your thread' },
   groups: { label: 'Groups', hint: 'Invitations, and requests to join' },
 };
 
@@ -137,6 +137,7 @@ export const NOTIFICATION_KINDS = {
   },
   post_tag: { topic: 'tags', subject: 'post', says: (who) => `${who} tagged you in a post` },
   post_comment: { topic: 'comments', subject: 'post', says: (who) => `${who} commented on your post` },
+  thread_reply: { topic: 'comments', subject: 'thread', says: (who, topic) => `${who} replied to “${topic}”` },
   group_request: { topic: 'groups', subject: 'group', says: (who, group) => `${who} asks to join ${group}` },
   group_invitation: { topic: 'groups', subject: 'group', says: (who, group) => `${who} invites you to join ${group}` },
   group_approval: { topic: 'groups', subject: 'group', says: (who, group) => `${who} let you into ${group}` },

@@ -26,8 +26,12 @@ const oneTimeCode = z
   .overwrite((typed) => typed.replace(/[\s-]/g, '').toUpperCase())
   .length(CODE_LENGTH, NOT_A_CODE);
 
+export const termsAcceptance = {
+  acceptsTerms: z.boolean().optional().describe('Records that a new account has accepted the terms at /terms'),
+};
+
 export const credentialsSchema = z
-  .object({ email, password, create: z.boolean().optional() })
+  .object({ email, password, create: z.boolean().optional(), ...termsAcceptance })
   .refine((form) => !form.create || form.password.length >= MIN_PASSWORD_LENGTH, {
     path: ['password'],
     error: TOO_SHORT,

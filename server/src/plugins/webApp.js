@@ -5,7 +5,7 @@ import serveFiles from '@fastify/static';
 const WEB_BUILD = fileURLToPath(new URL('../../../app/dist', import.meta.url));
 const SAMPLE_FILES = fileURLToPath(new URL('../samples/files', import.meta.url));
 const FIXED_NAMES = ['favicon.ico', 'manifest.webmanifest', 'service-worker.js'];
-const publicPage = { config: { guest: true, rateLimit: false }, schema: { hide: true } };
+export const publicPage = { config: { guest: true, rateLimit: false }, schema: { hide: true } };
 
 /** A script that changes when the page's security headers do, which tells the service worker to fetch the page again. */
 function sendPagePolicy(reply) {

@@ -68,6 +68,12 @@ const rowsFor = (w, at = (thing, body) => ({ id: thing.id, body })) => [
   ['GET /app', REDIRECT],
   ['GET /health', ANYONE],
   ['GET /openapi.json', ANYONE],
+  ['GET /privacy', ANYONE],
+  ['GET /terms', ANYONE],
+  ['GET /support', ANYONE],
+  ['GET /delete-account', ANYONE],
+  ['GET /.well-known/apple-app-site-association', ANYONE],
+  ['GET /.well-known/assetlinks.json', ANYONE],
 
   ['POST /auth/email', ANYONE, { body: { email: 'newcomer@example.com', password: w.password, create: true } }],
   ['POST /auth/pass', { anyone: 200 }, { body: { secret: w.sparePass.secret } }],
@@ -90,6 +96,7 @@ const rowsFor = (w, at = (thing, body) => ({ id: thing.id, body })) => [
   ['POST /notifications/read', GOLFERS, { body: { upToId: '1000' } }],
 
   ['GET /golfers', GOLFERS, { query: { q: 'sample' } }],
+  ['GET /golfers/:id', UNBLOCKED, at(w.owner)],
   ['GET /friendships', GOLFERS],
   ['POST /friendships', { ...UNBLOCKED, owner: 400 }, { body: { toId: w.owner.id } }],
   ['POST /friendships/:id/accept', ANSWERER, at(w.friendRequest)],

@@ -286,7 +286,13 @@ export async function startWorld(env) {
   );
   const [provider, mail] = [await startOpenIdProvider(), await startMailServer()];
   after(provider.stop);
-  const api = await startApi({ OPENID_PROVIDERS: JSON.stringify([provider.setting]), ...mail.settings, ...env });
+  const api = await startApi({
+    OPENID_PROVIDERS: JSON.stringify([provider.setting]),
+    IOS_APP_ID: 'ABCDE12345.org.example.golf',
+    ANDROID_CERT_SHA256: Array(32).fill('6D').join(':'),
+    ...mail.settings,
+    ...env,
+  });
   const world = { ...api, provider };
   for (const step of STEPS) Object.assign(world, await step(world));
   return { ...world, routes, reset: await checkpoint(world.app) };

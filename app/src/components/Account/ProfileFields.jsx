@@ -19,7 +19,14 @@ export default function ProfileFields({
         autoCapitalize="words"
       />
       <FormField form={form} name="country" as={CountryField} label="Home country" />
-      <FormField form={form} name="homeCourseId" as={CourseField} label="Home course" hint="Optional." optional />
+      <FormField
+        form={form}
+        name="homeCourseId"
+        as={CourseField}
+        label="Home course"
+        hint="Optional. Other golfers see it by your name."
+        optional
+      />
       <FormField form={form} name="clubIndex" as={HandicapField} label="Club index" hint={clubIndexHint} />
     </Stack>
   );

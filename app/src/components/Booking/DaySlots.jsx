@@ -23,7 +23,7 @@ function sectionsOf(slots, wantedPart) {
   return [...parts.filter(isWanted), ...parts.filter((part) => !isWanted(part))];
 }
 
-export default function DaySlots({ query, dayPart, chosenId, onChoose, whenEmpty }) {
+export default function DaySlots({ query, dayPart, players, chosenId, onChoose, whenEmpty }) {
   return (
     <QueryState query={query} skeleton={skeleton}>
       {({ items }) => {
@@ -35,7 +35,7 @@ export default function DaySlots({ query, dayPart, chosenId, onChoose, whenEmpty
               {label}
             </Text>
             <SlotGrid items={slots}>
-              {(slot) => <SlotTile slot={slot} isChosen={slot.id === chosenId} onChoose={onChoose} />}
+              {(slot) => <SlotTile slot={slot} players={players} isChosen={slot.id === chosenId} onChoose={onChoose} />}
             </SlotGrid>
           </Stack>
         ));

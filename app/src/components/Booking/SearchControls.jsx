@@ -22,6 +22,8 @@ function PickerChip({ title, options, value, onChange }) {
   );
 }
 
+export const PartyChip = (choice) => <PickerChip title="Players" options={PARTIES} {...choice} />;
+
 export default function SearchControls({ search }) {
   const { nearMe, setNearMe } = search;
   return (
@@ -30,7 +32,7 @@ export default function SearchControls({ search }) {
       <Stack gap="xs">
         <DayStrip today={dayKey()} value={search.date} onChange={search.setDate} />
         <ChipRow scroll>
-          <PickerChip title="Players" options={PARTIES} value={search.players} onChange={search.setPlayers} />
+          <PartyChip value={search.players} onChange={search.setPlayers} />
           <PickerChip title="Time of day" options={TIMES} value={search.dayPart} onChange={search.setDayPart} />
           <Chip icon="crosshairs-gps" label="Near me" selected={nearMe} onPress={() => setNearMe(!nearMe)} />
         </ChipRow>

@@ -6,7 +6,7 @@ import styles from '../../styles/Booking/teeTimes.styles';
 import { Tappable, Text } from '../Common';
 import ListPrice from './ListPrice';
 
-export default function SlotTile({ slot, isChosen, onChoose }) {
+export default function SlotTile({ slot, players, isChosen, onChoose }) {
   const quiet = isChosen ? 'onDarkSecond' : 'third';
 
   function choose() {
@@ -18,13 +18,18 @@ export default function SlotTile({ slot, isChosen, onChoose }) {
     <Tappable
       role="radio"
       aria-checked={isChosen}
-      disabled={placesLeft(slot) === 0}
+      disabled={placesLeft(slot) < players}
       onPress={choose}
       style={[styles.slot, isChosen && styles.chosen]}
     >
       <Text variant="subheading" tone={isChosen ? 'onDark' : 'ink'} figures>
         {slot.time}
       </Text>
+      {slot.startHole ? (
+        <Text variant="caption" tone={isChosen ? 'onDark' : 'ink'} centred>
+          From hole {slot.startHole}
+        </Text>
+      ) : null}
       <Text variant="caption" tone={quiet} centred>
         {placesText(slot)}
       </Text>

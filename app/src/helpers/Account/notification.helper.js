@@ -8,6 +8,7 @@ const SCREENS = {
   round: (roundId) => [ROUTES.ROUND_SUMMARY, { roundId }],
   tournament: (tournamentId) => [ROUTES.TOURNAMENT, { tournamentId }],
   group: (groupId) => [ROUTES.GROUP, { groupId }],
+  thread: (threadId) => [ROUTES.THREAD, { threadId }],
   post: (postId) => [ROUTES.POST, { postId }],
 };
 

@@ -2,7 +2,8 @@ import { placesLeft } from '@golf-community/rules/booking/booking';
 import { formatDay } from '../Common/calendar.helper';
 import { counted, dotted } from '../Common/wording.helper';
 
-export const whenText = ({ date, time }) => `${formatDay(date)} at ${time}`;
+export const whenText = ({ date, time, startHole }) =>
+  `${formatDay(date)} at ${time}${startHole ? ` from hole ${startHole}` : ''}`;
 
 export const deadlineText = ({ cancelByDate, cancelByTime }) => whenText({ date: cancelByDate, time: cancelByTime });
 

@@ -16,7 +16,7 @@ import { useOutbox } from '../Scoring/useOutbox';
 import { useScoringState } from '../Scoring/useScoringState';
 import useSession from './useSession';
 
-const DELETE_QUESTION = {
+export const DELETE_QUESTION = {
   title: 'Delete your account?',
   message:
     'Your profile, rounds, handicap, posts and reviews go for good, and your bookings are cancelled. Cards you shared keep your scores under no name.',

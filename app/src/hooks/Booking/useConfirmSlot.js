@@ -1,6 +1,6 @@
 import { billFor } from '@golf-community/rules/booking/booking';
 import { useNavigation } from '@react-navigation/native';
-import { useQueryClient } from '@tanstack/react-query';
+import { onlineManager } from '@tanstack/react-query';
 import { useState } from 'react';
 import { ROUTES } from '../../constants/routes.constants';
 import { partyText, whenText } from '../../helpers/Booking/teeTimeText.helper';
@@ -8,10 +8,9 @@ import { hideToast, showFirstTryStands, showToast } from '../../helpers/Common/t
 import { confirm } from '../../helpers/Device/confirm.helper';
 import { newId } from '../../helpers/Device/id.helper';
 import { haptics } from '../../helpers/Device/touch.helper';
-import { bookSlot, fetchMyBooking } from '../../services/Booking/teeTimes.api';
+import { bookSlot, fetchMyBooking, fetchSlot } from '../../services/Booking/teeTimes.api';
 import usePreference from '../Common/usePreference';
 import { useBookingWrite } from './useMyBookings';
-import { TEE_TIME_KEYS } from './useTeeTimes';
 
 const lookUp = (id) => fetchMyBooking(id).catch((error) => (error.status === 404 ? null : Promise.reject(error)));
 
@@ -34,6 +33,9 @@ function useBookOnce(slotId) {
   const [earlierId] = useState(unanswered.find(isHere)?.id);
 
   async function book(request, tries) {
+    // With no signal this read fails first, and leaves no doubt that nothing was booked.
+    if (!onlineManager.isOnline()) await fetchSlot(slotId);
+
     let open = tries;
     for (const sent of tries.filter((other) => !isHere(other))) {
       const made = await lookUp(sent.id);
@@ -47,21 +49,27 @@ function useBookOnce(slotId) {
     // A try that has made nothing may still be on its way. Under its id, only one of the two can book.
     const id = (open.find(isHere) ?? open[0])?.id ?? newId();
     await setUnanswered([{ slotId, id }]);
-    const booking = await bookSlot({ ...request, slotId, id });
+    const booking = await bookSlot({ ...request, slotId, id }).catch((error) => {
+      if (error.isFinal) setUnanswered(open);
+      throw error;
+    });
     if (!isHere(booking)) return book(request, [{ slotId: booking.slotId, id }]);
     setUnanswered([]);
     // The earlier try's booking has since been cancelled, so this is a new one.
     return booking.status === 'cancelled' ? book(request, []) : booking;
   }
 
-  return { book: (request) => book(request, unanswered), isResumed: (booking) => booking.id === earlierId };
+  return {
+    book: (request) => book(request, unanswered),
+    isResumed: (booking) => booking.id === earlierId,
+    mayBeBooked: unanswered.some(isHere),
+  };
 }
 
 /** The party, its bill and the request. */
 export function useConfirmSlot(slot, firstParty) {
   const navigation = useNavigation();
-  const queryClient = useQueryClient();
-  const { book, isResumed } = useBookOnce(slot.id);
+  const { book, isResumed, mayBeBooked } = useBookOnce(slot.id);
   const [wanted, setWanted] = useState(firstParty);
   // The course can withdraw either while the page is open.
   const party = { ...wanted, caddie: slot.offersCaddie && wanted.caddie, carts: slot.offersCarts ? wanted.carts : 0 };
@@ -83,11 +91,10 @@ export function useConfirmSlot(slot, firstParty) {
     mutationFn: book,
     inlineRefusal: true,
     onSuccess: showBooking,
-    onError(error) {
-      haptics.refuse();
-      if (error.isFinal) queryClient.invalidateQueries({ queryKey: TEE_TIME_KEYS.all });
-    },
+    onError: () => haptics.refuse(),
   });
+
+  const hasFailed = request.isError && !request.refusal;
 
   function changeParty(changes) {
     if (request.refusal) request.reset();
@@ -102,7 +109,8 @@ export function useConfirmSlot(slot, firstParty) {
     total,
     refusal: request.refusal,
     isSending: request.isPending,
-    isUnanswered: request.isError && !request.refusal,
+    isUnanswered: hasFailed && mayBeBooked,
+    isUnsent: hasFailed && !mayBeBooked,
     send: () => request.mutate({ ...party, quoted: { total, currency: slot.currency } }),
   };
 }

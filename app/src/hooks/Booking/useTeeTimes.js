@@ -37,6 +37,7 @@ export function useTeeTimeSearch() {
   return {
     text,
     setText,
+    words: search.q,
     date,
     setDate,
     dayPart,

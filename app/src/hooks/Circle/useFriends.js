@@ -1,4 +1,4 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { confirm } from '../../helpers/Device/confirm.helper';
 import {
@@ -7,15 +7,17 @@ import {
   declineFriendship,
   endFriendship,
   fetchFriendships,
+  fetchGolfer,
   findGolfers,
 } from '../../services/Circle/friends.api';
-import useAction from '../Common/useAction';
+import useAction, { EVERY_QUERY } from '../Common/useAction';
 import useDebounced from '../Common/useDebounced';
 import { usePagedQuery } from '../Common/usePagedQuery';
 
 export const FRIEND_KEYS = {
   all: ['friendships'],
   search: (name) => ['golfers', name],
+  profile: (golferId) => ['golfer', golferId],
 };
 
 function golferOf({ id, golfer, handicapIndex, playingIndex, status, fromId }) {
@@ -50,13 +52,15 @@ export function useGolferSearch(text) {
   });
 }
 
+export const useGolfer = (golferId) =>
+  useQuery({ queryKey: FRIEND_KEYS.profile(golferId), queryFn: () => fetchGolfer(golferId), staleTime: 0 });
+
 /** What can be done about one golfer, who has a `friendshipId` once either has asked. */
 export function useFriendship({ id, displayName, friendshipId }) {
-  const queryClient = useQueryClient();
   // A friendship decides which rounds and posts can be seen, so everything is fetched again.
   const { mutate, isPending } = useAction({
     mutationFn: (send) => send(),
-    onSuccess: () => queryClient.invalidateQueries(),
+    invalidates: [EVERY_QUERY],
   });
   const end = () => mutate(() => endFriendship(friendshipId));
 

@@ -9,7 +9,7 @@ import useSession from '../Account/useSession';
 export default function useInvite() {
   const { user } = useSession();
   const [{ obstacle, numbers }, setOutcome] = useState({});
-  const message = `Keep score with me on Golf Community. Search Friends for ${user.displayName}: ${API_URL}/${WEB_BASE_PATH}/`;
+  const message = `Keep score with me on Golf Community. Add ${user.displayName} as a friend: ${API_URL}/${WEB_BASE_PATH}/golfers/${user.id}`;
 
   const dismiss = () => setOutcome({});
 

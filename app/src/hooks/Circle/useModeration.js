@@ -1,10 +1,7 @@
 import { showToast } from '../../helpers/Common/toast.helper';
 import { blockGolfer, fetchBlocked, sendReport, unblockGolfer } from '../../services/Circle/moderation.api';
-import useAction from '../Common/useAction';
+import useAction, { EVERY_QUERY } from '../Common/useAction';
 import { usePagedQuery } from '../Common/usePagedQuery';
-
-// A block changes nearly every list, and the empty key matches them all.
-const EVERY_QUERY = [];
 
 export const useBlocked = () => usePagedQuery({ queryKey: ['blocked'], fetchPage: fetchBlocked });
 

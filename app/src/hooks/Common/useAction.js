@@ -2,10 +2,15 @@ import { replaceEqualDeep, useMutation, useQueryClient } from '@tanstack/react-q
 import { useEffect, useRef } from 'react';
 import { showFailure } from '../../helpers/Common/toast.helper';
 
+/** The empty key matches them all. */
+export const EVERY_QUERY = [];
+
+const CHANGED_MEANWHILE = [403, 409];
+
 /**
- * A write to the server. Unless it is refused, the query keys in `invalidates` are fetched again. A failure is toasted,
- * with Retry where that could help and for as long as the screen is open; with `inlineRefusal`, a refusal is left in
- * `refusal` for the screen to show.
+ * A write to the server. Unless its input is refused, the query keys in `invalidates` are fetched again. A failure is
+ * toasted, with Retry where that could help and for as long as the screen is open; with `inlineRefusal`, a refusal is
+ * left in `refusal` for the screen to show.
  */
 export default function useAction({ invalidates = [], inlineRefusal = false, onSuccess, ...options }) {
   const queryClient = useQueryClient();
@@ -43,7 +48,9 @@ export default function useAction({ invalidates = [], inlineRefusal = false, onS
       .mutateAsync(input, callbacks)
       .catch((error) => {
         // A request whose answer was lost may still have gone through.
-        if (!error.isFinal) refresh();
+        if (!error.isFinal || CHANGED_MEANWHILE.includes(error.status)) refresh();
+        // What has gone may be showing in any list.
+        if (error.status === 404) queryClient.invalidateQueries();
         if (showsInline(error)) return;
         thisTry.offersRetry = isOpen.current && !error.isFinal;
         thisTry.hideFailure = showFailure(error, thisTry.offersRetry && (() => mutate(input, callbacks)));

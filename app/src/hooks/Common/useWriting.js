@@ -20,5 +20,5 @@ export default function useWriting({ schema, name = 'text', request, invalidates
     },
   });
   const submit = form.handleSubmit(() => !send.isPending && requireSignIn(() => send.mutate()));
-  return { form, name, isSending: send.isPending, submit };
+  return { form, name, isSending: send.isPending, sentId: send.data?.id, submit };
 }

@@ -14,7 +14,12 @@ export default [
   { name: ROUTES.EDIT_PROFILE, screen: 'Account/EditProfileScreen', path: 'profile/edit' },
   { name: ROUTES.CHANGE_PASSWORD, screen: 'Account/ChangePasswordScreen', path: 'profile/password' },
   { name: ROUTES.EMAIL_ADDRESS, screen: 'Account/EmailAddressScreen', path: 'profile/email' },
-  { name: ROUTES.PROVE_AND_DELETE, screen: 'Account/ProveAndDeleteScreen', path: 'profile/delete' },
+  {
+    name: ROUTES.PROVE_AND_DELETE,
+    screen: 'Account/ProveAndDeleteScreen',
+    path: 'profile/delete',
+    reason: 'to delete your account',
+  },
   { name: ROUTES.NOTIFICATION_SETTINGS, screen: 'Account/NotificationSettingsScreen', path: 'profile/notifications' },
   { name: ROUTES.INBOX, screen: 'Account/InboxScreen', path: 'inbox', reason: 'to see your inbox' },
 ];

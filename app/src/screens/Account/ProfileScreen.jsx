@@ -3,6 +3,7 @@ import NamePanel from '../../components/Account/NamePanel';
 import ShowRoundsSwitch from '../../components/Account/ShowRoundsSwitch';
 import { Button, ListRow, Page, RowGroup } from '../../components/Common';
 import { ROUTES } from '../../constants/routes.constants';
+import { openPage } from '../../helpers/Account/pages.helper';
 import { useDeleteAccount, useSignOut } from '../../hooks/Account/useAccount';
 import useSession from '../../hooks/Account/useSession';
 import { useUnconfirmedAddress } from '../../hooks/Account/useSignInMethods';
@@ -54,6 +55,11 @@ export default function ProfileScreen({ navigation }) {
         <ListRow icon="cancel" title="Blocked golfers" onPress={() => navigation.navigate(ROUTES.BLOCKED)} />
       </RowGroup>
       <ShowRoundsSwitch />
+      <RowGroup>
+        <ListRow role="link" icon="lifebuoy" title="Support" onPress={() => openPage('support')} />
+        <ListRow role="link" icon="shield-lock-outline" title="Privacy policy" onPress={() => openPage('privacy')} />
+        <ListRow role="link" icon="file-document-outline" title="Terms of use" onPress={() => openPage('terms')} />
+      </RowGroup>
       <Button kind="secondary" icon="logout" label="Sign out" onPress={() => signOut(browseAsGuest)} />
       <Button kind="quietDanger" label="Delete account" busy={deletion.isPending} onPress={deletion.ask} />
     </Page>

@@ -2,7 +2,7 @@ import { passwordProofSchema } from '@golf-community/rules/schemas/account';
 import { PasswordField } from '../../components/Account/CredentialFields';
 import { Button, Notice, Page, QueryState, Text } from '../../components/Common';
 import { ROUTES } from '../../constants/routes.constants';
-import { useDeleteAccount } from '../../hooks/Account/useAccount';
+import { DELETE_QUESTION, useDeleteAccount } from '../../hooks/Account/useAccount';
 import useSession from '../../hooks/Account/useSession';
 import { useSignInMethods } from '../../hooks/Account/useSignInMethods';
 import { useSchemaForm } from '../../hooks/Common/useSchemaForm';
@@ -37,10 +37,11 @@ function ProviderProof({ deletion }) {
 }
 
 export default function ProveAndDeleteScreen({ navigation }) {
-  const { email } = useSession().user;
+  const { email, displayName } = useSession().user;
   const deletion = useDeleteAccount(() => navigation.popTo(ROUTES.TABS, { screen: ROUTES.COURSES }));
   return (
-    <Page title="Delete account">
+    <Page title="Delete account" subtitle={email ?? displayName}>
+      <Text>{DELETE_QUESTION.message}</Text>
       <Text tone="second">
         This cannot be undone, so {email ? 'enter your password' : 'sign in again'} to show that it is you.
       </Text>

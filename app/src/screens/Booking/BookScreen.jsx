@@ -1,14 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import OfferPanel from '../../components/Booking/OfferPanel';
 import SearchControls from '../../components/Booking/SearchControls';
-import { Empty, ListRow, PagedList, RowGroup, Stack, TabPage } from '../../components/Common';
+import { Empty, ListRow, Notice, PagedList, QueryState, RowGroup, Stack, TabPage } from '../../components/Common';
+import CoursePanel from '../../components/Courses/Directory/CoursePanel';
 import { ROUTES } from '../../constants/routes.constants';
 import { whenText } from '../../helpers/Booking/teeTimeText.helper';
 import { formatDay } from '../../helpers/Common/calendar.helper';
 import { useMyBookings } from '../../hooks/Booking/useMyBookings';
 import { useTeeTimeSearch } from '../../hooks/Booking/useTeeTimes';
 import { useRefreshOnReturn } from '../../hooks/Common/useRefresh';
+import { useCourseSearch } from '../../hooks/Courses/useDirectory';
 import styles from '../../styles/Booking/teeTimes.styles';
+
+const MATCHES_SHOWN = 5;
 
 function MyBookingsLink() {
   const navigation = useNavigation();
@@ -27,6 +31,39 @@ function MyBookingsLink() {
   );
 }
 
+function NothingFree({ date }) {
+  const navigation = useNavigation();
+  return (
+    <Empty
+      icon="calendar-search"
+      title={`Nothing free on ${formatDay(date)}`}
+      message="Try another day, time or place. Courses that book by phone are in the directory."
+      action={{ label: 'Browse courses', kind: 'secondary', onPress: () => navigation.navigate(ROUTES.COURSES) }}
+    />
+  );
+}
+
+/** Another day helps only at a course that is booked through the app. */
+function NoOffersFor({ words, date }) {
+  const matches = useCourseSearch({ q: words });
+  const direct = matches.items.filter((course) => !course.bookable);
+  if (matches.items.length === 0) {
+    const noMatch = <Empty icon="magnify" title="No such course or area" message="Try fewer words." />;
+    return <QueryState query={matches}>{() => noMatch}</QueryState>;
+  }
+  return (
+    <Stack>
+      {direct.length < matches.items.length && <NothingFree date={date} />}
+      {direct.length > 0 && (
+        <Notice icon="phone-outline" message="No online tee times here. Open a course for its contact details." />
+      )}
+      {direct.slice(0, MATCHES_SHOWN).map((course) => (
+        <CoursePanel key={course.id} course={course} />
+      ))}
+    </Stack>
+  );
+}
+
 export default function BookScreen({ navigation }) {
   const search = useTeeTimeSearch();
   const { date, players, dayPart } = search;
@@ -39,14 +76,6 @@ export default function BookScreen({ navigation }) {
       <SearchControls search={search} />
     </Stack>
   );
-  const nothingFree = (
-    <Empty
-      icon="calendar-search"
-      title={`Nothing free on ${formatDay(date)}`}
-      message="Try another day, time or place. Courses that book by phone are in the directory."
-      action={{ label: 'Browse courses', kind: 'secondary', onPress: () => navigation.navigate(ROUTES.COURSES) }}
-    />
-  );
 
   return (
     <TabPage title="Book" scroll={false}>
@@ -54,7 +83,7 @@ export default function BookScreen({ navigation }) {
         query={search.courses}
         header={header}
         renderItem={(course) => <OfferPanel course={course} onPress={() => openSlots(course.id)} />}
-        whenEmpty={nothingFree}
+        whenEmpty={search.words ? <NoOffersFor words={search.words} date={date} /> : <NothingFree date={date} />}
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.searchList}
       />

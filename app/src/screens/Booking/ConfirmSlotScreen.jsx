@@ -36,7 +36,7 @@ function PartyChoice({ slot, party, onChange, disabled }) {
 }
 
 /** Stands by the button, so that it cannot be scrolled past: the last try's outcome, or else the terms. */
-function LastWord({ slot, party, refusal, isUnanswered }) {
+function LastWord({ slot, party, refusal, isUnanswered, isUnsent }) {
   const navigation = useNavigation();
   const otherTimes = () =>
     navigation.popTo(ROUTES.SLOTS, { courseId: slot.courseId, date: slot.date, ...party }, { merge: true });
@@ -48,6 +48,7 @@ function LastWord({ slot, party, refusal, isUnanswered }) {
       </Notice>
     );
   }
+  if (isUnsent) return <Notice tint="warning" message="This is not booked. Try again when you have signal." />;
   if (isUnanswered) {
     return (
       <Notice
@@ -65,10 +66,13 @@ function LastWord({ slot, party, refusal, isUnanswered }) {
 }
 
 function ConfirmPage({ title, slot, firstParty }) {
-  const { party, changeParty, total, refusal, isSending, isUnanswered, send } = useConfirmSlot(slot, firstParty);
+  const { party, changeParty, total, refusal, isSending, isUnanswered, isUnsent, send } = useConfirmSlot(
+    slot,
+    firstParty,
+  );
   const footer = (
     <>
-      <LastWord slot={slot} party={party} refusal={refusal} isUnanswered={isUnanswered} />
+      <LastWord slot={slot} party={party} refusal={refusal} isUnanswered={isUnanswered} isUnsent={isUnsent} />
       <Button label={`Confirm · ${formatMoney(total, slot.currency)}`} busy={isSending} onPress={send} />
     </>
   );

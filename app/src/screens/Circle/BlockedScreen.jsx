@@ -1,4 +1,4 @@
-import GolferRow from '../../components/Circle/Friends/GolferRow';
+import { PlainGolferRow } from '../../components/Circle/Friends/GolferRow';
 import { Button, Empty, Page, PagedList, Panel } from '../../components/Common';
 import { useBlocked, useUnblock } from '../../hooks/Circle/useModeration';
 
@@ -16,7 +16,7 @@ function BlockedRow({ golfer }) {
   );
   return (
     <Panel flush>
-      <GolferRow golfer={golfer} trailing={button} />
+      <PlainGolferRow golfer={golfer} trailing={button} />
     </Panel>
   );
 }

@@ -9,11 +9,20 @@ import useInvite from '../../hooks/Circle/useInvite';
 function GolferResults({ text }) {
   const search = useGolferSearch(text);
   const { everyone } = useFriends();
+  const hasNamesake = (golfer) =>
+    search.items.some(
+      (other) => other !== golfer && other.displayName.toLowerCase() === golfer.displayName.toLowerCase(),
+    );
+  const golfers = search.items.map((found) => ({
+    ...found,
+    ...everyone.find(({ id }) => id === found.id),
+    hasNamesake: hasNamesake(found),
+  }));
   return (
     <PagedList
       flush
       query={search}
-      items={search.items.map((found) => everyone.find(({ id }) => id === found.id) ?? found)}
+      items={golfers}
       renderItem={(golfer) => <FriendshipRow golfer={golfer} />}
       whenEmpty={
         <Empty

@@ -1,29 +1,29 @@
-import WritingBar from '../../components/Circle/Posts/WritingBar';
+import { useNavigation } from '@react-navigation/native';
+import ConversationPage from '../../components/Circle/Posts/ConversationPage';
 import WritingPanel from '../../components/Circle/Posts/WritingPanel';
-import { Empty, Page, PagedList, QueryState, Text } from '../../components/Common';
+import { Empty, Text, WaitingPage } from '../../components/Common';
+import { useRefreshOnReturn } from '../../hooks/Common/useRefresh';
 import { useReplies, useReplyForm, useThread } from '../../hooks/News/useForum';
 
-export default function ThreadScreen({ navigation, route }) {
-  const { threadId } = route.params;
-  const opened = useThread(threadId);
-  const replies = useReplies(threadId);
-  const writing = useReplyForm(threadId);
+const noReplies = <Empty icon="forum-outline" title="No replies yet" message="Write the first." />;
+
+function ThreadPage({ thread, replies }) {
+  const navigation = useNavigation();
+  const writing = useReplyForm(thread.id);
   return (
-    <Page title="Thread" scroll={false} footer={opened.data && <WritingBar label="Add a reply" writing={writing} />}>
-      <QueryState query={opened}>
-        {(thread) => (
-          <PagedList
-            query={replies}
-            header={
-              <WritingPanel kind="thread" entry={thread} onGone={navigation.goBack}>
-                <Text variant="heading">{thread.title}</Text>
-              </WritingPanel>
-            }
-            renderItem={(reply) => <WritingPanel kind="reply" entry={reply} />}
-            whenEmpty={<Empty icon="forum-outline" title="No replies yet" message="Write the first." />}
-          />
-        )}
-      </QueryState>
-    </Page>
+    <ConversationPage title="Thread" kind="reply" query={replies} writing={writing} whenEmpty={noReplies}>
+      <WritingPanel kind="thread" entry={thread} onGone={navigation.goBack}>
+        <Text variant="heading">{thread.title}</Text>
+      </WritingPanel>
+    </ConversationPage>
   );
+}
+
+export default function ThreadScreen({ route }) {
+  const { threadId } = route.params;
+  const thread = useThread(threadId);
+  const replies = useReplies(threadId);
+  useRefreshOnReturn(thread);
+  if (!thread.data || thread.error?.status === 404) return <WaitingPage title="Thread" query={thread} />;
+  return <ThreadPage key={threadId} thread={thread.data} replies={replies} />;
 }

@@ -1,6 +1,7 @@
 import { hasTeams } from '@golf-community/rules/tournaments/eventFormat';
 import { ENTRY_STATUSES } from '@golf-community/rules/tournaments/tournament';
 import { useNavigation } from '@react-navigation/native';
+import ProfileButton from '../../components/Circle/Friends/ProfileButton';
 import { Button, Empty, Notice } from '../../components/Common';
 import RoundPage from '../../components/Scoring/RoundPage';
 import Awaiting from '../../components/Tournaments/Awaiting';
@@ -53,6 +54,7 @@ function EntrantPage({ event, entry, isOrganiser }) {
       )}
       {isOrganiser && !entry.roundId && <StrayScoresNotice tournamentId={event.id} entryId={entry.id} />}
       {isOrganiser && <EntryActions event={event} entry={entry} />}
+      <ProfileButton player={entry} />
       {(isOrganiser || entry.userId === user.id) && (
         <RemoveEntryButton event={event} entry={entry} isOrganiser={isOrganiser} />
       )}

@@ -5,8 +5,9 @@ export const ACCOUNT_KEYS = {
   signInMethods: ['sign-in-methods'],
 };
 
-export const authenticateByEmail = (credentials) => api.post('/auth/email', credentials);
-export const authenticateByIdToken = (proof) => api.post('/auth/social', proof);
+// The sign-in page shows the terms beside every button that can make an account.
+export const authenticateByEmail = (credentials) => api.post('/auth/email', { ...credentials, acceptsTerms: true });
+export const authenticateByIdToken = (proof) => api.post('/auth/social', { ...proof, acceptsTerms: true });
 export const authenticateByResetCode = (reset) => api.post('/auth/reset', reset);
 export const requestResetCode = (email) => api.post('/auth/reset-code', { email });
 export const fetchSignInMethods = () => api.get('/auth/methods');

@@ -17,6 +17,7 @@ export default StyleSheet.create({
   promptMark: { width: 104, height: 104, marginLeft: -space.xxl, marginTop: -space.xl, marginBottom: -space.md },
   promptButtons: { marginTop: space.lg },
   orRule: { flex: 1, height: 1, backgroundColor: colors.layerMid },
+  pageLinks: { justifyContent: 'center' },
   forgotten: { alignSelf: 'flex-end', marginVertical: -space.md, paddingHorizontal: 0 },
   namePanel: { alignItems: 'center', paddingTop: space.sm },
   photoButtons: { justifyContent: 'center' },

@@ -12,6 +12,8 @@ export default StyleSheet.create({
     minHeight: size.touch,
     paddingHorizontal: space.md,
   },
+  author: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: size.touch },
+  topic: { minHeight: size.touch, gap: space.xs },
   bylineAction: { marginRight: -space.md },
   commentBar: { alignItems: 'flex-end' },
   previews: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { colors, fonts, radius, size, space } from '../../theme';
 
 // No line height: iOS sets a one-line input's text off centre when it has one.
@@ -33,6 +33,8 @@ export default StyleSheet.create({
   darkInput: { color: colors.onDark },
   browserInput: { ...typed, width: '100%', boxSizing: 'border-box', borderStyle: 'solid' },
   multiline: { minHeight: 120, textAlignVertical: 'top' },
+  // A phone's field follows its text unasked.
+  growing: { maxHeight: 132, ...Platform.select({ web: { fieldSizing: 'content' } }) },
   choice: { paddingHorizontal: 14, paddingVertical: space.sm, gap: space.sm },
   search: { minHeight: size.touch + 2, paddingLeft: 14, borderColor: colors.rule },
   searchInput: { paddingHorizontal: space.sm },

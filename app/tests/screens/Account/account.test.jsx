@@ -2,9 +2,10 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
 import { Contact } from 'expo-contacts';
 import { sendSMSAsync } from 'expo-sms';
-import { openAuthSessionAsync } from 'expo-web-browser';
+import { openAuthSessionAsync, openBrowserAsync } from 'expo-web-browser';
 import { Linking, Platform } from 'react-native';
-import { makeGolfer, press, renderApp, setAirplaneMode } from '../../support/app';
+import { api } from '../../../src/services/Common/http.service';
+import { fillIn, makeGolfer, press, renderApp, setAirplaneMode } from '../../support/app';
 import { chooseContact } from '../../support/device/contacts';
 
 beforeEach(() => jest.clearAllMocks());
@@ -63,4 +64,24 @@ test('a notification switch is saved, and with no signal moves back and offers R
   await waitFor(() =>
     expect(screen.getByLabelText('Comments')).toHaveProp(Platform.select({ ios: 'value', android: 'on' }), true),
   );
+});
+
+test('signing up shows and accepts the terms, and Profile links the operator’s pages', async () => {
+  const expectOpened = (page) =>
+    expect(openBrowserAsync).toHaveBeenLastCalledWith(`${process.env.EXPO_PUBLIC_API_URL}/${page}`);
+  const post = jest.spyOn(api, 'post');
+  await renderApp({ path: 'sign-in?mode=create' });
+  await fillIn('Email', `terms-${Platform.OS}@example.com`);
+  await fillIn('Password', 'a sample phrase');
+  await press('Terms of use', 'link');
+  expectOpened('terms');
+  await press('Create account');
+  await screen.findByText('Who’s on the tee?');
+  expect(post).toHaveBeenCalledWith('/auth/email', expect.objectContaining({ acceptsTerms: true }));
+
+  await renderApp({ golfer: await makeGolfer(), path: 'profile' });
+  for (const [title, page] of Object.entries({ Support: 'support', 'Privacy policy': 'privacy' })) {
+    await press(title, 'link');
+    expectOpened(page);
+  }
 });

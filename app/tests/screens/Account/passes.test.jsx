@@ -72,7 +72,7 @@ test('a visitor’s score clashes under their name, and their card opens again w
 test('holes and taps left by an ended link go under a new one', async () => {
   const day = await groupRound();
   await strandGus(day);
-  await followLink(await day.newLink());
+  await followLink(await day.newLink(), `${process.env.EXPO_PUBLIC_API_URL}/app/`);
   await press('I’m Gus');
   await press('Save hole 2');
   await day.gusHas([5, 4]);

@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { useVideoPlayer } from 'expo-video';
 import { answerDialog, fillIn, guest, makeGolfer, press, renderApp, setAirplaneMode } from '../../support/app';
+import { followLink } from '../../support/device/links';
 
 const sample = async (type) => (await guest.get(`/news?type=${type}`)).items[0];
 
@@ -72,4 +73,47 @@ test('a reply written with no signal is kept for Retry, and its author can delet
   expect(screen.getByText('A yellow one')).toBeOnTheScreen();
   await answerDialog('Delete');
   await screen.findByText('No replies yet');
+});
+
+test('a thread’s author follows a notice to its replies, which read in order and are counted', async () => {
+  const [ann, ben] = [await makeGolfer(), await makeGolfer('Sample Ben')];
+  const thread = await ann.post('/forum/threads', { title: 'Rake in or out?' });
+  for (let n = 1; n <= 26; n++) await ben.post(`/forum/threads/${thread.id}/replies`, { text: `Point ${n}` });
+  const points = () => screen.getAllByText(/^Point/).map(({ props }) => Number(props.children.slice(6)));
+
+  await renderApp({ golfer: ann, path: 'inbox' });
+  await press(/Sample Ben replied to “Rake in or out\?”/);
+  await press('Show earlier replies');
+  await screen.findByText('Point 1');
+  expect(points()).toEqual(Array.from({ length: 26 }, (_, at) => at + 1));
+  expect(screen.getByLabelText('Add a reply')).toHaveProp('multiline', true);
+
+  await renderApp({ path: 'forum' });
+  await screen.findByText('26 replies');
+});
+
+test('replying to a thread that was deleted meanwhile takes it off the screen and the list', async () => {
+  const [ann, ben] = [await makeGolfer(), await makeGolfer()];
+  const { id, title } = await ann.post('/forum/threads', { title: `Second thoughts ${ann.id}` });
+  await renderApp({ golfer: ben, path: 'forum' });
+  await press(new RegExp(title));
+  await screen.findByText('No replies yet');
+  await fillIn('Add a reply', 'Too late');
+  await ann.delete(`/forum/threads/${id}`);
+  await press('Send');
+  await waitFor(() => expect(screen.queryAllByText(title, { includeHiddenElements: true }).length).toBe(0));
+  expect(screen.queryByLabelText('Add a reply')).toBeNull();
+});
+
+test('a half-written reply stays with its thread when another is opened over it', async () => {
+  const golfer = await makeGolfer();
+  const first = await golfer.post('/forum/threads', { title: 'Spikes' });
+  const second = await golfer.post('/forum/threads', { title: 'Trolleys' });
+  await renderApp({ golfer, path: `forum/${first.id}` });
+  await fillIn('Add a reply', 'Soft ones');
+  await followLink(`forum/${second.id}`);
+  await screen.findByText('Trolleys');
+  expect(screen.getByLabelText('Add a reply')).toHaveDisplayValue('');
+  await press('Back');
+  expect(await screen.findByLabelText('Add a reply')).toHaveDisplayValue('Soft ones');
 });

@@ -9,7 +9,7 @@ jest.mock('expo-linking', () => ({
 }));
 
 /** Taps a link while the app is open. */
-export function followLink(path) {
+export function followLink(path, prefix = 'golfcommunity://') {
   const [, listener] = Linking.addEventListener.mock.calls.findLast(([event]) => event === 'url');
-  return act(async () => listener({ url: `golfcommunity://${path}` }));
+  return act(async () => listener({ url: prefix + path }));
 }

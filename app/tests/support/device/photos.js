@@ -22,9 +22,13 @@ jest.mock('expo-video', () => {
   const player = { play() {}, addListener: () => ({ remove() {} }) };
   function createVideoPlayer() {
     let source;
+    const listeners = {};
     return {
-      replaceAsync: async (uri) => (source = uri),
-      generateThumbnailsAsync: async (times) => (source.includes('broken') ? [] : times.map((at) => `${source}@${at}`)),
+      addListener: (event, listener) => (listeners[event] = listener),
+      // As on iOS, the source arrives after this has resolved.
+      replaceAsync: async (uri) => void setTimeout(() => listeners.sourceLoad?.({ videoSource: (source = uri) })),
+      generateThumbnailsAsync: async (times) =>
+        !source || source.includes('broken') ? [] : times.map((at) => `${source}@${at}`),
       release() {},
     };
   }

@@ -17,11 +17,14 @@ export const findIdentity = (db, { issuer, subject }) =>
   db.one('select user_id from identities where issuer = $1 and subject = $2', [issuer, subject]);
 
 /** The account of this person at this provider, made on their first visit. */
-export async function accountFor(tx, { issuer, subject }) {
+export async function accountFor(tx, { issuer, subject }, acceptsTerms) {
   await tx.run('select pg_advisory_xact_lock(hashtext($1), hashtext($2))', [issuer, subject]);
   const known = await findIdentity(tx, { issuer, subject });
   if (known) return known.userId;
-  const { id } = await tx.one('insert into users default values returning id');
+  const { id } = await tx.one(
+    'insert into users (terms_accepted_at) values (case when $1 then now() end) returning id',
+    [acceptsTerms],
+  );
   await tx.run('insert into identities (issuer, subject, user_id) values ($1, $2, $3)', [issuer, subject, id]);
   return id;
 }

@@ -5,10 +5,11 @@ import { endSessionsOf } from './sessions.js';
 /** Takes as long with no hash to check, so that the wait does not tell whether an address has an account. */
 export const matches = (stored, secret) => (stored ? verify(stored, secret) : hash(secret).then(() => false));
 
-export async function createEmailAccount(db, { email, password }) {
+export async function createEmailAccount(db, { email, password, acceptsTerms }) {
   const created = await db.one(
-    'insert into users (email, password_hash) values ($1, $2) on conflict (email) do nothing returning id',
-    [email, await hash(password)],
+    `insert into users (email, password_hash, terms_accepted_at) values ($1, $2, case when $3 then now() end)
+     on conflict (email) do nothing returning id`,
+    [email, await hash(password), acceptsTerms],
   );
   if (!created) throw conflict('email_taken', 'That email already has an account. Sign in instead.');
   return created.id;

@@ -1,4 +1,4 @@
-import { credentialsSchema } from '@golf-community/rules/schemas/account';
+import { credentialsSchema, termsAcceptance } from '@golf-community/rules/schemas/account';
 import { done } from '../../http/shapes.js';
 import { accountFor, spendIdToken } from './identities.js';
 import { checkPassword, createEmailAccount } from './passwords.js';
@@ -37,7 +37,7 @@ export default async function signInRoutes(app, { providers }) {
       config: entrance,
       schema: {
         summary: "Sign in, or make an account, with an OpenID provider's ID token",
-        body: providerProof,
+        body: providerProof.extend(termsAcceptance),
         response: { 200: signedIn },
       },
     },
@@ -45,7 +45,7 @@ export default async function signInRoutes(app, { providers }) {
       const identity = await providers.verify(body);
       return db.transaction(async (tx) => {
         await spendIdToken(tx, body.idToken);
-        return signIn(tx, await accountFor(tx, identity));
+        return signIn(tx, await accountFor(tx, identity, body.acceptsTerms));
       });
     },
   );

@@ -21,7 +21,8 @@ export const findUser = (db, userId) =>
 export const updateProfile = (db, userId, { displayName, country, homeCourseId, showsRounds }) =>
   db.run(
     `update users set display_name = coalesce($2, display_name), country = coalesce($3, country),
-       home_course_id = case when $4 then $5 else home_course_id end, shows_rounds = coalesce($6, shows_rounds)
+       home_course_id = case when $4 then $5 else home_course_id end, shows_home_course = shows_home_course or $4,
+       shows_rounds = coalesce($6, shows_rounds)
      where id = $1`,
     [userId, displayName, country, homeCourseId !== undefined, homeCourseId, showsRounds],
   );

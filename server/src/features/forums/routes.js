@@ -6,7 +6,7 @@ import { golfer } from '../accounts/shapes.js';
 import { addReply, deleteReply, deleteThread, findThread, listReplies, listThreads, startThread } from './store.js';
 
 const byline = z.object({ id: z.string(), authorId: z.string(), author: golfer, createdAt: instant });
-const thread = byline.extend({ title: z.string() });
+const thread = byline.extend({ title: z.string(), replyCount: z.int() });
 const reply = byline.extend({ threadId: z.string(), text: z.string() });
 const querystring = z.object({ cursor });
 
@@ -50,7 +50,7 @@ export default async function forumRoutes(app) {
   app.post(
     '/forum/threads/:id/replies',
     { schema: { summary: 'Reply to a thread', params: idParams, body: replySchema, response: { 200: reply } } },
-    ({ userId, params, body }) => addReply(db, userId, params.id, body),
+    ({ userId, params, body }) => db.transaction((tx) => addReply(tx, userId, params.id, body)),
   );
 
   app.delete(

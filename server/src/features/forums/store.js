@@ -2,9 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { PAGE_SIZE, pageOf } from '../../http/paging.js';
 import { conflict, found, notAllowed } from '../../http/refusals.js';
 import { golferJson, noBlockBetween, notHidden } from '../accounts/store.js';
+import { notify } from '../inbox/store.js';
 
 const BYLINE = `id, author_id, created_at, (select ${golferJson('u')} from users u where u.id = author_id) as author`;
-const THREADS = { table: 'forum_threads', columns: `${BYLINE}, title`, noun: 'thread' };
+const REPLY_COUNT = `(select count(*) from forum_replies r where r.thread_id = forum_threads.id
+  and ${notHidden('r.author_id')} and ${noBlockBetween('forum_threads.author_id', 'r.author_id')}) as reply_count`;
+const THREADS = { table: 'forum_threads', columns: `${BYLINE}, title, ${REPLY_COUNT}`, noun: 'thread' };
 const REPLIES = { table: 'forum_replies', columns: `${BYLINE}, thread_id, text`, noun: 'reply' };
 
 async function findVisible({ table, columns, noun }, db, userId, id) {
@@ -57,13 +60,21 @@ export async function startThread(db, userId, { id = randomUUID(), title }) {
   return thread;
 }
 
-export async function addReply(db, userId, threadId, { id = randomUUID(), text }) {
-  await findThread(db, userId, threadId);
-  await db.run(
+export async function addReply(tx, userId, threadId, { id = randomUUID(), text }) {
+  const thread = await findThread(tx, userId, threadId);
+  const isNew = await tx.run(
     'insert into forum_replies (id, thread_id, author_id, text) values ($1, $2, $3, $4) on conflict do nothing',
     [id, threadId, userId, text],
   );
-  const reply = await findVisible(REPLIES, db, userId, id);
+  if (isNew) {
+    await notify(tx, [thread.authorId], {
+      kind: 'thread_reply',
+      actorId: userId,
+      subjectId: threadId,
+      detail: thread.title,
+    });
+  }
+  const reply = await findVisible(REPLIES, tx, userId, id);
   if (reply.authorId !== userId || reply.threadId !== threadId) {
     throw conflict('id_taken', 'That id belongs to another reply.');
   }

@@ -3,7 +3,19 @@ import { z } from 'zod';
 import { wholeList } from '../../http/paging.js';
 import { done, idParams, listOf } from '../../http/shapes.js';
 import { golfer } from '../accounts/shapes.js';
-import { answerRequest, endFriendship, listFriendships, requestFriendship, searchGolfers } from './store.js';
+import {
+  answerRequest,
+  endFriendship,
+  findProfile,
+  listFriendships,
+  requestFriendship,
+  searchGolfers,
+} from './store.js';
+
+const profile = golfer.extend({
+  joinedOn: z.iso.date(),
+  homeCourse: z.object({ id: z.string(), name: z.string() }).nullable(),
+});
 
 const friendship = z.object({
   id: z.string(),
@@ -21,10 +33,16 @@ export default async function friendRoutes(app) {
       schema: {
         summary: 'Find golfers by name',
         querystring: z.object({ q: requiredText('a name', 60) }),
-        response: { 200: listOf(golfer) },
+        response: { 200: listOf(profile) },
       },
     },
     async ({ userId, query }) => wholeList(await searchGolfers(db, userId, query.q)),
+  );
+
+  app.get(
+    '/golfers/:id',
+    { schema: { summary: "A golfer's profile", params: idParams, response: { 200: profile } } },
+    ({ userId, params }) => findProfile(db, userId, params.id),
   );
 
   app.get(

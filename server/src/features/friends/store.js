@@ -6,6 +6,12 @@ import { notify } from '../inbox/store.js';
 const COLUMNS = 'id, from_id, to_id, status';
 const PAIR =
   'least(from_id, to_id) = least($1::uuid, $2::uuid) and greatest(from_id, to_id) = greatest($1::uuid, $2::uuid)';
+/** Enough to tell namesakes apart, and nothing of their play. A golfer's own course is not for strangers to know. */
+const PROFILE = `${golferJson('u')} || jsonb_build_object(
+  'joinedOn', (u.created_at at time zone 'UTC')::date,
+  'homeCourse', (select jsonb_build_object('id', c.id, 'name', c.name) from courses c
+                 where c.id = u.home_course_id and c.listed and u.shows_home_course)) as golfer`;
+const FINDABLE = `not suspended and ${notHidden('id')}`;
 const MAX_FRIENDS = 1000;
 
 /** Those of `userIds` who are the golfer's accepted friends. */
@@ -34,10 +40,15 @@ export async function searchGolfers(db, userId, name) {
     table: 'users',
     alias: 'u',
     column: 'display_name',
-    columns: `${golferJson('u')} as golfer`,
-    allowed: `id <> $1 and not suspended and ${notHidden('id')}`,
+    columns: PROFILE,
+    allowed: `id <> $1 and ${FINDABLE}`,
   });
   return rows.map((row) => row.golfer);
+}
+
+export async function findProfile(db, userId, golferId) {
+  const row = await db.one(`select ${PROFILE} from users u where id = $2 and ${FINDABLE}`, [userId, golferId]);
+  return found(row, 'golfer').golfer;
 }
 
 /** Held until the transaction ends, so that a request made at the moment of a block cannot outlive it. */
@@ -48,11 +59,7 @@ export const lockPair = (tx, ...userIds) =>
 export async function requestFriendship(tx, userId, toId) {
   if (toId === userId) throw invalid('You cannot add yourself as a friend.');
   await lockPair(tx, userId, toId);
-  const other = await tx.one(
-    'select id from users where id = $2 and id not in (select hidden_id from hidden_users where user_id = $1)',
-    [userId, toId],
-  );
-  found(other, 'golfer');
+  await findProfile(tx, userId, toId);
   await refuseWhenFull(tx, userId);
 
   const created = await tx.one(

@@ -6,6 +6,8 @@ const CAN_OPEN = {
   round: 'can_see_round(n.subject_id, $1)',
   tournament: 'tournament_audience(n.subject_id, $1) is not null',
   post: 'can_see_post(n.subject_id, $1)',
+  thread: `exists (select from forum_replies r
+    where r.thread_id = n.subject_id and r.author_id = n.actor_id and r.created_at >= n.created_at)`,
   group: `exists (select from group_members where group_id = n.subject_id and user_id = $1
     union all select from group_admissions where group_id = n.subject_id and user_id = $1 and waiting = 'invited')`,
 };

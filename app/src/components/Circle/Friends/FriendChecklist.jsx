@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { matchesTyped } from '../../../helpers/Common/textSearch.helper';
 import { useFriends } from '../../../hooks/Circle/useFriends';
 import { Icon, QueryState, RowGroup, SearchBox, Skeleton, Stack, Text } from '../../Common';
-import GolferRow from './GolferRow';
+import { PlainGolferRow } from './GolferRow';
 
 const MOST_SHOWN = 12;
 
@@ -16,7 +16,7 @@ export default function FriendChecklist({ value, onChange, max = Infinity, excep
   function row(friend) {
     const ticked = value.includes(friend.id);
     return (
-      <GolferRow
+      <PlainGolferRow
         key={friend.id}
         golfer={friend}
         role="checkbox"

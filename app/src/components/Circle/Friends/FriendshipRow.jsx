@@ -5,7 +5,8 @@ import { Button, IconButton, Row } from '../../Common';
 import MoreMenu from '../Moderation/MoreMenu';
 import GolferRow from './GolferRow';
 
-function FriendshipButtons({ golfer }) {
+/** With `roomy`, each button says in full what it does. */
+export function FriendshipButtons({ golfer, roomy }) {
   const { ask, accept, decline, takeBack, remove, isPending } = useFriendship(golfer);
   const button = (label, kind, onPress, spoken = `${label} ${golfer.displayName}`) => (
     <Button compact label={label} aria-label={spoken} kind={kind} busy={isPending} onPress={onPress} />
@@ -13,6 +14,7 @@ function FriendshipButtons({ golfer }) {
 
   switch (golfer.relation) {
     case 'friend':
+      if (roomy) return button('Remove friend', 'secondary', remove, 'Remove friend');
       return (
         <IconButton
           icon="account-minus-outline"
@@ -32,7 +34,7 @@ function FriendshipButtons({ golfer }) {
         </Row>
       );
     default:
-      return button('Add', 'secondary', ask);
+      return roomy ? button('Add friend', 'primary', ask, 'Add friend') : button('Add', 'secondary', ask);
   }
 }
 

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { counted, dotted } from '../../../helpers/Common/wording.helper';
 import useSession from '../../../hooks/Account/useSession';
 import { useGroupBoard } from '../../../hooks/Circle/useGroups';
+import useOpenGolfer from '../../../hooks/Circle/useOpenGolfer';
 import styles from '../../../styles/Circle/circle.styles';
 import { ChipChoice, ListRow, PagedList, Panel, Stack, Text } from '../../Common';
 import { GroupSeries } from '../../Tournaments/Series/SeriesList';
@@ -11,10 +12,12 @@ import { GroupSeries } from '../../Tournaments/Series/SeriesList';
 const PERIODS = BOARD_PERIODS.map((days) => ({ value: days, label: `${days} days` }));
 
 function Standing({ row: { id, name, position, rounds, toPar, bestToPar } }) {
+  const openGolfer = useOpenGolfer();
   return (
     <Panel flush selected={useSession().user.id === id}>
       <ListRow
-        accessible
+        role="link"
+        onPress={() => openGolfer(id)}
         leading={
           <Text variant="strong" tone="third" figures style={styles.position}>
             {position ?? '—'}

@@ -7,7 +7,7 @@ import { IconButton } from '../../Common';
 import MoreSheet from './MoreSheet';
 
 /** Report and Block, for someone else's `post`, `comment`, `review`, `tip`, `thread`, `reply` or `profile`. */
-export default function MoreMenu({ kind, author, id = author.id, onBlocked }) {
+export default function MoreMenu({ kind, author, id = author.id, onBlocked, style = styles.bylineAction }) {
   const navigation = useNavigation();
   const { user } = useSession();
   const [isOpen, setOpen] = useState(false);
@@ -20,7 +20,7 @@ export default function MoreMenu({ kind, author, id = author.id, onBlocked }) {
         label={`More about ${author.displayName}'s ${kind}`}
         tone="third"
         onPress={() => (user ? setOpen(true) : navigation.navigate(ROUTES.SIGN_IN))}
-        style={styles.bylineAction}
+        style={style}
       />
       {isOpen && <MoreSheet kind={kind} id={id} author={author} onBlocked={onBlocked} onClose={() => setOpen(false)} />}
     </>

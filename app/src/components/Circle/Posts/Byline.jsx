@@ -1,17 +1,22 @@
 import { formatAgo } from '../../../helpers/Common/calendar.helper';
 import { dotted } from '../../../helpers/Common/wording.helper';
-import { Avatar, Row, Stack, Text } from '../../Common';
+import useOpenGolfer from '../../../hooks/Circle/useOpenGolfer';
+import styles from '../../../styles/Circle/circle.styles';
+import { Avatar, Row, Stack, Tappable, Text } from '../../Common';
 
-export default function Byline({ entry: { author, createdAt, groupName }, avatarSize = 32, children }) {
+export default function Byline({ entry: { author, createdAt, groupName }, caption, avatarSize = 32, children }) {
+  const openGolfer = useOpenGolfer();
   return (
     <Row gap="md">
-      <Avatar name={author.displayName} uri={author.avatarUrl} size={avatarSize} />
-      <Stack gap="none" fill>
-        <Text variant="strong">{author.displayName}</Text>
-        <Text variant="caption" tone="third">
-          {dotted([formatAgo(createdAt), groupName])}
-        </Text>
-      </Stack>
+      <Tappable role="link" onPress={() => openGolfer(author.id)} style={styles.author}>
+        <Avatar name={author.displayName} uri={author.avatarUrl} size={avatarSize} />
+        <Stack gap="none" fill>
+          <Text variant="strong">{author.displayName}</Text>
+          <Text variant="caption" tone="third">
+            {caption ?? dotted([formatAgo(createdAt), groupName])}
+          </Text>
+        </Stack>
+      </Tappable>
       {children}
     </Row>
   );

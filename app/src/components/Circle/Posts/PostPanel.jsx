@@ -1,8 +1,9 @@
 import { formatDay } from '../../../helpers/Common/calendar.helper';
-import { counted, dotted, namesText } from '../../../helpers/Common/wording.helper';
+import { counted, dotted } from '../../../helpers/Common/wording.helper';
+import useOpenGolfer from '../../../hooks/Circle/useOpenGolfer';
 import { useLike } from '../../../hooks/Circle/usePosts';
 import styles from '../../../styles/Circle/circle.styles';
-import { Icon, IconDisc, Row, Stack, Tappable, Text } from '../../Common';
+import { Chip, Icon, IconDisc, Row, Stack, Tappable, Text } from '../../Common';
 import Clip from '../../Common/Media/Clip';
 import PhotoGrid from '../../Common/Media/PhotoGrid';
 import RoundResult from '../../Rounds/RoundResult';
@@ -51,6 +52,20 @@ function PostedRound({ round }) {
   );
 }
 
+function Tagged({ golfers }) {
+  const openGolfer = useOpenGolfer();
+  return (
+    <Row wrap gap="xs">
+      <Text variant="small" tone="third">
+        With
+      </Text>
+      {golfers.map(({ id, displayName }) => (
+        <Chip key={id} role="link" label={displayName} onPress={() => openGolfer(id)} />
+      ))}
+    </Row>
+  );
+}
+
 function Reaction({ icon, tone = 'second', text, ...props }) {
   return (
     <Tappable style={styles.reaction} {...props}>
@@ -88,11 +103,7 @@ export default function PostPanel({ post, onComment, onGone }) {
     <WritingPanel kind="post" entry={post} onGone={onGone}>
       {text ? <Text>{text}</Text> : null}
       {lostItsRound && <Text tone="third">This round has been deleted.</Text>}
-      {tagged.length > 0 && (
-        <Text variant="small" tone="third">
-          With {namesText(tagged.map((golfer) => golfer.displayName))}
-        </Text>
-      )}
+      {tagged.length > 0 && <Tagged golfers={tagged} />}
       <PostMedia media={media} />
       {achievement && <PostedAchievement achievement={achievement} />}
       {round && <PostedRound round={round} />}

@@ -5,8 +5,20 @@ import { colors } from '../../../theme';
 import { IconButton } from '../index';
 import Field from './Field';
 
-/** `onChange` is given the text. Other props go to the TextInput. */
-export default function TextField({ label, hint, error, dark, secret, value, onChange, onBlur, style, ...input }) {
+/** `onChange` is given the text. A `multiline` field that `grows` starts one line tall. Other props go to the TextInput. */
+export default function TextField({
+  label,
+  hint,
+  error,
+  dark,
+  secret,
+  grows,
+  value,
+  onChange,
+  onBlur,
+  style,
+  ...input
+}) {
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
   const [focusLook, errorLook] = dark ? [styles.darkFocused, styles.darkInvalid] : [styles.focused, styles.invalid];
@@ -29,7 +41,11 @@ export default function TextField({ label, hint, error, dark, secret, value, onC
           secureTextEntry={secret && !revealed}
           keyboardAppearance={dark ? 'dark' : 'light'}
           placeholderTextColor={dark ? colors.onDarkThird : colors.third}
-          style={[styles.input, dark && styles.darkInput, input.multiline && styles.multiline]}
+          style={[
+            styles.input,
+            dark && styles.darkInput,
+            input.multiline && (grows ? styles.growing : styles.multiline),
+          ]}
           {...input}
         />
         {secret ? (

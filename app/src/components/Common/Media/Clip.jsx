@@ -1,8 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useEventListener } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
-import { useCallback, useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { Dimensions, View } from 'react-native';
 import { mediaUri } from '../../../helpers/Common/mediaUrl.helper';
 import { showToast } from '../../../helpers/Common/toast.helper';
 import styles from '../../../styles/Common/pictures.styles';
@@ -10,14 +10,49 @@ import { IconDisc, Tappable } from '../index';
 import Photo from './Photo';
 
 const WIDESCREEN = 16 / 9;
+const LOOK_EVERY_MS = 400;
+// A header or a bar covers at least this much of each end of the window.
+const BAR_HEIGHT = 56;
 
-function Playback({ url, onFailure }) {
+/** Asks the video's own frame where it is, since a clip can be in a list, a list's header or a plain page. */
+function usePauseOutOfSight(player, frame, isFullScreen) {
+  useEffect(() => {
+    if (isFullScreen) return;
+    let isWatching = true;
+    function pauseIfHidden(_left, top, _width, height) {
+      const isHidden = top + height < BAR_HEIGHT || top > Dimensions.get('window').height - BAR_HEIGHT;
+      if (isWatching && isHidden) player.pause();
+    }
+    const timer = setInterval(() => frame.current?.measureInWindow(pauseIfHidden), LOOK_EVERY_MS);
+    return () => {
+      isWatching = false;
+      clearInterval(timer);
+    };
+  }, [player, frame, isFullScreen]);
+}
+
+function Playback({ url, style, onFailure }) {
   const player = useVideoPlayer(mediaUri(url));
+  const frame = useRef(null);
+  const [isFullScreen, setFullScreen] = useState(false);
+  usePauseOutOfSight(player, frame, isFullScreen);
   useEffect(() => {
     player.play();
   }, [player]);
   useEventListener(player, 'statusChange', ({ status }) => status === 'error' && onFailure());
-  return <VideoView player={player} nativeControls playsInline contentFit="contain" style={styles.video} />;
+  return (
+    <View ref={frame} style={style}>
+      <VideoView
+        player={player}
+        nativeControls
+        playsInline
+        contentFit="contain"
+        onFullscreenEnter={() => setFullScreen(true)}
+        onFullscreenExit={() => setFullScreen(false)}
+        style={styles.video}
+      />
+    </View>
+  );
 }
 
 /** Fetches only its poster until it is pressed, so that a list of videos costs little data. It stops when its screen is left. */
@@ -33,9 +68,7 @@ export default function Clip({ url, posterUrl, aspectRatio = WIDESCREEN }) {
   }
 
   return playing ? (
-    <View style={screen}>
-      <Playback url={playing} onFailure={giveUp} />
-    </View>
+    <Playback url={playing} style={screen} onFailure={giveUp} />
   ) : (
     <Tappable label="Play video" onPress={() => setPlaying(url)} style={screen}>
       {posterUrl && <Photo small url={posterUrl} />}

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { ROUTES } from '../../../constants/routes.constants';
 import { counted, dotted } from '../../../helpers/Common/wording.helper';
+import useOpenGolfer from '../../../hooks/Circle/useOpenGolfer';
 import { Avatar, ListRow, Panel, RowGroup, Section, Stack, StatTiles, Text, Tiles } from '../../Common';
 import ReviewsPreview from '../Reviews/ReviewsPreview';
 import CoursePhotos from './CoursePhotos';
@@ -25,6 +26,7 @@ function OwnRecord({ record: { rounds, holes, best, average } }) {
 }
 
 function Friends({ friends }) {
+  const openGolfer = useOpenGolfer();
   const [shown, setShown] = useState(FRIENDS_SHOWN);
   const showAll = { label: 'Show all', onPress: () => setShown(Infinity) };
   return (
@@ -41,6 +43,9 @@ function Friends({ friends }) {
               holes === 9 && '9 holes',
             ])}
             value={best && `Best ${best}`}
+            role="link"
+            trailing={null}
+            onPress={() => openGolfer(golfer.id)}
           />
         ))}
       </RowGroup>

@@ -2,7 +2,8 @@ import { formatDate } from '../../../helpers/Common/calendar.helper';
 import { dotted } from '../../../helpers/Common/wording.helper';
 import useSession from '../../../hooks/Account/useSession';
 import MoreMenu from '../../Circle/Moderation/MoreMenu';
-import { Avatar, Badge, Panel, Row, Stack, Text } from '../../Common';
+import Byline from '../../Circle/Posts/Byline';
+import { Badge, Panel, Row, Text } from '../../Common';
 import PhotoGrid from '../../Common/Media/PhotoGrid';
 import AspectRatings from './AspectRatings';
 import Stars from './Stars';
@@ -12,16 +13,13 @@ export default function ReviewPanel({ review, brief }) {
   const mine = useSession().user?.id === author.id;
   return (
     <Panel>
-      <Row gap="md">
-        <Avatar name={author.displayName} uri={author.avatarUrl} />
-        <Stack gap="none" fill>
-          <Text variant="strong">{author.displayName}</Text>
-          <Text variant="caption" tone="third">
-            {dotted([mine && 'Your review', formatDate(createdAt), editedAt && 'Edited'])}
-          </Text>
-        </Stack>
+      <Byline
+        entry={review}
+        avatarSize={40}
+        caption={dotted([mine && 'Your review', formatDate(createdAt), editedAt && 'Edited'])}
+      >
         <MoreMenu kind="review" id={review.id} author={author} />
-      </Row>
+      </Byline>
       <Row wrap>
         <Stars stars={stars} size={18} />
         {playedHere && <Badge label="Played here" tint="good" icon="check" />}

@@ -5,6 +5,7 @@ import { ballOf, cardMatesOf, featuredLine } from '../../../helpers/Rounds/featu
 import { ballLines, shortName } from '../../../helpers/Scoring/cardText.helper';
 import useSession from '../../../hooks/Account/useSession';
 import styles from '../../../styles/Rounds/roundReport.styles';
+import ProfileButton from '../../Circle/Friends/ProfileButton';
 import { Button, ChipChoice, Panel, Segments } from '../../Common';
 import GameResults from '../../Games/GameResults';
 import TypedHandicaps from '../../Handicap/TypedHandicaps';
@@ -53,6 +54,7 @@ export default function RoundReport({ card, afterGames, children }) {
         title={player.userId === user.id ? 'Your stats' : `${shortName(player, card)}’s stats`}
       />
       {!user.isVisitor && <Button kind="secondary" icon="compare-horizontal" label="Compare" onPress={compare} />}
+      <ProfileButton player={player} />
     </>
   );
 }
