@@ -5,7 +5,7 @@ import { toQR } from 'toqr';
 import { charactersOf, piecesOf, printable } from './lettering.js';
 
 // The app's colours, chosen so that nothing is lost on a black-and-white printer.
-export const INKS = {
+const INKS = {
   ink: '#191E24',
   second: '#495057',
   edge: '#7D868F',
