@@ -171,7 +171,7 @@ const rowsFor = (w, at = (thing, body) => ({ id: thing.id, body })) => [
   ['POST /rounds/:id/players/merge', OWNER_IN_CIRCLE, at(w.round, { playerIds: [w.round.players[1].id, w.round.players[1].id] })],
   ['PUT /rounds/:id/tees/:teeSetId', OWNER_IN_CIRCLE, { ...at(w.round, plainTee({ slope: 120 })), teeSetId: w.teeSetId }],
   ['PUT /rounds/:id/holes/:n', { ...OWNER_IN_CIRCLE, ...UNSCORED }, { ...at(w.round, { scores: [{ playerId: w.round.players[0].id, strokes: 5, putts: 2 }] }), n: 2 }],
-  ['PUT /rounds/:id/games/:gameId', OWNER_IN_CIRCLE, { ...at(w.round, { game: 'nassau', stake: 500, currency: 'GBP', options: { autoPress: true }, sides: w.round.games[0].sides }), gameId: NEW_ID }],
+  ['PUT /rounds/:id/games/:gameId', OWNER_IN_CIRCLE, { ...at(w.round, { game: 'nassau', stake: 500, options: { autoPress: true }, sides: w.round.games[0].sides }), gameId: NEW_ID }],
   ['DELETE /rounds/:id/games/:gameId', OWNER_IN_CIRCLE, { ...at(w.round), gameId: w.round.games[1].id }],
   ['PUT /rounds/:id/games/:gameId/holes/:n', { ...OWNER_IN_CIRCLE, ...UNSCORED }, { ...at(w.round, { call: { concede: w.round.players[1].id } }), gameId: w.round.id, n: 2 }],
   ['PUT /rounds/:id/payments/:paymentId', OWNER_IN_CIRCLE, { ...at(w.round, { fromId: w.round.players[1].id, toId: w.round.players[0].id, amount: 100 }), paymentId: NEW_ID }],

@@ -22,6 +22,8 @@ async function deleteOwn(kind, db, userId, id) {
   return {};
 }
 
+const findUncounted = (db, userId, id) => findVisible({ ...THREADS, columns: 'author_id, title' }, db, userId, id);
+
 export const findThread = (db, userId, id) => findVisible(THREADS, db, userId, id);
 export const deleteThread = (db, userId, id) => deleteOwn(THREADS, db, userId, id);
 export const deleteReply = (db, userId, id) => deleteOwn(REPLIES, db, userId, id);
@@ -38,7 +40,7 @@ export async function listThreads(db, userId, [before = 'infinity', beforeId = n
 
 /** Newest first, so that a reply just made is on the first page. */
 export async function listReplies(db, userId, threadId, [before = 'infinity', beforeId = null]) {
-  const thread = await findThread(db, userId, threadId);
+  const thread = await findUncounted(db, userId, threadId);
   const rows = await db.all(
     `select ${REPLIES.columns}, jsonb_build_array(created_at, id) as page_key from forum_replies
      where thread_id = $2 and (created_at, id) < ($3::timestamptz, $4::uuid) and ${notHidden('author_id')}
@@ -61,7 +63,7 @@ export async function startThread(db, userId, { id = randomUUID(), title }) {
 }
 
 export async function addReply(tx, userId, threadId, { id = randomUUID(), text }) {
-  const thread = await findThread(tx, userId, threadId);
+  const thread = await findUncounted(tx, userId, threadId);
   const isNew = await tx.run(
     'insert into forum_replies (id, thread_id, author_id, text) values ($1, $2, $3, $4) on conflict do nothing',
     [id, threadId, userId, text],
