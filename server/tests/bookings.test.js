@@ -104,7 +104,7 @@ test('upcoming bookings come soonest first, page by page, and a past one is comp
   const [courseId, ben] = [await bookableCourse(), await golfer()];
   const made = [];
   for (let at = 0; at < 28; at++) {
-    const slotId = await addSlot(db, courseId, { startAt: hoursAhead(30 + at) });
+    const slotId = await addSlot(db, courseId, { startAt: hoursAhead(30 + 3 * at) });
     made.push(await ben.post('/bookings', { slotId, players: 1 }));
   }
   await moveSlot(made[0].slotId, hoursAhead(-5));

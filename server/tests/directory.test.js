@@ -150,6 +150,24 @@ test('map markers cluster from afar and part when zoomed in', async () => {
   );
 });
 
+test('a wide map follows each course that is added, moved, renamed or unlisted', async () => {
+  const view = { south: -60, north: -40, west: -80, east: -60, zoom: 4 };
+  const names = async (more) => (await markersIn({ ...view, ...more })).map(({ course }) => course.name);
+  assert.deepEqual(await names(), []);
+  const id = await listCourse(db, { name: 'Sample Pampas', country: 'AR', lat: -50, lng: -70 });
+  assert.deepEqual([await names(), await names({ country: 'CL' })], [['Sample Pampas'], []]);
+  const changes = [
+    ['lat = -30', []],
+    ['lat = -45', ['Sample Pampas']],
+    [`name = 'Sample Steppe'`, ['Sample Steppe']],
+    ['listed = false', []],
+  ];
+  for (const [change, expected] of changes) {
+    await db.run(`update courses set ${change} where id = $1`, [id]);
+    assert.deepEqual(await names(), expected, change);
+  }
+});
+
 test('a map across the date line shows both sides', async () => {
   for (const east of [-179, 181]) {
     assert.equal((await markersIn({ south: -20, north: -10, west: 179, east, zoom: 8 })).length, 2);

@@ -137,7 +137,7 @@ test("the manual's SQL erases a news item's files unless they are used elsewhere
   const urls = [];
   for (const name of ['OWN.jpg', 'FIRST.jpg', 'SECOND.jpg', 'HOLE.jpg']) {
     await app.files.put(fileKey(name), await blankImage().jpeg().toBuffer());
-    urls.push(await insertMedia(db, { name, kind: 'image', width: 40, height: 30 }));
+    urls.push(await insertMedia(db, { name, kind: 'image', width: 40, height: 30, bytes: 300 }));
   }
   const [own, first, second, hole] = urls;
   const statuses = () => Promise.all(urls.map((url) => statusFor(guest, url)));

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { MAX_HOLDERS, MAX_PASSES } from '@golf-community/rules/common/passes';
+import { LIMITS } from '@golf-community/rules/common/limits';
 import { assertRefused, befriend, startApi } from './support/testApi.js';
 import { listCourse, plainTee } from './support/testCourses.js';
 import { openNewPass, visit } from './support/testPasses.js';
@@ -222,14 +222,14 @@ test('an event takes only so many passes until some are ended, and a pass only s
   const { id, secret } = await day.organiser.post(`${day.url}/passes`, day.scoring(day.cards[0]));
   await api.db.run(
     `insert into pass_holders (holder_id, pass_id, token_hash) select gen_random_uuid(), $1, n from generate_series(1, $2) n`,
-    [id, MAX_HOLDERS.score],
+    [id, LIMITS.scoringPhones.most],
   );
   await assertRefused(api.guest.send('POST', '/auth/pass', { secret }), 409, /too many phones/);
 
   await api.db.run(
     `insert into passes (id, secret_hash, subject, subject_id, role)
      select gen_random_uuid(), n, 'tournament', $1, 'watch' from generate_series(2, $2) n`,
-    [day.event.id, MAX_PASSES],
+    [day.event.id, LIMITS.passes.most],
   );
   await assertRefused(day.organiser.send('POST', `${day.url}/passes`, { role: 'watch' }), 409, /up to 2,000 links/);
   await day.organiser.delete(`${day.url}/passes?role=watch`);

@@ -1,4 +1,5 @@
 import { BrokenRule } from '../common/brokenRule.js';
+import { holdTo, LIMITS } from '../common/limits.js';
 import { GAMES, PLAY_FOR_SIDES, playOf } from './games.js';
 import { fitsRound } from './offers.js';
 import { amountsIn, optionsProblem, wholeOptions } from './options.js';
@@ -8,7 +9,7 @@ import { amountProblem } from './stakes.js';
 
 // What players agree to. Everything left unsaid is filled in and stored then, so that a bet stays as it was made.
 
-export const MAX_SIDE_GAMES = 24;
+export const MAX_SIDE_GAMES = LIMITS.sideGames.most;
 
 function refuse(problem) {
   if (problem) throw new BrokenRule('invalid', problem);
@@ -55,7 +56,7 @@ export function withSideGame(round, terms) {
 
   const setup = { ...agreed, allowance: terms.allowance ?? usualAllowance(agreed) };
   const isNew = !round.sideGames.some((other) => other.id === id);
-  refuse(isNew && round.sideGames.length >= MAX_SIDE_GAMES && `A round takes up to ${MAX_SIDE_GAMES} side games.`);
+  if (isNew) holdTo(LIMITS.sideGames, round.sideGames.length + 1);
   const sideGames = round.sideGames.map((other) => (other.id === id ? setup : other));
   return { ...round, sideGames: isNew ? [...sideGames, setup] : sideGames };
 }

@@ -1,15 +1,15 @@
 import { BrokenRule } from '../common/brokenRule.js';
+import { holdTo, LIMITS } from '../common/limits.js';
 import { callerOf, callProblem, settleCalls, topicOf, wholeCall } from '../games/calls.js';
 import { gamesOf, mainGame } from '../games/setup.js';
 import { withIds } from '../games/sides.js';
 import { amountProblem } from '../games/stakes.js';
 import { agreedTerms, withSideGame } from '../games/terms.js';
+import { refuseWhenFull } from './fullLog.js';
 import { isOutOfReach, mayScoreFor } from './roundRights.js';
 import { checkedSetup } from './roundSetup.js';
 import { sinceEmptied } from './scoreLog.js';
 import { playedHole, scoredPlayer, underLocks } from './scoreWrites.js';
-
-const MAX_PAYMENTS = 200;
 
 /** A game is changed by someone who marks for one of its players, and never behind the back of another. */
 function checkMayChange(round, { sides, acrossField }, userId) {
@@ -78,11 +78,14 @@ function callWrite(round, action, authorId) {
     cleared: Boolean(action.cleared),
     replaces: action.replaces ?? null,
   };
-  return {
+  const write = {
     ...entered,
     authorId,
     ...underLocks(round, player, { earlier, given: action, alters: () => true }, authorId),
   };
+  const clashes = (calls) => settleCalls(setup, calls)[0]?.clash;
+  refuseWhenFull(LIMITS.callsInARound, round.calls, write, () => clashes(earlier) && !clashes([...earlier, write]));
+  return write;
 }
 
 function checkMayMark(round, { fromId, toId }, userId) {
@@ -125,9 +128,7 @@ export const GAME_ACTIONS = {
     checkMayMark(round, { fromId, toId }, userId);
     const problem = amountProblem(amount, round.currency);
     if (problem) throw new BrokenRule('invalid', problem);
-    if (round.payments.length >= MAX_PAYMENTS) {
-      throw new BrokenRule('invalid', `A round takes up to ${MAX_PAYMENTS} payments.`);
-    }
+    holdTo(LIMITS.payments, round.payments.length + 1);
     return { ...round, payments: [...round.payments, { id, fromId, toId, amount }] };
   },
 

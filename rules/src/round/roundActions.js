@@ -1,4 +1,5 @@
 import { BrokenRule } from '../common/brokenRule.js';
+import { holdTo, LIMITS } from '../common/limits.js';
 import { playOf } from '../games/games.js';
 import { playersOn, withIds } from '../games/sides.js';
 import { submitProblem } from '../handicap/submission.js';
@@ -139,6 +140,8 @@ const ACTIONS = {
       throw new BrokenRule('not_allowed', 'This round has a player whose result you can no longer change.');
     }
     checkSidesMayChange(round, pair[0], pair[1].side);
+    holdTo(LIMITS.merges, round.players.flatMap((player) => player.formerIds ?? []).length + 1);
+    holdTo(LIMITS.writesOnALine, round.writes.filter(({ playerId }) => playerIds.includes(playerId)).length);
     return checkedSetup(withLinesMerged(round, pair));
   },
 

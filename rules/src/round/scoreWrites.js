@@ -1,6 +1,8 @@
 import { BrokenRule } from '../common/brokenRule.js';
+import { LIMITS } from '../common/limits.js';
 import { holesPlayed } from '../courses/tees.js';
 import { onSameBall } from '../games/setup.js';
+import { refuseWhenFull } from './fullLog.js';
 import { scoreProblem } from './holeScore.js';
 import {
   hasPassRunOut,
@@ -11,7 +13,7 @@ import {
   lineOf,
   mayScoreFor,
 } from './roundRights.js';
-import { altersScore, sinceEmptied } from './scoreLog.js';
+import { altersScore, settleHole, sinceEmptied } from './scoreLog.js';
 
 export function scoredPlayer(round, { playerId }) {
   const player = round.players.find((line) => line.id === playerId);
@@ -56,6 +58,12 @@ export function underLocks(round, player, { earlier, given, alters }, authorId) 
   return { correction, held: (isLocked && !correction) || isBarredFrom(round, player, authorId) };
 }
 
+/** Whether a write ends a clash, or takes or turns down what was held. */
+function settles(earlier, write) {
+  const [before, after] = [settleHole(earlier), settleHole([...earlier, write])];
+  return !write.held && ((before.score?.clash && !after.score?.clash) || after.held.length < before.held.length);
+}
+
 function writeFor(round, player, number, score, authorId) {
   checkScore(round, player, number, score);
   const ball = onSameBall(round, player).map(({ id }) => id);
@@ -83,7 +91,10 @@ function writeFor(round, player, number, score, authorId) {
   if (correction && player.submitted && score.cleared) {
     throw new BrokenRule('conflict', 'A submitted card needs every hole. Correct the score instead.', 'submitted');
   }
-  return { ...entered, correction, held };
+  const write = { ...entered, correction, held };
+  const log = round.writes.filter(({ playerId }) => playerId === player.id);
+  refuseWhenFull(LIMITS.writesOnALine, log, write, () => settles(earlier, write));
+  return write;
 }
 
 /**

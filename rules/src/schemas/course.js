@@ -1,3 +1,4 @@
+import { LIMITS } from '../common/limits.js';
 import { z } from 'zod';
 import { MAX_IMAGES } from '../common/mediaLimits.js';
 import { isSameTee } from '../courses/ownTees.js';
@@ -9,7 +10,7 @@ import { country, id, mediaUrl, requiredText, wholeNumber } from './fields.js';
 export const MAX_REVIEW_LENGTH = 1000;
 const MAX_TIP_LENGTH = 500;
 const MAX_HOLE_NOTE_LENGTH = 1000;
-export const MAX_TEE_SETS = 24;
+export const MAX_TEE_SETS = LIMITS.teesOfACourse.most;
 
 const RATING_RANGE = 'The course rating must be from 20.0 to 90.0.';
 // Wide enough for any real tee, and narrow enough to catch a nine's rating typed for eighteen holes.
@@ -160,7 +161,7 @@ export const ownCourseSchema = courseDetailsSchema.safeExtend({
   teeSets: z
     .array(teeSetSchema)
     .min(1, 'Add at least one tee.')
-    .max(MAX_TEE_SETS, { error: `A course holds up to ${MAX_TEE_SETS} tees.`, abort: true })
+    .max(MAX_TEE_SETS, { error: LIMITS.teesOfACourse.message, abort: true })
     .refine((tees) => new Set(tees.map((tee) => tee.id ?? tee)).size === tees.length, 'Give each tee its own id.')
     .refine((tees) => !hasNamesakes(tees), 'Give each tee its own name, unless one is for men and one for women.'),
 });

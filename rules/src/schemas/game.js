@@ -1,9 +1,9 @@
+import { LIMITS } from '../common/limits.js';
 import { z } from 'zod';
 import { CALL_KINDS } from '../games/calls.js';
 import { GAMES, PLAYS } from '../games/games.js';
 import { MOST_ON_A_SIDE } from '../games/sides.js';
 import { MAX_STAKE } from '../games/stakes.js';
-import { MAX_SIDE_GAMES } from '../games/terms.js';
 import { MAX_CARDS, PLAYERS_ON_A_CARD } from '../round/roundSetup.js';
 import { id, wholeNumber } from './fields.js';
 
@@ -57,7 +57,7 @@ export const gamesOfNewRound = {
   currency,
   sideGames: z
     .array(sideGame.extend({ id: id.optional() }))
-    .max(MAX_SIDE_GAMES, `A round takes up to ${MAX_SIDE_GAMES} side games.`)
+    .max(LIMITS.sideGames.most, LIMITS.sideGames.message)
     .optional(),
 };
 

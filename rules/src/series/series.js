@@ -1,12 +1,12 @@
 import { BrokenRule } from '../common/brokenRule.js';
+import { LIMITS } from '../common/limits.js';
 import { plain } from '../common/names.js';
 import { GAMES_BY_MODE } from '../games/games.js';
 import { isMatchPlay } from '../tournaments/eventFormat.js';
-import { MAX_ENTRIES } from '../tournaments/tournament.js';
 
-export const MAX_MEMBERS = MAX_ENTRIES;
-export const MAX_ROUNDS = 60;
-export const ROSTER_IS_FULL = `A series takes up to ${MAX_MEMBERS} players.`;
+export const MAX_MEMBERS = LIMITS.seriesPlayers.most;
+export const MAX_ROUNDS = LIMITS.seriesRounds.most;
+export const ROSTER_IS_FULL = LIMITS.seriesPlayers.message;
 export const TEAM_COLOURS = ['blue', 'red', 'green', 'gold', 'purple', 'orange'];
 
 /** Each way of adding rounds up, with what it calls one of them. */

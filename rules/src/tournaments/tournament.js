@@ -1,12 +1,13 @@
 import { BrokenRule } from '../common/brokenRule.js';
+import { LIMITS } from '../common/limits.js';
 import { formatHandicap } from '../common/format.js';
 import { mayBeSamePlayer } from '../common/names.js';
 import { hasStrokeIndexes, layoutsFor, teeAsPlayed } from '../courses/tees.js';
 import { GAMES } from '../games/games.js';
 
-export const MAX_ENTRIES = 288;
+export const MAX_ENTRIES = LIMITS.entrants.most;
 export const MAX_DIVISIONS = 5;
-export const FIELD_IS_FULL = `A tournament takes up to ${MAX_ENTRIES} players.`;
+export const FIELD_IS_FULL = LIMITS.entrants.message;
 
 export const JOIN_CODE_LENGTH = 6;
 /** Without 0 and O, or 1, I and L, which are taken for each other when read off a notice board. */

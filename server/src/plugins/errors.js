@@ -1,4 +1,5 @@
 import { BrokenRule } from '@golf-community/rules/common/brokenRule';
+import { LIMITS, pastLimit } from '@golf-community/rules/common/limits';
 import { DatabaseUnavailable } from '../db/pool.js';
 import { invalid, missing, Refusal, tooLarge } from '../http/refusals.js';
 
@@ -17,6 +18,7 @@ function describeIssue({ message, instancePath }) {
 function refusalFor(error) {
   if (error instanceof Refusal) return error;
   if (error instanceof BrokenRule) return new Refusal(BROKEN_RULE_STATUS[error.kind], error.code, error.message);
+  if (LIMITS[error.constraint]) return refusalFor(pastLimit({ ...LIMITS[error.constraint], message: error.message }));
   if (error.validation) {
     const [issue] = error.validation;
     const isUnknownId = error.validationContext === 'params' && issue.params.format === 'guid';

@@ -2,7 +2,7 @@ import { country } from '@golf-community/rules/schemas/fields';
 import { z } from 'zod';
 import { cursor, wholeList } from '../../http/paging.js';
 import { listOf, unlessBlank } from '../../http/shapes.js';
-import { listMarkers } from './markers.js';
+import { markerReader } from './markers.js';
 import { hasOnlySamples, listCountries, searchCourses } from './search.js';
 import { courseSummary, marker, suggestions } from './shapes.js';
 import { suggestCourses } from './suggestions.js';
@@ -33,6 +33,7 @@ const mapQuery = filters.extend({
 
 export default async function directoryRoutes(app) {
   const { db } = app;
+  const listMarkers = markerReader(db);
 
   app.get(
     '/courses',
@@ -86,6 +87,6 @@ export default async function directoryRoutes(app) {
       config: { guest: true },
       schema: { summary: 'Clustered markers for a map view', querystring: mapQuery, response: { 200: listOf(marker) } },
     },
-    async ({ query }) => wholeList(await listMarkers(db, query)),
+    async ({ query }) => wholeList(await listMarkers(query)),
   );
 }

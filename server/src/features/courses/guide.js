@@ -70,8 +70,9 @@ export async function saveHoleNote(db, userId, courseId, number, text) {
   const key = [userId, courseId, number];
   await db.run(
     `delete from hole_notes where user_id = $1
-       and (course_id, number) in (select course_id, course_number from same_holes($2) where number = $3)`,
-    key,
+       and (course_id, number) in (select course_id, course_number from same_holes($2) where number = $3)
+       and not ($4 and (course_id, number) = ($2, $3))`,
+    [...key, Boolean(text)],
   );
   if (!text) return;
   await db.run(

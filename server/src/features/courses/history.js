@@ -1,13 +1,7 @@
-import { conflict } from '../../http/refusals.js';
+import { holdTo, LIMITS } from '@golf-community/rules/common/limits';
 
-const A_DAY = [
-  ['newCourses', 5, 'share up to 5 new courses'],
-  ['courses', 30, 'share or confirm figures at up to 30 courses'],
-  ['changes', 200, 'share or confirm up to 200 changes'],
-];
 const TAKING_BACK = ['withdrew', 'removed'];
 
-/** A 409 and not a 429, at which the outbox would wait, and hold up the golfer's scores until tomorrow. */
 async function holdToLimits(tx, userId) {
   await tx.run('select pg_advisory_xact_lock(hashtext($1))', [`course changes ${userId}`]);
   const made = await tx.one(
@@ -16,9 +10,9 @@ async function holdToLimits(tx, userId) {
      from course_changes where user_id = $1 and created_at > now() - interval '1 day' and action <> all ($2)`,
     [userId, TAKING_BACK],
   );
-  for (const [count, most, allowed] of A_DAY) {
-    if (made[count] > most) throw conflict('sharing_limit', `You can ${allowed} in a day. Try again tomorrow.`);
-  }
+  holdTo(LIMITS.coursesSharedADay, made.newCourses);
+  holdTo(LIMITS.coursesChangedADay, made.courses);
+  holdTo(LIMITS.changesSharedADay, made.changes);
 }
 
 /** Adds a golfer's change to the history. The database's triggers then decide what everyone sees. */

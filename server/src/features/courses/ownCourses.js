@@ -8,8 +8,6 @@ import { courseColumns, findCourse, lockCourse } from './store.js';
 import { saveTeeSets } from './teeSets.js';
 import { nearestTown, TOWNS_CREDIT } from './towns.js';
 
-const MAX_OWN_COURSES = 500;
-
 export const listOwnCourses = (db, userId) =>
   db.all(`select ${courseColumns('c')} from courses c where owner_id = $1 or shared_by = $1 order by sort_name, id`, [
     userId,
@@ -49,8 +47,6 @@ export async function createOwnCourse(tx, userId, { id = randomUUID(), teeSets, 
     [id, details.name, details.country, details.town, details.lat, details.lng, userId],
   );
   if (created) {
-    const { count } = await tx.one('select count(*) from courses where owner_id = $1', [userId]);
-    if (count > MAX_OWN_COURSES) throw conflict('too_many_courses', `You can add up to ${MAX_OWN_COURSES} courses.`);
     const saved = await saveTeeSets(
       tx,
       teeSets.map((tee, position) => ({ ...tee, courseId: id, position, source: 'golfer' })),

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { holdTo, LIMITS } from '@golf-community/rules/common/limits';
 import { isSameTee } from '@golf-community/rules/courses/ownTees';
-import { MAX_TEE_SETS } from '@golf-community/rules/schemas/course';
 import { conflict, notAllowed } from '../../http/refusals.js';
 import { offerFigures, recordNewTee, recordTeeChange } from './sharedTees.js';
 import { findCourse, lockCourse } from './store.js';
@@ -63,9 +63,7 @@ async function share(tx, by, { listed, added }, tee) {
 async function keepPrivate(tx, by, ownTees, tee, ownerId) {
   refuseTakenName(ownTees, tee);
   const earlier = earlierVersions(ownTees, tee);
-  if (ownTees.length - earlier.length >= MAX_TEE_SETS) {
-    throw conflict('too_many_tees', `You can add up to ${MAX_TEE_SETS} tees to a course.`);
-  }
+  if (earlier.length === 0) holdTo(LIMITS.teesOfACourse, ownTees.length + 1);
   await drop(
     tx,
     by,

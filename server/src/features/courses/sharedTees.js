@@ -1,13 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
+import { holdTo, LIMITS } from '@golf-community/rules/common/limits';
 import { hasSameLengths } from '@golf-community/rules/courses/teeDifferences';
-import { MAX_TEE_SETS } from '@golf-community/rules/schemas/course';
-import { conflict, found } from '../../http/refusals.js';
+import { found } from '../../http/refusals.js';
 import { recordChange } from './history.js';
 import { findCourse, lockCourse } from './store.js';
 import { rowOf } from './teeSets.js';
-
-// Half of what a course holds, so that one account cannot leave no room for others.
-const MAX_SHARED_BY_ONE = MAX_TEE_SETS / 2;
 
 export const recordTeeChange = (tx, { userId, courseId }, teeId, action, figures) =>
   recordChange(tx, { userId, courseId, subject: 'tee', subjectId: teeId, action, ...figures });
@@ -43,10 +40,8 @@ export async function recordNewTee(tx, by, tee) {
      from tee_sets where course_id = $1 and owner_id is null`,
     [by.courseId, by.userId],
   );
-  if (listed > MAX_TEE_SETS) throw conflict('too_many_tees', `A course holds up to ${MAX_TEE_SETS} tees.`);
-  if (own > MAX_SHARED_BY_ONE) {
-    throw conflict('too_many_tees', `You can share up to ${MAX_SHARED_BY_ONE} tees of a course.`);
-  }
+  holdTo(LIMITS.teesOfACourse, listed);
+  holdTo(LIMITS.sharedTeesOfACourse, own);
 }
 
 /** Backs, fills in or disputes each figure of the `listed` tee. Answers whether everyone now sees all of `tee`. */

@@ -1,3 +1,4 @@
+import { holdTo, LIMITS } from '@golf-community/rules/common/limits';
 import { namedLike } from '../../db/namedLike.js';
 import { conflict, found, invalid, notAllowed } from '../../http/refusals.js';
 import { golferJson, notHidden } from '../accounts/store.js';
@@ -12,7 +13,6 @@ const PROFILE = `${golferJson('u')} || jsonb_build_object(
   'homeCourse', (select jsonb_build_object('id', c.id, 'name', c.name) from courses c
                  where c.id = u.home_course_id and c.listed and u.shows_home_course)) as golfer`;
 const FINDABLE = `not suspended and ${notHidden('id')}`;
-const MAX_FRIENDS = 1000;
 
 /** Those of `userIds` who are the golfer's accepted friends. */
 export async function friendsAmong(db, userId, userIds) {
@@ -32,7 +32,7 @@ export const listFriendships = (db, userId) =>
      from friendships f join users other on other.id = case when from_id = $1 then to_id else from_id end
      where (from_id = $1 or to_id = $1) and status <> 'declined'
      order by folded(other.display_name), f.id limit $2`,
-    [userId, 2 * MAX_FRIENDS],
+    [userId, 2 * LIMITS.friends.most],
   );
 
 export async function searchGolfers(db, userId, name) {
@@ -60,7 +60,6 @@ export async function requestFriendship(tx, userId, toId) {
   if (toId === userId) throw invalid('You cannot add yourself as a friend.');
   await lockPair(tx, userId, toId);
   await findProfile(tx, userId, toId);
-  await refuseWhenFull(tx, userId);
 
   const created = await tx.one(
     `insert into friendships (from_id, to_id) values ($1, $2)
@@ -70,6 +69,7 @@ export async function requestFriendship(tx, userId, toId) {
     [userId, toId],
   );
   if (created) {
+    holdTo(LIMITS.friends, await circleSize(tx, userId));
     await notify(tx, [toId], { kind: 'friend_request', actorId: userId, subjectId: created.id });
     return created;
   }
@@ -77,12 +77,12 @@ export async function requestFriendship(tx, userId, toId) {
   return existing.toId === userId ? answerRequest(tx, userId, existing.id, 'accepted') : existing;
 }
 
-async function refuseWhenFull(tx, userId) {
+async function circleSize(tx, userId) {
   const { count } = await tx.one(
     `select count(*) from friendships where from_id = $1 and status <> 'declined' or to_id = $1 and status = 'accepted'`,
     [userId],
   );
-  if (count >= MAX_FRIENDS) throw conflict('circle_full', `A circle holds up to ${MAX_FRIENDS} friends and requests.`);
+  return count;
 }
 
 /** Otherwise each new request would add to those that can no longer be answered. */
@@ -102,7 +102,7 @@ export async function answerRequest(tx, userId, friendshipId, status) {
   if (friendship.status !== 'requested') throw conflict('already_answered', 'That request was already answered.');
 
   if (status === 'accepted') {
-    await refuseWhenFull(tx, userId);
+    holdTo(LIMITS.friends, (await circleSize(tx, userId)) + 1);
     await notify(tx, [friendship.fromId], { kind: 'friend_accepted', actorId: userId, subjectId: friendshipId });
   } else {
     await clearFromInboxes(tx, friendship);

@@ -1,13 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { holdTo, LIMITS } from '@golf-community/rules/common/limits';
 import { PAGE_SIZE, pageOf } from '../../http/paging.js';
 import { conflict, invalid } from '../../http/refusals.js';
 import { golferJson } from '../accounts/store.js';
 import { friendsAmong } from '../friends/store.js';
 import { notify } from '../inbox/store.js';
 import { lockGroup, readGroup, requireOwner } from './store.js';
-
-const MAX_MEMBERS = 500;
-const MAX_GROUPS_EACH = 50;
 
 const tell = (tx, userId, kind, actorId, group) =>
   notify(tx, [userId], { kind, actorId, subjectId: group.id, detail: group.name });
@@ -31,8 +29,6 @@ async function addMember(tx, userId, groupId) {
   const pair = [userId, groupId];
   await tx.run('delete from group_admissions where user_id = $1 and group_id = $2', pair);
   await tx.run('insert into group_members (user_id, group_id) values ($1, $2) on conflict do nothing', pair);
-  const { count } = await tx.one('select count(*) from group_members where group_id = $1', [groupId]);
-  if (count > MAX_MEMBERS) throw conflict('group_full', `This group is full, with ${MAX_MEMBERS} members.`);
 }
 
 /** Requests count too, so that no approval takes a golfer past the limit. */
@@ -42,12 +38,7 @@ async function refuseTooManyGroups(tx, userId) {
        + (select count(*) from group_admissions where user_id = $1 and waiting = 'asked') as count`,
     [userId],
   );
-  if (count > MAX_GROUPS_EACH) {
-    throw conflict(
-      'too_many_groups',
-      `You can be in, or ask to join, up to ${MAX_GROUPS_EACH} groups. Leave one first.`,
-    );
-  }
+  holdTo(LIMITS.groups, count);
 }
 
 /** Answers the group's id. Sending the same id again changes nothing. */

@@ -36,6 +36,17 @@ export function notify(db, userIds, { kind, actorId, subjectId, detail = null })
   );
 }
 
+/** Once a page of them is known to lead somewhere, the rest are counted without asking. */
+async function countUnread(db, userId) {
+  const unread = 'from notifications n where user_id = $1 and not read';
+  const { count } = await db.one(
+    `select case when count(*) < $2 then count(*) else (select count(*) ${unread}) end as count
+     from (select ${unread} and ${LEADS_SOMEWHERE} limit $2) checked`,
+    [userId, PAGE_SIZE],
+  );
+  return count;
+}
+
 export async function readInbox(db, userId, [beforeId = Number.MAX_SAFE_INTEGER]) {
   const rows = await db.all(
     `select n.id::text, kind, subject_id, detail, read, n.created_at,
@@ -44,15 +55,11 @@ export async function readInbox(db, userId, [beforeId = Number.MAX_SAFE_INTEGER]
      from notifications n where n.user_id = $1 and n.id < $2 and ${LEADS_SOMEWHERE} order by n.id desc limit $3`,
     [userId, beforeId, PAGE_SIZE + 1],
   );
-  const { unread } = await db.one(
-    `select count(*) as unread from notifications n where user_id = $1 and not read and ${LEADS_SOMEWHERE}`,
-    [userId],
-  );
   const worded = rows.map(({ detail, ...note }) => ({
     ...note,
     text: NOTIFICATION_KINDS[note.kind].says(note.actor?.displayName, detail),
   }));
-  return { ...pageOf(worded), unread };
+  return { ...pageOf(worded), unread: await countUnread(db, userId) };
 }
 
 export const markRead = (db, userId, upToId) =>

@@ -36,6 +36,8 @@ async function cleanPoster(path) {
   return (await (await import('./cleanImage.js')).cleanImage(path)).thumbnail;
 }
 
+const sizeOf = (content, thumbnail) => (content.size ?? content.length) + (thumbnail?.length ?? 0);
+
 /** Checks, cleans and stores the file at `path`, and answers its URL. With no uploader it is the editor's, and public. */
 export async function addMedia({ db, files }, path, { uploaderId = null, posterPath } = {}) {
   const [kind, extension] = await identify(path);
@@ -53,7 +55,7 @@ export async function addMedia({ db, files }, path, { uploaderId = null, posterP
       ? await (await import('./cleanImage.js')).cleanImage(path)
       : await (await import('./cleanVideo.js')).cleanVideo(path, extension, scratch);
     // The row goes first, so that the sweep finds whatever a crash leaves.
-    const url = await insertMedia(db, { name, kind, width, height, uploaderId });
+    const url = await insertMedia(db, { name, kind, width, height, bytes: sizeOf(content, thumbnail), uploaderId });
     await files.put(fileKey(name), content).catch(async (error) => {
       // The sweep never takes the editor's files.
       if (!uploaderId) await forgetMedia(db, name);

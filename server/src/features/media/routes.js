@@ -9,7 +9,7 @@ import { addMedia } from './addMedia.js';
 import { findVisibleMedia } from './audience.js';
 import { fileKey, thumbnailKey } from './names.js';
 import { sendFile } from './sendFile.js';
-import { refuseWhenTooManyWait, setAvatar } from './store.js';
+import { refuseWithoutRoom, setAvatar } from './store.js';
 import { sweepHourly, sweepMedia } from './sweep.js';
 
 const UPLOADS_A_MINUTE = 30;
@@ -45,7 +45,7 @@ export default async function mediaRoutes(app) {
       },
     },
     async (request) => {
-      await refuseWhenTooManyWait(db, request.userId);
+      await refuseWithoutRoom(db, request.userId, Math.min(request.headers['content-length'] ?? 0, MAX_UPLOAD_BYTES));
       const { path, posterPath } = await receiveFiles(request);
       return { url: await addMedia(app, path, { uploaderId: request.userId, posterPath }) };
     },

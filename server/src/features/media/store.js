@@ -1,25 +1,29 @@
-import { conflict, invalid, Refusal } from '../../http/refusals.js';
+import { holdTo, LIMITS } from '@golf-community/rules/common/limits';
+import { totalOf } from '../../db/functions/common/limits.js';
+import { invalid, Refusal } from '../../http/refusals.js';
 import { nameIn } from './names.js';
 
-const MAX_WAITING_UPLOADS = 50;
 const WAITING = `audience = 'private' and post_id is null`;
 
 const uploadGone = () => new Refusal(400, 'upload_gone', 'That upload is no longer here. Attach it again.');
 
-export async function insertMedia(db, { name, kind, width, height, uploaderId }) {
+export async function insertMedia(db, { name, kind, width, height, bytes, uploaderId }) {
   const { link } = await db.one(
-    `insert into media (name, kind, width, height, uploader_id, audience) values ($1, $2, $3, $4, $5, $6)
+    `insert into media (name, kind, width, height, bytes, uploader_id, audience) values ($1, $2, $3, $4, $5, $6, $7)
      returning media_link(name) as link`,
-    [name, kind, width, height, uploaderId, uploaderId ? 'private' : 'public'],
+    [name, kind, width, height, bytes, uploaderId, uploaderId ? 'private' : 'public'],
   );
   return uploaderId ? link : `/media/${name}`;
 }
 
-export async function refuseWhenTooManyWait(db, userId) {
-  const { count } = await db.one(`select count(*) from media where uploader_id = $1 and ${WAITING}`, [userId]);
-  if (count >= MAX_WAITING_UPLOADS) {
-    throw conflict('too_many_uploads', `You have ${count} uploads that were never posted. Try again tomorrow.`);
-  }
+/** Asked before an upload of about this many bytes is read, so that one with no room is refused at once. */
+export async function refuseWithoutRoom(db, userId, bytes) {
+  const { count } = await db.one(
+    `select count(*), hold_to_limit('mediaMegabytes', ${totalOf('mediaMegabytes', '$1')} + $2 / 2 ^ 20)
+     from media where uploader_id = $1 and ${WAITING}`,
+    [userId, bytes],
+  );
+  holdTo(LIMITS.waitingUploads, count + 1);
 }
 
 /** Gives the golfer's waiting uploads to a post, in order, and answers their kinds. */

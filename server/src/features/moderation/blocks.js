@@ -1,8 +1,6 @@
 import { PAGE_SIZE, pageOf } from '../../http/paging.js';
-import { conflict, found, invalid } from '../../http/refusals.js';
+import { found, invalid } from '../../http/refusals.js';
 import { lockPair } from '../friends/store.js';
-
-const MAX_BLOCKS = 1000;
 
 const between = (one, other) => `(${one}, ${other}) in (($1::uuid, $2::uuid), ($2, $1))`;
 
@@ -24,9 +22,6 @@ export async function block(tx, userId, blockedId) {
   await lockPair(tx, ...pair);
   found(await tx.one('select from users where id = $1', [blockedId]), 'golfer');
   await tx.run('insert into blocks (blocker_id, blocked_id) values ($1, $2) on conflict do nothing', pair);
-
-  const { count } = await tx.one('select count(*) from blocks where blocker_id = $1', [userId]);
-  if (count > MAX_BLOCKS) throw conflict('too_many_blocks', `You can block up to ${MAX_BLOCKS} golfers.`);
   for (const untie of TIES) await tx.run(untie, pair);
 }
 

@@ -1,12 +1,10 @@
 import { id } from '@golf-community/rules/schemas/fields';
 import { z } from 'zod';
 import { wholeList } from '../../http/paging.js';
-import { conflict, found, notAllowed } from '../../http/refusals.js';
+import { found, notAllowed } from '../../http/refusals.js';
 import { done, idParams, listOf } from '../../http/shapes.js';
 import { golfer } from '../accounts/shapes.js';
 import { golferJson, noBlockBetween, notHidden } from '../accounts/store.js';
-
-const MAX_CLAIMS = 500;
 
 const params = idParams.extend({ claimId: id });
 
@@ -31,13 +29,8 @@ const listClaims = (db, { subject, subjectId, hostId }, userId) =>
 
 /** A golfer has one claim in an event or round. A different one gets a new id, so that no approval is of the wrong line. */
 export async function lodgeClaim(tx, { subject, subjectId, hostId }, { entryId = null, playerId = null }, userId) {
-  const { mayAsk, count } = await tx.one(
-    `select ${noBlockBetween('$1', '$2')} as may_ask, count(*)
-     from claims where subject = $3 and subject_id = $4 and user_id <> $1`,
-    [userId, hostId, subject, subjectId],
-  );
+  const { mayAsk } = await tx.one(`select ${noBlockBetween('$1', '$2')} as may_ask`, [userId, hostId]);
   if (!hostId || !mayAsk) throw notAllowed('There is nobody to approve that.');
-  if (count >= MAX_CLAIMS) throw conflict('too_many_claims', 'Too many requests are waiting. Try again later.');
   await tx.run(
     `insert into claims (subject, subject_id, user_id, entry_id, player_id) values ($1, $2, $3, $4, $5)
      on conflict (subject, subject_id, user_id) do update set id = excluded.id, entry_id = $4, player_id = $5

@@ -1,7 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { MAX_HOLDERS } from '@golf-community/rules/common/passes';
+import { holdTo, LIMITS } from '@golf-community/rules/common/limits';
 import { batched } from '../../db/batched.js';
-import { conflict } from '../../http/refusals.js';
 import { digest } from '../accounts/sessions.js';
 
 // No session's token has a full stop, so each kind is looked up in its own table alone.
@@ -21,9 +20,7 @@ export async function holdPass(db, pass, { id, token }) {
     [pass.id, id],
   );
   if (isHeld) return;
-  if (count >= MAX_HOLDERS[pass.role]) {
-    throw conflict('pass_full', 'This link has been opened on too many phones. Ask for a new one.');
-  }
+  holdTo(pass.role === 'score' ? LIMITS.scoringPhones : LIMITS.watchingPhones, count + 1);
   await db.run(
     'insert into pass_holders (pass_id, holder_id, user_id, token_hash) values ($1, $2, $3, $4) on conflict do nothing',
     [pass.id, id, ...(isVisitorsToken(token) ? [null, digest(token)] : [id, null])],

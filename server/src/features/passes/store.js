@@ -1,6 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { MAX_PASSES, passLink } from '@golf-community/rules/common/passes';
-import { conflict } from '../../http/refusals.js';
+import { passLink } from '@golf-community/rules/common/passes';
 import { digest } from '../accounts/sessions.js';
 
 // In hexadecimal, since chat apps trim or format the dashes and underscores of base64url.
@@ -11,14 +10,6 @@ const newSecret = () => randomBytes(16).toString('hex');
  * `{ id, secret, url }` of each, on the address that `request` came to. Only a hash of the secret is kept.
  */
 export async function makePasses(tx, request, { subject, subjectId }, jobs) {
-  const { count } = await tx.one('select count(*) from passes where subject = $1 and subject_id = $2', [
-    subject,
-    subjectId,
-  ]);
-  if (count + jobs.length > MAX_PASSES) {
-    const limit = `A ${subject} takes up to ${MAX_PASSES.toLocaleString('en')} links.`;
-    throw conflict('too_many_passes', `${limit} End the earlier ones to make more.`);
-  }
   const passes = jobs.map((job) => ({ ...job, id: randomUUID(), secret: newSecret() }));
   await tx.run(
     `insert into passes (subject, subject_id, id, secret_hash, role, round_id, card)

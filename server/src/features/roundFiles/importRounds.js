@@ -17,6 +17,7 @@ import {
   listUnfinished,
   markUnfinished,
   openImport,
+  refuseWithoutRoom,
 } from './store.js';
 
 const ADDED_A_BATCH = 3;
@@ -147,6 +148,7 @@ export async function importRounds(db, bytes, { preview, player, sheet, dateOrde
   if (file.playerQuestion || file.dateQuestion) return { ...EMPTY_REPORT, ...file };
 
   const plan = await planImport(db, file.rows, { userId, country, timeZone, courses });
+  await refuseWithoutRoom(db, userId, plan.additions);
   const withoutFlag = ({ isOpen, ...course }) => course;
   const report = {
     ...EMPTY_REPORT,

@@ -1,3 +1,4 @@
+import { totalOf } from '../../db/functions/common/limits.js';
 import { conflict } from '../../http/refusals.js';
 import { deletePastScores } from '../handicap/pastScores.js';
 
@@ -7,6 +8,14 @@ const IMPORTS_LISTED = 20;
 const ROUNDS_HELD = `(select count(*) from import_entries e where e.import_id = i.id and (
   exists (select from round_players where round_id = e.id and user_id = i.user_id)
   or exists (select from past_scores where id = e.id)))`;
+
+/** Asked before the first batch, so that a file with too many rounds adds none. */
+export async function refuseWithoutRoom(db, userId, additions) {
+  const adding = { rounds: additions.filter(({ round }) => round), pastScores: additions.filter(({ score }) => score) };
+  for (const [limit, { length }] of Object.entries(adding)) {
+    if (length > 0) await db.run(`select hold_to_limit($2, ${totalOf(limit, '$1')} + $3)`, [userId, limit, length]);
+  }
+}
 
 export async function openImport(tx, { importId, userId, fileName }) {
   const isTheirs = await tx.run(

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { BrokenRule } from '@golf-community/rules/common/brokenRule';
 import { onSameBall } from '@golf-community/rules/games/setup';
+import { savesLeft } from '@golf-community/rules/round/fullLog';
 import { isOrganiser } from '@golf-community/rules/round/roundRights';
 import { underCurrentIds } from '@golf-community/rules/round/sameGuest';
 import { loggedWrite, writesFor } from '@golf-community/rules/round/scoreWrites';
@@ -26,7 +27,7 @@ export function holeSaver(db, { awaitsItsDay, refuseEarlyPlay, scoreAcrossFlight
       const loaded = await loadRound(db, roundId);
       const corrections = loaded?.round.writes.filter((write) => write.correction);
       const isEarly = loaded?.round.tournamentId && (await awaitsItsDay(db, { roundId }));
-      return loaded && { ...loaded, isEarly, round: { ...loaded.round, writes: corrections } };
+      return loaded && { ...loaded, isEarly, savesLeft: savesLeft(loaded.round), round: { ...loaded.round, writes: corrections } };
     },
   });
 
@@ -35,7 +36,7 @@ export function holeSaver(db, { awaitsItsDay, refuseEarlyPlay, scoreAcrossFlight
     const action = { type: 'score', number, scores };
 
     const setup = await setups.fetch(roundId);
-    const writes = setup && !setup.isEarly && routineWrites(setup.round, action, userId);
+    const writes = setup && !setup.isEarly && setup.savesLeft-- > 0 && routineWrites(setup.round, action, userId);
     if (writes && (await append({ roundId, setupVersion: setup.setupVersion, writes }))) return { held: [] };
 
     setups.delete(roundId);

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { MAX_MEMBERS, ROSTER_IS_FULL, teamCalled, withTeamsOf } from '@golf-community/rules/series/series';
+import { holdTo, LIMITS } from '@golf-community/rules/common/limits';
+import { MAX_MEMBERS, teamCalled, withTeamsOf } from '@golf-community/rules/series/series';
 import { conflict, found, invalid, notAllowed } from '../../http/refusals.js';
 import { friendsAmong } from '../friends/store.js';
 import { giveEntry, unlinkEntry } from '../tournaments/claims.js';
@@ -57,9 +58,7 @@ async function enrol(tx, series, players, userId) {
   const fresh = given.filter(
     (player, at) => ![...before, ...given.slice(0, at)].some((other) => isSame(other, player)),
   );
-  if (before.length + fresh.length > MAX_MEMBERS) {
-    throw conflict('series_full', `${ROSTER_IS_FULL} This one has room for ${MAX_MEMBERS - before.length} more.`);
-  }
+  holdTo(LIMITS.seriesPlayers, before.length + fresh.length, `This one has room for ${MAX_MEMBERS - before.length} more.`);
   const inserted = await tx.run(
     `insert into series_members (series_id, id, user_id, name, declared_index, team)
      select $1, id, "userId", case when "userId" is null then name end, "declaredIndex", team

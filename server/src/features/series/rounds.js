@@ -1,4 +1,5 @@
-import { MAX_ROUNDS, roundProblem } from '@golf-community/rules/series/series';
+import { holdTo, LIMITS } from '@golf-community/rules/common/limits';
+import { roundProblem } from '@golf-community/rules/series/series';
 import { countingRounds } from '@golf-community/rules/series/standings';
 import { isMatchPlay } from '@golf-community/rules/tournaments/eventFormat';
 import { conflict, found, invalid } from '../../http/refusals.js';
@@ -48,7 +49,7 @@ export async function addRound(tx, series, { memberIds, outIds, ...request }, us
   if (request.id && (await findEvent(tx, request.id)))
     throw conflict('id_taken', 'That id belongs to another tournament.');
   if (series.finished) throw conflict('finished', 'This series has finished. Reopen it to add a round.');
-  if (rounds.length >= MAX_ROUNDS) throw conflict('series_full', `A series takes up to ${MAX_ROUNDS} rounds.`);
+  holdTo(LIMITS.seriesRounds, rounds.length + 1);
   const problem = roundProblem(series.scoring, request, countingRounds(series.scoring, rounds)[0]);
   if (problem) throw invalid(problem);
   const roster = await listMembers(tx, series.id);

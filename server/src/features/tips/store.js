@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { holdTo, LIMITS } from '@golf-community/rules/common/limits';
 import { PAGE_SIZE, pageOf } from '../../http/paging.js';
 import { conflict, found, notAllowed } from '../../http/refusals.js';
 import { golferJson, notHidden } from '../accounts/store.js';
@@ -6,7 +7,6 @@ import { findCourseWithHole } from '../courses/guide.js';
 import { findSeenCourse } from '../courses/store.js';
 import { coursePhotoUrls, setCoursePhotos } from '../media/store.js';
 
-const TIPS_EACH_ON_A_HOLE = 3;
 const TOP_TIPS = 2;
 
 // In every query here the viewer is $1. A tip on a nine shows in each pairing, under the number that its hole has there.
@@ -51,6 +51,7 @@ export async function saveTip(tx, userId, courseId, number, { id = randomUUID(),
 
   // The lock keeps racing tips within the limit.
   await tx.run('select from users where id = $1 for no key update', [userId]);
+  const isNew = !(await tx.run('select from hole_tips where id = $1', [id]));
   const isSaved = await tx.run(
     `insert into hole_tips as t (author_id, course_id, number, id, text) values ($1, $2, $3, $4, $5)
      on conflict (id) do update set text = $5 where (t.author_id, t.course_id, t.number) = ($1, $2, $3)`,
@@ -62,9 +63,7 @@ export async function saveTip(tx, userId, courseId, number, { id = randomUUID(),
     courseId,
     number,
   ]);
-  if (count > TIPS_EACH_ON_A_HOLE) {
-    throw conflict('too_many_tips', `You have ${TIPS_EACH_ON_A_HOLE} tips on this hole. Delete one to add another.`);
-  }
+  if (isNew) holdTo(LIMITS.tipsOnAHole, count);
   await setCoursePhotos(tx, userId, 'tip_id', id, mediaUrls);
   return findTip(tx, userId, id);
 }

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { holdTo, LIMITS } from '@golf-community/rules/common/limits';
 import { hasTeams } from '@golf-community/rules/tournaments/eventFormat';
 import { lineFacts } from '@golf-community/rules/tournaments/flights';
 import { asSpeltIn } from '@golf-community/rules/tournaments/teams';
-import { ENTRY_STATUSES, eventTee, FIELD_IS_FULL, MAX_ENTRIES } from '@golf-community/rules/tournaments/tournament';
+import { ENTRY_STATUSES, eventTee, MAX_ENTRIES } from '@golf-community/rules/tournaments/tournament';
 import { conflict, found, invalid, notAllowed, Refusal } from '../../http/refusals.js';
 import { notHidden } from '../accounts/store.js';
 import { friendsAmong } from '../friends/store.js';
@@ -35,9 +36,7 @@ export async function enter(tx, event, players) {
   const fresh = given.filter((player, i) => ![...field, ...given.slice(0, i)].some((other) => isSame(other, player)));
 
   if (fresh.length > 0) refuseWhenFinished(event);
-  if (field.length + fresh.length > MAX_ENTRIES) {
-    throw conflict('tournament_full', `${FIELD_IS_FULL} This one has room for ${MAX_ENTRIES - field.length} more.`);
-  }
+  holdTo(LIMITS.entrants, field.length + fresh.length, `This one has room for ${MAX_ENTRIES - field.length} more.`);
   const former = await listFormerEntries(tx, event.id);
   const [newcomers, returnedIds] = [[], []];
   for (const player of fresh) {
