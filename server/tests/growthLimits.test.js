@@ -25,7 +25,11 @@ const setLimit = (name, most) => db.run('select set_limit($1, $2)', [name, most]
 afterEach(() => db.run('delete from limit_settings'));
 
 const slotAt = (daysAhead, time) =>
-  addSlot(db, courseId, { startAt: `${hoursAhead(24 * daysAhead).toISOString().slice(0, 10)}T${time}+10:00` });
+  addSlot(db, courseId, {
+    startAt: `${hoursAhead(24 * daysAhead)
+      .toISOString()
+      .slice(0, 10)}T${time}+10:00`,
+  });
 const booking = (slotId) => ({ id: randomUUID(), slotId, players: 4 });
 
 test('of twenty racing bookings on one day twelve are made, and each can be sent again', async () => {
@@ -64,7 +68,8 @@ test('a suspended account’s upcoming tee times can be freed, and nobody else�
 
 const EVENT = { name: 'Sample Cup', courseId, teeSetId, date: '2026-06-05', format: 'stroke' };
 const posting = (url, body) => () => ['POST', url, { id: randomUUID(), ...body }];
-const commenting = async (ann) => posting(`/posts/${(await ann.post('/posts', { text: 'Hi' })).id}/comments`, { text: 'Hi' });
+const commenting = async (ann) =>
+  posting(`/posts/${(await ann.post('/posts', { text: 'Hi' })).id}/comments`, { text: 'Hi' });
 const replying = async (ann) =>
   posting(`/forum/threads/${(await ann.post('/forum/threads', { title: 'Slow play' })).id}/replies`, { text: 'Hi' });
 
@@ -74,7 +79,14 @@ const WAYS_TO_ADD = {
   bookings: () => async (n) => ['POST', '/bookings', booking(await slotAt(20 + n, '09:00'))],
   rounds: ({ id }) => posting('/rounds', { courseId, teeSetId, mode: 'individual', players: [{ userId: id }] }),
   pastScores: () =>
-    posting('/me/scores', { date: '2026-05-02', courseName: 'Sample Dunes', holes: 18, gross: 88, courseRating: 71, slope: 125 }),
+    posting('/me/scores', {
+      date: '2026-05-02',
+      courseName: 'Sample Dunes',
+      holes: 18,
+      gross: 88,
+      courseRating: 71,
+      slope: 125,
+    }),
   unfinishedTournaments: () => posting('/tournaments', EVENT),
   tournaments: () => posting('/tournaments', EVENT),
   series: () => posting('/series', { name: 'Sample Trip', scoring: 'total' }),
@@ -90,7 +102,11 @@ const WAYS_TO_ADD = {
   repliesInAThread: replying,
   replies: replying,
   blocks: () => async () => ['PUT', `/blocks/${(await golfer()).id}`],
-  openReports: () => async () => ['POST', '/reports', { kind: 'profile', subjectId: (await golfer()).id, reason: 'spam' }],
+  openReports: () => async () => [
+    'POST',
+    '/reports',
+    { kind: 'profile', subjectId: (await golfer()).id, reason: 'spam' },
+  ],
 };
 
 for (const [name, prepare] of Object.entries(WAYS_TO_ADD)) {
@@ -112,7 +128,10 @@ for (const [name, prepare] of Object.entries(WAYS_TO_ADD)) {
 test('stored media is counted in bytes, and deleting a post makes room', async () => {
   const [ann, photo] = [await golfer(), await blankImage().jpeg().toBuffer()];
   const post = await ann.post('/posts', { text: 'Look', mediaUrls: [await upload(ann, photo)] });
-  assert.equal(await db.run('update media set bytes = 1000 * 2 ^ 20 where uploader_id = $1 and bytes > 100', [ann.id]), 1);
+  assert.equal(
+    await db.run('update media set bytes = 1000 * 2 ^ 20 where uploader_id = $1 and bytes > 100', [ann.id]),
+    1,
+  );
   await assertRefused(sendUpload(ann, photo), 409, /up to 1,000 MB of photos and videos/);
   await ann.delete(`/posts/${post.id}`);
   await upload(ann, photo);
@@ -121,7 +140,9 @@ test('stored media is counted in bytes, and deleting a post makes room', async (
 test('a file with more rounds than there is room for adds none', async () => {
   const ann = await golfer();
   await setLimit('rounds', 4);
-  const file = roundsCsv([1, 2, 3, 4, 5].map((day) => [`2026-05-0${day}`, 'Sample Heath', 'White', 72, 113, PARS, OWN_CARD]));
+  const file = roundsCsv(
+    [1, 2, 3, 4, 5].map((day) => [`2026-05-0${day}`, 'Sample Heath', 'White', 72, 113, PARS, OWN_CARD]),
+  );
   await assertRefused(ann.send('POST', '/me/rounds/import', Buffer.from(file)), 409, /up to 4 rounds/);
   assert.deepEqual((await ann.get('/rounds')).items, []);
 });
@@ -165,7 +186,10 @@ test('a full hole refuses more changes, but takes a retry, a partner’s score, 
 
 test('a round with a full log of calls refuses more on that hole alone', async () => {
   const ann = await golfer();
-  const card = await startTestRound(ann, courseId, { mode: 'fourball', players: [{ userId: ann.id }, { guestName: 'Sam' }] });
+  const card = await startTestRound(ann, courseId, {
+    mode: 'fourball',
+    players: [{ userId: ann.id }, { guestName: 'Sam' }],
+  });
   const call = { concede: card.players[1].id };
   await db.run(
     `insert into call_writes (round_id, write_id, game_id, number, call, cleared, author_id, correction, held)

@@ -27,7 +27,14 @@ export function holeSaver(db, { awaitsItsDay, refuseEarlyPlay, scoreAcrossFlight
       const loaded = await loadRound(db, roundId);
       const corrections = loaded?.round.writes.filter((write) => write.correction);
       const isEarly = loaded?.round.tournamentId && (await awaitsItsDay(db, { roundId }));
-      return loaded && { ...loaded, isEarly, savesLeft: savesLeft(loaded.round), round: { ...loaded.round, writes: corrections } };
+      return (
+        loaded && {
+          ...loaded,
+          isEarly,
+          savesLeft: savesLeft(loaded.round),
+          round: { ...loaded.round, writes: corrections },
+        }
+      );
     },
   });
 

@@ -58,7 +58,11 @@ async function enrol(tx, series, players, userId) {
   const fresh = given.filter(
     (player, at) => ![...before, ...given.slice(0, at)].some((other) => isSame(other, player)),
   );
-  holdTo(LIMITS.seriesPlayers, before.length + fresh.length, `This one has room for ${MAX_MEMBERS - before.length} more.`);
+  holdTo(
+    LIMITS.seriesPlayers,
+    before.length + fresh.length,
+    `This one has room for ${MAX_MEMBERS - before.length} more.`,
+  );
   const inserted = await tx.run(
     `insert into series_members (series_id, id, user_id, name, declared_index, team)
      select $1, id, "userId", case when "userId" is null then name end, "declaredIndex", team
