@@ -6,6 +6,7 @@ import { seriesPlay } from './features/series/seriesPlay.js';
 import { flightPlay } from './features/tournaments/flightPlay.js';
 import { standingsReader } from './features/tournaments/standings.js';
 import { withoutSecrets } from './http/logging.js';
+import { noteRequests } from './longWork/pacing.js';
 import { bodies } from './plugins/bodies.js';
 import { docs } from './plugins/docs.js';
 import { errors, sendError } from './plugins/errors.js';
@@ -42,6 +43,7 @@ export async function buildApp({ config, db }) {
 
   for (const plugin of [
     errors,
+    noteRequests,
     bodies,
     headers,
     session,

@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
 import { buffer } from 'node:stream/consumers';
 import { test } from 'node:test';
+import { eventually } from './support/eventually.js';
 import { assertRefused, befriend } from './support/testApi.js';
 import { listCourse } from './support/testCourses.js';
 import { storedFiles, upload } from './support/testMedia.js';
-import { overPar, PARS, playOut, startTestRound } from './support/testRounds.js';
+import { overPar, PARS, playOut, saveHole, startTestRound } from './support/testRounds.js';
 import { startWorld } from './support/world.js';
 
 const world = await startWorld();
@@ -88,4 +89,39 @@ test("a deleted account's lines become a guest's, and others' scores stand", asy
   assert.equal((await friend.get('/me/handicap')).rounds.length, 1);
   const [row] = (await friend.get(`/tournaments/${event.id}/leaderboard`)).rows;
   assert.deepEqual([row.name, row.position, row.toPar], ['Guest', '1', 5]);
+});
+
+test('an account with a long history is gone for everyone before its rounds have been erased', async (t) => {
+  const [leaver, friend, courseId] = [await golfer('Sample Veteran'), await golfer(), await listCourse(db)];
+  const { email } = await leaver.get('/me');
+  await befriend(leaver, friend);
+  const alone = await startTestRound(leaver, courseId);
+  const players = [{ userId: leaver.id }, { userId: friend.id }];
+  const shared = await startTestRound(leaver, courseId, { mode: 'fourball', players });
+  await saveHole(leaver, shared, 1, 4, 5);
+  for (const { id } of [alone, shared]) await friend.get(`/rounds/${id}/live`);
+  await leaver.post('/posts', { text: 'Parting words' });
+  await db.run(
+    `insert into rounds select (jsonb_populate_record(r, jsonb_build_object('id', gen_random_uuid()))).*
+     from rounds r, generate_series(1, 100) where id = $1`,
+    [alone.id],
+  );
+
+  let carryOn;
+  const paused = new Promise((resolve) => (carryOn = resolve));
+  const { transaction } = db;
+  t.mock.method(db, 'transaction', (work) => paused.then(() => transaction(work))).mock.mockImplementationOnce(transaction);
+  t.after(carryOn);
+  await leaver.delete('/me');
+
+  assert.deepEqual((await tablesHolding(leaver.id)).sort(), ['round_players', 'rounds', 'score_writes', 'users']);
+  for (const trace of ['Sample Veteran', email, 'Parting words']) assert.deepEqual(await tablesHolding(trace), []);
+  await assertRefused(leaver.send('GET', '/me'), 401);
+  await assertRefused(friend.send('GET', `/rounds/${alone.id}/live`), 404);
+  await assertRefused(friend.send('POST', '/friendships', { toId: leaver.id }), 404);
+  assert.equal((await friend.get(`/rounds/${shared.id}/live`)).players[0].name, 'Guest');
+
+  carryOn();
+  await eventually(async () => assert.equal(await db.run('select from users where id = $1', [leaver.id]), 0));
+  assert.deepEqual(await tablesHolding(leaver.id), []);
 });

@@ -13,7 +13,8 @@ const ROWS_A_RECORD = 2000;
  */
 export function backUp({ db, files }, path) {
   return writeArchive(path, async (write) => {
-    const [rows, listed] = await db.transaction(async (tx) => [await writeDatabase(tx, write), await namesInUse(tx)]);
+    const atOneInstant = db.readAside ?? db.transaction;
+    const [rows, listed] = await atOneInstant(async (tx) => [await writeDatabase(tx, write), await namesInUse(tx)]);
     const written = await writeMedia(files, listed, write);
 
     const standing = new Set(await namesInUse(db));

@@ -108,6 +108,19 @@ test('rewritten rows and their log are cleared away', async () => {
   assert.ok((await db.one(`select vacuum_count from pg_stat_user_tables where relname = 'churn'`)).vacuumCount > 0);
 });
 
+test("tidying waits out a command's long transaction, such as a restore", async (t) => {
+  await db.close();
+  db = await openDatabase(config);
+  let tidying;
+  await db.transaction(async () => {
+    t.mock.timers.enable({ apis: ['setTimeout'] });
+    tidying = assert.doesNotReject(tidy(db));
+    t.mock.timers.tick(60 * 60_000);
+    t.mock.timers.reset();
+  });
+  await tidying;
+});
+
 test('a commit is flushed to the disk before it is acknowledged', async (t) => {
   await db.close();
   db = await startOnDisk(join(config.DATA_DIR, 'database'));

@@ -1,3 +1,5 @@
+import { mapPaced } from '../../longWork/pacing.js';
+
 const EVERY_MS = 5000;
 
 const UNTIDY_TABLES = `
@@ -12,7 +14,8 @@ const NEEDS_CHECKPOINT = `select pg_current_wal_insert_lsn() - redo_lsn > 16 * 1
 
 /** The work of PostgreSQL's autovacuum and checkpointer, which the embedded engine lacks. Requests run in between. */
 export async function tidy(db) {
-  for (const { name } of await db.all(UNTIDY_TABLES)) await db.script(`vacuum analyze ${name}`);
+  const chores = (await db.all(UNTIDY_TABLES)).flatMap(({ name }) => [`vacuum ${name}`, `analyze ${name}`]);
+  await mapPaced(chores, (chore) => db.script(chore));
   if ((await db.one(NEEDS_CHECKPOINT)).due) await db.script('checkpoint');
 }
 

@@ -1,14 +1,20 @@
+import { rm, statfs } from 'node:fs/promises';
 import { Socket } from 'node:net';
 import { resolve } from 'node:path';
+import { giveWay } from '../../longWork/pacing.js';
 import { migrate } from '../migrate.js';
 import { createPool, databaseOn, prepared } from '../pool.js';
 import { serveConsole } from './console.js';
 import { consoleAddress } from './consoleAddress.js';
 import { createEngine } from './engine.js';
 import { EngineSocket } from './engineSocket.js';
+import { copyLiveDatabase } from './liveCopy.js';
 import { claimDirectory } from './lock.js';
 import { keepTidy } from './maintenance.js';
 import { migratedTemplate } from './template.js';
+
+// Nobody is on the line to a command, and its own work, such as a restore, may hold the one connection for minutes.
+const NO_HURRY = { connectionTimeoutMillis: 0 };
 
 export async function openInMemory({ prepare }) {
   const template = await migratedTemplate();
@@ -36,9 +42,12 @@ export async function openOnDisk(dataDir, { serving, prepare, consoleLimits }) {
   if (!listener && serving) {
     throw new Error(`Another process is using ${resolve(dataDir)}. Stop it first, or choose another DATA_DIR.`);
   }
-  if (!listener) return visit(address.path, prepare);
+  if (!listener) {
+    const live = await visit(address.path, prepare);
+    return { ...live, readAside: (work) => readFromCopy(live, dataDir, work) };
+  }
 
-  running = runEngine(createEngine({ folder: resolve(dataDir, 'database') }), prepare);
+  running = runEngine(createEngine({ folder: resolve(dataDir, 'database') }), prepare, serving ? {} : NO_HURRY);
   const { db } = await running.catch((error) => {
     listener.close();
     throw error;
@@ -53,24 +62,61 @@ export async function openOnDisk(dataDir, { serving, prepare, consoleLimits }) {
   return { ...db, close };
 }
 
-async function runEngine(engine, prepare) {
-  await engine.session();
-  const pool = createPool({
+const poolOn = (engine, limits) =>
+  createPool({
     stream: () => new EngineSocket(engine),
     ssl: false,
     user: 'postgres',
     max: 1,
     idleTimeoutMillis: 0,
+    ...limits,
   });
+
+async function runEngine(engine, prepare, limits) {
+  await engine.session();
+  const pool = poolOn(engine, limits);
   const db = await prepared({ ...databaseOn(pool), close: () => pool.end().then(engine.close) }, prepare);
   const stopTidying = keepTidy(db);
 
+  let resting;
   async function borrowSession() {
+    await resting;
     const client = await pool.connect();
-    // The pool's next connection starts by wiping the session, and prepares its statements afresh.
-    return { session: client.connection.stream.session, giveBack: () => client.release(true) };
+    const since = performance.now();
+    function giveBack() {
+      // The pool's next connection starts by wiping the session, and prepares its statements afresh.
+      client.release(true);
+      resting = giveWay(performance.now() - since);
+    }
+    return { session: client.connection.stream.session, giveBack };
   }
   return { borrowSession, db: { ...db, close: () => stopTidying().then(db.close) } };
+}
+
+async function hasRoomForCopy(db, dataDir) {
+  const { bytes } = await db.one('select pg_database_size(current_database()) + sum(size) as bytes from pg_ls_waldir()');
+  const { bavail, bsize } = await statfs(dataDir);
+  return bavail * bsize > 2 * bytes;
+}
+
+/**
+ * Runs a long transaction that only reads on a copy of the database, so that the server keeps its one session. Where no
+ * copy can be had, it runs on the `live` database, and golfers wait.
+ */
+async function readFromCopy(live, dataDir, work) {
+  const folder = resolve(dataDir, 'copy', 'database');
+  const lock = await claimDirectory(consoleAddress(resolve(dataDir, 'copy')), (socket) => socket.destroy());
+  if (!lock) return live.transaction(work);
+  const engine = createEngine({ folder });
+  const copy = databaseOn(poolOn(engine, NO_HURRY));
+  try {
+    const isCopied =
+      (await hasRoomForCopy(live, dataDir)) && (await copyLiveDatabase(resolve(dataDir, 'database'), folder));
+    return await (isCopied ? copy : live).transaction(work);
+  } finally {
+    await Promise.allSettled([copy.close().then(engine.close)]);
+    await rm(folder, { recursive: true, force: true }).finally(() => lock.close());
+  }
 }
 
 async function visit(path, prepare) {

@@ -1,8 +1,7 @@
 import { accountChangesSchema, passwordProofSchema } from '@golf-community/rules/schemas/account';
 import { done } from '../../http/shapes.js';
 import { chooseIndex } from '../handicap/record.js';
-import { sweepMedia } from '../media/sweep.js';
-import { deleteAccount } from './deleteAccount.js';
+import { accountDeleter } from './deleteAccount.js';
 import emailRoutes from './emailRoutes.js';
 import { requireFreshProof } from './freshProof.js';
 import { openIdProviders } from './openId.js';
@@ -14,6 +13,7 @@ import { findUser, updateProfile } from './store.js';
 export default async function accountRoutes(app) {
   const { db } = app;
   const providers = openIdProviders(app);
+  const deleteAccount = accountDeleter(app);
   app.register(signInRoutes, { providers });
   app.register(emailRoutes);
   app.register(passwordRoutes);
@@ -45,8 +45,7 @@ export default async function accountRoutes(app) {
     },
     async (request) => {
       await requireFreshProof(app, providers, request);
-      await db.transaction((tx) => deleteAccount(tx, request.userId));
-      await sweepMedia(app);
+      await deleteAccount(request.userId);
       return {};
     },
   );

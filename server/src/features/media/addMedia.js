@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { openAsBlob } from 'node:fs';
 import { rm, stat } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { sizeProblem } from '@golf-community/rules/common/mediaLimits';
 import { fileTypeFromFile } from 'file-type';
 import { invalid, tooLarge } from '../../http/refusals.js';
+import { threadQueue } from '../../longWork/threadQueue.js';
 import { fileKey, thumbnailKey } from './names.js';
 import { forgetMedia, insertMedia } from './store.js';
 
@@ -30,6 +32,18 @@ async function identify(path) {
   return [kind, extension];
 }
 
+const askVideoThread = threadQueue(new URL('videoThread.js', import.meta.url), {
+  mostWaiting: 32,
+  whenBusy: 'Many videos are arriving just now. Try again in a minute.',
+  whenTooMuch: 'That video is too much to read. Choose a shorter one.',
+});
+
+async function cleanVideoAside(path, extension, cleanPath) {
+  const { size, problem } = await askVideoThread(() => ({ path, extension, cleanPath }));
+  if (problem) throw invalid(problem);
+  return { content: await openAsBlob(cleanPath), ...size };
+}
+
 async function cleanPoster(path) {
   const [kind] = await identify(path);
   if (kind !== 'image') throw invalid("A video's poster must be an image.");
@@ -45,7 +59,7 @@ export async function addMedia({ db, files }, path, { uploaderId = null, posterP
   const scratch = join(tmpdir(), name);
   try {
     const poster = posterPath && (await cleanPoster(posterPath));
-    // Both libraries are slow to load, and most starts of the server never need them.
+    // The image library is slow to load, and most starts of the server never need it.
     const {
       content,
       thumbnail = poster,
@@ -53,7 +67,7 @@ export async function addMedia({ db, files }, path, { uploaderId = null, posterP
       height,
     } = kind === 'image'
       ? await (await import('./cleanImage.js')).cleanImage(path)
-      : await (await import('./cleanVideo.js')).cleanVideo(path, extension, scratch);
+      : await cleanVideoAside(path, extension, scratch);
     // The row goes first, so that the sweep finds whatever a crash leaves.
     const url = await insertMedia(db, { name, kind, width, height, bytes: sizeOf(content, thumbnail), uploaderId });
     await files.put(fileKey(name), content).catch(async (error) => {

@@ -1,4 +1,3 @@
-import { openAsBlob } from 'node:fs';
 import { open } from 'node:fs/promises';
 import { lengthProblem } from '@golf-community/rules/common/mediaLimits';
 import {
@@ -29,7 +28,7 @@ export async function cleanVideo(path, extension, cleanPath) {
   try {
     const size = await measure(input);
     await copyTracks(input, new Output({ format, target: new StreamTarget(writer, { chunked: true }) }));
-    return { content: await openAsBlob(cleanPath), ...size };
+    return size;
   } catch (error) {
     // A failed system call, such as a full disk, is not the video's fault.
     throw error instanceof Refusal || error.syscall ? error : unplayable();

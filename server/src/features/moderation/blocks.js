@@ -20,7 +20,7 @@ export async function block(tx, userId, blockedId) {
   if (blockedId === userId) throw invalid('You cannot block yourself.');
   const pair = [userId, blockedId];
   await lockPair(tx, ...pair);
-  found(await tx.one('select from users where id = $1', [blockedId]), 'golfer');
+  found(await tx.one('select from users where id = $1 and not deleted', [blockedId]), 'golfer');
   await tx.run('insert into blocks (blocker_id, blocked_id) values ($1, $2) on conflict do nothing', pair);
   for (const untie of TIES) await tx.run(untie, pair);
 }

@@ -1,10 +1,10 @@
 import { oldestFirst } from '@golf-community/rules/handicap/pastScores';
 import { holesOf } from '@golf-community/rules/handicap/progress';
+import { mapPaced } from '../../longWork/pacing.js';
 import { readPastScores } from '../handicap/pastScores.js';
 import { readFinishedLines } from '../handicap/record.js';
 import { COLUMNS, holeField } from './columns.js';
 import { toLocalTimes } from './localTimes.js';
-import { mapPaced } from './pacing.js';
 
 const yesOrNo = (flag) => ({ true: 'yes', false: 'no' })[flag];
 
@@ -53,7 +53,7 @@ export async function exportedRows(db, userId, timeZone) {
     await readPastScores(db, userId, { withHoles: true }),
   );
   const localTimes = await toLocalTimes(db, played, timeZone);
-  const rows = await mapPaced(played.entries(), ([at, each]) =>
+  const rows = await mapPaced(played, (each, at) =>
     each.roundId ? lineRow(each, localTimes[at]) : pastScoreRow(each),
   );
   return [Object.values(COLUMNS).map(([heading]) => heading), ...rows];

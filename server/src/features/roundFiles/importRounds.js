@@ -1,11 +1,11 @@
 import { found } from '../../http/refusals.js';
+import { inBatches, mapPaced } from '../../longWork/pacing.js';
 import { addPastScores } from '../handicap/pastScores.js';
 import { lockRecord, recalculateHandicap, refreshWhsEstimate, storedIndex } from '../handicap/record.js';
 import { linesOf } from '../rounds/saveRound.js';
 import { appendScores, insertRound, putLines, updateRound } from '../rounds/store.js';
 import { grossOf } from './cards.js';
 import { ALREADY_THERE } from './duplicates.js';
-import { inBatches, mapPaced } from './pacing.js';
 import { planImport } from './planImport.js';
 import { readAside } from './reading/readAside.js';
 import {
@@ -21,7 +21,7 @@ import {
 } from './store.js';
 
 const ADDED_A_BATCH = 3;
-const DELETED_A_BATCH = 5;
+const DELETED_A_BATCH = 10;
 
 const EMPTY_REPORT = {
   playerQuestion: null,

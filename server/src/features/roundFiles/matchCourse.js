@@ -1,9 +1,9 @@
 import { found } from '../../http/refusals.js';
 import { plainName, tellingWords } from '../../importers/directory/sameCourse.js';
+import { mapPaced } from '../../longWork/pacing.js';
 import { searchCourses } from '../courses/search.js';
 import { findCourse } from '../courses/store.js';
 import { groupedBy, nameKey } from './cards.js';
-import { mapPaced } from './pacing.js';
 
 const MOST_NAMES_SEARCHED = 500;
 const MOST_WORDS_SEARCHED = 8;

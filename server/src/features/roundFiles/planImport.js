@@ -4,13 +4,13 @@ import { scoringRecord } from '@golf-community/rules/handicap/handicap';
 import { whsRecordOf } from '@golf-community/rules/handicap/whsEstimate';
 import { MAX_TEE_SETS } from '@golf-community/rules/schemas/course';
 import { Refusal } from '../../http/refusals.js';
+import { mapPaced } from '../../longWork/pacing.js';
 import { readPastScores } from '../handicap/pastScores.js';
 import { readFinishedLines } from '../handicap/record.js';
 import { groupedBy, nameKey } from './cards.js';
 import { markDuplicates, markRepeats, unlessNoBetter } from './duplicates.js';
 import { toInstants } from './localTimes.js';
 import { asChoice, matchCourses } from './matchCourse.js';
-import { mapPaced } from './pacing.js';
 import { planRound } from './planRound.js';
 
 /** Rounds that start at one time keep the file's order, a millisecond apart, as a later card's caps depend on it. */

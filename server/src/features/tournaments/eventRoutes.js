@@ -5,7 +5,8 @@ import { z } from 'zod';
 import { cursor } from '../../http/paging.js';
 import { done, idParams, listOf } from '../../http/shapes.js';
 import { eventIdFor, joinEvent } from './entries.js';
-import { changeEvent, createEvent, deleteEvent, renewJoinCode, reopenEvent, takeOverEvent } from './events.js';
+import { changeEvent, createEvent, deleteEvent, renewJoinCode, takeOverEvent } from './events.js';
+import { reopenEvent } from './finishing.js';
 import { answersTournament, organiserChange } from './organiserChange.js';
 import { copyPlayers } from './regulars.js';
 import { joined, listedTournament, tournament } from './shapes.js';
@@ -89,7 +90,7 @@ export default async function eventRoutes(app) {
   app.post(
     '/tournaments/:id/reopen',
     answersTournament({ summary: 'Reopen a finished tournament' }),
-    organiserChange(db, reopenEvent),
+    (request) => reopenEvent(db, request),
   );
 
   app.post(

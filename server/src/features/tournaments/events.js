@@ -191,23 +191,6 @@ export async function deleteEvent(tx, event) {
   await tx.run('delete from tournaments where id = $1', [event.id]);
 }
 
-/** Finishes every line, so that each player can submit without waiting for their marker. */
-export async function finishEvent(tx, event) {
-  if (event.status === 'finished') return;
-  await tx.run('update tournaments set finished_at = now() where id = $1', [event.id]);
-  await changeLines(tx, event, await listEntries(tx, event.id), () => ({ finished: true }));
-  await tellField(tx, event, 'tournament_finished');
-}
-
-/** Cards with holes still to play go back into play. */
-export async function reopenEvent(tx, event) {
-  if (event.status !== 'finished') return;
-  await tx.run('update tournaments set finished_at = null where id = $1', [event.id]);
-  await changeLines(tx, event, await listEntries(tx, event.id), (line) => ({
-    finished: line.submitted || line.thru === line.tee.holes.length,
-  }));
-}
-
 /** An event whose organiser has deleted their account goes to the first entrant who offers to run it. */
 export async function takeOverEvent(tx, event, userId) {
   if (isOrganiser(event, userId)) return;

@@ -2,7 +2,7 @@ import { paperSchema } from '@golf-community/rules/schemas/tournament';
 import { paperProblem, PAPERS } from '@golf-community/rules/tournaments/papers';
 import { conflict } from '../../http/refusals.js';
 import { idParams } from '../../http/shapes.js';
-import { threadQueue } from '../../threads/threadQueue.js';
+import { threadQueue } from '../../longWork/threadQueue.js';
 import { makePasses } from '../passes/store.js';
 import { paperContent } from './paper/content.js';
 import { startingFlights } from './paper/starts.js';

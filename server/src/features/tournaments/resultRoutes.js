@@ -5,9 +5,8 @@ import { cursor } from '../../http/paging.js';
 import { found } from '../../http/refusals.js';
 import { idParams, listOf } from '../../http/shapes.js';
 import { versionedReplies } from '../../http/versionedReplies.js';
-import { finishEvent } from './events.js';
+import { finishEvent } from './finishing.js';
 import { listCorrections } from './history.js';
-import { organiserChange } from './organiserChange.js';
 import { leaderboardOf, prizesOf, reviewOf } from './reports.js';
 import { resultsTable } from './resultsTable.js';
 import { correction, leaderboard, prizes, review, tournament } from './shapes.js';
@@ -18,7 +17,6 @@ export default async function resultRoutes(app) {
   const { db, readStandings } = app;
   const visibleVersion = batched((views) => visibleVersions(db, views));
   const sendVersioned = versionedReplies();
-  const finish = organiserChange(db, finishEvent);
 
   const polled = (url, summary, shape, render, { pass } = { pass: 'watch' }) =>
     app.get(
@@ -54,7 +52,7 @@ export default async function resultRoutes(app) {
     '/tournaments/:id/finish',
     { schema: { summary: 'Finish, lock the cards and award the prizes', params: idParams, response: { 200: prizes } } },
     async (request) => {
-      await finish(request);
+      await finishEvent(db, request);
       return prizesOf(await readStandings(request.params.id));
     },
   );

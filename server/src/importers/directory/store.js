@@ -1,9 +1,11 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { idFrom } from '../../db/idFrom.js';
 import { saveTeeSets, UNNAMED_TEE } from '../../features/courses/teeSets.js';
+import { inBatches, mapPaced, repeatPaced } from '../../longWork/pacing.js';
 import { DETAILS } from './Directory.js';
 
-const BATCH_SIZE = 250;
+const READ_A_STEP = 250;
+const SAVED_A_STEP = 50;
+const SAVED_BETWEEN_REPORTS = 2500;
 const FIRST_ID = '00000000-0000-0000-0000-000000000000';
 
 const columnOf = (field) => field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
@@ -34,7 +36,7 @@ function courseOf({ id, version, credits, sources, tees, fromGolfer, isHidden, i
 /** Listed courses, and imported ones that the editor has hidden, which must not come back as new. */
 export async function loadCourses(db) {
   const courses = [];
-  for (let full = true; full; await nextTurn()) {
+  await repeatPaced(async () => {
     const rows = await db.all(
       `select id, xmin::text as version, credits, ${COLUMNS}, from_golfer, not listed as is_hidden,
          bookable or from_golfer or club_id is not null or not listed as is_looked_after,
@@ -45,12 +47,12 @@ export async function loadCourses(db) {
           from tee_sets where course_id = c.id and owner_id is null) as tees
        from courses c
        where (listed or exists (select from course_sources where course_id = c.id)) and not sample and id > $1
-       order by id limit ${BATCH_SIZE}`,
+       order by id limit ${READ_A_STEP}`,
       [courses.at(-1)?.id ?? FIRST_ID],
     );
     courses.push(...rows.map(courseOf));
-    full = rows.length === BATCH_SIZE;
-  }
+    return rows.length === READ_A_STEP;
+  });
   return courses;
 }
 
@@ -106,10 +108,12 @@ async function saveBatch(tx, planned) {
  * and a running server answers its requests between batches.
  */
 export async function saveCourses(db, changes, progress) {
-  for (let from = 0; from < changes.length; from += BATCH_SIZE) {
-    await db.transaction((tx) => saveBatch(tx, changes.slice(from, from + BATCH_SIZE)));
-    if (from % (10 * BATCH_SIZE) === 0 && from > 0) progress?.(`Saved ${from} of ${changes.length} courses`);
-    await nextTurn();
+  await mapPaced(inBatches(changes, SAVED_A_STEP), (batch, at) => {
+    const saved = at * SAVED_A_STEP;
+    if (saved > 0 && saved % SAVED_BETWEEN_REPORTS === 0) progress?.(`Saved ${saved} of ${changes.length} courses`);
+    return db.transaction((tx) => saveBatch(tx, batch));
+  });
+  if (changes.length > READ_A_STEP) {
+    await mapPaced(['courses', 'tee_sets', 'course_words'], (table) => db.script(`analyze ${table}`));
   }
-  if (changes.length > BATCH_SIZE) await db.script('analyze courses, tee_sets, course_words');
 }

@@ -1,5 +1,5 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { iso1A2Code } from '@rapideditor/country-coder';
+import { mapPaced } from '../../longWork/pacing.js';
 import { listingsOfJson } from '../directory/readListings.js';
 import { planListings } from '../kinds/courses.js';
 import { claimOn, matchRoutings } from './matchCourses.js';
@@ -82,11 +82,9 @@ export async function planRegion(db, sites, options) {
     return { ...planClub(surveyed(site), listed), isNew };
   }
 
-  const outcomes = [];
-  for (const site of sites) {
-    outcomes.push({ site, ...(await outcomeOf(site)) });
-    if (outcomes.length % 250 === 0) options.progress?.(`Drew ${outcomes.length} of ${sites.length} clubs`);
-    await nextTurn();
-  }
+  const outcomes = await mapPaced(sites, async (site, drawn) => {
+    if (drawn > 0 && drawn % 250 === 0) options.progress?.(`Drew ${drawn} of ${sites.length} clubs`);
+    return { site, ...(await outcomeOf(site)) };
+  });
   return { outcomes, addCourses: write };
 }

@@ -1,5 +1,5 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sum } from '@golf-community/rules/common/arithmetic';
+import { mapPaced } from '../../longWork/pacing.js';
 import { OPENSTREETMAP_CREDIT } from '../credits.js';
 import { planOneCourse } from '../holes/oneCourse.js';
 import { readFeatures } from '../holes/readFeatures.js';
@@ -62,12 +62,11 @@ export async function plan(db, files, { credit = OPENSTREETMAP_CREDIT, ...option
   async function write() {
     await addCourses?.();
     const plans = outcomes.flatMap((outcome) => outcome.plan ?? []);
-    for (const [saved, site] of plans.entries()) {
+    await mapPaced(plans, (site, saved) => {
       if (saved > 0 && saved % SITES_BETWEEN_REPORTS === 0)
         options.progress?.(`Saved ${saved} of ${plans.length} clubs`);
-      await db.transaction((tx) => saveSite(tx, site, credit));
-      await nextTurn();
-    }
+      return db.transaction((tx) => saveSite(tx, site, credit));
+    });
     if (plans.length > SITES_BETWEEN_REPORTS) await db.script('analyze holes (course_id, number), tee_sets, clubs');
   }
 

@@ -10,6 +10,7 @@ create or replace function remember_deleted_sessions() returns trigger language 
 begin
   delete from deleted_sessions where expires_at < now();
   insert into deleted_sessions select token_hash, expires_at from sessions where user_id = old.id on conflict do nothing;
-  return old;
+  return coalesce(new, old);
 end $$;
-create trigger remember_deleted_sessions before delete on users for each row execute function remember_deleted_sessions();
+create trigger remember_deleted_sessions before delete or update of deleted on users
+  for each row execute function remember_deleted_sessions();

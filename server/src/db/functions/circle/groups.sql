@@ -45,9 +45,10 @@ create trigger relieve_suspended_owners after update of suspended on users
 create or replace function leave_groups() returns trigger language plpgsql as $$
 begin
   delete from group_members where user_id = old.id;
-  return old;
+  return coalesce(new, old);
 end $$;
-create trigger leave_groups before delete on users for each row execute function leave_groups();
+create trigger leave_groups before delete or update of deleted on users
+  for each row execute function leave_groups();
 
 create or replace function clear_after_admission() returns trigger language plpgsql as $$
 begin

@@ -15,7 +15,6 @@ begin
   case tg_table_name
     when 'round_players' then touched = array[old.round_id, new.round_id];
     when 'call_writes' then touched = array[old.round_id];
-    when 'score_writes' then touched = array(select round_id from round_players where id = old.player_id);
     when 'tournament_entries' then touched = array(select round_id from round_players where entry_id = old.id);
     when 'tournaments' then touched = array(select id from rounds where tournament_id = old.id);
     when 'users' then touched = array(
@@ -29,8 +28,6 @@ begin
 end $$;
 create trigger touch_rounds after insert or update or delete on round_players
   for each row execute function touch_rounds();
-create trigger touch_rounds after update or delete on score_writes
-  for each row execute function touch_rounds();
 create trigger touch_rounds after update or delete on call_writes
   for each row execute function touch_rounds();
 create trigger touch_rounds after update of name, user_id, team on tournament_entries
@@ -42,6 +39,18 @@ create trigger touch_rounds after update of display_name on users
 -- A card says who on it is disqualified.
 create trigger touch_rounds_for_status after update of status on tournament_entries
   for each row when (old.status <> new.status) execute function touch_rounds();
+
+-- Once a statement, since one can change thousands of scores.
+create or replace function touch_scored_rounds() returns trigger language plpgsql as $$
+begin
+  update rounds set version = version where id = any(array(
+    select round_id from round_players where id = any(array(select distinct player_id from changed))));
+  return null;
+end $$;
+create trigger touch_rounds_for_update after update on score_writes
+  referencing old table as changed for each statement execute function touch_scored_rounds();
+create trigger touch_rounds_for_delete after delete on score_writes
+  referencing old table as changed for each statement execute function touch_scored_rounds();
 
 -- A block changes who may score for whom, which is part of a round's set-up.
 create or replace function touch_shared_rounds() returns trigger language plpgsql as $$

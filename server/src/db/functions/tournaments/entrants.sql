@@ -18,9 +18,10 @@ create or replace function forget_listed_names() returns trigger language plpgsq
 begin
   update tournament_entries set listed_name = null
   where listed_name is not null and (user_id = old.id or former_user_id = old.id);
-  return old;
+  return coalesce(new, old);
 end $$;
-create trigger forget_listed_names before delete on users for each row execute function forget_listed_names();
+create trigger forget_listed_names before delete or update of deleted on users
+  for each row execute function forget_listed_names();
 
 -- A flight can be drawn days ahead, so an entrant's line follows their index until their first score.
 create or replace function follow_entrant_index() returns trigger language plpgsql as $$

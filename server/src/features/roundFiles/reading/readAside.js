@@ -1,6 +1,6 @@
 import { Refusal } from '../../../http/refusals.js';
-import { threadQueue } from '../../../threads/threadQueue.js';
-import { mapPaced } from '../pacing.js';
+import { mapPaced } from '../../../longWork/pacing.js';
+import { threadQueue } from '../../../longWork/threadQueue.js';
 
 const askReader = threadQueue(new URL('readerThread.js', import.meta.url), {
   mostWaiting: 16,

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
-import { tooFast, tooLarge } from '../http/refusals.js';
+import { tooLarge } from '../http/refusals.js';
+import { oneAtATime } from './oneAtATime.js';
 
 const MEMORY_MB = 256;
 const JOB_MS = 30_000;
@@ -14,8 +15,7 @@ const IDLE_MS = 120_000;
 export function threadQueue(file, { mostWaiting, whenBusy, whenTooMuch }) {
   let thread = null;
   let idleTimer;
-  let lastInLine = Promise.resolve();
-  let waiting = 0;
+  const inTurn = oneAtATime({ mostWaiting, whenBusy });
 
   function stopThread() {
     thread?.terminate();
@@ -38,14 +38,5 @@ export function threadQueue(file, { mostWaiting, whenBusy, whenTooMuch }) {
     }
   }
 
-  return async function ask(prepare) {
-    if (waiting >= mostWaiting) throw tooFast(whenBusy);
-    waiting += 1;
-    const turn = lastInLine
-      .then(prepare)
-      .then(askThread)
-      .finally(() => (waiting -= 1));
-    lastInLine = Promise.allSettled([turn]).then(() => {});
-    return turn;
-  };
+  return (prepare) => inTurn(async () => askThread(await prepare()));
 }
