@@ -2,6 +2,7 @@ import { buildApp } from './app.js';
 import { openDatabase } from './db/database.js';
 import { hasOnlySamples } from './features/courses/search.js';
 import { settleInterruptedImports } from './features/roundFiles/importRounds.js';
+import { finishInterruptedDraws } from './features/tournaments/drawing.js';
 import { addSamplesOnFirstStart } from './samples/index.js';
 import { keepSampleTeeTimesAhead } from './samples/kinds/2-teeTimes.js';
 
@@ -14,6 +15,7 @@ export async function openServer(config) {
   await settleInterruptedImports(db);
   const app = await buildApp({ config, db });
   app.addHook('onClose', db.close);
+  await finishInterruptedDraws(app);
   await keepSampleTeeTimesAhead(app);
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => stop(app));
   return app;

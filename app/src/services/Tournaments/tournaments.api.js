@@ -1,6 +1,9 @@
 import { api } from '../Common/http.service';
 import { fetchVersioned } from '../Common/versioned.api';
 
+// The server works through a large field a flight at a time, giving way to golfers on the course.
+const WHOLE_FIELD = { timeout: 45_000 };
+
 const eventUrl = (tournamentId) => `/tournaments/${tournamentId}`;
 const entryUrl = (tournamentId, entryId) => `${eventUrl(tournamentId)}/entries/${entryId}`;
 const flightUrl = (tournamentId, flightId) => `${eventUrl(tournamentId)}/flights/${flightId}`;
@@ -32,8 +35,8 @@ export const TOURNAMENT_WRITES = {
   change: (id, changes) => api.patch(eventUrl(id), changes),
   completeTee: (id, tee) => api.put(`${eventUrl(id)}/tees/${tee.id}`, tee),
   delete: (id) => api.delete(eventUrl(id)),
-  finish: (id) => api.post(`${eventUrl(id)}/finish`),
-  reopen: (id) => api.post(`${eventUrl(id)}/reopen`),
+  finish: (id) => api.post(`${eventUrl(id)}/finish`, undefined, WHOLE_FIELD),
+  reopen: (id) => api.post(`${eventUrl(id)}/reopen`, undefined, WHOLE_FIELD),
   takeOver: (id) => api.post(`${eventUrl(id)}/take-over`),
   newCode: (id) => api.post(`${eventUrl(id)}/new-code`),
   previewList: (id, list) => api.post(`${eventUrl(id)}/entries/preview`, list),
@@ -53,7 +56,7 @@ export const TOURNAMENT_WRITES = {
   unlinkEntry: (id, entryId) => api.post(`${entryUrl(id, entryId)}/unlink`),
   swapEntries: (id, { entryId, otherId }) => api.post(`${entryUrl(id, entryId)}/swap`, { entryId: otherId }),
   moveEntry: (id, { entryId, ...to }) => api.post(`${entryUrl(id, entryId)}/move`, to),
-  draw: (id, options) => api.post(`${eventUrl(id)}/draw`, options),
+  draw: (id, options) => api.post(`${eventUrl(id)}/draw`, options, WHOLE_FIELD),
   changeFlight: (id, { flightId, ...start }) => api.patch(flightUrl(id, flightId), start),
   breakUpFlight: (id, flightId) => api.delete(flightUrl(id, flightId)),
   awardHole: (id, { gameId, number, ...winner }) => api.put(awardUrl(id, gameId, number), winner),

@@ -47,7 +47,10 @@ export async function openOnDisk(dataDir, { serving, prepare, consoleLimits }) {
     return { ...live, readAside: (work) => readFromCopy(live, dataDir, work) };
   }
 
-  running = runEngine(createEngine({ folder: resolve(dataDir, 'database') }), prepare, serving ? {} : NO_HURRY);
+  const engine = createEngine({ folder: resolve(dataDir, 'database') });
+  // Migrations leave hundreds of files to flush, which is best done before any golfer is waiting.
+  const prepareToServe = (db) => prepare(db).then(() => db.script('checkpoint'));
+  running = serving ? runEngine(engine, prepareToServe) : runEngine(engine, prepare, NO_HURRY);
   const { db } = await running.catch((error) => {
     listener.close();
     throw error;

@@ -46,7 +46,7 @@ export default async function eventRoutes(app) {
     async ({ body, userId }) =>
       body.seriesId
         ? describeEvent(db, await app.seriesPlay.addRound(body, userId))
-        : db.transaction(async (tx) => describeEvent(tx, await createWithPlayers(tx, body, userId))),
+        : describeEvent(db, await db.transaction((tx) => createWithPlayers(tx, body, userId))),
   );
 
   app.post(

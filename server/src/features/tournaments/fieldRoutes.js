@@ -10,8 +10,9 @@ import { z } from 'zod';
 import { wholeList } from '../../http/paging.js';
 import { invalid } from '../../http/refusals.js';
 import { done, idParams, listOf } from '../../http/shapes.js';
+import { makeDraw } from './drawing.js';
 import { addEntries, changeEntry, findEntry, linkEntry, restoreEntry } from './entries.js';
-import { breakUpFlight, changeFlightStart, makeDraw, moveEntry, swapEntries } from './flights.js';
+import { breakUpFlight, changeFlightStart, moveEntry, swapEntries } from './flights.js';
 import { answersTournament, organiserChange } from './organiserChange.js';
 import { readPlayerList } from './playerList.js';
 import { listGroupPlayers } from './regulars.js';
@@ -153,7 +154,7 @@ export default async function fieldRoutes(app) {
       const round = await findVisibleEvent(db, request.params.id, userId);
       if (body.order === 'standing' && !round.seriesId) throw invalid('Only a round of a series is drawn by standing.');
       const arrange = round.seriesId ? await app.seriesPlay.drawArranger(round, body.order, userId) : undefined;
-      return organiserChange(db, (tx, event) => makeDraw(tx, event, body, arrange))(request);
+      return makeDraw(db, request, arrange);
     },
   );
 

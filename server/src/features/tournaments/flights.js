@@ -1,22 +1,20 @@
 import { randomUUID } from 'node:crypto';
-import { counted } from '@golf-community/rules/common/format';
 import { PLAYERS_ON_A_CARD } from '@golf-community/rules/round/roundSetup';
-import { drawEvent } from '@golf-community/rules/tournaments/draw';
 import { hasTeams, isMatchPlay } from '@golf-community/rules/tournaments/eventFormat';
-import { lineFacts, newFlight, regrouped, withStart } from '@golf-community/rules/tournaments/flights';
+import { newFlight, regrouped, withStart } from '@golf-community/rules/tournaments/flights';
 import { isPlaying, withTeammates } from '@golf-community/rules/tournaments/teams';
 import { conflict, found } from '../../http/refusals.js';
 import { idTaken, saveRegrouped } from '../rounds/saveRound.js';
 import { insertRound, loadRounds } from '../rounds/store.js';
 import { rememberFlights } from './formerFlights.js';
-import { changeFlights, changeLines, recalculateSubmitted } from './lines.js';
+import { changeFlights, recalculateSubmitted } from './lines.js';
 import { tellStarts } from './notices.js';
 import { listEntries, listFlights, refuseWhenFinished } from './store.js';
 import { logStrayScores } from './strayScores.js';
 
 export const FLIGHT_IS_FULL = `A flight takes up to ${PLAYERS_ON_A_CARD} players.`;
 
-async function teeTime(tx, event, time, minutesAfter = 0) {
+export async function teeTime(tx, event, time, minutesAfter = 0) {
   const { instant } = await tx.one(
     'select ($1::date + $2::time) at time zone $3 + make_interval(mins => $4) as instant',
     [event.date, time, event.timeZone, minutesAfter],
@@ -30,12 +28,15 @@ export async function insertFlight(tx, event, { id = randomUUID(), ...start }) {
   return id;
 }
 
-/** Makes all the moves `{ entry, roundId }` at once. Without a `roundId`, an entry with no scores leaves its flight. */
-export async function regroup(tx, event, moves) {
+/**
+ * Makes all the moves `{ entry, roundId }` at once. Without a `roundId`, an entry with no scores leaves its flight.
+ * `field` saves reading the entries again.
+ */
+export async function regroup(tx, event, moves, field) {
   const entryIds = moves.map(({ entry }) => entry.id);
   const roundIds = moves.flatMap(({ entry, roundId }) => [entry.roundId, roundId]);
   const before = (await loadRounds(tx, roundIds)).map(({ round }) => round);
-  const entries = hasTeams(event) ? await listEntries(tx, event.id) : [];
+  const entries = field ?? (hasTeams(event) ? await listEntries(tx, event.id) : []);
   const after = regrouped({ ...event, entries }, before, moves, randomUUID);
 
   const places = new Map(after.flatMap(({ id, players }) => players.map((line) => [line.entryId, id])));
@@ -53,35 +54,6 @@ export function refuseCrowding(field, moves) {
   if (moves.some(({ roundId }) => roundId && playersIn(roundId) > PLAYERS_ON_A_CARD)) {
     throw conflict('flight_full', FLIGHT_IS_FULL);
   }
-}
-
-/** Replaces every flight. */
-export async function makeDraw(tx, event, options, arrange = (entries) => entries) {
-  refuseWhenFinished(event);
-  if (event.status === 'live') throw conflict('started', 'Play has started. Move players one at a time instead.');
-  const entries = await listEntries(tx, event.id);
-  const playing = arrange(entries.filter(isPlaying));
-  if (playing.length === 0) throw conflict('no_players', 'Add some players first.');
-  const teamless = event.play ? playing.filter((entry) => !entry.team).length : 0;
-  if (teamless > 0) throw conflict('no_team', `Find a team for ${counted(teamless, 'more player')} first.`);
-  const flights = drawEvent(event, playing, options, Math.random);
-  if (flights.length === 0) throw conflict('no_team', 'A match needs a full side from each of two teams.');
-  const drawn = flights.flatMap((flight) => flight.entries);
-  // A false start may have finished a line, or held its handicap back.
-  await changeLines(tx, event, playing, (_line, entry) => ({ finished: false, ...lineFacts(event, entry) }));
-
-  const moves = entries.filter((entry) => !drawn.includes(entry)).map((entry) => ({ entry }));
-  for (const flight of flights) {
-    const startedAt = await teeTime(tx, event, options.time, flight.minutesAfter);
-    const roundId = await insertFlight(tx, event, { startedAt, startHole: flight.startHole });
-    moves.push(...flight.entries.map((entry) => ({ entry, roundId })));
-  }
-  await regroup(tx, event, moves);
-  await tellStarts(
-    tx,
-    event,
-    drawn.map(({ id }) => id),
-  );
 }
 
 /** Makes the organiser's moves, in each of which a player takes their team along. */

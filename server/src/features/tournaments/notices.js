@@ -21,12 +21,15 @@ export async function tell(tx, event, entries, kind, news) {
 
 export const tellField = async (tx, event, kind, news) => tell(tx, event, await listEntries(tx, event.id), kind, news);
 
+/** Tells those of `entries` who are in this flight. */
+export function tellStart(tx, event, { time, startHole, entryIds }, entries) {
+  const inFlight = entries.filter(({ id }) => entryIds.includes(id));
+  return tell(tx, event, inFlight, 'flight_start', `${time} on hole ${startHole}`);
+}
+
 export async function tellStarts(tx, event, entryIds) {
   const entries = (await listEntries(tx, event.id)).filter(({ id }) => entryIds.includes(id));
-  for (const { id, time, startHole } of await listFlights(tx, event.id)) {
-    const inFlight = entries.filter(({ roundId }) => roundId === id);
-    await tell(tx, event, inFlight, 'flight_start', `${time} on hole ${startHole}`);
-  }
+  for (const flight of await listFlights(tx, event.id)) await tellStart(tx, event, flight, entries);
 }
 
 export async function tellNewDate(tx, event) {

@@ -4,11 +4,13 @@ import { writesByHole } from '@golf-community/rules/round/scoreLog';
 import { standingsOf } from '@golf-community/rules/tournaments/standings';
 import { LRUCache } from 'lru-cache';
 import { found } from '../../http/refusals.js';
+import { inBatches, mapPaced } from '../../longWork/pacing.js';
 import { loadRounds } from '../rounds/store.js';
 import { findEvent, listEntries } from './store.js';
 
 const CACHED_CARDS = 2000;
 const CACHED_FIELDS = 200;
+const CARDS_A_STEP = 6;
 
 /** Answers `ballOf(playerId)`, which is the same for partners who play one ball. */
 function ballFinder(round) {
@@ -36,13 +38,17 @@ export function standingsReader(db) {
   const keptCards = new LRUCache({ max: CACHED_CARDS });
   const keptFields = new LRUCache({ max: CACHED_FIELDS });
 
+  const isStale = ({ id, version }) => keptCards.get(id)?.version !== version;
+
   async function currentCards(versions) {
     const kept = new Map(versions.map(({ id }) => [id, keptCards.get(id)]));
-    const staleIds = versions.filter(({ id, version }) => kept.get(id)?.version !== version).map(({ id }) => id);
-    for (const { round, version } of staleIds.length > 0 ? await loadRounds(db, staleIds) : []) {
-      kept.set(round.id, { version, card: cardToCheck(round) });
-      keptCards.set(round.id, kept.get(round.id));
-    }
+    const staleIds = versions.filter(isStale).map(({ id }) => id);
+    await mapPaced(inBatches(staleIds, CARDS_A_STEP), async (ids) => {
+      for (const { round, version } of await loadRounds(db, ids)) {
+        kept.set(round.id, { version, card: cardToCheck(round) });
+        keptCards.set(round.id, kept.get(round.id));
+      }
+    });
     return [...kept.values()].flatMap((record) => record?.card ?? []);
   }
 
@@ -57,14 +63,24 @@ export function standingsReader(db) {
     return field;
   }
 
-  return async function readStandings(eventId) {
+  async function currentVersions(eventId) {
     const versions = await db.one(
       `select version as event, (select coalesce(json_agg(json_build_object('id', id, 'version', version)), '[]')
          from rounds where tournament_id = $1) as cards
        from tournaments where id = $1`,
       [eventId],
     );
-    const cards = await currentCards(found(versions, 'tournament').cards);
+    return found(versions, 'tournament');
+  }
+
+  return async function readStandings(eventId) {
+    let versions = await currentVersions(eventId);
+    // Many cards take several steps, between which a player could change flights. So they are caught up with first.
+    if (versions.cards.filter(isStale).length > CARDS_A_STEP) {
+      await currentCards(versions.cards);
+      versions = await currentVersions(eventId);
+    }
+    const cards = await currentCards(versions.cards);
     const { event, entries } = await currentField(eventId, versions.event, cards);
     return { event, cards, ...standingsOf(event, entries, cards) };
   };

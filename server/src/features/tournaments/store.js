@@ -51,7 +51,7 @@ export async function listEntries(db, eventId) {
   const rows = await db.all(
     `select e.id, e.user_id, ${ENTRY_NAME} as name, e.status, e.tee_set_id, e.declared_index, e.typed_index,
        e.linked, e.was_unlinked,
-       u.playing_index as account_index, p.id as player_id, p.round_id, has_score(p.id) as started,
+       u.playing_index as account_index, p.id as player_id, p.round_id, p.id is not null and has_score(p.id) as started,
        e.team, e.member_id, p.side, (select play from tournaments where id = $1),
        json_build_object('index', p.index, 'declaredIndex', p.declared_index) as line
      from tournament_entries e left join users u on u.id = e.user_id left join round_players p on p.entry_id = e.id
@@ -67,13 +67,13 @@ export async function listEntries(db, eventId) {
 }
 
 /** In starting order, each with its tee time as the course's clock shows it. */
-export const listFlights = (db, eventId) =>
+export const listFlights = (db, eventId, onlyIds = null) =>
   db.all(
     `select r.id, r.start_hole, to_char(r.started_at at time zone t.time_zone, 'HH24:MI') as time,
        array(select entry_id from round_players where round_id = r.id order by position) as entry_ids
      from tournaments t join rounds r on r.tournament_id = t.id
-     where t.id = $1 order by r.started_at, r.start_hole, r.id`,
-    [eventId],
+     where t.id = $1 and ($2::uuid[] is null or r.id = any($2)) order by r.started_at, r.start_hole, r.id`,
+    [eventId, onlyIds],
   );
 
 /** The field sees the handicap played off, and not an account's index as it goes on changing. */
@@ -107,6 +107,9 @@ export async function findVisibleEvent(db, eventId, userId, { orByPass = false }
   return found(await findEvent(db, eventId), 'tournament');
 }
 
+export const lockFlights = (tx, eventId) =>
+  tx.run('select from rounds where tournament_id = $1 order by id for no key update', [eventId]);
+
 /** Locks the event and all its cards, so that no score lands between a check and the change that rests on it. */
 export async function lockEvent(tx, eventId, userId, { orByPass = false } = {}) {
   const locked = await tx.run(
@@ -114,7 +117,7 @@ export async function lockEvent(tx, eventId, userId, { orByPass = false } = {}) 
     [eventId, userId, orByPass ? ['field', 'pass'] : ['field']],
   );
   found(locked, 'tournament');
-  await tx.run('select from rounds where tournament_id = $1 order by id for no key update', [eventId]);
+  await lockFlights(tx, eventId);
   return findEvent(tx, eventId);
 }
 
