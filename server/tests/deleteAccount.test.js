@@ -110,7 +110,8 @@ test('an account with a long history is gone for everyone before its rounds have
   let carryOn;
   const paused = new Promise((resolve) => (carryOn = resolve));
   const { transaction } = db;
-  t.mock.method(db, 'transaction', (work) => paused.then(() => transaction(work))).mock.mockImplementationOnce(transaction);
+  const firstErasingStep = (work) => paused.then(() => transaction(work));
+  t.mock.method(db, 'transaction').mock.mockImplementationOnce(firstErasingStep, 1);
   t.after(carryOn);
   await leaver.delete('/me');
 
