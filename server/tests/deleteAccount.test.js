@@ -101,11 +101,7 @@ test('an account with a long history is gone for everyone before its rounds have
   await saveHole(leaver, shared, 1, 4, 5);
   for (const { id } of [alone, shared]) await friend.get(`/rounds/${id}/live`);
   await leaver.post('/posts', { text: 'Parting words' });
-  await db.run(
-    `insert into rounds select (jsonb_populate_record(r, jsonb_build_object('id', gen_random_uuid()))).*
-     from rounds r, generate_series(1, 100) where id = $1`,
-    [alone.id],
-  );
+  for (let count = 0; count < 100; count++) await startTestRound(leaver, courseId);
 
   let carryOn;
   const paused = new Promise((resolve) => (carryOn = resolve));

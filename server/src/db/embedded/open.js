@@ -97,7 +97,9 @@ async function runEngine(engine, prepare, limits) {
 }
 
 async function hasRoomForCopy(db, dataDir) {
-  const { bytes } = await db.one('select pg_database_size(current_database()) + sum(size) as bytes from pg_ls_waldir()');
+  const { bytes } = await db.one(
+    'select pg_database_size(current_database()) + sum(size) as bytes from pg_ls_waldir()',
+  );
   const { bavail, bsize } = await statfs(dataDir);
   return bavail * bsize > 2 * bytes;
 }

@@ -39,8 +39,11 @@ async function closeAccount(db, userId) {
          and not exists (select from tournament_entries where tournament_id = t.id and user_id <> $1)`,
       [userId],
     );
-    await tx.run(`delete from passes where subject = 'round' and role = 'watch'
-         and subject_id in (select id from rounds where owner_id = $1)`, [userId]);
+    await tx.run(
+      `delete from passes where subject = 'round' and role = 'watch'
+         and subject_id in (select id from rounds where owner_id = $1)`,
+      [userId],
+    );
     await unsignNotices(tx, userId);
     for (const { sql } of statements) await tx.run(sql, [userId]);
   });
@@ -110,7 +113,10 @@ export function accountDeleter(app) {
     const rounds = await listRounds(db, userId);
     if (!erasures.has(userId)) {
       const erasing = eraseInSteps(userId, rounds).catch(logFailure);
-      erasures.set(userId, erasing.finally(() => erasures.delete(userId)));
+      erasures.set(
+        userId,
+        erasing.finally(() => erasures.delete(userId)),
+      );
     }
     if (rounds.length <= MOST_ROUNDS_AWAITED) await erasures.get(userId);
   }

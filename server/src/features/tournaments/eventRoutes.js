@@ -87,10 +87,8 @@ export default async function eventRoutes(app) {
     organiserChange(db, (tx, event) => deleteEvent(tx, event).then(() => ({}))),
   );
 
-  app.post(
-    '/tournaments/:id/reopen',
-    answersTournament({ summary: 'Reopen a finished tournament' }),
-    (request) => reopenEvent(db, request),
+  app.post('/tournaments/:id/reopen', answersTournament({ summary: 'Reopen a finished tournament' }), (request) =>
+    reopenEvent(db, request),
   );
 
   app.post(
