@@ -89,15 +89,14 @@ function turnsOnClash(contest, number) {
 
 /** Who won each of these holes, and which are in doubt. Several bets over the same holes can share it. */
 export function decidedHoles(contest, numbers = contest.order) {
-  const holes = numbers.flatMap((number) => matchHole(contest, number) ?? []);
-  const shown = ({ winner, ...hole }) => ({
-    ...hole,
-    winnerIds: idsOf(contest.sides[SIDES.indexOf(winner)] ?? []),
-    worth: 1,
-  });
+  const holes = numbers.map((number) => matchHole(contest, number)).filter(Boolean);
+  for (const hole of holes) {
+    hole.shown = { number: hole.number, winnerIds: idsOf(contest.sides[SIDES.indexOf(hole.winner)] ?? []), worth: 1 };
+    if (hole.conceded) hole.shown.conceded = true;
+  }
   const needsScores = (number) => !holes.some((hole) => hole.number === number && hole.conceded);
   return {
-    holes: holes.map((hole) => ({ ...hole, shown: shown(hole) })),
+    holes,
     openHoles: openHolesOf(contest).filter(({ number }) => needsScores(number)),
     disputedHoles: clashesAmong(contest.players, numbers).filter((n) => needsScores(n) && turnsOnClash(contest, n)),
   };
@@ -127,7 +126,7 @@ export function playMatch(contest, terms, decided = decidedHoles(contest, terms.
   const standing = givenUp ? concededMatch(match, opponentsOf(contest, givenUp.concedeMatch)) : match;
   const agreed = { name, sides: contest.sides.map(idsOf), numbers, stake, settled: standing.result !== null };
   return {
-    bet: { ...agreed, ...(contest.players.every(hasStopped) ? endedMatch(standing) : standing) },
+    bet: Object.assign(agreed, contest.players.every(hasStopped) ? endedMatch(standing) : standing),
     holes: played.slice(0, match.thru).map((hole) => hole.shown),
     waitingFor,
     openHoles: decided.openHoles.filter((hole) => inMatch.includes(hole.number)),

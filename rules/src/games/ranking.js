@@ -27,9 +27,9 @@ export function rankBoard(rows, figureOf = (row) => row.toPar) {
     (a, b) => tier(a) - tier(b) || (isRanked(a) && byScore(a, b)) || byName(a.name, b.name),
   );
   const figures = ordered.filter(isRanked).map(figureOf);
-  return ordered.map((row) => {
-    if (!isRanked(row)) return { ...row, position: null };
+  function positionOf(row) {
     const first = figures.indexOf(figureOf(row));
-    return { ...row, position: positionText({ place: first + 1, shared: figures[first + 1] === figures[first] }) };
-  });
+    return positionText({ place: first + 1, shared: figures[first + 1] === figures[first] });
+  }
+  return ordered.map((row) => Object.assign({}, row, { position: isRanked(row) ? positionOf(row) : null }));
 }

@@ -27,7 +27,8 @@ export function contestOf(setup, players, order, calls = []) {
     hasSides: setup.play !== null,
     points: pointsOnCard(setup.game),
     ballsCounted: game.pairs ? () => 2 : game.everyBall ? sizeOf : () => counted,
-    callsOn: (number, kind) => calls.flatMap(({ call, number: on }) => (on === number && call?.[kind] ? call : [])),
+    callsOn: (number, kind) =>
+      calls.filter((made) => made.number === number && made.call?.[kind]).map(({ call }) => call),
   };
 }
 
@@ -47,8 +48,8 @@ function balancesOf(contest, result, currency) {
 export function playGame(setup, players, order, calls, currency) {
   const contest = contestOf(setup, players, order, calls);
   const { onCard, rows, disputedHoles: scoresDisputed = [], ...told } = contest.game.result(contest);
-  const wholeRows = rows.map((row) => ({ ...EMPTY_ROW, ...row }));
-  const result = { ...setup, ...EMPTY_RESULT, ...told, rows: rankRows(setup.game, wholeRows), calls };
+  const wholeRows = rows.map((row) => Object.assign({}, EMPTY_ROW, row));
+  const result = Object.assign({}, setup, EMPTY_RESULT, told, { rows: rankRows(setup.game, wholeRows), calls });
 
   const callsDisputed = calls.filter(({ clash }) => clash).map(({ number }) => number);
   const disputedHoles = order.filter((number) => scoresDisputed.includes(number) || callsDisputed.includes(number));
@@ -57,7 +58,7 @@ export function playGame(setup, players, order, calls, currency) {
 
   const balances = balancesOf(contest, result, currency);
   const strokes = byPlayer(players, (player) => player.playingHandicap);
-  return { result: { ...result, ...doubts, strokes, balances }, onCard: { ...onCard, ...doubts } };
+  return { result: Object.assign(result, doubts, { strokes, balances }), onCard: Object.assign({}, onCard, doubts) };
 }
 
 /** Who won a hole can be told, but a net total or points would give a handicap away, and so would a place on them. */

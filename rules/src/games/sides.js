@@ -47,6 +47,8 @@ export const hasJoined = (side, number, order) =>
 
 export const isBegun = ({ players }, number) => players.some((player) => scoreOn(player, number));
 
+const isScoredByAll = ({ sides }, number) => sides.every((side) => side.every((player) => scoreOn(player, number)));
+
 const isExcused = (player, number, order) => hasStopped(player) || joinsAfter(order, player, number);
 
 export const owesScore = (player, number, order) => !scoreOn(player, number) && !isExcused(player, number, order);
@@ -57,8 +59,8 @@ export const isPast = (player, number, order) => isExcused(player, number, order
 export const waitFor = (players, number) => (players.length > 0 ? { number, playerIds: idsOf(players) } : null);
 
 export const clashesAmong = (players, numbers) => {
-  const clashing = players.flatMap((player) => player.holes.filter((hole) => hole.clash));
-  return numbers.filter((number) => clashing.some((hole) => hole.number === number));
+  const clashing = players.filter((player) => player.holes.some((hole) => hole.clash));
+  return numbers.filter((number) => clashing.some((player) => scoreOn(player, number)?.clash));
 };
 
 const asCounted = (score) => (score.capped ? { ...score, ...score.capped, pickedUp: false } : score);
@@ -75,6 +77,7 @@ export function ballsIn({ order, ballsCounted }, side, number) {
 
 /** Those whose score a hole still needs. A partner who has gone on without one is not waited for, if the side has enough. */
 export function awaitedOn(contest, number) {
+  if (isScoredByAll(contest, number)) return [];
   const isNeeded = (player, side) => !isPast(player, number, contest.order) || !ballsIn(contest, side, number);
   return contest.sides.flatMap((side) =>
     side.filter((player) => owesScore(player, number, contest.order) && isNeeded(player, side)),
@@ -83,8 +86,10 @@ export function awaitedOn(contest, number) {
 
 /** Adds the lowest of a side's figures, as many as its play counts. Infinity loses to any score and halves with itself. */
 export function countedOf({ ballsCounted }, side, figures, forMissingBall = Infinity) {
-  const lowest = [...figures].sort((a, b) => a - b).slice(0, ballsCounted(side));
-  const missing = ballsCounted(side) - lowest.length;
+  const count = ballsCounted(side);
+  if (count === 1 && figures.length > 0) return Math.min(...figures) + 0;
+  const lowest = [...figures].sort((a, b) => a - b).slice(0, count);
+  const missing = count - lowest.length;
   return sum(lowest) + (missing > 0 ? missing * forMissingBall : 0);
 }
 
@@ -128,7 +133,9 @@ export function sideTotals(contest, side) {
 export function openHolesOf(contest) {
   const { sides, order } = contest;
   const furthest = sides.map((side) => order.findLastIndex((number) => side.some((player) => scoreOn(player, number))));
-  return order.flatMap((number, position) => {
+  const unfinished = order.filter((number) => !isScoredByAll(contest, number));
+  return unfinished.flatMap((number) => {
+    const position = order.indexOf(number);
     const blank = sides.filter((side, i) => position < furthest[i] && !ballsIn(contest, side, number)).flat();
     const owing = blank.filter((player) => owesScore(player, number, order));
     return waitFor(owing, number) ?? [];

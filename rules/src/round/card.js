@@ -1,4 +1,4 @@
-import { sum } from '../common/arithmetic.js';
+import { totalOf } from '../courses/scorecard.js';
 import { playingOrder, teeAsPlayed } from '../courses/tees.js';
 import { settleCalls } from '../games/calls.js';
 import { GAMES, playOf, pointsOnCard } from '../games/games.js';
@@ -12,6 +12,8 @@ import { hasStopped, scoreOn } from './cardProgress.js';
 import { girOf, isBlank } from './holeScore.js';
 import { settleHole, writesByHole } from './scoreLog.js';
 
+// Node takes many times as long to add a field after a spread, so a Card's parts name theirs or use `Object.assign`.
+
 /** A Round holds facts and logs of score writes and calls. Its Card is everything worked out from them. */
 export function buildCard(round) {
   const { writes, calls, ...facts } = round;
@@ -23,7 +25,7 @@ export function buildCard(round) {
   );
   const games = played.map((game) => game.result);
   const owed = settleUp(idsOf(players), games, round);
-  return { ...facts, status: roundStatus(round), order, players, games, ...played[0].onCard, ...owed };
+  return Object.assign(facts, { status: roundStatus(round), order, players, games }, played[0].onCard, owed);
 }
 
 /** Each game's `setup`, with its `players` as lines that have its strokes. */
@@ -71,7 +73,7 @@ function settledLine(player, layout, writesOn) {
     tee,
     courseHandicap: courseHandicap(indexPlayedOff(player), tee, tee.holes.length),
     scores: settled.map((hole) => hole.score),
-    held: settled.flatMap((hole) => hole.held).filter((write) => write.playerId === player.id),
+    held: [].concat(...settled.map((hole) => hole.held)).filter((write) => write.playerId === player.id),
   };
 }
 
@@ -82,10 +84,13 @@ function withStrokes(setup, lines) {
 
   return lines.map(({ scores, tee, ...line }, i) => {
     const { playingHandicap } = strokes[i];
-    const holes = tee.holes.map((hole) => ({ ...hole, received: received(playingHandicap, hole, tee.holes.length) }));
-    const player = { ...line, playingHandicap, parDifference: tee.par - lowestPar, tee: { ...tee, holes } };
-    const scored = scores.flatMap((score, at) => (score ? scoredHole(score, holes[at], setup) : []));
-    return { ...player, ...lineTotals(player, setup, scored) };
+    const holes = tee.holes.map((hole) => {
+      const { number, par, strokeIndex, rank, yards, metres } = hole;
+      return { number, par, strokeIndex, rank, yards, metres, received: received(playingHandicap, hole, tee) };
+    });
+    Object.assign(line, { playingHandicap, parDifference: tee.par - lowestPar, tee: { ...tee, holes } });
+    const scored = scores.map((score, at) => score && scoredHole(score, holes[at], setup)).filter(Boolean);
+    return Object.assign(line, lineTotals(line, setup, scored));
   });
 }
 
@@ -97,18 +102,18 @@ function briefLines(setup, everyone) {
     const holes = tee.holes.map((hole) => ({
       number: hole.number,
       par: hole.par,
-      received: received(playingHandicap, hole, tee.holes.length),
+      received: received(playingHandicap, hole, tee),
     }));
     const player = { id, side, card, joinHole, retired, finished, playingHandicap, parDifference: 0, tee: { holes } };
-    const scored = scores.flatMap((score, at) => (score ? ballInGame(score, holes[at], setup) : []));
+    const scored = scores.map((score, at) => score && ballInGame(score, holes[at], setup)).filter(Boolean);
     return Object.assign(player, lineTotals(player, setup, scored));
   });
 }
 
 /** Null when the card has no stroke indexes to say where the strokes fall. */
-function received(handicap, { rank }, holeCount) {
+function received(handicap, { rank }, tee) {
   if (rank === null) return handicap === 0 ? 0 : null;
-  return strokesReceived(handicap, rank, holeCount);
+  return strokesReceived(handicap, rank, tee.holes.length);
 }
 
 /** A Card's player as they would stand with this score on a hole, so that a total can follow a tap before it is saved. */
@@ -120,7 +125,7 @@ export function withScore(player, setup, hole, score) {
 
 function lineTotals(player, { game }, holes) {
   const { offLowest } = GAMES[game];
-  const total = (field) => (holes.some((hole) => hole[field] === null) ? null : sum(holes.map((hole) => hole[field])));
+  const total = (field) => totalOf(holes, field);
   const againstPar = (strokes) => (strokes === null ? null : strokes - total('par'));
   const gross = total('strokes');
   const isComplete = holes.length === player.tee.holes.length;
@@ -152,16 +157,33 @@ function cappedBall(strokes, hole, { game, options }) {
 
 function ballInGame({ number, strokes, pickedUp, putts, clash }, hole, setup) {
   const net = pickedUp || hole.received === null ? null : strokes - hole.received;
-  const ball = { number, par: hole.par, strokes, pickedUp, putts, clash, net };
+  const ball = { number, par: hole.par, strokes, pickedUp, putts, clash, net, points: null };
   ball.points = pointsFor(ball, setup);
   if (GAMES[setup.game].cap) ball.capped = cappedBall(strokes, hole, setup);
   return ball;
 }
 
-const NO_FAIRWAY = { fairway: 'na', fairwaySide: null };
-
 function scoredHole(score, hole, setup) {
-  const green = { gir: girOf(score, hole.par) };
-  // Node takes many times as long to add fields after a spread.
-  return Object.assign({}, score, ballInGame(score, hole, setup), green, hole.par === 3 && NO_FAIRWAY);
+  const { number, par, strokes, pickedUp, putts, clash, net, points, capped } = ballInGame(score, hole, setup);
+  const { penalties, girFollows, writeIds, rivals, corrected } = score;
+  const scored = {
+    number,
+    par,
+    strokes,
+    pickedUp,
+    net,
+    points,
+    putts,
+    fairway: par === 3 ? 'na' : score.fairway,
+    fairwaySide: par === 3 ? null : score.fairwaySide,
+    gir: girOf(score, par),
+    girFollows,
+    penalties,
+    writeIds,
+    clash,
+    rivals,
+    corrected,
+  };
+  if (capped) scored.capped = capped;
+  return scored;
 }

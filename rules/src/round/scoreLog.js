@@ -32,14 +32,22 @@ function standing(writes = []) {
   return { add, all, firstScore };
 }
 
+/** Each stat as the player themself recorded it, or else as the first to record it did. */
 function mergedStats(agreeing, playerUserId) {
-  const isOwn = (write) => Number(write.authorId === playerUserId);
-  const ownFirst = [...agreeing].sort((a, b) => isOwn(b) - isOwn(a));
-  const recording = (stat) => ownFirst.find((write) => write[stat] != null);
-  const stats = Object.fromEntries(STATS.map((stat) => [stat, recording(stat)?.[stat] ?? null]));
+  const stats = { putts: null, fairway: null, fairwaySide: null, gir: null, penalties: null, girFollows: null };
+  function fillFrom({ putts, fairway, fairwaySide, gir, penalties, girFollows }) {
+    // A green that anyone set comes before one that is left to follow the score.
+    if (stats.gir === null && (gir != null || stats.girFollows === null)) stats.girFollows = girFollows ?? null;
+    stats.putts ??= putts ?? null;
+    stats.fairway ??= fairway ?? null;
+    stats.fairwaySide ??= fairwaySide ?? null;
+    stats.gir ??= gir ?? null;
+    stats.penalties ??= penalties ?? null;
+  }
+  for (const write of agreeing) if (write.authorId === playerUserId) fillFrom(write);
+  for (const write of agreeing) if (write.authorId !== playerUserId) fillFrom(write);
   stats.fairwaySide = sideMissed(stats);
-  // A green that anyone set comes before one that is left to follow the score.
-  return { ...stats, girFollows: (recording('gir') ?? recording('girFollows'))?.girFollows ?? null };
+  return stats;
 }
 
 /** Each side of a clash in whole, so that choosing one keeps the stats that were entered with it. */
@@ -79,21 +87,24 @@ export function settleWrites(writes, valueOf) {
 /** One player's writes for one hole: the `score` that counts, or null, and those that are `held`. */
 export function settleHole(writes, playerUserId) {
   const { first, agreeing, rivals, writeIds, held } = settleWrites(writes, (write) => write.strokes);
-  return {
-    held,
-    score: first
-      ? {
-          number: first.number,
-          strokes: first.strokes,
-          pickedUp: first.pickedUp,
-          ...mergedStats(agreeing, playerUserId),
-          writeIds,
-          clash: rivals && rivals.map(({ strokes, authorId }) => ({ strokes, authorId })),
-          rivals: rivals && rivalsOf(rivals, playerUserId),
-          corrected: sinceEmptied(writes).some((write) => write.correction),
-        }
-      : null,
+  if (!first) return { held, score: null };
+  const { putts, fairway, fairwaySide, gir, penalties, girFollows } = mergedStats(agreeing, playerUserId);
+  const score = {
+    number: first.number,
+    strokes: first.strokes,
+    pickedUp: first.pickedUp,
+    putts,
+    fairway,
+    fairwaySide,
+    gir,
+    penalties,
+    girFollows,
+    writeIds,
+    clash: rivals && rivals.map(({ strokes, authorId }) => ({ strokes, authorId })),
+    rivals: rivals && rivalsOf(rivals, playerUserId),
+    corrected: sinceEmptied(writes).some((write) => write.correction),
   };
+  return { held, score };
 }
 
 /** For each of a hole's writes, the one whose strokes counted once it had arrived, or null. */
@@ -127,13 +138,13 @@ export function altersScore(writes, write, playerUserId) {
 
 /** Indexes a round's log, answering `(playerId, holeNumber) => writes`. Those who play one ball share theirs. */
 export function writesByHole(log, ballOf = (playerId) => playerId) {
-  const groups = new Map();
+  const balls = new Map();
   for (const write of log) {
-    const key = `${ballOf(write.playerId)} ${write.number}`;
-    if (!groups.has(key)) groups.set(key, []);
-    groups.get(key).push(write);
+    const ball = ballOf(write.playerId);
+    if (!balls.has(ball)) balls.set(ball, []);
+    (balls.get(ball)[write.number] ??= []).push(write);
   }
-  return (playerId, number) => groups.get(`${ballOf(playerId)} ${number}`) ?? [];
+  return (playerId, number) => balls.get(ballOf(playerId))?.[number] ?? [];
 }
 
 /** The holes of a Card's line on which its player replaced the write that someone else `marked` with a lower score. */

@@ -46,7 +46,7 @@ function result(contest) {
   const decided = decidedHoles(contest);
   const agreed = agreedBets(contest).flatMap((bet) => withPresses(contest, decided.holes, bet));
   const matches = agreed.map((bet) => playMatch(contest, bet, decided));
-  const bets = matches.map(({ bet }, i) => ({ ...bet, pressOf: agreed[i].pressOf ?? null }));
+  const bets = matches.map(({ bet }, i) => Object.assign(bet, { pressOf: agreed[i].pressOf ?? null }));
   const wonBy = (side) => bets.filter((bet) => bet.settled && bet.leader === side).length;
   const thru = decided.holes.length;
   return {
