@@ -91,7 +91,7 @@ function writeFor(round, player, number, score, authorId) {
   if (correction && player.submitted && score.cleared) {
     throw new BrokenRule('conflict', 'A submitted card needs every hole. Correct the score instead.', 'submitted');
   }
-  const write = { ...entered, correction, held };
+  const write = Object.assign(entered, { correction, held });
   const log = round.writes.filter(({ playerId }) => playerId === player.id);
   refuseWhenFull(LIMITS.writesOnALine, log, write, () => settles(earlier, write));
   return write;

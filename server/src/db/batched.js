@@ -14,3 +14,6 @@ export function batched(runAll) {
   });
   return (call) => loader.load(call);
 }
+
+/** A batch's list as a parameter. PostgreSQL plans a statement afresh on every run if it can see how short its list is. */
+export const listOfAnyLength = (parameter, type) => `(select ${parameter}::${type}[])::${type}[]`;

@@ -1,9 +1,9 @@
-import { createHash, randomBytes } from 'node:crypto';
-import { batched } from '../../db/batched.js';
+import { hash, randomBytes } from 'node:crypto';
+import { batched, listOfAnyLength } from '../../db/batched.js';
 import { notAllowed } from '../../http/refusals.js';
 import { findUser } from './store.js';
 
-export const digest = (secret) => createHash('sha256').update(secret).digest('base64url');
+export const digest = (secret) => hash('sha256', secret, 'base64url');
 
 export async function startSession(db, userId) {
   const token = randomBytes(32).toString('base64url');
@@ -34,7 +34,7 @@ export function sessionFinder(db) {
   return batched(async (tokens) => {
     const rows = await db.all(
       `select (select user_id from sessions where token_hash = asked.hash and expires_at > now())
-       from unnest($1::text[]) with ordinality as asked (hash, position) order by position`,
+       from unnest(${listOfAnyLength('$1', 'text')}) with ordinality as asked (hash, position) order by position`,
       [tokens.map(digest)],
     );
     return rows.map((row) => row.userId);

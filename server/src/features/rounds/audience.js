@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { withoutStake } from '@golf-community/rules/games/options';
 import { resultShown } from '@golf-community/rules/games/results';
 import { buildCard } from '@golf-community/rules/round/card';
@@ -14,8 +14,7 @@ const NO_STATS = { putts: null, fairway: null, fairwaySide: null, gir: null, gir
 const NO_HANDICAP = { courseHandicap: null, playingHandicap: null, net: null, netToPar: null, points: null };
 
 /** Differs whenever what this audience is sent could differ, though the round itself may not have changed. */
-export const versionFor = (version, audience) =>
-  `${version}.${createHash('sha1').update(JSON.stringify(audience)).digest('base64url')}`;
+export const versionFor = (version, audience) => `${version}.${hash('sha1', JSON.stringify(audience), 'base64url')}`;
 
 /** The Card as an audience may see it. Results are worked out from the whole round first, so all audiences agree. */
 export function cardFor(round, audience) {
@@ -129,8 +128,10 @@ function bareScore({ number, par, strokes, pickedUp, writeIds, clash, rivals, co
 }
 
 function cardLine(line, at, sight) {
-  const allSigned = (scores) => scores && scores.map((score) => signed(score, sight));
-  const holes = line.holes.map((hole) => ({ ...hole, clash: allSigned(hole.clash), rivals: allSigned(hole.rivals) }));
+  const allSigned = (scores) => scores.map((score) => signed(score, sight));
+  const holes = line.holes.map((hole) =>
+    hole.clash ? { ...hole, clash: allSigned(hole.clash), rivals: allSigned(hole.rivals) } : hole,
+  );
   if (sight.shows(line)) return { ...wholeLine(line, at, sight), holes, held: allSigned(line.held) };
 
   const { thru, gross, toPar, parDifference } = line;

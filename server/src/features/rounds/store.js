@@ -1,5 +1,6 @@
 import { ANONYMOUS_NAME } from '@golf-community/rules/round/roundActions';
 import { chosenAllowance, withAllowance } from '@golf-community/rules/round/roundSetup';
+import { listOfAnyLength } from '../../db/batched.js';
 
 const BLOCKED_PARTNERS = `
   select distinct hidden_id from hidden_users where user_id = u.id
@@ -19,15 +20,23 @@ const PLAYERS = `
     left join users u on u.id = coalesce(p.user_id, e.user_id)
   where p.round_id = r.id`;
 
+// A list for each field, which takes PostgreSQL a third as long as an object for each write.
 const LOG = `
-  select coalesce(json_agg(json_build_object(
-      'writeId', write_id, 'playerId', player_id, 'number', number, 'strokes', strokes, 'pickedUp', picked_up,
-      'cleared', cleared, 'putts', putts, 'fairway', fairway, 'gir', gir, 'penalties', penalties, 'replaces', replaces,
-      'girFollows', gir_follows, 'fairwaySide', fairway_side,
-      'authorId', author_id, 'correction', correction, 'held', held)
-      order by seq), '[]') as writes,
+  select json_build_object(
+      'writeId', json_agg(write_id), 'playerId', json_agg(player_id), 'number', json_agg(number),
+      'strokes', json_agg(strokes), 'pickedUp', json_agg(picked_up), 'cleared', json_agg(cleared),
+      'putts', json_agg(putts), 'fairway', json_agg(fairway), 'gir', json_agg(gir), 'penalties', json_agg(penalties),
+      'replaces', json_agg(replaces), 'girFollows', json_agg(gir_follows), 'fairwaySide', json_agg(fairway_side),
+      'authorId', json_agg(author_id), 'correction', json_agg(correction), 'held', json_agg(held)) as writes,
     array_agg(distinct author_id) as author_ids
-  from score_writes where player_id = any(array(select id from round_players where round_id = r.id))`;
+  from (select * from score_writes where player_id = any(array(select id from round_players where round_id = r.id))
+        order by seq) logged`;
+
+function writesFrom(lists) {
+  const writes = (lists.writeId ?? []).map(() => ({ ...lists }));
+  for (const [field, values] of Object.entries(lists)) writes.forEach((write, at) => (write[field] = values[at]));
+  return writes;
+}
 
 const CALLS = `
   select coalesce(json_agg(json_build_object(
@@ -42,32 +51,33 @@ const AUTHORS = `
       visitor_name(case when t.id is null then 'round' else 'tournament' end, coalesce(t.id, r.id), author_id))), '{}')
   from unnest(log.author_ids || called.author_ids) author_id where author_id is not null`;
 
-/** Each as `{ round, version, setupVersion }`. One statement, so a round and its log are from one moment. */
-export async function loadRounds(db, roundIds) {
-  const rows = await db.all(
-    `select r.id, r.owner_id, r.course_id, r.course_name, r.tee_set_id, r.mode, r.game, r.allowance, r.started_at,
-       r.allowance is null as allowance_follows, r.layout, r.start_hole, r.visibility, r.tournament_id, t.organiser_id,
-       t.second_organiser_id, t.finished_at is not null as event_finished,
-       coalesce((${PLAYERS}), '[]') as players, log.writes,
-       r.play, r.options, r.stake, r.currency, r.side_games, r.payments, called.calls,
-       (${AUTHORS}) as authors,
-       case when r.has_passes then round_markers(r.id, coalesce(t.id, r.id)) else '[]' end as markers,
-       to_json(array(select p.id from round_players p join tournament_entries e on e.id = p.entry_id
-         where t.id is not null and p.round_id = r.id and e.status = 'disqualified' order by p.position)) as disqualified_ids,
-       r.version, r.setup_version
-     from rounds r left join tournaments t on t.id = r.tournament_id, lateral (${LOG}) log,
-       lateral (${CALLS}) called
-     where r.id = any($1)`,
-    [roundIds],
-  );
-  return rows.map(({ version, setupVersion, ...round }) => ({
-    round: withAllowance({ ...round, startedAt: round.startedAt.toISOString() }),
-    version,
-    setupVersion,
-  }));
+// One statement, so a round and its log are from one moment.
+const ROUNDS = `
+  select r.id, r.owner_id, r.course_id, r.course_name, r.tee_set_id, r.mode, r.game, r.allowance, r.started_at,
+    r.allowance is null as allowance_follows, r.layout, r.start_hole, r.visibility, r.tournament_id, t.organiser_id,
+    t.second_organiser_id, t.finished_at is not null as event_finished,
+    coalesce((${PLAYERS}), '[]') as players, log.writes,
+    r.play, r.options, r.stake, r.currency, r.side_games, r.payments, called.calls,
+    (${AUTHORS}) as authors,
+    case when r.has_passes then round_markers(r.id, coalesce(t.id, r.id)) else '[]' end as markers,
+    to_json(array(select p.id from round_players p join tournament_entries e on e.id = p.entry_id
+      where t.id is not null and p.round_id = r.id and e.status = 'disqualified' order by p.position)) as disqualified_ids,
+    r.version, r.setup_version
+  from rounds r left join tournaments t on t.id = r.tournament_id, lateral (${LOG}) log,
+    lateral (${CALLS}) called`;
+
+function loadedFrom({ version, setupVersion, ...row }) {
+  const round = withAllowance({ ...row, startedAt: row.startedAt.toISOString(), writes: writesFrom(row.writes) });
+  return { round, version, setupVersion };
 }
 
-export const loadRound = async (db, roundId) => (await loadRounds(db, [roundId]))[0];
+/** Each as `{ round, version, setupVersion }`. */
+export const loadRounds = async (db, roundIds) =>
+  (await db.all(`${ROUNDS} where r.id = any($1)`, [roundIds])).map(loadedFrom);
+
+/** Asks by one id, whose plan PostgreSQL keeps. Planning for a list takes as long as loading a round. */
+export const loadRound = async (db, roundId) =>
+  (await db.all(`${ROUNDS} where r.id = $1`, [roundId])).map(loadedFrom)[0];
 
 export const lockRound = (tx, roundId) => tx.run('select from rounds where id = $1 for no key update', [roundId]);
 
@@ -83,8 +93,10 @@ export async function lockVisibleRound(tx, roundId, userId) {
 /** The `{ version, audience }` for each `{ roundId, userId }`, or null where the round is missing or not theirs to see. */
 export async function visibleVersions(db, views) {
   const rows = await db.all(
-    `select (select version from rounds where id = round_id), round_audience(round_id, user_id) as audience
-     from unnest($1::uuid[], $2::uuid[]) with ordinality as asked (round_id, user_id, position) order by position`,
+    `select (select version from rounds where id = round_id),
+       (select * from round_audience_row(round_id, user_id)) as audience
+     from unnest(${listOfAnyLength('$1', 'uuid')}, ${listOfAnyLength('$2', 'uuid')})
+       with ordinality as asked (round_id, user_id, position) order by position`,
     [views.map((view) => view.roundId), views.map((view) => view.userId)],
   );
   return rows.map((row) => row.audience && row);
@@ -201,14 +213,16 @@ export const markEmptied = (tx, lineId) =>
  * one commit, however many phones it serves. Rounds are locked in order, so that two batches never deadlock.
  */
 export async function appendScores(db, batch) {
-  const given = batch.flatMap(({ writes, ...round }) => writes.map((write) => ({ ...write, ...round })));
+  const forEachWrite = (field) => batch.flatMap((request) => request.writes.map(() => request[field]));
   const { standing } = await db.one(
-    `with locked as (select setup_version from rounds where id = any($1) order by id for no key update),
+    `with locked as (
+       select setup_version from rounds where id = any(${listOfAnyLength('$1', 'uuid')}) order by id for no key update),
      given as (
-       select * from json_to_recordset($2) as given ("playerId" uuid, "writeId" uuid, number int, strokes int,
-         "pickedUp" boolean, cleared boolean, putts int, fairway text, gir boolean, "girFollows" boolean,
-         "fairwaySide" text, penalties int, replaces uuid[],
-         "authorId" uuid, correction boolean, held boolean, "roundId" uuid, "setupVersion" bigint)
+       select * from rows from (unnest(${listOfAnyLength('$1', 'uuid')}), unnest(${listOfAnyLength('$2', 'bigint')}),
+         json_to_recordset($3) as ("playerId" uuid, "writeId" uuid, number int, strokes int, "pickedUp" boolean,
+           cleared boolean, putts int, fairway text, gir boolean, "girFollows" boolean, "fairwaySide" text,
+           penalties int, replaces uuid[], "authorId" uuid, correction boolean, held boolean)
+       ) as given ("roundId", "setupVersion")
        where "setupVersion" = any(array(table locked))),
      logged as (
        insert into score_writes (player_id, write_id, number, strokes, picked_up, cleared, putts, fairway, gir,
@@ -220,7 +234,7 @@ export async function appendScores(db, batch) {
        update rounds set version = nextval('round_versions')
        where id = any(array(select "roundId" from given where "playerId" = any(array(table logged)))))
      select to_json(array(table locked)) as standing`,
-    [batch.map((request) => request.roundId), JSON.stringify(given)],
+    [forEachWrite('roundId'), forEachWrite('setupVersion'), JSON.stringify(batch.flatMap(({ writes }) => writes))],
   );
   return batch.map((request) => standing.includes(request.setupVersion));
 }

@@ -1,22 +1,12 @@
 -- How much of a round a golfer may see, or null for none of it. Viewers with the same answer share one rendering.
 -- A block stops one golfer watching the other. On a card or an event that they share, it hides only the other's words.
-create or replace function round_audience(round uuid, viewer uuid) returns jsonb language plpgsql stable as $$
+-- `r` is what ties the two together, as `round_audience_row` finds it.
+create or replace function audience_by_ties(round uuid, viewer uuid, r record) returns jsonb
+language plpgsql stable as $$
 declare
-  r record;
   part text;
-  friend_ids uuid[];
-  is_tagged boolean;
   blocked_ids uuid[];
 begin
-  select owner_id, tournament_id, visibility, has_passes, lines.*,
-    array(select hidden_id from hidden_users where user_id = viewer) as hidden into r
-  from rounds, lateral (
-    select array_agg(user_id) || owner_id as accounts,
-      array_agg(coalesce(user_id, owner_id)) filter (where shown) as showing,
-      array_agg(user_id) filter (where shown is not true) as hiding
-    from round_players where round_id = round) lines
-  where id = round;
-
   if viewer = any(r.accounts) then
     part = 'player';
   elsif r.has_passes
@@ -24,27 +14,18 @@ begin
     part = 'player';
   elsif r.tournament_id is not null and tournament_audience(r.tournament_id, viewer) is not null then
     part = 'entrant';
-  elsif not found or r.hidden && r.accounts then
+  elsif r.hidden && r.accounts then
     return null;
   else
-    if r.tournament_id is not null then
-      r.accounts = r.accounts || (select organiser_id from tournaments where id = r.tournament_id);
-    end if;
-    select array_agg(friend_id order by friend_id), bool_or(tagger_id is not null) into friend_ids, is_tagged
-    from friends f left join round_tags t on t.round_id = round and t.user_id = viewer and tagger_id = friend_id
-    where f.user_id = viewer and friend_id = any(r.accounts)
-      and (tagger_id is not null
-           or friend_id = any(r.showing) and (friend_id = any(r.hiding)) is not true
-             and (select shows_rounds from users where id = friend_id));
     -- The owner made the link, so it shows their line, and any other that its player shows to friends.
     if r.has_passes and holds_pass('round', round, viewer) then
       return jsonb_build_object('role', 'watcher', 'friendIds', array(
-        select id from users where id = any(r.accounts)
-          and (id = r.owner_id or id = any(friend_ids) or shows_rounds and (id = any(r.hiding)) is not true)
+        select id from users where id = any(r.hosts)
+          and (id = r.owner_id or id = any(r.friend_ids) or shows_rounds and (id = any(r.hiding)) is not true)
         order by id));
     end if;
-    return case when is_tagged or friend_ids is not null and r.visibility = 'circle' and r.tournament_id is null
-      then jsonb_build_object('role', 'watcher', 'friendIds', friend_ids) end;
+    return case when r.is_tagged or r.friend_ids is not null and r.visibility = 'circle' and r.tournament_id is null
+      then jsonb_build_object('role', 'watcher', 'friendIds', r.friend_ids) end;
   end if;
 
   if r.hidden <> '{}' then
@@ -60,6 +41,33 @@ begin
     'viewerId', viewer, 'userIds', blocked_ids,
     'guestLineIds', array(select id from round_players where round_id = round and named_by = any(blocked_ids) order by id),
     'teeLineIds', array(select id from round_players where round_id = round and tee_named_by = any(blocked_ids) order by id)));
+end $$;
+
+-- In plain SQL, so that a statement which asks for many viewers takes this query in and starts it only once.
+create or replace function round_audience_row(round uuid, viewer uuid) returns setof jsonb language sql stable as $$
+  select audience_by_ties(round, viewer, ties) from (
+    select owner_id, tournament_id, visibility, has_passes, accounts, hosts, hiding, friend_ids, is_tagged,
+      array(select hidden_id from hidden_users where user_id = viewer) as hidden
+    from rounds r,
+      lateral (
+        select array_agg(user_id) || owner_id as accounts,
+          array_agg(user_id) || owner_id || array(select organiser_id from tournaments where id = r.tournament_id) as hosts,
+          array_agg(coalesce(user_id, owner_id)) filter (where shown) as showing,
+          array_agg(user_id) filter (where shown is not true) as hiding
+        from round_players where round_id = round) lines,
+      lateral (
+        select array_agg(friend_id order by friend_id) as friend_ids, bool_or(tagger_id is not null) as is_tagged
+        from friends f left join round_tags t on t.round_id = round and t.user_id = viewer and tagger_id = friend_id
+        where f.user_id = viewer and friend_id = any(hosts) and (viewer = any(accounts)) is not true
+          and (tagger_id is not null
+               or friend_id = any(showing) and (friend_id = any(hiding)) is not true
+                 and (select shows_rounds from users where id = friend_id))) circle
+    where r.id = round) ties
+$$;
+
+create or replace function round_audience(round uuid, viewer uuid) returns jsonb language plpgsql stable as $$
+begin
+  return (select * from round_audience_row(round, viewer));
 end $$;
 
 create or replace function can_see_round(round uuid, viewer uuid) returns boolean language plpgsql stable as $$
