@@ -22,7 +22,7 @@ export default function TeeTimePanel({ teeTime, status, onPress }) {
         </Stack>
       </Row>
       {(status || course.sample) && (
-        <Row>
+        <Row wrap>
           {status ? <Badge {...STATUS_BADGES[status]} /> : null}
           {course.sample && <SampleBadge />}
         </Row>

@@ -11,7 +11,7 @@ export default function Badge({ label, tint = 'neutral', icon }) {
     <Row>
       <Row style={[styles.badge, { backgroundColor: ground }]}>
         {icon ? <Icon name={icon} size={14} tone={text} /> : null}
-        <Text variant="tag" tone={text}>
+        <Text variant="tag" tone={text} maxFontSizeMultiplier={1.5}>
           {label}
         </Text>
       </Row>

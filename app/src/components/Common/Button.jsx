@@ -5,6 +5,8 @@ import Icon from './Icon';
 import Tappable from './Tappable';
 import Text from './Text';
 
+const LARGEST_SIDE_BY_SIDE = 1.5;
+
 const KINDS = {
   primary: { ground: 'charcoal', edge: 'charcoal', tone: 'onDark' },
   secondary: { ground: 'panel', edge: 'rule', tone: 'ink' },
@@ -29,7 +31,7 @@ export default function Button({ label, kind = 'primary', icon, busy, compact, f
     >
       {busy ? <ActivityIndicator aria-label="Working" color={colors[tone]} /> : null}
       {icon && !busy ? <Icon name={icon} size={20} tone={tone} /> : null}
-      <Text variant={compact ? 'label' : 'strong'} tone={tone} centred style={styles.shrinking}>
+      <Text variant={compact ? 'label' : 'strong'} tone={tone} centred maxFontSizeMultiplier={fill ? LARGEST_SIDE_BY_SIDE : 2} style={styles.shrinking}>
         {label}
       </Text>
     </Tappable>

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import useLargeText from '../../hooks/Common/useLargeText';
 import layout from '../../styles/Common/layout.styles';
 import styles from '../../styles/Common/surfaces.styles';
 import Icon from './Icon';
@@ -10,9 +11,16 @@ import Text from './Text';
 export default function ListRow({ title, subtitle, value, icon, tint, leading, trailing, tone, style, ...props }) {
   const Surface = props.onPress ? Tappable : View;
   const leadsOn = Boolean(props.onPress) && trailing === undefined;
+  // Large text needs the row's width, so the icon goes and the value moves under the title.
+  const isLarge = useLargeText();
+  const shownValue = value != null && (
+    <Text tone="second" figures style={!isLarge && styles.rowValue}>
+      {value}
+    </Text>
+  );
   return (
     <Surface style={[layout.row, styles.listRow, style]} {...props}>
-      {icon ? <IconDisc name={icon} tint={tint} /> : leading}
+      {icon ? !isLarge && <IconDisc name={icon} tint={tint} /> : leading}
       <View style={layout.fill}>
         <Text variant="strong" tone={tone}>
           {title}
@@ -22,12 +30,9 @@ export default function ListRow({ title, subtitle, value, icon, tint, leading, t
             {subtitle}
           </Text>
         ) : null}
+        {isLarge && shownValue}
       </View>
-      {value == null ? null : (
-        <Text tone="second" figures style={styles.rowValue}>
-          {value}
-        </Text>
-      )}
+      {!isLarge && shownValue}
       {leadsOn ? <Icon name="chevron-right" tone="edge" /> : trailing}
     </Surface>
   );

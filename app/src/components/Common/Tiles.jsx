@@ -1,16 +1,15 @@
 import { Children } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+import useLargeText from '../../hooks/Common/useLargeText';
 import layout from '../../styles/Common/layout.styles';
 import Row from './Row';
 import Stack from './Stack';
 
-const LARGE_TEXT = 1.3;
-
 /** Two children to a line, or one where the phone's text is large. */
 export default function Tiles({ children, gap = 'sm', ...group }) {
-  const { fontScale } = useWindowDimensions();
+  const isLarge = useLargeText();
   // Not a wrapping row, in which a phone would grow each tile to the height of them all.
-  if (fontScale > LARGE_TEXT) {
+  if (isLarge) {
     return (
       <Stack gap={gap} {...group}>
         {children}

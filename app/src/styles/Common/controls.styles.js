@@ -51,7 +51,7 @@ export default StyleSheet.create({
 
   segments: { flexDirection: 'row', borderRadius: radius.control, backgroundColor: colors.hairline },
   segmentTarget: { flexGrow: 1, flexShrink: 1, minHeight: size.touch, padding: 3 },
-  segment: { ...centred, flexGrow: 1, paddingHorizontal: space.sm, borderRadius: radius.control - 3 },
+  segment: { ...centred, flexGrow: 1, paddingHorizontal: 1, borderRadius: radius.control - 3 },
   chosenSegment: { ...shadow.raised, backgroundColor: colors.panel },
 
   stepperValue: { minWidth: 40 },

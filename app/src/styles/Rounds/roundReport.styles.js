@@ -28,6 +28,4 @@ export default StyleSheet.create({
   versusLabel: { flex: 3 },
   versusFigure: { paddingHorizontal: space.md, paddingVertical: space.xs },
   better: { borderRadius: radius.pill, backgroundColor: colors.goodTint },
-  pickers: { alignItems: 'flex-start' },
-  half: { flex: 1 },
 });

@@ -22,7 +22,7 @@ export default StyleSheet.create({
   numbers: { backgroundColor: colors.charcoal, minHeight: 28 },
   pars: { backgroundColor: colors.well },
   player: { borderTopWidth: 1, borderColor: colors.hairline },
-  name: { paddingHorizontal: space.sm, paddingTop: 6 },
+  name: { rowGap: 0, paddingHorizontal: space.sm, paddingTop: 6 },
   scores: { paddingTop: space.xs, paddingBottom: 2 },
   sum: { marginBottom: space.sm },
 

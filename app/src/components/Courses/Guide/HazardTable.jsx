@@ -40,7 +40,7 @@ export default function HazardTable({ plan, unit }) {
         return (
           <Row key={at} accessible role="img" aria-label={`${nameOf(hazard)}: reach ${reach}, carry ${carry} ${unit}`}>
             <View style={[styles.hazardMark, MARKS[hazard.kind]]} />
-            <Text variant="small" fill>
+            <Text variant="small" fill maxFontSizeMultiplier={1.7}>
               {nameOf(hazard)}
             </Text>
             {[reach, carry].map((figure, column) => (

@@ -26,7 +26,7 @@ export default function TeeLengths({ teeSets, tee, number, unit }) {
         };
         return (
           <Row key={each.id} gap="md" accessible>
-            <Text variant={variant} numberOfLines={1} style={styles.lengthName}>
+            <Text variant={variant} numberOfLines={1} maxFontSizeMultiplier={1.5} style={styles.lengthName}>
               {each.name}
             </Text>
             <View style={styles.lengthTrack}>

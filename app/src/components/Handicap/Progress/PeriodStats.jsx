@@ -22,11 +22,11 @@ function FigureRow({ name, now, before }) {
       subtitle={dotted([counted(now.holes, 'hole'), hasEarlier && `was ${figureText(name, before.value)}`])}
       trailing={
         <Stack gap="none" style={styles.rightAligned}>
-          <Text variant="heading" figures>
+          <Text variant="heading" figures maxFontSizeMultiplier={1.4}>
             {figureText(name, now.value)}
           </Text>
           {change ? (
-            <Text variant="tag" tone={change.tone}>
+            <Text variant="tag" tone={change.tone} maxFontSizeMultiplier={1.4}>
               {change.text}
             </Text>
           ) : null}

@@ -4,8 +4,7 @@ import { indexPlayedOff } from '@golf-community/rules/handicap/handicap';
 import { scoreOn } from '@golf-community/rules/round/cardProgress';
 import { describeStats, SPREAD_LABELS } from '../../../helpers/Rounds/roundStats.helper';
 import useComparison from '../../../hooks/Rounds/useComparison';
-import styles from '../../../styles/Rounds/roundReport.styles';
-import { Empty, Notice, QueryState, Row, RowGroup, Section, Skeleton } from '../../Common';
+import { Empty, Notice, QueryState, RowGroup, Section, Skeleton, Tiles } from '../../Common';
 import { PickerField } from '../../Common/Form';
 import VersusRow from './VersusRow';
 
@@ -80,7 +79,7 @@ function Tables({ left, right }) {
 }
 
 function SidePicker({ side: { contender }, ...picker }) {
-  return <PickerField {...picker} value={contender.value} hint={contender.where} style={styles.half} />;
+  return <PickerField {...picker} value={contender.value} hint={contender.where} />;
 }
 
 export default function Comparison({ card, playerId }) {
@@ -95,10 +94,10 @@ export default function Comparison({ card, playerId }) {
   }
   return (
     <>
-      <Row style={styles.pickers}>
+      <Tiles>
         <SidePicker label="Player" side={left} options={contenders} onChange={setLeftId} />
         <SidePicker label="Against" side={right} options={rivals} onChange={setRightId} />
-      </Row>
+      </Tiles>
       <QueryState query={left.player ? right.round : left.round}>
         {() => <Tables left={left} right={right} />}
       </QueryState>

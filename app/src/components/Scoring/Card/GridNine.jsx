@@ -80,8 +80,8 @@ export default function GridNine({ numbers, label, players, game, showsTotal, on
       <ParLine holes={holesOf(players[0])} />
       {players.map((player) => (
         <View key={player.id} style={styles.player}>
-          <Row style={styles.name}>
-            <Text variant="tag" tone="second" numberOfLines={1} fill>
+          <Row wrap spread style={styles.name}>
+            <Text variant="tag" tone="second" numberOfLines={1}>
               {player.name}
             </Text>
             {showsTotal && player.thru > 0 ? (

@@ -122,7 +122,7 @@ export default function BigTable({
         <Text role="heading" tone="onDark" numberOfLines={1} allowFontScaling={false} style={styles.title}>
           {title}
         </Text>
-        <Text tone="onDarkSecond" style={styles.note}>
+        <Text tone="onDarkSecond" allowFontScaling={false} style={styles.note}>
           {note}
         </Text>
         {banner?.(styles)}
@@ -139,10 +139,10 @@ export default function BigTable({
         ))}
       </View>
       <Row spread>
-        <Text tone={isStale ? 'onDarkBad' : 'onDarkSecond'} figures style={styles.note}>
+        <Text tone={isStale ? 'onDarkBad' : 'onDarkSecond'} figures allowFontScaling={false} style={styles.note}>
           {`${isStale ? 'No connection. Standings as of' : 'Updated'} ${formatClock(updatedAt)}`}
         </Text>
-        <Text tone="onDarkSecond" figures style={styles.note}>
+        <Text tone="onDarkSecond" figures allowFontScaling={false} style={styles.note}>
           {pageCount > 1 ? `Page ${page + 1} of ${pageCount}` : null}
         </Text>
       </Row>

@@ -7,6 +7,9 @@ import layout from '../../../styles/Common/layout.styles';
 import styles from '../../../styles/Tournaments/matches.styles';
 import { Icon, Tappable, Text } from '../../Common';
 
+// Three columns share a phone's width.
+const Cell = (props) => <Text maxFontSizeMultiplier={1.3} {...props} />;
+
 /** One match of a leaderboard: a side at each edge, and between them how it stands, pointing at whoever is ahead. */
 export default function MatchRow({ pairing, holeCount, leaderColour, onPress }) {
   const { sides, leader, status } = pairing;
@@ -19,14 +22,14 @@ export default function MatchRow({ pairing, holeCount, leaderColour, onPress }) 
   const Frame = onPress ? Tappable : View;
 
   const side = (at, style) => (
-    <Text
+    <Cell
       fill
       variant={leader === SIDES[at] ? 'label' : 'small'}
       tone={leader === SIDES[at] ? 'ink' : 'second'}
       style={style}
     >
       {sides[at].name}
-    </Text>
+    </Cell>
   );
   return (
     <Frame
@@ -39,13 +42,13 @@ export default function MatchRow({ pairing, holeCount, leaderColour, onPress }) 
       <View style={[layout.row, styles.standing, styles[status], colouring]}>
         {leader === 'A' && <Icon name="chevron-left" tone={tone} size={16} />}
         <View style={layout.fill}>
-          <Text variant="label" tone={tone} centred>
+          <Cell variant="label" tone={tone} centred>
             {standing}
-          </Text>
+          </Cell>
           {progress ? (
-            <Text variant="caption" tone={tone} centred>
+            <Cell variant="caption" tone={tone} centred>
               {progress}
-            </Text>
+            </Cell>
           ) : null}
         </View>
         {leader === 'B' && <Icon name="chevron-right" tone={tone} size={16} />}

@@ -5,6 +5,8 @@ import styles from '../../../styles/Tournaments/series.styles';
 import { teamColours } from '../../../theme';
 import { Stack, Text } from '../../Common';
 
+const LARGEST_TEXT = 1.3;
+
 /** Each team's points fill the bar from its own end, followed more faintly by the matches that it leads. */
 function PointsBar({ teams, leftToPlay }) {
   const [first, second] = teams.map(({ points, projected, colour }) => [
@@ -37,14 +39,14 @@ export default function CupScore({ board, faces = {} }) {
       <View style={styles.teams}>
         {teams.map(({ name, colour, points, needs, holds }) => (
           <View key={name} accessible style={[styles.team, { backgroundColor: teamColours[colour] }]}>
-            <Text variant="strong" tone="onDark" centred style={faces.cell}>
+            <Text variant="strong" tone="onDark" centred maxFontSizeMultiplier={LARGEST_TEXT} style={faces.cell}>
               {name}
             </Text>
             <Text variant="display" tone="onDark" centred maxFontSizeMultiplier={1.2} style={faces.cupPoints}>
               {halvesText(points)}
             </Text>
             {showsNeeds && (
-              <Text variant="caption" tone="onDark" centred style={faces.note}>
+              <Text variant="caption" tone="onDark" centred maxFontSizeMultiplier={LARGEST_TEXT} style={faces.note}>
                 {`${halvesText(needs)} more to ${holds ? 'retain' : 'win'}`}
               </Text>
             )}
@@ -53,7 +55,7 @@ export default function CupScore({ board, faces = {} }) {
       </View>
       <PointsBar teams={teams} leftToPlay={leftToPlay} />
       {outlook ? (
-        <Text variant="small" tone="onDarkSecond" centred style={faces.note}>
+        <Text variant="small" tone="onDarkSecond" centred maxFontSizeMultiplier={LARGEST_TEXT} style={faces.note}>
           {outlook}
         </Text>
       ) : null}
