@@ -19,6 +19,7 @@ export default {
         'src/screens/*/*Screen.jsx',
         'src/**/*.{web,ios,android}.{js,jsx}',
         'tests/support/{device/*,compiler.js,loadWholeApp.js}',
+        'tests/**/*.check.jsx',
         'scripts/*.mjs',
         'serviceWorker.js',
       ],

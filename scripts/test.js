@@ -6,6 +6,7 @@ import { join, resolve } from 'node:path';
 import { text } from 'node:stream/consumers';
 import '../server/tests/support/quickEngine.js';
 import { installWhatIsMissing } from './support/install.js';
+import { exportPhoneBundles } from './support/phoneBundles.js';
 import { startPostgres } from './support/postgres.js';
 import { ROOT, run } from './support/run.js';
 import { buildWebAppIfStale } from './support/webBuild.js';
@@ -79,7 +80,12 @@ const suites = {
   },
   faults: () => runTests(['server/tests/faults'], '.fault.js'),
   s3: () => runTests(['server/tests/s3'], '.check.js'),
-  native: () => runTests(['e2e/native'], '.check.js'),
+  native() {
+    exportPhoneBundles();
+    runTests(['e2e/native'], '.check.js');
+    if (rest.length === 0)
+      run('npm', ['test', '-w', 'app', '--', '--selectProjects=ios', '--testMatch=**/*.check.jsx']);
+  },
   package: () => runTests(['server/tests/package'], '.check.js'),
 };
 

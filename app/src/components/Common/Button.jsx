@@ -31,7 +31,13 @@ export default function Button({ label, kind = 'primary', icon, busy, compact, f
     >
       {busy ? <ActivityIndicator aria-label="Working" color={colors[tone]} /> : null}
       {icon && !busy ? <Icon name={icon} size={20} tone={tone} /> : null}
-      <Text variant={compact ? 'label' : 'strong'} tone={tone} centred maxFontSizeMultiplier={fill ? LARGEST_SIDE_BY_SIDE : 2} style={styles.shrinking}>
+      <Text
+        variant={compact ? 'label' : 'strong'}
+        tone={tone}
+        centred
+        maxFontSizeMultiplier={fill ? LARGEST_SIDE_BY_SIDE : 2}
+        style={styles.shrinking}
+      >
         {label}
       </Text>
     </Tappable>
