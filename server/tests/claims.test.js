@@ -108,6 +108,18 @@ test('a deleted account leaves no copy of the listed name that it took', async (
   assert.equal(await api.db.run(`select from tournament_entries e where e::text like '%Vanish%'`), 0);
 });
 
+test('a claim to a guest’s line outlasts its merging into their other one', async () => {
+  const [owner, sam] = [await api.golfer(), await api.golfer()];
+  const players = [{ userId: owner.id }, { guestName: 'Sam' }, { guestName: 'Sammy' }];
+  const card = await startTestRound(owner, await listCourse(api.db), { players });
+  const [url, playerIds] = [`/rounds/${card.id}`, card.players.slice(1).map(({ id }) => id)];
+  await openNewPass(sam, owner, url);
+  await sam.post(`${url}/players/${playerIds[1]}/claim`);
+  await owner.post(`${url}/players/merge`, { playerIds });
+  await answerClaim(owner, url, 'approve');
+  assert.deepEqual(columns((await sam.get(`${url}/live`)).players, 'userId'), [[owner.id], [sam.id]]);
+});
+
 test('a guest claims their line in a casual round, which the owner approves, and the match stands', async () => {
   const [owner, sam] = [await golferOff('Olga', 4), await golferOff('Samuel', 2)];
   const players = [{ userId: owner.id }, { guestName: 'Sam', declaredIndex: 22 }];

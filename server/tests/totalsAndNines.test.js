@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { assertRefused, startApi } from './support/testApi.js';
+import { assertRefused, befriend, startApi } from './support/testApi.js';
 import { listCourse, plainTee } from './support/testCourses.js';
 import { keepStrokes, overPar, PARS, saveHole, startTestRound } from './support/testRounds.js';
 
@@ -87,6 +87,37 @@ test('a round given up after twelve holes counts its whole nine, and one with a 
   assert.equal((await differentialsOf(ana)).length, 3);
   await finish(ana, 1, [{ strokes: null, pickedUp: true }, ...PARS.slice(1, 12)]);
   assert.deepEqual(await differentialsOf(ana), [11.5, 20, 18, 16]);
+});
+
+test('a nine that a partner scored and finished counts only while its player says so', async () => {
+  const [ana, ben] = [await golferOffFourteen(), await golfer()];
+  await befriend(ana, ben);
+  const players = [{ userId: ana.id }, { userId: ben.id }];
+  const { id } = await finish(ben, 1, PARS.slice(0, 9), { layout: 'front', players });
+  const stored = async () => (await db.one('select whs_index from users where id = $1', [ana.id])).whsIndex;
+  const estimate = async () => [await differentialsOf(ana), await stored()];
+  await ben.put(`/rounds/${id}/nine`, { counts: true });
+  assert.deepEqual(await estimate(), [[20, 18, 16], 14]);
+
+  await ana.put(`/rounds/${id}/nine`, { counts: true });
+  assert.deepEqual(await estimate(), [[8.5, 20, 18, 16], 7.5]);
+  await ana.put(`/rounds/${id}/nine`, { counts: false });
+  await ana.post(`/rounds/${id}/finish`);
+  assert.deepEqual(await estimate(), [[20, 18, 16], 14]);
+});
+
+test('a full round that was never submitted does not count as a nine when it loses a hole', async () => {
+  const ana = await golferOffFourteen();
+  await saveHole(ana, await finish(ana, 1, PARS), 18, { cleared: true });
+  assert.deepEqual(await differentialsOf(ana), [20, 18, 16]);
+});
+
+test('a nine that was left out of the estimate stays out when it becomes a card', async () => {
+  const ana = await golfer();
+  const [{ id: teeSetId }] = (await ana.get(`/courses/${courseId}`)).teeSets;
+  const { id } = await keepStrokes(db, ana, PARS.slice(9), { courseId, forHandicap: false });
+  await ana.post(`/me/scores/${id}/card`, { teeSetId, layout: 'back' });
+  assert.deepEqual(await differentialsOf(ana), []);
 });
 
 test('a total sent twice is one score, which can be corrected, left out and deleted, and goes with the account', async () => {

@@ -42,8 +42,8 @@ export function countsTowards({ tee, sharedPlay }) {
 
 /**
  * A finished line in brief, so that handicaps, histories and progress need not replay logs. Each list runs by hole
- * number, with null where nothing was recorded; a pick-up has null strokes. Where partners shared shots, the totals
- * are for the history alone, and no hole is the golfer's own.
+ * number, with null where nothing was recorded; a pick-up has null strokes, so a line with unplayed holes names its
+ * `pickUps`. Where partners shared shots, the totals are for the history alone, and no hole is the golfer's own.
  */
 export function lineResult(player) {
   const { tee, holes, thru, gross, toPar, net, points, sharedPlay } = player;
@@ -60,11 +60,12 @@ export function lineResult(player) {
     toPar,
     net,
     points,
-    nine: wholeNine(player),
+    nine: player.nineCounts ? wholeNine(player) : null,
     numbers: tee.holes.map((hole) => hole.number),
     pars: tee.holes.map((hole) => hole.par),
     ranks: tee.holes.map((hole) => hole.rank),
     strokes: column('strokes'),
+    ...(thru < tee.holes.length && { pickUps: scores.flatMap((score) => (score?.pickedUp ? score.number : [])) }),
     putts: column('putts'),
     fairways: column('fairway'),
     ...(scores.some((score) => score?.fairwaySide) && { fairwaySides: column('fairwaySide') }),

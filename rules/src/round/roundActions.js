@@ -3,7 +3,7 @@ import { holdTo, LIMITS } from '../common/limits.js';
 import { playOf } from '../games/games.js';
 import { playersOn, withIds } from '../games/sides.js';
 import { submitProblem } from '../handicap/submission.js';
-import { buildCard } from './card.js';
+import { buildCard, cardLines } from './card.js';
 import { hasHolesLeft, hasStopped } from './cardProgress.js';
 import { GAME_ACTIONS } from './gameActions.js';
 import {
@@ -28,6 +28,7 @@ const NOBODYS = {
   guestName: ANONYMOUS_NAME,
   name: ANONYMOUS_NAME,
   submitted: false,
+  nineCounts: null,
   shown: false,
   sealed: false,
   blockedIds: [],
@@ -90,6 +91,13 @@ function withPlayEnded(round, userId) {
     player.userId === userId || goesWith(round, player, userId) ? { ...player, ...ended(card.players[at]) } : player,
   );
   return { ...round, players };
+}
+
+/** Finishing one's own line short of 18 holes is the word to count its nine. Nobody gives that for another. */
+function withOwnNineCounted(round, own) {
+  const isAnswered = typeof own.nineCounts === 'boolean';
+  if (isAnswered || cardLines(round).find(({ id }) => id === own.id).thru === 18) return round;
+  return withLines(round, ({ id }) => id === own.id, { nineCounts: true });
 }
 
 const ACTIONS = {
@@ -185,7 +193,14 @@ const ACTIONS = {
       (ids?.includes(player.id) ?? true) &&
       (!onlyMarks(round, userId) || mayScoreFor(round, player, userId));
     const mayFinish = (player) => !player.finished && (isOrganiser(round, userId) || !isBlockedFrom(player, userId));
-    return withLines(round, (player) => mayFinish(player) && isMeant(player), { finished: true });
+    const finished = withLines(round, (player) => mayFinish(player) && isMeant(player), { finished: true });
+    const own = lineOf(round, userId);
+    return own && isMeant(own) ? withOwnNineCounted(finished, own) : finished;
+  },
+
+  countNine(round, { counts }, userId) {
+    const line = ownLine(round, userId);
+    return withLines(round, (player) => player === line, { nineCounts: counts });
   },
 
   submit(round, _action, userId) {

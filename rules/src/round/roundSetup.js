@@ -28,6 +28,7 @@ export function newLine(player) {
     retired: false,
     finished: false,
     submitted: false,
+    nineCounts: null,
     shown: player.shown === undefined ? true : player.shown,
     sealed: false,
     blockedIds: [],

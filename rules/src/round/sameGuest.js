@@ -1,5 +1,6 @@
 import { BrokenRule } from '../common/brokenRule.js';
 import { holesPlayed, playingOrder } from '../courses/tees.js';
+import { indexPlayedOff } from '../handicap/handicap.js';
 import { hasRepeats } from './roundSetup.js';
 
 // Two phones with no signal can each add the same guest. Once merged, the line that stays answers to both ids.
@@ -41,7 +42,8 @@ export function withLinesMerged(round, pair) {
   }
   const line = {
     ...kept,
-    declaredIndex: kept.declaredIndex ?? gone.declaredIndex,
+    ...(indexPlayedOff(kept) === null && { index: gone.index, declaredIndex: gone.declaredIndex }),
+    shown: kept.shown && gone.shown,
     retired: kept.retired && gone.retired,
     formerIds: [...(kept.formerIds ?? []), gone.id, ...(gone.formerIds ?? [])],
   };

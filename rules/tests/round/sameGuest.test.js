@@ -58,3 +58,9 @@ test('an account’s line is never merged, nor another card’s guests, nor any 
   round.players[3].sealed = true;
   assert.throws(() => merged(round), /no longer change/);
 });
+
+test('a line that was once an account’s brings its index to a merge, and stays hidden from watchers', () => {
+  const round = merged(roundOf([{}, {}, { index: 12, shown: false }]));
+  const { courseHandicap, shown } = buildCard(round).players[1];
+  assert.deepEqual([courseHandicap, shown], [12, false]);
+});

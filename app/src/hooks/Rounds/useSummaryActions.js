@@ -46,6 +46,7 @@ export default function useSummaryActions(card) {
 
   return {
     submit: async () => (await attempt({ type: 'submit' })) && haptics.succeed(),
+    countNine: (counts) => attempt({ type: 'countNine', counts }),
     showTo: (visibility) => attempt({ type: 'changeVisibility', visibility }),
     withdraw: () => withdraw('Withdraw this round?'),
     correct,

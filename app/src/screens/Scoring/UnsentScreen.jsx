@@ -39,6 +39,7 @@ const WORDING = {
   showLine: ({ shown }) => (shown ? 'Showing your scores to friends' : 'Hiding your scores from friends'),
   finish: () => 'Finishing the round',
   submit: () => 'Submitting for handicap',
+  countNine: ({ counts }) => `${counts ? 'Counting a nine for' : 'Leaving a nine out of'} your WHS estimate`,
   withdraw: () => 'Withdrawing from your handicap',
   leave: () => 'Deleting the round',
 };

@@ -34,6 +34,7 @@ const REQUESTS = {
   showLine: ({ roundId, shown }) => ['put', `/rounds/${roundId}/shown`, { shown }],
   finish: ({ roundId, card, justMe }) => ['post', `/rounds/${roundId}/finish`, { card, justMe }],
   submit: ({ roundId }) => ['post', `/rounds/${roundId}/submit`, {}],
+  countNine: ({ roundId, counts }) => ['put', `/rounds/${roundId}/nine`, { counts }],
   withdraw: ({ roundId }) => ['post', `/rounds/${roundId}/withdraw`, {}],
   leave: ({ roundId }) => ['delete', `/rounds/${roundId}`],
 };

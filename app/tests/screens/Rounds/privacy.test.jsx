@@ -86,6 +86,21 @@ test('a golfer hides their scores from friends for one round, and for good', asy
   await waitFor(async () => expect((await ben.get('/me')).showsRounds).toBe(false));
 });
 
+test('a nine that a partner finished is counted, and left out again, from its summary', async () => {
+  const { ana, ben, card, url } = await playedTogether({ layout: 'front' });
+  const scores = [{ playerId: card.players[1].id, strokes: 5 }];
+  for (const number of card.order.slice(1)) await ana.put(`${url}/holes/${number}`, { scores });
+  const expectCounted = (count) =>
+    waitFor(async () => expect((await ben.get('/me/handicap')).whs.scores).toHaveLength(count));
+  await renderApp({ golfer: ben, path: url });
+  await press('Count this nine');
+  await screen.findByText('Nine holes count for your WHS estimate');
+  await expectCounted(1);
+  await press('Leave out of WHS estimate');
+  await screen.findByText('These nine holes are not in your WHS estimate.');
+  await expectCounted(0);
+});
+
 test('a watcher reads the true result of a match against someone whose handicap they are not given', async () => {
   const { ana, url } = await playedTogether({ mode: 'fourball' });
   const cho = await makeGolfer('Cho Sample');

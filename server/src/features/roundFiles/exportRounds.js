@@ -32,13 +32,10 @@ function lineRow(line, localTime) {
   const holes = holesOf(line).map((hole, at) => ({
     ...hole,
     strokeIndex: line.ranks[at],
-    pickedUp: isFilled && hole.strokes === null,
+    pickedUp: isFilled ? hole.strokes === null : line.pickUps?.includes(hole.number),
   }));
-  return rowOf(
-    line,
-    { date, time, roundId: line.roundId, submitted: yesOrNo(line.submitted), holesPlayed: line.thru },
-    holes,
-  );
+  const submitted = yesOrNo(line.submitted || Boolean(line.nine));
+  return rowOf(line, { date, time, roundId: line.roundId, submitted, holesPlayed: line.thru }, holes);
 }
 
 function pastScoreRow(score) {

@@ -47,7 +47,8 @@ function asRound(card, { tee, layout }, { userId, startedAt, ...place }) {
     return score ? [{ type: 'score', number, scores: [written] }] : [];
   });
   const play = (round, action) => applyAction(round, action, userId);
-  const finished = [...scoring, { type: 'finish' }].reduce(play, newRound(setup, userId));
+  const ending = [{ type: 'countNine', counts: card.forHandicap }, { type: 'finish' }];
+  const finished = [...scoring, ...ending].reduce(play, newRound(setup, userId));
 
   const [player] = buildCard(finished).players;
   const problem = card.forHandicap ? submitProblem(player)?.message : GAP_NOTES.not_for_handicap;
@@ -55,7 +56,7 @@ function asRound(card, { tee, layout }, { userId, startedAt, ...place }) {
   return {
     outcome: problem ? 'kept' : 'submitted',
     inEstimate: !problem || line.nine !== null,
-    note: card.holeCount === 9 ? !line.nine && NINE_NEEDS : problem,
+    note: card.holeCount === 9 && card.forHandicap ? !line.nine && NINE_NEEDS : problem,
     round: problem ? finished : play(finished, { type: 'submit' }),
     line,
   };

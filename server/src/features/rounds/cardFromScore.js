@@ -55,7 +55,8 @@ export async function cardFromScore(tx, id, { teeSetId, layout = 'all', startedA
     return { type: 'score', number, scores: [par === 3 ? { ...written, fairway: null, fairwaySide: null } : written] };
   });
   const play = (round, action) => applyAction(round, action, userId);
-  const finished = [...scoring, { type: 'finish' }].reduce(play, started);
+  const ending = [{ type: 'countNine', counts: score.forHandicap }, { type: 'finish' }];
+  const finished = [...scoring, ...ending].reduce(play, started);
   const counts = score.forHandicap && !submitProblem(buildCard(finished).players[0]);
   const round = counts ? play(finished, { type: 'submit' }) : finished;
 

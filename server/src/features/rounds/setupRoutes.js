@@ -54,6 +54,15 @@ export default async function setupRoutes(app) {
     (request) => cardAfter(request, { type: 'showLine', ...request.body }),
   );
 
+  app.put(
+    '/rounds/:id/nine',
+    answersCard({
+      summary: "Count the caller's nine for their WHS estimate, or leave it out",
+      body: z.object({ counts: z.boolean() }),
+    }),
+    (request) => cardAfter(request, { type: 'countNine', ...request.body }),
+  );
+
   app.post(
     '/rounds/:id/players',
     answersCard({ summary: 'Add a player, before or during play', body: roundPlayerSchema }),

@@ -65,6 +65,10 @@ const line = z.object({
     .boolean()
     .nullable()
     .describe("Whether it is shown to its player's friends; null if they never had the choice"),
+  nineCounts: z
+    .boolean()
+    .nullish()
+    .describe("Whether a whole nine on it counts for its player's WHS estimate; null until they say"),
   sealed: z.boolean().describe("Finished and over a day old, so that a change needs its player's agreement"),
   blockedIds: z.array(z.string()).describe('Holds the caller, if a block stops them from changing this line'),
   strokesOnly: z

@@ -13,7 +13,7 @@ const PLAYERS = `
     'team', case when p.side is not null then e.team end,
     'name', coalesce(u.display_name, e.name, p.guest_name, '${ANONYMOUS_NAME}'), 'tee', p.tee, 'index', p.index,
     'declaredIndex', p.declared_index, 'side', p.side, 'card', p.card, 'joinHole', p.join_hole, 'retired', p.retired,
-    'finished', p.finished, 'submitted', p.submitted, 'shown', p.shown,
+    'finished', p.finished, 'submitted', p.submitted, 'nineCounts', p.nine_counts, 'shown', p.shown,
     'sealed', p.finished and u.id is not null and least(r.started_at, p.finished_at) < now() - interval '1 day',
     'formerIds', p.former_ids, 'blockedIds', array(${BLOCKED_PARTNERS})) order by p.position)
   from round_players p left join tournament_entries e on e.id = p.entry_id
@@ -153,16 +153,17 @@ export const deleteRound = (tx, roundId) => tx.run('delete from rounds where id 
 export async function putLines(tx, roundId, lines, typistId = null) {
   const written = await tx.run(
     `insert into round_players (round_id, id, position, user_id, guest_name, entry_id, tee, index, declared_index, side,
-       card, join_hole, retired, finished, submitted, result, shown, named_by, tee_named_by)
+       card, join_hole, retired, finished, submitted, result, shown, nine_counts, named_by, tee_named_by)
      select $1, *, case when "guestName" is not null then $3::uuid end,
        case when exists (select from round_players where round_id = $1) then $3::uuid end
      from jsonb_to_recordset($2) as given (id uuid, position int, "userId" uuid, "guestName" text,
        "entryId" uuid, tee jsonb, index numeric, "declaredIndex" numeric, side text, card int, "joinHole" int,
-       retired boolean, finished boolean, submitted boolean, result jsonb, shown boolean)
+       retired boolean, finished boolean, submitted boolean, result jsonb, shown boolean, "nineCounts" boolean)
      on conflict (id) do update set position = excluded.position, user_id = excluded.user_id,
        guest_name = excluded.guest_name, entry_id = excluded.entry_id, tee = excluded.tee, index = excluded.index,
        declared_index = excluded.declared_index, side = excluded.side, card = excluded.card, retired = excluded.retired,
        finished = excluded.finished, submitted = excluded.submitted, result = excluded.result, shown = excluded.shown,
+       nine_counts = excluded.nine_counts,
        named_by = case when round_players.guest_name <> excluded.guest_name then $3 else round_players.named_by end,
        tee_named_by = case when round_players.tee -> 'name' <> excluded.tee -> 'name' then $3
                       else round_players.tee_named_by end
@@ -183,7 +184,7 @@ export async function placeLines(tx, roundIds, places) {
   );
 }
 
-/** Gives a merged line the scores and calls that it has in `round`, and deletes the lines that it took in. */
+/** Gives a merged line the scores, calls, markers and claims of the lines that it took in, and deletes those. */
 export async function mergeLines(tx, round, { id, formerIds }) {
   await tx.run(
     `update score_writes set player_id = $1, replaces = given.replaces
@@ -197,6 +198,9 @@ export async function mergeLines(tx, round, { id, formerIds }) {
      where round_id = $1 and write_id = "writeId" and call_writes.call <> given.call`,
     [round.id, JSON.stringify(round.calls)],
   );
+  for (const table of ['marker_lines', 'claims']) {
+    await tx.run(`update ${table} set player_id = $1 where player_id = any($2)`, [id, formerIds]);
+  }
   await tx.run('delete from round_players where round_id = $1 and id = any($2)', [round.id, formerIds]);
   await tx.run('update round_players set former_ids = $2 where id = $1', [id, formerIds]);
 }

@@ -10,6 +10,7 @@ import { formatDifferential } from '../../../helpers/Handicap/handicapText.helpe
 import useSession from '../../../hooks/Account/useSession';
 import useOnline from '../../../hooks/Common/useOnline';
 import { useHandicap } from '../../../hooks/Handicap/useHandicap';
+import useSummaryActions from '../../../hooks/Rounds/useSummaryActions';
 import { useOutbox } from '../../../hooks/Scoring/useOutbox';
 import { Button, ListRow, Notice, RowGroup } from '../../Common';
 
@@ -73,12 +74,22 @@ function CountedNine({ roundId }) {
   );
 }
 
+function UncountedNine({ card }) {
+  const { countNine } = useSummaryActions(card);
+  return (
+    <Notice tint="neutral" message="These nine holes are not in your WHS estimate.">
+      <Button compact kind="secondary" label="Count this nine" onPress={() => countNine(true)} />
+    </Notice>
+  );
+}
+
 /** Whether the golfer's finished line counts for their handicap, or why it cannot and how to put that right. */
 export default function HandicapStatus({ card, line }) {
   if (line.submitted) return <Submitted roundId={card.id} />;
+  const hasNine = line.finished && wholeNine(line);
   return (
     <>
-      {line.finished && wholeNine(line) && <CountedNine roundId={card.id} />}
+      {hasNine && (line.nineCounts ? <CountedNine roundId={card.id} /> : <UncountedNine card={card} />)}
       <WhatItLacks card={card} line={line} />
     </>
   );

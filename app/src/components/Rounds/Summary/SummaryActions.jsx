@@ -1,3 +1,4 @@
+import { wholeNine } from '@golf-community/rules/handicap/nines';
 import { belongsTo, lineOf } from '@golf-community/rules/round/roundRights';
 import { useNavigation } from '@react-navigation/native';
 import { VISIBILITIES } from '../../../constants/rounds.constants';
@@ -12,7 +13,7 @@ import ShowLineSwitch from '../ShowLineSwitch';
 export default function SummaryActions({ card }) {
   const navigation = useNavigation();
   const userId = useSession().user.id;
-  const { showTo, correct, withdraw, leave } = useSummaryActions(card);
+  const { showTo, correct, withdraw, countNine, leave } = useSummaryActions(card);
   const { id: roundId, tournamentId, visibility } = card;
   const line = lineOf(card, userId);
   const isOwner = card.ownerId === userId && !tournamentId;
@@ -40,6 +41,9 @@ export default function SummaryActions({ card }) {
         )}
         {isOwner && <ListRow icon="qrcode" title="Share by link" onPress={open(ROUTES.ROUND_LINK, { roundId })} />}
         {line?.submitted && <ListRow icon="undo" title="Withdraw from handicap" trailing={null} onPress={withdraw} />}
+        {line?.nineCounts && wholeNine(line) && (
+          <ListRow icon="undo" title="Leave out of WHS estimate" trailing={null} onPress={() => countNine(false)} />
+        )}
         {(line || isOwner) && (
           <ListRow
             icon="trash-can-outline"
