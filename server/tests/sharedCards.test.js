@@ -67,6 +67,24 @@ test('a shared card shows to everyone at once, and each other account confirms i
   assert.equal(await db.run('select from course_changes where course_id = $1', [course.id]), 3);
 });
 
+test('a tee that agrees with a listed one, at once or later, can be played under the id that it was sent with', async () => {
+  const [ann, ben, cho] = await golfers(3);
+  const course = await courseWith({ teeSets: [plainTee({ name: 'Blue', slope: 140 })] });
+  const [bensId, chosId] = [randomUUID(), randomUUID()];
+  const slopeOn = async (who, teeSetId) => (await startTestRound(who, course.id, { teeSetId })).players[0].tee.slope;
+  await course.share(ann);
+  await course.share(ben, {}, bensId);
+  assert.equal(await slopeOn(ben, bensId), 113);
+
+  await course.share(cho, { slope: 120 }, chosId);
+  await course.share(ann, { slope: 120 });
+  await course.share(ben, { slope: 120 });
+  const [, listed] = await course.tees(cho);
+  assert.deepEqual([listed.formerIds, await slopeOn(cho, chosId), await slopeOn(ben, bensId)], [[chosId], 120, 120]);
+  const event = { name: 'Sample Cup', courseId: course.id, teeSetId: bensId, date: '2025-05-01', format: 'stroke' };
+  assert.equal((await ben.post('/tournaments', event)).teeSetId, listed.id);
+});
+
 test('nothing is shared unless asked, not even a listed tee that is sent back changed', async () => {
   const [[ann, ben, cho], course] = [await golfers(3), await courseWith()];
   await course.share(ann, UNRATED);

@@ -18,9 +18,10 @@ export function withOwnTee(teeSets, tee) {
 export const withListedTee = (teeSets, teeId) =>
   teeSets.map((tee) => (tee.listedTee && tee.listedTee.id === teeId ? tee.listedTee : tee));
 
-/** The tee with this id, or the golfer's copy that stands in for it. */
+/** The tee with this id, the golfer's copy that stands in for it, or the listed tee that theirs proved to be. */
 export const teeWithId = (teeSets, teeId) =>
-  teeSets.find(({ id, listedTee }) => id === teeId || (listedTee && listedTee.id === teeId));
+  teeSets.find(({ id, listedTee }) => id === teeId || (listedTee && listedTee.id === teeId)) ??
+  teeSets.find((tee) => (tee.listedTee ?? tee).formerIds?.includes(teeId));
 
 /** A new tee and a change to a listed one start out shared. What was private, or never on the course, does not. */
 export function startsShared(teeSets, tee) {

@@ -1,3 +1,4 @@
+import { teeWithId } from '@golf-community/rules/courses/ownTees';
 import { hasStrokeIndexes, layoutsFor, teeAsPlayed } from '@golf-community/rules/courses/tees';
 import { GAMES } from '@golf-community/rules/games/games';
 import { useNavigation } from '@react-navigation/native';
@@ -15,6 +16,7 @@ export default function VenueFields({ form, course }) {
   const [teeSetId, layout, format] = useWatch({ control: form.control, name: ['teeSetId', 'layout', 'format'] });
   const tee = course.data?.teeSets.find(({ id }) => id === teeSetId);
   const firstTeeId = course.data?.teeSets[0]?.id ?? '';
+  const nextTeeId = teeWithId(course.data?.teeSets ?? [], teeSetId)?.id ?? firstTeeId;
   const layouts = tee ? layoutsFor(tee.holes.length) : [];
   const fitsLayout = layouts.includes(layout);
 
@@ -22,9 +24,9 @@ export default function VenueFields({ form, course }) {
 
   useEffect(() => {
     if (!isLoaded) return;
-    if (!tee) form.setValue('teeSetId', firstTeeId);
+    if (!tee) form.setValue('teeSetId', nextTeeId);
     if (!fitsLayout) form.setValue('layout', 'all');
-  }, [form, isLoaded, tee, firstTeeId, fitsLayout]);
+  }, [form, isLoaded, tee, nextTeeId, fitsLayout]);
 
   const lacksScorecard = course.data && !firstTeeId;
   const { name, worksWithoutStrokeIndexes } = GAMES[format];

@@ -44,6 +44,16 @@ function earlierVersions(tees, tee) {
   return byId.length > 0 ? byId : tees.filter((other) => isSameTee(other, tee)).slice(0, 1);
 }
 
+const FORMER_IDS_KEPT = 10;
+
+/** A round may yet be started on the id of a tee that is not stored, or of a copy that goes once others agree with it. */
+const noteFormerId = (tx, { userId }, listed, { id }) =>
+  tx.run(
+    `insert into former_tee_ids as kept values ($1, $2, array[$3::uuid])
+     on conflict (tee_id, user_id) do update set ids = (excluded.ids || array_remove(kept.ids, $3))[:${FORMER_IDS_KEPT}]`,
+    [listed.id, userId, id],
+  );
+
 async function share(tx, by, { listed, added }, tee) {
   const addressed = listed.find(({ id }) => id === tee.id);
   if (addressed?.own) refuseTakenName(listed, tee);
@@ -54,10 +64,11 @@ async function share(tx, by, { listed, added }, tee) {
 
   if (!twin) {
     await store(tx, by, apart, null);
-    await recordNewTee(tx, by, apart);
-  } else if (!(await offerFigures(tx, by, twin, tee))) {
-    await store(tx, by, apart, by.userId);
+    return recordNewTee(tx, by, apart);
   }
+  const isShown = await offerFigures(tx, by, twin, tee);
+  if (!isShown) await store(tx, by, apart, by.userId);
+  if (!isShown || !addressed) await noteFormerId(tx, by, twin, apart);
 }
 
 async function keepPrivate(tx, by, ownTees, tee, ownerId) {

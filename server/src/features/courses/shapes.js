@@ -64,6 +64,7 @@ const teeSet = z.object({
   private: z.boolean().optional(),
   checked: z.boolean().optional().describe('The caller gave or confirmed all of it'),
   proposals: z.array(proposal).optional().describe('Corrections that the caller is asked about'),
+  formerIds: z.array(z.string()).optional().describe('Other ids that the caller shared it under, which lead to it'),
   proposedFor: z.string().optional().describe("On the caller's own copy, the listed tee that it proposes to change"),
   holes: z.array(z.object({ number: z.number(), par: z.number(), strokeIndex: figure, yards: figure, metres: figure })),
   fromNines: z.boolean().optional().describe("Put together from the club's other cards"),

@@ -21,8 +21,9 @@ export const UNNAMED_TEE = 'Standard';
 const COLUMNS = `name, gender, course_rating, slope, front_rating, front_slope, back_rating, back_slope, pars,
   stroke_indexes, lengths, length_unit, source`;
 
-const teeOf = ({ pars, strokeIndexes, lengths, ...tee }) => ({
+const teeOf = ({ pars, strokeIndexes, lengths, formerIds, ...tee }) => ({
   ...tee,
+  ...(formerIds && { formerIds }),
   par: pars.reduce((sum, par) => sum + par, 0),
   holes: pars.map((par, at) => ({
     number: at + 1,
@@ -41,6 +42,7 @@ function proposalFor(row, { id, columns }) {
 export async function readTees(db, course, viewerId) {
   const rows = await db.all(
     `select id, owner_id, ${COLUMNS}, confirmations,
+       (select ids from former_tee_ids where tee_id = id and user_id = $2) as former_ids,
        case when $3 and owner_id is null and revision > 0 then tee_standing(id, $2) end as standing
      from tee_sets where course_id = $1 and (owner_id is null or owner_id = $2)
      order by position, created_at, id`,

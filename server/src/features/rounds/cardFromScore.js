@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { toTenths } from '@golf-community/rules/common/arithmetic';
+import { teeWithId, withListedTee } from '@golf-community/rules/courses/ownTees';
 import { holesPlayed, isRated } from '@golf-community/rules/courses/tees';
 import { submitProblem } from '@golf-community/rules/handicap/submission';
 import { buildCard } from '@golf-community/rules/round/card';
@@ -15,7 +16,7 @@ import { loadRound } from './store.js';
 /** A tee that has no rating takes the score's. */
 async function teeFor(tx, score, teeSetId, userId) {
   const course = score.courseId && (await findCourse(tx, score.courseId, userId));
-  const tee = course?.teeSets.find(({ id }) => id === teeSetId);
+  const tee = course && teeWithId(withListedTee(course.teeSets, teeSetId), teeSetId);
   if (!tee) throw invalid("Choose this score's course, and one of its tees.");
   if (isRated(tee) || !isRated(score)) return tee;
   return {

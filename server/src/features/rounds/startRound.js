@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { withListedTee } from '@golf-community/rules/courses/ownTees';
+import { teeWithId, withListedTee } from '@golf-community/rules/courses/ownTees';
 import { nineRatingsOf } from '@golf-community/rules/courses/tees';
 import { ANONYMOUS_NAME } from '@golf-community/rules/round/roundActions';
 import { takesPart } from '@golf-community/rules/round/roundRights';
@@ -96,7 +96,7 @@ export async function completePlayers(tx, players, { teeSets, teeSetId, startedA
   return players.map((player) => {
     if (player.entryId) throw invalid('Only a tournament round takes entries.');
     const wantedTeeId = player.teeSetId ?? teeSetId;
-    const tee = player.tee ?? withListedTee(teeSets, wantedTeeId).find((teeSet) => teeSet.id === wantedTeeId);
+    const tee = player.tee ?? teeWithId(withListedTee(teeSets, wantedTeeId), wantedTeeId);
     if (!tee) throw invalid('Choose a tee of this course for each player.');
 
     const known = accounts.find((row) => row.id === accountIdOf(player));
@@ -109,7 +109,7 @@ export async function completePlayers(tx, players, { teeSets, teeSetId, startedA
       guestName,
       name: account?.name ?? guestName,
       index: player.index === undefined ? account?.playingIndex : player.index,
-      tee: teeCopy({ ...tee, id: tee.id ?? wantedTeeId ?? randomUUID() }),
+      tee: teeCopy({ ...tee, id: player.tee?.id ?? wantedTeeId ?? randomUUID() }),
       shown: account ? account.shown : !accountIdOf(player),
       ...(accountIdOf(player) && !known && deletedPlayer(round)),
     };

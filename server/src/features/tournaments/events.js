@@ -1,6 +1,6 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
-import { withListedTee } from '@golf-community/rules/courses/ownTees';
+import { teeWithId, withListedTee } from '@golf-community/rules/courses/ownTees';
 import { largestOf } from '@golf-community/rules/games/sides';
 import { isOrganiser } from '@golf-community/rules/round/roundRights';
 import { changesSides, eventSetup, withAgreedFormat, withChanges } from '@golf-community/rules/tournaments/eventFormat';
@@ -49,13 +49,14 @@ const sideGamesFor = (event, asked, current = []) =>
 
 /** Answers the event's id. Sending the same id again changes nothing. */
 export async function createEvent(tx, request, userId) {
-  const { id = randomUUID(), name, teeSetId, date, format, layout = 'all' } = request;
+  const { id = randomUUID(), name, date, format, layout = 'all' } = request;
   const earlier = await findEvent(tx, id);
   if (earlier && !isOrganiser(earlier, userId)) throw conflict('id_taken', 'That id belongs to another tournament.');
   if (earlier) return id;
 
   const course = found(await findCourse(tx, request.courseId, userId), 'course');
-  const teeSets = withListedTee(course.teeSets, teeSetId);
+  const teeSets = withListedTee(course.teeSets, request.teeSetId);
+  const teeSetId = teeWithId(teeSets, request.teeSetId)?.id;
   const usual = eventTee({ tees: teeSets, teeSetId, layout, format });
   const tees = teeSets.filter((tee) => tee.holes.length === usual.holes.length).map(teeCopy);
   const terms = agreed(withChanges(USUAL_TERMS, request));
