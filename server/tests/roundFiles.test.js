@@ -222,13 +222,17 @@ test('a row that cannot count says why, and the others go in', async () => {
 
 test('an export says which nines count, and keeps a pick-up in a round that was given up', async () => {
   const [ana, ben] = [await golfer(), await golfer()];
-  for (const [day, counts] of [[1, true], [2, false]]) {
+  for (const [day, counts] of [
+    [1, true],
+    [2, false],
+  ]) {
     const card = await startTestRound(ana, linksId, { startedAt: `2025-05-0${day}T09:00:00Z` });
     await playOut(ana, card, [{ pickedUp: true }, ...PARS.slice(1, 12)]);
     await ana.put(`/rounds/${card.id}/nine`, { counts });
   }
   await upload(ben, (await ana.get('/me/rounds.csv')).toString());
-  const counted = async (player) => (await player.get('/me/handicap')).whs.scores.map((score) => [score.date, score.adjustedGross]);
+  const counted = async (player) =>
+    (await player.get('/me/handicap')).whs.scores.map((score) => [score.date, score.adjustedGross]);
   assert.deepEqual(await counted(ana), [['2025-05-01', 41]]);
   assert.deepEqual(await counted(ben), await counted(ana));
 });

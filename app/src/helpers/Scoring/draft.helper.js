@@ -55,11 +55,18 @@ export function pendingDrafts(card, drafts, place) {
   };
 }
 
+/** The write that a save added to a line's hole, whether it counts or is held. */
+function writtenBetween(before, after, number) {
+  const isNew = (write) => write.number === number && !before.held.some(({ writeId }) => writeId === write.writeId);
+  const held = after.held.findLast(isNew);
+  return held ? [held.writeId] : (scoreOn(after, number)?.writeIds ?? []).slice(-1);
+}
+
 /** Drafts that would put back what `saved` changed. They replace only that save, never a score that came after it. */
 export const reversalOf = (saved, before, after) =>
   saved.map(({ playerId, number }) => ({
     playerId,
     number,
     score: savedScore(playerOf(before, playerId), number),
-    replaces: (scoreOn(playerOf(after, playerId), number)?.writeIds ?? []).slice(-1),
+    replaces: writtenBetween(playerOf(before, playerId), playerOf(after, playerId), number),
   }));

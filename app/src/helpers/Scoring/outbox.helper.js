@@ -19,11 +19,13 @@ function dependsOn(entry, earlier) {
   return earlier.type === 'addPlayer' && playerIdsIn(entry).every((id) => id === earlier.player.id);
 }
 
-/** True when the server's taking `entry` leaves no point in sending `earlier`: it was done again, or its round is gone. */
+/** True when the server's taking `entry` leaves no point in sending `earlier`: it was redone or undone, or its round is gone. */
 export function supersedes(entry, earlier) {
   if (!entry.roundId || entry.roundId !== earlier.roundId) return false;
   if (entry.type === 'leave') return true;
-  if (!earlier.refusal || earlier.type !== entry.type || earlier.position > entry.position) return false;
+  if (earlier.position > entry.position) return false;
+  if (entry.type === 'withdraw') return earlier.type === 'submit';
+  if (!earlier.refusal || earlier.type !== entry.type) return false;
   if (entry.type === 'changeTee') return entry.tee.id === earlier.tee.id;
   if (entry.type === 'putGame') return entry.gameId === earlier.gameId;
   if (entry.type !== 'score') return entry.type === 'submit';

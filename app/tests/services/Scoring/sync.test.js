@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { apiAt } from '../../../../e2e/support/api';
+import { reversalOf, writeOf } from '../../../src/helpers/Scoring/draft.helper';
 import { sortOutbox } from '../../../src/helpers/Scoring/outbox.helper';
 import { openPhone, roundFor } from '../../support/phones';
 
@@ -226,6 +227,37 @@ test('a submit refused for a clash gives way to the one made after it is settled
   await hers.reconnect();
   expect(outboxOf(hers)).toEqual({ parked: [], waiting: [] });
   expect((await liveCard(ann, card)).players[0].submitted).toBe(true);
+});
+
+test('a submit that waited behind a refused correction is not sent once the golfer has withdrawn', async () => {
+  const {
+    phones: [phone],
+    card,
+  } = await sharedRound(ann);
+  const act = (action) => phone.keeper.act(card.id, action);
+  const { tee } = roundFor(ann).players[0];
+  for (const hole of card.order) await phone.score(card, hole, 4);
+  await act({ type: 'changeTee', tee: { ...tee, slope: 1300 } });
+  for (const type of ['finish', 'submit', 'withdraw']) await act({ type });
+  await act({ type: 'changeTee', tee: { ...tee, slope: 130 } });
+  await phone.reconnect();
+  expect(outboxOf(phone)).toEqual({ parked: [], waiting: [] });
+  expect((await liveCard(ann, card)).players[0]).toMatchObject({ submitted: false, tee: { slope: 130 } });
+});
+
+test('undoing a held change to a partner’s score takes it back', async () => {
+  const phone = await openPhone(ann);
+  const card = await phone.keeper.startRound({ ...roundFor(ann, ben), startedAt: '2026-05-01T09:00:00Z' });
+  await phone.score(card, 1, 4, 1);
+  await phone.keeper.act(card.id, { type: 'finish' });
+  await phone.reconnect(card.id);
+  const [before, after] = [phone.keeper.cardOf(card.id), await phone.score(card, 1, 6, 1)];
+  expect(after.players[1]).toMatchObject({ gross: 4, held: [{ strokes: 6 }] });
+
+  const [undoing] = reversalOf([{ playerId: card.players[1].id, number: 1 }], before, after);
+  await phone.keeper.act(card.id, { type: 'score', number: 1, scores: [writeOf(undoing, after)] });
+  await phone.reconnect();
+  expect((await liveCard(ben, card)).players[1]).toMatchObject({ gross: 4, held: [] });
 });
 
 test("a second account on the phone neither sees nor sends the first one's holes", async () => {
