@@ -212,6 +212,10 @@ test("entrants can play the organiser's own course, but not Stableford without s
   const event = await organiser.post('/tournaments', { ...setup, format: 'stroke' });
   assert.deepEqual(await organiser.post('/tournaments', { ...setup, format: 'stroke' }), event);
   assert.equal(event.timeZone, 'America/Los_Angeles');
+  for (const timeZone of ['Europe/Atlantis', 'BST', 'GMT+1', undefined]) {
+    const elsewhere = { ...setup, id: randomUUID(), format: 'stroke', timeZone };
+    assert.equal((await organiser.post('/tournaments', elsewhere)).timeZone, 'UTC');
+  }
   assert.match(event.joinCode, /^[2-9A-HJKMNP-Z]{6}$/);
 
   const entriesUrl = `/tournaments/${event.id}/entries`;

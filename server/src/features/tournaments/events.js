@@ -22,8 +22,7 @@ import { currentTees } from './tees.js';
 const newJoinCode = () =>
   Array.from({ length: JOIN_CODE_LENGTH }, () => JOIN_CODE_CHARACTERS[randomInt(JOIN_CODE_CHARACTERS.length)]).join('');
 
-const knownTimeZone = async (tx, name) =>
-  (await tx.one('select name from pg_timezone_names where name = $1', [name]))?.name ?? 'UTC';
+const knownTimeZone = async (tx, name) => (await tx.one('select time_zone_or_utc($1) as name', [name])).name;
 
 const USUAL_TERMS = { play: null, options: {}, teamSizeFollows: true, allowanceFollows: true, divisionLimits: [] };
 
