@@ -25,7 +25,11 @@ export default async function inboxRoutes(app) {
       schema: {
         summary: 'The inbox, newest first',
         querystring: z.object({ cursor }),
-        response: { 200: listOf(notification).extend({ unread: z.int().describe('Past a page, it may count some whose subject has gone') }) },
+        response: {
+          200: listOf(notification).extend({
+            unread: z.int().describe('Past a page, it may count some whose subject has gone'),
+          }),
+        },
       },
     },
     ({ userId, query }) => readInbox(app.db, userId, query.cursor),
