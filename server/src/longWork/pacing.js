@@ -6,6 +6,7 @@ const SHORTEST_STEP_MS = 3;
 const REST_TO_WORK = 1.25;
 const LONGEST_REST_MS = 250;
 const IN_USE_MS = 1000;
+const SLOWEST_ANSWER_MS = 10 * 60_000;
 
 let lastRequestAt = -Infinity;
 let restsUntil = 0;
@@ -15,6 +16,11 @@ export function noteRequests(app) {
     lastRequestAt = performance.now();
     done();
   });
+}
+
+/** Work that gives way, or waits its turn, can take longer than a connection may otherwise stay silent. */
+export function allowSlowAnswer({ socket }) {
+  socket.setTimeout?.(SLOWEST_ANSWER_MS);
 }
 
 /** While the server is in use, rests for longer than a step worked. Rests add up, so many jobs take no more than one. */

@@ -1,6 +1,6 @@
 import { api } from '../Common/http.service';
 
-const IMPORT_PATIENCE_MS = 120_000;
+const IMPORT_PATIENCE_MS = 300_000;
 
 const phoneTimeZone = () => Intl.DateTimeFormat().resolvedOptions().timeZone;
 

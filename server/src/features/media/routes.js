@@ -3,6 +3,7 @@ import { MAX_UPLOAD_BYTES, MEDIA_LIMITS } from '@golf-community/rules/common/med
 import { mediaUrl } from '@golf-community/rules/schemas/fields';
 import { z } from 'zod';
 import { found, invalid, tooLarge } from '../../http/refusals.js';
+import { allowSlowAnswer } from '../../longWork/pacing.js';
 import { user } from '../accounts/shapes.js';
 import { findUser } from '../accounts/store.js';
 import { addMedia } from './addMedia.js';
@@ -47,6 +48,7 @@ export default async function mediaRoutes(app) {
     async (request) => {
       await refuseWithoutRoom(db, request.userId, Math.min(request.headers['content-length'] ?? 0, MAX_UPLOAD_BYTES));
       const { path, posterPath } = await receiveFiles(request);
+      allowSlowAnswer(request);
       return { url: await addMedia(app, path, { uploaderId: request.userId, posterPath }) };
     },
   );

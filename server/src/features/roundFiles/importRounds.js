@@ -20,8 +20,8 @@ import {
   refuseWithoutRoom,
 } from './store.js';
 
-const ADDED_A_BATCH = 3;
-const DELETED_A_BATCH = 10;
+const ADDED_A_BATCH = 6;
+const DELETED_A_BATCH = 20;
 
 const EMPTY_REPORT = {
   playerQuestion: null,

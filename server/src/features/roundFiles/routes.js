@@ -6,6 +6,7 @@ import { sendCsv } from '../../http/csv.js';
 import { invalid } from '../../http/refusals.js';
 import { idParams, listOf } from '../../http/shapes.js';
 import { wholeList } from '../../http/paging.js';
+import { allowSlowAnswer } from '../../longWork/pacing.js';
 import { exportedRows } from './exportRounds.js';
 import { importRounds, undoImport } from './importRounds.js';
 import { importReport, pastImport } from './shapes.js';
@@ -73,6 +74,7 @@ async function fileBodyRoutes(app) {
 
 export default async function roundFileRoutes(app) {
   const { db } = app;
+  app.addHook('preHandler', async (request) => allowSlowAnswer(request));
   await app.register(fileBodyRoutes);
 
   app.get(

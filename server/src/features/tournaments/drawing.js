@@ -1,10 +1,10 @@
 // A draw is decided and stored at once. Seating a large field takes seconds, so that goes a few flights at a time, each
 // step a move that the organiser could have made by hand.
-import { BrokenRule } from '@golf-community/rules/common/brokenRule';
 import { counted } from '@golf-community/rules/common/format';
 import { drawEvent } from '@golf-community/rules/tournaments/draw';
 import { lineFacts } from '@golf-community/rules/tournaments/flights';
 import { isPlaying } from '@golf-community/rules/tournaments/teams';
+import { DatabaseUnavailable } from '../../db/pool.js';
 import { conflict } from '../../http/refusals.js';
 import { repeatPaced } from '../../longWork/pacing.js';
 import { insertFlight, regroup, teeTime } from './flights.js';
@@ -98,7 +98,8 @@ async function seatDraw(db, eventId, organiserId) {
     return true;
   };
   await repeatPaced(() => db.transaction(step)).catch(async (error) => {
-    if (error instanceof BrokenRule) await dropDraw(db, eventId);
+    // Only an outage is worth taking up again.
+    if (!(error instanceof DatabaseUnavailable)) await dropDraw(db, eventId);
     throw error;
   });
 }
