@@ -6,7 +6,7 @@ import { sweepMedia } from '../media/sweep.js';
 import { actOnRound } from '../rounds/saveRound.js';
 import { leaveEverySeries } from '../series/series.js';
 
-const ROUNDS_A_STEP = 5;
+const ROUNDS_A_STEP = 3;
 const MOST_ROUNDS_AWAITED = 100;
 const RETRY_EVERY_MS = 10 * 60_000;
 
