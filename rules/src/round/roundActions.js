@@ -123,6 +123,8 @@ const ACTIONS = {
     refuseInTournament(round);
     const player = round.players.find((line) => line.id === playerId);
     if (!player) throw new BrokenRule('invalid', 'That player is not on this card.');
+    // A move to another card ends the right to make it, which must not refuse its own retry.
+    if (changes.card && Object.entries(changes).every(([field, value]) => player[field] === value)) return round;
     if (!mayScoreFor(round, player, userId)) throw new BrokenRule('not_allowed', 'You can change only your own card.');
     checkOpen(player, userId);
     checkSidesMayChange(round, player, changes.side);

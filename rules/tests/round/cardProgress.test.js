@@ -42,3 +42,10 @@ test('skins do not wait for guests whose marker has left, unless someone else wa
   assert.equal(waitAfterBenLeaves('ben'), null);
   assert.deepEqual(waitAfterBenLeaves(OWNER), { number: 2, playerIds: ['p3'] });
 });
+
+test('moving a partner to another card can be sent twice, though it cannot then be taken back', () => {
+  const move = (round, card) => applyAction(round, { type: 'changePlayer', playerId: 'p2', changes: { card } }, 'ben');
+  const moved = move(roundOf([{}, { userId: 'ben', card: 2 }, { card: 2 }], { mode: 'group' }), 1);
+  assert.equal(move(moved, 1), moved);
+  assert.throws(() => move(moved, 2), /only your own card/);
+});
