@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { startApi } from './support/testApi.js';
+import { visit } from './support/testPasses.js';
 import { PARS, playOut, saveHole } from './support/testRounds.js';
 import { columns, parsBut, startTestEvent } from './support/testTournaments.js';
 
@@ -62,6 +63,30 @@ test("the final check lists a player's lowering of their marker's score, until s
   ]);
   await change(bob, 1, 4);
   assert.deepEqual((await review()).lowered, []);
+});
+
+test('the final check lists a hole that a visitor lowered on their own line, even after their link has ended', async () => {
+  const day = await startTestEvent(api, ['Ann', 'Bob']);
+  const card = await day.startFlight(day.entries);
+  const marker = () => visit(api, day.organiser, day.url, { role: 'score', flightId: card.id });
+  const [ann, bob] = [await marker(), await marker()];
+  await ann.put(`/rounds/${card.id}/marker`, { playerId: card.players[0].id });
+  await saveHole(bob, card, 1, 6);
+  const [{ writeIds }] = (await ann.get(`/rounds/${card.id}/live`)).players[0].holes;
+  await saveHole(ann, card, 1, { strokes: 4, replaces: writeIds });
+  await day.organiser.delete(`${day.url}/passes`);
+  const { lowered } = await day.organiser.get(`${day.url}/review`);
+  assert.deepEqual(columns(lowered, 'name', 'number', 'strokes'), [['Ann', 1, 4]]);
+});
+
+test('a hole first entered after the finish stays among the corrections when the event is reopened', async () => {
+  const day = await startTestEvent(api, ['Ann']);
+  const card = await day.startFlight(day.entries);
+  for (const [at, step] of ['finish', 'reopen', 'finish'].entries()) {
+    await saveHole(day.organiser, card, at + 1, { strokes: 5, correction: true });
+    await day.organiser.post(`${day.url}/${step}`);
+  }
+  assert.deepEqual(columns((await day.organiser.get(`${day.url}/corrections`)).items, 'number'), [[2]]);
 });
 
 test('deleting the round neither hides a lowered hole nor opens the entry to a blocked partner', async () => {

@@ -70,7 +70,7 @@ const NotEntered = ({ message = 'Go back to see who is playing.' }) => (
 function FormerEntrantPage({ event, entryId }) {
   const removed = useRemovedEntries(event.id).find(({ id }) => id === entryId);
   const restore = useTournamentWrite('restoreEntry', event.id);
-  const footer = removed && (
+  const footer = removed && event.status !== 'finished' && (
     <Button label="Put back in the tournament" busy={restore.isPending} onPress={() => restore.mutate(entryId)} />
   );
   return (

@@ -32,11 +32,10 @@ async function drawnDay(date = '2020-06-05') {
 
 const nextPoll = (queryKey) => act(() => queryClient.refetchQueries({ queryKey }));
 
-async function tapFirstHole(day) {
-  await renderApp({ golfer: day.ana, path: day.url });
+async function tapFirstHole({ ana, url, taps = ['Bob Roy, strokes 6', 'Ana Lind, strokes 5'] }) {
+  await renderApp({ golfer: ana, path: url });
   await press('Score my flight');
-  await press('Bob Roy, strokes 6', 'radio');
-  await press('Ana Lind, strokes 5', 'radio');
+  for (const name of taps) await press(name, 'radio');
 }
 
 test('the final board and the clubhouse screen put a whole card above a better nine, gross and net', async () => {
@@ -130,6 +129,16 @@ test('holes scored with no signal in an event since deleted can be kept as a rou
       { name: 'Ana Lind', gross: 5 },
     ]);
   });
+});
+
+test('a kept scramble flight is still one side with one ball', async () => {
+  const day = await drawnDay();
+  await day.organiser.patch(day.url, { play: 'scramble' });
+  await day.organiser.post(`${day.url}/teams/draw`, {});
+  await day.organiser.post(`${day.url}/draw`, { start: 'interval', time: '08:00' });
+  const keptLines = await keepHoleOfDeletedEvent({ ...day, taps: [/strokes 4$/] });
+  const line = { side: 'A', gross: 4, holes: [{ clash: null }] };
+  await waitFor(async () => expect(await keptLines()).toMatchObject([line, line]));
 });
 
 test('a kept flight leaves out a withdrawn fifth player, and the name of a partner who has deleted their account', async () => {

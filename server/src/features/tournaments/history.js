@@ -4,6 +4,8 @@ import { eventTee } from '@golf-community/rules/tournaments/tournament';
 import { PAGE_SIZE, pageOf } from '../../http/paging.js';
 import { ENTRY_NAME } from './store.js';
 
+const IS_LATE = 'w.created_at > t.finished_at or w.created_at <@ any(t.earlier_finishes)';
+
 /** The log of each hole that was given more than one value or corrected, with the name of whoever plays its ball. */
 const rewrittenHoles = (db, eventId, beforeSeq) =>
   db.all(
@@ -11,12 +13,12 @@ const rewrittenHoles = (db, eventId, beforeSeq) =>
        hole.writes
      from tournaments t join tournament_entries e on e.tournament_id = t.id left join users u on u.id = e.user_id
        join round_players p on p.entry_id = e.id join lines_on_ball(p.id) ball on ball[1] = p.id,
-       lateral (select number from score_writes where player_id = any(ball) and seq < $2 group by number
-                having bool_or(correction) and (count(*) > 1 or max(created_at) > t.finished_at)
+       lateral (select number from score_writes w where player_id = any(ball) and seq < $2 group by number
+                having bool_or(correction) and (count(*) > 1 or bool_or(${IS_LATE}))
                   or count(distinct (strokes, cleared, held)) > 1) rewritten,
        lateral (select json_agg(json_build_object('seq', seq, 'writeId', write_id, 'number', number, 'strokes', strokes,
                   'cleared', cleared, 'replaces', replaces, 'correction', correction, 'held', held,
-                  'createdAt', w.created_at, 'isLate', w.created_at > t.finished_at, 'authorId', author_id,
+                  'createdAt', w.created_at, 'isLate', ${IS_LATE}, 'authorId', author_id,
                   'author', coalesce((select coalesce(display_name, 'Golfer') from users where id = w.author_id),
                                      visitor_name('tournament', t.id, w.author_id))) order by seq) as writes
                 from score_writes w where player_id = any(ball) and number = rewritten.number and seq < $2) hole
@@ -64,4 +66,14 @@ export async function listCorrections(db, eventId, [beforeSeq = Number.MAX_SAFE_
   const changes = [...holes.flatMap(holeChanges), ...(await entryChanges(db, eventId, beforeSeq))];
   const newest = changes.sort((a, b) => b.seq - a.seq).slice(0, PAGE_SIZE + 1);
   return pageOf(newest.map(({ seq, ...change }) => ({ id: String(seq), ...change, pageKey: [seq] })));
+}
+
+/** By holder of a scoring pass, the line that they said is theirs. It outlives the pass. */
+export async function readMarkerLines(db, eventId) {
+  const rows = await db.all(
+    `select holder_id, player_id from rounds r join round_players p on p.round_id = r.id join marker_lines on player_id = p.id
+     where r.tournament_id = $1`,
+    [eventId],
+  );
+  return new Map(rows.map(({ holderId, playerId }) => [holderId, playerId]));
 }

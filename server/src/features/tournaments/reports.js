@@ -48,8 +48,18 @@ function unfinishedIn({ event, rows, matches }) {
     .map(({ entryId, name, thru }) => ({ entryId, name, thru }));
 }
 
+/**
+ * The entry still knows its player after they have deleted the round, when the line does not. Whoever said by link that
+ * the line is theirs counts as its player too.
+ */
+function loweredBy({ userId, line, card }, markerLines) {
+  if (!line) return [];
+  const signed = (write) => (markerLines.get(write.authorId) === line.id ? { ...write, authorId: userId } : write);
+  return loweredHoles({ ...line, userId }, (playerId, number) => card.rewritesOn(playerId, number).map(signed));
+}
+
 /** What the organiser should look at before the prize-giving. */
-export function reviewOf(standings, strayScores) {
+export function reviewOf(standings, strayScores, markerLines) {
   const { event, cards, rows } = standings;
   const entries = rows.flatMap((row) => row.entries);
   const authors = Object.assign({}, ...cards.map((card) => card.authors));
@@ -70,10 +80,8 @@ export function reviewOf(standings, strayScores) {
     });
   });
   const strays = strayScores.map((hole) => ({ ...hole, counted: [value(NO_SCORE)], held: hole.held.map(value) }));
-  // The entry still knows its player after they have deleted the round, when the line does not.
-  const lowered = entries.flatMap(({ id: entryId, userId, name, line, card }) => {
-    const holes = line ? loweredHoles({ ...line, userId }, card.rewritesOn) : [];
-    return holes.map((hole) => ({ entryId, name, ...hole, marked: value(hole.marked) }));
-  });
+  const lowered = entries.flatMap((entry) =>
+    loweredBy(entry, markerLines).map((hole) => ({ entryId: entry.id, name: entry.name, ...hole, marked: value(hole.marked) })),
+  );
   return { unfinished: unfinishedIn(standings), disputes: [...disputes, ...strays], lowered };
 }

@@ -6,7 +6,7 @@ import { found } from '../../http/refusals.js';
 import { idParams, listOf } from '../../http/shapes.js';
 import { versionedReplies } from '../../http/versionedReplies.js';
 import { finishEvent } from './finishing.js';
-import { listCorrections } from './history.js';
+import { listCorrections, readMarkerLines } from './history.js';
 import { leaderboardOf, prizesOf, reviewOf } from './reports.js';
 import { resultsTable } from './resultsTable.js';
 import { correction, leaderboard, prizes, review, tournament } from './shapes.js';
@@ -39,7 +39,7 @@ export default async function resultRoutes(app) {
     ...(await describeEvent(db, eventId)),
     ...(byPass && { joinCode: null }),
   });
-  const readReview = async (eventId) => reviewOf(await readStandings(eventId), await listStrayScores(db, eventId));
+  const readReview = async (eventId) => reviewOf(await readStandings(eventId), await listStrayScores(db, eventId), await readMarkerLines(db, eventId));
 
   polled('/tournaments/:id', 'The tournament, its players and flights', tournament, readEvent);
   polled('/tournaments/:id/leaderboard', 'The leaderboard', leaderboard, fromStandings(leaderboardOf));
