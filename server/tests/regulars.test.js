@@ -54,6 +54,15 @@ test('a copy keeps the teams that fit its format', async () => {
   assert.deepEqual(await teamsIn({ play: 'foursomes' }), ['A', 'A', null, null, null]);
 });
 
+test('a copy keeps a pair as it played, with the partner who was replaced waiting for a team', async () => {
+  const day = await startTestEvent(api, teamsOf({ A: [1, 2], B: [3, 4] }), { play: 'scramble' });
+  for (const at of [0, 2])
+    await day.organiser.patch(`${day.url}/entries/${day.entries[at].id}`, { status: 'withdrawn' });
+  await day.organiser.post(`${day.url}/entries`, { players: [{ name: 'Reserve', team: 'A' }] });
+  const copy = await day.organiser.post('/tournaments', again(day));
+  assert.deepEqual([copy.teamSize, ...copy.entries.map(({ team }) => team)], [2, null, 'A', 'B', 'B', 'A']);
+});
+
 test('a group’s owner enters its members’ accounts, and another member only friends’, with the rest by name', async () => {
   const [ownersDay, membersDay] = [await startTestEvent(api), await startTestEvent(api)];
   const [owner, member] = [ownersDay.organiser, membersDay.organiser];

@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { ANONYMOUS_NAME } from '@golf-community/rules/round/roundActions';
 import { MAX_MEMBERS, MAX_ROUNDS } from '@golf-community/rules/series/series';
 import { assertRefused, startApi } from './support/testApi.js';
-import { answerClaim } from './support/testPasses.js';
+import { answerClaim, openNewPass } from './support/testPasses.js';
 import { overPar, PARS } from './support/testRounds.js';
 import { startTestSeries } from './support/testSeries.js';
 import { columns, parsBut, teamsOf } from './support/testTournaments.js';
@@ -58,6 +58,46 @@ test('a championship is live through today, cuts with ties, draws the leaders la
 
   await setHole(open.organiser, entryOf(first, 'Dee'), 1, PARS[0]);
   assert.deepEqual(await places(open), ['T1 Cat 4', 'T1 Dee 4', '3 Ann 6', 'Bob']);
+});
+
+test('nobody gets past the cut by having no total, or by a qualifier leaving the series', async () => {
+  const open = await startTestSeries(api, 'total', ['Ann', 'Bob', 'Torn up', 'Absent'], {
+    cut: { afterRound: 1, top: 1 },
+  });
+  const madeEarly = await open.addRound({ date: '2026-06-06' });
+  const ann = await claim(madeEarly, 'Ann', open.organiser);
+  await open.play({ ...cardsOf({ Ann: 0, Bob: 1 }), 'Torn up': PARS.slice(0, 9) });
+  assert.deepEqual(namesIn(await open.addRound({ date: '2026-06-07' })), ['Ann']);
+  const { entries } = await open.draw(madeEarly);
+  assert.deepEqual(namesIn({ entries: entries.filter(({ roundId }) => roundId) }), ['Ann']);
+
+  await assertRefused(ann.send('DELETE', `${open.url}/members/${open.members[0].id}`), 409);
+  await open.organiser.delete(`${open.url}/members/${open.members[3].id}`);
+  assert.deepEqual(await places(open), ['1 Ann 0', 'CUT Bob 1', 'Torn up']);
+});
+
+test('a member who is added to a round later plays off their handicap for the series', async () => {
+  const open = await startTestSeries(api, 'total', ['Ann', { name: 'Bob', declaredIndex: 18 }]);
+  const cat = await friendOf(open.organiser, 'Cat');
+  await cat.patch('/me', { clubIndex: 10 });
+  await open.organiser.post(`${open.url}/members`, { players: [{ userId: cat.id }] });
+  await open.addRound();
+  await cat.patch('/me', { clubIndex: 25 });
+  const { id, joinCode } = await open.addRound({ memberIds: [open.members[0].id] });
+  await open.organiser.post(`/tournaments/${id}/entries`, { players: [{ name: 'bob' }, { name: 'Guest' }] });
+  await cat.post('/tournaments/join', { joinCode });
+  assert.deepEqual(columns((await cat.get(`/tournaments/${id}`)).entries, 'index').flat(), [null, 18, null, 10]);
+});
+
+test("a copy of a championship's round lets go of the indexes that it fixed", async () => {
+  const open = await startTestSeries(api, 'total', [{ name: 'Bob', declaredIndex: 18 }]);
+  const { organiser } = open;
+  await organiser.patch('/me', { clubIndex: 10 });
+  await organiser.post(`${open.url}/members`, { players: [{ userId: organiser.id }] });
+  const { id } = await open.addRound();
+  await organiser.patch('/me', { clubIndex: 7 });
+  const copy = await open.addRound({ seriesId: undefined, playersFrom: id });
+  assert.deepEqual(columns(copy.entries, 'index').flat(), [18, 7]);
 });
 
 test('a 17-hole card or a missed round ends a stroke total, and scores nothing in Stableford', async () => {
@@ -205,6 +245,78 @@ test('a name taken back in one round is taken back in all', async () => {
   await open.organiser.post(`/tournaments/${first.id}/entries/${first.entries[0].id}/unlink`);
   for (const path of [open.url, `/rounds/${later.flights[0].id}`]) await assertRefused(wrongAnn.send('GET', path), 404);
   assert.deepEqual(await places(open), ['1 Ann Lee 25']);
+});
+
+test("undoing a wrong link in one round leaves a member's own name and cards with their account", async () => {
+  const season = await startTestSeries(api, 'merit', ['Bob']);
+  const { organiser } = season;
+  const ann = await friendOf(organiser, 'Ann');
+  await organiser.post(`${season.url}/members`, { players: [{ userId: ann.id }] });
+  const first = await season.play(cardsOf({ Ann: 0, Bob: 1 }));
+  const second = await season.addRound();
+  const url = `/tournaments/${second.id}/entries`;
+  const [guest] = (await organiser.post(url, { players: [{ name: 'Anne Other' }] })).items;
+  await organiser.post(`${url}/${guest.id}/link`, { entryId: entryOf(second, 'Ann').id });
+  assert.equal(entryOf(await organiser.post(`${url}/${guest.id}/unlink`), 'Anne Other').memberId, null);
+  assert.deepEqual(await places(season), ['1 Ann 25', '2 Bob 18']);
+  assert.equal(entryOf(await ann.get(`/tournaments/${first.id}`), 'Ann').userId, ann.id);
+});
+
+test('a claim moves no result of a round that its golfer played under their account', async () => {
+  const season = await startTestSeries(api, 'merit', [{ name: 'Robert', declaredIndex: 18 }, 'Ann'], { net: true });
+  const { organiser } = season;
+  const bob = await api.golfer('Bob');
+  const { joinCode, ...made } = await season.addRound({ format: 'stableford' });
+  await bob.post('/tournaments/join', { joinCode, declaredIndex: 2 });
+  const [first, url] = [await season.draw(made), `/tournaments/${made.id}`];
+  await season.score(first, ({ name }) => cardsOf({ Ann: 0, Bob: 9 })[name]);
+  const { prizes } = await organiser.post(`${url}/finish`);
+
+  await openNewPass(bob, organiser, season.url);
+  const second = await season.addRound();
+  await bob.post(`/tournaments/${second.id}/entries/${entryOf(second, 'Robert').id}/claim`);
+  await answerClaim(organiser, `/tournaments/${second.id}`, 'approve');
+  const results = (list) => columns(list, 'name', 'place', 'points');
+  assert.deepEqual(results((await bob.get(`${url}/prizes`)).prizes), results(prizes));
+  assert.deepEqual(await places(season), ['1 Ann 25', '2 Bob 18']);
+});
+
+test('a name given to an account takes in the rounds that it played as a guest', async () => {
+  const season = await startTestSeries(api, 'merit', ['Robert', 'Ann']);
+  const bob = await friendOf(season.organiser, 'Bob');
+  const round = await season.addRound({ memberIds: [season.members[1].id] });
+  await bob.post('/tournaments/join', { joinCode: round.joinCode });
+  await season.score(await season.draw(round), ({ name }) => cardsOf({ Ann: 1, Bob: 0 })[name]);
+  await season.organiser.post(`/tournaments/${round.id}/finish`);
+  await season.organiser.patch(`${season.url}/members/${season.members[0].id}`, { userId: bob.id });
+  assert.deepEqual(await places(season), ['1 Bob 25', '2 Ann 18']);
+});
+
+test('a second organiser has no hold on the rounds of a deleted series', async () => {
+  const season = await startTestSeries(api, 'merit', ['Ann']);
+  const second = await friendOf(season.organiser, 'Second');
+  await season.organiser.patch(season.url, { secondOrganiserId: second.id });
+  const { id } = await second.post('/tournaments', season.roundOf());
+  await season.organiser.delete(season.url);
+  await assertRefused(second.send('GET', `/tournaments/${id}`), 404);
+});
+
+test("a substitute's name typed over a member's is refused, since their score would be the member's", async () => {
+  const season = await startTestSeries(api, 'merit', ['Ann']);
+  const { id, entries } = await season.addRound();
+  const url = `/tournaments/${id}/entries/${entries[0].id}`;
+  await assertRefused(season.organiser.send('PATCH', url, { name: 'Reserve' }), 400);
+  assert.equal((await season.organiser.patch(url, { name: 'Ann', declaredIndex: 4 })).index, 4);
+});
+
+test('both organisers hear of a claim', async () => {
+  const season = await startTestSeries(api, 'merit', ['Ann Lee']);
+  const second = await friendOf(season.organiser, 'Second');
+  await season.organiser.patch(season.url, { secondOrganiserId: second.id });
+  await claim(await season.addRound(), 'Ann Lee', second);
+  for (const host of [season.organiser, second]) {
+    assert.equal((await host.get('/notifications')).items[0].kind, 'entry_asked');
+  }
 });
 
 test('changes to the roster reach rounds yet to start, and a roster can be used again', async () => {

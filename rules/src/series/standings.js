@@ -3,7 +3,7 @@ import { cupStandings } from './cup.js';
 import { eclecticStandings } from './eclectic.js';
 import { meritStandings } from './merit.js';
 import { roundProblem } from './series.js';
-import { CUT, totalStandings } from './total.js';
+import { totalStandings } from './total.js';
 
 const STANDINGS = { total: totalStandings, cup: cupStandings, merit: meritStandings, eclectic: eclecticStandings };
 
@@ -25,13 +25,13 @@ export function seriesStandings(series, allRounds) {
   };
 }
 
-/** A no-return has no total, but may play on. */
-export const isStillIn = ({ position, status }) => position !== CUT && ['playing', 'no_return'].includes(status);
+/** A no-return has no total, but may play on until the cut. */
+export const isStillIn = ({ missedCut, status }) => !missedCut && ['playing', 'no_return'].includes(status);
 
 /** The entries to draw, without those who missed the cut. `byStanding` puts guests first and the leaders last. */
 export function fieldToDraw(entries, rows, byStanding) {
   const places = new Map(rows.map(({ memberId }, at) => [memberId, at]));
   const placeIn = ({ memberId }) => places.get(memberId) ?? rows.length;
-  const field = entries.filter((entry) => rows[placeIn(entry)]?.position !== CUT);
+  const field = entries.filter((entry) => !rows[placeIn(entry)]?.missedCut);
   return byStanding ? field.sort((a, b) => placeIn(b) - placeIn(a)) : field;
 }

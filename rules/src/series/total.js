@@ -61,7 +61,7 @@ function totalRow(member, rounds, { best, inPoints }) {
   };
 }
 
-/** Answers the cut line and who fell outside it, once every round up to the cut is closed. */
+/** Answers the cut line, who went `through` and the `rows` that fell outside it, once every round up to the cut is closed. */
 function cutAmong(members, rounds, options) {
   const { afterRound, top, within } = options.cut ?? {};
   const before = rounds.slice(0, afterRound);
@@ -69,7 +69,15 @@ function cutAmong(members, rounds, options) {
   const ranked = rankBoard(members.map((member) => totalRow(member, before, options))).filter((row) => row.position);
   const goesOn = (row) => placeOf(row.position) <= top || row.toPar - ranked[0].toPar <= (within ?? 0);
   const through = ranked.filter(goesOn);
-  return { line: through.at(-1)?.total ?? null, madeBy: through.length, rows: ranked.slice(through.length) };
+  return { line: through.at(-1)?.total ?? null, through, rows: ranked.slice(through.length) };
+}
+
+/** Someone with no total at the cut has `missedCut` too, though they keep their status in place of a position. */
+function withCut(ranked, { through, rows }) {
+  const throughIds = new Set(through.map((row) => row.memberId));
+  const playsOn = (row) => row.position || throughIds.has(row.memberId);
+  const missed = [...rows.map((row) => ({ ...row, position: CUT })), ...ranked.filter((row) => !playsOn(row))];
+  return [...ranked.filter(playsOn), ...missed.map((row) => ({ ...row, missedCut: true }))];
 }
 
 function afterCountback(rows) {
@@ -91,10 +99,10 @@ export function totalStandings({ options, finished, members }, rounds) {
   const stillIn = members.filter(({ id }) => !cutIds.has(id)).map((member) => totalRow(member, rounds, terms));
   const isBetweenRounds = rounds.every(({ summary }) => summary.status !== 'live');
   const ranked = finished || isBetweenRounds ? afterCountback(rankBoard(stillIn)) : rankBoard(stillIn);
-  const rows = [...ranked, ...(cut?.rows ?? []).map((row) => ({ ...row, position: CUT }))];
+  const rows = cut ? withCut(ranked, cut) : ranked;
   return {
     unit: inPoints ? 'points' : 'toPar',
-    cut: cut && { line: cut.line, madeBy: cut.madeBy },
+    cut: cut && { line: cut.line, madeBy: cut.through.length },
     rows: rows.map(({ prize, countback, ...row }) =>
       finished && prize ? { ...row, position: positionText(prize), decidedBy: prize.decidedBy } : row,
     ),

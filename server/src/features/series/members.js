@@ -36,13 +36,17 @@ async function settleTeams(tx, series, players) {
   return players.map(({ team }) => teamCalled(teams, team)?.name ?? null);
 }
 
-/** Newcomers get the results that they had as guests. Except in a season, they are entered in rounds yet to start. */
-async function bringIntoRounds(tx, series, newcomers, userId) {
-  await tx.run(
+/** Members get the results that they had as guests. */
+const recogniseGuests = (tx, seriesId) =>
+  tx.run(
     `update tournament_entries set member_id = member_entered_as(tournament_id, user_id, name)
      where member_id is null and gone is null and tournament_id in (select id from tournaments where series_id = $1)`,
-    [series.id],
+    [seriesId],
   );
+
+/** Except in a season, newcomers are entered in rounds yet to start. */
+async function bringIntoRounds(tx, series, newcomers, userId) {
+  await recogniseGuests(tx, series.id);
   if (series.scoring === 'merit') return;
   for (const { id, status } of await listRounds(tx, series.id)) {
     if (status === 'open') await enterMembers(tx, series, await lockEvent(tx, id, userId), newcomers, userId);
@@ -121,6 +125,11 @@ async function giveMember(tx, { seriesId, memberId, userId }, organiserId) {
       'That golfer is in this series already. The organiser can remove one of the two names.',
     );
   }
+  await tx.run(
+    `update tournament_entries set claimed_with_member = true
+     where member_id = (select id from series_members where id = $1 and name is not null)`,
+    [memberId],
+  );
   const given = await tx.run(
     'update series_members set user_id = $2, name = null where id = $1 and (name is not null or user_id = $2)',
     [memberId, userId],
@@ -130,14 +139,16 @@ async function giveMember(tx, { seriesId, memberId, userId }, organiserId) {
   await inEachRound(tx, memberId, organiserId, async (event, listed, field) => {
     const own = field.find((entry) => entry.userId === userId);
     if (listed.userId || (own?.started && listed.started)) return;
-    if (own) await linkEntry(tx, asOrganiser(event, organiserId), listed, own, { keepsTerms: listed.started });
+    if (own) await linkEntry(tx, asOrganiser(event, organiserId), listed, own, { keepsResult: true });
     else await giveEntry(tx, asOrganiser(event, organiserId), listed, userId);
   });
+  await recogniseGuests(tx, seriesId);
 }
 
 /** Makes a member a typed name again, also in the rounds that they were entered in as an account. */
 async function takeMemberBack(tx, memberId, name, organiserId) {
   await tx.run('update series_members set user_id = null, name = $2 where id = $1', [memberId, name]);
+  await tx.run('update tournament_entries set claimed_with_member = false where member_id = $1', [memberId]);
   await tx.run(
     'update tournament_entries set linked = true, listed_name = $2 where member_id = $1 and user_id is not null',
     [memberId, name],
@@ -150,15 +161,19 @@ async function takeMemberBack(tx, memberId, name, organiserId) {
   );
 }
 
-/** A name that is given to an account in one round, or taken back, is so in the whole series. */
+/**
+ * A member's name that is given to an account in one round, or taken back, is so in the whole series. Any other name
+ * stood for the member only while it had their account.
+ */
 export async function followLink(tx, { seriesId, organiserId }, entryId) {
-  const { memberId, userId, name } = await tx.one(
-    'select member_id, user_id, name from tournament_entries where id = $1',
+  const { memberId, userId, name, claimedWithMember } = await tx.one(
+    'select member_id, user_id, name, claimed_with_member from tournament_entries where id = $1',
     [entryId],
   );
   if (!memberId) return;
   if (userId) await giveMember(tx, { seriesId, memberId, userId }, organiserId);
-  else await takeMemberBack(tx, memberId, name, organiserId);
+  else if (claimedWithMember) await takeMemberBack(tx, memberId, name, organiserId);
+  else await tx.run('update tournament_entries set member_id = null where id = $1', [entryId]);
 }
 
 /** A name changes everywhere. A handicap or a team changes in the rounds that the member has yet to start. */
@@ -186,12 +201,16 @@ export async function changeMember(tx, series, before, { userId: accountId, ...c
 }
 
 /** They come out of rounds yet to start, and stay as a guest in the others. */
-export async function removeMember(tx, member, userId) {
-  await inEachRound(
-    tx,
-    member.id,
-    userId,
-    (event, entry) => event.status === 'open' && removeEntry(tx, event, entry, userId),
-  );
+export async function removeMember(tx, series, member, userId) {
+  const hasCut = series.scoring === 'total' && series.options.cut;
+  await inEachRound(tx, member.id, userId, async (event, entry) => {
+    if (hasCut && entry.started) {
+      throw conflict(
+        'started',
+        `${member.name} has scores that bear on the cut. The organiser marks them withdrawn instead.`,
+      );
+    }
+    if (event.status === 'open') await removeEntry(tx, event, entry, userId);
+  });
   await tx.run('delete from series_members where id = $1', [member.id]);
 }

@@ -14,30 +14,14 @@ export async function withoutBlocked(tx, members, organiserId) {
   return members.filter(({ userId }) => !hidden.some(({ hiddenId }) => hiddenId === userId));
 }
 
-/** By member, the index that each account was first entered on, or else has now. */
-async function fixedIndexes(tx, series) {
-  if (series.scoring !== 'total' || !series.options.fixedIndexes) return new Map();
-  const rows = await tx.all(
-    `select m.id, coalesce((
-       select coalesce(e.declared_index, p.declared_index, p.index)
-       from tournament_entries e left join round_players p on p.entry_id = e.id
-       where e.member_id = m.id order by e.seq limit 1), u.playing_index) as index
-     from series_members m join users u on u.id = m.user_id where m.series_id = $1`,
-    [series.id],
-  );
-  return new Map(rows.map(({ id, index }) => [id, index]));
-}
-
 export async function enterMembers(tx, series, event, members, userId) {
   const enteredIds = (await listEntries(tx, event.id)).map((entry) => entry.memberId);
-  const fixed = await fixedIndexes(tx, series);
   const players = (await withoutBlocked(tx, members, userId))
     .filter(({ id, hasLeft }) => !hasLeft && !enteredIds.includes(id))
-    .map(({ id, declaredIndex, team, ...member }) => ({
+    .map(({ id, team, ...member }) => ({
       ...member,
       memberId: id,
       team: isMatchPlay(event) ? team : null,
-      declaredIndex: declaredIndex ?? fixed.get(id),
     }));
   await tell(tx, asOrganiser(event, userId), await enter(tx, event, players), 'entered_in_tournament');
 }

@@ -22,7 +22,7 @@ import { entry, listedPlayer } from '../tournaments/shapes.js';
 import { asOrganiser } from '../tournaments/store.js';
 import { addMembers, changeMember, findMember, removeMember } from './members.js';
 import { weighRound } from './rounds.js';
-import { changeSeries, createSeries, takeOverSeries } from './series.js';
+import { changeSeries, createSeries, deleteSeries, takeOverSeries } from './series.js';
 import * as shapes from './shapes.js';
 import { standingsTable } from './standingsTable.js';
 import { describeSeries, findSeries, listMembers, listSeries, lockSeries, visibleVersions } from './store.js';
@@ -107,7 +107,7 @@ export default async function seriesRoutes(app) {
   app.delete(
     '/series/:id',
     answersSeries({ summary: 'Delete a series. Its rounds stay, as tournaments', response: { 200: done } }),
-    organiserChange((tx, series) => tx.run('delete from series where id = $1', [series.id]).then(() => ({}))),
+    organiserChange((tx, series, { userId }) => deleteSeries(tx, series, userId).then(() => ({}))),
   );
 
   app.post(
@@ -170,7 +170,7 @@ export default async function seriesRoutes(app) {
     seriesChange(async (tx, series, { params, userId }) => {
       const member = await findMember(tx, series, params.memberId);
       if (member.userId !== userId) asOrganiser(series, userId);
-      await removeMember(tx, member, userId);
+      await removeMember(tx, series, member, userId);
       return {};
     }),
   );

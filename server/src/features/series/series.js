@@ -85,6 +85,12 @@ export async function changeSeries(tx, before, changes, userId) {
   );
 }
 
+/** Its rounds are left to the first organiser alone, since only a series can take a second one's rights away. */
+export async function deleteSeries(tx, series, userId) {
+  if (series.organiserId) await changeSeries(tx, series, { secondOrganiserId: null }, userId);
+  await tx.run('delete from series where id = $1', [series.id]);
+}
+
 /** A series that has lost its organisers goes to the first member who offers to run it. */
 export async function takeOverSeries(tx, series, userId) {
   if (isOrganiser(series, userId)) return;

@@ -52,6 +52,7 @@ const row = z.object({
   thru: z.int().describe('Holes played or filled, or else events or matches played'),
   rounds: z.array(cell.nullable()).describe("In the order of the board's rounds, and ending at a missed cut"),
   toPar: figure.optional().describe('What a championship is ranked on'),
+  missedCut: z.boolean().optional().describe('Also of someone who had no total when it was made'),
   decidedBy: maybeText.optional().describe('The step of countback that settled a tie'),
   strokes: figure.optional(),
   holes: z.array(z.object({ number: z.int(), score: figure, toPar: figure })).optional(),

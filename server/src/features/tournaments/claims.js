@@ -25,11 +25,12 @@ export async function claimEntry(tx, event, listed, userId) {
   await refuseRemoved(tx, event.id, userId);
 
   const mustAsk = !own || needsApproval(event, listed);
-  const shared = { subject: 'tournament', subjectId: event.id, hostId: event.organiserId };
+  const hostIds = [event.organiserId, event.secondOrganiserId].filter(Boolean);
+  const shared = { subject: 'tournament', subjectId: event.id, hostId: hostIds[0] };
   if (mustAsk) await lodgeClaim(tx, shared, { entryId: listed.id }, userId);
   else await linkEntry(tx, event, listed, own, { authorId: userId });
   const note = { actorId: userId, subjectId: event.id, detail: `${listed.name} in ${event.name}` };
-  await notify(tx, [event.organiserId], { ...note, kind: mustAsk ? 'entry_asked' : 'entry_claimed' });
+  await notify(tx, hostIds, { ...note, kind: mustAsk ? 'entry_asked' : 'entry_claimed' });
 }
 
 /** For a golfer who has no entry of their own. One that they once left can no longer come back beside it. */
@@ -51,7 +52,7 @@ export async function answerClaim(tx, event, { userId, entryId }, isApproved) {
   if (isApproved) {
     const [listed, own] = [await findEntry(tx, event, entryId), await entryOf(tx, event, userId)];
     if (listed.userId) throw conflict('taken', 'That name now belongs to an account.');
-    if (own) await linkEntry(tx, event, listed, own, { keepsTerms: listed.started });
+    if (own) await linkEntry(tx, event, listed, own, { keepsResult: true });
     else await giveEntry(tx, event, listed, userId);
   }
   const note = { actorId: event.organiserId, subjectId: event.id, detail: event.name };

@@ -152,10 +152,18 @@ async function withTeam(tx, event, entry, team) {
   return findEntry(tx, event, entry.id);
 }
 
+/** A substitute who was typed over a member's name would score for that member. */
+async function refuseOtherThanMember(tx, { memberId, name }) {
+  if (await tx.run('select from series_members where id = $1 and name is distinct from $2', [memberId, name])) {
+    throw invalid('Change this name under Players in the series. Add a substitute as a new player.');
+  }
+}
+
 export async function changeEntry(tx, event, asFound, { team, ...changes }) {
   const before = await withTeam(tx, event, asFound, team);
   const entry = { ...before, ...changes };
   if (entry.userId && entry.name !== before.name) throw invalid('A player with an account goes by their own name.');
+  if (entry.name !== before.name) await refuseOtherThanMember(tx, entry);
   if (entry.roundId && entry.status === 'playing' && before.status !== 'playing') {
     refuseCrowding(await listEntries(tx, event.id), [{ entry, roundId: entry.roundId }]);
   }
@@ -186,14 +194,17 @@ async function keepOneLine(tx, event, listed, joined) {
 
 /**
  * Gives a name from the organiser's list to the account that joined later, whose own entry then goes. The organiser's
- * handicap and tee win, even over scores already made. The account's fill any blanks, unless the name `keepsTerms`.
+ * handicap and tee win, even over scores already made. The account's fill any blanks. With `keepsResult`, whichever entry
+ * has scores keeps its own.
  */
-export async function linkEntry(tx, event, listed, joined, { authorId = event.organiserId, keepsTerms } = {}) {
+export async function linkEntry(tx, event, listed, joined, { authorId = event.organiserId, keepsResult } = {}) {
   if (listed.userId || !joined.userId) throw invalid('Link a name from your list to a player who joined by code.');
   if (listed.started && joined.started) {
     throw conflict('started', 'Both entries have scores. Empty one of the two cards first, or withdraw it.');
   }
   const disqualified = [listed, joined].find(({ status }) => status === 'disqualified');
+  const played = keepsResult && [listed, joined].find(({ started }) => started);
+  const termOf = (field) => (played ? played[field] : (listed[field] ?? joined[field]));
   const before = await keepOneLine(tx, event, listed, joined);
   await changeLines(tx, event, [await findEntry(tx, event, joined.id)], () => ({ entryId: listed.id }));
   for (const table of ['former_flights', 'stray_scores', 'entry_corrections', 'side_game_awards']) {
@@ -202,20 +213,19 @@ export async function linkEntry(tx, event, listed, joined, { authorId = event.or
   await tx.run('delete from tournament_entries where id = $1', [joined.id]);
   await tx.run(
     `update tournament_entries set user_id = $2, listed_name = name, name = null, status = $3,
-       tee_set_id = coalesce(tee_set_id, $4), declared_index = coalesce(declared_index, $5), typed_index = $6,
-       linked = true, team = $7
+       tee_set_id = $4, declared_index = $5, typed_index = $6, linked = true, team = $7
      where id = $1`,
     [
       listed.id,
       joined.userId,
       (disqualified ?? (before.started ? before : listed)).status,
-      ...(keepsTerms ? [null, null, null] : [joined.teeSetId, joined.declaredIndex, joined.typedIndex]),
+      ...['teeSetId', 'declaredIndex', 'typedIndex'].map(termOf),
       before.roundId ? before.team : (listed.team ?? joined.team),
     ],
   );
 
   const entry = await findEntry(tx, event, listed.id);
-  const isNewIndex = !keepsTerms && (entry.declaredIndex !== null || before.index === null);
+  const isNewIndex = !played && (entry.declaredIndex !== null || before.index === null);
   await updateLine(tx, event, { before, entry, isNewIndex }, authorId);
   await settleTeams(tx, event, entry.team ? [entry.id] : []);
   await logStrayScores(tx, event, [entry.id]);

@@ -1,7 +1,7 @@
 // Players whom the organiser need not type again: an earlier event's, and a group's.
 import { nameKey } from '@golf-community/rules/common/names';
 import { GAMES } from '@golf-community/rules/games/games';
-import { hasTeams } from '@golf-community/rules/tournaments/eventFormat';
+import { hasTeams, ranksTeams } from '@golf-community/rules/tournaments/eventFormat';
 import { lacksStrokeIndexes } from '@golf-community/rules/tournaments/eventTees';
 import { teamName, teamsTooLarge } from '@golf-community/rules/tournaments/teams';
 import { notHidden } from '../accounts/store.js';
@@ -12,19 +12,30 @@ import { asOrganiser, findVisibleEvent, listEntries } from './store.js';
 const playableTees = ({ tees, format }) =>
   tees.filter((tee) => GAMES[format].worksWithoutStrokeIndexes || !lacksStrokeIndexes(tee));
 
+/** Someone who withdrew and was replaced has no place in that team to return to. */
+function enteredAfresh(earlier, field, player) {
+  const playedForTeam = field.filter(({ team, status }) => team === player.team && status !== 'withdrawn');
+  const wasReplaced = ranksTeams(earlier) && player.status === 'withdrawn' && playedForTeam.length >= earlier.teamSize;
+  return { ...player, status: 'playing', team: wasReplaced ? null : player.team };
+}
+
 /**
  * Enters the players of an event that the organiser ran, with the handicaps typed for them, and their tees and teams
  * where those fit. Deleted and suspended accounts are left out, and so is anyone across a block.
  */
 export async function copyPlayers(tx, event, earlierId, organiserId) {
-  asOrganiser(await findVisibleEvent(tx, earlierId, organiserId), organiserId);
-  const regulars = await tx.all(
-    `select e.user_id, e.name, e.declared_index, e.typed_index, e.tee_set_id, e.team, 'playing' as status
+  const earlier = asOrganiser(await findVisibleEvent(tx, earlierId, organiserId), organiserId);
+  // An index that a championship fixed was not typed, and has moved on since.
+  const field = await tx.all(
+    `select e.user_id, e.name, e.typed_index, e.tee_set_id, e.team, e.status,
+       case when s.scoring = 'total' then m.declared_index else e.declared_index end as declared_index
      from tournament_entries e left join users u on u.id = e.user_id
+       left join series_members m on m.id = e.member_id and m.user_id = e.user_id left join series s on s.id = m.series_id
      where e.tournament_id = $2 and e.gone is null and (e.name is not null or not u.suspended and ${notHidden('u.id')})
      order by e.seq`,
     [organiserId, earlierId],
   );
+  const regulars = field.map((player) => enteredAfresh(earlier, field, player));
   const broken = teamsTooLarge(event, regulars).map(teamName);
   const teamOf = ({ team }) => (hasTeams(event) && !broken.includes(team) ? team : null);
   const entries = await enterAndTell(

@@ -81,7 +81,12 @@ export function reviewOf(standings, strayScores, markerLines) {
   });
   const strays = strayScores.map((hole) => ({ ...hole, counted: [value(NO_SCORE)], held: hole.held.map(value) }));
   const lowered = entries.flatMap((entry) =>
-    loweredBy(entry, markerLines).map((hole) => ({ entryId: entry.id, name: entry.name, ...hole, marked: value(hole.marked) })),
+    loweredBy(entry, markerLines).map((hole) => ({
+      entryId: entry.id,
+      name: entry.name,
+      ...hole,
+      marked: value(hole.marked),
+    })),
   );
   return { unfinished: unfinishedIn(standings), disputes: [...disputes, ...strays], lowered };
 }

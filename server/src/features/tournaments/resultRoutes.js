@@ -39,7 +39,8 @@ export default async function resultRoutes(app) {
     ...(await describeEvent(db, eventId)),
     ...(byPass && { joinCode: null }),
   });
-  const readReview = async (eventId) => reviewOf(await readStandings(eventId), await listStrayScores(db, eventId), await readMarkerLines(db, eventId));
+  const readReview = async (eventId) =>
+    reviewOf(await readStandings(eventId), await listStrayScores(db, eventId), await readMarkerLines(db, eventId));
 
   polled('/tournaments/:id', 'The tournament, its players and flights', tournament, readEvent);
   polled('/tournaments/:id/leaderboard', 'The leaderboard', leaderboard, fromStandings(leaderboardOf));

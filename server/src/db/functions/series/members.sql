@@ -31,6 +31,18 @@ begin
     except select member_id from tournament_entries where tournament_id = event and gone is null and account is null);
 end $$;
 
+-- The handicap that a series gives a member: the one typed for them, or where a championship fixes indexes, the one that
+-- their account was first entered on, or else has now.
+create or replace function series_handicap(member uuid) returns numeric language plpgsql stable as $$
+begin
+  return (
+    select coalesce(m.declared_index, case when s.scoring = 'total' and s.options @> '{"fixedIndexes": true}' then coalesce((
+        select coalesce(e.declared_index, p.declared_index, p.index)
+        from tournament_entries e left join round_players p on p.entry_id = e.id
+        where e.member_id = m.id and u.id is not null order by e.seq limit 1), u.playing_index) end)
+    from series_members m join series s on s.id = m.series_id left join users u on u.id = m.user_id where m.id = member);
+end $$;
+
 create or replace function recognise_member() returns trigger language plpgsql as $$
 begin
   if exists (select from tournaments where id = new.tournament_id and series_id is not null) then
@@ -40,3 +52,12 @@ begin
 end $$;
 create trigger recognise_member before insert or update of user_id, name on tournament_entries
   for each row when (new.member_id is null) execute function recognise_member();
+
+-- However a member comes to be entered. Triggers fire in the order of their names, so this follows `recognise_member`.
+create or replace function take_series_handicap() returns trigger language plpgsql as $$
+begin
+  new.declared_index = series_handicap(new.member_id);
+  return new;
+end $$;
+create trigger take_series_handicap before insert on tournament_entries
+  for each row when (new.member_id is not null and new.declared_index is null) execute function take_series_handicap();
