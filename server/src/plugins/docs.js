@@ -11,7 +11,7 @@ export async function docs(app) {
       openapi: '3.1.0',
       info: {
         title: 'Golf Community API',
-        version: '0.1.0',
+        version: '0.2.0',
         description: 'Lists are `{ items, nextCursor }`. Errors are `{ code, message }`, with a message fit to show.',
       },
       components: { securitySchemes: { session: BEARER, pass: BEARER } },
