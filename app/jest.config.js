@@ -6,12 +6,25 @@ const project = (platform) => ({
   resolver: 'react-native-worklets/jest/resolver.js',
   // jest-expo's fetch and XMLHttpRequest go nowhere; Node's build of axios reaches the test server.
   moduleNameMapper: { '^axios$': require.resolve('axios') },
+  // Looking a global up through Jest's sandbox is slow, and React and the rules do it all the time.
+  sandboxInjectedGlobals: ['Array', 'Boolean', 'Error', 'Map', 'Math', 'Number', 'Object', 'Set', 'String', 'Symbol'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/tests/support/setup.js'],
 });
 
+// Between them, these reach all that differs by platform: pickers, keyboards, switches, Back, sheets and maps.
+const DIFFER_BY_PLATFORM = ['fields', 'account', 'phoneWays', 'courses', 'handicap'];
+
+const [ios, android] = ['ios', 'android'].map(project);
+const differing = `**/{${DIFFER_BY_PLATFORM}}.test.jsx`;
+const selections = {
+  all: [ios, android],
+  everyday: [ios, { ...android, testMatch: [differing] }],
+  restOfAndroid: [{ ...android, testMatch: [...android.testMatch, `!${differing}`] }],
+};
+
 module.exports = {
-  projects: [project('ios'), project('android')],
+  projects: selections[process.env.APP_TESTS ?? 'all'],
   globalSetup: '<rootDir>/tests/support/startServer.mjs',
   globalTeardown: '<rootDir>/tests/support/stopServer.mjs',
   testTimeout: 180_000,

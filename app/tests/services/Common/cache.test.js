@@ -3,6 +3,9 @@ import { waitFor } from '@testing-library/react-native';
 import { handCacheTo, keepForFirstTee, queryClient, restoreCache } from '../../../src/services/Common/cache.service';
 import { COURSE_KEYS } from '../../../src/services/Courses/courses.api';
 
+// The cache is written at most once a second, and `waitFor` winds a fake clock on.
+jest.useFakeTimers({ advanceTimers: true });
+
 const stored = async () => (await AsyncStorage.getItem('browsing-cache')) ?? '';
 const untilStored = (text) => waitFor(async () => expect(await stored()).toContain(text));
 
