@@ -115,7 +115,9 @@ export async function searchCourses(db, asked, narrowing) {
   return pageOf([...rows, ...following]);
 }
 
-export const hasOnlySamples = async (db) => !(await db.run('select from courses where listed and not sample limit 1'));
+/** A course that a golfer shared is no sign that the directory has been imported. */
+export const hasOnlySamples = async (db) =>
+  !(await db.run('select from courses where listed and not sample and not from_golfer limit 1'));
 
 /** Steps from one country to the next on the index, so the number of courses does not matter. */
 export const listCountries = (db) =>

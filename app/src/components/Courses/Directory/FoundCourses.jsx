@@ -2,7 +2,7 @@ import { useFoundCourses } from '../../../hooks/Courses/useDirectory';
 import { Notice, PagedList, QueryState } from '../../Common';
 
 const SAMPLES_ONLY =
-  'This server has only sample courses. Whoever runs it can add 20,000 real ones with “npm run courses”.';
+  'This server has no course directory yet. Whoever runs it can add 20,000 courses with “npm run courses”.';
 
 /**
  * A search's results, with those on the phone, as `arrange(courses)` lists them. `footer` follows the last that can be had.
