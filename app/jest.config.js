@@ -6,8 +6,8 @@ const project = (platform) => ({
   resolver: 'react-native-worklets/jest/resolver.js',
   // jest-expo's fetch and XMLHttpRequest go nowhere; Node's build of axios reaches the test server.
   moduleNameMapper: { '^axios$': require.resolve('axios') },
-  // Looking a global up through Jest's sandbox is slow, and React and the rules do it all the time.
-  sandboxInjectedGlobals: ['Array', 'Boolean', 'Error', 'Map', 'Math', 'Number', 'Object', 'Set', 'String', 'Symbol'],
+  // Looking these up through Jest's sandbox is slow. No module may declare its own under the same name.
+  sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Number', 'Object'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/tests/support/setup.js'],
 });
