@@ -4,18 +4,17 @@ import useSession from '../hooks/Account/useSession';
 import { useFormerFriendsForgotten } from '../hooks/Rounds/useTypedHandicaps';
 import useBackToTheHole from '../hooks/Scoring/useBackToTheHole';
 import { useOutboxSync } from '../hooks/Scoring/useOutbox';
-import useReadyForNoSignal from '../hooks/Scoring/useReadyForNoSignal';
 import VisitorProvider from '../providers/VisitorProvider';
+import ReadyForNoSignal from './ReadyForNoSignal';
 
 /** What runs while a golfer is signed in, whatever screen they are on. */
 function SignedInWork() {
   useNotificationToasts();
   useOutboxSync();
   useBackToTheHole();
-  useReadyForNoSignal();
   useFormerFriendsForgotten();
   useInheritedPassesOpened();
-  return null;
+  return <ReadyForNoSignal />;
 }
 
 function VisitorsWork() {

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useNavigationState } from '@react-navigation/native';
 import { useState } from 'react';
 import CapsuleTabBar from '../components/Common/Shell/CapsuleTabBar';
 import { ROUTES } from '../constants/routes.constants';
@@ -8,9 +9,18 @@ import RouteScreen from './RouteScreen';
 
 const Tabs = createBottomTabNavigator();
 
+/** A pass replaces the tabs as it opens, so the tab beneath its link neither draws nor fetches unless it is closed. */
+function useIsTabNeeded() {
+  const isUnderPass = useNavigationState(({ routes }) => routes.at(-1).name === ROUTES.PASS);
+  const [isNeeded, setNeeded] = useState(!isUnderPass);
+  if (!isNeeded && !isUnderPass) setNeeded(true);
+  return isNeeded;
+}
+
 export default function HomeTabs() {
   const { user, visitor } = useSession();
   const [firstTab] = useState(user || visitor ? ROUTES.SCORE : ROUTES.COURSES);
+  const isNeeded = useIsTabNeeded();
 
   return (
     <Tabs.Navigator
@@ -21,7 +31,7 @@ export default function HomeTabs() {
     >
       {TAB_ROUTES.map((row) => (
         <Tabs.Screen key={row.name} name={row.name} options={{ icon: row.icon }}>
-          {(screen) => <RouteScreen row={row} {...screen} />}
+          {(screen) => isNeeded && <RouteScreen row={row} {...screen} />}
         </Tabs.Screen>
       ))}
     </Tabs.Navigator>

@@ -1,4 +1,5 @@
 import { totalOf } from '@golf-community/rules/courses/scorecard';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { grouped } from '../../helpers/Common/wording.helper';
 import { placeOf } from '../../helpers/Courses/courseText.helper';
@@ -28,7 +29,7 @@ function HoleLengthBars({ holes }) {
   );
 }
 
-export default function CourseHero({ course }) {
+export default memo(function CourseHero({ course }) {
   const [unit] = useLengthUnit();
   const [longest] = [...course.teeSets].sort((a, b) => totalOf(b.holes, unit) - totalOf(a.holes, unit));
   const facts = [
@@ -68,4 +69,4 @@ export default function CourseHero({ course }) {
       )}
     </Panel>
   );
-}
+});

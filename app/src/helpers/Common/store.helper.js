@@ -14,3 +14,5 @@ export function createStore(initial) {
     },
   };
 }
+
+export const sameItems = (a, b) => a.length === b.length && a.every((item, at) => item === b[at]);

@@ -1,7 +1,8 @@
 import { takesPart } from '@golf-community/rules/round/roundRights';
 import { useIsFocused } from '@react-navigation/native';
-import { replaceEqualDeep, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useRef, useSyncExternalStore } from 'react';
+import { sameItems } from '../../helpers/Common/store.helper';
 import { showToast } from '../../helpers/Common/toast.helper';
 import useSession from '../Account/useSession';
 import useScorekeeper from './useScorekeeper';
@@ -24,7 +25,8 @@ export function useKeptRounds() {
   const last = useRef();
   return useStoreInView(keeper.subscribe, () => {
     const cards = keeper.cards().filter((card) => takesPart(card, userId));
-    last.current = replaceEqualDeep(last.current, { cards: cards.sort(newestFirst), isLoaded: keeper.isLoaded() });
+    const now = { cards: cards.sort(newestFirst), isLoaded: keeper.isLoaded() };
+    if (now.isLoaded !== last.current?.isLoaded || !sameItems(now.cards, last.current.cards)) last.current = now;
     return last.current;
   });
 }

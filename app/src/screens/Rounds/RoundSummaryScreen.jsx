@@ -1,4 +1,5 @@
 import { lineOf, takesPart } from '@golf-community/rules/round/roundRights';
+import { memo } from 'react';
 import { QueryState } from '../../components/Common';
 import AskForStars from '../../components/Courses/Reviews/AskForStars';
 import Settlement from '../../components/Games/Settlement';
@@ -13,7 +14,7 @@ import useSession from '../../hooks/Account/useSession';
 import { useRound } from '../../hooks/Scoring/useKeptRounds';
 import { useFollowFlight } from '../../hooks/Tournaments/useFlights';
 
-function PlayersSummary({ card }) {
+const PlayersSummary = memo(function PlayersSummary({ card }) {
   const line = lineOf(card, useSession().user.id);
   const afterGames = (
     <>
@@ -31,7 +32,7 @@ function PlayersSummary({ card }) {
       <SummaryActions card={card} />
     </>
   );
-}
+});
 
 export default function RoundSummaryScreen({ route }) {
   const { roundId } = route.params;

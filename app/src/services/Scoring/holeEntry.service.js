@@ -53,18 +53,18 @@ export function createHoleEntry({ roundId, userId, keeper, scoringState, form })
     }
   }
 
-  const write = (drafts, card) =>
-    keeper.act(roundId, {
-      type: 'score',
-      number: drafts[0].number,
-      scores: drafts.map((draft) => writeOf(draft, card)),
-    });
-
-  async function saveDrafts(drafts, { card, number, cardNumber }) {
-    const saved = await write(drafts, card);
-    haptics.save();
-    return { saved, lastSave: { number, cardNumber, reversal: reversalOf(drafts, card, saved) } };
+  function write(drafts, card, onStored) {
+    const scores = drafts.map((draft) => writeOf(draft, card));
+    return keeper.act(roundId, { type: 'score', number: drafts[0].number, scores }, onStored);
   }
+
+  /** `noteAfter(saved)` says where scoring then stands, which is drawn together with the new Card. */
+  const saveDrafts = (drafts, { card, number, cardNumber }, noteAfter) =>
+    write(drafts, card, (saved) => {
+      const lastSave = { number, cardNumber, reversal: reversalOf(drafts, card, saved) };
+      scoringState.write(roundId, { lastSave, ...noteAfter?.(saved) });
+      haptics.save();
+    });
 
   /** Puts each refusal beside its player. */
   async function refuse(drafts, card) {
@@ -94,12 +94,13 @@ export function createHoleEntry({ roundId, userId, keeper, scoringState, form })
     const refused = refusedAmong(here, card);
     if (refused.length > 0) return refuse(refused, card);
     const wasFix = here.every((draft) => scoreOn(playerOf(card, draft.playerId), number));
-    const { saved, lastSave } = await saveDrafts(here, now);
-    const players = saved.players.filter((player) => player.card === cardNumber);
+    const inView = ({ players }) => players.filter((player) => player.card === cardNumber);
     const savedIds = here.map((draft) => draft.playerId);
-    const next = holeAfterSaving(saved, players, { number, savedIds, wasFix, userId });
-    scoringState.write(roundId, { drafts: elsewhere, lastSave, number: next });
-    if (!wasFix) mentionSkipped(saved, players, now);
+    const saved = await saveDrafts(here, now, (after) => ({
+      drafts: elsewhere,
+      number: holeAfterSaving(after, inView(after), { number, savedIds, wasFix, userId }),
+    }));
+    if (!wasFix) mentionSkipped(saved, inView(saved), now);
     return true;
   }
 
@@ -112,9 +113,10 @@ export function createHoleEntry({ roundId, userId, keeper, scoringState, form })
       const meant = now.here.filter((draft) => !draft.isUndone);
       const refused = refusedAmong(meant, now.card);
       const sound = meant.filter((draft) => !refused.includes(draft));
-      const { lastSave } = sound.length > 0 ? await saveDrafts(sound, now) : now;
+      const note = { drafts: [...now.elsewhere, ...refused], ...destination };
       form.clearErrors();
-      scoringState.write(roundId, { drafts: [...now.elsewhere, ...refused], lastSave, ...destination });
+      if (sound.length > 0) await saveDrafts(sound, now, () => note);
+      else scoringState.write(roundId, note);
       return true;
     });
 
@@ -138,8 +140,7 @@ export function createHoleEntry({ roundId, userId, keeper, scoringState, form })
   const pickUpOn = (number, players) =>
     inTurn(async (now) => {
       const drafts = players.flatMap(({ id }) => withTap([], playerOf(now.card, id), number, { pickedUp: true }));
-      const { lastSave } = await saveDrafts(drafts, { ...now, number });
-      scoringState.write(roundId, { lastSave });
+      await saveDrafts(drafts, { ...now, number });
     });
 
   function turn(step) {

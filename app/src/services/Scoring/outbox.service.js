@@ -100,11 +100,12 @@ export function createOutbox({ recordStorage, deliver, newId }) {
     flush,
     discard,
     load,
-    async add(action) {
+    async add(action, onAdded) {
       const entry = { ...action, id: newId(), position: (entries.get().at(-1)?.position ?? 0) + 1 };
       await recordStorage.put(entry.id, entry);
       entries.set([...entries.get(), entry]);
       flush();
+      onAdded?.();
     },
     async retry(entry) {
       await update({ ...entry, refusal: null });

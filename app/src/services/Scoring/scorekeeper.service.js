@@ -6,7 +6,7 @@ import { applyAction } from '@golf-community/rules/round/roundActions';
 import { lineOf } from '@golf-community/rules/round/roundRights';
 import { newRound } from '@golf-community/rules/round/roundSetup';
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { createStore } from '../../helpers/Common/store.helper';
+import { createStore, sameItems } from '../../helpers/Common/store.helper';
 import { holeOf } from '../../helpers/Scoring/cardText.helper';
 import { playerOf } from '../../helpers/Scoring/draft.helper';
 import { withEntry, withOutbox } from '../../helpers/Scoring/outbox.helper';
@@ -14,8 +14,6 @@ import { openRecordStorage } from '../Common/recordStorage.service';
 import { createKeptRounds } from './keptRounds.service';
 import { deliverEntry, fetchRound } from './outbox.api';
 import { createOutbox } from './outbox.service';
-
-const sameItems = (a, b) => a.length === b.length && a.every((item, i) => item === b[i]);
 
 /**
  * One account's rounds on this phone: the last server state of each, with the outbox laid over it.
@@ -42,9 +40,10 @@ export function createScorekeeper({ userId, storage, http, newId, beforeChange }
     const last = views.get(roundId);
     if (last && sameItems(last.inputs, inputs)) return last;
     const [served, ...entries] = inputs;
-    const round = withOutbox(served, entries, userId);
-    // Unchanged parts keep their identity, so a sync that changes nothing redraws nothing.
-    const view = { inputs, round, card: round && replaceEqualDeep(last?.card, round.card ?? buildCard(round)) };
+    // Unchanged parts keep their identity, so a sync that changes nothing works out and redraws nothing.
+    const round = replaceEqualDeep(last?.round, withOutbox(served, entries, userId));
+    const card = round === last?.round ? last.card : round && (round.card ?? buildCard(round));
+    const view = { inputs, round, card: replaceEqualDeep(last?.card, card) };
     views.set(roundId, view);
     return view;
   }
@@ -112,13 +111,14 @@ export function createScorekeeper({ userId, storage, http, newId, beforeChange }
     return viewOf(id).card;
   }
 
-  async function act(roundId, given) {
+  /** `onStored(card)` runs before the new Card is drawn, so that whatever it changes is drawn with it. */
+  async function act(roundId, given, onStored) {
     const { round, card } = viewOf(roundId);
     if (!round) throw new BrokenRule('invalid', 'That round is no longer on this phone.');
     const action = asSent(given, card, userId, newId);
     applyAction(round, action, userId);
     await kept.pin(roundId);
-    await outbox.add({ ...action, roundId, courseName: round.courseName });
+    await outbox.add({ ...action, roundId, courseName: round.courseName }, () => onStored?.(viewOf(roundId).card));
     return viewOf(roundId).card;
   }
 

@@ -1,7 +1,7 @@
 import { lineOfPlay } from '@golf-community/rules/geometry/marks';
 import { planHole } from '@golf-community/rules/geometry/yardageBook';
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { memo } from 'react';
 import { FlatList, View } from 'react-native';
 import Svg from 'react-native-svg';
 import { ROUTES } from '../../../constants/routes.constants';
@@ -19,8 +19,8 @@ import HoleGround from './HoleGround';
 const FEWEST_FOR_A_ROUTING = 3;
 const BOX = { width: 92, height: styles.holeThumbnail.height, marginX: 8, marginY: 10 };
 
-function HoleThumbnail({ page: { shapes, guideImageUrl } }) {
-  const plan = useMemo(() => shapes && planHole(shapes), [shapes]);
+const HoleThumbnail = memo(function HoleThumbnail({ shapes, guideImageUrl }) {
+  const plan = shapes && planHole(shapes);
   return (
     <View aria-hidden style={styles.holeThumbnail}>
       {plan && (
@@ -31,7 +31,7 @@ function HoleThumbnail({ page: { shapes, guideImageUrl } }) {
       {guideImageUrl && <GuideImage url={guideImageUrl} contentFit="cover" />}
     </View>
   );
-}
+});
 
 function MappingRow({ pages, onPress }) {
   const known = pages.filter((page) => page.shapes || page.greenCentre).length;
@@ -50,7 +50,7 @@ function MappingRow({ pages, onPress }) {
 }
 
 /** The routing, and a tile for each hole. Showing it fetches the guide, which is then on the phone for the round. */
-export default function GuidePreview({ course }) {
+export default memo(function GuidePreview({ course }) {
   const navigation = useNavigation();
   const guide = useGuide(course.id);
   const [tee] = useChosenTee(course);
@@ -77,7 +77,7 @@ export default function GuidePreview({ course }) {
             const hole = tee?.holes[page.number - 1];
             return (
               <Panel flush onPress={() => open(page.number)} style={styles.holeTile}>
-                {isIllustrated && <HoleThumbnail page={page} />}
+                {isIllustrated && <HoleThumbnail shapes={page.shapes} guideImageUrl={page.guideImageUrl} />}
                 <View style={styles.holeTileText}>
                   <Text variant="strong">Hole {page.number}</Text>
                   {hole && (
@@ -94,4 +94,4 @@ export default function GuidePreview({ course }) {
       {guide.data && <MappingRow pages={pages} onPress={() => open(1)} />}
     </Section>
   );
-}
+});

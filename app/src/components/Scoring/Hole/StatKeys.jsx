@@ -1,10 +1,13 @@
+import { useMemo } from 'react';
 import { View } from 'react-native';
+import useSteadyHandler from '../../../hooks/Scoring/useSteadyHandler';
 import layout from '../../../styles/Common/layout.styles';
 import styles from '../../../styles/Scoring/holeEntry.styles';
 import { Text } from '../../Common';
 import NumberRow from './NumberRow';
 import ScoreKey from './ScoreKey';
 
+const FIELDS = ['putts', 'fairway', 'fairwaySide', 'gir', 'penalties'];
 const LIKELY = { putts: [0, 1, 2, 3, 4], penalties: [1] };
 const ANSWERS = {
   fairway: { title: 'fairway', hit: 'hit', miss: 'miss' },
@@ -69,7 +72,11 @@ function MissedSide({ name, side, ...key }) {
 
 /** Putts, fairway, green and penalties. Tapping a chosen one again leaves it unrecorded. */
 export default function StatKeys({ name, par, score, puttsOnly, disabled, onChange }) {
-  const toggle = (field) => (value) => onChange({ [field]: value === score[field] ? null : value });
+  const toggle = useSteadyHandler((field, value) => onChange({ [field]: value === score[field] ? null : value }));
+  const toggles = useMemo(
+    () => Object.fromEntries(FIELDS.map((field) => [field, (value) => toggle(field, value)])),
+    [toggle],
+  );
 
   const count = (field) => (
     <NumberRow
@@ -77,14 +84,14 @@ export default function StatKeys({ name, par, score, puttsOnly, disabled, onChan
       likely={LIKELY[field]}
       value={score[field]}
       kindOf={statKind}
-      onChoose={toggle(field)}
+      onChoose={toggles[field]}
       onClear={() => onChange({ [field]: null })}
     />
   );
 
   function hitOrMiss(field) {
     const { title, hit, miss } = ANSWERS[field];
-    const key = { kind: 'stat', disabled, onPress: toggle(field) };
+    const key = { kind: 'stat', disabled, onPress: toggles[field] };
     return (
       <View role="radiogroup" aria-label={`${name}’s ${title}`} style={styles.keys}>
         <ScoreKey {...key} value={hit} text="Hit" label={`${name}, ${title} hit`} chosen={score[field] === hit} />
@@ -110,7 +117,7 @@ export default function StatKeys({ name, par, score, puttsOnly, disabled, onChan
         </Stat>
       </View>
       {par !== 3 && score.fairway === 'miss' && (
-        <MissedSide {...{ name, disabled }} side={score.fairwaySide} onPress={toggle('fairwaySide')} />
+        <MissedSide {...{ name, disabled }} side={score.fairwaySide} onPress={toggles.fairwaySide} />
       )}
     </>
   );

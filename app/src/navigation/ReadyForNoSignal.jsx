@@ -1,14 +1,14 @@
 import { useQueries } from '@tanstack/react-query';
-import { useEffect } from 'react';
-import { nextEvents } from '../../helpers/Tournaments/tournament.helper';
-import { keepForFirstTee } from '../../services/Common/cache.service';
-import { fetchTournamentView } from '../../services/Tournaments/tournaments.api';
-import useSession from '../Account/useSession';
-import { FRIEND_KEYS, useFriends } from '../Circle/useFriends';
-import { keptCourseQuery, keptGuideQuery } from '../Courses/useNines';
-import { ROUND_KEYS, useRoundHistory } from '../Rounds/useRounds';
-import { TOURNAMENT_KEYS, useTournaments } from '../Tournaments/useTournaments';
-import useScorekeeper from './useScorekeeper';
+import { memo, useEffect } from 'react';
+import { nextEvents } from '../helpers/Tournaments/tournament.helper';
+import useSession from '../hooks/Account/useSession';
+import { FRIEND_KEYS, useFriends } from '../hooks/Circle/useFriends';
+import { keptCourseQuery, keptGuideQuery } from '../hooks/Courses/useNines';
+import { ROUND_KEYS, useRoundHistory } from '../hooks/Rounds/useRounds';
+import useScorekeeper from '../hooks/Scoring/useScorekeeper';
+import { TOURNAMENT_KEYS, useTournaments } from '../hooks/Tournaments/useTournaments';
+import { keepForFirstTee } from '../services/Common/cache.service';
+import { fetchTournamentView } from '../services/Tournaments/tournaments.api';
 
 const FRESH_MS = 10 * 60 * 1000;
 const LATEST_ROUNDS = 3;
@@ -38,21 +38,33 @@ function useGuidesKept(courseIds) {
   useQueries({ queries: ids.map((id) => ({ ...keptGuideQuery(id), staleTime: GUIDES.freshMs })) });
 }
 
-/** Keeps what a first tee with no signal needs: friends, home and recent courses, next events and latest rounds. */
-export default function useReadyForNoSignal() {
+/** The history changes with every hole saved. This takes only plain values from it, so a save runs none of its queries. */
+const KeptForFirstTee = memo(function KeptForFirstTee({ recentCourseIds, historyTime, isSettled }) {
   const { homeCourseId } = useSession().user;
-  const [friends, history, events] = [useFriends(), useRoundHistory(), useTournaments()];
-  useLatestRoundsKept(history);
+  const [friends, events] = [useFriends(), useTournaments()];
 
-  const courseIds = new Set([homeCourseId, ...history.courses.map(({ id }) => id)].filter(Boolean));
+  const courseIds = new Set([homeCourseId, ...recentCourseIds.split(',')].filter(Boolean));
   const queries = [...[...courseIds].map(keptCourseQuery), ...nextEvents(events.items, NEXT_EVENTS).map(eventQuery)];
-  const answers = [friends, history, events, ...useQueries({ queries })];
+  const answers = [friends, events, ...useQueries({ queries })];
   useGuidesKept([...[...courseIds].slice(0, GUIDES.courses), nextEvents(events.items, 1)[0]?.courseId]);
 
   const keys = JSON.stringify([...LIST_KEYS, ...queries.map(({ queryKey }) => queryKey)]);
   const answerTimes = answers.map(({ dataUpdatedAt }) => dataUpdatedAt).join();
-  const { isSettled } = history;
   useEffect(() => {
     if (isSettled) keepForFirstTee(JSON.parse(keys));
-  }, [isSettled, keys, answerTimes]);
+  }, [isSettled, keys, answerTimes, historyTime]);
+  return null;
+});
+
+/** Keeps what a first tee with no signal needs: friends, home and recent courses, next events and latest rounds. */
+export default function ReadyForNoSignal() {
+  const history = useRoundHistory();
+  useLatestRoundsKept(history);
+  return (
+    <KeptForFirstTee
+      recentCourseIds={history.courses.map(({ id }) => id).join()}
+      historyTime={history.dataUpdatedAt}
+      isSettled={history.isSettled}
+    />
+  );
 }
