@@ -20,7 +20,8 @@ const PLAYERS = `
     left join users u on u.id = coalesce(p.user_id, e.user_id)
   where p.round_id = r.id`;
 
-// A list for each field, which takes PostgreSQL a third as long as an object for each write.
+// A list for each field, which takes PostgreSQL a third as long as an object for each write. No aggregate here may
+// have its own `distinct` or `order by`: PostgreSQL would sort the rows for it, and the log would lose its order.
 const LOG = `
   select json_build_object(
       'writeId', json_agg(write_id), 'playerId', json_agg(player_id), 'number', json_agg(number),
@@ -28,7 +29,7 @@ const LOG = `
       'putts', json_agg(putts), 'fairway', json_agg(fairway), 'gir', json_agg(gir), 'penalties', json_agg(penalties),
       'replaces', json_agg(replaces), 'girFollows', json_agg(gir_follows), 'fairwaySide', json_agg(fairway_side),
       'authorId', json_agg(author_id), 'correction', json_agg(correction), 'held', json_agg(held)) as writes,
-    array_agg(distinct author_id) as author_ids
+    array_agg(author_id) as author_ids
   from (select * from score_writes where player_id = any(array(select id from round_players where round_id = r.id))
         order by seq) logged`;
 
@@ -49,7 +50,7 @@ const AUTHORS = `
   select coalesce(jsonb_object_agg(author_id, coalesce(
       (select coalesce(display_name, 'Golfer') from users where id = author_id),
       visitor_name(case when t.id is null then 'round' else 'tournament' end, coalesce(t.id, r.id), author_id))), '{}')
-  from unnest(log.author_ids || called.author_ids) author_id where author_id is not null`;
+  from (select distinct unnest(log.author_ids || called.author_ids) as author_id) authors where author_id is not null`;
 
 // One statement, so a round and its log are from one moment.
 const ROUNDS = `
