@@ -36,6 +36,21 @@ test("a round keeps the phone's copies, whatever has become of the course", asyn
   assert.deepEqual([card.courseId, card.courseName, card.players[0].playingHandicap], [null, 'Sample Gone', 12]);
 });
 
+test('a log comes back in the order that it was written, whoever wrote it', async () => {
+  const { ann, ben, both } = await twoFriends();
+  const card = await startTestRound(ann, courseId, { players: both });
+  const writeIds = [];
+  for (const [at, scorer] of [ann, ben, ann, ben].entries()) {
+    writeIds.push(randomUUID());
+    await sendScores(scorer, card, 1, [{ playerId: card.players[at % 2].id, writeId: writeIds[at], strokes: 3 + at }]);
+  }
+  const { writes } = await ann.get(`/rounds/${card.id}`);
+  assert.deepEqual(
+    writes.map((write) => write.writeId),
+    writeIds,
+  );
+});
+
 test('a later edit of the course changes no round', async () => {
   const [ann, edited] = [await golfer(), await listCourse(db)];
   const card = await startTestRound(ann, edited);
