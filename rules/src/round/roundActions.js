@@ -121,8 +121,7 @@ const ACTIONS = {
   /** A player who leaves mid-round is `retired`, never removed: another phone may still hold their scores. */
   changePlayer(round, { playerId, changes }, userId) {
     refuseInTournament(round);
-    const player = round.players.find((line) => line.id === playerId);
-    if (!player) throw new BrokenRule('invalid', 'That player is not on this card.');
+    const player = scoredPlayer(round, { playerId });
     // A move to another card ends the right to make it, which must not refuse its own retry.
     if (changes.card && Object.entries(changes).every(([field, value]) => player[field] === value)) return round;
     if (!mayScoreFor(round, player, userId)) throw new BrokenRule('not_allowed', 'You can change only your own card.');

@@ -1,5 +1,6 @@
-import { LIMITS } from '../common/limits.js';
 import { z } from 'zod';
+import { sum } from '../common/arithmetic.js';
+import { LIMITS } from '../common/limits.js';
 import { MAX_IMAGES } from '../common/mediaLimits.js';
 import { isSameTee } from '../courses/ownTees.js';
 import { settleStrokeIndexes } from '../courses/strokeIndexes.js';
@@ -72,7 +73,7 @@ function checkRatings(tee, context) {
     const rating = tee[fields[0]];
     if (rating == null) continue;
     const holes = holesPlayed(tee, layout);
-    const par = holes.reduce((sum, hole) => sum + hole.par, 0);
+    const par = sum(holes.map((hole) => hole.par));
     if (layout !== 'all' && (tee.holes.length !== 18 || tee.courseRating == null)) {
       refuse(fields[0], 'A nine has its own rating only on a rated tee of 18 holes.');
     } else if (!fitsPar(rating, par)) {

@@ -1,13 +1,15 @@
+import { sum } from '@golf-community/rules/common/arithmetic';
 import { useState } from 'react';
+import { counted } from '../../helpers/Common/wording.helper';
 import useRequireSignIn from '../../hooks/Account/useRequireSignIn';
 import { useVote } from '../../hooks/News/useNews';
 import { Button, ListRow, RowGroup, Section } from '../Common';
 import Choices from './Choices';
 
 function PollResults({ poll: { options, counts, myChoice } }) {
-  const total = counts.reduce((sum, count) => sum + count, 0);
+  const total = sum(counts);
   return (
-    <Section title={`Results: ${total} ${total === 1 ? 'vote' : 'votes'}`}>
+    <Section title={`Results: ${counted(total, 'vote')}`}>
       <RowGroup>
         {options.map((option, at) => (
           <ListRow

@@ -1,7 +1,7 @@
 import { isRated } from '@golf-community/rules/courses/tees';
 import { plainTeePaint, teePaints } from '../../theme';
 import { countryName } from '../Common/countries.helper';
-import { grouped } from '../Common/wording.helper';
+import { counted, grouped } from '../Common/wording.helper';
 
 const KM_PER_MILE = 1.609344;
 
@@ -32,7 +32,7 @@ export function teePaint(name) {
 
 export function strokesText(strokes) {
   if (!strokes) return null;
-  const count = `${Math.abs(strokes)} ${Math.abs(strokes) === 1 ? 'stroke' : 'strokes'}`;
+  const count = counted(Math.abs(strokes), 'stroke');
   return strokes > 0 ? `You get ${count}` : `You give ${count}`;
 }
 

@@ -1,4 +1,4 @@
-import { formatHandicap, formatStrokes } from '@golf-community/rules/common/format';
+import { formatHandicap, formatStrokes, namedHoles } from '@golf-community/rules/common/format';
 import { isRated, isRatedForStrokes } from '@golf-community/rules/courses/tees';
 import { playOf } from '@golf-community/rules/games/games';
 import { givesStrokes, strokesIn } from '@golf-community/rules/games/setup';
@@ -21,7 +21,7 @@ function whereStrokesFall({ tee, playingHandicap }) {
   const most = Math.max(...tee.holes.map((hole) => Math.abs(hole.received)));
   const numbers = tee.holes.filter((hole) => Math.abs(hole.received) === most).map((hole) => hole.number);
   const isEverywhere = numbers.length === tee.holes.length;
-  const holes = isEverywhere ? 'every hole' : `${numbers.length === 1 ? 'hole' : 'holes'} ${numbers.join(', ')}`;
+  const holes = isEverywhere ? 'every hole' : namedHoles(numbers);
   const elsewhere = most > 1 && !isEverywhere ? `, and ${most - 1} on the rest` : '';
   return `${playingHandicap < 0 ? 'Gives back' : 'Gets'} ${most} on ${holes}${elsewhere}`;
 }

@@ -4,15 +4,12 @@ import { ActivityIndicator } from 'react-native';
 import { Empty, Icon, ListRow, Notice, Page, Panel, RowGroup, Segments, SwitchRow } from '../../components/Common';
 import Awaiting from '../../components/Tournaments/Awaiting';
 import { API_URL } from '../../config';
+import { LENGTH_UNITS } from '../../constants/courses.constants';
 import usePrinting from '../../hooks/Tournaments/usePrinting';
 import { useTournament } from '../../hooks/Tournaments/useTournaments';
 import { colors } from '../../theme';
 
 const SIZES = PAPER_SIZES.map((size) => ({ value: size, label: size }));
-const UNITS = [
-  { value: 'yards', label: 'Yards' },
-  { value: 'metres', label: 'Metres' },
-];
 const ONLY_THIS_COMPUTER = /\/\/(localhost|127\.|\[::1\])/;
 
 const rowsFor = (event) => ({
@@ -56,7 +53,7 @@ function PrintPage({ event }) {
     <Page title="Print" subtitle={event.name}>
       <Panel>
         <Segments label="Paper size" options={SIZES} value={size} onChange={setSize} />
-        <Segments label="Lengths" options={UNITS} value={unit} onChange={setUnit} />
+        <Segments label="Lengths" options={LENGTH_UNITS} value={unit} onChange={setUnit} />
         {offersCodes && (
           <SwitchRow
             label="QR codes on the cards"

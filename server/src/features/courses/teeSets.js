@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { sum } from '@golf-community/rules/common/arithmetic';
 import { inBothUnits, toMetres } from '@golf-community/rules/courses/lengths';
 import { isSameTee, withOwnTee } from '@golf-community/rules/courses/ownTees';
 import { teeDifferences } from '@golf-community/rules/courses/teeDifferences';
@@ -24,7 +25,7 @@ const COLUMNS = `name, gender, course_rating, slope, front_rating, front_slope, 
 const teeOf = ({ pars, strokeIndexes, lengths, formerIds, ...tee }) => ({
   ...tee,
   ...(formerIds && { formerIds }),
-  par: pars.reduce((sum, par) => sum + par, 0),
+  par: sum(pars),
   holes: pars.map((par, at) => ({
     number: at + 1,
     par,

@@ -1,4 +1,5 @@
 import { onSameBall } from '@golf-community/rules/games/setup';
+import { scoreOn } from '@golf-community/rules/round/cardProgress';
 import { loweredHoles } from '@golf-community/rules/round/scoreLog';
 import { ranksTeams } from '@golf-community/rules/tournaments/eventFormat';
 import { prizeLists } from '@golf-community/rules/tournaments/prizes';
@@ -73,7 +74,7 @@ export function reviewOf(standings, strayScores, markerLines) {
     const clashing = line.holes.filter((hole) => hole.clash);
     const numbers = new Set([...clashing, ...line.held].map((hole) => hole.number));
     return [...numbers].map((number) => {
-      const score = line.holes.find((hole) => hole.number === number);
+      const score = scoreOn(line, number);
       const counted = score?.clash ?? [score ?? NO_SCORE];
       const held = line.held.filter((write) => write.number === number);
       return { entryId, name, roundId, playerId: line.id, number, counted: counted.map(value), held: held.map(value) };

@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { sum } from '@golf-community/rules/common/arithmetic';
+import { counted } from '@golf-community/rules/common/format';
 import { listedScorecard } from '../directory/listedScorecard.js';
 import { fullCourseName } from '../directory/sameCourse.js';
 import { aimAtGreens, areasAround, gatherHoles } from './gatherHoles.js';
@@ -59,7 +60,7 @@ function planGuide(routing, shapesOf, course = { tees: [], drawn: [] }) {
     scorecard: scorecard && mayReplace(course, scorecard) ? scorecard : undefined,
     holeCount: length === 18 ? 18 : undefined,
     counts: { added, updated: changed.length - added, unchanged: length - changed.length },
-    summary: `${length} ${length === 1 ? 'hole' : 'holes'}, ${figures}`,
+    summary: `${counted(length, 'hole')}, ${figures}`,
     details: holes.map(describeHole),
     problem,
   };

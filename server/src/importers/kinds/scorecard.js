@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import { sum } from '@golf-community/rules/common/arithmetic';
 import { NINE_RATING_FIELDS } from '@golf-community/rules/courses/tees';
 import { listTeeSets, rowOf, saveTeeSets, UNNAMED_TEE } from '../../features/courses/teeSets.js';
 import { readTable } from '../../tables/readTable.js';
@@ -9,7 +10,7 @@ import { readScorecard, teeTitle } from '../scorecard/readScorecard.js';
 
 export const read = async (bytes, options) => readScorecard(await readTable(bytes), options);
 
-const sumOf = (holes, field) => holes.reduce((sum, hole) => sum + hole[field], 0);
+const sumOf = (holes, field) => sum(holes.map((hole) => hole[field]));
 const unitOf = ({ holes }) => ('metres' in holes[0] ? 'metres' : 'yards');
 
 function describe(tee) {

@@ -1,6 +1,8 @@
 import { hasStarted } from '@golf-community/rules/booking/booking';
 import { formatMoney } from '@golf-community/rules/booking/money';
+import { sum } from '@golf-community/rules/common/arithmetic';
 import { invalid } from '../../http/refusals.js';
+import { inBatches } from '../../longWork/pacing.js';
 import { readTable } from '../../tables/readTable.js';
 import { namedCourse, onlyFile } from '../namedCourse.js';
 import { readTeeSheet, startOf } from '../teeTimes/readTeeSheet.js';
@@ -10,11 +12,6 @@ const BATCH_SIZE = 2000;
 const PRICE_FIELDS = ['listPrice', 'discountPrice', 'currency', 'caddieFee', 'cartFee'];
 
 export const read = async (bytes, options) => readTeeSheet(await readTable(bytes, { keepErrors: true }), options);
-
-const inBatches = (slots) =>
-  Array.from({ length: Math.ceil(slots.length / BATCH_SIZE) }, (_, at) =>
-    slots.slice(at * BATCH_SIZE, (at + 1) * BATCH_SIZE),
-  );
 
 /** A stored slot with no starting hole belongs to the row that `leads` its time: hole 1's, or else the first. */
 function markLeaders(slots) {
@@ -106,7 +103,7 @@ function describeDays(slots) {
       const ends = new Set([Math.min(...prices), Math.max(...prices)]);
       return [...ends].map((price) => formatMoney(price, day[0].currency)).join(' to ');
     };
-    const places = day.reduce((sum, slot) => sum + slot.capacity, 0);
+    const places = sum(day.map((slot) => slot.capacity));
     const passed = hasStarted(day.at(-1), new Date()) ? ' (already past)' : '';
     const closed = day[0].isClosed ? ' (closed in the console, so kept off sale)' : '';
     return `${day[0].local} to ${day.at(-1).local.slice(11)}${passed}${closed}: ${places} places at ${span('discountPrice')}, list ${span('listPrice')}, caddie ${span('caddieFee')}, cart ${span('cartFee')}`;
@@ -120,7 +117,8 @@ export async function plan(db, files, { course: wanted }) {
   if (!course.timeZone) throw invalid(`${course.name} has no time zone. Set its time_zone in the console first.`);
 
   const placed = [];
-  for (const batch of inBatches(markLeaders(sheet.slots))) placed.push(...(await placeInTime(db, course, batch)));
+  for (const batch of inBatches(markLeaders(sheet.slots), BATCH_SIZE))
+    placed.push(...(await placeInTime(db, course, batch)));
   const slots = placed.filter((slot) => !slot.isSkipped).map((slot) => withWhatWasKept(slot, sheet.absent));
   const changed = slots.filter((slot) => !isUnchanged(slot));
   const added = slots.filter((slot) => !slot.kept).length;
@@ -140,7 +138,7 @@ export async function plan(db, files, { course: wanted }) {
   };
 
   async function write() {
-    for (const batch of inBatches(changed)) await saveSlots(db, course.id, batch);
+    for (const batch of inBatches(changed, BATCH_SIZE)) await saveSlots(db, course.id, batch);
     await db.run('update courses set bookable = true where id = $1 and not bookable', [course.id]);
   }
   return { reports: [report], write };

@@ -4,6 +4,7 @@ import { byName } from '@golf-community/rules/games/ranking';
 import { hasTeams } from '@golf-community/rules/tournaments/eventFormat';
 import { byTeam, isPlaying } from '@golf-community/rules/tournaments/teams';
 import { eventTee } from '@golf-community/rules/tournaments/tournament';
+import { inBatches } from '../../../longWork/pacing.js';
 
 const SEATS_IN_A_CART = 2;
 const START_COLUMNS = [
@@ -66,10 +67,7 @@ export function teeSheetByName({ event, entries, flights }) {
   return { tables: [{ columns, rows: playing.map(row) }] };
 }
 
-const inCarts = (riders) =>
-  Array.from({ length: Math.ceil(riders.length / SEATS_IN_A_CART) }, (_, at) =>
-    riders.slice(at * SEATS_IN_A_CART, (at + 1) * SEATS_IN_A_CART),
-  );
+const inCarts = (riders) => inBatches(riders, SEATS_IN_A_CART);
 
 /** Players ride in their card's order, and partners ride together. */
 export function cartSigns({ event, flights }) {
