@@ -25,6 +25,8 @@ export function formatToPar(toPar, decimals = 0) {
 
 export const withMinus = (text) => String(text).replace('-', '−');
 
+export const capitalised = (text) => text[0].toUpperCase() + text.slice(1);
+
 export const counted = (count, noun, plural = `${noun}s`) => `${count} ${count === 1 ? noun : plural}`;
 
 export const namedHoles = (holes) => `${holes.length === 1 ? 'hole' : 'holes'} ${holes.join(', ')}`;

@@ -3,6 +3,8 @@ import { sum } from '../common/arithmetic.js';
 /** The holes that can be played from a tee with this many: all, either nine of eighteen, or a nine twice. */
 export const layoutsFor = (holeCount) => (holeCount === 18 ? ['all', 'front', 'back'] : ['all', 'twice']);
 
+export const teeTitle = ({ name, gender }) => (gender ? `${name} (${gender})` : name);
+
 export const isRated = (tee) => tee.courseRating != null && tee.slope != null;
 
 /** A rating added to a tournament in play serves the handicap record alone, as strokes are fixed by then. */

@@ -1,8 +1,7 @@
+import { capitalised } from '../../helpers/Common/wording.helper';
 import { courseLinks } from '../../helpers/Courses/courseLinks.helper';
 import styles from '../../styles/Courses/coursePage.styles';
 import { ListRow, RowGroup, Section, Text } from '../Common';
-
-const capitalised = (text) => text && text[0].toUpperCase() + text.slice(1);
 
 /** Some sources give the street alone, and others the whole address. */
 function fullAddress({ address, town, region, postcode }) {
@@ -19,7 +18,7 @@ export default function CourseDetails({ course }) {
     { subtitle: 'Phone', title: course.phone, icon: 'phone-outline', onPress: links.call },
     { subtitle: 'Email', title: course.email, icon: 'email-outline', onPress: links.email },
     { subtitle: 'Website', title: site, icon: 'web', onPress: links.website },
-    { subtitle: 'Access', title: capitalised(course.access), icon: 'gate-open' },
+    { subtitle: 'Access', title: course.access && capitalised(course.access), icon: 'gate-open' },
     { subtitle: 'Architect', title: course.architect, icon: 'pencil-ruler' },
     { subtitle: 'Opened', title: course.yearBuilt, icon: 'calendar-outline' },
   ].filter(({ title }) => title);

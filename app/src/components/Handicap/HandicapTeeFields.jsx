@@ -1,7 +1,7 @@
-import { isRated } from '@golf-community/rules/courses/tees';
+import { isRated, teeTitle } from '@golf-community/rules/courses/tees';
 import { useState } from 'react';
 import { dotted } from '../../helpers/Common/wording.helper';
-import { ratingText, teeTitle } from '../../helpers/Courses/courseText.helper';
+import { ratingText } from '../../helpers/Courses/courseText.helper';
 import { useOwnScorecards } from '../../hooks/Courses/useOwnCourses';
 import { Button, Notice, QueryState } from '../Common';
 import { ChoiceField } from '../Common/Form';

@@ -1,8 +1,8 @@
 import { formatStrokes } from '@golf-community/rules/common/format';
+import { teeTitle } from '@golf-community/rules/courses/tees';
 import { guestSchema } from '@golf-community/rules/schemas/guest';
 import { useState } from 'react';
 import { counted, dotted } from '../../helpers/Common/wording.helper';
-import { teeTitle } from '../../helpers/Courses/courseText.helper';
 import { handicapAsTyped } from '../../helpers/Handicap/handicapText.helper';
 import { handicapOfPlayer, isTypedOver } from '../../helpers/Handicap/playingIndex.helper';
 import { confirmDiscard } from '../../hooks/Common/useDiscardWarning';

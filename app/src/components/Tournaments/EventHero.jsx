@@ -1,7 +1,7 @@
+import { teeTitle } from '@golf-community/rules/courses/tees';
 import { eventTee } from '@golf-community/rules/tournaments/tournament';
 import { EVENT_BADGES } from '../../constants/tournaments.constants';
 import { dotted } from '../../helpers/Common/wording.helper';
-import { teeTitle } from '../../helpers/Courses/courseText.helper';
 import { shareText } from '../../helpers/Device/shareText.helper';
 import { eventFacts, invitation } from '../../helpers/Tournaments/tournament.helper';
 import styles from '../../styles/Tournaments/leaderboard.styles';

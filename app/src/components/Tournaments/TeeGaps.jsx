@@ -1,7 +1,7 @@
-import { isRated } from '@golf-community/rules/courses/tees';
+import { isRated, teeTitle } from '@golf-community/rules/courses/tees';
 import { lacksStrokeIndexes, mayRate, teesInUse } from '@golf-community/rules/tournaments/eventTees';
 import { useState } from 'react';
-import { ratingText, teeTitle } from '../../helpers/Courses/courseText.helper';
+import { ratingText } from '../../helpers/Courses/courseText.helper';
 import { useTournamentWrite } from '../../hooks/Tournaments/useTournaments';
 import { ListRow, RowGroup, Section, Text } from '../Common';
 import RatingSheet from '../Courses/Scorecard/RatingSheet';

@@ -1,4 +1,4 @@
-export { counted, dotted } from '@golf-community/rules/common/format';
+export { capitalised, counted, dotted } from '@golf-community/rules/common/format';
 
 export const grouped = (number) => number.toLocaleString('en');
 

@@ -20,8 +20,6 @@ export const placeOf = ({ town, region, country }) =>
 
 export const reviewCountText = (count) => `${grouped(count)} ${count === 1 ? 'review' : 'reviews'}`;
 
-export const teeTitle = ({ name, gender }) => (gender ? `${name} (${gender})` : name);
-
 export const ratingText = (tee) => (isRated(tee) ? `${tee.courseRating.toFixed(1)} / ${tee.slope}` : 'Not rated');
 
 export function teePaint(name) {

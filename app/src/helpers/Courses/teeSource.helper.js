@@ -1,3 +1,4 @@
+import { capitalised } from '../Common/wording.helper';
 import { UNIT_MARKS } from './courseText.helper';
 
 const LISTED_SOURCES = { directory: 'From open data', editor: 'Listed by the editor', golfer: 'From a golfer' };
@@ -28,7 +29,7 @@ function figureText({ figure, number }, value) {
   if (figure === 'holeCount') return `${value} holes`;
   const shown = (figure.endsWith('Rating') ? value?.toFixed(1) : value) ?? '–';
   const text = UNIT_MARKS[figure] ? `${shown} ${UNIT_MARKS[figure]}` : `${FIGURE_NAMES[figure]} ${shown}`;
-  return number ? `Hole ${number}: ${text}` : text[0].toUpperCase() + text.slice(1);
+  return number ? `Hole ${number}: ${text}` : capitalised(text);
 }
 
 /** One side of a proposal, `listed` or `proposed`, a figure to a line, with lengths in the golfer's unit. */

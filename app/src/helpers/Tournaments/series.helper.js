@@ -4,9 +4,7 @@ import { SCORINGS } from '@golf-community/rules/series/series';
 import { halvesText } from '@golf-community/rules/tournaments/matches';
 import { prizeReason } from '@golf-community/rules/tournaments/prizes';
 import { ENTRY_STATUSES } from '@golf-community/rules/tournaments/tournament';
-import { counted, dotted } from '../Common/wording.helper';
-
-export const capitalised = (word) => `${word[0].toUpperCase()}${word.slice(1)}`;
+import { capitalised, counted, dotted } from '../Common/wording.helper';
 
 /** "round", "session" or "event". */
 export const roundWord = ({ scoring }) => SCORINGS[scoring].round;

@@ -1,12 +1,13 @@
 import { formatHandicap } from '@golf-community/rules/common/format';
 import { nameKey } from '@golf-community/rules/common/names';
+import { teeTitle } from '@golf-community/rules/courses/tees';
 import { eventFormatName, eventSetup, hasTeams } from '@golf-community/rules/tournaments/eventFormat';
 import { sideLetters } from '@golf-community/rules/tournaments/teams';
 import { eventHoles, eventTee } from '@golf-community/rules/tournaments/tournament';
 import { API_URL, WEB_BASE_PATH } from '../../config';
 import { dayKey, formatDay } from '../Common/calendar.helper';
 import { dotted } from '../Common/wording.helper';
-import { ratingText, teeTitle } from '../Courses/courseText.helper';
+import { ratingText } from '../Courses/courseText.helper';
 
 export const entryOf = (event, userId) => event.entries.find((entry) => entry.userId === userId);
 

@@ -1,4 +1,4 @@
-import { isRated } from '@golf-community/rules/courses/tees';
+import { isRated, teeTitle } from '@golf-community/rules/courses/tees';
 import { useState } from 'react';
 import { Empty, ListRow, Panel, QueryState, RowGroup, SwitchRow, Text } from '../../components/Common';
 import RatingSheet from '../../components/Courses/Scorecard/RatingSheet';
@@ -7,7 +7,7 @@ import ScorecardTable from '../../components/Courses/Scorecard/ScorecardTable';
 import TeeChoice from '../../components/Courses/Scorecard/TeeChoice';
 import RoundPage from '../../components/Scoring/RoundPage';
 import { showToast } from '../../helpers/Common/toast.helper';
-import { ratingText, teeTitle } from '../../helpers/Courses/courseText.helper';
+import { ratingText } from '../../helpers/Courses/courseText.helper';
 import useLengthUnit from '../../hooks/Courses/useLengthUnit';
 import { useRound } from '../../hooks/Scoring/useKeptRounds';
 import { useRoundTee } from '../../hooks/Scoring/useRoundEdits';

@@ -1,3 +1,4 @@
+import { capitalised } from '@golf-community/rules/common/format';
 import { invalid } from '../../http/refusals.js';
 import { decimalIn, wholeNumberIn } from '../../tables/cells.js';
 import { columnsOf, readRecords, valuesIn } from '../../tables/readRecords.js';
@@ -96,8 +97,6 @@ function websiteIn(text) {
   return URL.canParse(url) && new URL(url).hostname.includes('.') ? url : undefined;
 }
 
-const sentenceCase = (text) => text[0].toUpperCase() + text.slice(1);
-
 function problemWith(values, { name, lat, lng, country }) {
   if (name?.length > MAX_NAME_LENGTH) return `Its name is longer than ${MAX_NAME_LENGTH} characters.`;
   if (Object.values(values).some((value) => value.length > MAX_TEXT_LENGTH || value.includes('\0'))) {
@@ -143,7 +142,7 @@ function factsOf(values) {
     website: websiteIn(values.website),
     access:
       /^\p{L}/u.test(values.access ?? '') && !NOT_AN_ACCESS.test(values.access)
-        ? sentenceCase(values.access)
+        ? capitalised(values.access)
         : undefined,
     yearBuilt: year > 1400 && year < 2200 ? year : undefined,
     holes: wholeNumberIn(holes) || undefined,

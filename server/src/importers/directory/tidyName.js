@@ -1,3 +1,4 @@
+import { capitalised } from '@golf-community/rules/common/format';
 import { fullCourseName, tellingWords, wordsOf } from './sameCourse.js';
 
 const SIDES = 'north south east west red white blue green gold black silver yellow orange'.split(' ');
@@ -13,8 +14,6 @@ const LAYOUT_WORDS = new Set([
 const FACILITY = /golf|club|resort|links|\bgc\b/i;
 const LEGAL_FORM = /,? (e\.? ?V|GmbH( & Co\.? KG)?|Ltd|Limited|Inc|LLC|Llc|S\.A(\.U)?|ry|(?<=Links )Trust)\.?$/;
 const INITIALS = /\b(Tpc|L?[Pp]ga|Usa|Afb|Rv|Gc|Cc|Jw|Img|Vfw|Ymca|Iii?|Iv)\b(?!\p{L})/gu;
-
-const capitalised = (word) => word[0].toUpperCase() + word.slice(1);
 
 /** For text typed all in capitals or all in small letters. A short word of capitals alone may be initials. */
 export function inMixedCase(text) {

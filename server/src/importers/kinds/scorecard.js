@@ -1,12 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
 import { sum } from '@golf-community/rules/common/arithmetic';
-import { NINE_RATING_FIELDS } from '@golf-community/rules/courses/tees';
+import { NINE_RATING_FIELDS, teeTitle } from '@golf-community/rules/courses/tees';
 import { listTeeSets, rowOf, saveTeeSets, UNNAMED_TEE } from '../../features/courses/teeSets.js';
 import { readTable } from '../../tables/readTable.js';
 import { addCredit } from '../credits.js';
 import { directoryTeeId } from '../directory/store.js';
 import { namedCourse, onlyFile } from '../namedCourse.js';
-import { readScorecard, teeTitle } from '../scorecard/readScorecard.js';
+import { readScorecard } from '../scorecard/readScorecard.js';
 
 export const read = async (bytes, options) => readScorecard(await readTable(bytes), options);
 

@@ -1,3 +1,4 @@
+import { teeTitle } from '@golf-community/rules/courses/tees';
 import { invalid } from '../../http/refusals.js';
 import { decimalIn, headingKey, isBlank, ratingAndSlopeIn, wholeNumberIn } from '../../tables/cells.js';
 import { readLabel } from './labels.js';
@@ -37,7 +38,7 @@ export function fromRowPerTeeAndHole(grid) {
     if (isBlank(cells[teeAt])) throw invalid(`A row for hole ${holeOf(cells)} names no tee.`);
     const { gender } = readLabel(cells[genderAt] ?? '', true);
     const name = rows.find((first) => headingKey(first[teeAt] ?? '') === headingKey(cells[teeAt]))[teeAt];
-    return gender ? `${name} (${gender})` : name;
+    return teeTitle({ name, gender });
   }
 
   const tees = rows.map(teeOf);

@@ -1,4 +1,5 @@
 import { sum } from '@golf-community/rules/common/arithmetic';
+import { teeTitle } from '@golf-community/rules/courses/tees';
 import { MAX_TEE_SETS, teeSetSchema } from '@golf-community/rules/schemas/course';
 import { UNNAMED_TEE } from '../../features/courses/teeSets.js';
 import { invalid } from '../../http/refusals.js';
@@ -92,8 +93,6 @@ function withWomensTee(tees, lines, holeCount) {
   const [shortest] = tees.toSorted((a, b) => sum(figuresOn(a, holeCount)) - sum(figuresOn(b, holeCount)));
   return [...tees, { ...shortest, gender: 'women', figures: [] }];
 }
-
-export const teeTitle = ({ name, gender }) => (gender ? `${name} (${gender})` : name);
 
 /** What is wrong with a tee, each problem naming its hole. */
 function problemsWith(teeSet, { data, error }) {

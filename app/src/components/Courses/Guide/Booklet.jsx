@@ -1,6 +1,7 @@
+import { teeTitle } from '@golf-community/rules/courses/tees';
 import { useRef, useState } from 'react';
 import { ScrollView } from 'react-native';
-import { ratingText, teeTitle } from '../../../helpers/Courses/courseText.helper';
+import { ratingText } from '../../../helpers/Courses/courseText.helper';
 import { useChosenTee, useGuide } from '../../../hooks/Courses/useCourse';
 import pageStyles from '../../../styles/Common/page.styles';
 import { IconButton, OptionRow, Page, RowGroup, Sheet } from '../../Common';

@@ -1,8 +1,9 @@
 import { awaitsCheck } from '@golf-community/rules/courses/ownTees';
 import { totalOf } from '@golf-community/rules/courses/scorecard';
+import { teeTitle } from '@golf-community/rules/courses/tees';
 import { useState } from 'react';
 import { dotted } from '../../../helpers/Common/wording.helper';
-import { formatLength, ratingText, teeTitle } from '../../../helpers/Courses/courseText.helper';
+import { formatLength, ratingText } from '../../../helpers/Courses/courseText.helper';
 import { proposalSide } from '../../../helpers/Courses/teeSource.helper';
 import useRequireSignIn from '../../../hooks/Account/useRequireSignIn';
 import useLengthUnit from '../../../hooks/Courses/useLengthUnit';

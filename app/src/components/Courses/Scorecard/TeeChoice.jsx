@@ -1,4 +1,4 @@
-import { teeTitle } from '../../../helpers/Courses/courseText.helper';
+import { teeTitle } from '@golf-community/rules/courses/tees';
 import { ChipChoice } from '../../Common';
 
 export default function TeeChoice({ tees, tee, onChange, titleOf = teeTitle }) {

@@ -1,12 +1,13 @@
 import { formatStrokes } from '@golf-community/rules/common/format';
 import { awaitsCheck } from '@golf-community/rules/courses/ownTees';
 import { strokesFromTee, totalOf } from '@golf-community/rules/courses/scorecard';
+import { teeTitle } from '@golf-community/rules/courses/tees';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { ROUTES } from '../../../constants/routes.constants';
 import { showToast } from '../../../helpers/Common/toast.helper';
 import { dotted } from '../../../helpers/Common/wording.helper';
-import { formatLength, ratingText, teeTitle } from '../../../helpers/Courses/courseText.helper';
+import { formatLength, ratingText } from '../../../helpers/Courses/courseText.helper';
 import { savedText, teeSourceText } from '../../../helpers/Courses/teeSource.helper';
 import { playingIndexOf } from '../../../helpers/Handicap/playingIndex.helper';
 import useSession from '../../../hooks/Account/useSession';

@@ -1,5 +1,5 @@
 import { figureIn } from '@golf-community/rules/courses/teeDraft';
-import { isRated } from '@golf-community/rules/courses/tees';
+import { isRated, teeTitle } from '@golf-community/rules/courses/tees';
 import { namesRatedTee } from '@golf-community/rules/handicap/roundFiles';
 import { typedRatingSchema } from '@golf-community/rules/schemas/roundFile';
 import { zodResolver } from '@hookform/resolvers/zod';
@@ -7,7 +7,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { counted, dotted } from '../../../helpers/Common/wording.helper';
-import { placeOf, ratingText, teeTitle } from '../../../helpers/Courses/courseText.helper';
+import { placeOf, ratingText } from '../../../helpers/Courses/courseText.helper';
 import { useCourse } from '../../../hooks/Courses/useCourse';
 import { QueryState, Text } from '../../Common';
 import { FormSheet } from '../../Common/Form';

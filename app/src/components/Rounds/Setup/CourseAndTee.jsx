@@ -1,6 +1,7 @@
 import { isSameTee } from '@golf-community/rules/courses/ownTees';
+import { teeTitle } from '@golf-community/rules/courses/tees';
 import { dotted } from '../../../helpers/Common/wording.helper';
-import { ratingText, teeTitle } from '../../../helpers/Courses/courseText.helper';
+import { ratingText } from '../../../helpers/Courses/courseText.helper';
 import { useGuide } from '../../../hooks/Courses/useCourse';
 import { ListRow, RowGroup, SampleBadge, Skeleton } from '../../Common';
 import CourseEmblem from '../../Courses/CourseEmblem';

@@ -1,10 +1,10 @@
 import { formatStrokes } from '@golf-community/rules/common/format';
+import { teeTitle } from '@golf-community/rules/courses/tees';
 import { sidesAmong } from '@golf-community/rules/games/sides';
 import { cardNumbersOf } from '@golf-community/rules/round/cardProgress';
 import { MAX_CARDS, PLAYERS_ON_A_CARD } from '@golf-community/rules/round/roundSetup';
 import { useState } from 'react';
 import { dotted } from '../../../helpers/Common/wording.helper';
-import { teeTitle } from '../../../helpers/Courses/courseText.helper';
 import { handicapOfPlayer } from '../../../helpers/Handicap/playingIndex.helper';
 import useSession from '../../../hooks/Account/useSession';
 import { Button, ListRow, RowGroup, Section, Stack, Text } from '../../Common';

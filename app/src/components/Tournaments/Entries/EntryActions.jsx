@@ -1,3 +1,4 @@
+import { teeTitle } from '@golf-community/rules/courses/tees';
 import { PLAYERS_ON_A_CARD } from '@golf-community/rules/round/roundSetup';
 import { hasTeams, isMatchPlay, ranksTeams } from '@golf-community/rules/tournaments/eventFormat';
 import { byTeam, isPlaying, teamName, withTeammates } from '@golf-community/rules/tournaments/teams';
@@ -6,7 +7,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { ROUTES } from '../../../constants/routes.constants';
 import { dotted } from '../../../helpers/Common/wording.helper';
-import { teeTitle } from '../../../helpers/Courses/courseText.helper';
 import { confirm } from '../../../helpers/Device/confirm.helper';
 import { teamOptions } from '../../../helpers/Tournaments/teams.helper';
 import {

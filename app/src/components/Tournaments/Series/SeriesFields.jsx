@@ -1,7 +1,7 @@
 import { TEAM_COLOURS } from '@golf-community/rules/series/series';
 import { useWatch } from 'react-hook-form';
 import { SERIES_KINDS } from '../../../constants/series.constants';
-import { capitalised } from '../../../helpers/Tournaments/series.helper';
+import { capitalised } from '../../../helpers/Common/wording.helper';
 import { useGroups } from '../../../hooks/Circle/useGroups';
 import { Panel, SwitchRow } from '../../Common';
 import { FormField, PickerField, TextField } from '../../Common/Form';
