@@ -1,7 +1,7 @@
 import { sum } from '../common/arithmetic.js';
 import { counted, formatToPar, withMinus } from '../common/format.js';
-import { hasStopped, joinsAfter, scoreOn } from '../round/cardProgress.js';
-import { clashesAmong, holeOn, idsOf, openHolesOf, sideTotals } from './sides.js';
+import { hasStopped, holeOn, joinsAfter, scoreOn } from '../round/cardProgress.js';
+import { clashesAmong, idsOf, openHolesOf, sideTotals } from './sides.js';
 import { PAID_PLACES, POT_BY_PLACE } from './stakes.js';
 
 // What games that rank a field share: each side plays the course, whatever the others do.

@@ -1,4 +1,4 @@
-import { hasReached, hasStopped, scoreOn } from '../round/cardProgress.js';
+import { hasReached, hasStopped, holeOn, scoreOn } from '../round/cardProgress.js';
 import {
   ballsIn,
   clashesAmong,
@@ -77,7 +77,7 @@ function stillToPlay({ sides, order }, { number, winner, conceded }) {
 function turnsOnClash(contest, number) {
   function possibleNets(player) {
     const score = scoreOn(player, number);
-    const { received } = player.tee.holes.find((hole) => hole.number === number);
+    const { received } = holeOn(player, number);
     return (score?.clash ?? [score]).map((value) => (value?.strokes ?? Infinity) - received);
   }
   const [a, b] = contest.sides.map((side) => {

@@ -40,8 +40,6 @@ export function teamOf(side) {
 /** Someone who takes a leaver's place does not make a side larger. */
 export const sizeOf = (side) => startersAmong(teamOf(side)).length;
 
-export const holeOn = (player, number) => player.tee.holes.find((hole) => hole.number === number);
-
 export const hasJoined = (side, number, order) =>
   side.some((player) => !joinsAfter(order, player, number) || scoreOn(player, number));
 

@@ -1,8 +1,8 @@
 import { linesInGame } from '../round/card.js';
-import { scoreOn } from '../round/cardProgress.js';
+import { holeOn, scoreOn } from '../round/cardProgress.js';
 import { playOf } from './games.js';
 import { contestOf } from './results.js';
-import { holeOn, isBegun, sideScore } from './sides.js';
+import { isBegun, sideScore } from './sides.js';
 
 function ballOn(player, number) {
   const { strokes = null, pickedUp = false, net = null } = scoreOn(player, number) ?? {};

@@ -1,6 +1,9 @@
 import { totalOf } from '../courses/scorecard.js';
 import { lineOf, markerOf } from './roundRights.js';
 
+/** A hole as this player's tee has it, with the strokes that they receive there. */
+export const holeOn = (player, number) => player.tee.holes.find((hole) => hole.number === number);
+
 export const scoreOn = (player, number) => player.holes.find((hole) => hole.number === number);
 
 /** A Card's hole numbers as printed, a nine at a time. */

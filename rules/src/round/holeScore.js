@@ -1,5 +1,7 @@
 export const SCORE_RANGES = { strokes: [1, 15], putts: [0, 10], penalties: [0, 5] };
 
+export const STAT_FIELDS = ['putts', 'fairway', 'fairwaySide', 'gir', 'penalties'];
+
 export const FAIRWAY_SIDES = ['left', 'right'];
 
 /** Why a score cannot be saved, as `{ field, message }`, or null. */

@@ -1,6 +1,4 @@
-import { sideMissed } from './holeScore.js';
-
-const STATS = ['putts', 'fairway', 'fairwaySide', 'gir', 'penalties'];
+import { sideMissed, STAT_FIELDS } from './holeScore.js';
 
 /**
  * Those of a hole's writes that stand, kept up as each arrives. A correction replaces all before it, and a write with no
@@ -133,7 +131,9 @@ export function altersScore(writes, write, playerUserId) {
   if (write.cleared || write.strokes !== before.strokes) return true;
   const after = settleHole([...writes, { ...write, held: false }], playerUserId).score;
   const isChanged = (field) => before[field] !== null && after[field] !== before[field];
-  return STATS.some(isChanged) || after.strokes !== before.strokes || Boolean(before.clash) !== Boolean(after.clash);
+  return (
+    STAT_FIELDS.some(isChanged) || after.strokes !== before.strokes || Boolean(before.clash) !== Boolean(after.clash)
+  );
 }
 
 /** Indexes a round's log, answering `(playerId, holeNumber) => writes`. Those who play one ball share theirs. */

@@ -1,7 +1,7 @@
-import { scoreOn } from '@golf-community/rules/round/cardProgress';
+import { holeOn, scoreOn } from '@golf-community/rules/round/cardProgress';
 import { enteredScore } from '@golf-community/rules/round/holeScore';
 import { lockOn } from '@golf-community/rules/round/roundRights';
-import { authorName, holeOf, shortName, strokesEntered } from '../../helpers/Scoring/cardText.helper';
+import { authorName, shortName, strokesEntered } from '../../helpers/Scoring/cardText.helper';
 import { savedScore, writeOf } from '../../helpers/Scoring/draft.helper';
 import useSession from '../../hooks/Account/useSession';
 import { useRoundAction } from '../../hooks/Scoring/useKeptRounds';
@@ -41,7 +41,7 @@ export default function HeldScore({ card, player, write, maySettle, disabled }) 
             compact
             disabled={disabled}
             label={`Use ${offered.toLowerCase()}`}
-            onPress={() => keep(enteredScore(write, holeOf(player, number).par))}
+            onPress={() => keep(enteredScore(write, holeOn(player, number).par))}
           />
           <Button
             compact

@@ -8,8 +8,6 @@ import { formatLength } from '../Courses/courseText.helper';
 
 const SCORE_NAMES = { '-3': 'albatross', '-2': 'eagle', '-1': 'birdie', 0: 'par', 1: 'bogey', 2: 'double bogey' };
 
-export const holeOf = (player, number) => player.tee.holes.find((hole) => hole.number === number);
-
 /** First names, unless two players in the round share one. */
 export function shortName(player, card) {
   if (player.memberIds) return player.name;

@@ -1,13 +1,12 @@
-import { scoreOn } from '@golf-community/rules/round/cardProgress';
+import { holeOn, scoreOn } from '@golf-community/rules/round/cardProgress';
 import { editedScore, enteredScore, isSameScore } from '@golf-community/rules/round/holeScore';
-import { holeOf } from './cardText.helper';
 
 // A draft is `{ playerId, number, score, replaces }`: one player's hole as tapped, and the writes it began from.
 // One that Undo brought back is also `isUndone`, until the golfer taps on its hole again.
 
 export const playerOf = (card, playerId) => card.players.find((player) => player.id === playerId);
 
-export const savedScore = (player, number) => enteredScore(scoreOn(player, number), holeOf(player, number).par);
+export const savedScore = (player, number) => enteredScore(scoreOn(player, number), holeOn(player, number).par);
 
 export const draftFor = (drafts, player, number) =>
   drafts.find((draft) => draft.playerId === player.id && draft.number === number);
@@ -20,7 +19,7 @@ function isChange(draft, player) {
 
 /** The drafts after a tap. `changes` of null clears the player's hole. */
 export function withTap(drafts, player, number, changes) {
-  const { par } = holeOf(player, number);
+  const { par } = holeOn(player, number);
   const earlier = draftFor(drafts, player, number);
   const fresh = { score: savedScore(player, number), replaces: scoreOn(player, number)?.writeIds ?? [] };
   const { score, replaces } = earlier && isChange(earlier, player) ? earlier : fresh;
@@ -29,7 +28,7 @@ export function withTap(drafts, player, number, changes) {
   return [...drafts.filter((other) => other !== earlier), ...(isChange(draft, player) ? [draft] : [])];
 }
 
-export const parOf = ({ playerId, number }, card) => holeOf(playerOf(card, playerId), number).par;
+export const parOf = ({ playerId, number }, card) => holeOn(playerOf(card, playerId), number).par;
 
 /** A draft as a score to write, on the hole's par now. Stats with no strokes are left for the rules to refuse. */
 export function writeOf(draft, card) {

@@ -1,4 +1,4 @@
-import { scoreOn } from '@golf-community/rules/round/cardProgress';
+import { holeOn, scoreOn } from '@golf-community/rules/round/cardProgress';
 import { editedScore } from '@golf-community/rules/round/holeScore';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -9,7 +9,6 @@ import Awaiting from '../../components/Tournaments/Awaiting';
 import { showToast } from '../../helpers/Common/toast.helper';
 import { counted, dotted } from '../../helpers/Common/wording.helper';
 import { ballOf } from '../../helpers/Rounds/featuredLine.helper';
-import { holeOf } from '../../helpers/Scoring/cardText.helper';
 import { savedScore } from '../../helpers/Scoring/draft.helper';
 import { boxScore, PICKED_UP } from '../../helpers/Scoring/paperCard.helper';
 import useDiscardWarning, { confirmDiscard } from '../../hooks/Common/useDiscardWarning';
@@ -27,7 +26,7 @@ function correctedScore(player, number, box) {
   const saved = savedScore(player, number);
   const { strokes, pickedUp = false } = boxScore(box);
   const putts = saved.putts > strokes ? null : saved.putts;
-  return editedScore(saved, { strokes, pickedUp, putts }, holeOf(player, number).par);
+  return editedScore(saved, { strokes, pickedUp, putts }, holeOn(player, number).par);
 }
 
 /** Cards come in in any order, so any player's is a search away. */

@@ -1,13 +1,12 @@
 import { BrokenRule } from '@golf-community/rules/common/brokenRule';
 import { callStanding } from '@golf-community/rules/games/calls';
 import { buildCard } from '@golf-community/rules/round/card';
-import { scoreOn } from '@golf-community/rules/round/cardProgress';
+import { holeOn, scoreOn } from '@golf-community/rules/round/cardProgress';
 import { applyAction } from '@golf-community/rules/round/roundActions';
 import { lineOf } from '@golf-community/rules/round/roundRights';
 import { newRound } from '@golf-community/rules/round/roundSetup';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { createStore, sameItems } from '../../helpers/Common/store.helper';
-import { holeOf } from '../../helpers/Scoring/cardText.helper';
 import { playerOf } from '../../helpers/Scoring/draft.helper';
 import { withEntry, withOutbox } from '../../helpers/Scoring/outbox.helper';
 import { openRecordStorage } from '../Common/recordStorage.service';
@@ -202,7 +201,7 @@ function asSent(action, card, userId, newId) {
 /** A score replaces the writes on the card now, unless it names the ones that were showing when it was entered. */
 function showing(card, { playerId, replaces }, number) {
   const player = playerOf(card, playerId);
-  return player && { par: holeOf(player, number)?.par, replaces: replaces ?? scoreOn(player, number)?.writeIds ?? [] };
+  return player && { par: holeOn(player, number)?.par, replaces: replaces ?? scoreOn(player, number)?.writeIds ?? [] };
 }
 
 function callShowing({ games }, { gameId, number, call }) {

@@ -1,6 +1,6 @@
-import { scoreOn } from '../../round/cardProgress.js';
+import { holeOn, scoreOn } from '../../round/cardProgress.js';
 import { awardedResult, holePointsGame, playerChoices } from '../holePoints.js';
-import { clashesAmong, holeOn } from '../sides.js';
+import { clashesAmong } from '../sides.js';
 import { PER_POINT } from '../stakes.js';
 
 function dotsFor(player, { callsOn }, number) {

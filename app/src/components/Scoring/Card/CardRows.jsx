@@ -1,11 +1,11 @@
 import { formatToPar } from '@golf-community/rules/common/format';
 import { GAMES } from '@golf-community/rules/games/games';
-import { ninesOf, scoreOn, strokesOver } from '@golf-community/rules/round/cardProgress';
+import { holeOn, ninesOf, scoreOn, strokesOver } from '@golf-community/rules/round/cardProgress';
 import { Fragment } from 'react';
 import { View } from 'react-native';
 import { asPicture } from '../../../helpers/Common/spoken.helper';
 import { dotted } from '../../../helpers/Common/wording.helper';
-import { holeOf, shortName, spokenScore } from '../../../helpers/Scoring/cardText.helper';
+import { shortName, spokenScore } from '../../../helpers/Scoring/cardText.helper';
 import styles from '../../../styles/Scoring/holeEntry.styles';
 import { Panel, Tappable, Text } from '../../Common';
 import ScoreMark from './ScoreMark';
@@ -33,7 +33,7 @@ function FigureRow({ title, players, figureOf, style, ...text }) {
 
 function ScoreCell({ player, number }) {
   const score = scoreOn(player, number);
-  const { received } = holeOf(player, number);
+  const { received } = holeOn(player, number);
   return (
     <View {...asPicture(`${player.name} ${spokenScore(score, received)}`)} style={[styles.cardScore, styles.cardMark]}>
       <ScoreMark size={32} score={score} received={received} />
@@ -42,7 +42,7 @@ function ScoreCell({ player, number }) {
 }
 
 function HoleRow({ number, players, isInView, onPress }) {
-  const { par, strokeIndex } = holeOf(players[0], number);
+  const { par, strokeIndex } = holeOn(players[0], number);
   const facts = dotted([`Par ${par}`, strokeIndex && `SI ${strokeIndex}`]);
   const Row = onPress ? Tappable : View;
 

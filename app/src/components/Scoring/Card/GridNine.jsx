@@ -1,8 +1,8 @@
 import { totalOf } from '@golf-community/rules/courses/scorecard';
-import { hasStopped, runningScore, scoreOn, strokesOver } from '@golf-community/rules/round/cardProgress';
+import { hasStopped, holeOn, runningScore, scoreOn, strokesOver } from '@golf-community/rules/round/cardProgress';
 import { View } from 'react-native';
 import { counted, dotted } from '../../../helpers/Common/wording.helper';
-import { holeOf, pickUpsText, pointsText, spokenScore, totalText } from '../../../helpers/Scoring/cardText.helper';
+import { pickUpsText, pointsText, spokenScore, totalText } from '../../../helpers/Scoring/cardText.helper';
 import styles from '../../../styles/Scoring/scoreGrid.styles';
 import { Row, Tappable, Text } from '../../Common';
 import ScoreMark from './ScoreMark';
@@ -33,7 +33,7 @@ function ScoreLine({ player, numbers, label, onPressHole }) {
   const strokes = strokesOver(player, numbers) ?? '–';
   const cell = (number) => {
     const score = scoreOn(player, number);
-    const { received } = holeOf(player, number);
+    const { received } = holeOn(player, number);
     const spoken = `${player.name}, hole ${number}: ${spokenScore(score, received)}`;
     const mark = <ScoreMark score={score} received={received} />;
     return onPressHole ? (
@@ -71,8 +71,8 @@ function totalLabel(player, game) {
 
 /** Nine holes across. Names sit above their scores, which leaves room for the marks on the narrowest phone. */
 export default function GridNine({ numbers, label, players, game, showsTotal, onPressHole }) {
-  const holesOf = (player) => numbers.map((number) => holeOf(player, number));
-  const hasOwnPars = (player) => holesOf(player).some((hole) => hole.par !== holeOf(players[0], hole.number).par);
+  const holesOf = (player) => numbers.map((number) => holeOn(player, number));
+  const hasOwnPars = (player) => holesOf(player).some((hole) => hole.par !== holeOn(players[0], hole.number).par);
 
   return (
     <View>

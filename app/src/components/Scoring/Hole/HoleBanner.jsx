@@ -1,5 +1,6 @@
+import { holeOn } from '@golf-community/rules/round/cardProgress';
 import { useWindowDimensions, View } from 'react-native';
-import { holeFacts, holeOf } from '../../../helpers/Scoring/cardText.helper';
+import { holeFacts } from '../../../helpers/Scoring/cardText.helper';
 import useHole from '../../../hooks/Scoring/useHole';
 import styles from '../../../styles/Scoring/holeEntry.styles';
 import { IconButton, Text } from '../../Common';
@@ -9,7 +10,7 @@ const NARROW_SCREEN = 360;
 
 export default function HoleBanner({ entry, unit }) {
   const { place, lead } = useHole();
-  const hole = holeOf(lead, place.number);
+  const hole = holeOn(lead, place.number);
   const ground = useGround();
   const variant = useWindowDimensions().width < NARROW_SCREEN ? 'heading' : 'title';
   return (

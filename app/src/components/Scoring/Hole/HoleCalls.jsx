@@ -1,9 +1,10 @@
 import { callsOffered } from '@golf-community/rules/games/calls';
 import { GAMES } from '@golf-community/rules/games/games';
 import { withScore } from '@golf-community/rules/round/card';
+import { holeOn } from '@golf-community/rules/round/cardProgress';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { holeOf, nameIn } from '../../../helpers/Scoring/cardText.helper';
+import { nameIn } from '../../../helpers/Scoring/cardText.helper';
 import { draftFor, isAt } from '../../../helpers/Scoring/draft.helper';
 import useHole from '../../../hooks/Scoring/useHole';
 import { useDrafts } from '../../../hooks/Scoring/useScoringState';
@@ -20,7 +21,7 @@ function useCardWithPutts(entry) {
   const { here } = entry.drafts();
   const asTapped = (player) => {
     const draft = draftFor(here, player, place.number);
-    return draft ? withScore(player, card.games[0], holeOf(player, place.number), draft.score) : player;
+    return draft ? withScore(player, card.games[0], holeOn(player, place.number), draft.score) : player;
   };
   return { ...card, players: card.players.map(asTapped) };
 }

@@ -1,10 +1,10 @@
 import { withScore } from '@golf-community/rules/round/card';
-import { runningScore, scoreOn } from '@golf-community/rules/round/cardProgress';
+import { holeOn, runningScore, scoreOn } from '@golf-community/rules/round/cardProgress';
 import { scoreWarning } from '@golf-community/rules/round/holeScore';
 import { lockOn } from '@golf-community/rules/round/roundRights';
 import { useCallback } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { holeFacts, holeOf } from '../../../helpers/Scoring/cardText.helper';
+import { holeFacts } from '../../../helpers/Scoring/cardText.helper';
 import { draftFor, isPending, savedScore } from '../../../helpers/Scoring/draft.helper';
 import useSession from '../../../hooks/Account/useSession';
 import useHole from '../../../hooks/Scoring/useHole';
@@ -37,7 +37,7 @@ export default function PlayerScore({ player, error, unit, keepsStats, needsPutt
   const { id, name } = player;
   const tapped = useDrafts((drafts) => draftFor(drafts, player, number));
   const draft = tapped && isPending(tapped, card) ? tapped : undefined;
-  const hole = holeOf(player, number);
+  const hole = holeOn(player, number);
   const score = draft?.score ?? savedScore(player, number);
   const line = draft ? withScore(player, card.games[0], hole, score) : player;
   const lock = lockOn(card, player, scoreOn(player, number), useSession().user.id);

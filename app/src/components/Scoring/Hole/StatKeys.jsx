@@ -1,3 +1,4 @@
+import { STAT_FIELDS } from '@golf-community/rules/round/holeScore';
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import useSteadyHandler from '../../../hooks/Scoring/useSteadyHandler';
@@ -7,7 +8,6 @@ import { Text } from '../../Common';
 import NumberRow from './NumberRow';
 import ScoreKey from './ScoreKey';
 
-const FIELDS = ['putts', 'fairway', 'fairwaySide', 'gir', 'penalties'];
 const LIKELY = { putts: [0, 1, 2, 3, 4], penalties: [1] };
 const ANSWERS = {
   fairway: { title: 'fairway', hit: 'hit', miss: 'miss' },
@@ -74,7 +74,7 @@ function MissedSide({ name, side, ...key }) {
 export default function StatKeys({ name, par, score, puttsOnly, disabled, onChange }) {
   const toggle = useSteadyHandler((field, value) => onChange({ [field]: value === score[field] ? null : value }));
   const toggles = useMemo(
-    () => Object.fromEntries(FIELDS.map((field) => [field, (value) => toggle(field, value)])),
+    () => Object.fromEntries(STAT_FIELDS.map((field) => [field, (value) => toggle(field, value)])),
     [toggle],
   );
 
