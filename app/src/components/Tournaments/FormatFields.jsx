@@ -1,15 +1,17 @@
-import { GAMES, PLAYS } from '@golf-community/rules/games/games';
+import { GAMES, GAMES_BY_MODE, PLAYS } from '@golf-community/rules/games/games';
 import { optionsOf } from '@golf-community/rules/games/options';
 import { usualAllowance } from '@golf-community/rules/games/setup';
 import { eventSetup, isMatchPlay, teamPlaysFor, teamSizesFor } from '@golf-community/rules/tournaments/eventFormat';
 import { useWatch } from 'react-hook-form';
 import { allowanceOptions } from '../../helpers/Rounds/roundText.helper';
-import { Stepper } from '../Common';
+import { ChipChoice, Stepper } from '../Common';
 import { Field, PickerField } from '../Common/Form';
-import GameChoice from '../Games/GameChoice';
 import GameOptions from '../Games/Setup/GameOptions';
 
 const FIELDS = ['format', 'play', 'teamSize', 'options', 'allowance'];
+
+const formatOptions = (formats = GAMES_BY_MODE.tournament) =>
+  formats.map((format) => ({ value: format, label: GAMES[format].name }));
 
 const playOptions = (format) => [
   { value: null, label: isMatchPlay({ format }) ? 'Singles' : 'Individuals' },
@@ -43,7 +45,7 @@ export default function FormatFields({ form, formats }) {
     <>
       {formats?.length !== 1 && (
         <Field label="Format" hint={GAMES[format].field?.ranking ?? 'Each flight is one match, worth a point'}>
-          <GameChoice label="Format" mode="tournament" games={formats} value={format} onChange={changeFormat} />
+          <ChipChoice scroll label="Format" options={formatOptions(formats)} value={format} onChange={changeFormat} />
         </Field>
       )}
       <PickerField

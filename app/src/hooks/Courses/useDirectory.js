@@ -1,7 +1,8 @@
+import { matchesSearch } from '@golf-community/rules/courses/courseSearch';
 import { onlineManager, usePrefetchInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { COUNTRY_OPTIONS } from '../../helpers/Common/countries.helper';
-import { matchingCourses } from '../../helpers/Courses/courseMatch.helper';
+import { placeOf } from '../../helpers/Courses/courseText.helper';
 import { readOpenedCourses } from '../../services/Common/cache.service';
 import {
   COURSE_KEYS,
@@ -19,6 +20,13 @@ import { useOwnCourses } from './useOwnCourses';
 const NEAREST = 5;
 // A pin on a map with no roads can be a few kilometres out.
 const ALIKE = { withinKm: 8, most: 3 };
+
+const matchingCourses = (courses, { q = '', country }) =>
+  courses.filter(
+    (course) =>
+      (!country || course.country === country) &&
+      matchesSearch([course.name, placeOf(course), course.postcode].join(' '), q),
+  );
 
 export function useCourseSearch(filters) {
   const search = {

@@ -1,13 +1,13 @@
 import { GAMES } from '@golf-community/rules/games/games';
 import { onlyMarks } from '@golf-community/rules/round/roundRights';
-import { Empty, ListRow, RowGroup, Section } from '../../components/Common';
-import LostFlightNotice from '../../components/Scoring/LostFlightNotice';
+import { Button, Empty, ListRow, Notice, RowGroup, Section } from '../../components/Common';
 import RefusedEntry from '../../components/Scoring/RefusedEntry';
 import RoundPage from '../../components/Scoring/RoundPage';
 import { strokesEntered } from '../../helpers/Scoring/cardText.helper';
 import useSession from '../../hooks/Account/useSession';
 import { useOutbox } from '../../hooks/Scoring/useOutbox';
 import useScorekeeper from '../../hooks/Scoring/useScorekeeper';
+import { useKeepLostFlight } from '../../hooks/Tournaments/useFlights';
 
 function scoresText({ number, scores }, players) {
   const nameOf = (id) => players.find((player) => player.id === id)?.name;
@@ -46,6 +46,19 @@ const WORDING = {
 
 /** An outbox entry in a golfer's words. `players` are those whose names the phone still has. */
 const entryText = (entry, players) => WORDING[entry.type](entry, players);
+
+/** For scores made in a tournament that has since been deleted, or from which the golfer was removed. */
+function LostFlightNotice({ flight }) {
+  const { keep, isKeeping } = useKeepLostFlight(flight.id);
+  return (
+    <Notice
+      tint="warning"
+      message={`The tournament at ${flight.courseName} was deleted, or you are no longer in it. Your scores are still on this phone.`}
+    >
+      <Button compact label="Keep as my own round" busy={isKeeping} onPress={keep} />
+    </Notice>
+  );
+}
 
 export default function UnsentScreen() {
   const { entries, waiting, parked, retry, discard } = useOutbox();
