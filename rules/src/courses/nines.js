@@ -47,7 +47,7 @@ function ratingOf([front, back]) {
   };
 }
 
-const nineRatingsOf = ([front, back]) => ({
+const asFrontAndBackRatings = ([front, back]) => ({
   frontRating: back ? front.courseRating : null,
   frontSlope: back ? front.slope : null,
   backRating: back?.courseRating ?? null,
@@ -67,7 +67,7 @@ function joinedTee(parts) {
   const { name, gender, lengthUnit } = parts[0].tee;
   const { courseRating, slope } = ratingOf(parts);
   const [par, madeFrom] = [sum(holes.map((hole) => hole.par)), parts.map(({ tee }) => tee)];
-  return { name, gender, lengthUnit, courseRating, slope, ...nineRatingsOf(parts), par, holes, madeFrom };
+  return { name, gender, lengthUnit, courseRating, slope, ...asFrontAndBackRatings(parts), par, holes, madeFrom };
 }
 
 /** The tees that can be put together for these nines from the cards of the club's other `courses`. */

@@ -86,7 +86,7 @@ function withUnnumbered(players, cells) {
 }
 
 /** A record for each player in the rows under these `headings`, with their `team` and whether a partner `sharesLine`. */
-export function recordsUnder(headings, rows) {
+export function playerRecordsUnder(headings, rows) {
   const players = headingsByPlayer(headings.cells);
   const sharesLine = players.length > 0;
   function read(cells, place) {

@@ -6,7 +6,7 @@ import { MAX_ENTRIES } from '@golf-community/rules/tournaments/tournament';
 import { invalid } from '../../http/refusals.js';
 import { readTable } from '../../tables/readTable.js';
 import { isTitle, MAX_LINE_LENGTH, readChatLine } from './chatLine.js';
-import { isHeadingRow, namesColumn, recordsUnder } from './listHeadings.js';
+import { isHeadingRow, namesColumn, playerRecordsUnder } from './listHeadings.js';
 import { readTeamLines, withTeamNames } from './teamLists.js';
 
 const MAX_ROWS = 2 * MAX_ENTRIES;
@@ -79,7 +79,7 @@ export async function readPlayerList(list, entries, event = {}) {
   const readLines = (lines) => (hasTeams(event) ? readTeamLines(lines, mostOnTeam(event)) : lines.map(readChatLine));
   const isOneCell = ({ number }) => rows.find((row) => row.number === number).cells.length === 1;
   const underHeadings = () =>
-    recordsUnder(headings, rows).map((record) => (isOneCell(record) ? withTypedHandicap(record) : record));
+    playerRecordsUnder(headings, rows).map((record) => (isOneCell(record) ? withTypedHandicap(record) : record));
   const records = headings ? underHeadings() : readLines(rows.filter(({ cells }) => !namesColumn(cells)));
   const players = hasTeams(event) ? withTeamNames(records, entries).map(teamPlayerFrom) : records.map(playerFrom);
 
