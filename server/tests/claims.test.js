@@ -139,3 +139,15 @@ test('a guest claims their line in a casual round, which the owner approves, and
   assert.deepEqual([after.match, after.match.leader], [before.match, 'B']);
   assert.deepEqual(columns((await sam.get('/rounds')).items, 'id'), [[card.id]]);
 });
+
+test('a claimed line keeps its golfer’s name when they block the owner who named the guest', async () => {
+  const [owner, gus] = [await api.golfer(), await api.golfer('Gus Lee')];
+  const players = [{ userId: owner.id }, { guestName: 'Gus' }];
+  const card = await startTestRound(owner, await listCourse(api.db), { players });
+  const url = `/rounds/${card.id}`;
+  await openNewPass(gus, owner, url);
+  await gus.post(`${url}/players/${card.players[1].id}/claim`);
+  await answerClaim(owner, url, 'approve');
+  await gus.put(`/blocks/${owner.id}`);
+  assert.equal((await gus.get(`${url}/live`)).players[1].name, 'Gus Lee');
+});

@@ -199,6 +199,24 @@ test('a scoring pass is no way round a block', async () => {
   assert.deepEqual(await saveHole(outsider, card, 3, 4, 9), { held: [card.players[1].id] });
 });
 
+test('no score or call is signed with the name of a blocked golfer, or with one that they typed', async () => {
+  const { owner, friend, card, url, marker } = await groupRound();
+  const caller = await api.golfer('Cal');
+  await openNewPass(caller, owner, url, { role: 'score', card: 2 });
+  await caller.put(`${url}/games/${card.games[2].id}/holes/1`, { call: { claim: card.players[2].id } });
+  for (const at of [0, 2]) {
+    const visitor = await marker(card.players[at].card);
+    await visitor.put(`${url}/marker`, { playerId: card.players[at].id });
+    await trySaving(visitor, card, at);
+  }
+  const authorsSeenBy = async (golfer, path) => Object.values((await golfer.get(path)).authors).sort();
+  for (const { id } of [owner, caller]) await friend.put(`/blocks/${id}`);
+  for (const path of [url, `${url}/live`]) {
+    assert.deepEqual(await authorsSeenBy(friend, path), []);
+    assert.deepEqual(await authorsSeenBy(owner, path), ['Cal', 'Gus (by link)', 'Olga (by link)']);
+  }
+});
+
 test("a pass for a round that was given a tournament's id does not open the tournament", async () => {
   const [day, outsider] = [await drawnDay(), await api.golfer()];
   await startTestRound(outsider, courseId, { id: day.event.id });

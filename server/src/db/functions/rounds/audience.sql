@@ -29,17 +29,26 @@ begin
   end if;
 
   if r.hidden <> '{}' then
+    -- A visitor signs with the name of a line, so they are hidden with whoever that name is from.
     blocked_ids = array(
-      select distinct writer from round_players p left join score_writes w on w.player_id = p.id,
-        unnest(array[user_id, named_by, tee_named_by, author_id]) writer
-      where p.round_id = round and writer = any(r.hidden) order by writer);
+      select writer from (
+        select unnest(array[user_id, named_by, tee_named_by, author_id]) as writer
+        from round_players p left join score_writes w on w.player_id = p.id where p.round_id = round
+        union select author_id from call_writes where round_id = round
+        offset 0) writers -- Keeps the condition from being tried on every write.
+      where r.hidden && (writer || array(
+        select coalesce(p.user_id, p.named_by) from marker_lines m join round_players p on p.id = m.player_id
+        where m.holder_id = writer and m.subject_id = coalesce(r.tournament_id, round)
+          and not exists (select from users where id = writer)))
+      order by writer);
   end if;
   if coalesce(blocked_ids, '{}') = '{}' then
     return jsonb_build_object('role', part);
   end if;
   return jsonb_build_object('role', part, 'blocks', jsonb_build_object(
     'viewerId', viewer, 'userIds', blocked_ids,
-    'guestLineIds', array(select id from round_players where round_id = round and named_by = any(blocked_ids) order by id),
+    'guestLineIds', array(
+      select id from round_players where round_id = round and user_id is null and named_by = any(blocked_ids) order by id),
     'teeLineIds', array(select id from round_players where round_id = round and tee_named_by = any(blocked_ids) order by id)));
 end $$;
 
