@@ -68,6 +68,18 @@ test('a stake is stored exactly, and is in coins that exist of the currency that
   assert.deepEqual(inOrder((await ben.get(`${url}/live`)).balances, ids), [0.3, 0.3, -0.3, -0.3]);
 });
 
+test('a payment that is marked keeps its currency, whatever becomes of its game', async () => {
+  const { ana, card, url, ids } = await fourball({ stake: 2.5, currency: 'GBP' });
+  const paymentUrl = `${url}/payments/${randomUUID()}`;
+  await ana.put(paymentUrl, { fromId: ids[0], toId: ids[2], amount: 2.5 });
+  const inYen = (gameId) => ana.send('PUT', `${url}/games/${gameId}`, { game: 'match', stake: 500, currency: 'JPY' });
+  await assertRefused(inYen(card.id), 409, /stakes are in GBP/);
+  await ana.put(`${url}/games/${card.id}`, { game: 'match' });
+  await assertRefused(inYen(randomUUID()), 409, /stakes are in GBP/);
+  await ana.delete(paymentUrl);
+  assert.equal((await inYen(card.id)).body.currency, 'JPY');
+});
+
 test('two phones’ calls clash until one is chosen, and a call that meets a submitted line is held', async () => {
   const { ana, ben, card, url, call, ids } = await fourball();
   const first = { call: { concede: ids[2] }, writeId: randomUUID(), replaces: [] };

@@ -23,9 +23,10 @@ function checkMayChange(round, { sides, acrossField }, userId) {
   }
 }
 
-/** One game's currency is every game's, so it cannot change under a stake that was agreed for another. */
+/** One game's currency is every game's, so it cannot change under another's stake, or under a payment made in it. */
 function withCurrency(round, gameId, currency) {
-  if (currency !== round.currency && gamesOf(round).some(({ id, stake }) => stake && id !== gameId)) {
+  const isFixed = round.payments.length > 0 || gamesOf(round).some(({ id, stake }) => stake && id !== gameId);
+  if (currency !== round.currency && isFixed) {
     const fixed = round.currency ?? 'points';
     throw new BrokenRule(
       'conflict',

@@ -20,7 +20,14 @@ export default function useGamesInPlay(card) {
   }
 
   return {
-    round: { main, sideGames, holeNumbers, players: card.players, currency: card.currency },
+    round: {
+      main,
+      sideGames,
+      holeNumbers,
+      players: card.players,
+      currency: card.currency,
+      hasPayments: card.payments.length > 0,
+    },
     agree: ({ id, ...terms }, currency) =>
       attempt({ type: 'putGame', gameId: id, terms: terms.stake ? { ...terms, currency } : terms }),
     drop,

@@ -7,11 +7,12 @@ import useSession from '../Account/useSession';
 
 /**
  * One game's terms as they are edited. Amounts are kept as typed, so that 5 stays 5 when the currency changes.
- * A round has one currency, which is therefore fixed once another of its games has a stake.
+ * A round has one currency, which is therefore fixed once another of its games has a stake, or a payment is marked.
  */
 export default function useTermsForm(opening, round) {
   const { country } = useSession().user;
-  const isCurrencyFixed = [round.main, ...round.sideGames].some((other) => other.id !== opening.id && other.stake);
+  const isCurrencyFixed =
+    round.hasPayments || [round.main, ...round.sideGames].some((other) => other.id !== opening.id && other.stake);
   const openingCurrency = isCurrencyFixed || opening.stake ? round.currency : currencyOf(country);
   const [currency, setCurrency] = useState(openingCurrency);
   const [chosen, setChosen] = useState(opening);
