@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { roundsCsv } from './support/roundFiles.js';
 import { assertRefused, befriend, startApi } from './support/testApi.js';
 import { listCourse, plainTee } from './support/testCourses.js';
 import { keepStrokes, overPar, PARS, saveHole, startTestRound } from './support/testRounds.js';
@@ -10,6 +11,7 @@ const courseId = await listCourse(db);
 
 const inMay = (day) => `2025-05-${String(day).padStart(2, '0')}`;
 const NINE = { holes: 9, courseRating: 36 };
+const UNRATED = { courseRating: null, slope: null };
 const totalOf = (day, gross, facts) => ({
   date: inMay(day),
   courseName: 'Sample Dunes',
@@ -202,6 +204,48 @@ test('one rating completes every round kept under that name, and no other', asyn
 
   await ana.put(`/me/scores/${id}`, totalOf(1, 90, { courseId, alsoAlike: true }));
   assert.deepEqual([await differentialsOf(ana), await differentialsOf(ben)], [[20, 20, 18], []]);
+});
+
+test('one rating is not given to a total that it shows to be a nine’s', async () => {
+  const ana = await golfer();
+  const { id } = await addTotal(ana, 1, 90, UNRATED);
+  await addTotal(ana, 2, 45, UNRATED);
+  await ana.put(`/me/scores/${id}`, totalOf(1, 90, { alsoAlike: true }));
+  assert.deepEqual(await differentialsOf(ana), [18]);
+});
+
+test('one rating leaves each of the other scores its own par', async () => {
+  const ana = await golfer();
+  const nines = [];
+  for (const par of [35, 37, null]) nines.push(await addTotal(ana, 1, 45, { ...NINE, ...UNRATED, par }));
+  await ana.put(`/me/scores/${nines[0].id}`, totalOf(1, 45, { ...NINE, par: 35, alsoAlike: true }));
+  assert.deepEqual(
+    (await ana.get('/me/scores')).items.map(({ par }) => par),
+    [35, 37, 35],
+  );
+});
+
+test('a total that was corrected stands when its file comes again with a rating', async () => {
+  const ana = await golfer();
+  const send = (rating) => ana.post('/me/rounds/import', roundsCsv([[inMay(1), 'Far Away', '', rating, overPar(20)]]));
+  await send(['', '']);
+  const [{ id }] = (await ana.get('/me/scores')).items;
+  await ana.put(`/me/scores/${id}`, totalOf(1, 89, UNRATED));
+  await send([72, 113]);
+  assert.deepEqual(
+    (await ana.get('/me/scores')).items.map(({ gross }) => gross),
+    [89],
+  );
+});
+
+test('a total that takes in blank holes is not lost to a card', async () => {
+  const ana = await golfer();
+  const [{ id: teeSetId }] = (await ana.get(`/courses/${courseId}`)).teeSets;
+  const { id } = await keepStrokes(db, ana, PARS.slice(0, 16), totalOf(1, 75, { courseId }));
+  await assertRefused(ana.send('POST', `/me/scores/${id}/card`, { teeSetId }), 400, /would lose your total/);
+  assert.deepEqual(await differentialsOf(ana), [3]);
+  await ana.put(`/me/scores/${id}`, totalOf(1, null, { courseId }));
+  assert.equal((await ana.post(`/me/scores/${id}/card`, { teeSetId })).players[0].thru, 16);
 });
 
 test('kept strokes become a submitted card once they have a tee, and a nine goes on the holes chosen', async () => {

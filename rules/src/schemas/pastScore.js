@@ -10,6 +10,9 @@ const EARLIEST_ZONE_MS = 14 * 60 * 60 * 1000;
 
 const hasBegunSomewhere = (date) => Date.parse(date) <= Date.now() + EARLIEST_ZONE_MS;
 
+/** Nobody beats the rating by a stroke a hole, so fewer is a nine's total given for eighteen. */
+export const fewestStrokes = ({ holes, courseRating }) => Math.max(2 * holes, (courseRating ?? 0) - holes);
+
 function checkFigures(score, context) {
   const refuse = (field, message) => context.addIssue({ code: 'custom', path: [field], message });
   const { holes, gross, par, courseRating } = score;
@@ -21,9 +24,7 @@ function checkFigures(score, context) {
   if (courseRating !== null && (courseRating < lowest || courseRating > highest)) {
     return refuse('courseRating', `A rating for ${holes} holes is from ${lowest} to ${highest}.`);
   }
-  // Nobody beats the rating by a stroke a hole, so that is a nine's total given for eighteen.
-  const fewest = Math.max(2 * holes, (courseRating ?? 0) - holes);
-  if (gross !== null && (gross < fewest || gross > MOST_ON_A_HOLE * holes)) {
+  if (gross !== null && (gross < fewestStrokes(score) || gross > MOST_ON_A_HOLE * holes)) {
     refuse('gross', `A total of ${gross} does not fit ${holes} holes.`);
   }
 }

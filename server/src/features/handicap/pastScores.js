@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { fewestStrokes } from '@golf-community/rules/schemas/pastScore';
 import { PAGE_SIZE, pageOf } from '../../http/paging.js';
 
 const COLUMNS = 'id, date, course_id, course_name, tee_name, holes, gross, par, course_rating, slope, for_handicap';
@@ -45,12 +46,13 @@ export const addPastScores = (tx, userId, scores) =>
     [userId, JSON.stringify(scores.map((score) => ({ ...score, id: score.id ?? randomUUID() })))],
   );
 
-/** Gives the scores that are alike the course and rating of `score`, which must not have been stored yet. */
+/** Gives the course and rating of `score`, which must not have been stored yet, to those alike whose totals fit it. */
 export const rateAlike = (tx, { id, courseId, courseName, teeName, holes, par, courseRating, slope }) =>
   tx.run(
-    `update past_scores other set (course_id, course_name, tee_name, par, course_rating, slope) = ($3, $4, $5, $6, $7, $8)
-     from past_scores s where s.id = $1 and s.holes = $2 and ${IS_ALIKE}`,
-    [id, holes, courseId, courseName, teeName, par, courseRating, slope],
+    `update past_scores other
+     set (course_id, course_name, tee_name, par, course_rating, slope) = ($3, $4, $5, coalesce(other.par, $6), $7, $8)
+     from past_scores s where s.id = $1 and s.holes = $2 and ${IS_ALIKE} and (other.gross < $9::numeric) is not true`,
+    [id, holes, courseId, courseName, teeName, par, courseRating, slope, fewestStrokes({ holes, courseRating })],
   );
 
 export function updatePastScore(tx, score) {

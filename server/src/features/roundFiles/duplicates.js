@@ -65,9 +65,14 @@ const SAME_ROUND = [
   [(card) => !card.holes && dayAndTotal(card), ({ origin, date, gross }) => `${origin?.date ?? date} ${gross}`],
 ];
 
+const hasOwnTotal = ({ roundId, gross }, card) => !roundId && gross !== null && gross !== grossOf(card);
+
 /** A later import may complete what an earlier one left without a rating or without holes, unless it has been worked on. */
 const isIncomplete = (stored, card) =>
-  stored.origin?.untouched && stored.forHandicap !== false && (!isRated(stored) || (card.holes && !stored.scores));
+  stored.origin?.untouched &&
+  stored.forHandicap !== false &&
+  !hasOwnTotal(stored, card) &&
+  (!isRated(stored) || (card.holes && !stored.scores));
 
 function asStored(row, stored) {
   const { card } = row;

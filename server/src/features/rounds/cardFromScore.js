@@ -31,6 +31,9 @@ export async function cardFromScore(tx, id, { teeSetId, layout = 'all', startedA
   await lockRecord(tx, userId);
   const score = found(await findPastScore(tx, userId, id), 'score');
   if (!score.holeScores) throw invalid('A total has no strokes to put on a card.');
+  if (score.gross !== null && score.holeScores.length < score.holes) {
+    throw invalid('Some holes are blank, so a card would lose your total. Clear the total to make one anyway.');
+  }
   if (await loadRound(tx, id)) throw idTaken();
   const tee = await teeFor(tx, score, teeSetId, userId);
   const holes = holesPlayed(tee, layout);
