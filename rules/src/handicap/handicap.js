@@ -67,6 +67,10 @@ export function scoringRecord(cards) {
   return { index, rounds };
 }
 
+/** The index that a scoring record gave just before this moment. */
+export const indexAt = ({ rounds }, moment) =>
+  rounds.findLast(({ playedAt }) => playedAt.getTime() < moment.getTime())?.indexAfter ?? null;
+
 /** One of a record's rounds, hole by hole: what was scored, the most that could count, and what did. */
 export const holeWorking = ({ pars, ranks, strokes, caps, courseHandicap: handicap, firstHole = 1 }) =>
   caps.map((cap, hole) => ({

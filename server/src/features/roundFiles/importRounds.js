@@ -1,3 +1,4 @@
+import { indexAt } from '@golf-community/rules/handicap/handicap';
 import { found } from '../../http/refusals.js';
 import { inBatches, mapPaced } from '../../longWork/pacing.js';
 import { addPastScores } from '../handicap/pastScores.js';
@@ -56,11 +57,10 @@ async function storedMeanwhile(tx, userId, additions, knownIds) {
 }
 
 /** Each round's net score comes from the index that the golfer had on the day. */
-function withIndexThen({ round, line }, record) {
-  const playedAt = line.playedAt.getTime();
-  const index = record.rounds.findLast((earlier) => earlier.playedAt.getTime() < playedAt)?.indexAfter ?? null;
-  return { ...round, players: [{ ...round.players[0], index }] };
-}
+const withIndexThen = ({ round, line }, record) => ({
+  ...round,
+  players: [{ ...round.players[0], index: indexAt(record, line.playedAt) }],
+});
 
 /** Answers the additions that it stored. One that completes an earlier import's round stays part of that import. */
 async function storeBatch(tx, additions, { knownIds, record }, origin) {

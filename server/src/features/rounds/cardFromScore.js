@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { toTenths } from '@golf-community/rules/common/arithmetic';
 import { teeWithId, withListedTee } from '@golf-community/rules/courses/ownTees';
 import { holesPlayed, isRated } from '@golf-community/rules/courses/tees';
+import { indexAt } from '@golf-community/rules/handicap/handicap';
 import { submitProblem } from '@golf-community/rules/handicap/submission';
 import { buildCard } from '@golf-community/rules/round/card';
 import { applyAction } from '@golf-community/rules/round/roundActions';
@@ -40,8 +41,7 @@ export async function cardFromScore(tx, id, { teeSetId, layout = 'all', startedA
   if (holes.length !== score.holes) throw invalid(`Choose the ${score.holes} holes that you played.`);
 
   const startedAt = givenStart ?? Math.min(Date.parse(`${score.date}T12:00:00Z`), Date.now());
-  const { rounds } = await readScoringRecord(tx, userId);
-  const index = rounds.findLast((earlier) => earlier.playedAt < new Date(startedAt))?.indexAfter ?? null;
+  const index = indexAt(await readScoringRecord(tx, userId), new Date(startedAt));
   const setup = {
     id,
     courseId: score.courseId,
