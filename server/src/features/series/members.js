@@ -3,10 +3,10 @@ import { holdTo, LIMITS } from '@golf-community/rules/common/limits';
 import { MAX_MEMBERS, teamCalled, withTeamsOf } from '@golf-community/rules/series/series';
 import { conflict, found, invalid, notAllowed } from '../../http/refusals.js';
 import { friendsAmong } from '../friends/store.js';
-import { giveEntry, unlinkEntry } from '../tournaments/claims.js';
-import { changeEntry, linkEntry } from '../tournaments/entries.js';
+import { changeEntry } from '../tournaments/entries.js';
 import { removeEntry } from '../tournaments/removals.js';
-import { asOrganiser, listEntries, lockEvent } from '../tournaments/store.js';
+import { asOrganiser, lockEvent } from '../tournaments/store.js';
+import { giveMember, inEachRound, recogniseGuests } from './memberEntries.js';
 import { enterMembers, withoutBlocked } from './rounds.js';
 import { listMembers, listRounds, lockSeries } from './store.js';
 
@@ -35,14 +35,6 @@ async function settleTeams(tx, series, players) {
   }
   return players.map(({ team }) => teamCalled(teams, team)?.name ?? null);
 }
-
-/** Members get the results that they had as guests. */
-const recogniseGuests = (tx, seriesId) =>
-  tx.run(
-    `update tournament_entries set member_id = member_entered_as(tournament_id, user_id, name)
-     where member_id is null and gone is null and tournament_id in (select id from tournaments where series_id = $1)`,
-    [seriesId],
-  );
 
 /** Except in a season, newcomers are entered in rounds yet to start. */
 async function bringIntoRounds(tx, series, newcomers, userId) {
@@ -95,85 +87,6 @@ export async function copyRoster(tx, fromId, series, userId) {
     .filter(({ hasLeft }) => !hasLeft)
     .map(({ id, team, ...player }) => ({ ...player, team: teamFor(team) }));
   await enrol(tx, series, players, userId);
-}
-
-/** Runs `change(event, entry, field)` in each round that a member is entered in, with the round locked. */
-async function inEachRound(tx, memberId, userId, change) {
-  const entered = await tx.all(
-    'select id, tournament_id from tournament_entries where member_id = $1 and gone is null order by tournament_id',
-    [memberId],
-  );
-  for (const { id, tournamentId } of entered) {
-    const event = await lockEvent(tx, tournamentId, userId);
-    const field = await listEntries(tx, event.id);
-    const entry = field.find((each) => each.id === id);
-    if (entry) await change(event, entry, field);
-  }
-}
-
-/** Gives a typed name to an account, with its card in every round. */
-async function giveMember(tx, { seriesId, memberId, userId }, organiserId) {
-  if (
-    await tx.run('select from series_members where series_id = $1 and user_id = $2 and id <> $3', [
-      seriesId,
-      userId,
-      memberId,
-    ])
-  ) {
-    throw conflict(
-      'on_roster',
-      'That golfer is in this series already. The organiser can remove one of the two names.',
-    );
-  }
-  await tx.run(
-    `update tournament_entries set claimed_with_member = true
-     where member_id = (select id from series_members where id = $1 and name is not null)`,
-    [memberId],
-  );
-  const given = await tx.run(
-    'update series_members set user_id = $2, name = null where id = $1 and (name is not null or user_id = $2)',
-    [memberId, userId],
-  );
-  if (!given) throw conflict('claimed', 'That place in the series belongs to another account.');
-
-  await inEachRound(tx, memberId, organiserId, async (event, listed, field) => {
-    const own = field.find((entry) => entry.userId === userId);
-    if (listed.userId || (own?.started && listed.started)) return;
-    if (own) await linkEntry(tx, asOrganiser(event, organiserId), listed, own, { keepsResult: true });
-    else await giveEntry(tx, asOrganiser(event, organiserId), listed, userId);
-  });
-  await recogniseGuests(tx, seriesId);
-}
-
-/** Makes a member a typed name again, also in the rounds that they were entered in as an account. */
-async function takeMemberBack(tx, memberId, name, organiserId) {
-  await tx.run('update series_members set user_id = null, name = $2 where id = $1', [memberId, name]);
-  await tx.run('update tournament_entries set claimed_with_member = false where member_id = $1', [memberId]);
-  await tx.run(
-    'update tournament_entries set linked = true, listed_name = $2 where member_id = $1 and user_id is not null',
-    [memberId, name],
-  );
-  await inEachRound(
-    tx,
-    memberId,
-    organiserId,
-    (event, entry) => entry.userId && unlinkEntry(tx, asOrganiser(event, organiserId), entry),
-  );
-}
-
-/**
- * A member's name that is given to an account in one round, or taken back, is so in the whole series. Any other name
- * stood for the member only while it had their account.
- */
-export async function followLink(tx, { seriesId, organiserId }, entryId) {
-  const { memberId, userId, name, claimedWithMember } = await tx.one(
-    'select member_id, user_id, name, claimed_with_member from tournament_entries where id = $1',
-    [entryId],
-  );
-  if (!memberId) return;
-  if (userId) await giveMember(tx, { seriesId, memberId, userId }, organiserId);
-  else if (claimedWithMember) await takeMemberBack(tx, memberId, name, organiserId);
-  else await tx.run('update tournament_entries set member_id = null where id = $1', [entryId]);
 }
 
 /** A name changes everywhere. A handicap or a team changes in the rounds that the member has yet to start. */

@@ -1,6 +1,6 @@
 import { fieldToDraw, isStillIn } from '@golf-community/rules/series/standings';
 import { asOrganiser } from '../tournaments/store.js';
-import { followLink } from './members.js';
+import { followLink } from './memberEntries.js';
 import { addRound } from './rounds.js';
 import { seriesReader } from './standings.js';
 import { lockSeries, versionsFor } from './store.js';
