@@ -1,3 +1,4 @@
+import { groupedBy } from '../common/groupedBy.js';
 import { settleWrites } from '../round/scoreLog.js';
 import { GAMES } from './games.js';
 import { withIds } from './sides.js';
@@ -44,13 +45,8 @@ function meaningOf(setup, call) {
 
 /** Reads a game's calls from a Round's log, as scores are read. Any that no longer fit the game are passed over. */
 export function settleCalls(setup, log) {
-  const topics = new Map();
-  for (const write of log) {
-    if (write.gameId !== setup.id || callProblem(setup, write.call)) continue;
-    const key = `${write.number} ${topicOf(write.call)}`;
-    if (!topics.has(key)) topics.set(key, []);
-    topics.get(key).push(write);
-  }
+  const fitting = log.filter((write) => write.gameId === setup.id && !callProblem(setup, write.call));
+  const topics = groupedBy(fitting, (write) => `${write.number} ${topicOf(write.call)}`);
   const settled = [...topics.values()].map((writes) => {
     const { first, rivals, writeIds, held } = settleWrites(writes, (write) => meaningOf(setup, write.call));
     return {

@@ -1,4 +1,5 @@
 import { sum } from '../common/arithmetic.js';
+import { groupedBy } from '../common/groupedBy.js';
 import { plain } from '../common/names.js';
 import { playOf } from '../games/games.js';
 import { SIDE_LETTERS } from '../games/sides.js';
@@ -11,11 +12,7 @@ export const isPlaying = (entry) => entry.status === 'playing';
 const sideKey = ({ id, team }) => (team ? `team ${team}` : id);
 
 /** Each side's entries, in the order in which the sides first appear. */
-export function byTeam(entries) {
-  const teams = new Map();
-  for (const entry of entries) teams.set(sideKey(entry), [...(teams.get(sideKey(entry)) ?? []), entry]);
-  return [...teams.values()];
-}
+export const byTeam = (entries) => [...groupedBy(entries, sideKey).values()];
 
 export const namedTeams = (entries) => byTeam(entries.filter((entry) => entry.team));
 

@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
+import { groupedBy } from '@golf-community/rules/common/groupedBy';
 import { invalid, Refusal } from '../http/refusals.js';
 
 export const MAX_IMPORT_BYTES = 256 * 1024 * 1024;
@@ -46,12 +47,7 @@ async function readOne(kind, { path, bytes }, options) {
 
 /** Nobody can mend the rows of a downloaded file, so each kind of fault takes one line. */
 function byReason(leftOut) {
-  const groups = new Map();
-  for (const row of leftOut) {
-    const [fault] = row.reason.split(':');
-    if (!groups.has(fault)) groups.set(fault, []);
-    groups.get(fault).push(row);
-  }
+  const groups = groupedBy(leftOut, ({ reason }) => reason.split(':')[0]);
   return [...groups.values()].map(([{ where, reason }, ...others]) => ({
     where,
     reason: others.length ? `${reason} ${others.length} more like it.` : reason,

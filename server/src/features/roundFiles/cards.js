@@ -22,14 +22,3 @@ export const strokesOn = (card) => card.holes?.map(({ score }) => score?.strokes
 
 export const grossOf = (card) =>
   card.total ?? (card.holes.some(({ score }) => score?.pickedUp) ? null : sum(strokesOn(card)));
-
-/** The items under each key that `keyOf` gives, in order. */
-export function groupedBy(items, keyOf) {
-  const groups = new Map();
-  for (const item of items) {
-    const key = keyOf(item);
-    if (!groups.has(key)) groups.set(key, []);
-    groups.get(key).push(item);
-  }
-  return groups;
-}

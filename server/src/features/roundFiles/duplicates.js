@@ -1,6 +1,7 @@
+import { groupedBy } from '@golf-community/rules/common/groupedBy';
 import { isRated } from '@golf-community/rules/courses/tees';
 import { z } from 'zod';
-import { grossOf, groupedBy, nameKey, strokesOn } from './cards.js';
+import { grossOf, nameKey, strokesOn } from './cards.js';
 import { toLocalTimes } from './localTimes.js';
 import { readOrigins } from './store.js';
 

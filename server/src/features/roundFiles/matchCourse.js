@@ -1,9 +1,10 @@
+import { groupedBy } from '@golf-community/rules/common/groupedBy';
 import { found } from '../../http/refusals.js';
 import { plainName, tellingWords } from '../../importers/directory/sameCourse.js';
 import { mapPaced } from '../../longWork/pacing.js';
 import { searchCourses } from '../courses/search.js';
 import { findCourse } from '../courses/store.js';
-import { groupedBy, nameKey } from './cards.js';
+import { nameKey } from './cards.js';
 
 const MOST_NAMES_SEARCHED = 500;
 const MOST_WORDS_SEARCHED = 8;

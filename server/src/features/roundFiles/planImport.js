@@ -1,4 +1,5 @@
 import { BrokenRule } from '@golf-community/rules/common/brokenRule';
+import { groupedBy } from '@golf-community/rules/common/groupedBy';
 import { isRated } from '@golf-community/rules/courses/tees';
 import { scoringRecord } from '@golf-community/rules/handicap/handicap';
 import { whsRecordOf } from '@golf-community/rules/handicap/whsEstimate';
@@ -7,7 +8,7 @@ import { Refusal } from '../../http/refusals.js';
 import { mapPaced } from '../../longWork/pacing.js';
 import { readPastScores } from '../handicap/pastScores.js';
 import { readFinishedLines } from '../handicap/record.js';
-import { groupedBy, nameKey } from './cards.js';
+import { nameKey } from './cards.js';
 import { markDuplicates, markRepeats, unlessNoBetter } from './duplicates.js';
 import { toInstants } from './localTimes.js';
 import { asChoice, matchCourses } from './matchCourse.js';

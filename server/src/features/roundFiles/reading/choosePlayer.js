@@ -1,7 +1,8 @@
+import { groupedBy } from '@golf-community/rules/common/groupedBy';
 import { MAX_IMPORTED_ROUNDS } from '@golf-community/rules/handicap/roundFiles';
 import { invalid, tooLarge } from '../../../http/refusals.js';
 import { valuesIn } from '../../../tables/readRecords.js';
-import { groupedBy, nameIn, nameKey } from '../cards.js';
+import { nameIn, nameKey } from '../cards.js';
 import { PLAYER_COLUMNS } from '../columns.js';
 import { courseIn, dateIn, givesScores } from './readCard.js';
 

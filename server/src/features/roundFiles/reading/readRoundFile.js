@@ -1,4 +1,5 @@
 import { sum } from '@golf-community/rules/common/arithmetic';
+import { groupedBy } from '@golf-community/rules/common/groupedBy';
 import { MAX_IMPORTED_ROUNDS, MAX_ROUND_FILE_BYTES } from '@golf-community/rules/handicap/roundFiles';
 import { fileTypeFromBuffer } from 'file-type';
 import { invalid, Refusal, tooLarge } from '../../../http/refusals.js';
@@ -7,7 +8,7 @@ import { wholeNumberIn } from '../../../tables/cells.js';
 import { settleDateOrder } from '../../../tables/dates.js';
 import { readSheets } from '../../../tables/readTable.js';
 import { unpack } from '../../../tables/readWorkbook.js';
-import { groupedBy, nameIn, nameKey } from '../cards.js';
+import { nameIn, nameKey } from '../cards.js';
 import { archiveRecords } from './archives.js';
 import { choosePlayer, playerIn, withSheetPlayers } from './choosePlayer.js';
 import { courseIn, dateIn, holeCells, readCard, totalIn } from './readCard.js';
