@@ -13,7 +13,7 @@ export const nameIn = (cell) =>
     .trim() || undefined;
 
 /** One key for a name, however it is spaced or capitalised. */
-export const nameKey = (name) => nameIn(name)?.normalize().toLowerCase() ?? '';
+export const spellingKey = (name) => nameIn(name)?.normalize().toLowerCase() ?? '';
 
 /** No nine has a rating or a par this high, and no eighteen this low. */
 export const isForNine = (ratingOrPar) => ratingOrPar < 45;

@@ -1,7 +1,7 @@
 import { groupedBy } from '@golf-community/rules/common/groupedBy';
 import { isRated } from '@golf-community/rules/courses/tees';
 import { z } from 'zod';
-import { grossOf, nameKey, strokesOn } from './cards.js';
+import { grossOf, spellingKey, strokesOn } from './cards.js';
 import { toLocalTimes } from './localTimes.js';
 import { readOrigins } from './store.js';
 
@@ -18,7 +18,7 @@ const idKey = ({ sourceId, date }) => sourceId && (isUuid(sourceId) ? sourceId.t
 
 function identityOf(card) {
   if (isUuid(card.sourceId)) return idKey(card);
-  const scores = card.holes ? strokesOn(card) : [card.total, card.layout, nameKey(card.courseName)];
+  const scores = card.holes ? strokesOn(card) : [card.total, card.layout, spellingKey(card.courseName)];
   return `${card.localTime} ${card.sourceId} ${scores}`;
 }
 

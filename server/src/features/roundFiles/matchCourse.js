@@ -4,7 +4,7 @@ import { plainName, tellingWords } from '../../importers/directory/sameCourse.js
 import { mapPaced } from '../../longWork/pacing.js';
 import { searchCourses } from '../courses/search.js';
 import { findCourse } from '../courses/store.js';
-import { nameKey } from './cards.js';
+import { spellingKey } from './cards.js';
 
 const MOST_NAMES_SEARCHED = 500;
 const MOST_WORDS_SEARCHED = 8;
@@ -80,11 +80,11 @@ async function matchCourse(db, name, answer, { userId, country, known }) {
   return { name, course, choices, answer };
 }
 
-/** Each course that the cards name as `{ name, course, choices, answer }`, under its `nameKey`. No name is ''. */
+/** Each course that the cards name as `{ name, course, choices, answer }`, under its `spellingKey`. No name is ''. */
 export async function matchCourses(db, cards, { userId, country, courses: answers }) {
   const golfer = { userId, country, known: await knownCourses(db, userId) };
-  const answered = new Map(answers.map((answer) => [nameKey(answer.name), answer]));
-  const mostPlayedFirst = [...groupedBy(cards, (card) => nameKey(card.courseName))].sort(
+  const answered = new Map(answers.map((answer) => [spellingKey(answer.name), answer]));
+  const mostPlayedFirst = [...groupedBy(cards, (card) => spellingKey(card.courseName))].sort(
     ([, a], [, b]) => b.length - a.length,
   );
   return new Map(

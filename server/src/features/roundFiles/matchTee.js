@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { toTenths } from '@golf-community/rules/common/arithmetic';
 import { holesPlayed, isRated, nineRatingsOf, teeAsPlayed } from '@golf-community/rules/courses/tees';
 import { teesNamed } from '@golf-community/rules/handicap/roundFiles';
-import { isForNine, nameKey } from './cards.js';
+import { isForNine, spellingKey } from './cards.js';
 
 const UNRATED = { courseRating: null, slope: null };
 
@@ -14,7 +14,7 @@ const over18Holes = (tee) => ({
 });
 
 function answerFor({ teeName }, answers = []) {
-  const isForIt = ({ name }) => name !== undefined && nameKey(name) === nameKey(teeName);
+  const isForIt = ({ name }) => name !== undefined && spellingKey(name) === spellingKey(teeName);
   return answers.find(isForIt) ?? answers.find(({ name }) => name === undefined) ?? {};
 }
 

@@ -8,7 +8,7 @@ import { Refusal } from '../../http/refusals.js';
 import { mapPaced } from '../../longWork/pacing.js';
 import { readPastScores } from '../handicap/pastScores.js';
 import { readFinishedLines } from '../handicap/record.js';
-import { nameKey } from './cards.js';
+import { spellingKey } from './cards.js';
 import { markDuplicates, markRepeats, unlessNoBetter } from './duplicates.js';
 import { toInstants } from './localTimes.js';
 import { asChoice, matchCourses } from './matchCourse.js';
@@ -40,7 +40,7 @@ function plannedRow(row, match, context) {
 function courseReport({ name, course, choices, answer }, rows) {
   const unrated = groupedBy(
     rows.filter(({ card }) => !isRated(card)),
-    ({ card }) => nameKey(card.teeName),
+    ({ card }) => spellingKey(card.teeName),
   );
   const lacksRating = rows.some((row) => row.isRated === false);
   const isUnsure = !course && (choices.length > 0 || !name);
@@ -75,7 +75,7 @@ export async function planImport(db, read, golfer) {
     marked.flatMap((row) => (row.outcome ? [] : row.card)),
     golfer,
   );
-  const courseKey = ({ card }) => nameKey(card.courseName);
+  const courseKey = ({ card }) => spellingKey(card.courseName);
   const planned = await mapPaced(marked, (row) =>
     row.outcome ? row : plannedRow(row, matches.get(courseKey(row)) ?? {}, { userId, startedAt: starts.get(row.card) }),
   );

@@ -2,7 +2,7 @@ import { groupedBy } from '@golf-community/rules/common/groupedBy';
 import { MAX_IMPORTED_ROUNDS } from '@golf-community/rules/handicap/roundFiles';
 import { invalid, tooLarge } from '../../../http/refusals.js';
 import { valuesIn } from '../../../tables/readRecords.js';
-import { nameIn, nameKey } from '../cards.js';
+import { nameIn, spellingKey } from '../cards.js';
 import { PLAYER_COLUMNS } from '../columns.js';
 import { courseIn, dateIn, givesScores } from './readCard.js';
 
@@ -33,11 +33,11 @@ export function unheadedPlayerColumn(headings, body, columns, ownName) {
   const rows = body
     .map(({ cells }) => ({ cells, outing: valuesIn(cells, outingColumns) }))
     .filter(({ outing }) => isDated(outing));
-  const ownNames = [nameKey(ownName), nameKey(ownName).split(' ')[0]];
+  const ownNames = [spellingKey(ownName), spellingKey(ownName).split(' ')[0]];
 
   const candidates = headings.slice(0, MOST_COLUMNS_SEARCHED).flatMap((heading, column) => {
     if (NEVER_THE_PLAYER.test(heading) || columns.some((known) => known.column === column)) return [];
-    const nameOf = ({ cells }) => nameKey(cells[column]);
+    const nameOf = ({ cells }) => spellingKey(cells[column]);
     const words = rows.map(nameOf).filter((name) => /\p{L}/u.test(name));
     const names = new Set(words);
     if (names.size < 2 || words.length < 0.8 * rows.length) return [];
@@ -60,8 +60,8 @@ export function withSheetPlayers(records, found) {
   const rounds = records.filter(givesScores);
   const named = found.filter((record) => givesScores(record) && playerIn(record.values));
   const namingSheets = new Set(named.map(({ sheet }) => sheet));
-  const golfers = new Set(named.map(({ values }) => nameKey(playerIn(values))));
-  const outingOf = ({ values }) => `${dateIn(values)} ${nameKey(courseIn(values))}`;
+  const golfers = new Set(named.map(({ values }) => spellingKey(playerIn(values))));
+  const outingOf = ({ values }) => `${dateIn(values)} ${spellingKey(courseIn(values))}`;
   const isSheetEach = golfers.size === 0 && partsOutings(rounds, outingOf, ({ sheet }) => sheet);
   if (!isSheetEach && golfers.size !== 1) return records;
   return records.map((record) =>
@@ -79,13 +79,13 @@ export function choosePlayer(records, players = []) {
   const rounds = records.filter((record) => givesScores(record) && isDated(record.values));
   const spellings = groupedBy(
     rounds.map(({ values }) => playerIn(values)),
-    nameKey,
+    spellingKey,
   );
   const names = [...spellings.values()].map(([first]) => first).filter(Boolean);
-  const keys = players.map(nameKey);
+  const keys = players.map(spellingKey);
 
   if (names.length === 0 || (spellings.size === 1 && !keys.some(Boolean))) return { records };
-  const stranger = players.find((player) => player && !spellings.has(nameKey(player)));
+  const stranger = players.find((player) => player && !spellings.has(spellingKey(player)));
   if (stranger) throw invalid(`That file has no rounds by "${stranger}".`);
   if (!keys.some((key) => spellings.has(key))) {
     if (names.length > MAX_IMPORTED_ROUNDS) throw tooLarge('That file names too many golfers. Keep just your rows.');
@@ -96,7 +96,7 @@ export function choosePlayer(records, players = []) {
     records: records.flatMap((record) => {
       if (!record.values) return record;
       const name = playerIn(record.values);
-      if (keys.includes(nameKey(name))) return record;
+      if (keys.includes(spellingKey(name))) return record;
       return name ? [] : { ...record, problem: 'It names no player.' };
     }),
   };

@@ -8,7 +8,7 @@ import { wholeNumberIn } from '../../../tables/cells.js';
 import { settleDateOrder } from '../../../tables/dates.js';
 import { readSheets } from '../../../tables/readTable.js';
 import { unpack } from '../../../tables/readWorkbook.js';
-import { nameIn, nameKey } from '../cards.js';
+import { nameIn, spellingKey } from '../cards.js';
 import { archiveRecords } from './archives.js';
 import { choosePlayer, playerIn, withSheetPlayers } from './choosePlayer.js';
 import { courseIn, dateIn, holeCells, readCard, totalIn } from './readCard.js';
@@ -67,8 +67,8 @@ function withTotalsJoined(records, dateOrder) {
   const totals = groupedBy(byKind.get('total') ?? [], dayOf);
   const [lenders, spent] = [new Map(), new Set()];
   const isSameScore = (card, total) => holeTotal(card) === totalIn(total);
-  const isSameCourse = (card, total) => nameKey(courseIn(card)) === nameKey(courseIn(total));
-  const isOneGolfer = (...both) => new Set(both.map(playerIn).filter(Boolean).map(nameKey)).size <= 1;
+  const isSameCourse = (card, total) => spellingKey(courseIn(card)) === spellingKey(courseIn(total));
+  const isOneGolfer = (...both) => new Set(both.map(playerIn).filter(Boolean).map(spellingKey)).size <= 1;
 
   for (const isSame of [isSameScore, isSameCourse]) {
     for (const card of (byKind.get('card') ?? []).filter((each) => !lenders.has(each))) {

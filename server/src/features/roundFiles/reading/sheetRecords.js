@@ -7,7 +7,7 @@ import {
   recordsUnder,
   refuseRepeatedHeadings,
 } from '../../../tables/readRecords.js';
-import { nameKey } from '../cards.js';
+import { spellingKey } from '../cards.js';
 import { CARD_COLUMNS, HOLE_NUMBERS, HOLE_ROW_COLUMNS, holeField, PLAYER_COLUMNS, ROUND_COLUMNS } from '../columns.js';
 import { playerIn, unheadedPlayerColumn } from './choosePlayer.js';
 import { courseIn, dateIn, givesScores } from './readCard.js';
@@ -75,8 +75,8 @@ function gatherHoles(records) {
     const number = ((holeNumberIn(row) - 1) % 18) + 1;
     const key = [
       dateIn(row) ?? row.date,
-      nameKey(row.course),
-      nameKey(playerIn(row)),
+      spellingKey(row.course),
+      spellingKey(playerIn(row)),
       row.roundId,
       row.roundNumber,
     ].join();
@@ -101,7 +101,7 @@ function withPrintedLines(records) {
       [values.date, values.course, values.player].some((cell) => PRINTED_LINES[field].test(cell ?? '')),
     );
   const rounds = records.filter((record) => !lineOf(record));
-  const courseOf = ({ values = {} }) => nameKey(courseIn(values));
+  const courseOf = ({ values = {} }) => spellingKey(courseIn(values));
   const courses = new Set(rounds.filter(({ values }) => values && dateIn(values)).map(courseOf));
   const printed = new Map();
   for (const line of records.filter(lineOf)) {
