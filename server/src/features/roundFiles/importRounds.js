@@ -4,7 +4,7 @@ import { inBatches, mapPaced } from '../../longWork/pacing.js';
 import { addPastScores } from '../handicap/pastScores.js';
 import { lockRecord, recalculateHandicap, refreshWhsEstimate, storedIndex } from '../handicap/record.js';
 import { linesOf } from '../rounds/saveRound.js';
-import { appendScores, insertRound, putLines, updateRound } from '../rounds/store.js';
+import { appendScores, insertRound, putLines, updateRound } from '../rounds/writeRows.js';
 import { grossOf } from './cards.js';
 import { ALREADY_THERE } from './duplicates.js';
 import { planImport } from './planImport.js';

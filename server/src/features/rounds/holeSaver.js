@@ -8,7 +8,8 @@ import { loggedWrite, writesFor } from '@golf-community/rules/round/scoreWrites'
 import { LRUCache } from 'lru-cache';
 import { batched } from '../../db/batched.js';
 import { actOnRound } from './saveRound.js';
-import { appendScores, loadRound } from './store.js';
+import { loadRound } from './store.js';
+import { appendScores } from './writeRows.js';
 
 const CACHED_PLAYERS = 20000;
 

@@ -10,18 +10,18 @@ import { altersScore, hasScore, settleHole, writesByHole } from '@golf-community
 import { conflict, found } from '../../http/refusals.js';
 import { recalculateHandicap, refreshWhsEstimate } from '../handicap/record.js';
 import { dropUnread, notify } from '../inbox/store.js';
+import { lockVisibleRound } from './store.js';
 import {
   appendCalls,
   appendScores,
   deleteRound,
   dropTagsOf,
-  lockVisibleRound,
   markEmptied,
   mergeLines,
   placeLines,
   putLines,
   updateRound,
-} from './store.js';
+} from './writeRows.js';
 
 export const idTaken = () => conflict('id_taken', 'That id belongs to another round.');
 

@@ -7,7 +7,8 @@ import { newRound } from '@golf-community/rules/round/roundSetup';
 import { invalid, missing } from '../../http/refusals.js';
 import { findCourse } from '../courses/store.js';
 import { actOnRound, idTaken, saveRound } from './saveRound.js';
-import { insertRound, loadRound } from './store.js';
+import { loadRound } from './store.js';
+import { insertRound } from './writeRows.js';
 
 // A day's round may be given any hour of that day, and the earliest time zone is this far ahead.
 const FURTHEST_AHEAD_MS = 14 * 60 * 60 * 1000;

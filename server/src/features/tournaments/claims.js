@@ -4,7 +4,7 @@ import { claimableEntries, needsApproval } from '@golf-community/rules/tournamen
 import { conflict, notAllowed } from '../../http/refusals.js';
 import { notify } from '../inbox/store.js';
 import { lodgeClaim } from '../passes/claims.js';
-import { dropTagsOf } from '../rounds/store.js';
+import { dropTagsOf } from '../rounds/writeRows.js';
 import { findEntry, linkEntry, updateLine } from './entries.js';
 import { changeFlights } from './lines.js';
 import { tell } from './notices.js';

@@ -5,7 +5,8 @@ import { newFlight, regrouped, withStart } from '@golf-community/rules/tournamen
 import { isPlaying, withTeammates } from '@golf-community/rules/tournaments/teams';
 import { conflict, found } from '../../http/refusals.js';
 import { idTaken, saveRegrouped } from '../rounds/saveRound.js';
-import { insertRound, loadRounds } from '../rounds/store.js';
+import { loadRounds } from '../rounds/store.js';
+import { insertRound } from '../rounds/writeRows.js';
 import { rememberFlights } from './formerFlights.js';
 import { changeFlights, recalculateSubmitted } from './lines.js';
 import { tellStarts } from './notices.js';
