@@ -47,7 +47,8 @@ test('a preview writes nothing, an import recalculates once, and a second import
 
 test('an import that a crash cuts short has its handicap worked out at the next start, once', async () => {
   const ana = await golfer();
-  const file = Buffer.from(roundsCsv([...THREE_CARDS, atDunes('2025-05-04', 10)]));
+  const firstBatch = [...THREE_CARDS, ...['2025-05-10', '2025-05-17', '2025-05-24'].map((date) => atDunes(date, 18))];
+  const file = Buffer.from(roundsCsv([...firstBatch, atDunes('2025-05-31', 10)]));
   let batches = 0;
   const transaction = (work) => (batches++ ? Promise.reject(new Error('Stopped')) : db.transaction(work));
   const origin = { userId: ana.id, importId: randomUUID(), timeZone: 'UTC', courses: [] };
