@@ -70,6 +70,26 @@ test("golfers' cards for two pairings make the third's, which a golfer then rate
   );
 });
 
+test("one golfer cannot change a tee that is made from the editor's cards, but can fill its blanks", async () => {
+  const { B, BA } = await clubOfNines('Sure Loops', [plainTee({ courseRating: 71.3, slope: 129 })]);
+  const [ann, [reverse], [nine]] = [await golfer(), await teesOf(BA), await teesOf(B)];
+  const share = (id, tee, changes) => ann.put(`/courses/${id}/tees/${tee.id}`, { ...tee, ...changes, shared: true });
+  const allFives = ({ holes }) => holes.map((hole) => ({ ...hole, par: 5 }));
+  const brief = (tees) => tees.map(({ par, courseRating, slope }) => [par, courseRating, slope]);
+
+  const own = await share(BA, reverse, { holes: allFives(reverse), courseRating: 80, slope: 155 });
+  assert.deepEqual([brief(await teesOf(BA)), brief(own.teeSets)], [[[72, 71.3, 129]], [[90, 80, 155]]]);
+  assert.equal(await db.run(`select from proposed_corrections where golfer_id = $1 and needs_editor`, [ann.id]), 2);
+
+  await share(B, nine, { courseRating: 35.5, slope: 120 });
+  await share(B, nine, { courseRating: 35.5, slope: 120, holes: allFives(nine) });
+  assert.deepEqual(brief(await teesOf(B)), [[36, 35.5, 120]]);
+  await db.run('select undo_course_changes_by($1)', [ann.id]);
+  assert.deepEqual(brief(await teesOf(B)), [[36, null, null]]);
+  await (await golfer()).put(`/courses/${B}/tees/${nine.id}`, { ...nine, courseRating: 36, slope: 125, shared: true });
+  assert.deepEqual(brief(await teesOf(B)), [[36, 36, 125]]);
+});
+
 test("the editor's correction to a hole reaches every pairing's card, and leaves their stroke indexes", async () => {
   const { AB, CA } = await clubOfNines('New Loops', [plainTee()]);
   await saveTeeSets(db, [{ ...plainTee(), courseId: CA }]);

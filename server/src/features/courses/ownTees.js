@@ -8,13 +8,13 @@ import { readTees, saveTeeSets } from './teeSets.js';
 
 const deleteTee = (tx, { id }) => tx.run('delete from tee_sets where id = $1', [id]);
 
-async function store(tx, { courseId }, tee, ownerId) {
+async function store(tx, { courseId }, tee, ownerId, source = 'golfer') {
   const { position } = await tx.one(
     `select coalesce(max(position) filter (where id = $2), max(position) + 1, 0) as position
      from tee_sets where course_id = $1 and (owner_id is null or owner_id = $3)`,
     [courseId, tee.id, ownerId],
   );
-  const saved = await saveTeeSets(tx, [{ ...tee, courseId, position, ownerId, source: 'golfer' }]);
+  const saved = await saveTeeSets(tx, [{ ...tee, courseId, position, ownerId, source }]);
   if (!saved) throw notAllowed('That tee is not yours to change. Save it as a tee of your own.');
 }
 
@@ -54,6 +54,12 @@ const noteFormerId = (tx, { userId }, listed, { id }) =>
     [listed.id, userId, id],
   );
 
+/** A tee made from the editor's or the directory's cards is stored first, so that a golfer's is weighed against it. */
+async function storeTwinFromNines(tx, by, { teeSets }, tee) {
+  const twin = teeSets.map((shown) => shown.listedTee ?? shown).find((other) => isSameTee(other, tee));
+  if (twin?.fromNines && twin.source !== 'golfer') await store(tx, by, twin, null, twin.source);
+}
+
 async function share(tx, by, { listed, added }, tee) {
   const addressed = listed.find(({ id }) => id === tee.id);
   if (addressed?.own) refuseTakenName(listed, tee);
@@ -86,6 +92,7 @@ async function keepPrivate(tx, by, ownTees, tee, ownerId) {
 /** Unless `shared`, the tee is the golfer's alone. On their own course it joins the card, which only they change. */
 export async function saveGolfersTee(tx, by, { shared, ...tee }) {
   const course = await lockCourse(tx, by.courseId, by.userId);
+  if (shared && course.listed) await storeTwinFromNines(tx, by, course, tee);
   const tees = await readTees(tx, course, by.userId);
   if (course.own && !course.listed) {
     await keepPrivate(tx, by, tees.listed, tee, null);
