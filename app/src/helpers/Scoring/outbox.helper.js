@@ -1,4 +1,5 @@
 import { BrokenRule } from '@golf-community/rules/common/brokenRule';
+import { isSameTee } from '@golf-community/rules/courses/ownTees';
 import { withoutStake } from '@golf-community/rules/games/options';
 import { applyAction } from '@golf-community/rules/round/roundActions';
 import { newRound } from '@golf-community/rules/round/roundSetup';
@@ -19,8 +20,20 @@ function dependsOn(entry, earlier) {
   return earlier.type === 'addPlayer' && playerIdsIn(entry).every((id) => id === earlier.player.id);
 }
 
+const changesTee = ({ type }) => type === 'addTee' || type === 'removeTee';
+
+/** Whether two entries for one course are about the same tee, note or mark. */
+function changeSameThing(a, b) {
+  if (changesTee(a)) return changesTee(b) && (a.tee.id === b.tee.id || isSameTee(a.tee, b.tee));
+  return ['noteHole', 'markHole'].includes(a.type) && ['type', 'number', 'spot'].every((key) => a[key] === b[key]);
+}
+
 /** True when the server's taking `entry` leaves no point in sending `earlier`: it was redone or undone, or its round is gone. */
 export function supersedes(entry, earlier) {
+  if (entry.courseId && !entry.roundId) {
+    const wasRefused = Boolean(earlier.refusal) && earlier.position < entry.position;
+    return wasRefused && earlier.courseId === entry.courseId && changeSameThing(entry, earlier);
+  }
   if (!entry.roundId || entry.roundId !== earlier.roundId) return false;
   if (entry.type === 'leave') return true;
   if (earlier.position > entry.position) return false;

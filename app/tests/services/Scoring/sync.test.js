@@ -229,6 +229,26 @@ test('a submit refused for a clash gives way to the one made after it is settled
   expect((await liveCard(ann, card)).players[0].submitted).toBe(true);
 });
 
+test('a refused tee or mark gives way to a later one of the same, and to no other', async () => {
+  const { keeper } = await openPhone(ann);
+  const holes = Array.from({ length: 9 }, (_, at) => ({ number: at + 1, par: 4 }));
+  const teeSets = ['White', 'Red', 'Blue'].map((name) => ({ name, holes }));
+  const course = await ann.post('/courses', { name: 'Sample Park', country: 'GB', lat: 56, lng: -3, teeSets });
+  const [, red, blue] = course.teeSets;
+  const markGreen = (number, lat) =>
+    keeper.markHole(course, { number, spot: 'green', mark: { lat, lng: -3, accuracy: 5 } });
+  for (const tee of [red, blue]) await keeper.addTee(course, { ...tee, name: 'White' });
+  for (const number of [1, 2]) await markGreen(number, 57);
+  await keeper.outbox.flush();
+  expect(outboxOf({ keeper }).parked).toHaveLength(4);
+
+  await keeper.addTee(course, { ...red, name: 'Gold' });
+  await markGreen(1, 56);
+  await keeper.noteHole(course, 2, 'Aim left');
+  await keeper.outbox.flush();
+  expect(outboxOf({ keeper }).parked.map(({ tee, number }) => tee?.id ?? number)).toEqual([blue.id, 2]);
+});
+
 test('a submit that waited behind a refused correction is not sent once the golfer has withdrawn', async () => {
   const {
     phones: [phone],
