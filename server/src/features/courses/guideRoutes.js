@@ -5,7 +5,7 @@ import { done, idParams } from '../../http/shapes.js';
 import { findGuide, markHole, saveHoleNote } from './guide.js';
 import { guide, holePlaces } from './shapes.js';
 
-const holeParams = idParams.extend({ number: z.coerce.number().pipe(holeNumber) });
+export const holeParams = idParams.extend({ number: z.coerce.number().pipe(holeNumber) });
 
 export default async function guideRoutes(app) {
   const { db } = app;

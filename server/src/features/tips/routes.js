@@ -1,14 +1,13 @@
-import { holeNumber, tipSchema } from '@golf-community/rules/schemas/course';
+import { tipSchema } from '@golf-community/rules/schemas/course';
 import { z } from 'zod';
 import { cursor } from '../../http/paging.js';
 import { done, idParams, listOf } from '../../http/shapes.js';
+import { holeParams } from '../courses/guideRoutes.js';
 import { sweepMedia } from '../media/sweep.js';
 import { tip } from './shapes.js';
 import { deleteTip, listTips, saveTip, voteOnTip } from './store.js';
 
 const TIPS_A_MINUTE = 20;
-
-const holeParams = idParams.extend({ number: z.coerce.number().pipe(holeNumber) });
 
 export default async function tipRoutes(app) {
   const { db } = app;
