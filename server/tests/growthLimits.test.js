@@ -125,6 +125,16 @@ for (const [name, prepare] of Object.entries(WAYS_TO_ADD)) {
   });
 }
 
+test('past the limit on own tees, a proposed correction can be sent again and made private', async () => {
+  const ann = await golfer();
+  const save = (id, shared) => ann.put(`/courses/${courseId}/tees/${id}`, plainTee({ slope: 130, shared }));
+  await save(teeSetId, true);
+  await setLimit('ownTees', 0);
+  const [copy] = (await save(teeSetId, true)).teeSets;
+  const [kept] = (await save(copy.id, false)).teeSets;
+  assert.deepEqual([copy.private, kept.private, kept.slope], [false, true, 130]);
+});
+
 test('stored media is counted in bytes, and deleting a post makes room', async () => {
   const [ann, photo] = [await golfer(), await blankImage().jpeg().toBuffer()];
   const post = await ann.post('/posts', { text: 'Look', mediaUrls: [await upload(ann, photo)] });

@@ -25,11 +25,14 @@ function refuseTakenName(tees, tee) {
   }
 }
 
-/** Removes the golfer's own tees, and withdraws what each proposed, unless that was for the tee with `exceptId`. */
-async function drop(tx, by, tees, exceptId) {
+/**
+ * Removes the golfer's own tees, and withdraws what each proposed, unless it is `stillFor` that tee. The one with
+ * `keptId` stays to be changed in place, which no limit refuses.
+ */
+async function drop(tx, by, tees, { keptId, stillFor } = {}) {
   for (const tee of tees) {
-    await deleteTee(tx, tee);
-    if (tee.proposedFor && tee.proposedFor !== exceptId) await recordTeeChange(tx, by, tee.proposedFor, 'withdrew');
+    if (tee.id !== keptId) await deleteTee(tx, tee);
+    if (tee.proposedFor && tee.proposedFor !== stillFor) await recordTeeChange(tx, by, tee.proposedFor, 'withdrew');
   }
 }
 
@@ -66,14 +69,15 @@ async function share(tx, by, { listed, added }, tee) {
   const twin = addressed?.own ? addressed : listed.find((other) => isSameTee(other, tee));
   const earlier = earlierVersions(added, tee);
   const apart = { ...tee, id: addressed ? (earlier[0]?.id ?? randomUUID()) : tee.id };
-  await drop(tx, by, earlier, twin?.id);
+  await drop(tx, by, earlier, twin && { keptId: apart.id, stillFor: twin.id });
 
   if (!twin) {
     await store(tx, by, apart, null);
     return recordNewTee(tx, by, apart);
   }
   const isShown = await offerFigures(tx, by, twin, tee);
-  if (!isShown) await store(tx, by, apart, by.userId);
+  if (isShown) for (const copy of earlier) await deleteTee(tx, copy);
+  else await store(tx, by, apart, by.userId);
   if (!isShown || !addressed) await noteFormerId(tx, by, twin, apart);
 }
 
@@ -81,11 +85,7 @@ async function keepPrivate(tx, by, ownTees, tee, ownerId) {
   refuseTakenName(ownTees, tee);
   const earlier = earlierVersions(ownTees, tee);
   if (earlier.length === 0) holdTo(LIMITS.teesOfACourse, ownTees.length + 1);
-  await drop(
-    tx,
-    by,
-    earlier.filter(({ id, proposedFor }) => id !== tee.id || proposedFor),
-  );
+  await drop(tx, by, earlier, { keptId: tee.id });
   await store(tx, by, tee, ownerId);
 }
 
