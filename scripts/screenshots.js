@@ -11,12 +11,14 @@ import { buildWebAppIfStale } from './support/webBuild.js';
 const PICTURES = {
   booking: ['Slots', 'ConfirmSlot'],
   courses: ['Courses', 'Course', 'Scorecard'],
+  games: ['RoundGames', 'LiveRound'],
   handicap: ['Handicap', 'RoundWorking', 'Progress'],
   'hole-guide': ['HoleGuide'],
   organising: ['Tournament', 'Flights', 'Leaderboard'],
   rounds: ['Score', 'NewRound', 'RoundSummary'],
   scoring: ['HoleEntry', 'FullCard'],
   screens: ['Course', 'HoleGuide', 'HoleEntry', 'ShareRound', 'Handicap'],
+  series: ['Series-cup', 'Standings-cup', 'Standings-merit'],
 };
 const SCREEN_WIDTH = 320;
 const GAP = 12;
