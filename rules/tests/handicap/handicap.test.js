@@ -24,7 +24,7 @@ test('acceptance check 7: differentials 18.2, 20.5 and 22.0 give 18.2, and two o
   assert.equal(indexFrom([18.2, 20.5]), null);
 });
 
-test("as many differentials count as the spec's table says", () => {
+test('more differentials count as the record grows, from one of three to eight of twenty', () => {
   const counted = Array.from({ length: 22 }, (_, rounds) => countingPositions(Array(rounds).fill(10)).length);
   assert.deepEqual(counted, [0, 0, 0, 1, 1, 1, 2, 2, 2, 3, 3, 3, 4, 4, 4, 5, 5, 6, 6, 7, 8, 8]);
 });

@@ -33,7 +33,7 @@ test('at the maximum, a score must get under 54.0 to show', () => {
   assert.deepEqual(outlook([60, 61, 62]), { target: 125, worst: 54 });
 });
 
-test('WHS would give 16.2 where acceptance check 7 gives 18.2, and takes its two off before the maximum', () => {
+test('WHS would give 16.2 where the app’s index is 18.2, and takes its two off before the maximum', () => {
   assert.deepEqual(estimateOf(everyNthDay(1, [18.2, 20.5, 22])), { index: 16.2, reasons: ['short_record'] });
   assert.equal(estimateOf(everyNthDay(1, [55, 60, 60])).index, 53);
   assert.equal(estimateOf(everyNthDay(1, [18.2, 20.5])).index, null);
