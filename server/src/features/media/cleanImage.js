@@ -22,10 +22,12 @@ const unreadable = () => Promise.reject(invalid('That image is damaged. Choose a
 /** Draws the image afresh, upright and in the format it came in. No metadata is carried over, location included. */
 export async function cleanImage(path) {
   const original = sharp(path, { autoOrient: true, limitInputPixels: false, failOn: 'error' });
-  const { width, height, channels, depth } = await original.metadata().catch(unreadable);
+  const { width, height, channels, depth, space } = await original.metadata().catch(unreadable);
   if (width * height > MAX_MEGAPIXELS * 2 ** 20) {
     throw tooLarge(`That image is over ${MAX_MEGAPIXELS} megapixels. Choose a smaller one.`);
   }
+  // The result has eight bits anyway. Resizing at sixteen takes larger buffers, which the allocator then keeps.
+  if (space === 'rgb16') original.pipelineColourspace('srgb');
   const decodedBytes = width * height * channels * (depth === 'uchar' ? 1 : 2);
   return (decodedBytes > HUGE_BYTES ? amongHuge : amongOrdinary)(() => redraw(original));
 }
