@@ -1,10 +1,12 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { buffer } from 'node:stream/consumers';
 import { test } from 'node:test';
 import { eventually } from './support/eventually.js';
 import { assertRefused, befriend } from './support/testApi.js';
 import { listCourse } from './support/testCourses.js';
 import { storedFiles, upload } from './support/testMedia.js';
+import { openNewPass } from './support/testPasses.js';
 import { overPar, PARS, playOut, saveHole, startTestRound } from './support/testRounds.js';
 import { startWorld } from './support/world.js';
 
@@ -101,6 +103,12 @@ test('an account with a long history is gone for everyone before its rounds have
   await saveHole(leaver, shared, 1, 4, 5);
   for (const { id } of [alone, shared]) await friend.get(`/rounds/${id}/live`);
   await leaver.post('/posts', { text: 'Parting words' });
+  const marked = await startTestRound(friend, courseId);
+  await openNewPass(leaver, friend, `/rounds/${marked.id}`, { role: 'score' });
+  await saveHole(leaver, marked, 1, 4);
+  await saveHole(friend, marked, 1, { strokes: 5, replaces: [] });
+  const markedCard = async () => JSON.stringify(await friend.get(`/rounds/${marked.id}/live`));
+  assert.match(await markedCard(), /Sample Veteran/);
   for (let count = 0; count < 100; count++) await startTestRound(leaver, courseId);
 
   let carryOn;
@@ -117,6 +125,10 @@ test('an account with a long history is gone for everyone before its rounds have
   await assertRefused(friend.send('GET', `/rounds/${alone.id}/live`), 404);
   await assertRefused(friend.send('POST', '/friendships', { toId: leaver.id }), 404);
   assert.equal((await friend.get(`/rounds/${shared.id}/live`)).players[0].name, 'Guest');
+  assert.doesNotMatch(await markedCard(), /Sample Veteran/);
+  const fromOutbox = [{ userId: friend.id }, { id: randomUUID(), userId: leaver.id, name: 'Sample Veteran' }];
+  await startTestRound(friend, courseId, { mode: 'fourball', players: fromOutbox });
+  assert.deepEqual(await tablesHolding('Sample Veteran'), []);
 
   carryOn();
   await eventually(async () => assert.equal(await db.run('select from users where id = $1', [leaver.id]), 0));

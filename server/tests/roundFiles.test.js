@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { importRounds, settleInterruptedImports } from '../src/features/roundFiles/importRounds.js';
+import { importRounds, settleInterruptedImports, undoImport } from '../src/features/roundFiles/importRounds.js';
 import { clockIn, dateReadings } from '../src/tables/dates.js';
 import { OWN_CARD, roundsCsv } from './support/roundFiles.js';
 import { assertRefused, startApi } from './support/testApi.js';
@@ -57,6 +57,25 @@ test('an import that a crash cuts short has its handicap worked out at the next 
   await settleInterruptedImports(db);
   await settleInterruptedImports(db);
   assert.deepEqual([(await ana.get('/me')).handicapIndex, (await ana.get('/me/handicap')).history.length], [18, 1]);
+});
+
+test('an import stops when its account is deleted, and leaves no round', async () => {
+  const ana = await golfer();
+  const transaction = (work) =>
+    db.run('update users set deleted = true where id = $1', [ana.id]).then(() => db.transaction(work));
+  const origin = { userId: ana.id, importId: randomUUID(), timeZone: 'UTC', courses: [] };
+  await assert.rejects(importRounds({ ...db, transaction }, Buffer.from(roundsCsv(THREE_CARDS)), origin), /account/);
+  assert.equal(await db.run('select from rounds where owner_id = $1', [ana.id]), 0);
+});
+
+test('undoing an import takes the rounds that it added meanwhile', async () => {
+  const ana = await golfer();
+  const origin = { userId: ana.id, importId: randomUUID(), timeZone: 'UTC', courses: [] };
+  const add = (cards) => importRounds(db, Buffer.from(roundsCsv(cards)), origin);
+  await add(THREE_CARDS.slice(0, 1));
+  const transaction = (work) => add(THREE_CARDS).then(() => db.transaction(work));
+  await undoImport({ ...db, transaction }, ana.id, origin.importId);
+  assert.deepEqual((await ana.get('/rounds')).items, []);
 });
 
 test('a long history goes in whole, and adds nothing when it comes again in any other shape', async () => {

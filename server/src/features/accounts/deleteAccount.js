@@ -44,6 +44,13 @@ async function closeAccount(db, userId) {
          and subject_id in (select id from rounds where owner_id = $1)`,
       [userId],
     );
+    // Cards that they only marked are cached with their name.
+    await tx.run(
+      `update rounds set version = version where id = any(array(
+         select round_id from round_players where user_id is distinct from $1
+           and id = any(array(select distinct player_id from score_writes where author_id = $1))))`,
+      [userId],
+    );
     await unsignNotices(tx, userId);
     for (const { sql } of statements) await tx.run(sql, [userId]);
   });
@@ -79,7 +86,9 @@ const unsignSomeScores = (db, userId) =>
     [userId],
   );
 
+/** A request that was under way, or a move between flights, may have put them in a round since theirs were listed. */
 async function forgetAccount(tx, userId) {
+  await leaveRounds(tx, userId, await listRounds(tx, userId));
   await tx.run(
     `delete from courses c where owner_id = $1 and not exists (select from rounds where course_id = c.id)
        and not exists (select from tournaments where course_id = c.id)`,

@@ -69,6 +69,7 @@ async function storeBatch(tx, additions, { knownIds, record }, origin) {
   // Rounds are locked before the record, as they are when a card is saved.
   if (replacedIds.length > 0) await deleteEntries(tx, userId, replacedIds);
   await lockRecord(tx, userId);
+  found(await tx.run('select from users where id = $1 and not deleted', [userId]), 'account');
   const duplicates = await storedMeanwhile(tx, userId, additions, knownIds);
   const fresh = additions.filter((addition) => !duplicates.includes(addition));
   if (fresh.length === 0) return fresh;
@@ -175,11 +176,11 @@ export async function importRounds(db, bytes, { preview, player, sheet, dateOrde
 /** Deletes what an import added, a few rounds at a time, and answers the golfer's index afterwards. */
 export async function undoImport(db, userId, importId) {
   found(await findImport(db, userId, importId), 'import');
-  const [last = [], ...others] = inBatches(await listEntryIds(db, importId), DELETED_A_BATCH);
+  const allButOne = inBatches(await listEntryIds(db, importId), DELETED_A_BATCH).slice(1);
   await markUnfinished(db, { importId, userId }, true);
-  await mapPaced(others, (ids) => db.transaction((tx) => deleteEntries(tx, userId, ids)));
+  await mapPaced(allButOne, (ids) => db.transaction((tx) => deleteEntries(tx, userId, ids)));
   return db.transaction(async (tx) => {
-    await deleteEntries(tx, userId, last);
+    await deleteEntries(tx, userId, await listEntryIds(tx, importId));
     const { index } = await recalculateHandicap(tx, userId);
     await deleteImport(tx, importId);
     return index;

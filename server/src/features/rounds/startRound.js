@@ -90,7 +90,7 @@ export async function completePlayers(tx, players, { teeSets, teeSetId, startedA
     `select id, coalesce(display_name, 'Golfer') as name, playing_index,
        id = $1 or id in (select friend_id from friends where user_id = $1) as in_circle,
        case when id = $1 or shown_since is null or shown_since <= $3 then true end as shown
-     from users where id = any($2)`,
+     from users where id = any($2) and not deleted`,
     [userId, players.map(accountIdOf), startedAt],
   );
 
