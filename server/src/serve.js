@@ -3,6 +3,7 @@ import { openDatabase } from './db/database.js';
 import { hasOnlySamples } from './features/courses/search.js';
 import { settleInterruptedImports } from './features/roundFiles/importRounds.js';
 import { finishInterruptedDraws } from './features/tournaments/drawing.js';
+import { dropAbandonedCopies } from './features/tournaments/regulars.js';
 import { addSamplesOnFirstStart } from './samples/index.js';
 import { keepSampleTeeTimesAhead } from './samples/kinds/2-teeTimes.js';
 
@@ -13,6 +14,7 @@ export async function openServer(config) {
   const db = await openDatabase(config, { serving: true });
   await addSamplesOnFirstStart(db, config);
   await settleInterruptedImports(db);
+  await dropAbandonedCopies(db);
   const app = await buildApp({ config, db });
   app.addHook('onClose', db.close);
   await finishInterruptedDraws(app);

@@ -31,6 +31,36 @@ test('a draw that was cut short is completed at the next start', async (t) => {
   assert.deepEqual(await flightsOf(day), Array(6).fill('4 at 09:00'));
 });
 
+test('the rest of a draw moves nobody who has teed off or been moved since', async (t) => {
+  const day = await startTestEvent(api, names);
+  const { organiser, url } = day;
+  const draw = (time) => organiser.send('POST', `${url}/draw`, { start: 'interval', time, order: 'listed' });
+  const { entries } = (await draw('08:00')).body;
+  afterTwoSteps(t, outage);
+  await assertRefused(draw('10:00'), 503);
+
+  const [moved, starter] = [entries[12], entries.at(-1)];
+  await organiser.put(`/rounds/${starter.roundId}/holes/1`, { scores: [{ playerId: starter.playerId, strokes: 4 }] });
+  await organiser.post(`${url}/entries/${moved.id}/move`, { time: '14:00', startHole: 1 });
+  await finishInterruptedDraws(app);
+  const { flights } = await organiser.get(url);
+  assert.equal(flights.find(({ id }) => id === starter.roundId).entryIds.length, 4);
+  assert.deepEqual(flights.find(({ time }) => time === '14:00').entryIds, [moved.id]);
+});
+
+test('a copy that was cut short is not listed, and sending it again makes it whole', async (t) => {
+  const { organiser, event } = await startTestEvent(api, names);
+  const { name, courseId, teeSetId, date, format } = event;
+  const copy = { id: crypto.randomUUID(), name, courseId, teeSetId, date, format, playersFrom: event.id };
+  const listed = async () => (await organiser.get('/tournaments')).items.map(({ entryCount }) => entryCount);
+  afterTwoSteps(t, outage);
+  await assertRefused(organiser.send('POST', '/tournaments', copy), 503);
+  assert.deepEqual(await listed(), [24]);
+
+  const { entries } = await organiser.post('/tournaments', copy);
+  assert.deepEqual([entries.map((entry) => entry.name), await listed()], [names, [24, 24]]);
+});
+
 test('of two draws at once, one stands whole', async () => {
   const day = await startTestEvent(api, names);
   await Promise.all(['08:00', '09:00'].map((time) => day.organiser.post(`${day.url}/draw`, shotgunAt(time))));

@@ -58,7 +58,17 @@ async function decideDraw(tx, event, options, arrange = (entries) => entries) {
 
 const dropDraw = (db, eventId) => db.run('delete from drawn_flights where tournament_id = $1', [eventId]);
 
-/** False once there are none left. Whoever has been removed or has withdrawn since the draw is passed over. */
+/** Those of these entries whose flight has no score yet, or who have no flight. */
+async function yetToTeeOff(tx, entryIds) {
+  const out = await tx.all(
+    `select entry_id from round_players own where entry_id = any($1)
+       and (select bool_or(has_score(id)) from round_players where round_id = own.round_id)`,
+    [entryIds],
+  );
+  return entryIds.filter((id) => !out.some(({ entryId }) => entryId === id));
+}
+
+/** False once there are none left. Whoever has been removed, withdrawn or teed off since the draw is passed over. */
 async function seatNextFlights(tx, event, entries) {
   const next = await tx.all(
     `delete from drawn_flights where tournament_id = $1 and position = any(array(
@@ -68,7 +78,8 @@ async function seatNextFlights(tx, event, entries) {
   );
   const moves = [];
   for (const { firstTime, minutesAfter, startHole, entryIds } of event.status === 'finished' ? [] : next) {
-    const seated = entryIds.flatMap((id) => entries.filter((entry) => entry.id === id && isPlaying(entry)));
+    const waitingIds = await yetToTeeOff(tx, entryIds);
+    const seated = waitingIds.flatMap((id) => entries.filter((entry) => entry.id === id && isPlaying(entry)));
     if (seated.length === 0) continue;
     const startedAt = await teeTime(tx, event, firstTime, minutesAfter);
     const roundId = await insertFlight(tx, event, { startedAt, startHole });

@@ -75,11 +75,9 @@ export async function enterableAmong(db, organiserId, userIds) {
   return [organiserId, ...memberIds, ...(await friendsAmong(db, organiserId, userIds))];
 }
 
-export async function enterAndTell(tx, event, players, organiserId) {
-  const entries = await enter(tx, event, players);
+export function tellEntered(tx, event, players, organiserId) {
   const note = { kind: 'entered_in_tournament', actorId: organiserId, subjectId: event.id, detail: event.name };
-  await notify(tx, accountsOf(players), note);
-  return entries;
+  return notify(tx, accountsOf(players), note);
 }
 
 export async function addEntries(tx, event, players, organiserId) {
@@ -89,7 +87,9 @@ export async function addEntries(tx, event, players, organiserId) {
       'You can enter only your friends, and the members of a group that you own. Others join with the code.',
     );
   }
-  return (await enterAndTell(tx, event, players, organiserId)).map(({ id, name }) => ({ id, name }));
+  const entries = await enter(tx, event, players);
+  await tellEntered(tx, event, players, organiserId);
+  return entries.map(({ id, name }) => ({ id, name }));
 }
 
 export async function restoreEntry(tx, event, entryId) {

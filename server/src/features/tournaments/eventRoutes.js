@@ -5,25 +5,17 @@ import { z } from 'zod';
 import { cursor } from '../../http/paging.js';
 import { done, idParams, listOf } from '../../http/shapes.js';
 import { eventIdFor, joinEvent } from './entries.js';
-import { changeEvent, createEvent, deleteEvent, renewJoinCode, takeOverEvent } from './events.js';
+import { changeEvent, deleteEvent, renewJoinCode, takeOverEvent } from './events.js';
 import { reopenEvent } from './finishing.js';
 import { answersTournament, organiserChange } from './organiserChange.js';
-import { copyPlayers } from './regulars.js';
+import { createWithPlayers } from './regulars.js';
 import { joined, listedTournament, tournament } from './shapes.js';
-import { describeEvent, findEvent, listEvents, lockEvent } from './store.js';
+import { describeEvent, listEvents, lockEvent } from './store.js';
 import { completeTee } from './tees.js';
 
 const WRONG_CODES_PER_GOLFER = 10;
 // A whole field shares the clubhouse's one address.
 const WRONG_CODES_PER_ADDRESS = 600;
-
-async function createWithPlayers(tx, request, userId) {
-  const isRepeat = request.id && (await findEvent(tx, request.id));
-  const eventId = await createEvent(tx, request, userId);
-  if (request.playersFrom && !isRepeat)
-    await copyPlayers(tx, await findEvent(tx, eventId), request.playersFrom, userId);
-  return eventId;
-}
 
 export default async function eventRoutes(app) {
   const { db } = app;
@@ -46,7 +38,7 @@ export default async function eventRoutes(app) {
     async ({ body, userId }) =>
       body.seriesId
         ? describeEvent(db, await app.seriesPlay.addRound(body, userId))
-        : describeEvent(db, await db.transaction((tx) => createWithPlayers(tx, body, userId))),
+        : describeEvent(db, await createWithPlayers(db, body, userId)),
   );
 
   app.post(

@@ -29,6 +29,14 @@ export async function insertFlight(tx, event, { id = randomUUID(), ...start }) {
   return id;
 }
 
+/** A draw that has yet to seat these entries must not undo a later move. */
+const takeOutOfDraw = (tx, event, entryIds) =>
+  tx.run(
+    `update drawn_flights set entry_ids = array(select id from unnest(entry_ids) id where id <> all($2))
+     where tournament_id = $1 and entry_ids && $2::uuid[]`,
+    [event.id, entryIds],
+  );
+
 /**
  * Makes all the moves `{ entry, roundId }` at once. Without a `roundId`, an entry with no scores leaves its flight.
  * `field` saves reading the entries again.
@@ -44,6 +52,7 @@ export async function regroup(tx, event, moves, field) {
   const leavers = before.flatMap(({ id, players }) => players.filter((line) => places.get(line.entryId) !== id));
   await rememberFlights(tx, event, leavers);
   await saveRegrouped(tx, before, after);
+  await takeOutOfDraw(tx, event, entryIds);
   await logStrayScores(tx, event, entryIds);
 }
 

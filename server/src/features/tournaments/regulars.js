@@ -4,10 +4,15 @@ import { GAMES } from '@golf-community/rules/games/games';
 import { hasTeams, ranksTeams } from '@golf-community/rules/tournaments/eventFormat';
 import { lacksStrokeIndexes } from '@golf-community/rules/tournaments/eventTees';
 import { teamName, teamsTooLarge } from '@golf-community/rules/tournaments/teams';
+import { idFrom } from '../../db/idFrom.js';
+import { inBatches, mapPaced } from '../../longWork/pacing.js';
 import { notHidden } from '../accounts/store.js';
 import { requireMember } from '../groups/store.js';
-import { enterableAmong, enterAndTell } from './entries.js';
-import { asOrganiser, findVisibleEvent, listEntries } from './store.js';
+import { enter, enterableAmong, tellEntered } from './entries.js';
+import { createEvent } from './events.js';
+import { asOrganiser, findEvent, findVisibleEvent, listEntries, lockEvent } from './store.js';
+
+const PLAYERS_A_STEP = 16;
 
 const playableTees = ({ tees, format }) =>
   tees.filter((tee) => GAMES[format].worksWithoutStrokeIndexes || !lacksStrokeIndexes(tee));
@@ -20,14 +25,14 @@ function enteredAfresh(earlier, field, player) {
 }
 
 /**
- * Enters the players of an event that the organiser ran, with the handicaps typed for them, and their tees and teams
+ * The players of an event that the organiser ran, with the handicaps typed for them, and their tees and teams
  * where those fit. Deleted and suspended accounts are left out, and so is anyone across a block.
  */
-export async function copyPlayers(tx, event, earlierId, organiserId) {
+async function listRegulars(tx, event, earlierId, organiserId) {
   const earlier = asOrganiser(await findVisibleEvent(tx, earlierId, organiserId), organiserId);
   // An index that a championship fixed was not typed, and has moved on since.
   const field = await tx.all(
-    `select e.user_id, e.name, e.typed_index, e.tee_set_id, e.team, e.status,
+    `select e.id, e.user_id, e.name, e.typed_index, e.tee_set_id, e.team, e.status,
        case when s.scoring = 'total' then m.declared_index else e.declared_index end as declared_index
      from tournament_entries e left join users u on u.id = e.user_id
        left join series_members m on m.id = e.member_id and m.user_id = e.user_id left join series s on s.id = m.series_id
@@ -38,18 +43,49 @@ export async function copyPlayers(tx, event, earlierId, organiserId) {
   const regulars = field.map((player) => enteredAfresh(earlier, field, player));
   const broken = teamsTooLarge(event, regulars).map(teamName);
   const teamOf = ({ team }) => (hasTeams(event) && !broken.includes(team) ? team : null);
-  const entries = await enterAndTell(
-    tx,
-    event,
-    regulars.map((player) => ({ ...player, team: teamOf(player) })),
-    organiserId,
-  );
+  return regulars.map((player) => ({ ...player, id: idFrom(`${event.id} ${player.id}`), team: teamOf(player) }));
+}
+
+async function enterRegulars(tx, event, regulars) {
+  const entries = await enter(tx, event, regulars);
   await tx.run(
     `update tournament_entries e set tee_set_id = given.tee from unnest($1::uuid[], $2::uuid[]) as given (id, tee)
      where e.id = given.id and given.tee = any($3)`,
     [entries.map(({ id }) => id), regulars.map(({ teeSetId }) => teeSetId), playableTees(event).map(({ id }) => id)],
   );
 }
+
+/** Answers the event's id, and the `regulars` to enter if it has yet to be filled from an earlier one. */
+async function beginEvent(tx, request, userId) {
+  const isRepeat = request.id && (await findEvent(tx, request.id));
+  const id = await createEvent(tx, request, userId);
+  const isCopying =
+    request.playersFrom &&
+    (await tx.run('update tournaments set copying_since = now() where id = $1 and ($2 or copying_since is not null)', [
+      id,
+      !isRepeat,
+    ]));
+  return { id, regulars: isCopying && (await listRegulars(tx, await findEvent(tx, id), request.playersFrom, userId)) };
+}
+
+/** Answers the event's id. A copy is filled a few players at a time, unlisted, and the same request again does the rest. */
+export async function createWithPlayers(db, request, userId) {
+  const { id, regulars } = await db.transaction((tx) => beginEvent(tx, request, userId));
+  if (!regulars) return id;
+  const step = (work) => db.transaction(async (tx) => work(tx, await lockEvent(tx, id, userId)));
+  await mapPaced(inBatches(regulars, PLAYERS_A_STEP), (some) => step((tx, event) => enterRegulars(tx, event, some)));
+  await step(async (tx, event) => {
+    const isNews = await tx.run(
+      'update tournaments set copying_since = null where id = $1 and copying_since is not null',
+      [id],
+    );
+    if (isNews) await tellEntered(tx, event, regulars, userId);
+  });
+  return id;
+}
+
+export const dropAbandonedCopies = (db) =>
+  db.run(`delete from tournaments where copying_since < now() - interval '1 hour'`);
 
 /** A group's members who have never been entered, as a list to check. One whom the organiser may not enter has only a name. */
 export async function listGroupPlayers(db, event, groupId, organiserId) {

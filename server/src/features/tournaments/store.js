@@ -35,7 +35,7 @@ export async function listEvents(db, userId, [beforeDate = 'infinity', beforeId 
      from (select * from tournaments
            where id = any(array(select tournament_id from tournament_entries where user_id = $1
                                 union select id from tournaments where organiser_id = $1 or second_organiser_id = $1))
-             and (date, id) < ($2::date, $3::uuid)
+             and (date, id) < ($2::date, $3::uuid) and copying_since is null
            order by date desc, id desc limit $4) t
      order by t.date desc, t.id desc`,
     [userId, beforeDate, beforeId, PAGE_SIZE + 1],
