@@ -76,6 +76,32 @@ test('a claim outlasts its player’s move and the game’s being switched off, 
   assert.deepEqual([await gamesOnCard(), await day.won()], [2, [[3, 'Ann']]]);
 });
 
+test('a claim outlasts its flight, when that joins another', async () => {
+  const day = await dayWith([NEAREST]);
+  await day.play(3, 3, 3, 3);
+  await day.claim(0, 1);
+  await day.claim(1, 2);
+  await day.claim(2, 3);
+  const join = (at, flight) =>
+    day.organiser.post(`${day.url}/entries/${day.entries[at].id}/move`, { flightId: day.cards[flight].id });
+  await join(0, 1);
+  assert.deepEqual(await day.won('distance'), [[3, 'Ann', 1]]);
+  await join(2, 1);
+  assert.equal((await day.organiser.get(day.url)).flights.length, 1);
+  assert.deepEqual(await day.won('distance'), [[3, 'Ann', 1]]);
+});
+
+test('a claim made with no signal counts though its player was moved meanwhile', async () => {
+  const day = await dayWith([NEAREST]);
+  const markerOf = (at) => visit(api, day.organiser, day.url, { role: 'score', flightId: day.cards[at].id });
+  const [marker, stranger] = [await markerOf(0), await markerOf(2)];
+  await day.play(1, 4, 4);
+  await day.organiser.post(`${day.url}/entries/${day.entries[0].id}/swap`, { entryId: day.entries[1].id });
+  await day.claim(0, 2, marker);
+  await assert.rejects(day.claim(0, 1, stranger));
+  assert.deepEqual(await day.won('distance'), [[3, 'Ann', 2]]);
+});
+
 test('skins across the field are net off whole handicaps, and ties carry only if the organiser says so', async () => {
   const day = await dayWith(
     [{ game: 'skins' }],

@@ -55,7 +55,7 @@ function withMainTerms(round, terms) {
 }
 
 /** A call meets the locks of the line that it would take something from, or else of the line that it names. */
-function callWrite(round, action, authorId) {
+function callWrite(round, action, authorId, mayCallFor) {
   const { gameId, number, writeId } = action;
   const setup = gamesOf(round).find(({ id }) => id === gameId);
   const problem = setup ? callProblem(setup, action.call) : 'That game is not part of this round.';
@@ -63,7 +63,7 @@ function callWrite(round, action, authorId) {
   const call = wholeCall(setup, action.call);
   const lineNamedBy = (made) => scoredPlayer(round, { playerId: callerOf(made) });
   playedHole(round, lineNamedBy(call), number);
-  if (!mayScoreFor(round, lineNamedBy(call), authorId)) {
+  if (!mayCallFor(round, lineNamedBy(call), authorId)) {
     throw new BrokenRule('not_allowed', 'You can make calls only for your own card.');
   }
 
@@ -88,6 +88,14 @@ function callWrite(round, action, authorId) {
   refuseWhenFull(LIMITS.callsInARound, round.calls, write, () => clashes(earlier) && !clashes([...earlier, write]));
   return write;
 }
+
+function withCall(round, action, authorId, mayCallFor) {
+  if (round.calls.some(({ writeId }) => writeId === action.writeId)) return round;
+  return { ...round, calls: [...round.calls, callWrite(round, action, authorId, mayCallFor)] };
+}
+
+/** For a marker who shared the player's flight before the draw changed, and still speaks for them. */
+export const withFormerMarkersCall = (round, action, authorId) => withCall(round, action, authorId, () => true);
 
 function checkMayMark(round, { fromId, toId }, userId) {
   const parties = withIds([fromId, toId], round.players);
@@ -116,10 +124,7 @@ export const GAME_ACTIONS = {
     return { ...round, sideGames: round.sideGames.filter((setup) => setup !== dropped) };
   },
 
-  call(round, action, userId) {
-    if (round.calls.some(({ writeId }) => writeId === action.writeId)) return round;
-    return { ...round, calls: [...round.calls, callWrite(round, action, userId)] };
-  },
+  call: (round, action, userId) => withCall(round, action, userId, mayScoreFor),
 
   /** A payment just like one that its phone had not `seen` is that one, marked by both its payer and its payee. */
   pay(round, { payment: { id, fromId, toId, amount, seen } }, userId) {

@@ -64,7 +64,7 @@ export function flightSideGames({ sideGames: own = [] }, event) {
 
 /**
  * Answers `callsOn(number)`, a list for each flight, in the order in which the draw brings them to that hole. A call
- * stays with the flight that it was made in, even if its player has since been moved.
+ * stays with the flight that it was made in while that lasts, even if its player has since been moved.
  */
 function callReader(terms, entries, cards) {
   const setup = { ...terms, sides: [entries.map(({ playerId }) => playerId)] };

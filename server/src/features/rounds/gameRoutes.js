@@ -12,7 +12,7 @@ const gameParams = idParams.extend({ gameId: id });
 const paymentParams = idParams.extend({ paymentId: id });
 
 export default async function gameRoutes(app) {
-  const { db } = app;
+  const { db, flightPlay } = app;
   const answersCard = (summary, schema) => ({ schema: { summary, ...schema, response: { 200: card } } });
   const cardAfter = ({ params, userId }, action) =>
     db.transaction(async (tx) => cardSeenBy(tx, await actOnRound(tx, params.id, action, userId), userId));
@@ -39,10 +39,12 @@ export default async function gameRoutes(app) {
         body: callWriteSchema,
       }),
     },
-    (request) => {
-      const { gameId, n: number } = request.params;
-      return cardAfter(request, { type: 'call', gameId, number, writeId: randomUUID(), ...request.body });
-    },
+    ({ params: { id: roundId, gameId, n: number }, body, userId }) =>
+      db.transaction(async (tx) => {
+        const action = { type: 'call', gameId, number, writeId: randomUUID(), ...body };
+        const elsewhere = await flightPlay.claimAcrossFlights(tx, roundId, action, userId);
+        return cardSeenBy(tx, elsewhere ?? (await actOnRound(tx, roundId, action, userId)), userId);
+      }),
   );
 
   app.put(

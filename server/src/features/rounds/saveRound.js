@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import { callerOf } from '@golf-community/rules/games/calls';
 import { GAMES } from '@golf-community/rules/games/games';
 import { ballsOn, gamesOf } from '@golf-community/rules/games/setup';
 import { idsOf, withIds } from '@golf-community/rules/games/sides';
@@ -18,6 +19,7 @@ import {
   dropTagsOf,
   markEmptied,
   mergeLines,
+  moveCalls,
   placeLines,
   putLines,
   updateRound,
@@ -67,6 +69,16 @@ export async function saveRound(tx, before, after, actorId, { recalculates = tru
   return records;
 }
 
+/** Calls in games that are not the round's own, such as a field's nearest the pin, go on with their players. */
+async function deleteEmptied(tx, round) {
+  const ownIds = [round, ...round.sideGames.filter(({ acrossField }) => !acrossField)].map(({ id }) => id);
+  const kept = round.calls
+    .filter(({ gameId }) => !ownIds.includes(gameId))
+    .map(({ writeId, call }) => ({ writeId, playerId: callerOf(call) }));
+  if (kept.length > 0) await moveCalls(tx, round.id, kept);
+  await deleteRound(tx, round.id);
+}
+
 /** Stores locked rounds whose lines have changed places, each with its scores. One missing from `after` is deleted. */
 export async function saveRegrouped(tx, before, after) {
   const roundIds = before.map(({ id }) => id);
@@ -77,7 +89,7 @@ export async function saveRegrouped(tx, before, after) {
   for (const was of before) {
     const round = after.find(({ id }) => id === was.id);
     if (round) await storeSetup(tx, round, changedLines(linesOf(was), linesOf(round)));
-    else await deleteRound(tx, was.id);
+    else await deleteEmptied(tx, was);
   }
 }
 

@@ -156,3 +156,16 @@ export const appendCalls = (tx, roundId, calls) =>
 
 export const dropTagsOf = (tx, roundId, userId) =>
   tx.run('delete from round_tags where round_id = $1 and $2 in (user_id, tagger_id)', [roundId, userId]);
+
+/** Moves each of a round's calls `{ writeId, playerId }` to the round that has that player's line now. */
+export const moveCalls = (tx, roundId, calls) =>
+  tx.run(
+    `with moved as (
+       update call_writes c set round_id = p.round_id
+       from jsonb_to_recordset($2) as given ("writeId" uuid, "playerId" uuid) join round_players p on p.id = "playerId"
+       where c.round_id = $1 and c.write_id = "writeId"
+         and not exists (select from call_writes twin where twin.round_id = p.round_id and twin.write_id = "writeId")
+       returning c.round_id)
+     update rounds set version = nextval('round_versions') where id in (table moved)`,
+    [roundId, JSON.stringify(calls)],
+  );

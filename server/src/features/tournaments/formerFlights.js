@@ -1,4 +1,5 @@
 import { playOf } from '@golf-community/rules/games/games';
+import { withFormerMarkersCall } from '@golf-community/rules/round/gameActions';
 import { isOrganiser, lineOf, markerOf } from '@golf-community/rules/round/roundRights';
 import { formerMarkersWrite, loggedWrite } from '@golf-community/rules/round/scoreWrites';
 import { saveRound } from '../rounds/saveRound.js';
@@ -102,35 +103,65 @@ function onTeamsBall(flight, player) {
   return partner ? { ...player, lineId: partner.lineId, roundId: partner.roundId } : player;
 }
 
-/** Logs each score on its player's line now, and answers the players whose score was held. Null if nobody has moved. */
-export async function scoreAcrossFlights(tx, roundId, { number, scores }, authorId) {
+/** Locks a flight, and answers where its marker and these players are now. Null if none of them has moved. */
+async function whereabouts(tx, roundId, playerIds, authorId) {
   await lockEventIfChanged(tx, roundId);
   await lockRound(tx, roundId);
   const flight = await pastAndPresent(tx, roundId);
-  const players = scores
-    .map((score) => flight.find(({ playerId }) => playerId === score.playerId))
+  const players = playerIds
+    .map((id) => flight.find(({ playerId }) => playerId === id))
     .map((player) => onTeamsBall(flight, player));
   const author = lineOf({ players: flight }, authorId) ?? (await markerByPass(tx, roundId, flight, authorId));
   const runsEvent = flight.some((player) => isOrganiser(player, authorId));
   const hasMoved = (player) => player && (player.roundId !== roundId || player.lineId !== player.playerId);
   if (!(author || runsEvent) || players.includes(undefined) || ![author, ...players].some(hasMoved)) return null;
+  return { players, author, runsEvent, hasMoved };
+}
+
+/**
+ * Logs a claim in one of the field's games on its player's card now, and answers that Round. Null if nobody has moved,
+ * or if its marker could no longer give the player's score on that hole.
+ */
+export async function claimAcrossFlights(tx, roundId, action, authorId) {
+  const { gameId, number, call } = action;
+  const now = call.claim && (await whereabouts(tx, roundId, [call.claim], authorId));
+  if (!now?.players[0].lineId) return null;
+  const [player] = now.players;
+  await lockRound(tx, player.roundId);
+  const { round } = await loadRound(tx, player.roundId);
+  const isFields = round.sideGames.some(({ id, acrossField }) => id === gameId && acrossField);
+  if (!isFields || !(await stillMarks(tx, now, { player, number, authorId }))) return null;
+  const after = withFormerMarkersCall(round, { ...action, call: { ...call, claim: player.lineId } }, authorId);
+  await saveRound(tx, round, after, authorId);
+  return after;
+}
+
+async function stillMarks(tx, { author, runsEvent, hasMoved }, { player, number, authorId }) {
+  if (runsEvent || player === author) return true;
+  if (author.status === 'disqualified') return false;
+  const leavers = [author, player].filter(hasMoved);
+  return author.roundId === player.roundId || fillsGap(tx, { lineId: player.lineId, number, authorId, leavers });
+}
+
+/** Logs each score on its player's line now, and answers the players whose score was held. Null if nobody has moved. */
+export async function scoreAcrossFlights(tx, roundId, { number, scores }, authorId) {
+  const playerIds = scores.map(({ playerId }) => playerId);
+  const now = await whereabouts(tx, roundId, playerIds, authorId);
+  if (!now) return null;
 
   async function log(player, score) {
     await lockRound(tx, player.roundId);
     const { round } = await loadRound(tx, player.roundId);
     if (loggedWrite(round, score)) return loggedWrite(round, score);
 
-    const leavers = [author, player].filter(hasMoved);
-    const mayMark = async () =>
-      author.roundId === player.roundId || fillsGap(tx, { lineId: player.lineId, number, authorId, leavers });
-    const counts = runsEvent || player === author || (author.status !== 'disqualified' && (await mayMark()));
+    const counts = await stillMarks(tx, now, { player, number, authorId });
     const write = formerMarkersWrite(round, { number, score, counts }, authorId);
     await saveRound(tx, round, { ...round, writes: [...round.writes, write] }, authorId);
     return write;
   }
 
   const held = [];
-  for (const [position, player] of players.entries()) {
+  for (const [position, player] of now.players.entries()) {
     const score = scores[position];
     if (!player.lineId) await holdStrayScore(tx, player, { roundId, number, score }, authorId);
     const isHeld = !player.lineId || (await log(player, { ...score, playerId: player.lineId })).held;
