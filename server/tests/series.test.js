@@ -164,6 +164,40 @@ test('a cup counts a won greensomes as 1–0, projects matches in play and keeps
   );
 });
 
+test('a cup can give a point each for the front, the back and the 18', async () => {
+  const cup = await startTestSeries(api, 'cup', teamsOf({ Blue: [0], Red: [0] }));
+  const { organiser } = cup;
+  const score = async () => columns((await cup.board()).teams, 'points', 'projected').flat();
+  const session = await cup.draw(await cup.addRound({ format: 'match' }));
+  const cards = { Blue1: parsBut({ 10: 1 }), Red1: parsBut({ 1: 1, 2: 1 }) };
+  await cup.score(session, ({ name }) => cards[name].slice(0, 11));
+  assert.deepEqual(await score(), [0, 1, 0, 0]);
+
+  await organiser.patch(cup.url, { options: { nassau: true } });
+  assert.deepEqual(await score(), [1, 2, 0, 1]);
+  const { matches, rows } = await cup.board();
+  assert.deepEqual(columns(matches[0].nines, 'name', 'leader', 'result'), [
+    ['Front 9', 'A', '2&1'],
+    ['Back 9', 'B', null],
+  ]);
+  assert.deepEqual([rows[0].name, rows[0].total, rows[0].record.won], ['Blue1', 1, 0]);
+
+  const blue = `/tournaments/${session.id}/entries/${session.entries.find(({ name }) => name === 'Blue1').id}`;
+  await organiser.patch(blue, { status: 'withdrawn' });
+  assert.deepEqual(await score(), [1, 1, 2, 2]);
+  await organiser.patch(blue, { status: 'disqualified' });
+  assert.deepEqual(await score(), [0, 0, 3, 3]);
+  await organiser.patch(blue, { status: 'playing' });
+  await organiser.post(`/tournaments/${session.id}/finish`, {});
+  assert.deepEqual(await score(), [2, 2, 1, 1]);
+
+  await cup.play({ Blue1: [5], Red1: [4] }, { format: 'match' });
+  assert.deepEqual(await score(), [2.5, 2.5, 3.5, 3.5]);
+  await cup.addRound({ format: 'match' });
+  await cup.draw(await cup.addRound({ format: 'match', layout: 'front' }));
+  assert.equal((await cup.board()).plannedPoints, 10);
+});
+
 test('a season shares level places, lets a guest fill one, counts the best events and leaves an absentee unranked', async () => {
   const season = await startTestSeries(api, 'merit', ['Ann', 'Bob', 'Cat', 'Dee'], { best: 2 });
   const { organiser, url } = season;

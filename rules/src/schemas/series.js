@@ -49,6 +49,7 @@ export const seriesOptions = z.object({
     .refine(...differIn('colour')),
   holder: wholeNumber('The holder', 0, 1).nullable().describe('Which of the teams keeps the cup on a tie'),
   plannedPoints: wholeNumber('The number of points to play for', 1, MOST_CUP_POINTS).nullable(),
+  nassau: z.boolean().describe("A cup's 18-hole matches also have a point on each nine"),
 });
 
 const details = z.object({

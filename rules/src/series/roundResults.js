@@ -2,6 +2,7 @@ import { GAMES } from '../games/games.js';
 import { onNet, rankBoard } from '../games/ranking.js';
 import { eventSetup } from '../tournaments/eventFormat.js';
 import { boardToPar } from '../tournaments/leaderboard.js';
+import { ninesOf } from '../tournaments/matches.js';
 import { eventHoles } from '../tournaments/tournament.js';
 
 /** A card as it counts once its round has closed. Holes not played end a stroke total, and are pick-ups in a points game. */
@@ -50,10 +51,15 @@ function resultsByMember({ event, rows }, { scoring, options: { net } }) {
   return results;
 }
 
-function withMemberIds({ matches, entries }) {
+function cupMatches({ matches, entries, cards }, { options: { nassau } }) {
   const memberIds = new Map(entries.map(({ id, memberId }) => [id, memberId]));
   const sideOf = (side) => ({ ...side, memberIds: side.entryIds.flatMap((id) => memberIds.get(id) ?? []) });
-  return matches.map((match) => ({ ...match, sides: match.sides.map(sideOf) }));
+  const cardOf = ({ flightId }) => cards.find(({ id }) => id === flightId);
+  return matches.map((match) => ({
+    ...match,
+    sides: match.sides.map(sideOf),
+    nines: nassau ? ninesOf(match, cardOf(match), entries) : [],
+  }));
 }
 
 /**
@@ -81,7 +87,7 @@ export function roundResults(standings, series) {
     },
     numbers: holes.map(({ number }) => number),
   };
-  if (matches) return { ...round, matches: withMemberIds(standings) };
+  if (matches) return { ...round, matches: cupMatches(standings, series) };
   const emptyCard = { thru: 0, points: 0, playingHandicap: 0, holes: [], tee: { holes } };
   const { ballsCounted } = standings.rows.find((row) => row.line)?.line ?? {};
   return {

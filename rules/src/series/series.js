@@ -28,6 +28,7 @@ export const USUAL_OPTIONS = {
   teams: [],
   holder: null,
   plannedPoints: null,
+  nassau: false,
 };
 
 /** Why an event cannot count in a series whose `first` counting round is given, or null if it can. */

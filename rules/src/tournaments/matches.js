@@ -1,5 +1,7 @@
 import { sum } from '../common/arithmetic.js';
+import { GAMES } from '../games/games.js';
 import { matchStanding } from '../games/matchPlay.js';
+import { contestOf } from '../games/results.js';
 import { playersOn, SIDES } from '../games/sides.js';
 import { isPlaying, teamStatus } from './teams.js';
 
@@ -22,7 +24,15 @@ function walkoverIn(event, card, sides) {
   return standing.length === SIDES.length ? null : { leader: standing[0] ?? null, awarded: false };
 }
 
-/** How the match on a flight's Card stands. A side's `points` are won, and `projected` counts a match in play as it is. */
+const statusOf = ({ result, thru }) => (result ? 'finished' : thru > 0 ? 'live' : 'waiting');
+
+/** A side's `points` are won, and `projected` counts a match in play as it is. */
+export function shareOf({ status, leader }, side) {
+  const share = leader ? Number(leader === side) : 0.5;
+  return { points: status === 'finished' ? share : 0, projected: status === 'waiting' ? 0 : share };
+}
+
+/** How the match on a flight's Card stands. */
 export function matchOn(event, card, entryOf) {
   const sides = SIDES.map((side) => playersOn(side, card.players).map((line) => entryOf(line)));
   const [asPlayed] = card.games[0].bets;
@@ -30,17 +40,15 @@ export function matchOn(event, card, entryOf) {
   const { leader, up, thru, result } = walkover
     ? { ...asPlayed, leader: walkover.leader, up: 0, result: walkover.leader ? 'Walkover' : 'Halved' }
     : asPlayed;
-  const status = result ? 'finished' : thru > 0 ? 'live' : 'waiting';
+  const status = statusOf({ result, thru });
 
   function sideOf(entries, i) {
-    const share = leader ? Number(leader === SIDES[i]) : 0.5;
     const named = entries.some(isPlaying) ? entries.filter((entry) => isPlaying(entry) || entry.started) : entries;
     return {
       team: entries[0].team,
       name: named.map(({ name }) => name).join(' & '),
       entryIds: entries.map(({ id }) => id),
-      points: status === 'finished' ? share : 0,
-      projected: status === 'waiting' ? 0 : share,
+      ...shareOf({ status, leader }, SIDES[i]),
     };
   }
   return {
@@ -55,6 +63,27 @@ export function matchOn(event, card, entryOf) {
     awarded: walkover?.awarded ?? false,
     provisional: !walkover && card.provisional,
   };
+}
+
+/**
+ * A match's front and back nines, as in a Nassau. A nine goes with a match that is given up before the nine is decided,
+ * and with one that is awarded or lost by disqualification. A nine that is never begun is halved.
+ */
+export function ninesOf(match, card, entries) {
+  const [main] = card.games;
+  const { bets } = GAMES.nassau.result(contestOf(main, card.players, card.order, main.calls));
+  const hasDisqualified = entries.some((entry) => entry.card === card && entry.status === 'disqualified');
+  const isOverruled = match.awarded || (match.walkover && hasDisqualified);
+  const isGivenUp = match.walkover || match.result === 'by concession';
+  const isOver = match.status === 'finished' && card.status !== 'in_progress';
+  return bets.slice(0, -1).map(({ name, numbers, settled, leader, up, thru, result }) => {
+    const wasDecided = settled && card.order.indexOf(numbers[0]) + thru <= match.thru;
+    const nine =
+      isOverruled || (isGivenUp && !wasDecided)
+        ? { name, leader: match.leader, up: 0, thru, result: match.result }
+        : { name, leader, up, thru, result: result ?? (isOver ? 'Halved' : null) };
+    return { ...nine, status: statusOf(nine) };
+  });
 }
 
 /** What the board shows of a team in match play. `thru` counts its matches that have begun. */

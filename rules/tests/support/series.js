@@ -41,6 +41,10 @@ export function closedSession({ a = 0, b = 0, halved = 0 }, weight = 1) {
   return {
     weight,
     summary: { status: 'finished', format: 'match', teamSize: 1 },
-    matches: shares.map((share) => ({ status: 'finished', sides: [sideOf('Blue', share), sideOf('Red', 1 - share)] })),
+    matches: shares.map((share) => ({
+      status: 'finished',
+      nines: [],
+      sides: [sideOf('Blue', share), sideOf('Red', 1 - share)],
+    })),
   };
 }

@@ -1,5 +1,7 @@
 import { formatToPar, withMinus } from '@golf-community/rules/common/format';
 import { GAMES } from '@golf-community/rules/games/games';
+import { matchStanding } from '@golf-community/rules/games/matchPlay';
+import { SIDES } from '@golf-community/rules/games/sides';
 import { SCORINGS } from '@golf-community/rules/series/series';
 import { halvesText } from '@golf-community/rules/tournaments/matches';
 import { prizeReason } from '@golf-community/rules/tournaments/prizes';
@@ -79,11 +81,20 @@ export function boardRule({ scoring, options: { net, best, award, cut }, rounds,
 /** A cup's sessions in play, or else the next one that has its pairings, or else the last that was played. */
 export function currentSessions({ rounds, matches }) {
   const paired = rounds.filter(({ id }) => matches.some(({ roundId }) => roundId === id));
+  const isOut = (match) => [match, ...match.nines].some(({ status }) => status !== 'finished');
   const isUnderWay = ({ id, status }) =>
-    status === 'live' && matches.some((match) => match.roundId === id && match.status !== 'finished');
+    status === 'live' && matches.some((match) => match.roundId === id && isOut(match));
   if (paired.some(isUnderWay)) return paired.filter(isUnderWay);
   const next = paired.find(({ status }) => status === 'open');
   return next ? [next] : paired.slice(-1);
+}
+
+/** "Front 9: Blue 2&1 · Back 9: All square", for the nines that have begun. */
+export function ninesText({ teams }, { nines }) {
+  const leaderOf = ({ leader }) => (leader ? `${teams[SIDES.indexOf(leader)].name} ` : '');
+  return dotted(
+    nines.map((nine) => nine.status !== 'waiting' && `${nine.name}: ${leaderOf(nine)}${matchStanding(nine, 9)}`),
+  );
 }
 
 /** Who has won, or null until that is known. */

@@ -61,6 +61,9 @@ const row = z.object({
 });
 
 const cupSide = match.shape.sides.element.extend({ memberIds: z.array(z.string()) });
+const nines = z
+  .array(match.pick({ status: true, leader: true, up: true, thru: true, result: true }).extend({ name: z.string() }))
+  .describe("Those that have a point of their own, which the sides' points include");
 
 export const standings = series.pick({ name: true, scoring: true, options: true, finished: true }).extend({
   unit: z.enum(['toPar', 'points']).describe("Of each row's total"),
@@ -76,7 +79,7 @@ export const standings = series.pick({ name: true, scoring: true, options: true,
   plannedPoints: z.number().optional(),
   leftToPlay: z.number().optional().describe('Points in matches that have not started'),
   matches: z
-    .array(match.extend({ roundId: z.string(), sides: z.array(cupSide) }))
+    .array(match.extend({ roundId: z.string(), sides: z.array(cupSide), nines }))
     .optional()
     .describe('Side A is the first team'),
 });

@@ -35,7 +35,7 @@ export function seriesReader(db, readStandings) {
     const rounds = [];
     for (const { id, version, weight } of versions.rounds) {
       const read = async () => roundResults(await readStandings(id), series);
-      rounds.push({ ...(await current(keptRounds, id, `${version} ${options.net}`, read)), weight });
+      rounds.push({ ...(await current(keptRounds, id, `${version} ${options.net} ${options.nassau}`, read)), weight });
     }
     return { name, scoring, options, finished, ...seriesStandings(series, rounds) };
   };

@@ -1,5 +1,6 @@
 import { SIDES } from '@golf-community/rules/games/sides';
 import { dotted } from '../../../helpers/Common/wording.helper';
+import { ninesText } from '../../../helpers/Tournaments/series.helper';
 import { eventFacts } from '../../../helpers/Tournaments/tournament.helper';
 import { teamColours } from '../../../theme';
 import { RowGroup, Section, Text } from '../../Common';
@@ -9,12 +10,13 @@ import MatchRow from '../Board/MatchRow';
 export default function CupMatches({ board, sessions }) {
   return sessions.map((session) => {
     const matches = board.matches.filter(({ roundId }) => roundId === session.id);
+    const worth = session.weight * (1 + (matches[0]?.nines.length ?? 0));
     return (
       <Section key={session.id} title={session.name}>
         <Text variant="small" tone="third">
           {dotted([
             eventFacts(session),
-            session.weight > 1 && `${session.weight} points a match`,
+            worth > 1 && `${worth} points a match`,
             matches.length === 0 && 'No pairings yet',
           ])}
         </Text>
@@ -25,6 +27,7 @@ export default function CupMatches({ board, sessions }) {
                 key={pairing.flightId}
                 pairing={pairing}
                 holeCount={session.holeCount}
+                note={ninesText(board, pairing)}
                 leaderColour={teamColours[board.teams[SIDES.indexOf(pairing.leader)]?.colour]}
               />
             ))}

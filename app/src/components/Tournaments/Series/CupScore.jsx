@@ -25,11 +25,11 @@ function PointsBar({ teams, leftToPlay }) {
 
 /** A cup's score, for a dark ground. A television gives its own `faces`. */
 export default function CupScore({ board, faces = {} }) {
-  const { teams, matches, winners, finished, plannedPoints, leftToPlay } = board;
+  const { teams, winners, finished, plannedPoints, leftToPlay } = board;
   if (teams.length < 2) return null;
   const isOpen = !finished && winners.length === 0 && plannedPoints > 0;
   const outlook = dotted([
-    matches.some(({ status }) => status === 'live') &&
+    teams.some(({ points, projected }) => projected > points) &&
       `Projected ${teams.map((team) => halvesText(team.projected)).join(' – ')}`,
     leftToPlay > 0 && `${counted(leftToPlay, 'point')} yet to tee off`,
   ]);

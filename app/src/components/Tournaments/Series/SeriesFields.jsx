@@ -104,6 +104,13 @@ function CupFields({ form }) {
       ))}
       <Option
         form={form}
+        name="nassau"
+        as={SwitchRow}
+        label="Points for front, back and 18"
+        hint="An 18-hole match is worth three points"
+      />
+      <Option
+        form={form}
         name="plannedPoints"
         as={CountField}
         label="Points to play for"

@@ -1,0 +1,1 @@
+update series set options = '{"nassau": false}'::jsonb || options;
