@@ -71,12 +71,12 @@ export function matchOn(event, card, entryOf) {
  */
 export function ninesOf(match, card, entries) {
   const [main] = card.games;
-  const { bets } = GAMES.nassau.result(contestOf(main, card.players, card.order, main.calls));
+  const nines = GAMES[main.game].nines(contestOf(main, card.players, card.order, main.calls));
   const hasDisqualified = entries.some((entry) => entry.card === card && entry.status === 'disqualified');
   const isOverruled = match.awarded || (match.walkover && hasDisqualified);
   const isGivenUp = match.walkover || match.result === 'by concession';
   const isOver = match.status === 'finished' && card.status !== 'in_progress';
-  return bets.slice(0, -1).map(({ name, numbers, settled, leader, up, thru, result }) => {
+  return nines.map(({ name, numbers, settled, leader, up, thru, result }) => {
     const wasDecided = settled && card.order.indexOf(numbers[0]) + thru <= match.thru;
     const nine =
       isOverruled || (isGivenUp && !wasDecided)

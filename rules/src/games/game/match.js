@@ -1,6 +1,7 @@
 import { CONCEDE, concession, holesUpText, playMatch } from '../matchPlay.js';
 import { SIDES } from '../sides.js';
 import { SIDE_BET } from '../stakes.js';
+import nassau from './nassau.js';
 
 const scoreText = (row) => holesUpText(row.score);
 
@@ -34,4 +35,6 @@ export default {
   columns: [{ heading: 'Match', text: scoreText, spoken: scoreText }],
   scoreText,
   result,
+  // For a cup that has a point on each. A nine-hole match has none.
+  nines: (contest) => nassau.result(contest).bets.slice(0, -1),
 };
