@@ -53,6 +53,7 @@ async function addCourses({ db, owner, friend, blocked }) {
   const ownTeeId = randomUUID();
   await owner.put(`/courses/${course.id}/tees/${ownTeeId}`, plainTee({ name: 'Hidden tee' }));
   await owner.post(`/courses/${course.id}/tees/${course.teeSets[0].id}/confirm`);
+  await db.run('insert into former_tee_ids values ($1, $2, $3)', [course.teeSets[0].id, owner.id, [randomUUID()]]);
   await owner.put(`/courses/${course.id}/holes/1/note`, { text: 'Hidden note' });
   await blocked.put(`/courses/${course.id}/review`, { stars: 1 });
   const tip = await owner.post(`/courses/${course.id}/holes/1/tips`, { text: 'Take one more club.' });
