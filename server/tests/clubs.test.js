@@ -90,6 +90,47 @@ test("one golfer cannot change a tee that is made from the editor's cards, but c
   assert.deepEqual(brief(await teesOf(B)), [[36, 36, 125]]);
 });
 
+test("one golfer cannot change a tee made from cards with a golfer's figure, and an undo reaches that figure", async () => {
+  const { AB, BA } = await clubOfNines('Mixed Loops', [plainTee({ courseRating: null, slope: null })]);
+  const [ann, bob, cho, dev] = [await golfer(), await golfer(), await golfer(), await golfer()];
+  const shown = async () => (await teesOf(BA)).map(({ name, par, courseRating }) => [name, par, courseRating]);
+  async function share(who, id, at, changes) {
+    const tee = (await teesOf(id))[at];
+    await who.put(`/courses/${id}/tees/${tee.id}`, { ...tee, ...changes, shared: true });
+  }
+  const holes = plainTee().holes.map((hole, at) => ({ ...hole, par: at === 0 ? 5 : 4 }));
+  const { name } = plainTee();
+
+  await share(ann, AB, 0, { courseRating: 71.3, slope: 129 });
+  await ann.put(`/courses/${AB}/tees/${randomUUID()}`, plainTee({ name: 'Gold', courseRating: 70, shared: true }));
+  const before = [
+    [name, 72, 71.3],
+    ['Gold', 72, 70],
+  ];
+  for (const at of [0, 1]) await share(bob, BA, at, { holes, courseRating: 76, slope: 155 });
+  assert.deepEqual(await shown(), before);
+  await db.run('select undo_course_changes_by($1)', [bob.id]);
+  assert.deepEqual(await shown(), before);
+
+  for (const who of [cho, dev]) for (const at of [0, 1]) await share(who, BA, at, { holes });
+  assert.deepEqual(await shown(), [before[0], ['Gold', 73, 70]]);
+  await db.run('select undo_course_changes_by($1)', [ann.id]);
+  assert.deepEqual(await shown(), [[name, 72, null]]);
+});
+
+test("a golfer's tee cannot take the id of one that is made from the nines", async () => {
+  const { BA } = await clubOfNines('Named Loops', [plainTee()]);
+  const [ann, [made]] = [await golfer(), await teesOf(BA)];
+  await ann.put(`/courses/${BA}/tees/${made.id}`, { ...made, name: 'Gold', shared: true });
+  assert.deepEqual(
+    (await teesOf(BA)).map(({ id, name }) => [name, id === made.id]),
+    [
+      [made.name, true],
+      ['Gold', false],
+    ],
+  );
+});
+
 test("the editor's correction to a hole reaches every pairing's card, and leaves their stroke indexes", async () => {
   const { AB, CA } = await clubOfNines('New Loops', [plainTee()]);
   await saveTeeSets(db, [{ ...plainTee(), courseId: CA }]);

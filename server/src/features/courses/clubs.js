@@ -28,8 +28,8 @@ export async function findClub(db, clubId) {
 }
 
 /**
- * A course's tees, then those that it lacks and the club's other cards have over its nines. Those are never stored, so
- * they follow every change to the cards that they come from.
+ * A course's tees, then those that it lacks and the club's other cards have over its nines. Until a golfer shares figures
+ * for one it is not stored, so it follows every change to the cards that it comes from.
  */
 export async function listClubTees(db, course, viewerId) {
   const [nineIds, others] = [nineIdsOf(course), []];
@@ -49,6 +49,7 @@ export async function listClubTees(db, course, viewerId) {
       confirmations: Math.min(...madeFrom.map(({ confirmations }) => confirmations)),
       own: false,
       fromNines: true,
+      partIds: madeFrom.map(({ id }) => id),
     }));
   return added.reduce(withOwnTee, [...listed, ...joined]);
 }

@@ -57,10 +57,15 @@ const noteFormerId = (tx, { userId }, listed, { id }) =>
     [listed.id, userId, id],
   );
 
-/** A tee made from the editor's or the directory's cards is stored first, so that a golfer's is weighed against it. */
-async function storeTwinFromNines(tx, by, { teeSets }, tee) {
-  const twin = teeSets.map((shown) => shown.listedTee ?? shown).find((other) => isSameTee(other, tee));
-  if (twin?.fromNines && twin.source !== 'golfer') await store(tx, by, twin, null, twin.source);
+/** A tee made from a club's other cards is stored first, so that a golfer's is weighed against it and cannot take its id. */
+async function storeTeesFromNines(tx, by, { teeSets }, tee, shared) {
+  const isMeant = (made) => made.fromNines && (made.id === tee.id || (shared && isSameTee(made, tee)));
+  const onCard = teeSets.map((shown) => shown.listedTee ?? shown).filter((shown) => !shown.private);
+  for (const made of onCard.filter(isMeant)) {
+    holdTo(LIMITS.teesOfACourse, onCard.filter(({ fromNines }) => !fromNines).length + 1);
+    await store(tx, by, made, null, made.source);
+    await tx.run('select open_history_from_nines(t, $2) from tee_sets t where id = $1', [made.id, made.partIds]);
+  }
 }
 
 async function share(tx, by, { listed, added }, tee) {
@@ -92,7 +97,7 @@ async function keepPrivate(tx, by, ownTees, tee, ownerId) {
 /** Unless `shared`, the tee is the golfer's alone. On their own course it joins the card, which only they change. */
 export async function saveGolfersTee(tx, by, { shared, ...tee }) {
   const course = await lockCourse(tx, by.courseId, by.userId);
-  if (shared && course.listed) await storeTwinFromNines(tx, by, course, tee);
+  if (course.listed) await storeTeesFromNines(tx, by, course, tee, shared);
   const tees = await readTees(tx, course, by.userId);
   if (course.own && !course.listed) {
     await keepPrivate(tx, by, tees.listed, tee, null);

@@ -68,6 +68,7 @@ const teeSet = z.object({
   proposedFor: z.string().optional().describe("On the caller's own copy, the listed tee that it proposes to change"),
   holes: z.array(z.object({ number: z.number(), par: z.number(), strokeIndex: figure, yards: figure, metres: figure })),
   fromNines: z.boolean().optional().describe("Put together from the club's other cards"),
+  partIds: z.array(z.string()).optional().describe('The tees that it is put together from'),
 });
 
 const club = z.object({

@@ -28,7 +28,7 @@ begin
   raise 'The history of courses is never changed. Use undo_course_change instead.';
 end $$;
 create trigger refuse_rewritten_history
-  before delete or update of subject, subject_id, source, voice, action, figures, was, agreed, undoes, created_at
+  before delete or update of subject, subject_id, source, voice, action, figures, was, agreed, made_from, undoes, created_at
   on course_changes for each row execute function refuse_rewritten_history();
 
 create or replace view course_history as
@@ -61,7 +61,9 @@ create or replace function undo_changes(changes bigint[]) returns bigint languag
   with undone as (
     insert into course_changes (course_id, subject, subject_id, source, action, undoes)
     select course_id, subject, subject_id, 'editor', 'undid', id from standing_changes
-    where id = any (changes) and (voice is not null or (source, action) = ('editor', 'gave')) order by id
+    where id = any (changes) and (num_nonnulls(voice, made_from) > 0 or (source, action) = ('editor', 'gave'))
+      or made_from && changes
+    order by id
     returning 1)
   select count(*) from undone
 $$;

@@ -75,3 +75,26 @@ end $$;
 create trigger note_tee_edit after update on tee_sets for each row
   when (new.owner_id is null and (new.revision = old.revision or new.source = 'directory'))
   execute function note_tee_edit();
+
+-- Starts the history of a tee made from these `parts`, which are tees of the club's other cards. Each figure is only as
+-- sure as the least sure that it came from.
+create or replace function open_history_from_nines(tee tee_sets, parts uuid[]) returns void language plpgsql as $$
+begin
+  with kinds as (
+    select turn, figure, case when figure = 'name' then 'pars' when figure like '%Rating' then 'rating' else figure end as family
+    from tee_figure_kinds
+  ), origins as (
+    select family, coalesce(f.source, t.source) as source, origin
+    from tee_sets t join kinds k on figures_of(t) ? k.figure
+      left join tee_figures f on (f.tee_id, f.figure) = (t.id, k.figure)
+      left join standing_changes h on h.subject_id = t.id and f.source = 'golfer' and h.figures -> k.figure = f.value
+      left join unnest(case when h.voice is null then h.made_from else array[h.id] end) origin on true
+    where t.id = any (parts)
+  )
+  insert into course_changes (course_id, subject, subject_id, source, action, figures, made_from)
+  select tee.course_id, 'tee', tee.id,
+    (select source from origins where family = k.family order by array_position('{golfer, directory, editor}', source) limit 1),
+    case when family = 'pars' then 'listed' else 'gave' end, jsonb_object_agg(figure, value),
+    (select array_agg(distinct origin) from origins where family = k.family and origin is not null)
+  from kinds k join jsonb_each(figures_of(tee)) on key = figure group by family order by min(turn);
+end $$;
