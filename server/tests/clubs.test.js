@@ -118,6 +118,15 @@ test("one golfer cannot change a tee made from cards with a golfer's figure, and
   assert.deepEqual(await shown(), [[name, 72, null]]);
 });
 
+test("one golfer's card for another pairing does not change a nine that others already see", async () => {
+  const { AB, BC, B, CB } = await clubOfNines('Later Loops');
+  const holes = plainTee().holes.map((hole) => ({ ...hole, par: 5 }));
+  const unrated = { courseRating: null, slope: null, shared: true };
+  await (await golfer()).put(`/courses/${BC}/tees/${randomUUID()}`, plainTee(unrated));
+  await (await golfer()).put(`/courses/${AB}/tees/${randomUUID()}`, plainTee({ ...unrated, holes }));
+  assert.deepEqual([(await teesOf(B))[0].par, (await teesOf(CB))[0].par], [36, 72]);
+});
+
 test("a golfer's tee cannot take the id of one that is made from the nines", async () => {
   const { BA } = await clubOfNines('Named Loops', [plainTee()]);
   const [ann, [made]] = [await golfer(), await teesOf(BA)];

@@ -17,11 +17,13 @@ export const courseOfNines = (club, nineIds) => club.courses.find((course) => co
 /** Choosing the back nine as the front swaps the two. */
 export const withFrontNine = ([front, back], nineId) => [nineId, back === nineId ? front : back].filter(Boolean);
 
-/** A nine's holes and rating from each tee that the club has over it, those of the nine's own card first. */
+/**
+ * A nine's holes and rating from each tee that the club has over it, those of the nine's own card first. Pars that a
+ * golfer gave have the time `parsSharedAt`, and displace none that were there before.
+ */
 const teesOver = (nineId, courses) =>
   courses
     .filter(({ nineIds }) => nineIds.includes(nineId))
-    .sort((a, b) => a.nineIds.length - b.nineIds.length)
     .flatMap(({ nineIds, teeSets }) => {
       const at = nineIds.indexOf(nineId);
       const [rating, slope] =
@@ -34,7 +36,8 @@ const teesOver = (nineId, courses) =>
           courseRating: tee[rating] ?? null,
           slope: tee[slope] ?? null,
         }));
-    });
+    })
+    .sort(({ tee: a }, { tee: b }) => a.holes.length - b.holes.length || (a.parsSharedAt ?? 0) - (b.parsSharedAt ?? 0));
 
 /** Two rated nines add up, and eighteen holes rate the same either way round. */
 function ratingOf([front, back]) {

@@ -27,6 +27,18 @@ export async function findClub(db, clubId) {
   return { ...club, courses };
 }
 
+/** A course's tees as `teesFromNines` takes them. */
+async function listPartTees(db, course) {
+  const tees = await listTeeSets(db, course, null);
+  if (tees.every(({ source }) => source !== 'golfer')) return tees;
+  const shared = await db.all(
+    `select tee_id as id, extract(epoch from (last_listing('tee', tee_id)).created_at)::float8 as pars_shared_at
+     from tee_figures where tee_id = any ($1) and figure = 'pars' and source = 'golfer'`,
+    [tees.map(({ id }) => id)],
+  );
+  return tees.map((tee) => ({ ...tee, ...shared.find(({ id }) => id === tee.id) }));
+}
+
 /**
  * A course's tees, then those that it lacks and the club's other cards have over its nines. Until a golfer shares figures
  * for one it is not stored, so it follows every change to the cards that it comes from.
@@ -35,7 +47,7 @@ export async function listClubTees(db, course, viewerId) {
   const [nineIds, others] = [nineIdsOf(course), []];
   for (const other of course.club.courses) {
     if (other.id === course.id || !other.par || !other.nineIds.some((id) => nineIds.includes(id))) continue;
-    others.push({ ...other, teeSets: await listTeeSets(db, other, null) });
+    others.push({ ...other, teeSets: await listPartTees(db, other) });
   }
 
   const { listed, added } = await readTees(db, course, viewerId);
