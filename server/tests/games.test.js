@@ -80,6 +80,15 @@ test('a payment that is marked keeps its currency, whatever becomes of its game'
   assert.equal((await inYen(card.id)).body.currency, 'JPY');
 });
 
+test('a payment marked in one currency is refused once the stakes are in another', async () => {
+  const { ana, ben, card, url, ids } = await fourball({ stake: 5, currency: 'GBP' });
+  const payment = { fromId: ids[0], toId: ids[2], amount: 5 };
+  const payIn = (currency) => ana.send('PUT', `${url}/payments/${randomUUID()}`, { ...payment, currency });
+  await ben.put(`${url}/games/${card.id}`, { game: 'match', stake: 500, currency: 'JPY' });
+  for (const currency of ['GBP', null]) await assertRefused(payIn(currency), 409, /stakes are now in JPY/);
+  assert.equal((await payIn('JPY')).body.payments.length, 1);
+});
+
 test('two phones’ calls clash until one is chosen, and a call that meets a submitted line is held', async () => {
   const { ana, ben, card, url, call, ids } = await fourball();
   const first = { call: { concede: ids[2] }, writeId: randomUUID(), replaces: [] };

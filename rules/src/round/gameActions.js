@@ -127,11 +127,19 @@ export const GAME_ACTIONS = {
   call: (round, action, userId) => withCall(round, action, userId, mayScoreFor),
 
   /** A payment just like one that its phone had not `seen` is that one, marked by both its payer and its payee. */
-  pay(round, { payment: { id, fromId, toId, amount, seen } }, userId) {
+  pay(round, { payment: { id, fromId, toId, amount, currency = round.currency, seen } }, userId) {
     const isUnseenTwin = (made) =>
       seen && !seen.includes(made.id) && made.fromId === fromId && made.toId === toId && made.amount === amount;
     if (round.payments.some((made) => made.id === id || isUnseenTwin(made))) return round;
     checkMayMark(round, { fromId, toId }, userId);
+    if (currency !== round.currency) {
+      const [was, now] = [currency ?? 'points', round.currency ?? 'points'];
+      throw new BrokenRule(
+        'conflict',
+        `That payment was in ${was}, but the stakes are now in ${now}.`,
+        'other_currency',
+      );
+    }
     const problem = amountProblem(amount, round.currency);
     if (problem) throw new BrokenRule('invalid', problem);
     holdTo(LIMITS.payments, round.payments.length + 1);

@@ -83,5 +83,6 @@ export const paymentSchema = z.object({
   fromId: id,
   toId: id,
   amount: amount('The amount', 10_000 * MAX_STAKE).positive('A payment is of more than 0.'),
+  currency: currency.describe('Of the amount, or null for points. One that is not the round’s is refused'),
   seen: z.array(id).max(200).optional().describe('The payments that the phone showed. One like any other is that one'),
 });

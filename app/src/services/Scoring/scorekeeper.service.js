@@ -191,7 +191,8 @@ function asSent(action, card, userId, newId) {
   if (action.type === 'call')
     return { ...action, writeId: newId(), replaces: action.replaces ?? callShowing(card, action) };
   if (action.type === 'pay') {
-    return { ...action, payment: { ...action.payment, id: newId(), seen: card.payments.map(({ id }) => id) } };
+    const seen = card.payments.map(({ id }) => id);
+    return { ...action, payment: { ...action.payment, id: newId(), currency: card.currency, seen } };
   }
   if (action.type !== 'score') return action;
   const scores = action.scores.map((score) => ({ ...score, writeId: newId(), ...showing(card, score, action.number) }));

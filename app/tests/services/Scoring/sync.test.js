@@ -79,6 +79,22 @@ test('a payment that both phones mark with no signal counts once', async () => {
   }
 });
 
+test('a payment marked with no signal is handed back if the currency has changed meanwhile', async () => {
+  const { phones, card } = await sharedRound(ann, ben);
+  const [fromId, toId] = card.players.map(({ id }) => id);
+  const agree = (currency, gameId) =>
+    phones[0].keeper.act(card.id, { type: 'putGame', gameId, terms: { game: 'match', stake: 5, currency } });
+  const { games } = await agree('GBP');
+  for (const phone of phones) await phone.reconnect(card.id);
+  phones[1].hasSignal = false;
+  await phones[1].keeper.act(card.id, { type: 'pay', payment: { fromId, toId, amount: 5 } });
+  await agree('EUR', games[1].id);
+  for (const phone of phones) await phone.reconnect(card.id);
+
+  expect(await liveCard(ann, card)).toMatchObject({ currency: 'EUR', payments: [] });
+  expect(outboxOf(phones[1]).parked).toMatchObject([{ refusal: expect.stringContaining('was in GBP') }]);
+});
+
 test("leaving a friend's round parks nothing when the reply is lost", async () => {
   const { phones, card } = await sharedRound(ann, ben);
   phones[1].faults = ['lost reply'];
