@@ -265,3 +265,22 @@ test('kept strokes become a submitted card once they have a tee, and a nine goes
   assert.deepEqual([players[0].holes[0].number, players[0].toPar], [10, 0]);
   assert.deepEqual((await ana.get('/me/scores')).items, []);
 });
+
+test('making a card a second time answers the same card, and only to its golfer', async () => {
+  const [ana, ben] = [await golfer(), await golfer()];
+  const [{ id: teeSetId }] = (await ana.get(`/courses/${courseId}`)).teeSets;
+  const { id } = await keepStrokes(db, ana, PARS, { courseId });
+  const card = await ana.post(`/me/scores/${id}/card`, { teeSetId });
+  const again = await ana.post(`/me/scores/${id}/card`, { teeSetId });
+  assert.deepEqual([again.id, again.players[0].holes], [id, card.players[0].holes]);
+  assert.deepEqual(await differentialsOf(ana), [0]);
+  await assertRefused(ben.send('POST', `/me/scores/${id}/card`, { teeSetId }), 404);
+});
+
+test('a score keeps its day when a phone far from the course makes it a card', async () => {
+  const ana = await golfer();
+  const [{ id: teeSetId }] = (await ana.get(`/courses/${courseId}`)).teeSets;
+  const { id } = await keepStrokes(db, ana, PARS, { courseId, date: '2025-01-15' });
+  await ana.post(`/me/scores/${id}/card`, { teeSetId, startedAt: '2025-01-15T12:00:00+13:00' });
+  assert.equal((await whsOf(ana)).scores[0].date, '2025-01-15');
+});

@@ -56,10 +56,10 @@ export function useAddTotal() {
 
 /** With a `card: { teeSetId, layout }`, the saved score then becomes a round. */
 export function useSavePastScore(scoreId) {
-  async function save({ card, ...changes }) {
-    await replacePastScore(scoreId, changes);
-    if (card) await makeCardOfScore(scoreId, { ...card, startedAt: noonOn(changes.date) });
-  }
+  const save = ({ card, ...changes }) =>
+    card
+      ? makeCardOfScore(scoreId, changes, { ...card, startedAt: noonOn(changes.date) })
+      : replacePastScore(scoreId, changes);
   return useAction({ mutationFn: save, ...CHANGING_THE_RECORD });
 }
 

@@ -3,7 +3,16 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { dayKey } from '../../../src/helpers/Common/calendar.helper';
-import { answerDialog, fillIn, guest, makeGolfer, press, renderApp, setAirplaneMode } from '../../support/app';
+import {
+  answerDialog,
+  fillIn,
+  guest,
+  loseNextAnswer,
+  makeGolfer,
+  press,
+  renderApp,
+  setAirplaneMode,
+} from '../../support/app';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn(async () => ({ canceled: true })) }));
 
@@ -137,6 +146,27 @@ test('the import asks which player and which course, and an answer can be change
   await press('Import 1 round');
   await screen.findByText('Imported 1 round');
   expect((await golfer.get('/me/handicap')).rounds).toMatchObject([{ gross: 90, differential: 20 }]);
+});
+
+test('making a card and undoing an import can each be tried again once they have gone through', async () => {
+  const golfer = await makeGolfer();
+  const [course] = (await guest.get('/courses?q=Gannet')).items;
+  const importPath = `/me/imports/${golfer.id}`;
+  await golfer.put(importPath, { file: btoa(`Date,Course,${HOLES}\n2025-05-01,Far Field,${everyHole(5)}`) });
+  const [score] = (await golfer.get('/me/scores')).items;
+  await golfer.put(`/me/scores/${score.id}`, { ...score, courseId: course.id });
+
+  await renderApp({ golfer, path: `past-scores/${score.id}` });
+  loseNextAnswer(`/me/scores/${score.id}/card`);
+  await press('Make it a full card');
+  await press('Retry');
+  expect(await screen.findByText('Round summary')).toBeOnTheScreen();
+
+  await renderApp({ golfer, path: 'import-rounds' });
+  await press('Undo');
+  await golfer.delete(importPath);
+  await answerDialog('Undo import');
+  expect(await screen.findByText('Import undone')).toBeOnTheScreen();
 });
 
 async function submitCard(digits, label) {

@@ -40,6 +40,10 @@ export async function datesPlayed(db, roundIds) {
   return new Map(rows.map(({ id, date }) => [id, date]));
 }
 
+/** For a round of which only the day is known, as its start may fall on another day at its course. */
+export const keepDayPlayed = (tx, roundId, date) =>
+  tx.run('insert into imported_rounds (round_id, date) values ($1, $2)', [roundId, date]);
+
 export const lockRecord = (tx, userId) => tx.run('select from users where id = $1 for no key update', [userId]);
 
 /** The record is locked before its cards are read, so of two submits at once the later sees both. */

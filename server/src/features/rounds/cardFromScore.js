@@ -9,7 +9,7 @@ import { applyAction } from '@golf-community/rules/round/roundActions';
 import { found, invalid } from '../../http/refusals.js';
 import { findCourse } from '../courses/store.js';
 import { deletePastScores, findPastScore } from '../handicap/pastScores.js';
-import { lockRecord, readScoringRecord, refreshWhsEstimate } from '../handicap/record.js';
+import { keepDayPlayed, lockRecord, readScoringRecord, refreshWhsEstimate } from '../handicap/record.js';
 import { idTaken, saveRound } from './saveRound.js';
 import { startRound } from './startRound.js';
 import { loadRound } from './store.js';
@@ -27,15 +27,20 @@ async function teeFor(tx, score, teeSetId, userId) {
   };
 }
 
-/** Puts a private round in the place of a past score that has strokes, and submits it if it can count. */
+/**
+ * Puts a private round in the place of a past score that has strokes, and submits it if it can count.
+ * A second try answers the round that the first made.
+ */
 export async function cardFromScore(tx, id, { teeSetId, layout = 'all', startedAt: givenStart }, userId) {
   await lockRecord(tx, userId);
-  const score = found(await findPastScore(tx, userId, id), 'score');
+  const score = await findPastScore(tx, userId, id);
+  const earlier = (await loadRound(tx, id))?.round;
+  if (!score) return found(earlier?.ownerId === userId && earlier, 'score');
   if (!score.holeScores) throw invalid('A total has no strokes to put on a card.');
   if (score.gross !== null && score.holeScores.length < score.holes) {
     throw invalid('Some holes are blank, so a card would lose your total. Clear the total to make one anyway.');
   }
-  if (await loadRound(tx, id)) throw idTaken();
+  if (earlier) throw idTaken();
   const tee = await teeFor(tx, score, teeSetId, userId);
   const holes = holesPlayed(tee, layout);
   if (holes.length !== score.holes) throw invalid(`Choose the ${score.holes} holes that you played.`);
@@ -66,6 +71,7 @@ export async function cardFromScore(tx, id, { teeSetId, layout = 'all', startedA
 
   await deletePastScores(tx, userId, [id]);
   await saveRound(tx, started, round, userId);
+  await keepDayPlayed(tx, id, score.date);
   await refreshWhsEstimate(tx, userId);
   return round;
 }
