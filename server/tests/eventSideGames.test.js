@@ -128,6 +128,15 @@ test('in a team event a skin is the team’s, so partners do not tie each other'
   assert.deepEqual(await day.won('strokes'), [[1, 'A', 3]]);
 });
 
+test('a team that picks up wins no skin with its maximum score', async () => {
+  const day = await dayWith([{ game: 'skins', options: { gross: true } }], teamsOf({ A: [0, 0], B: [30, 30] }), {
+    format: 'maximumScore',
+    play: 'betterBall',
+  });
+  await day.play(1, Array(2).fill({ strokes: null, pickedUp: true }), [7, 8]);
+  assert.deepEqual(await day.won('strokes'), [[1, 'B', 7]]);
+});
+
 test('a side game that the event cannot play is refused, or says why it has no result', async () => {
   const teeSets = [plainTee({ holes: plainTee().holes.map((hole) => ({ ...hole, strokeIndex: null })) })];
   const bare = await startTestEvent(api, [], { teeSets, format: 'stroke', layout: 'back' });

@@ -1,7 +1,17 @@
 import { counted, dotted } from '../../common/format.js';
 import { scoreOn } from '../../round/cardProgress.js';
 import { holePointsGame } from '../holePoints.js';
-import { againstPar, awaitedOn, clashesAmong, idsOf, isBegun, netOn, openHolesOf, waitFor } from '../sides.js';
+import {
+  againstPar,
+  awaitedOn,
+  clashesAmong,
+  countedOf,
+  idsOf,
+  isBegun,
+  netOn,
+  openHolesOf,
+  waitFor,
+} from '../sides.js';
 import { hasStake, PER_POINT, POT_BY_SCORE } from '../stakes.js';
 
 const PER_SKIN = { ...PER_POINT, label: 'Stake a skin', rule: 'Everyone else pays it for each skin.' };
@@ -52,22 +62,36 @@ function result(contest) {
   };
 }
 
+/** A figure of a player's or a team's balls as played, since an event's maximum score would make a pick-up a score. */
+function countedOn(line, number, figureOf) {
+  const { lines = [line], ballsCounted = 1 } = line;
+  const figures = lines.flatMap((player) => scoreOn(player, number) ?? []).map((ball) => figureOf(ball) ?? Infinity);
+  return countedOf({ ballsCounted: () => ballsCounted }, lines, figures);
+}
+
 /** Each hole goes to its lowest score so far, against the par of its own tee, since a field has no one playing order. */
 function wonInField({ holes, rows, options: { gross, carry } }) {
-  const toParOf = ({ score }) => againstPar(score, { net: !gross }) ?? Infinity;
+  const strokesOf = (ball) => (gross ? ball.strokes : ball.net);
   const begun = holes.flatMap(({ number }) => {
-    const played = rows.map((row) => ({ row, score: scoreOn(row.line, number) })).filter(({ score }) => score);
-    const lowest = Math.min(...played.map(toParOf));
-    const best = played.filter((each) => lowest < Infinity && toParOf(each) === lowest);
+    const toParOf = ({ line }) => countedOn(line, number, (ball) => againstPar(ball, { net: !gross }));
+    const played = rows.filter(({ line }) => scoreOn(line, number)).map((row) => ({ row, toPar: toParOf(row) }));
+    const lowest = Math.min(...played.map(({ toPar }) => toPar));
+    const best = played.filter(({ toPar }) => lowest < Infinity && toPar === lowest);
     return played.length === 0 ? [] : { number, ...(best.length === 1 && best[0]) };
   });
   const { worth } = skinsFrom(
     begun.map(({ row }) => row?.entryId ?? null),
     carry,
   );
-  return begun.flatMap(({ number, row, score }, at) =>
+  return begun.flatMap(({ number, row }, at) =>
     row
-      ? { number, entryId: row.entryId, name: row.name, strokes: gross ? score.strokes : score.net, worth: worth[at] }
+      ? {
+          number,
+          entryId: row.entryId,
+          name: row.name,
+          strokes: countedOn(row.line, number, strokesOf),
+          worth: worth[at],
+        }
       : [],
   );
 }
