@@ -1,10 +1,19 @@
+import { IncomingMessage, ServerResponse } from 'node:http';
 import compress from '@fastify/compress';
 import helmet from 'helmet';
+
+/** Helmet's headers never vary, so it runs once. @fastify/helmet would build them again for every request. */
+function headersSetBy(middleware) {
+  const response = new ServerResponse(new IncomingMessage());
+  middleware(response.req, response, (error) => {
+    if (error) throw error;
+  });
+  return response.getHeaders();
+}
 
 export async function headers(app) {
   const issuers = app.config.OPENID_PROVIDERS.map(({ issuer }) => new URL(issuer).origin);
   const hasSocialSignIn = issuers.length > 0;
-  // Built once here; @fastify/helmet would build it again for every request.
   const secure = helmet({
     // The provider's pop-up has to hand its answer back to the page that opened it.
     crossOriginOpenerPolicy: !hasSocialSignIn,
@@ -19,10 +28,11 @@ export async function headers(app) {
       },
     },
   });
-  app.decorate('addSecurityHeaders', (request, reply, done) => {
-    // Unless a route says otherwise. A phone's own HTTP cache would keep a golfer's answers past signing out.
-    reply.raw.setHeader('cache-control', 'no-store');
-    secure(request.raw, reply.raw, done);
+  // Unless a route says otherwise. A phone's own HTTP cache would keep a golfer's answers past signing out.
+  const usual = { ...headersSetBy(secure), 'cache-control': 'no-store' };
+  app.decorate('addSecurityHeaders', (_request, reply, done) => {
+    reply.headers(usual);
+    done();
   });
   app.addHook('onRequest', app.addSecurityHeaders);
   await app.register(compress, { encodings: ['gzip'], globalDecompression: false });

@@ -29,11 +29,15 @@ export const endSession = (db, token) => db.run('delete from sessions where toke
 export const endSessionsOf = (db, userId, keptToken = '') =>
   db.run('delete from sessions where user_id = $1 and token_hash <> $2', [userId, digest(keptToken)]);
 
+/** SQL for the golfer whose token has this digest, or null. */
+export const ownerOfSession = (tokenHash) =>
+  `(select user_id from sessions where token_hash = ${tokenHash} and expires_at > now())`;
+
 /** Asks the database on every request, so a revoked session stops at once in every process. */
 export function sessionFinder(db) {
   return batched(async (tokens) => {
     const rows = await db.all(
-      `select (select user_id from sessions where token_hash = asked.hash and expires_at > now())
+      `select ${ownerOfSession('asked.hash')}
        from unnest(${listOfAnyLength('$1', 'text')}) with ordinality as asked (hash, position) order by position`,
       [tokens.map(digest)],
     );

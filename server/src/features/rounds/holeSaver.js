@@ -15,8 +15,8 @@ const CACHED_PLAYERS = 20000;
 
 /**
  * Saves one hole's scores. A routine save is checked against a remembered copy of the round's set-up and shares a
- * commit with other phones' saves; the database takes it only if that set-up still stands. Anything else, every
- * refusal included, is decided afresh under the round's lock.
+ * commit with other phones' saves; the database takes it only if that set-up and the caller's session still stand. Anything
+ * else, every refusal included, is decided afresh under the round's lock.
  */
 export function holeSaver(db, { awaitsItsDay, refuseEarlyPlay, scoreAcrossFlights }) {
   const append = batched((batch) => appendScores(db, batch));
@@ -39,14 +39,17 @@ export function holeSaver(db, { awaitsItsDay, refuseEarlyPlay, scoreAcrossFlight
     },
   });
 
-  return async function saveHole(roundId, number, givenScores, userId) {
+  return async function saveHole(roundId, number, givenScores, caller) {
+    const { userId, presumedHash } = caller;
     const scores = givenScores.map((score) => ({ ...score, writeId: score.writeId ?? randomUUID() }));
     const action = { type: 'score', number, scores };
 
     const setup = await setups.fetch(roundId);
     const writes = setup && !setup.isEarly && setup.savesLeft-- > 0 && routineWrites(setup.round, action, userId);
-    if (writes && (await append({ roundId, setupVersion: setup.setupVersion, writes }))) return { held: [] };
+    const isLogged = writes && (await append({ roundId, setupVersion: setup.setupVersion, writes, presumedHash }));
+    if (isLogged) return { held: [] };
 
+    await caller.confirmSession();
     setups.delete(roundId);
     return db.transaction(async (tx) => {
       await refuseEarlyPlay(tx, { roundId }, userId);

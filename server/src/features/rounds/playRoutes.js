@@ -4,6 +4,7 @@ import { cardNumber, holeScoresSchema } from '@golf-community/rules/schemas/roun
 import { z } from 'zod';
 import { found } from '../../http/refusals.js';
 import { idParams } from '../../http/shapes.js';
+import { refuseSessionFirst } from '../../plugins/session.js';
 import { readScoringRecord, storedIndex } from '../handicap/record.js';
 import { cardSeenBy } from './audience.js';
 import { holeSaver } from './holeSaver.js';
@@ -24,7 +25,8 @@ export default async function playRoutes(app) {
   app.put(
     '/rounds/:id/holes/:n',
     {
-      config: { pass: 'score' },
+      config: { pass: 'score', presumesSession: true },
+      errorHandler: refuseSessionFirst,
       schema: {
         summary: "Save a hole's scores",
         params: idParams.extend({ n: z.coerce.number('Give the hole as a number.').pipe(holeNumber) }),
@@ -32,7 +34,7 @@ export default async function playRoutes(app) {
         response: { 200: z.object({ held: z.array(z.string()).describe('Players whose score met a lock') }) },
       },
     },
-    ({ params, body, userId }) => saveHole(params.id, params.n, body.scores, userId),
+    (request) => saveHole(request.params.id, request.params.n, request.body.scores, request),
   );
 
   app.post(

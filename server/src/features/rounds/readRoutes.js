@@ -1,3 +1,4 @@
+import { id } from '@golf-community/rules/schemas/fields';
 import { z } from 'zod';
 import { batched } from '../../db/batched.js';
 import { cursor, wholeList } from '../../http/paging.js';
@@ -8,19 +9,32 @@ import { cardFor, roundFor, versionFor } from './audience.js';
 import { listHistory } from './history.js';
 import { listPartners } from './partners.js';
 import { card, historyItem, round } from './shapes.js';
-import { loadRound, visibleVersions } from './store.js';
+import { checkPolls, loadRounds } from './store.js';
 
 const partner = z.object({ guestName: z.string(), declaredIndex: z.number().nullable(), lastPlayedAt: instant });
 
 export default async function readRoutes(app) {
   const { db, flightPlay } = app;
-  const visibleVersion = batched((views) => visibleVersions(db, views));
+  const checkPoll = batched((polls) => checkPolls(db, polls));
+  const findRound = batched(async (roundIds) => {
+    const rounds = new Map((await loadRounds(db, roundIds)).map(({ round }) => [round.id, round]));
+    return roundIds.map((roundId) => rounds.get(roundId));
+  });
   const sendVersioned = versionedReplies();
+  app.decorateRequest('poll', null);
+
+  async function findSession(token, request) {
+    // The address has not met its schema yet, and one bad id would fail everyone's statement.
+    const roundId = id.safeParse(request.params.id).data;
+    request.poll = await checkPoll({ roundId, token });
+    return request.poll.userId;
+  }
 
   const polled = (view, present) => async (request, reply) => {
     const roundId = request.params.id;
-    const { version, audience } = found(await visibleVersion({ roundId, userId: request.userId }), 'round');
-    const render = async () => present(found(await loadRound(db, roundId), 'round').round, audience);
+    const { version, audience } = request.poll ?? (await checkPoll({ roundId, visitorId: request.userId }));
+    found(audience, 'round');
+    const render = async () => present(found(await findRound(roundId), 'round'), audience);
     return sendVersioned(request, reply, { key: `${view} ${roundId}`, version: versionFor(version, audience), render });
   };
 
@@ -45,7 +59,7 @@ export default async function readRoutes(app) {
   app.get(
     '/rounds/:id',
     {
-      config: { pass: 'watch' },
+      config: { pass: 'watch', findSession },
       schema: { summary: 'The round with its score log, and an ETag', params: idParams, response: { 200: round } },
     },
     polled('log', roundFor),
@@ -54,7 +68,7 @@ export default async function readRoutes(app) {
   app.get(
     '/rounds/:id/live',
     {
-      config: { pass: 'watch' },
+      config: { pass: 'watch', findSession },
       schema: { summary: 'The card as it stands, with an ETag', params: idParams, response: { 200: card } },
     },
     polled('card', cardFor),

@@ -1,6 +1,7 @@
 import { ANONYMOUS_NAME } from '@golf-community/rules/round/roundActions';
 import { withAllowance } from '@golf-community/rules/round/roundSetup';
 import { listOfAnyLength } from '../../db/batched.js';
+import { digest, ownerOfSession } from '../accounts/sessions.js';
 
 const BLOCKED_PARTNERS = `
   select distinct hidden_id from hidden_users where user_id = u.id
@@ -72,13 +73,11 @@ function loadedFrom({ version, setupVersion, ...row }) {
   return { round, version, setupVersion };
 }
 
-/** Each as `{ round, version, setupVersion }`. */
+/** Each as `{ round, version, setupVersion }`, in no order. */
 export const loadRounds = async (db, roundIds) =>
-  (await db.all(`${ROUNDS} where r.id = any($1)`, [roundIds])).map(loadedFrom);
+  (await db.all(`${ROUNDS} where r.id = any(${listOfAnyLength('$1', 'uuid')})`, [roundIds])).map(loadedFrom);
 
-/** Asks by one id, whose plan PostgreSQL keeps. Planning for a list takes as long as loading a round. */
-export const loadRound = async (db, roundId) =>
-  (await db.all(`${ROUNDS} where r.id = $1`, [roundId])).map(loadedFrom)[0];
+export const loadRound = async (db, roundId) => (await loadRounds(db, [roundId]))[0];
 
 export const lockRound = (tx, roundId) => tx.run('select from rounds where id = $1 for no key update', [roundId]);
 
@@ -91,14 +90,22 @@ export async function lockVisibleRound(tx, roundId, userId) {
   return locked ? (await loadRound(tx, roundId)).round : undefined;
 }
 
-/** The `{ version, audience }` for each `{ roundId, userId }`, or null where the round is missing or not theirs to see. */
-export async function visibleVersions(db, views) {
-  const rows = await db.all(
-    `select (select version from rounds where id = round_id),
-       (select * from round_audience_row(round_id, user_id)) as audience
-     from unnest(${listOfAnyLength('$1', 'uuid')}, ${listOfAnyLength('$2', 'uuid')})
-       with ordinality as asked (round_id, user_id, position) order by position`,
-    [views.map((view) => view.roundId), views.map((view) => view.userId)],
+/**
+ * The `{ userId, version, audience }` for each `{ roundId }` polled with a session's `token` or by a `visitorId`. There is
+ * no `userId` once the session has ended, and no `audience` where the round is missing or not theirs to see.
+ */
+export const checkPolls = (db, polls) =>
+  db.all(
+    `with asked as materialized (
+       select position, round_id, coalesce(visitor_id, ${ownerOfSession('hash')}) as user_id
+       from unnest(${listOfAnyLength('$1', 'uuid')}, ${listOfAnyLength('$2', 'text')}, ${listOfAnyLength('$3', 'uuid')})
+         with ordinality as given (round_id, hash, visitor_id, position))
+     select user_id, (select version from rounds where id = round_id),
+       case when user_id is not null then (select * from round_audience_row(round_id, user_id)) end as audience
+     from asked order by position`,
+    [
+      polls.map((poll) => poll.roundId),
+      polls.map((poll) => poll.token && digest(poll.token)),
+      polls.map((poll) => poll.visitorId),
+    ],
   );
-  return rows.map((row) => row.audience && row);
-}

@@ -1,6 +1,7 @@
 // The statements that write a round's rows. store.js reads them.
 import { chosenAllowance } from '@golf-community/rules/round/roundSetup';
 import { listOfAnyLength } from '../../db/batched.js';
+import { ownerOfSession } from '../accounts/sessions.js';
 
 /** False when a round already has this id. */
 export async function insertRound(tx, round) {
@@ -113,21 +114,25 @@ export const markEmptied = (tx, lineId) =>
   );
 
 /**
- * For each `{ roundId, setupVersion, writes }`, true once logged, or false if the set-up has moved on. One statement and
- * one commit, however many phones it serves. Rounds are locked in order, so that two batches never deadlock.
+ * For each `{ roundId, setupVersion, writes, presumedHash? }`, true once logged, or false if the set-up has moved on or
+ * the session with that hash has ended. One statement and one commit, however many phones it serves. Rounds are locked
+ * in order, so that two batches never deadlock.
  */
 export async function appendScores(db, batch) {
   const forEachWrite = (field) => batch.flatMap((request) => request.writes.map(() => request[field]));
-  const { standing } = await db.one(
+  const presumedHashes = batch.flatMap((request) => request.presumedHash ?? []);
+  const { standing, ended } = await db.one(
     `with locked as (
        select setup_version from rounds where id = any(${listOfAnyLength('$1', 'uuid')}) order by id for no key update),
+     ended as (select hash from unnest(${listOfAnyLength('$5', 'text')}) hash where ${ownerOfSession('hash')} is null),
      given as (
        select * from rows from (unnest(${listOfAnyLength('$1', 'uuid')}), unnest(${listOfAnyLength('$2', 'bigint')}),
+         unnest(${listOfAnyLength('$4', 'text')}),
          json_to_recordset($3) as ("playerId" uuid, "writeId" uuid, number int, strokes int, "pickedUp" boolean,
            cleared boolean, putts int, fairway text, gir boolean, "girFollows" boolean, "fairwaySide" text,
            penalties int, replaces uuid[], "authorId" uuid, correction boolean, held boolean)
-       ) as given ("roundId", "setupVersion")
-       where "setupVersion" = any(array(table locked))),
+       ) as given ("roundId", "setupVersion", "presumedHash")
+       where "setupVersion" = any(array(table locked)) and ("presumedHash" = any(array(table ended))) is not true),
      logged as (
        insert into score_writes (player_id, write_id, number, strokes, picked_up, cleared, putts, fairway, gir,
          gir_follows, fairway_side, penalties, replaces, author_id, correction, held)
@@ -137,10 +142,16 @@ export async function appendScores(db, batch) {
      moved as (
        update rounds set version = nextval('round_versions')
        where id = any(array(select "roundId" from given where "playerId" = any(array(table logged)))))
-     select to_json(array(table locked)) as standing`,
-    [forEachWrite('roundId'), forEachWrite('setupVersion'), JSON.stringify(batch.flatMap(({ writes }) => writes))],
+     select to_json(array(table locked)) as standing, to_json(array(table ended)) as ended`,
+    [
+      forEachWrite('roundId'),
+      forEachWrite('setupVersion'),
+      JSON.stringify(batch.flatMap(({ writes }) => writes)),
+      forEachWrite('presumedHash'),
+      presumedHashes,
+    ],
   );
-  return batch.map((request) => standing.includes(request.setupVersion));
+  return batch.map((request) => standing.includes(request.setupVersion) && !ended.includes(request.presumedHash));
 }
 
 /** Moves the round's version but not that of its set-up, so that the hole's scores are still a routine save. */
