@@ -162,7 +162,8 @@ test('a day for 24 runs from the tee sheet to the prizes, and only its organiser
   for (const [at, card] of cards.entries()) await markByLink(links[at], card, holesLeft[at] ?? holesFrom(1, 18));
   await watcher.getByRole('button', { name: /^tied 1 Kofi Tanaka/ }).waitFor();
   await snap(watcher, 'society-live');
-  await see(television, 'Kofi Tanaka');
+  // He has finished on 38 points, and they have 34 after 16 holes.
+  await see(television, /^Leaders: Kofi Tanaka, Grace Roux and Hugo Roux$/);
   await snap(television, 'society-television');
 
   await finishWithNoSignal(hugosPhone, cards[0], links[0]);

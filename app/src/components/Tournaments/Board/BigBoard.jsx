@@ -28,7 +28,9 @@ function leaderText(board, rows) {
   const leaders = rows.filter(isLeading);
   if (leaders.length === 0) return null;
   const title = `${board.status === 'finished' ? 'Winner' : 'Leader'}${leaders.length > 1 ? 's' : ''}`;
-  return `${title}: ${namesText(leaders.map(({ name }) => name))}, ${GAMES[board.format].scoreText(leaders[0])}`;
+  // Leaders who have played different numbers of holes can be level on different points.
+  const [score, ...others] = new Set(leaders.map((row) => GAMES[board.format].scoreText(row)));
+  return `${title}: ${namesText(leaders.map(({ name }) => name))}${others.length === 0 ? `, ${score}` : ''}`;
 }
 
 function holdersText(result) {
