@@ -170,11 +170,12 @@ test('a 40-player shotgun Stableford runs from a pasted list to the prizes', asy
     path: `${url}/screen`,
     viewport: { width: 1920, height: 1080 },
   });
-  await see(television, 'Page 1 of 2');
+  await see(television, 'Page 1 of 3');
   await snap(television, 'tournament-big-screen');
   await television.context().setOffline(true);
   await see(television, /Standings as of \d\d:\d\d/);
-  await see(television, 'Page 2 of 2');
+  // The pages come round every 30 s.
+  await television.getByText('Page 3 of 3').waitFor({ timeout: 45_000 });
   await see(television, leaver.name);
   await snap(television, 'tournament-big-screen-offline');
   await television.close();

@@ -18,7 +18,7 @@ const DISCLOSED = {
   'Tournaments and series': 'tournaments tournament_entries entry_corrections series series_members',
   'Links to watch or score': 'pass_holders claims',
   'Shared cards and marks': 'course_changes',
-  'Your own courses, tees and hole notes': 'courses tee_sets hole_notes',
+  'Your own courses, tees and hole notes': 'courses tee_sets former_tee_ids hole_notes',
   'Reviews, tips and the forum': 'reviews hole_tips forum_threads forum_replies',
   'Your circle': 'friendships blocks notifications groups group_members group_admissions',
   'posts, with their photos': 'posts media post_tags post_likes comments',
