@@ -20,6 +20,7 @@ const PICTURES = {
   screens: ['Course', 'HoleGuide', 'HoleEntry', 'ShareRound', 'Handicap'],
   series: ['Series-cup', 'Standings-cup', 'Standings-merit'],
 };
+const PARTNERS = ['Kit Sample', 'Lee Sample', 'Max Sample'];
 const SCREEN_WIDTH = 320;
 const GAP = 12;
 
@@ -41,7 +42,7 @@ buildWebAppIfStale();
 const [server, browser] = await Promise.all([startServer({}, DEMO), launchBrowser()]);
 try {
   const golfer = await demoGolfer(server);
-  const paths = new Map(await tourOf(golfer));
+  const paths = new Map(await tourOf(golfer, PARTNERS));
   const storageState = storedSession(server.origin, golfer);
   const page = await browser.newPage({ viewport: PHONE, deviceScaleFactor: 2, storageState });
   for (const name of names) {

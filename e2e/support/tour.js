@@ -8,6 +8,7 @@ export const DEMO = [process.execPath, fileURLToPath(new URL('../../scripts/demo
 const ROUTE_TABLES = new URL('../../app/src/navigation/routes/', import.meta.url);
 
 const NINE = { date: '2026-06-06', courseId: SAMPLE_COURSE_ID, holes: 9, gross: 46, courseRating: 35.8, slope: 128 };
+const AWKWARD_NAMES = ['Sample Featherstonehaugh', 'Sample Li', 'Sample Okafor'];
 
 async function everyRoute() {
   const files = readdirSync(ROUTE_TABLES).filter((file) => file.endsWith('.routes.js'));
@@ -22,7 +23,7 @@ export async function demoGolfer(server) {
 }
 
 /** What the golfer has for each `:param`, and for screens that need another kind of round than a finished one. */
-async function paramsOf(golfer) {
+async function paramsOf(golfer, partnerNames) {
   const list = async (path) => (await golfer.get(path)).items;
   const firstId = async (path) => (await list(path))[0].id;
   const tournament = await golfer.get(`/tournaments/${await firstId('/tournaments')}`);
@@ -31,7 +32,7 @@ async function paramsOf(golfer) {
   const everySeries = (await list('/series')).map(({ id, scoring }) => ({ seriesId: id, variant: scoring }));
   const { days } = await golfer.get(`/courses/${SAMPLE_COURSE_ID}/open-days`);
   const { rounds } = await golfer.get('/me/handicap');
-  const partners = ['Sample Featherstonehaugh', 'Sample Li', 'Sample Okafor'].map((guestName, at) => ({
+  const partners = partnerNames.map((guestName, at) => ({
     guestName,
     declaredIndex: 9 * at + 4.2,
   }));
@@ -78,8 +79,8 @@ async function paramsOf(golfer) {
 }
 
 /** A link to every screen in the app's route tables, on the demo's data. A new route joins by being there. */
-export async function tourOf(golfer) {
-  const { usual, byScreen } = await paramsOf(golfer);
+export async function tourOf(golfer, partnerNames = AWKWARD_NAMES) {
+  const { usual, byScreen } = await paramsOf(golfer, partnerNames);
   const stops = (await everyRoute()).flatMap(({ name, path }) =>
     (byScreen[name] ?? [{}]).map(({ variant, ...own }) => {
       const fill = (_, param) => own[param] ?? usual[param] ?? missing(param, name);
