@@ -12,10 +12,16 @@ const REFUSED = { status: 'denied', granted: false, canAskAgain: false };
 // Functions, not classes, since the bundle may extend them either way.
 function EventEmitter() {}
 Object.assign(EventEmitter.prototype, { addListener: () => ({ remove() {} }), release() {} });
-const nativeClasses = (...names) =>
-  Object.fromEntries(
-    names.map((name) => [name, Object.assign(function () {}, { prototype: Object.create(EventEmitter.prototype) })]),
-  );
+const nativeClass = () => Object.assign(function () {}, { prototype: Object.create(EventEmitter.prototype) });
+
+/** A module's capitalised members are its native classes, and each is made when a library first asks for it. */
+const withNativeClasses = (module) =>
+  new Proxy(module, {
+    get(_, name) {
+      if (/^[A-Z]\w+$/.test(String(name)) && !(name in module)) module[name] = nativeClass();
+      return module[name];
+    },
+  });
 
 function Entry(uri) {
   this.uri = uri;
@@ -41,30 +47,36 @@ const modulesOf = (device) => ({
     requestForegroundPermissionsAsync: async () => REFUSED,
   },
   FileSystem: { FileSystemDirectory: Entry, FileSystemFile: Entry, cacheDirectory: 'file:///cache/' },
-  ExpoContactsNext: nativeClasses('Contact', 'ContactNext', 'Group', 'Container'),
-  ExpoCryptoAES: nativeClasses('EncryptionKey', 'SealedData'),
-  ExpoFetchModule: nativeClasses('NativeRequest', 'NativeResponse'),
-  ExpoImage: nativeClasses('Image'),
-  ExpoVideo: nativeClasses('VideoPlayer', 'VideoThumbnail'),
   ExpoApplication: {},
   ExpoContacts: {},
+  ExpoContactsNext: {},
+  ExpoCryptoAES: {},
   ExpoDocumentPicker: {},
   ExpoDomWebViewModule: { ViewPrototypes: { ExpoDomWebViewModule: { injectJavaScript() {} } } },
+  ExpoFetchModule: {},
   ExpoHaptics: {},
+  ExpoImage: {},
   ExpoImageManipulator: {},
   ExpoKeepAwake: {},
   ExpoLinking: {},
   ExpoSMS: {},
   ExpoSharing: {},
+  ExpoVideo: {},
   ExpoWebBrowser: {},
   ExponentImagePicker: {},
 });
 
 /** The `expo` global, which Expo's native side installs before the bundle runs. */
 export function expoGlobal(device) {
-  const asModule = ([name, known]) => [name, inert(Object.assign(new EventEmitter(), known), async () => {})];
+  const asModule = ([name, known]) => [
+    name,
+    withNativeClasses(inert(Object.assign(new EventEmitter(), known), async () => {})),
+  ];
   return {
-    ...nativeClasses('EventEmitter', 'NativeModule', 'SharedObject', 'SharedRef'),
+    EventEmitter: nativeClass(),
+    NativeModule: nativeClass(),
+    SharedObject: nativeClass(),
+    SharedRef: nativeClass(),
     modules: Object.fromEntries(Object.entries(modulesOf(device)).map(asModule)),
     uuidv4: randomUUID,
     getViewConfig: () => ({ validAttributes: {}, directEventTypes: {} }),
