@@ -56,6 +56,18 @@ test("clubs' ways of printing ratings and both genders' figures read as the same
       headed('Red M: 32.1/112 W: 34.8/119', RED),
       ...PAR_AND_INDEXES,
     ],
+    'ratings beside the name, each followed by whose it is': [
+      headed('Hole', HOLES),
+      headed('Blue 35.6/128 (Men)', BLUE),
+      headed('Red 32.1/112 M / 34.8/119 W', RED),
+      ...PAR_AND_INDEXES,
+    ],
+    'a mark between two ratings that belongs to the first': [
+      headed('Hole', HOLES),
+      headed('Blue (Men) 35.6/128', BLUE),
+      headed('Red 32.1/112 M 34.8/119 W', RED),
+      ...PAR_AND_INDEXES,
+    ],
     'ratings under Men and Women, and two indexes in a box': [
       headed('Hole', HOLES, 'Men', 'Women'),
       headed('Blue', BLUE, '35.6/128'),

@@ -49,16 +49,24 @@ export function marksGenderByLetter(labels) {
 }
 
 const RATING_IN_LABEL = /(?:\b([mwlf]|men|women|ladies)\b['’]?s?[:\s]*)?(\d\d[.,]\d\s*\/\s*\d{2,3})/gi;
+const RATING_THEN_MARK = /(\d\d[.,]\d\s*\/\s*\d{2,3})\s*([mwlf]|men|women|ladies)\b['’]?s?/gi;
+
+/** In "66.1/115 M 71.2/122 W" each mark follows its rating, and must not be taken for the next one's. */
+function withMarksFirst(label) {
+  const [ratings, followed] = [RATING_IN_LABEL, RATING_THEN_MARK].map((pattern) => label.match(pattern)?.length);
+  return ratings > 1 && followed === ratings ? label.replace(RATING_THEN_MARK, '$2 $1') : label;
+}
 
 /** American cards print "Blue 71.9/128" or "Red M: 66.1/115 W: 71.2/122". Answers the rest, and those as `figures`. */
-export function takeRatings(printed) {
+export function takeRatings(text) {
+  const printed = withMarksFirst(text);
   const figures = [...printed.matchAll(RATING_IN_LABEL)].map(([, marked, cell]) => ({
     kind: 'ratingAndSlope',
     gender: marked && (/^m/i.test(marked) ? 'men' : 'women'),
     cell,
   }));
-  const label = figures.length ? printed.replace(RATING_IN_LABEL, '').replace(/[\s(),:;|–-]+$/, '') : printed;
-  return { label, figures };
+  const rest = printed.replace(RATING_IN_LABEL, '').replace(/\([\s,:;|/–-]*\)/g, '');
+  return { label: figures.length ? rest.replace(/[\s,:;|/–-]+$/, '') : printed, figures };
 }
 
 function teeNameIn(label) {
