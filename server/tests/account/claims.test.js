@@ -151,3 +151,17 @@ test('a claimed line keeps its golfer’s name when they block the owner who nam
   await gus.put(`/blocks/${owner.id}`);
   assert.equal((await gus.get(`${url}/live`)).players[1].name, 'Gus Lee');
 });
+
+test('a claim waits no longer once its golfer has another name, so approving it cannot merge two players', async () => {
+  const day = await startTestEvent(api, ['Ann Lee', 'Bob Roy']);
+  const [annsUrl, bobsUrl] = day.entries.map(({ id }) => `${day.url}/entries/${id}`);
+  const ann = await api.golfer('Ann Lee');
+  await openNewPass(ann, day.organiser, day.url);
+  await ann.post(`${bobsUrl}/claim`);
+  const [mistaken] = await claimsIn(day.organiser, day.url);
+  await ann.post('/tournaments/join', { joinCode: day.event.joinCode });
+  await ann.post(`${annsUrl}/claim`);
+
+  await assertRefused(day.organiser.send('POST', `${day.url}/claims/${mistaken.id}/approve`), 404);
+  assert.deepEqual(columns((await ann.get(day.url)).entries, 'name').flat(), ['Ann Lee', 'Bob Roy']);
+});

@@ -91,3 +91,23 @@ test('players with no team are drawn into singles', async () => {
     ['Ann,Bob', 'Cat,Dee'],
   );
 });
+
+test('a match that was awarded stays won when its winner takes a listed name', async () => {
+  const day = await startTestEvent(api, ['Bob', 'A. Lee'], { format: 'match' });
+  const ann = await day.join('Ann Lee');
+  const card = await day.startFlight([day.entries[0], ann]);
+  const { side } = card.players.find(({ userId }) => userId === ann.id);
+  await day.organiser.put(`${day.url}/flights/${card.id}/walkover`, { winner: side });
+  await ann.post(`${day.url}/entries/${day.entries[1].id}/claim`);
+  const { matches } = await ann.get(`${day.url}/leaderboard`);
+  assert.deepEqual(columns(matches, 'result', 'leader'), [['Walkover', side]]);
+});
+
+test('a match that was awarded to a pair stays won whichever partner leaves it', async () => {
+  for (const leaver of [0, 1]) {
+    const day = await drawnMatches(teamsOf({ Red: [0, 0], Blue: [0, 0] }), { play: 'greensomes' });
+    await day.organiser.put(`${day.url}/flights/${day.cards[0].id}/walkover`, { winner: 'A' });
+    await day.organiser.delete(`${day.url}/entries/${day.entries[leaver].id}`);
+    assert.deepEqual(columns((await day.read()).matches, 'result', 'leader'), [['Walkover', 'A']]);
+  }
+});

@@ -40,6 +40,10 @@ export async function lodgeClaim(tx, { subject, subjectId, hostId }, { entryId =
   return (await listClaims(tx, { subject, subjectId, hostId: null }, userId))[0];
 }
 
+/** For a golfer who now has a name. Approving their claim to another would merge two players. */
+export const dropClaim = (tx, { subject, subjectId }, userId) =>
+  tx.run('delete from claims where subject = $1 and subject_id = $2 and user_id = $3', [subject, subjectId, userId]);
+
 /**
  * Adds the routes that list and answer claims, with `subject`, `url` and `lockAsHost` as for passes.
  * - `hostOf(db, id, userId)` answers who runs it, or throws unless this golfer can see it.

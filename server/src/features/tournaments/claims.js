@@ -3,7 +3,7 @@ import { withoutAccount } from '@golf-community/rules/tournaments/flights';
 import { claimableEntries, needsApproval } from '@golf-community/rules/tournaments/tournament';
 import { conflict, notAllowed } from '../../http/refusals.js';
 import { notify } from '../inbox/store.js';
-import { lodgeClaim } from '../passes/claims.js';
+import { dropClaim, lodgeClaim } from '../passes/claims.js';
 import { dropTagsOf } from '../rounds/writeRows.js';
 import { findEntry, linkEntry, updateLine } from './entries.js';
 import { changeFlights } from './lines.js';
@@ -35,6 +35,7 @@ export async function claimEntry(tx, event, listed, userId) {
 
 /** For a golfer who has no entry of their own. One that they once left can no longer come back beside it. */
 export async function giveEntry(tx, event, listed, userId) {
+  await dropClaim(tx, { subject: 'tournament', subjectId: event.id }, userId);
   await tx.run(
     'update tournament_entries set former_user_id = null, listed_name = null where tournament_id = $1 and former_user_id = $2',
     [event.id, userId],

@@ -8,8 +8,9 @@ import { conflict, found, invalid, notAllowed, Refusal } from '../../http/refusa
 import { notHidden } from '../accounts/store.js';
 import { friendsAmong } from '../friends/store.js';
 import { notify } from '../inbox/store.js';
+import { dropClaim } from '../passes/claims.js';
 import { lockRound } from '../rounds/store.js';
-import { refuseCrowding, regroup } from './flights.js';
+import { handOnWalkover, refuseCrowding, regroup } from './flights.js';
 import { logEntryCorrection } from './history.js';
 import { changeLines, recalculateSubmitted } from './lines.js';
 import { tell } from './notices.js';
@@ -210,6 +211,8 @@ export async function linkEntry(tx, event, listed, joined, { authorId = event.or
   for (const table of ['former_flights', 'stray_scores', 'entry_corrections', 'side_game_awards']) {
     await tx.run(`update ${table} set entry_id = $1 where entry_id = $2`, [listed.id, joined.id]);
   }
+  await handOnWalkover(tx, event, { roundId: joined.roundId, entryId: joined.id }, listed.id);
+  await dropClaim(tx, { subject: 'tournament', subjectId: event.id }, joined.userId);
   await tx.run('delete from tournament_entries where id = $1', [joined.id]);
   await tx.run(
     `update tournament_entries set user_id = $2, listed_name = name, name = null, status = $3,

@@ -37,6 +37,22 @@ const takeOutOfDraw = (tx, event, entryIds) =>
     [event.id, entryIds],
   );
 
+/** The side that was given a match is known by one of its entries. If that is this line's, `heirId` takes over. */
+export const handOnWalkover = (tx, event, { roundId, entryId }, heirId) =>
+  tx.run(
+    `update tournaments set walkovers = walkovers || jsonb_build_object($2::text, $4::text)
+     where id = $1 and walkovers ->> $2::text = $3`,
+    [event.id, roundId, entryId, heirId],
+  );
+
+async function leaveWalkoversToPartners(tx, event, flights, leavers) {
+  for (const { id: roundId, players } of flights) {
+    const winner = players.find((line) => leavers.includes(line) && line.entryId === event.walkovers[roundId]);
+    const partner = winner && players.find((line) => line.side === winner.side && !leavers.includes(line));
+    if (partner) await handOnWalkover(tx, event, { roundId, entryId: winner.entryId }, partner.entryId);
+  }
+}
+
 /**
  * Makes all the moves `{ entry, roundId }` at once. Without a `roundId`, an entry with no scores leaves its flight.
  * `field` saves reading the entries again.
@@ -51,6 +67,7 @@ export async function regroup(tx, event, moves, field) {
   const places = new Map(after.flatMap(({ id, players }) => players.map((line) => [line.entryId, id])));
   const leavers = before.flatMap(({ id, players }) => players.filter((line) => places.get(line.entryId) !== id));
   await rememberFlights(tx, event, leavers);
+  if (isMatchPlay(event)) await leaveWalkoversToPartners(tx, event, before, leavers);
   await saveRegrouped(tx, before, after);
   await takeOutOfDraw(tx, event, entryIds);
   await logStrayScores(tx, event, entryIds);
