@@ -108,3 +108,18 @@ test('the pond by one green is not on the next hole, whose tee it lies behind', 
     [1, 0],
   );
 });
+
+test('an answer that Overpass cut short is refused, and takes no green from the guide', async () => {
+  const course = await listCourse(db, CLUBHOUSE);
+  await importContent(db, 'holes', overpass(SHAPES), { course });
+  const remark = 'runtime error: Query timed out in "print" at line 4 after 26 seconds.';
+  const answers = [
+    JSON.stringify({ ...JSON.parse(overpass(SHAPES.slice(0, 2))), remark }),
+    `<osm><node id="1" lat="52" lon="0.1"/><remark> ${remark} </remark></osm>`,
+  ];
+  for (const answer of answers) {
+    const refusal = await importContent(db, 'holes', answer, { course }).catch((error) => error);
+    assert.deepEqual((await guest.get(`/courses/${course}/guide`)).holes[0].shapes.green, square(0, 350));
+    assert.match(refusal.message, /Overpass stopped/);
+  }
+});

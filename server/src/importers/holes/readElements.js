@@ -46,6 +46,13 @@ function fromOverpass(elements) {
     .map((element) => ({ where: `${element.type}/${element.id}`, tags: element.tags, paths: pathsOf(element) }));
 }
 
+/** Out of time or memory, Overpass ends a well-formed answer early. Loading it would strip holes of their shapes. */
+function refuseIfCutShort(remark) {
+  if (typeof remark === 'string' && remark.includes('runtime error')) {
+    throw invalid('Overpass stopped before the end of that answer. Run the query again, or on a smaller area.');
+  }
+}
+
 /** OpenStreetMap's XML, as the elements that Overpass would answer in JSON. */
 function elementsOfXml(text) {
   const elements = [];
@@ -66,6 +73,7 @@ function elementsOfXml(text) {
       ((current.members?.at(-1) ?? current).geometry ??= []).push(placeIn(attributes));
     else if (name === 'nd') (current.nodes ??= []).push(attributes.ref);
   };
+  parser.ontext = (words) => parser.tag?.name === 'remark' && refuseIfCutShort(words);
   parser.onerror = ({ message }) => {
     throw invalid(`That file is not valid XML, at line ${parser.line + 1}: ${message.split('\n')[0]}`);
   };
@@ -93,6 +101,7 @@ function fromGeoJson({ id, properties, geometry }, at) {
 function elementsOfText(bytes) {
   if (/^\s*</.test(bytes.toString('utf8', 0, 256))) return fromOverpass(elementsOfXml(decodeText(bytes)));
   const json = readJson(bytes);
+  refuseIfCutShort(json?.remark);
   if (Array.isArray(json?.elements)) return fromOverpass(json.elements.filter(Boolean));
   if (Array.isArray(json?.features)) return json.features.filter(Boolean).map(fromGeoJson);
   throw invalid('That file is neither an Overpass answer nor GeoJSON.');
