@@ -13,7 +13,7 @@ import {
   scoresIn,
   scratch,
 } from '../support/games.js';
-import { OWNER, PARS, play, roundOf, scoreHole } from '../support/rounds.js';
+import { OWNER, PARS, play, roundOf, scoreHole, teeOf } from '../support/rounds.js';
 
 const act = (round, type, action, userId = OWNER) => applyAction(round, { type, ...action }, userId);
 const betNames = (round) => resultOf(round).bets.map(({ name }) => name);
@@ -114,6 +114,13 @@ test('Vegas counts a pick-up as 10, waits for a blank, and shows its numbers in 
   const card = buildCard(play(gameOf('vegas', 4), [4, 4, 3], [null, undefined, 3], [5, 4, 3], [5, 4, 3]));
   const [first, second] = gameWorking(card, card.games[0]).map(({ cells }) => cells.map(({ figure }) => figure));
   assert.deepEqual([first, second, card.openHoles], [['104', '55'], [null, null], [{ number: 2, playerIds: ['p1'] }]]);
+});
+
+test('a substitute in Vegas leaves the holes before them as they were', () => {
+  const played = play(gameOf('vegas', 4), [4], [12], [5], [5]);
+  const left = applyAction(played, { type: 'changePlayer', playerId: 'p1', changes: { retired: true } }, OWNER);
+  const player = { id: 'p4', name: 'Sample 4', userId: null, tee: teeOf(), side: 'A', joinHole: 2 };
+  assert.deepEqual(scoresIn(applyAction(left, { type: 'addPlayer', player }, OWNER)), [0, 69]);
 });
 
 test('dots stack, and a sandy or a greenie needs its par', () => {

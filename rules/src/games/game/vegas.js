@@ -13,7 +13,9 @@ function figuresOn({ sides, options }, number) {
   const balls = sides.map((side) => side.map((player) => scoreOn(player, number)));
   const hasBirdie = balls.map((side) => side.some((ball) => ball?.strokes != null && ball.strokes < ball.par));
   return balls.map((side, i) => {
-    const scores = side.map((ball) => Math.max(1, ball?.net ?? FOR_A_PICK_UP));
+    // A side with a substitute has three lines, and the one who was not on the hole has no ball to count.
+    const [first, second, ...others] = side.filter(Boolean);
+    const scores = [first, second, ...others].map((ball) => Math.max(1, ball?.net ?? FOR_A_PICK_UP));
     return vegasNumber(scores, options.flip && hasBirdie[1 - i] && !hasBirdie[i]);
   });
 }
