@@ -165,3 +165,21 @@ test("a score made with shared shots is not the golfer's own", async () => {
   assert.match(team, /not your own/);
   assert.equal(own, '2026-05-17 90/18');
 });
+
+test('a run of holes with 0 putts had no stats kept, while a single one is a chip-in', async () => {
+  const putts = [2, 0, 2, 1, ...every(0, 14)];
+  const rows = HOLES.map((hole) => `2026-05-16,Sample Links,${hole},5,${putts[hole - 1]},no`);
+  const [{ holes }] = await cardsIn(lines('Date,Course,Hole,Score,Putts,GIR', ...rows));
+  const column = (stat) => holes.map(({ score }) => score[stat]);
+  assert.deepEqual(column('putts'), [2, 0, 2, 1, ...every(null, 14)]);
+  assert.deepEqual(column('gir'), [...every(false, 4), ...every(null, 14)]);
+});
+
+test('a total over both nines, named as such, is over 18 holes', async () => {
+  const rows = ['Front & back,88', 'Out/In,88', 'Back 9 + front 9,88', 'Front,44'].map((row) => `2026-05-16,${row}`);
+  const cards = await cardsIn(lines('Date,Holes,Score', ...rows));
+  assert.deepEqual(
+    cards.map((card) => card.holeCount),
+    [18, 18, 18, 9],
+  );
+});

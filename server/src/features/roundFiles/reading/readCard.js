@@ -13,6 +13,7 @@ const PICK_UP = /^(x|p\/?u|pick(ed)?[ -]?up)$/i;
 const NO_RETURN = /^(0+([.,]0+)?|n\/?r)$/i;
 const YES = /^(y|yes|true|1(\.0)?|h|hit|c|cent(er|re)|target|fairway|[fg]ir|[✓✔✅])$/i;
 const NO = /^(n|no|false|0(\.0)?|m|miss(ed)?|(miss(ed)? )?(l|left|r|right|short|long)|rough|bunker|[✗❌])$/i;
+const BOTH_NINES = /front.*back|back.*front|\bout\b.*\bin\b|\bin\b.*\bout\b|1-9.*10-18|10-18.*1-9/i;
 const MIDDAY = '12:00';
 const MAX_TEE_NAME_LENGTH = 60;
 const USUAL_PAR = 72;
@@ -80,6 +81,16 @@ function scoreIn(cell, number, optional) {
   };
 }
 
+/** Apps write 0 putts, and a green missed, where no stats were kept. Nobody chips in on three holes running. */
+function withoutUnkeptPutts(holes) {
+  const holed = holes.filter(({ score }) => score?.strokes);
+  const runs = holed.slice(2).map((_, at) => holed.slice(at, at + 3));
+  const unkept = runs.filter((run) => run.every(({ score }) => score.putts === 0)).flat();
+  const keepsGreens = unkept.some(({ score }) => score.gir);
+  const blanks = { putts: null, ...(!keepsGreens && { gir: null }) };
+  return holes.map((hole) => (unkept.includes(hole) ? { ...hole, score: { ...hole.score, ...blanks } } : hole));
+}
+
 function holesIn(values, optional) {
   const unplayed = unplayedHoles(values);
   return HOLE_NUMBERS.map((number) => {
@@ -136,7 +147,8 @@ function totalOnly(values, facts, usualTotal, doubts) {
   const total = strokesIn(values.adjustedScore) ?? totalIn(values);
   if (total === null) throw invalid('It has no scores.');
   const [out, back] = [values.out, values.in].map(strokesIn);
-  const said = values.holesPlayed ?? '';
+  const typed = nameIn(values.holesPlayed) ?? '';
+  const said = BOTH_NINES.test(typed) ? '18' : typed;
   const isFront = /^(f(ront|9|$)|out|1-9)/i.test(said) || (out === totalIn(values) && !back);
   const isBack = /^(b(ack|9|$)|in|10-18)/i.test(said) || (back === totalIn(values) && !out);
   const stated = isFront || isBack ? 9 : Number(/^(?:1-)?(\d+)/.exec(said)?.[1]);
@@ -172,7 +184,7 @@ export function readCard(values, { dateOrder, usualTotal }) {
     }),
     par: within(wholeNumberIn(values.coursePar), [27, 75]),
   };
-  const holes = holesIn(values, optional);
+  const holes = withoutUnkeptPutts(holesIn(values, optional));
   const played = holes.some((hole) => hole.score?.strokes)
     ? withHoles(holes, totalIn(values), doubts)
     : totalOnly(values, facts, usualTotal, doubts);
