@@ -6,13 +6,18 @@ import { ENTRY_NAME } from './store.js';
 
 const IS_LATE = 'w.created_at > t.finished_at or w.created_at <@ any(t.earlier_finishes)';
 
-/** The log of each hole that was given more than one value or corrected, with the name of whoever plays its ball. */
+/**
+ * The log of each hole that was given more than one value or corrected, with the name of whoever plays its ball. The
+ * event's lines are found first, or the planner may work out the ball of every line on the server.
+ */
 const rewrittenHoles = (db, eventId, beforeSeq) =>
   db.all(
-    `select case when cardinality(ball) > 1 then e.team || ' (' || ${ENTRY_NAME} || ')' else ${ENTRY_NAME} end as name,
-       hole.writes
-     from tournaments t join tournament_entries e on e.tournament_id = t.id left join users u on u.id = e.user_id
-       join round_players p on p.entry_id = e.id join lines_on_ball(p.id) ball on ball[1] = p.id,
+    `with line as materialized (
+       select p.id, e.team, ${ENTRY_NAME} as player, lines_on_ball(p.id) as ball
+       from tournament_entries e left join users u on u.id = e.user_id join round_players p on p.entry_id = e.id
+       where e.tournament_id = $1)
+     select case when cardinality(ball) > 1 then line.team || ' (' || player || ')' else player end as name, hole.writes
+     from tournaments t join line on ball[1] = line.id,
        lateral (select number from score_writes w where player_id = any(ball) and seq < $2 group by number
                 having bool_or(correction) and (count(*) > 1 or bool_or(${IS_LATE}))
                   or count(distinct (strokes, cleared, held)) > 1) rewritten,
