@@ -300,6 +300,15 @@ test('a list with a row for each tee and hole is a card, unless it repeats or sk
   );
 });
 
+test('a list of tees and holes may give its unit in a column of its own', async () => {
+  const list = fileNamed('row-per-tee-and-hole')
+    .replace('distance_m', 'distance,unit')
+    .replace(/(White,\d+)/g, '$1,m')
+    .replace(/(Red,\d+)/g, '$1,yds');
+  const [white, red] = await teesFrom(list);
+  assert.deepEqual([sum(column(white, 'metres')), sum(column(red, 'yards'))], [3240, 2520]);
+});
+
 test('a card that leaves out ratings, stroke indexes or lengths keeps those that the tee has', async () => {
   const course = await listCourse(db, { teeSets: [] });
   await load(CLEAN, course);

@@ -59,7 +59,13 @@ export function fromRowPerTeeAndHole(grid) {
       `${tee} ${headings[at]}`,
       ...byHole(at),
     ]);
-    return [[tee, ...byHole(lengthAt), ...ratings], ...perHole];
+    const units = byHole(headings.findIndex((heading) => /\bunits?$/i.test(heading))).map(
+      (cell) => readLabel(cell).unit,
+    );
+    const lengths = byHole(lengthAt).map((length, at) =>
+      units[at] && /^\d+$/.test(length) ? `${length} ${units[at][0]}` : length,
+    );
+    return [[tee, ...lengths, ...ratings], ...perHole];
   }
 
   if (lengthAt < 0) throw invalid('A list of tees and holes needs a column headed "Length", "Yards" or "Metres".');
