@@ -121,6 +121,8 @@ test('finishing a championship settles ties on the last round and then its closi
   await open.organiser.patch(open.url, { finished: true });
   assert.deepEqual(await places(open), ['1 Cat 2', '2 Bob 2', '3 Ann 2', '4 Dee 10']);
   await assertRefused(open.organiser.send('POST', '/tournaments', open.roundOf()), 409, /has finished/);
+  const [winner] = (await open.board()).rows;
+  await assertRefused(open.organiser.send('DELETE', `${open.url}/members/${winner.memberId}`), 409, /has finished/);
   await open.organiser.patch(open.url, { options: { net: true } });
   assert.deepEqual((await open.board()).winners, ['Dee']);
 });

@@ -115,6 +115,8 @@ export async function changeMember(tx, series, before, { userId: accountId, ...c
 
 /** They come out of rounds yet to start, and stay as a guest in the others. */
 export async function removeMember(tx, series, member, userId) {
+  if (series.finished)
+    throw conflict('finished', 'This series has finished, so its players stay until it is reopened.');
   const hasCut = series.scoring === 'total' && series.options.cut;
   await inEachRound(tx, member.id, userId, async (event, entry) => {
     if (hasCut && entry.started) {
