@@ -11,3 +11,10 @@ export function readJson(bytes) {
     throw invalid(`That file is not valid JSON: ${error.message}.`);
   }
 }
+
+/** Out of time or memory, Overpass ends a well-formed answer early, and only its remark says so. */
+export function refuseIfCutShort(remark) {
+  if (typeof remark === 'string' && remark.includes('runtime error')) {
+    throw invalid('Overpass stopped before the end of that answer. Run the query again, or on a smaller area.');
+  }
+}

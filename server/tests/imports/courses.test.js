@@ -137,6 +137,13 @@ test('an Overpass answer is a directory, whose "multipolygon" is not a kind of c
   );
 });
 
+test('an answer that Overpass cut short is refused, and not taken for the whole list', async () => {
+  const elements = [{ type: 'way', id: 7, center: { lat: 52, lon: 0.1 }, tags: { name: 'Fern Gully' } }];
+  const remark = 'runtime error: Query timed out in "print" at line 4 after 26 seconds.';
+  await assert.rejects(load(JSON.stringify({ elements, remark }), { country: 'GB' }), /Overpass stopped/);
+  assert.deepEqual(await listed(), []);
+});
+
 test('a point that lacks a coordinate is left out, and not put on the meridian', async () => {
   const features = [[null, 52], [1, null], [1]].map((coordinates) => ({
     geometry: { type: 'Point', coordinates },

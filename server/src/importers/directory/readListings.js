@@ -3,7 +3,7 @@ import { invalid } from '../../http/refusals.js';
 import { decimalIn, wholeNumberIn } from '../../tables/cells.js';
 import { columnsOf, readRecords, valuesIn } from '../../tables/readRecords.js';
 import { readTable } from '../../tables/readTable.js';
-import { isJson, readJson } from '../readJson.js';
+import { isJson, readJson, refuseIfCutShort } from '../readJson.js';
 import { MAX_IMPORT_BYTES } from '../runImport.js';
 import { countryCode } from './countries.js';
 import { fullCourseName } from './sameCourse.js';
@@ -68,6 +68,7 @@ function asFeature(element) {
 }
 
 function recordsOfJson(json) {
+  refuseIfCutShort(json?.remark);
   const features = Array.isArray(json?.elements) ? json.elements.map(asFeature) : json?.features;
   if (!Array.isArray(features)) throw invalid('That file is not a GeoJSON FeatureCollection or an Overpass answer.');
   return features.map((feature, at) => {

@@ -4,7 +4,7 @@ import { buffer } from 'node:stream/consumers';
 import sax from 'sax';
 import { invalid } from '../../http/refusals.js';
 import { decodeText } from '../../tables/readTable.js';
-import { readJson } from '../readJson.js';
+import { readJson, refuseIfCutShort } from '../readJson.js';
 import { MAX_IMPORT_BYTES } from '../runImport.js';
 import { featuresOfPbf } from './osmium.js';
 
@@ -44,13 +44,6 @@ function fromOverpass(elements) {
   return elements
     .filter(({ tags }) => tags)
     .map((element) => ({ where: `${element.type}/${element.id}`, tags: element.tags, paths: pathsOf(element) }));
-}
-
-/** Out of time or memory, Overpass ends a well-formed answer early. Loading it would strip holes of their shapes. */
-function refuseIfCutShort(remark) {
-  if (typeof remark === 'string' && remark.includes('runtime error')) {
-    throw invalid('Overpass stopped before the end of that answer. Run the query again, or on a smaller area.');
-  }
 }
 
 /** OpenStreetMap's XML, as the elements that Overpass would answer in JSON. */
