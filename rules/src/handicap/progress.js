@@ -92,7 +92,7 @@ const BESTS = {
   gross: [LOWEST, (line) => (isFullLengthRound(line) ? line.gross : null)],
   toPar: [LOWEST, (line) => (isFullRound(line) ? line.toPar : null)],
   nine: [LOWEST, bestNine],
-  putts: [LOWEST, (line) => (isFullRound(line) ? wholeTotal(line.putts) : null)],
+  putts: [LOWEST, (line) => (isFullRound(line) && line.putts.length === 18 ? wholeTotal(line.putts) : null)],
   fairways: [HIGHEST, (line) => countOf(line.fairways, (fairway) => fairway === 'hit')],
   greens: [HIGHEST, (line) => countOf(line.girs, Boolean)],
   birdies: [HIGHEST, (line) => countOf(line.strokes, (strokes, i) => strokes !== null && strokes < line.pars[i])],

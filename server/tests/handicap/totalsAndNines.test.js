@@ -238,6 +238,14 @@ test('a total that was corrected stands when its file comes again with a rating'
   );
 });
 
+test('a total that takes in blank holes sets no record for fewest putts', async () => {
+  const ana = await golfer();
+  const whole = await keepStrokes(db, ana, overPar(18));
+  await keepStrokes(db, ana, overPar(18).slice(0, 15), { date: inMay(2), holes: 18, gross: 92 });
+  const { value, scoreId } = (await ana.get('/me/progress')).bests.find(({ kind }) => kind === 'putts');
+  assert.deepEqual([value, scoreId], [36, whole.id]);
+});
+
 test('a total that takes in blank holes is not lost to a card', async () => {
   const ana = await golfer();
   const [{ id: teeSetId }] = (await ana.get(`/courses/${courseId}`)).teeSets;

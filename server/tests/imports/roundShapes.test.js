@@ -175,6 +175,19 @@ test('a run of holes with 0 putts had no stats kept, while a single one is a chi
   assert.deepEqual(column('gir'), [...every(false, 4), ...every(null, 14)]);
 });
 
+test('zeros where no stats were kept are not a pick-up’s putts either, nor missed fairways', async () => {
+  async function statsWith(fairwayOn) {
+    const rows = HOLES.map((hole) => `2026-05-16,${hole},${[1, 7].includes(hole) ? 'X' : 5},0,0,${fairwayOn(hole)}`);
+    const [{ holes }] = await cardsIn(lines('Date,Hole,Score,Putts,GIR,Fairway', ...rows));
+    return holes.map(({ score }) => [score.putts, score.gir, score.fairway]);
+  }
+  assert.deepEqual(await statsWith(() => 0), every([null, null, null]));
+  assert.deepEqual(await statsWith((hole) => Number(hole > 9)), [
+    ...every([null, null, 'miss'], 9),
+    ...every([null, null, 'hit'], 9),
+  ]);
+});
+
 test('a total over both nines, named as such, is over 18 holes', async () => {
   const rows = ['Front & back,88', 'Out/In,88', 'Back 9 + front 9,88', 'Front,44'].map((row) => `2026-05-16,${row}`);
   const cards = await cardsIn(lines('Date,Holes,Score', ...rows));

@@ -81,13 +81,17 @@ function scoreIn(cell, number, optional) {
   };
 }
 
-/** Apps write 0 putts, and a green missed, where no stats were kept. Nobody chips in on three holes running. */
+/** Apps write 0 putts, and greens and fairways missed, where no stats were kept. Nobody chips in on three holes running. */
 function withoutUnkeptPutts(holes) {
   const holed = holes.filter(({ score }) => score?.strokes);
   const runs = holed.slice(2).map((_, at) => holed.slice(at, at + 3));
-  const unkept = runs.filter((run) => run.every(({ score }) => score.putts === 0)).flat();
+  const zeroed = runs.filter((run) => run.every(({ score }) => score.putts === 0)).flat();
+  // A pick-up goes by the last hole that was holed out.
+  const lastHoled = (number) => holed.findLast((hole) => hole.number <= number) ?? holed[0];
+  const unkept = holes.filter(({ number, score }) => score?.putts === 0 && zeroed.includes(lastHoled(number)));
   const keepsGreens = unkept.some(({ score }) => score.gir);
-  const blanks = { putts: null, ...(!keepsGreens && { gir: null }) };
+  const keepsFairways = unkept.some(({ score }) => score.fairway === 'hit' || score.fairwaySide);
+  const blanks = { putts: null, ...(!keepsGreens && { gir: null }), ...(!keepsFairways && { fairway: null }) };
   return holes.map((hole) => (unkept.includes(hole) ? { ...hole, score: { ...hole.score, ...blanks } } : hole));
 }
 
