@@ -298,6 +298,22 @@ test('a shared course needs a place, is found at once, and is its author’s to 
   assert.equal((await ann.get('/me/courses')).items[0].name, 'Kilmoor Sands');
 });
 
+test('a town that came from the pin follows it, and one that was typed stays', async () => {
+  const ann = await golfer();
+  async function townAfterMove(typed) {
+    const { id, town } = await ann.post('/courses', { ...newCourse('Stray Pin'), town: typed });
+    return (await ann.patch(`/courses/${id}`, { town, lat: 51.898, lng: -8.471 })).town;
+  }
+  assert.deepEqual([await townAfterMove(''), await townAfterMove('Ballyfern')], ['Cork', 'Ballyfern']);
+});
+
+test('a shared course that the editor hides leaves its author’s list', async () => {
+  const ann = await golfer();
+  const { id } = await ann.post('/courses', newCourse('Closed Meadows'));
+  await db.run('update courses set listed = false where id = $1', [id]);
+  assert.deepEqual((await ann.get('/me/courses')).items, []);
+});
+
 test('a shared course stays for a partner on its author’s card, and for the editor’s card on it', async () => {
   const [ann, ben] = await golfers(2);
   await befriend(ann, ben);

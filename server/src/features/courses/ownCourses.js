@@ -9,9 +9,10 @@ import { saveTeeSets } from './teeSets.js';
 import { nearestTown, TOWNS_CREDIT } from './towns.js';
 
 export const listOwnCourses = (db, userId) =>
-  db.all(`select ${courseColumns('c')} from courses c where owner_id = $1 or shared_by = $1 order by sort_name, id`, [
-    userId,
-  ]);
+  db.all(
+    `select ${courseColumns('c')} from courses c where owner_id = $1 or shared_by = $1 and listed order by sort_name, id`,
+    [userId],
+  );
 
 const recordCourseChange = (tx, userId, courseId, action, figures) =>
   recordChange(tx, { userId, courseId, subject: 'course', subjectId: courseId, action, figures });
@@ -65,8 +66,13 @@ async function lockOwnCourse(tx, userId, courseId) {
   return course;
 }
 
+const hasTownFromPin = (course) => course.credits.includes(TOWNS_CREDIT) && course.town === nearestTown(course)?.name;
+
 export async function changeOwnCourse(tx, userId, courseId, { shared, ...changes }) {
-  const course = { ...(await lockOwnCourse(tx, userId, courseId)), ...changes };
+  const before = await lockOwnCourse(tx, userId, courseId);
+  const course = { ...before, ...changes };
+  // A town that nobody typed is worked out again, so that it follows a mended pin.
+  if (course.listed && course.town === before.town && hasTownFromPin(before)) course.town = null;
   if (course.listed && shared === false) throw invalid('A shared course cannot be made private. Remove it instead.');
   if (course.listed) await recordCourseChange(tx, userId, courseId, 'gave', nameAndPlace(course));
   else if (shared) await share(tx, userId, course);
