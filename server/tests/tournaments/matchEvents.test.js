@@ -111,3 +111,18 @@ test('a match that was awarded to a pair stays won whichever partner leaves it',
     assert.deepEqual(columns((await day.read()).matches, 'result', 'leader'), [['Walkover', 'A']]);
   }
 });
+
+test('a match that was halved or awarded is to be played again once a player is swapped into it', async () => {
+  const day = await drawnMatches(teamsOf({ Red: [0, 0, 0], Blue: [0, 0, 0] }));
+  const award = ({ id }, winner) => day.organiser.put(`${day.url}/flights/${id}/walkover`, { winner });
+  await award(day.cards[2], null);
+  for (const winner of [null, 'A', 'B']) {
+    await award(day.cards[0], winner);
+    const [first, second] = (await day.read()).matches.map(({ sides }) => sides[0].entryIds[0]);
+    for (const swap of ['away', 'back']) {
+      await day.organiser.post(`${day.url}/entries/${first}/swap`, { entryId: second });
+      const results = columns((await day.read()).matches, 'result').flat();
+      assert.deepEqual(results, [null, null, 'Halved'], `given to ${winner}, swapped ${swap}: ${results}`);
+    }
+  }
+});

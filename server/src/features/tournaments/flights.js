@@ -45,6 +45,9 @@ export const handOnWalkover = (tx, event, { roundId, entryId }, heirId) =>
     [event.id, roundId, entryId, heirId],
   );
 
+export const dropWalkovers = (tx, event, roundIds) =>
+  tx.run('update tournaments set walkovers = walkovers - $2::text[] where id = $1', [event.id, roundIds]);
+
 async function leaveWalkoversToPartners(tx, event, flights, leavers) {
   for (const { id: roundId, players } of flights) {
     const winner = players.find((line) => leavers.includes(line) && line.entryId === event.walkovers[roundId]);
@@ -93,6 +96,9 @@ async function moveTeams(tx, event, asked) {
   if (bound) throw conflict('started', `${bound.entry.name} has scores in their match, and stays in it.`);
   refuseCrowding(field, moves);
   await regroup(tx, event, moves);
+  // A match with a new player is not the one that the organiser awarded or halved.
+  const joinedIds = moves.map(({ roundId }) => roundId);
+  if (isMatchPlay(event)) await dropWalkovers(tx, event, joinedIds);
   const entryIds = moves.map(({ entry }) => entry.id);
   await recalculateSubmitted(tx, event.id, entryIds);
   await tellStarts(tx, event, entryIds);

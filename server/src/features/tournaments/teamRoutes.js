@@ -1,7 +1,7 @@
 import { teamDrawSchema, teamSchema, walkoverSchema } from '@golf-community/rules/schemas/tournament';
 import { isMatchPlay } from '@golf-community/rules/tournaments/eventFormat';
 import { invalid } from '../../http/refusals.js';
-import { findFlight } from './flights.js';
+import { dropWalkovers, findFlight } from './flights.js';
 import { answersTournament, organiserChange } from './organiserChange.js';
 import { flightParams as params } from './shapes.js';
 import { drawTeams, putTeam } from './teams.js';
@@ -20,7 +20,7 @@ async function awardMatch(tx, event, { params: { flightId }, body: { winner } })
 
 async function takeAwardBack(tx, event, { params: { flightId } }) {
   const flight = await findFlight(tx, event, flightId);
-  await tx.run('update tournaments set walkovers = walkovers - $2::text where id = $1', [event.id, flight.id]);
+  await dropWalkovers(tx, event, [flight.id]);
 }
 
 export default async function teamRoutes(app) {
