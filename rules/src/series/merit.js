@@ -1,7 +1,10 @@
 import { sum } from '../common/arithmetic.js';
+import { GAMES } from '../games/games.js';
 import { placeOf, rankBoard } from '../games/ranking.js';
 import { placeByCountback } from '../tournaments/countback.js';
 import { evened, isClosed } from './roundResults.js';
+
+const STABLEFORD_PAR = 2;
 
 /** The points of each of `level` players who share a place. */
 export function placePoints({ table, ties }, place, level) {
@@ -9,16 +12,22 @@ export function placePoints({ table, ties }, place, level) {
   return sum(table.slice(place - 1, place - 1 + shared)) / shared;
 }
 
-function pointsFor({ status, score, position, level }, options) {
-  if (options.award === 'points') return status === 'playing' ? (score?.points ?? 0) : 0;
-  return position ? placePoints(options, placeOf(position), level) : 0;
+/** Quota's points are gross, so there a whole card that meets its target counts as playing to handicap. */
+function cardPoints({ status, score, position }, { format, holeCount }) {
+  if (GAMES[format].field.score) return position ? Math.max(0, STABLEFORD_PAR * holeCount - score.toPar) : 0;
+  return status === 'playing' ? (score?.points ?? 0) : 0;
+}
+
+function pointsFor(result, round, options) {
+  if (options.award === 'points') return cardPoints(result, round.summary);
+  return result.position ? placePoints(options, placeOf(result.position), result.level) : 0;
 }
 
 function meritRow(member, rounds, options) {
   const cells = rounds.map((round) => {
     const result = isClosed(round) && round.results.get(member.id);
     if (!result || result.thru === 0) return null;
-    return { figure: round.weight * pointsFor(result, options), position: result.position, counted: false };
+    return { figure: round.weight * pointsFor(result, round, options), position: result.position, counted: false };
   });
   const played = cells.filter(Boolean);
   const counted = [...played].sort((a, b) => b.figure - a.figure).slice(0, options.best ?? undefined);

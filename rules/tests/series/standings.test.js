@@ -46,6 +46,19 @@ test('a season level at the top shares the position, and most wins takes the tit
   assert.deepEqual([rows.map((row) => row.position), winners], [['T1', 'T1'], ['Bob']]);
 });
 
+test('a season of points counts a Quota day against each player’s target', () => {
+  const cards = {
+    Ann: { points: 32, toPar: -3, position: '1' },
+    Bob: { points: 34, toPar: 7, position: '2' },
+    Cat: { points: 2, toPar: 7, thru: 1, position: null },
+  };
+  const { rows } = boardOf('merit', Object.keys(cards), [closedRound(cards, 'quota')], { award: 'points' });
+  assert.deepEqual(
+    rows.map(({ name, total }) => `${name} ${total}`),
+    ['Ann 39', 'Bob 29', 'Cat 0'],
+  );
+});
+
 test('a typed points table is read with any separators, and a bad one is refused at its field', () => {
   const read = (table) =>
     seriesFormSchema.safeParse({ name: 'League', scoring: 'merit', options: { ...USUAL_OPTIONS, table } });
