@@ -92,7 +92,9 @@ function afterCountback(rows) {
 export function totalStandings({ options, finished, members }, rounds) {
   // Quota's points mean nothing without each player's target.
   const addsPoints = ({ summary }) => GAMES[summary.format].points && !GAMES[summary.format].field.score;
-  const inPoints = rounds.length > 0 && rounds.every(addsPoints);
+  // Nor can one player's best nine holes be set against another's best eighteen in points.
+  const countsUnlikeRounds = options.best && new Set(rounds.map(({ summary }) => summary.holeCount)).size > 1;
+  const inPoints = rounds.length > 0 && rounds.every(addsPoints) && !countsUnlikeRounds;
   const terms = { ...options, inPoints };
   const cut = cutAmong(members, rounds, terms);
   const cutIds = new Set(cut?.rows.map((row) => row.memberId));

@@ -14,6 +14,18 @@ test('a cut also takes anyone within the margin of the lead', () => {
   );
 });
 
+test('the best of 9-hole and 18-hole Stableford rounds is given against par, as it is ranked', () => {
+  const nine = closedRound({ Ann: { points: 20, toPar: -2 }, Bob: { points: 15, toPar: 3 } }, 'stableford');
+  const eighteen = closedRound({ Ann: { points: 30, toPar: 6 }, Bob: { points: 37, toPar: -1 } }, 'stableford');
+  function standings(best) {
+    const rounds = [{ ...nine, summary: { ...nine.summary, holeCount: 9 } }, eighteen];
+    const { unit, rows } = boardOf('total', ['Ann', 'Bob'], rounds, { best });
+    return [unit, ...rows.map(({ name, total }) => `${name} ${total}`)];
+  }
+  assert.deepEqual(standings(1), ['toPar', 'Ann -2', 'Bob -1']);
+  assert.deepEqual(standings(null), ['points', 'Bob 52', 'Ann 50']);
+});
+
 test('a cup takes more than half of the planned points, or half for its holder, and is otherwise shared', () => {
   const cup = (session, options) => boardOf('cup', [], [closedSession(session)], { teams: TEAMS, ...options });
   assert.deepEqual(cup({ a: 4 }).winners, []);
