@@ -109,6 +109,19 @@ test('every sheet of rounds is read, unless each is a golfer of their own or one
   assert.deepEqual((await read(partners)).playerQuestion, { names: ['Sheet1', 'Sheet2'] });
 });
 
+test('a sheet of costs beside the scores is not read as rounds', async () => {
+  const costs = [
+    ['Date', 'Item', 'Total'],
+    ['2026-05-17', 'Green fee', 85],
+  ];
+  const scores = [
+    ['Date', 'Score'],
+    ['2026-05-16', 90],
+  ];
+  assert.deepEqual(await roundsIn(workbookOf(costs, scores)), ['2026-05-16 90/18']);
+  assert.deepEqual(await roundsIn(workbookOf([['Date', 'Total'], scores[1]])), ['2026-05-16 90/18']);
+});
+
 test("Golf Pad's zip file gives cards with the ratings from its list of rounds", async () => {
   const files = {
     'Holes.csv': sample('row-per-hole').replace('left,', 'hit,GIR'),

@@ -35,7 +35,6 @@ async function filesIn(bytes) {
 /** The records of every sheet that holds rounds. If none does, the first one's refusal stands. */
 async function recordsIn(bytes, { timeZone, ownName }) {
   const [sheets, refusals] = [[], []];
-  const add = (name, records) => sheets.push(records.map((record) => ({ ...record, sheet: nameIn(name) ?? null })));
   async function attempt(read) {
     try {
       await read();
@@ -47,13 +46,16 @@ async function recordsIn(bytes, { timeZone, ownName }) {
 
   for (const [fileName, file] of await filesIn(bytes)) {
     await attempt(async () => {
-      if (isJson(file)) return add(fileName, archiveRecords(readJson(file), timeZone));
+      if (isJson(file)) return sheets.push({ name: fileName, records: archiveRecords(readJson(file), timeZone) });
       for (const { name = fileName, rows } of await readSheets(file)) {
-        await attempt(() => add(name, sheetRecords(rows, ownName)));
+        await attempt(() => sheets.push({ name, ...sheetRecords(rows, ownName) }));
       }
     });
   }
-  const records = sheets.flat();
+  const sure = sheets.filter(({ isDoubtful }) => !isDoubtful);
+  const records = (sure.length > 0 ? sure : sheets).flatMap((sheet) =>
+    sheet.records.map((record) => ({ ...record, sheet: nameIn(sheet.name) ?? null })),
+  );
   if (records.length === 0) throw refusals[0] ?? invalid('That file holds no rounds.');
   return records;
 }

@@ -126,7 +126,14 @@ const isSummary = (values) =>
 const couldBeRound = (record) =>
   record.problem || dateIn(record.values) || (givesScores(record) && !isSummary(record.values));
 
-/** One sheet's rows as `[{ number, values }]`, a record for each round whatever the sheet's shape. */
+/** A list of costs has these columns too. */
+const saysNothingOfGolf = ({ field, column }, headings) =>
+  ['date', 'time', 'format', 'player'].includes(field) || /^\s*tot(al)?\s*$/i.test(headings[column]);
+
+/**
+ * One sheet's rows as `records` of `{ number, values }`, one for each round whatever the sheet's shape. It `isDoubtful`
+ * if they could be totals of anything.
+ */
 export function sheetRecords(rows, ownName) {
   const titles = rows.slice(0, MAX_TITLE_ROWS).map(({ cells }) => ({ cells: cells.map(plainHeading) }));
   const at = findHeadings(titles, { ...CARD_COLUMNS, ...HOLE_ROW_COLUMNS }, ['date']);
@@ -147,5 +154,5 @@ export function sheetRecords(rows, ownName) {
     if (slipped) throw invalid(`Row ${slipped.number}: ${slipped.problem}`);
     throw invalid('That file has no scores. Head a column Score for totals, or give columns Hole 1 to Hole 18.');
   }
-  return records;
+  return { records, isDoubtful: columns.every((column) => saysNothingOfGolf(column, headings)) };
 }
