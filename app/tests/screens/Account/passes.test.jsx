@@ -40,6 +40,9 @@ async function signIn({ email, password }) {
 async function strandGus({ olga, url, newLink }) {
   await renderApp({ path: await newLink() });
   await press('I’m Gus');
+  // Were his name still unsent, it would go under the next link, which would then not ask for it.
+  await screen.findByRole('radio', { name: 'Gus, strokes 5' });
+  await waitFor(async () => expect((await AsyncStorage.getAllKeys()).join()).not.toContain('outbox:'));
   await setAirplaneMode(true);
   await markGus(1, 5);
   await press('Gus, strokes 4', 'radio');
