@@ -106,6 +106,8 @@ function storeFor(accountId) {
 export async function restoreCache(accountId) {
   // An unreadable cache is removed by the library, and is only a cache.
   await Promise.allSettled([storedFor(accountId), firstTeeFor(accountId)].map(persistQueryClientRestore));
+  // Storing lags by up to a second, so even a recent answer may be from before the last change.
+  queryClient.invalidateQueries({ refetchType: 'none' });
   storeFor(accountId);
 }
 

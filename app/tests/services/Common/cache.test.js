@@ -35,6 +35,11 @@ test('a golfer gets back what they last saw, even after a failed refresh', async
   expect(queryClient.getQueryState(['rounds'])).toMatchObject({ status: 'success', data: 'a private round' });
 });
 
+test('an answer brought back from storage is asked for again, however recent', async () => {
+  await reopenAs('ana');
+  expect(await queryClient.fetchQuery({ queryKey: ['rounds'], queryFn: () => 'a newer round' })).toBe('a newer round');
+});
+
 test('another account gets none of it', async () => {
   await reopenAs('ben');
   expect(queryClient.getQueryData(['rounds'])).toBeUndefined();
